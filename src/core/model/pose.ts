@@ -1,0 +1,64 @@
+import * as v from 'valibot';
+import { isWithin, outside, wholeNumber } from '../support/check';
+
+export const PULSE_RANGE_US = { min: 500, max: 2500 };
+export const CENTRE_US = 1500;
+/** The time sliders' range. Each board profile has its own for lines. */
+export const SLIDER_TIME_RANGE_MS = { min: 100, max: 1000 };
+/** Every number that some board gives to a channel. The app never renumbers one. */
+export const ANY_CHANNEL = { min: 0, max: 32 };
+
+export const ChannelSchema = wholeNumber('channel', ANY_CHANNEL);
+export const PulseSchema = wholeNumber('pulse', PULSE_RANGE_US);
+export const SliderTimeSchema = wholeNumber('time', SLIDER_TIME_RANGE_MS);
+
+export const TargetSchema = v.object({ channel: ChannelSchema, pulseUs: PulseSchema });
+export type Target = v.InferOutput<typeof TargetSchema>;
+
+/** Pulses in microseconds by channel: a third the size of targets, for long sequences. */
+export type Pose = Readonly<Record<number, number>>;
+
+const CHANNEL_KEYS = new Set(Array.from({ length: ANY_CHANNEL.max + 1 }, (_, key) => String(key)));
+
+// One plain loop: a schema for each pulse is too slow for 100,000 steps.
+function findPoseFault(input: unknown): string | null {
+  if (typeof input !== 'object' || input === null || Array.isArray(input)) {
+    return 'a pose must map channels to pulses';
+  }
+  for (const key in input) {
+    const pulseUs = (input as Record<string, unknown>)[key];
+    if (!CHANNEL_KEYS.has(key)) return outside('channel', key, ANY_CHANNEL);
+    if (!Number.isInteger(pulseUs)) return `channel ${key} pulse is not a whole number`;
+    if (!isWithin(pulseUs as number, PULSE_RANGE_US)) {
+      return outside(`channel ${key} pulse`, pulseUs, PULSE_RANGE_US);
+    }
+  }
+  return null;
+}
+
+export const PoseSchema = v.custom<Pose>(
+  (input) => findPoseFault(input) === null,
+  ({ input }) => findPoseFault(input) ?? '',
+);
+
+/** In channel order. */
+export function targetsOf(pose: Pose): Target[] {
+  const targets: Target[] = [];
+  for (const key in pose) targets.push({ channel: Number(key), pulseUs: pose[key] as number });
+  return targets;
+}
+
+export function poseOf(targets: readonly Target[]): Pose {
+  const pose: Record<number, number> = {};
+  for (const { channel, pulseUs } of targets) pose[channel] = pulseUs;
+  return pose;
+}
+
+export function findRepeatedChannel(targets: readonly { channel: number }[]): number | undefined {
+  const seen = new Set<number>();
+  for (const { channel } of targets) {
+    if (seen.has(channel)) return channel;
+    seen.add(channel);
+  }
+  return undefined;
+}

@@ -1,0 +1,39 @@
+import * as v from 'valibot';
+import { shortText, wholeNumber } from '../support/check';
+import { PoseSchema } from './pose';
+
+export const SEQUENCE_NAME_LENGTH = 64;
+export const MAX_STEPS = 200_000;
+export const STEP_TIME_RANGE_MS = { min: 0, max: 3_600_000 };
+export const EASINGS = ['linear', 'ease-in', 'ease-out', 'ease-in-out'] as const;
+export type Easing = (typeof EASINGS)[number];
+
+/** Moves the channels in `pose` over `moveMs`, then waits `holdMs`. Other channels stay put. */
+export const StepSchema = v.object({
+  name: v.exactOptional(shortText('step name', SEQUENCE_NAME_LENGTH)),
+  pose: PoseSchema,
+  moveMs: wholeNumber('move time', STEP_TIME_RANGE_MS),
+  holdMs: wholeNumber('hold', STEP_TIME_RANGE_MS),
+  easing: v.picklist(EASINGS),
+});
+export type Step = v.InferOutput<typeof StepSchema>;
+
+export const SequenceNameSchema = v.pipe(
+  shortText('name', SEQUENCE_NAME_LENGTH),
+  v.check((name) => name.trim() !== '', 'a sequence needs a name'),
+);
+
+export const SequenceSchema = v.object({
+  id: v.string(),
+  name: SequenceNameSchema,
+  steps: v.pipe(
+    v.array(StepSchema),
+    v.maxLength(MAX_STEPS, `a sequence holds at most ${MAX_STEPS} steps`),
+  ),
+  createdAt: v.number(),
+});
+export type Sequence = v.InferOutput<typeof SequenceSchema>;
+
+/** Two names with the same key are the same name to `PLAY`. */
+export const sequenceNameKey = (name: string): string =>
+  name.trim().replace(/\s+/g, ' ').normalize().toLowerCase();

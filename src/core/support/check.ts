@@ -1,0 +1,43 @@
+import * as v from 'valibot';
+import { ok, refuse, type Result } from './result';
+
+/** Runs a schema and keeps its first message. */
+export function check<Schema extends v.GenericSchema>(
+  schema: Schema,
+  input: unknown,
+): Result<v.InferOutput<Schema>> {
+  const parsed = v.safeParse(schema, input, { abortEarly: true });
+  return parsed.success ? ok(parsed.output) : refuse(parsed.issues[0].message);
+}
+
+export interface Range {
+  min: number;
+  max: number;
+}
+
+export const isWithin = (value: number, range: Range): boolean =>
+  value >= range.min && value <= range.max;
+
+export const clamp = (value: number, range: Range): number =>
+  Math.min(range.max, Math.max(range.min, value));
+
+export const outside = (subject: string, value: unknown, range: Range): string =>
+  `${subject} ${String(value)} is outside ${range.min}-${range.max}`;
+
+export function wholeNumber(subject: string, range: Range): v.GenericSchema<number> {
+  return v.pipe(
+    v.number(`${subject} must be a number`),
+    v.integer(({ input }) => `${subject} ${input} is not a whole number`),
+    v.check(
+      (value) => isWithin(value, range),
+      ({ input }) => outside(subject, input, range),
+    ),
+  );
+}
+
+export function shortText(subject: string, maxLength: number): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(`${subject} must be text`),
+    v.maxLength(maxLength, `${subject} is longer than ${maxLength} characters`),
+  );
+}

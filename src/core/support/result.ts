@@ -1,0 +1,16 @@
+export interface Refusal {
+  ok: false;
+  /** Names the cause, in words for the user. */
+  reason: string;
+}
+
+export type Result<Value = void> = { ok: true; value: Value } | Refusal;
+
+export const DONE: Result = { ok: true, value: undefined };
+
+export const ok = <Value>(value: Value): Result<Value> => ({ ok: true, value });
+
+export const refuse = (reason: string): Refusal => ({ ok: false, reason });
+
+export const messageOf = (error: unknown): string =>
+  error instanceof Error ? error.message : String(error);

@@ -1,0 +1,23 @@
+import type { Cancel } from './cancel';
+
+/** What the core is doing, for whatever keeps the process alive or outlives it. */
+export interface Activity {
+  remoteEnabled: boolean;
+  /** `host:port` while the server listens. */
+  remoteAddress: string | null;
+  connected: boolean;
+  /** Timed work is under way: a repeat, a sequence or a queue that has yet to drain. */
+  playing: boolean;
+  recording: boolean;
+  /** What halts the machine, should the core be lost. Null while nothing can be moving. */
+  stopText: string | null;
+}
+
+export type BackgroundAction = 'stop' | 'remote-off';
+
+export interface Background {
+  /** Called on each change, and before the write that makes `stopText` matter. */
+  report(activity: Activity): void;
+  /** The notification's buttons. */
+  onAction(listener: (action: BackgroundAction) => void): Cancel;
+}

@@ -1,0 +1,11 @@
+import type { Cancel } from './cancel';
+
+/** The core's only source of time. It keeps running with the screen off or the tab hidden. */
+export interface Clock {
+  /** Monotonic, with an arbitrary origin. */
+  nowMs(): number;
+  /** Since 1970, for time stamps only. */
+  wallMs(): number;
+  /** Runs `task` once: never before the deadline, never inside this call, ties in call order. */
+  at(deadlineMs: number, task: () => void): Cancel;
+}

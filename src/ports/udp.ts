@@ -1,0 +1,39 @@
+export const MAX_DATAGRAM_BYTES = 512;
+
+export interface Peer {
+  /** An IPv4 address. */
+  host: string;
+  port: number;
+}
+
+export interface Datagram extends Peer {
+  /** A platform may cut an oversized datagram, but to no less than MAX_DATAGRAM_BYTES + 1. */
+  bytes: Uint8Array;
+}
+
+export interface UdpFault {
+  code: 'EADDRINUSE' | 'ENETDOWN' | 'EOTHER';
+  message: string;
+}
+
+export interface UdpListener {
+  onDatagram(datagram: Datagram): void;
+  /** The platform shed the oldest datagrams because the core could not keep up. */
+  onDropped(count: number): void;
+  onSendFailed(message: string): void;
+  /** The socket is gone. Never called after `close()`. */
+  onLost(fault: UdpFault): void;
+}
+
+export interface UdpSocket {
+  /** `0.0.0.0` when it listens on every address. */
+  boundHost: string;
+  /** Fire and forget. */
+  send(peer: Peer, bytes: Uint8Array): void;
+  /** Resolves once the port is free again. */
+  close(): Promise<void>;
+}
+
+export interface Udp {
+  bind(port: number, listener: UdpListener): Promise<{ socket: UdpSocket } | { fault: UdpFault }>;
+}

@@ -1,0 +1,32 @@
+import type { Cancel } from './cancel';
+
+export type VirtualFirmware = 'standard' | 'torobot' | 'rtrobot' | 'ssc-32';
+
+export interface VirtualBoardStatus {
+  firmware: VirtualFirmware;
+  channelCount: number;
+  pluggedIn: boolean;
+  refusesPermission: boolean;
+  failsNextWrite: boolean;
+  /** Some horn is turning, so a drawing should keep asking for `horns()`. */
+  moving: boolean;
+}
+
+export interface Horn {
+  channel: number;
+  /** Null until the channel is first driven. */
+  pulseUs: number | null;
+}
+
+/** The simulated board's bench: what a person could see of a real one, or do to it. */
+export interface VirtualBoard {
+  /** The same object until `onChange` fires. */
+  status(): VirtualBoardStatus;
+  onChange(listener: () => void): Cancel;
+  horns(): Horn[];
+  setFirmware(firmware: VirtualFirmware, channelCount: number): void;
+  /** Plugging it in is also how a user asks for it on a phone. */
+  setPluggedIn(pluggedIn: boolean): void;
+  setRefusesPermission(refuses: boolean): void;
+  setFailsNextWrite(fails: boolean): void;
+}
