@@ -1,0 +1,111 @@
+import mitt from 'mitt';
+import type { Cancel } from '../../ports/cancel';
+import type { Clock } from '../../ports/clock';
+import type { Serial, SerialDevice } from '../../ports/serial';
+import type { VirtualBoard, VirtualBoardStatus } from '../../ports/virtualBoard';
+import { createCable } from './cable';
+import { createController, type Controller } from './controller';
+
+export const VIRTUAL_DEVICE_ID = 'virtual';
+
+const DEVICE: Omit<SerialDevice, 'hasPermission'> = {
+  id: VIRTUAL_DEVICE_ID,
+  name: 'Virtual board',
+  vendorId: null,
+  productId: null,
+  driver: 'Virtual',
+  isVirtual: true,
+  // It is only ever plugged in because somebody asked for it.
+  isPreferred: true,
+};
+
+/**
+ * Adds a simulated board to the devices of `realSerial`. The board has a power supply of its own:
+ * unplugged, it finishes its moves and keeps an unfinished line.
+ */
+export function withVirtualBoard(
+  realSerial: Serial,
+  clock: Clock,
+  { pluggedIn }: { pluggedIn: boolean },
+): { serial: Serial; virtualBoard: VirtualBoard } {
+  const events = mitt<{ status: void; devices: void }>();
+  let status: VirtualBoardStatus = {
+    firmware: 'standard',
+    channelCount: 16,
+    pluggedIn,
+    refusesPermission: false,
+    failsNextWrite: false,
+    moving: false,
+  };
+  const cable = createCable(clock, {
+    receive: (bytes) => controller.receive(bytes),
+    takeWriteFault() {
+      if (!status.failsNextWrite) return false;
+      update({ failsNextWrite: false });
+      return true;
+    },
+  });
+  let controller = boot(status);
+
+  function boot(model: Pick<VirtualBoardStatus, 'firmware' | 'channelCount'>): Controller {
+    return createController(clock, model, {
+      onReply: cable.reply,
+      onHornsChanged: () => update({ moving: controller.horns.isMoving() }),
+    });
+  }
+
+  function update(changes: Partial<VirtualBoardStatus>): void {
+    status = { ...status, ...changes };
+    events.emit('status');
+  }
+
+  function subscribe(event: 'status' | 'devices', listener: () => void): Cancel {
+    const handler = (): void => listener();
+    events.on(event, handler);
+    return () => events.off(event, handler);
+  }
+
+  const serial: Serial = {
+    async list() {
+      const devices = await realSerial.list();
+      if (!status.pluggedIn) return devices;
+      return [...devices, { ...DEVICE, hasPermission: !status.refusesPermission }];
+    },
+    onDevicesChanged(listener) {
+      const cancels = [realSerial.onDevicesChanged(listener), subscribe('devices', listener)];
+      return () => cancels.forEach((cancel) => cancel());
+    },
+    async requestPermission(deviceId) {
+      if (deviceId !== VIRTUAL_DEVICE_ID) return realSerial.requestPermission(deviceId);
+      return status.pluggedIn && !status.refusesPermission;
+    },
+    async open(deviceId, settings, listener) {
+      if (deviceId !== VIRTUAL_DEVICE_ID) return realSerial.open(deviceId, settings, listener);
+      if (!status.pluggedIn) throw new Error('The virtual board is unplugged. Plug it in first.');
+      if (status.refusesPermission) throw new Error('The virtual board is set to refuse access.');
+      return cable.open(settings, listener);
+    },
+  };
+
+  const virtualBoard: VirtualBoard = {
+    status: () => status,
+    onChange: (listener) => subscribe('status', listener),
+    horns: () => controller.horns.read(),
+    setFirmware(firmware, channelCount) {
+      if (firmware === status.firmware && channelCount === status.channelCount) return;
+      controller.powerOff();
+      controller = boot({ firmware, channelCount });
+      update({ firmware, channelCount });
+    },
+    setPluggedIn(isPluggedIn) {
+      if (isPluggedIn === status.pluggedIn) return;
+      update({ pluggedIn: isPluggedIn });
+      if (!isPluggedIn) cable.pull();
+      events.emit('devices');
+    },
+    setRefusesPermission: (refusesPermission) => update({ refusesPermission }),
+    setFailsNextWrite: (failsNextWrite) => update({ failsNextWrite }),
+  };
+
+  return { serial, virtualBoard };
+}
