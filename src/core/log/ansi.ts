@@ -1,0 +1,61 @@
+/* eslint-disable no-control-regex -- control characters are this file's subject */
+import Anser from 'anser';
+
+export interface TextStyle {
+  /** `red`, `bright-red` and so on for the 16 named colours, else `rgb(r, g, b)`. */
+  color: string | null;
+  background: string | null;
+  bold: boolean;
+  italic: boolean;
+  underline: boolean;
+}
+
+export interface Span extends TextStyle {
+  text: string;
+}
+
+// The three forms in ECMA-48: a control sequence, a control string, and a short escape.
+const ESCAPE = /\x1b(?:\[[0-?]*[ -/]*[@-~]|[\]PX^_][^\x07\x1b]*(?:\x07|\x1b\\)|[ -/]*[0-Z\\-~])/g;
+const COLOUR_ESCAPE = /^\x1b\[[\d;]*m$/;
+const STRAY_ESC = /\x1b(?!\[[\d;]*m)/g;
+const LINE_END = /[\r\n]/g;
+// Controls but Tab, and the marks that would reorder or break the row.
+const UNPRINTABLE = /[\0-\x08\x0a-\x1f\x7f-\x9f\u2028-\u202e\u2066-\u2069]/g;
+const CONTROL_PICTURES = 0x2400;
+
+function picture(character: string): string {
+  const code = character.charCodeAt(0);
+  if (code < 0x20) return String.fromCharCode(CONTROL_PICTURES + code);
+  return code === 0x7f ? '\u2421' : '\ufffd';
+}
+
+/** Drops escapes and line endings, and draws other control characters as symbols. */
+export const toPlainText = (source: string): string =>
+  source.replace(ESCAPE, '').replace(LINE_END, '').replace(UNPRINTABLE, picture);
+
+function colourOf(className: string | null, rgb: string | null): string | null {
+  if (className === null) return null;
+  const isNamed = className !== 'ansi-truecolor' && !className.startsWith('ansi-palette');
+  return isNamed ? className.slice('ansi-'.length) : `rgb(${rgb})`;
+}
+
+/** The same text as `toPlainText`, cut wherever its style changes. */
+export function toSpans(source: string): Span[] {
+  const coloured = source
+    .replace(ESCAPE, (escape) => (COLOUR_ESCAPE.test(escape) ? escape : ''))
+    .replace(STRAY_ESC, picture);
+  const options = { remove_empty: true };
+  const named = Anser.ansiToJson(coloured, { ...options, use_classes: true });
+  // Anser gives a colour's name or its value, never both.
+  const valued = /[34]8;/.test(coloured) ? Anser.ansiToJson(coloured, options) : named;
+  return named
+    .map(({ content, fg, bg, decorations }, index) => ({
+      text: toPlainText(content),
+      color: colourOf(fg, valued[index]?.fg ?? null),
+      background: colourOf(bg, valued[index]?.bg ?? null),
+      bold: decorations.includes('bold'),
+      italic: decorations.includes('italic'),
+      underline: decorations.includes('underline'),
+    }))
+    .filter(({ text }) => text !== '');
+}

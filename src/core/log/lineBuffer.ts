@@ -1,0 +1,47 @@
+import type { LogLine } from './logLine';
+
+/** The share of the log that old errors may hold on to. */
+const ERROR_SHARE = 0.1;
+/** Trimming waits for this much excess, so that adding a line costs a constant on average. */
+const SLACK_SHARE = 0.125;
+
+export interface LineBuffer {
+  add(line: LogLine): void;
+  /** Oldest first, and at most `maxLines`. */
+  snapshot(): LogLine[];
+  clear(): void;
+}
+
+/** The newest lines, and before them the newest errors that those would have pushed out. */
+export function createLineBuffer(maxLines: () => number): LineBuffer {
+  let lines: LogLine[] = [];
+  let oldErrors: LogLine[] = [];
+  let trimAtLength = 0;
+
+  function trim(): void {
+    const limit = maxLines();
+    const errorLimit = Math.ceil(limit * ERROR_SHARE);
+    trimAtLength = limit * (1 + SLACK_SHARE);
+    let dropped = 0;
+    while (Math.min(oldErrors.length, errorLimit) + lines.length - dropped > limit) {
+      const line = lines[dropped++] as LogLine;
+      if (line.dir === 'error') oldErrors.push(line);
+    }
+    if (dropped > 0) lines = lines.slice(dropped);
+    if (oldErrors.length > errorLimit) oldErrors = oldErrors.slice(-errorLimit);
+  }
+
+  return {
+    add(line) {
+      if (lines.push(line) >= trimAtLength) trim();
+    },
+    snapshot() {
+      trim();
+      return oldErrors.concat(lines);
+    },
+    clear() {
+      lines = [];
+      oldErrors = [];
+    },
+  };
+}
