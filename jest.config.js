@@ -8,6 +8,7 @@ const typescript = {
       {
         tsconfig: {
           allowJs: true,
+          rootDir: '.',
           module: 'commonjs',
           target: 'es2022',
           jsx: 'react-jsx',
