@@ -14,11 +14,11 @@ export interface Span extends TextStyle {
   text: string;
 }
 
-// The three forms in ECMA-48: a control sequence, a control string, and a short escape.
-const ESCAPE = /\x1b(?:\[[0-?]*[ -/]*[@-~]|[\]PX^_][^\x07\x1b]*(?:\x07|\x1b\\)|[ -/]*[0-Z\\-~])/g;
+// The three forms in ECMA-48 (a control sequence, a control string, a short escape), or a stray ESC.
+const ESCAPE =
+  /\x1b(?:\[[0-?]*[ -/]*[@-~]|[\]PX^_][^\x07\x1b]*(?:\x07|\x1b\\)|(?![[\]PX^_])[ -/]*[0-~])?/g;
 const COLOUR_ESCAPE = /^\x1b\[[\d;]*m$/;
-const STRAY_ESC = /\x1b(?!\[[\d;]*m)/g;
-const LINE_END = /[\r\n]/g;
+const LINE_END = /^\r+|\r*\n?$/g;
 // Controls but Tab, and the marks that would reorder or break the row.
 const UNPRINTABLE = /[\0-\x08\x0a-\x1f\x7f-\x9f\u2028-\u202e\u2066-\u2069]/g;
 const CONTROL_PICTURES = 0x2400;
@@ -29,9 +29,15 @@ function picture(character: string): string {
   return code === 0x7f ? '\u2421' : '\ufffd';
 }
 
-/** Drops escapes and line endings, and draws other control characters as symbols. */
+const withoutEscape = (escape: string): string => (escape.length === 1 ? picture(escape) : '');
+
+/** Drops the line ending, and draws other control characters as symbols. */
+export const toVisibleText = (source: string): string =>
+  source.replace(LINE_END, '').replace(UNPRINTABLE, picture);
+
+/** As a terminal would show it: the same, less the escapes. */
 export const toPlainText = (source: string): string =>
-  source.replace(ESCAPE, '').replace(LINE_END, '').replace(UNPRINTABLE, picture);
+  toVisibleText(source.replace(ESCAPE, withoutEscape));
 
 function colourOf(className: string | null, rgb: string | null): string | null {
   if (className === null) return null;
@@ -40,17 +46,17 @@ function colourOf(className: string | null, rgb: string | null): string | null {
 }
 
 /** The same text as `toPlainText`, cut wherever its style changes. */
-export function toSpans(source: string): Span[] {
-  const coloured = source
-    .replace(ESCAPE, (escape) => (COLOUR_ESCAPE.test(escape) ? escape : ''))
-    .replace(STRAY_ESC, picture);
+export function toSpans(source: string, openingStyle = ''): Span[] {
+  const coloured = (openingStyle + source.replace(LINE_END, '')).replace(ESCAPE, (escape) =>
+    COLOUR_ESCAPE.test(escape) ? escape : withoutEscape(escape),
+  );
   const options = { remove_empty: true };
   const named = Anser.ansiToJson(coloured, { ...options, use_classes: true });
   // Anser gives a colour's name or its value, never both.
   const valued = /[34]8;/.test(coloured) ? Anser.ansiToJson(coloured, options) : named;
   return named
     .map(({ content, fg, bg, decorations }, index) => ({
-      text: toPlainText(content),
+      text: toVisibleText(content),
       color: colourOf(fg, valued[index]?.fg ?? null),
       background: colourOf(bg, valued[index]?.bg ?? null),
       bold: decorations.includes('bold'),

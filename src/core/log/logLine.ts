@@ -1,5 +1,5 @@
 import { decodeText, encodeText } from '../support/text';
-import { toPlainText } from './ansi';
+import { toPlainText, toSpans, toVisibleText, type Span } from './ansi';
 import type { LogDirection } from './trafficLog';
 
 /** One row of the log. It keeps what crossed the wire, and works out its text only when asked. */
@@ -35,13 +35,25 @@ export class LogLine {
   }
 
   /** Escapes and control characters included. */
-  get source(): string {
+  private get source(): string {
     if (typeof this.content === 'string') return this.content;
     return decodeText(this.content.subarray(0, this.content.length - this.unfinishedBytes));
   }
 
   get text(): string {
-    return (this.plainText ??= toPlainText(this.source));
+    return (this.plainText ??= (this.isFromDevice ? toPlainText : toVisibleText)(this.source));
+  }
+
+  /** The text in the device's colours. Null when it has none. */
+  get spans(): Span[] | null {
+    if (!this.isFromDevice) return null;
+    const { source, openingStyle } = this;
+    return openingStyle !== '' || source.includes('\x1b') ? toSpans(source, openingStyle) : null;
+  }
+
+  /** Only a device's escapes are obeyed. In anything else they are drawn. */
+  private get isFromDevice(): boolean {
+    return this.dir === 'in' || this.dir === 'udp-out';
   }
 
   /** What a search looks through. */

@@ -1,0 +1,37 @@
+import { showsAsHex } from './formatLine';
+import { parseHex } from './hex';
+import type { LogLine } from './logLine';
+import type { LogDirection } from './trafficLog';
+
+export interface LineFilter {
+  query: string;
+  /** None means all. */
+  directions: readonly LogDirection[];
+  isHex: boolean;
+}
+
+function holds(bytes: Uint8Array, wanted: Uint8Array): boolean {
+  const first = wanted[0] as number;
+  for (let at = bytes.indexOf(first); at >= 0; at = bytes.indexOf(first, at + 1)) {
+    let matched = 1;
+    while (matched < wanted.length && bytes[at + matched] === wanted[matched]) matched++;
+    if (matched === wanted.length) return true;
+  }
+  return false;
+}
+
+/** Plain text in any case. In the hex view, a query that reads as hex finds those bytes. */
+export function filterLines(
+  lines: readonly LogLine[],
+  { query, directions, isHex }: LineFilter,
+): readonly LogLine[] {
+  const directed =
+    directions.length === 0 ? lines : lines.filter(({ dir }) => directions.includes(dir));
+  if (query === '') return directed;
+  const hex = isHex ? parseHex(query) : null;
+  if (hex?.ok) {
+    return directed.filter((line) => showsAsHex(line, isHex) && holds(line.bytes, hex.value));
+  }
+  const folded = query.toLowerCase();
+  return directed.filter((line) => line.searchText.includes(folded) || line.peer?.includes(folded));
+}

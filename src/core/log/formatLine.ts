@@ -1,0 +1,26 @@
+import { formatHex } from './hex';
+import type { LogLine } from './logLine';
+
+export interface LineFormat {
+  isHex: boolean;
+  stamps: 'clock' | 'delta';
+}
+
+const pad = (value: number, length = 2): string => String(value).padStart(length, '0');
+
+/** Local time as `14:03:59.120`, or the gap since the line before as `+0.020`. */
+export function formatStamp({ atMs, deltaMs }: LogLine, stamps: LineFormat['stamps']): string {
+  // The wall clock can be set back.
+  if (stamps === 'delta') return `+${(Math.max(0, deltaMs) / 1000).toFixed(3)}`;
+  const at = new Date(atMs);
+  return `${pad(at.getHours())}:${pad(at.getMinutes())}:${pad(at.getSeconds())}.${pad(at.getMilliseconds(), 3)}`;
+}
+
+/** An error is the app's own sentence and no traffic, so it is never shown as hex. */
+export const showsAsHex = (line: LogLine, isHex: boolean): boolean => isHex && line.dir !== 'error';
+
+export function formatLine(line: LogLine, { isHex, stamps }: LineFormat): string {
+  const body = showsAsHex(line, isHex) ? formatHex(line.bytes) : line.text;
+  const peer = line.peer === null ? '' : `${line.peer} `;
+  return `${formatStamp(line, stamps)} ${line.dir} ${peer}${body}`;
+}
