@@ -1,0 +1,28 @@
+import * as v from 'valibot';
+import { ChannelSetupsSchema } from '../model/channelSetup';
+import { ServoGroupSchema } from '../model/group';
+import { ControlStateSchema, RemoteConfigSchema, SettingsSchema } from '../model/preferences';
+import { SavedCommandSchema } from '../model/savedCommand';
+import { SequenceSchema } from '../model/sequence';
+
+export const RIG_FORMAT = 'servo-terminal-rig';
+export const RIG_VERSION = 1;
+
+const allDiffer = (keys: readonly unknown[]): boolean => new Set(keys).size === keys.length;
+
+/** Everything that users store. */
+export const RigSchema = v.object({
+  settings: SettingsSchema,
+  // Whether the server runs, and for whom, is this device's own affair: no file can change it.
+  remote: v.omit(RemoteConfigSchema, ['enabled', 'paused', 'lastPeer']),
+  control: ControlStateSchema,
+  channels: ChannelSetupsSchema,
+  groups: v.pipe(
+    v.array(ServoGroupSchema),
+    v.check((groups) => allDiffer(groups.map(({ slot }) => slot)), 'two groups share a slot'),
+    v.check((groups) => allDiffer(groups.map(({ id }) => id)), 'two groups share an id'),
+  ),
+  savedCommands: v.array(SavedCommandSchema),
+  sequences: v.array(SequenceSchema),
+});
+export type Rig = v.InferOutput<typeof RigSchema>;

@@ -1,0 +1,57 @@
+import type { Rig } from '../../src/core/files/rig';
+import { defaultChannelSetup } from '../../src/core/model/channelSetup';
+
+/** A rig in which nothing is left at its default. */
+export const sampleRig = (): Rig => ({
+  settings: {
+    baud: 57600,
+    dataBits: 7,
+    parity: 'even',
+    stopBits: 2,
+    lineByDeviceKind: { '1a86:7523': { baud: 9600, dataBits: 8, parity: 'none', stopBits: 1 } },
+    board: 'torobot-24',
+    groupRun: 'pose',
+    lineEnding: 'lf',
+    autoConnect: false,
+    keepAwake: true,
+    maxLogLines: 500,
+  },
+  remote: { port: 6123, forwardReplies: false, approvedOnly: true, approvedHosts: ['127.0.0.1'] },
+  control: { timeMs: 250, live: true, channels: [{ channel: 1, enabled: true, pulseUs: 1234 }] },
+  channels: [
+    {
+      ...defaultChannelSetup(1),
+      name: 'Épaule "gauche" 🦾',
+      minUs: 800,
+      maxUs: 2200,
+      homeUs: 1400,
+      angleScale: { degreesAt500Us: -90.5, degreesAt2500Us: 90 },
+    },
+    { ...defaultChannelSetup(2), mirrors: 1, hidden: true },
+    { ...defaultChannelSetup(3), continuous: true },
+    { ...defaultChannelSetup(4), speedCapUsPerS: 400 },
+  ],
+  groups: [
+    {
+      id: 'group-a',
+      slot: 2,
+      name: 'Rest',
+      members: [{ channel: 1, pulseUs: 900 }],
+      timeMs: 300,
+      repeat: 2,
+      updatedAt: 11,
+    },
+  ],
+  savedCommands: [{ id: 'command-a', label: 'Version', text: 'VER', createdAt: 12 }],
+  sequences: [
+    {
+      id: 'sequence-a',
+      name: 'Pick',
+      createdAt: 13,
+      steps: [
+        { name: 'Reach', pose: { 1: 1000 }, moveMs: 500, holdMs: 100, easing: 'linear' },
+        { pose: { 1: 2000 }, moveMs: 2000, holdMs: 0, easing: 'ease-in-out' },
+      ],
+    },
+  ],
+});
