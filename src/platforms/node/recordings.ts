@@ -1,0 +1,53 @@
+import { mkdir, open, readdir, rm, stat } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import type { Files } from '../../ports/files';
+
+export interface Recordings extends Pick<
+  Files,
+  'createRecording' | 'listRecordings' | 'deleteRecording'
+> {
+  /** Throws unless `name` is a plain file name. */
+  pathOf(name: string): string;
+}
+
+const EXPLANATIONS: Record<string, string> = {
+  EEXIST: 'A recording with that name exists already',
+  ENOSPC: 'The disk is full',
+  EDQUOT: 'The disk is full',
+};
+
+function explain(error: NodeJS.ErrnoException): never {
+  throw new Error(EXPLANATIONS[error.code ?? ''] ?? error.message, { cause: error });
+}
+
+export function createRecordings(dataFolder: string): Recordings {
+  const folder = join(dataFolder, 'recordings');
+  const makeFolder = (): Promise<unknown> => mkdir(folder, { recursive: true }).catch(explain);
+
+  function pathOf(name: string): string {
+    if (/^\.*$/.test(name) || name !== basename(name)) {
+      throw new Error(`"${name}" is not a plain file name`);
+    }
+    return join(folder, name);
+  }
+
+  return {
+    pathOf,
+    async createRecording(name) {
+      await makeFolder();
+      const file = await open(pathOf(name), 'ax').catch(explain);
+      return {
+        append: (bytes) => file.appendFile(bytes).catch(explain),
+        close: () => file.close().catch(explain),
+      };
+    },
+    async listRecordings() {
+      await makeFolder();
+      const files = (await readdir(folder, { withFileTypes: true })).filter((one) => one.isFile());
+      return Promise.all(
+        files.map(async ({ name }) => ({ name, sizeBytes: (await stat(pathOf(name))).size })),
+      );
+    },
+    deleteRecording: async (name) => rm(pathOf(name), { force: true }),
+  };
+}

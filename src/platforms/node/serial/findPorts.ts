@@ -1,0 +1,82 @@
+import { readdir, realpath, stat } from 'node:fs/promises';
+import { SerialPort } from 'serialport';
+
+export interface FoundPort {
+  path: string;
+  /** Differs after a replug, where the system lets that be seen. */
+  identity: string;
+  manufacturer: string | null;
+  vendorId: number | null;
+  productId: number | null;
+}
+
+const IS_WINDOWS = process.platform === 'win32';
+const USB_NODE = /^(tty(USB|ACM|WCH|XRUSB)|tty\.)/;
+/** udev describes a device a moment after its node appears. */
+const SETTLE_MS = 3000;
+
+const CH34X_VENDOR_ID = 0x1a86;
+const CH34X_NAMES: Record<number, string> = { 0x7523: 'CH340', 0x7522: 'CH340K', 0x5523: 'CH341' };
+
+export const ch34xNameOf = ({ vendorId, productId }: FoundPort): string | null =>
+  (vendorId === CH34X_VENDOR_ID && CH34X_NAMES[productId ?? 0]) || null;
+
+async function identityOf(path: string): Promise<string | null> {
+  if (IS_WINDOWS) return path;
+  const stats = await stat(path).catch(() => null);
+  return stats && `${stats.rdev}:${stats.ino}:${stats.ctimeMs}`;
+}
+
+const hexNumber = (text: string | undefined): number | null => (text ? parseInt(text, 16) : null);
+
+/** Every port that the system lists. Rejects where it cannot, as on a Linux without udev. */
+export async function listSystemPorts(): Promise<FoundPort[]> {
+  return Promise.all(
+    (await SerialPort.list()).map(async ({ path, manufacturer, vendorId, productId }) => ({
+      path,
+      identity: (await identityOf(path)) ?? '',
+      manufacturer: manufacturer ?? null,
+      vendorId: hexNumber(vendorId),
+      productId: hexNumber(productId),
+    })),
+  );
+}
+
+/** Listing starts a process on Linux, which stalls the motion path, so it waits for /dev to change. */
+function createCachedLister(): () => Promise<FoundPort[]> {
+  let nodes = '';
+  let changedAtMs = -Infinity;
+  let ports: FoundPort[] = [];
+
+  return async () => {
+    if (IS_WINDOWS) return listSystemPorts().catch(() => []);
+    const names = (await readdir('/dev')).filter((name) => USB_NODE.test(name));
+    const nodesNow = (await Promise.all(names.map((name) => identityOf(`/dev/${name}`)))).join();
+    const isSettling =
+      performance.now() - changedAtMs < SETTLE_MS &&
+      ports.filter(({ vendorId }) => vendorId !== null).length < names.length;
+    if (nodesNow !== nodes) changedAtMs = performance.now();
+    if (nodesNow !== nodes || isSettling) ports = await listSystemPorts().catch(() => []);
+    nodes = nodesNow;
+    return ports;
+  };
+}
+
+/** Finds the port at `namedPath` alone, or else every USB serial port. */
+export function createPortFinder(namedPath?: string): () => Promise<FoundPort[]> {
+  const list = createCachedLister();
+  if (namedPath === undefined) {
+    return async () => (await list()).filter(({ vendorId }) => vendorId !== null);
+  }
+
+  return async () => {
+    const identity = await identityOf(namedPath);
+    if (identity === null) return [];
+    const target = await realpath(namedPath).catch(() => namedPath);
+    // No pseudo-terminal is ever listed, but Windows has only its list to go by.
+    const listed = (await list()).find(({ path }) => path.toUpperCase() === target.toUpperCase());
+    if (IS_WINDOWS && !listed) return [];
+    const unlisted = { manufacturer: null, vendorId: null, productId: null };
+    return [{ ...(listed ?? unlisted), path: namedPath, identity }];
+  };
+}

@@ -1,0 +1,122 @@
+import {
+  WRITE_TIMEOUT_MS,
+  type LineSettings,
+  type SerialLink,
+  type SerialListener,
+  type Signals,
+} from '../../../ports/serial';
+import { messageOf } from '../../shared/messageOf';
+import { openPort, setSignals } from './openPort';
+import { createTransfer, type Port } from './transfer';
+
+export interface NodeSerialListener extends SerialListener {
+  /** Reading waits for what this returns, so that a slow consumer holds the device back. */
+  whenReady?(): Promise<void> | null;
+}
+
+const framingOf = ({ dataBits, parity, stopBits }: LineSettings): string =>
+  `${dataBits} ${parity} ${stopBits}`;
+
+export async function openLink(
+  path: string,
+  initialSettings: LineSettings,
+  listener: NodeSerialListener,
+): Promise<SerialLink> {
+  let settings = initialSettings;
+  let signals: Signals = { dtr: false, rts: false, break: false };
+  let port = await openPort(path, settings, signals);
+  let transfer = createTransfer(port);
+  /** Changes of settings and signals. They run in turn, and writes wait for them. */
+  let adjusting: Promise<void> | null = null;
+  let closed: Promise<void> | null = null;
+
+  function close(): Promise<void> {
+    // Closing rejects only where the port has gone already.
+    return (closed ??= (adjusting?.then(() => port.close()) ?? port.close()).catch(() => {}));
+  }
+
+  function lose(cause: 'detached' | 'error', message: string): void {
+    if (closed) return;
+    void close();
+    listener.onLost(cause, message);
+  }
+
+  async function readUntilGone(from: Port): Promise<void> {
+    const { read } = transfer;
+    for (;;) {
+      const bytes = await read().catch(() => null);
+      if (closed || !from.isOpen) return;
+      if (!bytes) return lose('detached', `${path} was unplugged`);
+      listener.onData(bytes);
+      await listener.whenReady?.();
+    }
+  }
+
+  async function write(bytes: Uint8Array): Promise<void> {
+    while (adjusting) await adjusting;
+    if (closed) throw new Error('The port is closed');
+    let isLate = false;
+    const remainder = transfer.write(bytes, () => !isLate);
+    if (!remainder) return;
+
+    await new Promise<void>((resolve, reject) => {
+      const timer = setTimeout(() => {
+        isLate = true;
+        // What the driver still holds would be stale motion by the time it left.
+        port.flush().catch(() => {});
+        reject(new Error(`The device took no data for ${WRITE_TIMEOUT_MS} ms`));
+      }, WRITE_TIMEOUT_MS);
+      remainder.then(resolve, reject).finally(() => clearTimeout(timer));
+    });
+  }
+
+  function adjust(change: () => Promise<void>): Promise<void> {
+    const result = (adjusting ?? Promise.resolve()).then(() => {
+      if (closed) throw new Error('The port is closed');
+      return change();
+    });
+    const done = (): void => {
+      if (adjusting === turn) adjusting = null;
+    };
+    const turn = result.then(done, done);
+    adjusting = turn;
+    return result;
+  }
+
+  /** The binding can change only the baud rate of an open port. */
+  async function reopen(next: LineSettings): Promise<void> {
+    await port.close();
+    try {
+      port = await openPort(path, next, signals);
+    } finally {
+      if (!port.isOpen) {
+        port = await openPort(path, settings, signals).catch((error: unknown) => {
+          lose('error', messageOf(error));
+          throw error;
+        });
+      }
+      transfer = createTransfer(port);
+      void readUntilGone(port);
+    }
+  }
+
+  void readUntilGone(port);
+
+  return {
+    write,
+    configure: (next) =>
+      adjust(async () => {
+        // Either change discards what the driver holds, which would cut a line.
+        await port.drain();
+        if (framingOf(next) !== framingOf(settings)) await reopen(next);
+        else if (next.baud !== settings.baud) await port.update({ baudRate: next.baud });
+        settings = next;
+      }),
+    setSignals: (next) =>
+      adjust(async () => {
+        await setSignals(port, next);
+        signals = next;
+      }),
+    close,
+  };
+}

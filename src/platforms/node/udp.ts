@@ -1,0 +1,59 @@
+import { createSocket } from 'node:dgram';
+import { once } from 'node:events';
+import type { Udp, UdpFault } from '../../ports/udp';
+
+export const ALL_ADDRESSES = '0.0.0.0';
+
+function faultOf({ code, message }: NodeJS.ErrnoException): UdpFault {
+  if (code === 'EADDRINUSE') return { code, message };
+  const lacksNetwork = code === 'ENETDOWN' || code === 'EADDRNOTAVAIL';
+  return { code: lacksNetwork ? 'ENETDOWN' : 'EOTHER', message };
+}
+
+export function createNodeUdp(listenHost = ALL_ADDRESSES): Udp {
+  return {
+    async bind(port, listener) {
+      const socket = createSocket('udp4');
+      try {
+        await once(socket.bind(port, listenHost), 'listening');
+      } catch (error) {
+        socket.close();
+        return { fault: faultOf(error as NodeJS.ErrnoException) };
+      }
+
+      let closed: Promise<void> | null = null;
+      const close = (): Promise<void> =>
+        // `send` takes a tick to reach the system, and a last answer should still leave.
+        (closed ??= new Promise((resolve) => setImmediate(() => socket.close(resolve))));
+
+      socket.on('message', (bytes, sender) => {
+        if (!closed) listener.onDatagram({ host: sender.address, port: sender.port, bytes });
+      });
+      socket.on('error', (error) => {
+        if (closed) return;
+        void close();
+        listener.onLost(faultOf(error));
+      });
+
+      const reportSend = (error: Error | null): void => {
+        if (error) listener.onSendFailed(error.message);
+      };
+
+      return {
+        socket: {
+          boundHost: listenHost,
+          send(peer, bytes) {
+            if (closed) return;
+            try {
+              socket.send(bytes, peer.port, peer.host, reportSend);
+            } catch (error) {
+              // A datagram can name source port 0, and dgram throws on an answer to it.
+              reportSend(error as Error);
+            }
+          },
+          close,
+        },
+      };
+    },
+  };
+}
