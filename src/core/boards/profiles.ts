@@ -34,6 +34,8 @@ export interface BoardProfile {
     requiresCount: boolean;
     /** Several programs can be named in one line. */
     chains: boolean;
+    /** Ends a running program, where the stop command does not. */
+    stop?: string;
   };
   /** A `{channel}` makes it one line for each channel in use. */
   stopCommand: string;
@@ -101,7 +103,13 @@ export const BOARD_PROFILES: Record<BoardName, BoardProfile> = {
     requiresTime: false,
     queuesMoves: false,
     programs: { min: 0, max: 127 },
-    programCommand: { each: 'PL0SQ{group}ONCE', count: null, requiresCount: false, chains: false },
+    programCommand: {
+      each: 'PL0SQ{group}ONCE',
+      count: null,
+      requiresCount: false,
+      chains: false,
+      stop: 'PL0',
+    },
     stopCommand: 'STOP{channel}',
     replies: { moveDone: null, programDone: null },
   },

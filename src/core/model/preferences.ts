@@ -21,7 +21,7 @@ export const LogLinesSchema = wholeNumber('log lines', LOG_LINES_RANGE);
 export const UdpPortSchema = wholeNumber('port', UDP_PORT_RANGE);
 export const HostSchema = v.pipe(v.string(), v.ipv4('that is not an IPv4 address'));
 
-const LineSettingsSchema = v.object({
+export const LineSettingsSchema = v.object({
   baud: v.optional(BaudSchema, 115200),
   dataBits: v.optional(v.picklist(DATA_BITS), 8),
   parity: v.optional(v.picklist(PARITIES), 'none'),
@@ -33,6 +33,8 @@ export const SettingsSchema = v.object({
   ...LineSettingsSchema.entries,
   /** The line settings last used with each kind of device. */
   lineByDeviceKind: v.optional(v.record(v.string(), LineSettingsSchema), () => ({})),
+  /** They were changed with no device connected, so the next device takes them. */
+  lineUnclaimed: v.optional(v.boolean(), false),
   board: v.optional(v.picklist(BOARD_NAMES), 'standard'),
   /** Null until the user has been asked. */
   groupRun: v.optional(v.nullable(v.picklist(GROUP_RUN_MODES)), null),

@@ -1,0 +1,112 @@
+import { isContinuous, neutralTargets, type Rig } from '../channels/rig';
+import type { Move } from '../commands/command';
+import { formatMove, formatStop, LINE_END } from '../commands/formatCommand';
+import { PULSE_RANGE_US, type Pose } from '../model/pose';
+import { createPositions, type Positions } from './positions';
+
+/** About how long a servo takes over its whole range, for a move with no T. */
+const FULL_SPEED_MS = 500;
+
+/** What the board must be doing, going by what has been written to it. */
+export interface BoardModel {
+  positions: Positions;
+  /** The last target written for each channel since the device was connected. */
+  commandedPose(): Pose;
+  /** When the last move ends. Never, while a wheel turns or a stored program runs. */
+  restsAtMs(): number;
+  /** When a board that queues moves can start the next. */
+  readyAtMs(): number;
+  noteMove(move: Move, landsAtMs: number): void;
+  noteProgram(): void;
+  noteProgramDone(): void;
+  /** Text that may have moved anything. */
+  noteUnknownText(): void;
+  noteStop(landsAtMs: number): void;
+  reset(): void;
+  /** The stop command, then the neutral pulses, each with its line ending. */
+  stopLines(nowMs: number, options?: { everyChannel: boolean }): string[];
+}
+
+export const neutralMove = (rig: Rig): Move => ({
+  targets: neutralTargets(rig),
+  timeMs: rig.profile.timeRangeMs.min,
+});
+
+export function createBoardModel(rig: () => Rig): BoardModel {
+  const positions = createPositions();
+  const turningChannels = new Set<number>();
+  let commanded: Record<number, number> = {};
+  let movesEndMs = -Infinity;
+  let readyAtMs = -Infinity;
+  let programRunning = false;
+  /** Something may have moved channels that were never commanded. */
+  let unaccounted = false;
+
+  function noteUnknownText(): void {
+    unaccounted = true;
+    positions.forget();
+  }
+
+  function settle(): void {
+    turningChannels.clear();
+    movesEndMs = readyAtMs = -Infinity;
+    programRunning = false;
+  }
+
+  return {
+    positions,
+    commandedPose: () => ({ ...commanded }),
+    restsAtMs: () => (programRunning || turningChannels.size > 0 ? Infinity : movesEndMs),
+    readyAtMs: () => readyAtMs,
+
+    noteMove({ targets, timeMs }, landsAtMs) {
+      const { channels, profile } = rig();
+      const startMs = Math.max(landsAtMs, readyAtMs);
+      if (profile.queuesMoves) readyAtMs = startMs + (timeMs ?? 0);
+      movesEndMs = Math.max(movesEndMs, startMs + (timeMs ?? FULL_SPEED_MS));
+      for (const target of targets) {
+        const found = channels.get(target.channel);
+        positions.begin(target, found?.rangeUs ?? PULSE_RANGE_US, startMs, timeMs ?? 0);
+        commanded[target.channel] = target.pulseUs;
+        if (!found || !isContinuous(found)) continue;
+        if (target.pulseUs === found.setup.homeUs) turningChannels.delete(target.channel);
+        else turningChannels.add(target.channel);
+      }
+    },
+
+    noteProgram() {
+      programRunning = true;
+      noteUnknownText();
+    },
+    noteProgramDone: () => void (programRunning = false),
+    noteUnknownText,
+
+    noteStop(landsAtMs) {
+      positions.freeze(landsAtMs);
+      settle();
+    },
+
+    reset() {
+      settle();
+      positions.forget();
+      commanded = {};
+      unaccounted = false;
+    },
+
+    stopLines(nowMs, options) {
+      const { channels, profile } = rig();
+      const all = [...channels.keys()];
+      const used = all.filter((channel) => channel in commanded);
+      const halted = options?.everyChannel || unaccounted || used.length === 0 ? all : used;
+      const urgency = (channel: number): number => (positions.isMoving(channel, nowMs) ? 0 : 1);
+      const lines = formatStop(
+        profile,
+        halted.sort((a, b) => urgency(a) - urgency(b)),
+      );
+      if (programRunning && profile.programCommand.stop) lines.unshift(profile.programCommand.stop);
+      const neutral = neutralMove(rig());
+      if (neutral.targets.length > 0) lines.push(formatMove(neutral));
+      return lines.map((line) => line + LINE_END);
+    },
+  };
+}

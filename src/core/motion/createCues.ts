@@ -1,0 +1,55 @@
+import type { Cancel } from '../../ports/cancel';
+import type { Clock } from '../../ports/clock';
+import type { ChannelMask } from './channelMask';
+import type { Motion } from './createMotion';
+
+/** Later than this, a run carries on from now: catching up would rush the machine. */
+export const MAX_LATE_MS = 200;
+const MAX_QUEUED_CUES = 2;
+const RECHECK_MS = 5;
+
+/** Does one cue's work and returns the time until the next, or null after the last. */
+export type Cue = (deadlineMs: number) => number | null;
+
+/** Runs loops and sequences on absolute deadlines, so that lateness never adds up. */
+export interface Cues {
+  /** Runs the first cue inside the call. */
+  run(mask: ChannelMask, cue: Cue): Cancel;
+  isRunning(): boolean;
+}
+
+export function createCues(clock: Clock, motion: Motion, onChange: () => void): Cues {
+  const runs = new Set<object>();
+
+  function run(mask: ChannelMask, cue: Cue): Cancel {
+    const token = {};
+    let cancelTimer: Cancel | undefined;
+
+    function end(): void {
+      cancelTimer?.();
+      if (runs.delete(token)) onChange();
+    }
+
+    function play(deadlineMs: number): void {
+      const delayMs = cue(deadlineMs);
+      if (delayMs === null) end();
+      else if (runs.has(token)) wait(deadlineMs + delayMs);
+    }
+
+    function wait(deadlineMs: number): void {
+      cancelTimer = clock.at(deadlineMs, () => {
+        const nowMs = clock.nowMs();
+        // Cues are never thinned, so a wire that cannot keep up slows them down.
+        if (motion.queuedCues(mask) >= MAX_QUEUED_CUES) wait(nowMs + RECHECK_MS);
+        else play(nowMs - deadlineMs > MAX_LATE_MS ? nowMs : deadlineMs);
+      });
+    }
+
+    runs.add(token);
+    play(clock.nowMs());
+    onChange();
+    return end;
+  }
+
+  return { run, isRunning: () => runs.size > 0 };
+}

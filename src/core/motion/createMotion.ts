@@ -1,0 +1,259 @@
+import type { Atom } from 'jotai/vanilla';
+import mitt, { type Emitter } from 'mitt';
+import type { Clock } from '../../ports/clock';
+import type { Channels } from '../channels/createChannels';
+import { resolveTargets } from '../channels/rig';
+import type { Move } from '../commands/command';
+import { formatMove, LINE_END } from '../commands/formatCommand';
+import { NO_DEVICE, type Connection } from '../connection/createConnection';
+import { byteTimeMs } from '../connection/lineSettings';
+import type { TrafficLog } from '../log/trafficLog';
+import type { Target } from '../model/pose';
+import type { Settings } from '../model/preferences';
+import type { Preference } from '../stored/preference';
+import { DONE, refuse, type Result } from '../support/result';
+import type { Store } from '../support/store';
+import { createBoardModel, type BoardModel } from './boardModel';
+import { maskOf, type ChannelMask } from './channelMask';
+import { createClaims, type Claim, type Claims } from './claims';
+import { createQueue, type QueuedMove, type Source, type Stream } from './queue';
+import { readRawAsMove } from './readRawAsMove';
+import { createSender } from './sender';
+import { BACKLOG_LIMIT_MS, createStreamWatch } from './streamWatch';
+import { createWire, pieceLength, SPOIL_LINE } from './wire';
+import { createWireMeter, type WireStatus } from './wireMeter';
+
+export const MAX_QUEUED_LINES = 1000;
+/** A servo command that would wait longer than this is refused. */
+export const MAX_BACKLOG_MS = 30_000;
+export const MAX_RAW_BYTES = 65_536;
+/** Raw text is never thinned, so it may fill the queue for far longer. */
+const MAX_RAW_BACKLOG_MS = 300_000;
+const QUEUE_FULL = refuse('the queue is full: send more slowly or raise the baud rate');
+
+export interface MoveOptions extends Pick<QueuedMove, 'urgent'> {
+  /** For calibration, which has to look beyond the stored limits to widen them. */
+  pastLimits?: boolean;
+  source?: Source;
+  /** The Terminal's choice. Everything else ends in CR LF. */
+  ending?: string;
+  /** The loop or sequence that this move belongs to, which it must not end. */
+  claim?: Claim;
+}
+
+type MotionEvents = {
+  accepted: { source: Source; targets: readonly Target[] };
+  /** Just before servos are set going. */
+  starting: void;
+  written: { move: Move; targets: readonly Target[] };
+  /** The driver took a write. */
+  progressed: void;
+  /** The wire is free and the queue is empty. */
+  idle: void;
+  /** Stop, a lost device or a new rig: whatever was waiting is gone. */
+  halted: void;
+};
+
+/** The one way to the serial port: limits, then the queue, then pacing by wire time. */
+export interface Motion {
+  events: Emitter<MotionEvents>;
+  board: BoardModel;
+  claims: Claims;
+  wireStatusAtom: Atom<WireStatus>;
+  wireStatus(): WireStatus;
+  /** The wire time of this move's line. */
+  wireTimeMs(move: Move): number;
+  move(move: Move, options?: MoveOptions): Result;
+  /** Starts programs stored in the board, which escape the limits. */
+  program(line: string, ending?: string): Result;
+  /** Bytes as they are, never thinned. They escape the limits. */
+  raw(bytes: Uint8Array): Result;
+  /** Ends everything and writes the board's stop command next. */
+  stop(): Result;
+  queuedCues(mask: ChannelMask): number;
+  /** Lines are waiting that will need the clock for a while yet. */
+  isBacklogged(): boolean;
+  /** What `stop` would write, for a host that outlives the core. */
+  stopText(): string;
+  /** Resolves when all is written, or the device is gone. */
+  drained(): Promise<void>;
+}
+
+interface Dependencies {
+  clock: Clock;
+  store: Store;
+  log: TrafficLog;
+  connection: Connection;
+  channels: Channels;
+  settings: Preference<Settings>;
+}
+
+export function createMotion(dependencies: Dependencies): Motion {
+  const { clock, store, log, connection, channels, settings } = dependencies;
+  const { rig } = channels;
+  const events = mitt<MotionEvents>();
+  const byteMs = (): number => byteTimeMs(settings.get());
+  const board = createBoardModel(rig);
+  const claims = createClaims();
+  const queue = createQueue(LINE_END);
+  const outruns = { slider: createStreamWatch(), udp: createStreamWatch() };
+  const thinned = new Set<Stream>();
+
+  const wire = createWire({
+    connection,
+    clock,
+    log,
+    byteMs,
+    onWritten() {
+      meter.noteTraffic();
+      events.emit('progressed');
+      sender.pump();
+    },
+  });
+  const sender = createSender({
+    clock,
+    wire,
+    queue,
+    board,
+    rig,
+    byteMs,
+    onMotion: () => events.emit('starting'),
+    onMoveWritten: (move, targets) => events.emit('written', { move, targets }),
+    onIdle() {
+      if (clock.nowMs() >= board.readyAtMs()) thinned.clear();
+      events.emit('idle');
+    },
+  });
+  const lagMs = (): number =>
+    Math.max(0, Math.max(wire.freeAtMs(), board.readyAtMs()) - clock.nowMs()) + queue.backlogMs();
+  const meter = createWireMeter({
+    clock,
+    store,
+    lagMs,
+    busyTotalMs: wire.busyTotalMs,
+    baud: () => settings.get().baud,
+  });
+
+  const wireTimeMs = (move: Move): number => (formatMove(move).length + LINE_END.length) * byteMs();
+  const isFull = (): boolean =>
+    queue.length() >= MAX_QUEUED_LINES || queue.backlogMs() > MAX_BACKLOG_MS;
+
+  function isThinned(stream: Stream): boolean {
+    // On a board that finishes each move first, every older slider position is pure delay.
+    const outrun =
+      outruns[stream](clock.nowMs(), lagMs()) || (stream === 'slider' && rig().profile.queuesMoves);
+    if (outrun && !thinned.has(stream)) {
+      thinned.add(stream);
+      meter.noteReplaced(queue.thin(stream));
+    }
+    return thinned.has(stream);
+  }
+
+  function enqueue(move: QueuedMove): Result {
+    const { source, timeMs } = move;
+    const costMs = Math.max(wireTimeMs(move), rig().profile.queuesMoves ? (timeMs ?? 0) : 0);
+    const thins = (source === 'slider' || source === 'udp') && isThinned(source);
+    if (isFull() && !move.urgent) return QUEUE_FULL;
+    if (!thins) queue.push(move, costMs);
+    else if (queue.pushNewest({ ...move, source }, costMs)) meter.noteReplaced(1);
+    return DONE;
+  }
+
+  function halt(): void {
+    thinned.clear();
+    claims.end();
+    events.emit('halted');
+  }
+
+  connection.events.on('closed', () => {
+    sender.clear();
+    board.reset();
+    halt();
+  });
+
+  // What waits was checked against the old limits, or written for another board.
+  store.sub(channels.rigAtom, () => {
+    if (queue.length() === 0 && !sender.hasRemainders()) return;
+    log.note('error', 'Stopped: the board or its channels were changed while moves were waiting');
+    stop();
+  });
+
+  function stop(): Result {
+    halt();
+    if (!connection.isConnected()) return NO_DEVICE;
+    sender.stop();
+    return DONE;
+  }
+
+  return {
+    events,
+    board,
+    claims,
+    wireStatusAtom: meter.statusAtom,
+    wireStatus: meter.status,
+    wireTimeMs,
+    stop,
+
+    move({ targets: named, timeMs }, options = {}) {
+      const { source = 'single', ending = LINE_END, urgent, claim } = options;
+      const resolved = resolveTargets(rig(), named, options);
+      if (!resolved.ok) return resolved;
+      if (!connection.isConnected()) return NO_DEVICE;
+      const targets = resolved.value;
+      const queued = enqueue({ kind: 'move', source, targets, timeMs, ending, urgent });
+      if (!queued.ok) return queued;
+      claims.end(maskOf(targets), claim);
+      events.emit('accepted', { source, targets });
+      sender.pump();
+      return DONE;
+    },
+
+    program(line, ending = LINE_END) {
+      if (!connection.isConnected()) return NO_DEVICE;
+      if (isFull()) return QUEUE_FULL;
+      queue.push({ kind: 'program', line, ending }, (line.length + ending.length) * byteMs());
+      sender.pump();
+      return DONE;
+    },
+
+    raw(bytes) {
+      if (!connection.isConnected()) return NO_DEVICE;
+      if (bytes.length > MAX_RAW_BYTES) return refuse(`text is over ${MAX_RAW_BYTES} bytes`);
+      if (queue.backlogMs() + bytes.length * byteMs() > MAX_RAW_BACKLOG_MS) return QUEUE_FULL;
+      if (queue.length() >= MAX_QUEUED_LINES) return QUEUE_FULL;
+      const move = readRawAsMove(bytes, rig().profile);
+      const length = pieceLength(byteMs());
+      for (let start = 0; start < bytes.length; start += length) {
+        const piece = bytes.subarray(start, start + length);
+        const readsAs = start + length >= bytes.length ? move : null;
+        queue.push({ kind: 'raw', bytes: piece, readsAs }, piece.length * byteMs());
+      }
+      if (move) {
+        claims.end(maskOf(move.targets));
+        events.emit('accepted', { source: 'single', targets: move.targets });
+      }
+      sender.pump();
+      return DONE;
+    },
+
+    queuedCues: (mask) => queue.countTouching(mask, 'cue'),
+    isBacklogged: () => queue.backlogMs() > BACKLOG_LIMIT_MS || sender.hasRemainders(),
+
+    stopText: () =>
+      (wire.unfinishedLine() ? SPOIL_LINE : '') +
+      board.stopLines(clock.nowMs(), { everyChannel: true }).join(''),
+
+    drained: () =>
+      new Promise((resolve) => {
+        if (!connection.isConnected()) return resolve();
+        const finish = (): void => {
+          events.off('idle', finish);
+          connection.events.off('closed', finish);
+          resolve();
+        };
+        events.on('idle', finish);
+        connection.events.on('closed', finish);
+        sender.pump();
+      }),
+  };
+}

@@ -1,0 +1,186 @@
+import type { Cancel } from '../../ports/cancel';
+import type { Clock } from '../../ports/clock';
+import type { Rig } from '../channels/rig';
+import type { Move } from '../commands/command';
+import { formatMove, LINE_END } from '../commands/formatCommand';
+import type { Target } from '../model/pose';
+import { neutralMove, type BoardModel } from './boardModel';
+import { bitOf, maskOf } from './channelMask';
+import type { Item, Queue, QueuedMove } from './queue';
+import { fitMove } from './speedCap';
+import type { Wire } from './wire';
+
+/** The rest of a move that was too long for one line. */
+interface Remainder {
+  move: QueuedMove;
+  dueMs: number;
+}
+
+/** Decides what goes on the wire next, and when: Stop, then remainders, then the queue. */
+export interface Sender {
+  /** Writes what is due. Call it whenever something may have become so. */
+  pump(): void;
+  stop(): void;
+  /** Forgets everything unwritten, a Stop included. */
+  clear(): void;
+  hasRemainders(): boolean;
+}
+
+interface Dependencies {
+  clock: Clock;
+  wire: Wire;
+  queue: Queue;
+  board: BoardModel;
+  rig(): Rig;
+  byteMs(): number;
+  /** Just before servos are set going. */
+  onMotion(): void;
+  /** `targets` are where the servos will end up; `written` may go only part of the way. */
+  onMoveWritten(written: Move, targets: readonly Target[]): void;
+  onIdle(): void;
+}
+
+export function createSender(dependencies: Dependencies): Sender {
+  const { clock, wire, queue, board, rig, byteMs, onMotion, onMoveWritten, onIdle } = dependencies;
+  let stopLines: string[] = [];
+  let stopCrossedAtMs = -Infinity;
+  let remainders: Remainder[] = [];
+  let wake: { atMs: number; cancel: Cancel } | null = null;
+
+  function wakeAt(atMs: number): void {
+    if (wake?.atMs === atMs) return;
+    wake?.cancel();
+    const cancel = clock.at(atMs, () => {
+      wake = null;
+      pump();
+    });
+    wake = { atMs, cancel };
+  }
+
+  function noteMove(written: Move, targets: readonly Target[]): void {
+    if (remainders.length > 0) {
+      const mask = maskOf(targets);
+      for (const { move } of remainders) {
+        move.targets = move.targets.filter(({ channel }) => !(mask & bitOf(channel)));
+      }
+      remainders = remainders.filter(({ move }) => move.targets.length > 0);
+    }
+    board.noteMove(written, wire.freeAtMs());
+    onMoveWritten(written, targets);
+  }
+
+  function writeMove(move: QueuedMove, nowMs: number): void {
+    // A board that queues moves starts this one where the last ends.
+    const startMs = Math.max(nowMs, board.readyAtMs());
+    const { now, restMs } = move.urgent
+      ? { now: move, restMs: 0 }
+      : fitMove(rig(), board.positions, move, startMs);
+    onMotion();
+    wire.sendLine(formatMove(now) + move.ending);
+    noteMove(now, move.targets);
+    if (restMs === 0) return;
+    const dueMs = rig().profile.queuesMoves ? nowMs : nowMs + (now.timeMs ?? 0);
+    remainders.push({ move: { ...move, timeMs: restMs }, dueMs });
+    remainders.sort((a, b) => a.dueMs - b.dueMs);
+  }
+
+  /** A board that runs one move at a time can play two sequences only from shared lines. */
+  function withOtherCues(move: QueuedMove): QueuedMove {
+    const next = queue.peek();
+    if (next?.kind !== 'move' || next.source !== 'cue') return move;
+    if (maskOf(move.targets) & maskOf(next.targets)) return move;
+    queue.shift(next);
+    const timeMs = Math.max(move.timeMs ?? 0, next.timeMs ?? 0);
+    return withOtherCues({ ...move, targets: [...move.targets, ...next.targets], timeMs });
+  }
+
+  function write(item: Item, nowMs: number): void {
+    if (item.kind === 'move') {
+      const shares = item.source === 'cue' && rig().profile.queuesMoves;
+      writeMove(shares ? withOtherCues(item) : item, nowMs);
+    } else if (item.kind === 'program') {
+      board.noteProgram();
+      onMotion();
+      wire.sendLine(item.line + item.ending);
+    } else if (item.readsAs) {
+      onMotion();
+      wire.sendRaw(item.bytes);
+      noteMove(item.readsAs, item.readsAs.targets);
+    } else {
+      wire.sendRaw(item.bytes);
+      board.noteUnknownText();
+    }
+  }
+
+  function writeStopLine(line: string): void {
+    wire.sendLine(line, { pauseAfter: stopLines.length > 0 });
+    stopCrossedAtMs = wire.freeAtMs();
+    board.noteStop(stopCrossedAtMs);
+    const neutral = neutralMove(rig());
+    if (stopLines.length === 0 && neutral.targets.length > 0) noteMove(neutral, neutral.targets);
+  }
+
+  /** Timed so that the line's last byte lands as a board that queues moves finishes the last. */
+  function readyForMs(item: Item): number {
+    if (item.kind === 'raw' || !rig().profile.queuesMoves) return -Infinity;
+    const line = item.kind === 'move' ? formatMove(item) : item.line;
+    return board.readyAtMs() - (line.length + LINE_END.length) * byteMs();
+  }
+
+  function pump(): void {
+    if (wire.isWriting()) return;
+    const nowMs = clock.nowMs();
+    if (nowMs < wire.freeAtMs()) return wakeAt(wire.freeAtMs());
+    if (stopLines.length > 0) return continueStop();
+
+    const [remainder] = remainders;
+    const due = remainder && remainder.dueMs <= nowMs ? remainder.move : undefined;
+    const item = due ?? queue.peek();
+    if (!item) {
+      if (remainder) wakeAt(remainder.dueMs);
+      return onIdle();
+    }
+    const readyMs = readyForMs(item);
+    if (nowMs < readyMs) return wakeAt(readyMs);
+
+    // Raw text may continue raw text. Nothing else joins an unfinished line.
+    const unfinished = wire.unfinishedLine();
+    if (unfinished === 'cut' || (unfinished && item.kind !== 'raw')) return wire.spoilLine();
+
+    if (due) remainders.shift();
+    else queue.shift(item);
+    write(item, nowMs);
+  }
+
+  function continueStop(): void {
+    if (wire.unfinishedLine()) wire.spoilLine();
+    else writeStopLine(stopLines.shift() as string);
+  }
+
+  function clear(): void {
+    queue.clear();
+    remainders = [];
+  }
+
+  const isStopping = (): boolean => stopLines.length > 0 || clock.nowMs() < stopCrossedAtMs;
+
+  return {
+    pump,
+    stop() {
+      clear();
+      // Nothing has been written since the Stop that is on its way, and a flood must not pile up.
+      if (isStopping()) return;
+      stopLines = board.stopLines(clock.nowMs());
+      // The driver holds one line at most, so Stop can go straight in behind it.
+      if (!wire.isWriting()) continueStop();
+    },
+    clear() {
+      clear();
+      stopLines = [];
+      stopCrossedAtMs = -Infinity;
+      wake?.cancel();
+      wake = null;
+    },
+    hasRemainders: () => remainders.length > 0,
+  };
+}
