@@ -1,0 +1,173 @@
+import { memo, useRef, useState, type KeyboardEvent, type ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { PlainView } from '../basics/PlainView';
+import { commitPendingEdit } from '../fields/pendingEdit';
+import { fractionOf, snap, stepBy, valueAfterKey } from './sliderScale';
+import { useSideDrag } from './useSideDrag';
+
+export interface SliderProps {
+  /** The accessible name. A slider draws no words of its own. */
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  step?: number;
+  /** What a screen reader says for the value, such as "1500 microseconds". */
+  valueText?: string;
+  /** Where the fill starts and a tick is drawn. The left end if not given. */
+  origin?: number;
+  /** Draws the thumb hollow: the value is a guess. */
+  uncertain?: boolean;
+  disabled?: boolean;
+  onChange(value: number): void;
+  /** After a drag that changed the value, and after each key. */
+  onChangeEnd?(value: number): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+const THUMB_DP = 24;
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** Moves by as much as the finger does, from wherever it lands: no touch makes it jump. */
+export function Slider(props: SliderProps): ReactElement {
+  const { label, value, min, max, step = 1, origin, disabled, onChange, onChangeEnd } = props;
+  const scale = { min, max, step };
+  const travelDp = useRef(0);
+  const drag = useRef({ from: value, last: value });
+  const [held, setHeld] = useState(false);
+
+  const dragHandlers = useSideDrag({
+    onStart: () => {
+      drag.current = { from: value, last: value };
+      commitPendingEdit();
+      setHeld(true);
+    },
+    onMove: (distanceDp) => {
+      if (travelDp.current <= 0) return;
+      const { from, last } = drag.current;
+      const change = (distanceDp / travelDp.current) * (max - min);
+      const next = change === 0 ? from : snap(from + change, scale);
+      if (next === last) return;
+      drag.current.last = next;
+      onChange(next);
+    },
+    onEnd: () => {
+      setHeld(false);
+      if (drag.current.last !== drag.current.from) onChangeEnd?.(drag.current.last);
+    },
+  });
+
+  const moveTo = (next: number): void => {
+    if (disabled || next === value) return;
+    onChange(next);
+    onChangeEnd?.(next);
+  };
+
+  const onKeyDown = (event: KeyboardEvent): void => {
+    const next = valueAfterKey(event.key, value, scale);
+    if (next === null || event.altKey || event.ctrlKey || event.metaKey) return;
+    event.preventDefault();
+    moveTo(next);
+  };
+
+  const at = fractionOf(value, scale) * 100;
+  const start = origin === undefined ? 0 : fractionOf(origin, scale) * 100;
+
+  return (
+    <View
+      accessible
+      role="slider"
+      aria-label={label}
+      aria-valuemin={min}
+      aria-valuemax={max}
+      aria-valuenow={value}
+      aria-valuetext={props.valueText ?? String(value)}
+      aria-disabled={disabled}
+      accessibilityActions={ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) =>
+        moveTo(stepBy(value, nativeEvent.actionName === 'increment' ? 1 : -1, scale))
+      }
+      tabIndex={disabled ? -1 : 0}
+      onLayout={({ nativeEvent }) => (travelDp.current = nativeEvent.layout.width - THUMB_DP)}
+      {...(disabled ? null : { ...dragHandlers, onKeyDown })}
+      style={[styles.slider, disabled && styles.disabled, props.style]}
+    >
+      <PlainView style={TRAVEL}>
+        {TRACK}
+        {origin !== undefined && <PlainView style={mark(start)}>{TICK}</PlainView>}
+        <PlainView style={span(Math.min(at, start), Math.abs(at - start))}>{FILL}</PlainView>
+        <PlainView style={mark(at)}>
+          <Thumb held={held} hollow={props.uncertain} />
+        </PlainView>
+      </PlainView>
+    </View>
+  );
+}
+
+const TRAVEL: ViewStyle = {
+  height: THUMB_DP,
+  marginHorizontal: THUMB_DP / 2,
+  justifyContent: 'center',
+  pointerEvents: 'none',
+};
+
+const span = (leftPercent: number, widthPercent: number): ViewStyle => ({
+  position: 'absolute',
+  left: `${leftPercent}%`,
+  width: `${widthPercent}%`,
+});
+
+const mark = (percent: number): ViewStyle => ({ ...span(percent, 0), alignItems: 'center' });
+
+const Thumb = memo(function Thumb({ held, hollow }: { held: boolean; hollow?: boolean }) {
+  return (
+    <View style={[styles.thumb, hollow && styles.hollow, held && styles.held]}>
+      <View style={styles.hole} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create((theme) => ({
+  slider: {
+    minHeight: theme.target,
+    minWidth: theme.target,
+    justifyContent: 'center',
+    borderRadius: theme.radius,
+    userSelect: 'none',
+    _web: {
+      cursor: 'ew-resize',
+      touchAction: 'pan-y',
+      '_focus-visible': { outline: `2px solid ${theme.colors.padEdge}`, outlineOffset: -2 },
+    },
+  },
+  disabled: { opacity: 0.45, _web: { cursor: 'default' } },
+  track: { height: 2, backgroundColor: theme.colors.outline },
+  tick: { width: 2, height: 12, backgroundColor: theme.colors.outline },
+  fill: { height: 6, borderRadius: 1, backgroundColor: theme.colors.trace },
+  thumb: {
+    width: THUMB_DP,
+    height: THUMB_DP,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: THUMB_DP / 2,
+    borderWidth: 1.5,
+    borderColor: theme.colors.padEdge,
+    backgroundColor: theme.colors.pad,
+  },
+  hollow: { backgroundColor: theme.colors.surface },
+  held: { transform: [{ scale: 1.25 }] },
+  hole: {
+    width: 9,
+    height: 9,
+    borderRadius: 5,
+    borderWidth: 1,
+    borderColor: theme.colors.padEdge,
+    backgroundColor: theme.colors.surface,
+  },
+}));
+
+// The same elements each time, so that React skips them while the thumb moves.
+const TRACK = <View style={styles.track} />;
+const TICK = <View style={styles.tick} />;
+const FILL = <View style={styles.fill} />;

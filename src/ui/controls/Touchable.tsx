@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { commitPendingEdit } from '../fields/pendingEdit';
+import { themes } from '../theme/themes';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  onPress(): void;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+const RIPPLE = { color: themes.light.colors.pressWash, foreground: true };
+
+/** The base of every control: 48 dp, and shows a press without rendering again. */
+export function Touchable({ style, onPress, onPressIn, ...rest }: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      android_ripple={RIPPLE}
+      {...rest}
+      onPressIn={(event) => {
+        commitPendingEdit();
+        onPressIn?.(event);
+      }}
+      onPress={() => {
+        commitPendingEdit();
+        onPress();
+      }}
+      style={[styles.target, rest.disabled ? styles.disabled : styles.enabled, style]}
+    />
+  );
+}
+
+const wash = (color: string): string => `linear-gradient(${color}, ${color})`;
+
+const styles = StyleSheet.create((theme) => ({
+  target: { minWidth: theme.target, minHeight: theme.target, userSelect: 'none' },
+  enabled: {
+    _web: {
+      _hover: { backgroundImage: wash(theme.colors.hoverWash) },
+      _active: { backgroundImage: wash(theme.colors.pressWash) },
+      '_focus-visible': { outline: `2px solid ${theme.colors.padEdge}`, outlineOffset: -2 },
+    },
+  },
+  disabled: { opacity: 0.45 },
+}));

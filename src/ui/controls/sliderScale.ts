@@ -1,0 +1,44 @@
+export interface SliderScale {
+  min: number;
+  max: number;
+  step: number;
+}
+
+const clamp = (value: number, { min, max }: SliderScale): number =>
+  Math.min(max, Math.max(min, value));
+
+// Drops the float noise of steps such as 0.1.
+const onGrid = (index: number, step: number): number => Number((index * step).toFixed(6));
+
+export const fractionOf = (value: number, scale: SliderScale): number =>
+  scale.max > scale.min ? (clamp(value, scale) - scale.min) / (scale.max - scale.min) : 0.5;
+
+/** The nearest multiple of the step, or an end, which need not be one. */
+export function snap(value: number, scale: SliderScale): number {
+  if (value <= scale.min || value >= scale.max) return clamp(value, scale);
+  return clamp(onGrid(Math.round(value / scale.step), scale.step), scale);
+}
+
+/** From between two multiples, the first step ends on the next one. */
+export function stepBy(value: number, steps: number, scale: SliderScale): number {
+  const position = onGrid(value, 1 / scale.step);
+  const from = steps > 0 ? Math.floor(position) : Math.ceil(position);
+  return clamp(onGrid(from + steps, scale.step), scale);
+}
+
+const STEPS_BY_KEY: Record<string, number> = {
+  ArrowRight: 1,
+  ArrowUp: 1,
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  PageUp: 10,
+  PageDown: -10,
+  End: Infinity,
+  Home: -Infinity,
+};
+
+/** Null for a key that a slider does not answer. */
+export function valueAfterKey(key: string, value: number, scale: SliderScale): number | null {
+  const steps = STEPS_BY_KEY[key];
+  return steps === undefined ? null : stepBy(value, steps, scale);
+}

@@ -1,0 +1,50 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement, ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Icon } from '../basics/Icon';
+import { Text } from '../basics/Text';
+
+export interface FieldProps {
+  label: string;
+  /** The label is still the control's accessible name. */
+  hideLabel?: boolean;
+  note?: string;
+  error?: string | null;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A label above a control, and its note or error below. */
+export function Field(props: FieldProps & { children: ReactNode }): ReactElement {
+  const { label, hideLabel, note, error, style, children } = props;
+  return (
+    <View style={[styles.field, style]}>
+      {!hideLabel && (
+        <Text variant="note" color="ink" style={styles.label}>
+          {label}
+        </Text>
+      )}
+      {children}
+      {error ? <FieldError message={error} /> : null}
+      {note && !error ? <Text variant="note">{note}</Text> : null}
+    </View>
+  );
+}
+
+export function FieldError({ message }: { message: string }): ReactElement {
+  return (
+    <View role="alert" aria-live="polite" style={styles.error}>
+      <Icon icon={CircleAlert} color="danger" size={16} />
+      <Text variant="note" color="danger" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  field: { gap: theme.space.xs },
+  label: { fontWeight: '600' },
+  error: { flexDirection: 'row', alignItems: 'center', gap: theme.space.xs },
+  message: { flexShrink: 1 },
+}));

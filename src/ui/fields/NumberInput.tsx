@@ -1,0 +1,93 @@
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { Input, type InputProps } from './Input';
+import { setPendingEdit } from './pendingEdit';
+import { readNumber } from './readNumber';
+
+export type CommitCause = 'enter' | 'blur';
+
+export interface NumberEntry {
+  value: number | null;
+  /**
+   * On Enter, and on blur after an edit. Return a refusal, such as a failed `Result`, to show its
+   * reason and keep the typed text.
+   */
+  onCommit(value: number, cause: CommitCause): { ok: boolean; reason?: string } | void;
+  /** Lets the field be left empty. */
+  onClear?(): void;
+  allowFraction?: boolean;
+  allowNegative?: boolean;
+  placeholder?: string;
+  disabled?: boolean;
+}
+
+interface NumberInputProps extends NumberEntry, Pick<InputProps, 'invalid' | 'style' | 'onFocus'> {
+  label: string;
+  /** Why the text was not taken, or null once that no longer holds. */
+  onFault(message: string | null): void;
+}
+
+/** The bare box of a `NumberField`, for rows that show the error elsewhere. */
+export function NumberInput(props: NumberInputProps): ReactElement {
+  const { label, value, onCommit, onClear, onFault, allowFraction = false, allowNegative } = props;
+  const [draft, setDraft] = useState<string | null>(null);
+  const edited = useRef(false);
+  const text = draft ?? (value === null ? '' : String(value));
+
+  const findFault = (cause: CommitCause): string | null => {
+    if (onClear && text.trim() === '') {
+      onClear();
+      return null;
+    }
+    const typed = readNumber(text, allowFraction);
+    if (typed === null) return allowFraction ? 'Enter a number' : 'Enter a whole number';
+    const outcome = onCommit(typed, cause);
+    return outcome && !outcome.ok ? (outcome.reason ?? null) : null;
+  };
+
+  const commit = (cause: CommitCause): void => {
+    if (cause === 'blur' && !edited.current) return;
+    edited.current = false;
+    onFault(null);
+    const fault = findFault(cause);
+    if (fault === null) setDraft(null);
+    else onFault(fault);
+  };
+
+  const latest = useRef({ commit, onFault, draft });
+  useLayoutEffect(() => {
+    latest.current = { commit, onFault, draft };
+  });
+
+  // Refused text gives way when the value is set by other means, such as a slider.
+  useLayoutEffect(() => {
+    if (edited.current || latest.current.draft === null) return;
+    setDraft(null);
+    latest.current.onFault(null);
+  }, [value]);
+
+  // Android's number pad has no minus sign or point; its numeric one has both.
+  const keypad = allowNegative || allowFraction ? 'numeric' : 'number-pad';
+
+  return (
+    <Input
+      mono
+      selectTextOnFocus
+      aria-label={label}
+      keyboardType={keypad}
+      returnKeyType="done"
+      value={text}
+      placeholder={props.placeholder}
+      readOnly={props.disabled}
+      invalid={props.invalid}
+      onChangeText={(typed) => {
+        edited.current = true;
+        setDraft(typed);
+        setPendingEdit(() => latest.current.commit('blur'));
+      }}
+      onFocus={props.onFocus}
+      onSubmitEditing={() => commit('enter')}
+      onBlur={() => commit('blur')}
+      style={props.style}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+// First: every style sheet needs the themes.
+import './theme/configure';
+
+export { Icon, type Glyph } from './basics/Icon';
+export { PlainText, PlainView } from './basics/PlainView';
+export { Tag } from './basics/Tag';
+export { Text, type TextProps } from './basics/Text';
+export { Button, IconButton, type ButtonProps } from './controls/Button';
+export { Checkbox } from './controls/Checkbox';
+export { Choice, type ChoiceOption } from './controls/Choice';
+export { Slider, type SliderProps } from './controls/Slider';
+export { Switch } from './controls/Switch';
+export { Touchable } from './controls/Touchable';
+export { Field, FieldError } from './fields/Field';
+export { NumberField, type NumberFieldProps } from './fields/NumberField';
+export { NumberInput, type CommitCause } from './fields/NumberInput';
+export { TextField, type TextFieldProps } from './fields/TextField';
+export { Banner, type Action } from './layout/Banner';
+export { EmptyState } from './layout/EmptyState';
+export { Frame } from './layout/Frame';
+export { ListRow } from './layout/ListRow';
+export { Screen, type ScreenProps } from './layout/Screen';
+export { Section } from './layout/Section';
+export { Column, Divider, Row } from './layout/Stack';
+export { useKeyboardOpen } from './layout/useKeyboardOpen';
+export { ConfirmDialog } from './overlays/ConfirmDialog';
+export { Dialog, type DialogProps } from './overlays/Dialog';
+export { useDialogOpen } from './overlays/DialogHost';
+export { dismissToast, report, showError, showToast } from './overlays/toast';
+export type { ColorName, Theme } from './theme/themes';
+export { useBreakpoint } from './theme/useBreakpoint';
+export { useTheme } from './theme/useTheme';

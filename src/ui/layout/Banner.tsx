@@ -1,0 +1,77 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Icon } from '../basics/Icon';
+import { Text } from '../basics/Text';
+import { Button, IconButton } from '../controls/Button';
+
+const TONES = {
+  info: { icon: Info, ink: 'trace', wash: 'traceWash' },
+  warning: { icon: TriangleAlert, ink: 'warning', wash: 'warningWash' },
+  danger: { icon: CircleAlert, ink: 'danger', wash: 'dangerWash' },
+} as const;
+
+type Tone = keyof typeof TONES;
+
+export interface Action {
+  label: string;
+  'aria-label'?: string;
+  onPress(): void;
+}
+
+interface BannerProps {
+  tone?: Tone;
+  message: string;
+  action?: Action;
+  onDismiss?(): void;
+}
+
+export function Banner({ tone = 'info', message, action, onDismiss }: BannerProps): ReactElement {
+  const { icon, ink } = TONES[tone];
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={styles.banner(tone)}
+    >
+      <Icon icon={icon} color={ink} />
+      <View style={styles.content}>
+        <Text variant="note" color="ink" style={styles.message}>
+          {message}
+        </Text>
+        {action && <Button variant="quiet" color={ink} {...action} />}
+      </View>
+      {onDismiss && <IconButton icon={X} label="Dismiss" color="muted" onPress={onDismiss} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  banner: (tone: Tone) => ({
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: theme.target,
+    paddingLeft: theme.space.lg,
+    paddingRight: theme.space.xs,
+    backgroundColor: theme.colors[TONES[tone].wash],
+  }),
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 160,
+    paddingLeft: theme.space.md,
+    paddingRight: theme.space.xs,
+    paddingVertical: theme.space.sm,
+  },
+}));

@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Icon, type Glyph } from '../basics/Icon';
+import { Text } from '../basics/Text';
+
+interface EmptyStateProps {
+  icon: Glyph;
+  title: string;
+  /** What to do next. */
+  message?: string;
+  /** Buttons that do it. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.empty}>
+      <View style={styles.ring}>
+        <Icon icon={icon} color="trace" size={24} />
+      </View>
+      <Text variant="strong" style={styles.words}>
+        {title}
+      </Text>
+      {message ? (
+        <Text color="muted" style={styles.words}>
+          {message}
+        </Text>
+      ) : null}
+      {children ? <View style={styles.actions}>{children}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  empty: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: theme.space.sm,
+    padding: theme.space.xl,
+  },
+  ring: {
+    width: 56,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: theme.space.xs,
+    borderRadius: 28,
+    borderWidth: 4,
+    borderColor: theme.colors.pad,
+  },
+  words: { maxWidth: 400, textAlign: 'center' },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: theme.space.sm,
+    maxWidth: '100%',
+    marginTop: theme.space.sm,
+  },
+}));

@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native-unistyles';
+import { PlainView } from '../basics/PlainView';
+import { DialogHost } from '../overlays/DialogHost';
+import { useKeyboardOpen } from './useKeyboardOpen';
+
+interface FrameProps {
+  /** Nothing ever covers it: dialogs open below it, and the keyboard shrinks the rest. */
+  bar?: ReactNode;
+  children: ReactNode;
+}
+
+/** The whole window, once, inside a `SafeAreaProvider`. */
+export function Frame({ bar, children }: FrameProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const keyboardOpen = useKeyboardOpen();
+  const clearOfBars = {
+    flex: 1,
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: keyboardOpen ? 0 : insets.bottom,
+  };
+  return (
+    <View style={styles.window}>
+      <StatusBar barStyle="light-content" />
+      <KeyboardAvoidingView behavior="padding" enabled={keyboardOpen} style={styles.fill}>
+        <PlainView style={clearOfBars}>
+          {bar}
+          <View role="main" style={styles.fill}>
+            <DialogHost>{children}</DialogHost>
+          </View>
+        </PlainView>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  window: {
+    flex: 1,
+    backgroundColor: theme.colors.mask,
+    _web: { colorScheme: 'light dark', overflow: 'hidden' },
+  },
+  fill: { flex: 1 },
+}));

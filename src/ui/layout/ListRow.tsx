@@ -1,0 +1,72 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Icon, type Glyph } from '../basics/Icon';
+import { Text } from '../basics/Text';
+import { Touchable } from '../controls/Touchable';
+
+interface ListRowProps {
+  title: string;
+  note?: string;
+  monoNote?: boolean;
+  icon?: Glyph;
+  danger?: boolean;
+  /** Controls at the right end, outside the part that `onPress` covers. */
+  trailing?: ReactNode;
+  onPress?(): void;
+  /** Draws a chevron: pressing leads to another screen. */
+  leadsOn?: boolean;
+  disabled?: boolean;
+  'aria-label'?: string;
+}
+
+export function ListRow(props: ListRowProps): ReactElement {
+  const { title, note, monoNote, icon, danger, trailing, onPress, leadsOn, disabled } = props;
+  const content = (
+    <>
+      {icon && <Icon icon={icon} color={danger ? 'danger' : 'muted'} />}
+      <View style={styles.words}>
+        <Text color={danger ? 'danger' : 'ink'}>{title}</Text>
+        {note ? (
+          <Text variant="note" mono={monoNote} numberOfLines={monoNote ? 2 : undefined}>
+            {note}
+          </Text>
+        ) : null}
+      </View>
+      {leadsOn && <Icon icon={ChevronRight} color="muted" />}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable
+          aria-label={props['aria-label']}
+          disabled={disabled}
+          onPress={onPress}
+          style={styles.main}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.space.md,
+    minHeight: 52,
+    paddingHorizontal: theme.space.lg,
+    paddingVertical: theme.space.sm,
+  },
+  words: { flex: 1, gap: 2 },
+  trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: theme.space.sm },
+}));

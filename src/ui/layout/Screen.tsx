@@ -1,0 +1,89 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Text } from '../basics/Text';
+import { IconButton } from '../controls/Button';
+import { ToastAnchor } from '../overlays/ToastAnchor';
+
+export interface ScreenProps {
+  title: string;
+  /** Draws a title bar with a Back button. A tab has neither: the tab bar names it. */
+  onBack?(): void;
+  /** Buttons at the right end of the title bar. */
+  actions?: ReactNode;
+  /** Stays above the content. */
+  header?: ReactNode;
+  /** Stays below the content and above the keyboard: the place for the main action. */
+  footer?: ReactNode;
+  /** False when the content scrolls by itself, as a virtualised list does. */
+  scroll?: boolean;
+  /** Uses the whole width, instead of a column that suits reading. */
+  wide?: boolean;
+  children: ReactNode;
+}
+
+/** The root of every screen. `Frame` keeps it clear of the keyboard and the system's bars. */
+export function Screen(props: ScreenProps): ReactElement {
+  const { title, onBack, actions, header, footer, scroll = true, wide, children } = props;
+  const width = !wide && styles.column;
+  return (
+    <View style={styles.screen}>
+      <View style={onBack ? styles.titleBand : styles.unseen}>
+        <View style={[styles.titleBar, width]}>
+          {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />}
+          <Text variant="title" role="heading" aria-level={1} numberOfLines={1} style={styles.fill}>
+            {title}
+          </Text>
+          {onBack && actions}
+        </View>
+      </View>
+      {header ? <View style={width}>{header}</View> : null}
+      <View style={styles.fill}>
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrolled}>
+            <View style={[styles.scrolled, styles.endSpace, width]}>{children}</View>
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, width]}>{children}</View>
+        )}
+        <ToastAnchor />
+      </View>
+      {footer ? (
+        <View style={styles.footerBand}>
+          <View style={[styles.footer, width]}>{footer}</View>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  screen: { flex: 1, backgroundColor: theme.colors.ground },
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: theme.column, alignSelf: 'center' },
+  scrolled: { flexGrow: 1 },
+  endSpace: { paddingBottom: theme.space.xl },
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
+  titleBand: {
+    borderBottomWidth: 1,
+    borderColor: theme.colors.rule,
+    backgroundColor: theme.colors.surface,
+  },
+  titleBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.space.xs,
+    padding: theme.space.xs,
+  },
+  footerBand: {
+    borderTopWidth: 1,
+    borderColor: theme.colors.rule,
+    backgroundColor: theme.colors.surface,
+  },
+  footer: {
+    gap: theme.space.sm,
+    paddingHorizontal: theme.space.md,
+    paddingVertical: theme.space.sm,
+  },
+}));

@@ -1,0 +1,117 @@
+import X from 'lucide-react-native/icons/x';
+import { useId, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Text } from '../basics/Text';
+import { IconButton } from '../controls/Button';
+import { dialogsAtom, overlayStore } from './overlayStore';
+import { ToastAnchor } from './ToastAnchor';
+import { useDialogKeys } from './useDialogKeys';
+
+export interface DialogProps {
+  /** Shown for as long as it is rendered, unless this is false. */
+  visible?: boolean;
+  title: string;
+  /** Close, Back, Escape, or a tap outside. */
+  onClose(): void;
+  /** Buttons, the main one last. */
+  actions?: ReactNode;
+  /** No padding or gaps, for a menu of `ListRow`s. */
+  flush?: boolean;
+  /** False when the content scrolls by itself. */
+  scroll?: boolean;
+  children?: ReactNode;
+}
+
+/**
+ * A sheet at the foot of a phone, and a panel in the middle of anything wider. `DialogHost` draws
+ * it, so its children see the app's contexts but not those of the screen that opened it.
+ */
+export function Dialog({ visible = true, ...props }: DialogProps): null {
+  const id = useId();
+
+  useLayoutEffect(() => {
+    if (!visible) return;
+    overlayStore.set(dialogsAtom, (open) => new Map(open).set(id, <Panel {...props} />));
+  });
+
+  useLayoutEffect(() => {
+    if (!visible) return;
+    return () => {
+      overlayStore.set(dialogsAtom, (open) => new Map([...open].filter(([key]) => key !== id)));
+    };
+  }, [id, visible]);
+
+  return null;
+}
+
+function Panel(props: DialogProps): ReactElement {
+  const { title, onClose, actions, flush, scroll = true, children } = props;
+  const panel = useRef<View>(null);
+  useDialogKeys(panel, onClose);
+  const content = <View style={[styles.content, !flush && styles.padded]}>{children}</View>;
+  return (
+    <View style={styles.stage}>
+      <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
+      <View style={styles.above}>
+        <ToastAnchor />
+      </View>
+      <View ref={panel} role="dialog" aria-label={title} tabIndex={-1} style={styles.panel}>
+        <View style={styles.heading}>
+          <Text variant="title" role="heading" aria-level={1} style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon={X} label="Close" color="muted" onPress={onClose} />
+        </View>
+        {scroll ? <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView> : content}
+        {actions ? <View style={styles.actions}>{actions}</View> : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  stage: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: { phone: 'flex-end', tablet: 'center' },
+    paddingTop: theme.space.lg,
+    paddingBottom: { phone: 0, tablet: theme.space.lg },
+  },
+  scrim: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: theme.colors.scrim,
+  },
+  above: { position: 'absolute', top: 72, left: 0, right: 0, zIndex: 1 },
+  panel: {
+    width: '100%',
+    maxWidth: { phone: '100%', tablet: 520 },
+    flexShrink: 1,
+    borderTopWidth: 3,
+    borderColor: theme.colors.pad,
+    borderRadius: { phone: 0, tablet: theme.radius },
+    backgroundColor: theme.colors.surface,
+    _web: { outline: 'none' },
+  },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: theme.space.xs,
+    paddingLeft: theme.space.lg,
+  },
+  title: { flex: 1, paddingVertical: theme.space.sm },
+  content: { flexShrink: 1, paddingBottom: theme.space.lg },
+  padded: { gap: theme.space.md, paddingHorizontal: theme.space.lg, paddingTop: theme.space.xs },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: theme.space.sm,
+    paddingHorizontal: theme.space.lg,
+    paddingBottom: theme.space.lg,
+  },
+}));

@@ -1,0 +1,33 @@
+import { atom, useAtomValue } from 'jotai';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { dialogsAtom, overlayStore } from './overlayStore';
+
+const anyDialogAtom = atom((get) => get(dialogsAtom).size > 0);
+
+export const useDialogOpen = (): boolean => useAtomValue(anyDialogAtom, { store: overlayStore });
+
+const outOfReach = (covered: boolean): object => ({ 'aria-hidden': covered, inert: covered });
+
+/** Draws dialogs over its children alone. React Native's `Modal` would cover Stop too. */
+export function DialogHost({ children }: { children: ReactNode }): ReactElement {
+  const dialogs = [...useAtomValue(dialogsAtom, { store: overlayStore })];
+  return (
+    <>
+      <View collapsable={false} {...outOfReach(dialogs.length > 0)} style={styles.page}>
+        {children}
+      </View>
+      {dialogs.map(([id, dialog], index) => (
+        <View key={id} {...outOfReach(index < dialogs.length - 1)} style={styles.layer}>
+          {dialog}
+        </View>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  layer: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+});

@@ -1,0 +1,72 @@
+import { atom, useAtomValue } from 'jotai';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import X from 'lucide-react-native/icons/x';
+import { useId, useLayoutEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Icon } from '../basics/Icon';
+import { PlainView } from '../basics/PlainView';
+import { Text } from '../basics/Text';
+import { Button, IconButton } from '../controls/Button';
+import { overlayStore } from './overlayStore';
+import { dismissToast, toastAtom, type Toast } from './toast';
+
+const anchorsAtom = atom<readonly string[]>([]);
+
+const PLACE = {
+  position: 'absolute',
+  left: 8,
+  right: 8,
+  bottom: 8,
+  alignItems: 'center',
+} as const;
+
+/** Where a screen wants toasts: above its footer. The newest anchor shows them. */
+export function ToastAnchor(): ReactElement {
+  const id = useId();
+  const isNewest = useAtomValue(anchorsAtom, { store: overlayStore }).at(-1) === id;
+  const toast = useAtomValue(toastAtom, { store: overlayStore });
+
+  useLayoutEffect(() => {
+    overlayStore.set(anchorsAtom, (ids) => [...ids, id]);
+    return () => overlayStore.set(anchorsAtom, (ids) => ids.filter((other) => other !== id));
+  }, [id]);
+
+  return (
+    <PlainView aria-live="polite" pointerEvents="box-none" style={PLACE}>
+      {isNewest && toast && <ToastBar {...toast} />}
+    </PlainView>
+  );
+}
+
+function ToastBar({ message, isError, action }: Toast): ReactElement {
+  const act = (): void => {
+    dismissToast();
+    action?.onPress();
+  };
+  return (
+    <View role={isError ? 'alert' : 'status'} style={styles.toast}>
+      {isError && <Icon icon={CircleAlert} color="pad" />}
+      <Text color="silk" style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button {...action} variant="quiet" color="pad" onPress={act} />}
+      <IconButton icon={X} label="Dismiss" color="silkMuted" onPress={dismissToast} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  toast: {
+    width: '100%',
+    maxWidth: 520,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: theme.space.md,
+    borderWidth: 1,
+    borderRadius: theme.radius,
+    borderColor: theme.colors.outline,
+    backgroundColor: theme.colors.mask,
+  },
+  message: { flex: 1, paddingLeft: theme.space.sm, paddingVertical: theme.space.sm },
+}));
