@@ -88,7 +88,10 @@ export function createDatabaseStorage(file: DatabaseFile): Storage {
         }
         changed.set(key, rows.length);
       }
-      await adapter.batch(operations);
+      await adapter.batch(operations).catch((error: unknown) => {
+        // The driver's own error class loses its message on the way out of a worker thread.
+        throw new Error(messageOf(error));
+      });
       changed.forEach((count, key) => stored.set(key, count));
     },
   };

@@ -59,7 +59,7 @@ it('saves all or nothing, and carries on after a failure', async () => {
     { ...group, json: null },
     { ...group, collection: 'channels' as const },
   ];
-  await expect(storage.apply(failing)).rejects.toMatchObject({ message: 'full' });
+  await expect(storage.apply(failing)).rejects.toThrow('full');
   expect(await createNodeStorage(folder).load()).toEqual([group]);
   await storage.apply([{ ...group, json: '2' }]);
   expect(await storage.load()).toEqual([{ ...group, json: '2' }]);

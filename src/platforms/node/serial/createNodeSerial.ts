@@ -18,9 +18,9 @@ interface Plug {
   hiddenUntilMs: number | null;
 }
 
-/** Offers the port at `namedPath` alone, whenever it exists, or else every USB serial port. */
-export function createNodeSerial(namedPath?: string): NodeSerial {
-  const findPorts = createPortFinder(namedPath);
+/** Offers the port at `namedPath` alone, whenever it exists; for null, none; else every USB port. */
+export function createNodeSerial(namedPath?: string | null): NodeSerial {
+  const findPorts = namedPath === null ? async () => [] : createPortFinder(namedPath);
   let plugs: Plug[] = [];
   let plugCount = 0;
   let refreshed: Promise<void> = Promise.resolve();

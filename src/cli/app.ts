@@ -1,0 +1,80 @@
+import { Command } from 'commander';
+import { fileURLToPath } from 'node:url';
+import { wholeNumber } from '../core/support/check';
+import { startHost, type Host } from '../platforms/node/host/startHost';
+import { lockDataFolder } from '../platforms/node/lockDataFolder';
+import { createNodeNetworkInfo } from '../platforms/node/networkInfo';
+import { createRecordings } from '../platforms/node/recordings';
+import { createNodeSerial } from '../platforms/node/serial/createNodeSerial';
+import { startStorageThread } from '../platforms/node/storageThread';
+import { createNodeUdp } from '../platforms/node/udp';
+import { numberParserFor } from './arguments';
+import { onShutdown } from './onShutdown';
+import { VIRTUAL, withRunOptions, type RunOptions } from './runOptions';
+
+interface AppOptions extends RunOptions {
+  httpPort?: number;
+  open: boolean;
+}
+
+const USUAL_HTTP_PORT = 6600;
+// The build puts both beside this module.
+const PAGE_FOLDER = fileURLToPath(new URL('web', import.meta.url));
+const STORAGE_SCRIPT = new URL('storageThread.js', import.meta.url);
+
+async function listen(
+  httpPort: number | undefined,
+  start: (port: number) => Promise<Host>,
+): Promise<Host> {
+  try {
+    return await start(httpPort ?? USUAL_HTTP_PORT);
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
+    if (httpPort === undefined) return start(0);
+    throw new Error(`HTTP port ${httpPort} is in use. Pass --http-port 0 to pick a free one.`, {
+      cause: error,
+    });
+  }
+}
+
+async function openBrowser(url: string): Promise<void> {
+  const { default: open } = await import('open');
+  await open(url);
+}
+
+async function runApp(options: AppOptions): Promise<void> {
+  const { baud, board, port } = options;
+  const unlock = lockDataFolder(options.data);
+  const serial = createNodeSerial(options.serial === VIRTUAL ? null : options.serial);
+  const virtualBoardPluggedIn = options.serial
+    ? options.serial === VIRTUAL
+    : !(await serial.list()).some((device) => device.isPreferred);
+
+  const parts = {
+    launch: { overrides: { baud, board, port }, virtualBoardPluggedIn },
+    networkInfo: createNodeNetworkInfo(options.listen),
+    recordings: createRecordings(options.data),
+    serial,
+    storage: startStorageThread(STORAGE_SCRIPT, options.data),
+    udp: createNodeUdp(options.listen),
+  };
+  const host = await listen(options.httpPort, (httpPort) =>
+    startHost(httpPort, PAGE_FOLDER, parts),
+  );
+  onShutdown(() => host.close().finally(unlock));
+
+  console.log(host.url);
+  console.error('Open that address in a browser on this computer. Ctrl-C stops the app.');
+  // The address is on the screen, so a computer with no browser to start loses nothing.
+  if (options.open) await openBrowser(host.url).catch(() => {});
+}
+
+export default withRunOptions(new Command('app'), 'an attached CH340, else virtual')
+  .description('open the app in a browser on this computer')
+  .option(
+    '--http-port <n>',
+    `port for the page, 0 for any (default: ${USUAL_HTTP_PORT}, if free)`,
+    numberParserFor(wholeNumber('port', { min: 0, max: 65535 })),
+  )
+  .option('--no-open', 'only print the address')
+  .action(runApp);

@@ -1,0 +1,30 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { description, version } from '../../package.json';
+import { messageOf } from '../core/support/result';
+
+/** Each module's default export is its command. A run loads only the one that it names. */
+const COMMANDS: Record<string, () => Promise<{ default: Command }>> = {
+  app: () => import('./app'),
+};
+
+const program = new Command('servo-terminal')
+  .description(description)
+  .version(version)
+  .showHelpAfterError('Add --help for usage.');
+
+async function main(): Promise<void> {
+  const all = Object.entries(COMMANDS);
+  const named = all.filter(([name]) => name === process.argv[2]);
+  for (const [name, load] of named.length > 0 ? named : all) {
+    const { default: command } = await load();
+    program.addCommand(command.copyInheritedSettings(program), { isDefault: name === 'app' });
+  }
+  await program.parseAsync();
+}
+
+// A command reports a failure by throwing an error whose message says what to do.
+main().catch((error: unknown) => {
+  console.error(`error: ${messageOf(error)}`);
+  process.exit(1);
+});

@@ -1,0 +1,23 @@
+const SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP', 'SIGQUIT'] as const;
+/** A wedged driver can hold a close for half a minute. */
+const GRACE_MS = 3000;
+
+/** Runs `shutDown` once and exits, on a signal or a crash. A second Ctrl-C cannot cut it short. */
+export function onShutdown(shutDown: () => Promise<void>): void {
+  let isEnding = false;
+
+  function end(exitCode: number): void {
+    if (isEnding) return;
+    isEnding = true;
+    setTimeout(() => process.kill(process.pid, 'SIGKILL'), GRACE_MS);
+    void shutDown().finally(() => process.exit(exitCode));
+  }
+
+  for (const signal of SIGNALS) process.on(signal, () => end(0));
+  process.on('uncaughtException', (error) => {
+    console.error(error);
+    end(1);
+  });
+  // A reader of the output that goes away is no reason to drop the machine.
+  for (const stream of [process.stdout, process.stderr]) stream.on('error', () => {});
+}

@@ -1,0 +1,36 @@
+import { Option, type Command } from 'commander';
+import envPaths from 'env-paths';
+import { BOARD_NAMES, type BoardName } from '../core/boards/profiles';
+import { BaudSchema, HostSchema, UdpPortSchema } from '../core/model/preferences';
+import { numberParserFor, parserFor } from './arguments';
+
+export const VIRTUAL = 'virtual';
+
+export interface RunOptions {
+  serial?: string;
+  baud?: number;
+  board?: BoardName;
+  port?: number;
+  listen: string;
+  data: string;
+}
+
+/** The flags that `app` and `bridge` share. */
+export function withRunOptions(command: Command, withoutSerial: string): Command {
+  return command
+    .option('--serial <path>', `serial port, or "${VIRTUAL}" (default: ${withoutSerial})`)
+    .option(
+      '--baud <n>',
+      'baud rate (default: as stored, at first 115200)',
+      numberParserFor(BaudSchema),
+    )
+    .addOption(new Option('--board <name>', 'board profile').choices(BOARD_NAMES))
+    .option(
+      '--port <n>',
+      'UDP port (default: as stored, at first 6000)',
+      numberParserFor(UdpPortSchema),
+    )
+    .option('--listen <address>', 'IPv4 address to take UDP on', parserFor(HostSchema), '0.0.0.0')
+    .option('--data <dir>', 'data folder', envPaths('servo-terminal', { suffix: '' }).data)
+    .addHelpText('after', '\nA flag overrides a stored setting for this run only.');
+}

@@ -1,0 +1,4 @@
+import { createNodeStorage } from '../platforms/node/storage';
+import { serveStorage } from '../platforms/node/storageThread';
+
+serveStorage(createNodeStorage);

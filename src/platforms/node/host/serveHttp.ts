@@ -1,0 +1,44 @@
+import { open } from 'node:fs/promises';
+import type { RequestListener, ServerResponse } from 'node:http';
+import { pipeline } from 'node:stream/promises';
+import sirv from 'sirv';
+import { RECORDINGS_PATH } from '../../shared/hostProtocol';
+import type { Recordings } from '../recordings';
+import { isOwnRequest } from './isOwnRequest';
+
+const HEADERS = new Map([
+  ['Content-Security-Policy', "frame-ancestors 'none'"],
+  ['Cross-Origin-Resource-Policy', 'same-origin'],
+  ['X-Content-Type-Options', 'nosniff'],
+]);
+
+function refuse(response: ServerResponse, status: number, message: string): void {
+  if (response.headersSent) response.destroy();
+  else response.writeHead(status, { 'Content-Type': 'text/plain' }).end(`${message}\n`);
+}
+
+/** Serves the built page, and recordings as downloads. */
+export function serveHttp(pageFolder: string, recordings: Recordings): RequestListener {
+  const servePage = sirv(pageFolder, { etag: true });
+
+  async function download(encodedName: string, response: ServerResponse): Promise<void> {
+    const file = await open(recordings.pathOf(decodeURIComponent(encodedName)));
+    response.setHeader('Content-Type', 'application/octet-stream');
+    response.setHeader('Content-Disposition', 'attachment');
+    await pipeline(file.createReadStream(), response);
+  }
+
+  return (request, response) => {
+    response.setHeaders(HEADERS);
+    response.setHeader('Cache-Control', 'no-cache');
+    if (!isOwnRequest(request)) {
+      refuse(response, 403, 'Type or paste the address that servo-terminal printed.');
+    } else if (request.url?.startsWith(RECORDINGS_PATH)) {
+      download(request.url.slice(RECORDINGS_PATH.length), response).catch(() =>
+        refuse(response, 404, 'No such recording.'),
+      );
+    } else {
+      servePage(request, response);
+    }
+  };
+}
