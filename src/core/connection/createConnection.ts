@@ -44,6 +44,7 @@ export interface Connection {
   setSignals(patch: Partial<Signals>): Promise<Result>;
   /** For the motion path alone. A failure closes the connection, and `onWritten` is not called. */
   write(bytes: Uint8Array, onWritten: () => void): void;
+  /** Resolves once a device that needs no permission has been tried. */
   start(): Promise<void>;
 }
 
@@ -91,6 +92,7 @@ export function createConnection({
   /** Auto-connect acts once for each attachment, so neither a refusal nor Disconnect can loop. */
   let seenIds = new Set<string>();
   let scanning = Promise.resolve();
+  let autoConnecting = Promise.resolve(DONE);
 
   function leave(next: Partial<DeviceSession>): void {
     generation++;
@@ -174,7 +176,8 @@ export function createConnection({
 
     const { state, device } = session();
     const candidate = soleCandidate(arrived);
-    if (state === 'none' && candidate && settings.get().autoConnect) void open(candidate);
+    if (state === 'none' && candidate && settings.get().autoConnect)
+      autoConnecting = open(candidate);
     // The system's own dialog can grant what ours was refused.
     else if (state === 'permission' && present?.hasPermission && !device?.hasPermission) {
       void open(present);
@@ -262,10 +265,11 @@ export function createConnection({
       );
     },
 
-    start() {
+    async start() {
       store.sub(settings.atom, applyLine);
       serial.onDevicesChanged(() => void scan());
-      return scan();
+      await scan();
+      if (session().device?.hasPermission) await autoConnecting;
     },
   };
 }

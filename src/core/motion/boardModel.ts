@@ -16,6 +16,8 @@ export interface BoardModel {
   restsAtMs(): number;
   /** When a board that queues moves can start the next. */
   readyAtMs(): number;
+  /** Whether anything that moves servos has been written since the device was connected. */
+  wasDriven(): boolean;
   noteMove(move: Move, landsAtMs: number): void;
   noteProgram(): void;
   noteProgramDone(): void;
@@ -58,6 +60,7 @@ export function createBoardModel(rig: () => Rig): BoardModel {
     commandedPose: () => ({ ...commanded }),
     restsAtMs: () => (programRunning || turningChannels.size > 0 ? Infinity : movesEndMs),
     readyAtMs: () => readyAtMs,
+    wasDriven: () => programRunning || Object.keys(commanded).length > 0,
 
     noteMove({ targets, timeMs }, landsAtMs) {
       const { channels, profile } = rig();
@@ -103,7 +106,8 @@ export function createBoardModel(rig: () => Rig): BoardModel {
         profile,
         halted.sort((a, b) => urgency(a) - urgency(b)),
       );
-      if (programRunning && profile.programCommand.stop) lines.unshift(profile.programCommand.stop);
+      const mayRunProgram = programRunning || options?.everyChannel;
+      if (mayRunProgram && profile.programCommand.stop) lines.unshift(profile.programCommand.stop);
       const neutral = neutralMove(rig());
       if (neutral.targets.length > 0) lines.push(formatMove(neutral));
       return lines.map((line) => line + LINE_END);

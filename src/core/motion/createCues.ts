@@ -1,5 +1,7 @@
+import { atom, type Atom } from 'jotai/vanilla';
 import type { Cancel } from '../../ports/cancel';
 import type { Clock } from '../../ports/clock';
+import type { Store } from '../support/store';
 import type { ChannelMask } from './channelMask';
 import type { Motion } from './createMotion';
 
@@ -15,11 +17,13 @@ export type Cue = (deadlineMs: number) => number | null;
 export interface Cues {
   /** Runs the first cue inside the call. */
   run(mask: ChannelMask, cue: Cue): Cancel;
-  isRunning(): boolean;
+  runningAtom: Atom<boolean>;
 }
 
-export function createCues(clock: Clock, motion: Motion, onChange: () => void): Cues {
+export function createCues(clock: Clock, store: Store, motion: Motion): Cues {
   const runs = new Set<object>();
+  const runningAtom = atom(false);
+  const onChange = (): void => store.set(runningAtom, runs.size > 0);
 
   function run(mask: ChannelMask, cue: Cue): Cancel {
     const token = {};
@@ -51,5 +55,5 @@ export function createCues(clock: Clock, motion: Motion, onChange: () => void): 
     return end;
   }
 
-  return { run, isRunning: () => runs.size > 0 };
+  return { run, runningAtom };
 }

@@ -48,6 +48,7 @@ type MotionEvents = {
   written: { move: Move; targets: readonly Target[] };
   /** The driver took a write. */
   progressed: void;
+  stopTextChanged: void;
   /** The wire is free and the queue is empty. */
   idle: void;
   /** Stop, a lost device or a new rig: whatever was waiting is gone. */
@@ -70,6 +71,8 @@ export interface Motion {
   raw(bytes: Uint8Array): Result;
   /** Ends everything and writes the board's stop command next. */
   stop(): Result;
+  /** A line from the device, which may say that a stored program has ended. */
+  noteReply(line: string): void;
   queuedCues(mask: ChannelMask): number;
   /** Lines are waiting that will need the clock for a while yet. */
   isBacklogged(): boolean;
@@ -98,6 +101,7 @@ export function createMotion(dependencies: Dependencies): Motion {
   const queue = createQueue(LINE_END);
   const outruns = { slider: createStreamWatch(), udp: createStreamWatch() };
   const thinned = new Set<Stream>();
+  let wasUnfinished = false;
 
   const wire = createWire({
     connection,
@@ -106,6 +110,9 @@ export function createMotion(dependencies: Dependencies): Motion {
     byteMs,
     onWritten() {
       meter.noteTraffic();
+      const unfinished = wire.unfinishedLine() !== null;
+      if (unfinished !== wasUnfinished) events.emit('stopTextChanged');
+      wasUnfinished = unfinished;
       events.emit('progressed');
       sender.pump();
     },
@@ -234,6 +241,12 @@ export function createMotion(dependencies: Dependencies): Motion {
       }
       sender.pump();
       return DONE;
+    },
+
+    noteReply(line) {
+      if (line !== rig().profile.replies.programDone) return;
+      board.noteProgramDone();
+      sender.pump();
     },
 
     queuedCues: (mask) => queue.countTouching(mask, 'cue'),

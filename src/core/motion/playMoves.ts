@@ -10,8 +10,7 @@ import type { Motion } from './createMotion';
 export interface MoveList {
   moves: readonly Move[];
   mask: ChannelMask;
-  /** Asked just before the move is sent. */
-  gapAfterMs(move: Move): number;
+  gapMs: number;
   /** Called with the number sent so far, and with null at the end, however it comes. */
   onProgress(sentCount: number | null): void;
 }
@@ -19,7 +18,7 @@ export interface MoveList {
 /** Sends moves one after another until done or displaced. The result is the first move's. */
 export function playMoves(
   { motion, cues, log }: { motion: Motion; cues: Cues; log: TrafficLog },
-  { moves, mask, gapAfterMs, onProgress }: MoveList,
+  { moves, mask, gapMs, onProgress }: MoveList,
 ): Result {
   let first: Result = DONE;
   let sentCount = 0;
@@ -34,7 +33,6 @@ export function playMoves(
 
   cancel = cues.run(mask, () => {
     const move = moves[sentCount] as Move;
-    const gapMs = gapAfterMs(move);
     const sent = motion.move(move, { source: 'cue', claim });
     if (sentCount === 0) {
       first = sent;

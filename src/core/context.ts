@@ -1,0 +1,20 @@
+import type { Clock } from '../ports/clock';
+import type { Channels } from './channels/createChannels';
+import type { Connection } from './connection/createConnection';
+import type { TrafficLog } from './log/trafficLog';
+import type { Cues } from './motion/createCues';
+import type { Motion } from './motion/createMotion';
+import type { Stored } from './stored/createStored';
+import type { Store } from './support/store';
+
+/** What every feature that moves servos is built on. */
+export interface Context {
+  clock: Clock;
+  store: Store;
+  log: TrafficLog;
+  stored: Stored;
+  channels: Channels;
+  connection: Connection;
+  motion: Motion;
+  cues: Cues;
+}

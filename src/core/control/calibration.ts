@@ -1,0 +1,60 @@
+import type { Context } from '../context';
+import { PULSE_RANGE_US } from '../model/pose';
+import { clamp, outside } from '../support/check';
+import { ok, refuse, type Result } from '../support/result';
+
+export const MAX_CREEP_US = 25;
+const CREEP_TIME_MS = 100;
+const WAKE_TIME_MS = 1000;
+
+/** Finds a servo's limits by creeping outward from where it is. Each call returns the new pulse. */
+export interface Calibration {
+  /** Where the servo will come to rest, or null while that is unknown. */
+  positionUs(channel: number): number | null;
+  /** Sends the home pulse, which an unknown servo may reach at full speed. */
+  wake(channel: number): Result<number>;
+  /** Stops at the stored limits, unless the user has asked to widen them. */
+  creep(channel: number, deltaUs: number, options?: { pastLimits: boolean }): Result<number>;
+}
+
+export function createCalibration({ channels, motion }: Context): Calibration {
+  const positionUs = (channel: number): number | null =>
+    motion.board.positions.restingPose()[channel] ?? null;
+
+  function go(
+    channel: number,
+    pulseUs: number,
+    timeMs: number,
+    pastLimits = false,
+  ): Result<number> {
+    const sent = motion.move({ targets: [{ channel, pulseUs }], timeMs }, { pastLimits });
+    return sent.ok ? ok(pulseUs) : sent;
+  }
+
+  const missing = (channel: number): Result<number> =>
+    refuse(outside('channel', channel, channels.rig().profile.channels));
+
+  return {
+    positionUs,
+    wake(channel) {
+      const found = channels.rig().channels.get(channel);
+      return found ? go(channel, found.setup.homeUs, WAKE_TIME_MS) : missing(channel);
+    },
+    creep(channel, deltaUs, options) {
+      const found = channels.rig().channels.get(channel);
+      const fromUs = positionUs(channel);
+      if (!found) return missing(channel);
+      if (fromUs === null) return refuse('the position is unknown: wake the servo first');
+      if (motion.wireStatus().lagMs > CREEP_TIME_MS)
+        return refuse('the last step is still under way');
+      const { min, max } = options?.pastLimits ? PULSE_RANGE_US : found.rangeUs;
+      // A servo that is already outside its limits may creep back, but never jumps.
+      const toUs = clamp(fromUs + clamp(deltaUs, { min: -MAX_CREEP_US, max: MAX_CREEP_US }), {
+        min: Math.min(min, fromUs),
+        max: Math.max(max, fromUs),
+      });
+      if (toUs === fromUs) return refuse(`channel ${channel} is at its limit`);
+      return go(channel, toUs, CREEP_TIME_MS, true);
+    },
+  };
+}

@@ -1,0 +1,61 @@
+import type { Context } from '../context';
+import { createThrottle, type Throttle } from '../support/throttle';
+import type { ChannelStates } from './channelStates';
+
+export const LIVE_THROTTLE_MS = 50;
+
+export interface LiveSliders {
+  send(channel: number, pulseUs: number): void;
+  /** Forgets values that the throttles still hold. */
+  cancel(): void;
+}
+
+/** Sends slider moves, and has the sliders follow everyone else's. */
+export function createLiveSliders(context: Context, states: ChannelStates): LiveSliders {
+  const { clock, log, stored, channels, motion } = context;
+  const throttles = new Map<number, Throttle>();
+  /** The user's latest values that have yet to be written. Until then, older lines are not followed. */
+  const unwrittenUs = new Map<number, number>();
+
+  function sendLatest(channel: number): void {
+    const pulseUs = unwrittenUs.get(channel);
+    if (pulseUs === undefined) return;
+    const move = { targets: [{ channel, pulseUs }], timeMs: stored.control.get().timeMs };
+    const sent = motion.move(move, { source: 'slider' });
+    if (sent.ok) return;
+    unwrittenUs.delete(channel);
+    log.note('error', `Channel ${channel} was not moved: ${sent.reason}`);
+  }
+
+  function cancel(): void {
+    throttles.forEach((throttle) => throttle.cancel());
+    unwrittenUs.clear();
+  }
+
+  motion.events.on('halted', cancel);
+  motion.events.on('accepted', ({ source, targets }) => {
+    // A newer command wins over a value that the throttle is still holding.
+    if (source === 'slider' || unwrittenUs.size === 0) return;
+    for (const { channel } of targets) unwrittenUs.delete(channel);
+  });
+  motion.events.on('written', ({ targets }) => {
+    const rigChannels = unwrittenUs.size > 0 ? channels.rig().channels : null;
+    for (const { channel, pulseUs } of targets) {
+      if (unwrittenUs.get(channel) === pulseUs) unwrittenUs.delete(channel);
+      const steered = rigChannels?.get(channel)?.leader?.channel ?? channel;
+      if (!unwrittenUs.has(steered)) states.follow(channel, pulseUs);
+    }
+  });
+
+  return {
+    cancel,
+    send(channel, pulseUs) {
+      unwrittenUs.set(channel, pulseUs);
+      const throttle =
+        throttles.get(channel) ??
+        createThrottle(clock, LIVE_THROTTLE_MS, () => sendLatest(channel));
+      throttles.set(channel, throttle);
+      throttle.request();
+    },
+  };
+}

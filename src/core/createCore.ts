@@ -1,0 +1,159 @@
+import { atom, type Atom } from 'jotai/vanilla';
+import type { Ports } from '../ports';
+import { channelsOf } from './boards/profiles';
+import { createChannels } from './channels/createChannels';
+import type { Command } from './commands/command';
+import { createConnection } from './connection/createConnection';
+import { createHints, type Hints } from './connection/createHints';
+import { keepReconnecting } from './connection/keepReconnecting';
+import { createReplyLines } from './connection/replyLines';
+import type { Context } from './context';
+import { createCalibration, type Calibration } from './control/calibration';
+import { createControl, type Control } from './control/createControl';
+import { createGroups, type Groups } from './groups/createGroups';
+import { createLog, type Log } from './log/createLog';
+import { createCues } from './motion/createCues';
+import { createMotion } from './motion/createMotion';
+import { createRemote, type Remote } from './remote/createRemote';
+import { reportActivity } from './reportActivity';
+import { createPerformance, type Performance } from './sequences/createPerformance';
+import { createPlayer, type Player } from './sequences/createPlayer';
+import { createSequences, type Sequences } from './sequences/createSequences';
+import { createStored, type Overrides } from './stored/createStored';
+import { DONE, type Result } from './support/result';
+import type { Store } from './support/store';
+import { decodeText } from './support/text';
+
+export type Startup = { phase: 'loading' | 'ready' } | { phase: 'refused'; reason: string };
+
+export interface Core extends Context {
+  ports: Ports;
+  log: Log;
+  hints: Hints;
+  control: Control;
+  calibration: Calibration;
+  groups: Groups;
+  sequences: Sequences;
+  player: Player;
+  performance: Performance;
+  remote: Remote;
+  /** Until it is `ready`, nothing else may be used. `refused` means the stored data would not open. */
+  startupAtom: Atom<Startup>;
+  /** Loads, connects if a device is there, and starts the UDP server if it is on. Writes nothing. */
+  start(): Promise<Result>;
+  /** The Stop of a person at this device, which also pauses remote control. */
+  stop(): Result;
+  /** Carries out a line typed at this device. */
+  execute(command: Command, ending?: string): Result;
+  /** Stops whatever was set moving, saves, and lets go of the port and the socket. */
+  shutDown(): Promise<void>;
+}
+
+export interface CoreOptions {
+  ports: Ports;
+  store: Store;
+  overrides?: Overrides;
+  /** Nobody is there to press Reconnect. */
+  unattended?: boolean;
+}
+
+export function createCore({ ports, store, overrides = {}, unattended }: CoreOptions): Core {
+  const { clock, serial } = ports;
+  const startupAtom = atom<Startup>({ phase: 'loading' });
+  const stored = createStored(ports.storage, store, overrides);
+  const { settings } = stored;
+  const log = createLog({ clock, store, maxLines: () => settings.get().maxLogLines });
+  const channels = createChannels(stored, store);
+  const connection = createConnection({ serial, clock, store, log, settings });
+  const motion = createMotion({ clock, store, log, connection, channels, settings });
+  const cues = createCues(clock, store, motion);
+  const context = { clock, store, log, stored, channels, connection, motion, cues };
+
+  const hints = createHints({ connection, clock, store, settings });
+  const control = createControl(context);
+  const groups = createGroups(context, control);
+  const sequences = createSequences(context, control);
+  const player = createPlayer(context);
+  const performance = createPerformance(context, sequences);
+  const remote = createRemote(context, ports, { groups, sequences, player });
+  const recordingAtoms = [atom((get) => get(performance.stateAtom) !== null)];
+
+  motion.events.on('progressed', hints.noteWrite);
+  connection.events.on(
+    'data',
+    createReplyLines(clock, (bytes) => {
+      const line = decodeText(bytes);
+      hints.noteReply(line);
+      motion.noteReply(line);
+      remote.forwardReply(bytes, line);
+    }),
+  );
+
+  function stop(): Result {
+    const stopped = motion.stop();
+    remote.pause();
+    return stopped;
+  }
+
+  function follow<Value>(source: Atom<Value>, apply: (value: Value) => void): void {
+    store.sub(source, () => apply(store.get(source)));
+    apply(store.get(source));
+  }
+
+  async function start(): Promise<Result> {
+    const loaded = await stored.load();
+    if (!loaded.ok) {
+      store.set(startupAtom, { phase: 'refused', reason: loaded.reason });
+      return loaded;
+    }
+    follow(
+      atom((get) => get(settings.atom).keepAwake),
+      (on) => ports.keepAwake.setScreenOn(on),
+    );
+    follow(
+      atom((get) => get(channels.rigAtom).profile),
+      (profile) => ports.virtualBoard.setFirmware(profile.firmware, channelsOf(profile).length),
+    );
+    ports.background.onAction((action) =>
+      action === 'stop' ? stop() : remote.configure({ enabled: false }),
+    );
+    reportActivity(context, ports.background, remote, recordingAtoms);
+    if (unattended) keepReconnecting(connection, clock, store);
+    store.set(startupAtom, { phase: 'ready' });
+    await connection.start();
+    await remote.start();
+    return DONE;
+  }
+
+  return {
+    ...context,
+    ports,
+    hints,
+    control,
+    calibration: createCalibration(context),
+    groups,
+    sequences,
+    player,
+    performance,
+    remote,
+    startupAtom,
+    start,
+    stop,
+
+    execute(command, ending) {
+      if (command.kind === 'stop') return stop();
+      return command.kind === 'move'
+        ? motion.move(command, { ending })
+        : groups.run(command, ending);
+    },
+
+    async shutDown() {
+      if (store.get(startupAtom).phase !== 'ready') return;
+      const closing = remote.close();
+      if (motion.board.wasDriven()) motion.stop();
+      await Promise.all([closing, motion.drained()]);
+      control.saveNow();
+      await Promise.all([connection.disconnect(), stored.saver.flush()]);
+    },
+  };
+}

@@ -1,0 +1,88 @@
+import { atom, type Atom } from 'jotai/vanilla';
+import type { Activity, Background } from '../ports/background';
+import type { Cancel } from '../ports/cancel';
+import type { Context } from './context';
+import type { Remote } from './remote/createRemote';
+
+/** Tells the platform what needs keeping alive, and what to write if the core is lost. */
+export function reportActivity(
+  { clock, store, stored, channels, connection, motion, cues }: Context,
+  background: Background,
+  remote: Remote,
+  /** Each is true while its kind of recording is under way. */
+  recordingAtoms: Atom<boolean>[],
+): void {
+  const recordingAtom = atom((get) => recordingAtoms.some((one) => get(one)));
+  let moving = false;
+  let backlogged = false;
+  let lastReport = '';
+  let cancelRestCheck: Cancel | null = null;
+
+  function report(): void {
+    const { enabled, port } = stored.remote.get();
+    const { status, address } = store.get(remote.serverAtom);
+    const connected = connection.isConnected();
+    const playing = backlogged || store.get(cues.runningAtom);
+    const activity: Activity = {
+      remoteEnabled: enabled,
+      remoteAddress: status === 'listening' && address ? `${address.host}:${port}` : null,
+      connected,
+      playing,
+      recording: store.get(recordingAtom),
+      stopText: connected && (moving || store.get(cues.runningAtom)) ? motion.stopText() : null,
+    };
+    const text = JSON.stringify(activity);
+    if (text !== lastReport) background.report(activity);
+    lastReport = text;
+  }
+
+  function checkForRest(): void {
+    if (cancelRestCheck || !moving) return;
+    const restsAtMs = motion.board.restsAtMs();
+    if (clock.nowMs() >= restsAtMs) {
+      moving = false;
+      report();
+    } else if (restsAtMs < Infinity) {
+      cancelRestCheck = clock.at(restsAtMs, () => {
+        cancelRestCheck = null;
+        checkForRest();
+      });
+    }
+  }
+
+  motion.events.on('starting', () => {
+    if (moving) return;
+    moving = true;
+    report();
+  });
+  motion.events.on('progressed', () => {
+    if (!backlogged && motion.isBacklogged()) {
+      backlogged = true;
+      report();
+    }
+  });
+  motion.events.on('idle', () => {
+    if (backlogged && !motion.isBacklogged()) {
+      backlogged = false;
+      report();
+    }
+    checkForRest();
+  });
+  motion.events.on('stopTextChanged', report);
+  motion.events.on('halted', () => {
+    cancelRestCheck?.();
+    cancelRestCheck = null;
+  });
+  connection.events.on('closed', () => (moving = backlogged = false));
+
+  const watched: Atom<unknown>[] = [
+    stored.remote.atom,
+    remote.serverAtom,
+    connection.sessionAtom,
+    channels.rigAtom,
+    cues.runningAtom,
+    recordingAtom,
+  ];
+  for (const one of watched) store.sub(one, report);
+  report();
+}

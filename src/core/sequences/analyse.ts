@@ -1,0 +1,70 @@
+import { resolveTargets, type Rig } from '../channels/rig';
+import { targetsOf } from '../model/pose';
+import type { Step } from '../model/sequence';
+
+export interface SequenceSummary {
+  /** In order. */
+  channels: number[];
+  /** Each step's start at normal speed, then the end of the last. */
+  startsMs: number[];
+  durationMs: number;
+}
+
+// Steps are never changed in place, so their array identifies a version of the sequence.
+const summaries = new WeakMap<readonly Step[], SequenceSummary>();
+const faults = new WeakMap<Rig, WeakMap<readonly Step[], Map<number, string>>>();
+
+interface Extent {
+  minUs: number;
+  maxUs: number;
+}
+const extents = new WeakMap<readonly Step[], Map<number, Extent>>();
+
+function extentsOf(steps: readonly Step[]): Map<number, Extent> {
+  const cached = extents.get(steps);
+  if (cached) return cached;
+  const byChannel: Record<string, Extent> = {};
+  for (const { pose } of steps) {
+    for (const key in pose) {
+      const pulseUs = pose[key] as number;
+      const extent = (byChannel[key] ??= { minUs: pulseUs, maxUs: pulseUs });
+      if (pulseUs < extent.minUs) extent.minUs = pulseUs;
+      else if (pulseUs > extent.maxUs) extent.maxUs = pulseUs;
+    }
+  }
+  const found = new Map(Object.entries(byChannel).map(([key, extent]) => [Number(key), extent]));
+  extents.set(steps, found);
+  return found;
+}
+
+export function summarise(steps: readonly Step[]): SequenceSummary {
+  let summary = summaries.get(steps);
+  if (!summary) {
+    let durationMs = 0;
+    const startsMs = [0, ...steps.map(({ moveMs, holdMs }) => (durationMs += moveMs + holdMs))];
+    summary = { channels: [...extentsOf(steps).keys()], startsMs, durationMs };
+    summaries.set(steps, summary);
+  }
+  return summary;
+}
+
+/** Why the rig excludes a step, by step index. Empty when the sequence can play. */
+export function findStepFaults(steps: readonly Step[], rig: Rig): ReadonlyMap<number, string> {
+  const forRig = faults.get(rig) ?? new WeakMap<readonly Step[], Map<number, string>>();
+  faults.set(rig, forRig);
+  const cached = forRig.get(steps);
+  if (cached) return cached;
+
+  const found = new Map<number, string>();
+  const extremesFit = [...extentsOf(steps)].every(([channel, { minUs, maxUs }]) =>
+    [minUs, maxUs].every((pulseUs) => resolveTargets(rig, [{ channel, pulseUs }]).ok),
+  );
+  if (!extremesFit) {
+    steps.forEach(({ pose }, index) => {
+      const resolved = resolveTargets(rig, targetsOf(pose));
+      if (!resolved.ok) found.set(index, resolved.reason);
+    });
+  }
+  forRig.set(steps, found);
+  return found;
+}
