@@ -45,6 +45,7 @@ export function describeUdpContract(name: string, setUp: () => UdpRig | Promise<
 
     beforeEach(async () => {
       Object.values(listener).forEach((mock) => mock.mockClear());
+      socket = undefined;
       rig = await setUp();
     });
 

@@ -15,7 +15,7 @@ export function lockDataFolder(dataFolder: string): Cancel {
     lock.exec('pragma journal_mode = memory; begin exclusive');
     return () => void lock.close();
   } catch (error) {
-    const isTaken = error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY';
+    const isTaken = (error as NodeJS.ErrnoException).code === 'SQLITE_BUSY';
     const problem = isTaken
       ? `Another "servo-terminal app" is using ${dataFolder}. Close it`
       : `Cannot keep data in ${dataFolder} (${messageOf(error)}). Make it a writable folder`;

@@ -1,4 +1,5 @@
 import type { Cancel } from '../../ports/cancel';
+import { createListeners } from '../shared/listeners';
 
 export interface Watch {
   subscribe(listener: () => void): Cancel;
@@ -6,7 +7,7 @@ export interface Watch {
 
 /** Tells listeners when `read` gives a new answer, and after its first. It rests while none listen. */
 export function watchByPolling(intervalMs: number, read: () => Promise<unknown>): Watch {
-  const listeners = new Set<() => void>();
+  const listeners = createListeners();
   let isPolling = false;
   let lastAnswer: string | null = null;
 
@@ -15,21 +16,21 @@ export function watchByPolling(intervalMs: number, read: () => Promise<unknown>)
     const hasChanged = answer !== lastAnswer;
     lastAnswer = answer;
     pollLater();
-    if (hasChanged) [...listeners].forEach((listener) => listener());
+    if (hasChanged) listeners.notify();
   }
 
   function pollLater(): void {
-    isPolling = listeners.size > 0;
+    isPolling = listeners.any();
     if (isPolling) setTimeout(() => void poll(), intervalMs).unref();
   }
 
   return {
     subscribe(listener) {
-      listeners.add(listener);
+      const cancel = listeners.add(listener);
       // What the newcomer has seen is unknown, so it is told to look again.
       lastAnswer = null;
       if (!isPolling) pollLater();
-      return () => void listeners.delete(listener);
+      return cancel;
     },
   };
 }

@@ -50,15 +50,14 @@ export function startSession(socket: WebSocket, parts: HostParts): EndSession {
   const page: Page = createBirpc<PageFunctions, HostFunctions>({} as HostFunctions, {
     ...RPC_OPTIONS,
     post: (data) => socket.send(data),
-    on: (listener) => void socket.on('message', listener),
+    on(listener) {
+      const hear = async (data: unknown): Promise<void> => listener(data);
+      socket.on('message', (data) => void hear(data).catch(() => end(PROTOCOL_ERROR)));
+    },
     resolver:
       (name) =>
       (...args) =>
         ended ? undefined : run(name as keyof HostFunctions, args),
-    onGeneralError() {
-      void end(PROTOCOL_ERROR);
-      return true;
-    },
   });
 
   const functions: HostFunctions = {

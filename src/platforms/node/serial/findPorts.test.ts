@@ -1,0 +1,29 @@
+import files from 'node:fs/promises';
+import { SerialPort } from 'serialport';
+import { createNodeSerial } from './createNodeSerial';
+
+// No USB device can be attached in a test, so /dev and udev's answer are scripted.
+it('offers USB ports, prefers a CH34x, and asks udev only when /dev changes', async () => {
+  const readdir = jest.spyOn(files, 'readdir').mockResolvedValue(['ttyS0'] as never);
+  jest.spyOn(files, 'stat').mockResolvedValue({ rdev: 1, ino: 1, ctimeMs: 1 } as never);
+  const list = jest
+    .spyOn(SerialPort, 'list')
+    .mockResolvedValue([
+      { path: '/dev/ttyS0' },
+      { path: '/dev/ttyUSB0', vendorId: '1a86', productId: '7523' },
+      { path: '/dev/ttyACM0', vendorId: '2341', productId: '0043', manufacturer: 'Arduino' },
+    ] as never);
+  const serial = createNodeSerial();
+  expect(await serial.list()).toEqual([]);
+
+  readdir.mockResolvedValue(['ttyS0', 'ttyUSB0', 'ttyACM0'] as never);
+  const devices = await serial.list();
+  expect(devices).toMatchObject([
+    { name: 'CH340 (/dev/ttyUSB0)', vendorId: 0x1a86, isPreferred: true },
+    { name: 'Arduino (/dev/ttyACM0)', productId: 0x43, isPreferred: false },
+  ]);
+  expect(await serial.list()).toEqual(devices);
+  expect(list).toHaveBeenCalledTimes(1);
+});
+
+afterEach(() => jest.restoreAllMocks());
