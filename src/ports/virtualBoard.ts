@@ -1,5 +1,8 @@
 import type { Cancel } from './cancel';
 
+/** Its id among the serial port's devices. */
+export const VIRTUAL_DEVICE_ID = 'virtual';
+
 export type VirtualFirmware = 'standard' | 'torobot' | 'rtrobot' | 'ssc-32';
 
 export interface VirtualBoardStatus {

@@ -2,11 +2,15 @@ import mitt from 'mitt';
 import type { Cancel } from '../../ports/cancel';
 import type { Clock } from '../../ports/clock';
 import type { Serial, SerialDevice } from '../../ports/serial';
-import type { VirtualBoard, VirtualBoardStatus } from '../../ports/virtualBoard';
+import {
+  VIRTUAL_DEVICE_ID,
+  type VirtualBoard,
+  type VirtualBoardStatus,
+} from '../../ports/virtualBoard';
 import { createCable } from './cable';
 import { createController, type Controller } from './controller';
 
-export const VIRTUAL_DEVICE_ID = 'virtual';
+export { VIRTUAL_DEVICE_ID };
 
 const DEVICE: Omit<SerialDevice, 'hasPermission'> = {
   id: VIRTUAL_DEVICE_ID,

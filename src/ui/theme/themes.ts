@@ -7,6 +7,8 @@ const lightColors = {
   pad: '#E3B341',
   padEdge: '#8F6A0B',
   onPad: '#1C1503',
+  ledOn: '#55D19A',
+  ledFault: '#FF8F85',
   ground: '#EEF3EE',
   surface: '#FFFFFF',
   rule: '#C9D6CC',
@@ -54,7 +56,10 @@ const measures = {
   /** The widest that a column of text or fields grows. */
   column: 720,
   fonts: {
-    sans: Platform.select({ web: 'Roboto, -apple-system, "Segoe UI", Arial, sans-serif', default: 'sans-serif' }),
+    sans: Platform.select({
+      web: 'Roboto, -apple-system, "Segoe UI", Arial, sans-serif',
+      default: 'sans-serif',
+    }),
     mono: Platform.select({
       web: 'ui-monospace, Menlo, Consolas, "Liberation Mono", monospace',
       default: 'monospace',

@@ -1,0 +1,124 @@
+import { useAtomValue } from 'jotai';
+import Settings from 'lucide-react-native/icons/settings';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import type { DeviceSession } from '../../core/connection/createConnection';
+import {
+  Dialog,
+  Icon,
+  Row,
+  Tag,
+  Text,
+  Touchable,
+  useBreakpoint,
+  useDialogOpen,
+  type ColorName,
+} from '../../ui';
+import { useAppNavigation } from '../navigation/routes';
+import { useCore } from '../useCore';
+import { DeviceList } from './DeviceList';
+import { StopButton } from './StopButton';
+
+const STATES: Record<DeviceSession['state'], { name: string; action: string; led: ColorName }> = {
+  none: { name: 'No device', action: 'Connect', led: 'mask' },
+  permission: { name: 'Permission needed', action: 'Retry', led: 'pad' },
+  connecting: { name: 'Connecting', action: 'Cancel', led: 'pad' },
+  connected: { name: 'Connected', action: 'Disconnect', led: 'ledOn' },
+  error: { name: 'Error', action: 'Reconnect', led: 'ledFault' },
+};
+
+// The bar is on every screen, so it must not grow until it crowds them out.
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+
+export function ConnectionBar(): ReactElement {
+  const { connection, stored } = useCore();
+  const { state, device } = useAtomValue(connection.sessionAtom);
+  const devices = useAtomValue(connection.devicesAtom);
+  const { baud } = useAtomValue(stored.settings.atom);
+  const navigation = useAppNavigation();
+  const dialogOpen = useDialogOpen();
+  const hasRoom = useBreakpoint() !== 'phone';
+  const [picking, setPicking] = useState(false);
+  const { name, action, led } = STATES[state];
+  const isOpen = state === 'connected' || state === 'connecting';
+
+  const act = (): void => {
+    if (isOpen) void connection.disconnect();
+    else if (device || devices.length === 1) void connection.connect();
+    else setPicking(true);
+  };
+
+  return (
+    <View role="banner" style={styles.bar}>
+      <Touchable
+        aria-label={`Settings. ${name}${device ? `, ${device.name}` : ''}, ${baud} baud`}
+        // A dialog belongs to the screen under it, which must not change.
+        onPress={() => dialogOpen || navigation.navigate('Settings')}
+        style={styles.status}
+      >
+        <Icon icon={Settings} color="silkMuted" />
+        <View style={styles.shrinking}>
+          <Row gap="xs" aria-live="polite">
+            <View style={styles.led(led)} />
+            <Text variant="strong" color="silk" {...ONE_LINE} style={styles.shrinking}>
+              {name}
+            </Text>
+          </Row>
+          <Row>
+            <Text variant="note" color="silkMuted" mono {...ONE_LINE}>
+              {hasRoom || !device?.isVirtual ? `${baud} baud` : baud}
+            </Text>
+            {device?.isVirtual && <Tag label="Virtual" color="pad" />}
+            {hasRoom && device && !device.isVirtual && (
+              <Text variant="note" color="silkMuted" {...ONE_LINE} style={styles.shrinking}>
+                {device.name}
+              </Text>
+            )}
+          </Row>
+        </View>
+      </Touchable>
+      <Touchable onPress={act} style={styles.action}>
+        <Text variant="strong" color={isOpen ? 'silkMuted' : 'pad'} {...ONE_LINE}>
+          {action}
+        </Text>
+      </Touchable>
+      <StopButton />
+      <Dialog flush visible={picking} title="Choose a device" onClose={() => setPicking(false)}>
+        <DeviceList onPicked={() => setPicking(false)} />
+      </Dialog>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  bar: {
+    flexDirection: 'row',
+    gap: { phone: theme.space.xs, tablet: theme.space.lg },
+    padding: theme.space.xs,
+    backgroundColor: theme.colors.mask,
+  },
+  status: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: { phone: theme.space.sm, wide: 34 },
+    paddingLeft: { phone: theme.space.sm, wide: 31 },
+    borderRadius: theme.radius,
+  },
+  shrinking: { flexShrink: 1 },
+  led: (color: ColorName) => ({
+    width: 10,
+    height: 10,
+    marginRight: 2,
+    borderRadius: 2,
+    borderWidth: 1,
+    borderColor: theme.colors[color === 'mask' ? 'silkMuted' : color],
+    backgroundColor: theme.colors[color],
+  }),
+  action: {
+    justifyContent: 'center',
+    paddingHorizontal: theme.space.sm,
+    borderRadius: theme.radius,
+  },
+}));

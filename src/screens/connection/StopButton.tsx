@@ -1,0 +1,31 @@
+import Octagon from 'lucide-react-native/icons/octagon';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+import { Icon, Text, Touchable } from '../../ui';
+import { useCore } from '../useCore';
+
+/** Never disabled: with no device it still ends loops and pauses remote control. */
+export function StopButton(): ReactElement {
+  const core = useCore();
+  return (
+    <Touchable aria-label="Stop" onPress={() => core.stop()} style={styles.stop}>
+      <Icon icon={Octagon} color="onStop" size={16} filled />
+      <Text variant="strong" color="onStop" maxFontSizeMultiplier={1.3}>
+        Stop
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  stop: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minWidth: { phone: 80, tablet: 120 },
+    paddingHorizontal: theme.space.md,
+    borderRadius: theme.radius,
+    backgroundColor: theme.colors.stop,
+  },
+}));

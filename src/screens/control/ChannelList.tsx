@@ -1,0 +1,40 @@
+import { useAtomValue } from 'jotai';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { memo } from 'react';
+import { ListRow, Section } from '../../ui';
+import { useAppNavigation } from '../navigation/routes';
+import { useCore } from '../useCore';
+import { ChannelRow } from './ChannelRow';
+import { OfflineNotice } from './OfflineNotice';
+import { UnknownLegend } from './UnknownLegend';
+
+export const ChannelList = memo(function ChannelList({ roomy }: { roomy: boolean }) {
+  const navigation = useAppNavigation();
+  const channels = [...useAtomValue(useCore().channels.rigAtom).channels.values()];
+  const shown = channels.filter(({ setup }) => !setup.hidden);
+  const hidden = channels.filter(({ setup }) => setup.hidden);
+  return (
+    <>
+      <OfflineNotice />
+      {shown.map((channel) => (
+        <ChannelRow key={channel.setup.channel} rigChannel={channel} roomy={roomy} />
+      ))}
+      <UnknownLegend />
+      {hidden.length > 0 && (
+        <Section title="Hidden channels" flush>
+          {hidden.map(({ setup: { channel, name } }) => (
+            <ListRow
+              key={channel}
+              leadsOn
+              icon={EyeOff}
+              title={`Channel ${channel}`}
+              note={name}
+              aria-label={`Set up channel ${channel}`}
+              onPress={() => navigation.navigate('ChannelSetup', { channel })}
+            />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+});

@@ -1,0 +1,139 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import Settings2 from 'lucide-react-native/icons/settings-2';
+import { memo, useState } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import type { RigChannel } from '../../core/channels/rig';
+import { Button, FieldError, Icon, IconButton, Text, Touchable } from '../../ui';
+import { useAppNavigation } from '../navigation/routes';
+import { useCore } from '../useCore';
+import { Caption } from './Caption';
+import { EnableSwitch, MirrorReadout, PulseInput, PulseSlider } from './channelControls';
+
+interface ChannelRowProps {
+  rigChannel: RigChannel;
+  /** With room, the fine controls sit in the row. Without, the channel's number unfolds them. */
+  roomy: boolean;
+}
+
+/** Only the parts that show the pulse subscribe to it, so a drag renders none of the rest. */
+export const ChannelRow = memo(function ChannelRow({ rigChannel, roomy }: ChannelRowProps) {
+  const { control } = useCore();
+  const navigation = useAppNavigation();
+  const [unfolded, setUnfolded] = useState(false);
+  const [fault, setFault] = useState<string | null>(null);
+  const { channel } = rigChannel.setup;
+  const { leader } = rigChannel;
+
+  const nudge = (deltaUs: number) => (
+    <Touchable
+      aria-label={`Channel ${channel} ${deltaUs < 0 ? 'down' : 'up'} ${Math.abs(deltaUs)} µs`}
+      onPress={() => {
+        setFault(null);
+        control.nudge(channel, deltaUs);
+      }}
+      style={[styles.centred, !roomy && styles.key]}
+    >
+      <Text mono color={roomy ? 'muted' : 'ink'}>
+        {deltaUs < 0 ? `−${-deltaUs}` : `+${deltaUs}`}
+      </Text>
+    </Touchable>
+  );
+  const setUp = {
+    'aria-label': `Set up channel ${channel}`,
+    onPress: () => navigation.navigate('ChannelSetup', { channel }),
+  };
+  const number = (
+    <Text variant="strong" mono maxFontSizeMultiplier={1.5}>
+      {channel}
+    </Text>
+  );
+
+  return (
+    <View testID={`channel-${channel}`} style={styles.row}>
+      <Caption rigChannel={rigChannel} />
+      <View style={styles.line}>
+        {roomy ? (
+          <View style={styles.centred}>{number}</View>
+        ) : (
+          <Touchable
+            aria-label={`Channel ${channel} nudge and set-up`}
+            aria-expanded={unfolded}
+            onPress={() => setUnfolded(!unfolded)}
+            style={styles.centred}
+          >
+            {number}
+            <Icon icon={unfolded ? ChevronUp : ChevronDown} color="muted" size={14} />
+          </Touchable>
+        )}
+        {leader ? (
+          <MirrorReadout channel={channel} leader={leader.channel} />
+        ) : (
+          <>
+            <EnableSwitch channel={channel} />
+            <PulseSlider rigChannel={rigChannel} onFault={setFault} />
+            {roomy && nudge(-1)}
+            <PulseInput channel={channel} invalid={fault !== null} onFault={setFault} />
+            {roomy && nudge(1)}
+            <IconButton
+              icon={Crosshair}
+              color="muted"
+              label={`Centre channel ${channel}`}
+              onPress={() => {
+                setFault(null);
+                control.centre(channel);
+              }}
+            />
+          </>
+        )}
+        {roomy && <IconButton icon={Settings2} color="muted" label="Set up" {...setUp} />}
+      </View>
+      {fault !== null && (
+        <View style={styles.below}>
+          <FieldError message={fault} />
+        </View>
+      )}
+      {unfolded && !roomy && (
+        <View style={styles.below}>
+          {!leader && (
+            <>
+              {nudge(-10)}
+              {nudge(-1)}
+              {nudge(1)}
+              {nudge(10)}
+            </>
+          )}
+          <Button variant="quiet" icon={Settings2} label="Set up" {...setUp} />
+        </View>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create((theme) => ({
+  row: {
+    paddingVertical: 2,
+    borderBottomWidth: 1,
+    borderColor: theme.colors.rule,
+    backgroundColor: theme.colors.surface,
+  },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  centred: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: theme.target,
+    borderRadius: theme.radius,
+  },
+  key: { flexGrow: 1, borderWidth: 1, borderColor: theme.colors.outline },
+  below: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: theme.space.xs,
+    paddingHorizontal: theme.space.sm,
+    paddingVertical: theme.space.xs,
+  },
+}));

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Screen, Section, useBreakpoint, useKeyboardOpen } from '../../ui';
+import { BoardSection } from '../virtualBoard/BoardSection';
+import { BoardStrip } from '../virtualBoard/BoardStrip';
+import { ChannelList } from './ChannelList';
+import { MoveControls } from './MoveControls';
+import { SaveAsGroup } from './SaveAsGroup';
+import { useSideBySide } from './useSideBySide';
+
+export function ControlScreen(): ReactElement {
+  return useSideBySide() ? <SideBySide /> : <Stacked />;
+}
+
+function Stacked(): ReactElement {
+  const keyboardOpen = useKeyboardOpen();
+  const roomy = useBreakpoint() !== 'phone';
+  return (
+    <Screen wide title="Control" header={<BoardStrip />} footer={!keyboardOpen && <MoveControls />}>
+      <ChannelList roomy={roomy} />
+      <SaveAsGroup />
+    </Screen>
+  );
+}
+
+function SideBySide(): ReactElement {
+  const roomy = useBreakpoint() === 'wide';
+  return (
+    <Screen wide scroll={false} title="Control">
+      <View style={styles.columns}>
+        <ScrollView keyboardShouldPersistTaps="handled" style={styles.channels}>
+          <ChannelList roomy={roomy} />
+        </ScrollView>
+        <ScrollView keyboardShouldPersistTaps="handled" style={styles.side}>
+          <Section title="Move">
+            <MoveControls />
+          </Section>
+          <BoardSection />
+          <SaveAsGroup />
+        </ScrollView>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  columns: { flex: 1, flexDirection: 'row' },
+  channels: { flex: 1 },
+  side: {
+    width: 340,
+    flexGrow: 0,
+    flexShrink: 0,
+    borderLeftWidth: 1,
+    borderColor: theme.colors.rule,
+  },
+}));

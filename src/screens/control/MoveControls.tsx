@@ -1,0 +1,81 @@
+import { useAtomValue } from 'jotai';
+import Send from 'lucide-react-native/icons/send-horizontal';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+import { SLIDER_TIME_RANGE_MS } from '../../core/model/pose';
+import { Button, Column, report, Row, Slider, Switch, Text } from '../../ui';
+import { useConnected } from '../connection/useConnected';
+import { useCore } from '../useCore';
+
+const TIME_STEP_MS = 10;
+
+export function MoveControls(): ReactElement {
+  const { control } = useCore();
+  const connected = useConnected();
+  const homing = useAtomValue(control.homingAtom);
+  return (
+    <Column gap="xs">
+      <MoveTime />
+      <Row wrap>
+        <Switch label="Live" value={useAtomValue(control.liveAtom)} onChange={control.setLive} />
+        <Row style={styles.buttons}>
+          <Button
+            label={homing ? 'Homing…' : 'Home all'}
+            disabled={!connected || homing}
+            onPress={() => report(control.homeAll())}
+            style={styles.button}
+          />
+          <Button
+            variant="primary"
+            icon={Send}
+            label="Send all"
+            disabled={!connected}
+            onPress={() => report(control.sendAll())}
+            style={styles.button}
+          />
+        </Row>
+      </Row>
+    </Column>
+  );
+}
+
+function MoveTime(): ReactElement {
+  const { control } = useCore();
+  const timeMs = useAtomValue(control.timeMsAtom);
+  return (
+    <Row>
+      <Text variant="note" color="ink">
+        Move time
+      </Text>
+      <Slider
+        label="Move time"
+        value={timeMs}
+        valueText={`${timeMs} milliseconds`}
+        {...SLIDER_TIME_RANGE_MS}
+        step={TIME_STEP_MS}
+        onChange={control.setTimeMs}
+        style={styles.slider}
+      />
+      <Column gap="none" style={styles.readout}>
+        <Text mono>{timeMs} ms</Text>
+        <Speed />
+      </Column>
+    </Row>
+  );
+}
+
+function Speed(): ReactElement {
+  const speedUsPerMs = useAtomValue(useCore().control.speedUsPerMsAtom);
+  return (
+    <Text variant="note" mono>
+      {speedUsPerMs.toFixed(speedUsPerMs < 10 ? 2 : 1)} µs/ms
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  slider: { flex: 1 },
+  readout: { alignItems: 'flex-end' },
+  buttons: { flexGrow: 1, flexShrink: 1, alignItems: 'stretch' },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: theme.space.sm },
+}));

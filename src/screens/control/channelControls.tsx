@@ -1,0 +1,97 @@
+import { atom, useAtomValue } from 'jotai';
+import Link2 from 'lucide-react-native/icons/link-2';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+import type { RigChannel } from '../../core/channels/rig';
+import { Icon, NumberInput, Row, Slider, Switch, Text } from '../../ui';
+import { useCore } from '../useCore';
+
+const SLIDER_STEP_US = 10;
+
+interface Faulting {
+  onFault(message: string | null): void;
+}
+
+export function EnableSwitch({ channel }: { channel: number }): ReactElement {
+  const { control } = useCore();
+  const enabledAtom = useMemo(
+    () => atom((get) => get(control.channelAtom(channel)).enabled),
+    [control, channel],
+  );
+  return (
+    <Switch
+      hideLabel
+      label={`Channel ${channel} enabled`}
+      value={useAtomValue(enabledAtom)}
+      onChange={(enabled) => control.setEnabled(channel, enabled)}
+    />
+  );
+}
+
+export function PulseSlider(props: Faulting & { rigChannel: RigChannel }): ReactElement {
+  const { setup, rangeUs } = props.rigChannel;
+  const { control } = useCore();
+  const { pulseUs, positionKnown } = useAtomValue(control.channelAtom(setup.channel));
+  return (
+    <Slider
+      label={`Channel ${setup.channel} pulse`}
+      value={pulseUs}
+      valueText={`${pulseUs} microseconds${positionKnown ? '' : ', position unknown'}`}
+      min={rangeUs.min}
+      max={rangeUs.max}
+      step={SLIDER_STEP_US}
+      origin={setup.homeUs}
+      uncertain={!positionKnown}
+      onChange={(next) => {
+        props.onFault(null);
+        control.setPulse(setup.channel, next);
+      }}
+      style={styles.slider}
+    />
+  );
+}
+
+export function PulseInput(props: Faulting & { channel: number; invalid: boolean }): ReactElement {
+  const { channel, invalid, onFault } = props;
+  const { control } = useCore();
+  return (
+    <NumberInput
+      label={`Channel ${channel} value`}
+      value={useAtomValue(control.channelAtom(channel)).pulseUs}
+      invalid={invalid}
+      onFault={onFault}
+      onCommit={(pulseUs, cause) => {
+        // The clamped value is shown in place of what was typed, beside the reason.
+        const set = control.setPulse(channel, pulseUs, { send: cause === 'enter' });
+        if (!set.ok) onFault(set.reason);
+      }}
+      style={[styles.input, !invalid && styles.quiet]}
+    />
+  );
+}
+
+export function MirrorReadout(props: { channel: number; leader: number }): ReactElement {
+  const { pulseUs } = useAtomValue(useCore().control.channelAtom(props.channel));
+  return (
+    <Row fill style={styles.mirror}>
+      <Icon icon={Link2} color="muted" />
+      <Text variant="note" style={styles.slider}>
+        Mirrors channel {props.leader}
+      </Text>
+      <Text mono color="muted">
+        {pulseUs}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create((theme, runtime) => ({
+  slider: { flex: 1, marginHorizontal: theme.space.xs },
+  input: { width: 20 + 37 * runtime.fontScale, paddingHorizontal: 0, textAlign: 'center' },
+  quiet: { borderColor: theme.colors.rule, backgroundColor: theme.colors.ground },
+  mirror: {
+    minHeight: theme.target,
+    paddingLeft: theme.space.md,
+    paddingRight: { phone: theme.target + 10, tablet: 2 * theme.target + 10 },
+  },
+}));

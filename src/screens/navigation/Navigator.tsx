@@ -1,0 +1,18 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { ChannelSetupScreen } from '../channels/ChannelSetupScreen';
+import { SettingsScreen } from '../settings/SettingsScreen';
+import type { StackParams } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+export function Navigator(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="ChannelSetup" component={ChannelSetupScreen} />
+    </Stack.Navigator>
+  );
+}

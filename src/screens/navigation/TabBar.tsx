@@ -1,0 +1,54 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import Layers from 'lucide-react-native/icons/layers';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import SquareTerminal from 'lucide-react-native/icons/square-terminal';
+import Wifi from 'lucide-react-native/icons/wifi';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Icon, Text, Touchable, useKeyboardOpen, type Glyph } from '../../ui';
+import type { TabParams } from './routes';
+
+const ICONS: Record<keyof TabParams, Glyph> = {
+  Control: SlidersHorizontal,
+  Groups: Layers,
+  Terminal: SquareTerminal,
+  Remote: Wifi,
+};
+
+type Props = BottomTabBarProps & { isRail: boolean };
+
+export function TabBar({ state, navigation, isRail }: Props): ReactElement | null {
+  if (useKeyboardOpen() && !isRail) return null;
+  return (
+    <View role="tablist" style={isRail ? styles.rail : styles.bar}>
+      {state.routeNames.map((name, index) => {
+        const selected = index === state.index;
+        const color = selected ? 'pad' : 'silkMuted';
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => navigation.navigate(name)}
+            style={[styles.tab, isRail ? styles.railTab : styles.barTab, selected && styles.lit]}
+          >
+            <Icon icon={ICONS[name as keyof TabParams]} color={color} />
+            <Text variant="note" color={color} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+              {name}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  bar: { flexDirection: 'row', backgroundColor: theme.colors.mask },
+  rail: { minWidth: 88, paddingTop: theme.space.sm, backgroundColor: theme.colors.mask },
+  tab: { alignItems: 'center', justifyContent: 'center', gap: 2, borderColor: theme.colors.mask },
+  barTab: { flex: 1, minHeight: 56, borderTopWidth: 3 },
+  railTab: { minHeight: 72, paddingHorizontal: theme.space.sm, borderLeftWidth: 3 },
+  lit: { borderColor: theme.colors.pad },
+}));

@@ -1,0 +1,33 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { Activity, type ReactElement, type ReactNode } from 'react';
+import { useBreakpoint } from '../../ui';
+import { ControlScreen } from '../control/ControlScreen';
+import { GroupsScreen } from '../groups/GroupsScreen';
+import { RemoteScreen } from '../remote/RemoteScreen';
+import { TerminalScreen } from '../terminal/TerminalScreen';
+import type { TabParams } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+/** A hidden tab keeps its state, but React ends its effects, and so every subscription. */
+function WhileShown({ children }: { children: ReactNode }): ReactElement {
+  return <Activity mode={useIsFocused() ? 'visible' : 'hidden'}>{children}</Activity>;
+}
+
+export function Tabs(): ReactElement {
+  const isRail = useBreakpoint() === 'wide';
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} isRail={isRail} />}
+      screenLayout={({ children }) => <WhileShown>{children}</WhileShown>}
+      screenOptions={{ headerShown: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
+    >
+      <Tab.Screen name="Control" component={ControlScreen} />
+      <Tab.Screen name="Groups" component={GroupsScreen} />
+      <Tab.Screen name="Terminal" component={TerminalScreen} />
+      <Tab.Screen name="Remote" component={RemoteScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { Section } from '../../ui';
+import { DeviceList } from '../connection/DeviceList';
+import { StackScreen } from '../navigation/StackScreen';
+import { AppSection } from './AppSection';
+import { BoardProfileSection } from './BoardProfileSection';
+import { LineSection } from './LineSection';
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <StackScreen title="Settings">
+      <Section title="Device" flush>
+        <DeviceList />
+      </Section>
+      <LineSection />
+      <BoardProfileSection />
+      <AppSection />
+    </StackScreen>
+  );
+}

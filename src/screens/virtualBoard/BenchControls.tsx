@@ -1,0 +1,32 @@
+import Plug from 'lucide-react-native/icons/plug';
+import Unplug from 'lucide-react-native/icons/unplug';
+import type { ReactElement } from 'react';
+import { Button, Column, Switch } from '../../ui';
+import { useCore } from '../useCore';
+import { useVirtualBoard } from './useVirtualBoard';
+
+/** What can go wrong with a real board, on demand. */
+export function BenchControls(): ReactElement {
+  const { virtualBoard } = useCore().ports;
+  const pluggedIn = useVirtualBoard('pluggedIn');
+  return (
+    <Column gap="xs">
+      <Switch
+        label="Refuse permission"
+        note="From the next time it connects"
+        value={useVirtualBoard('refusesPermission')}
+        onChange={virtualBoard.setRefusesPermission}
+      />
+      <Switch
+        label="Fail the next write"
+        value={useVirtualBoard('failsNextWrite')}
+        onChange={virtualBoard.setFailsNextWrite}
+      />
+      <Button
+        label={pluggedIn ? 'Unplug' : 'Plug in'}
+        icon={pluggedIn ? Unplug : Plug}
+        onPress={() => virtualBoard.setPluggedIn(!pluggedIn)}
+      />
+    </Column>
+  );
+}
