@@ -10,7 +10,7 @@ import { startStorageThread } from '../platforms/node/storageThread';
 import { createNodeUdp } from '../platforms/node/udp';
 import { numberParserFor } from './arguments';
 import { onShutdown } from './onShutdown';
-import { VIRTUAL, withRunOptions, type RunOptions } from './runOptions';
+import { nodeOptionsOf, overridesOf, withRunOptions, type RunOptions } from './runOptions';
 
 interface AppOptions extends RunOptions {
   httpPort?: number;
@@ -43,20 +43,21 @@ async function openBrowser(url: string): Promise<void> {
 }
 
 async function runApp(options: AppOptions): Promise<void> {
-  const { baud, board, port } = options;
-  const unlock = lockDataFolder(options.data);
-  const serial = createNodeSerial(options.serial === VIRTUAL ? null : options.serial);
-  const virtualBoardPluggedIn = options.serial
-    ? options.serial === VIRTUAL
-    : !(await serial.list()).some((device) => device.isPreferred);
+  const { serialPath, listenHost, dataFolder } = nodeOptionsOf(options);
+  const unlock = lockDataFolder(dataFolder);
+  const serial = createNodeSerial(serialPath);
+  const virtualBoardPluggedIn =
+    serialPath === undefined
+      ? !(await serial.list()).some((device) => device.isPreferred)
+      : serialPath === null;
 
   const parts = {
-    launch: { overrides: { baud, board, port }, virtualBoardPluggedIn },
-    networkInfo: createNodeNetworkInfo(options.listen),
-    recordings: createRecordings(options.data),
+    launch: { overrides: overridesOf(options), virtualBoardPluggedIn },
+    networkInfo: createNodeNetworkInfo(listenHost),
+    recordings: createRecordings(dataFolder),
     serial,
-    storage: startStorageThread(STORAGE_SCRIPT, options.data),
-    udp: createNodeUdp(options.listen),
+    storage: startStorageThread(STORAGE_SCRIPT, dataFolder),
+    udp: createNodeUdp(listenHost),
   };
   const host = await listen(options.httpPort, (httpPort) =>
     startHost(httpPort, PAGE_FOLDER, parts),

@@ -2,9 +2,11 @@ import { Option, type Command } from 'commander';
 import envPaths from 'env-paths';
 import { BOARD_NAMES, type BoardName } from '../core/boards/profiles';
 import { BaudSchema, HostSchema, UdpPortSchema } from '../core/model/preferences';
+import type { Overrides } from '../core/stored/createStored';
+import type { NodeOptions } from '../platforms/node/createNodePorts';
 import { numberParserFor, parserFor } from './arguments';
 
-export const VIRTUAL = 'virtual';
+const VIRTUAL = 'virtual';
 
 export interface RunOptions {
   serial?: string;
@@ -34,3 +36,14 @@ export function withRunOptions(command: Command, withoutSerial: string): Command
     .option('--data <dir>', 'data folder', envPaths('servo-terminal', { suffix: '' }).data)
     .addHelpText('after', '\nA flag overrides a stored setting for this run only.');
 }
+
+export const nodeOptionsOf = ({ serial, listen, data }: RunOptions): NodeOptions => ({
+  serialPath: serial === VIRTUAL ? null : serial,
+  listenHost: listen,
+  dataFolder: data,
+});
+
+export const overridesOf = ({ baud, board, port }: RunOptions): Overrides => ({
+  settings: { baud, board },
+  remote: { port },
+});

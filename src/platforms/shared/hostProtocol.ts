@@ -12,8 +12,9 @@ export const RECORDINGS_PATH = '/recordings/';
 export const CLOSE_CODES = { takenOver: 4001, unresponsive: 4002 } as const;
 
 /** What the command line asked of this run. */
-export interface Launch<Overrides = unknown> {
-  overrides: Overrides;
+export interface Launch {
+  /** For the core. The host only passes them on. */
+  overrides: object;
   virtualBoardPluggedIn: boolean;
 }
 
