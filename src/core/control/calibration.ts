@@ -11,13 +11,15 @@ const WAKE_TIME_MS = 1000;
 export interface Calibration {
   /** Where the servo will come to rest, or null while that is unknown. */
   positionUs(channel: number): number | null;
+  /** False while a move is under way: a held button must not run ahead of the servo. */
+  isSettled(channel: number): boolean;
   /** Sends the home pulse, which an unknown servo may reach at full speed. */
   wake(channel: number): Result<number>;
   /** Stops at the stored limits, unless the user has asked to widen them. */
   creep(channel: number, deltaUs: number, options?: { pastLimits: boolean }): Result<number>;
 }
 
-export function createCalibration({ channels, motion }: Context): Calibration {
+export function createCalibration({ clock, channels, motion }: Context): Calibration {
   const positionUs = (channel: number): number | null =>
     motion.board.positions.restingPose()[channel] ?? null;
 
@@ -36,6 +38,8 @@ export function createCalibration({ channels, motion }: Context): Calibration {
 
   return {
     positionUs,
+    isSettled: (channel) =>
+      motion.wireStatus().lagMs === 0 && !motion.board.positions.isMoving(channel, clock.nowMs()),
     wake(channel) {
       const found = channels.rig().channels.get(channel);
       return found ? go(channel, found.setup.homeUs, WAKE_TIME_MS) : missing(channel);

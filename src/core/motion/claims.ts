@@ -4,7 +4,7 @@ import { ALL_CHANNELS, type ChannelMask } from './channelMask';
 export interface Claim {
   mask: ChannelMask;
   /** Another command took one of the channels, or everything stopped. */
-  onEnded(): void;
+  onEnded(cause: 'taken' | 'halted'): void;
 }
 
 export interface Claims {
@@ -17,11 +17,11 @@ export interface Claims {
 export function createClaims(): Claims {
   const claims = new Set<Claim>();
 
-  function end(mask = ALL_CHANNELS, keep?: Claim): void {
+  function end(mask?: ChannelMask, keep?: Claim): void {
     claims.forEach((claim) => {
-      if (claim === keep || !(claim.mask & mask)) return;
+      if (claim === keep || !(claim.mask & (mask ?? ALL_CHANNELS))) return;
       claims.delete(claim);
-      claim.onEnded();
+      claim.onEnded(mask === undefined ? 'halted' : 'taken');
     });
   }
 

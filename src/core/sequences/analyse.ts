@@ -1,5 +1,5 @@
 import { resolveTargets, type Rig } from '../channels/rig';
-import { targetsOf } from '../model/pose';
+import { targetsOf, type Pose } from '../model/pose';
 import type { Step } from '../model/sequence';
 
 export interface SequenceSummary {
@@ -20,7 +20,8 @@ interface Extent {
 }
 const extents = new WeakMap<readonly Step[], Map<number, Extent>>();
 
-function extentsOf(steps: readonly Step[]): Map<number, Extent> {
+/** The least and greatest pulse of each channel, in channel order. */
+export function extentsOf(steps: readonly Step[]): ReadonlyMap<number, Extent> {
   const cached = extents.get(steps);
   if (cached) return cached;
   const byChannel: Record<string, Extent> = {};
@@ -46,6 +47,23 @@ export function summarise(steps: readonly Step[]): SequenceSummary {
     summaries.set(steps, summary);
   }
   return summary;
+}
+
+/** Where a step leaves every channel that it, or a step before it, moves. */
+export function poseAfter(steps: readonly Step[], index: number): Pose {
+  const pose: Record<number, number> = {};
+  for (const channel of summarise(steps).channels) {
+    let last = index;
+    while (last >= 0 && steps[last]?.pose[channel] === undefined) last--;
+    if (last >= 0) pose[channel] = steps[last]?.pose[channel] as number;
+  }
+  return pose;
+}
+
+/** The index of the step that is under way at that time. */
+export function stepIndexAt(steps: readonly Step[], atMs: number): number {
+  const next = summarise(steps).startsMs.findIndex((startMs) => startMs > atMs);
+  return next < 0 ? steps.length - 1 : Math.max(0, next - 1);
 }
 
 /** Why the rig excludes a step, by step index. Empty when the sequence can play. */

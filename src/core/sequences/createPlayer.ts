@@ -27,6 +27,7 @@ export interface Player {
   statesAtom: Atom<Readonly<Record<string, PlaybackState | undefined>>>;
   /** By sequence id: why its last run ended early. */
   faultsAtom: Atom<Readonly<Record<string, string | undefined>>>;
+  dismissFault(id: string): void;
   /** Starts afresh, even if it is already playing. */
   play(id: string, options?: StartOptions): Result;
   pause(id: string): void;
@@ -59,6 +60,9 @@ export function createPlayer(context: Context): Player {
     return value;
   }
 
+  const setFault = (id: string, fault: string | undefined): void =>
+    store.set(faultsAtom, (all) => ({ ...all, [id]: fault }));
+
   function prepare(
     id: string,
     { passes = 1, speed = 1, fromStep = 0 }: StartOptions,
@@ -79,8 +83,8 @@ export function createPlayer(context: Context): Player {
     if (!connection.isConnected()) return NO_DEVICE;
 
     runs.get(id)?.playback.end();
-    store.set(faultsAtom, (all) => ({ ...all, [id]: undefined }));
-    const playback = createPlayback(context, {
+    setFault(id, undefined);
+    const playback: Playback = createPlayback(context, {
       sequence,
       mask: maskOf(used.map((channel) => ({ channel }))),
       fromStep: clamp(fromStep, { min: 0, max: sequence.steps.length - 1 }),
@@ -92,7 +96,13 @@ export function createPlayer(context: Context): Player {
         publishSoon.request();
         if (fault === null) return;
         log.note('error', `"${sequence.name}" ended early at ${fault}`);
-        store.set(faultsAtom, (all) => ({ ...all, [id]: fault }));
+        setFault(id, fault);
+      },
+      onInterrupted(cause) {
+        // Whoever pressed Stop needs no telling.
+        if (cause === 'halted' && connection.isConnected()) return;
+        const reason = cause === 'taken' ? 'another command took a channel' : 'the device was lost';
+        setFault(id, `step ${playback.state().stepIndex + 1}: ${reason}`);
       },
     });
     runs.set(id, { playback, sequence });
@@ -118,6 +128,7 @@ export function createPlayer(context: Context): Player {
   return {
     statesAtom,
     faultsAtom,
+    dismissFault: (id) => setFault(id, undefined),
     play: (id, options = {}) => published(start(id, options, false)),
     pause: (id) => published(runs.get(id)?.playback.pause()),
     resume: (id) => published(runs.get(id)?.playback.resume(false) ?? refuse('it is not paused')),

@@ -20,6 +20,7 @@ const UNDO_DEPTH = 100;
 const GONE = refuse('that sequence no longer exists');
 const NO_STEP = refuse('that step no longer exists');
 
+export type Timing = Pick<Step, 'moveMs' | 'holdMs' | 'easing'>;
 type History = Record<'undo' | 'redo', Step[][]>;
 
 /** The library of sequences, and every edit of one. */
@@ -38,6 +39,8 @@ export interface Sequences {
   /** At `index`, or at the end. */
   insertSteps(id: string, steps: Step[], index?: number): Result;
   updateStep(id: string, index: number, patch: Partial<Step>): Result;
+  /** Gives every step these times or this easing, as one edit. */
+  retime(id: string, timing: Partial<Timing>): Result;
   moveStep(id: string, index: number, toIndex: number): Result;
   duplicateStep(id: string, index: number): Result;
   removeStep(id: string, index: number): Result;
@@ -148,6 +151,13 @@ export function createSequences({ clock, store, stored }: Context, control: Cont
         return ok(steps.concat(checked.value, tail));
       }),
     updateStep: (id, index, patch) => replaceStep(id, index, (step) => [{ ...step, ...patch }]),
+    retime: (id, timing) =>
+      edit(id, (steps) =>
+        check(
+          v.array(StepSchema),
+          steps.map((step) => ({ ...step, ...timing })),
+        ),
+      ),
     duplicateStep: (id, index) => replaceStep(id, index, (step) => [step, step]),
     removeStep: (id, index) => replaceStep(id, index, () => []),
     moveStep: (id, index, toIndex) =>

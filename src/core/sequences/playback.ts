@@ -48,6 +48,8 @@ interface Setup {
   onChange(): void;
   /** With the reason, when it could not go on. */
   onEnded(fault: string | null): void;
+  /** Just before it ends for a cause that is no fault of its own. */
+  onInterrupted: Claim['onEnded'];
 }
 
 export function createPlayback(context: Context, setup: Setup): Playback {
@@ -62,7 +64,13 @@ export function createPlayback(context: Context, setup: Setup): Playback {
     pass: 1,
     slowedBy: null,
   };
-  const claim: Claim = { mask, onEnded: () => end() };
+  const claim: Claim = {
+    mask,
+    onEnded(cause) {
+      setup.onInterrupted(cause);
+      end();
+    },
+  };
   let plan: StepPlan = { segments: [], durationMs: 0, slowedBy: null };
   let sentCount = 0;
   /** The last line: when it was due, and how far into the step it began. */
