@@ -23,6 +23,7 @@ import { createStored, type Overrides } from './stored/createStored';
 import { DONE, type Result } from './support/result';
 import type { Store } from './support/store';
 import { decodeText } from './support/text';
+import { createTerminal, type Terminal } from './terminal/createTerminal';
 
 export type Startup = { phase: 'loading' | 'ready' } | { phase: 'refused'; reason: string };
 
@@ -37,6 +38,7 @@ export interface Core extends Context {
   player: Player;
   performance: Performance;
   remote: Remote;
+  terminal: Terminal;
   /** Until it is `ready`, nothing else may be used. `refused` means the stored data would not open. */
   startupAtom: Atom<Startup>;
   /** Loads, connects if a device is there, and starts the UDP server if it is on. Writes nothing. */
@@ -76,7 +78,11 @@ export function createCore({ ports, store, overrides = {}, unattended }: CoreOpt
   const player = createPlayer(context);
   const performance = createPerformance(context, sequences);
   const remote = createRemote(context, ports, { groups, sequences, player });
-  const recordingAtoms = [atom((get) => get(performance.stateAtom) !== null)];
+  const terminal = createTerminal(context, ports, execute);
+  const recordingAtoms = [
+    atom((get) => get(performance.stateAtom) !== null),
+    terminal.recorder.isRecordingAtom,
+  ];
 
   motion.events.on('progressed', hints.noteWrite);
   connection.events.on(
@@ -93,6 +99,11 @@ export function createCore({ ports, store, overrides = {}, unattended }: CoreOpt
     const stopped = motion.stop();
     remote.pause();
     return stopped;
+  }
+
+  function execute(command: Command, ending?: string): Result {
+    if (command.kind === 'stop') return stop();
+    return command.kind === 'move' ? motion.move(command, { ending }) : groups.run(command, ending);
   }
 
   function follow<Value>(source: Atom<Value>, apply: (value: Value) => void): void {
@@ -136,16 +147,11 @@ export function createCore({ ports, store, overrides = {}, unattended }: CoreOpt
     player,
     performance,
     remote,
+    terminal,
     startupAtom,
     start,
     stop,
-
-    execute(command, ending) {
-      if (command.kind === 'stop') return stop();
-      return command.kind === 'move'
-        ? motion.move(command, { ending })
-        : groups.run(command, ending);
-    },
+    execute,
 
     async shutDown() {
       if (store.get(startupAtom).phase !== 'ready') return;
@@ -153,7 +159,7 @@ export function createCore({ ports, store, overrides = {}, unattended }: CoreOpt
       if (motion.board.wasDriven()) motion.stop();
       await Promise.all([closing, motion.drained()]);
       control.saveNow();
-      await Promise.all([connection.disconnect(), stored.saver.flush()]);
+      await Promise.all([connection.disconnect(), stored.saver.flush(), terminal.recorder.stop()]);
     },
   };
 }

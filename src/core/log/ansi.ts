@@ -65,3 +65,12 @@ export function toSpans(source: string, openingStyle = ''): Span[] {
     }))
     .filter(({ text }) => text !== '');
 }
+
+export const plainSpan = (text: string): Span => ({
+  text,
+  color: null,
+  background: null,
+  bold: false,
+  italic: false,
+  underline: false,
+});

@@ -35,3 +35,10 @@ export function filterLines(
   const folded = query.toLowerCase();
   return directed.filter((line) => line.searchText.includes(folded) || line.peer?.includes(folded));
 }
+
+/** Readies up to `count` more lines for searching, so that no one keystroke pays for all. True if any are left. */
+export function indexSome(lines: readonly LogLine[], count: number): boolean {
+  const waiting = lines.filter((line) => !line.isIndexed);
+  for (const line of waiting.slice(0, count)) void line.searchText;
+  return waiting.length > count;
+}

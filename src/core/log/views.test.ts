@@ -4,6 +4,7 @@ import { encodeText } from '../support/text';
 import { createLog } from './createLog';
 import { filterLines } from './filterLines';
 import { formatLine } from './formatLine';
+import { highlight } from './highlight';
 import { MAX_SERIES, parseSample, PLOT_SAMPLES, plotLines } from './plot';
 
 function logOf(received, clock = createFakeClock()) {
@@ -31,6 +32,17 @@ describe('search', () => {
     [{ query: '0d 0a', isHex: true }, ['WiFi up']],
     [{ query: 'ping', isHex: true }, ['PING']],
   ])('%j', (filter, expected) => expect(find(filter)).toEqual(expected));
+
+  test('marks every match, across a change of colour', () => {
+    const [line] = logOf('a \x1b[31mWi\x1b[0mFiwifi.').lines();
+    expect(highlight(line.spans, 'WIFI').map((s) => [s.text, s.color, s.isMatch])).toEqual([
+      ['a ', null, false],
+      ['Wi', 'red', true],
+      ['Fi', null, true],
+      ['wifi', null, true],
+      ['.', null, false],
+    ]);
+  });
 
   test('finds what has since joined an open line', () => {
     const growing = logOf('boo');

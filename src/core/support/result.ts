@@ -14,3 +14,7 @@ export const refuse = (reason: string): Refusal => ({ ok: false, reason });
 
 export const messageOf = (error: unknown): string =>
   error instanceof Error ? error.message : String(error);
+
+/** For a port's calls, whose rejections carry a message for the user. */
+export const attempt = <Value>(work: Promise<Value>): Promise<Result<Value>> =>
+  work.then(ok, (error) => refuse(messageOf(error)));

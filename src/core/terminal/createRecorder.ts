@@ -2,7 +2,7 @@ import { atom, type Atom } from 'jotai/vanilla';
 import type { Clock } from '../../ports/clock';
 import type { Files, RecordingFile, RecordingInfo } from '../../ports/files';
 import type { Log } from '../log/createLog';
-import { messageOf, ok, refuse, type Result } from '../support/result';
+import { attempt, ok, refuse, type Result } from '../support/result';
 import type { Store } from '../support/store';
 import { createRecordingWriter } from './recordingWriter';
 
@@ -33,9 +33,6 @@ interface Session {
   flush(): Promise<void>;
   end(): Promise<void>;
 }
-
-const attempt = <Value>(work: Promise<Value>): Promise<Result<Value>> =>
-  work.then(ok, (error) => refuse(messageOf(error)));
 
 /** `serial-2027-01-06-140359.log`, in local time. */
 function freeName(wallMs: number, taken: readonly RecordingInfo[]): string {

@@ -1,0 +1,95 @@
+import { useAtom, useAtomValue, useStore } from 'jotai';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { indexSome } from '../../core/log/filterLines';
+import type { LogDirection } from '../../core/log/trafficLog';
+import { Row, Text, TextField } from '../../ui';
+import { Chip } from './Chip';
+import { useLineAtoms } from './useLineAtoms';
+import { formatAtom, searchAtom } from './viewAtoms';
+import { countOf } from './words';
+
+const DIRECTIONS: readonly LogDirection[] = ['out', 'in', 'udp-in', 'udp-out', 'error'];
+const INDEX_BATCH = { lines: 500, idleMs: 250 };
+
+/** Readies the log between frames, while the user is reaching for the first key. */
+function useIndexing(): void {
+  const store = useStore();
+  const { heldAtom } = useLineAtoms();
+  useEffect(() => {
+    let timer = setTimeout(function index() {
+      const hasMore = indexSome(store.get(heldAtom), INDEX_BATCH.lines);
+      timer = setTimeout(index, hasMore ? 0 : INDEX_BATCH.idleMs);
+    });
+    return () => clearTimeout(timer);
+  }, [store, heldAtom]);
+}
+
+export function SearchBar(): ReactElement | null {
+  return useAtomValue(searchAtom) && <OpenSearchBar />;
+}
+
+function OpenSearchBar(): ReactElement | null {
+  const [search, setSearch] = useAtom(searchAtom);
+  const { isHex } = useAtomValue(formatAtom);
+  useIndexing();
+  if (!search) return null;
+  const { query, directions } = search;
+
+  const toggle = (dir: LogDirection): void =>
+    setSearch({
+      query,
+      directions: DIRECTIONS.filter((other) => directions.includes(other) !== (other === dir)),
+    });
+
+  return (
+    <View style={styles.bar}>
+      <Row>
+        <TextField
+          mono
+          hideLabel
+          label="Search the log"
+          placeholder={isHex ? 'Find bytes, such as 0D 0A' : 'Find text'}
+          // The error count opens it ready filtered, and a keyboard would hide the result.
+          autoFocus={directions.length === 0}
+          returnKeyType="search"
+          value={query}
+          onChangeText={(typed) => setSearch({ query: typed, directions })}
+          style={styles.field}
+        />
+        <MatchCount />
+      </Row>
+      <Row gap="none" wrap role="group" aria-label="Directions">
+        {DIRECTIONS.map((dir) => (
+          <Chip
+            key={dir}
+            label={dir}
+            aria-label={`Show ${dir}`}
+            checked={directions.includes(dir)}
+            onPress={() => toggle(dir)}
+          />
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+function MatchCount(): ReactElement {
+  return (
+    <Text mono variant="note" style={styles.count}>
+      {countOf(useAtomValue(useLineAtoms().shownCountAtom), 'line')}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  bar: {
+    paddingTop: theme.space.sm,
+    paddingHorizontal: theme.space.md,
+    borderBottomWidth: 1,
+    borderColor: theme.colors.rule,
+  },
+  field: { flex: 1 },
+  count: { minWidth: 88, textAlign: 'right' },
+}));

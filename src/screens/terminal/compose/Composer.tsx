@@ -1,0 +1,69 @@
+import { useAtomValue, useStore } from 'jotai';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import type { SendRefusal } from '../../../core/terminal/createTerminal';
+import { Banner, report, Text, useKeyboardOpen } from '../../../ui';
+import { useCore } from '../../useCore';
+import { draftAtom } from '../viewAtoms';
+import { RAW_WARNING } from '../words';
+import { InputLine } from './InputLine';
+import { QuickRow } from './QuickRow';
+import { SendOptions } from './SendOptions';
+
+interface Refused extends SendRefusal {
+  text: string;
+}
+
+export function Composer(): ReactElement {
+  const { terminal } = useCore();
+  const store = useStore();
+  const mode = useAtomValue(terminal.modeAtom);
+  const isKeyboardOpen = useKeyboardOpen();
+  const [refused, setRefused] = useState<Refused | null>(null);
+  const dismiss = (): void => setRefused(null);
+
+  function send(text: string): boolean {
+    const sent = terminal.send(text);
+    setRefused(sent.ok ? null : { ...sent, text });
+    return sent.ok;
+  }
+
+  function sendRaw(text: string): void {
+    if (!report(terminal.send(text, 'raw'))) return;
+    dismiss();
+    store.set(draftAtom, (draft) => (draft === text ? '' : draft));
+  }
+
+  return (
+    <View style={styles.composer}>
+      {refused && (
+        <Banner
+          tone="danger"
+          message={`Not sent: ${refused.reason}.${refused.canSendRaw ? ` ${RAW_WARNING}` : ''}`}
+          action={
+            refused.canSendRaw
+              ? { label: 'Send raw', onPress: () => sendRaw(refused.text) }
+              : undefined
+          }
+          onDismiss={dismiss}
+        />
+      )}
+      <QuickRow onSend={send} />
+      <InputLine onSend={send} onEdit={dismiss} />
+      {mode !== 'servo' && <RawNote />}
+      {!isKeyboardOpen && <SendOptions onChange={dismiss} />}
+    </View>
+  );
+}
+
+function RawNote(): ReactElement {
+  const hint = useCore().terminal.hintFor(useAtomValue(draftAtom));
+  return (
+    <Text variant="note" color={hint ? 'warning' : 'muted'} aria-live="polite">
+      {hint ? `As a servo command: ${hint}. It will be sent as it is.` : RAW_WARNING}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({ composer: { gap: theme.space.xs } }));

@@ -1,0 +1,50 @@
+import { useAtomValue } from 'jotai';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import { useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { titleOf } from '../../../core/terminal/createSavedCommands';
+import { Button, IconButton, Row } from '../../../ui';
+import { useCore } from '../../useCore';
+import { Chip } from '../Chip';
+import { SavedCommandsDialog } from '../saved/SavedCommandsDialog';
+import { useConnected } from '../../connection/useConnected';
+import { ControlKeys } from './ControlKeys';
+
+/** What one tap sends: saved commands, and in raw mode the control keys. */
+export function QuickRow({ onSend }: { onSend(text: string): void }): ReactElement {
+  const { terminal } = useCore();
+  const commands = useAtomValue(terminal.saved.atom);
+  const isRaw = useAtomValue(terminal.modeAtom) !== 'servo';
+  const disabled = !useConnected();
+  const [isListOpen, setListOpen] = useState(false);
+  const opener = { icon: Bookmark, label: 'Saved commands', onPress: () => setListOpen(true) };
+
+  return (
+    <Row gap="xs">
+      {commands.length === 0 && !isRaw ? (
+        <Button variant="quiet" {...opener} />
+      ) : (
+        <>
+          <IconButton {...opener} />
+          <ScrollView
+            horizontal
+            keyboardShouldPersistTaps="always"
+            tabIndex={disabled ? 0 : undefined}
+          >
+            {commands.map((command) => (
+              <Chip
+                key={command.id}
+                label={titleOf(command)}
+                aria-label={`Send ${titleOf(command)}`}
+                disabled={disabled}
+                onPress={() => onSend(command.text)}
+              />
+            ))}
+            {isRaw && <ControlKeys />}
+          </ScrollView>
+        </>
+      )}
+      {isListOpen && <SavedCommandsDialog onClose={() => setListOpen(false)} />}
+    </Row>
+  );
+}

@@ -1,0 +1,46 @@
+import { useAtomValue } from 'jotai';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+import { LINE_ENDINGS } from '../../../core/model/preferences';
+import type { InputMode } from '../../../core/terminal/createTerminal';
+import { Choice, Row, Switch } from '../../../ui';
+import { useCore } from '../../useCore';
+
+const ENDINGS = LINE_ENDINGS.map((value) => ({
+  value,
+  label: value === 'none' ? 'None' : value.toUpperCase(),
+}));
+
+export function SendOptions({ onChange }: { onChange(): void }): ReactElement {
+  const { terminal } = useCore();
+  const mode = useAtomValue(terminal.modeAtom);
+  const lineEnding = useAtomValue(terminal.lineEndingAtom);
+
+  function setMode(next: InputMode): void {
+    terminal.setMode(next);
+    onChange();
+  }
+
+  return (
+    <Row wrap gap="xs" style={styles.row}>
+      {mode === 'hex' ? (
+        <Switch label="Send as hex" value onChange={() => setMode('raw')} />
+      ) : (
+        <Choice
+          hideLabel
+          label="Line ending"
+          options={ENDINGS}
+          value={lineEnding}
+          onChange={terminal.setLineEnding}
+        />
+      )}
+      <Switch
+        label="Raw mode"
+        value={mode !== 'servo'}
+        onChange={(isRaw) => setMode(isRaw ? 'raw' : 'servo')}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { justifyContent: 'space-between' } });

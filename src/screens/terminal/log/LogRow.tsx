@@ -1,0 +1,44 @@
+import { memo } from 'react';
+import { plainSpan, type Span } from '../../../core/log/ansi';
+import { formatStamp, showsAsHex, type LineFormat } from '../../../core/log/formatLine';
+import { formatHex } from '../../../core/log/hex';
+import { highlight } from '../../../core/log/highlight';
+import type { LogLine } from '../../../core/log/logLine';
+import { PlainText } from '../../../ui';
+import type { RowStyles } from './rowStyles';
+
+/** The same for every row. */
+export interface RowLook extends LineFormat {
+  styles: RowStyles;
+  /** The text to mark. */
+  query: string;
+}
+
+interface LogRowProps {
+  line: LogLine;
+  /** The newest line grows in place, and this is what tells. */
+  bytes: Uint8Array;
+  look: RowLook;
+}
+
+function spansOf(line: LogLine, isHex: boolean): Span[] {
+  if (showsAsHex(line, isHex)) return [plainSpan(formatHex(line.bytes))];
+  return line.spans ?? [plainSpan(line.text)];
+}
+
+export const LogRow = memo(function LogRow({ line, look }: LogRowProps) {
+  const { styles, stamps, isHex, query } = look;
+  return (
+    <PlainText role="listitem" style={line.dir === 'error' ? styles.errorRow : styles.row}>
+      <PlainText style={styles.aside}>{formatStamp(line, stamps)}</PlainText>{' '}
+      <PlainText style={styles.tags[line.dir]}>{line.dir}</PlainText>
+      {line.dir === 'in' ? '  ' : ' '}
+      {line.peer !== null && <PlainText style={styles.aside}>{`${line.peer} `}</PlainText>}
+      {highlight(spansOf(line, isHex), query).map((span, index) => (
+        <PlainText key={index} style={styles.ofSpan(span)}>
+          {span.text}
+        </PlainText>
+      ))}
+    </PlainText>
+  );
+});

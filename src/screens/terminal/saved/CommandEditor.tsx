@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from 'react';
+import { SavedCommandSchema } from '../../../core/model/savedCommand';
+import { check } from '../../../core/support/check';
+import type { CommandDraft } from '../../../core/terminal/createSavedCommands';
+import { Button, ConfirmDialog, Dialog, TextField } from '../../../ui';
+import { useCore } from '../../useCore';
+
+interface CommandEditorProps {
+  command: CommandDraft;
+  onClose(): void;
+}
+
+function faultIn(field: 'label' | 'text', value: string): string | null {
+  const checked = check(SavedCommandSchema.entries[field], value);
+  return checked.ok ? null : checked.reason;
+}
+
+export function CommandEditor({ command, onClose }: CommandEditorProps): ReactElement {
+  const { saved } = useCore().terminal;
+  const [label, setLabel] = useState(command.label);
+  const [text, setText] = useState(command.text);
+  const [wasRefused, setWasRefused] = useState(false);
+  const [isAsking, setAsking] = useState(false);
+
+  function save(): void {
+    if (saved.save({ ...command, label, text }).ok) onClose();
+    else setWasRefused(true);
+  }
+
+  function leave(): void {
+    if (label === command.label && text === command.text) onClose();
+    else setAsking(true);
+  }
+
+  return (
+    <>
+      <Dialog
+        title={command.id ? 'Edit command' : 'New command'}
+        onClose={leave}
+        actions={
+          <>
+            <Button variant="quiet" label="Cancel" onPress={leave} />
+            <Button variant="primary" label="Save" onPress={save} />
+          </>
+        }
+      >
+        <TextField
+          label="Label"
+          note="Shown on its button. It may be left empty."
+          value={label}
+          error={faultIn('label', label.trim())}
+          onChangeText={setLabel}
+          onSubmitEditing={save}
+        />
+        <TextField
+          mono
+          label="Text"
+          note="Sent as if you had typed it."
+          value={text}
+          error={wasRefused || text !== '' ? faultIn('text', text) : null}
+          onChangeText={setText}
+          onSubmitEditing={save}
+        />
+      </Dialog>
+      <ConfirmDialog
+        danger
+        visible={isAsking}
+        title="Discard your changes?"
+        message="This command has not been saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={onClose}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}

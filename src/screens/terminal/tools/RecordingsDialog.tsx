@@ -1,0 +1,89 @@
+import { useAtomValue } from 'jotai';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Share2 from 'lucide-react-native/icons/share-2';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import type { Result } from '../../../core/support/result';
+import type { RecordingInfo } from '../../../ports/files';
+import {
+  Banner,
+  ConfirmDialog,
+  Dialog,
+  EmptyState,
+  IconButton,
+  ListRow,
+  report,
+} from '../../../ui';
+import { useCore } from '../../useCore';
+import { formatSize } from '../words';
+
+export function RecordingsDialog({ onClose }: { onClose(): void }): ReactElement {
+  const { recorder } = useCore().terminal;
+  const current = useAtomValue(recorder.currentAtom);
+  const [listed, setListed] = useState<Result<RecordingInfo[]> | null>(null);
+  const [doomed, setDoomed] = useState<string | null>(null);
+  const refresh = useCallback(() => void recorder.list().then(setListed), [recorder]);
+  useEffect(refresh, [refresh, current?.name]);
+
+  const row = ({ name, sizeBytes }: RecordingInfo): ReactElement => (
+    <ListRow
+      key={name}
+      title={name}
+      note={
+        name === current?.name
+          ? `Recording, ${formatSize(current.sizeBytes)}`
+          : formatSize(sizeBytes)
+      }
+      trailing={
+        <>
+          <IconButton
+            icon={Share2}
+            label={`Share ${name}`}
+            onPress={() => void recorder.share(name).then(report)}
+          />
+          <IconButton
+            icon={Trash2}
+            label={`Delete ${name}`}
+            disabled={name === current?.name}
+            onPress={() => setDoomed(name)}
+          />
+        </>
+      }
+    />
+  );
+
+  return (
+    <>
+      <Dialog title="Recordings" flush onClose={onClose}>
+        {listed?.ok === false && (
+          <Banner
+            tone="danger"
+            message={listed.reason}
+            action={{ label: 'Retry', onPress: refresh }}
+          />
+        )}
+        {listed?.ok && listed.value.map(row)}
+        {listed?.ok && listed.value.length === 0 && (
+          <EmptyState
+            icon={FolderOpen}
+            title="No recordings"
+            message="Record, in Tools, writes all that the device sends to a file."
+          />
+        )}
+      </Dialog>
+      {doomed !== null && (
+        <ConfirmDialog
+          danger
+          title="Delete this recording?"
+          message={`${doomed} cannot be brought back.`}
+          confirmLabel="Delete"
+          onClose={() => setDoomed(null)}
+          onConfirm={() => {
+            setDoomed(null);
+            void recorder.remove(doomed).then(report).then(refresh);
+          }}
+        />
+      )}
+    </>
+  );
+}
