@@ -2,6 +2,7 @@
 import './theme/configure';
 
 export { Icon, type Glyph } from './basics/Icon';
+export { Meter } from './basics/Meter';
 export { PlainText, PlainView } from './basics/PlainView';
 export { Tag } from './basics/Tag';
 export { Text, type TextProps } from './basics/Text';

@@ -2,12 +2,10 @@ import { useAtomValue } from 'jotai';
 import Send from 'lucide-react-native/icons/send-horizontal';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { SLIDER_TIME_RANGE_MS } from '../../core/model/pose';
-import { Button, Column, report, Row, Slider, Switch, Text } from '../../ui';
+import { Button, Column, report, Row, Switch, Text } from '../../ui';
 import { useConnected } from '../connection/useConnected';
 import { useCore } from '../useCore';
-
-const TIME_STEP_MS = 10;
+import { TimeSlider } from './TimeSlider';
 
 export function MoveControls(): ReactElement {
   const { control } = useCore();
@@ -43,24 +41,9 @@ function MoveTime(): ReactElement {
   const { control } = useCore();
   const timeMs = useAtomValue(control.timeMsAtom);
   return (
-    <Row>
-      <Text variant="note" color="ink">
-        Move time
-      </Text>
-      <Slider
-        label="Move time"
-        value={timeMs}
-        valueText={`${timeMs} milliseconds`}
-        {...SLIDER_TIME_RANGE_MS}
-        step={TIME_STEP_MS}
-        onChange={control.setTimeMs}
-        style={styles.slider}
-      />
-      <Column gap="none" style={styles.readout}>
-        <Text mono>{timeMs} ms</Text>
-        <Speed />
-      </Column>
-    </Row>
+    <TimeSlider timeMs={timeMs} onChange={control.setTimeMs}>
+      <Speed />
+    </TimeSlider>
   );
 }
 
@@ -74,8 +57,6 @@ function Speed(): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  slider: { flex: 1 },
-  readout: { alignItems: 'flex-end' },
   buttons: { flexGrow: 1, flexShrink: 1, alignItems: 'stretch' },
   button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: theme.space.sm },
 }));

@@ -1,4 +1,11 @@
 import type { ReactElement } from 'react';
 import { Screen } from '../../ui';
+import { GroupCards } from './GroupCards';
 
-export const GroupsScreen = (): ReactElement => <Screen title="Groups">{null}</Screen>;
+export function GroupsScreen(): ReactElement {
+  return (
+    <Screen title="Groups">
+      <GroupCards />
+    </Screen>
+  );
+}

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ChannelSetupScreen } from '../channels/ChannelSetupScreen';
+import { GroupEditorScreen } from '../groups/editor/GroupEditorScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import type { StackParams } from './routes';
 import { Tabs } from './Tabs';
@@ -12,6 +13,7 @@ export function Navigator(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="GroupEditor" component={GroupEditorScreen} />
       <Stack.Screen name="ChannelSetup" component={ChannelSetupScreen} />
     </Stack.Navigator>
   );

@@ -4,6 +4,7 @@ import {
   type RouteProp,
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { GroupSlot } from '../../core/model/group';
 
 export type TabParams = {
   Control: undefined;
@@ -16,6 +17,7 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Settings: undefined;
+  GroupEditor: { slot: GroupSlot };
   ChannelSetup: { channel: number };
 };
 

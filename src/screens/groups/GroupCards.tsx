@@ -1,0 +1,54 @@
+import { useAtomValue } from 'jotai';
+import { Fragment, useState, type ReactElement } from 'react';
+import type { GroupSlot } from '../../core/model/group';
+import { Banner, Divider, Section } from '../../ui';
+import { useConnected } from '../connection/useConnected';
+import { useCore } from '../useCore';
+import { Card } from './Card';
+import { RunTogether } from './RunTogether';
+import { useGroupRun } from './useGroupRun';
+
+const NOTES = {
+  both: 'Run also starts the program of that number stored in the board, which escapes your limits.',
+  board: 'Run sends no pose. It starts the program stored in the board, which escapes your limits.',
+  pose: undefined,
+};
+
+/** The three groups. It does not scroll, so it can also head a list that does. */
+export function GroupCards(): ReactElement {
+  const { groups, stored } = useCore();
+  const cards = useAtomValue(groups.cardsAtom);
+  const { groupRun } = useAtomValue(stored.settings.atom);
+  const connected = useConnected();
+  const [ticked, setTicked] = useState<GroupSlot[]>([]);
+  const { run, question } = useGroupRun();
+  const filled = cards.filter(({ group }) => group).map(({ slot }) => slot);
+  const selected = filled.filter((slot) => ticked.includes(slot));
+
+  const select = (slot: GroupSlot, on: boolean): void =>
+    setTicked(on ? [...selected, slot] : selected.filter((other) => other !== slot));
+
+  return (
+    <>
+      {!connected && (
+        <Banner tone="warning" message="Connect a device to run anything. You can still edit." />
+      )}
+      <Section flush title="Groups" note={groupRun ? NOTES[groupRun] : undefined}>
+        {cards.map((card) => (
+          <Fragment key={card.slot}>
+            {card.slot > 1 && <Divider />}
+            <Card
+              {...card}
+              selected={selected.includes(card.slot)}
+              onSelect={(on) => select(card.slot, on)}
+              onRun={run}
+            />
+          </Fragment>
+        ))}
+        <Divider />
+        <RunTogether slots={selected} onRun={run} />
+      </Section>
+      {question}
+    </>
+  );
+}

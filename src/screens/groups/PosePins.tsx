@@ -1,0 +1,57 @@
+import { useAtomValue } from 'jotai';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { resolveTargets } from '../../core/channels/rig';
+import { PULSE_RANGE_US, type Target } from '../../core/model/pose';
+import { Meter, Text } from '../../ui';
+import { useCore } from '../useCore';
+
+const { min, max } = PULSE_RANGE_US;
+
+/** A pose at a glance: each channel with its pulse, over a bar that gives the pose a shape. */
+export const PosePins = memo(function PosePins({ members }: { members: readonly Target[] }) {
+  const rig = useAtomValue(useCore().channels.rigAtom);
+  const nameOf = (channel: number): string => rig.channels.get(channel)?.setup.name ?? '';
+  const anyNamed = members.some(({ channel }) => nameOf(channel) !== '');
+  return (
+    <View role="list" style={styles.pins}>
+      {members.map(({ channel, pulseUs }) => {
+        const excluded = !resolveTargets(rig, [{ channel, pulseUs }]).ok;
+        return (
+          <View key={channel} role="listitem" accessible style={styles.pin}>
+            {anyNamed && (
+              <Text variant="note" numberOfLines={1}>
+                {nameOf(channel)}
+              </Text>
+            )}
+            <View style={styles.numbers}>
+              <Text variant="note" mono>
+                #{channel}{' '}
+              </Text>
+              <Text variant="note" mono color={excluded ? 'danger' : 'ink'}>
+                {pulseUs}
+              </Text>
+            </View>
+            <Meter
+              fraction={(pulseUs - min) / (max - min)}
+              color={excluded ? 'danger' : 'trace'}
+              heightDp={2}
+            />
+          </View>
+        );
+      })}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create((theme, runtime) => ({
+  pins: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: theme.space.md,
+    rowGap: theme.space.sm,
+  },
+  pin: { width: 72 * runtime.fontScale, justifyContent: 'flex-end', gap: 2 },
+  numbers: { flexDirection: 'row', justifyContent: 'space-between' },
+}));

@@ -1,0 +1,47 @@
+import { useAtomValue } from 'jotai';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import type { GroupProgress } from '../../core/groups/groupRunner';
+import type { GroupSlot } from '../../core/model/group';
+import { Button, Meter, showToast, Text } from '../../ui';
+import { useCore } from '../useCore';
+
+const useProgress = (slot: GroupSlot): GroupProgress | undefined =>
+  useAtomValue(useCore().groups.progressAtom)[slot];
+
+/** Beside Run and never in its place, or a late tap on End would start the repeat again. */
+export function EndRepeat({ slot }: { slot: GroupSlot }): ReactElement | null {
+  const { stored } = useCore();
+  const progress = useProgress(slot);
+  if (!progress) return null;
+  const end = (): void => {
+    progress.end();
+    if (stored.settings.get().groupRun === 'pose') return;
+    showToast("Repeat ended. The board's own program runs on, unless you tap Stop.");
+  };
+  return (
+    <>
+      <Text variant="note" mono color="trace">
+        {progress.sentCount}/{progress.count}
+      </Text>
+      <Button label="End" aria-label={`End group ${slot}`} onPress={end} style={styles.end} />
+    </>
+  );
+}
+
+/** Lies on the card's lower edge, so that nothing moves when it appears. */
+export function RepeatMeter({ slot }: { slot: GroupSlot }): ReactElement | null {
+  const progress = useProgress(slot);
+  if (!progress) return null;
+  return (
+    <View style={styles.edge}>
+      <Meter fraction={progress.sentCount / progress.count} heightDp={3} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  end: { paddingHorizontal: theme.space.md },
+  edge: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+}));

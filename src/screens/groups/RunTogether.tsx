@@ -1,0 +1,33 @@
+import { useAtomValue } from 'jotai';
+import Layers from 'lucide-react-native/icons/layers';
+import { useState, type ReactElement } from 'react';
+import type { GroupSlot } from '../../core/model/group';
+import { Button, Column, FieldError } from '../../ui';
+import { useConnected } from '../connection/useConnected';
+import { useCore } from '../useCore';
+import type { RunGroups } from './useGroupRun';
+
+interface RunTogetherProps {
+  slots: GroupSlot[];
+  onRun: RunGroups;
+}
+
+export function RunTogether({ slots, onRun }: RunTogetherProps): ReactElement {
+  const cards = useAtomValue(useCore().groups.cardsAtom);
+  const connected = useConnected();
+  const [refusal, setRefusal] = useState<{ reason: string; about: string } | null>(null);
+  // A refusal holds only until the selection, or a group in it, changes.
+  const about = JSON.stringify(cards.filter(({ slot }) => slots.includes(slot)));
+
+  function run(): void {
+    const started = onRun({ groups: slots, count: null });
+    setRefusal(started.ok ? null : { reason: started.reason, about });
+  }
+
+  return (
+    <Column padded gap="sm">
+      {refusal?.about === about && <FieldError message={refusal.reason} />}
+      <Button icon={Layers} label="Run selected together" disabled={!connected} onPress={run} />
+    </Column>
+  );
+}

@@ -1,0 +1,63 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+import { steerableChannels, type Rig } from '../../../core/channels/rig';
+import type { Target } from '../../../core/model/pose';
+import { Button, Checkbox, Dialog, ListRow, Row, Text } from '../../../ui';
+import { useCore } from '../../useCore';
+import type { DraftActions } from './useDraft';
+
+interface ChannelPickerProps {
+  rig: Rig;
+  members: readonly Target[];
+  actions: DraftActions;
+}
+
+export function ChannelPicker({ rig, members, actions }: ChannelPickerProps): ReactElement {
+  const { control, store } = useCore();
+  // Chosen when it opens, so that a ticked channel stays in its place.
+  const [offered, setOffered] = useState<ReturnType<typeof steerableChannels> | null>(null);
+  const isMember = (channel: number): boolean => members.some((one) => one.channel === channel);
+  const free = steerableChannels(rig).filter(({ setup }) => !isMember(setup.channel));
+  const close = (): void => setOffered(null);
+
+  function setMember(channel: number, on: boolean): void {
+    if (on) actions.add({ channel, pulseUs: store.get(control.channelAtom(channel)).pulseUs });
+    else actions.remove(channel);
+  }
+
+  return (
+    <>
+      <ListRow
+        icon={Plus}
+        title="Add channels"
+        disabled={free.length === 0}
+        onPress={() => setOffered(free)}
+      />
+      <Dialog
+        visible={offered !== null}
+        title="Add channels"
+        onClose={close}
+        actions={<Button variant="primary" label="Done" onPress={close} />}
+      >
+        <Text variant="note">Each starts at the pulse that Control shows for it.</Text>
+        <Row wrap gap="none" align="stretch">
+          {offered?.map(({ setup: { channel, name } }) => (
+            <Checkbox
+              key={channel}
+              label={`Channel ${channel}`}
+              note={name}
+              value={isMember(channel)}
+              onChange={(on) => setMember(channel, on)}
+              style={styles.option}
+            />
+          ))}
+        </Row>
+      </Dialog>
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  option: { width: '50%', paddingRight: theme.space.sm },
+}));

@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import type { GroupRun } from '../../core/commands/command';
+import type { GroupRunMode } from '../../core/model/preferences';
+import { DONE, type Result } from '../../core/support/result';
+import { Column, Dialog, Divider, ListRow, report, Text } from '../../ui';
+import { useCore } from '../useCore';
+import { GROUP_RUN_OPTIONS } from './groupRunOptions';
+
+export type RunGroups = (run: GroupRun) => Result;
+
+/** Runs groups, and the first time asks what a run should send. Render `question` anywhere. */
+export function useGroupRun(): { run: RunGroups; question: ReactElement } {
+  const { groups, stored } = useCore();
+  const [waiting, setWaiting] = useState<GroupRun | null>(null);
+
+  const run: RunGroups = (wanted) => {
+    const allowed = groups.check(wanted.groups);
+    if (!allowed.ok) return allowed;
+    if (stored.settings.get().groupRun !== null) return groups.run(wanted);
+    setWaiting(wanted);
+    return DONE;
+  };
+
+  function choose(groupRun: GroupRunMode): void {
+    setWaiting(null);
+    if (waiting && report(stored.settings.update({ groupRun }))) report(run(waiting));
+  }
+
+  const question = (
+    <Dialog flush visible={waiting !== null} title="Group run" onClose={() => setWaiting(null)}>
+      <Column padded>
+        <Text>
+          A group command such as <Text mono>#1G</Text> starts a program stored in the board, which
+          need not be this pose and escapes your limits.
+        </Text>
+        <Text variant="note">Pick what Run sends from now on. You can change it in Settings.</Text>
+      </Column>
+      {GROUP_RUN_OPTIONS.map(({ value, label, note }) => (
+        <Column key={value} gap="none">
+          <Divider />
+          <ListRow
+            leadsOn
+            title={label}
+            note={note}
+            aria-label={label}
+            onPress={() => choose(value)}
+          />
+        </Column>
+      ))}
+    </Dialog>
+  );
+
+  return { run, question };
+}

@@ -1,0 +1,41 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+import { ConfirmDialog } from '../../ui';
+import { useAppNavigation } from './routes';
+
+interface LeaveGuard {
+  /** Goes back with no question, as after Save. */
+  leave(): void;
+  /** Render it anywhere in the screen. */
+  question: ReactElement;
+}
+
+/** Asks before Back throws edits away. */
+export function useLeaveGuard(edited: boolean): LeaveGuard {
+  const navigation = useAppNavigation();
+  const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
+  const leaving = useRef(false);
+
+  usePreventRemove(edited, ({ data: { action } }) =>
+    leaving.current ? navigation.dispatch(action) : setHeldAction(action),
+  );
+
+  return {
+    leave() {
+      leaving.current = true;
+      navigation.goBack();
+    },
+    question: (
+      <ConfirmDialog
+        danger
+        visible={heldAction !== null}
+        title="Discard changes?"
+        message="What you changed here has not been saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onClose={() => setHeldAction(null)}
+        onConfirm={() => heldAction && navigation.dispatch(heldAction)}
+      />
+    ),
+  };
+}
