@@ -6,7 +6,7 @@ import { createDeferred } from '../support/throttle';
 
 const WINDOW_MS = 500;
 /** Below this, a backlog is the board's doing and a faster wire would not help. */
-const SATURATED_LOAD = 0.8;
+export const SATURATED_LOAD = 0.8;
 
 export interface WireStatus {
   /** The share of time that the wire was busy lately, from 0 to 1. */

@@ -1,4 +1,38 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../ui';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Screen, useBreakpoint } from '../../ui';
+import { SendersSection } from './SendersSection';
+import { ServerSection } from './ServerSection';
+import { SnippetsSection } from './SnippetsSection';
+import { TrafficSection } from './TrafficSection';
+import { WireSection } from './WireSection';
 
-export const RemoteScreen = (): ReactElement => <Screen title="Remote">{null}</Screen>;
+export function RemoteScreen(): ReactElement {
+  const wide = useBreakpoint() === 'wide';
+  return (
+    <Screen title="Remote" wide={wide}>
+      <View style={wide && styles.columns}>
+        <View style={wide && styles.column}>
+          <ServerSection />
+          <TrafficSection />
+          <WireSection />
+        </View>
+        <View style={wide && styles.column}>
+          <SendersSection />
+          <SnippetsSection />
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  columns: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: theme.space.xl,
+    paddingHorizontal: theme.space.xl,
+  },
+  column: { flex: 1, maxWidth: 560 },
+}));

@@ -1,0 +1,81 @@
+import { useAtomValue } from 'jotai';
+import Copy from 'lucide-react-native/icons/copy';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+import { steerableChannels, type Rig } from '../../core/channels/rig';
+import { formatMove } from '../../core/commands/formatCommand';
+import { SLIDER_TIME_RANGE_MS } from '../../core/model/pose';
+import { messageOf } from '../../core/support/result';
+import { Choice, Column, IconButton, Row, Section, showError, showToast, Text } from '../../ui';
+import { useCore } from '../useCore';
+import { snippetsFor, type Snippet } from './snippets';
+
+/** The move is a slow one to a channel's home, which is within its limits whatever they are. */
+function examplesFor(rig: Rig): { label: string; request: string; note: string }[] {
+  const moves = steerableChannels(rig)
+    .slice(0, 1)
+    .map(({ setup: { channel, homeUs } }) => ({
+      label: 'Move',
+      request: formatMove({
+        targets: [{ channel, pulseUs: homeUs }],
+        timeMs: SLIDER_TIME_RANGE_MS.max,
+      }),
+      note: `Moves channel ${channel} to its home.`,
+    }));
+  return [
+    ...moves,
+    { label: 'Ping', request: 'PING', note: 'Moves nothing, and is answered PONG.' },
+    { label: 'Status', request: 'STATUS', note: 'Prints the device, pose, lag and counters.' },
+    { label: 'Stop', request: '#STOP', note: 'Stops all motion.' },
+  ];
+}
+
+export function SnippetsSection(): ReactElement | null {
+  const { remote, channels } = useCore();
+  const { address } = useAtomValue(remote.serverAtom);
+  const { port } = useAtomValue(remote.configAtom);
+  const examples = examplesFor(useAtomValue(channels.rigAtom));
+  const [chosen, setChosen] = useState<string | null>(null);
+  const example = examples.find(({ label }) => label === chosen) ?? examples[0];
+  if (!address || !example) return null;
+  return (
+    <Section title="From a computer">
+      <Choice
+        hideLabel
+        label="Example"
+        note={example.note}
+        options={examples.map(({ label }) => ({ label, value: label }))}
+        value={example.label}
+        onChange={setChosen}
+      />
+      {snippetsFor(example.request, { host: address.host, port }).map((snippet) => (
+        <SnippetBox key={snippet.tool} {...snippet} />
+      ))}
+    </Section>
+  );
+}
+
+function SnippetBox({ tool, text }: Snippet): ReactElement {
+  const { clipboard } = useCore().ports;
+  const copy = (): void =>
+    void clipboard.copy(text).then(
+      () => showToast(`Copied the ${tool} line`),
+      (error) => showError(`Not copied: ${messageOf(error)}`),
+    );
+  return (
+    <Row gap="none" align="flex-start" style={styles.box}>
+      <Column fill gap="xs" style={styles.words}>
+        <Text variant="note">{tool}</Text>
+        <Text variant="note" color="ink" mono selectable>
+          {text}
+        </Text>
+      </Column>
+      <IconButton icon={Copy} color="trace" label={`Copy ${tool} line`} onPress={copy} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  box: { borderRadius: theme.radius, backgroundColor: theme.colors.ground },
+  words: { paddingVertical: theme.space.sm, paddingLeft: theme.space.md },
+}));
