@@ -1,4 +1,5 @@
 import type { Files } from '../../ports/files';
+import { fileTooLarge } from '../shared/fileTooLarge';
 import { RECORDINGS_PATH } from '../shared/hostProtocol';
 
 /** The browser needs a blob's address only until the download has begun. */
@@ -22,9 +23,7 @@ export const pageFiles: Pick<Files, 'pick' | 'share' | 'shareRecording'> = {
   async pick(maxBytes) {
     const file = await choose();
     if (!file) return null;
-    if (file.size > maxBytes) {
-      throw new Error(`${file.name} is larger than the limit of ${Math.floor(maxBytes / 1e6)} MB`);
-    }
+    if (file.size > maxBytes) throw fileTooLarge(file.name, maxBytes);
     return { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
   },
   async share(name, mimeType, text) {

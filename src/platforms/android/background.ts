@@ -1,0 +1,91 @@
+import { PermissionsAndroid, Platform } from 'react-native';
+import type { Activity, Background, BackgroundAction } from '../../ports/background';
+import type { Cancel } from '../../ports/cancel';
+import type { Clock } from '../../ports/clock';
+import { createListeners } from '../shared/listeners';
+import { isInFront, onFrontChange } from './appFront';
+import { noticeFor } from './noticeFor';
+import NativeWorkService from './specs/NativeWorkService';
+
+/** `playing` flickers with every line sent. It has to hold still this long to count as changed. */
+export const STEADY_MS = 1000;
+const FIRST_API_WITH_NOTIFICATION_PERMISSION = 33;
+
+export interface AndroidBackground extends Background {
+  isServing(): boolean;
+}
+
+/** Holds the foreground service, and with it the process, exactly while there is work. */
+export function createAndroidBackground(clock: Clock): AndroidBackground {
+  const actions = { stop: createListeners(), 'remote-off': createListeners() };
+  let activity: Activity | null = null;
+  let isPlayingSteadily = false;
+  let cancelSteadying: Cancel | null = null;
+  /** The notice that the service was last given, as JSON, or null once released. */
+  let held: string | null = null;
+  let hasAskedToNotify = false;
+
+  function followPlaying(playing: boolean): void {
+    // The moment of leaving the screen is the last in which Android lets a service start.
+    if (playing && !isInFront()) isPlayingSteadily = true;
+    if (playing === isPlayingSteadily) {
+      cancelSteadying?.();
+      cancelSteadying = null;
+      return;
+    }
+    cancelSteadying ??= clock.at(clock.nowMs() + STEADY_MS, () => {
+      isPlayingSteadily = playing;
+      update();
+    });
+  }
+
+  function askToNotify(): void {
+    if (hasAskedToNotify || Number(Platform.Version) < FIRST_API_WITH_NOTIFICATION_PERMISSION) return;
+    hasAskedToNotify = true;
+    // The service runs either way. A refusal only hides its notification.
+    PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS).then(
+      () => update({ again: true }),
+      () => (hasAskedToNotify = false),
+    );
+  }
+
+  function update({ again = false } = {}): void {
+    if (!activity) return;
+    followPlaying(activity.playing);
+    if (!activity.remoteEnabled && !activity.recording && !isPlayingSteadily) {
+      if (held !== null) NativeWorkService.release();
+      held = null;
+      return;
+    }
+    const notice = noticeFor({ ...activity, playing: isPlayingSteadily });
+    const previous = held;
+    held = JSON.stringify(notice);
+    if (again || held !== previous) NativeWorkService.hold(notice);
+    // The dialog would cover Stop, so it waits until nothing is playing.
+    if (isInFront() && !activity.playing) askToNotify();
+  }
+
+  NativeWorkService.onAction((action) => actions[action as BackgroundAction].notify());
+  // With no service Android may freeze the app, and thaw it to make a move that is long overdue.
+  NativeWorkService.onRefused(() => {
+    if (activity?.playing && !isInFront()) actions.stop.notify();
+  });
+  // A start that was refused out of front succeeds on the return.
+  onFrontChange(() => update({ again: true }));
+  void NativeWorkService.watch();
+
+  return {
+    report(reported) {
+      activity = reported;
+      update();
+    },
+    onAction(listener) {
+      const cancels = [
+        actions.stop.add(() => listener('stop')),
+        actions['remote-off'].add(() => listener('remote-off')),
+      ];
+      return () => cancels.forEach((cancel) => cancel());
+    },
+    isServing: () => activity?.remoteEnabled ?? false,
+  };
+}

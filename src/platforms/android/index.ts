@@ -1,0 +1,29 @@
+import type { Ports } from '../../ports';
+import { withVirtualBoard } from '../virtual';
+import { createAndroidBackground } from './background';
+import { androidClipboard } from './clipboard';
+import { createAndroidClock } from './clock';
+import { androidFiles } from './files';
+import { createAndroidKeepAwake } from './keepAwake';
+import { createAndroidUdp } from './network/createAndroidUdp';
+import { watchRoute } from './network/watchRoute';
+import { createAndroidSerial } from './serial/createAndroidSerial';
+import { createAndroidStorage } from './storage';
+
+/** Call it once for a process: the native modules have one alarm and one service. */
+export function createAndroidPorts(): Ports {
+  const clock = createAndroidClock();
+  const background = createAndroidBackground(clock);
+  const route = watchRoute(clock, background.isServing);
+  return {
+    ...withVirtualBoard(createAndroidSerial(clock), clock, { pluggedIn: false }),
+    background,
+    clipboard: androidClipboard,
+    clock,
+    files: androidFiles,
+    keepAwake: createAndroidKeepAwake(),
+    networkInfo: { getAddress: async () => (await route.read()).address, onChange: route.onChange },
+    storage: createAndroidStorage(),
+    udp: createAndroidUdp(route),
+  };
+}

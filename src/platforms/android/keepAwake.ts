@@ -1,0 +1,16 @@
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import type { KeepAwake } from '../../ports';
+import { onReturnToFront } from './appFront';
+
+export function createAndroidKeepAwake(): KeepAwake {
+  let isOn = false;
+  const apply = (): void => (isOn ? activateKeepAwake() : deactivateKeepAwake());
+  // The flag belongs to a window, and after a swipe away the app comes back in a new one.
+  onReturnToFront(apply);
+  return {
+    setScreenOn(on) {
+      isOn = on;
+      apply();
+    },
+  };
+}

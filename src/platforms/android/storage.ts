@@ -1,0 +1,18 @@
+import type { Storage } from '../../ports/storage';
+import { createDatabaseStorage } from '../database/createDatabaseStorage';
+import type { FileFacts } from '../database/judgeFile';
+import { messageOf } from '../shared/messageOf';
+import NativeDatabaseCheck from './specs/NativeDatabaseCheck';
+
+const DB_NAME = 'servo-terminal';
+
+async function inspect(): Promise<FileFacts> {
+  try {
+    const facts = await NativeDatabaseCheck.inspect(DB_NAME);
+    return facts ? { kind: 'readable', ...facts } : { kind: 'absent' };
+  } catch (error) {
+    return { kind: 'unreadable', message: messageOf(error) };
+  }
+}
+
+export const createAndroidStorage = (): Storage => createDatabaseStorage({ dbName: DB_NAME, inspect });
