@@ -6,6 +6,7 @@ import { messageOf } from '../core/support/result';
 /** Each module's default export is its command. A run loads only the one that it names. */
 const COMMANDS: Record<string, () => Promise<{ default: Command }>> = {
   app: () => import('./app'),
+  convert: () => import('./convert'),
   bridge: () => import('./bridge'),
 };
 

@@ -10,6 +10,7 @@ import { createReplyLines } from './connection/replyLines';
 import type { Context } from './context';
 import { createCalibration, type Calibration } from './control/calibration';
 import { createControl, type Control } from './control/createControl';
+import { createFiles, type FileService } from './files/createFiles';
 import { createGroups, type Groups } from './groups/createGroups';
 import { createLog, type Log } from './log/createLog';
 import { createCues } from './motion/createCues';
@@ -39,6 +40,7 @@ export interface Core extends Context {
   performance: Performance;
   remote: Remote;
   terminal: Terminal;
+  files: FileService;
   /** Until it is `ready`, nothing else may be used. `refused` means the stored data would not open. */
   startupAtom: Atom<Startup>;
   /** Loads, connects if a device is there, and starts the UDP server if it is on. Writes nothing. */
@@ -148,6 +150,7 @@ export function createCore({ ports, store, overrides = {}, unattended }: CoreOpt
     performance,
     remote,
     terminal,
+    files: createFiles(context, ports.files, control),
     startupAtom,
     start,
     stop,

@@ -1,14 +1,15 @@
-import type { Rig } from '../../src/core/files/rig';
+import type { RigFile } from '../../src/core/files/rigFile';
 import { defaultChannelSetup } from '../../src/core/model/channelSetup';
 
 /** A rig in which nothing is left at its default. */
-export const sampleRig = (): Rig => ({
+export const sampleRig = (): RigFile => ({
   settings: {
     baud: 57600,
     dataBits: 7,
     parity: 'even',
     stopBits: 2,
     lineByDeviceKind: { '1a86:7523': { baud: 9600, dataBits: 8, parity: 'none', stopBits: 1 } },
+    lineUnclaimed: true,
     board: 'torobot-24',
     groupRun: 'pose',
     lineEnding: 'lf',

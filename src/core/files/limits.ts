@@ -1,7 +1,7 @@
 import { refuse, type Refusal } from '../support/result';
 
 const MAX_FILE_MB = 50;
-export const MAX_FILE_BYTES = MAX_FILE_MB * 1024 * 1024;
+export const MAX_FILE_BYTES = MAX_FILE_MB * 1_000_000;
 export const MAX_SEQUENCES_PER_FILE = 1000;
 
 export const findSizeFault = (sizeBytes: number): Refusal | null =>

@@ -3,10 +3,11 @@ import * as v from 'valibot';
 import { check } from '../support/check';
 import { DONE, type Result } from '../support/result';
 import type { Store } from '../support/store';
-import type { Saver } from './saver';
+import type { DocumentKey, Saver } from './saver';
 
 /** One stored document of settings, under the command line's overrides for this run. */
 export interface Preference<Value> {
+  key: DocumentKey;
   atom: Atom<Value>;
   get(): Value;
   /** Without the overrides. */
@@ -49,6 +50,7 @@ export function createPreference<Value extends object>(
   }
 
   return {
+    key: { collection: 'preferences', id },
     atom: valueAtom,
     get: () => current,
     getStored: () => stored,

@@ -4,7 +4,7 @@ import type { Collection } from '../../ports/storage';
 import { check } from '../support/check';
 import { DONE, type Result } from '../support/result';
 import type { Store } from '../support/store';
-import type { Saver } from './saver';
+import type { DocumentKey, Saver } from './saver';
 
 /** A stored collection, held whole in memory so that nothing waits for the database. */
 export interface Records<Item> {
@@ -13,6 +13,8 @@ export interface Records<Item> {
   /** Adds or replaces. The caller has validated the items. */
   put(...items: Item[]): void;
   remove(...items: Item[]): void;
+  keyOf(item: Item): DocumentKey;
+  /** Adds what is already on disk. */
   load(documents: unknown[]): Result;
 }
 
@@ -39,6 +41,7 @@ export function createRecords<Item extends object>(
   return {
     atom: itemsAtom,
     all: () => sorted,
+    keyOf: (item) => ({ collection, id: idOf(item) }),
     put(...items) {
       for (const item of items) {
         byId.set(idOf(item), item);

@@ -1,7 +1,7 @@
 import type { ChannelSetup } from '../../model/channelSetup';
 import type { Step } from '../../model/sequence';
 import type { Range } from '../../support/check';
-import type { Rig } from '../rig';
+import type { RigFile } from '../rigFile';
 import type { PositionUnit } from './positionUnits';
 
 export const FORMAT_LABELS = {
@@ -34,7 +34,7 @@ interface CommonContents {
 
 export type FileContents =
   | (CommonContents & { format: Exclude<FileFormat, 'rig'> })
-  | (CommonContents & { format: 'rig'; rig: Rig });
+  | (CommonContents & { format: 'rig'; rig: RigFile });
 
 /** The file's positions mean nothing until the user names their unit. */
 export interface UnitQuestion {

@@ -2,7 +2,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { quote, trimLine } from '../../commands/parseCommand';
 import { messageOf, refuse, type Result } from '../../support/result';
 import { findSizeFault } from '../limits';
-import { RIG_FORMAT } from '../rig';
+import { RIG_FORMAT } from '../rigFile';
 import type { FileContents, ReadOptions, UnitQuestion } from './contents';
 import { readBlender } from './readBlender';
 import { readLines } from './readLines';

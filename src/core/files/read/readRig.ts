@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { ok, refuse, type Result } from '../../support/result';
-import { RIG_VERSION, RigSchema } from '../rig';
+import { RIG_VERSION, RigFileSchema } from '../rigFile';
 import type { FileContents } from './contents';
 import { checkJson } from './place';
 
@@ -15,7 +15,7 @@ export function readRig(json: unknown): Result<FileContents> {
       `this rig file is version ${version}, and this release reads up to version ${RIG_VERSION}. Update the app to open it`,
     );
   }
-  const rig = checkJson(RigSchema, json);
+  const rig = checkJson(RigFileSchema, json);
   if (!rig.ok) return rig;
   const { sequences, channels } = rig.value;
   return ok({ format: 'rig', rig: rig.value, sequences, channels, notices: [] });

@@ -3,7 +3,7 @@ import { ChannelSetupsSchema } from '../model/channelSetup';
 import { ServoGroupSchema } from '../model/group';
 import { ControlStateSchema, RemoteConfigSchema, SettingsSchema } from '../model/preferences';
 import { SavedCommandSchema } from '../model/savedCommand';
-import { SequenceSchema } from '../model/sequence';
+import { sequenceNameKey, SequenceSchema } from '../model/sequence';
 
 export const RIG_FORMAT = 'servo-terminal-rig';
 export const RIG_VERSION = 1;
@@ -11,7 +11,7 @@ export const RIG_VERSION = 1;
 const allDiffer = (keys: readonly unknown[]): boolean => new Set(keys).size === keys.length;
 
 /** Everything that users store. */
-export const RigSchema = v.object({
+export const RigFileSchema = v.object({
   settings: SettingsSchema,
   // Whether the server runs, and for whom, is this device's own affair: no file can change it.
   remote: v.omit(RemoteConfigSchema, ['enabled', 'paused', 'lastPeer']),
@@ -20,9 +20,25 @@ export const RigSchema = v.object({
   groups: v.pipe(
     v.array(ServoGroupSchema),
     v.check((groups) => allDiffer(groups.map(({ slot }) => slot)), 'two groups share a slot'),
-    v.check((groups) => allDiffer(groups.map(({ id }) => id)), 'two groups share an id'),
   ),
   savedCommands: v.array(SavedCommandSchema),
-  sequences: v.array(SequenceSchema),
+  sequences: v.pipe(
+    v.array(SequenceSchema),
+    v.check(
+      (sequences) => allDiffer(sequences.map(({ name }) => sequenceNameKey(name))),
+      'two sequences share a name',
+    ),
+  ),
 });
-export type Rig = v.InferOutput<typeof RigSchema>;
+export type RigFile = v.InferOutput<typeof RigFileSchema>;
+
+export const emptyRigFile = (): RigFile =>
+  v.parse(RigFileSchema, {
+    settings: {},
+    remote: {},
+    control: {},
+    channels: [],
+    groups: [],
+    savedCommands: [],
+    sequences: [],
+  });

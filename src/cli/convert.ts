@@ -1,0 +1,114 @@
+import { Command, Option } from 'commander';
+import { basename } from 'node:path';
+import {
+  BOARD_NAMES,
+  BOARD_PROFILES,
+  type BoardName,
+  type BoardProfile,
+} from '../core/boards/profiles';
+import { buildRig } from '../core/channels/rig';
+import { planImport } from '../core/files/import/planImport';
+import type { FileContents, FileSequence } from '../core/files/read/contents';
+import { quoteName } from '../core/files/read/place';
+import type { PositionUnit } from '../core/files/read/positionUnits';
+import { emptyRigFile, type RigFile } from '../core/files/rigFile';
+import { writeLines } from '../core/files/write/writeLines';
+import { writeRig } from '../core/files/write/writeRig';
+import { pinBaudOf, writeSketch } from '../core/files/write/writeSketch';
+import { ANY_CHANNEL } from '../core/model/pose';
+import { BaudSchema } from '../core/model/preferences';
+import { sequenceNameKey, STEP_TIME_RANGE_MS } from '../core/model/sequence';
+import { ok, refuse, type Result } from '../core/support/result';
+import { numberParserFor } from './arguments';
+import { readSequenceFile, unitOption, unwrap } from './readSequenceFile';
+
+const OUTPUTS = ['lines', 'arduino', 'rig'] as const;
+
+interface ConvertOptions {
+  to: (typeof OUTPUTS)[number];
+  unit?: PositionUnit;
+  sequence?: string;
+  board?: BoardName;
+  baud?: number;
+}
+
+/** Blender's servo IDs end at 255. */
+const NO_BOARD: BoardProfile = {
+  ...BOARD_PROFILES.standard,
+  channels: { min: 0, max: 256 },
+  timeRangeMs: STEP_TIME_RANGE_MS,
+};
+
+function choose<One extends FileSequence>(
+  sequences: One[],
+  name: string | undefined,
+): Result<One[]> {
+  if (name === undefined) return ok(sequences);
+  const chosen = sequences.filter((one) => sequenceNameKey(one.name) === sequenceNameKey(name));
+  if (chosen.length > 0) return ok(chosen);
+  const names = sequences.map((one) => quoteName(one.name)).join(', ');
+  return refuse(`no sequence is named ${quoteName(name)}. It has: ${names}`);
+}
+
+/** The rig that the file belongs to. Other programs' files say little about it. */
+function rigOf(contents: FileContents, { board, baud }: ConvertOptions): RigFile {
+  const rig = contents.format === 'rig' ? contents.rig : emptyRigFile();
+  board ??= contents.format === 'rtrobot' ? 'rtrobot-32' : rig.settings.board;
+  return { ...rig, settings: { ...rig.settings, board, baud: baud ?? rig.settings.baud } };
+}
+
+function toRigFile(path: string, contents: FileContents, options: ConvertOptions): Result<string> {
+  let rig = rigOf(contents, options);
+  if (contents.format !== 'rig') {
+    const origin = { fileName: path === '-' ? '' : basename(path), nowMs: Date.now() };
+    const { setup, sequences } = planImport(rig, contents, origin);
+    rig = { ...rig, ...setup, sequences };
+  }
+  const sequences = choose(rig.sequences, options.sequence);
+  return sequences.ok ? ok(writeRig({ ...rig, sequences: sequences.value })) : sequences;
+}
+
+function toCommands(contents: FileContents, options: ConvertOptions): Result<string> {
+  const sequences = choose(contents.sequences, options.sequence);
+  if (!sequences.ok) return sequences;
+  const { settings, channels } = rigOf(contents, options);
+  const isBound = options.to === 'arduino' || options.board !== undefined;
+  const rig = buildRig(isBound ? BOARD_PROFILES[settings.board] : NO_BOARD, channels);
+  const text =
+    options.to === 'arduino'
+      ? writeSketch(sequences.value, rig, options.baud ?? pinBaudOf(rig.profile, settings.baud))
+      : writeLines(sequences.value, rig);
+  if (text.ok || !isBound) return text;
+  return refuse(`${text.reason} (on the board "${settings.board}"; --board chooses another)`);
+}
+
+async function convert(path: string, options: ConvertOptions): Promise<void> {
+  const channels = options.to === 'rig' ? ANY_CHANNEL : NO_BOARD.channels;
+  const contents = await readSequenceFile(path, { channels, unit: options.unit });
+  const text =
+    options.to === 'rig' ? toRigFile(path, contents, options) : toCommands(contents, options);
+  const output = unwrap(path, text);
+  for (const notice of contents.notices) console.error(`note: ${notice}`);
+  process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+    // A reader such as `head` may leave early.
+    if (error.code === 'EPIPE') return;
+    console.error(`error: could not write the output: ${error.message}`);
+    process.exitCode = 1;
+  });
+  process.stdout.write(output);
+}
+
+export default new Command('convert')
+  .description('print a sequence file as plain command lines, an Arduino sketch or a rig file')
+  .argument(
+    '<file>',
+    'rig file, command lines, RTrobot XML, Maestro settings or Blender JSON; - for standard input',
+  )
+  .addOption(unitOption())
+  .addOption(new Option('--to <format>', 'what to print').choices(OUTPUTS).default('lines'))
+  .option('--sequence <name>', 'only this sequence (default: all, in file order)')
+  .addOption(
+    new Option('--board <name>', "keep to this board's channels and times").choices(BOARD_NAMES),
+  )
+  .option('--baud <n>', "the sketch's baud rate", numberParserFor(BaudSchema))
+  .action(convert);

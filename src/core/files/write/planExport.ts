@@ -1,0 +1,74 @@
+import { resolveTargets, type Rig } from '../../channels/rig';
+import { formatMove, LINE_END } from '../../commands/formatCommand';
+import { poseOf, PULSE_RANGE_US, targetsOf, type Target } from '../../model/pose';
+import type { Step } from '../../model/sequence';
+import { createPositions } from '../../motion/positions';
+import { cappedTimeMs } from '../../motion/speedCap';
+import { cutStep, PEAK_SPEED, type Segment } from '../../sequences/segments';
+import { ok, refuse, type Result } from '../../support/result';
+import type { FileSequence } from '../read/contents';
+import { quoteName } from '../read/place';
+
+export interface PlannedSequence {
+  name: string;
+  /** Each `lastsMs` includes the hold. Only the first can be a wait with no targets. */
+  segments: Segment[];
+}
+
+/**
+ * The lines that the app would send. Nothing guards them once they are in a file, so limits,
+ * mirrors and speed caps are applied here. `byteMs` is 0 where no wire is known.
+ */
+function planSteps(steps: readonly Step[], rig: Rig, byteMs: number): Result<Segment[]> {
+  const { timeRangeMs } = rig.profile;
+  const positions = createPositions();
+  const pose: Record<number, number> = {};
+  const planned: Segment[] = [];
+
+  function wait(lastsMs: number): void {
+    const last = planned.at(-1);
+    if (last) last.lastsMs += lastsMs;
+    else planned.push({ targets: [], timeMs: 0, lastsMs });
+  }
+
+  function addMove({ moveMs, easing }: Step, targets: Target[]): Result<unknown> {
+    const capMs = cappedTimeMs(rig, positions, targets, Infinity) * PEAK_SPEED[easing];
+    const lineLength = formatMove({ targets, timeMs: timeRangeMs.max }).length + LINE_END.length;
+    // Mirrors are added to each segment afresh, so that rounding cannot part them.
+    const steered = poseOf(targets.filter(({ channel }) => !rig.channels.get(channel)?.leader));
+    const move = { pose: steered, moveMs: Math.max(moveMs, Math.ceil(capMs)), easing };
+    for (const segment of cutStep(move, pose, { timeRangeMs, minSegmentMs: lineLength * byteMs })) {
+      const resolved = resolveTargets(rig, segment.targets);
+      if (!resolved.ok) return resolved;
+      planned.push({ ...segment, targets: resolved.value });
+    }
+    Object.assign(pose, steered);
+    for (const target of targets) positions.begin(target, PULSE_RANGE_US, 0, 0);
+    return ok(null);
+  }
+
+  for (const [index, step] of steps.entries()) {
+    const targets = resolveTargets(rig, targetsOf(step.pose));
+    const moves = targets.ok && targets.value.length > 0;
+    const added = moves ? addMove(step, targets.value) : targets;
+    if (!added.ok) return refuse(`step ${index + 1}: ${added.reason}`);
+    wait(step.holdMs + (moves ? 0 : step.moveMs));
+  }
+  return ok(planned);
+}
+
+export function planExport(
+  sequences: readonly FileSequence[],
+  rig: Rig,
+  byteMs = 0,
+): Result<PlannedSequence[]> {
+  const planned: PlannedSequence[] = [];
+  for (const { name, steps } of sequences) {
+    const segments = planSteps(steps, rig, byteMs);
+    if (!segments.ok) {
+      return name ? refuse(`sequence ${quoteName(name)}, ${segments.reason}`) : segments;
+    }
+    if (steps.length > 0) planned.push({ name, segments: segments.value });
+  }
+  return planned.length > 0 ? ok(planned) : refuse('there are no steps to write');
+}
