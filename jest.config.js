@@ -21,6 +21,15 @@ const typescript = {
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES.join('|')})/)`, '<rootDir>/dist/'],
 };
 
+const REACT_NATIVE_MODULES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@sayem314',
+  '@shopify/flash-list',
+  'standard-navigation',
+];
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -34,6 +43,24 @@ module.exports = {
       ...typescript,
       displayName: 'built',
       testMatch: ['<rootDir>/test/{browser,cli}/**/*.test.ts'],
+    },
+    {
+      // The phone's TypeScript, against scripted native modules.
+      displayName: 'android',
+      preset: '@react-native/jest-preset',
+      haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+      testMatch: ['<rootDir>/test/android/app/**/*.test.ts'],
+      setupFiles: ['react-native-unistyles/mocks', '<rootDir>/test/android/phone/install.js'],
+      transform: { '\\.mjs$': 'babel-jest' },
+      transformIgnorePatterns: [
+        `/node_modules/(?!(${[...ES_MODULES, ...REACT_NATIVE_MODULES].join('|')})/)`,
+      ],
+    },
+    {
+      // All that can be proved of the Android build without the SDK.
+      ...typescript,
+      displayName: 'android-build',
+      testMatch: ['<rootDir>/test/android/build/**/*.test.ts'],
     },
   ],
 };
