@@ -42,6 +42,9 @@ export function ConnectionBar(): ReactElement {
   const [picking, setPicking] = useState(false);
   const { name, action, led } = STATES[state];
   const isOpen = state === 'connected' || state === 'connecting';
+  const tag = device?.isVirtual ? 'Virtual' : null;
+  const rate = hasRoom || !tag ? `${baud} baud` : String(baud);
+  const deviceName = (hasRoom && !tag && device?.name) || null;
 
   const act = (): void => {
     if (isOpen) void connection.disconnect();
@@ -52,7 +55,7 @@ export function ConnectionBar(): ReactElement {
   return (
     <View role="banner" style={styles.bar}>
       <Touchable
-        aria-label={`Settings. ${name}${device ? `, ${device.name}` : ''}, ${baud} baud`}
+        aria-label={['Settings:', name, rate, tag, deviceName].filter(Boolean).join(' ')}
         // A dialog belongs to the screen under it, which must not change.
         onPress={() => dialogOpen || navigation.navigate('Settings')}
         style={styles.status}
@@ -67,12 +70,12 @@ export function ConnectionBar(): ReactElement {
           </Row>
           <Row>
             <Text variant="note" color="silkMuted" mono {...ONE_LINE}>
-              {hasRoom || !device?.isVirtual ? `${baud} baud` : baud}
+              {rate}
             </Text>
-            {device?.isVirtual && <Tag label="Virtual" color="pad" />}
-            {hasRoom && device && !device.isVirtual && (
+            {tag && <Tag label={tag} color="pad" />}
+            {deviceName && (
               <Text variant="note" color="silkMuted" {...ONE_LINE} style={styles.shrinking}>
-                {device.name}
+                {deviceName}
               </Text>
             )}
           </Row>

@@ -36,6 +36,6 @@ function Angle({ setup }: { setup: ChannelSetup }): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  caption: { paddingTop: theme.space.xs, paddingHorizontal: theme.space.md },
+  caption: { paddingTop: theme.space.xs, paddingBottom: 2, paddingHorizontal: theme.space.md },
   name: { flex: 1, fontWeight: '600' },
 }));

@@ -5,6 +5,7 @@ import { ListRow, Section } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
 import { useCore } from '../useCore';
 import { ChannelRow } from './ChannelRow';
+import { FirstMoveHint } from './FirstMoveHint';
 import { OfflineNotice } from './OfflineNotice';
 import { UnknownLegend } from './UnknownLegend';
 
@@ -16,6 +17,7 @@ export const ChannelList = memo(function ChannelList({ roomy }: { roomy: boolean
   return (
     <>
       <OfflineNotice />
+      <FirstMoveHint />
       {shown.map((channel) => (
         <ChannelRow key={channel.setup.channel} rigChannel={channel} roomy={roomy} />
       ))}

@@ -69,7 +69,7 @@ export const ChannelRow = memo(function ChannelRow({ rigChannel, roomy }: Channe
           </Touchable>
         )}
         {leader ? (
-          <MirrorReadout channel={channel} leader={leader.channel} />
+          <MirrorReadout channel={channel} leader={leader.channel} roomy={roomy} />
         ) : (
           <>
             <EnableSwitch channel={channel} />

@@ -44,14 +44,8 @@ function SideBySide(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   channels: { flex: 1 },
-  side: {
-    width: 340,
-    flexGrow: 0,
-    flexShrink: 0,
-    borderLeftWidth: 1,
-    borderColor: theme.colors.rule,
-  },
-}));
+  side: { width: 340, flexGrow: 0, flexShrink: 0 },
+});

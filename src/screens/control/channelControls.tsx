@@ -70,10 +70,14 @@ export function PulseInput(props: Faulting & { channel: number; invalid: boolean
   );
 }
 
-export function MirrorReadout(props: { channel: number; leader: number }): ReactElement {
+export function MirrorReadout(props: {
+  channel: number;
+  leader: number;
+  roomy: boolean;
+}): ReactElement {
   const { pulseUs } = useAtomValue(useCore().control.channelAtom(props.channel));
   return (
-    <Row fill style={styles.mirror}>
+    <Row fill style={styles.mirror(props.roomy)}>
       <Icon icon={Link2} color="muted" />
       <Text variant="note" style={styles.slider}>
         Mirrors channel {props.leader}
@@ -89,9 +93,10 @@ const styles = StyleSheet.create((theme, runtime) => ({
   slider: { flex: 1, marginHorizontal: theme.space.xs },
   input: { width: 20 + 37 * runtime.fontScale, paddingHorizontal: 0, textAlign: 'center' },
   quiet: { borderColor: theme.colors.rule, backgroundColor: theme.colors.ground },
-  mirror: {
+  // Its value lines up with the fields above and below.
+  mirror: (roomy: boolean) => ({
     minHeight: theme.target,
     paddingLeft: theme.space.md,
-    paddingRight: { phone: theme.target + 10, tablet: 2 * theme.target + 10 },
-  },
+    paddingRight: (roomy ? 2 : 1) * theme.target + 10,
+  }),
 }));

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { asSentence } from '../basics/asSentence';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 
@@ -36,7 +37,7 @@ export function FieldError({ message }: { message: string }): ReactElement {
     <View role="alert" aria-live="polite" style={styles.error}>
       <Icon icon={CircleAlert} color="danger" size={16} />
       <Text variant="note" color="danger" style={styles.message}>
-        {message}
+        {asSentence(message)}
       </Text>
     </View>
   );

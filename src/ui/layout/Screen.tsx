@@ -63,7 +63,8 @@ const styles = StyleSheet.create((theme) => ({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: theme.column, alignSelf: 'center' },
   scrolled: { flexGrow: 1 },
-  endSpace: { paddingBottom: theme.space.xl },
+  // A toast must not cover the last control.
+  endSpace: { paddingBottom: theme.target + theme.space.lg },
   unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
   titleBand: {
     borderBottomWidth: 1,

@@ -1,4 +1,5 @@
 import { atom } from 'jotai';
+import { asSentence } from '../basics/asSentence';
 import type { Action } from '../layout/Banner';
 import { overlayStore } from './overlayStore';
 
@@ -32,7 +33,7 @@ export function showToast(message: string, action?: Action): void {
 }
 
 export function showError(message: string, action?: Action): void {
-  show({ message, action, isError: true });
+  show({ message: asSentence(message), action, isError: true });
 }
 
 /** Shows the reason of a refusal, and says whether all was well. */
