@@ -157,8 +157,8 @@ export function createMotion(dependencies: Dependencies): Motion {
   }
 
   function enqueue(move: QueuedMove): Result {
-    const { source, timeMs } = move;
-    const costMs = Math.max(wireTimeMs(move), rig().profile.queuesMoves ? (timeMs ?? 0) : 0);
+    const { source, timeMs, wireMs } = move;
+    const costMs = Math.max(wireMs, rig().profile.queuesMoves ? (timeMs ?? 0) : 0);
     const thins = (source === 'slider' || source === 'udp') && isThinned(source);
     if (isFull() && !move.urgent) return QUEUE_FULL;
     if (!thins) queue.push(move, costMs);
@@ -207,7 +207,8 @@ export function createMotion(dependencies: Dependencies): Motion {
       if (!resolved.ok) return resolved;
       if (!connection.isConnected()) return NO_DEVICE;
       const targets = resolved.value;
-      const queued = enqueue({ kind: 'move', source, targets, timeMs, ending, urgent });
+      const wireMs = wireTimeMs({ targets, timeMs });
+      const queued = enqueue({ kind: 'move', source, targets, timeMs, ending, wireMs, urgent });
       if (!queued.ok) return queued;
       claims.end(maskOf(targets), claim);
       events.emit('accepted', { source, targets });

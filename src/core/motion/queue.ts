@@ -11,6 +11,7 @@ export interface QueuedMove extends Move {
   kind: 'move';
   source: Source;
   ending: string;
+  wireMs: number;
   /** A neutral pulse, which no speed cap may hold up. */
   urgent?: boolean;
 }
@@ -34,7 +35,8 @@ export type Item = QueuedMove | QueuedProgram | QueuedRaw;
 interface Pool {
   kind: 'pool';
   source: Stream;
-  newest: Map<number, { pulseUs: number; timeMs: number | null }>;
+  newest: Map<number, { pulseUs: number; timeMs: number | null; wireMs: number }>;
+  boardMs: number;
   /** Once it has given a line it takes no new channels, so what waits behind it gets a turn. */
   draining: boolean;
 }
@@ -85,36 +87,69 @@ export function createQueue(ending: string): Queue {
     return open;
   }
 
-  function pushNewest(
-    { source, targets, timeMs }: Move & { source: Stream },
-    costMs: number,
-  ): boolean {
+  /** A pool costs the wire time of its targets, or one move's time on a board that queues moves. */
+  function price(entry: Entry, { newest, boardMs }: Pool): void {
+    let wireMs = 0;
+    newest.forEach((target) => (wireMs += target.wireMs));
+    const costMs = newest.size === 0 ? 0 : Math.max(wireMs, boardMs);
+    backlogMs += costMs - entry.costMs;
+    entry.costMs = costMs;
+  }
+
+  /**
+   * Makes way for a target that has to wait behind something else. The channel's foremost target
+   * stays, or a run of such things could starve it.
+   */
+  function dropMiddleTarget(stream: Stream, channel: number): boolean {
+    const bit = bitOf(channel);
+    const [, entry] = entries.filter(
+      ({ item, mask }) => mask & bit && item.kind === 'pool' && item.source === stream,
+    );
+    if (entry?.item.kind !== 'pool') return false;
+    entry.item.newest.delete(channel);
+    entry.mask &= ~bit;
+    price(entry, entry.item);
+    if (entry.mask === 0) entries.splice(entries.indexOf(entry), 1);
+    return true;
+  }
+
+  function pushNewest(move: QueuedMove & { source: Stream }, costMs: number): boolean {
+    const { source, targets, timeMs } = move;
+    const wireMs = move.wireMs / targets.length;
+    const boardMs = costMs > move.wireMs ? costMs : 0;
+    const grown = new Set<Entry>();
     let replaced = false;
     for (const { channel, pulseUs } of targets) {
       const bit = bitOf(channel);
       const entry =
         findPool(source, bit) ??
         append({
-          item: { kind: 'pool', source, newest: new Map(), draining: false },
+          item: { kind: 'pool', source, newest: new Map(), boardMs, draining: false },
           mask: 0,
-          costMs,
+          costMs: 0,
         });
-      replaced ||= (entry.mask & bit) !== 0;
+      const overwrites = (entry.mask & bit) !== 0;
+      if (!overwrites) grown.add(entry);
+      if (overwrites || dropMiddleTarget(source, channel)) replaced = true;
       entry.mask |= bit;
-      (entry.item as Pool).newest.set(channel, { pulseUs, timeMs });
+      (entry.item as Pool).newest.set(channel, { pulseUs, timeMs, wireMs });
     }
+    grown.forEach((entry) => price(entry, entry.item as Pool));
     return replaced;
   }
 
   /** The channel that has waited longest, and all that share its time. */
   function nextLineOf({ source, newest }: Pool): QueuedMove {
     const targets: Target[] = [];
-    let lineTimeMs: number | null | undefined;
-    newest.forEach(({ pulseUs, timeMs }, channel) => {
-      if (lineTimeMs === undefined) lineTimeMs = timeMs;
-      if (timeMs === lineTimeMs) targets.push({ channel, pulseUs });
+    let timeMs: number | null | undefined;
+    let wireMs = 0;
+    newest.forEach((target, channel) => {
+      if (timeMs === undefined) timeMs = target.timeMs;
+      if (target.timeMs !== timeMs) return;
+      targets.push({ channel, pulseUs: target.pulseUs });
+      wireMs += target.wireMs;
     });
-    return { kind: 'move', source, targets, timeMs: lineTimeMs ?? null, ending };
+    return { kind: 'move', source, targets, timeMs: timeMs ?? null, ending, wireMs };
   }
 
   return {
@@ -156,7 +191,7 @@ export function createQueue(ending: string): Queue {
         for (const { channel } of taken.targets) head.item.newest.delete(channel);
         head.item.draining = true;
         head.mask &= ~maskOf(taken.targets);
-        if (head.mask !== 0) return;
+        if (head.mask !== 0) return price(head, head.item);
       }
       entries.shift();
       backlogMs = entries.length === 0 ? 0 : backlogMs - head.costMs;

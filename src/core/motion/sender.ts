@@ -7,12 +7,12 @@ import type { Target } from '../model/pose';
 import { neutralMove, type BoardModel } from './boardModel';
 import { bitOf, maskOf } from './channelMask';
 import type { Item, Queue, QueuedMove } from './queue';
-import { fitMove } from './speedCap';
+import { cutMove, fitMove, type FittedMove } from './speedCap';
 import type { Wire } from './wire';
 
 /** The rest of a move that was too long for one line. */
 interface Remainder {
-  move: QueuedMove;
+  move: QueuedMove & { timeMs: number };
   dueMs: number;
 }
 
@@ -69,12 +69,7 @@ export function createSender(dependencies: Dependencies): Sender {
     onMoveWritten(written, targets);
   }
 
-  function writeMove(move: QueuedMove, nowMs: number): void {
-    // A board that queues moves starts this one where the last ends.
-    const startMs = Math.max(nowMs, board.readyAtMs());
-    const { now, restMs } = move.urgent
-      ? { now: move, restMs: 0 }
-      : fitMove(rig(), board.positions, move, startMs);
+  function writeMove(move: QueuedMove, { now, restMs }: FittedMove, nowMs: number): void {
     onMotion();
     wire.sendLine(formatMove(now) + move.ending);
     noteMove(now, move.targets);
@@ -82,6 +77,13 @@ export function createSender(dependencies: Dependencies): Sender {
     const dueMs = rig().profile.queuesMoves ? nowMs : nowMs + (now.timeMs ?? 0);
     remainders.push({ move: { ...move, timeMs: restMs }, dueMs });
     remainders.sort((a, b) => a.dueMs - b.dueMs);
+  }
+
+  function fit(move: QueuedMove, nowMs: number): FittedMove {
+    if (move.urgent) return { now: move, restMs: 0 };
+    // It starts when its line lands or, on a board that queues moves, when the last one ends.
+    const startMs = Math.max(nowMs + move.wireMs, board.readyAtMs());
+    return fitMove(rig(), board.positions, move, startMs);
   }
 
   /** A board that runs one move at a time can play two sequences only from shared lines. */
@@ -97,7 +99,8 @@ export function createSender(dependencies: Dependencies): Sender {
   function write(item: Item, nowMs: number): void {
     if (item.kind === 'move') {
       const shares = item.source === 'cue' && rig().profile.queuesMoves;
-      writeMove(shares ? withOtherCues(item) : item, nowMs);
+      const move = shares ? withOtherCues(item) : item;
+      writeMove(move, fit(move, nowMs), nowMs);
     } else if (item.kind === 'program') {
       board.noteProgram();
       onMotion();
@@ -147,9 +150,13 @@ export function createSender(dependencies: Dependencies): Sender {
     const unfinished = wire.unfinishedLine();
     if (unfinished === 'cut' || (unfinished && item.kind !== 'raw')) return wire.spoilLine();
 
-    if (due) remainders.shift();
-    else queue.shift(item);
-    write(item, nowMs);
+    if (due) {
+      remainders.shift();
+      writeMove(due, cutMove(rig(), board.positions, due, Infinity), nowMs);
+    } else {
+      queue.shift(item);
+      write(item, nowMs);
+    }
   }
 
   function continueStop(): void {

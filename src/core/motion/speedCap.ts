@@ -1,4 +1,4 @@
-import type { Rig } from '../channels/rig';
+import { reflect, type Rig } from '../channels/rig';
 import type { Move } from '../commands/command';
 import type { Target } from '../model/pose';
 import { clamp } from '../support/check';
@@ -27,22 +27,38 @@ export interface FittedMove {
   restMs: number;
 }
 
-/** Lengthens a move to its speed caps, and cuts off as much as the board can take in one line. */
-export function fitMove(rig: Rig, positions: Positions, move: Move, atMs: number): FittedMove {
+/** Takes as much of a move as the board allows in one line. */
+export function cutMove(
+  rig: Rig,
+  positions: Positions,
+  { targets, timeMs }: Move & { timeMs: number },
+  atMs: number,
+): FittedMove {
   const { timeRangeMs } = rig.profile;
-  const { targets } = move;
-  const timeMs = Math.max(move.timeMs ?? 0, cappedTimeMs(rig, positions, targets, atMs));
-  if (move.timeMs === null && timeMs === 0) return { now: move, restMs: 0 };
-
   const canCut =
     timeMs > timeRangeMs.max &&
     targets.some(({ channel }) => positions.estimateUs(channel, atMs) !== null);
   if (!canCut) return { now: { targets, timeMs: clamp(timeMs, timeRangeMs) }, restMs: 0 };
 
   const pieceMs = Math.round(timeMs / Math.ceil(timeMs / timeRangeMs.max));
-  const partWay = targets.map(({ channel, pulseUs }) => {
+  function partWayUs({ channel, pulseUs }: Target): number {
+    // A mirror is reflected, not rounded apart from its leader.
+    const { setup, leader } = rig.channels.get(channel) ?? {};
+    const led = targets.find((other) => other.channel === leader?.channel);
+    if (setup && leader && led) return reflect(partWayUs(led), leader, setup);
     const fromUs = positions.estimateUs(channel, atMs) ?? pulseUs;
-    return { channel, pulseUs: Math.round(fromUs + ((pulseUs - fromUs) * pieceMs) / timeMs) };
-  });
+    return Math.round(fromUs + ((pulseUs - fromUs) * pieceMs) / timeMs);
+  }
+  const partWay = targets.map((target) => ({
+    channel: target.channel,
+    pulseUs: partWayUs(target),
+  }));
   return { now: { targets: partWay, timeMs: pieceMs }, restMs: timeMs - pieceMs };
+}
+
+/** Lengthens a move to its speed caps, then cuts it. */
+export function fitMove(rig: Rig, positions: Positions, move: Move, atMs: number): FittedMove {
+  const timeMs = Math.max(move.timeMs ?? 0, cappedTimeMs(rig, positions, move.targets, atMs));
+  if (timeMs === (move.timeMs ?? 0)) return { now: move, restMs: 0 };
+  return cutMove(rig, positions, { targets: move.targets, timeMs }, atMs);
 }
