@@ -1,0 +1,121 @@
+import { createMemoryStorage, startSimulatedApp, type SimulatedApp } from '../support/simulatedApp';
+import { CH340 } from '../support/simulatedSerial';
+
+const FTDI = { ...CH340, id: 'ftdi', vendorId: 0x0403, productId: 0x6001, isPreferred: false };
+const stateOf = ({ core, read }: SimulatedApp) => read(core.connection.sessionAtom).state;
+
+test('permission is asked once, then waits for Retry', async () => {
+  const app = await startSimulatedApp({ devices: [] });
+  app.line.grantsPermission = false;
+  for (let signal = 0; signal < 3; signal++) {
+    app.line.setDevices([{ ...CH340, hasPermission: false }]);
+    await app.clock.advance(10);
+  }
+  expect([stateOf(app), app.line.permissionRequests]).toEqual(['permission', 1]);
+  app.line.grantsPermission = true;
+  await app.core.connection.connect();
+  expect(stateOf(app)).toBe('connected');
+});
+
+test.each(['detached', 'error'])(
+  'a pulled cable seen first as "%s" ends in No device',
+  async (firstSign) => {
+    const app = await startSimulatedApp({ baud: 9600 });
+    app.saveGroup(1, { 1: 600 });
+    app.network.send('#1GC99\n#2P900\n#2P1000');
+    app.line.unplug(firstSign);
+    await app.clock.advance(10);
+    expect(stateOf(app)).toBe('none');
+    expect(app.errors()).toContain('CH340 was unplugged');
+    app.line.take();
+    app.line.plug();
+    await app.clock.advance(60_000);
+    expect([stateOf(app), app.line.lines()]).toEqual(['connected', []]);
+  },
+);
+
+test('a write that hangs is an error at 500 ms, not a tick before', async () => {
+  const app = await startSimulatedApp();
+  app.line.failNextWrite('hang');
+  app.network.send('#1P1500');
+  await app.clock.advance(499);
+  expect(stateOf(app)).toBe('connected');
+  await app.clock.advance(1);
+  expect(stateOf(app)).toBe('error');
+  await app.clock.advance(60_000);
+  expect(stateOf(app)).toBe('error');
+});
+
+test('unattended, it reconnects after an error by itself', async () => {
+  const app = await startSimulatedApp({ unattended: true });
+  app.line.openError = 'busy';
+  app.line.breakRead();
+  await app.clock.advance(3500);
+  app.line.openError = null;
+  await app.clock.advance(1000);
+  expect(stateOf(app)).toBe('connected');
+});
+
+test('auto-connect leaves alone other chips, a choice of two, and a device that was disconnected', async () => {
+  for (const options of [
+    { devices: [FTDI] },
+    { devices: [CH340, { ...CH340, id: 'b' }] },
+    { autoConnect: false },
+  ]) {
+    expect(stateOf(await startSimulatedApp(options))).toBe('none');
+  }
+  const app = await startSimulatedApp();
+  await app.core.connection.disconnect();
+  app.line.plug();
+  await app.clock.advance(10);
+  expect(stateOf(app)).toBe('none');
+});
+
+test('the virtual board never takes the place of a device that went away', async () => {
+  const app = await startSimulatedApp();
+  app.core.ports.virtualBoard.setPluggedIn(true);
+  await app.clock.advance(10);
+  app.line.unplug();
+  await app.clock.advance(5000);
+  expect(stateOf(app)).toBe('none');
+});
+
+test('line settings are remembered for each kind of device', async () => {
+  const { core, line } = await startSimulatedApp({ devices: [CH340, FTDI] });
+  core.connection.setLine({ baud: 9600 });
+  await core.connection.connect(FTDI.id);
+  core.connection.setLine({ baud: 74880 });
+  await core.connection.connect(CH340.id);
+  await core.connection.disconnect();
+  core.connection.setLine({ baud: 19200 });
+  await core.connection.connect(CH340.id);
+  await core.connection.connect(FTDI.id);
+  expect(line.opens.map(({ baud }) => baud)).toEqual([
+    115200, 9600, 115200, 74880, 9600, 19200, 74880,
+  ]);
+});
+
+test('a flag overrides a stored setting for that run only', async () => {
+  const storage = createMemoryStorage();
+  const first = await startSimulatedApp({ storage, overrides: { settings: { baud: 9600 } } });
+  first.core.stored.settings.update({ keepAwake: true });
+  await first.clock.advance(0);
+  const second = await startSimulatedApp({ storage });
+  expect([first, second].map(({ line }) => line.opens[0].baud)).toEqual([9600, 115200]);
+  expect(second.core.stored.settings.get().keepAwake).toBe(true);
+});
+
+test('the power hint shows after 3 s of silence from a device that has never answered', async () => {
+  const { core, clock, line, network, read } = await startSimulatedApp();
+  await clock.advance(10_000);
+  network.send('#1P1500');
+  await clock.advance(2999);
+  expect(read(core.hints.mayLackPowerAtom)).toBe(false);
+  await clock.advance(1);
+  expect(read(core.hints.mayLackPowerAtom)).toBe(true);
+  line.say('#CC\r\n');
+  network.send('#1P1500');
+  await clock.advance(10_000);
+  expect(read(core.hints.mayLackPowerAtom)).toBe(false);
+  expect(read(core.hints.offeredBoardAtom)).toBe('torobot-16');
+});

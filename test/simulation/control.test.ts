@@ -1,0 +1,78 @@
+import { createMemoryStorage, startSimulatedApp } from '../support/simulatedApp';
+
+test('Live sends at once, then at 50 ms and not a tick before, and always the last value', async () => {
+  const { core, clock, line } = await startSimulatedApp();
+  core.control.setLive(true);
+  for (const pulseUs of [1000, 1010, 1020]) core.control.setPulse(1, pulseUs);
+  await clock.advance(49);
+  expect(line.take()).toEqual(['#1P1000T500']);
+  await clock.advance(1);
+  expect(line.take()).toEqual(['#1P1020T500']);
+  await clock.advance(1);
+  expect(line.take()).toEqual([]);
+  await clock.advance(49);
+  core.control.nudge(1, 1);
+  expect(line.take()).toEqual(['#1P1021T500']);
+});
+
+test('Live sends neither a clamped value nor one from a field that lost focus', async () => {
+  const { core, clock, line, read } = await startSimulatedApp();
+  core.control.setLive(true);
+  expect(core.control.setPulse(2, 2600)).toEqual({
+    ok: false,
+    reason: 'pulse 2600 is outside 500-2500',
+  });
+  core.control.setPulse(3, 700, { send: false });
+  await clock.advance(1000);
+  expect(line.lines()).toEqual([]);
+  expect([2, 3].map((channel) => read(core.control.channelAtom(channel)).pulseUs)).toEqual([
+    2500, 700,
+  ]);
+});
+
+test('sliders follow other sources, and a newer command beats a throttled value', async () => {
+  const { core, clock, line, network, read } = await startSimulatedApp();
+  core.control.setLive(true);
+  core.control.setPulse(1, 1000);
+  core.control.setPulse(1, 1010);
+  network.send('#1P2000T100');
+  await clock.advance(100);
+  expect(read(core.control.channelAtom(1))).toMatchObject({ pulseUs: 2000, positionKnown: true });
+  core.control.nudge(1, -1);
+  expect(line.lines()).toEqual(['#1P1000T500', '#1P2000T100', '#1P1999T500']);
+});
+
+test('the speed label is the largest change over the time', async () => {
+  const { core, read, place } = await startSimulatedApp();
+  await place({ 1: 1000 });
+  for (const [channel, pulseUs] of [
+    [1, 2000],
+    [2, 1600],
+  ]) {
+    core.control.setEnabled(channel, true);
+    core.control.setPulse(channel, pulseUs);
+  }
+  expect(read(core.control.speedUsPerMsAtom)).toBe(2);
+});
+
+test('a first run stores nothing; the state survives a restart, which writes nothing', async () => {
+  const storage = createMemoryStorage();
+  const first = await startSimulatedApp({ storage, remote: false });
+  await first.clock.advance(10_000);
+  expect(storage.documents.size).toBe(0);
+  first.core.control.setLive(true);
+  first.core.control.setTimeMs(250);
+  first.core.control.setEnabled(4, true);
+  first.core.control.setPulse(4, 777);
+  await first.clock.advance(0);
+
+  const { core, clock, line, read } = await startSimulatedApp({ storage });
+  await clock.advance(10_000);
+  expect(read(core.control.channelAtom(4))).toMatchObject({
+    enabled: true,
+    pulseUs: 777,
+    positionKnown: false,
+  });
+  expect([read(core.control.liveAtom), read(core.control.timeMsAtom)]).toEqual([true, 250]);
+  expect(line.lines()).toEqual([]);
+});

@@ -1,0 +1,139 @@
+import { defaultChannelSetup } from '../../src/core/model/channelSetup';
+import { startSimulatedApp, step } from '../support/simulatedApp';
+
+test('limits hold for every source', async () => {
+  const { core, clock, line, network, read, setUp, saveGroup, addSequence } =
+    await startSimulatedApp();
+  saveGroup(1, { 1: 2400 });
+  const id = addSequence('reach', [step({ 1: 1500 }, 100), step({ 1: 2400 }, 100)]);
+  setUp(1, { minUs: 1000, maxUs: 2000 });
+  const reason = 'channel 1 pulse 2400 is outside 1000-2000';
+  core.control.setLive(true);
+
+  network.send('#2P1500#1P2400T100');
+  expect(network.takeAnswers()).toEqual([`ERR ${reason}`]);
+  expect(read(core.groups.cardsAtom)[0].fault).toBe(reason);
+  expect(core.groups.run({ groups: [1], count: null })).toEqual({ ok: false, reason });
+  expect(core.player.play(id)).toEqual({ ok: false, reason: `step 2: ${reason}` });
+  expect(core.control.setPulse(1, 2400).ok).toBe(false);
+  expect(read(core.control.channelAtom(1)).pulseUs).toBe(2000);
+  await clock.advance(1000);
+  expect(line.lines()).toEqual([]);
+});
+
+test('a mirror moves in the same line, within both limits, and is never fought', async () => {
+  const { core, clock, line, network, setUp } = await startSimulatedApp();
+  setUp(2, { mirrors: 1, homeUs: 1400, minUs: 1000 });
+  for (const text of [
+    '#1P1700T100',
+    '#2P1300#1P1600T100',
+    '#1P1901',
+    '#2P1400',
+    '#1P1700#2P1700',
+  ]) {
+    network.send(text);
+  }
+  await clock.advance(100);
+  expect(line.lines()).toEqual(['#1P1700#2P1200T100', '#1P1600#2P1300T100']);
+  expect(network.takeAnswers()).toEqual([
+    'ERR channel 2 pulse 999 is outside 1000-2500 (it mirrors channel 1)',
+    ...new Array(2).fill('ERR channel 2 mirrors channel 1: move that one instead'),
+  ]);
+  expect(core.channels.rig().channels.get(1)?.rangeUs).toEqual({ min: 500, max: 1900 });
+  for (const [channel, mirrors] of [
+    [3, 2],
+    [1, 4],
+    [5, 5],
+  ]) {
+    expect(core.channels.save({ ...defaultChannelSetup(channel), mirrors }).ok).toBe(false);
+  }
+});
+
+test('the speed cap measures from the farthest limit, then from the estimate', async () => {
+  const { clock, line, network, setUp } = await startSimulatedApp();
+  setUp(1, { minUs: 1000, maxUs: 2000, speedCapUsPerS: 1000 });
+  network.send('#1P1200T100');
+  await clock.advance(2000);
+  network.send('#1P2000T100');
+  await clock.advance(400);
+  network.send('#1P1200');
+  await clock.advance(2000);
+  network.send('#1P1250T100');
+  expect(line.lines()).toEqual(['#1P1200T800', '#1P2000T800', '#1P1200T400', '#1P1250T100']);
+});
+
+test('a capped move longer than the board allows is cut, until a newer command takes over', async () => {
+  const { clock, line, network, setUp, place } = await startSimulatedApp();
+  await place({ 1: 1000, 2: 1000 });
+  setUp(1, { speedCapUsPerS: 300 });
+  network.send('#1P1900#2P1300T100');
+  await clock.advance(1500);
+  network.send('#2P1000T100');
+  await clock.advance(10_000);
+  expect(line.lines()).toEqual([
+    '#1P1300#2P1100T1000',
+    '#1P1600#2P1200T1000',
+    '#2P1000T100',
+    '#1P1900T1000',
+  ]);
+});
+
+test('Home all moves known channels together and wakes the rest one at a time', async () => {
+  const { core, clock, line, setUp, place } = await startSimulatedApp();
+  for (let channel = 5; channel <= 16; channel++) setUp(channel, { hidden: true });
+  setUp(2, { homeUs: 900 });
+  await place({ 1: 2000, 3: 2000 });
+  const startMs = clock.nowMs();
+  core.control.homeAll();
+  await clock.advance(5000);
+  expect(line.lines()).toEqual(['#1P1500#3P1500T500', '#2P900T500', '#4P1500T500']);
+  expect(line.writes.map(({ atMs }) => atMs - startMs)).toEqual([0, 500, 1000]);
+});
+
+test('calibration creeps from a known position, and past a limit only when asked', async () => {
+  const { core, clock, line, setUp } = await startSimulatedApp();
+  setUp(1, { maxUs: 1530 });
+  expect(core.calibration.creep(1, 10).ok).toBe(false);
+  core.calibration.wake(1);
+  for (const pastLimits of [false, false, false, true]) {
+    await clock.advance(1000);
+    core.calibration.creep(1, 500, { pastLimits });
+  }
+  expect(line.lines()).toEqual(['#1P1500T1000', '#1P1525T100', '#1P1530T100', '#1P1555T100']);
+});
+
+describe('a continuous-rotation channel', () => {
+  async function drive(...datagrams: string[]) {
+    const app = await startSimulatedApp();
+    app.setUp(1, { continuous: true, homeUs: 1490 });
+    for (const text of datagrams) {
+      await app.clock.advance(100);
+      app.network.send(text);
+    }
+    app.line.take();
+    return app;
+  }
+
+  test('goes to neutral 500 ms after its stream falls silent, and not before', async () => {
+    const { clock, line } = await drive('#1P2000T100', '#1P2000T100', '#2P900T100');
+    await clock.advance(499);
+    expect(line.lines()).toEqual([]);
+    await clock.advance(1);
+    expect(line.lines()).toEqual(['#1P1490T100']);
+    await clock.advance(5000);
+    expect(line.lines()).toHaveLength(1);
+  });
+
+  test('keeps turning after a one-off command', async () => {
+    const { clock, line } = await drive('#1P2000T100', '#2P900T100');
+    await clock.advance(5000);
+    expect(line.lines()).toEqual([]);
+  });
+
+  test('is left alone once someone else has taken it', async () => {
+    const { core, clock, line } = await drive('#1P2000T100', '#1P2000T100');
+    core.motion.move({ targets: [{ channel: 1, pulseUs: 1800 }], timeMs: 100 });
+    await clock.advance(5000);
+    expect(line.lines()).toEqual(['#1P1800T100']);
+  });
+});

@@ -1,0 +1,170 @@
+import { MAX_QUEUED_LINES } from '../../src/core/motion/createMotion';
+import { startSimulatedApp, step, wideLine, type SimulatedApp } from '../support/simulatedApp';
+
+async function stream(
+  app: SimulatedApp,
+  count: number,
+  periodMs: number,
+  lineAt: (index: number) => string,
+) {
+  for (let index = 0; index < count; index++) {
+    app.network.send(lineAt(index));
+    await app.clock.advance(periodMs);
+  }
+}
+
+test('with room on the wire every line is written at once, in order', async () => {
+  const app = await startSimulatedApp();
+  await stream(app, 100, 20, (index) => wideLine(12, 1000 + index));
+  expect(app.line.writes.map(({ text, atMs }) => [text, atMs])).toEqual(
+    Array.from({ length: 100 }, (_, index) => [`${wideLine(12, 1000 + index)}\r\n`, index * 20]),
+  );
+});
+
+test('a short burst is never thinned, and the driver holds one line at a time', async () => {
+  const app = await startSimulatedApp({ baud: 9600 });
+  await stream(app, 40, 4, (index) => wideLine(12, 1000 + index));
+  await app.clock.advance(1000);
+  app.network.send('#1P2000T100');
+  await app.clock.advance(10_000);
+  const burst = Array.from({ length: 40 }, (_, index) => wideLine(12, 1000 + index));
+  expect(app.line.lines()).toEqual([...burst, '#1P2000T100']);
+  app.line.writes.slice(1).forEach(({ atMs }, index) => {
+    expect(atMs).toBeCloseTo(app.line.writes[index].landsAtMs);
+  });
+});
+
+test.each([
+  [199, 0],
+  [200, 21],
+])('a stream that has lasted %i ms has %i moves replaced', async (lastMs, replacedCount) => {
+  const app = await startSimulatedApp({ baud: 2400 });
+  await stream(app, 22, 0, (index) => wideLine(12, 1000 + index));
+  await app.clock.advance(100);
+  app.network.send('#13P1000T100');
+  await app.clock.advance(lastMs - 100);
+  app.network.send(wideLine(12, 2000));
+  expect(app.core.motion.wireStatus().replacedCount).toBe(replacedCount);
+});
+
+test.each([
+  [9600, 12, 20],
+  [115200, 16, 5],
+])(
+  'under overload at %i baud the pose is as fresh as the wire allows',
+  async (baud, servos, periodMs) => {
+    const app = await startSimulatedApp({ baud });
+    const count = 4000 / periodMs;
+    await stream(app, count, periodMs, (index) => wideLine(servos, 1000 + index));
+    const { load, outrunBaud } = app.read(app.core.motion.wireStatusAtom);
+    await app.clock.advance(1000);
+    const wireMs = ((wideLine(servos, 1000).length + 2) * 10_000) / baud;
+    const agesMs = app.line.writes
+      .filter(({ atMs }) => atMs > 1000)
+      .map(({ text, landsAtMs }) => landsAtMs - (Number(text.slice(3, 7)) - 1000) * periodMs);
+    expect(Math.max(...agesMs.slice(0, -1))).toBeLessThanOrEqual(wireMs + periodMs + 0.01);
+    expect(app.line.lines().at(-1)).toBe(wideLine(servos, 999 + count));
+    expect(load).toBeGreaterThan(0.8);
+    expect(outrunBaud).toBe(baud === 9600 ? 9600 : null);
+  },
+);
+
+test('a slow sender that outruns a slower wire is thinned too', async () => {
+  const app = await startSimulatedApp({ baud: 2400 });
+  await stream(app, 200, 250, (index) => wideLine(16, 1000 + index));
+  expect(app.core.motion.wireStatus().lagMs).toBeLessThan(1100);
+});
+
+test('once the wire has fallen idle, a burst is whole again', async () => {
+  const app = await startSimulatedApp({ baud: 9600 });
+  await stream(app, 100, 20, (index) => wideLine(12, 1000 + index));
+  await app.clock.advance(500);
+  app.line.take();
+  await stream(app, 10, 0, (index) => wideLine(12, 2000 + index));
+  await app.clock.advance(5000);
+  expect(app.line.lines()).toHaveLength(10);
+});
+
+test('sixteen live sliders merge into shared lines', async () => {
+  const app = await startSimulatedApp({ baud: 9600 });
+  app.core.control.setLive(true);
+  for (let tick = 0; tick < 100; tick++) {
+    for (let channel = 1; channel <= 16; channel++) app.core.control.setPulse(channel, 1000 + tick);
+    await app.clock.advance(16);
+  }
+  expect(app.core.motion.wireStatus().lagMs).toBeLessThan(300);
+  await app.clock.advance(400);
+  expect(app.line.lines().at(-1)?.match(/P1099/g)).toHaveLength(16);
+});
+
+test('no channel starves when every one has its own time', async () => {
+  const app = await startSimulatedApp({ baud: 9600 });
+  // Channel 1 is sent eight times as often as the rest.
+  await stream(app, 4000, 2, (index) => {
+    const channel = index % 2 ? 1 : ((index / 2) % 16) + 1;
+    return `#${channel}P${1000 + (index % 1000)}T${100 + channel}`;
+  });
+  for (let channel = 1; channel <= 16; channel++) {
+    const times = app.line.writes.filter(
+      ({ text, atMs }) => atMs > 1000 && text.startsWith(`#${channel}P`),
+    );
+    const gapsMs = times.slice(1).map(({ atMs }, index) => atMs - times[index].atMs);
+    expect(times.length).toBeGreaterThan(10);
+    expect(Math.max(...gapsMs)).toBeLessThan(500);
+  }
+});
+
+test('sequence steps and raw text are never thinned beside a stream', async () => {
+  const app = await startSimulatedApp({ baud: 9600 });
+  const steps = Array.from({ length: 20 }, (_, index) => step({ 16: 1000 + index }, 100));
+  app.core.player.play(app.addSequence('wave', steps));
+  await stream(app, 300, 20, (index) => {
+    if (index % 50 === 0) app.core.motion.raw(Buffer.from(`raw ${index}\r\n`));
+    return wideLine(12, 1000 + index);
+  });
+  await app.clock.advance(1000);
+  const lines = app.line.lines();
+  expect(lines.filter((line) => line.startsWith('#16'))).toEqual(
+    steps.map(({ pose }) => `#16P${pose[16]}T100`),
+  );
+  expect(lines.filter((line) => line.startsWith('raw'))).toHaveLength(6);
+});
+
+test('a thinned target never overtakes an older command on its channel', async () => {
+  const app = await startSimulatedApp({ baud: 9600 });
+  await stream(app, 50, 20, (index) => wideLine(12, 1000 + index));
+  app.core.motion.move({ targets: [{ channel: 1, pulseUs: 600 }], timeMs: 100 });
+  app.network.send('#1P2400T100');
+  await app.clock.advance(1000);
+  expect(app.line.lines().slice(-2)).toEqual(['#1P600T100', '#1P2400T100']);
+});
+
+test('what does not fit the queue is refused aloud', async () => {
+  const app = await startSimulatedApp();
+  await stream(app, MAX_QUEUED_LINES + 2, 0, () => '#1P1500T100');
+  expect(app.network.takeAnswers()).toEqual([expect.stringMatching(/^ERR the queue is full/)]);
+  await app.clock.advance(5000);
+  expect(app.line.lines()).toHaveLength(MAX_QUEUED_LINES + 1);
+});
+
+test('long text goes out whole, in pieces of at most 100 ms', async () => {
+  const app = await startSimulatedApp({ baud: 9600 });
+  const text = 'abcdefghij'.repeat(500);
+  app.core.motion.raw(Buffer.from(text));
+  await app.clock.advance(6000);
+  expect(app.line.lines().join('')).toBe(text);
+  expect(Math.max(...app.line.lines().map(({ length }) => length))).toBe(96);
+});
+
+test('a board that queues moves gets each as the last one ends, and Live does not lag', async () => {
+  const app = await startSimulatedApp({ board: 'torobot-16' });
+  app.core.control.setLive(true);
+  for (let tick = 0; tick <= 60; tick++) {
+    app.core.control.setPulse(1, 1000 + tick * 10);
+    await app.clock.advance(20);
+  }
+  await app.clock.advance(2000);
+  const landedMs = app.line.writes.map(({ landsAtMs }) => Math.round(landsAtMs));
+  expect(landedMs).toEqual([1, 501, 1001, 1501]);
+  expect(app.line.lines().at(-1)).toBe('#1P1600T500');
+});

@@ -1,0 +1,152 @@
+import fc from 'fast-check';
+import { SPOIL_LINE } from '../../src/core/motion/wire';
+import { startSimulatedApp, step, wideLine, type SimulatedApp } from '../support/simulatedApp';
+
+// Written apart from the app's grammar, so that one mistake cannot hide in both.
+const WHOLE_LINE = /^(?:(?:#\d+P\d+)+(?:T\d+)?|(?:#[123]G)+(?:C\d+)?|#STOP|note)\r\n$/;
+const NEUTRAL = '#6P1500T100\r\n';
+const LIMITS_US = { min: 800, max: 2200 };
+
+const channel = fc.integer({ min: 1, max: 8 });
+const pulseUs = fc.integer({ min: 700, max: 2300 });
+const timeMs = fc.constantFrom(100, 150, 1000);
+const kind = <Name extends string>(name: Name) => fc.constant(name);
+const action = fc.oneof(
+  { weight: 4, arbitrary: fc.tuple(kind('udp'), channel, pulseUs, timeMs) },
+  { weight: 4, arbitrary: fc.tuple(kind('slider'), channel, pulseUs) },
+  { weight: 6, arbitrary: fc.tuple(kind('wait'), fc.oneof(fc.nat(20), fc.nat(400))) },
+  fc.tuple(kind('stream'), fc.integer({ min: 5, max: 60 }), fc.integer({ min: 1, max: 30 })),
+  fc.tuple(kind('group'), fc.integer({ min: 1, max: 2 }), fc.integer({ min: 1, max: 9 })),
+  fc.tuple(fc.constantFrom('play', 'home', 'raw', 'unended', 'stop', 'udp-stop')),
+  fc.tuple(fc.constantFrom('unplug', 'cut'), fc.nat(30)),
+);
+const scripts = fc.record({
+  baud: fc.constantFrom(9600, 115200),
+  board: fc.constantFrom('standard', 'torobot-16'),
+  actions: fc.array(action, { minLength: 20, maxLength: 80 }),
+});
+
+async function startRig(baud: number, board: string) {
+  const app = await startSimulatedApp({ baud, board });
+  app.setUp(1, { minUs: LIMITS_US.min, maxUs: LIMITS_US.max, speedCapUsPerS: 700 });
+  app.setUp(6, { continuous: true });
+  app.setUp(16, { mirrors: 2 });
+  app.saveGroup(1, { 1: 900, 2: 1100 });
+  app.saveGroup(2, { 3: 2000 }, 300);
+  app.addSequence('wave', [
+    step({ 4: 900, 5: 900 }, 600, { easing: 'ease-in-out' }),
+    step({ 4: 2000 }, 2500),
+  ]);
+  app.core.control.setLive(true);
+  return app;
+}
+
+/** Waits, and returns what was written meanwhile. */
+async function written({ line, clock }: SimulatedApp, act: () => unknown) {
+  const before = line.writes.length;
+  await act();
+  await clock.advance(5000);
+  return line.writes
+    .slice(before)
+    .map(({ text }) => text)
+    .filter((text) => text !== SPOIL_LINE);
+}
+
+async function perform(app: SimulatedApp, [name, a, b, c]) {
+  const { core, clock, line, network } = app;
+  if (name === 'udp') network.send(`#${a}P${b}T${c}`);
+  if (name === 'slider') core.control.setPulse(a, b);
+  if (name === 'wait') await clock.advance(a);
+  if (name === 'group') network.send(`#${a}GC${b}`);
+  if (name === 'play') network.send('PLAY wave 9');
+  if (name === 'home') core.control.homeAll();
+  if (name === 'raw') core.motion.raw(Buffer.from('note\r\n'));
+  if (name === 'unended') core.motion.raw(Buffer.from('#1P25'));
+  for (let index = 0; name === 'stream' && index < a; index++) {
+    network.send(wideLine(12, 1000 + index));
+    await clock.advance(b);
+  }
+  if (name === 'stop' || name === 'udp-stop') {
+    const inFlight = line.writes.filter(({ landsAtMs }) => landsAtMs > clock.nowMs() + 1e-6);
+    expect(inFlight.length).toBeLessThanOrEqual(1);
+    expect(
+      await written(app, () => (name === 'stop' ? core.stop() : network.send('#STOP'))),
+    ).toEqual(['#STOP\r\n', NEUTRAL]);
+    core.remote.resume();
+  }
+  if (name === 'unplug' || name === 'cut') {
+    if (name === 'cut') line.failNextWrite({ afterBytes: a });
+    network.send(wideLine(5, 1200));
+    await clock.advance(a / 3);
+    line.unplug(a % 2 ? 'error' : 'detached');
+    line.failNextWrite(null);
+    await clock.advance(1);
+    expect(await written(app, line.plug)).toEqual([]);
+  }
+}
+
+function expectOnlyWholeValidLines({ line }: SimulatedApp) {
+  let unfinished: 'open' | 'cut' | null = null;
+  for (const { text, cut } of line.writes) {
+    const isRaw =
+      /^(note|#1P25$)/.test(text) || (cut && ('note'.startsWith(text) || '#1P25'.startsWith(text)));
+    if (cut) {
+      if (text !== '' && !text.endsWith('\r\n'))
+        unfinished = isRaw ? (unfinished ?? 'open') : 'cut';
+      continue;
+    }
+    if (text !== SPOIL_LINE) {
+      expect(unfinished).not.toBe('cut');
+      if (!isRaw) expect(unfinished).toBeNull();
+      if (text !== '#1P25') expect(text).toMatch(WHOLE_LINE);
+    }
+    unfinished = text === '#1P25' ? 'open' : null;
+    if (isRaw) continue;
+    const pose = Object.fromEntries(
+      [...text.matchAll(/#(\d+)P(\d+)/g)].map(([, key, us]) => [key, Number(us)]),
+    );
+    expect(pose[1] ?? LIMITS_US.min).toBeGreaterThanOrEqual(LIMITS_US.min);
+    expect(pose[1] ?? LIMITS_US.max).toBeLessThanOrEqual(LIMITS_US.max);
+    if (pose[2] ?? pose[16]) expect(pose[2] + pose[16]).toBe(3000);
+  }
+}
+
+test('at random: only whole valid lines leave, nothing follows Stop or a reconnect, the last target arrives', async () => {
+  await fc.assert(
+    fc.asyncProperty(scripts, async ({ baud, board, actions }) => {
+      const app = await startRig(baud, board);
+      for (const one of actions) await perform(app, one);
+      app.network.takeAnswers();
+      await app.clock.advance(1000);
+      app.network.send('#1P2100#2P1234#3P1234#4P1234T100');
+      await app.clock.advance(120_000);
+      expectOnlyWholeValidLines(app);
+      expect(app.network.takeAnswers()).toEqual([]);
+      const all = app.line.lines().join('');
+      const last = (key: number) =>
+        [...all.matchAll(new RegExp(`#${key}P(\\d+)`, 'g'))].at(-1)?.[1];
+      expect([1, 2, 3, 4].map(last)).toEqual(['2100', '1234', '1234', '1234']);
+      expect(app.clock.hasTimers()).toBe(false);
+    }),
+    { seed: 2027, numRuns: Number(process.env.SIMULATION_RUNS ?? 60) },
+  );
+});
+
+test('lag stays bounded over ten minutes of overload from every source', async () => {
+  const app = await startRig(9600, 'standard');
+  const { core, clock, line, network } = app;
+  const picks = fc.sample(fc.nat(999), { seed: 2027, numRuns: 30_000 });
+  let worstLagMs = 0;
+  for (const [tick, pick] of picks.entries()) {
+    network.send(wideLine(12, 1000 + pick, pick % 7 ? 100 : 200));
+    core.control.setPulse(13 + (pick % 3), 1000 + pick);
+    if (pick < 5) network.send('#2GC9\nPLAY wave');
+    if (pick > 995) core.motion.raw(Buffer.from('note\r\n'));
+    await clock.advance(20);
+    if (tick > 50) worstLagMs = Math.max(worstLagMs, core.motion.wireStatus().lagMs);
+  }
+  expect(worstLagMs).toBeLessThan(1000);
+  network.send('#7P777T100');
+  await clock.advance(1000);
+  expect(line.lines().slice(-20).join('')).toContain('#7P777');
+});

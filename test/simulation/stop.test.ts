@@ -1,0 +1,142 @@
+import { SPOIL_LINE } from '../../src/core/motion/wire';
+import { createMemoryStorage, startSimulatedApp, step, wideLine } from '../support/simulatedApp';
+
+test('Stop goes straight behind the line in flight, and nothing follows', async () => {
+  const { core, clock, line, network, saveGroup, addSequence } = await startSimulatedApp({
+    baud: 9600,
+  });
+  saveGroup(1, { 13: 900 });
+  core.groups.run({ groups: [1], count: 99 });
+  core.player.play(addSequence('wave', [step({ 14: 900 }, 100)]), { passes: Infinity });
+  core.control.setLive(true);
+  for (let tick = 0; tick < 150; tick++) {
+    network.send(wideLine(12, 1000 + tick));
+    core.control.setPulse(15, 1000 + tick);
+    await clock.advance(20);
+  }
+  const stoppedAtMs = clock.nowMs();
+  core.stop();
+  await clock.advance(60_000);
+  const later = line.writes.filter(({ landsAtMs }) => landsAtMs > stoppedAtMs);
+  expect(later.map(({ text }) => text)).toEqual([expect.any(String), '#STOP\r\n']);
+  expect(later[1].atMs).toBe(stoppedAtMs);
+  expect(clock.hasTimers()).toBe(false);
+});
+
+test.each([
+  ['standard', ['#STOP', '#3P1480T100']],
+  ['rtrobot-16', ['~ST', '#3P1480T0']],
+  ['ssc-32', ['STOP2', 'STOP1', '#3P1480T0']],
+])('on %s only a neutral pulse follows Stop', async (board, lines) => {
+  const { core, clock, line, network, setUp, place } = await startSimulatedApp({ board });
+  setUp(3, { continuous: true, homeUs: 1480, speedCapUsPerS: 10 });
+  await place({ 1: 1500 });
+  network.send('#2P2000T1000');
+  await clock.advance(100);
+  line.take();
+  core.stop();
+  await clock.advance(5000);
+  expect(line.lines()).toEqual(lines);
+});
+
+test('Stop on the phone pauses remote control, across a restart, until Resume', async () => {
+  const storage = createMemoryStorage();
+  const first = await startSimulatedApp({ storage });
+  first.background.tap('stop');
+  await first.clock.advance(10);
+  const { core, clock, line, network } = await startSimulatedApp({ storage });
+  for (const text of ['#1P1500T100', '#1G', 'PLAY x', '#STOP', '#1P1500T100']) network.send(text);
+  expect(network.takeAnswers()).toEqual([
+    'ERR stopped',
+    'ERR stopped',
+    'ERR stopped',
+    'OK stopped',
+    'ERR stopped',
+  ]);
+  core.remote.resume();
+  network.send('#1P1500T100');
+  await clock.advance(10);
+  expect(line.lines()).toEqual(['#STOP', '#1P1500T100']);
+});
+
+test("a script's #STOP does not pause, is always answered, and a flood of them piles nothing up", async () => {
+  const { clock, line, network } = await startSimulatedApp({ baud: 9600 });
+  for (let count = 0; count < 100; count++) network.send('junk');
+  network.takeAnswers();
+  for (let count = 0; count < 500; count++) {
+    network.send('#stop');
+    await clock.advance(0.1);
+  }
+  expect(network.takeAnswers()).toEqual(new Array(500).fill('OK stopped'));
+  network.send('#1P1500T100');
+  await clock.advance(10);
+  expect(line.lines().at(-1)).toBe('#1P1500T100');
+});
+
+test('text with no line ending swallows neither a Stop nor a move', async () => {
+  const { core, clock, line, network } = await startSimulatedApp();
+  for (const next of ['#STOP', '#2P900T100']) {
+    core.motion.raw(Buffer.from('#1P25'));
+    core.motion.raw(Buffer.from('00'));
+    await clock.advance(10);
+    network.send(next);
+    await clock.advance(100);
+    expect(line.writes.splice(0).map(({ text }) => text)).toEqual([
+      '#1P25',
+      '00',
+      SPOIL_LINE,
+      `${next}\r\n`,
+    ]);
+  }
+});
+
+test('a cut line is spoiled before anything else, but only once somebody asks', async () => {
+  const { core, clock, line, network } = await startSimulatedApp();
+  line.failNextWrite({ afterBytes: 11 });
+  network.send('#1P1500T1000\n#2P1500T100');
+  await clock.advance(100);
+  await core.connection.connect();
+  await clock.advance(5000);
+  expect(line.take()).toEqual(['#1P1500T100']);
+  core.motion.raw(Buffer.from('\r\n'));
+  await clock.advance(100);
+  expect(line.writes.map(({ text }) => text)).toEqual([SPOIL_LINE, '\r\n']);
+});
+
+test('new limits stop moves that were checked against the old ones', async () => {
+  const { clock, line, network, setUp } = await startSimulatedApp({ baud: 9600 });
+  network.send('#1P1500T100\n#1P2500T100');
+  setUp(1, { maxUs: 2000 });
+  await clock.advance(1000);
+  expect(line.lines()).toEqual(['#1P1500T100', '#STOP']);
+});
+
+test('the platform holds the stop text for as long as a servo may be moving', async () => {
+  const { clock, network, background, setUp } = await startSimulatedApp();
+  const stopText = () => background.reports.at(-1)?.stopText;
+  expect(stopText()).toBeNull();
+  network.send('#1P1500T500');
+  await clock.advance(500);
+  expect(stopText()).toBe('#STOP\r\n');
+  await clock.advance(5);
+  expect(stopText()).toBeNull();
+  setUp(2, { continuous: true });
+  network.send('#2P2000T100');
+  await clock.advance(60_000);
+  expect(stopText()).toBe('#STOP\r\n#2P1500T100\r\n');
+  network.send('#STOP');
+  await clock.advance(200);
+  expect(stopText()).toBeNull();
+});
+
+test.each([
+  [true, ['#1P1500T100', '#STOP']],
+  [false, []],
+])('shutting down after a move (%s) writes %j', async (moved, lines) => {
+  const { core, clock, line, network } = await startSimulatedApp();
+  if (moved) network.send('#1P1500T100');
+  await Promise.all([core.shutDown(), clock.advance(100)]);
+  expect(line.lines()).toEqual(lines);
+  expect(core.stored.remote.get().paused).toBe(false);
+  expect(network.boundPort).toBeNull();
+});

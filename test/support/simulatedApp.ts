@@ -1,0 +1,162 @@
+import { createStore, type Atom } from 'jotai/vanilla';
+import { createCore, type CoreOptions } from '../../src/core/createCore';
+import { defaultChannelSetup, type ChannelSetup } from '../../src/core/model/channelSetup';
+import { targetsOf, type Pose } from '../../src/core/model/pose';
+import type { Settings } from '../../src/core/model/preferences';
+import type { Step } from '../../src/core/model/sequence';
+import type { Result } from '../../src/core/support/result';
+import { withVirtualBoard } from '../../src/platforms/virtual';
+import type { Ports } from '../../src/ports';
+import type { Activity, BackgroundAction } from '../../src/ports/background';
+import type { NetworkAddress } from '../../src/ports/networkInfo';
+import type { SerialDevice } from '../../src/ports/serial';
+import type { Storage, StoredDocument } from '../../src/ports/storage';
+import type { Peer, UdpListener } from '../../src/ports/udp';
+import { createFakeClock } from './fakeClock';
+import { createSimulatedSerial } from './simulatedSerial';
+
+export const SCRIPT: Peer = { host: '192.168.1.20', port: 50_000 };
+export const PHONE: NetworkAddress = { host: '192.168.1.5', prefixLength: 24, others: [] };
+
+export function createMemoryStorage() {
+  const documents = new Map<string, StoredDocument>();
+  const storage = {
+    documents,
+    failure: null as string | null,
+    load: async () => [...documents.values()],
+    async apply(changes) {
+      if (storage.failure) throw new Error(storage.failure);
+      for (const { collection, id, json } of changes) {
+        if (json === null) documents.delete(`${collection}/${id}`);
+        else documents.set(`${collection}/${id}`, { collection, id, json });
+      }
+    },
+  } satisfies Storage & Record<string, unknown>;
+  return storage;
+}
+
+function createSimulatedNetwork(nowMs: () => number) {
+  let listener: UdpListener | null = null;
+  let address: NetworkAddress | null = PHONE;
+  let onChange = () => {};
+  const network = {
+    sent: [] as (Peer & { text: string; atMs: number })[],
+    busyPorts: [] as number[],
+    boundPort: null as number | null,
+    send: (text: string | Uint8Array, from = SCRIPT) =>
+      listener?.onDatagram({ ...from, bytes: Buffer.from(text) }),
+    takeAnswers: () => network.sent.splice(0).map(({ text }) => text),
+    setAddress(next: NetworkAddress | null) {
+      address = next;
+      onChange();
+    },
+  };
+  const ports: Pick<Ports, 'udp' | 'networkInfo'> = {
+    networkInfo: {
+      getAddress: async () => address,
+      onChange: (callback) => ((onChange = callback), () => {}),
+    },
+    udp: {
+      async bind(port, bound) {
+        if (network.busyPorts.includes(port) || network.boundPort !== null) {
+          return { fault: { code: 'EADDRINUSE', message: 'busy' } };
+        }
+        listener = bound;
+        network.boundPort = port;
+        const send = (peer: Peer, bytes: Uint8Array) =>
+          network.sent.push({ ...peer, text: Buffer.from(bytes).toString(), atMs: nowMs() });
+        const close = async () => void (listener = network.boundPort = null);
+        return { socket: { boundHost: '0.0.0.0', send, close } };
+      },
+    },
+  };
+  return { network, ports };
+}
+
+export function valueOf<Value>(result: Result<Value>) {
+  if (!result.ok) throw new Error(result.reason);
+  return result.value;
+}
+
+export const step = (pose: Pose, moveMs: number, rest: Partial<Step> = {}): Step => ({
+  pose,
+  moveMs,
+  holdMs: 0,
+  easing: 'linear',
+  ...rest,
+});
+
+interface Options extends Partial<Settings>, Pick<CoreOptions, 'overrides' | 'unattended'> {
+  storage?: Storage;
+  devices?: SerialDevice[];
+  /** Default true. */
+  remote?: boolean;
+}
+
+/** The whole core on a fake clock, connected, with its UDP server on. */
+export async function startSimulatedApp(options: Options = {}) {
+  const {
+    storage = createMemoryStorage(),
+    devices,
+    remote,
+    overrides,
+    unattended,
+    ...settings
+  } = options;
+  const clock = createFakeClock();
+  const store = createStore();
+  const { serial, line } = createSimulatedSerial(clock, devices);
+  const { network, ports: networkPorts } = createSimulatedNetwork(clock.nowMs);
+  const background = {
+    reports: [] as Activity[],
+    tap: (action: BackgroundAction): unknown => action,
+  };
+  const ports = {
+    ...networkPorts,
+    ...withVirtualBoard(serial, clock, { pluggedIn: false }),
+    clock,
+    storage,
+    keepAwake: { setScreenOn() {} },
+    background: {
+      report: (activity) => background.reports.push(activity),
+      onAction: (listener) => ((background.tap = listener), () => {}),
+    },
+  } satisfies Partial<Ports> as Ports;
+  const core = createCore({ ports, store, unattended, overrides: overrides ?? { settings } });
+  const started = await core.start();
+  if (started.ok && remote !== false) core.remote.configure({ enabled: true });
+  await clock.advance(0);
+
+  return {
+    core,
+    clock,
+    line,
+    network,
+    background,
+    started,
+    read: <Value>(atom: Atom<Value>) => store.get(atom),
+    errors: () =>
+      core.log
+        .lines()
+        .filter(({ dir }) => dir === 'error')
+        .map(({ text }) => text),
+    setUp: (channel: number, setup: Partial<ChannelSetup>) =>
+      valueOf(core.channels.save({ ...defaultChannelSetup(channel), ...setup })),
+    saveGroup: (slot: 1 | 2 | 3, pose: Pose, timeMs = 100) =>
+      valueOf(core.groups.save(slot, { name: '', members: targetsOf(pose), timeMs })),
+    addSequence: (name: string, steps: Step[]) => valueOf(core.sequences.create(name, steps)).id,
+    /** Puts servos at a known position, and forgets that it did. */
+    async place(pose: Pose) {
+      valueOf(core.motion.move({ targets: targetsOf(pose), timeMs: 100 }));
+      await clock.advance(70_000);
+      line.take();
+    },
+  };
+}
+
+export type SimulatedApp = Awaited<ReturnType<typeof startSimulatedApp>>;
+
+/** `#1P..#2P..T..` with every channel at the same pulse. */
+export const wideLine = (channelCount: number, pulseUs: number, timeMs = 100) =>
+  Array.from({ length: channelCount }, (_, index) => `#${index + 1}P${pulseUs}`).join('') +
+  `T${timeMs}`;
