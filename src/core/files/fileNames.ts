@@ -1,4 +1,4 @@
-import { oneLine } from './write/oneLine';
+import { oneLine } from './oneLine';
 
 export const RIG_FILE_NAME = 'servo-rig.json';
 

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ChannelSetupScreen } from '../channels/ChannelSetupScreen';
+import { ImportScreen } from '../files/ImportScreen';
 import { GroupEditorScreen } from '../groups/editor/GroupEditorScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import type { StackParams } from './routes';
@@ -13,6 +14,7 @@ export function Navigator(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="GroupEditor" component={GroupEditorScreen} />
       <Stack.Screen name="ChannelSetup" component={ChannelSetupScreen} />
     </Stack.Navigator>

@@ -17,6 +17,7 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Settings: undefined;
+  Import: undefined;
   GroupEditor: { slot: GroupSlot };
   ChannelSetup: { channel: number };
 };

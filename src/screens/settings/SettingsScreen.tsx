@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Section } from '../../ui';
 import { DeviceList } from '../connection/DeviceList';
+import { RigFileSection } from '../files/RigFileSection';
 import { StackScreen } from '../navigation/StackScreen';
 import { AppSection } from './AppSection';
 import { BoardProfileSection } from './BoardProfileSection';
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactElement {
       <LineSection />
       <BoardProfileSection />
       <AppSection />
+      <RigFileSection />
     </StackScreen>
   );
 }

@@ -2,6 +2,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { quote, trimLine } from '../../commands/parseCommand';
 import { messageOf, refuse, type Result } from '../../support/result';
 import { findSizeFault } from '../limits';
+import { oneLine } from '../oneLine';
 import { RIG_FORMAT } from '../rigFile';
 import type { FileContents, ReadOptions, UnitQuestion } from './contents';
 import { readBlender } from './readBlender';
@@ -27,7 +28,7 @@ function readJson(text: string, options: ReadOptions): Reading {
   try {
     json = JSON.parse(text);
   } catch (error) {
-    return refuse(`the JSON is damaged: ${messageOf(error)}`);
+    return refuse(`the JSON is damaged: ${oneLine(messageOf(error))}`);
   }
   if (json.format === RIG_FORMAT) return readRig(json);
   if ('positions' in json || 'servos' in json) return readBlender(json, options);

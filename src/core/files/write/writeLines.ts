@@ -4,7 +4,7 @@ import { STEP_TIME_RANGE_MS } from '../../model/sequence';
 import type { Segment } from '../../sequences/segments';
 import { ok, type Result } from '../../support/result';
 import type { FileSequence } from '../read/contents';
-import { oneLine } from './oneLine';
+import { oneLine } from '../oneLine';
 import { planExport } from './planExport';
 
 function formatSegment({ targets, timeMs, lastsMs }: Segment): string {

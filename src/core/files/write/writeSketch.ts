@@ -4,7 +4,7 @@ import { formatMove, LINE_END } from '../../commands/formatCommand';
 import { byteTimeMs } from '../../connection/lineSettings';
 import { ok, type Result } from '../../support/result';
 import type { FileSequence } from '../read/contents';
-import { oneLine } from './oneLine';
+import { oneLine } from '../oneLine';
 import { planExport, type PlannedSequence } from './planExport';
 
 /** These boards' pins have a rate of their own, whatever USB runs at. This is how they are sold. */

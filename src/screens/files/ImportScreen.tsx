@@ -1,0 +1,96 @@
+import FileInput from 'lucide-react-native/icons/file-input';
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ReactElement } from 'react';
+import { FORMAT_LABELS } from '../../core/files/read/contents';
+import { Banner, Button, EmptyState, ListRow, Section, showToast, Text } from '../../ui';
+import { useAppNavigation } from '../navigation/routes';
+import { StackScreen } from '../navigation/StackScreen';
+import { PreviewSections } from './PreviewSections';
+import { UnitQuestion } from './UnitQuestion';
+import { useImport } from './useImport';
+import { countOf } from './wording';
+
+export function ImportScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const flow = useImport();
+  const { file, positions, unit, ready, error, busy } = flow;
+  const pick = (): void => void flow.pick();
+
+  async function confirm(): Promise<void> {
+    const count = ready?.preview.sequences.length ?? 0;
+    if (!(await flow.confirm())) return;
+    showToast(`Imported ${count > 0 ? countOf(count, 'sequence') : file?.name}`);
+    if (!navigation.isFocused()) return;
+    if (count > 0) navigation.popTo('Tabs', { screen: 'Groups' });
+    else navigation.goBack();
+  }
+
+  const footer = ready && (
+    <>
+      <Text variant="note">
+        {ready.preview.changesAnything
+          ? 'Importing moves no servo.'
+          : 'There is nothing new to import.'}
+      </Text>
+      <Button
+        label={busy ? 'Working…' : 'Import'}
+        variant="primary"
+        disabled={busy || !ready.preview.changesAnything}
+        onPress={() => void confirm()}
+      />
+    </>
+  );
+  const isRefused = error !== undefined && !ready && !positions;
+  const format = ready?.choice.contents.format ?? (positions && 'blender');
+
+  return (
+    <StackScreen
+      title="Import"
+      header={error && <Banner tone="danger" message={`${file ? `${file.name}: ` : ''}${error}`} />}
+      footer={footer}
+    >
+      {file && format ? (
+        <Section title="File" flush>
+          <ListRow
+            icon={FileText}
+            title={file.name}
+            note={FORMAT_LABELS[format]}
+            trailing={
+              <Button
+                label="Change"
+                aria-label="Change file"
+                variant="quiet"
+                disabled={busy}
+                onPress={pick}
+              />
+            }
+          />
+        </Section>
+      ) : (
+        <EmptyState
+          icon={FileInput}
+          title={isRefused ? 'Nothing was imported' : 'Bring in sequences or a whole rig'}
+          message="Choose a rig file, command lines, RTrobot XML, Maestro settings or Blender Servo Animation JSON. You see what it holds before anything changes."
+        >
+          <Button label="Choose a file" variant="primary" disabled={busy} onPress={pick} />
+        </EmptyState>
+      )}
+      {positions && (
+        <UnitQuestion
+          positions={positions}
+          unit={unit ?? null}
+          disabled={busy}
+          onChoose={flow.chooseUnit}
+        />
+      )}
+      {ready && (
+        <PreviewSections
+          preview={ready.preview}
+          withSetup={ready.choice.withSetup}
+          disabled={busy}
+          onWithSetup={flow.setWithSetup}
+        />
+      )}
+    </StackScreen>
+  );
+}

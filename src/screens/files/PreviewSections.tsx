@@ -1,0 +1,114 @@
+import { Fragment, type ReactElement } from 'react';
+import type { ImportPreview, SequencePreview } from '../../core/files/createFiles';
+import { Button, Checkbox, Column, Divider, report, Row, Section, Text } from '../../ui';
+import { useCore } from '../useCore';
+import { countOf, formatChannels } from './wording';
+
+/** A file may hold a thousand of either. */
+const MAX_ROWS = 50;
+
+interface PreviewSectionsProps {
+  preview: ImportPreview;
+  withSetup: boolean;
+  disabled: boolean;
+  onWithSetup(withSetup: boolean): void;
+}
+
+export function PreviewSections(props: PreviewSectionsProps): ReactElement {
+  const { preview, withSetup, disabled, onWithSetup } = props;
+  const { sequences, savedCommandCount, setupChanges, notices } = preview;
+  const { files } = useCore();
+  const unlisted = sequences.length - MAX_ROWS;
+  return (
+    <>
+      {setupChanges.length > 0 && (
+        <Section title="Set-up">
+          <Checkbox
+            label="Take the set-up from this file"
+            value={withSetup}
+            disabled={disabled}
+            onChange={onWithSetup}
+          />
+          {withSetup ? (
+            <>
+              <Sentences sentences={setupChanges} />
+              <Button
+                label="Back up my rig first"
+                onPress={() => void files.exportRig().then(report)}
+              />
+            </>
+          ) : (
+            <Text color="muted">Your settings, channels and groups stay as they are.</Text>
+          )}
+        </Section>
+      )}
+      {sequences.length > 0 && (
+        <Section
+          flush
+          title={`Adds ${countOf(sequences.length, 'sequence')}`}
+          note={unlisted > 0 ? `And ${unlisted} more.` : undefined}
+        >
+          {sequences.slice(0, MAX_ROWS).map((sequence, index) => (
+            <Fragment key={sequence.name}>
+              {index > 0 && <Divider />}
+              <SequenceRow {...sequence} />
+            </Fragment>
+          ))}
+        </Section>
+      )}
+      {savedCommandCount > 0 && (
+        <Section title="Terminal">
+          <Text>Adds {countOf(savedCommandCount, 'saved command')}.</Text>
+        </Section>
+      )}
+      {notices.length > 0 && (
+        <Section title="Notes">
+          <Sentences sentences={notices} />
+        </Section>
+      )}
+    </>
+  );
+}
+
+function SequenceRow({
+  name,
+  stepCount,
+  durationMs,
+  channels,
+  fault,
+}: SequencePreview): ReactElement {
+  return (
+    <Column padded gap="xs">
+      <Text variant="strong">{name}</Text>
+      <Text variant="note" mono>
+        {countOf(stepCount, 'step')} · {(durationMs / 1000).toFixed(1)} s ·{' '}
+        {formatChannels(channels)}
+      </Text>
+      {fault ? (
+        <Text variant="note" color="warning">
+          Will not play until the board profile, the limits or the step is changed ({fault}).
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+function Sentences({ sentences }: { sentences: string[] }): ReactElement {
+  const unlisted = sentences.length - MAX_ROWS;
+  const shown =
+    unlisted > 0 ? [...sentences.slice(0, MAX_ROWS), `And ${unlisted} more.`] : sentences;
+  return (
+    <Column role="list" gap="sm">
+      {shown.map((sentence, index) => (
+        <Row key={index} role="listitem" align="flex-start">
+          <Text aria-hidden color="muted">
+            •
+          </Text>
+          <Column fill>
+            <Text>{sentence}</Text>
+          </Column>
+        </Row>
+      ))}
+    </Column>
+  );
+}

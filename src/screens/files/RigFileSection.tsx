@@ -1,0 +1,29 @@
+import FileInput from 'lucide-react-native/icons/file-input';
+import Share2 from 'lucide-react-native/icons/share-2';
+import type { ReactElement } from 'react';
+import { Divider, ListRow, report, Section } from '../../ui';
+import { useAppNavigation } from '../navigation/routes';
+import { useCore } from '../useCore';
+
+export function RigFileSection(): ReactElement {
+  const { files } = useCore();
+  const navigation = useAppNavigation();
+  return (
+    <Section title="Rig file" flush>
+      <ListRow
+        icon={Share2}
+        title="Export rig file"
+        note="Settings, channels, groups, sequences and saved commands in one file: a backup, or the way to another device."
+        onPress={() => void files.exportRig().then(report)}
+      />
+      <Divider />
+      <ListRow
+        leadsOn
+        icon={FileInput}
+        title="Import a file"
+        note="A rig file, or sequences from another program."
+        onPress={() => navigation.navigate('Import')}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import {
+  POSITION_UNITS,
+  toPulseUs,
+  unitLabel,
+  type PositionUnit,
+} from '../../core/files/read/positionUnits';
+import { PULSE_RANGE_US } from '../../core/model/pose';
+import { isWithin, type Range } from '../../core/support/check';
+import { Choice, Section, Text } from '../../ui';
+
+interface UnitQuestionProps {
+  positions: Range;
+  unit: PositionUnit | null;
+  disabled: boolean;
+  onChoose(unit: PositionUnit): void;
+}
+
+function describePulses({ min, max }: Range, unit: PositionUnit): string {
+  const ends = [toPulseUs(min, unit), toPulseUs(max, unit)];
+  const fits = ends.every((pulseUs) => isWithin(pulseUs, PULSE_RANGE_US));
+  return `${ends.join(' to ')} µs${fits ? '' : ': out of range'}`;
+}
+
+export function UnitQuestion({
+  positions,
+  unit,
+  disabled,
+  onChoose,
+}: UnitQuestionProps): ReactElement {
+  const options = POSITION_UNITS.map((value) => ({
+    value,
+    label: unitLabel(value),
+    note: describePulses(positions, value),
+  }));
+  return (
+    <Section title="Unit">
+      <Text>
+        The positions run from {positions.min} to {positions.max}, but Blender names no unit. Which
+        did you use?
+      </Text>
+      <Choice
+        hideLabel
+        label="Unit"
+        layout="list"
+        options={options}
+        value={unit}
+        disabled={disabled}
+        onChange={onChoose}
+      />
+    </Section>
+  );
+}
