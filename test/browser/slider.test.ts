@@ -1,0 +1,67 @@
+import { waitFor } from '../support/launchApp';
+import { launchControl } from '../support/launchControl';
+
+const NAME = 'Channel 4 pulse';
+
+async function launchWithTouch() {
+  const app = await launchControl({
+    browser: { hasTouch: true },
+    preferences: { control: { live: true } },
+  });
+  const devTools = await app.context.newCDPSession(app.page);
+  const touch = (type, ...touchPoints) =>
+    devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+
+  /** Lands at `from`, goes through each offset in small steps, and lifts. */
+  async function swipe(from, ...offsets) {
+    const at = { ...from };
+    await touch('touchStart', at);
+    for (const [dx, dy] of offsets) {
+      for (let step = 0; step < 10; step++) {
+        at.x += dx / 10;
+        at.y += dy / 10;
+        await touch('touchMove', at);
+      }
+    }
+    await touch('touchEnd');
+  }
+  return { app, swipe };
+}
+
+test('a tap or a scroll, even one that wanders sideways, never moves a slider', async () => {
+  const { app, swipe } = await launchWithTouch();
+  const before = await app.pointOf(NAME);
+
+  await swipe(await app.pointOf(NAME, 2400));
+  await swipe(before, [5, -100], [60, 0]);
+
+  await waitFor(async () =>
+    expect((await app.slider(NAME).boundingBox()).y).toBeLessThan(before.y - 50),
+  );
+  await app.button('Stop').click();
+  await app.board.waitForText('#STOP\r\n');
+  expect(app.board.text()).toBe('#STOP\r\n');
+});
+
+test('a drag that lands far from the thumb moves it from where it is', async () => {
+  const { app, swipe } = await launchWithTouch();
+
+  await swipe(await app.pointOf(NAME, 600), [40, 0]);
+
+  const pulseUs = await app.valueOf(NAME);
+  expect(pulseUs).toBeGreaterThan(1500);
+  await app.board.waitForText(`#4P${pulseUs}T500\r\n`);
+  const sent = app.board.lines().map((line) => Number(/P(\d+)/.exec(line)[1]));
+  expect(sent[0]).toBeGreaterThan(1500);
+  expect(sent).toEqual([...sent].sort((a, b) => a - b));
+});
+
+test('keys step a slider and take it to its limits', async () => {
+  const app = await launchControl({ channels: { 4: { minUs: 733, maxUs: 2104 } } });
+  const seen = [];
+  for (const key of ['ArrowRight', 'PageDown', 'End', 'ArrowLeft', 'Home', 'ArrowDown']) {
+    await app.slider(NAME).press(key);
+    seen.push(await app.valueOf(NAME));
+  }
+  expect(seen).toEqual([1510, 1410, 2104, 2100, 733, 733]);
+});

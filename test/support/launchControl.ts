@@ -1,0 +1,34 @@
+import { defaultChannelSetup, type ChannelSetup } from '../../src/core/model/channelSetup';
+import { controlScreen } from './controlScreen';
+import { launchApp, waitFor, type LaunchOptions } from './launchApp';
+import { seedDataFolder } from './seedDataFolder';
+
+interface Options extends LaunchOptions {
+  /** Stored beforehand, by id: `settings`, `remote` and `control`. */
+  preferences?: Record<string, object>;
+  /** Stored beforehand: what differs from the default, by channel. */
+  channels?: Record<number, Partial<ChannelSetup>>;
+}
+
+/** The app on its Control screen, with the helpers of both. */
+export async function launchControl({ preferences = {}, channels = {}, ...options }: Options = {}) {
+  const setups = Object.entries(channels).map(([channel, setup]) => [
+    channel,
+    { ...defaultChannelSetup(Number(channel)), ...setup },
+  ]);
+  const dataFolder = await seedDataFolder({ preferences, channels: Object.fromEntries(setups) });
+  const app = await launchApp({ dataFolder, ...options });
+
+  /** A peer, once the server answers: it starts a moment after the bar says Connected. */
+  async function reachByUdp() {
+    const prober = await app.createPeer();
+    await waitFor(async () => {
+      if (prober.received.length > 0) return;
+      await prober.send('PING');
+      throw new Error('The UDP server does not answer');
+    });
+    return app.createPeer();
+  }
+
+  return Object.assign(app, controlScreen(app.page), { reachByUdp });
+}
