@@ -30,7 +30,7 @@ export function Card({ slot, group, fault, selected, onSelect, onRun }: CardProp
           disabled={!group}
           onChange={onSelect}
         />
-        <Column fill gap="none">
+        <Column fill gap="none" style={styles.words}>
           <Text variant="strong" role="heading" aria-level={3}>
             {name}
           </Text>
@@ -40,7 +40,7 @@ export function Card({ slot, group, fault, selected, onSelect, onRun }: CardProp
               {group.timeMs} ms
             </Text>
           ) : (
-            <Text variant="note">Empty. Edit it, or save a pose from Control.</Text>
+            <Text variant="note">Empty. Edit it to add channels.</Text>
           )}
         </Column>
         <Button
@@ -65,5 +65,6 @@ export function Card({ slot, group, fault, selected, onSelect, onRun }: CardProp
 
 const styles = StyleSheet.create((theme) => ({
   heading: { padding: theme.space.xs },
+  words: { paddingVertical: theme.space.xs },
   body: { paddingHorizontal: theme.space.lg, paddingBottom: theme.space.md },
 }));

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { Screen } from '../../ui';
+import { BoardStrip } from '../virtualBoard/BoardStrip';
 import { GroupCards } from './GroupCards';
 
 export function GroupsScreen(): ReactElement {
   return (
-    <Screen title="Groups">
+    <Screen title="Groups" header={<BoardStrip />}>
       <GroupCards />
     </Screen>
   );

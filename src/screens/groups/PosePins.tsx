@@ -25,14 +25,12 @@ export const PosePins = memo(function PosePins({ members }: { members: readonly 
                 {nameOf(channel)}
               </Text>
             )}
-            <View style={styles.numbers}>
-              <Text variant="note" mono>
-                #{channel}{' '}
-              </Text>
-              <Text variant="note" mono color={excluded ? 'danger' : 'ink'}>
+            <Text variant="note" mono>
+              #{channel}{' '}
+              <Text variant="note" mono color={excluded ? 'danger' : 'ink'} style={styles.pulse}>
                 {pulseUs}
               </Text>
-            </View>
+            </Text>
             <Meter
               fraction={(pulseUs - min) / (max - min)}
               color={excluded ? 'danger' : 'trace'}
@@ -49,9 +47,9 @@ const styles = StyleSheet.create((theme, runtime) => ({
   pins: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: theme.space.md,
+    columnGap: theme.space.lg,
     rowGap: theme.space.sm,
   },
-  pin: { width: 72 * runtime.fontScale, justifyContent: 'flex-end', gap: 2 },
-  numbers: { flexDirection: 'row', justifyContent: 'space-between' },
+  pin: { width: 68 * runtime.fontScale, justifyContent: 'flex-end', gap: 2 },
+  pulse: { fontWeight: '700' },
 }));

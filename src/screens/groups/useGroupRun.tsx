@@ -38,13 +38,7 @@ export function useGroupRun(): { run: RunGroups; question: ReactElement } {
       {GROUP_RUN_OPTIONS.map(({ value, label, note }) => (
         <Column key={value} gap="none">
           <Divider />
-          <ListRow
-            leadsOn
-            title={label}
-            note={note}
-            aria-label={label}
-            onPress={() => choose(value)}
-          />
+          <ListRow leadsOn title={label} note={note} onPress={() => choose(value)} />
         </Column>
       ))}
     </Dialog>

@@ -2,6 +2,7 @@ import { usePreventRemove, type NavigationAction } from '@react-navigation/nativ
 import { useRef, useState, type ReactElement } from 'react';
 import { ConfirmDialog } from '../../ui';
 import { useAppNavigation } from './routes';
+import { useUnloadGuard } from './useUnloadGuard';
 
 interface LeaveGuard {
   /** Goes back with no question, as after Save. */
@@ -16,6 +17,7 @@ export function useLeaveGuard(edited: boolean): LeaveGuard {
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
   const leaving = useRef(false);
 
+  useUnloadGuard(edited);
   usePreventRemove(edited, ({ data: { action } }) =>
     leaving.current ? navigation.dispatch(action) : setHeldAction(action),
   );

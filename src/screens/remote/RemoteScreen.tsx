@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Screen, useBreakpoint } from '../../ui';
+import { BoardStrip } from '../virtualBoard/BoardStrip';
 import { SendersSection } from './SendersSection';
 import { ServerSection } from './ServerSection';
 import { SnippetsSection } from './SnippetsSection';
@@ -11,7 +12,7 @@ import { WireSection } from './WireSection';
 export function RemoteScreen(): ReactElement {
   const wide = useBreakpoint() === 'wide';
   return (
-    <Screen title="Remote" wide={wide}>
+    <Screen title="Remote" wide={wide} header={<BoardStrip />}>
       <View style={wide && styles.columns}>
         <View style={wide && styles.column}>
           <ServerSection />

@@ -1,4 +1,5 @@
 import { useAtomValue } from 'jotai';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
@@ -6,6 +7,7 @@ import {
   Banner,
   Column,
   Divider,
+  Icon,
   IconButton,
   report,
   Row,
@@ -21,11 +23,12 @@ export function SendersSection(): ReactElement {
   const { approvedOnly, approvedHosts, forwardReplies } = useAtomValue(remote.configAtom);
   const refusedHost = useAtomValue(remote.unapprovedHostAtom);
 
-  const approve = (host: string): void => void report(remote.approve(host));
-
-  function remove(host: string): void {
-    if (!report(remote.unapprove(host))) return;
-    showToast(`Removed ${host}`, { label: 'Undo', onPress: () => approve(host) });
+  function setApproved(host: string, approved: boolean): void {
+    if (!report(approved ? remote.approve(host) : remote.unapprove(host))) return;
+    showToast(`${approved ? 'Approved' : 'Removed'} ${host}`, {
+      label: 'Undo',
+      onPress: () => setApproved(host, !approved),
+    });
   }
 
   return (
@@ -41,7 +44,7 @@ export function SendersSection(): ReactElement {
           label="Approved senders only"
           note={
             approvedOnly
-              ? 'Send anything from a machine, then approve it here.'
+              ? 'Send from a machine, then approve it.'
               : 'Off: any machine on this network can move the servos.'
           }
           value={approvedOnly}
@@ -55,7 +58,7 @@ export function SendersSection(): ReactElement {
           action={{
             label: 'Approve',
             'aria-label': `Approve ${refusedHost}`,
-            onPress: () => approve(refusedHost),
+            onPress: () => setApproved(refusedHost, true),
           }}
         />
       )}
@@ -64,12 +67,15 @@ export function SendersSection(): ReactElement {
           <Column key={host} gap="none">
             <Divider />
             <Row style={styles.host}>
-              <Text mono>{host}</Text>
+              <Icon icon={ShieldCheck} color="trace" />
+              <Text mono style={styles.address}>
+                {host}
+              </Text>
               <IconButton
                 icon={X}
                 color="muted"
                 label={`Remove ${host}`}
-                onPress={() => remove(host)}
+                onPress={() => setApproved(host, false)}
               />
             </Row>
           </Column>
@@ -79,9 +85,6 @@ export function SendersSection(): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  host: {
-    justifyContent: 'space-between',
-    paddingLeft: theme.space.lg,
-    paddingRight: theme.space.sm,
-  },
+  host: { gap: theme.space.md, paddingLeft: theme.space.lg, paddingRight: theme.space.sm },
+  address: { flex: 1 },
 }));

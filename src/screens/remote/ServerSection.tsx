@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
+import type { RemoteConfig } from '../../core/model/preferences';
 import type { ServerState } from '../../core/remote/server';
 import {
   Column,
@@ -15,15 +16,16 @@ import {
 } from '../../ui';
 import { useCore } from '../useCore';
 
-function describe({ status }: ServerState, paused: boolean): string {
-  if (status === 'off') return 'Off. Switch on to take commands from other machines.';
-  if (status === 'waiting') return 'Waiting. It starts when there is a network.';
-  return paused ? 'Paused. Moves get ERR stopped until you tap Resume.' : 'Listening';
+function describe({ status, fault }: ServerState, { port, paused }: RemoteConfig): string {
+  if (fault !== null) return 'Off. Try again, or try another port.';
+  if (status === 'off') return 'Off. No other machine is heard.';
+  if (status === 'waiting') return 'It starts when there is a network.';
+  return paused ? 'Paused by Stop until you tap Resume.' : `Listening on port ${port}.`;
 }
 
 export function ServerSection(): ReactElement {
   const { remote } = useCore();
-  const { enabled, port, paused } = useAtomValue(remote.configAtom);
+  const config = useAtomValue(remote.configAtom);
   const server = useAtomValue(remote.serverAtom);
   const { address, fault } = server;
   return (
@@ -31,8 +33,8 @@ export function ServerSection(): ReactElement {
       <Column gap="xs">
         <Switch
           label="UDP server"
-          note={describe(server, paused)}
-          value={enabled}
+          note={describe(server, config)}
+          value={config.enabled}
           onChange={(enabled) => report(remote.configure({ enabled }))}
         />
         {fault !== null && <FieldError message={fault} />}
@@ -44,13 +46,12 @@ export function ServerSection(): ReactElement {
               {address?.host ?? 'Not on a network'}
             </Text>
           </Row>
-          {address && address.others.length > 0 && (
-            <Text variant="note" mono selectable>
-              also {address.others.map(({ host }) => host).join(', ')}
-            </Text>
-          )}
         </Field>
-        <NumberField label="Port" value={port} onCommit={(port) => remote.configure({ port })} />
+        <NumberField
+          label="Port"
+          value={config.port}
+          onCommit={(port) => remote.configure({ port })}
+        />
       </Row>
     </Section>
   );

@@ -31,7 +31,11 @@ export function WireSection(): ReactElement {
         <Banner
           tone="warning"
           message={`${baud} baud is too slow for this stream. Set a higher baud rate on the board and here, or send less often.`}
-          action={{ label: 'Change baud rate', onPress: () => navigation.navigate('Settings') }}
+          action={{
+            label: 'Change',
+            'aria-label': 'Change baud rate',
+            onPress: () => navigation.navigate('Settings'),
+          }}
         />
       )}
     </Section>

@@ -9,6 +9,7 @@ import type { RouteProps } from '../../navigation/routes';
 import { StackScreen } from '../../navigation/StackScreen';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { useCore } from '../../useCore';
+import { BoardStrip } from '../../virtualBoard/BoardStrip';
 import { ChannelPicker } from './ChannelPicker';
 import { MemberRow } from './MemberRow';
 import { useDraft } from './useDraft';
@@ -48,6 +49,7 @@ export function GroupEditorScreen({ route }: RouteProps<'GroupEditor'>): ReactEl
   return (
     <StackScreen
       title={`Edit group ${slot}`}
+      header={<BoardStrip />}
       actions={
         group && (
           <Button variant="quiet" color="danger" icon={Trash} label="Delete" onPress={remove} />

@@ -1,0 +1,2 @@
+/** Only a browser can be asked before it closes. */
+export const useUnloadGuard: (edited: boolean) => void = () => {};
