@@ -8,8 +8,7 @@ import {
 } from '../core/boards/profiles';
 import { buildRig } from '../core/channels/rig';
 import { planImport } from '../core/files/import/planImport';
-import type { FileContents, FileSequence } from '../core/files/read/contents';
-import { quoteName } from '../core/files/read/place';
+import type { FileContents } from '../core/files/read/contents';
 import type { PositionUnit } from '../core/files/read/positionUnits';
 import { emptyRigFile, type RigFile } from '../core/files/rigFile';
 import { writeLines } from '../core/files/write/writeLines';
@@ -17,10 +16,17 @@ import { writeRig } from '../core/files/write/writeRig';
 import { pinBaudOf, writeSketch } from '../core/files/write/writeSketch';
 import { ANY_CHANNEL } from '../core/model/pose';
 import { BaudSchema } from '../core/model/preferences';
-import { sequenceNameKey, STEP_TIME_RANGE_MS } from '../core/model/sequence';
+import { STEP_TIME_RANGE_MS } from '../core/model/sequence';
 import { ok, refuse, type Result } from '../core/support/result';
 import { numberParserFor } from './arguments';
-import { readSequenceFile, unitOption, unwrap } from './readSequenceFile';
+import {
+  chooseSequences,
+  fileArgument,
+  readSequenceFile,
+  sequenceOption,
+  unitOption,
+  unwrap,
+} from './readSequenceFile';
 
 const OUTPUTS = ['lines', 'arduino', 'rig'] as const;
 
@@ -39,17 +45,6 @@ const NO_BOARD: BoardProfile = {
   timeRangeMs: STEP_TIME_RANGE_MS,
 };
 
-function choose<One extends FileSequence>(
-  sequences: One[],
-  name: string | undefined,
-): Result<One[]> {
-  if (name === undefined) return ok(sequences);
-  const chosen = sequences.filter((one) => sequenceNameKey(one.name) === sequenceNameKey(name));
-  if (chosen.length > 0) return ok(chosen);
-  const names = sequences.map((one) => quoteName(one.name)).join(', ');
-  return refuse(`no sequence is named ${quoteName(name)}. It has: ${names}`);
-}
-
 /** The rig that the file belongs to. Other programs' files say little about it. */
 function rigOf(contents: FileContents, { board, baud }: ConvertOptions): RigFile {
   const rig = contents.format === 'rig' ? contents.rig : emptyRigFile();
@@ -64,12 +59,12 @@ function toRigFile(path: string, contents: FileContents, options: ConvertOptions
     const { setup, sequences } = planImport(rig, contents, origin);
     rig = { ...rig, ...setup, sequences };
   }
-  const sequences = choose(rig.sequences, options.sequence);
+  const sequences = chooseSequences(rig.sequences, options.sequence);
   return sequences.ok ? ok(writeRig({ ...rig, sequences: sequences.value })) : sequences;
 }
 
 function toCommands(contents: FileContents, options: ConvertOptions): Result<string> {
-  const sequences = choose(contents.sequences, options.sequence);
+  const sequences = chooseSequences(contents.sequences, options.sequence);
   if (!sequences.ok) return sequences;
   const { settings, channels } = rigOf(contents, options);
   const isBound = options.to === 'arduino' || options.board !== undefined;
@@ -100,13 +95,10 @@ async function convert(path: string, options: ConvertOptions): Promise<void> {
 
 export default new Command('convert')
   .description('print a sequence file as plain command lines, an Arduino sketch or a rig file')
-  .argument(
-    '<file>',
-    'rig file, command lines, RTrobot XML, Maestro settings or Blender JSON; - for standard input',
-  )
+  .addArgument(fileArgument())
   .addOption(unitOption())
   .addOption(new Option('--to <format>', 'what to print').choices(OUTPUTS).default('lines'))
-  .option('--sequence <name>', 'only this sequence (default: all, in file order)')
+  .addOption(sequenceOption())
   .addOption(
     new Option('--board <name>', "keep to this board's channels and times").choices(BOARD_NAMES),
   )

@@ -8,6 +8,10 @@ const COMMANDS: Record<string, () => Promise<{ default: Command }>> = {
   app: () => import('./app'),
   convert: () => import('./convert'),
   bridge: () => import('./bridge'),
+  send: () => import('./send'),
+  listen: () => import('./listen'),
+  play: () => import('./play'),
+  ports: () => import('./ports'),
 };
 
 const program = new Command('servo-terminal')

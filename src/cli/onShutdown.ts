@@ -1,4 +1,4 @@
-const SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP', 'SIGQUIT'] as const;
+export const SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP', 'SIGQUIT'] as const;
 /** A wedged driver can hold a close for half a minute. */
 const GRACE_MS = 3000;
 
@@ -18,6 +18,10 @@ export function onShutdown(shutDown: () => Promise<void>): void {
     console.error(error);
     end(1);
   });
-  // A reader of the output that goes away is no reason to drop the machine.
+  ignoreOutputErrors();
+}
+
+/** A reader of the output that goes away is no reason to drop the machine. */
+export function ignoreOutputErrors(): void {
   for (const stream of [process.stdout, process.stderr]) stream.on('error', () => {});
 }

@@ -1,10 +1,12 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
-import { Option } from 'commander';
+import { Argument, Option } from 'commander';
 import { findSizeFault } from '../core/files/limits';
-import type { FileContents } from '../core/files/read/contents';
+import type { FileContents, FileSequence } from '../core/files/read/contents';
+import { quoteName } from '../core/files/read/place';
 import { POSITION_UNITS, unitLabel, type PositionUnit } from '../core/files/read/positionUnits';
 import { readFile } from '../core/files/read/readFile';
+import { sequenceNameKey } from '../core/model/sequence';
 import type { Range } from '../core/support/check';
 import { messageOf, ok, refuse, type Result } from '../core/support/result';
 
@@ -17,6 +19,26 @@ const CAUSES: Record<string, string> = {
 
 export const unitOption = (): Option =>
   new Option('--unit <unit>', 'unit of the positions in a Blender file').choices(POSITION_UNITS);
+
+export const fileArgument = (): Argument =>
+  new Argument(
+    '<file>',
+    'rig file, command lines, RTrobot XML, Maestro settings or Blender JSON; - for standard input',
+  );
+
+export const sequenceOption = (): Option =>
+  new Option('--sequence <name>', 'only this sequence (default: all, in file order)');
+
+export function chooseSequences<One extends FileSequence>(
+  sequences: One[],
+  name: string | undefined,
+): Result<One[]> {
+  if (name === undefined) return ok(sequences);
+  const chosen = sequences.filter((one) => sequenceNameKey(one.name) === sequenceNameKey(name));
+  if (chosen.length > 0) return ok(chosen);
+  const names = sequences.map((one) => quoteName(one.name)).join(', ');
+  return refuse(`no sequence is named ${quoteName(name)}. It has: ${names}`);
+}
 
 export function unwrap<Value>(path: string, result: Result<Value>): Value {
   if (result.ok) return result.value;

@@ -5,10 +5,8 @@ import type { Step } from '../model/sequence';
 import { cappedTimeMs } from '../motion/speedCap';
 import { isWithin } from '../support/check';
 import { ok, type Result } from '../support/result';
-import { cutStep, PEAK_SPEED, type Segment } from './segments';
+import { cutStep, PEAK_SPEED, WIRE_SHARE, type Segment } from './segments';
 
-/** Eased segments leave half of the wire to everyone else. */
-const WIRE_SHARE = 0.5;
 /** On a board that runs one move at a time, sequences play together in lines this short. */
 const SHARED_SEGMENT_MS = 200;
 

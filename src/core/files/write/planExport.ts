@@ -1,6 +1,6 @@
 import { resolveTargets, type Rig } from '../../channels/rig';
 import { formatMove, LINE_END } from '../../commands/formatCommand';
-import { poseOf, PULSE_RANGE_US, targetsOf, type Target } from '../../model/pose';
+import { poseOf, PULSE_RANGE_US, targetsOf, type Pose, type Target } from '../../model/pose';
 import type { Step } from '../../model/sequence';
 import { createPositions } from '../../motion/positions';
 import { cappedTimeMs } from '../../motion/speedCap';
@@ -19,10 +19,15 @@ export interface PlannedSequence {
  * The lines that the app would send. Nothing guards them once they are in a file, so limits,
  * mirrors and speed caps are applied here. `byteMs` is 0 where no wire is known.
  */
-function planSteps(steps: readonly Step[], rig: Rig, byteMs: number): Result<Segment[]> {
+function planSteps(
+  steps: readonly Step[],
+  rig: Rig,
+  byteMs: number,
+  startPose: Pose,
+): Result<Segment[]> {
   const { timeRangeMs } = rig.profile;
   const positions = createPositions();
-  const pose: Record<number, number> = {};
+  const pose = { ...startPose };
   const planned: Segment[] = [];
 
   function wait(lastsMs: number): void {
@@ -61,10 +66,11 @@ export function planExport(
   sequences: readonly FileSequence[],
   rig: Rig,
   byteMs = 0,
+  startPose: Pose = {},
 ): Result<PlannedSequence[]> {
   const planned: PlannedSequence[] = [];
   for (const { name, steps } of sequences) {
-    const segments = planSteps(steps, rig, byteMs);
+    const segments = planSteps(steps, rig, byteMs, startPose);
     if (!segments.ok) {
       return name ? refuse(`sequence ${quoteName(name)}, ${segments.reason}`) : segments;
     }

@@ -3,18 +3,17 @@ import type { LineSettings, Signals } from '../../../ports/serial';
 import { messageOf } from '../../shared/messageOf';
 import type { Port } from './transfer';
 
+export const permissionAdvice = (path: string): string =>
+  `No permission to open ${path}. Join its group, usually with ` +
+  '"sudo usermod -aG dialout $USER", then log in again.';
+
 // The binding reports failures as text only, with no code.
 const ADVICE: [RegExp, (path: string) => string][] = [
   [
     /cannot lock port|resource busy|access denied/i,
     (path) => `${path} is in use by another program. Close that program and try again.`,
   ],
-  [
-    /permission denied/i,
-    (path) =>
-      `No permission to open ${path}. Join its group, usually with ` +
-      '"sudo usermod -aG dialout $USER", then log in again.',
-  ],
+  [/permission denied/i, permissionAdvice],
   [
     /no such (file|device)|file not found/i,
     (path) => `${path} is not there. Check the cable, or run "servo-terminal ports".`,

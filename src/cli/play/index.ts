@@ -1,0 +1,90 @@
+import { Command } from 'commander';
+import type { PositionUnit } from '../../core/files/read/positionUnits';
+import { RepeatSchema } from '../../core/model/group';
+import { ANY_CHANNEL } from '../../core/model/pose';
+import { ok, refuse } from '../../core/support/result';
+import { numberParserFor } from '../arguments';
+import {
+  chooseSequences,
+  fileArgument,
+  readSequenceFile,
+  sequenceOption,
+  unitOption,
+  unwrap,
+} from '../readSequenceFile';
+import { addressOf, HOST_HELP, portOption } from '../remote/address';
+import { trackDelivery } from '../remote/delivery';
+import { openLink, type Link } from '../remote/link';
+import { ADVICE } from '../remote/refusals';
+import { askStatus, type Status } from '../remote/status';
+import { planLines, type TimedLine } from './planLines';
+import { playLines } from './playLines';
+
+interface PlayOptions {
+  port: number;
+  unit?: PositionUnit;
+  sequence?: string;
+  repeat: number;
+}
+
+const SLOWED = {
+  wire: 'The wire cannot carry some steps in time, so they play slower. Raise the baud rate.',
+  board: 'The board cannot move as briefly as some steps ask, so they play slower.',
+};
+
+async function askReadyStatus(link: Link): Promise<Status> {
+  const status = await askStatus(link);
+  if (status.paused) throw new Error(`${link.name} is paused. ${ADVICE['ERR stopped']}`);
+  if (status.device === 'connected') return status;
+  throw new Error(`${link.name} has no device. ${ADVICE['ERR no device']}`);
+}
+
+async function planFile(
+  path: string,
+  options: PlayOptions,
+  queries: Link,
+): Promise<{ passes: TimedLine[][]; status: Status }> {
+  const contents = await readSequenceFile(path, { channels: ANY_CHANNEL, unit: options.unit });
+  const chosen = unwrap(path, chooseSequences(contents.sequences, options.sequence));
+  const filled = chosen.filter(({ steps }) => steps.length > 0);
+  const sequences = unwrap(
+    path,
+    filled.length > 0 ? ok(filled) : refuse('it has no steps to play'),
+  );
+  const setups = contents.format === 'rig' ? contents.rig.channels : [];
+
+  const status = await askReadyStatus(queries);
+  const planned = planLines({ sequences, setups }, options.repeat, status);
+  const passes = unwrap(
+    path,
+    planned.ok ? planned : refuse(`${planned.reason} (on the board "${status.board}")`),
+  );
+  const slowedBy = passes[0]?.find((line) => line.slowedBy)?.slowedBy;
+  for (const notice of contents.notices) console.error(`note: ${notice}`);
+  if (slowedBy) console.error(`note: ${SLOWED[slowedBy]}`);
+  return { passes, status };
+}
+
+async function play(host: string, path: string, options: PlayOptions): Promise<void> {
+  const address = addressOf(host, options.port);
+  const queries = await openLink(address);
+  const { passes, status } = await planFile(path, options, queries);
+  const device = {
+    moves: await openLink(address),
+    stops: await openLink(address),
+    delivery: trackDelivery(queries, status),
+  };
+  // A check that is still waiting for its answer no longer matters.
+  process.exit(await playLines(device, passes));
+}
+
+export default new Command('play')
+  .description('play a sequence file on a device over UDP')
+  .argument('<host>', HOST_HELP)
+  .addArgument(fileArgument())
+  .addOption(portOption())
+  .addOption(unitOption())
+  .addOption(sequenceOption())
+  .option('--repeat <n>', 'how many times to play it', numberParserFor(RepeatSchema), 1)
+  .addHelpText('after', '\nCtrl-C sends Stop until it is answered. An ERR ends it with a Stop too.')
+  .action(play);

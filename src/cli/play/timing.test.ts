@@ -1,0 +1,63 @@
+import { createFakeClock } from '../../../test/support/fakeClock';
+import { defaultChannelSetup } from '../../core/model/channelSetup';
+import { planLines } from './planLines';
+import { sendOnTime } from './sendOnTime';
+
+const step = (pose, moveMs, easing = 'linear') => ({ pose, moveMs, holdMs: 0, easing });
+
+function plan(steps, { passCount = 1, setups = [], ...status } = {}) {
+  const file = { sequences: [{ name: '', steps }], setups };
+  return planLines(file, passCount, { board: 'standard', baud: 115200, pose: {}, ...status }).value;
+}
+
+const texts = (lines) => lines.map(({ text }) => text);
+
+describe('planLines', () => {
+  test('it eases only from a position that it has commanded itself', () => {
+    const steps = [step({ 1: 2000 }, 200, 'ease-in'), step({ 1: 1000 }, 100)];
+    expect(plan(steps, { passCount: 2, pose: { 1: 1200 } }).map(texts)).toEqual([
+      ['#1P2000T200', '#1P1000T100'],
+      ['#1P1250T100', '#1P2000T100', '#1P1000T100'],
+    ]);
+  });
+
+  test("a rig file's mirrors and speed caps hold", () => {
+    const setups = [
+      { ...defaultChannelSetup(1), speedCapUsPerS: 2000 },
+      { ...defaultChannelSetup(2), mirrors: 1 },
+    ];
+    const [lines] = plan([step({ 1: 1000 }, 1000), step({ 1: 1800 }, 100)], { setups });
+    expect(lines[1]).toMatchObject({ text: '#1P1800#2P1200T400', lastsMs: 400 });
+  });
+
+  test.each([
+    [{}, 10, null],
+    [{ baud: 1000 }, 132, 'wire'],
+    [{ board: 'torobot-16' }, 100, 'board'],
+  ])('a 10 ms step on %j lasts %i ms', (status, lastsMs, slowedBy) => {
+    expect(plan([step({ 1: 1000 }, 10)], status)).toEqual([
+      [{ text: '#1P1000T100', lastsMs, slowedBy }],
+    ]);
+  });
+});
+
+describe('sendOnTime', () => {
+  async function sendTimes(timerLatenessMs: number) {
+    const clock = createFakeClock();
+    const lateClock = { ...clock, at: (atMs, task) => clock.at(atMs + timerLatenessMs, task) };
+    const pass = [{ text: 'a', lastsMs: 100 }];
+    const timesMs = [];
+    const { done } = sendOnTime(lateClock, [pass, pass, pass], () => timesMs.push(clock.nowMs()));
+    await clock.advance(5000);
+    await done;
+    return timesMs;
+  }
+
+  test('late timers do not add up', async () => {
+    expect(await sendTimes(7)).toEqual([0, 107, 207]);
+  });
+
+  test('after a stall it does not rush to catch up', async () => {
+    expect(await sendTimes(500)).toEqual([0, 600, 1200]);
+  });
+});

@@ -1,0 +1,97 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { ANY_BOARD } from '../../core/commands/anyBoard';
+import { parseRequest } from '../../core/remote/parseRequest';
+import type { Link } from './link';
+import { askStatus, type Status } from './status';
+
+const CHECK_EVERY_MS = 500;
+/** The device answers 50 times a second, and these checks must leave room for an ERR. */
+const LEAST_GAP_MS = 25;
+/** A second try would be counted behind the first lines, and so hide them. */
+const ONE_TRY = { timeoutMs: 1000, retryMs: 1000 };
+
+/** A good move gets no answer, so this reads the device's counters to learn what arrived. */
+export interface Delivery {
+  /** Counts a line sent as one datagram, which is then checked soon in the background. */
+  noteSent(line: string): void;
+  uncheckedCount(): number;
+  /** Resolves once the device has dealt with all that was sent, with how long its queue is. */
+  check(): Promise<{ lagMs: number }>;
+  /** Rejects when a check in the background gets no answer. */
+  broken: Promise<never>;
+  /** For lines that never reached the board. Other senders can hide a loss on the network. */
+  throwOnLoss(): void;
+}
+
+interface Reading {
+  status: Status;
+  /** Lines sent before it, less the questions, which are neither forwarded nor rejected. */
+  commandCount: number;
+}
+
+function isQuestion(line: string): boolean {
+  const request = parseRequest(line, ANY_BOARD);
+  return request.ok && ['ping', 'status'].includes(request.value.kind);
+}
+
+const missingCount = ({ commandCount, status }: Reading): number =>
+  commandCount - status.forwarded - status.rejected;
+
+/** `queries` must carry nothing else, so that its answers are told from the user's own. */
+export function trackDelivery(queries: Link, known?: Status): Delivery {
+  let commandCount = 0;
+  let uncheckedCount = 0;
+  let checkedAtMs = -Infinity;
+  let timer: NodeJS.Timeout | null = null;
+  let first: Reading | undefined;
+  let last: Reading | undefined;
+  let markBroken: (error: unknown) => void;
+  const broken = new Promise<never>((_, reject) => (markBroken = reject));
+  broken.catch(() => {});
+
+  // The first line does not wait for this: it may be a Stop.
+  let checking: Promise<unknown> = Promise.resolve(known ?? askStatus(queries, ONE_TRY)).then(
+    (status) => (first = { status, commandCount: 0 }),
+    () => {},
+  );
+
+  async function checkNow(): Promise<{ lagMs: number }> {
+    if (uncheckedCount > 0) {
+      await sleep(Math.max(0, checkedAtMs + LEAST_GAP_MS - performance.now()));
+      checkedAtMs = performance.now();
+      uncheckedCount = 0;
+      last = { commandCount, status: await askStatus(queries) };
+      first ??= last;
+    }
+    return { lagMs: last?.status.lagMs ?? 0 };
+  }
+
+  function check(): Promise<{ lagMs: number }> {
+    const checked = checking.then(checkNow);
+    checking = checked;
+    return checked;
+  }
+
+  return {
+    check,
+    broken,
+    uncheckedCount: () => uncheckedCount,
+    noteSent(line) {
+      uncheckedCount++;
+      if (!isQuestion(line)) commandCount++;
+      timer ??= setTimeout(() => {
+        timer = null;
+        check().catch(markBroken);
+      }, CHECK_EVERY_MS).unref();
+    },
+    throwOnLoss() {
+      if (!first || !last) return;
+      const lostCount = missingCount(last) - missingCount(first);
+      const replacedCount = last.status.replaced - first.status.replaced;
+      if (lostCount > 0) throw new Error(`The network lost ${lostCount} of ${commandCount} lines.`);
+      if (replacedCount > 0) {
+        throw new Error(`The board fell behind, so newer moves replaced ${replacedCount} others.`);
+      }
+    },
+  };
+}

@@ -1,0 +1,34 @@
+import * as v from 'valibot';
+import { BOARD_NAMES } from '../../core/boards/profiles';
+import { PoseSchema } from '../../core/model/pose';
+import { BaudSchema } from '../../core/model/preferences';
+import { check } from '../../core/support/check';
+import { isRefusal, type Link, type Patience } from './link';
+import { explainRefusal } from './refusals';
+
+const PREFIX = 'STATUS ';
+
+const StatusSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({
+    device: v.string(),
+    baud: BaudSchema,
+    board: v.picklist(BOARD_NAMES),
+    paused: v.boolean(),
+    pose: PoseSchema,
+    lagMs: v.number(),
+    forwarded: v.number(),
+    rejected: v.number(),
+    replaced: v.number(),
+  }),
+);
+export type Status = v.InferOutput<typeof StatusSchema>;
+
+export async function askStatus(link: Link, patience?: Patience): Promise<Status> {
+  const answer = await link.ask('STATUS', PREFIX, patience);
+  if (isRefusal(answer)) throw new Error(explainRefusal(link.name, answer));
+  const status = check(StatusSchema, answer.slice(PREFIX.length));
+  if (status.ok) return status.value;
+  throw new Error(`${link.name} sent an unknown kind of status. Update both ends to one version.`);
+}

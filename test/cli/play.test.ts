@@ -1,0 +1,107 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { launchBridge } from '../support/launchBridge';
+import { createLossyNetwork } from '../support/lossyNetwork';
+import { runCli, startCli } from '../support/runCli';
+import { rtrobotXml } from '../support/sampleFiles';
+import { temporaryFolder } from '../support/temporaryFolder';
+import { APP_HOST } from '../support/udpPeer';
+import { waitFor } from '../support/waitFor';
+
+const ENDLESS = '#1P1000T100D600000\n#1P2000T100\n';
+
+function fileOf(text: string) {
+  const path = join(temporaryFolder(), 'moves.txt');
+  writeFileSync(path, text);
+  return path;
+}
+
+const playOn = ({ udpPort }, text: string, ...flags: string[]) => [
+  ...['play', `${APP_HOST}:${udpPort}`, fileOf(text)],
+  ...flags,
+];
+
+test('it cuts a long move from where the servo is, takes its time and shows progress', async () => {
+  const bridge = await launchBridge();
+  await (await bridge.createPeer()).ask('#1P1000T100\nPING');
+  const startMs = performance.now();
+  const { code, stderr } = await runCli(playOn(bridge, '#1P2000T1200D300 ; reach\n#2P900T100'));
+  expect(performance.now() - startMs).toBeGreaterThan(1600);
+  expect([code, stderr]).toEqual([0, expect.stringMatching(/%.*\n100% {2}1\.6 of 1\.6 s\n$/)]);
+  await waitFor(() =>
+    expect(bridge.board.lines()).toEqual([
+      '#1P1000T100',
+      '#1P1500T600',
+      '#1P2000T600',
+      '#2P900T100',
+    ]),
+  );
+});
+
+test("it repeats one sequence of another program's file", async () => {
+  const bridge = await launchBridge({ args: ['--board', 'rtrobot-32'] });
+  const xml = rtrobotXml([
+    ['Sit', '#1P900T50'],
+    ['Wave', '#32P1000T50D10\n#32P2000T50'],
+  ]);
+  const { code } = await runCli(playOn(bridge, xml, '--sequence', 'wave', '--repeat', '2'));
+  expect(code).toBe(0);
+  await waitFor(() => expect(bridge.board.text()).toBe('#32P1000T50\r\n#32P2000T50\r\n'.repeat(2)));
+});
+
+test.each([
+  ['#1P1500T100\n#20P1500T100', /step 2: channel 20 is outside 1-16.*"standard"/],
+  ['#1P1500T100\nhello', /line 2/],
+])('a fault anywhere in %j is found before anything moves', async (text, cause) => {
+  const bridge = await launchBridge();
+  const { code, stderr } = await runCli(playOn(bridge, text));
+  expect([code, stderr, bridge.board.text()]).toEqual([1, expect.stringMatching(cause), '']);
+});
+
+test('Ctrl-C sends Stop until it is answered', async () => {
+  const bridge = await launchBridge();
+  const network = await createLossyNetwork(bridge.udpPort);
+  const player = startCli(['play', network.address, fileOf(ENDLESS)]);
+  await bridge.board.waitForText('#1P1000T100\r\n');
+
+  network.drops = () => true;
+  player.child.kill('SIGINT');
+  await player.waitForOutput(/Still sending Stop/);
+  network.drops = () => false;
+  expect(await player.exited).toMatchObject({
+    code: 130,
+    stderr: expect.stringMatching(/Stopped\.\n$/),
+  });
+  await waitFor(() => expect(bridge.board.lines().slice(0, 2)).toEqual(['#1P1000T100', '#STOP']));
+});
+
+test('a second Ctrl-C gives up, with a warning', async () => {
+  const bridge = await launchBridge();
+  const player = startCli(playOn(bridge, ENDLESS));
+  await bridge.board.waitForText('#1P1000T100\r\n');
+  await bridge.stop('SIGKILL');
+  player.child.kill('SIGINT');
+  await player.waitForOutput(/Still sending Stop/);
+  const { code, stderr } = await player.stop('SIGINT');
+  expect([code, stderr]).toEqual([1, expect.stringContaining('may still be moving')]);
+});
+
+test('a refusal ends it, and with no device it does not start', async () => {
+  const bridge = await launchBridge();
+  const args = playOn(bridge, '#1P1000T100\n#1P2000T100', '--repeat', '99');
+  const player = startCli(args);
+  await bridge.board.waitForText('#1P1000T100\r\n');
+  await bridge.board.unplug();
+  const { code, stderr } = await player.exited;
+  expect([code, stderr]).toEqual([1, expect.stringMatching(/After #1P.*"ERR no device"/)]);
+  expect((await runCli(args)).stderr).toMatch(/has no device\. Connect the board/);
+});
+
+test('a device that falls silent ends it', async () => {
+  const bridge = await launchBridge();
+  const network = await createLossyNetwork(bridge.udpPort);
+  network.drops = (text) => text === 'STATUS' && network.sent.some((sent) => sent !== 'STATUS');
+  const { code, stderr } = await runCli(['play', network.address, fileOf(ENDLESS)]);
+  expect([code, stderr]).toEqual([1, expect.stringMatching(/No answer from .*\nStopped/)]);
+  await bridge.board.waitForText('#STOP\r\n');
+});
