@@ -20,7 +20,6 @@ const UNDO_DEPTH = 100;
 const GONE = refuse('that sequence no longer exists');
 const NO_STEP = refuse('that step no longer exists');
 
-export type Timing = Pick<Step, 'moveMs' | 'holdMs' | 'easing'>;
 type History = Record<'undo' | 'redo', Step[][]>;
 
 /** The library of sequences, and every edit of one. */
@@ -39,8 +38,13 @@ export interface Sequences {
   /** At `index`, or at the end. */
   insertSteps(id: string, steps: Step[], index?: number): Result;
   updateStep(id: string, index: number, patch: Partial<Step>): Result;
-  /** Gives every step these times or this easing, as one edit. */
-  retime(id: string, timing: Partial<Timing>): Result;
+  /** As one edit: replaces a step, moves it and, if asked, gives all steps its times and easing. */
+  rewriteStep(
+    id: string,
+    index: number,
+    step: Step,
+    options: { toIndex: number; retimesAll: boolean },
+  ): Result;
   moveStep(id: string, index: number, toIndex: number): Result;
   duplicateStep(id: string, index: number): Result;
   removeStep(id: string, index: number): Result;
@@ -151,13 +155,16 @@ export function createSequences({ clock, store, stored }: Context, control: Cont
         return ok(steps.concat(checked.value, tail));
       }),
     updateStep: (id, index, patch) => replaceStep(id, index, (step) => [{ ...step, ...patch }]),
-    retime: (id, timing) =>
-      edit(id, (steps) =>
-        check(
-          v.array(StepSchema),
-          steps.map((step) => ({ ...step, ...timing })),
-        ),
-      ),
+    rewriteStep: (id, index, step, { toIndex, retimesAll }) =>
+      edit(id, (steps) => {
+        if (!steps[index] || !steps[toIndex]) return NO_STEP;
+        const checked = check(StepSchema, step);
+        if (!checked.ok) return checked;
+        steps.splice(index, 1);
+        steps.splice(toIndex, 0, checked.value);
+        const { moveMs, holdMs, easing } = step;
+        return ok(retimesAll ? steps.map((one) => ({ ...one, moveMs, holdMs, easing })) : steps);
+      }),
     duplicateStep: (id, index) => replaceStep(id, index, (step) => [step, step]),
     removeStep: (id, index) => replaceStep(id, index, () => []),
     moveStep: (id, index, toIndex) =>

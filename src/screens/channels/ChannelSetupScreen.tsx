@@ -1,7 +1,99 @@
-import type { ReactElement } from 'react';
-import type { RouteProps } from '../navigation/routes';
+import { useAtomValue } from 'jotai';
+import Unplug from 'lucide-react-native/icons/unplug';
+import { useState, type ReactElement } from 'react';
+import type { RigChannel } from '../../core/channels/rig';
+import { Button, EmptyState, FieldError, report, Row, Section, TextField } from '../../ui';
+import { useForm } from '../forms/useForm';
+import { useAppNavigation, type RouteProps } from '../navigation/routes';
 import { StackScreen } from '../navigation/StackScreen';
+import { useLeaveGuard } from '../navigation/useLeaveGuard';
+import { useCore } from '../useCore';
+import { CalibrationDialog } from './calibration/CalibrationDialog';
+import { DisplaySection } from './DisplaySection';
+import { LimitsSection } from './LimitsSection';
+import { MotionSection } from './MotionSection';
+import { draftOf, findSetupFaults, setupOf, type SetupDraft } from './setupDraft';
 
-export const ChannelSetupScreen = ({ route }: RouteProps<'ChannelSetup'>): ReactElement => (
-  <StackScreen title={`Channel ${route.params.channel}`}>{null}</StackScreen>
-);
+export function ChannelSetupScreen({ route }: RouteProps<'ChannelSetup'>): ReactElement {
+  const { channel } = route.params;
+  const { channels } = useAtomValue(useCore().channels.rigAtom);
+  const rigChannel = channels.get(channel);
+  if (rigChannel) {
+    return <SetupForm key={channel} rigChannel={rigChannel} hasNext={channels.has(channel + 1)} />;
+  }
+  return (
+    <StackScreen title={`Channel ${channel}`}>
+      <EmptyState
+        icon={Unplug}
+        title={`This board has no channel ${channel}`}
+        message="Its set-up is kept for a board profile that has one."
+      />
+    </StackScreen>
+  );
+}
+
+function SetupForm(props: { rigChannel: RigChannel; hasNext: boolean }): ReactElement {
+  const { rigChannel, hasNext } = props;
+  const { channel } = rigChannel.setup;
+  const { channels, stored } = useCore();
+  const navigation = useAppNavigation();
+  const form = useForm(draftOf(rigChannel.setup), (draft) =>
+    findSetupFaults(draft, stored.channels.all()),
+  );
+  const guard = useLeaveGuard(form.edited);
+  const [calibrating, setCalibrating] = useState(false);
+
+  function store(draft: SetupDraft): boolean {
+    const setup = setupOf(draft);
+    const saved = report(channels.save(setup));
+    if (saved) form.update(draftOf(setup));
+    return saved;
+  }
+  const save = (): boolean => !form.edited || (form.validate() && store(form.draft));
+
+  const footer = (
+    <>
+      {Object.values(form.faults).some(Boolean) && (
+        <FieldError message="Not saved. Correct the fields that are marked." />
+      )}
+      <Row wrap>
+        {hasNext && (
+          <Button
+            grow
+            label="Save and next"
+            onPress={() => save() && navigation.setParams({ channel: channel + 1 })}
+          />
+        )}
+        <Button grow variant="primary" label="Save" onPress={() => save() && guard.leave()} />
+      </Row>
+    </>
+  );
+
+  return (
+    <StackScreen title={`Channel ${channel}`} footer={footer}>
+      <Section>
+        <TextField
+          label="Name"
+          placeholder="Elbow, Left front hip…"
+          value={form.draft.name}
+          error={form.faults.name}
+          onChangeText={(name) => form.update({ name })}
+        />
+      </Section>
+      {/* Calibration obeys what is stored, so what was typed is stored first. */}
+      <LimitsSection {...{ form, rigChannel }} onCalibrate={() => setCalibrating(save())} />
+      <MotionSection form={form} />
+      <DisplaySection form={form} />
+      {calibrating && (
+        <CalibrationDialog
+          rigChannel={rigChannel}
+          draft={form.draft}
+          onMark={form.update}
+          onFinish={(homeUs) => setCalibrating(!store({ ...form.draft, homeUs }))}
+          onClose={() => setCalibrating(false)}
+        />
+      )}
+      {guard.question}
+    </StackScreen>
+  );
+}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ChannelSetupScreen } from '../channels/ChannelSetupScreen';
 import { ImportScreen } from '../files/ImportScreen';
 import { GroupEditorScreen } from '../groups/editor/GroupEditorScreen';
+import { SequenceScreen } from '../sequences/editor/SequenceScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import type { StackParams } from './routes';
 import { Tabs } from './Tabs';
@@ -16,6 +17,7 @@ export function Navigator(): ReactElement {
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="GroupEditor" component={GroupEditorScreen} />
+      <Stack.Screen name="Sequence" component={SequenceScreen} />
       <Stack.Screen name="ChannelSetup" component={ChannelSetupScreen} />
     </Stack.Navigator>
   );

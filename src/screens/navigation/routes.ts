@@ -19,6 +19,7 @@ export type StackParams = {
   Settings: undefined;
   Import: undefined;
   GroupEditor: { slot: GroupSlot };
+  Sequence: { id: string };
   ChannelSetup: { channel: number };
 };
 

@@ -1,6 +1,6 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
-import { ConfirmDialog } from '../../ui';
+import { DiscardDialog } from '../forms/DiscardDialog';
 import { useAppNavigation } from './routes';
 import { useUnloadGuard } from './useUnloadGuard';
 
@@ -28,13 +28,8 @@ export function useLeaveGuard(edited: boolean): LeaveGuard {
       navigation.goBack();
     },
     question: (
-      <ConfirmDialog
-        danger
+      <DiscardDialog
         visible={heldAction !== null}
-        title="Discard changes?"
-        message="What you changed here has not been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
         onClose={() => setHeldAction(null)}
         onConfirm={() => heldAction && navigation.dispatch(heldAction)}
       />

@@ -1,0 +1,64 @@
+import { useAtomValue } from 'jotai';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactElement } from 'react';
+import { Button, report, Row, Section, showToast, Switch } from '../../ui';
+import { DraftNumber } from '../forms/DraftNumber';
+import type { Form } from '../forms/useForm';
+import { useCore } from '../useCore';
+import { listChannels } from './channelWords';
+import type { SetupDraft } from './setupDraft';
+
+export function DisplaySection({ form }: { form: Form<SetupDraft> }): ReactElement {
+  const { draft, faults } = form;
+  const angle = (key: 'degreesAt500Us' | 'degreesAt2500Us', label: string): ReactElement => (
+    <DraftNumber
+      label={label}
+      keyboardType="numeric"
+      value={draft[key]}
+      error={faults[`angleScale.${key}`]}
+      onChangeText={(text) => form.update({ [key]: text })}
+    />
+  );
+  return (
+    <Section title="Display">
+      <Switch
+        label="Show an angle"
+        note="Beside the pulse. Everything is still set in microseconds."
+        value={draft.showsAngle}
+        onChange={(showsAngle) => form.update({ showsAngle })}
+      />
+      {draft.showsAngle && (
+        <Row wrap align="flex-start">
+          {angle('degreesAt500Us', 'Degrees at 500 µs')}
+          {angle('degreesAt2500Us', 'Degrees at 2500 µs')}
+        </Row>
+      )}
+      <Switch
+        label="Hidden"
+        note="Left out of the sliders and Home all, and listed at the foot of Control."
+        value={draft.hidden}
+        onChange={(hidden) => form.update({ hidden })}
+      />
+      <HideTheRest channel={draft.channel} />
+    </Section>
+  );
+}
+
+/** An arm has six servos and a board sixteen: hiding ten one at a time would be a chore. */
+function HideTheRest({ channel }: { channel: number }): ReactElement | null {
+  const { channels } = useCore();
+  const rest = [...useAtomValue(channels.rigAtom).channels.values()]
+    .filter(({ setup }) => setup.channel > channel && !setup.hidden)
+    .map(({ setup }) => setup.channel);
+  if (rest.length === 0) return null;
+
+  const setHidden = (hidden: boolean): boolean =>
+    [...channels.rig().channels.values()]
+      .filter(({ setup }) => rest.includes(setup.channel))
+      .every(({ setup }) => report(channels.save({ ...setup, hidden })));
+  const hide = (): void => {
+    if (!setHidden(true)) return;
+    showToast(`Hid ${listChannels(rest)}`, { label: 'Undo', onPress: () => setHidden(false) });
+  };
+  return <Button icon={EyeOff} label={`Hide ${listChannels(rest)}`} onPress={hide} />;
+}

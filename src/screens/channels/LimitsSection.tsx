@@ -1,0 +1,57 @@
+import Ruler from 'lucide-react-native/icons/ruler';
+import type { ReactElement } from 'react';
+import type { RigChannel } from '../../core/channels/rig';
+import { Button, Row, Section, Text } from '../../ui';
+import { useConnected } from '../connection/useConnected';
+import { DraftNumber } from '../forms/DraftNumber';
+import type { Form } from '../forms/useForm';
+import { listChannels } from './channelWords';
+import type { SetupDraft } from './setupDraft';
+
+interface LimitsSectionProps {
+  form: Form<SetupDraft>;
+  rigChannel: RigChannel;
+  onCalibrate(): void;
+}
+
+export function LimitsSection({ form, rigChannel, onCalibrate }: LimitsSectionProps): ReactElement {
+  const { draft, faults } = form;
+  const { followers, rangeUs } = rigChannel;
+  const connected = useConnected();
+  const field = (key: 'minUs' | 'homeUs' | 'maxUs', label: string): ReactElement => (
+    <DraftNumber
+      label={label}
+      value={draft[key]}
+      error={faults[key]}
+      onChangeText={(text) => form.update({ [key]: text })}
+    />
+  );
+
+  let note = 'Creep the servo outward in small steps to find how far it can safely go.';
+  if (draft.continuous) note = 'Creep in small steps to find the pulse at which it stands still.';
+  if (!connected) note = 'Connect a device to calibrate.';
+  if (draft.mirrors !== null) note = `A mirror moves when channel ${draft.mirrors} is calibrated.`;
+
+  return (
+    <Section title="Limits, in microseconds">
+      <Row wrap align="flex-start">
+        {field('minUs', 'Minimum')}
+        {field('homeUs', draft.continuous ? 'Neutral' : 'Home')}
+        {field('maxUs', 'Maximum')}
+      </Row>
+      {followers.length > 0 && (
+        <Text variant="note">
+          Mirrored by {listChannels(followers.map(({ channel }) => channel))}, so the joint goes
+          from {rangeUs.min} to {rangeUs.max}.
+        </Text>
+      )}
+      <Button
+        icon={Ruler}
+        label={form.edited ? 'Save and calibrate' : 'Calibrate'}
+        disabled={!connected || draft.mirrors !== null}
+        onPress={onCalibrate}
+      />
+      <Text variant="note">{note}</Text>
+    </Section>
+  );
+}

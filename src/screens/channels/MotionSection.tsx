@@ -1,0 +1,78 @@
+import { useAtomValue } from 'jotai';
+import { useState, type ReactElement } from 'react';
+import {
+  Choice,
+  Column,
+  Dialog,
+  Divider,
+  FieldError,
+  ListRow,
+  Row,
+  Section,
+  Switch,
+} from '../../ui';
+import { DraftNumber } from '../forms/DraftNumber';
+import type { Form } from '../forms/useForm';
+import { useCore } from '../useCore';
+import type { SetupDraft } from './setupDraft';
+
+export function MotionSection({ form }: { form: Form<SetupDraft> }): ReactElement {
+  const { draft, faults } = form;
+  const rig = useAtomValue(useCore().channels.rigAtom);
+  const [picking, setPicking] = useState(false);
+  const leaders = [...rig.channels.values()]
+    .filter(({ setup }) => setup.channel !== draft.channel)
+    .map(({ setup: { channel, name } }) => ({
+      value: channel,
+      label: `Channel ${channel}`,
+      note: name,
+    }));
+
+  return (
+    <Section title="Motion" flush>
+      <Column padded>
+        <Row>
+          <DraftNumber
+            label="Speed cap, in µs a second"
+            placeholder="None"
+            note="A move that would be faster is made longer."
+            value={draft.speedCapUsPerS}
+            error={faults.speedCapUsPerS}
+            onChangeText={(speedCapUsPerS) => form.update({ speedCapUsPerS })}
+          />
+        </Row>
+        <Switch
+          label="Continuous rotation"
+          note="The pulse sets its speed. Stop sends it to neutral."
+          value={draft.continuous}
+          onChange={(continuous) => form.update({ continuous })}
+        />
+      </Column>
+      <Divider />
+      <ListRow
+        leadsOn
+        title={draft.mirrors === null ? 'Mirrors no channel' : `Mirrors channel ${draft.mirrors}`}
+        note="For a joint with two servos. This one turns the other way about its home."
+        onPress={() => setPicking(true)}
+      />
+      {faults.mirrors && (
+        <Column padded>
+          <FieldError message={faults.mirrors} />
+        </Column>
+      )}
+      <Dialog visible={picking} title="Mirrors" onClose={() => setPicking(false)}>
+        <Choice<number | null>
+          hideLabel
+          label="Mirrors"
+          layout="list"
+          options={[{ value: null, label: 'No channel' }, ...leaders]}
+          value={draft.mirrors}
+          onChange={(mirrors) => {
+            form.update({ mirrors });
+            setPicking(false);
+          }}
+        />
+      </Dialog>
+    </Section>
+  );
+}

@@ -1,0 +1,116 @@
+import { useAtomValue } from 'jotai';
+import { useState, type ReactElement } from 'react';
+import { isContinuous, type RigChannel } from '../../../core/channels/rig';
+import { isWithin, type Range } from '../../../core/support/check';
+import type { Result } from '../../../core/support/result';
+import { Banner, Button, Dialog, FieldError, Switch, Text } from '../../../ui';
+import { sentence } from '../../forms/useForm';
+import { useCore } from '../../useCore';
+import { setupOf, type SetupDraft } from '../setupDraft';
+import { CreepKeys } from './CreepKeys';
+import { Gauge } from './Gauge';
+import { JOINT_STAGES, WHEEL_STAGES, type Stage } from './stages';
+
+interface CalibrationDialogProps {
+  rigChannel: RigChannel;
+  draft: SetupDraft;
+  /** A limit that was found goes into the form at once, so closing loses nothing. */
+  onMark(patch: Partial<SetupDraft>): void;
+  onFinish(homeUs: string): void;
+  onClose(): void;
+}
+
+export function CalibrationDialog(props: CalibrationDialogProps): ReactElement {
+  const { rigChannel, draft, onMark, onFinish } = props;
+  const { setup } = rigChannel;
+  const { channel } = setup;
+  const { calibration, control } = useCore();
+  const { positionKnown } = useAtomValue(control.channelAtom(channel));
+  const [stageIndex, setStageIndex] = useState(0);
+  const [pastLimits, setPastLimits] = useState(false);
+  const [fault, setFault] = useState<string | null>(null);
+
+  const isWheel = isContinuous(rigChannel);
+  const stages = isWheel ? WHEEL_STAGES : JOINT_STAGES;
+  const stage = stages[stageIndex] as Stage;
+  const { minUs, maxUs } = setupOf(draft);
+  const foundUs: Range = { min: minUs, max: maxUs };
+  const positionUs = positionKnown ? calibration.positionUs(channel) : null;
+  const title = `Calibrate ${setup.name || `channel ${channel}`}`;
+
+  function show(result: Result<number>): boolean {
+    setFault(result.ok ? null : sentence(result.reason));
+    return result.ok;
+  }
+  const goHome = (): boolean => show(calibration.wake(channel));
+
+  function onClose(): void {
+    // A wheel would be left turning.
+    if (isWheel && positionUs !== null && positionUs !== setup.homeUs) goHome();
+    props.onClose();
+  }
+
+  function mark(): void {
+    // The newest step may not have been drawn yet.
+    const pulseUs = calibration.positionUs(channel);
+    if (pulseUs === null) return;
+    const allowedUs = stage.allowedUs(foundUs);
+    if (!isWithin(pulseUs, allowedUs)) {
+      return setFault(`The ${stage.word} must lie between ${allowedUs.min} and ${allowedUs.max}`);
+    }
+    setFault(null);
+    if (stage.field === 'homeUs') return onFinish(String(pulseUs));
+    onMark({ [stage.field]: String(pulseUs) });
+    setStageIndex(stageIndex + 1);
+  }
+
+  if (positionUs === null) {
+    const wake = <Button variant="primary" label={`Wake at ${setup.homeUs} µs`} onPress={goHome} />;
+    return (
+      <Dialog {...{ title, onClose }} actions={wake}>
+        <Banner
+          tone="warning"
+          message="The first move is at full speed, because the board does not know where the servo is."
+        />
+        <Text>
+          Keep hands clear. If the joint may not be able to reach {setup.homeUs} µs, take the horn
+          off first, or close this and type another home.
+        </Text>
+        {fault && <FieldError message={fault} />}
+      </Dialog>
+    );
+  }
+
+  const actions = (
+    <>
+      {stageIndex > 0 && (
+        <Button variant="quiet" label="Previous" onPress={() => setStageIndex(stageIndex - 1)} />
+      )}
+      <Button grow variant="primary" label={`Set ${stage.word}`} onPress={mark} />
+    </>
+  );
+  return (
+    <Dialog {...{ title, onClose, actions }}>
+      <Text variant="label" aria-live="polite">
+        {stages.length > 1 && `${stageIndex + 1} of ${stages.length}: `}
+        {stage.word}
+      </Text>
+      <Text>{stage.guidance}</Text>
+      <Gauge {...{ setup, positionUs, foundUs }} />
+      {fault && <FieldError message={fault} />}
+      <CreepKeys
+        channel={channel}
+        creep={(deltaUs) => show(calibration.creep(channel, deltaUs, { pastLimits }))}
+      />
+      <Button label={`Return to ${setup.homeUs} µs`} onPress={goHome} />
+      {!isWheel && (
+        <Switch
+          label="Go past the stored limits"
+          note={`Otherwise it stops at ${rigChannel.rangeUs.min} and ${rigChannel.rangeUs.max}.`}
+          value={pastLimits}
+          onChange={setPastLimits}
+        />
+      )}
+    </Dialog>
+  );
+}

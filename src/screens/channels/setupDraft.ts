@@ -1,0 +1,51 @@
+import {
+  ChannelSetupSchema,
+  ChannelSetupsSchema,
+  type ChannelSetup,
+} from '../../core/model/channelSetup';
+import { findFaults, numberIn, type Faults } from '../forms/useForm';
+
+type Typed = 'minUs' | 'maxUs' | 'homeUs' | 'speedCapUsPerS' | 'degreesAt500Us' | 'degreesAt2500Us';
+
+export type SetupDraft = Omit<ChannelSetup, Typed | 'angleScale'> &
+  Record<Typed, string> & { showsAngle: boolean };
+
+/** What most hobby servos turn through. */
+const USUAL_SCALE = { degreesAt500Us: -90, degreesAt2500Us: 90 };
+
+export function draftOf({ angleScale, ...setup }: ChannelSetup): SetupDraft {
+  const { degreesAt500Us, degreesAt2500Us } = angleScale ?? USUAL_SCALE;
+  return {
+    ...setup,
+    minUs: String(setup.minUs),
+    maxUs: String(setup.maxUs),
+    homeUs: String(setup.homeUs),
+    speedCapUsPerS: String(setup.speedCapUsPerS ?? ''),
+    showsAngle: angleScale !== null,
+    degreesAt500Us: String(degreesAt500Us),
+    degreesAt2500Us: String(degreesAt2500Us),
+  };
+}
+
+export function setupOf(draft: SetupDraft): ChannelSetup {
+  const { showsAngle, degreesAt500Us, degreesAt2500Us, ...rest } = draft;
+  return {
+    ...rest,
+    name: draft.name.trim(),
+    minUs: numberIn(draft.minUs),
+    maxUs: numberIn(draft.maxUs),
+    homeUs: numberIn(draft.homeUs),
+    speedCapUsPerS: draft.speedCapUsPerS.trim() === '' ? null : numberIn(draft.speedCapUsPerS),
+    angleScale: showsAngle
+      ? { degreesAt500Us: numberIn(degreesAt500Us), degreesAt2500Us: numberIn(degreesAt2500Us) }
+      : null,
+  };
+}
+
+export function findSetupFaults(draft: SetupDraft, stored: readonly ChannelSetup[]): Faults {
+  const setup = setupOf(draft);
+  const others = stored.filter(({ channel }) => channel !== setup.channel);
+  // Mirroring is the only rule that spans channels.
+  const mirrors = findFaults(ChannelSetupsSchema, [...others, setup])[''];
+  return { ...findFaults(ChannelSetupSchema, setup), mirrors };
+}

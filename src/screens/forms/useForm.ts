@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import * as v from 'valibot';
+import { readNumber } from '../../ui';
+
+/** By field, with dots between the parts of a nested name. */
+export type Faults = Readonly<Record<string, string | undefined>>;
+
+/** NaN for text that is not a number, which a schema then refuses by name. */
+export const numberIn = (text: string): number => readNumber(text, true) ?? NaN;
+
+export const sentence = (reason: string): string =>
+  reason.replace(/^./, (first) => first.toUpperCase());
+
+/** The first fault of each field. */
+export function findFaults(schema: v.GenericSchema, input: unknown): Faults {
+  const { issues = [] } = v.safeParse(schema, input);
+  return Object.fromEntries(
+    [...issues].reverse().map((issue) => [v.getDotPath(issue) ?? '', sentence(issue.message)]),
+  );
+}
+
+export interface Form<Draft> {
+  draft: Draft;
+  edited: boolean;
+  /** Empty until `validate` has failed, and from then on up to date with every key. */
+  faults: Faults;
+  update(patch: Partial<Draft>): void;
+  /** Says whether the draft can be saved, and shows its faults if not. */
+  validate(): boolean;
+}
+
+/** A draft that holds text as it was typed. */
+export function useForm<Draft extends object>(
+  saved: Draft,
+  faultsOf: (draft: Draft) => Faults,
+): Form<Draft> {
+  const [draft, setDraft] = useState(saved);
+  const [showsFaults, setShowsFaults] = useState(false);
+  return {
+    draft,
+    edited: JSON.stringify(draft) !== JSON.stringify(saved),
+    faults: showsFaults ? faultsOf(draft) : {},
+    update: (patch) => setDraft((before) => ({ ...before, ...patch })),
+    validate() {
+      const valid = Object.values(faultsOf(draft)).every((fault) => fault === undefined);
+      setShowsFaults(!valid);
+      return valid;
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { useState, type ReactElement } from 'react';
+import type { Result } from '../../core/support/result';
+import { Button, TextField } from '../../ui';
+import { FormDialog } from '../forms/FormDialog';
+import { sentence } from '../forms/useForm';
+
+interface NameDialogProps {
+  title: string;
+  name: string;
+  confirmLabel: string;
+  /** A refusal is shown beside the field, and the dialog stays. */
+  onConfirm(name: string): Result<unknown>;
+  onClose(): void;
+}
+
+export function NameDialog(props: NameDialogProps): ReactElement {
+  const { title, name, confirmLabel, onConfirm, onClose } = props;
+  const [typed, setTyped] = useState(name);
+  const [fault, setFault] = useState<string | null>(null);
+
+  function confirm(): void {
+    const result = onConfirm(typed);
+    if (result.ok) onClose();
+    else setFault(sentence(result.reason));
+  }
+
+  return (
+    <FormDialog
+      {...{ title, onClose }}
+      edited={typed !== name}
+      actions={<Button variant="primary" label={confirmLabel} onPress={confirm} />}
+    >
+      <TextField
+        autoFocus
+        selectTextOnFocus
+        label="Sequence name"
+        placeholder="Pick and place, Walk…"
+        note="Over UDP, PLAY and this name start it."
+        value={typed}
+        error={fault}
+        onChangeText={(text) => {
+          setTyped(text);
+          setFault(null);
+        }}
+        onSubmitEditing={confirm}
+      />
+    </FormDialog>
+  );
+}

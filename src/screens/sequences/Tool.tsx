@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+import { Icon, Text, Touchable, type Glyph } from '../../ui';
+
+interface ToolProps {
+  icon: Glyph;
+  label: string;
+  'aria-label'?: string;
+  /** The main action of its bar. */
+  primary?: boolean;
+  /** Makes it a toggle, and says whether it is on. */
+  selected?: boolean;
+  disabled?: boolean;
+  onPress(): void;
+}
+
+/** An icon over its word. Six fit across a phone. */
+export function Tool({ icon, label, primary, selected, ...rest }: ToolProps): ReactElement {
+  const restingColor = selected ? 'trace' : 'ink';
+  const color = primary ? 'onPad' : restingColor;
+  return (
+    <Touchable
+      {...rest}
+      {...{ 'aria-pressed': selected }}
+      accessibilityState={{ selected }}
+      style={[styles.tool, primary && styles.primary, selected && styles.selected]}
+    >
+      <Icon icon={icon} color={color} />
+      <Text color={color} numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.word}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  tool: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: theme.radius,
+  },
+  primary: { flex: 2, backgroundColor: theme.colors.pad },
+  selected: { backgroundColor: theme.colors.traceWash },
+  word: { fontSize: 12 },
+}));

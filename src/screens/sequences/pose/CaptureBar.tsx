@@ -1,0 +1,87 @@
+import { atom, useAtomValue } from 'jotai';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Plus from 'lucide-react-native/icons/plus';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useMemo, type ReactElement } from 'react';
+import type { Step } from '../../../core/model/sequence';
+import { report, Row, showError, showToast, Switch, Text } from '../../../ui';
+import { listChannels } from '../../channels/channelWords';
+import { useConnected } from '../../connection/useConnected';
+import { useCore } from '../../useCore';
+import type { EditorProps } from '../editor/useSelection';
+import { Tool } from '../Tool';
+
+const FILL = { flex: 1 };
+const INSET = { paddingHorizontal: 8 };
+
+export function CaptureBar({ sequence: { id, steps }, selection }: EditorProps): ReactElement {
+  const { control, sequences, performance } = useCore();
+  const connected = useConnected();
+  const captured = useCapturedChannels();
+  const { index } = selection;
+  const nextIndex = index === null ? steps.length : index + 1;
+
+  function withPresentStep(act: (step: Step) => void): void {
+    const present = sequences.presentStep();
+    if (present.ok) act(present.value);
+    else showError(present.reason);
+  }
+
+  function capture(step: Step): void {
+    if (report(sequences.insertSteps(id, [step], nextIndex))) selection.select(nextIndex);
+  }
+
+  function update({ pose }: Step): void {
+    if (index === null) return;
+    const updated = sequences.updateStep(id, index, { pose: { ...steps[index]?.pose, ...pose } });
+    if (report(updated)) showToast(`Step ${index + 1} now has this pose`);
+  }
+
+  function record(): void {
+    // Only what reaches the board is recorded.
+    if (report(performance.start(id))) control.setLive(true);
+  }
+
+  return (
+    <>
+      <Row gap="lg" style={INSET}>
+        <Text variant="note" style={FILL}>
+          {captured ? `Captures ${captured}` : 'Move a slider or switch on a channel'}
+        </Text>
+        <Switch label="Live" value={useAtomValue(control.liveAtom)} onChange={control.setLive} />
+      </Row>
+      <Row gap="xs">
+        <Tool icon={CircleDot} label="Record" disabled={!connected} onPress={record} />
+        <Tool
+          icon={RefreshCw}
+          label={index === null ? 'Update' : `Update ${index + 1}`}
+          disabled={index === null}
+          onPress={() => withPresentStep(update)}
+        />
+        <Tool
+          primary
+          icon={Plus}
+          label={`Capture step ${nextIndex + 1}`}
+          onPress={() => withPresentStep(capture)}
+        />
+      </Row>
+    </>
+  );
+}
+
+/** As words, which a drag leaves unchanged, so that it renders nothing here. */
+function useCapturedChannels(): string {
+  const { control, channels } = useCore();
+  const wordsAtom = useMemo(
+    () =>
+      atom((get) => {
+        for (const channel of get(channels.rigAtom).channels.keys()) {
+          get(control.channelAtom(channel));
+        }
+        const present = control.presentTargets().map(({ channel }) => channel);
+        return present.length === 0 ? '' : listChannels(present);
+      }),
+    [control, channels],
+  );
+  return useAtomValue(wordsAtom);
+}

@@ -1,0 +1,72 @@
+import { useAtomValue } from 'jotai';
+import { memo, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { steerableChannels } from '../../../core/channels/rig';
+import { Button, Column, report, Row, Text } from '../../../ui';
+import { useConnected } from '../../connection/useConnected';
+import { ChannelRow } from '../../control/ChannelRow';
+import { TimeSlider } from '../../control/TimeSlider';
+import { useCore } from '../../useCore';
+import { Pane } from '../editor/Pane';
+import type { EditorProps } from '../editor/useSelection';
+import { CaptureBar } from './CaptureBar';
+import { RecordingBar } from './RecordingBar';
+
+/** Control's own sliders, so that posing and capturing need no trip between tabs. */
+export function PosePane(editor: EditorProps): ReactElement {
+  const recording = useAtomValue(useCore().performance.stateAtom);
+  const tools =
+    recording?.sequenceId === editor.sequence.id ? (
+      <RecordingBar {...editor} moveCount={recording.moveCount} />
+    ) : (
+      <CaptureBar {...editor} />
+    );
+  return (
+    <Pane tools={tools}>
+      <Sliders />
+    </Pane>
+  );
+}
+
+const Sliders = memo(function Sliders() {
+  const channels = steerableChannels(useAtomValue(useCore().channels.rigAtom));
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled">
+      {channels.map((channel) => (
+        <ChannelRow key={channel.setup.channel} rigChannel={channel} roomy={false} />
+      ))}
+      <Column padded gap="sm">
+        <Moves />
+        <Text variant="note">
+          A step takes the channels that are switched on or, with none on, all that have been moved.
+          Its time is the move time, until you edit it.
+        </Text>
+      </Column>
+    </ScrollView>
+  );
+});
+
+function Moves(): ReactElement {
+  const { control } = useCore();
+  const offline = !useConnected();
+  const homing = useAtomValue(control.homingAtom);
+  return (
+    <>
+      <TimeSlider timeMs={useAtomValue(control.timeMsAtom)} onChange={control.setTimeMs} />
+      <Row wrap>
+        <Button
+          grow
+          label={homing ? 'Homing…' : 'Home all'}
+          disabled={offline || homing}
+          onPress={() => report(control.homeAll())}
+        />
+        <Button
+          grow
+          label="Send all"
+          disabled={offline}
+          onPress={() => report(control.sendAll())}
+        />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+import { Button, Column, ConfirmDialog, Row, showError, showToast, Tag, Text } from '../../../ui';
+import { sentence } from '../../forms/useForm';
+import { useCore } from '../../useCore';
+import type { EditorProps } from '../editor/useSelection';
+import { count } from '../sequenceWords';
+
+const INSET = { padding: 4 };
+
+export function RecordingBar(props: EditorProps & { moveCount: number }): ReactElement {
+  const { sequence, selection, moveCount } = props;
+  const { performance } = useCore();
+  const [asking, setAsking] = useState(false);
+
+  function finish(): void {
+    const added = performance.finish();
+    if (!added.ok) return showError(sentence(added.reason));
+    selection.select(sequence.steps.length + added.value - 1);
+    showToast(`Added ${count(added.value, 'step')}`);
+  }
+
+  return (
+    <Column gap="sm" style={INSET}>
+      <Row>
+        <Tag label="Recording" color="danger" />
+        <Text mono>{count(moveCount, 'move')}</Text>
+      </Row>
+      <Text variant="note">Move the sliders or send over UDP. Time starts at the first move.</Text>
+      <Row wrap>
+        <Button
+          label="Discard"
+          onPress={() => (moveCount > 0 ? setAsking(true) : performance.discard())}
+        />
+        <Button grow variant="primary" label="Finish recording" onPress={finish} />
+      </Row>
+      <ConfirmDialog
+        danger
+        visible={asking}
+        title="Discard the recording?"
+        message="This cannot be undone."
+        confirmLabel="Discard"
+        cancelLabel="Keep recording"
+        onClose={() => setAsking(false)}
+        onConfirm={performance.discard}
+      />
+    </Column>
+  );
+}

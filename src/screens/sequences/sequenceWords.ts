@@ -1,0 +1,51 @@
+import type { Rig } from '../../core/channels/rig';
+import { targetsOf } from '../../core/model/pose';
+import type { Easing, Step } from '../../core/model/sequence';
+import { summarise } from '../../core/sequences/analyse';
+import { listChannels } from '../channels/channelWords';
+
+export const EASING_LABELS: Record<Easing, string> = {
+  linear: 'Linear',
+  'ease-in': 'Ease in',
+  'ease-out': 'Ease out',
+  'ease-in-out': 'Ease both',
+};
+
+export const count = (amount: number, noun: string): string =>
+  `${amount} ${noun}${amount === 1 ? '' : 's'}`;
+
+/** "6.4 s", or "2:05.0" from a minute. */
+export function formatTime(timeMs: number): string {
+  const tenths = Math.round(timeMs / 100);
+  const minutes = Math.floor(tenths / 600);
+  const seconds = ((tenths % 600) / 10).toFixed(1);
+  return minutes === 0 ? `${seconds} s` : `${minutes}:${seconds.padStart(4, '0')}`;
+}
+
+export function describeSteps(steps: readonly Step[]): string {
+  if (steps.length === 0) return 'No steps yet';
+  const { channels, durationMs } = summarise(steps);
+  const parts = [count(steps.length, 'step'), formatTime(durationMs)];
+  return (channels.length > 0 ? [...parts, listChannels(channels)] : parts).join(' · ');
+}
+
+export function describeTiming({ moveMs, holdMs, easing }: Step): string {
+  const hold = holdMs > 0 ? ` · hold ${holdMs}` : '';
+  const eased = easing === 'linear' ? '' : ` · ${EASING_LABELS[easing].toLowerCase()}`;
+  return `${moveMs} ms${hold}${eased}`;
+}
+
+const MOST_CHANGES_SHOWN = 6;
+
+/** What tells a step from its neighbours: the channels that differ from the step before. */
+export function describeChange(rig: Rig, { pose }: Step, previous?: Step): string {
+  const changes = targetsOf(pose).filter(
+    ({ channel, pulseUs }) => previous?.pose[channel] !== pulseUs,
+  );
+  const shown = changes.slice(0, MOST_CHANGES_SHOWN).map(({ channel, pulseUs }) => {
+    const name = rig.channels.get(channel)?.setup.name || `#${channel}`;
+    return `${name} ${pulseUs}`;
+  });
+  if (changes.length > shown.length) shown.push('…');
+  return shown.join(', ') || 'Stays put';
+}

@@ -1,0 +1,104 @@
+import { useAtomValue } from 'jotai';
+import type { ReactElement } from 'react';
+import { steerableChannels } from '../../../core/channels/rig';
+import { targetsOf } from '../../../core/model/pose';
+import { EASINGS, type Step } from '../../../core/model/sequence';
+import { Button, Checkbox, Choice, report, Row, Text, TextField } from '../../../ui';
+import { channelName } from '../../channels/channelWords';
+import { DraftNumber } from '../../forms/DraftNumber';
+import { FormDialog } from '../../forms/FormDialog';
+import { numberIn, useForm } from '../../forms/useForm';
+import { useCore } from '../../useCore';
+import type { EditorProps } from '../editor/useSelection';
+import { EASING_LABELS } from '../sequenceWords';
+import { draftOf, findDraftFaults, stepOf } from './stepDraft';
+
+const EASING_OPTIONS = EASINGS.map((value) => ({ value, label: EASING_LABELS[value] }));
+const NAME_WIDTH = { flexGrow: 4, flexBasis: 180 };
+const PULSE_WIDTH = { width: 104 };
+
+type StepDialogProps = EditorProps & { index: number; onClose(): void };
+
+export function StepDialog({ sequence, selection, index, onClose }: StepDialogProps): ReactElement {
+  const { id, steps } = sequence;
+  const step = steps[index] as Step;
+  const { channels, sequences } = useCore();
+  const rig = useAtomValue(channels.rigAtom);
+  const form = useForm(draftOf(step, index), (draft) => findDraftFaults(draft, rig, steps.length));
+  const { draft, faults } = form;
+  const steerable = steerableChannels(rig).map(({ setup }) => setup);
+  const shown = new Set([...steerable, ...targetsOf(step.pose)].map(({ channel }) => channel));
+
+  function save(): void {
+    if (!form.edited) return onClose();
+    if (!form.validate()) return;
+    const toIndex = numberIn(draft.place) - 1;
+    const { retimesAll } = draft;
+    if (!report(sequences.rewriteStep(id, index, stepOf(draft), { toIndex, retimesAll }))) return;
+    selection.select(toIndex);
+    onClose();
+  }
+
+  const number = (key: 'place' | 'moveMs' | 'holdMs', label: string): ReactElement => (
+    <DraftNumber
+      label={label}
+      value={draft[key]}
+      error={faults[key]}
+      onChangeText={(text) => form.update({ [key]: text })}
+    />
+  );
+  const actions = (
+    <Row fill>
+      <Text variant="note" color="danger" style={NAME_WIDTH}>
+        {Object.values(faults).some(Boolean) && 'Not saved. Correct the fields that are marked.'}
+      </Text>
+      <Button variant="primary" label="Save" onPress={save} />
+    </Row>
+  );
+
+  return (
+    <FormDialog title={`Step ${index + 1}`} edited={form.edited} {...{ actions, onClose }}>
+      <Row wrap align="flex-start">
+        <TextField
+          label="Step name"
+          placeholder="Reach, Grip…"
+          value={draft.name}
+          error={faults.name}
+          onChangeText={(name) => form.update({ name })}
+          style={NAME_WIDTH}
+        />
+        {number('place', 'Place')}
+      </Row>
+      <Row wrap align="flex-start">
+        {number('moveMs', 'Move time, ms')}
+        {number('holdMs', 'Then hold, ms')}
+      </Row>
+      <Choice
+        label="Easing"
+        options={EASING_OPTIONS}
+        value={draft.easing}
+        onChange={(easing) => form.update({ easing })}
+      />
+      <Checkbox
+        label="Give every step these times and this easing"
+        value={draft.retimesAll}
+        onChange={(retimesAll) => form.update({ retimesAll })}
+      />
+      <Text variant="note">Pulses, in µs. A channel left empty stays where it is.</Text>
+      <Row wrap align="flex-end">
+        {[...shown]
+          .sort((a, b) => a - b)
+          .map((channel) => (
+            <DraftNumber
+              key={channel}
+              label={channelName(rig, channel)}
+              value={draft.pulses[channel] ?? ''}
+              error={faults[channel]}
+              onChangeText={(text) => form.update({ pulses: { ...draft.pulses, [channel]: text } })}
+              style={PULSE_WIDTH}
+            />
+          ))}
+      </Row>
+    </FormDialog>
+  );
+}

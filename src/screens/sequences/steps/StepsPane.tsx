@@ -1,0 +1,51 @@
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import type { ReactElement } from 'react';
+import { Button, Divider, EmptyState } from '../../../ui';
+import { Pane } from '../editor/Pane';
+import type { EditorProps } from '../editor/useSelection';
+import { PlaybackNotices } from '../playback/PlaybackNotices';
+import { TransportBar } from '../playback/TransportBar';
+import { SequencePlot } from '../plot/SequencePlot';
+import { StepList } from './StepList';
+import { StepTools } from './StepTools';
+
+interface StepsPaneProps extends EditorProps {
+  /** Not given when the sliders are already in view. */
+  onAddSteps?(): void;
+}
+
+export function StepsPane({ onAddSteps, ...editor }: StepsPaneProps): ReactElement {
+  const { sequence, selection } = editor;
+  if (sequence.steps.length === 0) {
+    return (
+      <Pane tools={null}>
+        <EmptyState
+          icon={ListPlus}
+          title="No steps yet"
+          message="Pose the robot with the sliders and capture a step, or record it moving."
+        >
+          {onAddSteps && <Button variant="primary" label="Pose the robot" onPress={onAddSteps} />}
+        </EmptyState>
+      </Pane>
+    );
+  }
+
+  const tools = (
+    <>
+      {selection.index !== null && (
+        <>
+          <StepTools {...editor} index={selection.index} />
+          <Divider />
+        </>
+      )}
+      <TransportBar id={sequence.id} />
+    </>
+  );
+  return (
+    <Pane tools={tools}>
+      <SequencePlot {...editor} />
+      <PlaybackNotices sequence={sequence} onShowStep={selection.select} />
+      <StepList {...editor} />
+    </Pane>
+  );
+}

@@ -1,0 +1,71 @@
+import * as v from 'valibot';
+import { resolveTargets, type Rig } from '../../../core/channels/rig';
+import { poseOf, PulseSchema, targetsOf, type Target } from '../../../core/model/pose';
+import { StepSchema, type Easing, type Step } from '../../../core/model/sequence';
+import { check, wholeNumber } from '../../../core/support/check';
+import { findFaults, numberIn, sentence, type Faults } from '../../forms/useForm';
+
+export interface StepDraft {
+  name: string;
+  /** Its number in the sequence, from 1. */
+  place: string;
+  moveMs: string;
+  holdMs: string;
+  easing: Easing;
+  /** Whether every other step takes this one's times and easing too. */
+  retimesAll: boolean;
+  /** By channel. An empty one is left out of the pose. */
+  pulses: Record<number, string>;
+}
+
+export const draftOf = (
+  { name = '', moveMs, holdMs, easing, pose }: Step,
+  index: number,
+): StepDraft => ({
+  name,
+  place: String(index + 1),
+  moveMs: String(moveMs),
+  holdMs: String(holdMs),
+  easing,
+  retimesAll: false,
+  pulses: Object.fromEntries(
+    targetsOf(pose).map(({ channel, pulseUs }) => [channel, `${pulseUs}`]),
+  ),
+});
+
+const typedTargets = ({ pulses }: StepDraft): Target[] =>
+  Object.entries(pulses)
+    .filter(([, text]) => text.trim() !== '')
+    .map(([channel, text]) => ({ channel: Number(channel), pulseUs: numberIn(text) }));
+
+export const stepOf = (draft: StepDraft): Step => ({
+  ...(draft.name.trim() !== '' && { name: draft.name.trim() }),
+  pose: poseOf(typedTargets(draft)),
+  moveMs: numberIn(draft.moveMs),
+  holdMs: draft.holdMs.trim() === '' ? 0 : numberIn(draft.holdMs),
+  easing: draft.easing,
+});
+
+function findPulseFault(rig: Rig, target: Target, all: readonly Target[]): string | undefined {
+  const pulse = check(PulseSchema, target.pulseUs);
+  if (!pulse.ok) return sentence(pulse.reason);
+  // A mirror may be named beside its leader, if the two agree.
+  const leader = all.filter(
+    ({ channel }) => channel === rig.channels.get(target.channel)?.leader?.channel,
+  );
+  const resolved = resolveTargets(rig, [target, ...leader]);
+  return resolved.ok ? undefined : sentence(resolved.reason);
+}
+
+/** A pulse's fault is under its channel's number. */
+export function findDraftFaults(draft: StepDraft, rig: Rig, stepCount: number): Faults {
+  const schema = v.object({
+    ...StepSchema.entries,
+    place: wholeNumber('place', { min: 1, max: stepCount }),
+  });
+  const targets = typedTargets(draft);
+  return {
+    ...findFaults(schema, { ...stepOf(draft), place: numberIn(draft.place) }),
+    ...Object.fromEntries(targets.map((one) => [one.channel, findPulseFault(rig, one, targets)])),
+  };
+}
