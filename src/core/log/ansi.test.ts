@@ -8,9 +8,9 @@ test.each([
   ['link', '\x1b]8;;http://a\x1b\\ready\x1b]8;;\x1b\\', 'ready'],
   ['character set and full reset', '\x1b(B\x1bcready', 'ready'],
   ['concealed text', '\x1b[8mready', 'ready'],
-  ['a title that never ends', '\x1b]0;ready', '␛]0;ready'],
-  ['half a sequence', '\x1b[3\r\n', '␛[3'],
-  ['controls', 'a\0\x07\x08\x7f\tb', 'a␀␇␈␡\tb'],
+  ['a title that never ends', '\x1b]0;ready', '^[]0;ready'],
+  ['half a sequence', '\x1b[3\r\n', '^[[3'],
+  ['controls', 'a\0\x07\x08\x7f\tb', 'a^@^G^H^?\tb'],
   ['a change of writing direction', 'a\u202eb', 'a\ufffdb'],
 ])('%s does no damage', (_name, source, text) => {
   expect(toPlainText(source)).toBe(text);

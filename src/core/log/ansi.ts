@@ -21,17 +21,16 @@ const COLOUR_ESCAPE = /^\x1b\[[\d;]*m$/;
 const LINE_END = /^\r+|\r*\n?$/g;
 // Controls but Tab, and the marks that would reorder or break the row.
 const UNPRINTABLE = /[\0-\x08\x0a-\x1f\x7f-\x9f\u2028-\u202e\u2066-\u2069]/g;
-const CONTROL_PICTURES = 0x2400;
 
+/** Caret notation, as in `^C`: many fonts lack Unicode's pictures of the controls. */
 function picture(character: string): string {
   const code = character.charCodeAt(0);
-  if (code < 0x20) return String.fromCharCode(CONTROL_PICTURES + code);
-  return code === 0x7f ? '\u2421' : '\ufffd';
+  return code <= 0x7f ? `^${String.fromCharCode(code ^ 0x40)}` : '\ufffd';
 }
 
 const withoutEscape = (escape: string): string => (escape.length === 1 ? picture(escape) : '');
 
-/** Drops the line ending, and draws other control characters as symbols. */
+/** Drops the line ending, and draws other control characters visibly. */
 export const toVisibleText = (source: string): string =>
   source.replace(LINE_END, '').replace(UNPRINTABLE, picture);
 

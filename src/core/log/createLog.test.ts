@@ -82,7 +82,7 @@ describe('lines', () => {
     send('\x1b');
     log.sent(Uint8Array.of(0x41, 0xc2));
     log.sent(Uint8Array.of(0xb0));
-    expect(rows()).toEqual(['out AT', 'out ␛', 'out A°']);
+    expect(rows()).toEqual(['out AT', 'out ^[', 'out A°']);
   });
 
   test('a megabyte with no newline is cut between characters and escapes, within the limit', () => {

@@ -38,7 +38,9 @@ export interface SendRefusal extends Refusal {
 export interface Terminal {
   /** `servo` at every start. */
   modeAtom: Atom<InputMode>;
-  setMode(mode: InputMode): void;
+  /** Turning it off also ends hex input. */
+  setRaw(isRaw: boolean): void;
+  setHex(isHex: boolean): void;
   lineEndingAtom: Atom<LineEnding>;
   setLineEnding(lineEnding: LineEnding): void;
   /** What was sent, newest first, each text once. */
@@ -60,7 +62,11 @@ export function createTerminal(
   execute: (command: Command, ending: string) => Result,
 ): Terminal {
   const { clock, store, log, stored, channels, motion } = context;
-  const modeAtom = atom<InputMode>('servo');
+  const isRawAtom = atom(false);
+  const isHexAtom = atom(false);
+  const modeAtom = atom((get): InputMode =>
+    get(isHexAtom) ? 'hex' : get(isRawAtom) ? 'raw' : 'servo',
+  );
   const recentAtom = atom<readonly string[]>([]);
   const ending = (): string => ENDINGS[stored.settings.get().lineEnding];
 
@@ -89,7 +95,11 @@ export function createTerminal(
 
   return {
     modeAtom,
-    setMode: (mode) => store.set(modeAtom, mode),
+    setRaw(isRaw) {
+      store.set(isRawAtom, isRaw);
+      if (!isRaw) store.set(isHexAtom, false);
+    },
+    setHex: (isHex) => store.set(isHexAtom, isHex),
     lineEndingAtom: atom((get) => get(stored.settings.atom).lineEnding),
     setLineEnding: (lineEnding) => void stored.settings.update({ lineEnding }),
     recentAtom,

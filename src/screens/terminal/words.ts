@@ -6,4 +6,4 @@ export function formatSize(bytes: number): string {
   return bytes < 999_950 ? `${(bytes / 1e3).toFixed(1)} kB` : `${(bytes / 1e6).toFixed(1)} MB`;
 }
 
-export const RAW_WARNING = 'Raw text is not checked, and escapes channel limits.';
+export const RAW_WARNING = 'Raw text escapes channel limits.';

@@ -2,8 +2,8 @@ import { useAtomValue, useStore } from 'jotai';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { SendRefusal } from '../../../core/terminal/createTerminal';
-import { Banner, report, Text, useKeyboardOpen } from '../../../ui';
+import type { InputMode, SendRefusal } from '../../../core/terminal/createTerminal';
+import { Button, Column, FieldError, report, Row, Text, useKeyboardOpen } from '../../../ui';
 import { useCore } from '../../useCore';
 import { draftAtom } from '../viewAtoms';
 import { RAW_WARNING } from '../words';
@@ -13,6 +13,7 @@ import { SendOptions } from './SendOptions';
 
 interface Refused extends SendRefusal {
   text: string;
+  mode: InputMode;
 }
 
 export function Composer(): ReactElement {
@@ -25,7 +26,7 @@ export function Composer(): ReactElement {
 
   function send(text: string): boolean {
     const sent = terminal.send(text);
-    setRefused(sent.ok ? null : { ...sent, text });
+    setRefused(sent.ok ? null : { ...sent, text, mode });
     return sent.ok;
   }
 
@@ -37,22 +38,21 @@ export function Composer(): ReactElement {
 
   return (
     <View style={styles.composer}>
-      {refused && (
-        <Banner
-          tone="danger"
-          message={`Not sent: ${refused.reason}.${refused.canSendRaw ? ` ${RAW_WARNING}` : ''}`}
-          action={
-            refused.canSendRaw
-              ? { label: 'Send raw', onPress: () => sendRaw(refused.text) }
-              : undefined
-          }
-          onDismiss={dismiss}
-        />
+      {refused?.mode === mode && (
+        <Row gap="xs">
+          <Column fill gap="xs">
+            <FieldError message={`Not sent: ${refused.reason}`} />
+            {refused.canSendRaw && <Text variant="note">{RAW_WARNING}</Text>}
+          </Column>
+          {refused.canSendRaw && (
+            <Button variant="danger" label="Send raw" onPress={() => sendRaw(refused.text)} />
+          )}
+        </Row>
       )}
       <QuickRow onSend={send} />
       <InputLine onSend={send} onEdit={dismiss} />
       {mode !== 'servo' && <RawNote />}
-      {!isKeyboardOpen && <SendOptions onChange={dismiss} />}
+      {!isKeyboardOpen && <SendOptions />}
     </View>
   );
 }

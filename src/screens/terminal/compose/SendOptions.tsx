@@ -2,7 +2,6 @@ import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { LINE_ENDINGS } from '../../../core/model/preferences';
-import type { InputMode } from '../../../core/terminal/createTerminal';
 import { Choice, Row, Switch } from '../../../ui';
 import { useCore } from '../../useCore';
 
@@ -11,20 +10,15 @@ const ENDINGS = LINE_ENDINGS.map((value) => ({
   label: value === 'none' ? 'None' : value.toUpperCase(),
 }));
 
-export function SendOptions({ onChange }: { onChange(): void }): ReactElement {
+export function SendOptions(): ReactElement {
   const { terminal } = useCore();
   const mode = useAtomValue(terminal.modeAtom);
   const lineEnding = useAtomValue(terminal.lineEndingAtom);
 
-  function setMode(next: InputMode): void {
-    terminal.setMode(next);
-    onChange();
-  }
-
   return (
     <Row wrap gap="xs" style={styles.row}>
       {mode === 'hex' ? (
-        <Switch label="Send as hex" value onChange={() => setMode('raw')} />
+        <Switch label="Send as hex" value onChange={terminal.setHex} />
       ) : (
         <Choice
           hideLabel
@@ -34,11 +28,7 @@ export function SendOptions({ onChange }: { onChange(): void }): ReactElement {
           onChange={terminal.setLineEnding}
         />
       )}
-      <Switch
-        label="Raw mode"
-        value={mode !== 'servo'}
-        onChange={(isRaw) => setMode(isRaw ? 'raw' : 'servo')}
-      />
+      <Switch label="Raw mode" value={mode !== 'servo'} onChange={terminal.setRaw} />
     </Row>
   );
 }

@@ -65,11 +65,15 @@ export function LogList(props: LogListProps): ReactElement {
 
   function renderPage({ item: page }: { item: number }): ReactElement {
     const end = lines.length - page * pageRows;
+    const rows = lines.slice(Math.max(0, end - pageRows), end);
+    // Keys come round again, so a flood rewrites rows instead of making new ones. Through an
+    // unbroken run they follow the lines, so a trickle redraws only what is new.
+    const firstId = rows[0]?.id ?? 0;
+    const firstKey = rows.at(-1)?.id === firstId + rows.length - 1 ? firstId : 0;
     return (
       <PlainView role="list">
-        {lines.slice(Math.max(0, end - pageRows), end).map((line) => (
-          // Keys repeat from page to page, so that a flood rewrites rows instead of making new ones.
-          <LogRow key={line.id % pageRows} line={line} bytes={line.bytes} look={look} />
+        {rows.map((line, index) => (
+          <LogRow key={(firstKey + index) % pageRows} line={line} bytes={line.bytes} look={look} />
         ))}
       </PlainView>
     );

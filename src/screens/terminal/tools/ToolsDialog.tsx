@@ -50,7 +50,7 @@ export function ToolsDialog({ onClose }: { onClose(): void }): ReactElement {
         label="Send as hex"
         note="Bytes such as 55 AA 01, with no line ending"
         value={mode === 'hex'}
-        onChange={(isHex) => terminal.setMode(isHex ? 'hex' : 'raw')}
+        onChange={terminal.setHex}
       />
       <Divider />
       <SignalControls onDone={onClose} />
