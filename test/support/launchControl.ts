@@ -3,20 +3,27 @@ import { controlScreen } from './controlScreen';
 import { launchApp, waitFor, type LaunchOptions } from './launchApp';
 import { seedDataFolder } from './seedDataFolder';
 
-interface Options extends LaunchOptions {
+export interface Options extends LaunchOptions {
   /** Stored beforehand, by id: `settings`, `remote` and `control`. */
   preferences?: Record<string, object>;
   /** Stored beforehand: what differs from the default, by channel. */
   channels?: Record<number, Partial<ChannelSetup>>;
+  /** Stored beforehand, by slot. */
+  groups?: Record<number, object>;
 }
 
 /** The app on its Control screen, with the helpers of both. */
-export async function launchControl({ preferences = {}, channels = {}, ...options }: Options = {}) {
+export async function launchControl(start: Options = {}) {
+  const { preferences = {}, channels = {}, groups = {}, ...options } = start;
   const setups = Object.entries(channels).map(([channel, setup]) => [
     channel,
     { ...defaultChannelSetup(Number(channel)), ...setup },
   ]);
-  const dataFolder = await seedDataFolder({ preferences, channels: Object.fromEntries(setups) });
+  const dataFolder = await seedDataFolder({
+    preferences,
+    groups,
+    channels: Object.fromEntries(setups),
+  });
   const app = await launchApp({ dataFolder, ...options });
 
   /** A peer, once the server answers: it starts a moment after the bar says Connected. */
@@ -32,3 +39,5 @@ export async function launchControl({ preferences = {}, channels = {}, ...option
 
   return Object.assign(app, controlScreen(app.page), { reachByUdp });
 }
+
+export type App = Awaited<ReturnType<typeof launchControl>>;

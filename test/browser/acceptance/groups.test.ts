@@ -1,0 +1,65 @@
+import { choose, expectCardToList, launchOnGroups, runTogether } from '../../support/groupsTab';
+import { waitFor } from '../../support/launchApp';
+import { launchControl } from '../../support/launchControl';
+import {
+  expectLines,
+  expectNothingSent,
+  press,
+  shown,
+  waitForLogLine,
+  waitUntilStored,
+} from '../../support/screenActions';
+
+test('6. Save a group: its card lists the channels, also after a restart', async () => {
+  const app = await launchControl();
+  await app.toggle('Channel 1 enabled').click();
+  await app.toggle('Channel 8 enabled').click();
+  await app.type('Channel 1 value', '600');
+  await app.type('Channel 8 value', '2500');
+  await press(app, 'Save as group 1');
+  await app.openTab('Groups');
+  await expectCardToList(app, 1, ['#1 600', '#8 2500']);
+
+  await waitUntilStored(app, 'groups', '2500');
+  await app.restart();
+  await app.openTab('Groups');
+  await expectCardToList(app, 1, ['#1 600', '#8 2500']);
+
+  await press(app, 'Run group 1');
+  await choose(app, 'Pose and board command');
+  await expectLines(app, ['#1P600#8P2500T500', '#1G']);
+});
+
+test('7. Group overlap: the run is refused and nothing is sent', async () => {
+  const app = await launchOnGroups({
+    groups: { 1: { pose: { 1: 600, 2: 900 } }, 3: { pose: { 2: 2000, 5: 1000 } } },
+  });
+  await runTogether(app, [1, 3]);
+
+  await shown(app, /^Channel 2 is in two groups$/).waitFor();
+  expect(await app.page.getByRole('dialog').count()).toBe(0);
+  await expectNothingSent(app);
+});
+
+test('11. Detach: the loop stops, the state is No device, and an error is logged', async () => {
+  const app = await launchOnGroups({
+    groups: { 1: { pose: { 1: 600 }, timeMs: 500, repeat: 99 } },
+    settings: { groupRun: 'both' },
+  });
+  await press(app, 'Run group 1');
+  await waitFor(() =>
+    expect(app.board.lines().slice(0, 3)).toEqual(['#1P600T500', '#1GC99', '#1P600T500']),
+  );
+  await app.button('End group 1').waitFor();
+
+  await app.board.unplug();
+  await app.waitForState('No device');
+  await app.button('End group 1').waitFor({ state: 'detached' });
+  expect(await app.button('Run group 1').isDisabled()).toBe(true);
+  await waitForLogLine(app, /error .*(detached|unplugged)/i);
+
+  app.board.clear();
+  app.board.replug();
+  await app.waitUntilConnected();
+  await expectNothingSent(app);
+});

@@ -1,0 +1,35 @@
+import { waitFor } from '../../support/launchApp';
+import { expectCounters, launchListening } from '../../support/remoteTab';
+import { expectLines, expectNothingSent, shown, waitForLogLine } from '../../support/screenActions';
+
+test('8. Remote command: the move reaches the board, is logged and is counted', async () => {
+  const app = await launchListening();
+  const computer = await app.createPeer();
+  await computer.send('#1P1500T100');
+
+  await expectLines(app, ['#1P1500T100']);
+  await expectCounters(app, { Received: 1, Forwarded: 1, Rejected: 0 });
+  await shown(app, `${computer.host}:${computer.port}`).waitFor();
+  await waitForLogLine(app, /udp-in .*#1P1500T100$/);
+});
+
+test('9. Remote bad input: the sender gets ERR and nothing goes out on serial', async () => {
+  const app = await launchListening();
+  const computer = await app.createPeer();
+
+  expect(await computer.ask('#20P100')).toBe('ERR channel 20 is outside 1-16');
+  await expectCounters(app, { Received: 1, Forwarded: 0, Rejected: 1 });
+  await expectNothingSent(app);
+});
+
+test("10. Reply forwarding: a listener on the app's port receives the device's OK", async () => {
+  const app = await launchListening();
+  const listener = await app.createPeer({ port: app.udpPort });
+  const sender = await app.createPeer();
+  await sender.send('#1P1500T100');
+  await expectLines(app, ['#1P1500T100']);
+
+  await app.board.write('OK\n');
+  await waitFor(() => expect([listener.received, sender.received]).toEqual([['OK'], ['OK']]));
+  await waitForLogLine(app, /udp-out .*OK$/);
+});

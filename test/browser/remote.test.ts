@@ -1,0 +1,168 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+import { DESKTOP, PHONE, waitFor } from '../support/launchApp';
+import { launchControl, type App } from '../support/launchControl';
+import { expectCounters, launchListening, waitUntilListening } from '../support/remoteTab';
+import {
+  expectLines,
+  named,
+  press,
+  shown,
+  waitForLogLine,
+  waitUntilStored,
+} from '../support/screenActions';
+import { APP_HOST, createUdpPeer, freeUdpPort } from '../support/udpPeer';
+
+const isOn = (app: App, name: string) => app.toggle(name).isChecked();
+
+describe('the server', () => {
+  test('starts off, on port 6000, and refuses a port outside 1024-65535', async () => {
+    const app = await launchControl({ udpPort: null });
+    await app.openTab('Remote');
+    expect(await isOn(app, 'UDP server')).toBe(false);
+    expect(await app.field('Port').inputValue()).toBe('6000');
+    await shown(app, /^127\.0\.0\.1$/).waitFor();
+
+    await app.type('Port', '80');
+    await shown(app, 'port 80 is outside 1024-65535').waitFor();
+  });
+
+  test('a busy port turns the switch off with "Port in use", and another port works', async () => {
+    const app = await launchControl();
+    await app.createPeer({ host: APP_HOST, port: app.udpPort });
+    await app.openTab('Remote');
+    await app.toggle('UDP server').click();
+    await shown(app, /^Port in use$/).waitFor();
+    expect(await isOn(app, 'UDP server')).toBe(false);
+
+    const port = await freeUdpPort();
+    await app.type('Port', String(port));
+    await app.toggle('UDP server').click();
+    await waitUntilListening(app);
+    expect(await shown(app, 'Port in use').count()).toBe(0);
+    expect(await (await createUdpPeer(port)).ask('PING')).toBe('PONG');
+  });
+
+  test('with no network it says so, and the switch stays usable', async () => {
+    // No interface can have this address, so nothing is bound.
+    const app = await launchControl({ args: ['--listen', '0.0.0.1'] });
+    await app.openTab('Remote');
+    await shown(app, 'Not on a network').waitFor();
+    await app.toggle('UDP server').click();
+    await shown(app, 'starts when there is a network').waitFor();
+    expect(await isOn(app, 'UDP server')).toBe(true);
+  });
+
+  test('with no device, a move is answered ERR no device', async () => {
+    const app = await launchListening();
+    await press(app, 'Disconnect');
+    await app.waitForState('No device');
+    expect(await (await app.createPeer()).ask('#1P1500T100')).toBe('ERR no device');
+  });
+});
+
+test("Stop pauses remote control across a restart until Resume; a script's does not", async () => {
+  const app = await launchListening();
+  const computer = await app.createPeer();
+  expect(await computer.ask('#STOP')).toBe('OK stopped');
+  await computer.send('#1P600T100');
+  await expectLines(app, ['#STOP', '#1P600T100']);
+
+  await press(app, 'Stop');
+  await shown(app, /^Paused/).waitFor();
+  expect(await computer.ask('#1P700T100')).toBe('ERR stopped');
+
+  await waitUntilStored(app, 'preferences', '"paused":true');
+  await app.restart();
+  await app.openTab('Remote');
+  await shown(app, /^Paused/).waitFor();
+  expect(await computer.ask('#1P800T100')).toBe('ERR stopped');
+
+  await press(app, 'Resume');
+  await waitUntilListening(app);
+  await computer.send('#1P900T100');
+  await app.board.waitForText('#1P900T100\r\n');
+  expect(app.board.text()).not.toMatch(/P700|P800/);
+});
+
+test('one tap approves the last refused sender, and only that one', async () => {
+  const app = await launchListening();
+  const [friend, stranger] = [await app.createPeer(), await app.createPeer({ host: '127.0.0.3' })];
+  await app.toggle('Approved senders only').click();
+  expect(await friend.ask('#1P600T100')).toBe('ERR sender not approved');
+
+  await press(app, `Approve ${friend.host}`);
+  expect(await stranger.ask('#1P700T100')).toBe('ERR sender not approved');
+  await friend.send('#1P800T100');
+  await expectLines(app, ['#1P800T100']);
+  await expectCounters(app, { Received: 3, Forwarded: 1, Rejected: 2 });
+
+  await press(app, `Remove ${friend.host}`);
+  expect(await friend.ask('#1P900T100')).toBe('ERR sender not approved');
+});
+
+test('replies are not forwarded once that is switched off', async () => {
+  const app = await launchListening();
+  const computer = await app.createPeer();
+  await computer.ask('PING');
+  await app.toggle('Forward device replies').click();
+  await app.board.write('OK\n');
+  await waitForLogLine(app, / in +OK$/);
+
+  await computer.ask('PING');
+  expect(computer.received).toEqual(['PONG', 'PONG']);
+});
+
+test('a stream that outruns the wire shows replaced moves and suggests a higher baud', async () => {
+  const app = await launchListening({ args: ['--baud', '9600'] });
+  const computer = await app.createPeer();
+  const pose = Array.from({ length: 12 }, (_, index) => `#${index + 1}P1500`).join('');
+  const stream = setInterval(() => void computer.send(`${pose}T100`), 20);
+  try {
+    await shown(app, '9600 baud is too slow').waitFor();
+    for (const name of [/^Load ([89]\d|100) %$/, /^Lag [1-9]\d* ms$/, /^Replaced [1-9]/]) {
+      await app.page.getByRole('group', { name }).waitFor();
+    }
+  } finally {
+    clearInterval(stream);
+  }
+  await named(app, 'group', 'Load 0 %').waitFor();
+
+  await press(app, 'Change baud rate');
+  await named(app, 'radio', '115200').click();
+  await press(app, 'Back');
+  await app.toggle('UDP server').waitFor();
+  expect(await shown(app, 'baud is too slow').count()).toBe(0);
+});
+
+test.each(['nc', 'Python'])('the copied %s line runs as it is', async (tool) => {
+  const app = await launchListening();
+  async function runCopied(request: string) {
+    await press(app, `Copy ${tool} line`);
+    const line = await waitFor(async () => {
+      const copied = await app.page.evaluate<string>('navigator.clipboard.readText()');
+      expect(copied).toContain(request);
+      return copied;
+    });
+    return promisify(execFile)('sh', ['-c', line]);
+  }
+
+  expect(await runCopied('#1P1500')).toEqual({ stdout: '', stderr: '' });
+  await expectLines(app, ['#1P1500T1000']);
+  await named(app, 'radio', 'Ping').click();
+  await waitFor(async () => expect((await runCopied('PING')).stdout.trim()).toBe('PONG'));
+});
+
+test.each([
+  ['light', PHONE],
+  ['dark', DESKTOP],
+] as const)('Remote passes axe in %s', async (colorScheme, viewport) => {
+  const app = await launchListening({ browser: { colorScheme, viewport } });
+  await app.toggle('Approved senders only').click();
+  await (await app.createPeer()).ask('PING');
+  await press(app, 'Approve 127.0.0.2');
+  await (await app.createPeer({ host: '127.0.0.3' })).ask('PING');
+  await app.button('Approve 127.0.0.3').waitFor();
+  await press(app, 'Stop');
+  expect(await app.axeViolations()).toEqual([]);
+});
