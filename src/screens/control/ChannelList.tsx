@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { ListRow, Section } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
 import { useCore } from '../useCore';
@@ -9,16 +9,20 @@ import { FirstMoveHint } from './FirstMoveHint';
 import { OfflineNotice } from './OfflineNotice';
 import { UnknownLegend } from './UnknownLegend';
 
+const FIRST_SCREENFUL = 10;
+
 export const ChannelList = memo(function ChannelList({ roomy }: { roomy: boolean }) {
   const navigation = useAppNavigation();
   const channels = [...useAtomValue(useCore().channels.rigAtom).channels.values()];
   const shown = channels.filter(({ setup }) => !setup.hidden);
   const hidden = channels.filter(({ setup }) => setup.hidden);
+  // The rows below the fold follow the first frame.
+  const rowCount = useDeferredValue(shown.length, FIRST_SCREENFUL);
   return (
     <>
       <OfflineNotice />
       <FirstMoveHint />
-      {shown.map((channel) => (
+      {shown.slice(0, rowCount).map((channel) => (
         <ChannelRow key={channel.setup.channel} rigChannel={channel} roomy={roomy} />
       ))}
       <UnknownLegend />

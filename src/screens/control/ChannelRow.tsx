@@ -118,6 +118,8 @@ const styles = StyleSheet.create((theme) => ({
     borderBottomWidth: 1,
     borderColor: theme.colors.rule,
     backgroundColor: theme.colors.surface,
+    // A browser then lays out and paints only the rows in view.
+    _web: { contentVisibility: 'auto', containIntrinsicHeight: `auto ${theme.target}px` },
   },
   line: { flexDirection: 'row', alignItems: 'center' },
   centred: {

@@ -11,7 +11,10 @@ import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-/** A hidden tab keeps its state, but React ends its effects, and so every subscription. */
+/**
+ * A hidden tab keeps its state, but React ends its effects, and so every subscription. One that
+ * was never shown is rendered ahead, in idle time.
+ */
 function WhileShown({ children }: { children: ReactNode }): ReactElement {
   return <Activity mode={useIsFocused() ? 'visible' : 'hidden'}>{children}</Activity>;
 }
@@ -22,7 +25,7 @@ export function Tabs(): ReactElement {
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} isRail={isRail} />}
       screenLayout={({ children }) => <WhileShown>{children}</WhileShown>}
-      screenOptions={{ headerShown: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
+      screenOptions={{ headerShown: false, lazy: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
     >
       <Tab.Screen name="Control" component={ControlScreen} />
       <Tab.Screen name="Groups" component={GroupsScreen} />

@@ -96,7 +96,7 @@ export function Slider(props: SliderProps): ReactElement {
       <PlainView style={TRAVEL}>
         {TRACK}
         {origin !== undefined && <PlainView style={mark(start)}>{TICK}</PlainView>}
-        <PlainView style={span(Math.min(at, start), Math.abs(at - start))}>{FILL}</PlainView>
+        <PlainView style={span(start, at)}>{FILL}</PlainView>
         <PlainView style={mark(at)}>
           <Thumb held={held} hollow={props.uncertain} />
         </PlainView>
@@ -112,13 +112,23 @@ const TRAVEL: ViewStyle = {
   pointerEvents: 'none',
 };
 
-const span = (leftPercent: number, widthPercent: number): ViewStyle => ({
-  position: 'absolute',
-  left: `${leftPercent}%`,
-  width: `${widthPercent}%`,
+// Transforms, so that a move needs no layout. Each layer is as wide as the travel, and what hangs
+// over goes to the left, where nothing scrolls.
+const LAYER: ViewStyle = { position: 'absolute', left: 0, right: 0 };
+
+const span = (fromPercent: number, toPercent: number): ViewStyle => ({
+  ...LAYER,
+  transform: [
+    { translateX: `${(fromPercent + toPercent) / 2 - 50}%` },
+    { scaleX: Math.abs(toPercent - fromPercent) / 100 },
+  ],
 });
 
-const mark = (percent: number): ViewStyle => ({ ...span(percent, 0), alignItems: 'center' });
+const mark = (percent: number): ViewStyle => ({
+  ...LAYER,
+  alignItems: 'flex-end',
+  transform: [{ translateX: `${percent - 100}%` }],
+});
 
 const Thumb = memo(function Thumb({ held, hollow }: { held: boolean; hollow?: boolean }) {
   return (
@@ -143,9 +153,10 @@ const styles = StyleSheet.create((theme) => ({
   },
   disabled: { opacity: 0.45, _web: { cursor: 'default' } },
   track: { height: 2, backgroundColor: theme.colors.outline },
-  tick: { width: 2, height: 12, backgroundColor: theme.colors.outline },
-  fill: { height: 6, borderRadius: 1, backgroundColor: theme.colors.trace },
+  tick: { width: 2, marginRight: -1, height: 12, backgroundColor: theme.colors.outline },
+  fill: { height: 6, backgroundColor: theme.colors.trace },
   thumb: {
+    marginRight: -THUMB_DP / 2,
     width: THUMB_DP,
     height: THUMB_DP,
     alignItems: 'center',
