@@ -5,7 +5,7 @@ import { Button, report, Row, Section, showToast, Switch } from '../../ui';
 import { DraftNumber } from '../forms/DraftNumber';
 import type { Form } from '../forms/useForm';
 import { useCore } from '../useCore';
-import { listChannels } from './channelWords';
+import { listChannels } from '../wording';
 import type { SetupDraft } from './setupDraft';
 
 export function DisplaySection({ form }: { form: Form<SetupDraft> }): ReactElement {

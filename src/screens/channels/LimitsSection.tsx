@@ -5,7 +5,7 @@ import { Button, Row, Section, Text } from '../../ui';
 import { useConnected } from '../connection/useConnected';
 import { DraftNumber } from '../forms/DraftNumber';
 import type { Form } from '../forms/useForm';
-import { listChannels } from './channelWords';
+import { listChannels } from '../wording';
 import type { SetupDraft } from './setupDraft';
 
 interface LimitsSectionProps {

@@ -5,10 +5,10 @@ import { FORMAT_LABELS } from '../../core/files/read/contents';
 import { Banner, Button, EmptyState, ListRow, Section, showToast, Text } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
 import { StackScreen } from '../navigation/StackScreen';
+import { countOf } from '../wording';
 import { PreviewSections } from './PreviewSections';
 import { UnitQuestion } from './UnitQuestion';
 import { useImport } from './useImport';
-import { countOf } from './wording';
 
 export function ImportScreen(): ReactElement {
   const navigation = useAppNavigation();

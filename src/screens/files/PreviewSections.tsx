@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import type { ImportPreview, SequencePreview } from '../../core/files/createFiles';
 import { Button, Checkbox, Column, Divider, report, Row, Section, Text } from '../../ui';
 import { useCore } from '../useCore';
-import { countOf, formatChannels } from './wording';
+import { countOf, formatChannels } from '../wording';
 
 /** A file may hold a thousand of either. */
 const MAX_ROWS = 50;

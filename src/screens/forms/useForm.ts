@@ -1,15 +1,13 @@
 import { useState } from 'react';
 import * as v from 'valibot';
 import { readNumber } from '../../ui';
+import { sentence } from '../wording';
 
 /** By field, with dots between the parts of a nested name. */
 export type Faults = Readonly<Record<string, string | undefined>>;
 
 /** NaN for text that is not a number, which a schema then refuses by name. */
 export const numberIn = (text: string): number => readNumber(text, true) ?? NaN;
-
-export const sentence = (reason: string): string =>
-  reason.replace(/^./, (first) => first.toUpperCase());
 
 /** The first fault of each field. */
 export function findFaults(schema: v.GenericSchema, input: unknown): Faults {

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import type { Result } from '../../core/support/result';
 import { Button, TextField } from '../../ui';
 import { FormDialog } from '../forms/FormDialog';
-import { sentence } from '../forms/useForm';
+import { sentence } from '../wording';
 
 interface NameDialogProps {
   title: string;

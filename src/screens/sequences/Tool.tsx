@@ -8,7 +8,6 @@ interface ToolProps {
   'aria-label'?: string;
   /** The main action of its bar. */
   primary?: boolean;
-  /** Makes it a toggle, and says whether it is on. */
   selected?: boolean;
   disabled?: boolean;
   onPress(): void;
@@ -21,8 +20,7 @@ export function Tool({ icon, label, primary, selected, ...rest }: ToolProps): Re
   return (
     <Touchable
       {...rest}
-      {...{ 'aria-pressed': selected }}
-      accessibilityState={{ selected }}
+      selected={selected}
       style={[styles.tool, primary && styles.primary, selected && styles.selected]}
     >
       <Icon icon={icon} color={color} />

@@ -2,7 +2,7 @@ import type { Rig } from '../../core/channels/rig';
 import { targetsOf } from '../../core/model/pose';
 import type { Easing, Step } from '../../core/model/sequence';
 import { summarise } from '../../core/sequences/analyse';
-import { listChannels } from '../channels/channelWords';
+import { countOf, listChannels } from '../wording';
 
 export const EASING_LABELS: Record<Easing, string> = {
   linear: 'Linear',
@@ -10,9 +10,6 @@ export const EASING_LABELS: Record<Easing, string> = {
   'ease-out': 'Ease out',
   'ease-in-out': 'Ease both',
 };
-
-export const count = (amount: number, noun: string): string =>
-  `${amount} ${noun}${amount === 1 ? '' : 's'}`;
 
 /** "6.4 s", or "2:05.0" from a minute. */
 export function formatTime(timeMs: number): string {
@@ -25,7 +22,7 @@ export function formatTime(timeMs: number): string {
 export function describeSteps(steps: readonly Step[]): string {
   if (steps.length === 0) return 'No steps yet';
   const { channels, durationMs } = summarise(steps);
-  const parts = [count(steps.length, 'step'), formatTime(durationMs)];
+  const parts = [countOf(steps.length, 'step'), formatTime(durationMs)];
   return (channels.length > 0 ? [...parts, listChannels(channels)] : parts).join(' · ');
 }
 

@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native-unistyles';
 import { indexSome } from '../../core/log/filterLines';
 import type { LogDirection } from '../../core/log/trafficLog';
 import { Row, Text, TextField } from '../../ui';
+import { countOf } from '../wording';
 import { Chip } from './Chip';
 import { useLineAtoms } from './useLineAtoms';
 import { formatAtom, searchAtom } from './viewAtoms';
-import { countOf } from './words';
 
 const DIRECTIONS: readonly LogDirection[] = ['out', 'in', 'udp-in', 'udp-out', 'error'];
 const INDEX_BATCH = { lines: 500, idleMs: 250 };

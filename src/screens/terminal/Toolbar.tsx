@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button, IconButton, showError, showToast } from '../../ui';
 import { useCore } from '../useCore';
+import { countOf } from '../wording';
 import { ToolsDialog } from './tools/ToolsDialog';
 import { useLineAtoms } from './useLineAtoms';
 import {
@@ -19,7 +20,6 @@ import {
   pausedLinesAtom,
   searchAtom,
 } from './viewAtoms';
-import { countOf } from './words';
 
 export function Toolbar(): ReactElement {
   const { log, terminal } = useCore();

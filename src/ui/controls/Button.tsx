@@ -43,8 +43,6 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   variant?: ButtonVariant;
   color?: ColorName;
-  /** Makes it a toggle, and says whether it is on. */
-  selected?: boolean;
 }
 
 export function IconButton(props: IconButtonProps): ReactElement {
@@ -53,8 +51,7 @@ export function IconButton(props: IconButtonProps): ReactElement {
   return (
     <Touchable
       aria-label={label}
-      {...{ title: label, 'aria-pressed': selected }}
-      accessibilityState={{ selected }}
+      {...{ title: label, selected }}
       {...rest}
       style={[styles.icon, variant && styles[variant], selected && styles.selected, style]}
     >

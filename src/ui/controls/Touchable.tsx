@@ -1,23 +1,36 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { commitPendingEdit } from '../fields/pendingEdit';
 import { themes } from '../theme/themes';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress(): void;
+  /** Makes it a toggle button, and says whether it is on. */
+  selected?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 const RIPPLE = { color: themes.light.colors.pressWash, foreground: true };
 
+// A browser allows a button only the first, and Android knows only the second.
+const SELECTED = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
+
 /** The base of every control: 48 dp, and shows a press without rendering again. */
-export function Touchable({ style, onPress, onPressIn, ...rest }: TouchableProps): ReactElement {
+export function Touchable(props: TouchableProps): ReactElement {
+  const { style, selected, onPress, onPressIn, ...rest } = props;
   return (
     <Pressable
       role="button"
       android_ripple={RIPPLE}
+      {...{ [SELECTED]: selected }}
       {...rest}
       onPressIn={(event) => {
         commitPendingEdit();

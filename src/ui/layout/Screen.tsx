@@ -20,6 +20,8 @@ export interface ScreenProps {
   scroll?: boolean;
   /** Uses the whole width, instead of a column that suits reading. */
   wide?: boolean;
+  /** False when the content has tools at its foot, and its own `ToastAnchor` above them. */
+  anchorsToasts?: boolean;
   children: ReactNode;
 }
 
@@ -47,7 +49,7 @@ export function Screen(props: ScreenProps): ReactElement {
         ) : (
           <View style={[styles.fill, width]}>{children}</View>
         )}
-        <ToastAnchor />
+        {props.anchorsToasts !== false && <ToastAnchor />}
       </View>
       {footer ? (
         <View style={styles.footerBand}>

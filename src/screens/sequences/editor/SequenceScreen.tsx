@@ -45,6 +45,7 @@ function Editor({ sequence }: { sequence: Sequence }): ReactElement {
     <StackScreen
       wide
       scroll={false}
+      anchorsToasts={false}
       title={sequence.name}
       actions={
         <>

@@ -8,9 +8,10 @@ import { IconButton, Row, Tag, Text, Touchable } from '../../../ui';
 import { useConnected } from '../../connection/useConnected';
 import { useAppNavigation } from '../../navigation/routes';
 import { useCore } from '../../useCore';
+import { countOf } from '../../wording';
 import { playButton } from '../playback/playButton';
 import { usePlayback, useTransport } from '../playback/useTransport';
-import { count, describeSteps } from '../sequenceWords';
+import { describeSteps } from '../sequenceWords';
 
 export const SequenceRow = memo(function SequenceRow({ sequence }: { sequence: Sequence }) {
   const { id, name, steps } = sequence;
@@ -41,7 +42,7 @@ export const SequenceRow = memo(function SequenceRow({ sequence }: { sequence: S
         <Text variant="note">{describeSteps(steps)}</Text>
         {excluded > 0 && (
           <Text variant="note" color="danger">
-            Cannot play: the set-up excludes {count(excluded, 'step')}
+            Cannot play: the set-up excludes {countOf(excluded, 'step')}
           </Text>
         )}
         {endedAt && (

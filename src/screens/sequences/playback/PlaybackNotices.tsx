@@ -5,7 +5,7 @@ import { findStepFaults } from '../../../core/sequences/analyse';
 import { Banner } from '../../../ui';
 import { useConnected } from '../../connection/useConnected';
 import { useCore } from '../../useCore';
-import { count } from '../sequenceWords';
+import { countOf } from '../../wording';
 import { usePlayback } from './useTransport';
 
 const SLOWED_BY = {
@@ -34,7 +34,7 @@ export function PlaybackNotices(props: PlaybackNoticesProps): ReactElement | nul
     return (
       <Banner
         tone="danger"
-        message={`Cannot play: the set-up excludes ${count(faults.size, 'step')}. In step ${index + 1}, ${reason}.`}
+        message={`Cannot play: the set-up excludes ${countOf(faults.size, 'step')}. In step ${index + 1}, ${reason}.`}
         action={{ label: 'Show', onPress: () => props.onShowStep(index) }}
       />
     );

@@ -5,9 +5,9 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useMemo, type ReactElement } from 'react';
 import type { Step } from '../../../core/model/sequence';
 import { report, Row, showError, showToast, Switch, Text } from '../../../ui';
-import { listChannels } from '../../channels/channelWords';
 import { useConnected } from '../../connection/useConnected';
 import { useCore } from '../../useCore';
+import { listChannels } from '../../wording';
 import type { EditorProps } from '../editor/useSelection';
 import { Tool } from '../Tool';
 

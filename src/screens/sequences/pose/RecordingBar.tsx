@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { Button, Column, ConfirmDialog, Row, showError, showToast, Tag, Text } from '../../../ui';
-import { sentence } from '../../forms/useForm';
 import { useCore } from '../../useCore';
+import { countOf, sentence } from '../../wording';
 import type { EditorProps } from '../editor/useSelection';
-import { count } from '../sequenceWords';
 
 const INSET = { padding: 4 };
 
@@ -16,14 +15,14 @@ export function RecordingBar(props: EditorProps & { moveCount: number }): ReactE
     const added = performance.finish();
     if (!added.ok) return showError(sentence(added.reason));
     selection.select(sequence.steps.length + added.value - 1);
-    showToast(`Added ${count(added.value, 'step')}`);
+    showToast(`Added ${countOf(added.value, 'step')}`);
   }
 
   return (
     <Column gap="sm" style={INSET}>
       <Row>
         <Tag label="Recording" color="danger" />
-        <Text mono>{count(moveCount, 'move')}</Text>
+        <Text mono>{countOf(moveCount, 'move')}</Text>
       </Row>
       <Text variant="note">Move the sliders or send over UDP. Time starts at the first move.</Text>
       <Row wrap>

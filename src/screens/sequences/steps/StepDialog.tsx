@@ -4,7 +4,6 @@ import { steerableChannels } from '../../../core/channels/rig';
 import { targetsOf } from '../../../core/model/pose';
 import { EASINGS, type Step } from '../../../core/model/sequence';
 import { Button, Checkbox, Choice, report, Row, Text, TextField } from '../../../ui';
-import { channelName } from '../../channels/channelWords';
 import { DraftNumber } from '../../forms/DraftNumber';
 import { FormDialog } from '../../forms/FormDialog';
 import { numberIn, useForm } from '../../forms/useForm';
@@ -91,7 +90,7 @@ export function StepDialog({ sequence, selection, index, onClose }: StepDialogPr
           .map((channel) => (
             <DraftNumber
               key={channel}
-              label={channelName(rig, channel)}
+              label={rig.channels.get(channel)?.setup.name || `Channel ${channel}`}
               value={draft.pulses[channel] ?? ''}
               error={faults[channel]}
               onChangeText={(text) => form.update({ pulses: { ...draft.pulses, [channel]: text } })}

@@ -6,8 +6,8 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { Rig } from '../../../core/channels/rig';
 import type { Step } from '../../../core/model/sequence';
 import { Icon, Text, Touchable } from '../../../ui';
-import { sentence } from '../../forms/useForm';
 import { useCore } from '../../useCore';
+import { sentence } from '../../wording';
 import { describeChange, describeTiming } from '../sequenceWords';
 
 interface StepRowProps {
@@ -29,8 +29,7 @@ export const StepRow = memo(function StepRow(props: StepRowProps) {
   return (
     <Touchable
       testID="step"
-      {...{ 'aria-pressed': selected }}
-      accessibilityState={{ selected }}
+      selected={selected}
       onPress={() => onSelect(selected ? null : index)}
       style={[styles.row, selected && styles.selected]}
     >

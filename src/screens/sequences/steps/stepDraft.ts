@@ -3,7 +3,8 @@ import { resolveTargets, type Rig } from '../../../core/channels/rig';
 import { poseOf, PulseSchema, targetsOf, type Target } from '../../../core/model/pose';
 import { StepSchema, type Easing, type Step } from '../../../core/model/sequence';
 import { check, wholeNumber } from '../../../core/support/check';
-import { findFaults, numberIn, sentence, type Faults } from '../../forms/useForm';
+import { findFaults, numberIn, type Faults } from '../../forms/useForm';
+import { sentence } from '../../wording';
 
 export interface StepDraft {
   name: string;
