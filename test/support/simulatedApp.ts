@@ -111,11 +111,15 @@ export async function startSimulatedApp(options: Options = {}) {
     reports: [] as Activity[],
     tap: (action: BackgroundAction): unknown => action,
   };
+  const sharedFiles: { name: string; text: string }[] = [];
   const ports = {
     ...networkPorts,
     ...withVirtualBoard(serial, clock, { pluggedIn: false }),
     clock,
     storage,
+    files: {
+      share: async (name, _, text) => void sharedFiles.push({ name, text }),
+    } as Ports['files'],
     keepAwake: { setScreenOn() {} },
     background: {
       report: (activity) => background.reports.push(activity),
@@ -133,6 +137,7 @@ export async function startSimulatedApp(options: Options = {}) {
     line,
     network,
     background,
+    sharedFiles,
     started,
     read: <Value>(atom: Atom<Value>) => store.get(atom),
     errors: () =>

@@ -1,0 +1,93 @@
+import { readFileSync } from 'node:fs';
+import { writeRig } from '../../src/core/files/write/writeRig';
+import { button, confirmImport, openImport, pickFile } from '../support/importScreen';
+import { launchApp } from '../support/launchApp';
+import { blenderJson, maestroXml } from '../support/sampleFiles';
+import { sampleRig } from '../support/sampleRig';
+
+async function download(page, name) {
+  const [file] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);
+  return { name: file.suggestedFilename(), text: readFileSync(await file.path(), 'utf8') };
+}
+
+async function exportRig(page) {
+  await button(page, /^Settings:/).click();
+  return (await download(page, /^Export rig file/)).text;
+}
+
+test('a rig file is previewed, imported, and exported unchanged after a crash', async () => {
+  const rig = sampleRig();
+  // A pseudo-terminal takes no parity, and the app has to connect again by itself.
+  const line = { baud: 57600, dataBits: 8, parity: 'none', stopBits: 1 };
+  Object.assign(rig.settings, line, {
+    autoConnect: true,
+    lineUnclaimed: false,
+    lineByDeviceKind: { other: line },
+  });
+  const app = await launchApp();
+  const { page } = app;
+  await openImport(page);
+  await pickFile(page, 'arm.json', writeRig(rig));
+
+  await page.getByText('Replaces the settings: board profile Torobot USC-24').waitFor();
+  expect(await app.axeViolations()).toEqual([]);
+  expect(JSON.parse((await download(page, 'Back up my rig first')).text).sequences).toEqual([]);
+  await confirmImport(page);
+  await app.restart('SIGKILL');
+
+  expect(await exportRig(page)).toBe(writeRig(rig));
+  expect(app.board.text()).toBe('');
+});
+
+test('a Blender file waits for its unit, then plays on the board', async () => {
+  const app = await launchApp();
+  const { page } = app;
+  await openImport(page);
+  await pickFile(page, 'nod.json', blenderJson([{ 0: 90 }, { 0: 45, 1: 180 }], 5));
+
+  await page.getByText('The positions run from 45 to 180').waitFor();
+  expect(await button(page, 'Import').count()).toBe(0);
+  await page.getByRole('radio', { name: /Microseconds/ }).click();
+  await page.getByText(/frame 1: servo 0 is at 90.*Is the unit right/).waitFor();
+  expect(await app.axeViolations()).toEqual([]);
+  await page.getByRole('radio', { name: /Degrees/ }).click();
+  await confirmImport(page);
+  expect(app.board.text()).toBe('');
+
+  await button(page, 'Play nod').click();
+  await app.board.waitForText('#1P1500T200\r\n#1P1000#2P2500T200\r\n');
+});
+
+test('a refused file names its fault, and the next can be taken without its set-up', async () => {
+  const { page } = await launchApp();
+  await openImport(page);
+  await pickFile(page, 'bad.txt', '#1P900T100\n#1P90T100');
+  await page.getByText('bad.txt: line 2: channel 1 pulse 90 is outside 500-2500').waitFor();
+
+  await pickFile(page, 'maestro.txt', maestroXml([{ name: 'Base', min: 1984 }], [[500, '6000']]));
+  await page.getByText('limits 496-2000 µs narrowed to 500-2000').waitFor();
+  await page.getByRole('checkbox', { name: 'Take the set-up from this file' }).click();
+  await confirmImport(page);
+
+  expect(JSON.parse(await exportRig(page))).toMatchObject({
+    channels: [],
+    sequences: [{ name: 'Wave' }],
+  });
+});
+
+test('a sequence is exported as lines and as a sketch', async () => {
+  const { page } = await launchApp();
+  const lines = '; Sequence: Pick up\n#1P900T100D50\n#1P1100T400\n';
+  await openImport(page);
+  await pickFile(page, 'any.txt', lines);
+  await confirmImport(page);
+  await button(page, /^(Open )?Pick up/).click();
+
+  await button(page, 'Export sequence').click();
+  expect(await download(page, /^Command lines/)).toEqual({ name: 'Pick up.txt', text: lines });
+  await button(page, 'Export sequence').click();
+  expect(await download(page, /^Arduino sketch/)).toEqual({
+    name: 'Pick_up.ino',
+    text: expect.stringContaining('sendLine(F("#1P900T100"), 150);'),
+  });
+});
