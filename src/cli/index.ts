@@ -20,11 +20,14 @@ const program = new Command('servo-terminal')
   .showHelpAfterError('Add --help for usage.');
 
 async function main(): Promise<void> {
+  const [, , first = '-'] = process.argv;
   const all = Object.entries(COMMANDS);
-  const named = all.filter(([name]) => name === process.argv[2]);
+  const named = all.filter(([name]) => name === first);
   for (const [name, load] of named.length > 0 ? named : all) {
     const { default: command } = await load();
-    program.addCommand(command.copyInheritedSettings(program), { isDefault: name === 'app' });
+    // A mistyped command must get a suggestion, and not count as an argument of `app`.
+    const isDefault = name === 'app' && first.startsWith('-');
+    program.addCommand(command.copyInheritedSettings(program), { isDefault });
   }
   await program.parseAsync();
 }

@@ -1,5 +1,6 @@
 import { Option, type Command } from 'commander';
 import envPaths from 'env-paths';
+import * as v from 'valibot';
 import { BOARD_NAMES, type BoardName } from '../core/boards/profiles';
 import { BaudSchema, HostSchema, UdpPortSchema } from '../core/model/preferences';
 import type { Overrides } from '../core/stored/createStored';
@@ -7,6 +8,9 @@ import type { NodeOptions } from '../platforms/node/createNodePorts';
 import { numberParserFor, parserFor } from './arguments';
 
 const VIRTUAL = 'virtual';
+
+// An unset shell variable gives an empty path.
+const parsePath = parserFor(v.pipe(v.string(), v.nonEmpty('the path must not be empty')));
 
 export interface RunOptions {
   serial?: string;
@@ -20,7 +24,11 @@ export interface RunOptions {
 /** The flags that `app` and `bridge` share. */
 export function withRunOptions(command: Command, withoutSerial: string): Command {
   return command
-    .option('--serial <path>', `serial port, or "${VIRTUAL}" (default: ${withoutSerial})`)
+    .option(
+      '--serial <path>',
+      `serial port, or "${VIRTUAL}" (default: ${withoutSerial})`,
+      parsePath,
+    )
     .option(
       '--baud <n>',
       'baud rate (default: as stored, at first 115200)',
@@ -33,7 +41,12 @@ export function withRunOptions(command: Command, withoutSerial: string): Command
       numberParserFor(UdpPortSchema),
     )
     .option('--listen <address>', 'IPv4 address to take UDP on', parserFor(HostSchema), '0.0.0.0')
-    .option('--data <dir>', 'data folder', envPaths('servo-terminal', { suffix: '' }).data)
+    .option(
+      '--data <dir>',
+      'data folder',
+      parsePath,
+      envPaths('servo-terminal', { suffix: '' }).data,
+    )
     .addHelpText('after', '\nA flag overrides a stored setting for this run only.');
 }
 

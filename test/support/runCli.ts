@@ -7,8 +7,11 @@ import { waitFor } from './waitFor';
 export const CLI_PATH = resolve(__dirname, '../../dist/cli.js');
 
 /** Starts the built `servo-terminal`. It is killed at clean-up if it still runs. */
-export function startCli(args: string[], { nodeArgs = [] as string[], env = {} } = {}) {
-  const child = spawn(process.execPath, [...nodeArgs, CLI_PATH, ...args], {
+export function startCli(
+  args: string[],
+  { path = CLI_PATH, nodeArgs = [] as string[], env = {} } = {},
+) {
+  const child = spawn(process.execPath, [...nodeArgs, path, ...args], {
     env: { ...process.env, ...env },
   });
   const output = { stdout: '', stderr: '' };

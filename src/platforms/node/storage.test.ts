@@ -1,9 +1,12 @@
 import Sqlite from 'better-sqlite3';
+import { createStore } from 'jotai/vanilla';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { temporaryFolder } from '../../../test/support/temporaryFolder';
+import { createStored } from '../../core/stored/createStored';
+import { DONE } from '../../core/support/result';
 import { lockDataFolder } from './lockDataFolder';
 import { createNodeStorage, createReadOnlyStorage, DATABASE_NAME } from './storage';
 
@@ -22,10 +25,25 @@ const runSql = (sql: string) => new Sqlite(path).exec(sql).close();
 
 it('opens a version 1 database whole', async () => {
   runSql(VERSION_1);
-  expect(await createNodeStorage(folder).load()).toEqual([
-    { collection: 'preferences', id: 'settings', json: '{"baud":9600}' },
-    { collection: 'sequences', id: 'wave', json: '{"name":"Wave"}' },
-  ]);
+  const stored = createStored(createNodeStorage(folder), createStore(), {});
+  expect(await stored.load()).toEqual(DONE);
+
+  // SQLite's own reading of the rows is the reference.
+  const written = (table: string) =>
+    new Sqlite(':memory:')
+      .exec(VERSION_1)
+      .prepare(
+        `select group_concat(text, '' order by part_index) from ${table} group by document_id`,
+      )
+      .pluck()
+      .all()
+      .map((json) => JSON.parse(json));
+  const preferences = [stored.control, stored.remote, stored.settings];
+  expect(preferences.map((one) => one.get())).toMatchObject(written('preferences'));
+  expect(stored.channels.all()).toMatchObject(written('channels'));
+  expect(stored.groups.all()).toMatchObject(written('groups'));
+  expect(stored.savedCommands.all()).toMatchObject(written('saved_commands'));
+  expect(stored.sequences.all()).toMatchObject(written('sequences'));
 });
 
 it.each([

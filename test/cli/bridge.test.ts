@@ -1,0 +1,114 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { DATABASE_NAME } from '../../src/platforms/node/storage';
+import { createBench } from '../support/createBench';
+import { launchBridge } from '../support/launchBridge';
+import { createPseudoTerminal } from '../support/pseudoTerminal';
+import { runCli, startCli } from '../support/runCli';
+import { seedDataFolder } from '../support/seedDataFolder';
+import { APP_HOST } from '../support/udpPeer';
+import { waitFor } from '../support/waitFor';
+
+it('puts a datagram on the serial line, and brings the reply back to both ports', async () => {
+  const { board, createPeer, udpPort } = await launchBridge();
+  const [sender, listener] = [await createPeer(), await createPeer({ port: udpPort })];
+  await sender.send('#1p1500 t100');
+  await waitFor(() => expect(board.text()).toBe('#1P1500T100\r\n'));
+  await board.write('OK\n');
+  await waitFor(() => expect([sender.received, listener.received]).toEqual([['OK'], ['OK']]));
+});
+
+it('waits for its device, and carries on across unplug and replug', async () => {
+  const board = createPseudoTerminal();
+  await board.unplug();
+  const bridge = await launchBridge({ serial: board });
+  const peer = await bridge.createPeer();
+
+  for (const [round, move] of ['#1P1000T100', '#2P2000T100'].entries()) {
+    expect(await peer.ask('#3P500T100')).toBe('ERR no device');
+    board.clear();
+    board.replug();
+    await waitFor(() => expect(bridge.output.stdout.match(/^Connected/gm)).toHaveLength(round + 1));
+    await peer.send(move);
+    await waitFor(() => expect(board.lines()).toEqual([move]));
+    await board.unplug();
+    await waitFor(() => expect(bridge.output.stdout).toMatch(/Waiting for \S+\n$/));
+  }
+});
+
+it('says that the serial port is busy, and takes it once it is free', async () => {
+  const first = await launchBridge();
+  const second = await launchBridge({ serial: first.board });
+  await second.waitForOutput(/in use by another program/);
+  await first.stop();
+  await second.waitForOutput(/^Connected/m);
+});
+
+it.each(['SIGINT', 'SIGTERM', 'SIGHUP'] as const)(
+  'drops its backlog, stops the board and ends cleanly on %s',
+  async (signal) => {
+    const { board, createPeer, stop } = await launchBridge({ args: ['--baud', '300'] });
+    await (await createPeer()).send('#1P1000T1000\n'.repeat(30));
+    await board.waitForText('T1000\r\n');
+    expect(await stop(signal)).toMatchObject({ code: 0, stderr: '' });
+    await waitFor(() => expect(board.lines().at(-1)).toBe('#STOP'));
+    expect(board.lines().length).toBeLessThan(30);
+  },
+);
+
+it('writes nothing from start to end when nobody asked for a move', async () => {
+  const first = await launchBridge();
+  await first.stop();
+  const second = await launchBridge({ serial: first.board });
+  await (await second.createPeer()).send('#1P1500T100');
+  await waitFor(() => expect(first.board.text()).toBe('#1P1500T100\r\n'));
+});
+
+it('runs on the virtual board', async () => {
+  const bridge = await launchBridge({ serial: 'virtual', args: ['--board', 'torobot-24'] });
+  expect(await (await bridge.createPeer()).ask('#24P1500T200')).toBe('#CC');
+});
+
+it('uses stored settings, lets flags override them, and changes none', async () => {
+  const dataFolder = await seedDataFolder({
+    preferences: {
+      settings: { board: 'ssc-32', autoConnect: false },
+      remote: { enabled: false, paused: true },
+    },
+  });
+  const before = readFileSync(join(dataFolder, DATABASE_NAME));
+  const bridge = await launchBridge({ dataFolder, args: ['--baud', '9600'] });
+  expect(bridge.output.stdout).toMatch(/paused in the app[^]*at 9600 baud/);
+  await (await bridge.createPeer()).send('#0P1500T100');
+  await bridge.board.waitForText('#0P1500T100\r\n');
+  await bridge.stop();
+  expect(readFileSync(join(dataFolder, DATABASE_NAME)).equals(before)).toBe(true);
+});
+
+it('exits when its UDP port is in use', async () => {
+  const { flags, createPeer, udpPort } = await createBench({});
+  await createPeer({ host: APP_HOST, port: udpPort });
+  expect(await runCli(['bridge', ...flags])).toMatchObject({
+    code: 1,
+    stderr: `error: UDP port ${udpPort}: Port in use. Choose another with --port.\n`,
+  });
+});
+
+it('refuses to run without the limits in a damaged database', async () => {
+  const { flags, dataFolder } = await createBench({});
+  writeFileSync(join(dataFolder, DATABASE_NAME), 'damaged '.repeat(99));
+  expect(await runCli(['bridge', ...flags])).toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/is damaged.*left untouched/),
+  });
+});
+
+it('outlives whatever reads its output', async () => {
+  const { flags, board, createPeer } = await createBench({});
+  startCli(['bridge', ...flags]).child.stdout.destroy();
+  const peer = await createPeer();
+  await waitFor(async () => {
+    await peer.send('#1P1500T100');
+    expect(board.lines()).toContain('#1P1500T100');
+  });
+});
