@@ -9,6 +9,7 @@ import { useSideBySide } from '../../control/useSideBySide';
 import type { RouteProps } from '../../navigation/routes';
 import { StackScreen } from '../../navigation/StackScreen';
 import { useCore } from '../../useCore';
+import { BoardStrip } from '../../virtualBoard/BoardStrip';
 import { PosePane } from '../pose/PosePane';
 import { StepsPane } from '../steps/StepsPane';
 import { PaneTabs, type PaneName } from './PaneTabs';
@@ -54,13 +55,18 @@ function Editor({ sequence }: { sequence: Sequence }): ReactElement {
         </>
       }
       header={
-        !sideBySide && <PaneTabs {...{ pane, stepCount }} onChange={setPane} trailing={undoRedo} />
+        !sideBySide && (
+          <>
+            <BoardStrip />
+            <PaneTabs {...{ pane, stepCount }} onChange={setPane} trailing={undoRedo} />
+          </>
+        )
       }
     >
       <View style={styles.panes}>
         {(sideBySide || pane === 'steps') && <StepsPane {...editor} onAddSteps={openPose} />}
         {sideBySide && <View style={styles.rule} />}
-        {(sideBySide || pane === 'pose') && <PosePane {...editor} />}
+        {(sideBySide || pane === 'pose') && <PosePane {...editor} showsBoard={sideBySide} />}
       </View>
     </StackScreen>
   );

@@ -54,7 +54,7 @@ export function SequencePlot({ sequence, selection }: EditorProps): ReactElement
           >
             <PlainView style={LAYERS}>
               {band && <PlainView style={{ ...FULL_HEIGHT, ...band }} />}
-              {width > 0 && <Lanes {...{ steps, width, laneDp, loops }} />}
+              <PlainView>{width > 0 && <Lanes {...{ steps, width, laneDp, loops }} />}</PlainView>
               {running && <Playhead {...{ id, width, durationMs }} />}
             </PlainView>
           </View>

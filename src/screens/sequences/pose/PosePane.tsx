@@ -7,13 +7,17 @@ import { useConnected } from '../../connection/useConnected';
 import { ChannelRow } from '../../control/ChannelRow';
 import { TimeSlider } from '../../control/TimeSlider';
 import { useCore } from '../../useCore';
+import { BoardStrip } from '../../virtualBoard/BoardStrip';
 import { Pane } from '../editor/Pane';
 import type { EditorProps } from '../editor/useSelection';
 import { CaptureBar } from './CaptureBar';
 import { RecordingBar } from './RecordingBar';
 
 /** Control's own sliders, so that posing and capturing need no trip between tabs. */
-export function PosePane(editor: EditorProps): ReactElement {
+export function PosePane({
+  showsBoard,
+  ...editor
+}: EditorProps & { showsBoard: boolean }): ReactElement {
   const recording = useAtomValue(useCore().performance.stateAtom);
   const tools =
     recording?.sequenceId === editor.sequence.id ? (
@@ -23,6 +27,7 @@ export function PosePane(editor: EditorProps): ReactElement {
     );
   return (
     <Pane tools={tools}>
+      {showsBoard && <BoardStrip />}
       <Sliders />
     </Pane>
   );

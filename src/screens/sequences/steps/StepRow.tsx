@@ -70,7 +70,7 @@ const styles = StyleSheet.create((theme) => ({
     borderBottomWidth: 1,
     borderLeftWidth: 4,
     borderBottomColor: theme.colors.rule,
-    borderLeftColor: theme.colors.surface,
+    borderLeftColor: 'transparent',
     backgroundColor: theme.colors.surface,
   },
   selected: { borderLeftColor: theme.colors.trace, backgroundColor: theme.colors.traceWash },

@@ -1,5 +1,6 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Button, Divider, EmptyState } from '../../../ui';
 import { Pane } from '../editor/Pane';
 import type { EditorProps } from '../editor/useSelection';
@@ -9,6 +10,9 @@ import { SequencePlot } from '../plot/SequencePlot';
 import { StepList } from './StepList';
 import { StepTools } from './StepTools';
 
+/** On a phone on its side, the plot would leave no room for the list. */
+const PLOT_FROM_HEIGHT_DP = 480;
+
 interface StepsPaneProps extends EditorProps {
   /** Not given when the sliders are already in view. */
   onAddSteps?(): void;
@@ -16,6 +20,7 @@ interface StepsPaneProps extends EditorProps {
 
 export function StepsPane({ onAddSteps, ...editor }: StepsPaneProps): ReactElement {
   const { sequence, selection } = editor;
+  const isLow = useWindowDimensions().height < PLOT_FROM_HEIGHT_DP;
   if (sequence.steps.length === 0) {
     return (
       <Pane tools={null}>
@@ -43,7 +48,7 @@ export function StepsPane({ onAddSteps, ...editor }: StepsPaneProps): ReactEleme
   );
   return (
     <Pane tools={tools}>
-      <SequencePlot {...editor} />
+      {!isLow && <SequencePlot {...editor} />}
       <PlaybackNotices sequence={sequence} onShowStep={selection.select} />
       <StepList {...editor} />
     </Pane>
