@@ -1,3 +1,4 @@
+/* global jest */
 // Runs before each test file: puts the modules of the current phone where React Native looks.
 const mockScripted = (name, constants = {}) =>
   new Proxy(constants, {

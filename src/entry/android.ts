@@ -1,0 +1,17 @@
+import { createStore } from 'jotai/vanilla';
+import { createElement, type ReactElement } from 'react';
+import { createCore } from '../core/createCore';
+import { createAndroidPorts } from '../platforms/android';
+import { isInFront, onFrontChange } from '../platforms/android/appFront';
+import { App } from '../screens/App';
+
+// At module level, since the core runs on after a swipe away has unmounted the screens.
+const core = createCore({ ports: createAndroidPorts(), store: createStore() });
+void core.start();
+
+// Slider positions are saved after a pause, and Android may end an app that has left the screen.
+onFrontChange(() => {
+  if (!isInFront() && core.store.get(core.startupAtom).phase === 'ready') core.control.saveNow();
+});
+
+export const Root = (): ReactElement => createElement(App, { core });

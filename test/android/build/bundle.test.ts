@@ -1,0 +1,91 @@
+import { mkdtempSync, rmSync, statSync } from 'node:fs';
+import { SourceMap } from 'node:module';
+import { tmpdir } from 'node:os';
+import { join, relative } from 'node:path';
+import { absentGlobals } from './hermesGlobals';
+import { read, ROOT, run, runNode, SLOW_MS } from './project';
+
+/** Absent globals in libraries' code that a phone does not reach. */
+const UNREACHED = [
+  // Each behind a test of its own kind.
+  '@exodus/bytes: TextDecoder',
+  'react-native-get-random-values: RN$Bridgeless',
+  // Behind `isServer()`, which is true wherever there is no `document`.
+  'react-native-unistyles: document',
+  'react-native-unistyles: HTMLElement',
+  'react-native-unistyles: MutationObserver',
+  'react-native-unistyles: screen',
+  // Only in its grapheme and word actions.
+  'valibot: Intl.Segmenter',
+];
+
+const HERMESC_FOLDERS = { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' };
+const folder = mkdtempSync(join(tmpdir(), 'servo-bundle-'));
+const [bundlePath, mapPath, bytecodePath] = ['js', 'map', 'hbc'].map((type) =>
+  join(folder, `index.${type}`),
+);
+
+// With the options that Gradle passes for a release.
+beforeAll(
+  () =>
+    runNode(
+      'react-native/cli.js',
+      ...['bundle', '--platform', 'android', '--dev', 'false', '--minify', 'false'],
+      ...['--entry-file', 'index.js', '--bundle-output', bundlePath, '--sourcemap-output', mapPath],
+    ),
+  SLOW_MS,
+);
+
+afterAll(() => rmSync(folder, { recursive: true }));
+
+const sourceName = (path: string) => relative(ROOT, path).replaceAll('\\', '/');
+
+it(
+  'the release bundle compiles to Hermes bytecode',
+  async () => {
+    const tools = join(ROOT, 'node_modules/hermes-compiler/hermesc');
+    const hermesc = join(tools, HERMESC_FOLDERS[process.platform], 'hermesc');
+    await run(hermesc, '-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath);
+    expect(statSync(bytecodePath).size).toBeGreaterThan(1e6);
+  },
+  SLOW_MS,
+);
+
+it('holds the Android platform and nothing of the others', () => {
+  const sources = JSON.parse(read(mapPath)).sources.map(sourceName);
+  expect(sources).toContain('src/platforms/android/index.ts');
+  const foreign = /^src\/(cli|platforms\/(node|web))\/|\.web\.|better-sqlite3|react-dom|-web\//;
+  expect(sources.filter((name) => foreign.test(name))).toEqual([]);
+});
+
+it('holds one copy of unistyles', () => {
+  const { sources } = JSON.parse(read(mapPath));
+  const copies = sources.filter((path) => /unistyles\/.*\/StyleSheet\/index\./.test(sourceName(path)));
+  expect(copies).toHaveLength(1);
+});
+
+it(
+  'uses no global that Hermes and React Native lack',
+  () => {
+    const map = new SourceMap(JSON.parse(read(mapPath)));
+    const found = absentGlobals(read(bundlePath)).flatMap(({ name, line, column, isProperty }) => {
+      const { originalSource } = map.findEntry(line - 1, column);
+      // Metro's own prelude has no source.
+      if (!originalSource) return [];
+      const source = sourceName(originalSource);
+      const [, library] = source.match(/^node_modules\/((?:@[^/]+\/)?[^/]+)/) ?? [];
+      // React Native brings its own globals, and libraries probe for optional ones as properties.
+      return library === 'react-native' || (library && isProperty) ? [] : `${library ?? source}: ${name}`;
+    });
+    expect([...new Set(found)].filter((use) => !UNREACHED.includes(use))).toEqual([]);
+  },
+  SLOW_MS,
+);
+
+it('the search for absent globals finds them', () => {
+  const code = `
+    __d(function () { new TextDecoder(); new Intl.PluralRules(); window.location; new Map(); });
+    __d(function (Buffer) { Buffer.from(''); typeof TextDecoder && new TextDecoder(); });`;
+  const names = absentGlobals(code).map(({ name }) => name);
+  expect(names).toEqual(['TextDecoder', 'Intl.PluralRules', 'location']);
+});

@@ -1,0 +1,48 @@
+import { execFile } from 'node:child_process';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { delimiter, join, resolve } from 'node:path';
+import { promisify } from 'node:util';
+
+export const ROOT = resolve(__dirname, '../../..');
+export const MAIN = 'android/app/src/main';
+export const SLOW_MS = 600_000;
+
+export const read = (path: string) => readFileSync(resolve(ROOT, path), 'utf8');
+
+export const filesIn = (folder: string, pattern: RegExp) =>
+  (readdirSync(resolve(ROOT, folder), { recursive: true }) as string[])
+    .filter((name) => pattern.test(name))
+    .map((name) => join(folder, name));
+
+export const kotlinFiles = () => filesIn('android/app/src', /\.kt$/);
+
+/** The first group of each match. */
+export const captures = (text: string, pattern: RegExp) =>
+  [...text.matchAll(pattern)].map((match) => match[1]);
+
+/** Resolves with standard output. A failure carries all that the program printed. */
+export async function run(program: string, ...args: string[]) {
+  // Jest sets NODE_ENV to "test", which changes what Babel makes.
+  const options = { cwd: ROOT, env: { ...process.env, NODE_ENV: undefined }, maxBuffer: 2 ** 28 };
+  try {
+    return (await promisify(execFile)(program, args, options)).stdout;
+  } catch (error) {
+    throw new Error(`${error.message}\n${error.stdout}`);
+  }
+}
+
+export const runNode = (script: string, ...args: string[]) =>
+  run(process.execPath, join('node_modules', script), ...args);
+
+export const findTool = (name: string) =>
+  (process.env.PATH ?? '')
+    .split(delimiter)
+    .map((folder) => join(folder, name))
+    .find((path) => existsSync(path));
+
+/** Checks that need a program. Without it they are skipped aloud, or under .ci/run they fail. */
+export function describeWithTool(tool: string, title: string, checks: () => void) {
+  if (findTool(tool) || process.env.REQUIRE_ALL_CHECKS) return describe(title, checks);
+  process.stderr.write(`Skipped "${title}": ${tool} is not on PATH. .ci/run installs it.\n`);
+  describe.skip(title, checks);
+}
