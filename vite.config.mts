@@ -21,5 +21,10 @@ export default defineConfig({
   },
   define: { __DEV__: false, global: 'globalThis' },
   // One script, read from this computer's own disk, starts sooner than many.
-  build: { outDir: '../../dist/web', emptyOutDir: true, chunkSizeWarningLimit: 2000 },
+  build: {
+    outDir: '../../dist/web',
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 2000,
+    rolldownOptions: { checks: { bundlerTimings: false } },
+  },
 });
