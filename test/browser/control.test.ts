@@ -86,7 +86,7 @@ test('saving over a group can be undone', async () => {
 
 test('the virtual board turns the horn that a slider moves', async () => {
   const app = await launchControl({ serial: 'virtual' });
-  const horns = app.page.getByTestId('driven-horns');
+  const horns = app.page.getByRole('img').getByTestId('driven-horns');
   await app.toggle('Live').click();
 
   await app.slider('Channel 1 pulse').press('End');

@@ -38,5 +38,6 @@ test("a board profile sets Control's rows and their numbers", async () => {
   await app.slider('Channel 0 pulse').press('End');
 
   await app.board.waitForText('#0P2500T500\r\n');
-  expect(await app.page.getByRole('slider', { name: /^Channel/ }).count()).toBe(32);
+  const sliders = app.page.getByRole('slider', { name: /^Channel/ });
+  await waitFor(async () => expect(await sliders.count()).toBe(32));
 });

@@ -9,15 +9,15 @@ import { FirstMoveHint } from './FirstMoveHint';
 import { OfflineNotice } from './OfflineNotice';
 import { UnknownLegend } from './UnknownLegend';
 
-const FIRST_SCREENFUL = 10;
+const FIRST_ROWS = 16;
 
 export const ChannelList = memo(function ChannelList({ roomy }: { roomy: boolean }) {
   const navigation = useAppNavigation();
   const channels = [...useAtomValue(useCore().channels.rigAtom).channels.values()];
   const shown = channels.filter(({ setup }) => !setup.hidden);
   const hidden = channels.filter(({ setup }) => setup.hidden);
-  // The rows below the fold follow the first frame.
-  const rowCount = useDeferredValue(shown.length, FIRST_SCREENFUL);
+  // A larger board's other rows follow the first frame.
+  const rowCount = useDeferredValue(shown.length, FIRST_ROWS);
   return (
     <>
       <OfflineNotice />

@@ -91,7 +91,12 @@ export function MirrorReadout(props: {
 
 const styles = StyleSheet.create((theme, runtime) => ({
   slider: { flex: 1, marginHorizontal: theme.space.xs },
-  input: { width: 20 + 37 * runtime.fontScale, paddingHorizontal: 0, textAlign: 'center', _web: { contain: 'strict', height: theme.target } },
+  input: {
+    width: 20 + 37 * runtime.fontScale,
+    paddingHorizontal: 0,
+    textAlign: 'center',
+    _web: { contain: 'strict', height: theme.target },
+  },
   quiet: { borderColor: theme.colors.rule, backgroundColor: theme.colors.ground },
   // Its value lines up with the fields above and below.
   mirror: (roomy: boolean) => ({

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { Activity, type ReactElement, type ReactNode } from 'react';
+import { Activity, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { useBreakpoint } from '../../ui';
 import { ControlScreen } from '../control/ControlScreen';
 import { GroupsScreen } from '../groups/GroupsScreen';
@@ -16,7 +16,10 @@ const Tab = createBottomTabNavigator<TabParams>();
  * was never shown is rendered ahead, in idle time.
  */
 function WhileShown({ children }: { children: ReactNode }): ReactElement {
-  return <Activity mode={useIsFocused() ? 'visible' : 'hidden'}>{children}</Activity>;
+  const focused = useIsFocused();
+  // Putting the old tab to sleep can wait until the new one is painted.
+  const wasFocused = useDeferredValue(focused);
+  return <Activity mode={focused || wasFocused ? 'visible' : 'hidden'}>{children}</Activity>;
 }
 
 export function Tabs(): ReactElement {
@@ -25,7 +28,11 @@ export function Tabs(): ReactElement {
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} isRail={isRail} />}
       screenLayout={({ children }) => <WhileShown>{children}</WhileShown>}
-      screenOptions={{ headerShown: false, lazy: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
+      screenOptions={{
+        headerShown: false,
+        lazy: false,
+        tabBarPosition: isRail ? 'left' : 'bottom',
+      }}
     >
       <Tab.Screen name="Control" component={ControlScreen} />
       <Tab.Screen name="Groups" component={GroupsScreen} />

@@ -20,7 +20,7 @@ test('acceptance check 1: an attached board connects by itself at 115200', async
 
 test('acceptance check 2: denied permission offers Retry and disables Send', async () => {
   const app = await launchControl({ serial: 'virtual' });
-  const drivenHorns = app.page.getByTestId('driven-horns');
+  const drivenHorns = app.page.getByRole('img').getByTestId('driven-horns');
   await app.toggle('Channel 1 enabled').click();
   await app.toggle('Live').click();
 
