@@ -3,13 +3,13 @@ import mitt from 'mitt';
 import type { Cancel } from '../../ports/cancel';
 import type { Clock } from '../../ports/clock';
 import type { Store } from '../support/store';
-import { createDeferred, createThrottle } from '../support/throttle';
 import { createLineBuffer } from './lineBuffer';
 import { LineSplitter, ROW_BYTES } from './lineSplitter';
 import { LogLine } from './logLine';
 import type { LogDirection, TrafficLog } from './trafficLog';
 
-export const PUBLISH_INTERVAL_MS = 100;
+/** Faster than anyone reads, and slow enough to leave a phone most of its frames. */
+export const PUBLISH_INTERVAL_MS = 125;
 /** Lets the write that caused a line leave before any screen redraws. */
 export const PUBLISH_DELAY_MS = 10;
 /** An unfinished line this old, or this far up, goes on below the traffic that overtook it. */
@@ -36,10 +36,9 @@ export function createLog({ clock, store, maxLines }: LogOptions): Log {
   const buffer = createLineBuffer(maxLines);
   const events = mitt<{ error: string; received: Uint8Array }>();
   const linesAtom = atom<readonly LogLine[]>([]);
-  const publish = (): void => store.set(linesAtom, buffer.snapshot());
-  const publishPaced = createThrottle(clock, PUBLISH_INTERVAL_MS, publish);
-  const publishSoon = createDeferred(clock, PUBLISH_DELAY_MS, publishPaced.request);
   let isWatched = false;
+  let cancelPublish: Cancel | null = null;
+  let publishedAtMs = -Infinity;
   let lastId = 0;
   let lastAtMs: number | null = null;
   /** The time of the call under way: one read makes many lines, and a phone's clock is a native call. */
@@ -50,10 +49,17 @@ export function createLog({ clock, store, maxLines }: LogOptions): Log {
     setLines(buffer.snapshot());
     return () => {
       isWatched = false;
-      publishSoon.cancel();
-      publishPaced.cancel();
+      cancelPublish?.();
+      cancelPublish = null;
     };
   };
+
+  function publish(): void {
+    cancelPublish?.();
+    cancelPublish = null;
+    publishedAtMs = clock.nowMs();
+    store.set(linesAtom, buffer.snapshot());
+  }
 
   function add(dir: LogDirection, content: Uint8Array | string, peer: string | null): LogLine {
     const deltaMs = callAtMs - (lastAtMs ?? callAtMs);
@@ -65,7 +71,9 @@ export function createLog({ clock, store, maxLines }: LogOptions): Log {
 
   function beginCall(): void {
     callAtMs = clock.wallMs();
-    if (isWatched) publishSoon.request();
+    if (!isWatched || cancelPublish) return;
+    const dueMs = Math.max(clock.nowMs() + PUBLISH_DELAY_MS, publishedAtMs + PUBLISH_INTERVAL_MS);
+    cancelPublish = clock.at(dueMs, publish);
   }
 
   const incoming = new LineSplitter((content) => add('in', content, null));

@@ -13,6 +13,8 @@ export class LogLine {
 
   private content: Uint8Array | string;
   private unfinishedBytes = 0;
+  private decoded: string | null = null;
+  private colouredSpans: Span[] | null = null;
   private plainText: string | null = null;
   private foldedText: string | null = null;
 
@@ -37,7 +39,8 @@ export class LogLine {
   /** Escapes and control characters included. */
   private get source(): string {
     if (typeof this.content === 'string') return this.content;
-    return decodeText(this.content.subarray(0, this.content.length - this.unfinishedBytes));
+    const wholeLength = this.content.length - this.unfinishedBytes;
+    return (this.decoded ??= decodeText(this.content.subarray(0, wholeLength)));
   }
 
   get text(): string {
@@ -48,7 +51,8 @@ export class LogLine {
   get spans(): Span[] | null {
     if (!this.isFromDevice) return null;
     const { source, openingStyle } = this;
-    return openingStyle !== '' || source.includes('\x1b') ? toSpans(source, openingStyle) : null;
+    if (openingStyle === '' && !source.includes('\x1b')) return null;
+    return (this.colouredSpans ??= toSpans(source, openingStyle));
   }
 
   /** Only a device's escapes are obeyed. In anything else they are drawn. */
@@ -72,6 +76,6 @@ export class LogLine {
     grown.set(more, this.bytes.length);
     this.content = grown;
     this.unfinishedBytes = Math.min(unfinishedBytes, grown.length);
-    this.plainText = this.foldedText = null;
+    this.decoded = this.colouredSpans = this.plainText = this.foldedText = null;
   }
 }

@@ -1,4 +1,4 @@
-import { useAtom, useAtomValue, useStore } from 'jotai';
+import { useAtomValue, useStore } from 'jotai';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -8,7 +8,7 @@ import { Row, Text, TextField } from '../../ui';
 import { countOf } from '../wording';
 import { Chip } from './Chip';
 import { useLineAtoms } from './useLineAtoms';
-import { formatAtom, searchAtom } from './viewAtoms';
+import { directionsAtom, formatAtom, isSearchingAtom, queryAtom, searchAtom } from './viewAtoms';
 
 const DIRECTIONS: readonly LogDirection[] = ['out', 'in', 'udp-in', 'udp-out', 'error'];
 const INDEX_BATCH = { lines: 500, idleMs: 250 };
@@ -27,51 +27,59 @@ function useIndexing(): void {
 }
 
 export function SearchBar(): ReactElement | null {
-  return useAtomValue(searchAtom) && <OpenSearchBar />;
-}
-
-function OpenSearchBar(): ReactElement | null {
-  const [search, setSearch] = useAtom(searchAtom);
-  const { isHex } = useAtomValue(formatAtom);
-  useIndexing();
-  if (!search) return null;
-  const { query, directions } = search;
-
-  const toggle = (dir: LogDirection): void =>
-    setSearch({
-      query,
-      directions: DIRECTIONS.filter((other) => directions.includes(other) !== (other === dir)),
-    });
-
+  if (!useAtomValue(isSearchingAtom)) return null;
   return (
     <View style={styles.bar}>
       <Row>
-        <TextField
-          mono
-          hideLabel
-          label="Search the log"
-          placeholder={isHex ? 'Find bytes, such as 0D 0A' : 'Find text'}
-          // The error count opens it ready filtered, and a keyboard would hide the result.
-          autoFocus={directions.length === 0}
-          returnKeyType="search"
-          value={query}
-          onChangeText={(typed) => setSearch({ query: typed, directions })}
-          style={styles.field}
-        />
+        <QueryField />
         <MatchCount />
       </Row>
-      <Row gap="none" wrap role="group" aria-label="Directions">
-        {DIRECTIONS.map((dir) => (
-          <Chip
-            key={dir}
-            label={dir}
-            aria-label={`Show ${dir}`}
-            checked={directions.includes(dir)}
-            onPress={() => toggle(dir)}
-          />
-        ))}
-      </Row>
+      <Directions />
     </View>
+  );
+}
+
+function QueryField(): ReactElement {
+  const store = useStore();
+  const { isHex } = useAtomValue(formatAtom);
+  const directions = useAtomValue(directionsAtom);
+  useIndexing();
+  return (
+    <TextField
+      mono
+      hideLabel
+      label="Search the log"
+      placeholder={isHex ? 'Find bytes, such as 0D 0A' : 'Find text'}
+      // The error count opens it ready filtered, and a keyboard would hide the result.
+      autoFocus={directions.length === 0}
+      returnKeyType="search"
+      value={useAtomValue(queryAtom)}
+      onChangeText={(query) => store.set(searchAtom, { query, directions })}
+      style={styles.field}
+    />
+  );
+}
+
+function Directions(): ReactElement {
+  const store = useStore();
+  const directions = useAtomValue(directionsAtom);
+  const toggle = (dir: LogDirection): void =>
+    store.set(searchAtom, {
+      query: store.get(queryAtom),
+      directions: DIRECTIONS.filter((other) => directions.includes(other) !== (other === dir)),
+    });
+  return (
+    <Row gap="none" wrap role="group" aria-label="Directions">
+      {DIRECTIONS.map((dir) => (
+        <Chip
+          key={dir}
+          label={dir}
+          aria-label={`Show ${dir}`}
+          checked={directions.includes(dir)}
+          onPress={() => toggle(dir)}
+        />
+      ))}
+    </Row>
   );
 }
 

@@ -17,6 +17,7 @@ import {
   EMPTY_SEARCH,
   formatAtom,
   isPlotShownAtom,
+  isSearchingAtom,
   pausedLinesAtom,
   searchAtom,
 } from './viewAtoms';
@@ -25,7 +26,7 @@ export function Toolbar(): ReactElement {
   const { log, terminal } = useCore();
   const store = useStore();
   const { shownAtom } = useLineAtoms();
-  const [search, setSearch] = useAtom(searchAtom);
+  const isSearching = useAtomValue(isSearchingAtom);
   const [isPlotShown, setPlotShown] = useAtom(isPlotShownAtom);
   const [areToolsOpen, setToolsOpen] = useState(false);
 
@@ -48,8 +49,8 @@ export function Toolbar(): ReactElement {
       <IconButton
         icon={Search}
         label="Search"
-        selected={search !== null}
-        onPress={() => setSearch(search ? null : EMPTY_SEARCH)}
+        selected={isSearching}
+        onPress={() => store.set(searchAtom, isSearching ? null : EMPTY_SEARCH)}
       />
       <IconButton
         icon={ChartLine}

@@ -15,6 +15,11 @@ export const EMPTY_SEARCH: Search = { query: '', directions: [] };
 /** Null while the search bar is closed: no filter is ever in force unseen. */
 export const searchAtom = atom<Search | null>(null);
 
+// Narrower views of it, so that a keystroke redraws only the field and the rows.
+export const isSearchingAtom = atom((get) => get(searchAtom) !== null);
+export const queryAtom = atom((get) => get(searchAtom)?.query ?? '');
+export const directionsAtom = atom((get) => (get(searchAtom) ?? EMPTY_SEARCH).directions);
+
 export const isPlotShownAtom = atom(false);
 
 /** The lines that the view holds on to while it is paused. */

@@ -3,15 +3,18 @@ import type { Handle, HostFunctions } from '../../shared/hostProtocol';
 import type { NodeSerial } from '../serial/createNodeSerial';
 import type { NodeSerialListener } from '../serial/openLink';
 import { opened, type Page } from './page';
-import { createPump } from './pump';
+import { createPump, GAP_MS } from './pump';
 
 const BATCH_BYTES = 16 * 1024;
+/** Every message costs the page time. Replies keep the short gap; only a torrent of text waits longer. */
+const TORRENT = { batchBytes: 256, gapMs: 32 };
 /** Ten seconds at 921600 baud. Past it, reading pauses until the page has caught up. */
 const BACKLOG_BYTES = 1024 * 1024;
 
 function forwardToPage(page: Page, handle: Handle): NodeSerialListener {
   const backlog: Uint8Array[] = [];
   let backlogBytes = 0;
+  let lastBatchBytes = 0;
   let resumeReading: (() => void) | null = null;
 
   function sendBatch(): Promise<void> | null {
@@ -22,10 +25,13 @@ function forwardToPage(page: Page, handle: Handle): NodeSerialListener {
     if (count === 0) return null;
     const batch = Buffer.concat(backlog.splice(0, count));
     backlogBytes -= batch.length;
+    lastBatchBytes = batch.length;
     resumeReading?.();
     return page.linkData(handle, batch);
   }
-  const pump = createPump(sendBatch);
+  const pump = createPump(sendBatch, () =>
+    lastBatchBytes < TORRENT.batchBytes ? GAP_MS : TORRENT.gapMs,
+  );
 
   return {
     onData(bytes) {

@@ -1,18 +1,25 @@
-import { useLayoutEffect, useMemo, useRef, type KeyboardEvent, type ReactElement } from 'react';
+import {
+  memo,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  type KeyboardEvent,
+  type ReactElement,
+} from 'react';
 import { FlatList, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { PUBLISH_INTERVAL_MS } from '../../../core/log/createLog';
 import type { LogLine } from '../../../core/log/logLine';
 import { PlainView } from '../../../ui';
 import { LogRow, type RowLook } from './LogRow';
+import { paginate, type Size } from './paging';
 import { ROW_HEIGHT_DP } from './rowStyles';
 
-/** Rows beyond the top edge, so that there is always something to scroll up to. */
-const SPARE_ROWS = 4;
 const AT_END_DP = 8;
 
 interface LogListProps {
   lines: readonly LogLine[];
   look: RowLook;
-  heightDp: number;
+  size: Size;
   isPaused: boolean;
   /** A change in it sends the view back to its last line. */
   searchKey: unknown;
@@ -21,23 +28,33 @@ interface LogListProps {
 }
 
 /**
+ * Keyed by line, a trickle redraws only what is new. In a flood or a search every row is new each
+ * time, and keyed by place they are rewritten, which is cheaper than making them.
+ */
+function isTrickle(rows: readonly LogLine[]): boolean {
+  const [first, last] = [rows[0], rows.at(-1)];
+  if (!first || !last) return false;
+  return last.id - first.id < rows.length && last.atMs - first.atMs > PUBLISH_INTERVAL_MS;
+}
+
+/**
  * The list is upside down, so its end is offset 0 and following it takes no scrolling. Its items are
  * pages counted from the end, and only a paused view has more than one.
  */
-export function LogList(props: LogListProps): ReactElement {
-  const { lines, look, heightDp, isPaused, searchKey, onLeaveEnd, onReachEnd } = props;
+export const LogList = memo(function LogList(props: LogListProps) {
+  const { lines, look, size, isPaused, searchKey, onLeaveEnd, onReachEnd } = props;
   const list = useRef<FlatList<number>>(null);
   const offsetDp = useRef(0);
-  const pageRows = Math.ceil(heightDp / ROW_HEIGHT_DP) + SPARE_ROWS;
-  const pageCount = isPaused ? Math.ceil(lines.length / pageRows) : 1;
+  const { count, rowsOf } = paginate(lines, size, look.isHex);
+  const pageCount = isPaused ? count : 1;
   const pages = useMemo(() => Array.from({ length: pageCount }, (_, page) => page), [pageCount]);
 
   const scrollTo = (offset: number): void =>
     list.current?.scrollToOffset({ offset, animated: false });
 
   useLayoutEffect(() => {
+    if (offsetDp.current > 0) scrollTo(0);
     offsetDp.current = 0;
-    scrollTo(0);
   }, [searchKey]);
 
   useLayoutEffect(() => {
@@ -54,8 +71,8 @@ export function LogList(props: LogListProps): ReactElement {
   // A browser would scroll an upside-down list the wrong way.
   function onKeyDown(event: KeyboardEvent): void {
     const row = ROW_HEIGHT_DP;
-    const page = heightDp - row;
-    const all = lines.length * heightDp;
+    const page = size.height - row;
+    const all = lines.length * size.height;
     const stepsDp = { ArrowUp: row, ArrowDown: -row, PageUp: page, PageDown: -page };
     const stepDp = ({ ...stepsDp, Home: all, End: -all } as Record<string, number>)[event.key];
     if (stepDp === undefined) return;
@@ -64,16 +81,12 @@ export function LogList(props: LogListProps): ReactElement {
   }
 
   function renderPage({ item: page }: { item: number }): ReactElement {
-    const end = lines.length - page * pageRows;
-    const rows = lines.slice(Math.max(0, end - pageRows), end);
-    // Keys come round again, so a flood rewrites rows instead of making new ones. Through an
-    // unbroken run they follow the lines, so a trickle redraws only what is new.
-    const firstId = rows[0]?.id ?? 0;
-    const firstKey = rows.at(-1)?.id === firstId + rows.length - 1 ? firstId : 0;
+    const rows = rowsOf(page);
+    const keyOf = isTrickle(rows) ? (line: LogLine) => line.id : (_: LogLine, at: number) => at;
     return (
       <PlainView role="list">
         {rows.map((line, index) => (
-          <LogRow key={(firstKey + index) % pageRows} line={line} bytes={line.bytes} look={look} />
+          <LogRow key={keyOf(line, index)} line={line} bytes={line.bytes} look={look} />
         ))}
       </PlainView>
     );
@@ -100,6 +113,6 @@ export function LogList(props: LogListProps): ReactElement {
       contentContainerStyle={SHORT_LOG_AT_TOP}
     />
   );
-}
+});
 
 const SHORT_LOG_AT_TOP = { flexGrow: 1, justifyContent: 'flex-end', paddingVertical: 4 } as const;

@@ -4,8 +4,8 @@ import { formatStamp, showsAsHex, type LineFormat } from '../../../core/log/form
 import { formatHex } from '../../../core/log/hex';
 import { highlight } from '../../../core/log/highlight';
 import type { LogLine } from '../../../core/log/logLine';
-import { PlainText } from '../../../ui';
 import type { RowStyles } from './rowStyles';
+import { RowText, SpanText } from './rowText';
 
 /** The same for every row. */
 export interface RowLook extends LineFormat {
@@ -29,16 +29,15 @@ function spansOf(line: LogLine, isHex: boolean): Span[] {
 export const LogRow = memo(function LogRow({ line, look }: LogRowProps) {
   const { styles, stamps, isHex, query } = look;
   return (
-    <PlainText role="listitem" style={line.dir === 'error' ? styles.errorRow : styles.row}>
-      <PlainText style={styles.aside}>{formatStamp(line, stamps)}</PlainText>{' '}
-      <PlainText style={styles.tags[line.dir]}>{line.dir}</PlainText>
-      {line.dir === 'in' ? '  ' : ' '}
-      {line.peer !== null && <PlainText style={styles.aside}>{`${line.peer} `}</PlainText>}
+    <RowText style={line.dir === 'error' ? styles.errorRow : styles.row}>
+      <SpanText style={styles.aside}>{`${formatStamp(line, stamps)} `}</SpanText>
+      <SpanText style={styles.tags[line.dir]}>{`${line.dir.padEnd(3)} `}</SpanText>
+      {line.peer !== null && <SpanText style={styles.aside}>{`${line.peer} `}</SpanText>}
       {highlight(spansOf(line, isHex), query).map((span, index) => (
-        <PlainText key={index} style={styles.ofSpan(span)}>
+        <SpanText key={index} style={styles.ofSpan(span)}>
           {span.text}
-        </PlainText>
+        </SpanText>
       ))}
-    </PlainText>
+    </RowText>
   );
 });

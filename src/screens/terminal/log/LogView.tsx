@@ -2,22 +2,24 @@ import { useAtom, useAtomValue, useStore } from 'jotai';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import SearchX from 'lucide-react-native/icons/search-x';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
-import { useMemo, useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { formatHex, parseHex } from '../../../core/log/hex';
+import type { LogLine } from '../../../core/log/logLine';
 import { Button, EmptyState, useTheme } from '../../../ui';
 import { useCore } from '../../useCore';
 import { useLineAtoms } from '../useLineAtoms';
-import { formatAtom, pausedLinesAtom, searchAtom } from '../viewAtoms';
+import { formatAtom, pausedLinesAtom, queryAtom, searchAtom, type Search } from '../viewAtoms';
 import { LogList } from './LogList';
 import type { RowLook } from './LogRow';
+import type { Size } from './paging';
 import { createRowStyles } from './rowStyles';
 
 function useRowLook(): RowLook {
   const theme = useTheme();
   const format = useAtomValue(formatAtom);
-  const query = useAtomValue(searchAtom)?.query ?? '';
+  const query = useAtomValue(queryAtom);
   const rowStyles = useMemo(() => createRowStyles(theme), [theme]);
   return useMemo(() => {
     const hex = format.isHex ? parseHex(query) : null;
@@ -26,26 +28,38 @@ function useRowLook(): RowLook {
 }
 
 export function LogView(): ReactElement {
-  const [heightDp, setHeightDp] = useState(0);
+  const [size, setSize] = useState<Size | null>(null);
+  // A hidden tab measures nothing.
+  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    if (layout.width > 0) setSize(layout);
+  };
   return (
-    <View
-      style={styles.log}
-      onLayout={({ nativeEvent }) => setHeightDp((old) => nativeEvent.layout.height || old)}
-    >
-      <Lines heightDp={heightDp} />
+    <View style={styles.log} onLayout={measure}>
+      {size && <Lines size={size} />}
     </View>
   );
 }
 
-function Lines({ heightDp }: { heightDp: number }): ReactElement {
+/** New traffic is drawn a slice at a time, between frames. What the user asks for is drawn at once. */
+function useDrawnLines(search: Search | null, isPaused: boolean): readonly LogLine[] {
+  const lines = useAtomValue(useLineAtoms().shownAtom);
+  const latest = useMemo(() => ({ lines, search, isPaused }), [lines, search, isPaused]);
+  const deferred = useDeferredValue(latest);
+  return deferred.search === search && deferred.isPaused === isPaused ? deferred.lines : lines;
+}
+
+function Lines({ size }: { size: Size }): ReactElement {
   const { log } = useCore();
   const store = useStore();
-  const { shownAtom } = useLineAtoms();
-  const lines = useAtomValue(shownAtom);
   const search = useAtomValue(searchAtom);
   const look = useRowLook();
   const [pausedLines, setPausedLines] = useAtom(pausedLinesAtom);
-  const resume = (): void => setPausedLines(null);
+  const lines = useDrawnLines(search, pausedLines !== null);
+  const resume = useCallback(() => setPausedLines(null), [setPausedLines]);
+  const pause = useCallback(
+    () => setPausedLines((held) => held ?? store.get(log.linesAtom)),
+    [setPausedLines, store, log],
+  );
 
   return (
     <>
@@ -53,10 +67,10 @@ function Lines({ heightDp }: { heightDp: number }): ReactElement {
         <Nothing isSearch={Boolean(search?.query || search?.directions.length)} />
       ) : (
         <LogList
-          {...{ lines, look, heightDp }}
+          {...{ lines, look, size }}
           isPaused={pausedLines !== null}
           searchKey={search}
-          onLeaveEnd={() => setPausedLines((held) => held ?? store.get(log.linesAtom))}
+          onLeaveEnd={pause}
           onReachEnd={resume}
         />
       )}

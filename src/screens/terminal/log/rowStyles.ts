@@ -1,6 +1,4 @@
-// React Native's own StyleSheet: a flood redraws every row several times a second, and these
-// styles cost nothing to apply once they are made.
-import { StyleSheet, type TextStyle } from 'react-native';
+import type { TextStyle } from 'react-native';
 import type { MarkedSpan } from '../../../core/log/highlight';
 import type { LogDirection } from '../../../core/log/trafficLog';
 import type { Theme } from '../../../ui';
@@ -10,6 +8,7 @@ export const ROW_HEIGHT_DP = 19;
 /** A device can name sixteen million colours. */
 const MAX_SPAN_STYLES = 256;
 
+/** Made once for a theme, so that a redrawn row finds its styles unchanged. */
 export interface RowStyles {
   row: TextStyle;
   errorRow: TextStyle;
@@ -18,18 +17,17 @@ export interface RowStyles {
   ofSpan(span: MarkedSpan): TextStyle | undefined;
 }
 
-const compile = (style: TextStyle): TextStyle => StyleSheet.create({ style }).style;
-
 export function createRowStyles({ colors, fonts, space }: Theme): RowStyles {
   const row: TextStyle = {
-    paddingHorizontal: space.md,
+    paddingLeft: space.md,
+    paddingRight: space.md,
     color: colors.ink,
     fontFamily: fonts.mono,
     fontSize: 13,
     lineHeight: ROW_HEIGHT_DP,
   };
-  const tag = (color: string): TextStyle => compile({ color, fontWeight: '700' });
-  const match = compile({ color: colors.onPad, backgroundColor: colors.pad });
+  const tag = (color: string): TextStyle => ({ color, fontWeight: '700' });
+  const match = { color: colors.onPad, backgroundColor: colors.pad };
   const spanStyles = new Map<string, TextStyle>();
 
   function styleOf({ color, background, bold, italic, underline }: MarkedSpan): TextStyle {
@@ -43,9 +41,9 @@ export function createRowStyles({ colors, fonts, space }: Theme): RowStyles {
   }
 
   return {
-    row: compile(row),
-    errorRow: compile({ ...row, color: colors.danger, backgroundColor: colors.dangerWash }),
-    aside: compile({ color: colors.muted, fontSize: 11 }),
+    row: row,
+    errorRow: { ...row, color: colors.danger, backgroundColor: colors.dangerWash },
+    aside: { color: colors.muted, fontSize: 11 },
     tags: {
       out: tag(colors.warning),
       in: tag(colors.trace),
@@ -59,7 +57,7 @@ export function createRowStyles({ colors, fonts, space }: Theme): RowStyles {
       if (!(color || background || bold || italic || underline)) return undefined;
       const key = `${color} ${background} ${bold} ${italic} ${underline}`;
       if (!spanStyles.has(key) && spanStyles.size < MAX_SPAN_STYLES) {
-        spanStyles.set(key, compile(styleOf(span)));
+        spanStyles.set(key, styleOf(span));
       }
       return spanStyles.get(key) ?? styleOf(span);
     },
