@@ -1,6 +1,6 @@
 export const SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP', 'SIGQUIT'] as const;
-/** A wedged driver can hold a close for half a minute. */
-const GRACE_MS = 3000;
+/** Enough for a long line and the stop at 300 baud. A wedged driver would hold on for 30 s. */
+const GRACE_MS = 12_000;
 
 /** Runs `shutDown` once and exits, on a signal or a crash. A second Ctrl-C cannot cut it short. */
 export function onShutdown(shutDown: () => Promise<void>): void {

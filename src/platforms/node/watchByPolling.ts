@@ -12,7 +12,8 @@ export function watchByPolling(intervalMs: number, read: () => Promise<unknown>)
   let lastAnswer: string | null = null;
 
   async function poll(): Promise<void> {
-    const answer = JSON.stringify(await read());
+    // A failure counts as an answer: listeners who ask again will meet it, and report it.
+    const answer = JSON.stringify(await read().catch(String));
     const hasChanged = answer !== lastAnswer;
     lastAnswer = answer;
     pollLater();

@@ -52,9 +52,10 @@ export function createNodeSerial(namedPath?: string | null): NodeSerial {
 
   async function list(): Promise<SerialDevice[]> {
     // In turn, or a slow look could bring back a device that a quick one saw leave.
-    await (refreshed = refreshed.then(async () => {
+    const refresh = async (): Promise<void> => {
       plugs = (await findPorts()).map(plugFor);
-    }));
+    };
+    await (refreshed = refreshed.then(refresh, refresh));
     return plugs.filter((plug) => plug.hiddenUntilMs === null).map(describe);
   }
 

@@ -26,4 +26,11 @@ it('offers USB ports, prefers a CH34x, and asks udev only when /dev changes', as
   expect(list).toHaveBeenCalledTimes(1);
 });
 
+it('recovers from a failed look', async () => {
+  jest.spyOn(files, 'readdir').mockRejectedValueOnce(new Error('EMFILE')).mockResolvedValue([]);
+  const serial = createNodeSerial();
+  await expect(serial.list()).rejects.toThrow('EMFILE');
+  expect(await serial.list()).toEqual([]);
+});
+
 afterEach(() => jest.restoreAllMocks());
