@@ -1,6 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import type { ImportPreview, SequencePreview } from '../../core/files/createFiles';
 import { Button, Checkbox, Column, Divider, report, Row, Section, Text } from '../../ui';
+import { formatTime } from '../sequences/sequenceWords';
 import { useCore } from '../useCore';
 import { countOf, formatChannels } from '../wording';
 
@@ -81,8 +82,7 @@ function SequenceRow({
     <Column padded gap="xs">
       <Text variant="strong">{name}</Text>
       <Text variant="note" mono>
-        {countOf(stepCount, 'step')} · {(durationMs / 1000).toFixed(1)} s ·{' '}
-        {formatChannels(channels)}
+        {countOf(stepCount, 'step')} · {formatTime(durationMs)} · {formatChannels(channels)}
       </Text>
       {fault ? (
         <Text variant="note" color="warning">

@@ -40,7 +40,7 @@ export function describeSetupChange(before: Setup, after: Setup): string[] {
   const { board, baud } = after.settings;
   const sentences = {
     settings: `Replaces the settings: board profile ${BOARD_PROFILES[board].label}, ${baud} baud.`,
-    remote: `Replaces the remote settings: port ${after.remote.port}, approved senders ${after.remote.approvedHosts.length}. The UDP switch stays as it is.`,
+    remote: `Replaces the remote settings: port ${after.remote.port}, and the approved senders. The UDP switch stays as it is.`,
     control: "Replaces the Control screen's sliders and switches.",
   };
   return [

@@ -234,6 +234,8 @@ describe('any file', () => {
     ['size', () => Buffer.alloc(MAX_FILE_BYTES + 1), 'the file is larger than 50 MB'],
     ['steps', () => '#1P900T1\n'.repeat(MAX_STEPS + 1), 'at most 200000 steps'],
     ['sequences', () => '; Sequence: A\n#1P900T1\n'.repeat(1001), 'at most 1000 sequences'],
+    ['tags', () => '<a/>'.repeat(2_000_001), 'more than 2000000 tags or objects'],
+    ['objects', () => '['.repeat(2_000_001), 'more than 2000000 tags or objects'],
     ['nesting', () => '<a>'.repeat(100_000), 'nested too deeply'],
   ])('is refused past the limit of %s', (_, make, reason) => {
     expect(read(make()).reason).toContain(reason);

@@ -1,7 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { quote, trimLine } from '../../commands/parseCommand';
 import { messageOf, refuse, type Result } from '../../support/result';
-import { findSizeFault } from '../limits';
+import { findNodeCountFault, findSizeFault } from '../limits';
 import { oneLine } from '../oneLine';
 import { RIG_FORMAT } from '../rigFile';
 import type { FileContents, ReadOptions, UnitQuestion } from './contents';
@@ -37,8 +37,8 @@ function readJson(text: string, options: ReadOptions): Reading {
 
 function readText(text: string, options: ReadOptions): Reading {
   const trimmed = trimLine(text);
-  if (trimmed.startsWith('<')) return readXml(trimmed, options);
-  if (/^[{[]/.test(trimmed)) return readJson(trimmed, options);
+  if (trimmed.startsWith('<')) return findNodeCountFault(text, /</) ?? readXml(trimmed, options);
+  if (/^[{[]/.test(trimmed)) return findNodeCountFault(text, /[{[]/) ?? readJson(trimmed, options);
   return readLines(text, options);
 }
 
