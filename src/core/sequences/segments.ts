@@ -69,24 +69,3 @@ export function cutStep(
     };
   });
 }
-
-/** A line and the time until the next. A step that only waits gives one with no targets. */
-export interface PlannedLine extends Segment {
-  stepIndex: number;
-}
-
-/** Every line of one pass, holds included in `lastsMs`. */
-export function* planSegments(
-  steps: readonly Step[],
-  limits: SegmentLimits,
-  startPose: Pose = {},
-): Generator<PlannedLine> {
-  const pose = { ...startPose };
-  for (const [stepIndex, step] of steps.entries()) {
-    const segments = cutStep(step, pose, limits);
-    const last = segments.pop() ?? { targets: [], timeMs: 0, lastsMs: step.moveMs };
-    for (const segment of segments) yield { ...segment, stepIndex };
-    yield { ...last, lastsMs: last.lastsMs + step.holdMs, stepIndex };
-    Object.assign(pose, step.pose);
-  }
-}
