@@ -1,5 +1,11 @@
 import type { Clock } from '../../src/ports/clock';
-import type { LineSettings, Serial, SerialDevice, SerialListener } from '../../src/ports/serial';
+import type {
+  LineSettings,
+  Serial,
+  SerialDevice,
+  SerialListener,
+  Signals,
+} from '../../src/ports/serial';
 
 export interface Write {
   text: string;
@@ -32,6 +38,7 @@ export function createSimulatedSerial(clock: Clock, startDevices = [CH340]) {
   const line = {
     writes,
     opens: [] as LineSettings[],
+    signals: [] as (Signals & { atMs: number })[],
     grantsPermission: true,
     permissionRequests: 0,
     openError: null as string | null,
@@ -83,7 +90,7 @@ export function createSimulatedSerial(clock: Clock, startDevices = [CH340]) {
       listener = opened;
       return {
         configure,
-        setSignals: async () => {},
+        setSignals: async (levels) => void line.signals.push({ ...levels, atMs: clock.nowMs() }),
         close: async () => void (listener === opened && (listener = null)),
         async write(bytes) {
           if (listener !== opened) throw new Error('closed');

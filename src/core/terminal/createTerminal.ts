@@ -49,6 +49,8 @@ export interface Terminal {
   sendKey(key: (typeof CONTROL_KEYS)[number]): Result;
   /** In raw mode, what is wrong with a line that reads as a move. It blocks nothing. */
   hintFor(text: string): string | null;
+  /** Whether this line would start a program stored in the board, which escapes the limits. */
+  startsProgram(text: string): boolean;
   /** Resolves to how many lines fitted on the clipboard. */
   copy(lines: readonly LogLine[], format: LineFormat): Promise<Result<number>>;
   saved: SavedCommands;
@@ -115,6 +117,12 @@ export function createTerminal(
 
     sendKey: ({ byte }) => motion.raw(Uint8Array.of(byte)),
     hintFor: (text) => (store.get(modeAtom) === 'raw' ? findRawFault(text, channels.rig()) : null),
+    startsProgram(text) {
+      const command = parseCommand(text, channels.rig().profile);
+      return (
+        command.ok && command.value.kind === 'groups' && stored.settings.get().groupRun !== 'pose'
+      );
+    },
     copy: (lines, format) => copyLines(clipboard, lines, format),
     saved: createSavedCommands(stored.savedCommands, clock),
     signals: createSignals(context),

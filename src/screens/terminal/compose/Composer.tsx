@@ -51,9 +51,18 @@ export function Composer(): ReactElement {
       )}
       <QuickRow onSend={send} />
       <InputLine onSend={send} onEdit={dismiss} />
-      {mode !== 'servo' && <RawNote />}
+      {mode === 'servo' ? <ProgramNote /> : <RawNote />}
       {!isKeyboardOpen && <SendOptions />}
     </View>
+  );
+}
+
+function ProgramNote(): ReactElement | null {
+  if (!useCore().terminal.startsProgram(useAtomValue(draftAtom))) return null;
+  return (
+    <Text variant="note">
+      This starts a program stored in the board, which escapes channel limits.
+    </Text>
   );
 }
 

@@ -1,3 +1,4 @@
+import { PixelRatio } from 'react-native';
 import { showsAsHex } from '../../../core/log/formatLine';
 import type { LogLine } from '../../../core/log/logLine';
 import { ROW_HEIGHT_DP } from './rowStyles';
@@ -13,7 +14,7 @@ export interface Size {
   height: number;
 }
 
-/** The log cut into pages from its end. The last page holds only the rows that fill the view. */
+/** The log cut into pages from its end. The newest holds only the rows that fill the view. */
 export interface Paging {
   count: number;
   /** Page 0 is the newest. */
@@ -21,7 +22,8 @@ export interface Paging {
 }
 
 export function paginate(lines: readonly LogLine[], size: Size, isHex: boolean): Paging {
-  const pageRows = Math.ceil(size.height / ROW_HEIGHT_DP) + SPARE_LINES;
+  const rowDp = ROW_HEIGHT_DP * PixelRatio.getFontScale();
+  const pageRows = Math.ceil(size.height / rowDp) + SPARE_LINES;
   const columns = size.width / LEAST_CHARACTER_DP;
   let tailStart = lines.length;
   for (let filled = 0; filled < pageRows && tailStart > 0;) {
