@@ -1,4 +1,5 @@
 import { defaultChannelSetup, type ChannelSetup } from '../../src/core/model/channelSetup';
+import type { Step } from '../../src/core/model/sequence';
 import { controlScreen } from './controlScreen';
 import { launchApp, waitFor, type LaunchOptions } from './launchApp';
 import { seedDataFolder } from './seedDataFolder';
@@ -10,11 +11,13 @@ export interface Options extends LaunchOptions {
   channels?: Record<number, Partial<ChannelSetup>>;
   /** Stored beforehand, by slot. */
   groups?: Record<number, object>;
+  /** Stored beforehand: steps, by name. */
+  sequences?: Record<string, Step[]>;
 }
 
 /** The app on its Control screen, with the helpers of both. */
 export async function launchControl(start: Options = {}) {
-  const { preferences = {}, channels = {}, groups = {}, ...options } = start;
+  const { preferences = {}, channels = {}, groups = {}, sequences = {}, ...options } = start;
   const setups = Object.entries(channels).map(([channel, setup]) => [
     channel,
     { ...defaultChannelSetup(Number(channel)), ...setup },
@@ -22,6 +25,12 @@ export async function launchControl(start: Options = {}) {
   const dataFolder = await seedDataFolder({
     preferences,
     groups,
+    sequences: Object.fromEntries(
+      Object.entries(sequences).map(([name, steps], index) => [
+        `s${index}`,
+        { id: `s${index}`, name, steps, createdAt: index },
+      ]),
+    ),
     channels: Object.fromEntries(setups),
   });
   const app = await launchApp({ dataFolder, ...options });

@@ -1,0 +1,136 @@
+import { capturePickAndPlace, setUpArm } from '../support/arm';
+import { waitFor } from '../support/launchApp';
+import { launchRobot, lineOf } from '../support/launchRobot';
+import { waitUntilListening } from '../support/remoteTab';
+import { waitUntilStored } from '../support/screenActions';
+
+const WHOLE_JOB_MS = 240_000;
+
+test(
+  'a six-servo pick-and-place, from an empty database to the board, and after a restart',
+  async () => {
+    const app = await launchRobot();
+    await setUpArm(app);
+    await app.press('Home all');
+    await app.takeLines(...[1, 2, 3, 4, 5, 6].map((channel) => `#${channel}P1500T500`));
+
+    await app.newSequence('Pick and place');
+    await app.toggle('Live').click();
+    await app.see('Captures channels 1-6');
+    await capturePickAndPlace(app);
+    await app.skipTo('#4P1500T500');
+    await app.expectAccessible();
+
+    await app.tab('Steps (8)');
+    await app.editStep(3, { 'Step name': 'Grip', 'Move time, ms': 200, 'Then hold, ms': 300 });
+    await app.editStep(5, { 'Step name': 'Swing', 'Move time, ms': 400 }, 'Ease both');
+    await app.expectAccessible();
+
+    // Going to a step, and teaching it again.
+    await app.select(6);
+    await app.press('Go to');
+    await app.takeLines(lineOf([1950, 1850, 1200, 1700, 1900, 1800], 1000));
+    await app.tab('Pose');
+    await app.press('Channel 2 nudge and set-up', 'Channel 2 up 10 µs');
+    await app.takeLines('#2P1860T500');
+    await app.press('Update 6');
+    await app.tab('Steps (8)');
+
+    const job = [
+      lineOf([1100, 1500, 1500, 1500, 1500, 1250], 500),
+      lineOf([1100, 1900, 1150, 1750, 1500, 1250], 500),
+      lineOf([1100, 1900, 1150, 1750, 1500, 1800], 200),
+      lineOf([1100, 1500, 1500, 1500, 1500, 1800], 500),
+      // The swing starts and ends gently.
+      lineOf([1233, 1500, 1500, 1500, 1563, 1800], 100),
+      lineOf([1525, 1500, 1500, 1500, 1700, 1800], 100),
+      lineOf([1817, 1500, 1500, 1500, 1838, 1800], 100),
+      lineOf([1950, 1500, 1500, 1500, 1900, 1800], 100),
+      lineOf([1950, 1860, 1200, 1700, 1900, 1800], 500),
+      lineOf([1950, 1850, 1200, 1700, 1900, 1250], 500),
+      lineOf([1950, 1500, 1500, 1500, 1900, 1250], 500),
+    ];
+    await app.press('Play');
+    await app.takeLines(...job);
+
+    await waitUntilStored(app, 'sequences', '1860');
+    await app.restart();
+    await app.takeLines('#STOP');
+    await app.tab('Groups');
+    await app.see('8 steps · 3.9 s · channels 1-6');
+    await app.press('Play Pick and place');
+    await app.takeLines(...job);
+  },
+  WHOLE_JOB_MS,
+);
+
+test(
+  'a tripod gait on twelve servos, looped, beside a head, and started over UDP',
+  async () => {
+    const [LOW, HIGH, AHEAD, BEHIND] = [1500, 1800, 1700, 1300];
+    /** Odd channels are hips and even ones knees. Every other leg belongs to the same tripod. */
+    const legs = (first: number[], second: number[]) =>
+      [1, 2, 3].flatMap(() => [...first, ...second]);
+    const gait = [
+      legs([BEHIND, HIGH], [AHEAD, LOW]),
+      legs([AHEAD, LOW], [BEHIND, LOW]),
+      legs([AHEAD, LOW], [BEHIND, HIGH]),
+      legs([BEHIND, LOW], [AHEAD, LOW]),
+    ];
+    const stride = gait.map((pulses) => lineOf(pulses, 200));
+
+    const app = await launchRobot();
+    await app.newSequence('Walk');
+    for (let channel = 1; channel <= 12; channel++) {
+      await app.toggle(`Channel ${channel} enabled`).click();
+    }
+    for (const [index, pulses] of gait.entries()) {
+      const changed = pulses
+        .map((pulseUs, at) => [at + 1, pulseUs])
+        .filter(([channel, pulseUs]) => pulseUs !== (gait[index - 1]?.[channel - 1] ?? 1500));
+      await app.pose(Object.fromEntries(changed));
+      await app.press(`Capture step ${index + 1}`);
+    }
+    for (let channel = 1; channel <= 13; channel++) {
+      await app.toggle(`Channel ${channel} enabled`).click();
+    }
+    await app.tab('Steps (4)');
+    await app.press('Edit');
+    await app.fill({ 'Move time, ms': 200 });
+    await app.role('checkbox', 'Give every step these times and this easing').click();
+    await app.press('Save');
+
+    for (const [index, line] of stride.slice(0, 2).entries()) {
+      await app.press('Step once');
+      await app.see(`Paused at step ${index + 1}`);
+      await app.takeLines(line);
+    }
+    await app.press('End', 'Back');
+
+    await app.newSequence('Look');
+    await app.pose({ 13: 2000 });
+    await app.press('Capture step 1', 'Back', /^Walk/, 'Loop', 'Play');
+    await app.see(/pass ([3-9]|\d\d+)/);
+    await app.expectAccessible();
+    await app.press('Back', 'Play Look');
+    await app.board.waitForText('#13P2000T500\r\n');
+    const walked = app.board.lines().length;
+    await waitFor(() => expect(app.board.lines().length).toBeGreaterThan(walked + 4));
+    await app.press('Stop');
+    await waitFor(() => expect(app.board.lines().at(-1)).toBe('#STOP'));
+    await app.button('Play Walk').waitFor();
+    const strides = app.board
+      .lines()
+      .slice(0, -1)
+      .filter((line) => !line.startsWith('#13P'));
+    expect(strides).toEqual(strides.map((_, index) => stride[index % 4]));
+    app.board.clear();
+
+    await app.tab('Remote');
+    await app.toggle('UDP server').click();
+    await waitUntilListening(app);
+    await (await app.createPeer()).send('PLAY walk 2');
+    await app.takeLines(...stride, ...stride);
+  },
+  WHOLE_JOB_MS,
+);
