@@ -27,6 +27,7 @@ const REACT_NATIVE_MODULES = [
   '@react-navigation',
   '@sayem314',
   '@shopify/flash-list',
+  'lucide-react-native',
   'standard-navigation',
 ];
 

@@ -1,3 +1,5 @@
+// Metro loads named imports only on first use, and the themes must come before any style.
+import '../ui/theme/configure';
 import { createStore } from 'jotai/vanilla';
 import { createElement, type ReactElement } from 'react';
 import { createCore } from '../core/createCore';
