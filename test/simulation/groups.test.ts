@@ -32,17 +32,20 @@ test.each([
   expect(network.takeAnswers()).toEqual(lines.length > 0 ? [] : ['ERR group 2 is empty']);
 });
 
-test('groups that share a channel send nothing', async () => {
-  const { core, clock, line, saveGroup } = await startSimulatedApp();
-  saveGroup(1, { 1: 600, 2: 900 });
-  saveGroup(3, { 2: 1000 });
-  expect(core.groups.run({ groups: [1, 3], count: null })).toEqual({
-    ok: false,
-    reason: 'Channel 2 is in two groups',
-  });
-  await clock.advance(1000);
-  expect(line.lines()).toEqual([]);
-});
+test.each(['both', 'pose', 'board'])(
+  'groups that share a channel send nothing under "%s"',
+  async (groupRun) => {
+    const { core, clock, line, saveGroup } = await startSimulatedApp({ groupRun });
+    saveGroup(1, { 1: 600, 2: 900 });
+    saveGroup(3, { 2: 1000 });
+    expect(core.groups.run({ groups: [1, 3], count: null })).toEqual({
+      ok: false,
+      reason: 'Channel 2 is in two groups',
+    });
+    await clock.advance(1000);
+    expect(line.lines()).toEqual([]);
+  },
+);
 
 test('a new command ends the repeat on its channel and no other', async () => {
   const { clock, line, network, saveGroup } = await startSimulatedApp({ groupRun: 'pose' });

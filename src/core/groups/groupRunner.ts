@@ -73,9 +73,9 @@ export function createGroupRunner(context: Context): GroupRunner {
 
       const program = formatProgram(run, channels.rig().profile);
       if (!program.ok) return program;
-      if (mode === 'both' && run.groups.every(groupIn)) {
-        const played = playPose(run);
-        if (!played.ok) return played;
+      if (run.groups.every(groupIn)) {
+        const allowed = mode === 'both' ? playPose(run) : poseOf(run.groups);
+        if (!allowed.ok) return allowed;
       }
       return motion.program(program.value, ending);
     },

@@ -59,6 +59,6 @@ export function cutMove(
 /** Lengthens a move to its speed caps, then cuts it. */
 export function fitMove(rig: Rig, positions: Positions, move: Move, atMs: number): FittedMove {
   const timeMs = Math.max(move.timeMs ?? 0, cappedTimeMs(rig, positions, move.targets, atMs));
-  if (timeMs === (move.timeMs ?? 0)) return { now: move, restMs: 0 };
+  if (move.timeMs === null && timeMs === 0) return { now: move, restMs: 0 };
   return cutMove(rig, positions, { targets: move.targets, timeMs }, atMs);
 }
