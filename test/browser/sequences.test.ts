@@ -169,8 +169,14 @@ describe('at scale', () => {
     const number = parseInt(await selected.innerText());
     expect(Math.abs(number - 7500)).toBeLessThan(60);
     expect(await app.steps.count()).toBeLessThan(60);
-    await app.press('More', `Play from step ${number}`);
-    const pulseUs = Math.round(1500 + 450 * Math.sin((number - 1) / 9));
+
+    // Zoomed in, the same plot spans the 60 steps around that one.
+    await app.press('Zoom in');
+    await plot.click({ position: { x: 1, y: 10 } });
+    const first = number - ((number - 1) % 60);
+    await waitFor(async () => expect(parseInt(await selected.innerText())).toBe(first));
+    await app.press('More', `Play from step ${first}`);
+    const pulseUs = Math.round(1500 + 450 * Math.sin((first - 1) / 9));
     await waitFor(() => expect(app.board.text()).toMatch(new RegExp(`^#1P${pulseUs}#2P`)));
   });
 

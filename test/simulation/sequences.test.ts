@@ -68,6 +68,18 @@ test('steps that the wire cannot carry are slowed, never skipped or piled up', a
   expect(line.lines()).toHaveLength(200);
 });
 
+test('a driver that stalls for a few steps does not delay the end', async () => {
+  const { core, clock, line, addSequence } = await startSimulatedApp();
+  const steps = Array.from({ length: 100 }, (_, index) => step({ 1: 1000 + index }, 10));
+  line.stallMs = 80;
+  core.player.play(addSequence('fast', steps));
+  await clock.advance(1);
+  line.stallMs = 0;
+  await clock.advance(2000);
+  expect(line.writes).toHaveLength(100);
+  expect([line.writes[1].atMs, line.writes[99].atMs]).toEqual([80, 990]);
+});
+
 test('pause, single-step and resume', async () => {
   const { core, clock, line, read, addSequence } = await startSimulatedApp();
   const id = addSequence(
@@ -182,5 +194,20 @@ test('a recording keeps the path, so an overlapped slow move stays slow', async 
     step({ 1: 1200, 2: 1200 }, 100),
     step({ 1: 2000 }, 800, { holdMs: 500 }),
     step({ 2: 1000 }, 100),
+  ]);
+});
+
+test('a run that is cut short says why, unless Stop did it', async () => {
+  const { core, line, network, read, addSequence } = await startSimulatedApp();
+  const id = addSequence('pick', PICK);
+  const faults = [() => network.send('#2P700T100'), core.stop, line.unplug].map((interrupt) => {
+    core.player.play(id);
+    interrupt();
+    return read(core.player.faultsAtom)[id];
+  });
+  expect(faults).toEqual([
+    'step 1: another command took a channel',
+    undefined,
+    'step 1: the device was lost',
   ]);
 });

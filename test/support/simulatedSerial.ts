@@ -42,6 +42,8 @@ export function createSimulatedSerial(clock: Clock, startDevices = [CH340]) {
     grantsPermission: true,
     permissionRequests: 0,
     openError: null as string | null,
+    /** The driver holds each write this long before it says that it has it. */
+    stallMs: 0,
 
     /** Everything written, without line endings. */
     lines: () => writes.map(({ text }) => text.replace(/\r\n$/, '')),
@@ -103,7 +105,9 @@ export function createSimulatedSerial(clock: Clock, startDevices = [CH340]) {
           const landsAtMs = startMs + text.length * byteMs;
           writes.push({ text, atMs: clock.nowMs(), landsAtMs, cut: fault !== null });
           writing = true;
-          await Promise.resolve();
+          await (line.stallMs > 0
+            ? new Promise<void>((resolve) => clock.at(clock.nowMs() + line.stallMs, resolve))
+            : Promise.resolve());
           writing = false;
           if (fault) throw new Error('timed out');
         },

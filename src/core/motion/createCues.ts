@@ -40,11 +40,12 @@ export function createCues(clock: Clock, store: Store, motion: Motion): Cues {
       else if (runs.has(token)) wait(deadlineMs + delayMs);
     }
 
-    function wait(deadlineMs: number): void {
-      cancelTimer = clock.at(deadlineMs, () => {
+    function wait(deadlineMs: number, wakeMs = deadlineMs): void {
+      cancelTimer = clock.at(wakeMs, () => {
         const nowMs = clock.nowMs();
         // Cues are never thinned, so a wire that cannot keep up slows them down.
-        if (motion.queuedCues(mask) >= MAX_QUEUED_CUES) wait(nowMs + RECHECK_MS);
+        // The deadline stands meanwhile, or each short stall would add up.
+        if (motion.queuedCues(mask) >= MAX_QUEUED_CUES) wait(deadlineMs, nowMs + RECHECK_MS);
         else play(nowMs - deadlineMs > MAX_LATE_MS ? nowMs : deadlineMs);
       });
     }

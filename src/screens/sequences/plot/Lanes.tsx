@@ -9,30 +9,42 @@ import { useTheme } from '../../../ui';
 const LEAST_SPAN_US = 200;
 const LEAST_RULED_STEP_DP = 8;
 
+const tenths = (dp: number): number => Math.round(dp * 10) / 10;
+
 interface LanesProps {
   steps: readonly Step[];
+  /** The steps that are drawn: from the first index up to, but not including, the second. */
+  fromIndex: number;
+  toIndex: number;
   width: number;
   laneDp: number;
   /** The first step then starts from where the last one ends. */
   loops: boolean;
 }
 
-export const Lanes = memo(function Lanes({ steps, width, laneDp, loops }: LanesProps) {
+export const Lanes = memo(function Lanes(props: LanesProps) {
+  const { steps, fromIndex, toIndex, width, laneDp, loops } = props;
+  const drawn = toIndex - fromIndex === steps.length ? steps : steps.slice(fromIndex, toIndex);
   const { colors } = useTheme();
-  const { startsMs, durationMs } = summarise(steps);
+  const { startsMs, durationMs } = summarise(drawn);
   const extents = [...extentsOf(steps)];
   const height = extents.length * laneDp;
-  const startPose = loops ? poseAfter(steps, steps.length - 1) : {};
+  const startPose = {
+    ...(loops && poseAfter(steps, steps.length - 1)),
+    ...poseAfter(steps, fromIndex - 1),
+  };
 
   const traces = extents.map(([channel, { minUs, maxUs }], lane) => {
     const perUs = (laneDp * 0.7) / Math.max(LEAST_SPAN_US, maxUs - minUs);
     const y = (pulseUs: number): number =>
       (lane + 0.5) * laneDp - (pulseUs - (minUs + maxUs) / 2) * perUs;
-    const points = traceChannel(steps, channel, { width, startPose });
-    return `M${points.map(({ x, pulseUs }) => `${x.toFixed(1)} ${y(pulseUs).toFixed(1)}`).join('L')}`;
+    const points = traceChannel(drawn, channel, { width, startPose });
+    return points
+      .map(({ x, pulseUs }, at) => `${at ? 'L' : 'M'}${tenths(x)} ${tenths(y(pulseUs))}`)
+      .join('');
   });
 
-  const sparse = steps.length * LEAST_RULED_STEP_DP <= width;
+  const sparse = drawn.length * LEAST_RULED_STEP_DP <= width;
   const stepRules = (sparse ? startsMs.slice(1, -1) : []).map(
     (startMs) => `M${Math.round((startMs / (durationMs || 1)) * width) + 0.5} 0v${height}`,
   );
@@ -47,7 +59,7 @@ export const Lanes = memo(function Lanes({ steps, width, laneDp, loops }: LanesP
           d={trace}
           fill="none"
           stroke={colors.trace}
-          strokeWidth={sparse ? 1.75 : 1}
+          strokeWidth={drawn.length * 2 <= width ? 1.5 : 1}
           strokeLinejoin="bevel"
         />
       ))}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import type { Sequence } from '../../../core/model/sequence';
 import { summarise } from '../../../core/sequences/analyse';
@@ -9,7 +9,8 @@ import { usePlayhead } from './usePlayhead';
 
 const TENTH_MS = 100;
 
-export function PlotCaption({ sequence: { id, steps } }: { sequence: Sequence }): ReactElement {
+export function PlotCaption(props: { sequence: Sequence; children: ReactNode }): ReactElement {
+  const { id, steps } = props.sequence;
   const status = usePlayback(id, 'status');
   return (
     <Row style={styles.caption}>
@@ -20,6 +21,7 @@ export function PlotCaption({ sequence: { id, steps } }: { sequence: Sequence })
         {status && <Elapsed id={id} />}
         {formatTime(summarise(steps).durationMs)}
       </Text>
+      {props.children}
     </Row>
   );
 }
@@ -30,10 +32,9 @@ function Progress({ id, paused }: { id: string; paused: boolean }): string {
   return `${paused ? 'Paused at' : 'Playing'} step ${step}${pass > 1 ? `, pass ${pass}` : ''}`;
 }
 
-const Elapsed = ({ id }: { id: string }): string =>
-  `${formatTime(usePlayhead(id, TENTH_MS) * TENTH_MS)} / `;
+const Elapsed = ({ id }: { id: string }): string => `${formatTime(usePlayhead(id, TENTH_MS))} / `;
 
 const styles = StyleSheet.create((theme) => ({
-  caption: { paddingHorizontal: theme.space.md, paddingVertical: theme.space.xs },
+  caption: { paddingHorizontal: theme.space.md, minHeight: 28 },
   progress: { flex: 1 },
 }));

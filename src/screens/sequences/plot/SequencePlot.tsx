@@ -1,10 +1,12 @@
 import { useAtomValue } from 'jotai';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { stepIndexAt, summarise } from '../../../core/sequences/analyse';
 import { clamp } from '../../../core/support/check';
-import { PlainView, useTheme } from '../../../ui';
+import { IconButton, PlainView, useTheme } from '../../../ui';
 import { useCore } from '../../useCore';
 import type { EditorProps } from '../editor/useSelection';
 import { usePlayback, useTransport } from '../playback/useTransport';
@@ -12,6 +14,7 @@ import { LaneLabels } from './LaneLabels';
 import { Lanes } from './Lanes';
 import { Playhead } from './Playhead';
 import { PlotCaption } from './PlotCaption';
+import { useZoom } from './useZoom';
 
 const SHARE_OF_WINDOW = 0.22;
 const LANE_HEIGHT_DP = { min: 12, max: 40 };
@@ -19,7 +22,10 @@ const LANE_HEIGHT_DP = { min: 12, max: 40 };
 /** A lane for each channel, as on a logic analyser: a gait's phases line up, and need no legend. */
 export function SequencePlot({ sequence, selection }: EditorProps): ReactElement {
   const { id, steps } = sequence;
-  const { channels, startsMs, durationMs } = summarise(steps);
+  const { channels, startsMs } = summarise(steps);
+  const { fromIndex, toIndex, zoom } = useZoom({ sequence, selection });
+  const fromMs = startsMs[fromIndex] ?? 0;
+  const spanMs = (startsMs[toIndex] ?? 0) - fromMs || 1;
   const rig = useAtomValue(useCore().channels.rigAtom);
   const { colors } = useTheme();
   const loops = useTransport(id).passes === Infinity;
@@ -27,18 +33,20 @@ export function SequencePlot({ sequence, selection }: EditorProps): ReactElement
   const [width, setWidth] = useState(0);
   const roomDp = useWindowDimensions().height * SHARE_OF_WINDOW;
   const laneDp = Math.floor(clamp(roomDp / (channels.length || 1), LANE_HEIGHT_DP));
-  const startX = (index: number): number => ((startsMs[index] ?? 0) / (durationMs || 1)) * width;
+  const startX = (index: number): number => (((startsMs[index] ?? 0) - fromMs) / spanMs) * width;
 
   // A shortcut for fingers. The list below reaches every step by other means.
   const selectAt = ({ nativeEvent }: GestureResponderEvent): void =>
-    selection.select(stepIndexAt(steps, (nativeEvent.locationX / width) * durationMs));
+    selection.select(stepIndexAt(steps, fromMs + (nativeEvent.locationX / width) * spanMs));
 
   const { index } = selection;
-  const band = index !== null && {
-    left: startX(index),
-    width: Math.max(2, startX(index + 1) - startX(index)),
-    backgroundColor: colors.traceWash,
-  };
+  const band = index !== null &&
+    index >= fromIndex &&
+    index < toIndex && {
+      left: startX(index),
+      width: Math.max(2, startX(index + 1) - startX(index)),
+      backgroundColor: colors.traceWash,
+    };
 
   return (
     <View style={styles.plot}>
@@ -54,13 +62,23 @@ export function SequencePlot({ sequence, selection }: EditorProps): ReactElement
           >
             <PlainView style={LAYERS}>
               {band && <PlainView style={{ ...FULL_HEIGHT, ...band }} />}
-              <PlainView>{width > 0 && <Lanes {...{ steps, width, laneDp, loops }} />}</PlainView>
-              {running && <Playhead {...{ id, width, durationMs }} />}
+              <PlainView>
+                {width > 0 && <Lanes {...{ steps, fromIndex, toIndex, width, laneDp, loops }} />}
+              </PlainView>
+              {running && <Playhead {...{ id, width, fromMs, spanMs }} />}
             </PlainView>
           </View>
         </View>
       </ScrollView>
-      <PlotCaption sequence={sequence} />
+      <PlotCaption sequence={sequence}>
+        {zoom && (
+          <IconButton
+            icon={zoom.on ? ZoomOut : ZoomIn}
+            label={zoom.on ? 'Zoom out' : 'Zoom in'}
+            onPress={zoom.toggle}
+          />
+        )}
+      </PlotCaption>
     </View>
   );
 }
