@@ -42,6 +42,13 @@ export default defineConfig(
       '@typescript-eslint/no-floating-promises': 'error',
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportDeclaration[importKind="value"][source.value="lucide-react-native"]',
+          message: 'Metro would bundle every icon. Import lucide-react-native/icons/NAME.',
+        },
+      ],
     },
   },
   direction('ports', [], [...REACT, 'node:*']),

@@ -28,6 +28,20 @@ test('text that is no number stays, with its error, until the slider moves', asy
   expect(await app.page.getByRole('alert').count()).toBe(0);
 });
 
+test('Send all does not act on a number that the same tap had to clamp', async () => {
+  const app = await launchControl();
+  await app.toggle('Channel 1 enabled').click();
+  await app.field('Channel 1 value').fill('15');
+
+  await app.button('Send all').click();
+
+  await app.page.getByText('Pulse 15 is outside 500-2500').waitFor();
+  await app.field('Channel 1 value').fill('1550');
+  await app.button('Send all').click();
+  await app.board.waitForText('#1P1550T500\r\n');
+  expect(app.board.lines()).toEqual(['#1P1550T500']);
+});
+
 test('nudges and Centre move a named joint and its mirror in one line', async () => {
   const app = await launchControl({
     preferences: LIVE,

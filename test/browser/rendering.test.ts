@@ -68,6 +68,17 @@ test("the styles are applied, and follow the system's theme", async () => {
   expect(await barColour()).toBe('rgb(7, 40, 28)');
 });
 
+test('a tab that was hidden when the window changed fits it on return', async () => {
+  const app = await launchControl({ browser: { viewport: { width: 800, height: 900 } } });
+  await app.button('Channel 1 up 1 µs').waitFor();
+  await app.openTab('Remote');
+
+  await app.page.setViewportSize(PHONE);
+  await app.openTab('Control');
+
+  await app.button('Channel 1 nudge and set-up').waitFor();
+});
+
 test.each([
   ['light', PHONE],
   ['dark', PHONE],

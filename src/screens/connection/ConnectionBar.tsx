@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { DeviceSession } from '../../core/connection/createConnection';
 import {
@@ -39,6 +39,7 @@ export function ConnectionBar(): ReactElement {
   const navigation = useAppNavigation();
   const dialogOpen = useDialogOpen();
   const hasRoom = useBreakpoint() !== 'phone';
+  const largeText = useWindowDimensions().fontScale > 1.1;
   const [picking, setPicking] = useState(false);
   const { name, action, led } = STATES[state];
   const isOpen = state === 'connected' || state === 'connecting';
@@ -60,7 +61,7 @@ export function ConnectionBar(): ReactElement {
         onPress={() => dialogOpen || navigation.navigate('Settings')}
         style={styles.status}
       >
-        <Icon icon={Settings} color="silkMuted" />
+        {(hasRoom || !largeText) && <Icon icon={Settings} color="silkMuted" />}
         <View style={styles.shrinking}>
           <Row gap="xs" aria-live="polite">
             <View style={styles.led(led)} />
@@ -68,7 +69,7 @@ export function ConnectionBar(): ReactElement {
               {name}
             </Text>
           </Row>
-          <Row>
+          <Row wrap style={styles.details}>
             <Text variant="note" color="silkMuted" mono {...ONE_LINE}>
               {rate}
             </Text>
@@ -109,6 +110,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingLeft: { phone: theme.space.sm, wide: 31 },
     borderRadius: theme.radius,
   },
+  details: { rowGap: 0 },
   shrinking: { flexShrink: 1 },
   led: (color: ColorName) => ({
     width: 10,

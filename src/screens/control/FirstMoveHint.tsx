@@ -17,5 +17,5 @@ export function FirstMoveHint(): ReactElement | null {
     [channels, connection, control],
   );
   if (!useAtomValue(wantedAtom)) return null;
-  return <Banner message="Switch on Live and drag a slider to turn a virtual servo." />;
+  return <Banner message="Switch on Live, then drag a slider." />;
 }

@@ -60,11 +60,8 @@ export function PulseInput(props: Faulting & { channel: number; invalid: boolean
       value={useAtomValue(control.channelAtom(channel)).pulseUs}
       invalid={invalid}
       onFault={onFault}
-      onCommit={(pulseUs, cause) => {
-        // The clamped value is shown in place of what was typed, beside the reason.
-        const set = control.setPulse(channel, pulseUs, { send: cause === 'enter' });
-        if (!set.ok) onFault(set.reason);
-      }}
+      clamps
+      onCommit={(pulseUs, cause) => control.setPulse(channel, pulseUs, { send: cause === 'enter' })}
       style={[styles.input, !invalid && styles.quiet]}
     />
   );
@@ -92,10 +89,11 @@ export function MirrorReadout(props: {
 const styles = StyleSheet.create((theme, runtime) => ({
   slider: { flex: 1, marginHorizontal: theme.space.xs },
   input: {
-    width: 20 + 37 * runtime.fontScale,
-    paddingHorizontal: 0,
-    textAlign: 'center',
-    _web: { contain: 'strict', height: theme.target },
+    width: 22 + 37 * runtime.fontScale,
+    paddingLeft: 10,
+    paddingRight: 0,
+    // On Android a list cannot be scrolled from a field whose text is centred.
+    _web: { paddingLeft: 0, textAlign: 'center', contain: 'strict', height: theme.target },
   },
   quiet: { borderColor: theme.colors.rule, backgroundColor: theme.colors.ground },
   // Its value lines up with the fields above and below.

@@ -6,8 +6,8 @@ import { GROUP_RUN_OPTIONS } from '../groups/groupRunOptions';
 import { useCore } from '../useCore';
 
 const describe = ({ channels, timeRangeMs, queuesMoves }: BoardProfile): string =>
-  `Channels ${channels.min}-${channels.max}, ${timeRangeMs.min}-${timeRangeMs.max} ms. ` +
-  `A move ${queuesMoves ? 'waits for' : 'replaces'} the last.`;
+  `Channels ${channels.min}-${channels.max}, ${timeRangeMs.min}-${timeRangeMs.max} ms` +
+  (queuesMoves ? ', queues moves' : '');
 
 const BOARD_OPTIONS = BOARD_NAMES.map((value) => ({
   value,

@@ -54,8 +54,9 @@ function RemotePaused(): ReactElement | null {
 }
 
 function PowerHint(): ReactElement | null {
-  const { hints } = useCore();
-  if (!useAtomValue(hints.mayLackPowerAtom)) return null;
+  const { hints, connection } = useCore();
+  const { device } = useAtomValue(connection.sessionAtom);
+  if (!useAtomValue(hints.mayLackPowerAtom) || device?.isVirtual) return null;
   return <Banner tone="warning" message={POWER_HINT} onDismiss={hints.dismissPowerHint} />;
 }
 

@@ -13,7 +13,13 @@ interface TagProps {
 export function Tag({ label, color = 'muted' }: TagProps): ReactElement {
   return (
     <View style={styles.box(color)}>
-      <Text variant="label" color={color} numberOfLines={1} style={styles.word}>
+      <Text
+        variant="label"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={styles.word}
+      >
         {label}
       </Text>
     </View>

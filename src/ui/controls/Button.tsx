@@ -28,7 +28,11 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
 export function Button(props: ButtonProps): ReactElement {
   const { label, variant = 'secondary', icon, color = INKS[variant], grow, style, ...rest } = props;
   return (
-    <Touchable {...rest} style={[styles.button, styles[variant], grow && styles.grow, style]}>
+    <Touchable
+      needsValidFields={variant === 'primary'}
+      {...rest}
+      style={[styles.button, styles[variant], grow && styles.grow, style]}
+    >
       {icon && <Icon icon={icon} color={color} />}
       <Text variant="strong" color={color} style={styles.label}>
         {label}

@@ -1,9 +1,9 @@
 import { memo, useRef, useState, type KeyboardEvent, type ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, View, type StyleProp, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { PlainView } from '../basics/PlainView';
 import { commitPendingEdit } from '../fields/pendingEdit';
-import { fractionOf, snap, stepBy, valueAfterKey } from './sliderScale';
+import { catchOn, fractionOf, snap, stepBy, valueAfterKey } from './sliderScale';
 import { useSideDrag } from './useSideDrag';
 
 export interface SliderProps {
@@ -29,6 +29,9 @@ export interface SliderProps {
 const THUMB_DP = 24;
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
+// Android's accessibility values are integers.
+const announced = (value: number): number => (Platform.OS === 'web' ? value : Math.round(value));
+
 /** Moves by as much as the finger does, from wherever it lands: no touch makes it jump. */
 export function Slider(props: SliderProps): ReactElement {
   const { label, value, min, max, step = 1, origin, disabled, onChange, onChangeEnd } = props;
@@ -46,8 +49,9 @@ export function Slider(props: SliderProps): ReactElement {
     onMove: (distanceDp) => {
       if (travelDp.current <= 0) return;
       const { from, last } = drag.current;
-      const change = (distanceDp / travelDp.current) * (max - min);
-      const next = change === 0 ? from : snap(from + change, scale);
+      const perDp = (max - min) / travelDp.current;
+      const reached = catchOn(from + distanceDp * perDp, [min, max, origin ?? min], perDp);
+      const next = distanceDp === 0 ? from : snap(reached, scale);
       if (next === last) return;
       drag.current.last = next;
       onChange(next);
@@ -79,9 +83,9 @@ export function Slider(props: SliderProps): ReactElement {
       accessible
       role="slider"
       aria-label={label}
-      aria-valuemin={min}
-      aria-valuemax={max}
-      aria-valuenow={value}
+      aria-valuemin={announced(min)}
+      aria-valuemax={announced(max)}
+      aria-valuenow={announced(value)}
       aria-valuetext={props.valueText ?? String(value)}
       aria-disabled={disabled}
       accessibilityActions={ACTIONS}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import {
   Platform,
   Pressable,
@@ -14,6 +14,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   onPress(): void;
   /** Makes it a toggle button, and says whether it is on. */
   selected?: boolean;
+  /** Sits out the press that brings a field's error to light, so that the error is seen first. */
+  needsValidFields?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -25,20 +27,22 @@ const SELECTED = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 
 /** The base of every control: 48 dp, and shows a press without rendering again. */
 export function Touchable(props: TouchableProps): ReactElement {
-  const { style, selected, onPress, onPressIn, ...rest } = props;
+  const { style, selected, needsValidFields, onPress, onPressIn, ...rest } = props;
+  const wasValid = useRef(true);
   return (
     <Pressable
       role="button"
       android_ripple={RIPPLE}
-      {...{ [SELECTED]: selected }}
+      {...{ [SELECTED]: selected, delayPressIn: 0 }}
       {...rest}
       onPressIn={(event) => {
-        commitPendingEdit();
+        wasValid.current = commitPendingEdit();
         onPressIn?.(event);
       }}
       onPress={() => {
-        commitPendingEdit();
-        onPress();
+        const isValid = commitPendingEdit() && wasValid.current;
+        wasValid.current = true;
+        if (isValid || !needsValidFields) onPress();
       }}
       style={[styles.target, rest.disabled ? styles.disabled : styles.enabled, style]}
     />

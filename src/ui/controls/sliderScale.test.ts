@@ -1,4 +1,4 @@
-import { fractionOf, snap, stepBy, valueAfterKey } from './sliderScale';
+import { catchOn, fractionOf, snap, stepBy, valueAfterKey } from './sliderScale';
 
 const limits = { min: 733, max: 2104, step: 10 };
 
@@ -6,6 +6,10 @@ test('a drag lands on multiples of the step, and reaches ends that are not', () 
   expect([0, 733, 734, 1504, 1506, 2104, 9000].map((value) => snap(value, limits))).toEqual([
     733, 733, 733, 1500, 1510, 2104, 2104,
   ]);
+});
+
+test('a drag catches on a detent only when within reach of it', () => {
+  expect([1484, 1486, 1514].map((value) => catchOn(value, [1500], 15))).toEqual([1484, 1500, 1500]);
 });
 
 test('a step from between two multiples ends on the next one', () => {

@@ -19,6 +19,10 @@ export function snap(value: number, scale: SliderScale): number {
   return clamp(onGrid(Math.round(value / scale.step), scale.step), scale);
 }
 
+/** On a short slider one pixel spans several steps, so a drag catches on values that matter. */
+export const catchOn = (value: number, detents: readonly number[], reach: number): number =>
+  detents.find((detent) => Math.abs(value - detent) <= reach) ?? value;
+
 /** From between two multiples, the first step ends on the next one. */
 export function stepBy(value: number, steps: number, scale: SliderScale): number {
   const position = onGrid(value, 1 / scale.step);

@@ -24,6 +24,8 @@ interface NumberInputProps extends NumberEntry, Pick<InputProps, 'invalid' | 'st
   label: string;
   /** Why the text was not taken, or null once that no longer holds. */
   onFault(message: string | null): void;
+  /** A refused number was replaced by the nearest that is allowed, so show that. */
+  clamps?: boolean;
 }
 
 /** The bare box of a `NumberField`, for rows that show the error elsewhere. */
@@ -44,13 +46,15 @@ export function NumberInput(props: NumberInputProps): ReactElement {
     return outcome && !outcome.ok ? (outcome.reason ?? null) : null;
   };
 
-  const commit = (cause: CommitCause): void => {
-    if (cause === 'blur' && !edited.current) return;
+  const commit = (cause: CommitCause): boolean => {
+    if (cause === 'blur' && !edited.current) return true;
     edited.current = false;
     onFault(null);
     const fault = findFault(cause);
-    if (fault === null) setDraft(null);
-    else onFault(fault);
+    const wasClamped = props.clamps && readNumber(text, allowFraction) !== null;
+    if (fault === null || wasClamped) setDraft(null);
+    if (fault !== null) onFault(fault);
+    return fault === null;
   };
 
   const latest = useRef({ commit, onFault, draft });

@@ -1,13 +1,14 @@
 // A browser blurs a field when a button is pressed; Android does not. Controls call
 // `commitPendingEdit` first, so that on both they act on the number that was just typed.
-let pending: (() => void) | null = null;
+let pending: (() => boolean) | null = null;
 
-export function setPendingEdit(commit: () => void): void {
+export function setPendingEdit(commit: () => boolean): void {
   pending = commit;
 }
 
-export function commitPendingEdit(): void {
+/** False if a field held a number that could not be taken as typed. */
+export function commitPendingEdit(): boolean {
   const commit = pending;
   pending = null;
-  commit?.();
+  return commit?.() ?? true;
 }

@@ -1,9 +1,19 @@
-import { useUnistyles } from 'react-native-unistyles';
-import type { breakpoints } from './themes';
+import { useSyncExternalStore } from 'react';
+import { Dimensions } from 'react-native';
+import { breakpoints } from './themes';
 
 export type Breakpoint = keyof typeof breakpoints;
 
-export function useBreakpoint(): Breakpoint {
-  const { breakpoint } = useUnistyles().rt;
-  return breakpoint === 'wide' || breakpoint === 'tablet' ? breakpoint : 'phone';
+function subscribe(onChange: () => void): () => void {
+  const subscription = Dimensions.addEventListener('change', onChange);
+  return () => subscription.remove();
 }
+
+function read(): Breakpoint {
+  const { width } = Dimensions.get('window');
+  if (width >= breakpoints.wide) return 'wide';
+  return width >= breakpoints.tablet ? 'tablet' : 'phone';
+}
+
+/** Unlike `useUnistyles`, it catches up with a change that came while its tab was hidden. */
+export const useBreakpoint = (): Breakpoint => useSyncExternalStore(subscribe, read);

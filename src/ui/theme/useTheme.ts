@@ -6,11 +6,17 @@ const themeOf = (scheme: unknown): Theme => (scheme === 'dark' ? themes.dark : t
 
 // Not asked for on each render: Chromium drops the change event of a query that was just read.
 let current = themeOf(Appearance.getColorScheme());
-Appearance.addChangeListener(({ colorScheme }) => (current = themeOf(colorScheme)));
+// Every icon listens, so they share one subscription to the system.
+const listeners = new Set<() => void>();
 
-function subscribe(onChange: () => void): () => void {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
+Appearance.addChangeListener(({ colorScheme }) => {
+  current = themeOf(colorScheme);
+  listeners.forEach((listener) => listener());
+});
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
 }
 
 /**

@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useState, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { FlatList } from 'react-native';
 import { titleOf } from '../../../core/terminal/createSavedCommands';
 import { Button, IconButton, Row } from '../../../ui';
 import { useCore } from '../../useCore';
@@ -26,22 +26,28 @@ export function QuickRow({ onSend }: { onSend(text: string): void }): ReactEleme
       ) : (
         <>
           <IconButton {...opener} />
-          <ScrollView
+          <FlatList
             horizontal
             keyboardShouldPersistTaps="always"
             tabIndex={disabled ? 0 : undefined}
-          >
-            {commands.map((command) => (
+            windowSize={5}
+            data={commands}
+            renderItem={({ item: command }) => (
               <Chip
-                key={command.id}
                 label={titleOf(command)}
                 aria-label={`Send ${titleOf(command)}`}
                 disabled={disabled}
                 onPress={() => onSend(command.text)}
               />
-            ))}
-            {isRaw && <ControlKeys />}
-          </ScrollView>
+            )}
+            ListFooterComponent={
+              isRaw ? (
+                <Row gap="none">
+                  <ControlKeys />
+                </Row>
+              ) : null
+            }
+          />
         </>
       )}
       {isListOpen && <SavedCommandsDialog onClose={() => setListOpen(false)} />}
