@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Button, Column, report, Row, Switch, Text } from '../../ui';
 import { useConnected } from '../connection/useConnected';
 import { useCore } from '../useCore';
-import { TimeSlider } from './TimeSlider';
+import { MAX_FONT_SCALE, TimeSlider } from './TimeSlider';
 
 export function MoveControls(): ReactElement {
   const { control } = useCore();
@@ -50,7 +50,7 @@ function MoveTime(): ReactElement {
 function Speed(): ReactElement {
   const speedUsPerMs = useAtomValue(useCore().control.speedUsPerMsAtom);
   return (
-    <Text variant="note" mono>
+    <Text variant="note" mono maxFontSizeMultiplier={MAX_FONT_SCALE}>
       {speedUsPerMs.toFixed(speedUsPerMs < 10 ? 2 : 1)} µs/ms
     </Text>
   );

@@ -4,6 +4,8 @@ import { SLIDER_TIME_RANGE_MS } from '../../core/model/pose';
 import { Column, Row, Slider, Text } from '../../ui';
 
 const TIME_STEP_MS = 10;
+/** Larger text would squeeze the slider out of its row. */
+export const MAX_FONT_SCALE = 1.3;
 
 interface TimeSliderProps {
   timeMs: number;
@@ -15,7 +17,7 @@ interface TimeSliderProps {
 export function TimeSlider({ timeMs, onChange, children }: TimeSliderProps): ReactElement {
   return (
     <Row>
-      <Text variant="note" color="ink">
+      <Text variant="note" color="ink" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         Move time
       </Text>
       <Slider
@@ -28,7 +30,9 @@ export function TimeSlider({ timeMs, onChange, children }: TimeSliderProps): Rea
         style={styles.slider}
       />
       <Column gap="none" style={styles.readout}>
-        <Text mono>{timeMs} ms</Text>
+        <Text mono maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {timeMs} ms
+        </Text>
         {children}
       </Column>
     </Row>
@@ -37,5 +41,5 @@ export function TimeSlider({ timeMs, onChange, children }: TimeSliderProps): Rea
 
 const styles = StyleSheet.create((_, runtime) => ({
   slider: { flex: 1 },
-  readout: { minWidth: 64 * runtime.fontScale, alignItems: 'flex-end' },
+  readout: { minWidth: 64 * Math.min(runtime.fontScale, MAX_FONT_SCALE), alignItems: 'flex-end' },
 }));

@@ -57,6 +57,8 @@ const styles = StyleSheet.create((theme) => ({
     minHeight: theme.target,
     paddingLeft: theme.space.lg,
     paddingRight: theme.space.xs,
+    borderBottomWidth: 1,
+    borderColor: theme.colors.rule,
     backgroundColor: theme.colors[TONES[tone].wash],
   }),
   content: {
