@@ -217,6 +217,16 @@ test('DTR switches on the virtual board, and a port with no control lines says s
   await real.page.getByText(/This port has no DTR, RTS or break/).waitFor();
 });
 
+test('a phone on its side still shows the log, and finds raw mode in Tools', async () => {
+  const app = await openTerminal({ browser: { viewport: { width: 740, height: 360 } } });
+  await app.button('Tools').click();
+  await app.page.getByRole('switch', { name: 'Raw mode' }).click();
+  await app.button('Close').click();
+  await app.send('AT');
+  await expectRows(app, ['out AT']);
+  expect((await app.log.boundingBox()).height).toBeGreaterThan(100);
+});
+
 test('a half-written saved command is not lost without a question', async () => {
   const { page, button, field } = await openTerminal();
   await button('Saved commands').click();

@@ -8,7 +8,14 @@ import { Row, Text, TextField } from '../../ui';
 import { countOf } from '../wording';
 import { Chip } from './Chip';
 import { useLineAtoms } from './useLineAtoms';
-import { directionsAtom, formatAtom, isSearchingAtom, queryAtom, searchAtom } from './viewAtoms';
+import {
+  directionsAtom,
+  formatAtom,
+  isQueryFocusedAtom,
+  isSearchingAtom,
+  queryAtom,
+  searchAtom,
+} from './viewAtoms';
 
 const DIRECTIONS: readonly LogDirection[] = ['out', 'in', 'udp-in', 'udp-out', 'error'];
 const INDEX_BATCH = { lines: 500, idleMs: 250 };
@@ -30,7 +37,7 @@ export function SearchBar(): ReactElement | null {
   if (!useAtomValue(isSearchingAtom)) return null;
   return (
     <View style={styles.bar}>
-      <Row>
+      <Row style={styles.query}>
         <QueryField />
         <MatchCount />
       </Row>
@@ -55,6 +62,8 @@ function QueryField(): ReactElement {
       returnKeyType="search"
       value={useAtomValue(queryAtom)}
       onChangeText={(query) => store.set(searchAtom, { query, directions })}
+      onFocus={() => store.set(isQueryFocusedAtom, true)}
+      onBlur={() => store.set(isQueryFocusedAtom, false)}
       style={styles.field}
     />
   );
@@ -93,11 +102,15 @@ function MatchCount(): ReactElement {
 
 const styles = StyleSheet.create((theme) => ({
   bar: {
-    paddingTop: theme.space.sm,
+    flexDirection: { phone: 'column', tablet: 'row' },
+    columnGap: theme.space.md,
+    paddingBottom: { phone: 0, tablet: theme.space.xs },
+    paddingTop: theme.space.xs,
     paddingHorizontal: theme.space.md,
     borderBottomWidth: 1,
     borderColor: theme.colors.rule,
   },
+  query: { flexGrow: 1, flexShrink: 1 },
   field: { flex: 1 },
   count: { minWidth: 88, textAlign: 'right' },
 }));

@@ -20,6 +20,8 @@ export const isSearchingAtom = atom((get) => get(searchAtom) !== null);
 export const queryAtom = atom((get) => get(searchAtom)?.query ?? '');
 export const directionsAtom = atom((get) => (get(searchAtom) ?? EMPTY_SEARCH).directions);
 
+export const isQueryFocusedAtom = atom(false);
+
 export const isPlotShownAtom = atom(false);
 
 /** The lines that the view holds on to while it is paused. */

@@ -3,8 +3,18 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { InputMode, SendRefusal } from '../../../core/terminal/createTerminal';
-import { Button, Column, FieldError, report, Row, Text, useKeyboardOpen } from '../../../ui';
+import {
+  Button,
+  Column,
+  FieldError,
+  report,
+  Row,
+  Text,
+  useBreakpoint,
+  useKeyboardOpen,
+} from '../../../ui';
 import { useCore } from '../../useCore';
+import { useIsShort } from '../useIsShort';
 import { draftAtom } from '../viewAtoms';
 import { RAW_WARNING } from '../words';
 import { InputLine } from './InputLine';
@@ -21,6 +31,8 @@ export function Composer(): ReactElement {
   const store = useStore();
   const mode = useAtomValue(terminal.modeAtom);
   const isKeyboardOpen = useKeyboardOpen();
+  const isShort = useIsShort();
+  const isPhone = useBreakpoint() === 'phone';
   const [refused, setRefused] = useState<Refused | null>(null);
   const dismiss = (): void => setRefused(null);
 
@@ -49,10 +61,17 @@ export function Composer(): ReactElement {
           )}
         </Row>
       )}
-      <QuickRow onSend={send} />
-      <InputLine onSend={send} onEdit={dismiss} />
+      <View style={isShort ? styles.beside : styles.composer}>
+        <Row fill={isShort}>
+          <QuickRow onSend={send} />
+          {!isPhone && !isShort && <SendOptions />}
+        </Row>
+        <Column style={isShort && styles.wider}>
+          <InputLine onSend={send} onEdit={dismiss} />
+        </Column>
+      </View>
       {mode === 'servo' ? <ProgramNote /> : <RawNote />}
-      {!isKeyboardOpen && <SendOptions />}
+      {isPhone && !isShort && !isKeyboardOpen && <SendOptions />}
     </View>
   );
 }
@@ -75,4 +94,8 @@ function RawNote(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create((theme) => ({ composer: { gap: theme.space.xs } }));
+const styles = StyleSheet.create((theme) => ({
+  composer: { gap: theme.space.xs },
+  beside: { flexDirection: 'row' },
+  wider: { flex: 2 },
+}));

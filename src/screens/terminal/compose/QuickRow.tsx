@@ -20,7 +20,7 @@ export function QuickRow({ onSend }: { onSend(text: string): void }): ReactEleme
   const opener = { icon: Bookmark, label: 'Saved commands', onPress: () => setListOpen(true) };
 
   return (
-    <Row gap="xs">
+    <Row fill gap="xs">
       {commands.length === 0 && !isRaw ? (
         <Button variant="quiet" {...opener} />
       ) : (

@@ -33,4 +33,9 @@ export function SendOptions(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ row: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create((theme) => ({
+  row: {
+    justifyContent: 'space-between',
+    columnGap: { phone: theme.space.xs, tablet: theme.space.lg },
+  },
+}));

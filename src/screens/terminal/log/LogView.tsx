@@ -81,7 +81,7 @@ function Lines({ size }: { size: Size }): ReactElement {
 
 function Nothing({ isSearch }: { isSearch: boolean }): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={FILL}>
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={FILL}>
       {isSearch ? (
         <EmptyState
           icon={SearchX}

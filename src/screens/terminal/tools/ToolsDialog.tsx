@@ -4,6 +4,8 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState, type ReactElement } from 'react';
 import { Button, Choice, Column, Dialog, Divider, Row, Switch } from '../../../ui';
 import { useCore } from '../../useCore';
+import { SendOptions } from '../compose/SendOptions';
+import { useIsShort } from '../useIsShort';
 import { formatAtom } from '../viewAtoms';
 import { RecordingsDialog } from './RecordingsDialog';
 import { SignalControls } from './SignalControls';
@@ -23,6 +25,7 @@ export function ToolsDialog({ onClose }: { onClose(): void }): ReactElement {
   const [format, setFormat] = useAtom(formatAtom);
   const mode = useAtomValue(terminal.modeAtom);
   const isRecording = useAtomValue(recorder.isRecordingAtom);
+  const isShort = useIsShort();
   const [isListOpen, setListOpen] = useState(false);
 
   if (isListOpen) return <RecordingsDialog onClose={onClose} />;
@@ -46,6 +49,7 @@ export function ToolsDialog({ onClose }: { onClose(): void }): ReactElement {
           />
         </Column>
       </Row>
+      {isShort && mode !== 'hex' && <SendOptions />}
       <Switch
         label="Send as hex"
         note="Bytes such as 55 AA 01, with no line ending"
