@@ -40,7 +40,8 @@ export function createAndroidBackground(clock: Clock): AndroidBackground {
   }
 
   function askToNotify(): void {
-    if (hasAskedToNotify || Number(Platform.Version) < FIRST_API_WITH_NOTIFICATION_PERMISSION) return;
+    if (hasAskedToNotify || Number(Platform.Version) < FIRST_API_WITH_NOTIFICATION_PERMISSION)
+      return;
     hasAskedToNotify = true;
     // The service runs either way. A refusal only hides its notification.
     PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS).then(

@@ -15,4 +15,5 @@ async function inspect(): Promise<FileFacts> {
   }
 }
 
-export const createAndroidStorage = (): Storage => createDatabaseStorage({ dbName: DB_NAME, inspect });
+export const createAndroidStorage = (): Storage =>
+  createDatabaseStorage({ dbName: DB_NAME, inspect });

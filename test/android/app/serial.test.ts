@@ -95,7 +95,12 @@ describe('permission', () => {
 
 describe('a link', () => {
   it('passes on line settings and signals in the numbers that the drivers use', async () => {
-    const link = await open(usb.attach(), { baud: 74880, dataBits: 7, parity: 'even', stopBits: 2 });
+    const link = await open(usb.attach(), {
+      baud: 74880,
+      dataBits: 7,
+      parity: 'even',
+      stopBits: 2,
+    });
     await link.setSignals({ dtr: true, rts: false, break: true });
     expect(usb.line).toMatchObject({ baud: 74880, dataBits: 7, parity: 2, stopBits: 2 });
     expect(usb.line).toMatchObject({ dtr: true, rts: false, lineBreak: true });

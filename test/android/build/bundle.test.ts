@@ -8,8 +8,12 @@ import { read, ROOT, run, runNode, SLOW_MS } from './project';
 /** Absent globals in libraries' code that a phone does not reach. */
 const UNREACHED = [
   // Each behind a test of its own kind.
+  '@exodus/bytes: SharedArrayBuffer',
   '@exodus/bytes: TextDecoder',
+  '@exodus/bytes: TransformStream',
   'react-native-get-random-values: RN$Bridgeless',
+  // It defines this itself.
+  '@react-navigation/native: REACT_NAVIGATION_DEVTOOLS',
   // Behind `isServer()`, which is true wherever there is no `document`.
   'react-native-unistyles: document',
   'react-native-unistyles: HTMLElement',
@@ -60,7 +64,9 @@ it('holds the Android platform and nothing of the others', () => {
 
 it('holds one copy of unistyles', () => {
   const { sources } = JSON.parse(read(mapPath));
-  const copies = sources.filter((path) => /unistyles\/.*\/StyleSheet\/index\./.test(sourceName(path)));
+  const copies = sources.filter((path) =>
+    /unistyles\/.*\/StyleSheet\/index\./.test(sourceName(path)),
+  );
   expect(copies).toHaveLength(1);
 });
 
@@ -75,7 +81,9 @@ it(
       const source = sourceName(originalSource);
       const [, library] = source.match(/^node_modules\/((?:@[^/]+\/)?[^/]+)/) ?? [];
       // React Native brings its own globals, and libraries probe for optional ones as properties.
-      return library === 'react-native' || (library && isProperty) ? [] : `${library ?? source}: ${name}`;
+      return library === 'react-native' || (library && isProperty)
+        ? []
+        : `${library ?? source}: ${name}`;
     });
     expect([...new Set(found)].filter((use) => !UNREACHED.includes(use))).toEqual([]);
   },

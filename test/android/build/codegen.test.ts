@@ -102,7 +102,13 @@ describe.each(names)('%s', (name) => {
 
 it('keeps writing, reading and timing off the thread that saves use', () => {
   const { modules } = JSON.parse(read(schemaPath));
-  for (const call of ['Alarm.arm', 'UsbSerial.write', 'UsbSerial.read', 'Udp.send', 'Udp.receive']) {
+  for (const call of [
+    'Alarm.arm',
+    'UsbSerial.write',
+    'UsbSerial.read',
+    'Udp.send',
+    'Udp.receive',
+  ]) {
     const [module, name] = call.split('.');
     const method = modules[`Native${module}`].spec.methods.find((one) => one.name === name);
     expect(method.typeAnnotation.returnTypeAnnotation.type).not.toMatch(/Void|Promise/);

@@ -39,7 +39,11 @@ export function absentGlobals(code: string): Use[] {
       if (node.name === 'arguments' || path.scope.getBinding(node.name)) return;
       const member = parent.object === node && !parent.computed ? parent.property.name : null;
       const isProperty = member !== null && GLOBAL_OBJECTS.includes(node.name);
-      const name = isProperty ? member : member && node.name === 'Intl' ? `Intl.${member}` : node.name;
+      const name = isProperty
+        ? member
+        : member && node.name === 'Intl'
+          ? `Intl.${member}`
+          : node.name;
       if (PRESENT.has(name)) return;
       const key = `${path.find((one) => one.parentPath.isProgram()).key} ${name}`;
       if (parent.operator === 'typeof') tested.add(key);

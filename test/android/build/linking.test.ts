@@ -8,7 +8,8 @@ const SOURCE_ROOTS = {
   'app.servoterminal.': [`${MAIN}/java`, 'android/app/src/withoutVendorDriver/java'],
 };
 /** Gradle generates these. codegen.test.ts checks the specs. */
-const GENERATED = /\.react\.(PackageList$|ReactNativeApplicationEntryPoint\.)|^app\.servoterminal\.(R$|specs\.)/;
+const GENERATED =
+  /\.react\.(PackageList$|ReactNativeApplicationEntryPoint\.)|^app\.servoterminal\.(R$|specs\.)/;
 
 const importsOf = (path: string) => captures(read(path), /^import ([\w.]+)/gm);
 
@@ -74,7 +75,9 @@ describe('the patches', () => {
 
   it('are applied to the Gradle files', () => {
     expect(read(`${WATERMELON}/build.gradle`)).toContain('buildConfig = true');
-    expect(read('node_modules/react-native-unistyles/android/build.gradle')).toContain('ndkVersion');
+    expect(read('node_modules/react-native-unistyles/android/build.gradle')).toContain(
+      'ndkVersion',
+    );
   });
 
   it('leave WatermelonDB no way to open a file with the handler that deletes it', () => {

@@ -45,7 +45,9 @@ it('asks for the local network permission from targetSdk 37, and not before', ()
 it('builds with the SDK, NDK and Kotlin versions of its React Native', () => {
   const catalogue = read('node_modules/react-native/gradle/libs.versions.toml');
   for (const name of ['minSdk', 'targetSdk', 'compileSdk', 'buildTools', 'ndkVersion', 'kotlin']) {
-    expect(catalogue).toContain(`\n${name} = "${gradleValue(name.replace(/(Version)?$/, 'Version'))}"`);
+    expect(catalogue).toContain(
+      `\n${name} = "${gradleValue(name.replace(/(Version)?$/, 'Version'))}"`,
+    );
   }
 });
 
@@ -67,9 +69,9 @@ it('opens the one activity for the chips that connect by themselves', () => {
     { 'android:name': ATTACHED, 'android:resource': '@xml/device_filter' },
   ]);
   const filter = named(elementsIn('res/xml/device_filter.xml'), 'usb-device');
-  expect(filter.map(({ attributes }) => [attributes['vendor-id'], attributes['product-id']])).toEqual(
-    [...CH34X_CHIPS.keys()].map((productId) => [`${WCH_VENDOR_ID}`, `${productId}`]),
-  );
+  expect(
+    filter.map(({ attributes }) => [attributes['vendor-id'], attributes['product-id']]),
+  ).toEqual([...CH34X_CHIPS.keys()].map((productId) => [`${WCH_VENDOR_ID}`, `${productId}`]));
 });
 
 it("runs the service privately, in the JavaScript's process, and past a swipe away", () => {

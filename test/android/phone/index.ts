@@ -24,7 +24,8 @@ export function createPhone(dataFolder = temporaryFolder()) {
 
   const appState = {
     currentState: 'active',
-    addEventListener: (type, handler) => (type === 'change' ? onAppStateChange : nativeEvent())(handler),
+    addEventListener: (type, handler) =>
+      (type === 'change' ? onAppStateChange : nativeEvent())(handler),
   };
   const usb = scriptUsb(setInFront);
   const service = scriptService(() => appState.currentState === 'active');
