@@ -93,6 +93,12 @@ describe('lines', () => {
     for (const { text } of log.lines()) expect(text).toMatch(/^[☃x]+$/);
   });
 
+  test('plain text is cut at 512 bytes, however it is read', () => {
+    const { log, receive } = setUp();
+    for (const length of [700, 1, 400]) receive('x'.repeat(length));
+    expect(log.lines().map(({ bytes }) => bytes.length)).toEqual([512, 512, 77]);
+  });
+
   test('a colour lasts into later lines until it is reset', () => {
     const { log, receive } = setUp();
     receive('\x1b[1m\x1b[31ma\nb\x1b[0m\nc\n');

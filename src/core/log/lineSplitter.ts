@@ -44,6 +44,8 @@ export class LineSplitter {
         this.endedByCr = this.hasText;
       } else {
         this.hasText = true;
+        if (scanner.unfinishedBytes === 0 && !this.endedByCr)
+          index = this.skipPlainText(bytes, index);
       }
     }
     if (!this.openLine) return;
@@ -67,6 +69,18 @@ export class LineSplitter {
     const wasUnfinished = this.scanner.unfinishedBytes > 0;
     if (wasUnfinished) this.openLine?.append(NO_BYTES, 0);
     this.reset();
+  }
+
+  /** Most bytes are plain ASCII, which changes nothing but the length. Returns the index of the last. */
+  private skipPlainText(bytes: Uint8Array, index: number): number {
+    const end = Math.min(bytes.length, index + 1 + this.cutAtLength - this.length);
+    let next = index + 1;
+    for (; next < end; next++) {
+      const byte = bytes[next] as number;
+      if (byte < 0x20 || byte > 0x7f) break;
+    }
+    this.length += next - index - 1;
+    return next - 1;
   }
 
   private endsBefore(isLineEnd: boolean): boolean {
