@@ -44,14 +44,13 @@ async function setUp(app: App) {
   await app.button('Home all').waitFor();
 }
 
-async function saveGroups(app: App) {
+async function saveGroup(app: App) {
   await app.toggle('Live').click();
   for (let channel = 1; channel <= 6; channel++) {
     await app.toggle(`Channel ${channel} enabled`).click();
   }
-  await app.press('Save as group 1');
   await app.pose({ 1: 1050, 2: 1900, 3: 1150, 4: 1750, 5: 2100, 6: 1300 });
-  await app.press('Save as group 2');
+  await app.press('Save as group 1');
   await app.text('Base').scrollIntoViewIfNeeded();
   await photograph(app, 'control');
   await app.press('Home all');
@@ -83,7 +82,6 @@ async function program(app: App) {
   await app.see('Playing step 3');
   await photograph(app, 'sequence', 400);
   await app.press('Back');
-  await app.button('Pause Pick and place').scrollIntoViewIfNeeded();
   await photograph(app, 'groups');
   await app.press('End Pick and place');
 }
@@ -104,7 +102,7 @@ async function main() {
   mkdirSync(FOLDER, { recursive: true });
   try {
     const app = await launchRobot({ serial: 'virtual', browser: { deviceScaleFactor: SCALE } });
-    for (const chapter of [setUp, saveGroups, program, driveRemotely]) await chapter(app);
+    for (const chapter of [setUp, saveGroup, program, driveRemotely]) await chapter(app);
   } finally {
     await cleanUp();
   }

@@ -49,7 +49,7 @@ describe('the form', () => {
   test('hidden channels can be brought back', async () => {
     const app = await launchRobot();
     await app.openSetup(14);
-    await app.press('Hide channels 15-16', 'Dismiss', 'Save', 'Set up channel 16');
+    await app.press('Hide channels 15-16', 'Save', 'Set up channel 16');
     await app.toggle('Hidden').click();
     await app.press('Save');
     await app.slider('Channel 16 pulse').waitFor();
@@ -84,7 +84,8 @@ describe('calibration', () => {
     await app.press('Return to 1500 µs');
     await app.takeLines('#1P1500T1000');
     await creep('up 25', 1525);
-    await app.press('Set maximum');
+    await app.press('Set maximum', 'Creep up 5 µs');
+    await app.see('Channel 1 is at its limit');
     await creep('down 1', 1524);
     await app.press('Set home');
     await waitUntilStored(app, 'channels', '"minUs":1465,"maxUs":1525,"homeUs":1524');

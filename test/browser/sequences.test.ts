@@ -87,7 +87,7 @@ describe('playing', () => {
     await app.tab('Groups');
     await app.see('Cannot play: the set-up excludes 1 step');
     expect(await app.button('Play Wave').isDisabled()).toBe(true);
-    await app.press(/^Wave/, 'Play', 'Dismiss');
+    await app.press(/^Wave/, 'Play');
     await app.see('In step 3, channel 1 pulse 2000 is outside 500-1800');
     await app.expectAccessible();
     await expectNothingSent(app);
@@ -110,7 +110,7 @@ describe('playing', () => {
     await app.board.waitForText('#1P2000T300\r\n');
     await app.press('Pause', 'Back', 'Play Nod');
     await app.see('Channel 1 is in two sequences');
-    await app.press('Dismiss', /^Wave/, 'Continue');
+    await app.press(/^Wave/, 'Continue');
     await peer.send('#1P1500T1000');
     await app.see(/Ended early at step \d: another command took a channel/);
     await app.press('Play');

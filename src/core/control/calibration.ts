@@ -1,11 +1,17 @@
 import type { Context } from '../context';
 import { PULSE_RANGE_US } from '../model/pose';
-import { clamp, outside } from '../support/check';
+import { clamp, outside, type Range } from '../support/check';
 import { ok, refuse, type Result } from '../support/result';
 
 export const MAX_CREEP_US = 25;
 const CREEP_TIME_MS = 100;
 const WAKE_TIME_MS = 1000;
+
+interface CreepOptions {
+  pastLimits: boolean;
+  /** Limits that were found just now and are not stored yet. It stops at these too. */
+  withinUs?: Range;
+}
 
 /** Finds a servo's limits by creeping outward from where it is. Each call returns the new pulse. */
 export interface Calibration {
@@ -16,7 +22,7 @@ export interface Calibration {
   /** Sends the home pulse, which an unknown servo may reach at full speed. */
   wake(channel: number): Result<number>;
   /** Stops at the stored limits, unless the user has asked to widen them. */
-  creep(channel: number, deltaUs: number, options?: { pastLimits: boolean }): Result<number>;
+  creep(channel: number, deltaUs: number, options?: CreepOptions): Result<number>;
 }
 
 export function createCalibration({ clock, channels, motion }: Context): Calibration {
@@ -51,7 +57,10 @@ export function createCalibration({ clock, channels, motion }: Context): Calibra
       if (fromUs === null) return refuse('the position is unknown: wake the servo first');
       if (motion.wireStatus().lagMs > CREEP_TIME_MS)
         return refuse('the last step is still under way');
-      const { min, max } = options?.pastLimits ? PULSE_RANGE_US : found.rangeUs;
+      const limitsUs = options?.pastLimits ? PULSE_RANGE_US : found.rangeUs;
+      const withinUs = options?.withinUs ?? limitsUs;
+      const min = Math.max(limitsUs.min, withinUs.min);
+      const max = Math.min(limitsUs.max, withinUs.max);
       // A servo that is already outside its limits may creep back, but never jumps.
       const toUs = clamp(fromUs + clamp(deltaUs, { min: -MAX_CREEP_US, max: MAX_CREEP_US }), {
         min: Math.min(min, fromUs),

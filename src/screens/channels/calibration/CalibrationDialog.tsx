@@ -35,6 +35,7 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement {
   const stage = stages[stageIndex] as Stage;
   const { minUs, maxUs } = setupOf(draft);
   const foundUs: Range = { min: minUs, max: maxUs };
+  const allowedUs = stage.allowedUs(foundUs);
   const positionUs = positionKnown ? calibration.positionUs(channel) : null;
   const title = `Calibrate ${setup.name || `channel ${channel}`}`;
 
@@ -54,7 +55,6 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement {
     // The newest step may not have been drawn yet.
     const pulseUs = calibration.positionUs(channel);
     if (pulseUs === null) return;
-    const allowedUs = stage.allowedUs(foundUs);
     if (!isWithin(pulseUs, allowedUs)) {
       return setFault(`The ${stage.word} must lie between ${allowedUs.min} and ${allowedUs.max}`);
     }
@@ -100,9 +100,15 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement {
       {fault && <FieldError message={fault} />}
       <CreepKeys
         channel={channel}
-        creep={(deltaUs) => show(calibration.creep(channel, deltaUs, { pastLimits }))}
+        creep={(deltaUs) =>
+          show(calibration.creep(channel, deltaUs, { pastLimits, withinUs: allowedUs }))
+        }
       />
-      <Button label={`Return to ${setup.homeUs} µs`} onPress={goHome} />
+      <Button
+        label={`Return to ${setup.homeUs} µs`}
+        disabled={!isWithin(setup.homeUs, foundUs)}
+        onPress={goHome}
+      />
       {!isWheel && (
         <Switch
           label="Go past the stored limits"

@@ -5,7 +5,7 @@ export interface Stage {
   field: 'minUs' | 'maxUs' | 'homeUs';
   word: string;
   guidance: string;
-  /** The pulses that can be taken, given the limits found so far. */
+  /** The pulses that can be reached and taken, given the limits found so far. */
   allowedUs(foundUs: Range): Range;
 }
 

@@ -1,25 +1,31 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import type { Sequence } from '../../../core/model/sequence';
 import { summarise } from '../../../core/sequences/analyse';
 import { Row, Text } from '../../../ui';
+import type { EditorProps } from '../editor/useSelection';
 import { usePlayback } from '../playback/useTransport';
 import { formatTime } from '../sequenceWords';
 import { usePlayhead } from './usePlayhead';
 
 const TENTH_MS = 100;
 
-export function PlotCaption(props: { sequence: Sequence; children: ReactNode }): ReactElement {
+export function PlotCaption(props: EditorProps & { children: ReactNode }): ReactElement {
   const { id, steps } = props.sequence;
   const status = usePlayback(id, 'status');
+  const { index } = props.selection;
+  const { startsMs, durationMs } = summarise(steps);
+  const atRest =
+    index === null
+      ? 'Tap a step to work on it'
+      : `Step ${index + 1} starts at ${formatTime(startsMs[index] ?? 0)}`;
   return (
     <Row style={styles.caption}>
       <Text variant="note" color={status && 'ink'} numberOfLines={1} style={styles.progress}>
-        {status ? <Progress id={id} paused={status === 'paused'} /> : 'Tap a step to work on it'}
+        {status ? <Progress id={id} paused={status === 'paused'} /> : atRest}
       </Text>
       <Text variant="note" mono>
         {status && <Elapsed id={id} />}
-        {formatTime(summarise(steps).durationMs)}
+        {formatTime(durationMs)}
       </Text>
       {props.children}
     </Row>

@@ -70,7 +70,7 @@ export function SequencePlot({ sequence, selection }: EditorProps): ReactElement
           </View>
         </View>
       </ScrollView>
-      <PlotCaption sequence={sequence}>
+      <PlotCaption {...{ sequence, selection }}>
         {zoom && (
           <IconButton
             icon={zoom.on ? ZoomOut : ZoomIn}
@@ -88,6 +88,9 @@ const LAYERS = { ...FULL_HEIGHT, left: 0, right: 0, pointerEvents: 'none' } as c
 
 const styles = StyleSheet.create((theme) => ({
   plot: {
+    // On a short screen the lanes scroll, long before the list is squeezed out.
+    flexShrink: 100,
+    overflow: 'hidden',
     paddingTop: theme.space.sm,
     borderBottomWidth: 1,
     borderColor: theme.colors.rule,

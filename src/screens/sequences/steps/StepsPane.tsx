@@ -1,7 +1,7 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { Button, Divider, EmptyState } from '../../../ui';
+import { Button, Divider, EmptyState, PlainView } from '../../../ui';
 import { Pane } from '../editor/Pane';
 import type { EditorProps } from '../editor/useSelection';
 import { PlaybackNotices } from '../playback/PlaybackNotices';
@@ -12,6 +12,7 @@ import { StepTools } from './StepTools';
 
 /** On a phone on its side, the plot would leave no room for the list. */
 const PLOT_FROM_HEIGHT_DP = 480;
+const LIST = { flexGrow: 1, flexShrink: 1, flexBasis: 130 };
 
 interface StepsPaneProps extends EditorProps {
   /** Not given when the sliders are already in view. */
@@ -50,7 +51,9 @@ export function StepsPane({ onAddSteps, ...editor }: StepsPaneProps): ReactEleme
     <Pane tools={tools}>
       {!isLow && <SequencePlot {...editor} />}
       <PlaybackNotices sequence={sequence} onShowStep={selection.select} />
-      <StepList {...editor} />
+      <PlainView style={LIST}>
+        <StepList {...editor} />
+      </PlainView>
     </Pane>
   );
 }
