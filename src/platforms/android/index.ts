@@ -1,7 +1,7 @@
+import Clipboard from '@react-native-clipboard/clipboard';
 import type { Ports } from '../../ports';
 import { withVirtualBoard } from '../virtual';
 import { createAndroidBackground } from './background';
-import { androidClipboard } from './clipboard';
 import { createAndroidClock } from './clock';
 import { androidFiles } from './files';
 import { createAndroidKeepAwake } from './keepAwake';
@@ -18,7 +18,7 @@ export function createAndroidPorts(): Ports {
   return {
     ...withVirtualBoard(createAndroidSerial(clock), clock, { pluggedIn: false }),
     background,
-    clipboard: androidClipboard,
+    clipboard: { copy: async (text) => Clipboard.setString(text) },
     clock,
     files: androidFiles,
     keepAwake: createAndroidKeepAwake(),
