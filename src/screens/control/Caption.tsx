@@ -1,11 +1,10 @@
-import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { degreesOf } from '../../core/channels/angle';
 import type { RigChannel } from '../../core/channels/rig';
 import type { ChannelSetup } from '../../core/model/channelSetup';
 import { Row, Tag, Text } from '../../ui';
-import { useCore } from '../useCore';
+import { useChannelView } from './useChannelView';
 
 /** The line above a row. A channel that was never set up has none, and stays short. */
 export function Caption({
@@ -26,7 +25,7 @@ export function Caption({
 }
 
 function Angle({ setup }: { setup: ChannelSetup }): ReactElement {
-  const { pulseUs } = useAtomValue(useCore().control.channelAtom(setup.channel));
+  const { pulseUs } = useChannelView(setup.channel);
   const tenths = Math.round(10 * (degreesOf(setup, pulseUs) ?? 0));
   return (
     <Text variant="note" mono>

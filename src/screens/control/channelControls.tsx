@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { RigChannel } from '../../core/channels/rig';
 import { Icon, NumberInput, Row, Slider, Switch, Text } from '../../ui';
 import { useCore } from '../useCore';
+import { rowPacer, useChannelView } from './useChannelView';
 
 const SLIDER_STEP_US = 10;
 
@@ -31,7 +32,7 @@ export function EnableSwitch({ channel }: { channel: number }): ReactElement {
 export function PulseSlider(props: Faulting & { rigChannel: RigChannel }): ReactElement {
   const { setup, rangeUs } = props.rigChannel;
   const { control } = useCore();
-  const { pulseUs, positionKnown } = useAtomValue(control.channelAtom(setup.channel));
+  const { pulseUs, positionKnown } = useChannelView(setup.channel);
   return (
     <Slider
       label={`Channel ${setup.channel} pulse`}
@@ -46,6 +47,7 @@ export function PulseSlider(props: Faulting & { rigChannel: RigChannel }): React
         props.onFault(null);
         control.setPulse(setup.channel, next);
       }}
+      onHold={(held) => rowPacer.hold(held ? setup.channel : null)}
       style={styles.slider}
     />
   );
@@ -57,7 +59,7 @@ export function PulseInput(props: Faulting & { channel: number; invalid: boolean
   return (
     <NumberInput
       label={`Channel ${channel} value`}
-      value={useAtomValue(control.channelAtom(channel)).pulseUs}
+      value={useChannelView(channel).pulseUs}
       invalid={invalid}
       onFault={onFault}
       clamps
@@ -72,7 +74,7 @@ export function MirrorReadout(props: {
   leader: number;
   roomy: boolean;
 }): ReactElement {
-  const { pulseUs } = useAtomValue(useCore().control.channelAtom(props.channel));
+  const { pulseUs } = useChannelView(props.channel);
   return (
     <Row fill style={styles.mirror(props.roomy)}>
       <Icon icon={Link2} color="muted" />

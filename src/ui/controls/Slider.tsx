@@ -23,6 +23,8 @@ export interface SliderProps {
   onChange(value: number): void;
   /** After a drag that changed the value, and after each key. */
   onChangeEnd?(value: number): void;
+  /** True when a drag starts, and false when it ends. */
+  onHold?(held: boolean): void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -45,6 +47,7 @@ export function Slider(props: SliderProps): ReactElement {
       drag.current = { from: value, last: value };
       commitPendingEdit();
       setHeld(true);
+      props.onHold?.(true);
     },
     onMove: (distanceDp) => {
       if (travelDp.current <= 0) return;
@@ -58,6 +61,7 @@ export function Slider(props: SliderProps): ReactElement {
     },
     onEnd: () => {
       setHeld(false);
+      props.onHold?.(false);
       if (drag.current.last !== drag.current.from) onChangeEnd?.(drag.current.last);
     },
   });
