@@ -12,6 +12,7 @@ export { Choice, type ChoiceOption } from './controls/Choice';
 export { Slider, type SliderProps } from './controls/Slider';
 export { Switch } from './controls/Switch';
 export { Touchable } from './controls/Touchable';
+export { useSecondFinger } from './controls/useSecondFinger';
 export { Field, FieldError } from './fields/Field';
 export { NumberField, type NumberFieldProps } from './fields/NumberField';
 export { NumberInput, type CommitCause } from './fields/NumberInput';

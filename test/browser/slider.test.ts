@@ -25,7 +25,7 @@ async function launchWithTouch() {
     }
     await touch('touchEnd');
   }
-  return { app, swipe };
+  return { app, swipe, touch };
 }
 
 test('a tap or a scroll, even one that wanders sideways, never moves a slider', async () => {
@@ -54,6 +54,26 @@ test('a drag that lands far from the thumb moves it from where it is', async () 
   const sent = app.board.lines().map((line) => Number(/P(\d+)/.exec(line)[1]));
   expect(sent[0]).toBeGreaterThan(1500);
   expect(sent).toEqual([...sent].sort((a, b) => a - b));
+});
+
+test('a second finger reaches Stop during a drag, which then moves nothing more', async () => {
+  const { app, touch } = await launchWithTouch();
+  const { x, y } = await app.pointOf(NAME, 1000);
+  const held = (dx) => ({ id: 0, x: x + dx, y });
+  const stop = await app.button('Stop').boundingBox();
+  const second = { id: 1, x: stop.x + 20, y: stop.y + 20 };
+  await touch('touchStart', held(0));
+  for (const dx of [10, 20, 30]) await touch('touchMove', held(dx));
+  await app.board.waitForText('#4P');
+
+  await touch('touchStart', held(30), second);
+  await app.board.waitForText('#STOP\r\n');
+  const pulseUs = await app.valueOf(NAME);
+  for (const dx of [40, 50]) await touch('touchMove', held(dx), second);
+  await touch('touchEnd');
+
+  expect(await app.valueOf(NAME)).toBe(pulseUs);
+  expect(app.board.text()).toMatch(/#STOP\r\n$/);
 });
 
 test('keys step a slider and take it to its limits', async () => {

@@ -1,14 +1,15 @@
 import Octagon from 'lucide-react-native/icons/octagon';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { Icon, Text, Touchable } from '../../ui';
+import { Icon, Text, Touchable, useSecondFinger } from '../../ui';
 import { useCore } from '../useCore';
 
 /** Never disabled: with no device it still ends loops and pauses remote control. */
 export function StopButton(): ReactElement {
   const core = useCore();
+  const stop = (): void => void core.stop();
   return (
-    <Touchable aria-label="Stop" onPress={() => core.stop()} style={styles.stop}>
+    <Touchable ref={useSecondFinger(stop)} aria-label="Stop" onPress={stop} style={styles.stop}>
       <Icon icon={Octagon} color="onStop" size={16} filled />
       <Text variant="strong" color="onStop" maxFontSizeMultiplier={1.3}>
         Stop

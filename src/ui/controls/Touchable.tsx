@@ -1,9 +1,10 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -18,6 +19,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   needsValidFields?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
+  ref?: Ref<View>;
 }
 
 const RIPPLE = { color: themes.light.colors.pressWash, foreground: true };

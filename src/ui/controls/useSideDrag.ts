@@ -13,6 +13,11 @@ interface SideDragListener {
 const isMouse = ({ nativeEvent }: GestureResponderEvent): boolean =>
   'type' in nativeEvent && nativeEvent.type === 'mousedown';
 
+let freezeLatest = (): void => {};
+
+/** The finger that is dragging moves nothing more until it lifts. */
+export const freezeDrag = (): void => freezeLatest();
+
 /** Claims a touch only once it is clearly sideways, which leaves taps and scrolling alone. */
 export function useSideDrag(listener: SideDragListener): GestureResponderHandlers {
   const landing = useRef<{ x: number; y: number } | null>(null);
@@ -40,6 +45,7 @@ export function useSideDrag(listener: SideDragListener): GestureResponderHandler
     onResponderGrant: ({ nativeEvent }) => {
       landing.current = null;
       origin.current = { x: nativeEvent.pageX, finger: nativeEvent.identifier };
+      freezeLatest = () => (origin.current = null);
       listener.onStart();
       // Keeps Android's scroll view from taking the touch back.
       return true;

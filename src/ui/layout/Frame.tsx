@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { PlainView } from '../basics/PlainView';
+import { noticeSecondFinger } from '../controls/useSecondFinger';
 import { DialogHost } from '../overlays/DialogHost';
 import { useKeyboardOpen } from './useKeyboardOpen';
 
@@ -24,7 +25,7 @@ export function Frame({ bar, children }: FrameProps): ReactElement {
     paddingBottom: keyboardOpen ? 0 : insets.bottom,
   };
   return (
-    <View style={styles.window}>
+    <View onTouchStart={noticeSecondFinger} style={styles.window}>
       <StatusBar barStyle="light-content" />
       <KeyboardAvoidingView behavior="padding" enabled={keyboardOpen} style={styles.fill}>
         <PlainView style={clearOfBars}>
