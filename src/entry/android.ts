@@ -5,6 +5,7 @@ import { createElement, type ReactElement } from 'react';
 import { createCore } from '../core/createCore';
 import { createAndroidPorts } from '../platforms/android';
 import { isInFront, onFrontChange } from '../platforms/android/appFront';
+import { createScreenStore } from '../platforms/android/screenStore';
 import { App } from '../screens/App';
 
 // At module level, since the core runs on after a swipe away has unmounted the screens.
@@ -16,4 +17,6 @@ onFrontChange(() => {
   if (!isInFront() && core.store.get(core.startupAtom).phase === 'ready') core.control.saveNow();
 });
 
-export const Root = (): ReactElement => createElement(App, { core });
+const coreForScreens = { ...core, store: createScreenStore(core.store) };
+
+export const Root = (): ReactElement => createElement(App, { core: coreForScreens });

@@ -148,6 +148,16 @@ describe('out of front, with JavaScript timers frozen', () => {
     expect(app.shows('Connected')).toBe(true);
   });
 
+  it('the screens render nothing, and catch up on the return', async () => {
+    await launchConnected();
+    await app.press('Terminal', 'tab');
+    await app.after(() => phone.setInFront(false));
+    await app.after(() => usb.say('in the dark\r\n'), 1000);
+    expect(app.shows('in the dark')).toBe(false);
+    await app.after(() => phone.setInFront(true));
+    expect(app.shows('in the dark')).toBe(true);
+  });
+
   it('a change made just before leaving is there after the process is killed', async () => {
     await launchConnected();
     await app.press('Channel 3 enabled', 'switch');
