@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Activity, useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { Activity, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { useBreakpoint, useTheme } from '../../ui';
+import { useRestyleKey } from './useRestyleKey';
 
 /**
  * A hidden tab keeps its state, but React ends its effects, and so every subscription. One that
@@ -12,18 +12,11 @@ export function WhileShown({ children }: { children: ReactNode }): ReactElement 
   const focused = useIsFocused();
   // Putting the old tab to sleep can wait until the new one is painted.
   const wasFocused = useDeferredValue(focused);
-
-  // On Android, unistyles restyles only views that have been shown. Until then, render afresh.
-  const look = `${useTheme().isDark} ${useBreakpoint()}`;
-  const [lookWhenFirstShown, setLookWhenFirstShown] = useState<string | null>(null);
-  if (focused && lookWhenFirstShown === null) setLookWhenFirstShown(look);
+  const isAwake = focused || wasFocused;
 
   return (
     <View style={[styles.tab, !focused && styles.hidden]}>
-      <Activity
-        key={lookWhenFirstShown ?? look}
-        mode={focused || wasFocused ? 'visible' : 'hidden'}
-      >
+      <Activity key={useRestyleKey(isAwake)} mode={isAwake ? 'visible' : 'hidden'}>
         {children}
       </Activity>
     </View>

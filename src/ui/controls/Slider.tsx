@@ -102,9 +102,15 @@ export function Slider(props: SliderProps): ReactElement {
       style={[styles.slider, disabled && styles.disabled, props.style]}
     >
       <PlainView style={TRAVEL}>
-        {TRACK}
-        {origin !== undefined && <PlainView style={mark(start)}>{TICK}</PlainView>}
-        <PlainView style={span(start, at)}>{FILL}</PlainView>
+        <Bar part="track" />
+        {origin !== undefined && (
+          <PlainView style={mark(start)}>
+            <Bar part="tick" />
+          </PlainView>
+        )}
+        <PlainView style={span(start, at)}>
+          <Bar part="fill" />
+        </PlainView>
         <PlainView style={mark(at)}>
           <Thumb held={held} hollow={props.uncertain} />
         </PlainView>
@@ -136,6 +142,10 @@ const mark = (percent: number): ViewStyle => ({
   ...LAYER,
   alignItems: 'flex-end',
   transform: [{ translateX: `${percent - 100}%` }],
+});
+
+const Bar = memo(function Bar({ part }: { part: 'track' | 'tick' | 'fill' }) {
+  return <View style={styles[part]} />;
 });
 
 const Thumb = memo(function Thumb({ held, hollow }: { held: boolean; hollow?: boolean }) {
@@ -185,8 +195,3 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.surface,
   },
 }));
-
-// The same elements each time, so that React skips them while the thumb moves.
-const TRACK = <View style={styles.track} />;
-const TICK = <View style={styles.tick} />;
-const FILL = <View style={styles.fill} />;

@@ -2,7 +2,10 @@ import { mkdtempSync, rmSync, statSync } from 'node:fs';
 import { SourceMap } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join, relative } from 'node:path';
+import { waitFor } from '../../support/waitFor';
+import { createPhone } from '../phone';
 import { absentGlobals } from './hermesGlobals';
+import { startBundle } from './hermesRuntime';
 import { read, ROOT, run, runNode, SLOW_MS } from './project';
 
 /** Absent globals in libraries' code that a phone does not reach. */
@@ -96,4 +99,64 @@ it('the search for absent globals finds them', () => {
     __d(function (Buffer) { Buffer.from(''); typeof TextDecoder && new TextDecoder(); });`;
   const names = absentGlobals(code).map(({ name }) => name);
   expect(names).toEqual(['TextDecoder', 'Intl.PluralRules', 'location']);
+});
+
+describe('the release bundle, run', () => {
+  async function start() {
+    const phone = createPhone();
+    phone.usb.attach();
+    const app = startBundle(read(bundlePath), phone);
+    const until = (check: () => unknown) =>
+      waitFor(async () => {
+        await phone.advance(50);
+        expect(app.faults).toEqual([]);
+        check();
+      });
+    const shows = (text: string) => until(() => expect(app.fabric.text().join('')).toContain(text));
+    async function press(name: string) {
+      await until(() => app.fabric.find(name));
+      app.fabric.touch(name, 'Start', [10, 10]);
+      app.fabric.touch(name, 'End', [10, 10]);
+    }
+    await shows('Connected');
+    return { ...app, usb: phone.usb, until, shows, press };
+  }
+
+  it('sends a drag, stops for a second finger, and decodes the reply', async () => {
+    const { fabric, usb, until, shows, press } = await start();
+    const slider = 'Channel 1 pulse';
+    await press('Live');
+    await until(() => expect(fabric.find('Live').props.accessibilityState.checked).toBe(true));
+    fabric.touch(slider, 'Start', [100, 300]);
+    for (const x of [110, 194]) fabric.touch(slider, 'Move', [x, 300]);
+    await until(() => expect(usb.written).toBe('#1P2000T500\r\n'));
+
+    fabric.touch(slider, 'Start', [194, 300], [10, 10]);
+    fabric.touch(slider, 'End', [194, 300], [10, 10]);
+    fabric.touch(slider, 'Move', [250, 300]);
+    fabric.touch(slider, 'End', [250, 300]);
+    usb.say('5 µs\r\n');
+    await press('Terminal');
+    await shows('5 µs');
+    expect(usb.written).toBe('#1P2000T500\r\n#STOP\r\n');
+  });
+
+  it('leaves unistyles no pointer to a view that is hidden or gone', async () => {
+    const { fabric, unistyles, until, shows, press, setColorScheme, swipeAway } = await start();
+    const slider = fabric.find('Channel 1 pulse').tag;
+    await press('Groups');
+    await shows('No sequences yet');
+    await until(() => expect(unistyles.linkedTags).not.toContain(slider));
+
+    // Nothing restyled the hidden tab, so it is made afresh.
+    setColorScheme('dark');
+    await press('Control');
+    await until(() => expect(fabric.find('Channel 1 pulse').tag).not.toBe(slider));
+    await press('Remote');
+    await shows('UDP server');
+
+    swipeAway();
+    await until(() => expect(fabric.mounted()).toEqual([]));
+    expect([...unistyles.linkedTags]).toEqual([]);
+  });
 });

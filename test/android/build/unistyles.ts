@@ -1,0 +1,26 @@
+import { read } from './project';
+
+/** Its C++ half, reduced to light styles and the list of views that it holds raw pointers to. */
+export function createUnistyles() {
+  const linkedTags = new Set<number>();
+  const runtime = { fontScale: 1 };
+  let theme;
+
+  const objects = {
+    UnistylesRuntime: { createHybridStatusBar: () => ({}), createHybridNavigationBar: () => ({}) },
+    UnistylesStyleSheet: {
+      init() {},
+      configure: ({ themes }) => (theme = themes.light),
+      create: (sheet) => (typeof sheet === 'function' ? sheet(theme, runtime) : sheet),
+    },
+    UnistylesShadowRegistry: {
+      link: ({ tag }) => linkedTags.add(tag),
+      unlink: ({ tag }) => linkedTags.delete(tag),
+      suspend() {},
+      getScopedTheme() {},
+      setScopedTheme() {},
+    },
+  };
+  const { version } = JSON.parse(read('node_modules/react-native-nitro-modules/package.json'));
+  return { linkedTags, nitro: { version, createHybridObject: (name) => objects[name] } };
+}
