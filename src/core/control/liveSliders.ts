@@ -16,8 +16,11 @@ export function createLiveSliders(context: Context, states: ChannelStates): Live
   const throttles = new Map<number, Throttle>();
   /** The user's latest values that have yet to be written. Until then, older lines are not followed. */
   const unwrittenUs = new Map<number, number>();
+  /** Channels whose latest value the throttle still holds: an older line may carry the same pulse. */
+  const held = new Set<number>();
 
   function sendLatest(channel: number): void {
+    held.delete(channel);
     const pulseUs = unwrittenUs.get(channel);
     if (pulseUs === undefined) return;
     const move = { targets: [{ channel, pulseUs }], timeMs: stored.control.get().timeMs };
@@ -30,6 +33,7 @@ export function createLiveSliders(context: Context, states: ChannelStates): Live
   function cancel(): void {
     throttles.forEach((throttle) => throttle.cancel());
     unwrittenUs.clear();
+    held.clear();
   }
 
   motion.events.on('halted', cancel);
@@ -41,7 +45,7 @@ export function createLiveSliders(context: Context, states: ChannelStates): Live
   motion.events.on('written', ({ targets }) => {
     const rigChannels = unwrittenUs.size > 0 ? channels.rig().channels : null;
     for (const { channel, pulseUs } of targets) {
-      if (unwrittenUs.get(channel) === pulseUs) unwrittenUs.delete(channel);
+      if (unwrittenUs.get(channel) === pulseUs && !held.has(channel)) unwrittenUs.delete(channel);
       const steered = rigChannels?.get(channel)?.leader?.channel ?? channel;
       if (!unwrittenUs.has(steered)) states.follow(channel, pulseUs);
     }
@@ -51,6 +55,7 @@ export function createLiveSliders(context: Context, states: ChannelStates): Live
     cancel,
     send(channel, pulseUs) {
       unwrittenUs.set(channel, pulseUs);
+      held.add(channel);
       const throttle =
         throttles.get(channel) ??
         createThrottle(clock, LIVE_THROTTLE_MS, () => sendLatest(channel));
