@@ -119,3 +119,13 @@ test('the power hint shows after 3 s of silence from a device that has never ans
   expect(read(core.hints.mayLackPowerAtom)).toBe(false);
   expect(read(core.hints.offeredBoardAtom)).toBe('torobot-16');
 });
+
+test('a stall of the app is not taken for a write that timed out', async () => {
+  const { core, clock, line, network, read } = await startSimulatedApp();
+  // The driver's answer is heard only after the timers that fell due meanwhile.
+  line.stallMs = 600;
+  network.send('#1P1500T100');
+  clock.stall(2000);
+  await clock.advance(1000);
+  expect(read(core.connection.sessionAtom).state).toBe('connected');
+});

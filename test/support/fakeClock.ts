@@ -30,5 +30,8 @@ export function createFakeClock() {
     nowMs = endMs;
   }
 
-  return { ...clock, advance, hasTimers: () => pending !== null };
+  /** Time passes with the process frozen: overdue timers wait for the next `advance`. */
+  const stall = (durationMs: number) => void (nowMs += durationMs);
+
+  return { ...clock, advance, stall, hasTimers: () => pending !== null };
 }

@@ -250,9 +250,12 @@ export function createConnection({
       const failWrite = (cause: string): void => {
         if (mine === generation) fail(`Write failed: ${cause}`);
       };
-      const cancelTimeout = clock.at(clock.nowMs() + WRITE_TIMEOUT_MS, () =>
-        failWrite(`no progress in ${WRITE_TIMEOUT_MS} ms`),
-      );
+      // If the app itself stalled, the driver's answer is waiting to be heard, so it gets a turn.
+      let cancelTimeout = clock.at(clock.nowMs() + WRITE_TIMEOUT_MS, () => {
+        cancelTimeout = clock.at(clock.nowMs(), () =>
+          failWrite(`no progress in ${WRITE_TIMEOUT_MS} ms`),
+        );
+      });
       written.then(
         () => {
           if (mine === generation) onWritten();
