@@ -50,17 +50,19 @@ export function reportActivity(
     }
   }
 
+  function checkForBacklog(): void {
+    if (backlogged || !motion.isBacklogged()) return;
+    backlogged = true;
+    report();
+  }
+
   motion.events.on('starting', () => {
     if (moving) return;
     moving = true;
     report();
   });
-  motion.events.on('progressed', () => {
-    if (!backlogged && motion.isBacklogged()) {
-      backlogged = true;
-      report();
-    }
-  });
+  motion.events.on('progressed', checkForBacklog);
+  motion.events.on('held', checkForBacklog);
   motion.events.on('idle', () => {
     if (backlogged && !motion.isBacklogged()) {
       backlogged = false;
@@ -74,12 +76,17 @@ export function reportActivity(
     cancelRestCheck = null;
   });
   connection.events.on('closed', () => (moving = backlogged = false));
+  // A channel that was left off centre may have been declared a wheel, or no longer be one.
+  store.sub(channels.rigAtom, () => {
+    moving ||= clock.nowMs() < motion.board.restsAtMs();
+    report();
+    checkForRest();
+  });
 
   const watched: Atom<unknown>[] = [
     stored.remote.atom,
     remote.serverAtom,
     connection.sessionAtom,
-    channels.rigAtom,
     cues.runningAtom,
     recordingAtom,
   ];

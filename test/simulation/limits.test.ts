@@ -137,3 +137,31 @@ describe('a continuous-rotation channel', () => {
     expect(line.lines()).toEqual(['#1P1800T100']);
   });
 });
+
+test.each(['#1G', '#1GC5'])('a capped pose stays slow when %s follows it', async (text) => {
+  const { clock, line, network, setUp, place, saveGroup } = await startSimulatedApp();
+  await place({ 1: 1000 });
+  setUp(1, { speedCapUsPerS: 100 });
+  saveGroup(1, { 1: 2000 });
+  network.send(text);
+  await clock.advance(20_000);
+  const pulsesUs = line.lines().flatMap((one) => /P(\d+)/.exec(one)?.slice(1).map(Number) ?? []);
+  const stridesUs = pulsesUs.map((pulseUs, index) => pulseUs - (pulsesUs[index - 1] ?? 1000));
+  expect(Math.max(...stridesUs)).toBeLessThanOrEqual(100);
+  expect(pulsesUs.at(-1)).toBe(2000);
+});
+
+test.each([
+  ['has no line ending', 'none', 'servo'],
+  ['joins unfinished text', 'crlf', 'raw'],
+])('the speed cap does not trust a Terminal move that %s', async (_, lineEnding, mode) => {
+  const { core, clock, line, network, setUp, place } = await startSimulatedApp({ lineEnding });
+  await place({ 1: 1000 });
+  setUp(1, { minUs: 1000, maxUs: 2000, speedCapUsPerS: 1000 });
+  core.motion.raw(Buffer.from('x'));
+  core.terminal.send('#1P2000T1000', mode);
+  await clock.advance(2000);
+  network.send('#1P2000T100');
+  await clock.advance(100);
+  expect(line.lines().at(-1)).toBe('#1P2000T1000');
+});

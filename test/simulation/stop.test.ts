@@ -140,3 +140,22 @@ test.each([
   expect(core.stored.remote.get().paused).toBe(false);
   expect(network.boundPort).toBeNull();
 });
+
+test('the stop text spoils a line that is only part of the way out', async () => {
+  const { core, clock, line, network, background } = await startSimulatedApp({ baud: 2400 });
+  const stopText = () => background.reports.at(-1)?.stopText;
+  network.send(wideLine(16, 1500, 1000));
+  expect(line.writes[0].text).not.toContain('\n');
+  expect(stopText()).toBe(`${SPOIL_LINE}#STOP\r\n`);
+  await clock.advance(700);
+  expect(stopText()).toBe('#STOP\r\n');
+  core.motion.raw(Buffer.from('#1P25'));
+  expect(stopText()).toBe(`${SPOIL_LINE}#STOP\r\n`);
+});
+
+test('the platform gets the stop text when a channel that is off centre turns out to be a wheel', async () => {
+  const { background, place, setUp } = await startSimulatedApp();
+  await place({ 2: 2000 });
+  setUp(2, { continuous: true });
+  expect(background.reports.at(-1)?.stopText).toBe('#STOP\r\n#2P1500T100\r\n');
+});

@@ -1,7 +1,8 @@
-import { isContinuous, neutralTargets, type Rig } from '../channels/rig';
+import { neutralTargets, type Rig } from '../channels/rig';
 import type { Move } from '../commands/command';
 import { formatMove, formatStop, LINE_END } from '../commands/formatCommand';
 import { PULSE_RANGE_US, type Pose } from '../model/pose';
+import type { ChannelMask } from './channelMask';
 import { createPositions, type Positions } from './positions';
 
 /** About how long a servo takes over its whole range, for a move with no T. */
@@ -19,10 +20,11 @@ export interface BoardModel {
   /** Whether anything that moves servos has been written since the device was connected. */
   wasDriven(): boolean;
   noteMove(move: Move, landsAtMs: number): void;
-  noteProgram(): void;
+  /** The positions of the channels in `unsure` count as unknown from now. */
+  noteProgram(unsure: ChannelMask): void;
   noteProgramDone(): void;
-  /** Text that may have moved anything. */
-  noteUnknownText(): void;
+  /** Text that the board may or may not have obeyed. */
+  noteUnknownText(unsure: ChannelMask): void;
   noteStop(landsAtMs: number): void;
   reset(): void;
   /** The stop command, then the neutral pulses, each with its line ending. */
@@ -36,7 +38,6 @@ export const neutralMove = (rig: Rig): Move => ({
 
 export function createBoardModel(rig: () => Rig): BoardModel {
   const positions = createPositions();
-  const turningChannels = new Set<number>();
   let commanded: Record<number, number> = {};
   let movesEndMs = -Infinity;
   let readyAtMs = -Infinity;
@@ -44,13 +45,17 @@ export function createBoardModel(rig: () => Rig): BoardModel {
   /** Something may have moved channels that were never commanded. */
   let unaccounted = false;
 
-  function noteUnknownText(): void {
+  const isWheelTurning = (): boolean =>
+    neutralTargets(rig()).some(
+      ({ channel, pulseUs }) => (commanded[channel] ?? pulseUs) !== pulseUs,
+    );
+
+  function noteUnknownText(unsure: ChannelMask): void {
     unaccounted = true;
-    positions.forget();
+    positions.forget(unsure);
   }
 
   function settle(): void {
-    turningChannels.clear();
     movesEndMs = readyAtMs = -Infinity;
     programRunning = false;
   }
@@ -58,7 +63,7 @@ export function createBoardModel(rig: () => Rig): BoardModel {
   return {
     positions,
     commandedPose: () => ({ ...commanded }),
-    restsAtMs: () => (programRunning || turningChannels.size > 0 ? Infinity : movesEndMs),
+    restsAtMs: () => (programRunning || isWheelTurning() ? Infinity : movesEndMs),
     readyAtMs: () => readyAtMs,
     wasDriven: () => programRunning || Object.keys(commanded).length > 0,
 
@@ -71,15 +76,12 @@ export function createBoardModel(rig: () => Rig): BoardModel {
         const found = channels.get(target.channel);
         positions.begin(target, found?.rangeUs ?? PULSE_RANGE_US, startMs, timeMs ?? 0);
         commanded[target.channel] = target.pulseUs;
-        if (!found || !isContinuous(found)) continue;
-        if (target.pulseUs === found.setup.homeUs) turningChannels.delete(target.channel);
-        else turningChannels.add(target.channel);
       }
     },
 
-    noteProgram() {
+    noteProgram(unsure) {
       programRunning = true;
-      noteUnknownText();
+      noteUnknownText(unsure);
     },
     noteProgramDone: () => void (programRunning = false),
     noteUnknownText,

@@ -7,7 +7,6 @@ import type { Motion } from './createMotion';
 
 /** Later than this, a run carries on from now: catching up would rush the machine. */
 export const MAX_LATE_MS = 200;
-const MAX_QUEUED_CUES = 2;
 const RECHECK_MS = 5;
 
 /** Does one cue's work and returns the time until the next, or null after the last. */
@@ -34,20 +33,23 @@ export function createCues(clock: Clock, store: Store, motion: Motion): Cues {
       if (runs.delete(token)) onChange();
     }
 
+    const keptOrNow = (dueMs: number): number =>
+      clock.nowMs() - dueMs > MAX_LATE_MS ? clock.nowMs() : dueMs;
+
     function play(deadlineMs: number): void {
       const delayMs = cue(deadlineMs);
       if (delayMs === null) end();
-      else if (runs.has(token)) wait(deadlineMs + delayMs);
+      else if (runs.has(token)) scheduleNext(deadlineMs, delayMs);
     }
 
-    function wait(deadlineMs: number, wakeMs = deadlineMs): void {
-      cancelTimer = clock.at(wakeMs, () => {
-        const nowMs = clock.nowMs();
-        // Cues are never thinned, so a wire that cannot keep up slows them down.
-        // The deadline stands meanwhile, or each short stall would add up.
-        if (motion.queuedCues(mask) >= MAX_QUEUED_CUES) wait(deadlineMs, nowMs + RECHECK_MS);
-        else play(nowMs - deadlineMs > MAX_LATE_MS ? nowMs : deadlineMs);
-      });
+    /** A cue that the queue holds up still gets its time: one written right behind would skip it. */
+    function scheduleNext(lastDueMs: number, delayMs: number): void {
+      if (motion.isHoldingCues(mask)) {
+        cancelTimer = clock.at(clock.nowMs() + RECHECK_MS, () => scheduleNext(lastDueMs, delayMs));
+        return;
+      }
+      const deadlineMs = keptOrNow(lastDueMs) + delayMs;
+      cancelTimer = clock.at(deadlineMs, () => play(keptOrNow(deadlineMs)));
     }
 
     runs.add(token);

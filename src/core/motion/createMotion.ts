@@ -16,6 +16,7 @@ import type { Store } from '../support/store';
 import { createBoardModel, type BoardModel } from './boardModel';
 import { maskOf, type ChannelMask } from './channelMask';
 import { createClaims, type Claim, type Claims } from './claims';
+import { forecast, type Forecast } from './forecast';
 import { createQueue, type QueuedMove, type Source, type Stream } from './queue';
 import { readRawAsMove } from './readRawAsMove';
 import { createSender } from './sender';
@@ -31,7 +32,7 @@ export const MAX_RAW_BYTES = 65_536;
 const MAX_RAW_BACKLOG_MS = 300_000;
 const QUEUE_FULL = refuse('the queue is full: send more slowly or raise the baud rate');
 
-export interface MoveOptions extends Pick<QueuedMove, 'urgent'> {
+export interface MoveOptions extends Pick<QueuedMove, 'urgent' | 'sequenceId'> {
   /** For calibration, which has to look beyond the stored limits to widen them. */
   pastLimits?: boolean;
   source?: Source;
@@ -48,6 +49,8 @@ type MotionEvents = {
   written: { move: Move; targets: readonly Target[] };
   /** The driver took a write. */
   progressed: void;
+  /** The next line has to wait for the board. */
+  held: void;
   stopTextChanged: void;
   /** The wire is free and the queue is empty. */
   idle: void;
@@ -73,7 +76,9 @@ export interface Motion {
   stop(): Result;
   /** A line from the device, which may say that a stored program has ended. */
   noteReply(line: string): void;
-  queuedCues(mask: ChannelMask): number;
+  forecast(): Forecast;
+  /** The run on these channels has all the lines waiting that it may. */
+  isHoldingCues(mask: ChannelMask): boolean;
   /** Lines are waiting that will need the clock for a while yet. */
   isBacklogged(): boolean;
   /** What `stop` would write, for a host that outlives the core. */
@@ -101,18 +106,15 @@ export function createMotion(dependencies: Dependencies): Motion {
   const queue = createQueue(LINE_END);
   const outruns = { slider: createStreamWatch(), udp: createStreamWatch() };
   const thinned = new Set<Stream>();
-  let wasUnfinished = false;
 
   const wire = createWire({
     connection,
     clock,
     log,
     byteMs,
+    onMidLineChanged: () => events.emit('stopTextChanged'),
     onWritten() {
       meter.noteTraffic();
-      const unfinished = wire.unfinishedLine() !== null;
-      if (unfinished !== wasUnfinished) events.emit('stopTextChanged');
-      wasUnfinished = unfinished;
       events.emit('progressed');
       sender.pump();
     },
@@ -126,13 +128,14 @@ export function createMotion(dependencies: Dependencies): Motion {
     byteMs,
     onMotion: () => events.emit('starting'),
     onMoveWritten: (move, targets) => events.emit('written', { move, targets }),
+    onHeld: () => events.emit('held'),
     onIdle() {
       if (clock.nowMs() >= board.readyAtMs()) thinned.clear();
       events.emit('idle');
     },
   });
-  const lagMs = (): number =>
-    Math.max(0, Math.max(wire.freeAtMs(), board.readyAtMs()) - clock.nowMs()) + queue.backlogMs();
+  const freeAtMs = (): number => Math.max(wire.freeAtMs(), board.readyAtMs());
+  const lagMs = (): number => Math.max(0, freeAtMs() - clock.nowMs()) + queue.backlogMs();
   const meter = createWireMeter({
     clock,
     store,
@@ -202,13 +205,22 @@ export function createMotion(dependencies: Dependencies): Motion {
     stop,
 
     move({ targets: named, timeMs }, options = {}) {
-      const { source = 'single', ending = LINE_END, urgent, claim } = options;
+      const { source = 'single', ending = LINE_END, urgent, sequenceId, claim } = options;
       const resolved = resolveTargets(rig(), named, options);
       if (!resolved.ok) return resolved;
       if (!connection.isConnected()) return NO_DEVICE;
       const targets = resolved.value;
       const wireMs = wireTimeMs({ targets, timeMs });
-      const queued = enqueue({ kind: 'move', source, targets, timeMs, ending, wireMs, urgent });
+      const queued = enqueue({
+        kind: 'move',
+        source,
+        targets,
+        timeMs,
+        ending,
+        wireMs,
+        urgent,
+        sequenceId,
+      });
       if (!queued.ok) return queued;
       claims.end(maskOf(targets), claim);
       events.emit('accepted', { source, targets });
@@ -250,11 +262,14 @@ export function createMotion(dependencies: Dependencies): Motion {
       sender.pump();
     },
 
-    queuedCues: (mask) => queue.countTouching(mask, 'cue'),
-    isBacklogged: () => queue.backlogMs() > BACKLOG_LIMIT_MS || sender.hasRemainders(),
+    forecast: () => forecast(board.positions, queue, Math.max(clock.nowMs(), freeAtMs())),
+    // A board that queues moves spaces them itself, and a line in hand lets sequences share the next.
+    isHoldingCues: (mask) => queue.countTouching(mask, 'cue') > (rig().profile.queuesMoves ? 1 : 0),
+    isBacklogged: () =>
+      (queue.length() > 0 && lagMs() > BACKLOG_LIMIT_MS) || sender.hasRemainders(),
 
     stopText: () =>
-      (wire.unfinishedLine() ? SPOIL_LINE : '') +
+      (wire.mayBeMidLine() ? SPOIL_LINE : '') +
       board.stopLines(clock.nowMs(), { everyChannel: true }).join(''),
 
     drained: () =>

@@ -1,5 +1,6 @@
 import type { Pose, Target } from '../model/pose';
 import type { Range } from '../support/check';
+import { ALL_CHANNELS, bitOf, type ChannelMask } from './channelMask';
 
 interface Travel {
   fromUs: number;
@@ -21,7 +22,8 @@ export interface Positions {
   isMoving(channel: number, atMs: number): boolean;
   begin(target: Target, limitsUs: Range, startMs: number, timeMs: number): void;
   freeze(atMs: number): void;
-  forget(): void;
+  forget(mask?: ChannelMask): void;
+  copy(): Positions;
 }
 
 function remainingFraction({ startMs, endMs }: Travel, atMs: number): number {
@@ -35,9 +37,7 @@ const positionUs = (travel: Travel, atMs: number): number =>
 const farthestUs = (pulseUs: number, { min, max }: Range): number =>
   Math.max(pulseUs - min, max - pulseUs);
 
-export function createPositions(): Positions {
-  const travels = new Map<number, Travel>();
-
+export function createPositions(travels = new Map<number, Travel>()): Positions {
   return {
     estimateUs(channel, atMs) {
       const travel = travels.get(channel);
@@ -86,6 +86,10 @@ export function createPositions(): Positions {
       }
     },
 
-    forget: () => travels.clear(),
+    forget(mask = ALL_CHANNELS) {
+      for (const channel of travels.keys()) if (mask & bitOf(channel)) travels.delete(channel);
+    },
+
+    copy: () => createPositions(new Map(travels)),
   };
 }

@@ -14,6 +14,8 @@ export interface QueuedMove extends Move {
   wireMs: number;
   /** A neutral pulse, which no speed cap may hold up. */
   urgent?: boolean;
+  /** The sequence that it is a step of, whose lines may be shared with another's. */
+  sequenceId?: string;
 }
 
 export interface QueuedProgram {
@@ -53,6 +55,8 @@ export interface Queue {
   backlogMs(): number;
   /** How many waiting entries touch these channels. */
   countTouching(mask: ChannelMask, source: Source): number;
+  /** In order, with what each entry will do to the servos where that is known. */
+  waiting(): { moves: Move[]; costMs: number }[];
   push(item: Item, costMs: number): void;
   /** Queues a move so that it replaces its stream's older targets. Returns whether it did. */
   pushNewest(move: QueuedMove & { source: Stream }, costMs: number): boolean;
@@ -62,6 +66,15 @@ export interface Queue {
   /** Removes what `peek` gave. */
   shift(item: Item): void;
   clear(): void;
+}
+
+function movesOf(item: Item | Pool): Move[] {
+  if (item.kind === 'move') return [item];
+  if (item.kind !== 'pool') return item.kind === 'raw' && item.readsAs ? [item.readsAs] : [];
+  return [...item.newest].map(([channel, { pulseUs, timeMs }]) => ({
+    targets: [{ channel, pulseUs }],
+    timeMs,
+  }));
 }
 
 export function createQueue(ending: string): Queue {
@@ -159,6 +172,7 @@ export function createQueue(ending: string): Queue {
       entries.filter(
         (entry) => entry.mask & mask && entry.item.kind === 'move' && entry.item.source === source,
       ).length,
+    waiting: () => entries.map(({ item, costMs }) => ({ moves: movesOf(item), costMs })),
 
     push(item, costMs) {
       append({ item, costMs, mask: item.kind === 'move' ? maskOf(item.targets) : ALL_CHANNELS });

@@ -5,7 +5,7 @@ import type { Move } from '../commands/command';
 import { formatMove, LINE_END } from '../commands/formatCommand';
 import type { Target } from '../model/pose';
 import { neutralMove, type BoardModel } from './boardModel';
-import { bitOf, maskOf } from './channelMask';
+import { ALL_CHANNELS, bitOf, maskOf, type ChannelMask } from './channelMask';
 import type { Item, Queue, QueuedMove } from './queue';
 import { cutMove, fitMove, type FittedMove } from './speedCap';
 import type { Wire } from './wire';
@@ -37,11 +37,14 @@ interface Dependencies {
   onMotion(): void;
   /** `targets` are where the servos will end up; `written` may go only part of the way. */
   onMoveWritten(written: Move, targets: readonly Target[]): void;
+  /** The next line has to wait for the board. */
+  onHeld(): void;
   onIdle(): void;
 }
 
 export function createSender(dependencies: Dependencies): Sender {
-  const { clock, wire, queue, board, rig, byteMs, onMotion, onMoveWritten, onIdle } = dependencies;
+  const { clock, wire, queue, board, rig, byteMs } = dependencies;
+  const { onMotion, onMoveWritten, onHeld, onIdle } = dependencies;
   let stopLines: string[] = [];
   let stopCrossedAtMs = -Infinity;
   let remainders: Remainder[] = [];
@@ -69,11 +72,19 @@ export function createSender(dependencies: Dependencies): Sender {
     onMoveWritten(written, targets);
   }
 
+  /** A move that is being cut keeps its estimate, or its rest would go in one line, past the cap. */
+  const unlessBeingCut = (mask: ChannelMask): ChannelMask =>
+    remainders.reduce((left, { move }) => left & ~maskOf(move.targets), mask);
+
   function writeMove(move: QueuedMove, { now, restMs }: FittedMove, nowMs: number): void {
     onMotion();
     wire.sendLine(formatMove(now) + move.ending);
     noteMove(now, move.targets);
-    if (restMs === 0) return;
+    if (restMs === 0) {
+      // Only some boards play a line that does not end in CR LF.
+      if (move.ending !== LINE_END) board.noteUnknownText(maskOf(move.targets));
+      return;
+    }
     const dueMs = rig().profile.queuesMoves ? nowMs : nowMs + (now.timeMs ?? 0);
     remainders.push({ move: { ...move, timeMs: restMs }, dueMs });
     remainders.sort((a, b) => a.dueMs - b.dueMs);
@@ -87,31 +98,35 @@ export function createSender(dependencies: Dependencies): Sender {
   }
 
   /** A board that runs one move at a time can play two sequences only from shared lines. */
-  function withOtherCues(move: QueuedMove): QueuedMove {
+  function withOtherSequences(move: QueuedMove, sequenceIds: (string | undefined)[]): QueuedMove {
     const next = queue.peek();
-    if (next?.kind !== 'move' || next.source !== 'cue') return move;
+    if (next?.kind !== 'move' || !next.sequenceId || sequenceIds.includes(next.sequenceId))
+      return move;
     if (maskOf(move.targets) & maskOf(next.targets)) return move;
     queue.shift(next);
     const timeMs = Math.max(move.timeMs ?? 0, next.timeMs ?? 0);
-    return withOtherCues({ ...move, targets: [...move.targets, ...next.targets], timeMs });
+    const shared = { ...move, targets: [...move.targets, ...next.targets], timeMs };
+    return withOtherSequences(shared, [...sequenceIds, next.sequenceId]);
   }
 
   function write(item: Item, nowMs: number): void {
     if (item.kind === 'move') {
-      const shares = item.source === 'cue' && rig().profile.queuesMoves;
-      const move = shares ? withOtherCues(item) : item;
+      const shares = item.sequenceId !== undefined && rig().profile.queuesMoves;
+      const move = shares ? withOtherSequences(item, [item.sequenceId]) : item;
       writeMove(move, fit(move, nowMs), nowMs);
     } else if (item.kind === 'program') {
-      board.noteProgram();
+      board.noteProgram(unlessBeingCut(ALL_CHANNELS));
       onMotion();
       wire.sendLine(item.line + item.ending);
     } else if (item.readsAs) {
+      const joinsText = wire.unfinishedLine() !== null;
       onMotion();
       wire.sendRaw(item.bytes);
       noteMove(item.readsAs, item.readsAs.targets);
+      if (joinsText) board.noteUnknownText(unlessBeingCut(ALL_CHANNELS));
     } else {
       wire.sendRaw(item.bytes);
-      board.noteUnknownText();
+      board.noteUnknownText(unlessBeingCut(ALL_CHANNELS));
     }
   }
 
@@ -140,11 +155,16 @@ export function createSender(dependencies: Dependencies): Sender {
     const due = remainder && remainder.dueMs <= nowMs ? remainder.move : undefined;
     const item = due ?? queue.peek();
     if (!item) {
-      if (remainder) wakeAt(remainder.dueMs);
+      // The wire is idle once more when a board that queues moves ends the last.
+      const nextMs = remainder?.dueMs ?? board.readyAtMs();
+      if (nowMs < nextMs) wakeAt(nextMs);
       return onIdle();
     }
     const readyMs = readyForMs(item);
-    if (nowMs < readyMs) return wakeAt(readyMs);
+    if (nowMs < readyMs) {
+      wakeAt(readyMs);
+      return onHeld();
+    }
 
     // Raw text may continue raw text. Nothing else joins an unfinished line.
     const unfinished = wire.unfinishedLine();

@@ -27,6 +27,8 @@ export interface Wire {
   isWriting(): boolean;
   busyTotalMs(): number;
   unfinishedLine(): UnfinishedLine;
+  /** Whether the board could be left with half a line, were nothing more written. */
+  mayBeMidLine(): boolean;
   sendLine(text: string, options?: { pauseAfter: boolean }): void;
   sendRaw(bytes: Uint8Array): void;
   spoilLine(): void;
@@ -38,11 +40,14 @@ interface Dependencies {
   log: TrafficLog;
   byteMs(): number;
   onWritten(): void;
+  /** Before the write that makes it so, and after the write that ends the line. */
+  onMidLineChanged(): void;
 }
 
 export const pieceLength = (byteMs: number): number => Math.max(1, Math.floor(PIECE_MS / byteMs));
 
-export function createWire({ connection, clock, log, byteMs, onWritten }: Dependencies): Wire {
+export function createWire(dependencies: Dependencies): Wire {
+  const { connection, clock, log, byteMs, onWritten, onMidLineChanged } = dependencies;
   let freeAtMs = -Infinity;
   let busyTotalMs = 0;
   let writing = false;
@@ -51,12 +56,20 @@ export function createWire({ connection, clock, log, byteMs, onWritten }: Depend
   /** What the board is left with if the write in flight never completes. */
   let ifCut: UnfinishedLine = null;
   let lastByte = 0;
+  let midLine = false;
+
+  function setMidLine(next: boolean): void {
+    if (midLine === next) return;
+    midLine = next;
+    onMidLineChanged();
+  }
 
   function writePieces(bytes: Uint8Array, maxLength: number): void {
     const piece = bytes.length > maxLength ? bytes.subarray(0, maxLength) : bytes;
     connection.write(piece, () => {
       if (piece === bytes) {
         writing = false;
+        setMidLine(unfinished !== null);
         onWritten();
         return;
       }
@@ -73,8 +86,10 @@ export function createWire({ connection, clock, log, byteMs, onWritten }: Depend
     writing = true;
     freeAtMs = Math.max(freeAtMs, clock.nowMs()) + wireMs + pauseMs;
     busyTotalMs += wireMs;
-    writePieces(bytes, wireMs > WHOLE_LINE_MS ? pieceLength(byteMs()) : bytes.length);
+    const maxLength = wireMs > WHOLE_LINE_MS ? pieceLength(byteMs()) : bytes.length;
     const endsLine = (bytes[bytes.length - 2] ?? lastByte) === 0x0d && bytes.at(-1) === 0x0a;
+    if (!endsLine || maxLength < bytes.length) setMidLine(true);
+    writePieces(bytes, maxLength);
     lastByte = bytes.at(-1) ?? 0;
     unfinished = endsLine ? null : 'open';
     ifCut = kind;
@@ -84,6 +99,7 @@ export function createWire({ connection, clock, log, byteMs, onWritten }: Depend
   connection.events.on('closed', () => {
     // The board may have its own power, and so keep half a line across a replug.
     if (writing || clock.nowMs() < freeAtMs) unfinished = ifCut;
+    midLine = unfinished !== null;
     writing = false;
     freeAtMs = -Infinity;
     cancelNextPiece?.();
@@ -94,6 +110,7 @@ export function createWire({ connection, clock, log, byteMs, onWritten }: Depend
     isWriting: () => writing,
     busyTotalMs: () => busyTotalMs,
     unfinishedLine: () => unfinished,
+    mayBeMidLine: () => midLine,
     sendLine: (text, options) =>
       send(encodeText(text), 'cut', options?.pauseAfter ? PARSE_GAP_MS : 0),
     sendRaw: (bytes) => send(bytes, 'open'),

@@ -22,10 +22,12 @@ export interface StepPlan {
 export function planStep(
   { channels, motion }: Context,
   step: Step,
-  { speed, sharesBoard }: { speed: number; sharesBoard: boolean },
+  { speed, sharesBoard, isFirst }: { speed: number; sharesBoard: boolean; isFirst: boolean },
 ): Result<StepPlan> {
   const rig = channels.rig();
-  const { positions } = motion.board;
+  const { positions, atMs } = motion.forecast();
+  // The first step takes over from whatever is under way. The others follow a step that has ended.
+  const startMs = isFirst ? atMs : Infinity;
   const { queuesMoves, timeRangeMs } = rig.profile;
   const resolved = resolveTargets(rig, targetsOf(step.pose));
   if (!resolved.ok) return resolved;
@@ -44,12 +46,12 @@ export function planStep(
   // Mirrors are added again when each line is sent, so that rounding cannot part them.
   const steered = resolved.value.filter(({ channel }) => !rig.channels.get(channel)?.leader);
   const from = steered.flatMap(({ channel }) => {
-    const pulseUs = positions.estimateUs(channel, Infinity);
+    const pulseUs = positions.estimateUs(channel, startMs);
     const rangeUs = rig.channels.get(channel)?.rangeUs;
     // From outside the limits there is no legal way-point, so that counts as unknown.
     return pulseUs !== null && rangeUs && isWithin(pulseUs, rangeUs) ? [{ channel, pulseUs }] : [];
   });
-  const capMs = cappedTimeMs(rig, positions, resolved.value, Infinity) * PEAK_SPEED[step.easing];
+  const capMs = cappedTimeMs(rig, positions, resolved.value, startMs) * PEAK_SPEED[step.easing];
   const moveMs = Math.max(wantedMs, capMs);
   const wireMs = motion.wireTimeMs({ targets: resolved.value, timeMs: timeRangeMs.max });
   const minSegmentMs = wireMs / WIRE_SHARE;

@@ -104,7 +104,11 @@ export function createPlayback(context: Context, setup: Setup): Playback {
     if (isLastStep()) state.pass++;
     state.stepIndex = (state.stepIndex + 1) % steps.length;
     const step = steps[state.stepIndex] as Step;
-    const planned = planStep(context, step, { speed: state.speed, sharesBoard: sharesBoard() });
+    const planned = planStep(context, step, {
+      speed: state.speed,
+      sharesBoard: sharesBoard(),
+      isFirst: plan.segments.length === 0,
+    });
     if (!planned.ok) return planned;
     plan = planned.value;
     state.slowedBy = plan.slowedBy ?? state.slowedBy;
@@ -121,7 +125,8 @@ export function createPlayback(context: Context, setup: Setup): Playback {
     }
     const segment = plan.segments[sentCount++] as Segment;
     line = { dueMs, offsetMs: line.offsetMs + line.lastsMs, lastsMs: segment.lastsMs };
-    const sent = segment.targets.length > 0 ? motion.move(segment, { source: 'cue', claim }) : DONE;
+    if (segment.targets.length === 0) return segment.lastsMs;
+    const sent = motion.move(segment, { source: 'cue', claim, sequenceId: sequence.id });
     return sent.ok ? segment.lastsMs : fail(sent.reason);
   }
 
