@@ -13,12 +13,16 @@ const BATCH_DATAGRAMS = 32;
 /** Room for a script's burst of waypoints, yet cleared in a fraction of a second. */
 export const BACKLOG_DATAGRAMS = 512;
 
-function forwardToPage(page: Page, handle: Handle): UdpListener {
+function forwardToPage(page: Page, handle: Handle, unheard: Set<Handle>): UdpListener {
   const backlog: Datagram[] = [];
   let droppedCount = 0;
 
   const pump = createPump(() => {
-    if (backlog.length === 0) return null;
+    if (backlog.length === 0) {
+      unheard.delete(handle);
+      return null;
+    }
+    unheard.add(handle);
     const answer = page.datagrams(handle, backlog.splice(0, BATCH_DATAGRAMS), droppedCount);
     droppedCount = 0;
     return answer;
@@ -43,10 +47,12 @@ export function serveUdp(
   udp: Udp,
   page: Page,
   sockets: Map<Handle, UdpSocket>,
+  /** The sockets with datagrams that the page has yet to take. */
+  unheard: Set<Handle>,
 ): Pick<HostFunctions, 'bindSocket' | 'sendDatagram' | 'closeSocket'> {
   return {
     async bindSocket(handle, port) {
-      const outcome = await udp.bind(port, forwardToPage(page, handle));
+      const outcome = await udp.bind(port, forwardToPage(page, handle, unheard));
       if ('fault' in outcome) return outcome;
       sockets.set(handle, outcome.socket);
       return { boundHost: outcome.socket.boundHost };

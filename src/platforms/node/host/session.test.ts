@@ -59,6 +59,16 @@ describe('a page that is lost mid-motion', () => {
   });
 });
 
+it('gives up a page that hangs with a datagram waiting, which it would obey too late', async () => {
+  const { page } = await setUp();
+  const port = await freeUdpPort();
+  await page.udp.bind(port, udpListener());
+  const hang = () => new Promise<never>(() => {});
+  page.link.expose({ ping: hang, datagrams: hang });
+  await (await createUdpPeer(port)).send(MOVE);
+  expect(await page.link.lost).toBe('unresponsive');
+});
+
 describe('a second page', () => {
   it.each([
     [STOP, MOVE + STOP + MOVE],

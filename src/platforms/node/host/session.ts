@@ -42,6 +42,7 @@ export function startSession(socket: WebSocket, parts: HostParts): EndSession {
   const alarm = createNodeAlarm();
   const guard = guardSerial(parts.serial);
   const sockets = new Map<Handle, UdpSocket>();
+  const unheardSockets = new Set<Handle>();
   const files = new Map<Handle, RecordingFile>();
   const runningCalls = new Set<Promise<unknown>>();
   let mayBeMoving = false;
@@ -62,7 +63,7 @@ export function startSession(socket: WebSocket, parts: HostParts): EndSession {
 
   const functions: HostFunctions = {
     ...serveSerial(guard.serial, page),
-    ...serveUdp(parts.udp, page, sockets),
+    ...serveUdp(parts.udp, page, sockets, unheardSockets),
     launch: () => parts.launch,
     armAlarm: (delayMs) => alarm.arm(delayMs, () => void page.ring.asEvent()),
     setStopText(stopText) {
@@ -95,7 +96,8 @@ export function startSession(socket: WebSocket, parts: HostParts): EndSession {
     parts.serial.onDevicesChanged(() => void page.devicesChanged.asEvent()),
     networkInfo.onChange(() => void page.networkChanged.asEvent()),
     watchPage(page, () => {
-      if (mayBeMoving) void end(CLOSE_CODES.unresponsive);
+      // A page that thaws must not obey datagrams that have waited this long.
+      if (mayBeMoving || unheardSockets.size > 0) void end(CLOSE_CODES.unresponsive);
     }),
   ];
 
