@@ -121,3 +121,43 @@ test("a slider's last value is sent even when it equals an older one that was wa
   }
   expect(pulsesOf(app, 12)).toEqual([1000, 1100, 1000]);
 });
+
+test.each([
+  ['a long move', 'torobot-16', (app: SimulatedApp) => app.network.send('#2P900T9000')],
+  ['raw text', 'standard', (app: SimulatedApp) => app.core.terminal.send('x'.repeat(9000), 'raw')],
+])("a wheel's neutral pulse does not wait for %s", async (_, board, holdUp) => {
+  const app = await startSimulatedApp({ board, baud: 9600 });
+  app.setUp(1, { continuous: true });
+  for (let count = 0; count < 2; count++) {
+    app.network.send('#1P2000T100');
+    await app.clock.advance(100);
+  }
+  holdUp(app);
+  await app.clock.advance(650);
+  expect(pulsesOf(app, 1)).toEqual([2000, 2000, 1500]);
+});
+
+test("a wheel's neutral pulse comes after the stream's own waiting lines", async () => {
+  const app = await startSimulatedApp({ baud: 9600 });
+  app.setUp(1, { continuous: true });
+  fillWire(app);
+  for (const text of ['#1P1900T100', '#1P2000T100']) app.network.send(text);
+  await app.clock.advance(5000);
+  expect(pulsesOf(app, 1)).toEqual([1900, 2000, 1500]);
+});
+
+test('after Stop a nudge starts from the last value sent, not from one that was dropped', async () => {
+  const app = await startSimulatedApp({ board: 'torobot-16' });
+  app.setUp(2, { mirrors: 1 });
+  app.core.control.setLive(true);
+  for (const pulseUs of [1600, 2400]) {
+    app.core.control.setPulse(1, pulseUs);
+    await app.clock.advance(100);
+  }
+  app.core.stop();
+  await app.clock.advance(100);
+  expect(app.read(app.core.control.channelAtom(2)).pulseUs).toBe(1400);
+  app.core.control.nudge(1, 1);
+  await app.clock.advance(100);
+  expect(pulsesOf(app, 1)).toEqual([1600, 1601]);
+});

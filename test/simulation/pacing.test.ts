@@ -1,4 +1,4 @@
-import { MAX_QUEUED_LINES } from '../../src/core/motion/createMotion';
+import { MAX_QUEUED_LINES } from '../../src/core/motion/intake';
 import { startSimulatedApp, step, wideLine, type SimulatedApp } from '../support/simulatedApp';
 
 async function stream(

@@ -211,3 +211,12 @@ test('a run that is cut short says why, unless Stop did it', async () => {
     'step 1: the device was lost',
   ]);
 });
+
+test('a long step stays slow when a group run has made positions unknown', async () => {
+  const { core, clock, line, network, addSequence, saveGroup } = await startSimulatedApp();
+  saveGroup(1, { 2: 900 });
+  core.player.play(addSequence('slow', [step({ 1: 1000 }, 500), step({ 1: 1900 }, 3000)]));
+  network.send('#1G');
+  await clock.advance(5000);
+  expect(line.lines().slice(-3)).toEqual(['#1P1300T1000', '#1P1600T1000', '#1P1900T1000']);
+});

@@ -1,20 +1,14 @@
 import { atom, type Atom } from 'jotai/vanilla';
 import mitt, { type Emitter } from 'mitt';
 import type { Clock } from '../../ports/clock';
-import {
-  WRITE_TIMEOUT_MS,
-  type LineSettings,
-  type Serial,
-  type SerialDevice,
-  type SerialLink,
-  type Signals,
-} from '../../ports/serial';
+import type { LineSettings, Serial, SerialDevice, SerialLink, Signals } from '../../ports/serial';
 import type { TrafficLog } from '../log/trafficLog';
 import type { Settings } from '../model/preferences';
 import type { Preference } from '../stored/preference';
 import { DONE, messageOf, refuse, type Result } from '../support/result';
 import type { Store } from '../support/store';
 import { changeLine, isSameLine, lineOf, recallLine } from './lineSettings';
+import { writeInTime } from './writeInTime';
 
 export const NO_DEVICE = refuse('no device');
 const SIGNALS_AT_OPEN: Signals = { dtr: false, rts: false, break: false };
@@ -246,26 +240,11 @@ export function createConnection({
     write(bytes, onWritten) {
       if (!link) return;
       const mine = generation;
-      const written = link.write(bytes);
-      const failWrite = (cause: string): void => {
-        if (mine === generation) fail(`Write failed: ${cause}`);
-      };
-      // If the app itself stalled, the driver's answer is waiting to be heard, so it gets a turn.
-      let cancelTimeout = clock.at(clock.nowMs() + WRITE_TIMEOUT_MS, () => {
-        cancelTimeout = clock.at(clock.nowMs(), () =>
-          failWrite(`no progress in ${WRITE_TIMEOUT_MS} ms`),
-        );
+      writeInTime(clock, link, bytes, (fault) => {
+        if (mine !== generation) return;
+        if (fault === null) onWritten();
+        else fail(`Write failed: ${fault}`);
       });
-      written.then(
-        () => {
-          if (mine === generation) onWritten();
-          cancelTimeout();
-        },
-        (error) => {
-          cancelTimeout();
-          failWrite(messageOf(error));
-        },
-      );
     },
 
     async start() {

@@ -1,4 +1,5 @@
 import type { Context } from '../context';
+import { targetsOf } from '../model/pose';
 import { createThrottle, type Throttle } from '../support/throttle';
 import type { ChannelStates } from './channelStates';
 
@@ -19,6 +20,10 @@ export function createLiveSliders(context: Context, states: ChannelStates): Live
   /** Channels whose latest value the throttle still holds: an older line may carry the same pulse. */
   const held = new Set<number>();
 
+  const isAwaited = (channel: number): boolean =>
+    unwrittenUs.size > 0 &&
+    unwrittenUs.has(channels.rig().channels.get(channel)?.leader?.channel ?? channel);
+
   function sendLatest(channel: number): void {
     held.delete(channel);
     const pulseUs = unwrittenUs.get(channel);
@@ -36,18 +41,22 @@ export function createLiveSliders(context: Context, states: ChannelStates): Live
     held.clear();
   }
 
-  motion.events.on('halted', cancel);
+  motion.events.on('halted', () => {
+    // A slider goes back from a value that was never sent, or the next nudge would jump there.
+    for (const { channel, pulseUs } of targetsOf(motion.board.commandedPose())) {
+      if (isAwaited(channel)) states.follow(channel, pulseUs);
+    }
+    cancel();
+  });
   motion.events.on('accepted', ({ source, targets }) => {
     // A newer command wins over a value that the throttle is still holding.
     if (source === 'slider' || unwrittenUs.size === 0) return;
     for (const { channel } of targets) unwrittenUs.delete(channel);
   });
   motion.events.on('written', ({ targets }) => {
-    const rigChannels = unwrittenUs.size > 0 ? channels.rig().channels : null;
     for (const { channel, pulseUs } of targets) {
       if (unwrittenUs.get(channel) === pulseUs && !held.has(channel)) unwrittenUs.delete(channel);
-      const steered = rigChannels?.get(channel)?.leader?.channel ?? channel;
-      if (!unwrittenUs.has(steered)) states.follow(channel, pulseUs);
+      if (!isAwaited(channel)) states.follow(channel, pulseUs);
     }
   });
 

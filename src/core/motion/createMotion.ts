@@ -11,26 +11,20 @@ import type { TrafficLog } from '../log/trafficLog';
 import type { Target } from '../model/pose';
 import type { Settings } from '../model/preferences';
 import type { Preference } from '../stored/preference';
-import { DONE, refuse, type Result } from '../support/result';
+import { DONE, type Result } from '../support/result';
 import type { Store } from '../support/store';
 import { createBoardModel, type BoardModel } from './boardModel';
 import { maskOf, type ChannelMask } from './channelMask';
 import { createClaims, type Claim, type Claims } from './claims';
 import { forecast, type Forecast } from './forecast';
-import { createQueue, type QueuedMove, type Source, type Stream } from './queue';
+import { createIntake } from './intake';
+import type { QueuedMove, Source } from './items';
+import { createQueue } from './queue';
 import { readRawAsMove } from './readRawAsMove';
 import { createSender } from './sender';
-import { BACKLOG_LIMIT_MS, createStreamWatch } from './streamWatch';
-import { createWire, pieceLength, SPOIL_LINE } from './wire';
+import { BACKLOG_LIMIT_MS } from './streamWatch';
+import { createWire, SPOIL_LINE } from './wire';
 import { createWireMeter, type WireStatus } from './wireMeter';
-
-export const MAX_QUEUED_LINES = 1000;
-/** A servo command that would wait longer than this is refused. */
-export const MAX_BACKLOG_MS = 30_000;
-export const MAX_RAW_BYTES = 65_536;
-/** Raw text is never thinned, so it may fill the queue for far longer. */
-const MAX_RAW_BACKLOG_MS = 300_000;
-const QUEUE_FULL = refuse('the queue is full: send more slowly or raise the baud rate');
 
 export interface MoveOptions extends Pick<QueuedMove, 'urgent' | 'sequenceId'> {
   /** For calibration, which has to look beyond the stored limits to widen them. */
@@ -103,9 +97,7 @@ export function createMotion(dependencies: Dependencies): Motion {
   const byteMs = (): number => byteTimeMs(settings.get());
   const board = createBoardModel(rig);
   const claims = createClaims();
-  const queue = createQueue(LINE_END);
-  const outruns = { slider: createStreamWatch(), udp: createStreamWatch() };
-  const thinned = new Set<Stream>();
+  const queue = createQueue();
 
   const wire = createWire({
     connection,
@@ -130,7 +122,7 @@ export function createMotion(dependencies: Dependencies): Motion {
     onMoveWritten: (move, targets) => events.emit('written', { move, targets }),
     onHeld: () => events.emit('held'),
     onIdle() {
-      if (clock.nowMs() >= board.readyAtMs()) thinned.clear();
+      if (clock.nowMs() >= board.readyAtMs()) intake.endThinning();
       events.emit('idle');
     },
   });
@@ -143,34 +135,22 @@ export function createMotion(dependencies: Dependencies): Motion {
     busyTotalMs: wire.busyTotalMs,
     baud: () => settings.get().baud,
   });
+  const intake = createIntake({ clock, queue, rig, byteMs, lagMs, onReplaced: meter.noteReplaced });
 
   const wireTimeMs = (move: Move): number => (formatMove(move).length + LINE_END.length) * byteMs();
-  const isFull = (): boolean =>
-    queue.length() >= MAX_QUEUED_LINES || queue.backlogMs() > MAX_BACKLOG_MS;
 
-  function isThinned(stream: Stream): boolean {
-    // On a board that finishes each move first, every older slider position is pure delay.
-    const outrun =
-      outruns[stream](clock.nowMs(), lagMs()) || (stream === 'slider' && rig().profile.queuesMoves);
-    if (outrun && !thinned.has(stream)) {
-      thinned.add(stream);
-      meter.noteReplaced(queue.thin(stream));
-    }
-    return thinned.has(stream);
+  function takeChannels(source: Source, targets: readonly Target[], claim?: Claim): void {
+    claims.end(maskOf(targets), claim);
+    events.emit('accepted', { source, targets });
   }
 
-  function enqueue(move: QueuedMove): Result {
-    const { source, timeMs, wireMs } = move;
-    const costMs = Math.max(wireMs, rig().profile.queuesMoves ? (timeMs ?? 0) : 0);
-    const thins = (source === 'slider' || source === 'udp') && isThinned(source);
-    if (isFull() && !move.urgent) return QUEUE_FULL;
-    if (!thins) queue.push(move, costMs);
-    else if (queue.pushNewest({ ...move, source }, costMs)) meter.noteReplaced(1);
-    return DONE;
+  function sendIfQueued(queued: Result): Result {
+    if (queued.ok) sender.pump();
+    return queued;
   }
 
   function halt(): void {
-    thinned.clear();
+    intake.endThinning();
     claims.end();
     events.emit('halted');
   }
@@ -211,7 +191,7 @@ export function createMotion(dependencies: Dependencies): Motion {
       if (!connection.isConnected()) return NO_DEVICE;
       const targets = resolved.value;
       const wireMs = wireTimeMs({ targets, timeMs });
-      const queued = enqueue({
+      const queued = intake.move({
         kind: 'move',
         source,
         targets,
@@ -221,39 +201,19 @@ export function createMotion(dependencies: Dependencies): Motion {
         urgent,
         sequenceId,
       });
-      if (!queued.ok) return queued;
-      claims.end(maskOf(targets), claim);
-      events.emit('accepted', { source, targets });
-      sender.pump();
-      return DONE;
+      if (queued.ok) takeChannels(source, targets, claim);
+      return sendIfQueued(queued);
     },
 
-    program(line, ending = LINE_END) {
-      if (!connection.isConnected()) return NO_DEVICE;
-      if (isFull()) return QUEUE_FULL;
-      queue.push({ kind: 'program', line, ending }, (line.length + ending.length) * byteMs());
-      sender.pump();
-      return DONE;
-    },
+    program: (line, ending = LINE_END) =>
+      connection.isConnected() ? sendIfQueued(intake.program(line, ending)) : NO_DEVICE,
 
     raw(bytes) {
       if (!connection.isConnected()) return NO_DEVICE;
-      if (bytes.length > MAX_RAW_BYTES) return refuse(`text is over ${MAX_RAW_BYTES} bytes`);
-      if (queue.backlogMs() + bytes.length * byteMs() > MAX_RAW_BACKLOG_MS) return QUEUE_FULL;
-      if (queue.length() >= MAX_QUEUED_LINES) return QUEUE_FULL;
       const move = readRawAsMove(bytes, rig().profile);
-      const length = pieceLength(byteMs());
-      for (let start = 0; start < bytes.length; start += length) {
-        const piece = bytes.subarray(start, start + length);
-        const readsAs = start + length >= bytes.length ? move : null;
-        queue.push({ kind: 'raw', bytes: piece, readsAs }, piece.length * byteMs());
-      }
-      if (move) {
-        claims.end(maskOf(move.targets));
-        events.emit('accepted', { source: 'single', targets: move.targets });
-      }
-      sender.pump();
-      return DONE;
+      const queued = intake.raw(bytes, move);
+      if (queued.ok && move) takeChannels('single', move.targets);
+      return sendIfQueued(queued);
     },
 
     noteReply(line) {

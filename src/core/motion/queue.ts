@@ -1,47 +1,7 @@
 import type { Move } from '../commands/command';
-import type { Target } from '../model/pose';
 import { ALL_CHANNELS, bitOf, maskOf, type ChannelMask } from './channelMask';
-
-/** The two sources whose moves may be thinned. */
-export type Stream = 'slider' | 'udp';
-/** `cue` is a step of a sequence, a group repeat or Home all. */
-export type Source = Stream | 'cue' | 'single';
-
-export interface QueuedMove extends Move {
-  kind: 'move';
-  source: Source;
-  ending: string;
-  wireMs: number;
-  /** A neutral pulse, which no speed cap may hold up. */
-  urgent?: boolean;
-  /** The sequence that it is a step of, whose lines may be shared with another's. */
-  sequenceId?: string;
-}
-
-export interface QueuedProgram {
-  kind: 'program';
-  line: string;
-  ending: string;
-}
-
-export interface QueuedRaw {
-  kind: 'raw';
-  bytes: Uint8Array;
-  /** What the text will do to the servos, where it reads as a move. */
-  readsAs: Move | null;
-}
-
-export type Item = QueuedMove | QueuedProgram | QueuedRaw;
-
-/** A thinned stream's newest target for each channel. A Map keeps a channel's turn on overwrite. */
-interface Pool {
-  kind: 'pool';
-  source: Stream;
-  newest: Map<number, { pulseUs: number; timeMs: number | null; wireMs: number }>;
-  boardMs: number;
-  /** Once it has given a line it takes no new channels, so what waits behind it gets a turn. */
-  draining: boolean;
-}
+import type { Item, QueuedMove, Source, Stream } from './items';
+import { costMsOf, createPool, movesIn, nextLineOf, type Pool } from './pool';
 
 interface Entry {
   item: Item | Pool;
@@ -69,20 +29,17 @@ export interface Queue {
 }
 
 function movesOf(item: Item | Pool): Move[] {
+  if (item.kind === 'pool') return movesIn(item);
   if (item.kind === 'move') return [item];
-  if (item.kind !== 'pool') return item.kind === 'raw' && item.readsAs ? [item.readsAs] : [];
-  return [...item.newest].map(([channel, { pulseUs, timeMs }]) => ({
-    targets: [{ channel, pulseUs }],
-    timeMs,
-  }));
+  return item.kind === 'raw' && item.readsAs ? [item.readsAs] : [];
 }
 
-export function createQueue(ending: string): Queue {
+export function createQueue(): Queue {
   let entries: Entry[] = [];
   let backlogMs = 0;
 
-  function append(entry: Entry): Entry {
-    entries.push(entry);
+  function insert(entry: Entry, index = entries.length): Entry {
+    entries.splice(index, 0, entry);
     backlogMs += entry.costMs;
     return entry;
   }
@@ -100,11 +57,8 @@ export function createQueue(ending: string): Queue {
     return open;
   }
 
-  /** A pool costs the wire time of its targets, or one move's time on a board that queues moves. */
-  function price(entry: Entry, { newest, boardMs }: Pool): void {
-    let wireMs = 0;
-    newest.forEach((target) => (wireMs += target.wireMs));
-    const costMs = newest.size === 0 ? 0 : Math.max(wireMs, boardMs);
+  function price(entry: Entry, pool: Pool): void {
+    const costMs = costMsOf(pool);
     backlogMs += costMs - entry.costMs;
     entry.costMs = costMs;
   }
@@ -135,12 +89,7 @@ export function createQueue(ending: string): Queue {
     for (const { channel, pulseUs } of targets) {
       const bit = bitOf(channel);
       const entry =
-        findPool(source, bit) ??
-        append({
-          item: { kind: 'pool', source, newest: new Map(), boardMs, draining: false },
-          mask: 0,
-          costMs: 0,
-        });
+        findPool(source, bit) ?? insert({ item: createPool(source, boardMs), mask: 0, costMs: 0 });
       const overwrites = (entry.mask & bit) !== 0;
       if (!overwrites) grown.add(entry);
       if (overwrites || dropMiddleTarget(source, channel)) replaced = true;
@@ -149,20 +98,6 @@ export function createQueue(ending: string): Queue {
     }
     grown.forEach((entry) => price(entry, entry.item as Pool));
     return replaced;
-  }
-
-  /** The channel that has waited longest, and all that share its time. */
-  function nextLineOf({ source, newest }: Pool): QueuedMove {
-    const targets: Target[] = [];
-    let timeMs: number | null | undefined;
-    let wireMs = 0;
-    newest.forEach((target, channel) => {
-      if (timeMs === undefined) timeMs = target.timeMs;
-      if (target.timeMs !== timeMs) return;
-      targets.push({ channel, pulseUs: target.pulseUs });
-      wireMs += target.wireMs;
-    });
-    return { kind: 'move', source, targets, timeMs: timeMs ?? null, ending, wireMs };
   }
 
   return {
@@ -175,7 +110,13 @@ export function createQueue(ending: string): Queue {
     waiting: () => entries.map(({ item, costMs }) => ({ moves: movesOf(item), costMs })),
 
     push(item, costMs) {
-      append({ item, costMs, mask: item.kind === 'move' ? maskOf(item.targets) : ALL_CHANNELS });
+      const mask = item.kind === 'move' ? maskOf(item.targets) : ALL_CHANNELS;
+      let index = entries.length;
+      const mayOvertake = (entry?: Entry): boolean =>
+        entry !== undefined &&
+        movesOf(entry.item).every(({ targets }) => !(maskOf(targets) & mask));
+      while (item.kind === 'move' && item.urgent && mayOvertake(entries[index - 1])) index--;
+      insert({ item, costMs, mask }, index);
     },
 
     pushNewest,
@@ -187,7 +128,7 @@ export function createQueue(ending: string): Queue {
       backlogMs = 0;
       for (const entry of waiting) {
         const { item, costMs } = entry;
-        if (item.kind !== 'move' || item.source !== stream) append(entry);
+        if (item.kind !== 'move' || item.source !== stream) insert(entry);
         else if (pushNewest({ ...item, source: stream }, costMs)) replaced++;
       }
       return replaced;

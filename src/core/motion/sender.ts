@@ -6,7 +6,8 @@ import { formatMove, LINE_END } from '../commands/formatCommand';
 import type { Target } from '../model/pose';
 import { neutralMove, type BoardModel } from './boardModel';
 import { ALL_CHANNELS, bitOf, maskOf, type ChannelMask } from './channelMask';
-import type { Item, Queue, QueuedMove } from './queue';
+import type { Item, QueuedMove } from './items';
+import type { Queue } from './queue';
 import { cutMove, fitMove, type FittedMove } from './speedCap';
 import type { Wire } from './wire';
 
@@ -141,6 +142,7 @@ export function createSender(dependencies: Dependencies): Sender {
   /** Timed so that the line's last byte lands as a board that queues moves finishes the last. */
   function readyForMs(item: Item): number {
     if (item.kind === 'raw' || !rig().profile.queuesMoves) return -Infinity;
+    if (item.kind === 'move' && item.urgent) return -Infinity;
     const line = item.kind === 'move' ? formatMove(item) : item.line;
     return board.readyAtMs() - (line.length + LINE_END.length) * byteMs();
   }

@@ -1,6 +1,6 @@
 import { resolveTargets } from '../channels/rig';
 import type { Context } from '../context';
-import { poseOf, targetsOf } from '../model/pose';
+import { poseOf, targetsOf, type Pose } from '../model/pose';
 import type { Step } from '../model/sequence';
 import { cappedTimeMs } from '../motion/speedCap';
 import { isWithin } from '../support/check';
@@ -18,16 +18,23 @@ export interface StepPlan {
   slowedBy: 'speed cap' | 'wire' | 'board' | null;
 }
 
+interface RunSoFar {
+  speed: number;
+  sharesBoard: boolean;
+  /** Where its earlier steps left each channel. Null before the first. */
+  reached: Pose | null;
+}
+
 /** Plans a step from where the servos are. One that cannot be kept up with is lengthened, never skipped. */
 export function planStep(
   { channels, motion }: Context,
   step: Step,
-  { speed, sharesBoard, isFirst }: { speed: number; sharesBoard: boolean; isFirst: boolean },
+  { speed, sharesBoard, reached }: RunSoFar,
 ): Result<StepPlan> {
   const rig = channels.rig();
   const { positions, atMs } = motion.forecast();
   // The first step takes over from whatever is under way. The others follow a step that has ended.
-  const startMs = isFirst ? atMs : Infinity;
+  const startMs = reached ? Infinity : atMs;
   const { queuesMoves, timeRangeMs } = rig.profile;
   const resolved = resolveTargets(rig, targetsOf(step.pose));
   if (!resolved.ok) return resolved;
@@ -46,7 +53,8 @@ export function planStep(
   // Mirrors are added again when each line is sent, so that rounding cannot part them.
   const steered = resolved.value.filter(({ channel }) => !rig.channels.get(channel)?.leader);
   const from = steered.flatMap(({ channel }) => {
-    const pulseUs = positions.estimateUs(channel, startMs);
+    // A stored program or raw text makes every position unknown, which must not rush a long step.
+    const pulseUs = positions.estimateUs(channel, startMs) ?? reached?.[channel] ?? null;
     const rangeUs = rig.channels.get(channel)?.rangeUs;
     // From outside the limits there is no legal way-point, so that counts as unknown.
     return pulseUs !== null && rangeUs && isWithin(pulseUs, rangeUs) ? [{ channel, pulseUs }] : [];

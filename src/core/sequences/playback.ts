@@ -1,5 +1,6 @@
 import type { Cancel } from '../../ports/cancel';
 import type { Context } from '../context';
+import type { Pose } from '../model/pose';
 import type { Sequence, Step } from '../model/sequence';
 import type { ChannelMask } from '../motion/channelMask';
 import type { Claim } from '../motion/claims';
@@ -72,6 +73,7 @@ export function createPlayback(context: Context, setup: Setup): Playback {
     },
   };
   let plan: StepPlan = { segments: [], durationMs: 0, slowedBy: null };
+  let reached: Pose | null = null;
   let sentCount = 0;
   /** The last line: when it was due, and how far into the step it began. */
   let line = { dueMs: -Infinity, offsetMs: 0, lastsMs: 0 };
@@ -107,10 +109,11 @@ export function createPlayback(context: Context, setup: Setup): Playback {
     const planned = planStep(context, step, {
       speed: state.speed,
       sharesBoard: sharesBoard(),
-      isFirst: plan.segments.length === 0,
+      reached,
     });
     if (!planned.ok) return planned;
     plan = planned.value;
+    reached = Object.assign(reached ?? {}, step.pose);
     state.slowedBy = plan.slowedBy ?? state.slowedBy;
     sentCount = 0;
     line = { dueMs: line.dueMs, offsetMs: 0, lastsMs: 0 };

@@ -1,7 +1,8 @@
+import type { Easing } from '../model/sequence';
 import { poseAfter, stepIndexAt } from './analyse';
 import { traceChannel } from './traces';
 
-const step = (pose, moveMs = 100, holdMs = 0, easing: any = 'linear') => ({
+const step = (pose, moveMs = 100, holdMs = 0, easing: Easing = 'linear') => ({
   pose,
   moveMs,
   holdMs,
