@@ -106,6 +106,8 @@ test('search and direction filters find an error that a flood has passed', async
   await expectRows(app, ['in line 4990']);
   await page.getByRole('checkbox', { name: 'Show out' }).click();
   await page.getByText('No lines match').waitFor();
+  await button(/^Show \d+ errors?$/).click();
+  expect(await app.field('Search the log').inputValue()).toBe('');
   await button('Search').click();
   await app.log.getByText('line 5000').waitFor();
 });

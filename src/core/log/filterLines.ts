@@ -36,6 +36,23 @@ export function filterLines(
   return directed.filter((line) => line.searchText.includes(folded) || line.peer?.includes(folded));
 }
 
+/** `filterLines`, but while a query is typed each key looks only through what the last one found. */
+export function createNarrowingFilter(): typeof filterLines {
+  let last:
+    { lines: readonly LogLine[]; filter: LineFilter; found: readonly LogLine[] } | undefined;
+  return (lines, filter) => {
+    const narrows =
+      last?.lines === lines &&
+      last.filter.directions === filter.directions &&
+      !last.filter.isHex &&
+      !filter.isHex &&
+      filter.query.toLowerCase().includes(last.filter.query.toLowerCase());
+    const found = filterLines(narrows && last ? last.found : lines, filter);
+    last = { lines, filter, found };
+    return found;
+  };
+}
+
 /** Readies up to `count` more lines for searching, so that no one keystroke pays for all. True if any are left. */
 export function indexSome(lines: readonly LogLine[], count: number): boolean {
   const waiting = lines.filter((line) => !line.isIndexed);

@@ -2,7 +2,7 @@ import { createStore } from 'jotai/vanilla';
 import { createFakeClock } from '../../../test/support/fakeClock';
 import { encodeText } from '../support/text';
 import { createLog } from './createLog';
-import { filterLines } from './filterLines';
+import { createNarrowingFilter, filterLines } from './filterLines';
 import { formatLine } from './formatLine';
 import { highlight } from './highlight';
 import { MAX_SERIES, parseSample, PLOT_SAMPLES, plotLines } from './plot';
@@ -32,6 +32,21 @@ describe('search', () => {
     [{ query: '0d 0a', isHex: true }, ['WiFi up']],
     [{ query: 'ping', isHex: true }, ['PING']],
   ])('%j', (filter, expected) => expect(find(filter)).toEqual(expected));
+
+  test('narrowing finds the same as a fresh search, as a query grows, shrinks and changes', () => {
+    const narrow = createNarrowingFilter();
+    const [lines, all] = [log.lines(), []];
+    for (const filter of [
+      ...['w', 'wifi?', 'wi', 'p', 'PING', ''].map((query) => ({ query })),
+      { query: 'w', directions: ['out'] },
+      { query: 'wi' },
+      { query: '0', isHex: true },
+      { query: '0d', isHex: true },
+    ]) {
+      const full = { directions: all, isHex: false, ...filter };
+      expect(narrow(lines, full)).toEqual(filterLines(lines, full));
+    }
+  });
 
   test('marks every match, across a change of colour', () => {
     const [line] = logOf('a \x1b[31mWi\x1b[0mFiwifi.').lines();

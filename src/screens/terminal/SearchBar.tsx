@@ -1,6 +1,6 @@
 import { useAtomValue, useStore } from 'jotai';
-import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { View, type TextInput } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { indexSome } from '../../core/log/filterLines';
 import type { LogDirection } from '../../core/log/trafficLog';
@@ -11,6 +11,7 @@ import { useLineAtoms } from './useLineAtoms';
 import {
   directionsAtom,
   formatAtom,
+  hasQueryAtom,
   isQueryFocusedAtom,
   isSearchingAtom,
   queryAtom,
@@ -39,7 +40,9 @@ export function SearchBar(): ReactElement | null {
     <View style={styles.bar}>
       <Row style={styles.query}>
         <QueryField />
-        <MatchCount />
+        <Text mono variant="note" style={styles.count}>
+          <MatchCount />
+        </Text>
       </Row>
       <Directions />
     </View>
@@ -50,6 +53,12 @@ function QueryField(): ReactElement {
   const store = useStore();
   const { isHex } = useAtomValue(formatAtom);
   const directions = useAtomValue(directionsAtom);
+  const field = useRef<TextInput>(null);
+  // The field holds its own text, so that a keystroke has only the rows to redraw.
+  useEffect(
+    () => store.sub(hasQueryAtom, () => store.get(hasQueryAtom) || field.current?.clear()),
+    [store],
+  );
   useIndexing();
   return (
     <TextField
@@ -60,7 +69,8 @@ function QueryField(): ReactElement {
       // The error count opens it ready filtered, and a keyboard would hide the result.
       autoFocus={directions.length === 0}
       returnKeyType="search"
-      value={useAtomValue(queryAtom)}
+      ref={field}
+      defaultValue={store.get(queryAtom)}
       onChangeText={(query) => store.set(searchAtom, { query, directions })}
       onFocus={() => store.set(isQueryFocusedAtom, true)}
       onBlur={() => store.set(isQueryFocusedAtom, false)}
@@ -92,13 +102,7 @@ function Directions(): ReactElement {
   );
 }
 
-function MatchCount(): ReactElement {
-  return (
-    <Text mono variant="note" style={styles.count}>
-      {countOf(useAtomValue(useLineAtoms().shownCountAtom), 'line')}
-    </Text>
-  );
-}
+const MatchCount = (): string => countOf(useAtomValue(useLineAtoms().shownCountAtom), 'line');
 
 const styles = StyleSheet.create((theme) => ({
   bar: {

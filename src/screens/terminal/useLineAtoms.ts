@@ -1,6 +1,6 @@
 import { atom, type Atom } from 'jotai';
 import type { Log } from '../../core/log/createLog';
-import { filterLines } from '../../core/log/filterLines';
+import { createNarrowingFilter } from '../../core/log/filterLines';
 import type { LogLine } from '../../core/log/logLine';
 import { useCore } from '../useCore';
 import { formatAtom, pausedLinesAtom, searchAtom } from './viewAtoms';
@@ -19,6 +19,7 @@ interface LineAtoms {
 const newestId = (lines: readonly LogLine[]): number => lines.at(-1)?.id ?? 0;
 
 function createLineAtoms({ linesAtom }: Log): LineAtoms {
+  const filterLines = createNarrowingFilter();
   const heldAtom = atom((get) => get(pausedLinesAtom) ?? get(linesAtom));
   const shownAtom = atom((get) => {
     const search = get(searchAtom);

@@ -18,6 +18,7 @@ export const searchAtom = atom<Search | null>(null);
 // Narrower views of it, so that a keystroke redraws only the field and the rows.
 export const isSearchingAtom = atom((get) => get(searchAtom) !== null);
 export const queryAtom = atom((get) => get(searchAtom)?.query ?? '');
+export const hasQueryAtom = atom((get) => get(queryAtom) !== '');
 export const directionsAtom = atom((get) => (get(searchAtom) ?? EMPTY_SEARCH).directions);
 
 export const isQueryFocusedAtom = atom(false);
