@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { useLayoutEffect, useState, type ReactElement, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useTheme } from '../theme/useTheme';
@@ -12,8 +12,14 @@ export interface InputProps extends TextInputProps {
 
 const VERBATIM: TextInputProps = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false };
 
-export function Input({ mono, invalid, style, ...rest }: InputProps): ReactElement {
+export function Input(props: InputProps): ReactElement {
+  const { mono, invalid, value, onChangeText, style, ...rest } = props;
   const { colors } = useTheme();
+  // In a dialog the new value comes one render late. Meanwhile Android would put the old text back,
+  // which moves the cursor and drops fast typing.
+  const [justTyped, setJustTyped] = useState<string | null>(null);
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- it is to last for one render
+  useLayoutEffect(() => setJustTyped(null), [justTyped]);
   return (
     <TextInput
       autoComplete="off"
@@ -24,6 +30,11 @@ export function Input({ mono, invalid, style, ...rest }: InputProps): ReactEleme
       aria-invalid={invalid}
       {...(mono && VERBATIM)}
       {...rest}
+      value={justTyped ?? value}
+      onChangeText={(text) => {
+        setJustTyped(text);
+        onChangeText?.(text);
+      }}
       style={[styles.input, mono && styles.mono, invalid && styles.invalid, style]}
     />
   );

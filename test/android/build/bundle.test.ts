@@ -141,6 +141,15 @@ describe('the release bundle, run', () => {
     expect(usb.written).toBe('#1P2000T500\r\n#STOP\r\n');
   });
 
+  it('never takes back a keystroke in a dialog, which would move the cursor', async () => {
+    const { fabric, until, press } = await start();
+    await press('Groups');
+    await press('New sequence');
+    await until(() => fabric.type('Sequence name', 'Wave'));
+    await until(() => expect(fabric.find('Sequence name').props.text).toBe('Wave'));
+    expect(fabric.overwrites).toEqual([]);
+  });
+
   it('leaves unistyles no pointer to a view that is hidden or gone', async () => {
     const { fabric, unistyles, until, shows, press, setColorScheme, swipeAway } = await start();
     const slider = fabric.find('Channel 1 pulse').tag;

@@ -5,6 +5,8 @@ const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 export function createFabric() {
   let roots = [];
   let dispatch;
+  /** What React has told text fields to show in place of what was typed. */
+  const overwrites: string[] = [];
   const laidOut = new Set<number>();
 
   const clone = (node, props, children) => ({
@@ -53,6 +55,9 @@ export function createFabric() {
     find,
     mounted,
     touch,
+    overwrites,
+    type: (name: string, text: string) =>
+      dispatch(find(name).handle, 'topChange', { text, eventCount: text.length }),
     text: () => shown().flatMap(({ props }) => props.text ?? []),
     dom: { measure: (_, report) => report(0, 0, FRAME.width, FRAME.height, 0, 0) },
     manager: {
@@ -71,6 +76,8 @@ export function createFabric() {
         roots = set;
         void Promise.resolve().then(layOut);
       },
+      dispatchCommand: (_, command, [, text]) =>
+        command === 'setTextAndSelection' && overwrites.push(text),
       registerEventHandler: (handler) => (dispatch = handler),
     },
   };

@@ -59,7 +59,7 @@ export function startBundle(code: string, phone: Phone) {
     NativeReactNativeFeatureFlagsCxx: {},
     PlatformConstants: withConstants({ Version: 36, reactNativeVersion: {} }),
     RNCClipboard: quiet(),
-    RNShare: withConstants({}),
+    RNShare: withConstants({}, phone.modules.RNShare),
     SoundManager: quiet(),
     SourceCode: withConstants({ scriptURL: 'assets://index.android.bundle' }),
     StatusBarManager: withConstants({ HEIGHT: 24 }),
