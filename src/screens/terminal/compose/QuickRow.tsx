@@ -31,6 +31,7 @@ export function QuickRow({ onSend }: { onSend(text: string): void }): ReactEleme
             keyboardShouldPersistTaps="always"
             tabIndex={disabled ? 0 : undefined}
             windowSize={5}
+            removeClippedSubviews={false}
             data={commands}
             renderItem={({ item: command }) => (
               <Chip

@@ -107,6 +107,8 @@ export const LogList = memo(function LogList(props: LogListProps) {
       initialNumToRender={1}
       maxToRenderPerBatch={2}
       windowSize={7}
+      // On by default on Android, where it is a known cause of crashes and blank rows.
+      removeClippedSubviews={false}
       onScroll={onScroll}
       scrollEventThrottle={16}
       keyboardShouldPersistTaps="handled"
