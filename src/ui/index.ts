@@ -4,6 +4,7 @@ import './theme/configure';
 export { Icon, type Glyph } from './basics/Icon';
 export { Meter } from './basics/Meter';
 export { PlainText, PlainView } from './basics/PlainView';
+export { Readout } from './basics/Readout';
 export { Tag } from './basics/Tag';
 export { Text, type TextProps } from './basics/Text';
 export { Button, IconButton, type ButtonProps } from './controls/Button';

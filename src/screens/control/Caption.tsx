@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { degreesOf } from '../../core/channels/angle';
 import type { RigChannel } from '../../core/channels/rig';
 import type { ChannelSetup } from '../../core/model/channelSetup';
-import { Row, Tag, Text } from '../../ui';
+import { Readout, Row, Tag, Text } from '../../ui';
 import { useChannelView } from './useChannelView';
 
 /** The line above a row. A channel that was never set up has none, and stays short. */
@@ -28,9 +28,9 @@ function Angle({ setup }: { setup: ChannelSetup }): ReactElement {
   const { pulseUs } = useChannelView(setup.channel);
   const tenths = Math.round(10 * (degreesOf(setup, pulseUs) ?? 0));
   return (
-    <Text variant="note" mono>
-      {(tenths / 10).toFixed(1)}°
-    </Text>
+    <Readout variant="note" length={7}>
+      {`${(tenths / 10).toFixed(1)}°`}
+    </Readout>
   );
 }
 

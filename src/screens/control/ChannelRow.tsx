@@ -75,7 +75,7 @@ export const ChannelRow = memo(function ChannelRow({ rigChannel, roomy }: Channe
             <EnableSwitch channel={channel} />
             <PulseSlider rigChannel={rigChannel} onFault={setFault} />
             {roomy && nudge(-1)}
-            <PulseInput channel={channel} invalid={fault !== null} onFault={setFault} />
+            <View style={styles.apart}><PulseInput channel={channel} invalid={fault !== null} onFault={setFault} /></View>
             {roomy && nudge(1)}
             <IconButton
               icon={Crosshair}
@@ -122,6 +122,8 @@ const styles = StyleSheet.create((theme) => ({
     _web: { contentVisibility: 'auto', containIntrinsicHeight: `auto ${theme.target}px` },
   },
   line: { flexDirection: 'row', alignItems: 'center' },
+  // A browser lays out a flex item's ancestors whenever it changes, however fixed its size.
+  apart: { _web: { display: 'block' } },
   centred: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import Send from 'lucide-react-native/icons/send-horizontal';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { Button, Column, report, Row, Switch, Text } from '../../ui';
+import { Button, Column, Readout, report, Row, Switch } from '../../ui';
 import { useConnected } from '../connection/useConnected';
 import { useCore } from '../useCore';
 import { MAX_FONT_SCALE, TimeSlider } from './TimeSlider';
@@ -50,9 +50,9 @@ function MoveTime(): ReactElement {
 function Speed(): ReactElement {
   const speedUsPerMs = useAtomValue(useCore().control.speedUsPerMsAtom);
   return (
-    <Text variant="note" mono maxFontSizeMultiplier={MAX_FONT_SCALE}>
-      {speedUsPerMs.toFixed(speedUsPerMs < 10 ? 2 : 1)} µs/ms
-    </Text>
+    <Readout variant="note" length={10} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      {`${speedUsPerMs.toFixed(speedUsPerMs < 10 ? 2 : 1)} µs/ms`}
+    </Readout>
   );
 }
 

@@ -3,8 +3,10 @@ import { Platform, View, type StyleProp, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { PlainView } from '../basics/PlainView';
 import { commitPendingEdit } from '../fields/pendingEdit';
+import { useTheme } from '../theme/useTheme';
 import { catchOn, fractionOf, snap, stepBy, valueAfterKey } from './sliderScale';
 import { useSideDrag } from './useSideDrag';
+import { useWidth } from './useWidth';
 
 export interface SliderProps {
   /** The accessible name. A slider draws no words of its own. */
@@ -38,21 +40,22 @@ const announced = (value: number): number => (Platform.OS === 'web' ? value : Ma
 export function Slider(props: SliderProps): ReactElement {
   const { label, value, min, max, step = 1, origin, disabled, onChange, onChangeEnd } = props;
   const scale = { min, max, step };
-  const travelDp = useRef(0);
-  const drag = useRef({ from: value, last: value });
+  const { colors } = useTheme();
+  const [measuring, widthDp] = useWidth();
+  const drag = useRef({ from: value, last: value, travelDp: 0 });
   const [held, setHeld] = useState(false);
 
   const dragHandlers = useSideDrag({
     onStart: () => {
-      drag.current = { from: value, last: value };
+      drag.current = { from: value, last: value, travelDp: widthDp() - THUMB_DP };
       commitPendingEdit();
       setHeld(true);
       props.onHold?.(true);
     },
     onMove: (distanceDp) => {
-      if (travelDp.current <= 0) return;
-      const { from, last } = drag.current;
-      const perDp = (max - min) / travelDp.current;
+      const { from, last, travelDp } = drag.current;
+      if (travelDp <= 0) return;
+      const perDp = (max - min) / travelDp;
       const reached = catchOn(from + distanceDp * perDp, [min, max, origin ?? min], perDp);
       const next = distanceDp === 0 ? from : snap(reached, scale);
       if (next === last) return;
@@ -97,41 +100,29 @@ export function Slider(props: SliderProps): ReactElement {
         moveTo(stepBy(value, nativeEvent.actionName === 'increment' ? 1 : -1, scale))
       }
       tabIndex={disabled ? -1 : 0}
-      onLayout={({ nativeEvent }) => (travelDp.current = nativeEvent.layout.width - THUMB_DP)}
+      {...measuring}
       {...(disabled ? null : { ...dragHandlers, onKeyDown })}
       style={[styles.slider, disabled && styles.disabled, props.style]}
     >
-      <PlainView style={TRAVEL}>
-        <Bar part="track" />
-        {origin !== undefined && (
-          <PlainView style={mark(start)}>
-            <Bar part="tick" />
-          </PlainView>
-        )}
-        <PlainView style={span(start, at)}>
-          <Bar part="fill" />
-        </PlainView>
+      <View style={styles.track}>
+        {origin !== undefined && <Tick percent={start} color={colors.outline} />}
+        <PlainView style={span(start, at, colors.trace)} />
         <PlainView style={mark(at)}>
           <Thumb held={held} hollow={props.uncertain} />
         </PlainView>
-      </PlainView>
+      </View>
     </View>
   );
 }
-
-const TRAVEL: ViewStyle = {
-  height: THUMB_DP,
-  marginHorizontal: THUMB_DP / 2,
-  justifyContent: 'center',
-  pointerEvents: 'none',
-};
 
 // Transforms, so that a move needs no layout. Each layer is as wide as the travel, and what hangs
 // over goes to the left, where nothing scrolls.
 const LAYER: ViewStyle = { position: 'absolute', left: 0, right: 0 };
 
-const span = (fromPercent: number, toPercent: number): ViewStyle => ({
+const span = (fromPercent: number, toPercent: number, backgroundColor: string): ViewStyle => ({
   ...LAYER,
+  height: 6,
+  backgroundColor,
   transform: [
     { translateX: `${(fromPercent + toPercent) / 2 - 50}%` },
     { scaleX: Math.abs(toPercent - fromPercent) / 100 },
@@ -144,8 +135,10 @@ const mark = (percent: number): ViewStyle => ({
   transform: [{ translateX: `${percent - 100}%` }],
 });
 
-const Bar = memo(function Bar({ part }: { part: 'track' | 'tick' | 'fill' }) {
-  return <View style={styles[part]} />;
+const TICK: ViewStyle = { position: 'absolute', width: 2, height: 12, marginLeft: -1 };
+
+const Tick = memo(function Tick({ percent, color }: { percent: number; color: string }) {
+  return <PlainView style={{ ...TICK, left: `${percent}%`, backgroundColor: color }} />;
 });
 
 const Thumb = memo(function Thumb({ held, hollow }: { held: boolean; hollow?: boolean }) {
@@ -170,9 +163,13 @@ const styles = StyleSheet.create((theme) => ({
     },
   },
   disabled: { opacity: 0.45, _web: { cursor: 'default' } },
-  track: { height: 2, backgroundColor: theme.colors.outline },
-  tick: { width: 2, marginRight: -1, height: 12, backgroundColor: theme.colors.outline },
-  fill: { height: 6, backgroundColor: theme.colors.trace },
+  track: {
+    height: 2,
+    marginHorizontal: THUMB_DP / 2,
+    justifyContent: 'center',
+    backgroundColor: theme.colors.outline,
+    pointerEvents: 'none',
+  },
   thumb: {
     marginRight: -THUMB_DP / 2,
     width: THUMB_DP,
