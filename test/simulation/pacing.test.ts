@@ -114,8 +114,10 @@ test('no channel starves when every one has its own time', async () => {
   }
 });
 
-test('sequence steps and raw text are never thinned beside a stream', async () => {
-  const app = await startSimulatedApp({ baud: 9600 });
+test('sequence steps, group poses and raw text are never thinned beside a stream', async () => {
+  const app = await startSimulatedApp({ baud: 9600, groupRun: 'pose' });
+  app.saveGroup(1, { 15: 900 });
+  app.network.send('#1GC20');
   const steps = Array.from({ length: 20 }, (_, index) => step({ 16: 1000 + index }, 100));
   app.core.player.play(app.addSequence('wave', steps));
   await stream(app, 300, 20, (index) => {
@@ -127,6 +129,7 @@ test('sequence steps and raw text are never thinned beside a stream', async () =
   expect(lines.filter((line) => line.startsWith('#16'))).toEqual(
     steps.map(({ pose }) => `#16P${pose[16]}T100`),
   );
+  expect(lines.filter((line) => line.startsWith('#15'))).toHaveLength(20);
   expect(lines.filter((line) => line.startsWith('raw'))).toHaveLength(6);
 });
 

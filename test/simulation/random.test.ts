@@ -1,11 +1,13 @@
 import fc from 'fast-check';
 import { SPOIL_LINE } from '../../src/core/motion/wire';
 import { startSimulatedApp, step, wideLine, type SimulatedApp } from '../support/simulatedApp';
+import type { Write } from '../support/simulatedSerial';
 
 // Written apart from the app's grammar, so that one mistake cannot hide in both.
 const WHOLE_LINE = /^(?:(?:#\d+P\d+)+(?:T\d+)?|(?:#[123]G)+(?:C\d+)?|#STOP|note)\r\n$/;
 const NEUTRAL = '#6P1500T100\r\n';
 const LIMITS_US = { min: 800, max: 2200 };
+const CAP_US_PER_S = 700;
 
 const channel = fc.integer({ min: 1, max: 8 });
 const pulseUs = fc.integer({ min: 700, max: 2300 });
@@ -16,6 +18,7 @@ const action = fc.oneof(
   { weight: 4, arbitrary: fc.tuple(kind('slider'), channel, pulseUs) },
   { weight: 6, arbitrary: fc.tuple(kind('wait'), fc.oneof(fc.nat(20), fc.nat(400))) },
   fc.tuple(kind('stream'), fc.integer({ min: 5, max: 60 }), fc.integer({ min: 1, max: 30 })),
+  fc.tuple(kind('drag'), fc.integer({ min: 5, max: 30 }), fc.integer({ min: -40, max: 40 })),
   fc.tuple(kind('group'), fc.integer({ min: 1, max: 2 }), fc.integer({ min: 1, max: 9 })),
   fc.tuple(fc.constantFrom('play', 'home', 'raw', 'unended', 'stop', 'udp-stop')),
   fc.tuple(fc.constantFrom('unplug', 'cut'), fc.nat(30)),
@@ -28,7 +31,7 @@ const scripts = fc.record({
 
 async function startRig(baud: number, board: string) {
   const app = await startSimulatedApp({ baud, board });
-  app.setUp(1, { minUs: LIMITS_US.min, maxUs: LIMITS_US.max, speedCapUsPerS: 700 });
+  app.setUp(1, { minUs: LIMITS_US.min, maxUs: LIMITS_US.max, speedCapUsPerS: CAP_US_PER_S });
   app.setUp(6, { continuous: true });
   app.setUp(16, { mirrors: 2 });
   app.saveGroup(1, { 1: 900, 2: 1100 });
@@ -52,6 +55,8 @@ async function written({ line, clock }: SimulatedApp, act: () => unknown) {
     .filter((text) => text !== SPOIL_LINE);
 }
 
+const lastBeforeUnplug = new WeakSet<Write>();
+
 async function perform(app: SimulatedApp, [name, a, b, c]) {
   const { core, clock, line, network } = app;
   if (name === 'udp') network.send(`#${a}P${b}T${c}`);
@@ -65,6 +70,10 @@ async function perform(app: SimulatedApp, [name, a, b, c]) {
   for (let index = 0; name === 'stream' && index < a; index++) {
     network.send(wideLine(12, 1000 + index));
     await clock.advance(b);
+  }
+  for (let index = 0; name === 'drag' && index < a; index++) {
+    for (let key = 1; key <= 15; key++) core.control.setPulse(key, 1500 + b * index);
+    await clock.advance(50);
   }
   if (name === 'stop' || name === 'udp-stop') {
     const inFlight = line.writes.filter(({ landsAtMs }) => landsAtMs > clock.nowMs() + 1e-6);
@@ -80,6 +89,7 @@ async function perform(app: SimulatedApp, [name, a, b, c]) {
     await clock.advance(a / 3);
     line.unplug(a % 2 ? 'error' : 'detached');
     line.failNextWrite(null);
+    lastBeforeUnplug.add(line.writes.at(-1)!);
     await clock.advance(1);
     expect(await written(app, line.plug)).toEqual([]);
   }
@@ -111,6 +121,33 @@ function expectOnlyWholeValidLines({ line }: SimulatedApp) {
   }
 }
 
+/** Follows channel 1 as a board would. Its speed can be judged only from a known position. */
+function expectCappedSpeed({ line }: SimulatedApp, queuesMoves: boolean) {
+  let travel: { fromUs: number; toUs: number; startMs: number; timeMs: number } | null = null;
+  let readyAtMs = 0;
+  function positionUs(atMs: number) {
+    if (!travel) return NaN;
+    const done = Math.max(0, (atMs - travel.startMs) / travel.timeMs);
+    return done >= 1 ? travel.toUs : travel.fromUs + (travel.toUs - travel.fromUs) * done;
+  }
+
+  for (const write of line.writes) {
+    const { text, landsAtMs } = write;
+    const timeMs = Number(/T(\d+)\r\n/.exec(text)?.[1]);
+    const toUs = Number(/^(?:.*\d)?#1P(\d+)/.exec(text)?.[1]);
+    const startMs = Math.max(landsAtMs, readyAtMs);
+    readyAtMs = queuesMoves && timeMs ? startMs + timeMs : text === '#STOP\r\n' ? 0 : readyAtMs;
+    if (write.cut || lastBeforeUnplug.has(write) || !timeMs) travel = null;
+    else if (toUs) {
+      const fromUs = positionUs(startMs);
+      // The app works out when a line will land before it knows the line's last digits.
+      const allowedUs = (CAP_US_PER_S * (timeMs + 10)) / 1000;
+      expect(Math.abs(toUs - fromUs) || 0).toBeLessThan(allowedUs);
+      travel = { fromUs, toUs, startMs, timeMs };
+    }
+  }
+}
+
 test('at random: only whole valid lines leave, nothing follows Stop or a reconnect, the last target arrives', async () => {
   await fc.assert(
     fc.asyncProperty(scripts, async ({ baud, board, actions }) => {
@@ -121,6 +158,7 @@ test('at random: only whole valid lines leave, nothing follows Stop or a reconne
       app.network.send('#1P2100#2P1234#3P1234#4P1234T100');
       await app.clock.advance(120_000);
       expectOnlyWholeValidLines(app);
+      expectCappedSpeed(app, board !== 'standard');
       expect(app.network.takeAnswers()).toEqual([]);
       const all = app.line.lines().join('');
       const last = (key: number) =>
@@ -130,6 +168,17 @@ test('at random: only whole valid lines leave, nothing follows Stop or a reconne
     }),
     { seed: 2027, numRuns: Number(process.env.SIMULATION_RUNS ?? 60) },
   );
+});
+
+test('the speed cap holds in lines merged from many sliders', async () => {
+  const app = await startRig(9600, 'standard');
+  await app.place({ 1: 1500 });
+  app.network.send('#1P1500T100');
+  await app.clock.advance(200);
+  app.core.control.setTimeMs(100);
+  await perform(app, ['drag', 17, 40]);
+  await app.clock.advance(5000);
+  expectCappedSpeed(app, false);
 });
 
 test('lag stays bounded over ten minutes of overload from every source', async () => {

@@ -51,6 +51,8 @@ export function createSender(dependencies: Dependencies): Sender {
   let remainders: Remainder[] = [];
   let wake: { atMs: number; cancel: Cancel } | null = null;
 
+  const lineMs = (line: string): number => (line.length + LINE_END.length) * byteMs();
+
   function wakeAt(atMs: number): void {
     if (wake?.atMs === atMs) return;
     wake?.cancel();
@@ -94,7 +96,7 @@ export function createSender(dependencies: Dependencies): Sender {
   function fit(move: QueuedMove, nowMs: number): FittedMove {
     if (move.urgent) return { now: move, restMs: 0 };
     // It starts when its line lands or, on a board that queues moves, when the last one ends.
-    const startMs = Math.max(nowMs + move.wireMs, board.readyAtMs());
+    const startMs = Math.max(nowMs + lineMs(formatMove(move)), board.readyAtMs());
     return fitMove(rig(), board.positions, move, startMs);
   }
 
@@ -143,8 +145,7 @@ export function createSender(dependencies: Dependencies): Sender {
   function readyForMs(item: Item): number {
     if (item.kind === 'raw' || !rig().profile.queuesMoves) return -Infinity;
     if (item.kind === 'move' && item.urgent) return -Infinity;
-    const line = item.kind === 'move' ? formatMove(item) : item.line;
-    return board.readyAtMs() - (line.length + LINE_END.length) * byteMs();
+    return board.readyAtMs() - lineMs(item.kind === 'move' ? formatMove(item) : item.line);
   }
 
   function pump(): void {
