@@ -80,6 +80,12 @@ test('Home all wakes unknown servos one at a time, and leaves hidden ones alone'
   await waitFor(async () => expect(await spoken()).toBe('1200 microseconds'));
 });
 
+test('Save as group is in view at once on a small phone', async () => {
+  const app = await launchControl({ browser: { viewport: { width: 360, height: 640 } } });
+  const save = await app.button('Save as group 3').boundingBox();
+  expect(save.y + save.height).toBeLessThan((await app.slider('Move time').boundingBox()).y);
+});
+
 test('saving over a group can be undone', async () => {
   const app = await launchControl({ preferences: { remote: { enabled: true } } });
   await app.button('Save as group 2').click();

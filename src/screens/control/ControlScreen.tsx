@@ -18,8 +18,10 @@ function Stacked(): ReactElement {
   const roomy = useBreakpoint() !== 'phone';
   return (
     <Screen wide title="Control" header={<BoardStrip />} footer={!keyboardOpen && <MoveControls />}>
+      <View style={styles.save}>
+        <SaveAsGroup />
+      </View>
       <ChannelList roomy={roomy} />
-      <SaveAsGroup />
     </Screen>
   );
 }
@@ -35,17 +37,23 @@ function SideBySide(): ReactElement {
         <ScrollView keyboardShouldPersistTaps="handled" style={styles.side}>
           <Section title="Move">
             <MoveControls />
+            <SaveAsGroup />
           </Section>
           <BoardSection />
-          <SaveAsGroup />
         </ScrollView>
       </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create((theme) => ({
+  save: {
+    paddingHorizontal: theme.space.md,
+    paddingVertical: theme.space.xs,
+    borderBottomWidth: 1,
+    borderColor: theme.colors.rule,
+  },
   columns: { flex: 1, flexDirection: 'row' },
   channels: { flex: 1 },
   side: { width: 340, flexGrow: 0, flexShrink: 0 },
-});
+}));

@@ -1,8 +1,9 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import type { GroupCard } from '../../core/groups/createGroups';
-import { Button, Row, Section, showError, showToast } from '../../ui';
+import { Button, Row, showError, showToast, Text } from '../../ui';
 import { useCore } from '../useCore';
+import { MAX_FONT_SCALE } from './TimeSlider';
 
 export function SaveAsGroup(): ReactElement {
   const { groups } = useCore();
@@ -16,18 +17,21 @@ export function SaveAsGroup(): ReactElement {
   }
 
   return (
-    <Section title="Save enabled channels as">
-      <Row wrap>
+    <Row>
+      <Text variant="note" color="ink" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        Save as group
+      </Text>
+      <Row fill>
         {cards.map((card) => (
           <Button
             key={card.slot}
             grow
-            label={`Group ${card.slot}`}
+            label={String(card.slot)}
             aria-label={`Save as group ${card.slot}`}
             onPress={() => save(card)}
           />
         ))}
       </Row>
-    </Section>
+    </Row>
   );
 }

@@ -40,7 +40,7 @@ export function Card({ slot, group, fault, selected, onSelect, onRun }: CardProp
               {group.timeMs} ms
             </Text>
           ) : (
-            <Text variant="note">Empty. Edit it to add channels.</Text>
+            <Text variant="note">Empty. Edit, or save on Control.</Text>
           )}
         </Column>
         <Button
