@@ -13,6 +13,7 @@ export { Choice, type ChoiceOption } from './controls/Choice';
 export { Slider, type SliderProps } from './controls/Slider';
 export { Switch } from './controls/Switch';
 export { Touchable } from './controls/Touchable';
+export { useHotKey } from './controls/useHotKey';
 export { useSecondFinger } from './controls/useSecondFinger';
 export { Field, FieldError } from './fields/Field';
 export { NumberField, type NumberFieldProps } from './fields/NumberField';

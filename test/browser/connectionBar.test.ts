@@ -2,7 +2,7 @@ import Sqlite from 'better-sqlite3';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { DATABASE_NAME } from '../../src/platforms/node/storage';
-import { DESKTOP, launchApp, waitFor } from '../support/launchApp';
+import { DESKTOP, launchApp, PHONE, waitFor } from '../support/launchApp';
 import { launchControl } from '../support/launchControl';
 import { temporaryFolder } from '../support/temporaryFolder';
 
@@ -21,6 +21,61 @@ test('Stop works while a dialog is open, and pauses remote control until Resume'
   await peer.send('#1P1000T100');
   await app.board.waitForText('#1P1000T100\r\n');
   expect(app.board.lines()).toEqual(['#STOP', '#1P1000T100']);
+});
+
+test('F2 stops from a text field, and a dialog is one Shift+Tab from Stop', async () => {
+  const app = await launchControl({ preferences: { control: { live: true } } });
+  await app.field('Channel 1 value').fill('600');
+  await app.page.keyboard.press('F2');
+  await app.board.waitForText('#STOP\r\n');
+
+  await app.openSettings();
+  await app.page.getByRole('button', { name: 'Board profile' }).click();
+  await app.page.getByRole('dialog').waitFor();
+  await app.page.keyboard.press('Shift+Tab');
+  await app.page.keyboard.press('Enter');
+
+  await waitFor(() => expect(app.board.lines()).toEqual(['#STOP', '#STOP']));
+});
+
+test('with all text doubled, the state is whole and a toast keeps off Stop', async () => {
+  const app = await launchControl({ serial: 'virtual' });
+  await app.page.addStyleTag({ content: '[dir=auto] { font-size: 30px !important }' });
+  await app.button('Save as group 1').click();
+  await app.button('Virtual board controls').click();
+  await app.page.getByRole('dialog').waitFor();
+
+  const stop = await app.button('Stop').boundingBox();
+  const toast = await app.page.getByRole('alert').boundingBox();
+  expect(toast.y).toBeGreaterThanOrEqual(stop.y + stop.height);
+  expect(stop.x + stop.width).toBeLessThanOrEqual(PHONE.width);
+  const state = app.bar.getByText('Connected', { exact: true });
+  expect(await state.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
+  expect((await state.boundingBox()).height).toBeLessThan(2 * 30);
+});
+
+test('a screen that throws leaves Stop working, and Try again brings it back', async () => {
+  const app = await launchControl();
+  // Breaks the speed label, once it is to read 2.00.
+  await app.page.evaluate(`
+    window.toFixed = Number.prototype.toFixed;
+    Number.prototype.toFixed = function (digits) {
+      if (this == 2 && digits === 2) throw new Error('a planted fault');
+      return window.toFixed.call(this, digits);
+    };
+    0`);
+  await app.toggle('Channel 1 enabled').click();
+  await app.slider('Channel 1 pulse').press('End');
+
+  await app.page.getByText(/The cause: a planted fault/).waitFor();
+  await app.button('Stop').click();
+  await app.board.waitForText('#STOP\r\n');
+  await app.page.evaluate('Number.prototype.toFixed = window.toFixed; 0');
+  await app.button('Try again').click();
+
+  expect(await app.valueOf('Channel 1 pulse')).toBe(2500);
+  const others = app.pageErrors.splice(0).filter((error) => !error.includes('a planted fault'));
+  expect(others).toEqual([]);
 });
 
 test('a failed write shows Error and its cause, and Reconnect mends it', async () => {

@@ -29,7 +29,8 @@ const STATES: Record<DeviceSession['state'], { name: string; action: string; led
 };
 
 // The bar is on every screen, so it must not grow until it crowds them out.
-const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+const WORDS = { maxFontSizeMultiplier: 1.3 };
+const DETAIL = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
 
 export function ConnectionBar(): ReactElement {
   const { connection, stored } = useCore();
@@ -55,38 +56,40 @@ export function ConnectionBar(): ReactElement {
 
   return (
     <View role="banner" style={styles.bar}>
-      <Touchable
-        aria-label={['Settings:', name, rate, tag, deviceName].filter(Boolean).join(' ')}
-        // A dialog belongs to the screen under it, which must not change.
-        onPress={() => dialogOpen || navigation.navigate('Settings')}
-        style={styles.status}
-      >
-        {(hasRoom || !largeText) && <Icon icon={Settings} color="silkMuted" />}
-        <View style={styles.shrinking}>
-          <Row gap="xs" aria-live="polite">
-            <View style={styles.led(led)} />
-            <Text variant="strong" color="silk" {...ONE_LINE} style={styles.shrinking}>
-              {name}
-            </Text>
-          </Row>
-          <Row wrap style={styles.details}>
-            <Text variant="note" color="silkMuted" mono {...ONE_LINE}>
-              {rate}
-            </Text>
-            {tag && <Tag label={tag} color="pad" />}
-            {deviceName && (
-              <Text variant="note" color="silkMuted" {...ONE_LINE} style={styles.shrinking}>
-                {deviceName}
+      <Row fill wrap align="stretch" gap={hasRoom ? 'lg' : 'none'}>
+        <Touchable
+          aria-label={['Settings:', name, rate, tag, deviceName].filter(Boolean).join(' ')}
+          // A dialog belongs to the screen under it, which must not change.
+          onPress={() => dialogOpen || navigation.navigate('Settings')}
+          style={[styles.status, !hasRoom && styles.wholeWords]}
+        >
+          {(hasRoom || !largeText) && <Icon icon={Settings} color="silkMuted" />}
+          <View style={styles.shrinking}>
+            <Row gap="xs" aria-live="polite">
+              <View style={styles.led(led)} />
+              <Text variant="strong" color="silk" {...WORDS} style={styles.shrinking}>
+                {name}
               </Text>
-            )}
-          </Row>
-        </View>
-      </Touchable>
-      <Touchable onPress={act} style={styles.action}>
-        <Text variant="strong" color={isOpen ? 'silkMuted' : 'pad'} {...ONE_LINE}>
-          {action}
-        </Text>
-      </Touchable>
+            </Row>
+            <Row wrap style={styles.details}>
+              <Text variant="note" color="silkMuted" mono {...DETAIL}>
+                {rate}
+              </Text>
+              {tag && <Tag label={tag} color="pad" />}
+              {deviceName && (
+                <Text variant="note" color="silkMuted" {...DETAIL} style={styles.shrinking}>
+                  {deviceName}
+                </Text>
+              )}
+            </Row>
+          </View>
+        </Touchable>
+        <Touchable onPress={act} style={styles.action}>
+          <Text variant="strong" color={isOpen ? 'silkMuted' : 'pad'} {...WORDS}>
+            {action}
+          </Text>
+        </Touchable>
+      </Row>
       <StopButton />
       <Dialog flush visible={picking} title="Choose a device" onClose={() => setPicking(false)}>
         <DeviceList onPicked={() => setPicking(false)} />
@@ -110,6 +113,8 @@ const styles = StyleSheet.create((theme) => ({
     paddingLeft: { phone: theme.space.sm, wide: 31 },
     borderRadius: theme.radius,
   },
+  // Where a browser enlarges text without limit, the button drops below the state.
+  wholeWords: { _web: { minWidth: 'min-content' } },
   details: { rowGap: 0 },
   shrinking: { flexShrink: 1 },
   led: (color: ColorName) => ({

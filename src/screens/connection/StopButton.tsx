@@ -1,19 +1,35 @@
 import Octagon from 'lucide-react-native/icons/octagon';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Icon, Text, Touchable, useSecondFinger } from '../../ui';
+import { Icon, Text, Touchable, useBreakpoint, useHotKey, useSecondFinger } from '../../ui';
 import { useCore } from '../useCore';
+
+const STOP_KEY = 'F2';
 
 /** Never disabled: with no device it still ends loops and pauses remote control. */
 export function StopButton(): ReactElement {
   const core = useCore();
   const stop = (): void => void core.stop();
+  const showsKey = useBreakpoint() === 'wide' && Platform.OS === 'web';
+  useHotKey(STOP_KEY, stop);
   return (
-    <Touchable ref={useSecondFinger(stop)} aria-label="Stop" onPress={stop} style={styles.stop}>
+    <Touchable
+      ref={useSecondFinger(stop)}
+      aria-label="Stop"
+      {...{ 'aria-keyshortcuts': STOP_KEY }}
+      onPress={stop}
+      style={styles.stop}
+    >
       <Icon icon={Octagon} color="onStop" size={16} filled />
       <Text variant="strong" color="onStop" maxFontSizeMultiplier={1.3}>
         Stop
       </Text>
+      {showsKey && (
+        <Text variant="note" color="onStop" mono>
+          {STOP_KEY}
+        </Text>
+      )}
     </Touchable>
   );
 }

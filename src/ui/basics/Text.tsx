@@ -13,9 +13,19 @@ export interface TextProps extends NativeTextProps {
   'aria-level'?: number;
 }
 
+/** Titles are large already, and share their line with buttons. */
+const MAX_TITLE_SCALE = 1.5;
+
 export function Text({ variant = 'body', color, mono, style, ...rest }: TextProps): ReactElement {
   const tone = color ?? (variant === 'note' || variant === 'label' ? 'muted' : 'ink');
-  return <NativeText {...rest} style={[styles[variant], styles.face(tone, mono), style]} />;
+  const maxScale = variant === 'title' ? MAX_TITLE_SCALE : undefined;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxScale}
+      {...rest}
+      style={[styles[variant], styles.face(tone, mono), style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create((theme) => ({

@@ -3,6 +3,7 @@ import { Platform, View, type StyleProp, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { PlainView } from '../basics/PlainView';
 import { commitPendingEdit } from '../fields/pendingEdit';
+import { focusRing } from '../theme/focusRing';
 import { useTheme } from '../theme/useTheme';
 import { catchOn, fractionOf, snap, stepBy, valueAfterKey } from './sliderScale';
 import { useSideDrag } from './useSideDrag';
@@ -159,7 +160,7 @@ const styles = StyleSheet.create((theme) => ({
     _web: {
       cursor: 'ew-resize',
       touchAction: 'pan-y',
-      '_focus-visible': { outline: `2px solid ${theme.colors.padEdge}`, outlineOffset: -2 },
+      '_focus-visible': focusRing(theme),
     },
   },
   disabled: { opacity: 0.45, _web: { cursor: 'default' } },

@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { commitPendingEdit } from '../fields/pendingEdit';
+import { focusRing } from '../theme/focusRing';
 import { themes } from '../theme/themes';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
@@ -59,7 +60,7 @@ const styles = StyleSheet.create((theme) => ({
     _web: {
       _hover: { backgroundImage: wash(theme.colors.hoverWash) },
       _active: { backgroundImage: wash(theme.colors.pressWash) },
-      '_focus-visible': { outline: `2px solid ${theme.colors.padEdge}`, outlineOffset: -2 },
+      '_focus-visible': focusRing(theme),
     },
   },
   disabled: { opacity: 0.45 },

@@ -46,6 +46,6 @@ export function FieldError({ message }: { message: string }): ReactElement {
 const styles = StyleSheet.create((theme) => ({
   field: { gap: theme.space.xs },
   label: { fontWeight: '600' },
-  error: { flexDirection: 'row', alignItems: 'center', gap: theme.space.xs },
+  error: { flexDirection: 'row', alignItems: 'center', gap: theme.space.xs, maxWidth: '100%' },
   message: { flexShrink: 1 },
 }));

@@ -30,7 +30,7 @@ export function Frame({ bar, children }: FrameProps): ReactElement {
       <KeyboardAvoidingView behavior="padding" enabled={keyboardOpen} style={styles.fill}>
         <PlainView style={clearOfBars}>
           {bar}
-          <View role="main" style={styles.fill}>
+          <View role="main" style={styles.main}>
             <DialogHost>{children}</DialogHost>
           </View>
         </PlainView>
@@ -46,4 +46,5 @@ const styles = StyleSheet.create((theme) => ({
     _web: { colorScheme: 'light dark', overflow: 'hidden' },
   },
   fill: { flex: 1 },
+  main: { flex: 1, overflow: 'hidden' },
 }));

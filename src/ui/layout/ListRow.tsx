@@ -68,5 +68,5 @@ const styles = StyleSheet.create((theme) => ({
     paddingVertical: theme.space.sm,
   },
   words: { flex: 1, gap: 2 },
-  trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: theme.space.sm },
+  trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: theme.space.md },
 }));

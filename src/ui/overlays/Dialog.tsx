@@ -53,9 +53,6 @@ function Panel(props: DialogProps): ReactElement {
   return (
     <View style={styles.stage}>
       <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
-      <View style={styles.above}>
-        <ToastAnchor />
-      </View>
       <View ref={panel} role="dialog" aria-label={title} tabIndex={-1} style={styles.panel}>
         <View style={styles.heading}>
           <Text variant="title" role="heading" aria-level={1} style={styles.title}>
@@ -66,6 +63,7 @@ function Panel(props: DialogProps): ReactElement {
         {scroll ? <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView> : content}
         {actions ? <View style={styles.actions}>{actions}</View> : null}
       </View>
+      <ToastAnchor edge="top" />
     </View>
   );
 }
@@ -86,7 +84,6 @@ const styles = StyleSheet.create((theme) => ({
     left: 0,
     backgroundColor: theme.colors.scrim,
   },
-  above: { position: 'absolute', top: 72, left: 0, right: 0, zIndex: 1 },
   panel: {
     width: '100%',
     maxWidth: { phone: '100%', tablet: 520 },
@@ -112,6 +109,8 @@ const styles = StyleSheet.create((theme) => ({
     justifyContent: 'flex-end',
     gap: theme.space.sm,
     paddingHorizontal: theme.space.lg,
-    paddingBottom: theme.space.lg,
+    paddingVertical: theme.space.md,
+    borderTopWidth: 1,
+    borderColor: theme.colors.rule,
   },
 }));

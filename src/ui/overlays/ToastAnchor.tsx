@@ -13,16 +13,10 @@ import { dismissToast, toastAtom, type Toast } from './toast';
 
 const anchorsAtom = atom<readonly string[]>([]);
 
-const PLACE = {
-  position: 'absolute',
-  left: 8,
-  right: 8,
-  bottom: 8,
-  alignItems: 'center',
-} as const;
+const PLACE = { position: 'absolute', left: 8, right: 8, alignItems: 'center' } as const;
 
 /** Where a screen wants toasts: above its footer. The newest anchor shows them. */
-export function ToastAnchor(): ReactElement {
+export function ToastAnchor({ edge = 'bottom' }: { edge?: 'top' | 'bottom' }): ReactElement {
   const id = useId();
   const isNewest = useAtomValue(anchorsAtom, { store: overlayStore }).at(-1) === id;
   const toast = useAtomValue(toastAtom, { store: overlayStore });
@@ -33,7 +27,7 @@ export function ToastAnchor(): ReactElement {
   }, [id]);
 
   return (
-    <PlainView aria-live="polite" pointerEvents="box-none" style={PLACE}>
+    <PlainView aria-live="polite" pointerEvents="box-none" style={{ ...PLACE, [edge]: 8 }}>
       {isNewest && toast && <ToastBar {...toast} />}
     </PlainView>
   );
@@ -47,7 +41,7 @@ function ToastBar({ message, isError, action }: Toast): ReactElement {
   return (
     <View role={isError ? 'alert' : 'status'} style={styles.toast}>
       {isError && <Icon icon={CircleAlert} color="pad" />}
-      <Text color="silk" style={styles.message}>
+      <Text color="silk" maxFontSizeMultiplier={1.5} style={styles.message}>
         {message}
       </Text>
       {action && <Button {...action} variant="quiet" color="pad" onPress={act} />}

@@ -8,6 +8,7 @@ import { formatTime } from '../sequenceWords';
 import { usePlayhead } from './usePlayhead';
 
 const TENTH_MS = 100;
+const COMPACT = { maxFontSizeMultiplier: 1.3 };
 
 export function PlotCaption(props: EditorProps & { children: ReactNode }): ReactElement {
   const { id, steps } = props.sequence;
@@ -20,10 +21,16 @@ export function PlotCaption(props: EditorProps & { children: ReactNode }): React
       : `Step ${index + 1} starts at ${formatTime(startsMs[index] ?? 0)}`;
   return (
     <Row style={styles.caption}>
-      <Text variant="note" color={status && 'ink'} numberOfLines={1} style={styles.progress}>
+      <Text
+        variant="note"
+        color={status && 'ink'}
+        numberOfLines={1}
+        {...COMPACT}
+        style={styles.progress}
+      >
         {status ? <Progress id={id} paused={status === 'paused'} /> : atRest}
       </Text>
-      <Text variant="note" mono>
+      <Text variant="note" mono {...COMPACT}>
         {status && <Elapsed id={id} />}
         {formatTime(durationMs)}
       </Text>

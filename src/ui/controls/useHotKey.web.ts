@@ -1,0 +1,17 @@
+import { useEffect, useEffectEvent } from 'react';
+import { freezeDrag } from './useSideDrag';
+
+/** Hears the key wherever the focus is, and ends the effect of a drag. */
+export function useHotKey(key: string, onPress: () => void): void {
+  const press = useEffectEvent(onPress);
+  useEffect(() => {
+    const onKeyDown = (event: KeyboardEvent): void => {
+      if (event.key !== key || event.repeat) return;
+      freezeDrag();
+      press();
+    };
+    // Captured, because text inputs keep their key events to themselves.
+    document.addEventListener('keydown', onKeyDown, true);
+    return () => document.removeEventListener('keydown', onKeyDown, true);
+  }, [key]);
+}
