@@ -20,20 +20,25 @@ export type Pose = Readonly<Record<number, number>>;
 
 const CHANNEL_KEYS = new Set(Array.from({ length: ANY_CHANNEL.max + 1 }, (_, key) => String(key)));
 
-// One plain loop: a schema for each pulse is too slow for 100,000 steps.
+// One plain loop: a schema for each pulse, or even a string for each key, is too slow for
+// 100,000 steps.
 function findPoseFault(input: unknown): string | null {
   if (typeof input !== 'object' || input === null || Array.isArray(input)) {
     return 'a pose must map channels to pulses';
   }
-  for (const key in input) {
-    const pulseUs = (input as Record<string, unknown>)[key];
-    if (!CHANNEL_KEYS.has(key)) return outside('channel', key, ANY_CHANNEL);
-    if (!Number.isInteger(pulseUs)) return `channel ${key} pulse is not a whole number`;
-    if (!isWithin(pulseUs as number, PULSE_RANGE_US)) {
-      return outside(`channel ${key} pulse`, pulseUs, PULSE_RANGE_US);
+  let count = 0;
+  for (let channel = ANY_CHANNEL.min; channel <= ANY_CHANNEL.max; channel++) {
+    if (!(channel in input)) continue;
+    const pulseUs = (input as Pose)[channel] as number;
+    if (!Number.isInteger(pulseUs)) return `channel ${channel} pulse is not a whole number`;
+    if (!isWithin(pulseUs, PULSE_RANGE_US)) {
+      return outside(`channel ${channel} pulse`, pulseUs, PULSE_RANGE_US);
     }
+    count++;
   }
-  return null;
+  if (count === Object.values(input).length) return null;
+  const stray = Object.keys(input).find((key) => !CHANNEL_KEYS.has(key));
+  return outside('channel', stray, ANY_CHANNEL);
 }
 
 export const PoseSchema = v.custom<Pose>(

@@ -25,13 +25,13 @@ export const outside = (subject: string, value: unknown, range: Range): string =
   `${subject} ${String(value)} is outside ${range.min}-${range.max}`;
 
 export function wholeNumber(subject: string, range: Range): v.GenericSchema<number> {
-  return v.pipe(
-    v.number(`${subject} must be a number`),
-    v.integer(({ input }) => `${subject} ${input} is not a whole number`),
-    v.check(
-      (value) => isWithin(value, range),
-      ({ input }) => outside(subject, input, range),
-    ),
+  return v.custom<number>(
+    (input) => Number.isInteger(input) && isWithin(input as number, range),
+    ({ input }) => {
+      if (typeof input !== 'number' || Number.isNaN(input)) return `${subject} must be a number`;
+      if (!Number.isInteger(input)) return `${subject} ${input} is not a whole number`;
+      return outside(subject, input, range);
+    },
   );
 }
 

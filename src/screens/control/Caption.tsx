@@ -27,9 +27,10 @@ export function Caption({
 function Angle({ setup }: { setup: ChannelSetup }): ReactElement {
   const { pulseUs } = useChannelView(setup.channel);
   const tenths = Math.round(10 * (degreesOf(setup, pulseUs) ?? 0));
+  const text = `${(tenths / 10).toFixed(1)}°`;
   return (
-    <Readout variant="note" length={7}>
-      {`${(tenths / 10).toFixed(1)}°`}
+    <Readout variant="note" length={Math.max(text.length, '-180.0°'.length)}>
+      {text}
     </Readout>
   );
 }

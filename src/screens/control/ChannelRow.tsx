@@ -75,7 +75,9 @@ export const ChannelRow = memo(function ChannelRow({ rigChannel, roomy }: Channe
             <EnableSwitch channel={channel} />
             <PulseSlider rigChannel={rigChannel} onFault={setFault} />
             {roomy && nudge(-1)}
-            <View style={styles.apart}><PulseInput channel={channel} invalid={fault !== null} onFault={setFault} /></View>
+            <View style={styles.apart}>
+              <PulseInput channel={channel} invalid={fault !== null} onFault={setFault} />
+            </View>
             {roomy && nudge(1)}
             <IconButton
               icon={Crosshair}

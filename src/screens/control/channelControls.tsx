@@ -95,7 +95,13 @@ const styles = StyleSheet.create((theme, runtime) => ({
     paddingLeft: 10,
     paddingRight: 0,
     // On Android a list cannot be scrolled from a field whose text is centred.
-    _web: { display: 'block', paddingLeft: 0, textAlign: 'center', contain: 'strict', height: theme.target },
+    _web: {
+      display: 'block',
+      paddingLeft: 0,
+      textAlign: 'center',
+      contain: 'strict',
+      height: theme.target,
+    },
   },
   quiet: { borderColor: theme.colors.rule, backgroundColor: theme.colors.ground },
   // Its value lines up with the fields above and below.

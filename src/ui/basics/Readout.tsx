@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Text, type TextProps } from './Text';
 
 interface ReadoutProps extends TextProps {
-  /** The most characters that it will hold. */
+  /** The width of its box, in characters. */
   length: number;
 }
 

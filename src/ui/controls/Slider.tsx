@@ -1,5 +1,5 @@
 import { memo, useRef, useState, type KeyboardEvent, type ReactElement } from 'react';
-import { Platform, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, View, type PointerEvent, type StyleProp, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { PlainView } from '../basics/PlainView';
 import { commitPendingEdit } from '../fields/pendingEdit';
@@ -33,6 +33,12 @@ export interface SliderProps {
 
 const THUMB_DP = 24;
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+// A browser then stops looking for what is under the mouse on each move.
+const CAPTURE = Platform.OS === 'web' && {
+  onPointerDown: ({ currentTarget, nativeEvent }: PointerEvent) =>
+    (currentTarget as View).setPointerCapture(nativeEvent.pointerId),
+};
 
 // Android's accessibility values are integers.
 const announced = (value: number): number => (Platform.OS === 'web' ? value : Math.round(value));
@@ -102,7 +108,7 @@ export function Slider(props: SliderProps): ReactElement {
       }
       tabIndex={disabled ? -1 : 0}
       {...measuring}
-      {...(disabled ? null : { ...dragHandlers, onKeyDown })}
+      {...(disabled ? null : { ...dragHandlers, ...CAPTURE, onKeyDown })}
       style={[styles.slider, disabled && styles.disabled, props.style]}
     >
       <View style={styles.track}>
