@@ -2,22 +2,42 @@ import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
 import globals from 'globals';
+import { builtinModules, createRequire } from 'node:module';
 import typescript from 'typescript-eslint';
 
+const manifest = createRequire(import.meta.url)('./package.json');
+
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**'];
-const LAYERS = ['ports', 'core', 'platforms', 'ui', 'screens', 'cli', 'entry'];
-const REACT = ['react', 'react-*', '@react-*/*', 'jotai$', 'jotai/react'];
 const TIMERS = ['setTimeout', 'setInterval', 'setImmediate', 'requestAnimationFrame'];
 
-/** Imports point one way: `layer` may reach only `allowed`, and none of `packages`. */
-function direction(layer, allowed, packages = []) {
-  const forbidden = LAYERS.filter((other) => other !== layer && !allowed.includes(other));
+// Patterns for package names.
+const REACT = ['@?react.*', 'jotai$', 'jotai/react'];
+const NODE = ['node:.*', ...builtinModules, ...Object.keys(manifest.dependencies)];
+
+/** Imports point one way: each folder of src may reach `folders`, and none of `without`. */
+const LAYERS = {
+  ports: { folders: [], without: [...REACT, ...NODE] },
+  core: { folders: ['ports'], without: [...REACT, ...NODE] },
+  ui: { folders: [], without: NODE },
+  screens: { folders: ['ui', 'core', 'ports'], without: NODE },
+  'platforms/shared': { folders: ['ports'], without: [...REACT, ...NODE] },
+  'platforms/virtual': { folders: ['ports', 'shared'], without: [...REACT, ...NODE] },
+  'platforms/database': { folders: ['ports', 'shared'], without: [...REACT, ...NODE] },
+  'platforms/android': { folders: ['ports', 'shared', 'virtual', 'database'], without: NODE },
+  'platforms/node': { folders: ['ports', 'shared', 'virtual', 'database'], without: REACT },
+  'platforms/web': { folders: ['ports', 'shared', 'virtual'], without: [...REACT, ...NODE] },
+  entry: { folders: ['screens', 'ui', 'core', 'ports', 'platforms'], without: [] },
+  cli: { folders: ['entry', 'core', 'ports', 'platforms'], without: REACT },
+};
+const FOLDERS = ['src', 'test', 'bench', ...Object.keys(LAYERS).flatMap((path) => path.split('/'))];
+
+function direction([layer, { folders, without }]) {
+  const allowed = [layer.split('/').at(-1), ...folders];
+  const forbidden = FOLDERS.filter((folder) => !allowed.includes(folder));
+  const message = 'See docs/architecture.md.';
   const patterns = [
-    { regex: `^(\\.\\./)+(${forbidden.join('|')})(/|$)`, message: 'See docs/architecture.md.' },
-    ...packages.map((name) => ({
-      regex: `^${name.replaceAll('*', '.*')}${name.endsWith('$') ? '' : '(/|$)'}`,
-      message: `${layer} runs on every platform.`,
-    })),
+    { regex: `^(\\.\\./)+(${forbidden.join('|')})(/|$)`, message },
+    ...without.map((name) => ({ regex: `^${name}(/|$)`, message })),
   ];
   return {
     files: [`src/${layer}/**`],
@@ -51,12 +71,7 @@ export default defineConfig(
       ],
     },
   },
-  direction('ports', [], [...REACT, 'node:*']),
-  direction('core', ['ports'], [...REACT, 'node:*']),
-  direction('platforms', ['ports']),
-  direction('ui', [], ['node:*']),
-  direction('screens', ['ui', 'core', 'ports'], ['node:*']),
-  direction('cli', ['core', 'ports', 'platforms', 'entry'], REACT),
+  Object.entries(LAYERS).map(direction),
   {
     files: ['src/core/**', 'src/platforms/virtual/**'],
     ignores: TESTS,
