@@ -1,8 +1,9 @@
 import { Command } from 'commander';
 import { access, constants } from 'node:fs/promises';
-import { messageOf } from '../core/support/result';
-import { ch34xNameOf, listSystemPorts, type FoundPort } from '../platforms/node/serial/findPorts';
+import { listSystemPorts, type FoundPort } from '../platforms/node/serial/findPorts';
 import { permissionAdvice } from '../platforms/node/serial/openPort';
+import { ch34xNameOf } from '../platforms/shared/ch34x';
+import { messageOf } from '../ports/messageOf';
 
 const hex = (id: number | null): string => id?.toString(16).padStart(4, '0') ?? '----';
 

@@ -8,7 +8,8 @@ import { POSITION_UNITS, unitLabel, type PositionUnit } from '../core/files/read
 import { readFile } from '../core/files/read/readFile';
 import { sequenceNameKey } from '../core/model/sequence';
 import type { Range } from '../core/support/check';
-import { messageOf, ok, refuse, type Result } from '../core/support/result';
+import { ok, refuse, type Result } from '../core/support/result';
+import { messageOf } from '../ports/messageOf';
 
 const STANDARD_INPUT = '-';
 const CAUSES: Record<string, string> = {

@@ -5,6 +5,7 @@ import { BOARD_NAMES, type BoardName } from '../core/boards/profiles';
 import { BaudSchema, HostSchema, UdpPortSchema } from '../core/model/preferences';
 import type { Overrides } from '../core/stored/createStored';
 import type { NodeOptions } from '../platforms/node/createNodePorts';
+import { ALL_ADDRESSES } from '../platforms/node/udp';
 import { numberParserFor, parserFor } from './arguments';
 
 const VIRTUAL = 'virtual';
@@ -40,7 +41,12 @@ export function withRunOptions(command: Command, withoutSerial: string): Command
       'UDP port (default: as stored, at first 6000)',
       numberParserFor(UdpPortSchema),
     )
-    .option('--listen <address>', 'IPv4 address to take UDP on', parserFor(HostSchema), '0.0.0.0')
+    .option(
+      '--listen <address>',
+      'IPv4 address to take UDP on',
+      parserFor(HostSchema),
+      ALL_ADDRESSES,
+    )
     .option(
       '--data <dir>',
       'data folder',

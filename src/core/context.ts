@@ -18,3 +18,7 @@ export interface Context {
   motion: Motion;
   cues: Cues;
 }
+
+/** A servo is on its way, or timed work is about to send it. */
+export const isAnythingMoving = ({ clock, store, motion, cues }: Context): boolean =>
+  store.get(cues.runningAtom) || clock.nowMs() < motion.board.restsAtMs();

@@ -49,6 +49,8 @@ export interface Core extends Context {
   stop(): Result;
   /** Carries out a line typed at this device. */
   execute(command: Command, ending?: string): Result;
+  /** Slider positions are saved after a pause, which an app that leaves the screen may not see out. */
+  saveBeforeLeaving(): void;
   /** Stops whatever was set moving, saves, and lets go of the port and the socket. */
   shutDown(): Promise<void>;
 }
@@ -156,6 +158,9 @@ export function createCore({ ports, store, overrides = {}, unattended }: CoreOpt
     stop,
     execute,
 
+    saveBeforeLeaving() {
+      if (store.get(startupAtom).phase === 'ready') control.saveNow();
+    },
     async shutDown() {
       if (store.get(startupAtom).phase !== 'ready') return;
       const closing = remote.close();

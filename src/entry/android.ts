@@ -12,9 +12,9 @@ import { App } from '../screens/App';
 const core = createCore({ ports: createAndroidPorts(), store: createStore() });
 void core.start();
 
-// Slider positions are saved after a pause, and Android may end an app that has left the screen.
+// Android may end an app that has left the screen.
 onFrontChange(() => {
-  if (!isInFront() && core.store.get(core.startupAtom).phase === 'ready') core.control.saveNow();
+  if (!isInFront()) core.saveBeforeLeaving();
 });
 
 const coreForScreens = { ...core, store: createScreenStore(core.store) };

@@ -1,6 +1,6 @@
 import { createStore } from 'jotai/vanilla';
 import { createRoot } from 'react-dom/client';
-import { createCore, type Core } from '../core/createCore';
+import { createCore } from '../core/createCore';
 import { SOCKET_PATH } from '../platforms/shared/hostProtocol';
 import { createWebPorts } from '../platforms/web/createWebPorts';
 import { linkToHost } from '../platforms/web/hostLink';
@@ -10,15 +10,6 @@ import { HostLostNotice } from './HostLostNotice';
 const link = linkToHost(new WebSocket(`ws://${location.host}${SOCKET_PATH}`));
 const root = createRoot(document.getElementById('root')!);
 
-/** Slider positions are saved after a pause, which a page that is closing will not see out. */
-function saveOnLeaving(core: Core): void {
-  document.addEventListener('visibilitychange', () => {
-    if (document.hidden && core.store.get(core.startupAtom).phase === 'ready') {
-      core.control.saveNow();
-    }
-  });
-}
-
 void link.host.launch().then(({ overrides, virtualBoardPluggedIn }) => {
   const core = createCore({
     ports: createWebPorts(link, virtualBoardPluggedIn),
@@ -26,7 +17,9 @@ void link.host.launch().then(({ overrides, virtualBoardPluggedIn }) => {
     overrides,
   });
   root.render(<App core={core} />);
-  saveOnLeaving(core);
+  document.addEventListener('visibilitychange', () => {
+    if (document.hidden) core.saveBeforeLeaving();
+  });
   return core.start();
 });
 

@@ -1,11 +1,12 @@
 import { atom, type Atom } from 'jotai/vanilla';
 import mitt, { type Emitter } from 'mitt';
 import type { Clock } from '../../ports/clock';
+import { messageOf } from '../../ports/messageOf';
 import type { LineSettings, Serial, SerialDevice, SerialLink, Signals } from '../../ports/serial';
 import type { TrafficLog } from '../log/trafficLog';
 import type { Settings } from '../model/preferences';
 import type { Preference } from '../stored/preference';
-import { DONE, messageOf, refuse, type Result } from '../support/result';
+import { DONE, refuse, type Result } from '../support/result';
 import type { Store } from '../support/store';
 import { changeLine, isSameLine, lineOf, recallLine } from './lineSettings';
 import { writeInTime } from './writeInTime';

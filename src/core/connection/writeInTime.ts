@@ -1,6 +1,6 @@
 import type { Clock } from '../../ports/clock';
+import { messageOf } from '../../ports/messageOf';
 import { WRITE_TIMEOUT_MS, type SerialLink } from '../../ports/serial';
-import { messageOf } from '../support/result';
 
 /** Calls `onSettled` with null, or with the cause. A late answer can follow a timeout. */
 export function writeInTime(

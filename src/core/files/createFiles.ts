@@ -2,11 +2,11 @@ import * as v from 'valibot';
 import type { Files, PickedFile } from '../../ports/files';
 import { BOARD_PROFILES } from '../boards/profiles';
 import { buildRig } from '../channels/rig';
-import type { Context } from '../context';
+import { isAnythingMoving, type Context } from '../context';
 import type { Control } from '../control/createControl';
 import { ANY_CHANNEL } from '../model/pose';
 import { findStepFaults, summarise } from '../sequences/analyse';
-import { messageOf, ok, refuse, type Refusal, type Result } from '../support/result';
+import { attempt, ok, refuse, type Refusal, type Result } from '../support/result';
 import { encodeText } from '../support/text';
 import { linesFileName, RIG_FILE_NAME, sketchFileName } from './fileNames';
 import { planImport, type ImportPlan } from './import/planImport';
@@ -60,21 +60,14 @@ export interface FileService {
   exportRig(): Promise<Result>;
 }
 
-async function attempt<Value>(task: () => Promise<Value>): Promise<Result<Value>> {
-  try {
-    return ok(await task());
-  } catch (error) {
-    return refuse(messageOf(error));
-  }
-}
-
 export function createFiles(context: Context, files: Files, control: Control): FileService {
-  const { clock, store, stored, channels, motion, cues } = context;
+  const { clock, stored, channels } = context;
   let importing = false;
 
   function findMotionFault(isRisky: boolean, task: string): Refusal | null {
-    const isMoving = store.get(cues.runningAtom) || clock.nowMs() < motion.board.restsAtMs();
-    return isRisky && isMoving ? refuse(`Servos are moving. Stop them before you ${task}`) : null;
+    return isRisky && isAnythingMoving(context)
+      ? refuse(`Servos are moving. Stop them before you ${task}`)
+      : null;
   }
 
   function presentRig(): RigFile {
@@ -101,10 +94,10 @@ export function createFiles(context: Context, files: Files, control: Control): F
     mimeType: string,
     text: Result<string>,
   ): Promise<Result> | Refusal =>
-    text.ok ? attempt(() => files.share(name, mimeType, text.value)) : text;
+    text.ok ? attempt(files.share(name, mimeType, text.value)) : text;
 
   return {
-    pick: () => attempt(() => files.pick(MAX_FILE_BYTES)),
+    pick: () => attempt(files.pick(MAX_FILE_BYTES)),
 
     read: ({ bytes }, unit) =>
       findMotionFault(bytes.length > QUICK_BYTES, 'open a large file') ??

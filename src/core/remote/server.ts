@@ -1,8 +1,8 @@
 import { atom, type Atom } from 'jotai/vanilla';
+import { messageOf } from '../../ports/messageOf';
 import type { NetworkAddress, NetworkInfo } from '../../ports/networkInfo';
 import type { Datagram, Peer, Udp, UdpFault, UdpSocket } from '../../ports/udp';
 import type { Context } from '../context';
-import { messageOf } from '../support/result';
 import { createDeferred } from '../support/throttle';
 import { reachesOwnSocket } from './addresses';
 

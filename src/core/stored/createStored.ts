@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { messageOf } from '../../ports/messageOf';
 import type { Collection, Storage, StoredDocument } from '../../ports/storage';
 import { ChannelSetupsSchema, type ChannelSetup } from '../model/channelSetup';
 import { ServoGroupSchema, type ServoGroup } from '../model/group';
@@ -12,7 +13,7 @@ import {
 } from '../model/preferences';
 import { SavedCommandSchema, type SavedCommand } from '../model/savedCommand';
 import { SequenceSchema, type Sequence } from '../model/sequence';
-import { DONE, messageOf, refuse, type Result } from '../support/result';
+import { DONE, refuse, type Result } from '../support/result';
 import type { Store } from '../support/store';
 import { createPreference, type Preference } from './preference';
 import { createRecords, type Records } from './records';

@@ -1,6 +1,7 @@
 import { atom, type Atom } from 'jotai/vanilla';
+import { messageOf } from '../../ports/messageOf';
 import type { Collection, Storage } from '../../ports/storage';
-import { DONE, messageOf, refuse, type Result } from '../support/result';
+import { DONE, refuse, type Result } from '../support/result';
 import type { Store } from '../support/store';
 
 export interface Saver {

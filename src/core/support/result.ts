@@ -1,3 +1,5 @@
+import { messageOf } from '../../ports/messageOf';
+
 export interface Refusal {
   ok: false;
   /** Names the cause, in words for the user. */
@@ -11,9 +13,6 @@ export const DONE: Result = { ok: true, value: undefined };
 export const ok = <Value>(value: Value): Result<Value> => ({ ok: true, value });
 
 export const refuse = (reason: string): Refusal => ({ ok: false, reason });
-
-export const messageOf = (error: unknown): string =>
-  error instanceof Error ? error.message : String(error);
 
 /** For a port's calls, whose rejections carry a message for the user. */
 export const attempt = <Value>(work: Promise<Value>): Promise<Result<Value>> =>

@@ -1,6 +1,6 @@
 import type { Signals } from '../../ports/serial';
 import { NO_DEVICE } from '../connection/createConnection';
-import type { Context } from '../context';
+import { isAnythingMoving, type Context } from '../context';
 import { DONE, refuse, type Result } from '../support/result';
 
 interface Step {
@@ -33,7 +33,8 @@ export interface SignalControl {
   sendBreak(): Promise<Result>;
 }
 
-export function createSignals({ clock, store, connection, motion, cues }: Context): SignalControl {
+export function createSignals(context: Context): SignalControl {
+  const { clock, store, connection, motion } = context;
   let isBusy = false;
   let closures = 0;
   connection.events.on('closed', () => closures++);
@@ -57,8 +58,7 @@ export function createSignals({ clock, store, connection, motion, cues }: Contex
 
   /** A device that is restarting, or under a break, hears only part of a line, and no Stop. */
   async function interrupt(steps: readonly Step[]): Promise<Result> {
-    const isMoving = store.get(cues.runningAtom) || clock.nowMs() < motion.board.restsAtMs();
-    return isMoving ? refuse('servos are moving: tap Stop first') : play(steps);
+    return isAnythingMoving(context) ? refuse('servos are moving: tap Stop first') : play(steps);
   }
 
   return {

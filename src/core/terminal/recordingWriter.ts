@@ -1,6 +1,6 @@
 import type { Clock } from '../../ports/clock';
 import type { RecordingFile } from '../../ports/files';
-import { messageOf } from '../support/result';
+import { messageOf } from '../../ports/messageOf';
 import { createDeferred } from '../support/throttle';
 
 /** The most that a killed process can lose. */

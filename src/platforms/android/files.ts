@@ -3,8 +3,8 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { errorCodes, isErrorWithCode, pick } from '@react-native-documents/picker';
 import Share from 'react-native-share';
 import type { Files, PickedFile } from '../../ports/files';
+import { messageOf } from '../../ports/messageOf';
 import { fileTooLarge } from '../shared/fileTooLarge';
-import { messageOf } from '../shared/messageOf';
 import NativeFiles from './specs/NativeFiles';
 
 function explain(error: unknown): never {
@@ -31,7 +31,7 @@ export const androidFiles: Files = {
         ? null
         : explain(error),
     ),
-  share: (name, mimeType, text) =>
+  share: async (name, mimeType, text) =>
     shareFile(NativeFiles.writeExport(name, toBase64(utf8fromStringLoose(text))), mimeType),
 
   async createRecording(name) {

@@ -1,7 +1,7 @@
+import { messageOf } from '../../ports/messageOf';
 import type { Storage } from '../../ports/storage';
 import { createDatabaseStorage } from '../database/createDatabaseStorage';
 import type { FileFacts } from '../database/judgeFile';
-import { messageOf } from '../shared/messageOf';
 import NativeDatabaseCheck from './specs/NativeDatabaseCheck';
 
 const DB_NAME = 'servo-terminal';

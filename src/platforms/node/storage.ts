@@ -1,10 +1,10 @@
 import Sqlite from 'better-sqlite3';
 import { existsSync } from 'node:fs';
 import { resolve, sep, toNamespacedPath } from 'node:path';
+import { messageOf } from '../../ports/messageOf';
 import type { Storage } from '../../ports/storage';
 import { createDatabaseStorage } from '../database/createDatabaseStorage';
 import type { FileFacts } from '../database/judgeFile';
-import { messageOf } from '../shared/messageOf';
 
 export const DATABASE_NAME = 'servo-terminal.db';
 

@@ -1,5 +1,3 @@
-import mitt from 'mitt';
-import type { Cancel } from '../../ports/cancel';
 import type { Clock } from '../../ports/clock';
 import type { Serial, SerialDevice } from '../../ports/serial';
 import {
@@ -7,10 +5,9 @@ import {
   type VirtualBoard,
   type VirtualBoardStatus,
 } from '../../ports/virtualBoard';
+import { createListeners } from '../shared/listeners';
 import { createCable } from './cable';
 import { createController, type Controller } from './controller';
-
-export { VIRTUAL_DEVICE_ID };
 
 const DEVICE: Omit<SerialDevice, 'hasPermission'> = {
   id: VIRTUAL_DEVICE_ID,
@@ -32,7 +29,8 @@ export function withVirtualBoard(
   clock: Clock,
   { pluggedIn }: { pluggedIn: boolean },
 ): { serial: Serial; virtualBoard: VirtualBoard } {
-  const events = mitt<{ status: void; devices: void }>();
+  const statusChanges = createListeners();
+  const deviceChanges = createListeners();
   let status: VirtualBoardStatus = {
     firmware: 'standard',
     channelCount: 16,
@@ -60,13 +58,7 @@ export function withVirtualBoard(
 
   function update(changes: Partial<VirtualBoardStatus>): void {
     status = { ...status, ...changes };
-    events.emit('status');
-  }
-
-  function subscribe(event: 'status' | 'devices', listener: () => void): Cancel {
-    const handler = (): void => listener();
-    events.on(event, handler);
-    return () => events.off(event, handler);
+    statusChanges.notify();
   }
 
   const serial: Serial = {
@@ -76,7 +68,7 @@ export function withVirtualBoard(
       return [...devices, { ...DEVICE, hasPermission: !status.refusesPermission }];
     },
     onDevicesChanged(listener) {
-      const cancels = [realSerial.onDevicesChanged(listener), subscribe('devices', listener)];
+      const cancels = [realSerial.onDevicesChanged(listener), deviceChanges.add(listener)];
       return () => cancels.forEach((cancel) => cancel());
     },
     async requestPermission(deviceId) {
@@ -93,7 +85,7 @@ export function withVirtualBoard(
 
   const virtualBoard: VirtualBoard = {
     status: () => status,
-    onChange: (listener) => subscribe('status', listener),
+    onChange: statusChanges.add,
     horns: () => controller.horns.read(),
     setFirmware(firmware, channelCount) {
       if (firmware === status.firmware && channelCount === status.channelCount) return;
@@ -105,7 +97,7 @@ export function withVirtualBoard(
       if (isPluggedIn === status.pluggedIn) return;
       update({ pluggedIn: isPluggedIn });
       if (!isPluggedIn) cable.pull();
-      events.emit('devices');
+      deviceChanges.notify();
     },
     setRefusesPermission: (refusesPermission) => update({ refusesPermission }),
     setFailsNextWrite: (failsNextWrite) => update({ failsNextWrite }),

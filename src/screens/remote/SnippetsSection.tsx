@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { steerableChannels, type Rig } from '../../core/channels/rig';
 import { formatMove } from '../../core/commands/formatCommand';
 import { SLIDER_TIME_RANGE_MS } from '../../core/model/pose';
-import { messageOf } from '../../core/support/result';
+import { messageOf } from '../../ports/messageOf';
 import { Choice, Column, IconButton, Row, Section, showError, showToast, Text } from '../../ui';
 import { useCore } from '../useCore';
 import { snippetsFor, type Snippet } from './snippets';

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type ReactNode } from 'react';
-import { messageOf } from '../../core/support/result';
+import { messageOf } from '../../ports/messageOf';
 import { Button, EmptyState, Screen } from '../../ui';
 
 interface State {

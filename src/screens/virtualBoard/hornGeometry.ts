@@ -1,9 +1,9 @@
+import { CENTRE_US } from '../../core/model/pose';
 import type { Horn } from '../../ports/virtualBoard';
 
 export const CELL = { width: 40, height: 40 };
 const HUB_Y = 20;
 const ARM_LENGTH = 15;
-const CENTRE_US = 1500;
 /** A common hobby servo turns half a circle between 500 and 2500 µs. */
 const RADIANS_PER_US = Math.PI / 2000;
 

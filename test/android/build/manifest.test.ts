@@ -1,6 +1,6 @@
 import { parseXml, XmlElement } from '@rgrove/parse-xml';
 import { basename, dirname } from 'node:path';
-import { CH34X_CHIPS, WCH_VENDOR_ID } from '../../../src/platforms/android/serial/describeDevice';
+import { CH34X_CHIPS, WCH_VENDOR_ID } from '../../../src/platforms/shared/ch34x';
 import { captures, filesIn, kotlinFiles, MAIN, read } from './project';
 
 const ATTACHED = 'android.hardware.usb.action.USB_DEVICE_ATTACHED';

@@ -1,6 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { messageOf } from '../../../ports/messageOf';
 import { quote, trimLine } from '../../commands/parseCommand';
-import { messageOf, refuse, type Result } from '../../support/result';
+import { refuse, type Result } from '../../support/result';
 import { findNodeCountFault, findSizeFault } from '../limits';
 import { oneLine } from '../oneLine';
 import { RIG_FORMAT } from '../rigFile';

@@ -1,5 +1,6 @@
 import { parseXml, XmlElement } from '@rgrove/parse-xml';
-import { messageOf, ok, refuse, type Result } from '../../support/result';
+import { messageOf } from '../../../ports/messageOf';
+import { ok, refuse, type Result } from '../../support/result';
 
 export function parseRoot(text: string): Result<XmlElement> {
   try {

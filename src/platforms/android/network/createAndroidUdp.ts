@@ -1,6 +1,6 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { messageOf } from '../../../ports/messageOf';
 import type { Udp, UdpFault, UdpListener, UdpSocket } from '../../../ports/udp';
-import { messageOf } from '../../shared/messageOf';
 import NativeUdp from '../specs/NativeUdp';
 import type { RouteWatch } from './watchRoute';
 

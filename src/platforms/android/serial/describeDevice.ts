@@ -1,14 +1,6 @@
 import type { SerialDevice } from '../../../ports/serial';
+import { ch34xNameOf } from '../../shared/ch34x';
 import type { UsbDevice } from '../specs/NativeUsbSerial';
-
-export const WCH_VENDOR_ID = 0x1a86;
-
-/** By product id. device_filter.xml opens the app for the same ones. */
-export const CH34X_CHIPS = new Map([
-  [0x7523, 'CH340'],
-  [0x7522, 'CH340K'],
-  [0x5523, 'CH341'],
-]);
 
 const OTHER_CHIPS = new Map([
   ['CdcAcmSerialDriver', 'CDC-ACM'],
@@ -24,7 +16,7 @@ const LIBRARY_DRIVER = 'usb-serial-for-android';
 export function describeDevice(device: UsbDevice, hasVendorDriver: boolean): SerialDevice | null {
   const { id, vendorId, productId, productName, driverClass, hasPermission } = device;
   if (driverClass === null) return null;
-  const ch34x = vendorId === WCH_VENDOR_ID ? CH34X_CHIPS.get(productId) : undefined;
+  const ch34x = ch34xNameOf(device);
   return {
     id,
     // A CH34x calls itself "USB Serial", or nothing at all.
@@ -33,7 +25,7 @@ export function describeDevice(device: UsbDevice, hasVendorDriver: boolean): Ser
     productId,
     driver: ch34x && hasVendorDriver ? VENDOR_DRIVER : LIBRARY_DRIVER,
     isVirtual: false,
-    isPreferred: ch34x !== undefined,
+    isPreferred: ch34x !== null,
     hasPermission,
   };
 }

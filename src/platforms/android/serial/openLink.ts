@@ -1,6 +1,7 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import type { Cancel } from '../../../ports/cancel';
 import type { Clock } from '../../../ports/clock';
+import { messageOf } from '../../../ports/messageOf';
 import {
   WRITE_TIMEOUT_MS,
   type LineSettings,
@@ -8,7 +9,6 @@ import {
   type SerialLink,
   type SerialListener,
 } from '../../../ports/serial';
-import { messageOf } from '../../shared/messageOf';
 import NativeUsbSerial, { type Framing } from '../specs/NativeUsbSerial';
 import { VENDOR_DRIVER } from './describeDevice';
 

@@ -1,6 +1,7 @@
 import type { LineSettings, Serial, SerialDevice, SerialLink } from '../../../ports/serial';
+import { ch34xNameOf } from '../../shared/ch34x';
 import { watchByPolling } from '../watchByPolling';
-import { ch34xNameOf, createPortFinder, type FoundPort } from './findPorts';
+import { createPortFinder, type FoundPort } from './findPorts';
 import { openLink, type NodeSerialListener } from './openLink';
 
 export interface NodeSerial extends Serial {

@@ -15,12 +15,6 @@ const USB_NODE = /^(tty(USB|ACM|WCH|XRUSB)|tty\.)/;
 /** udev describes a device a moment after its node appears. */
 const SETTLE_MS = 3000;
 
-const CH34X_VENDOR_ID = 0x1a86;
-const CH34X_NAMES: Record<number, string> = { 0x7523: 'CH340', 0x7522: 'CH340K', 0x5523: 'CH341' };
-
-export const ch34xNameOf = ({ vendorId, productId }: FoundPort): string | null =>
-  (vendorId === CH34X_VENDOR_ID && CH34X_NAMES[productId ?? 0]) || null;
-
 async function identityOf(path: string): Promise<string | null> {
   if (IS_WINDOWS) return path;
   const stats = await stat(path).catch(() => null);

@@ -1,3 +1,4 @@
+import { messageOf } from '../../../ports/messageOf';
 import {
   WRITE_TIMEOUT_MS,
   type LineSettings,
@@ -5,7 +6,6 @@ import {
   type SerialListener,
   type Signals,
 } from '../../../ports/serial';
-import { messageOf } from '../../shared/messageOf';
 import { openPort, setSignals } from './openPort';
 import { createTransfer, type Port } from './transfer';
 

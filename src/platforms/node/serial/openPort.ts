@@ -1,6 +1,6 @@
 import { SerialPort } from 'serialport';
+import { messageOf } from '../../../ports/messageOf';
 import type { LineSettings, Signals } from '../../../ports/serial';
-import { messageOf } from '../../shared/messageOf';
 import type { Port } from './transfer';
 
 export const permissionAdvice = (path: string): string =>
