@@ -18,7 +18,6 @@ export function Input(props: InputProps): ReactElement {
   // In a dialog the new value comes one render late. Meanwhile Android would put the old text back,
   // which moves the cursor and drops fast typing.
   const [justTyped, setJustTyped] = useState<string | null>(null);
-  // eslint-disable-next-line react-hooks/set-state-in-effect -- it is to last for one render
   useLayoutEffect(() => setJustTyped(null), [justTyped]);
   return (
     <TextInput
