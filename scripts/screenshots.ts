@@ -2,10 +2,10 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { capturePickAndPlace, PICK_AND_PLACE, setUpArm } from '../test/support/arm';
-import { cleanUp, PHONE } from '../test/support/launchApp';
-import { launchRobot } from '../test/support/launchRobot';
-import { waitUntilListening } from '../test/support/remoteTab';
+import { capturePickAndPlace, PICK_AND_PLACE, setUpArm } from '../test/support/browser/arm';
+import { cleanUp, PHONE } from '../test/support/browser/launchApp';
+import { launchRobot } from '../test/support/browser/launchRobot';
+import { waitUntilListening } from '../test/support/browser/remoteTab';
 
 const FOLDER = join(__dirname, '../docs/images');
 const SCALE = 2;

@@ -1,6 +1,6 @@
-import { waitFor } from '../support/launchApp';
-import { launchRobot } from '../support/launchRobot';
-import { expectNothingSent, waitUntilStored } from '../support/screenActions';
+import { waitFor } from '../support/browser/launchApp';
+import { launchRobot } from '../support/browser/launchRobot';
+import { expectNothingSent, waitUntilStored } from '../support/browser/screenActions';
 
 describe('the form', () => {
   test('puts each fault beside its field, keeps the text, and asks before leaving', async () => {

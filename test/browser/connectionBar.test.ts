@@ -2,9 +2,9 @@ import Sqlite from 'better-sqlite3';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { DATABASE_NAME } from '../../src/platforms/node/storage';
-import { DESKTOP, launchApp, PHONE, waitFor } from '../support/launchApp';
-import { launchControl } from '../support/launchControl';
-import { temporaryFolder } from '../support/temporaryFolder';
+import { DESKTOP, launchApp, PHONE, waitFor } from '../support/browser/launchApp';
+import { launchControl } from '../support/browser/launchControl';
+import { temporaryFolder } from '../support/real/temporaryFolder';
 
 test('Stop works while a dialog is open, and pauses remote control until Resume', async () => {
   const app = await launchControl({ preferences: { remote: { enabled: true } } });

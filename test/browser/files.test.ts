@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { writeRig } from '../../src/core/files/write/writeRig';
-import { button, confirmImport, openImport, pickFile } from '../support/importScreen';
-import { launchApp } from '../support/launchApp';
-import { blenderJson, maestroXml } from '../support/sampleFiles';
-import { sampleRig } from '../support/sampleRig';
+import { button, confirmImport, openImport, pickFile } from '../support/browser/importScreen';
+import { launchApp } from '../support/browser/launchApp';
+import { blenderJson, maestroXml } from '../support/samples/sampleFiles';
+import { sampleRig } from '../support/samples/sampleRig';
 
 async function download(page, name) {
   const [file] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);

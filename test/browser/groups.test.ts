@@ -1,5 +1,11 @@
-import { card, choose, expectCardToList, launchOnGroups, runTogether } from '../support/groupsTab';
-import { DESKTOP, PHONE, waitFor } from '../support/launchApp';
+import {
+  card,
+  choose,
+  expectCardToList,
+  launchOnGroups,
+  runTogether,
+} from '../support/browser/groupsTab';
+import { DESKTOP, PHONE, waitFor } from '../support/browser/launchApp';
 import {
   expectLines,
   expectNothingSent,
@@ -7,7 +13,7 @@ import {
   press,
   shown,
   waitUntilStored,
-} from '../support/screenActions';
+} from '../support/browser/screenActions';
 
 const WAVE = { name: 'Wave', pose: { 1: 600, 2: 900 } };
 const WAVE_LINE = '#1P600#2P900T100';

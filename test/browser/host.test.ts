@@ -7,9 +7,9 @@ import type { Page } from 'playwright-core';
 import { DATABASE_NAME } from '../../src/platforms/node/storage';
 import { SOCKET_PATH } from '../../src/platforms/shared/hostProtocol';
 import { onCleanUp } from '../support/cleanUp';
-import { launchApp, waitFor, type LaunchedApp } from '../support/launchApp';
-import { launchControl } from '../support/launchControl';
-import { temporaryFolder } from '../support/temporaryFolder';
+import { launchApp, waitFor, type LaunchedApp } from '../support/browser/launchApp';
+import { launchControl } from '../support/browser/launchControl';
+import { temporaryFolder } from '../support/real/temporaryFolder';
 
 const SLOW_MOVE = '#1P1500T60000';
 

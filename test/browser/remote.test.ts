@@ -1,8 +1,8 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
-import { DESKTOP, PHONE, waitFor } from '../support/launchApp';
-import { launchControl, type App } from '../support/launchControl';
-import { expectCounters, launchListening, waitUntilListening } from '../support/remoteTab';
+import { DESKTOP, PHONE, waitFor } from '../support/browser/launchApp';
+import { launchControl, type App } from '../support/browser/launchControl';
+import { expectCounters, launchListening, waitUntilListening } from '../support/browser/remoteTab';
 import {
   expectLines,
   named,
@@ -10,8 +10,8 @@ import {
   shown,
   waitForLogLine,
   waitUntilStored,
-} from '../support/screenActions';
-import { APP_HOST, createUdpPeer, freeUdpPort } from '../support/udpPeer';
+} from '../support/browser/screenActions';
+import { APP_HOST, createUdpPeer, freeUdpPort } from '../support/real/udpPeer';
 
 const isOn = (app: App, name: string) => app.toggle(name).isChecked();
 

@@ -1,5 +1,5 @@
-import { DESKTOP, PHONE, waitFor } from '../support/launchApp';
-import { launchControl } from '../support/launchControl';
+import { DESKTOP, PHONE, waitFor } from '../support/browser/launchApp';
+import { launchControl } from '../support/browser/launchControl';
 
 /** Runs in the page. Notes each channel row in which React rendered anything, as its DevTools would. */
 function watchRows() {

@@ -1,8 +1,8 @@
-import { capturePickAndPlace, setUpArm } from '../support/arm';
-import { waitFor } from '../support/launchApp';
-import { launchRobot, lineOf } from '../support/launchRobot';
-import { waitUntilListening } from '../support/remoteTab';
-import { waitUntilStored } from '../support/screenActions';
+import { capturePickAndPlace, setUpArm } from '../support/browser/arm';
+import { waitFor } from '../support/browser/launchApp';
+import { launchRobot, lineOf } from '../support/browser/launchRobot';
+import { waitUntilListening } from '../support/browser/remoteTab';
+import { waitUntilStored } from '../support/browser/screenActions';
 
 const WHOLE_JOB_MS = 240_000;
 

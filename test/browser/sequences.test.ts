@@ -1,8 +1,8 @@
-import { DESKTOP, waitFor } from '../support/launchApp';
-import { launchRobot } from '../support/launchRobot';
-import { longSequence } from '../support/longSequence';
-import { expectNothingSent } from '../support/screenActions';
-import { step } from '../support/simulatedApp';
+import { DESKTOP, waitFor } from '../support/browser/launchApp';
+import { launchRobot } from '../support/browser/launchRobot';
+import { longSequence } from '../support/samples/longSequence';
+import { expectNothingSent } from '../support/browser/screenActions';
+import { step } from '../support/simulated/simulatedApp';
 
 const WAVE = [1000, 1400, 2000].map((pulseUs) => step({ 1: pulseUs }, 200));
 const LISTENING = { remote: { enabled: true } };

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
-import { waitFor } from '../support/launchApp';
-import { launchControl } from '../support/launchControl';
+import { waitFor } from '../support/browser/launchApp';
+import { launchControl } from '../support/browser/launchControl';
 
 test('line settings reach the open port at once, and survive a restart', async () => {
   const app = await launchControl();

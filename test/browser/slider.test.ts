@@ -1,5 +1,5 @@
-import { waitFor } from '../support/launchApp';
-import { launchControl } from '../support/launchControl';
+import { waitFor } from '../support/browser/launchApp';
+import { launchControl } from '../support/browser/launchControl';
 
 const NAME = 'Channel 4 pulse';
 

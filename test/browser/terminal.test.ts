@@ -1,8 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { DESKTOP, PHONE, waitFor } from '../support/launchApp';
-import { openTerminal } from '../support/openTerminal';
+import { DESKTOP, PHONE, waitFor } from '../support/browser/launchApp';
+import { openTerminal } from '../support/browser/openTerminal';
 
 const numbered = (from, to) =>
   Array.from({ length: to - from + 1 }, (_, index) => `line ${from + index}\r\n`).join('');

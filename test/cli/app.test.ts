@@ -1,11 +1,11 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { version } from '../../package.json';
-import { createBench } from '../support/createBench';
-import { startApp } from '../support/launchApp';
-import { launchBridge } from '../support/launchBridge';
-import { runCli, startCli } from '../support/runCli';
-import { temporaryFolder } from '../support/temporaryFolder';
+import { createBench } from '../support/real/createBench';
+import { startApp } from '../support/browser/launchApp';
+import { launchBridge } from '../support/real/launchBridge';
+import { runCli, startCli } from '../support/real/runCli';
+import { temporaryFolder } from '../support/real/temporaryFolder';
 
 const virtualBench = () => createBench({ serial: 'virtual' });
 

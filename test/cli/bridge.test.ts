@@ -1,12 +1,12 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { DATABASE_NAME } from '../../src/platforms/node/storage';
-import { createBench } from '../support/createBench';
-import { launchBridge } from '../support/launchBridge';
-import { createPseudoTerminal } from '../support/pseudoTerminal';
-import { runCli, startCli } from '../support/runCli';
-import { seedDataFolder } from '../support/seedDataFolder';
-import { APP_HOST } from '../support/udpPeer';
+import { createBench } from '../support/real/createBench';
+import { launchBridge } from '../support/real/launchBridge';
+import { createPseudoTerminal } from '../support/real/pseudoTerminal';
+import { runCli, startCli } from '../support/real/runCli';
+import { seedDataFolder } from '../support/real/seedDataFolder';
+import { APP_HOST } from '../support/real/udpPeer';
 import { waitFor } from '../support/waitFor';
 
 it('puts a datagram on the serial line, and brings the reply back to both ports', async () => {

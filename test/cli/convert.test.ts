@@ -2,10 +2,10 @@ import { truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { MAX_FILE_BYTES } from '../../src/core/files/limits';
 import { writeRig } from '../../src/core/files/write/writeRig';
-import { runCli } from '../support/runCli';
-import { blenderJson, maestroXml, rtrobotXml } from '../support/sampleFiles';
-import { sampleRig } from '../support/sampleRig';
-import { temporaryFolder } from '../support/temporaryFolder';
+import { runCli } from '../support/real/runCli';
+import { blenderJson, maestroXml, rtrobotXml } from '../support/samples/sampleFiles';
+import { sampleRig } from '../support/samples/sampleRig';
+import { temporaryFolder } from '../support/real/temporaryFolder';
 
 const GAIT = rtrobotXml([
   ['Walk', '#32P900T7000D500\n#32P1600T7000'],

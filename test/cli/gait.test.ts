@@ -2,8 +2,8 @@ import { execFile } from 'node:child_process';
 import { resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { onCleanUp } from '../support/cleanUp';
-import { launchBridge } from '../support/launchBridge';
-import { APP_HOST } from '../support/udpPeer';
+import { launchBridge } from '../support/real/launchBridge';
+import { APP_HOST } from '../support/real/udpPeer';
 import { waitFor } from '../support/waitFor';
 
 function startGait(udpPort: number, strides: number) {

@@ -1,6 +1,6 @@
-import { launchBridge } from '../support/launchBridge';
-import { runCli, startCli } from '../support/runCli';
-import { APP_HOST, freeUdpPort, PEER_HOST } from '../support/udpPeer';
+import { launchBridge } from '../support/real/launchBridge';
+import { runCli, startCli } from '../support/real/runCli';
+import { APP_HOST, freeUdpPort, PEER_HOST } from '../support/real/udpPeer';
 
 const listenOn = (host: string, port: number) => ['listen', '--listen', host, '--port', `${port}`];
 

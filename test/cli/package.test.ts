@@ -2,10 +2,10 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, mkdirSync, symlinkSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { bin, dependencies, files } from '../../package.json';
-import { openBrowser } from '../support/browser';
-import { createBench } from '../support/createBench';
-import { startCli } from '../support/runCli';
-import { temporaryFolder } from '../support/temporaryFolder';
+import { openBrowser } from '../support/browser/chromium';
+import { createBench } from '../support/real/createBench';
+import { startCli } from '../support/real/runCli';
+import { temporaryFolder } from '../support/real/temporaryFolder';
 
 /** What an install holds, away from the checkout's build-time libraries. */
 function install() {

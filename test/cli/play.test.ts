@@ -1,11 +1,11 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { launchBridge } from '../support/launchBridge';
-import { createLossyNetwork } from '../support/lossyNetwork';
-import { runCli, startCli } from '../support/runCli';
-import { rtrobotXml } from '../support/sampleFiles';
-import { temporaryFolder } from '../support/temporaryFolder';
-import { APP_HOST } from '../support/udpPeer';
+import { launchBridge } from '../support/real/launchBridge';
+import { createLossyNetwork } from '../support/real/lossyNetwork';
+import { runCli, startCli } from '../support/real/runCli';
+import { rtrobotXml } from '../support/samples/sampleFiles';
+import { temporaryFolder } from '../support/real/temporaryFolder';
+import { APP_HOST } from '../support/real/udpPeer';
 import { waitFor } from '../support/waitFor';
 
 const ENDLESS = '#1P1000T100D600000\n#1P2000T100\n';

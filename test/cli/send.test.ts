@@ -1,7 +1,7 @@
-import { launchBridge } from '../support/launchBridge';
-import { createLossyNetwork } from '../support/lossyNetwork';
-import { runCli, startCli } from '../support/runCli';
-import { APP_HOST, createUdpPeer, freeUdpPort } from '../support/udpPeer';
+import { launchBridge } from '../support/real/launchBridge';
+import { createLossyNetwork } from '../support/real/lossyNetwork';
+import { runCli, startCli } from '../support/real/runCli';
+import { APP_HOST, createUdpPeer, freeUdpPort } from '../support/real/udpPeer';
 import { waitFor } from '../support/waitFor';
 
 const sendTo = ({ udpPort }, ...rest: string[]) => ['send', `${APP_HOST}:${udpPort}`, ...rest];

@@ -1,5 +1,5 @@
 import type { LineSettings, Serial, SerialLink } from '../../src/ports/serial';
-import { createPseudoTerminal } from '../support/pseudoTerminal';
+import { createPseudoTerminal } from '../support/real/pseudoTerminal';
 import { waitFor } from '../support/waitFor';
 
 /** One device, plugged in and permitted, and the hands at its far end. */

@@ -1,5 +1,5 @@
 import { MAX_DATAGRAM_BYTES, type Udp, type UdpSocket } from '../../src/ports/udp';
-import { createUdpPeer, freeUdpPort, APP_HOST } from '../support/udpPeer';
+import { createUdpPeer, freeUdpPort, APP_HOST } from '../support/real/udpPeer';
 import { waitFor } from '../support/waitFor';
 
 export interface UdpRig {

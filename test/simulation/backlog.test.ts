@@ -1,4 +1,9 @@
-import { startSimulatedApp, step, wideLine, type SimulatedApp } from '../support/simulatedApp';
+import {
+  startSimulatedApp,
+  step,
+  wideLine,
+  type SimulatedApp,
+} from '../support/simulated/simulatedApp';
 
 /** Keeps a 9600 baud wire busy for about two seconds. */
 function fillWire({ network }: SimulatedApp) {

@@ -1,5 +1,9 @@
-import { createMemoryStorage, startSimulatedApp, type SimulatedApp } from '../support/simulatedApp';
-import { CH340 } from '../support/simulatedSerial';
+import {
+  createMemoryStorage,
+  startSimulatedApp,
+  type SimulatedApp,
+} from '../support/simulated/simulatedApp';
+import { CH340 } from '../support/simulated/simulatedSerial';
 
 const FTDI = { ...CH340, id: 'ftdi', vendorId: 0x0403, productId: 0x6001, isPreferred: false };
 const stateOf = ({ core, read }: SimulatedApp) => read(core.connection.sessionAtom).state;

@@ -1,4 +1,4 @@
-import { createMemoryStorage, startSimulatedApp } from '../support/simulatedApp';
+import { createMemoryStorage, startSimulatedApp } from '../support/simulated/simulatedApp';
 
 test('Live sends at once, then at 50 ms and not a tick before, and always the last value', async () => {
   const { core, clock, line } = await startSimulatedApp();

@@ -1,7 +1,12 @@
 import { writeRig } from '../../src/core/files/write/writeRig';
-import { maestroXml, rtrobotXml } from '../support/sampleFiles';
-import { sampleRig } from '../support/sampleRig';
-import { createMemoryStorage, startSimulatedApp, step, valueOf } from '../support/simulatedApp';
+import { maestroXml, rtrobotXml } from '../support/samples/sampleFiles';
+import { sampleRig } from '../support/samples/sampleRig';
+import {
+  createMemoryStorage,
+  startSimulatedApp,
+  step,
+  valueOf,
+} from '../support/simulated/simulatedApp';
 
 const RIG = writeRig(sampleRig());
 

@@ -1,4 +1,4 @@
-import { startSimulatedApp } from '../support/simulatedApp';
+import { startSimulatedApp } from '../support/simulated/simulatedApp';
 
 test('a repeat comes at its deadline, not a tick before, and 99 do not drift', async () => {
   const { core, clock, line, read, saveGroup } = await startSimulatedApp();

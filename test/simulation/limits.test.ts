@@ -1,5 +1,5 @@
 import { defaultChannelSetup } from '../../src/core/model/channelSetup';
-import { startSimulatedApp, step } from '../support/simulatedApp';
+import { startSimulatedApp, step } from '../support/simulated/simulatedApp';
 
 test('limits hold for every source', async () => {
   const { core, clock, line, network, read, setUp, saveGroup, addSequence } =

@@ -1,5 +1,10 @@
 import { MAX_QUEUED_LINES } from '../../src/core/motion/intake';
-import { startSimulatedApp, step, wideLine, type SimulatedApp } from '../support/simulatedApp';
+import {
+  startSimulatedApp,
+  step,
+  wideLine,
+  type SimulatedApp,
+} from '../support/simulated/simulatedApp';
 
 async function stream(
   app: SimulatedApp,

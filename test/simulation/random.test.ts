@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 import { SPOIL_LINE } from '../../src/core/motion/wire';
-import { startSimulatedApp, step, wideLine, type SimulatedApp } from '../support/simulatedApp';
-import type { Write } from '../support/simulatedSerial';
+import {
+  startSimulatedApp,
+  step,
+  wideLine,
+  type SimulatedApp,
+} from '../support/simulated/simulatedApp';
+import type { Write } from '../support/simulated/simulatedSerial';
 
 // Written apart from the app's grammar, so that one mistake cannot hide in both.
 const WHOLE_LINE = /^(?:(?:#\d+P\d+)+(?:T\d+)?|(?:#[123]G)+(?:C\d+)?|#STOP|note)\r\n$/;

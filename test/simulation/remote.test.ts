@@ -1,4 +1,4 @@
-import { PHONE, SCRIPT, startSimulatedApp } from '../support/simulatedApp';
+import { PHONE, SCRIPT, startSimulatedApp } from '../support/simulated/simulatedApp';
 
 test('valid lines pass beside invalid ones, with one ERR for the first fault', async () => {
   const { core, clock, line, network, read } = await startSimulatedApp();

@@ -1,4 +1,4 @@
-import { startSimulatedApp, step, valueOf } from '../support/simulatedApp';
+import { startSimulatedApp, step, valueOf } from '../support/simulated/simulatedApp';
 
 const PICK = [
   step({ 1: 1000 }, 200, { holdMs: 100 }),

@@ -1,5 +1,10 @@
 import { SPOIL_LINE } from '../../src/core/motion/wire';
-import { createMemoryStorage, startSimulatedApp, step, wideLine } from '../support/simulatedApp';
+import {
+  createMemoryStorage,
+  startSimulatedApp,
+  step,
+  wideLine,
+} from '../support/simulated/simulatedApp';
 
 test('Stop goes straight behind the line in flight, and nothing follows', async () => {
   const { core, clock, line, network, saveGroup, addSequence } = await startSimulatedApp({

@@ -1,4 +1,4 @@
-import { createMemoryStorage, startSimulatedApp } from '../support/simulatedApp';
+import { createMemoryStorage, startSimulatedApp } from '../support/simulated/simulatedApp';
 
 test('a failed save is shown, and is made good by the next', async () => {
   const storage = createMemoryStorage();

@@ -1,6 +1,6 @@
 import { copyLines, MAX_COPY_LENGTH } from '../../src/core/terminal/copyLines';
 import { CONTROL_KEYS, MAX_RECENT } from '../../src/core/terminal/createTerminal';
-import { createMemoryStorage, startSimulatedApp, valueOf } from '../support/simulatedApp';
+import { createMemoryStorage, startSimulatedApp, valueOf } from '../support/simulated/simulatedApp';
 
 async function start(options = {}) {
   const app = await startSimulatedApp(options);

@@ -2,7 +2,7 @@ const tasks: (() => unknown)[] = [];
 
 export const onCleanUp = (task: () => unknown) => void tasks.push(task);
 
-/** Undoes what the helpers set up, newest first. Jest runs it after each test; a benchmark calls it. */
+/** Undoes what a test set up, newest first. Jest runs it after each test; a benchmark calls it. */
 export async function cleanUp() {
   const errors = [];
   for (const task of tasks.splice(0).reverse()) {

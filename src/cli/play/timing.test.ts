@@ -1,4 +1,4 @@
-import { createFakeClock } from '../../../test/support/fakeClock';
+import { createFakeClock } from '../../../test/support/simulated/fakeClock';
 import { defaultChannelSetup } from '../../core/model/channelSetup';
 import { planLines } from './planLines';
 import { sendOnTime } from './sendOnTime';

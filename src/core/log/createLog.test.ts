@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { createStore } from 'jotai/vanilla';
-import { createFakeClock } from '../../../test/support/fakeClock';
+import { createFakeClock } from '../../../test/support/simulated/fakeClock';
 import { encodeText } from '../support/text';
 import { createLog, PUBLISH_DELAY_MS, PUBLISH_INTERVAL_MS } from './createLog';
 

@@ -1,5 +1,5 @@
 import { createStore } from 'jotai/vanilla';
-import { createFakeClock } from '../../../test/support/fakeClock';
+import { createFakeClock } from '../../../test/support/simulated/fakeClock';
 import { encodeText } from '../support/text';
 import { createLog } from './createLog';
 import { createNarrowingFilter, filterLines } from './filterLines';

@@ -1,5 +1,5 @@
 import { createStore } from 'jotai/vanilla';
-import { createFakeClock } from '../../../test/support/fakeClock';
+import { createFakeClock } from '../../../test/support/simulated/fakeClock';
 import { createLog } from '../log/createLog';
 import { encodeText } from '../support/text';
 import { createRecorder } from './createRecorder';

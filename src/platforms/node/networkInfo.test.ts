@@ -1,4 +1,4 @@
-import { interfaceAt } from '../../../test/support/fakeInterfaces';
+import { interfaceAt } from '../../../test/support/simulated/fakeInterfaces';
 import { chooseAddress } from './networkInfo';
 
 const offline = { lo: interfaceAt('127.0.0.1', true) };

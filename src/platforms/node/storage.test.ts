@@ -4,7 +4,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { temporaryFolder } from '../../../test/support/temporaryFolder';
+import { temporaryFolder } from '../../../test/support/real/temporaryFolder';
 import { createStored } from '../../core/stored/createStored';
 import { DONE } from '../../core/support/result';
 import { lockDataFolder } from './lockDataFolder';

@@ -1,6 +1,6 @@
 import { describeSerialContract, MOVE } from '../../../test/contracts/serial';
-import { createFakeClock } from '../../../test/support/fakeClock';
-import { NO_DEVICES } from '../../../test/support/virtualBench';
+import { createFakeClock } from '../../../test/support/simulated/fakeClock';
+import { NO_DEVICES } from '../../../test/support/simulated/virtualBench';
 import { withVirtualBoard } from './index';
 
 describeSerialContract('the virtual board', () => {

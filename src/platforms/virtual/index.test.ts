@@ -1,5 +1,9 @@
-import { createFakeClock } from '../../../test/support/fakeClock';
-import { BYTE_PER_MS, NO_DEVICES, openVirtualBoard } from '../../../test/support/virtualBench';
+import { createFakeClock } from '../../../test/support/simulated/fakeClock';
+import {
+  BYTE_PER_MS,
+  NO_DEVICES,
+  openVirtualBoard,
+} from '../../../test/support/simulated/virtualBench';
 import { withVirtualBoard } from './index';
 
 describe('the cable', () => {

@@ -4,8 +4,8 @@ import { describeRecordingsContract } from '../../../test/contracts/recordings';
 import { describeSerialContract, pseudoTerminalRig } from '../../../test/contracts/serial';
 import { describeStorageContract } from '../../../test/contracts/storage';
 import { describeUdpContract, loopbackRig } from '../../../test/contracts/udp';
-import { fakeInterfaces } from '../../../test/support/fakeInterfaces';
-import { startInProcessHost } from '../../../test/support/inProcessHost';
+import { fakeInterfaces } from '../../../test/support/simulated/fakeInterfaces';
+import { startInProcessHost } from '../../../test/support/real/inProcessHost';
 import { RECORDINGS_PATH } from '../shared/hostProtocol';
 
 const NAME = 'the page, through the host';

@@ -1,5 +1,5 @@
-import { createFakeClock } from '../../support/fakeClock';
-import { temporaryFolder } from '../../support/temporaryFolder';
+import { createFakeClock } from '../../support/simulated/fakeClock';
+import { temporaryFolder } from '../../support/real/temporaryFolder';
 import { scriptDatabase } from './database';
 import { scriptFiles } from './files';
 import { nativeEvent } from './nativeEvent';

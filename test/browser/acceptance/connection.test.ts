@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { launchControl } from '../../support/launchControl';
+import { launchControl } from '../../support/browser/launchControl';
 
 test('acceptance check 1: an attached board connects by itself at 115200', async () => {
   const app = await launchControl();

@@ -1,5 +1,5 @@
-import { waitFor } from '../../support/launchApp';
-import { launchControl } from '../../support/launchControl';
+import { waitFor } from '../../support/browser/launchApp';
+import { launchControl } from '../../support/browser/launchControl';
 
 test('acceptance check 3: dragging channel 1 to 1500 sends #1P1500T100', async () => {
   const app = await launchControl();

@@ -1,6 +1,11 @@
-import { choose, expectCardToList, launchOnGroups, runTogether } from '../../support/groupsTab';
-import { waitFor } from '../../support/launchApp';
-import { launchControl } from '../../support/launchControl';
+import {
+  choose,
+  expectCardToList,
+  launchOnGroups,
+  runTogether,
+} from '../../support/browser/groupsTab';
+import { waitFor } from '../../support/browser/launchApp';
+import { launchControl } from '../../support/browser/launchControl';
 import {
   expectLines,
   expectNothingSent,
@@ -8,7 +13,7 @@ import {
   shown,
   waitForLogLine,
   waitUntilStored,
-} from '../../support/screenActions';
+} from '../../support/browser/screenActions';
 
 test('6. Save a group: its card lists the channels, also after a restart', async () => {
   const app = await launchControl();

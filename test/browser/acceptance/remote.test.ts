@@ -1,6 +1,11 @@
-import { waitFor } from '../../support/launchApp';
-import { expectCounters, launchListening } from '../../support/remoteTab';
-import { expectLines, expectNothingSent, shown, waitForLogLine } from '../../support/screenActions';
+import { waitFor } from '../../support/browser/launchApp';
+import { expectCounters, launchListening } from '../../support/browser/remoteTab';
+import {
+  expectLines,
+  expectNothingSent,
+  shown,
+  waitForLogLine,
+} from '../../support/browser/screenActions';
 
 test('8. Remote command: the move reaches the board, is logged and is counted', async () => {
   const app = await launchListening();

@@ -1,5 +1,5 @@
-import { openTerminal } from '../../support/openTerminal';
-import { waitUntilStored } from '../../support/screenActions';
+import { openTerminal } from '../../support/browser/openTerminal';
+import { waitUntilStored } from '../../support/browser/screenActions';
 
 test('acceptance check 12: a saved command is added, edited and deleted', async () => {
   const app = await openTerminal();

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { blenderJson, maestroXml, rtrobotXml } from '../../../../test/support/sampleFiles';
-import { sampleRig } from '../../../../test/support/sampleRig';
+import { blenderJson, maestroXml, rtrobotXml } from '../../../../test/support/samples/sampleFiles';
+import { sampleRig } from '../../../../test/support/samples/sampleRig';
 import { ANY_CHANNEL } from '../../model/pose';
 import { MAX_STEPS } from '../../model/sequence';
 import { MAX_FILE_BYTES } from '../limits';

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { execFileSync } from 'node:child_process';
 import { join, resolve } from 'node:path';
-import { step, valueOf } from '../../../../test/support/simulatedApp';
-import { temporaryFolder } from '../../../../test/support/temporaryFolder';
+import { step, valueOf } from '../../../../test/support/simulated/simulatedApp';
+import { temporaryFolder } from '../../../../test/support/real/temporaryFolder';
 import { BOARD_PROFILES } from '../../boards/profiles';
 import { buildRig } from '../../channels/rig';
 import { defaultChannelSetup } from '../../model/channelSetup';

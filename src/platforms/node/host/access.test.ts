@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { get } from 'node:http';
 import { connect } from 'node:net';
 import { WebSocket } from 'ws';
-import { startInProcessHost } from '../../../../test/support/inProcessHost';
+import { startInProcessHost } from '../../../../test/support/real/inProcessHost';
 import { RECORDINGS_PATH, SOCKET_PATH } from '../../shared/hostProtocol';
 
 let host: Awaited<ReturnType<typeof startInProcessHost>>;

@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { LINE_SETTINGS, MOVE } from '../../../../test/contracts/serial';
-import { startInProcessHost } from '../../../../test/support/inProcessHost';
-import { createPseudoTerminal } from '../../../../test/support/pseudoTerminal';
-import { createUdpPeer, freeUdpPort } from '../../../../test/support/udpPeer';
+import { startInProcessHost } from '../../../../test/support/real/inProcessHost';
+import { createPseudoTerminal } from '../../../../test/support/real/pseudoTerminal';
+import { createUdpPeer, freeUdpPort } from '../../../../test/support/real/udpPeer';
 import { waitFor } from '../../../../test/support/waitFor';
 import { BACKLOG_DATAGRAMS } from './serveUdp';
 

@@ -3,8 +3,8 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { LINE_SETTINGS, MOVE } from '../../../../test/contracts/serial';
 import { onCleanUp } from '../../../../test/support/cleanUp';
-import { createPseudoTerminal } from '../../../../test/support/pseudoTerminal';
-import { temporaryFolder } from '../../../../test/support/temporaryFolder';
+import { createPseudoTerminal } from '../../../../test/support/real/pseudoTerminal';
+import { temporaryFolder } from '../../../../test/support/real/temporaryFolder';
 import { waitFor } from '../../../../test/support/waitFor';
 import { createNodeSerial } from './createNodeSerial';
 

@@ -1,4 +1,4 @@
-import { openVirtualBoard } from '../../../../test/support/virtualBench';
+import { openVirtualBoard } from '../../../../test/support/simulated/virtualBench';
 
 /** What the app writes to make a board abandon an unfinished line. */
 const SPOIL = '\x1b\n\r\n';

@@ -1,14 +1,11 @@
 import type { Page } from 'playwright-core';
+import { locators } from './locators';
 
 const THUMB_PX = 24;
 
 /** The Control screen and the Connection bar, by the names that a user meets. */
 export function controlScreen(page: Page) {
-  const named = (role: Parameters<Page['getByRole']>[0]) => (name: string) =>
-    page.getByRole(role, { name, exact: true });
-  const [button, toggle, slider, field] = (['button', 'switch', 'slider', 'textbox'] as const).map(
-    named,
-  );
+  const { button, toggle, slider, field } = locators(page);
   const bar = page.getByRole('banner');
 
   /** Where the thumb of this slider sits at `value`. */

@@ -1,5 +1,5 @@
-import { createNodeStorage } from '../../src/platforms/node/storage';
-import type { Collection } from '../../src/ports/storage';
+import { createNodeStorage } from '../../../src/platforms/node/storage';
+import type { Collection } from '../../../src/ports/storage';
 import { temporaryFolder } from './temporaryFolder';
 
 /** A data folder that already holds these documents, by collection and id. */

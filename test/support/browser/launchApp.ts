@@ -1,11 +1,11 @@
 import type { BrowserContextOptions } from 'playwright-core';
-import { axeViolations, openBrowser } from './browser';
-import { createBench, type BenchOptions } from './createBench';
-import { startCli } from './runCli';
+import { axeViolations, openBrowser } from './chromium';
+import { createBench, type BenchOptions } from '../real/createBench';
+import { startCli } from '../real/runCli';
 
-export { DESKTOP, PHONE } from './browser';
-export { cleanUp } from './cleanUp';
-export { waitFor } from './waitFor';
+export { DESKTOP, PHONE } from './chromium';
+export { cleanUp } from '../cleanUp';
+export { waitFor } from '../waitFor';
 
 export interface LaunchOptions extends BenchOptions {
   /** Playwright's context options, such as `viewport`, `colorScheme` and `hasTouch`. */

@@ -1,11 +1,11 @@
-import type { Clock } from '../../src/ports/clock';
+import type { Clock } from '../../../src/ports/clock';
 import type {
   LineSettings,
   Serial,
   SerialDevice,
   SerialListener,
   Signals,
-} from '../../src/ports/serial';
+} from '../../../src/ports/serial';
 
 export interface Write {
   text: string;

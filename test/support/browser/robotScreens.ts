@@ -1,11 +1,9 @@
 import type { Page } from 'playwright-core';
+import { locators } from './locators';
 
 /** What a person does in channel set-up and the sequence editor, at phone width. */
 export function robotScreens(page: Page) {
-  const role = (kind: Parameters<Page['getByRole']>[0], name: string | RegExp) =>
-    page.getByRole(kind, { name, exact: true });
-  const button = (name: string | RegExp) => role('button', name);
-  const field = (name: string) => role('textbox', name);
+  const { role, button, field } = locators(page);
   const press = async (...names: (string | RegExp)[]) => {
     for (const name of names) await button(name).click();
   };

@@ -1,4 +1,4 @@
-import { createAlarmClock } from '../../src/platforms/shared/alarmClock';
+import { createAlarmClock } from '../../../src/platforms/shared/alarmClock';
 
 /** Lets every pending promise callback run. */
 export const settle = () =>

@@ -1,7 +1,7 @@
-import { targetsOf } from '../../src/core/model/pose';
+import { targetsOf } from '../../../src/core/model/pose';
 import { launchControl, type App, type Options } from './launchControl';
 import { named, press } from './screenActions';
-import { waitFor } from './waitFor';
+import { waitFor } from '../waitFor';
 
 interface Start extends Options {
   /** By slot: `pose` gives pulses by channel, and the rest overrides the group's fields. */

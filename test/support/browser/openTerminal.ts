@@ -1,13 +1,13 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { launchApp, type LaunchOptions } from './launchApp';
+import { locators } from './locators';
 
 /** The built app on its Terminal tab, with that screen's controls by name. */
 export async function openTerminal(options?: LaunchOptions) {
   const app = await launchApp(options);
   const { page } = app;
-  const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
-  const field = (name: string) => page.getByRole('textbox', { name, exact: true });
+  const { button, field } = locators(page);
   const show = () => page.getByRole('tab', { name: 'Terminal' }).click();
   const log = page.getByRole('log', { name: 'Traffic' });
   const input = field('Command');
@@ -42,5 +42,3 @@ export async function openTerminal(options?: LaunchOptions) {
     },
   });
 }
-
-export type OpenTerminal = Awaited<ReturnType<typeof openTerminal>>;

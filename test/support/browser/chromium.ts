@@ -2,7 +2,7 @@ import axe from 'axe-core';
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { chromium, type BrowserContextOptions, type Page } from 'playwright-core';
-import { onCleanUp } from './cleanUp';
+import { onCleanUp } from '../cleanUp';
 
 export const PHONE = { width: 360, height: 740 };
 export const DESKTOP = { width: 1280, height: 800 };

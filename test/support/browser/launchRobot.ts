@@ -3,7 +3,7 @@ import { launchControl, type Options } from './launchControl';
 import { robotScreens } from './robotScreens';
 import { expectLines } from './screenActions';
 
-/** The app, with the helpers of channel set-up and the sequence editor. */
+/** The app, with the controls of channel set-up and the sequence editor. */
 export async function launchRobot(options?: Options) {
   const app = await launchControl(options);
   // A board that never answers would bring up the power hint, and move the page under the pointer.

@@ -1,5 +1,5 @@
 import os from 'node:os';
-import { onCleanUp } from './cleanUp';
+import { onCleanUp } from '../cleanUp';
 
 /** An entry of `os.networkInterfaces()`. */
 export const interfaceAt = (address: string, internal = false) => [

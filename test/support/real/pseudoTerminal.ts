@@ -4,9 +4,9 @@ import { closeSync, constants, openSync, rmSync, symlinkSync, writeSync } from '
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { ReadStream } from 'node:tty';
-import { onCleanUp } from './cleanUp';
+import { onCleanUp } from '../cleanUp';
 import { temporaryFolder } from './temporaryFolder';
-import { waitFor } from './waitFor';
+import { waitFor } from '../waitFor';
 
 // Node has no unlockpt. Python only prepares the descriptor: no byte passes through it.
 const UNLOCK = `

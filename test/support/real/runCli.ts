@@ -1,10 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { resolve } from 'node:path';
-import { onCleanUp } from './cleanUp';
-import { waitFor } from './waitFor';
+import { onCleanUp } from '../cleanUp';
+import { waitFor } from '../waitFor';
 
-export const CLI_PATH = resolve(__dirname, '../../dist/cli.js');
+export const CLI_PATH = resolve(__dirname, '../../../dist/cli.js');
 
 /** Starts the built `servo-terminal`. It is killed at clean-up if it still runs. */
 export function startCli(

@@ -1,5 +1,5 @@
-import type { RigFile } from '../../src/core/files/rigFile';
-import { defaultChannelSetup } from '../../src/core/model/channelSetup';
+import type { RigFile } from '../../../src/core/files/rigFile';
+import { defaultChannelSetup } from '../../../src/core/model/channelSetup';
 
 /** A rig in which nothing is left at its default. */
 export const sampleRig = (): RigFile => ({

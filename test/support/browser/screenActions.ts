@@ -1,11 +1,11 @@
 import Sqlite from 'better-sqlite3';
 import { join } from 'node:path';
-import { DATABASE_NAME } from '../../src/platforms/node/storage';
+import { DATABASE_NAME } from '../../../src/platforms/node/storage';
 import type { App } from './launchControl';
-import { waitFor } from './waitFor';
+import { waitFor } from '../waitFor';
+import { locators } from './locators';
 
-export const named = ({ page }: App, role, name: string) =>
-  page.getByRole(role, { name, exact: true });
+export const named = ({ page }: App, role, name: string) => locators(page).role(role, name);
 
 export const press = (app: App, name: string) => app.button(name).click();
 

@@ -1,7 +1,7 @@
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
-import { onCleanUp } from './cleanUp';
-import { waitFor } from './waitFor';
+import { onCleanUp } from '../cleanUp';
+import { waitFor } from '../waitFor';
 
 export const APP_HOST = '127.0.0.1';
 /** Another loopback address, so that a peer can listen on the same port number as the app. */
@@ -51,5 +51,3 @@ export async function createUdpPeer(appPort: number, { host = PEER_HOST, port = 
     close,
   };
 }
-
-export type UdpPeer = Awaited<ReturnType<typeof createUdpPeer>>;

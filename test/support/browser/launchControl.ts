@@ -1,8 +1,8 @@
-import { defaultChannelSetup, type ChannelSetup } from '../../src/core/model/channelSetup';
-import type { Step } from '../../src/core/model/sequence';
+import { defaultChannelSetup, type ChannelSetup } from '../../../src/core/model/channelSetup';
+import type { Step } from '../../../src/core/model/sequence';
 import { controlScreen } from './controlScreen';
 import { launchApp, waitFor, type LaunchOptions } from './launchApp';
-import { seedDataFolder } from './seedDataFolder';
+import { seedDataFolder } from '../real/seedDataFolder';
 
 export interface Options extends LaunchOptions {
   /** Stored beforehand, by id: `settings`, `remote` and `control`. */
@@ -15,7 +15,7 @@ export interface Options extends LaunchOptions {
   sequences?: Record<string, Step[]>;
 }
 
-/** The app on its Control screen, with the helpers of both. */
+/** The app on its Control screen, with its controls by name. */
 export async function launchControl(start: Options = {}) {
   const { preferences = {}, channels = {}, groups = {}, sequences = {}, ...options } = start;
   const setups = Object.entries(channels).map(([channel, setup]) => [

@@ -1,14 +1,14 @@
 import { WebSocket } from 'ws';
-import { startHost } from '../../src/platforms/node/host/startHost';
-import { createNodeNetworkInfo } from '../../src/platforms/node/networkInfo';
-import { createRecordings } from '../../src/platforms/node/recordings';
-import { createNodeSerial } from '../../src/platforms/node/serial/createNodeSerial';
-import { createNodeStorage } from '../../src/platforms/node/storage';
-import { createNodeUdp } from '../../src/platforms/node/udp';
-import { SOCKET_PATH } from '../../src/platforms/shared/hostProtocol';
-import { linkToHost } from '../../src/platforms/web/hostLink';
-import { proxyPorts } from '../../src/platforms/web/proxyPorts';
-import { onCleanUp } from './cleanUp';
+import { startHost } from '../../../src/platforms/node/host/startHost';
+import { createNodeNetworkInfo } from '../../../src/platforms/node/networkInfo';
+import { createRecordings } from '../../../src/platforms/node/recordings';
+import { createNodeSerial } from '../../../src/platforms/node/serial/createNodeSerial';
+import { createNodeStorage } from '../../../src/platforms/node/storage';
+import { createNodeUdp } from '../../../src/platforms/node/udp';
+import { SOCKET_PATH } from '../../../src/platforms/shared/hostProtocol';
+import { linkToHost } from '../../../src/platforms/web/hostLink';
+import { proxyPorts } from '../../../src/platforms/web/proxyPorts';
+import { onCleanUp } from '../cleanUp';
 import { temporaryFolder } from './temporaryFolder';
 import { APP_HOST } from './udpPeer';
 

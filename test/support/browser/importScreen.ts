@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
+import { locators } from './locators';
 
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
+export const button = (page: Page, name: string | RegExp) => locators(page).button(name);
 
 export async function openImport(page: Page) {
   await button(page, /^Settings:/).click();
