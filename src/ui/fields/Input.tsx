@@ -31,7 +31,7 @@ export function Input(props: InputProps): ReactElement {
       {...rest}
       value={justTyped ?? value}
       onChangeText={(text) => {
-        setJustTyped(text);
+        if (value !== undefined) setJustTyped(text);
         onChangeText?.(text);
       }}
       style={[styles.input, mono && styles.mono, invalid && styles.invalid, style]}
