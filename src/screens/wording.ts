@@ -1,10 +1,6 @@
 export const countOf = (count: number, noun: string): string =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;
 
-/** A refusal's reason, to stand alone. */
-export const sentence = (reason: string): string =>
-  reason.replace(/^./, (first) => first.toUpperCase());
-
 /** Such as "1-9, 24". The channels are in order. */
 function formatRuns(channels: readonly number[]): string {
   const runs: { first: number; last: number }[] = [];

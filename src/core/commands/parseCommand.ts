@@ -116,7 +116,7 @@ function readCommand(line: string, grammar: Grammar): Result<Command> {
 const schemas = new WeakMap<Grammar, v.GenericSchema<string, Command>>();
 
 /** The command grammar, shared by the screens, UDP and files. */
-export function commandSchema(grammar: Grammar): v.GenericSchema<string, Command> {
+function commandSchema(grammar: Grammar): v.GenericSchema<string, Command> {
   let schema = schemas.get(grammar);
   if (!schema) {
     schema = v.pipe(

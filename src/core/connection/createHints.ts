@@ -8,7 +8,7 @@ import { createDeferred } from '../support/throttle';
 import type { Connection } from './createConnection';
 
 export const POWER_HINT = 'Device may lack power; enable USB power in phone settings if available.';
-export const POWER_HINT_MS = 3000;
+const POWER_HINT_MS = 3000;
 const OFFERED_BOARD = BOARD_PROFILES['torobot-16'];
 
 /** What the device's answers, or its silence, suggest to the user. */

@@ -2,7 +2,7 @@ import type { Cancel } from '../../ports/cancel';
 import type { Clock } from '../../ports/clock';
 import { MAX_DATAGRAM_BYTES } from '../../ports/udp';
 
-export const REPLY_SILENCE_MS = 100;
+const REPLY_SILENCE_MS = 100;
 const CR = 0x0d;
 const LF = 0x0a;
 

@@ -5,7 +5,7 @@ import { playMoves } from '../motion/playMoves';
 import { refuse, type Result } from '../support/result';
 
 /** Long enough for a servo to cross its whole range at full speed. */
-export const WAKE_GAP_MS = 500;
+const WAKE_GAP_MS = 500;
 
 /** Known channels go together. Unknown ones jump at full speed, so they wake one at a time. */
 export function homeAll(context: Context, onProgress: (homing: boolean) => void): Result {

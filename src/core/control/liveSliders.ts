@@ -3,7 +3,7 @@ import { targetsOf } from '../model/pose';
 import { createThrottle, type Throttle } from '../support/throttle';
 import type { ChannelStates } from './channelStates';
 
-export const LIVE_THROTTLE_MS = 50;
+const LIVE_THROTTLE_MS = 50;
 
 export interface LiveSliders {
   send(channel: number, pulseUs: number): void;

@@ -162,15 +162,4 @@ describe('publishing', () => {
     expect(listener.mock.calls.length).toBeLessThanOrEqual(1000 / PUBLISH_INTERVAL_MS + 2);
     expect(store.get(log.linesAtom).at(-1).text).toBe('999');
   });
-
-  test('tells subscribers of errors until they cancel', () => {
-    const { log } = setUp();
-    const errors = [];
-    const cancel = log.onError((text) => errors.push(text));
-    log.note('udp-in', 'PING', '127.0.0.1:1');
-    log.note('error', 'one');
-    cancel();
-    log.note('error', 'two');
-    expect(errors).toEqual(['one']);
-  });
 });

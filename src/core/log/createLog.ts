@@ -21,7 +21,6 @@ export interface Log extends TrafficLog {
   /** The lines at this moment, whether or not anything subscribes. */
   lines(): LogLine[];
   clear(): void;
-  onError(listener: (text: string) => void): Cancel;
   /** Every read from the device, as it came. */
   onReceived(listener: (bytes: Uint8Array) => void): Cancel;
 }
@@ -34,7 +33,7 @@ interface LogOptions {
 
 export function createLog({ clock, store, maxLines }: LogOptions): Log {
   const buffer = createLineBuffer(maxLines);
-  const events = mitt<{ error: string; received: Uint8Array }>();
+  const events = mitt<{ received: Uint8Array }>();
   const linesAtom = atom<readonly LogLine[]>([]);
   let isWatched = false;
   let cancelPublish: Cancel | null = null;
@@ -105,7 +104,6 @@ export function createLog({ clock, store, maxLines }: LogOptions): Log {
         text.length > 2 * ROW_BYTES ? `${text.slice(0, 2 * ROW_BYTES)}…` : text,
         peer ?? null,
       );
-      if (dir === 'error') events.emit('error', text);
     },
     clear() {
       incoming.drop();
@@ -113,10 +111,6 @@ export function createLog({ clock, store, maxLines }: LogOptions): Log {
       buffer.clear();
       lastAtMs = null;
       publish();
-    },
-    onError(listener) {
-      events.on('error', listener);
-      return () => events.off('error', listener);
     },
     onReceived(listener) {
       events.on('received', listener);

@@ -4,20 +4,20 @@ import { wholeNumber } from '../support/check';
 import { ChannelSchema, PulseSchema, SliderTimeSchema } from './pose';
 
 export const BAUD_PRESETS = [9600, 19200, 38400, 57600, 115200] as const;
-export const BAUD_RANGE = { min: 50, max: 4_000_000 };
+const BAUD_RANGE = { min: 50, max: 4_000_000 };
 export const DATA_BITS = [5, 6, 7, 8] as const;
 export const PARITIES = ['none', 'odd', 'even', 'mark', 'space'] as const;
 export const STOP_BITS = [1, 2] as const;
 export const LINE_ENDINGS = ['none', 'cr', 'lf', 'crlf'] as const;
-export const GROUP_RUN_MODES = ['both', 'pose', 'board'] as const;
-export const LOG_LINES_RANGE = { min: 100, max: 20_000 };
-export const UDP_PORT_RANGE = { min: 1024, max: 65535 };
+const GROUP_RUN_MODES = ['both', 'pose', 'board'] as const;
+const LOG_LINES_RANGE = { min: 100, max: 20_000 };
+const UDP_PORT_RANGE = { min: 1024, max: 65535 };
 
 export type LineEnding = (typeof LINE_ENDINGS)[number];
 export type GroupRunMode = (typeof GROUP_RUN_MODES)[number];
 
 export const BaudSchema = wholeNumber('baud rate', BAUD_RANGE);
-export const LogLinesSchema = wholeNumber('log lines', LOG_LINES_RANGE);
+const LogLinesSchema = wholeNumber('log lines', LOG_LINES_RANGE);
 export const UdpPortSchema = wholeNumber('port', UDP_PORT_RANGE);
 export const HostSchema = v.pipe(v.string(), v.ipv4('that is not an IPv4 address'));
 

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { shortText } from '../support/check';
 
-export const COMMAND_LABEL_LENGTH = 32;
-export const COMMAND_TEXT_LENGTH = 256;
+const COMMAND_LABEL_LENGTH = 32;
+const COMMAND_TEXT_LENGTH = 256;
 
 export const SavedCommandSchema = v.object({
   id: v.string(),

@@ -9,8 +9,8 @@ import { pieceLength } from './wire';
 
 export const MAX_QUEUED_LINES = 1000;
 /** A servo command that would wait longer than this is refused. */
-export const MAX_BACKLOG_MS = 30_000;
-export const MAX_RAW_BYTES = 65_536;
+const MAX_BACKLOG_MS = 30_000;
+const MAX_RAW_BYTES = 65_536;
 /** Raw text is never thinned, so it may fill the queue for far longer. */
 const MAX_RAW_BACKLOG_MS = 300_000;
 const QUEUE_FULL = refuse('the queue is full: send more slowly or raise the baud rate');

@@ -1,4 +1,4 @@
-export const SUSTAINED_MS = 200;
+const SUSTAINED_MS = 200;
 export const BACKLOG_LIMIT_MS = 200;
 /** Bursts in a row that each find a longer backlog than the last. */
 const GROWING_BURSTS = 2;

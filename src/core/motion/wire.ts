@@ -5,7 +5,7 @@ import type { TrafficLog } from '../log/trafficLog';
 import { encodeText } from '../support/text';
 
 /** Long text goes out in pieces, since each write has a timeout and Stop must be able to cut in. */
-export const PIECE_MS = 100;
+const PIECE_MS = 100;
 /** A servo line stays one write if it can, as a write is likelier than two to arrive whole. */
 const WHOLE_LINE_MS = 300;
 /** Some firmware drops what arrives while it parses a finished line. */

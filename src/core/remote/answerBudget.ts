@@ -1,8 +1,8 @@
 import type { Clock } from '../../ports/clock';
 
-export const MAX_ANSWERS_PER_SECOND = 50;
+const MAX_ANSWERS_PER_SECOND = 50;
 /** What answers may weigh beyond what was received, so that the server is no amplifier. */
-export const SPARE_BYTES_PER_SECOND = 4096;
+const SPARE_BYTES_PER_SECOND = 4096;
 
 export interface AnswerBudget {
   earn(receivedBytes: number): void;

@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import type { Target } from '../model/pose';
 import { neutralMove } from '../motion/boardModel';
 
-export const STREAM_SILENCE_MS = 500;
+const STREAM_SILENCE_MS = 500;
 
 interface Wheel {
   host: string;

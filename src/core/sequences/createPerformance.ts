@@ -8,7 +8,7 @@ import type { Sequences } from './createSequences';
 import { performanceSteps, type PerformedMove } from './performanceSteps';
 
 /** Each move makes two steps at most. At this many the recording ends and is kept. */
-export const MAX_PERFORMED_MOVES = MAX_STEPS / 4;
+const MAX_PERFORMED_MOVES = MAX_STEPS / 4;
 const PUBLISH_MS = 250;
 
 export interface PerformanceState {

@@ -14,7 +14,7 @@ import {
   type PlaybackState,
 } from './playback';
 
-export const SPEED_RANGE = { min: 0.1, max: 4 };
+const SPEED_RANGE = { min: 0.1, max: 4 };
 /** Screens hear of a new step after its line has left, and at most this often. */
 const PUBLISH_MS = 50;
 

@@ -3,6 +3,7 @@ import { v4 as uuid } from 'uuid';
 import * as v from 'valibot';
 import type { Context } from '../context';
 import type { Control } from '../control/createControl';
+import { nextCreatedAt } from '../model/createdAt';
 import { poseOf } from '../model/pose';
 import {
   MAX_STEPS,
@@ -111,10 +112,7 @@ export function createSequences({ clock, store, stored }: Context, control: Cont
     create(wantedName, steps = []) {
       const name = check(SequenceNameSchema, freeName(wantedName));
       if (!name.ok) return name;
-      const createdAt = Math.max(
-        clock.wallMs(),
-        (stored.sequences.all().at(-1)?.createdAt ?? 0) + 1,
-      );
+      const createdAt = nextCreatedAt(stored.sequences.all(), clock.wallMs());
       const sequence = { id: uuid(), name: name.value, steps, createdAt };
       stored.sequences.put(sequence);
       return ok(sequence);

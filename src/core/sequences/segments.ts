@@ -4,7 +4,7 @@ import type { Easing, Step } from '../model/sequence';
 import { clamp, type Range } from '../support/check';
 
 /** Shorter eased segments look no smoother: servos get a pulse only every 20 ms. */
-export const MIN_SEGMENT_MS = 50;
+const MIN_SEGMENT_MS = 50;
 /** Eased segments leave half of the wire to everyone else. */
 export const WIRE_SHARE = 0.5;
 /** More would not be smoother either, and would crowd the wire. */

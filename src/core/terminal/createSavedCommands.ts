@@ -1,6 +1,7 @@
 import type { Atom } from 'jotai/vanilla';
 import { v4 as uuid } from 'uuid';
 import type { Clock } from '../../ports/clock';
+import { nextCreatedAt } from '../model/createdAt';
 import { SavedCommandSchema, type SavedCommand } from '../model/savedCommand';
 import type { Records } from '../stored/records';
 import { check } from '../support/check';
@@ -23,8 +24,7 @@ export function createSavedCommands(records: Records<SavedCommand>, clock: Clock
   return {
     atom: records.atom,
     save({ id = uuid(), label, text, createdAt }) {
-      // Their order must survive a clock that stands still or is set back.
-      createdAt ??= Math.max(clock.wallMs(), (records.all().at(-1)?.createdAt ?? 0) + 1);
+      createdAt ??= nextCreatedAt(records.all(), clock.wallMs());
       const checked = check(SavedCommandSchema, { id, label: label.trim(), text, createdAt });
       if (!checked.ok) return checked;
       records.put(checked.value);

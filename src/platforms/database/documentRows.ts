@@ -1,5 +1,5 @@
 /** At most 384 kB as UTF-8. Android cannot read a row that outgrows its 2 MB cursor window. */
-export const MAX_PART_LENGTH = 128 * 1024;
+const MAX_PART_LENGTH = 128 * 1024;
 
 export interface Row {
   id: string;

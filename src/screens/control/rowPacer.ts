@@ -1,4 +1,4 @@
-export const ROWS_PER_FRAME = 2;
+const ROWS_PER_FRAME = 2;
 
 export interface RowPacer {
   /** The channel whose slider is under a finger, or null. */

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import * as v from 'valibot';
 import { readNumber } from '../../ui';
-import { sentence } from '../wording';
 
 /** By field, with dots between the parts of a nested name. */
 export type Faults = Readonly<Record<string, string | undefined>>;
@@ -13,7 +12,7 @@ export const numberIn = (text: string): number => readNumber(text, true) ?? NaN;
 export function findFaults(schema: v.GenericSchema, input: unknown): Faults {
   const { issues = [] } = v.safeParse(schema, input);
   return Object.fromEntries(
-    [...issues].reverse().map((issue) => [v.getDotPath(issue) ?? '', sentence(issue.message)]),
+    [...issues].reverse().map((issue) => [v.getDotPath(issue) ?? '', issue.message]),
   );
 }
 

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import type { Result } from '../../core/support/result';
 import { Button, TextField } from '../../ui';
 import { FormDialog } from '../forms/FormDialog';
-import { sentence } from '../wording';
 
 interface NameDialogProps {
   title: string;
@@ -21,7 +20,7 @@ export function NameDialog(props: NameDialogProps): ReactElement {
   function confirm(): void {
     const result = onConfirm(typed);
     if (result.ok) onClose();
-    else setFault(sentence(result.reason));
+    else setFault(result.reason);
   }
 
   return (

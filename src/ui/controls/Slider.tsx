@@ -24,8 +24,6 @@ export interface SliderProps {
   uncertain?: boolean;
   disabled?: boolean;
   onChange(value: number): void;
-  /** After a drag that changed the value, and after each key. */
-  onChangeEnd?(value: number): void;
   /** True when a drag starts, and false when it ends. */
   onHold?(held: boolean): void;
   style?: StyleProp<ViewStyle>;
@@ -45,7 +43,7 @@ const announced = (value: number): number => (Platform.OS === 'web' ? value : Ma
 
 /** Moves by as much as the finger does, from wherever it lands: no touch makes it jump. */
 export function Slider(props: SliderProps): ReactElement {
-  const { label, value, min, max, step = 1, origin, disabled, onChange, onChangeEnd } = props;
+  const { label, value, min, max, step = 1, origin, disabled, onChange } = props;
   const scale = { min, max, step };
   const { colors } = useTheme();
   const [measuring, widthDp] = useWidth();
@@ -72,14 +70,12 @@ export function Slider(props: SliderProps): ReactElement {
     onEnd: () => {
       setHeld(false);
       props.onHold?.(false);
-      if (drag.current.last !== drag.current.from) onChangeEnd?.(drag.current.last);
     },
   });
 
   const moveTo = (next: number): void => {
     if (disabled || next === value) return;
     onChange(next);
-    onChangeEnd?.(next);
   };
 
   const onKeyDown = (event: KeyboardEvent): void => {

@@ -1,18 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Text } from '../basics/Text';
 import { Field, type FieldProps } from './Field';
 import { NumberInput, type NumberEntry } from './NumberInput';
 
-export interface NumberFieldProps extends FieldProps, NumberEntry {
-  unit?: string;
-  /** A fuller accessible name than `label`. */
-  'aria-label'?: string;
-}
-
-export function NumberField(props: NumberFieldProps): ReactElement {
-  const { label, hideLabel, note, error, style, unit, 'aria-label': name, ...entry } = props;
+export function NumberField(props: FieldProps & NumberEntry): ReactElement {
+  const { label, hideLabel, note, error, style, ...entry } = props;
   const [fault, setFault] = useState<string | null>(null);
   const shownError = fault ?? error;
   return (
@@ -20,18 +13,17 @@ export function NumberField(props: NumberFieldProps): ReactElement {
       <View style={styles.box}>
         <NumberInput
           {...entry}
-          label={name ?? label}
+          label={label}
           invalid={Boolean(shownError)}
           onFault={setFault}
           style={styles.input}
         />
-        {unit ? <Text variant="note">{unit}</Text> : null}
       </View>
     </Field>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  box: { flexDirection: 'row', alignItems: 'center', gap: theme.space.sm },
+const styles = StyleSheet.create({
+  box: { flexDirection: 'row', alignItems: 'center' },
   input: { width: 88, flexGrow: 1, flexShrink: 1 },
-}));
+});

@@ -14,13 +14,11 @@ export interface NumberEntry {
   onCommit(value: number, cause: CommitCause): { ok: boolean; reason?: string } | void;
   /** Lets the field be left empty. */
   onClear?(): void;
-  allowFraction?: boolean;
-  allowNegative?: boolean;
   placeholder?: string;
   disabled?: boolean;
 }
 
-interface NumberInputProps extends NumberEntry, Pick<InputProps, 'invalid' | 'style' | 'onFocus'> {
+interface NumberInputProps extends NumberEntry, Pick<InputProps, 'invalid' | 'style'> {
   label: string;
   /** Why the text was not taken, or null once that no longer holds. */
   onFault(message: string | null): void;
@@ -30,7 +28,7 @@ interface NumberInputProps extends NumberEntry, Pick<InputProps, 'invalid' | 'st
 
 /** The bare box of a `NumberField`, for rows that show the error elsewhere. */
 export function NumberInput(props: NumberInputProps): ReactElement {
-  const { label, value, onCommit, onClear, onFault, allowFraction = false, allowNegative } = props;
+  const { label, value, onCommit, onClear, onFault } = props;
   const [draft, setDraft] = useState<string | null>(null);
   const edited = useRef(false);
   const text = draft ?? (value === null ? '' : String(value));
@@ -40,8 +38,8 @@ export function NumberInput(props: NumberInputProps): ReactElement {
       onClear();
       return null;
     }
-    const typed = readNumber(text, allowFraction);
-    if (typed === null) return allowFraction ? 'Enter a number' : 'Enter a whole number';
+    const typed = readNumber(text, false);
+    if (typed === null) return 'Enter a whole number';
     const outcome = onCommit(typed, cause);
     return outcome && !outcome.ok ? (outcome.reason ?? null) : null;
   };
@@ -51,7 +49,7 @@ export function NumberInput(props: NumberInputProps): ReactElement {
     edited.current = false;
     onFault(null);
     const fault = findFault(cause);
-    const wasClamped = props.clamps && readNumber(text, allowFraction) !== null;
+    const wasClamped = props.clamps && readNumber(text, false) !== null;
     if (fault === null || wasClamped) setDraft(null);
     if (fault !== null) onFault(fault);
     return fault === null;
@@ -69,15 +67,12 @@ export function NumberInput(props: NumberInputProps): ReactElement {
     latest.current.onFault(null);
   }, [value]);
 
-  // Android's number pad has no minus sign or point; its numeric one has both.
-  const keypad = allowNegative || allowFraction ? 'numeric' : 'number-pad';
-
   return (
     <Input
       mono
       selectTextOnFocus
       aria-label={label}
-      keyboardType={keypad}
+      keyboardType="number-pad"
       returnKeyType="done"
       value={text}
       placeholder={props.placeholder}
@@ -88,7 +83,6 @@ export function NumberInput(props: NumberInputProps): ReactElement {
         setDraft(typed);
         setPendingEdit(() => latest.current.commit('blur'));
       }}
-      onFocus={props.onFocus}
       onSubmitEditing={() => commit('enter')}
       onBlur={() => commit('blur')}
       style={props.style}

@@ -34,7 +34,7 @@ export async function run(program: string, ...args: string[]) {
 export const runNode = (script: string, ...args: string[]) =>
   run(process.execPath, join('node_modules', script), ...args);
 
-export const findTool = (name: string) =>
+const findTool = (name: string) =>
   (process.env.PATH ?? '')
     .split(delimiter)
     .map((folder) => join(folder, name))

@@ -1,7 +1,7 @@
 import type { RobotScreens } from './robotScreens';
 
 /** The arm of docs/tutorial.md, channel 1 first. */
-export const ARM_JOINTS = [
+const ARM_JOINTS = [
   { Name: 'Base', Minimum: 700, Maximum: 2300 },
   { Name: 'Shoulder', Minimum: 1000, Maximum: 2100 },
   { Name: 'Elbow', Minimum: 800, Maximum: 2200 },

@@ -1,7 +1,7 @@
 import { createAlarmClock } from '../../../src/platforms/shared/alarmClock';
 
 /** Lets every pending promise callback run. */
-export const settle = () =>
+const settle = () =>
   new Promise<void>((resolve) => {
     void Promise.resolve().then(() => process.nextTick(resolve));
   });

@@ -1,4 +1,5 @@
 import { v4 as uuid } from 'uuid';
+import { nextCreatedAt } from '../../model/createdAt';
 import type { SavedCommand } from '../../model/savedCommand';
 import {
   SEQUENCE_NAME_LENGTH,
@@ -52,7 +53,7 @@ export function addSequences(
   const presentByName = new Map(present.map((one) => [sequenceNameKey(one.name), one]));
   const takenNames = new Set(presentByName.keys());
   const claimId = createIdClaimer(present);
-  const firstAtMs = Math.max(origin.nowMs, (present.at(-1)?.createdAt ?? 0) + 1);
+  const firstAtMs = nextCreatedAt(present, origin.nowMs);
   const sequences: Sequence[] = [];
   const notices: string[] = [];
 

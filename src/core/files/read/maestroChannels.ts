@@ -8,7 +8,7 @@ import type { FileChannel, ReadOptions } from './contents';
 import { refuseAt } from './place';
 import { elementsAt } from './xml';
 
-export const QUARTERS_PER_US = 4;
+const QUARTERS_PER_US = 4;
 const DEFAULT_PERIOD_MS = 20;
 
 export const quartersToUs = (quarters: number): number => Math.round(quarters / QUARTERS_PER_US);

@@ -2,7 +2,7 @@ import type { Cancel } from '../../../ports/cancel';
 import type { Page } from './page';
 
 const PING_MS = 1000;
-export const MISSED_PINGS = 5;
+const MISSED_PINGS = 5;
 
 /**
  * A page that hangs keeps its socket open, and the browser answers WebSocket pings for it, so this

@@ -5,7 +5,6 @@ import { isWithin, type Range } from '../../../core/support/check';
 import type { Result } from '../../../core/support/result';
 import { Banner, Button, Dialog, FieldError, Switch, Text } from '../../../ui';
 import { useCore } from '../../useCore';
-import { sentence } from '../../wording';
 import { setupOf, type SetupDraft } from '../setupDraft';
 import { CreepKeys } from './CreepKeys';
 import { Gauge } from './Gauge';
@@ -40,7 +39,7 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement {
   const title = `Calibrate ${setup.name || `channel ${channel}`}`;
 
   function show(result: Result<number>): boolean {
-    setFault(result.ok ? null : sentence(result.reason));
+    setFault(result.ok ? null : result.reason);
     return result.ok;
   }
   const goHome = (): boolean => show(calibration.wake(channel));

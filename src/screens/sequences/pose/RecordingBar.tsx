@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Button, Column, ConfirmDialog, Row, showError, showToast, Tag, Text } from '../../../ui';
 import { useCore } from '../../useCore';
-import { countOf, sentence } from '../../wording';
+import { countOf } from '../../wording';
 import type { EditorProps } from '../editor/useSelection';
 
 const INSET = { padding: 4 };
@@ -13,7 +13,7 @@ export function RecordingBar(props: EditorProps & { moveCount: number }): ReactE
 
   function finish(): void {
     const added = performance.finish();
-    if (!added.ok) return showError(sentence(added.reason));
+    if (!added.ok) return showError(added.reason);
     selection.select(sequence.steps.length + added.value - 1);
     showToast(`Added ${countOf(added.value, 'step')}`);
   }

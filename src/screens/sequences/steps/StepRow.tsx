@@ -5,9 +5,8 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { Rig } from '../../../core/channels/rig';
 import type { Step } from '../../../core/model/sequence';
-import { Icon, Text, Touchable } from '../../../ui';
+import { asSentence, Icon, Text, Touchable } from '../../../ui';
 import { useCore } from '../../useCore';
-import { sentence } from '../../wording';
 import { describeChange, describeTiming } from '../sequenceWords';
 
 interface StepRowProps {
@@ -41,7 +40,7 @@ export const StepRow = memo(function StepRow(props: StepRowProps) {
           {step.name || change}
         </Text>
         <Text variant="note" color={fault ? 'danger' : 'muted'} numberOfLines={1}>
-          {fault ? sentence(fault) : detail}
+          {fault ? asSentence(fault) : detail}
         </Text>
       </View>
       {fault ? <Icon icon={TriangleAlert} color="danger" /> : <PlayingMark {...{ id, index }} />}

@@ -4,7 +4,6 @@ import { poseOf, PulseSchema, targetsOf, type Target } from '../../../core/model
 import { StepSchema, type Easing, type Step } from '../../../core/model/sequence';
 import { check, wholeNumber } from '../../../core/support/check';
 import { findFaults, numberIn, type Faults } from '../../forms/useForm';
-import { sentence } from '../../wording';
 
 export interface StepDraft {
   name: string;
@@ -49,13 +48,13 @@ export const stepOf = (draft: StepDraft): Step => ({
 
 function findPulseFault(rig: Rig, target: Target, all: readonly Target[]): string | undefined {
   const pulse = check(PulseSchema, target.pulseUs);
-  if (!pulse.ok) return sentence(pulse.reason);
+  if (!pulse.ok) return pulse.reason;
   // A mirror may be named beside its leader, if the two agree.
   const leader = all.filter(
     ({ channel }) => channel === rig.channels.get(target.channel)?.leader?.channel,
   );
   const resolved = resolveTargets(rig, [target, ...leader]);
-  return resolved.ok ? undefined : sentence(resolved.reason);
+  return resolved.ok ? undefined : resolved.reason;
 }
 
 /** A pulse's fault is under its channel's number. */

@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { SavedCommandSchema } from '../../../core/model/savedCommand';
 import { check } from '../../../core/support/check';
 import type { CommandDraft } from '../../../core/terminal/createSavedCommands';
-import { Button, ConfirmDialog, Dialog, TextField } from '../../../ui';
+import { Button, Dialog, TextField } from '../../../ui';
+import { DiscardDialog } from '../../forms/DiscardDialog';
 import { useCore } from '../../useCore';
 
 interface CommandEditorProps {
@@ -62,16 +63,7 @@ export function CommandEditor({ command, onClose }: CommandEditorProps): ReactEl
           onSubmitEditing={save}
         />
       </Dialog>
-      <ConfirmDialog
-        danger
-        visible={isAsking}
-        title="Discard your changes?"
-        message="This command has not been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={onClose}
-        onClose={() => setAsking(false)}
-      />
+      <DiscardDialog visible={isAsking} onConfirm={onClose} onClose={() => setAsking(false)} />
     </>
   );
 }
