@@ -28,6 +28,7 @@ export { ListRow } from './layout/ListRow';
 export { Screen, type ScreenProps } from './layout/Screen';
 export { Section } from './layout/Section';
 export { Column, Divider, Row } from './layout/Stack';
+export { useIsShort } from './layout/useIsShort';
 export { useKeyboardOpen } from './layout/useKeyboardOpen';
 export { ConfirmDialog } from './overlays/ConfirmDialog';
 export { Dialog, type DialogProps } from './overlays/Dialog';

@@ -85,6 +85,7 @@ describe('calibration', () => {
     await app.takeLines('#1P1500T1000');
     await creep('up 25', 1525);
     await app.press('Set maximum', 'Creep up 5 µs');
+    await app.see('Otherwise it stops at 1470 and 1525.');
     await app.see('Channel 1 is at its limit');
     await creep('down 1', 1524);
     await app.press('Set home');

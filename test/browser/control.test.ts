@@ -86,6 +86,15 @@ test('Save as group is in view at once on a small phone', async () => {
   expect(save.y + save.height).toBeLessThan((await app.slider('Move time').boundingBox()).y);
 });
 
+test('a small phone on its side shows several rows beside Send all', async () => {
+  const viewport = { width: 640, height: 360 };
+  const app = await launchControl({ serial: 'virtual', browser: { viewport } });
+  const row = await app.slider('Channel 3 pulse').boundingBox();
+  const tab = await app.page.getByRole('tab', { name: 'Control' }).boundingBox();
+  expect(row.y + row.height).toBeLessThan(tab.y);
+  expect((await app.button('Send all').boundingBox()).x).toBeGreaterThan(row.x + row.width);
+});
+
 test('saving over a group can be undone', async () => {
   const app = await launchControl({ preferences: { remote: { enabled: true } } });
   await app.button('Save as group 2').click();

@@ -5,8 +5,6 @@ import { ListRow, Section } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
 import { useCore } from '../useCore';
 import { ChannelRow } from './ChannelRow';
-import { FirstMoveHint } from './FirstMoveHint';
-import { OfflineNotice } from './OfflineNotice';
 import { UnknownLegend } from './UnknownLegend';
 
 const FIRST_ROWS = 16;
@@ -20,8 +18,6 @@ export const ChannelList = memo(function ChannelList({ roomy }: { roomy: boolean
   const rowCount = useDeferredValue(shown.length, FIRST_ROWS);
   return (
     <>
-      <OfflineNotice />
-      <FirstMoveHint />
       {shown.slice(0, rowCount).map((channel) => (
         <ChannelRow key={channel.setup.channel} rigChannel={channel} roomy={roomy} />
       ))}

@@ -5,7 +5,9 @@ import { Screen, Section, useBreakpoint, useKeyboardOpen } from '../../ui';
 import { BoardSection } from '../virtualBoard/BoardSection';
 import { BoardStrip } from '../virtualBoard/BoardStrip';
 import { ChannelList } from './ChannelList';
+import { FirstMoveHint } from './FirstMoveHint';
 import { MoveControls } from './MoveControls';
+import { OfflineNotice } from './OfflineNotice';
 import { SaveAsGroup } from './SaveAsGroup';
 import { useSideBySide } from './useSideBySide';
 
@@ -18,6 +20,8 @@ function Stacked(): ReactElement {
   const roomy = useBreakpoint() !== 'phone';
   return (
     <Screen wide title="Control" header={<BoardStrip />} footer={!keyboardOpen && <MoveControls />}>
+      <OfflineNotice />
+      <FirstMoveHint />
       <View style={styles.save}>
         <SaveAsGroup />
       </View>
@@ -32,6 +36,8 @@ function SideBySide(): ReactElement {
     <Screen wide scroll={false} title="Control">
       <View style={styles.columns}>
         <ScrollView keyboardShouldPersistTaps="handled" style={styles.channels}>
+          <OfflineNotice />
+          <FirstMoveHint />
           <ChannelList roomy={roomy} />
         </ScrollView>
         <ScrollView keyboardShouldPersistTaps="handled" style={styles.side}>
@@ -55,5 +61,5 @@ const styles = StyleSheet.create((theme) => ({
   },
   columns: { flex: 1, flexDirection: 'row' },
   channels: { flex: 1 },
-  side: { width: 340, flexGrow: 0, flexShrink: 0 },
+  side: { width: 340, maxWidth: '45%', flexGrow: 0, flexShrink: 0 },
 }));

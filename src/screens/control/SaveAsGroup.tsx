@@ -5,6 +5,8 @@ import { Button, Row, showError, showToast, Text } from '../../ui';
 import { useCore } from '../useCore';
 import { MAX_FONT_SCALE } from './TimeSlider';
 
+const KEYS = { maxWidth: 280 };
+
 export function SaveAsGroup(): ReactElement {
   const { groups } = useCore();
   const cards = useAtomValue(groups.cardsAtom);
@@ -21,7 +23,7 @@ export function SaveAsGroup(): ReactElement {
       <Text variant="note" color="ink" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         Save as group
       </Text>
-      <Row fill>
+      <Row fill style={KEYS}>
         {cards.map((card) => (
           <Button
             key={card.slot}

@@ -22,7 +22,13 @@ export function Chip({ label, checked, ...rest }: ChipProps): ReactElement {
       style={styles.target}
     >
       <View style={[styles.key, checked && styles.checked]}>
-        <Text mono variant="note" color={checked ? 'surface' : 'ink'} numberOfLines={1}>
+        <Text
+          maxFontSizeMultiplier={1.3}
+          mono
+          variant="note"
+          color={checked ? 'surface' : 'ink'}
+          numberOfLines={1}
+        >
           {label}
         </Text>
       </View>

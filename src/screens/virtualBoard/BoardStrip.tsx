@@ -2,7 +2,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Dialog, IconButton, Text, useKeyboardOpen } from '../../ui';
+import { Dialog, IconButton, Text, useIsShort, useKeyboardOpen } from '../../ui';
 import { BenchControls } from './BenchControls';
 import { BoardDrawing } from './BoardDrawing';
 import { useBoardInView } from './useBoardInView';
@@ -15,9 +15,10 @@ export function BoardStrip(): ReactElement {
   const rows = useWindowDimensions().width < ONE_ROW_FROM_DP ? 2 : 1;
   const inView = useBoardInView();
   const keyboardOpen = useKeyboardOpen();
+  const isShort = useIsShort();
   return (
     <>
-      {inView && !keyboardOpen && (
+      {inView && !keyboardOpen && !isShort && (
         <View style={styles.strip}>
           <View style={styles.drawing}>
             <BoardDrawing rows={rows} />

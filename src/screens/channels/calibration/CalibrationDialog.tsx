@@ -35,6 +35,8 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement {
   const { minUs, maxUs } = setupOf(draft);
   const foundUs: Range = { min: minUs, max: maxUs };
   const allowedUs = stage.allowedUs(foundUs);
+  const lowestUs = Math.max(rigChannel.rangeUs.min, allowedUs.min);
+  const highestUs = Math.min(rigChannel.rangeUs.max, allowedUs.max);
   const positionUs = positionKnown ? calibration.positionUs(channel) : null;
   const title = `Calibrate ${setup.name || `channel ${channel}`}`;
 
@@ -111,7 +113,7 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement {
       {!isWheel && (
         <Switch
           label="Go past the stored limits"
-          note={`Otherwise it stops at ${rigChannel.rangeUs.min} and ${rigChannel.rangeUs.max}.`}
+          note={`Otherwise it stops at ${lowestUs} and ${highestUs}.`}
           value={pastLimits}
           onChange={setPastLimits}
         />

@@ -11,10 +11,11 @@ import {
   Row,
   Text,
   useBreakpoint,
+  useIsShort,
   useKeyboardOpen,
 } from '../../../ui';
 import { useCore } from '../../useCore';
-import { useIsShort } from '../useIsShort';
+import { useOptionsInTools } from '../useOptionsInTools';
 import { draftAtom } from '../viewAtoms';
 import { RAW_WARNING } from '../words';
 import { InputLine } from './InputLine';
@@ -32,6 +33,7 @@ export function Composer(): ReactElement {
   const mode = useAtomValue(terminal.modeAtom);
   const isKeyboardOpen = useKeyboardOpen();
   const isShort = useIsShort();
+  const optionsInTools = useOptionsInTools();
   const isPhone = useBreakpoint() === 'phone';
   const [refused, setRefused] = useState<Refused | null>(null);
   const dismiss = (): void => setRefused(null);
@@ -51,8 +53,8 @@ export function Composer(): ReactElement {
   return (
     <View style={styles.composer}>
       {refused?.mode === mode && (
-        <Row gap="xs">
-          <Column fill gap="xs">
+        <Row wrap gap="xs" style={styles.refusal}>
+          <Column gap="xs" style={styles.reason}>
             <FieldError message={`Not sent: ${refused.reason}`} />
             {refused.canSendRaw && <Text variant="note">{RAW_WARNING}</Text>}
           </Column>
@@ -71,7 +73,7 @@ export function Composer(): ReactElement {
         </Column>
       </View>
       {mode === 'servo' ? <ProgramNote /> : <RawNote />}
-      {isPhone && !isShort && !isKeyboardOpen && <SendOptions />}
+      {isPhone && !optionsInTools && !isKeyboardOpen && <SendOptions />}
     </View>
   );
 }
@@ -94,7 +96,9 @@ function RawNote(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, { fontScale }) => ({
+  refusal: { justifyContent: 'flex-end' },
+  reason: { flexGrow: 1, flexShrink: 1, flexBasis: 160 * fontScale },
   composer: { gap: theme.space.xs },
   beside: { flexDirection: 'row' },
   wider: { flex: 2 },

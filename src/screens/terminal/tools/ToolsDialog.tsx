@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { Button, Choice, Column, Dialog, Divider, Row, Switch } from '../../../ui';
 import { useCore } from '../../useCore';
 import { SendOptions } from '../compose/SendOptions';
-import { useIsShort } from '../useIsShort';
+import { useOptionsInTools } from '../useOptionsInTools';
 import { formatAtom } from '../viewAtoms';
 import { RecordingsDialog } from './RecordingsDialog';
 import { SignalControls } from './SignalControls';
@@ -25,7 +25,7 @@ export function ToolsDialog({ onClose }: { onClose(): void }): ReactElement {
   const [format, setFormat] = useAtom(formatAtom);
   const mode = useAtomValue(terminal.modeAtom);
   const isRecording = useAtomValue(recorder.isRecordingAtom);
-  const isShort = useIsShort();
+  const optionsInTools = useOptionsInTools();
   const [isListOpen, setListOpen] = useState(false);
 
   if (isListOpen) return <RecordingsDialog onClose={onClose} />;
@@ -49,7 +49,7 @@ export function ToolsDialog({ onClose }: { onClose(): void }): ReactElement {
           />
         </Column>
       </Row>
-      {isShort && mode !== 'hex' && <SendOptions />}
+      {optionsInTools && mode !== 'hex' && <SendOptions />}
       <Switch
         label="Send as hex"
         note="Bytes such as 55 AA 01, with no line ending"
