@@ -95,6 +95,22 @@ test('a small phone on its side shows several rows beside Send all', async () =>
   expect((await app.button('Send all').boundingBox()).x).toBeGreaterThan(row.x + row.width);
 });
 
+test('the keyboard can skip the channels, and Back returns it to where it was', async () => {
+  const app = await launchControl();
+  const hasFocus = (control) => control.and(app.page.locator(':focus')).waitFor();
+  await app.button('Save as group 3').press('Tab');
+  await hasFocus(app.button('Skip the channels'));
+  await app.page.keyboard.press('Enter');
+  await app.page.keyboard.press('Tab');
+  await hasFocus(app.slider('Move time'));
+
+  await app.button('Channel 9 nudge and set-up').press('Enter');
+  await app.button('Set up channel 9').press('Enter');
+  await app.button('Back').press('Enter');
+
+  await hasFocus(app.button('Set up channel 9'));
+});
+
 test('saving over a group can be undone', async () => {
   const app = await launchControl({ preferences: { remote: { enabled: true } } });
   await app.button('Save as group 2').click();

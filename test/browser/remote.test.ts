@@ -149,7 +149,7 @@ test.each(['nc', 'Python'])('the copied %s line runs as it is', async (tool) => 
 
   expect(await runCopied('#1P1500')).toEqual({ stdout: '', stderr: '' });
   await expectLines(app, ['#1P1500T1000']);
-  await named(app, 'radio', 'Ping').click();
+  await named(app, 'radio', 'PING').click();
   await waitFor(async () => expect((await runCopied('PING')).stdout.trim()).toBe('PONG'));
 });
 

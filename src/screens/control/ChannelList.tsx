@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { memo, useDeferredValue } from 'react';
-import { ListRow, Section } from '../../ui';
+import { ListRow, Section, Skippable } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
 import { useCore } from '../useCore';
 import { ChannelRow } from './ChannelRow';
@@ -17,7 +17,7 @@ export const ChannelList = memo(function ChannelList({ roomy }: { roomy: boolean
   // A larger board's other rows follow the first frame.
   const rowCount = useDeferredValue(shown.length, FIRST_ROWS);
   return (
-    <>
+    <Skippable label="Skip the channels">
       {shown.slice(0, rowCount).map((channel) => (
         <ChannelRow key={channel.setup.channel} rigChannel={channel} roomy={roomy} />
       ))}
@@ -37,6 +37,6 @@ export const ChannelList = memo(function ChannelList({ roomy }: { roomy: boolean
           ))}
         </Section>
       )}
-    </>
+    </Skippable>
   );
 });

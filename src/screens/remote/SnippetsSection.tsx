@@ -24,9 +24,9 @@ function examplesFor(rig: Rig): { label: string; request: string; note: string }
     }));
   return [
     ...moves,
-    { label: 'Ping', request: 'PING', note: 'Moves nothing, and is answered PONG.' },
-    { label: 'Status', request: 'STATUS', note: 'Prints the device, pose, lag and counters.' },
-    { label: 'Stop', request: '#STOP', note: 'Stops all motion.' },
+    { label: 'PING', request: 'PING', note: 'Moves nothing, and is answered PONG.' },
+    { label: 'STATUS', request: 'STATUS', note: 'Prints the device, pose, lag and counters.' },
+    { label: '#STOP', request: '#STOP', note: 'Stops all motion.' },
   ];
 }
 

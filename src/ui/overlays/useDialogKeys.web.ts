@@ -1,10 +1,11 @@
-import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
+import { useEffect, useEffectEvent, type RefObject } from 'react';
 import type { View } from 'react-native';
+import { useReturnFocus } from '../layout/useReturnFocus';
 
 /** Escape closes the topmost dialog. Focus starts inside it, and goes back afterwards. */
 export function useDialogKeys(panel: RefObject<View | null>, onClose: () => void): void {
   const close = useEffectEvent(onClose);
-  const [opener] = useState(() => document.activeElement as HTMLElement | null);
+  useReturnFocus();
   useEffect(() => {
     const element = panel.current as unknown as HTMLElement;
     if (!element.contains(document.activeElement)) element.focus();
@@ -13,9 +14,6 @@ export function useDialogKeys(panel: RefObject<View | null>, onClose: () => void
     };
     // Captured, because text inputs keep their key events to themselves.
     document.addEventListener('keydown', onKeyDown, true);
-    return () => {
-      document.removeEventListener('keydown', onKeyDown, true);
-      opener?.focus({ preventScroll: true });
-    };
-  }, [panel, opener]);
+    return () => document.removeEventListener('keydown', onKeyDown, true);
+  }, [panel]);
 }

@@ -208,3 +208,18 @@ it('every screen renders from native components, with nothing to warn of', async
   expect(app.shows('192.168.1.20')).toBe(true);
   expect(warnings.flatMap((spy) => spy.mock.calls)).toEqual([]);
 });
+
+it("very large text moves the Terminal's options into Tools", async () => {
+  await launchConnected();
+  await app.press('Terminal', 'tab');
+  const { Dimensions } = jest.requireActual('react-native');
+  const setFontScale = (fontScale) =>
+    app.after(() => Dimensions.set({ window: { width: 360, height: 640, scale: 2, fontScale } }));
+
+  await setFontScale(1.3);
+  expect(app.shows('Raw mode')).toBe(true);
+  await setFontScale(2);
+  expect(app.shows('Raw mode')).toBe(false);
+  await app.press('Tools');
+  expect(app.shows('Raw mode')).toBe(true);
+});

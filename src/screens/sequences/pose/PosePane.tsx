@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import { memo, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { steerableChannels } from '../../../core/channels/rig';
-import { Button, Column, report, Row, Text } from '../../../ui';
+import { Button, Column, report, Row, Skippable, Text } from '../../../ui';
 import { useConnected } from '../../connection/useConnected';
 import { ChannelRow } from '../../control/ChannelRow';
 import { TimeSlider } from '../../control/TimeSlider';
@@ -37,9 +37,11 @@ const Sliders = memo(function Sliders() {
   const channels = steerableChannels(useAtomValue(useCore().channels.rigAtom));
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
-      {channels.map((channel) => (
-        <ChannelRow key={channel.setup.channel} rigChannel={channel} roomy={false} />
-      ))}
+      <Skippable label="Skip the channels">
+        {channels.map((channel) => (
+          <ChannelRow key={channel.setup.channel} rigChannel={channel} roomy={false} />
+        ))}
+      </Skippable>
       <Column padded gap="sm">
         <Moves />
         <Text variant="note">

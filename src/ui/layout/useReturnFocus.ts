@@ -1,0 +1,2 @@
+/** Android returns the focus by itself. */
+export function useReturnFocus(): void {}
