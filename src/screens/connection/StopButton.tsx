@@ -25,11 +25,7 @@ export function StopButton(): ReactElement {
       <Text variant="strong" color="onStop" maxFontSizeMultiplier={1.3}>
         Stop
       </Text>
-      {showsKey && (
-        <Text variant="note" color="onStop" mono>
-          {STOP_KEY}
-        </Text>
-      )}
+      {showsKey && <Text variant="note" color="onStop" mono aria-hidden style={styles.key} />}
     </Touchable>
   );
 }
@@ -45,4 +41,6 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius,
     backgroundColor: theme.colors.stop,
   },
+  // Drawn, not written, so that the button's words stay the same as its name.
+  key: { _web: { _after: { content: `"${STOP_KEY}"` } } },
 }));
