@@ -1,24 +1,18 @@
-import { truncateSync, writeFileSync } from 'node:fs';
+import { truncateSync } from 'node:fs';
 import { join } from 'node:path';
 import { MAX_FILE_BYTES } from '../../src/core/files/limits';
 import { writeRig } from '../../src/core/files/write/writeRig';
 import { runCli } from '../support/real/runCli';
 import { blenderJson, maestroXml, rtrobotXml } from '../support/samples/sampleFiles';
 import { sampleRig } from '../support/samples/sampleRig';
-import { temporaryFolder } from '../support/real/temporaryFolder';
+import { temporaryFile, temporaryFolder } from '../support/real/temporaryFolder';
 
 const GAIT = rtrobotXml([
   ['Walk', '#32P900T7000D500\n#32P1600T7000'],
   ['Sit', '#1P700T0'],
 ]);
 
-function saved(text) {
-  const path = join(temporaryFolder(), 'file.dat');
-  writeFileSync(path, text);
-  return path;
-}
-
-const convert = (text, ...flags) => runCli(['convert', saved(text), ...flags]);
+const convert = (text, ...flags) => runCli(['convert', temporaryFile(text), ...flags]);
 
 test("prints every sequence in file order, whatever a board's ranges", async () => {
   const stdout = '; Sequence: Walk\n#32P900T7000D500\n#32P1600T7000\n; Sequence: Sit\n#1P700T0\n';
@@ -68,13 +62,13 @@ test('writes a rig file, and leaves one as it is', async () => {
 });
 
 test.each([
-  [() => [saved('#1P900T100\n#1P9000T100')], 'line 2: channel 1 pulse 9000 is outside 500-2500'],
-  [() => [saved(GAIT), '--sequence', 'Run'], 'It has: "Walk", "Sit"'],
+  [() => [temporaryFile('#1P900T100\n#1P9000T100')], 'line 2: channel 1 pulse 9000 is outside 500-2500'],
+  [() => [temporaryFile(GAIT), '--sequence', 'Run'], 'It has: "Walk", "Sit"'],
   [() => [join(temporaryFolder(), 'absent')], 'there is no such file'],
   [() => [temporaryFolder()], 'that is a folder'],
   [
     () => {
-      const path = saved('');
+      const path = temporaryFile('');
       truncateSync(path, MAX_FILE_BYTES + 1);
       return [path];
     },

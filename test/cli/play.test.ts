@@ -1,23 +1,15 @@
-import { writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { launchBridge } from '../support/real/launchBridge';
 import { createLossyNetwork } from '../support/real/lossyNetwork';
 import { runCli, startCli } from '../support/real/runCli';
 import { rtrobotXml } from '../support/samples/sampleFiles';
-import { temporaryFolder } from '../support/real/temporaryFolder';
+import { temporaryFile } from '../support/real/temporaryFolder';
 import { APP_HOST } from '../support/real/udpPeer';
 import { waitFor } from '../support/waitFor';
 
 const ENDLESS = '#1P1000T100D600000\n#1P2000T100\n';
 
-function fileOf(text: string) {
-  const path = join(temporaryFolder(), 'moves.txt');
-  writeFileSync(path, text);
-  return path;
-}
-
 const playOn = ({ udpPort }, text: string, ...flags: string[]) => [
-  ...['play', `${APP_HOST}:${udpPort}`, fileOf(text)],
+  ...['play', `${APP_HOST}:${udpPort}`, temporaryFile(text)],
   ...flags,
 ];
 
@@ -61,7 +53,7 @@ test.each([
 test('Ctrl-C sends Stop until it is answered', async () => {
   const bridge = await launchBridge();
   const network = await createLossyNetwork(bridge.udpPort);
-  const player = startCli(['play', network.address, fileOf(ENDLESS)]);
+  const player = startCli(['play', network.address, temporaryFile(ENDLESS)]);
   await bridge.board.waitForText('#1P1000T100\r\n');
 
   network.drops = () => true;
@@ -101,7 +93,7 @@ test('a device that falls silent ends it', async () => {
   const bridge = await launchBridge();
   const network = await createLossyNetwork(bridge.udpPort);
   network.drops = (text) => text === 'STATUS' && network.sent.some((sent) => sent !== 'STATUS');
-  const { code, stderr } = await runCli(['play', network.address, fileOf(ENDLESS)]);
+  const { code, stderr } = await runCli(['play', network.address, temporaryFile(ENDLESS)]);
   expect([code, stderr]).toEqual([1, expect.stringMatching(/No answer from .*\nStopped/)]);
   await bridge.board.waitForText('#STOP\r\n');
 });

@@ -15,7 +15,7 @@ import {
   waitUntilStored,
 } from '../../support/browser/screenActions';
 
-test('6. Save a group: its card lists the channels, also after a restart', async () => {
+test('acceptance check 6: a saved group lists its channels, also after a restart', async () => {
   const app = await launchControl();
   await app.toggle('Channel 1 enabled').click();
   await app.toggle('Channel 8 enabled').click();
@@ -35,7 +35,7 @@ test('6. Save a group: its card lists the channels, also after a restart', async
   await expectLines(app, ['#1P600#8P2500T500', '#1G']);
 });
 
-test('7. Group overlap: the run is refused and nothing is sent', async () => {
+test('acceptance check 7: overlapping groups are refused, and nothing is sent', async () => {
   const app = await launchOnGroups({
     groups: { 1: { pose: { 1: 600, 2: 900 } }, 3: { pose: { 2: 2000, 5: 1000 } } },
   });
@@ -46,7 +46,7 @@ test('7. Group overlap: the run is refused and nothing is sent', async () => {
   await expectNothingSent(app);
 });
 
-test('11. Detach: the loop stops, the state is No device, and an error is logged', async () => {
+test('acceptance check 11: a detach ends the loop, shows No device and logs an error', async () => {
   const app = await launchOnGroups({
     groups: { 1: { pose: { 1: 600 }, timeMs: 500, repeat: 99 } },
     settings: { groupRun: 'both' },

@@ -7,7 +7,7 @@ import {
   waitForLogLine,
 } from '../../support/browser/screenActions';
 
-test('8. Remote command: the move reaches the board, is logged and is counted', async () => {
+test('acceptance check 8: a remote move reaches the board, is logged and counted', async () => {
   const app = await launchListening();
   const computer = await app.createPeer();
   await computer.send('#1P1500T100');
@@ -18,7 +18,7 @@ test('8. Remote command: the move reaches the board, is logged and is counted', 
   await waitForLogLine(app, /udp-in .*#1P1500T100$/);
 });
 
-test('9. Remote bad input: the sender gets ERR and nothing goes out on serial', async () => {
+test('acceptance check 9: bad remote input gets ERR, and nothing goes out', async () => {
   const app = await launchListening();
   const computer = await app.createPeer();
 
@@ -27,7 +27,7 @@ test('9. Remote bad input: the sender gets ERR and nothing goes out on serial', 
   await expectNothingSent(app);
 });
 
-test("10. Reply forwarding: a listener on the app's port receives the device's OK", async () => {
+test("acceptance check 10: a listener on the app's port receives the device's OK", async () => {
   const app = await launchListening();
   const listener = await app.createPeer({ port: app.udpPort });
   const sender = await app.createPeer();
