@@ -134,7 +134,10 @@ test('a failed save is shown, and Retry stores it', async () => {
     begin select raise(fail, 'the disk is full'); end`);
 
   await app.toggle('Channel 7 enabled').click();
-  await app.page.getByRole('alert').getByText(/Not saved.*the disk is full/).waitFor();
+  await app.page
+    .getByRole('alert')
+    .getByText(/Not saved.*the disk is full/)
+    .waitFor();
   database.exec('drop trigger full').close();
   await app.button('Retry saving').click();
 

@@ -62,7 +62,10 @@ test('writes a rig file, and leaves one as it is', async () => {
 });
 
 test.each([
-  [() => [temporaryFile('#1P900T100\n#1P9000T100')], 'line 2: channel 1 pulse 9000 is outside 500-2500'],
+  [
+    () => [temporaryFile('#1P900T100\n#1P9000T100')],
+    'line 2: channel 1 pulse 9000 is outside 500-2500',
+  ],
   [() => [temporaryFile(GAIT), '--sequence', 'Run'], 'It has: "Walk", "Sit"'],
   [() => [join(temporaryFolder(), 'absent')], 'there is no such file'],
   [() => [temporaryFolder()], 'that is a folder'],
