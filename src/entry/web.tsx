@@ -7,20 +7,32 @@ import { linkToHost } from '../platforms/web/hostLink';
 import { App } from '../screens/App';
 import { HostLostNotice } from './HostLostNotice';
 
+/** How long a slow device may delay the first screen. */
+const PATIENCE_MS = 600;
+
 const link = linkToHost(new WebSocket(`ws://${location.host}${SOCKET_PATH}`));
 const root = createRoot(document.getElementById('root')!);
 
-void link.host.launch().then(({ overrides, virtualBoardPluggedIn }) => {
+let isLost = false;
+
+void link.host.launch().then(async ({ overrides, virtualBoardPluggedIn }) => {
   const core = createCore({
     ports: createWebPorts(link, virtualBoardPluggedIn),
     store: createStore(),
     overrides,
   });
-  root.render(<App core={core} />);
   document.addEventListener('visibilitychange', () => {
     if (document.hidden) core.saveBeforeLeaving();
   });
-  return core.start();
+  // Drawing would hold up connecting, and would then have to be done again.
+  await new Promise<void>((resolve) => {
+    void core.start().finally(resolve);
+    setTimeout(resolve, PATIENCE_MS);
+  });
+  if (!isLost) root.render(<App core={core} />);
 });
 
-void link.lost.then((loss) => root.render(<HostLostNotice loss={loss} />));
+void link.lost.then((loss) => {
+  isLost = true;
+  root.render(<HostLostNotice loss={loss} />);
+});

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { Activity, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useEarlyLayout } from './useEarlyLayout';
 import { useRestyleKey } from './useRestyleKey';
 
 /**
@@ -15,7 +16,7 @@ export function WhileShown({ children }: { children: ReactNode }): ReactElement 
   const isAwake = focused || wasFocused;
 
   return (
-    <View style={[styles.tab, !focused && styles.hidden]}>
+    <View ref={useEarlyLayout()} style={[styles.tab, !focused && styles.hidden]}>
       <Activity key={useRestyleKey(isAwake)} mode={isAwake ? 'visible' : 'hidden'}>
         {children}
       </Activity>
@@ -24,6 +25,8 @@ export function WhileShown({ children }: { children: ReactNode }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  tab: { flex: 1 },
-  hidden: { _web: { display: 'none' } },
+  // The navigator switches `pointerEvents`, which every element in the tab would inherit anew.
+  tab: { flex: 1, _web: { pointerEvents: 'auto' } },
+  // Unlike `display: none`, it keeps the tab's layout for its return.
+  hidden: { _web: { contentVisibility: 'hidden' } },
 });

@@ -1,0 +1,5 @@
+import type { Ref } from 'react';
+import type { View } from 'react-native';
+
+/** Android lays out off the thread that draws, and needs no head start. */
+export const useEarlyLayout = (): Ref<View> => null;
