@@ -2,9 +2,10 @@ import { atom, useAtomValue, type Atom } from 'jotai';
 import type { ChannelView } from '../../core/control/channelStates';
 import type { Core } from '../../core/createCore';
 import { useCore } from '../useCore';
+import { onSpareFrame } from './onSpareFrame';
 import { createRowPacer } from './rowPacer';
 
-export const rowPacer = createRowPacer((task) => requestAnimationFrame(task));
+export const rowPacer = createRowPacer(onSpareFrame);
 
 const pacedAtoms = new WeakMap<Atom<ChannelView>, Atom<ChannelView>>();
 

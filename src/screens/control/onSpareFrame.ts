@@ -1,0 +1,1 @@
+export const onSpareFrame = (task: () => void): void => void requestAnimationFrame(task);
