@@ -2,7 +2,8 @@ const LONGEST_WAIT_MS = 100;
 
 /** Waits for a frame with time to spare, in a browser that can tell. Safari cannot. */
 export function onSpareFrame(task: () => void): void {
-  requestAnimationFrame(() =>
-    window.requestIdleCallback ? requestIdleCallback(task, { timeout: LONGEST_WAIT_MS }) : task(),
-  );
+  requestAnimationFrame(() => {
+    if ('requestIdleCallback' in window) requestIdleCallback(task, { timeout: LONGEST_WAIT_MS });
+    else task();
+  });
 }
