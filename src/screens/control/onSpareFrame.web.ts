@@ -1,4 +1,4 @@
-const LONGEST_WAIT_MS = 100;
+const LONGEST_WAIT_MS = 50;
 
 /** Waits for a frame with time to spare, in a browser that can tell. Safari cannot. */
 export function onSpareFrame(task: () => void): void {
