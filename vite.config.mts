@@ -20,7 +20,6 @@ export default defineConfig({
     extensions: [...EXTENSIONS.map((extension) => `.web${extension}`), ...EXTENSIONS, '.json'],
   },
   define: { __DEV__: false, global: 'globalThis' },
-  // One script, read from this computer's own disk, starts sooner than many.
   build: {
     outDir: '../../dist/web',
     emptyOutDir: true,

@@ -7,15 +7,19 @@ import { useCore } from '../useCore';
 import { ChannelRow } from './ChannelRow';
 import { UnknownLegend } from './UnknownLegend';
 
-const FIRST_ROWS = 16;
+const ROWS_AT_ONCE = 16;
+const SCREENFUL = 10;
 
 export const ChannelList = memo(function ChannelList({ roomy }: { roomy: boolean }) {
   const navigation = useAppNavigation();
   const channels = [...useAtomValue(useCore().channels.rigAtom).channels.values()];
   const shown = channels.filter(({ setup }) => !setup.hidden);
   const hidden = channels.filter(({ setup }) => setup.hidden);
-  // A larger board's other rows follow the first frame.
-  const rowCount = useDeferredValue(shown.length, FIRST_ROWS);
+  // A larger board shows a screenful first, and its other rows follow.
+  const rowCount = useDeferredValue(
+    shown.length,
+    shown.length > ROWS_AT_ONCE ? SCREENFUL : ROWS_AT_ONCE,
+  );
   return (
     <Skippable label="Skip the channels">
       {shown.slice(0, rowCount).map((channel) => (

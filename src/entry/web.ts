@@ -1,19 +1,15 @@
 import { createStore } from 'jotai/vanilla';
-import { createRoot } from 'react-dom/client';
 import { createCore } from '../core/createCore';
 import { SOCKET_PATH } from '../platforms/shared/hostProtocol';
 import { createWebPorts } from '../platforms/web/createWebPorts';
 import { linkToHost } from '../platforms/web/hostLink';
-import { App } from '../screens/App';
-import { HostLostNotice } from './HostLostNotice';
 
 /** How long a slow device may delay the first screen. */
 const PATIENCE_MS = 600;
 
 const link = linkToHost(new WebSocket(`ws://${location.host}${SOCKET_PATH}`));
-const root = createRoot(document.getElementById('root')!);
-
-let isLost = false;
+// The screens compile while the host reads the database.
+const page = import('./page');
 
 void link.host.launch().then(async ({ overrides, virtualBoardPluggedIn }) => {
   const core = createCore({
@@ -29,10 +25,7 @@ void link.host.launch().then(async ({ overrides, virtualBoardPluggedIn }) => {
     void core.start().finally(resolve);
     setTimeout(resolve, PATIENCE_MS);
   });
-  if (!isLost) root.render(<App core={core} />);
+  (await page).showApp(core);
 });
 
-void link.lost.then((loss) => {
-  isLost = true;
-  root.render(<HostLostNotice loss={loss} />);
-});
+void link.lost.then(async (loss) => (await page).showLoss(loss));
