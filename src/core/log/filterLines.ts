@@ -20,6 +20,18 @@ function holds(bytes: Uint8Array, wanted: Uint8Array): boolean {
   return false;
 }
 
+// On a full log, `filter` takes twice as long, and a keystroke then misses its frame.
+function linesContaining(lines: readonly LogLine[], folded: string): LogLine[] {
+  const found = new Array<LogLine>(lines.length);
+  let count = 0;
+  for (let index = 0; index < lines.length; index++) {
+    const line = lines[index] as LogLine;
+    if (line.searchText.includes(folded) || line.peer?.includes(folded)) found[count++] = line;
+  }
+  found.length = count;
+  return found;
+}
+
 /** Plain text in any case. In the hex view, a query that reads as hex finds those bytes. */
 export function filterLines(
   lines: readonly LogLine[],
@@ -32,8 +44,7 @@ export function filterLines(
   if (hex?.ok) {
     return directed.filter((line) => showsAsHex(line, isHex) && holds(line.bytes, hex.value));
   }
-  const folded = query.toLowerCase();
-  return directed.filter((line) => line.searchText.includes(folded) || line.peer?.includes(folded));
+  return linesContaining(directed, query.toLowerCase());
 }
 
 /** `filterLines`, but while a query is typed each key looks only through what the last one found. */
