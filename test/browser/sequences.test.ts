@@ -186,8 +186,8 @@ describe('at scale', () => {
       sequences: Object.fromEntries(names.map((name) => [name, WAVE])),
     });
     await app.tab('Groups');
-    await app.press('Show more (280 left)');
-    await app.button('Play Move 40').waitFor();
+    await app.press('Show more (290 left)');
+    await app.button('Play Move 20').waitFor();
     await app.fill({ 'Find a sequence': 'move 299' });
     await app.press('Play Move 299');
     await app.takeLines('#1P1000T200', '#1P1400T200', '#1P2000T200');

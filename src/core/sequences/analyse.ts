@@ -1,5 +1,5 @@
 import { resolveTargets, type Rig } from '../channels/rig';
-import { targetsOf, type Pose } from '../model/pose';
+import { ANY_CHANNEL, targetsOf, type Pose } from '../model/pose';
 import type { Step } from '../model/sequence';
 
 export interface SequenceSummary {
@@ -24,16 +24,19 @@ const extents = new WeakMap<readonly Step[], Map<number, Extent>>();
 export function extentsOf(steps: readonly Step[]): ReadonlyMap<number, Extent> {
   const cached = extents.get(steps);
   if (cached) return cached;
-  const byChannel: Record<string, Extent> = {};
-  for (const { pose } of steps) {
-    for (const key in pose) {
-      const pulseUs = pose[key] as number;
-      const extent = (byChannel[key] ??= { minUs: pulseUs, maxUs: pulseUs });
-      if (pulseUs < extent.minUs) extent.minUs = pulseUs;
-      else if (pulseUs > extent.maxUs) extent.maxUs = pulseUs;
+  const found = new Map<number, Extent>();
+  // By number: `for...in` makes a string of every key, which is most of the cost of a long sequence.
+  for (let channel = ANY_CHANNEL.min; channel <= ANY_CHANNEL.max; channel++) {
+    let minUs = Infinity;
+    let maxUs = -Infinity;
+    for (let index = 0; index < steps.length; index++) {
+      const pulseUs = (steps[index] as Step).pose[channel];
+      if (pulseUs === undefined) continue;
+      if (pulseUs < minUs) minUs = pulseUs;
+      if (pulseUs > maxUs) maxUs = pulseUs;
     }
+    if (minUs <= maxUs) found.set(channel, { minUs, maxUs });
   }
-  const found = new Map(Object.entries(byChannel).map(([key, extent]) => [Number(key), extent]));
   extents.set(steps, found);
   return found;
 }

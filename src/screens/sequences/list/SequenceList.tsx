@@ -11,7 +11,7 @@ import { NameDialog } from '../NameDialog';
 import { SequenceRow } from './SequenceRow';
 
 /** An import can bring a thousand, and this list shares its scrolling with the groups. */
-const PAGE_LENGTH = 20;
+const PAGE_LENGTH = 10;
 
 export function SequenceList(): ReactElement {
   const { sequences } = useCore();

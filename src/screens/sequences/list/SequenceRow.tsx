@@ -64,7 +64,10 @@ export const SequenceRow = memo(function SequenceRow({ sequence }: { sequence: S
 });
 
 const styles = StyleSheet.create((theme) => ({
-  row: { paddingRight: theme.space.md },
+  row: {
+    paddingRight: theme.space.md,
+    _web: { contentVisibility: 'auto', containIntrinsicHeight: 'auto 64px' },
+  },
   words: {
     flex: 1,
     gap: 2,
