@@ -115,6 +115,7 @@ function JumpToEnd({ onPress }: { onPress(): void }): ReactElement {
 const FILL = { flexGrow: 1 };
 
 const styles = StyleSheet.create((theme) => ({
-  log: { flex: 1, backgroundColor: theme.colors.surface },
+  // Contained, so that a browser lays out and paints new rows without the rest of the page.
+  log: { flex: 1, backgroundColor: theme.colors.surface, _web: { contain: 'strict' } },
   jump: { position: 'absolute', right: theme.space.md, bottom: theme.space.sm },
 }));

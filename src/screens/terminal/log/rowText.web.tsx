@@ -3,7 +3,11 @@
 import type { CSSProperties, ReactElement } from 'react';
 import type { RowTextProps } from './rowText';
 
-const WRAPS: CSSProperties = { whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' };
+const WRAPS: CSSProperties = {
+  whiteSpace: 'pre-wrap',
+  overflowWrap: 'anywhere',
+  textRendering: 'optimizeSpeed',
+};
 
 export const RowText = ({ style, children }: RowTextProps): ReactElement => (
   <div
