@@ -30,6 +30,7 @@ export { Section } from './layout/Section';
 export { Skippable } from './layout/Skippable';
 export { Column, Divider, Row } from './layout/Stack';
 export { useIsShort } from './layout/useIsShort';
+export { ShownContext, useIsShown } from './layout/useIsShown';
 export { useKeyboardOpen } from './layout/useKeyboardOpen';
 export { useReturnFocus } from './layout/useReturnFocus';
 export { ConfirmDialog } from './overlays/ConfirmDialog';

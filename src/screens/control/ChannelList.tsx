@@ -1,9 +1,10 @@
 import { useAtomValue } from 'jotai';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { ListRow, Section, Skippable } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
 import { useCore } from '../useCore';
+import { useTurn } from '../useTurn';
 import { ChannelRow } from './ChannelRow';
 import { UnknownLegend } from './UnknownLegend';
 
@@ -16,10 +17,7 @@ export const ChannelList = memo(function ChannelList({ roomy }: { roomy: boolean
   const shown = channels.filter(({ setup }) => !setup.hidden);
   const hidden = channels.filter(({ setup }) => setup.hidden);
   // A larger board shows a screenful first, and its other rows follow.
-  const rowCount = useDeferredValue(
-    shown.length,
-    shown.length > ROWS_AT_ONCE ? SCREENFUL : ROWS_AT_ONCE,
-  );
+  const rowCount = useTurn() || shown.length <= ROWS_AT_ONCE ? shown.length : SCREENFUL;
   return (
     <Skippable label="Skip the channels">
       {shown.slice(0, rowCount).map((channel) => (

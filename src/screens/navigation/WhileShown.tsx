@@ -1,32 +1,35 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Activity, useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { Provider, useStore } from 'jotai';
+import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { ShownContext } from '../../ui';
+import { useTurn } from '../useTurn';
+import { createPausableStore } from './pausableStore';
 import { useEarlyLayout } from './useEarlyLayout';
-import { useRestyleKey } from './useRestyleKey';
 
-/**
- * A hidden tab keeps its state, but React ends its effects, and so every subscription. One that
- * was never shown is rendered ahead, in idle time.
- */
+/** A hidden tab stays mounted, but follows no atom. One that was never shown is rendered ahead. */
 export function WhileShown({ children }: { children: ReactNode }): ReactElement {
   const focused = useIsFocused();
-  // Putting the old tab to sleep can wait until the new one is painted.
-  const wasFocused = useDeferredValue(focused);
-  const isAwake = focused || wasFocused;
+  const appStore = useStore();
+  const [store] = useState(() => createPausableStore(appStore));
+  useLayoutEffect(() => store.setPaused(!focused), [store, focused]);
+
+  const [wasShown, setWasShown] = useState(focused);
+  if (focused && !wasShown) setWasShown(true);
+  const isMounted = useTurn() || wasShown;
 
   return (
-    <View ref={useEarlyLayout()} style={[styles.tab, !focused && styles.hidden]}>
-      <Activity key={useRestyleKey(isAwake)} mode={isAwake ? 'visible' : 'hidden'}>
-        {children}
-      </Activity>
+    <View ref={useEarlyLayout(isMounted)} style={[styles.tab, !focused && styles.hidden]}>
+      <ShownContext value={focused}>
+        <Provider store={store}>{isMounted && children}</Provider>
+      </ShownContext>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The navigator switches `pointerEvents`, which every element in the tab would inherit anew.
-  tab: { flex: 1, _web: { pointerEvents: 'auto' } },
+  tab: { flex: 1 },
   // Unlike `display: none`, it keeps the tab's layout for its return.
   hidden: { _web: { contentVisibility: 'hidden' } },
 });

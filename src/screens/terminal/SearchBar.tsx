@@ -4,7 +4,7 @@ import { View, type TextInput } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { indexSome } from '../../core/log/filterLines';
 import type { LogDirection } from '../../core/log/trafficLog';
-import { Row, Text, TextField } from '../../ui';
+import { Row, Text, TextField, useIsShown } from '../../ui';
 import { countOf } from '../wording';
 import { Chip } from './Chip';
 import { useLineAtoms } from './useLineAtoms';
@@ -25,13 +25,15 @@ const INDEX_BATCH = { lines: 500, idleMs: 250 };
 function useIndexing(): void {
   const store = useStore();
   const { heldAtom } = useLineAtoms();
+  const isShown = useIsShown();
   useEffect(() => {
+    if (!isShown) return;
     let timer = setTimeout(function index() {
       const hasMore = indexSome(store.get(heldAtom), INDEX_BATCH.lines);
       timer = setTimeout(index, hasMore ? 0 : INDEX_BATCH.idleMs);
     });
     return () => clearTimeout(timer);
-  }, [store, heldAtom]);
+  }, [store, heldAtom, isShown]);
 }
 
 export function SearchBar(): ReactElement | null {

@@ -1,7 +1,7 @@
 import { memo, useEffect, useState, type ReactElement } from 'react';
 import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
 import type { Horn } from '../../ports/virtualBoard';
-import { PlainView, useTheme } from '../../ui';
+import { PlainView, useIsShown, useTheme } from '../../ui';
 import { useCore } from '../useCore';
 import { armsPath, CELL, dotsPath, hubOf, sweepPath } from './hornGeometry';
 import { useVirtualBoard } from './useVirtualBoard';
@@ -10,7 +10,9 @@ import { useVirtualBoard } from './useVirtualBoard';
 function useHorns(): Horn[] {
   const { virtualBoard } = useCore().ports;
   const [horns, setHorns] = useState(() => virtualBoard.horns());
+  const isShown = useIsShown();
   useEffect(() => {
+    if (!isShown) return;
     let frame: number | null = null;
     const request = (): void => {
       frame ??= requestAnimationFrame(() => {
@@ -25,7 +27,7 @@ function useHorns(): Horn[] {
       unsubscribe();
       if (frame !== null) cancelAnimationFrame(frame);
     };
-  }, [virtualBoard]);
+  }, [virtualBoard, isShown]);
   return horns;
 }
 

@@ -4,6 +4,7 @@ import { Pressable, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '../basics/Text';
 import { IconButton } from '../controls/Button';
+import { useIsShown } from '../layout/useIsShown';
 import { dialogsAtom, overlayStore } from './overlayStore';
 import { ToastAnchor } from './ToastAnchor';
 import { useDialogKeys } from './useDialogKeys';
@@ -29,18 +30,19 @@ export interface DialogProps {
  */
 export function Dialog({ visible = true, ...props }: DialogProps): null {
   const id = useId();
+  const isOpen = useIsShown() && visible;
 
   useLayoutEffect(() => {
-    if (!visible) return;
+    if (!isOpen) return;
     overlayStore.set(dialogsAtom, (open) => new Map(open).set(id, <Panel {...props} />));
   });
 
   useLayoutEffect(() => {
-    if (!visible) return;
+    if (!isOpen) return;
     return () => {
       overlayStore.set(dialogsAtom, (open) => new Map([...open].filter(([key]) => key !== id)));
     };
-  }, [id, visible]);
+  }, [id, isOpen]);
 
   return null;
 }

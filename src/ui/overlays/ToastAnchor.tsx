@@ -8,6 +8,7 @@ import { Icon } from '../basics/Icon';
 import { PlainView } from '../basics/PlainView';
 import { Text } from '../basics/Text';
 import { Button, IconButton } from '../controls/Button';
+import { useIsShown } from '../layout/useIsShown';
 import { overlayStore } from './overlayStore';
 import { dismissToast, toastAtom, type Toast } from './toast';
 
@@ -18,13 +19,15 @@ const PLACE = { position: 'absolute', left: 8, right: 8, alignItems: 'center' } 
 /** Where a screen wants toasts: above its footer. The newest anchor shows them. */
 export function ToastAnchor({ edge = 'bottom' }: { edge?: 'top' | 'bottom' }): ReactElement {
   const id = useId();
+  const isShown = useIsShown();
   const isNewest = useAtomValue(anchorsAtom, { store: overlayStore }).at(-1) === id;
   const toast = useAtomValue(toastAtom, { store: overlayStore });
 
   useLayoutEffect(() => {
+    if (!isShown) return;
     overlayStore.set(anchorsAtom, (ids) => [...ids, id]);
     return () => overlayStore.set(anchorsAtom, (ids) => ids.filter((other) => other !== id));
-  }, [id]);
+  }, [id, isShown]);
 
   return (
     <PlainView aria-live="polite" pointerEvents="box-none" style={{ ...PLACE, [edge]: 8 }}>

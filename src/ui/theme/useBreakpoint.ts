@@ -15,5 +15,4 @@ function read(): Breakpoint {
   return width >= breakpoints.tablet ? 'tablet' : 'phone';
 }
 
-/** Unlike `useUnistyles`, it catches up with a change that came while its tab was hidden. */
 export const useBreakpoint = (): Breakpoint => useSyncExternalStore(subscribe, read);

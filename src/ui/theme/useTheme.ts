@@ -19,8 +19,5 @@ function subscribe(listener: () => void): () => void {
   return () => listeners.delete(listener);
 }
 
-/**
- * For colours that are props, as in SVG. Styles get the theme from `StyleSheet.create`. Unlike
- * `useUnistyles`, it catches up with a change that came while its tab was hidden.
- */
+/** For colours that are props, as in SVG. Styles get the theme from `StyleSheet.create`. */
 export const useTheme = (): Theme => useSyncExternalStore(subscribe, () => current);

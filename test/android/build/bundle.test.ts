@@ -150,17 +150,17 @@ describe('the release bundle, run', () => {
     expect(fabric.overwrites).toEqual([]);
   });
 
-  it('leaves unistyles no pointer to a view that is hidden or gone', async () => {
+  it('lets unistyles restyle a hidden tab, and leaves it no pointer to a view that is gone', async () => {
     const { fabric, unistyles, until, shows, press, setColorScheme, swipeAway } = await start();
     const slider = fabric.find('Channel 1 pulse').tag;
     await press('Groups');
     await shows('No sequences yet');
-    await until(() => expect(unistyles.linkedTags).not.toContain(slider));
+    expect(() => fabric.find('Channel 1 pulse')).toThrow('Nothing on screen');
+    expect(unistyles.linkedTags).toContain(slider);
 
-    // Nothing restyled the hidden tab, so it is made afresh.
     setColorScheme('dark');
     await press('Control');
-    await until(() => expect(fabric.find('Channel 1 pulse').tag).not.toBe(slider));
+    await until(() => expect(fabric.find('Channel 1 pulse').tag).toBe(slider));
     await press('Remote');
     await shows('UDP server');
 

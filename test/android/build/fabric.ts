@@ -1,4 +1,5 @@
 const FRAME = { x: 0, y: 0, width: 360, height: 48 };
+const DETACHED_SCREEN = 0;
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 /** The tree that React commits, and events sent into it. Every view gets the same frame. */
@@ -17,7 +18,7 @@ export function createFabric() {
   const flatten = (nodes, keep) =>
     nodes.filter(keep).flatMap((node) => [node, ...flatten(node.children, keep)]);
   const mounted = () => flatten(roots, () => true);
-  const shown = () => flatten(roots, ({ props }) => props.display !== 'none');
+  const shown = () => flatten(roots, ({ props }) => props.activityState !== DETACHED_SCREEN);
   const textOf = (node) => (node.props.text ?? '') + node.children.map(textOf).join('');
 
   function layOut() {
