@@ -16,7 +16,11 @@ export default defineConfig({
     }),
   ],
   resolve: {
-    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    alias: [
+      { find: /^react-native$/, replacement: 'react-native-web' },
+      // The same icons, without the cost of react-native-svg.
+      { find: /^lucide-react-native\/icons\/(.*)/, replacement: 'lucide-react/icons/$1' },
+    ],
     extensions: [...EXTENSIONS.map((extension) => `.web${extension}`), ...EXTENSIONS, '.json'],
   },
   define: { __DEV__: false, global: 'globalThis' },
