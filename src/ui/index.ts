@@ -3,6 +3,7 @@ import './theme/configure';
 
 export { asSentence } from './basics/asSentence';
 export { Icon, type Glyph } from './basics/Icon';
+export { useDerived } from './basics/live';
 export { Meter } from './basics/Meter';
 export { PlainText, PlainView } from './basics/PlainView';
 export { Readout } from './basics/Readout';
@@ -11,7 +12,7 @@ export { Text } from './basics/Text';
 export { Button, IconButton } from './controls/Button';
 export { Checkbox } from './controls/Checkbox';
 export { Choice, type ChoiceOption } from './controls/Choice';
-export { Slider } from './controls/Slider';
+export { Slider } from './controls/slider/Slider';
 export { Switch } from './controls/Switch';
 export { Touchable } from './controls/Touchable';
 export { useHotKey } from './controls/useHotKey';

@@ -28,6 +28,31 @@ test('text that is no number stays, with its error, until the slider moves', asy
   expect(await app.page.getByRole('alert').count()).toBe(0);
 });
 
+test('a field follows a remote move, which Enter and the keys then start from', async () => {
+  const app = await launchControl({ preferences: { ...LIVE, remote: { enabled: true } } });
+  const peer = await app.reachByUdp();
+  const field = app.field('Channel 1 value');
+  async function moveRemotely(pulseUs) {
+    await peer.send(`#1P${pulseUs}T100`);
+    await waitFor(async () => expect(await app.valueOf('Channel 1 pulse')).toBe(pulseUs));
+  }
+  await moveRemotely(900);
+  await moveRemotely(1000);
+  // The field renders again, but its row does not.
+  await app.page.emulateMedia({ colorScheme: 'dark' });
+  await field.press('Enter');
+  await app.board.waitForText('#1P1000T500\r\n');
+  expect(await field.inputValue()).toBe('1000');
+
+  await moveRemotely(1100);
+  await app.slider('Channel 1 pulse').press('ArrowRight');
+  await app.board.waitForText('#1P1110T500\r\n');
+
+  await field.fill('20');
+  await moveRemotely(1200);
+  expect(await field.inputValue()).toBe('20');
+});
+
 test('Send all does not act on a number that the same tap had to clamp', async () => {
   const app = await launchControl();
   await app.toggle('Channel 1 enabled').click();

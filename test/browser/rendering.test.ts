@@ -43,6 +43,26 @@ test('moving one slider renders one row', async () => {
   expect(await takeRows()).toEqual(['channel-3']);
 });
 
+test('a stream of moves renders no row', async () => {
+  const { app, takeRows } = await launchWatched({ remote: { enabled: true } });
+  const peer = await app.reachByUdp();
+  for (const pulseUs of ['900', '1000']) {
+    await takeRows();
+    await peer.send(`#1P${pulseUs}T100`);
+    await waitFor(async () =>
+      expect(await app.field('Channel 1 value').inputValue()).toBe(pulseUs),
+    );
+  }
+  expect(await takeRows()).toEqual([]);
+});
+
+test('a toast shows on the tab in view, though every tab is mounted', async () => {
+  const app = await launchControl();
+  for (const name of ['Remote', 'Groups', 'Control']) await app.openTab(name);
+  await app.button('Send all').click();
+  await app.page.getByRole('alert').getByText('Switch on at least one channel').waitFor();
+});
+
 test('a hidden tab renders nothing under traffic, and is up to date on return', async () => {
   const { app, takeRows } = await launchWatched({ remote: { enabled: true } });
   const peer = await app.reachByUdp();

@@ -85,3 +85,65 @@ test('keys step a slider and take it to its limits', async () => {
   }
   expect(seen).toEqual([1510, 1410, 2104, 2100, 733, 733]);
 });
+
+/** The middle of the gold in a picture of the slider's row, in pixels from the window's edge. */
+async function drawnThumbX(app) {
+  const { y } = await app.pointOf(NAME);
+  const picture = await app.page.screenshot({ clip: { x: 0, y, width: 360, height: 1 } });
+  const goldXs = await app.page.evaluate(async (bytes) => {
+    const image = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
+    const canvas = new OffscreenCanvas(image.width, 1).getContext('2d');
+    canvas.drawImage(image, 0, 0);
+    const { data } = canvas.getImageData(0, 0, image.width, 1);
+    const xs = Array.from({ length: image.width }, (_, x) => x);
+    return xs.filter((x) => data.slice(4 * x, 4 * x + 3).join() === '227,179,65');
+  }, Array.from(picture));
+  return (goldXs[0] + goldXs.at(-1) + 1) / 2;
+}
+
+test('the thumb is drawn at its value, at rest and under the mouse', async () => {
+  const app = await launchControl({ preferences: { control: { live: true } } });
+  const expectThumbAt = (pulseUs) =>
+    waitFor(async () => {
+      const { x } = await app.pointOf(NAME, pulseUs);
+      expect(Math.abs((await drawnThumbX(app)) - x)).toBeLessThan(1.5);
+    });
+  await app.type('Channel 4 value', 700);
+  await expectThumbAt(700);
+
+  const [from, to] = [await app.pointOf(NAME), await app.pointOf(NAME, 2200)];
+  await app.page.mouse.move(from.x, from.y);
+  await app.page.mouse.down();
+  await app.page.mouse.move(to.x, to.y, { steps: 4 });
+  await expectThumbAt(2200);
+
+  await app.page.mouse.up();
+  await app.page.keyboard.press('End');
+  await expectThumbAt(2500);
+});
+
+test('the list scrolls again after a drag', async () => {
+  const { app, swipe } = await launchWithTouch();
+  const before = await app.pointOf(NAME);
+
+  await swipe(before, [40, 0]);
+  await swipe(before, [0, -100]);
+
+  await waitFor(async () =>
+    expect((await app.slider(NAME).boundingBox()).y).toBeLessThan(before.y - 50),
+  );
+});
+
+test('a drag that starts on a half-typed value goes on from that value', async () => {
+  const app = await launchControl({ preferences: { control: { live: true } } });
+  const { x, y } = await app.pointOf(NAME);
+  await app.field('Channel 4 value').fill('600');
+
+  await app.page.mouse.move(x, y);
+  await app.page.mouse.down();
+  await app.page.mouse.move(x + 5, y);
+  await app.page.mouse.up();
+
+  await app.board.waitForText('\r\n');
+  expect(app.board.text()).toMatch(/^#4P6\d0T500\r\n$/);
+});

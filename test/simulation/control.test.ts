@@ -42,6 +42,30 @@ test('sliders follow other sources, and a newer command beats a throttled value'
   expect(line.lines()).toEqual(['#1P1000T500', '#1P2000T100', '#1P1999T500']);
 });
 
+test('while a slider is held the rows take turns, none is starved, and a release shows all', async () => {
+  const { core, clock, line, network, read } = await startSimulatedApp();
+  const shown = () => [1, 2, 3, 4, 5, 6].map((one) => read(core.control.channelAtom(one)).pulseUs);
+  const moveOthers = (pulseUs) =>
+    network.send(`${[2, 3, 4, 5, 6].map((one) => `#${one}P${pulseUs}`).join('')}T100`);
+  core.control.setLive(true);
+  core.control.hold(1);
+
+  core.control.setPulse(1, 1000);
+  expect(line.take()).toEqual(['#1P1000T500']);
+  moveOthers(2000);
+  await clock.advance(50);
+  expect(shown()).toEqual([1000, 2000, 2000, 2000, 1500, 1500]);
+
+  moveOthers(2100);
+  await clock.advance(100);
+  expect(shown()).toEqual([1000, 2100, 2000, 2000, 2100, 2100]);
+
+  core.control.setPulse(1, 1010);
+  core.control.hold(null);
+  expect(shown()).toEqual([1010, 2100, 2100, 2100, 2100, 2100]);
+  expect(core.stored.control.get().channels[0]).toMatchObject({ channel: 1, pulseUs: 1010 });
+});
+
 test('the speed label is the largest change over the time', async () => {
   const { core, read, place } = await startSimulatedApp();
   await place({ 1: 1000 });

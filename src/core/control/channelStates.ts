@@ -1,29 +1,24 @@
-import { atom, type Atom, type PrimitiveAtom } from 'jotai/vanilla';
 import type { Context } from '../context';
 import { ANY_CHANNEL, CENTRE_US } from '../model/pose';
-import type { ChannelState } from '../model/preferences';
 import { clamp } from '../support/check';
 import { createDeferred, createThrottle } from '../support/throttle';
+import { createRowPublisher, type ChannelView, type RowPublisher } from './rowPublisher';
 
-/** Moves from other sources reach the screen about 30 times a second, and the disk seldom. */
-const FOLLOW_PUBLISH_MS = 33;
+/** A drag, and moves from other sources, reach the disk seldom. */
 const FOLLOW_SAVE_MS = 2000;
-const DRAG_SAVE_MS = 250;
+const KEY_SAVE_MS = 250;
 
-export interface ChannelView extends ChannelState {
-  /** False until the servo has been commanded, and again after anything that may have moved it. */
-  positionKnown: boolean;
-}
-
-/** Each row of the Control screen: an atom to itself, so that one slider redraws one row. */
+/** Each row of the Control screen. */
 export interface ChannelStates {
-  atomOf(channel: number): Atom<ChannelView>;
+  rows: RowPublisher;
   get(channel: number): ChannelView;
   setEnabled(channel: number, enabled: boolean): void;
-  /** The user's own change, shown at once. */
+  /** The user's own change. The caller publishes it. */
   setPulse(channel: number, pulseUs: number): void;
   /** A move from elsewhere. Cheap enough for every line. */
   follow(channel: number, pulseUs: number): void;
+  /** The channel whose slider is under a finger, or null. */
+  hold(channel: number | null): void;
   /** Saves what is still waiting to be. */
   saveNow(): void;
 }
@@ -36,22 +31,11 @@ export function createChannelStates(context: Context): ChannelStates {
     pulseUs: CENTRE_US,
     positionKnown: false,
   }));
-  const atoms = views.map((view) => atom({ ...view }));
+  const rows = createRowPublisher(context, views);
   const viewOf = (channel: number): ChannelView => views[channel] as ChannelView;
-  const atomOf = (channel: number): PrimitiveAtom<ChannelView> =>
-    atoms[channel] as PrimitiveAtom<ChannelView>;
   let savedStates = stored.control.get().channels;
   let saving = false;
-
-  function publish(view: ChannelView): void {
-    view.positionKnown = motion.board.positions.estimateUs(view.channel, 0) !== null;
-    const shown = store.get(atomOf(view.channel));
-    const same =
-      shown.pulseUs === view.pulseUs &&
-      shown.enabled === view.enabled &&
-      shown.positionKnown === view.positionKnown;
-    if (!same) store.set(atomOf(view.channel), { ...view });
-  }
+  let isHeld = false;
 
   function saveNow(): void {
     const states = views
@@ -68,7 +52,7 @@ export function createChannelStates(context: Context): ChannelStates {
       const view = viewOf(setup.channel);
       view.pulseUs = clamp(view.pulseUs, rangeUs);
     }
-    views.forEach(publish);
+    rows.publishNow();
   }
 
   /** Takes on what was loaded or imported. */
@@ -84,27 +68,30 @@ export function createChannelStates(context: Context): ChannelStates {
     keepWithinLimits();
   }
 
-  const publishSoon = createDeferred(clock, FOLLOW_PUBLISH_MS, () => views.forEach(publish));
   const saveFollowed = createDeferred(clock, FOLLOW_SAVE_MS, saveNow);
-  const saveDragged = createThrottle(clock, DRAG_SAVE_MS, saveNow);
+  const saveTyped = createThrottle(clock, KEY_SAVE_MS, saveNow);
   store.sub(stored.control.atom, adoptStored);
   store.sub(channels.rigAtom, keepWithinLimits);
-  motion.events.on('progressed', publishSoon.request);
-  motion.events.on('halted', publishSoon.request);
+  motion.events.on('progressed', rows.publishSoon);
+  motion.events.on('halted', rows.publishSoon);
 
   return {
-    atomOf,
+    rows,
     get: viewOf,
     saveNow,
     setEnabled(channel, enabled) {
       viewOf(channel).enabled = enabled;
-      publish(viewOf(channel));
+      rows.publishNow();
       saveNow();
     },
     setPulse(channel, pulseUs) {
       viewOf(channel).pulseUs = pulseUs;
-      publish(viewOf(channel));
-      saveDragged.request();
+      (isHeld ? saveFollowed : saveTyped).request();
+    },
+    hold(channel) {
+      isHeld = channel !== null;
+      rows.hold(channel);
+      if (!isHeld) saveNow();
     },
     follow(channel, pulseUs) {
       viewOf(channel).pulseUs = pulseUs;

@@ -4,9 +4,10 @@ import type { Context } from '../context';
 import { CENTRE_US, type Target } from '../model/pose';
 import { clamp, outside } from '../support/check';
 import { DONE, refuse, type Result } from '../support/result';
-import { createChannelStates, type ChannelView } from './channelStates';
+import { createChannelStates } from './channelStates';
 import { homeAll } from './homeAll';
 import { createLiveSliders } from './liveSliders';
+import type { ChannelView } from './rowPublisher';
 
 export const NONE_ENABLED = refuse('Switch on at least one channel first');
 
@@ -23,6 +24,8 @@ export interface Control {
    * limits is clamped and not sent, and the refusal is the field's error.
    */
   setPulse(channel: number, pulseUs: number, options?: { send: boolean }): Result;
+  /** The channel whose slider is under a finger, or null. Meanwhile the atoms change less often. */
+  hold(channel: number | null): void;
   nudge(channel: number, deltaUs: number): Result;
   /** To 1500, or as near as the limits allow. */
   centre(channel: number): Result;
@@ -39,10 +42,10 @@ export interface Control {
 export function createControl(context: Context): Control {
   const { store, stored, channels, connection, motion } = context;
   const states = createChannelStates(context);
+  const { rows } = states;
   const live = createLiveSliders(context, states);
   const timeMsAtom = atom((get) => get(stored.control.atom).timeMs);
   const homingAtom = atom(false);
-  const lastChangeUsAtom = atom(0);
 
   const changeUs = ({ channel, pulseUs }: Target): number =>
     Math.abs(pulseUs - (motion.board.commandedPose()[channel] ?? CENTRE_US));
@@ -55,13 +58,14 @@ export function createControl(context: Context): Control {
     if (!Number.isInteger(wantedUs)) return refuse('the pulse must be a whole number');
 
     const pulseUs = clamp(wantedUs, found.rangeUs);
-    store.set(lastChangeUsAtom, changeUs({ channel, pulseUs }));
+    rows.noteChange(changeUs({ channel, pulseUs }));
     const sends = pulseUs === wantedUs && options?.send !== false && stored.control.get().live;
     if (sends && connection.isConnected()) live.send(channel, pulseUs);
     states.setPulse(channel, pulseUs);
     for (const follower of found.followers) {
       states.setPulse(follower.channel, reflect(pulseUs, found.setup, follower));
     }
+    rows.publishNow(channel);
     return pulseUs === wantedUs ? DONE : refuse(outside('pulse', wantedUs, found.rangeUs));
   }
 
@@ -79,18 +83,19 @@ export function createControl(context: Context): Control {
   const enabledTargets = (): Target[] => targetsWhere(({ enabled }) => enabled);
 
   return {
-    channelAtom: states.atomOf,
+    channelAtom: rows.atomOf,
     timeMsAtom,
     liveAtom: atom((get) => get(stored.control.atom).live),
     speedUsPerMsAtom: atom((get) => {
       const enabled = steerableChannels(get(channels.rigAtom))
-        .map(({ setup }) => get(states.atomOf(setup.channel)))
+        .map(({ setup }) => get(rows.atomOf(setup.channel)))
         .filter((view) => view.enabled);
-      return Math.max(get(lastChangeUsAtom), ...enabled.map(changeUs)) / get(timeMsAtom);
+      return Math.max(get(rows.lastChangeUsAtom), ...enabled.map(changeUs)) / get(timeMsAtom);
     }),
     homingAtom,
     setEnabled: states.setEnabled,
     setPulse,
+    hold: states.hold,
     nudge: (channel, deltaUs) => setNear(channel, states.get(channel).pulseUs + deltaUs),
     centre: (channel) => setNear(channel, CENTRE_US),
     setTimeMs: (timeMs) => stored.control.update({ timeMs }),
@@ -109,8 +114,10 @@ export function createControl(context: Context): Control {
     sendAll() {
       const targets = enabledTargets();
       if (targets.length === 0) return NONE_ENABLED;
-      store.set(lastChangeUsAtom, Math.max(...targets.map(changeUs)));
-      return motion.move({ targets, timeMs: stored.control.get().timeMs });
+      rows.noteChange(Math.max(...targets.map(changeUs)));
+      const sent = motion.move({ targets, timeMs: stored.control.get().timeMs });
+      rows.publishNow();
+      return sent;
     },
     homeAll: () => homeAll(context, (homing) => store.set(homingAtom, homing)),
     saveNow: states.saveNow,

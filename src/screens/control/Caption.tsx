@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { degreesOf } from '../../core/channels/angle';
 import type { RigChannel } from '../../core/channels/rig';
 import type { ChannelSetup } from '../../core/model/channelSetup';
-import { Readout, Row, Tag, Text } from '../../ui';
-import { useChannelView } from './useChannelView';
+import { PULSE_RANGE_US } from '../../core/model/pose';
+import { Readout, Row, Tag, Text, useDerived } from '../../ui';
+import { useRowAtoms } from './useRowAtoms';
 
 /** The line above a row. A channel that was never set up has none, and stays short. */
 export function Caption({
@@ -24,15 +25,16 @@ export function Caption({
   );
 }
 
-function Angle({ setup }: { setup: ChannelSetup }): ReactElement {
-  const { pulseUs } = useChannelView(setup.channel);
+function formatAngle(setup: ChannelSetup, pulseUs: number): string {
   const tenths = Math.round(10 * (degreesOf(setup, pulseUs) ?? 0));
-  const text = `${(tenths / 10).toFixed(1)}°`;
-  return (
-    <Readout variant="note" length={Math.max(text.length, '-180.0°'.length)}>
-      {text}
-    </Readout>
-  );
+  return `${(tenths / 10).toFixed(1)}°`;
+}
+
+function Angle({ setup }: { setup: ChannelSetup }): ReactElement {
+  const format = useCallback((pulseUs: number) => formatAngle(setup, pulseUs), [setup]);
+  const text = useDerived(useRowAtoms(setup.channel).pulseAtom, format);
+  const length = Math.max(format(PULSE_RANGE_US.min).length, format(PULSE_RANGE_US.max).length);
+  return <Readout variant="note" length={length} text={text} />;
 }
 
 const styles = StyleSheet.create((theme) => ({

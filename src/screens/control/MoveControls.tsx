@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import Send from 'lucide-react-native/icons/send-horizontal';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { Button, Column, Readout, report, Row, Switch } from '../../ui';
+import { Button, Column, Readout, report, Row, Switch, useDerived } from '../../ui';
 import { useConnected } from '../connection/useConnected';
 import { useCore } from '../useCore';
 import { MAX_FONT_SCALE, TimeSlider } from './TimeSlider';
@@ -47,13 +47,11 @@ function MoveTime(): ReactElement {
   );
 }
 
+const formatSpeed = (usPerMs: number): string => `${usPerMs.toFixed(usPerMs < 10 ? 2 : 1)} µs/ms`;
+
 function Speed(): ReactElement {
-  const speedUsPerMs = useAtomValue(useCore().control.speedUsPerMsAtom);
-  return (
-    <Readout variant="note" length={10} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-      {`${speedUsPerMs.toFixed(speedUsPerMs < 10 ? 2 : 1)} µs/ms`}
-    </Readout>
-  );
+  const text = useDerived(useCore().control.speedUsPerMsAtom, formatSpeed);
+  return <Readout variant="note" length={10} text={text} maxFontSizeMultiplier={MAX_FONT_SCALE} />;
 }
 
 const styles = StyleSheet.create((theme) => ({

@@ -23,7 +23,7 @@ export function TimeSlider({ timeMs, onChange, children }: TimeSliderProps): Rea
       <Slider
         label="Move time"
         value={timeMs}
-        valueText={`${timeMs} milliseconds`}
+        spokenUnit="milliseconds"
         {...SLIDER_TIME_RANGE_MS}
         step={TIME_STEP_MS}
         onChange={onChange}

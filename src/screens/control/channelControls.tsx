@@ -1,11 +1,11 @@
-import { atom, useAtomValue } from 'jotai';
+import { useAtomValue } from 'jotai';
 import Link2 from 'lucide-react-native/icons/link-2';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import type { RigChannel } from '../../core/channels/rig';
-import { Icon, NumberInput, Row, Slider, Switch, Text } from '../../ui';
+import { Icon, NumberInput, Readout, Row, Slider, Switch, Text, useDerived } from '../../ui';
 import { useCore } from '../useCore';
-import { rowPacer, useChannelView } from './useChannelView';
+import { useRowAtoms } from './useRowAtoms';
 
 const SLIDER_STEP_US = 10;
 
@@ -15,10 +15,7 @@ interface Faulting {
 
 export function EnableSwitch({ channel }: { channel: number }): ReactElement {
   const { control } = useCore();
-  const enabledAtom = useMemo(
-    () => atom((get) => get(control.channelAtom(channel)).enabled),
-    [control, channel],
-  );
+  const { enabledAtom } = useRowAtoms(channel);
   return (
     <Switch
       hideLabel
@@ -32,12 +29,13 @@ export function EnableSwitch({ channel }: { channel: number }): ReactElement {
 export function PulseSlider(props: Faulting & { rigChannel: RigChannel }): ReactElement {
   const { setup, rangeUs } = props.rigChannel;
   const { control } = useCore();
-  const { pulseUs, positionKnown } = useChannelView(setup.channel);
+  const { pulseAtom, knownAtom } = useRowAtoms(setup.channel);
+  const positionKnown = useAtomValue(knownAtom);
   return (
     <Slider
       label={`Channel ${setup.channel} pulse`}
-      value={pulseUs}
-      valueText={`${pulseUs} microseconds${positionKnown ? '' : ', position unknown'}`}
+      value={pulseAtom}
+      spokenUnit={positionKnown ? 'microseconds' : 'microseconds, position unknown'}
       min={rangeUs.min}
       max={rangeUs.max}
       step={SLIDER_STEP_US}
@@ -47,7 +45,7 @@ export function PulseSlider(props: Faulting & { rigChannel: RigChannel }): React
         props.onFault(null);
         control.setPulse(setup.channel, next);
       }}
-      onHold={(held) => rowPacer.hold(held ? setup.channel : null)}
+      onHold={(held) => control.hold(held ? setup.channel : null)}
       style={styles.slider}
     />
   );
@@ -59,7 +57,7 @@ export function PulseInput(props: Faulting & { channel: number; invalid: boolean
   return (
     <NumberInput
       label={`Channel ${channel} value`}
-      value={useChannelView(channel).pulseUs}
+      value={useRowAtoms(channel).pulseAtom}
       invalid={invalid}
       onFault={onFault}
       clamps
@@ -74,16 +72,14 @@ export function MirrorReadout(props: {
   leader: number;
   roomy: boolean;
 }): ReactElement {
-  const { pulseUs } = useChannelView(props.channel);
+  const pulseText = useDerived(useRowAtoms(props.channel).pulseAtom, String);
   return (
     <Row fill style={styles.mirror(props.roomy)}>
       <Icon icon={Link2} color="muted" />
       <Text variant="note" style={styles.slider}>
         Mirrors channel {props.leader}
       </Text>
-      <Text mono color="muted">
-        {pulseUs}
-      </Text>
+      <Readout color="muted" length={4} text={pulseText} />
     </Row>
   );
 }

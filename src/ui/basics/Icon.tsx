@@ -21,4 +21,4 @@ export const Icon = memo(function Icon({ icon: Drawing, color = 'ink', size, fil
   );
 });
 
-const RIGID = { flexShrink: 0 };
+const RIGID = { flexShrink: 0, overflow: 'visible' } as const;

@@ -1,18 +1,23 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { Text as NativeText } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import type { Live } from './live';
 import { Text, type TextProps } from './Text';
+import { useLiveProps } from './useLiveProps';
 
-interface ReadoutProps extends TextProps {
+interface ReadoutProps extends Omit<TextProps, 'children'> {
+  text: Live<string>;
   /** The width of its box, in characters. */
   length: number;
 }
 
 /** A number that can change every frame. Its box is fixed, so a browser lays out nothing around it. */
-export function Readout({ length, children, ...rest }: ReadoutProps): ReactElement {
+export function Readout({ length, text, ...rest }: ReadoutProps): ReactElement {
+  const box = useRef<NativeText>(null);
+  const shown = useLiveProps(box, text, (now) => ({ children: now.padStart(length) }));
   return (
     <Text mono {...rest}>
-      <NativeText style={styles.box(length)}>{children}</NativeText>
+      <NativeText ref={box} {...shown} style={styles.box(length)} />
     </Text>
   );
 }
@@ -24,7 +29,6 @@ const styles = StyleSheet.create({
       contain: 'size layout',
       width: `${length}ch`,
       height: '1lh',
-      textAlign: 'right',
       whiteSpace: 'pre',
     },
   }),

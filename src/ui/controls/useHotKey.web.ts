@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { freezeDrag } from './useSideDrag';
+import { endDrag } from './slider/useDragState';
 
 /** Hears the key wherever the focus is, and ends the effect of a drag. */
 export function useHotKey(key: string, onPress: () => void): void {
@@ -7,7 +7,7 @@ export function useHotKey(key: string, onPress: () => void): void {
   useEffect(() => {
     const onKeyDown = (event: KeyboardEvent): void => {
       if (event.key !== key || event.repeat) return;
-      freezeDrag();
+      endDrag();
       press();
     };
     // Captured, because text inputs keep their key events to themselves.

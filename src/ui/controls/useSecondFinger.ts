@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import type { GestureResponderEvent, View } from 'react-native';
-import { freezeDrag } from './useSideDrag';
+import { endDrag } from './slider/useDragState';
 
 const listeners = new Set<(x: number, y: number) => void>();
 
@@ -23,7 +23,7 @@ export function useSecondFinger(onLand: () => void): RefObject<View | null> {
     const listener = (x: number, y: number): void =>
       target.current?.measure((_x, _y, width, height, left, top) => {
         if (x < left || x > left + width || y < top || y > top + height) return;
-        freezeDrag();
+        endDrag();
         land();
       });
     listeners.add(listener);

@@ -1,4 +1,5 @@
 import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { useDerived, useLiveEffect, useLiveReader, type Live } from '../basics/live';
 import { Input, type InputProps } from './Input';
 import { setPendingEdit } from './pendingEdit';
 import { readNumber } from './readNumber';
@@ -6,7 +7,7 @@ import { readNumber } from './readNumber';
 export type CommitCause = 'enter' | 'blur';
 
 export interface NumberEntry {
-  value: number | null;
+  value: Live<number | null>;
   /**
    * On Enter, and on blur after an edit. Return a refusal, such as a failed `Result`, to show its
    * reason and keep the typed text.
@@ -26,14 +27,17 @@ interface NumberInputProps extends NumberEntry, Pick<InputProps, 'invalid' | 'st
   clamps?: boolean;
 }
 
+const textOf = (value: number | null): string => (value === null ? '' : String(value));
+
 /** The bare box of a `NumberField`, for rows that show the error elsewhere. */
 export function NumberInput(props: NumberInputProps): ReactElement {
   const { label, value, onCommit, onClear, onFault } = props;
   const [draft, setDraft] = useState<string | null>(null);
   const edited = useRef(false);
-  const text = draft ?? (value === null ? '' : String(value));
+  const valueText = useDerived(value, textOf);
+  const readValueText = useLiveReader(valueText);
 
-  const findFault = (cause: CommitCause): string | null => {
+  const findFault = (text: string, cause: CommitCause): string | null => {
     if (onClear && text.trim() === '') {
       onClear();
       return null;
@@ -48,24 +52,28 @@ export function NumberInput(props: NumberInputProps): ReactElement {
     if (cause === 'blur' && !edited.current) return true;
     edited.current = false;
     onFault(null);
-    const fault = findFault(cause);
+    const text = draft ?? readValueText();
+    const fault = findFault(text, cause);
     const wasClamped = props.clamps && readNumber(text, false) !== null;
     if (fault === null || wasClamped) setDraft(null);
     if (fault !== null) onFault(fault);
     return fault === null;
   };
 
-  const latest = useRef({ commit, onFault, draft });
+  const latestCommit = useRef(commit);
   useLayoutEffect(() => {
-    latest.current = { commit, onFault, draft };
+    latestCommit.current = commit;
   });
 
   // Refused text gives way when the value is set by other means, such as a slider.
-  useLayoutEffect(() => {
-    if (edited.current || latest.current.draft === null) return;
+  const lastValueText = useRef('');
+  useLiveEffect(valueText, (text) => {
+    const hasChanged = text !== lastValueText.current;
+    lastValueText.current = text;
+    if (!hasChanged || edited.current || draft === null) return;
     setDraft(null);
-    latest.current.onFault(null);
-  }, [value]);
+    onFault(null);
+  });
 
   return (
     <Input
@@ -74,14 +82,14 @@ export function NumberInput(props: NumberInputProps): ReactElement {
       aria-label={label}
       keyboardType="number-pad"
       returnKeyType="done"
-      value={text}
+      value={draft ?? valueText}
       placeholder={props.placeholder}
       readOnly={props.disabled}
       invalid={props.invalid}
       onChangeText={(typed) => {
         edited.current = true;
         setDraft(typed);
-        setPendingEdit(() => latest.current.commit('blur'));
+        setPendingEdit(() => latestCommit.current('blur'));
       }}
       onSubmitEditing={() => commit('enter')}
       onBlur={() => commit('blur')}

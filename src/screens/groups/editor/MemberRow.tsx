@@ -35,7 +35,7 @@ export const MemberRow = memo(function MemberRow({ member, rig, actions }: Membe
         <Slider
           label={`Channel ${channel} pulse`}
           value={pulseUs}
-          valueText={`${pulseUs} microseconds`}
+          spokenUnit="microseconds"
           {...(found?.rangeUs ?? PULSE_RANGE_US)}
           step={10}
           origin={found?.setup.homeUs}

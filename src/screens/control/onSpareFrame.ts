@@ -1,1 +1,0 @@
-export const onSpareFrame = (task: () => void): void => void requestAnimationFrame(task);

@@ -1,0 +1,23 @@
+import { atom, type Atom } from 'jotai';
+import type { ChannelView } from '../../core/control/rowPublisher';
+import { useCore } from '../useCore';
+
+interface RowAtoms {
+  pulseAtom: Atom<number>;
+  knownAtom: Atom<boolean>;
+  enabledAtom: Atom<boolean>;
+}
+
+const atomsByView = new WeakMap<Atom<ChannelView>, RowAtoms>();
+
+/** An atom for each field, so that a change of pulse renders no switch. */
+export function useRowAtoms(channel: number): RowAtoms {
+  const viewAtom = useCore().control.channelAtom(channel);
+  const atoms = atomsByView.get(viewAtom) ?? {
+    pulseAtom: atom((get) => get(viewAtom).pulseUs),
+    knownAtom: atom((get) => get(viewAtom).positionKnown),
+    enabledAtom: atom((get) => get(viewAtom).enabled),
+  };
+  atomsByView.set(viewAtom, atoms);
+  return atoms;
+}

@@ -1,0 +1,135 @@
+import { atom, useStore } from 'jotai';
+import { useRef, useState, type KeyboardEvent, type ReactElement } from 'react';
+import { Platform, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useLiveReader, type Live } from '../../basics/live';
+import { useLiveProps } from '../../basics/useLiveProps';
+import { commitPendingEdit } from '../../fields/pendingEdit';
+import { focusRing } from '../../theme/focusRing';
+import { THUMB } from './sliderLook';
+import { catchOn, snap, stepBy, valueAfterKey } from './sliderScale';
+import { SliderTrack } from './SliderTrack';
+import { useSideDrag } from './useSideDrag';
+import { useWidth } from './useWidth';
+
+export interface SliderProps {
+  /** The accessible name. A slider draws no words of its own. */
+  label: string;
+  value: Live<number>;
+  min: number;
+  max: number;
+  step?: number;
+  /** What a screen reader says after the value, such as "microseconds". */
+  spokenUnit: string;
+  /** Where the fill starts and a tick is drawn. The left end if not given. */
+  origin?: number;
+  /** Draws the thumb hollow: the value is a guess. */
+  uncertain?: boolean;
+  disabled?: boolean;
+  onChange(value: number): void;
+  /** True when a drag starts, and false when it ends. */
+  onHold?(held: boolean): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+// Android's accessibility values are integers.
+const announced = (value: number): number => (Platform.OS === 'web' ? value : Math.round(value));
+
+/** Moves by as much as the finger does, from wherever it lands: no touch makes it jump. */
+export function Slider(props: SliderProps): ReactElement {
+  const { label, value, min, max, step = 1, origin, disabled, onChange } = props;
+  const scale = { min, max, step };
+  const view = useRef<View>(null);
+  const readValue = useLiveReader(value);
+  const [measuring, widthDp] = useWidth(view);
+  const drag = useRef({ from: 0, last: 0, travelDp: 0 });
+  const [held, setHeld] = useState(false);
+  // The thumb keeps up with the finger however seldom the owner publishes the value.
+  const [fingerAtom] = useState(() => atom(0));
+  const store = useStore();
+  const shown = held ? fingerAtom : value;
+
+  const dragHandlers = useSideDrag({
+    onStart: () => {
+      commitPendingEdit();
+      props.onHold?.(true);
+      const from = readValue();
+      drag.current = { from, last: from, travelDp: widthDp() - THUMB.sizeDp };
+      store.set(fingerAtom, from);
+      setHeld(true);
+    },
+    onMove: (distanceDp) => {
+      const { from, last, travelDp } = drag.current;
+      if (travelDp <= 0) return;
+      const perDp = (max - min) / travelDp;
+      const reached = catchOn(from + distanceDp * perDp, [min, max, origin ?? min], perDp);
+      const next = distanceDp === 0 ? from : snap(reached, scale);
+      if (next === last) return;
+      drag.current.last = next;
+      onChange(next);
+      store.set(fingerAtom, next);
+    },
+    onEnd: () => {
+      setHeld(false);
+      props.onHold?.(false);
+    },
+  });
+
+  const moveTo = (next: number): void => {
+    if (disabled || next === readValue()) return;
+    onChange(next);
+  };
+
+  const onKeyDown = (event: KeyboardEvent): void => {
+    const next = valueAfterKey(event.key, readValue(), scale);
+    if (next === null || event.altKey || event.ctrlKey || event.metaKey) return;
+    event.preventDefault();
+    moveTo(next);
+  };
+
+  const spoken = useLiveProps(view, shown, (now) => ({
+    'aria-valuenow': announced(now),
+    'aria-valuetext': `${now} ${props.spokenUnit}`,
+  }));
+
+  return (
+    <View
+      ref={view}
+      accessible
+      role="slider"
+      aria-label={label}
+      aria-valuemin={announced(min)}
+      aria-valuemax={announced(max)}
+      {...spoken}
+      aria-disabled={disabled}
+      accessibilityActions={ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) =>
+        moveTo(stepBy(readValue(), nativeEvent.actionName === 'increment' ? 1 : -1, scale))
+      }
+      tabIndex={disabled ? -1 : 0}
+      {...measuring}
+      {...(disabled ? null : { ...dragHandlers, onKeyDown })}
+      style={[styles.slider, disabled && styles.disabled, props.style]}
+    >
+      <SliderTrack {...{ scale, origin, held }} value={shown} hollow={Boolean(props.uncertain)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  slider: {
+    minHeight: theme.target,
+    minWidth: theme.target,
+    justifyContent: 'center',
+    borderRadius: theme.radius,
+    userSelect: 'none',
+    _web: {
+      cursor: 'ew-resize',
+      touchAction: 'pan-y',
+      '_focus-visible': focusRing(theme),
+    },
+  },
+  disabled: { opacity: 0.45, _web: { cursor: 'default' } },
+}));
