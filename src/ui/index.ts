@@ -3,7 +3,7 @@ import './theme/configure';
 
 export { asSentence } from './basics/asSentence';
 export { Icon, type Glyph } from './basics/Icon';
-export { useDerived } from './basics/live';
+export { useDerived, useLiveEffect } from './basics/live';
 export { Meter } from './basics/Meter';
 export { PlainText, PlainView } from './basics/PlainView';
 export { Readout } from './basics/Readout';

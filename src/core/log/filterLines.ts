@@ -58,7 +58,10 @@ export function createNarrowingFilter(): typeof filterLines {
       !last.filter.isHex &&
       !filter.isHex &&
       filter.query.toLowerCase().includes(last.filter.query.toLowerCase());
-    const found = filterLines(narrows && last ? last.found : lines, filter);
+    const among = narrows && last ? last.found : lines;
+    const kept = filterLines(among, filter);
+    // The same array, so that the same rows are not drawn again.
+    const found = kept.length === among.length ? among : kept;
     last = { lines, filter, found };
     return found;
   };

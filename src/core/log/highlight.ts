@@ -1,16 +1,20 @@
 import type { Span } from './ansi';
 
-export type MarkedSpan = Span & { isMatch?: boolean };
+export type MarkedSpan<Piece = Span> = Piece & { isMatch?: boolean };
 
 /** Cuts spans at the ends of each match, which may run across a change of colour. */
-export function highlight(spans: readonly Span[], query: string): readonly MarkedSpan[] {
+export function highlight<Piece extends { text: string }>(
+  spans: readonly Piece[],
+  query: string,
+): readonly MarkedSpan<Piece>[] {
+  if (query === '') return spans;
   const text = spans.map((span) => span.text).join('');
   const folded = text.toLowerCase();
   const wanted = query.toLowerCase();
   // A few letters, such as İ, grow in lower case, and the offsets would be wrong.
-  if (wanted === '' || folded.length !== text.length) return spans;
+  if (folded.length !== text.length) return spans;
 
-  const marked: MarkedSpan[] = [];
+  const marked: MarkedSpan<Piece>[] = [];
   let at = 0;
   let matchAt = folded.indexOf(wanted);
   for (const span of spans) {

@@ -10,7 +10,7 @@ export const PARITIES = ['none', 'odd', 'even', 'mark', 'space'] as const;
 export const STOP_BITS = [1, 2] as const;
 export const LINE_ENDINGS = ['none', 'cr', 'lf', 'crlf'] as const;
 const GROUP_RUN_MODES = ['both', 'pose', 'board'] as const;
-const LOG_LINES_RANGE = { min: 100, max: 20_000 };
+export const LOG_LINES_RANGE = { min: 100, max: 20_000 };
 const UDP_PORT_RANGE = { min: 1024, max: 65535 };
 
 export type LineEnding = (typeof LINE_ENDINGS)[number];

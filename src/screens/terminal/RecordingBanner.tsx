@@ -1,8 +1,8 @@
-import { useAtomValue } from 'jotai';
+import { atom, useAtomValue } from 'jotai';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { Banner, Button, Icon, Row, Text } from '../../ui';
+import { Banner, Button, Icon, Readout, Row, Text } from '../../ui';
 import { useCore } from '../useCore';
 import { RecordingsDialog } from './tools/RecordingsDialog';
 import { formatSize } from './words';
@@ -42,11 +42,18 @@ export function RecordingBanner(): ReactElement {
 }
 
 function Progress(): ReactElement {
-  const current = useAtomValue(useCore().terminal.recorder.currentAtom);
+  const { currentAtom } = useCore().terminal.recorder;
+  const sizeAtom = useMemo(
+    () => atom((get) => formatSize(get(currentAtom)?.sizeBytes ?? 0)),
+    [currentAtom],
+  );
   return (
-    <Text variant="note" color="ink" style={styles.words}>
-      {`Recording, ${formatSize(current?.sizeBytes ?? 0)}`}
-    </Text>
+    <Row fill wrap>
+      <Text variant="note" color="ink">
+        Recording
+      </Text>
+      <Readout variant="note" color="ink" length={'9999.9 MB'.length} text={sizeAtom} />
+    </Row>
   );
 }
 
@@ -56,5 +63,4 @@ const styles = StyleSheet.create((theme) => ({
     paddingRight: theme.space.xs,
     backgroundColor: theme.colors.traceWash,
   },
-  words: { flex: 1 },
 }));

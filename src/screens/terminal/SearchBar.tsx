@@ -4,7 +4,8 @@ import { View, type TextInput } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { indexSome } from '../../core/log/filterLines';
 import type { LogDirection } from '../../core/log/trafficLog';
-import { Row, Text, TextField, useIsShown } from '../../ui';
+import { LOG_LINES_RANGE } from '../../core/model/preferences';
+import { Readout, Row, TextField, useDerived, useIsShown } from '../../ui';
 import { countOf } from '../wording';
 import { Chip } from './Chip';
 import { useLineAtoms } from './useLineAtoms';
@@ -42,9 +43,7 @@ export function SearchBar(): ReactElement | null {
     <View style={styles.bar}>
       <Row style={styles.query}>
         <QueryField />
-        <Text mono variant="note" style={styles.count}>
-          <MatchCount />
-        </Text>
+        <MatchCount />
       </Row>
       <Directions />
     </View>
@@ -104,7 +103,12 @@ function Directions(): ReactElement {
   );
 }
 
-const MatchCount = (): string => countOf(useAtomValue(useLineAtoms().shownCountAtom), 'line');
+const countLines = (count: number): string => countOf(count, 'line');
+
+function MatchCount(): ReactElement {
+  const text = useDerived(useLineAtoms().shownCountAtom, countLines);
+  return <Readout variant="note" length={countLines(LOG_LINES_RANGE.max).length} text={text} />;
+}
 
 const styles = StyleSheet.create((theme) => ({
   bar: {
@@ -118,5 +122,4 @@ const styles = StyleSheet.create((theme) => ({
   },
   query: { flexGrow: 1, flexShrink: 1 },
   field: { flex: 1 },
-  count: { minWidth: 88, textAlign: 'right' },
 }));

@@ -1,5 +1,6 @@
 import { atom } from 'jotai';
 import type { LineFormat } from '../../core/log/formatLine';
+import { formatHex, parseHex } from '../../core/log/hex';
 import type { LogLine } from '../../core/log/logLine';
 import type { LogDirection } from '../../core/log/trafficLog';
 
@@ -20,6 +21,13 @@ export const isSearchingAtom = atom((get) => get(searchAtom) !== null);
 export const queryAtom = atom((get) => get(searchAtom)?.query ?? '');
 export const hasQueryAtom = atom((get) => get(queryAtom) !== '');
 export const directionsAtom = atom((get) => (get(searchAtom) ?? EMPTY_SEARCH).directions);
+export const isFilteredAtom = atom((get) => get(hasQueryAtom) || get(directionsAtom).length > 0);
+
+/** The query as the rows would show it. */
+export const markedTextAtom = atom((get) => {
+  const hex = get(formatAtom).isHex ? parseHex(get(queryAtom)) : null;
+  return hex?.ok ? formatHex(hex.value) : get(queryAtom);
+});
 
 export const isQueryFocusedAtom = atom(false);
 

@@ -1,16 +1,11 @@
-import {
-  memo,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  type KeyboardEvent,
-  type ReactElement,
-} from 'react';
-import { FlatList, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
-import { PUBLISH_INTERVAL_MS } from '../../../core/log/createLog';
+import { useStore } from 'jotai';
+import { memo, useLayoutEffect, useMemo, useRef, type KeyboardEvent } from 'react';
+import { FlatList, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 import type { LogLine } from '../../../core/log/logLine';
-import { PlainView } from '../../../ui';
-import { LogRow, type RowLook } from './LogRow';
+import { searchAtom } from '../viewAtoms';
+import { LogPage } from './LogPage';
+import type { RowLook } from './LogRow';
 import { paginate, type Size } from './paging';
 import { ROW_HEIGHT_DP } from './rowStyles';
 
@@ -21,20 +16,8 @@ interface LogListProps {
   look: RowLook;
   size: Size;
   isPaused: boolean;
-  /** A change in it sends the view back to its last line. */
-  searchKey: unknown;
   onLeaveEnd(): void;
   onReachEnd(): void;
-}
-
-/**
- * Keyed by line, a trickle redraws only what is new. In a flood or a search every row is new each
- * time, and keyed by place they are rewritten, which is cheaper than making them.
- */
-function isTrickle(rows: readonly LogLine[]): boolean {
-  const [first, last] = [rows[0], rows.at(-1)];
-  if (!first || !last) return false;
-  return last.id - first.id < rows.length && last.atMs - first.atMs > PUBLISH_INTERVAL_MS;
 }
 
 /**
@@ -42,7 +25,7 @@ function isTrickle(rows: readonly LogLine[]): boolean {
  * pages counted from the end, and only a paused view has more than one.
  */
 export const LogList = memo(function LogList(props: LogListProps) {
-  const { lines, look, size, isPaused, searchKey, onLeaveEnd, onReachEnd } = props;
+  const { lines, look, size, isPaused, onLeaveEnd, onReachEnd } = props;
   const list = useRef<FlatList<number>>(null);
   const offsetDp = useRef(0);
   const { count, rowsOf } = paginate(lines, size, look.isHex);
@@ -52,10 +35,16 @@ export const LogList = memo(function LogList(props: LogListProps) {
   const scrollTo = (offset: number): void =>
     list.current?.scrollToOffset({ offset, animated: false });
 
-  useLayoutEffect(() => {
-    if (offsetDp.current > 0) scrollTo(0);
-    offsetDp.current = 0;
-  }, [searchKey]);
+  // A new search starts from its last line.
+  const store = useStore();
+  useLayoutEffect(
+    () =>
+      store.sub(searchAtom, () => {
+        if (offsetDp.current > 0) scrollTo(0);
+        offsetDp.current = 0;
+      }),
+    [store],
+  );
 
   useLayoutEffect(() => {
     if (!isPaused) scrollTo(0);
@@ -80,41 +69,38 @@ export const LogList = memo(function LogList(props: LogListProps) {
     scrollTo(Math.max(0, offsetDp.current + stepDp));
   }
 
-  function renderPage({ item: page }: { item: number }): ReactElement {
-    const rows = rowsOf(page);
-    const keyOf = isTrickle(rows) ? (line: LogLine) => line.id : (_: LogLine, at: number) => at;
-    return (
-      <PlainView role="list">
-        {rows.map((line, index) => (
-          <LogRow key={keyOf(line, index)} line={line} bytes={line.bytes} look={look} />
-        ))}
-      </PlainView>
-    );
-  }
-
   return (
-    <FlatList
-      ref={list}
-      inverted
-      role="log"
-      aria-label="Traffic"
-      aria-live="off"
-      tabIndex={0}
-      {...{ onKeyDown }}
-      data={pages}
-      keyExtractor={String}
-      renderItem={renderPage}
-      initialNumToRender={1}
-      maxToRenderPerBatch={2}
-      windowSize={7}
-      // On by default on Android, where it is a known cause of crashes and blank rows.
-      removeClippedSubviews={false}
-      onScroll={onScroll}
-      scrollEventThrottle={16}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={SHORT_LOG_AT_TOP}
-    />
+    <View style={styles.frame}>
+      <FlatList
+        ref={list}
+        inverted
+        role="log"
+        aria-label="Traffic"
+        aria-live="off"
+        tabIndex={0}
+        {...{ onKeyDown }}
+        data={pages}
+        keyExtractor={String}
+        renderItem={({ item: page }) => <LogPage rows={rowsOf(page)} look={look} />}
+        initialNumToRender={1}
+        maxToRenderPerBatch={2}
+        windowSize={7}
+        // On by default on Android, where it is a known cause of crashes and blank rows.
+        removeClippedSubviews={false}
+        onScroll={onScroll}
+        scrollEventThrottle={16}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={SHORT_LOG_AT_TOP}
+        style={styles.list}
+      />
+    </View>
   );
 });
 
 const SHORT_LOG_AT_TOP = { flexGrow: 1, justifyContent: 'flex-end', paddingVertical: 4 } as const;
+
+// Contained, and no flex item, so that a browser lays out new rows without the rest of the page.
+const styles = StyleSheet.create({
+  frame: { flex: 1, _web: { display: 'block' } },
+  list: { _web: { contain: 'strict', height: '100%' } },
+});

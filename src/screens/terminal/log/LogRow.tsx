@@ -10,8 +10,6 @@ import { RowText, SpanText } from './rowText';
 /** The same for every row. */
 export interface RowLook extends LineFormat {
   styles: RowStyles;
-  /** The text to mark. */
-  query: string;
 }
 
 interface LogRowProps {
@@ -19,6 +17,8 @@ interface LogRowProps {
   /** The newest line grows in place, and this is what tells. */
   bytes: Uint8Array;
   look: RowLook;
+  /** The text to mark. */
+  query: string;
 }
 
 function spansOf(line: LogLine, isHex: boolean): Span[] {
@@ -26,18 +26,20 @@ function spansOf(line: LogLine, isHex: boolean): Span[] {
   return line.spans ?? [plainSpan(line.text)];
 }
 
-export const LogRow = memo(function LogRow({ line, look }: LogRowProps) {
-  const { styles, stamps, isHex, query } = look;
+export const LogRow = memo(function LogRow({ line, look, query }: LogRowProps) {
+  const { styles, stamps, isHex } = look;
   return (
     <RowText style={line.dir === 'error' ? styles.errorRow : styles.row}>
       <SpanText style={styles.aside}>{`${formatStamp(line, stamps)} `}</SpanText>
       <SpanText style={styles.tags[line.dir]}>{`${line.dir.padEnd(3)} `}</SpanText>
       {line.peer !== null && <SpanText style={styles.aside}>{`${line.peer} `}</SpanText>}
-      {highlight(spansOf(line, isHex), query).map((span, index) => (
-        <SpanText key={index} style={styles.ofSpan(span)}>
-          {span.text}
-        </SpanText>
-      ))}
+      <SpanText>
+        {highlight(spansOf(line, isHex), query).map((span, index) => (
+          <SpanText key={index} style={styles.ofSpan(span)}>
+            {span.text}
+          </SpanText>
+        ))}
+      </SpanText>
     </RowText>
   );
 });

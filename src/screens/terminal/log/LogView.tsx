@@ -5,12 +5,11 @@ import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { formatHex, parseHex } from '../../../core/log/hex';
 import type { LogLine } from '../../../core/log/logLine';
 import { Button, EmptyState, useTheme } from '../../../ui';
 import { useCore } from '../../useCore';
 import { useLineAtoms } from '../useLineAtoms';
-import { formatAtom, pausedLinesAtom, queryAtom, searchAtom, type Search } from '../viewAtoms';
+import { formatAtom, isFilteredAtom, pausedLinesAtom, searchAtom } from '../viewAtoms';
 import { LogList } from './LogList';
 import type { RowLook } from './LogRow';
 import type { Size } from './paging';
@@ -19,12 +18,8 @@ import { createRowStyles } from './rowStyles';
 function useRowLook(): RowLook {
   const theme = useTheme();
   const format = useAtomValue(formatAtom);
-  const query = useAtomValue(queryAtom);
   const rowStyles = useMemo(() => createRowStyles(theme), [theme]);
-  return useMemo(() => {
-    const hex = format.isHex ? parseHex(query) : null;
-    return { ...format, styles: rowStyles, query: hex?.ok ? formatHex(hex.value) : query };
-  }, [format, rowStyles, query]);
+  return useMemo(() => ({ ...format, styles: rowStyles }), [format, rowStyles]);
 }
 
 export function LogView(): ReactElement {
@@ -41,8 +36,10 @@ export function LogView(): ReactElement {
 }
 
 /** New traffic is drawn a slice at a time, between frames. What the user asks for is drawn at once. */
-function useDrawnLines(search: Search | null, isPaused: boolean): readonly LogLine[] {
+function useDrawnLines(isPaused: boolean): readonly LogLine[] {
   const lines = useAtomValue(useLineAtoms().shownAtom);
+  // Not followed, so that a key that finds the same lines renders nothing.
+  const search = useStore().get(searchAtom);
   const latest = useMemo(() => ({ lines, search, isPaused }), [lines, search, isPaused]);
   const deferred = useDeferredValue(latest);
   return deferred.search === search && deferred.isPaused === isPaused ? deferred.lines : lines;
@@ -51,10 +48,9 @@ function useDrawnLines(search: Search | null, isPaused: boolean): readonly LogLi
 function Lines({ size }: { size: Size }): ReactElement {
   const { log } = useCore();
   const store = useStore();
-  const search = useAtomValue(searchAtom);
   const look = useRowLook();
   const [pausedLines, setPausedLines] = useAtom(pausedLinesAtom);
-  const lines = useDrawnLines(search, pausedLines !== null);
+  const lines = useDrawnLines(pausedLines !== null);
   const resume = useCallback(() => setPausedLines(null), [setPausedLines]);
   const pause = useCallback(
     () => setPausedLines((held) => held ?? store.get(log.linesAtom)),
@@ -64,12 +60,11 @@ function Lines({ size }: { size: Size }): ReactElement {
   return (
     <>
       {lines.length === 0 ? (
-        <Nothing isSearch={Boolean(search?.query || search?.directions.length)} />
+        <Nothing />
       ) : (
         <LogList
           {...{ lines, look, size }}
           isPaused={pausedLines !== null}
-          searchKey={search}
           onLeaveEnd={pause}
           onReachEnd={resume}
         />
@@ -79,7 +74,8 @@ function Lines({ size }: { size: Size }): ReactElement {
   );
 }
 
-function Nothing({ isSearch }: { isSearch: boolean }): ReactElement {
+function Nothing(): ReactElement {
+  const isSearch = useAtomValue(isFilteredAtom);
   return (
     <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={FILL}>
       {isSearch ? (
@@ -115,7 +111,6 @@ function JumpToEnd({ onPress }: { onPress(): void }): ReactElement {
 const FILL = { flexGrow: 1 };
 
 const styles = StyleSheet.create((theme) => ({
-  // Contained, so that a browser lays out and paints new rows without the rest of the page.
-  log: { flex: 1, backgroundColor: theme.colors.surface, _web: { contain: 'strict' } },
+  log: { flex: 1, backgroundColor: theme.colors.surface },
   jump: { position: 'absolute', right: theme.space.md, bottom: theme.space.sm },
 }));

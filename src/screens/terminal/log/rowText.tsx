@@ -3,7 +3,7 @@ import type { TextStyle } from 'react-native';
 import { PlainText } from '../../../ui';
 
 export interface RowTextProps {
-  style: TextStyle | undefined;
+  style?: TextStyle;
   children: ReactNode;
 }
 

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { PUBLISH_INTERVAL_MS } from '../../../core/log/createLog';
+import type { LogLine } from '../../../core/log/logLine';
+import { PlainView } from '../../../ui';
+import { LogRow, type RowLook } from './LogRow';
+import { useMarks } from './useMarks';
+
+/**
+ * Keyed by line, a trickle redraws only what is new. In a flood or a search every row is new each
+ * time, and keyed by place they are rewritten, which is cheaper than making them.
+ */
+function isTrickle(rows: readonly LogLine[]): boolean {
+  const [first, last] = [rows[0], rows.at(-1)];
+  if (!first || !last) return false;
+  return last.id - first.id < rows.length && last.atMs - first.atMs > PUBLISH_INTERVAL_MS;
+}
+
+export function LogPage({ rows, look }: { rows: readonly LogLine[]; look: RowLook }): ReactElement {
+  const { ref, query } = useMarks();
+  const keyOf = isTrickle(rows) ? (line: LogLine) => line.id : (_: LogLine, at: number) => at;
+  return (
+    <PlainView ref={ref} role="list">
+      {rows.map((line, index) => (
+        <LogRow key={keyOf(line, index)} {...{ line, look, query }} bytes={line.bytes} />
+      ))}
+    </PlainView>
+  );
+}
