@@ -2,19 +2,16 @@ import { useStore } from 'jotai';
 import { memo, useLayoutEffect, useMemo, useRef, type KeyboardEvent } from 'react';
 import { FlatList, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { LogLine } from '../../../core/log/logLine';
 import { searchAtom } from '../viewAtoms';
 import { LogPage } from './LogPage';
-import type { RowLook } from './LogRow';
-import { paginate, type Size } from './paging';
 import { ROW_HEIGHT_DP } from './rowStyles';
 
 const AT_END_DP = 8;
+const PAST_EITHER_END_DP = 1e8;
 
 interface LogListProps {
-  lines: readonly LogLine[];
-  look: RowLook;
-  size: Size;
+  pageCount: number;
+  heightDp: number;
   isPaused: boolean;
   onLeaveEnd(): void;
   onReachEnd(): void;
@@ -25,11 +22,9 @@ interface LogListProps {
  * pages counted from the end, and only a paused view has more than one.
  */
 export const LogList = memo(function LogList(props: LogListProps) {
-  const { lines, look, size, isPaused, onLeaveEnd, onReachEnd } = props;
+  const { pageCount, heightDp, isPaused, onLeaveEnd, onReachEnd } = props;
   const list = useRef<FlatList<number>>(null);
   const offsetDp = useRef(0);
-  const { count, rowsOf } = paginate(lines, size, look.isHex);
-  const pageCount = isPaused ? count : 1;
   const pages = useMemo(() => Array.from({ length: pageCount }, (_, page) => page), [pageCount]);
 
   const scrollTo = (offset: number): void =>
@@ -60,10 +55,11 @@ export const LogList = memo(function LogList(props: LogListProps) {
   // A browser would scroll an upside-down list the wrong way.
   function onKeyDown(event: KeyboardEvent): void {
     const row = ROW_HEIGHT_DP;
-    const page = size.height - row;
-    const all = lines.length * size.height;
+    const page = heightDp - row;
     const stepsDp = { ArrowUp: row, ArrowDown: -row, PageUp: page, PageDown: -page };
-    const stepDp = ({ ...stepsDp, Home: all, End: -all } as Record<string, number>)[event.key];
+    const stepDp = (
+      { ...stepsDp, Home: PAST_EITHER_END_DP, End: -PAST_EITHER_END_DP } as Record<string, number>
+    )[event.key];
     if (stepDp === undefined) return;
     event.preventDefault();
     scrollTo(Math.max(0, offsetDp.current + stepDp));
@@ -81,7 +77,7 @@ export const LogList = memo(function LogList(props: LogListProps) {
         {...{ onKeyDown }}
         data={pages}
         keyExtractor={String}
-        renderItem={({ item: page }) => <LogPage rows={rowsOf(page)} look={look} />}
+        renderItem={({ item: page }) => <LogPage page={page} />}
         initialNumToRender={1}
         maxToRenderPerBatch={2}
         windowSize={7}

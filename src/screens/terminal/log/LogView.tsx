@@ -11,8 +11,9 @@ import { useCore } from '../../useCore';
 import { useLineAtoms } from '../useLineAtoms';
 import { formatAtom, isFilteredAtom, pausedLinesAtom, searchAtom } from '../viewAtoms';
 import { LogList } from './LogList';
+import { PagesContext } from './LogPage';
 import type { RowLook } from './LogRow';
-import type { Size } from './paging';
+import { paginate, type Size } from './paging';
 import { createRowStyles } from './rowStyles';
 
 function useRowLook(): RowLook {
@@ -51,6 +52,10 @@ function Lines({ size }: { size: Size }): ReactElement {
   const look = useRowLook();
   const [pausedLines, setPausedLines] = useAtom(pausedLinesAtom);
   const lines = useDrawnLines(pausedLines !== null);
+  const pages = useMemo(
+    () => ({ ...paginate(lines, size, look.isHex), look }),
+    [lines, size, look],
+  );
   const resume = useCallback(() => setPausedLines(null), [setPausedLines]);
   const pause = useCallback(
     () => setPausedLines((held) => held ?? store.get(log.linesAtom)),
@@ -62,12 +67,15 @@ function Lines({ size }: { size: Size }): ReactElement {
       {lines.length === 0 ? (
         <Nothing />
       ) : (
-        <LogList
-          {...{ lines, look, size }}
-          isPaused={pausedLines !== null}
-          onLeaveEnd={pause}
-          onReachEnd={resume}
-        />
+        <PagesContext value={pages}>
+          <LogList
+            pageCount={pausedLines ? pages.count : 1}
+            heightDp={size.height}
+            isPaused={pausedLines !== null}
+            onLeaveEnd={pause}
+            onReachEnd={resume}
+          />
+        </PagesContext>
       )}
       {pausedLines && <JumpToEnd onPress={resume} />}
     </>

@@ -31,12 +31,22 @@ function findMatches(row: Element, query: string): StaticRange[] {
 export function useMarks(): Marks {
   const page = useRef<View & HTMLElement>(null);
   const [ranges] = useState<StaticRange[]>([]);
-  useLiveEffect(markedTextAtom, (query) => {
+  const dueQuery = useRef<string | null>(null);
+
+  function mark(): void {
+    const query = dueQuery.current;
+    dueQuery.current = null;
     unmark(ranges);
-    if (query === '') return;
-    for (const row of page.current!.children) ranges.push(...findMatches(row, query));
+    if (!query || !page.current) return;
+    for (const row of page.current.children) ranges.push(...findMatches(row, query));
     CSS.highlights.set('match', (matches ??= new Highlight()));
     for (const range of ranges) matches.add(range);
+  }
+
+  // A key changes the query and then the rows, and marking waits for both.
+  useLiveEffect(markedTextAtom, (query) => {
+    if (dueQuery.current === null) queueMicrotask(mark);
+    dueQuery.current = query;
   });
   useEffect(() => () => unmark(ranges), [ranges]);
   return { ref: page, query: '' };
