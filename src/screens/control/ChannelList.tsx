@@ -17,7 +17,8 @@ export const ChannelList = memo(function ChannelList({ roomy }: { roomy: boolean
   const shown = channels.filter(({ setup }) => !setup.hidden);
   const hidden = channels.filter(({ setup }) => setup.hidden);
   // A larger board shows a screenful first, and its other rows follow.
-  const rowCount = useTurn() || shown.length <= ROWS_AT_ONCE ? shown.length : SCREENFUL;
+  const rowCount =
+    useTurn('belowTheFold') || shown.length <= ROWS_AT_ONCE ? shown.length : SCREENFUL;
   return (
     <Skippable label="Skip the channels">
       {shown.slice(0, rowCount).map((channel) => (

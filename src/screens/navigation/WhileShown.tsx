@@ -17,7 +17,7 @@ export function WhileShown({ children }: { children: ReactNode }): ReactElement 
 
   const [wasShown, setWasShown] = useState(focused);
   if (focused && !wasShown) setWasShown(true);
-  const isMounted = useTurn() || wasShown;
+  const isMounted = useTurn('tab') || wasShown;
 
   return (
     <View ref={useEarlyLayout(isMounted)} style={[styles.tab, !focused && styles.hidden]}>
