@@ -21,7 +21,7 @@ export const PosePins = memo(function PosePins({ members }: { members: readonly 
         return (
           <View key={channel} role="listitem" accessible style={styles.pin}>
             {anyNamed && (
-              <Text variant="note" numberOfLines={1}>
+              <Text variant="note" numberOfLines={1} style={styles.name}>
                 {nameOf(channel)}
               </Text>
             )}
@@ -51,5 +51,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
     rowGap: theme.space.sm,
   },
   pin: { width: 68 * runtime.fontScale, justifyContent: 'flex-end', gap: 2 },
+  // Unlike `hidden`, it makes a browser no scrolling box for each.
+  name: { _web: { overflow: 'clip' } },
   pulse: { fontWeight: '700' },
 }));

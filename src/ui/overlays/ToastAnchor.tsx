@@ -1,7 +1,7 @@
 import { atom, useAtomValue } from 'jotai';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
-import { useId, useLayoutEffect, type ReactElement } from 'react';
+import { useId, useLayoutEffect, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '../basics/Icon';
@@ -20,8 +20,11 @@ const PLACE = { position: 'absolute', left: 8, right: 8, alignItems: 'center' } 
 export function ToastAnchor({ edge = 'bottom' }: { edge?: 'top' | 'bottom' }): ReactElement {
   const id = useId();
   const isShown = useIsShown();
-  const isNewest = useAtomValue(anchorsAtom, { store: overlayStore }).at(-1) === id;
-  const toast = useAtomValue(toastAtom, { store: overlayStore });
+  const ownToastAtom = useMemo(
+    () => atom((get) => (get(anchorsAtom).at(-1) === id ? get(toastAtom) : null)),
+    [id],
+  );
+  const toast = useAtomValue(ownToastAtom, { store: overlayStore });
 
   useLayoutEffect(() => {
     if (!isShown) return;
@@ -31,7 +34,7 @@ export function ToastAnchor({ edge = 'bottom' }: { edge?: 'top' | 'bottom' }): R
 
   return (
     <PlainView aria-live="polite" pointerEvents="box-none" style={{ ...PLACE, [edge]: 8 }}>
-      {isNewest && toast && <ToastBar {...toast} />}
+      {toast && <ToastBar {...toast} />}
     </PlainView>
   );
 }
