@@ -13,6 +13,7 @@ export { Button, IconButton } from './controls/Button';
 export { Checkbox } from './controls/Checkbox';
 export { Choice, type ChoiceOption } from './controls/Choice';
 export { Slider } from './controls/slider/Slider';
+export { endDrag } from './controls/slider/useDragState';
 export { Switch } from './controls/Switch';
 export { Touchable } from './controls/Touchable';
 export { useHotKey } from './controls/useHotKey';

@@ -1,4 +1,4 @@
-import { waitFor } from '../support/browser/launchApp';
+import { DESKTOP, waitFor } from '../support/browser/launchApp';
 import { launchControl } from '../support/browser/launchControl';
 
 const NAME = 'Channel 4 pulse';
@@ -134,16 +134,85 @@ test('the list scrolls again after a drag', async () => {
   );
 });
 
-test('a drag that starts on a half-typed value goes on from that value', async () => {
-  const app = await launchControl({ preferences: { control: { live: true } } });
-  const { x, y } = await app.pointOf(NAME);
-  await app.field('Channel 4 value').fill('600');
+test.each(['Control', 'the group editor'])(
+  'on %s, a drag goes on from a half-typed value',
+  async (screen) => {
+    const members = [{ channel: 4, pulseUs: 1500 }];
+    const group = { id: 'a', slot: 1, name: 'Up', members, timeMs: 500, repeat: 1, updatedAt: 0 };
+    const app = await launchControl({ groups: { 1: group } });
+    if (screen !== 'Control') {
+      await app.openTab('Groups');
+      await app.button('Edit group 1').click();
+    }
+    const { x, y } = await app.pointOf(NAME);
+    await app.field('Channel 4 value').fill('600');
 
+    await app.page.mouse.move(x, y);
+    await app.page.mouse.down();
+    await app.page.mouse.move(x + 5, y);
+    await app.page.mouse.up();
+
+    expect(await app.field('Channel 4 value').inputValue()).toMatch(/^6[1-9]0$/);
+  },
+);
+
+/** With the mouse still down, and the first move written. */
+async function holdSlider() {
+  const app = await launchControl({
+    preferences: { control: { live: true }, remote: { enabled: true } },
+  });
+  const { x, y } = await app.pointOf(NAME);
   await app.page.mouse.move(x, y);
   await app.page.mouse.down();
-  await app.page.mouse.move(x + 5, y);
-  await app.page.mouse.up();
-
+  await app.page.mouse.move(x - 20, y);
   await app.board.waitForText('\r\n');
-  expect(app.board.text()).toMatch(/^#4P6\d0T500\r\n$/);
+  return { app, x, y };
+}
+
+async function expectNothingBeforeStop(app) {
+  await app.page.keyboard.press('F2');
+  await app.board.waitForText('#STOP\r\n');
+  expect(app.board.lines()).toEqual(['#STOP']);
+}
+
+test.each([
+  ['another tab', (app) => app.page.getByRole('tab', { name: 'Terminal' }).press('Enter')],
+  ['Settings', (app) => app.bar.getByRole('button', { name: /^Settings/ }).press('Enter')],
+  [
+    'letting go while the right button is down',
+    async ({ page }) => {
+      await page.mouse.down({ button: 'right' });
+      await page.mouse.up();
+    },
+  ],
+])('a drag is ended by %s', async (_, interrupt) => {
+  const { app, x, y } = await holdSlider();
+  await interrupt(app);
+  // Past the throttle, which would let Stop hide a move.
+  await app.page.waitForTimeout(100);
+  app.board.clear();
+
+  await app.page.mouse.move(x + 30, y, { steps: 3 });
+
+  await expectNothingBeforeStop(app);
+});
+
+test('a finger that was resting on a slider when the layout changed moves nothing', async () => {
+  const { app, touch } = await launchWithTouch();
+  const { x, y } = await app.pointOf(NAME);
+  await touch('touchStart', { x, y });
+  await app.page.setViewportSize(DESKTOP);
+  await app.button('Channel 4 up 1 µs').waitFor();
+
+  for (const dx of [20, 30, 40]) await touch('touchMove', { x: x + dx, y });
+  await touch('touchEnd');
+
+  await expectNothingBeforeStop(app);
+});
+
+test('a held thumb follows a move from elsewhere', async () => {
+  const { app } = await holdSlider();
+  const peer = await app.reachByUdp();
+  await peer.send('#4P2200T100');
+  await waitFor(async () => expect(await app.valueOf(NAME)).toBe(2200));
 });

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { useTheme } from '../../ui';
+import { endDrag, useTheme } from '../../ui';
 
 const KEEP_PAGE_TITLE = { enabled: false };
 
@@ -14,8 +14,9 @@ export function Container({ children }: { children: ReactNode }): ReactElement {
     }),
     [isDark, colors.ground],
   );
+  // A slider that has gone out of sight must move nothing.
   return (
-    <NavigationContainer theme={theme} documentTitle={KEEP_PAGE_TITLE}>
+    <NavigationContainer theme={theme} documentTitle={KEEP_PAGE_TITLE} onStateChange={endDrag}>
       {children}
     </NavigationContainer>
   );

@@ -35,3 +35,17 @@ test.each([true, false])('a subscription that ends stays ended (paused: %s)', (p
   store.set(first, 1);
   expect(heard).toEqual([]);
 });
+
+test('a value that was read while paused, and has since gone back, is heard', () => {
+  const store = createStore();
+  const view = createPausableStore(store);
+  const [pulseAtom, listener] = [atom(1000), jest.fn()];
+  view.sub(pulseAtom, listener);
+  store.set(pulseAtom, 2000);
+  view.get(pulseAtom);
+  store.set(pulseAtom, 1000);
+
+  view.setPaused(false);
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});

@@ -1,6 +1,6 @@
 import type { Atom } from 'jotai';
-import type { Cancel } from '../../ports/cancel';
 import type { Store } from '../../core/support/store';
+import type { Cancel } from '../../ports/cancel';
 
 export interface PausableStore extends Store {
   /** While paused it has no subscription. On resuming, each listener that missed a change is called. */
@@ -12,33 +12,47 @@ interface Subscription {
   listener(): void;
   /** Null while paused. */
   cancel: Cancel | null;
-  valueAtPause?: unknown;
 }
+
+/** Readers hold different values, so the listeners are called whatever the atom comes back to. */
+const MIXED = Symbol();
 
 /** A view of `store` for a screen that stays mounted while out of sight. It starts paused. */
 export function createPausableStore(store: Store): PausableStore {
   const subscriptions = new Set<Subscription>();
-  let isPaused = true;
+  /** What each atom's readers hold. Null unless paused. */
+  let seen: WeakMap<Atom<unknown>, unknown> | null = new WeakMap();
 
-  function pause(subscription: Subscription): void {
-    subscription.valueAtPause = store.get(subscription.atom);
-    subscription.cancel?.();
-    subscription.cancel = null;
+  function get<Value>(atom: Atom<Value>): Value {
+    const value = store.get(atom);
+    seen?.set(atom, !seen.has(atom) || Object.is(seen.get(atom), value) ? value : MIXED);
+    return value;
   }
 
-  function resume(subscription: Subscription): void {
-    const { atom, listener, valueAtPause } = subscription;
-    subscription.cancel = store.sub(atom, listener);
-    subscription.valueAtPause = undefined;
-    if (!Object.is(store.get(atom), valueAtPause)) listener();
+  function pause(): void {
+    seen = new WeakMap();
+    for (const { atom } of subscriptions) get(atom);
+    for (const subscription of subscriptions) {
+      subscription.cancel?.();
+      subscription.cancel = null;
+    }
+  }
+
+  function resume(held: WeakMap<Atom<unknown>, unknown>): void {
+    seen = null;
+    for (const subscription of subscriptions) {
+      const { atom, listener } = subscription;
+      subscription.cancel ??= store.sub(atom, listener);
+      if (!Object.is(store.get(atom), held.get(atom))) listener();
+    }
   }
 
   return {
-    get: store.get,
+    get,
     set: store.set,
     sub(atom, listener) {
-      const subscription = { atom, listener, cancel: isPaused ? null : store.sub(atom, listener) };
-      if (isPaused) pause(subscription);
+      if (seen) get(atom);
+      const subscription = { atom, listener, cancel: seen ? null : store.sub(atom, listener) };
       subscriptions.add(subscription);
       return () => {
         subscriptions.delete(subscription);
@@ -46,9 +60,8 @@ export function createPausableStore(store: Store): PausableStore {
       };
     },
     setPaused(paused) {
-      if (paused === isPaused) return;
-      isPaused = paused;
-      subscriptions.forEach(paused ? pause : resume);
+      if (paused && !seen) pause();
+      else if (!paused && seen) resume(seen);
     },
   };
 }

@@ -48,7 +48,7 @@ function Progress(): ReactElement {
     [currentAtom],
   );
   return (
-    <Row fill wrap>
+    <Row fill wrap style={styles.progress}>
       <Text variant="note" color="ink">
         Recording
       </Text>
@@ -58,6 +58,7 @@ function Progress(): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
+  progress: { justifyContent: 'space-between' },
   strip: {
     paddingLeft: theme.space.lg,
     paddingRight: theme.space.xs,

@@ -14,7 +14,7 @@ export function noticeSecondFinger({ nativeEvent }: GestureResponderEvent): void
 
 /**
  * Android sends every finger to the view that the first one landed on, so a button is dead while a
- * slider is held or a palm rests on the glass. This hears such a finger, and ends the drag's effect.
+ * slider is held or a palm rests on the glass. This hears such a finger, and ends the drag.
  */
 export function useSecondFinger(onLand: () => void): RefObject<View | null> {
   const target = useRef<View>(null);
@@ -23,8 +23,8 @@ export function useSecondFinger(onLand: () => void): RefObject<View | null> {
     const listener = (x: number, y: number): void =>
       target.current?.measure((_x, _y, width, height, left, top) => {
         if (x < left || x > left + width || y < top || y > top + height) return;
-        endDrag();
         land();
+        endDrag();
       });
     listeners.add(listener);
     return () => void listeners.delete(listener);

@@ -1,16 +1,12 @@
-import { atom, useStore } from 'jotai';
-import { useRef, useState, type KeyboardEvent, type ReactElement } from 'react';
+import { useRef, type KeyboardEvent, type ReactElement } from 'react';
 import { Platform, View, type StyleProp, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useLiveReader, type Live } from '../../basics/live';
 import { useLiveProps } from '../../basics/useLiveProps';
-import { commitPendingEdit } from '../../fields/pendingEdit';
 import { focusRing } from '../../theme/focusRing';
-import { THUMB } from './sliderLook';
-import { catchOn, snap, stepBy, valueAfterKey } from './sliderScale';
+import { stepBy, valueAfterKey } from './sliderScale';
 import { SliderTrack } from './SliderTrack';
-import { useSideDrag } from './useSideDrag';
-import { useWidth } from './useWidth';
+import { useThumbDrag } from './useThumbDrag';
 
 export interface SliderProps {
   /** The accessible name. A slider draws no words of its own. */
@@ -43,39 +39,7 @@ export function Slider(props: SliderProps): ReactElement {
   const scale = { min, max, step };
   const view = useRef<View>(null);
   const readValue = useLiveReader(value);
-  const [measuring, widthDp] = useWidth(view);
-  const drag = useRef({ from: 0, last: 0, travelDp: 0 });
-  const [held, setHeld] = useState(false);
-  // The thumb keeps up with the finger however seldom the owner publishes the value.
-  const [fingerAtom] = useState(() => atom(0));
-  const store = useStore();
-  const shown = held ? fingerAtom : value;
-
-  const dragHandlers = useSideDrag({
-    onStart: () => {
-      commitPendingEdit();
-      props.onHold?.(true);
-      const from = readValue();
-      drag.current = { from, last: from, travelDp: widthDp() - THUMB.sizeDp };
-      store.set(fingerAtom, from);
-      setHeld(true);
-    },
-    onMove: (distanceDp) => {
-      const { from, last, travelDp } = drag.current;
-      if (travelDp <= 0) return;
-      const perDp = (max - min) / travelDp;
-      const reached = catchOn(from + distanceDp * perDp, [min, max, origin ?? min], perDp);
-      const next = distanceDp === 0 ? from : snap(reached, scale);
-      if (next === last) return;
-      drag.current.last = next;
-      onChange(next);
-      store.set(fingerAtom, next);
-    },
-    onEnd: () => {
-      setHeld(false);
-      props.onHold?.(false);
-    },
-  });
+  const { held, shown, dragProps, measuring } = useThumbDrag(view, { ...props, scale });
 
   const moveTo = (next: number): void => {
     if (disabled || next === readValue()) return;
@@ -110,7 +74,7 @@ export function Slider(props: SliderProps): ReactElement {
       }
       tabIndex={disabled ? -1 : 0}
       {...measuring}
-      {...(disabled ? null : { ...dragHandlers, onKeyDown })}
+      {...(disabled ? null : { ...dragProps, onKeyDown })}
       style={[styles.slider, disabled && styles.disabled, props.style]}
     >
       <SliderTrack {...{ scale, origin, held }} value={shown} hollow={Boolean(props.uncertain)} />

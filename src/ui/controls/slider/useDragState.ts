@@ -27,7 +27,7 @@ export interface DragState {
 
 let endLatest = (): void => {};
 
-/** The finger that is dragging moves nothing more. */
+/** The finger that is on a slider moves nothing more. */
 export const endDrag = (): void => endLatest();
 
 function createDragState(listener: RefObject<SideDragListener>): DragState {
@@ -35,13 +35,22 @@ function createDragState(listener: RefObject<SideDragListener>): DragState {
   let originX: number | null = null;
 
   function end(): void {
+    landing = null;
     if (originX === null) return;
     originX = null;
     listener.current.onEnd();
   }
 
+  function takeOver(): void {
+    endDrag();
+    endLatest = end;
+  }
+
   return {
-    land: ({ pageX, pageY }) => void (landing = { pageX, pageY }),
+    land({ pageX, pageY }) {
+      takeOver();
+      landing = { pageX, pageY };
+    },
     isSideways({ pageX, pageY }) {
       if (!landing) return false;
       const across = Math.abs(pageX - landing.pageX);
@@ -52,9 +61,7 @@ function createDragState(listener: RefObject<SideDragListener>): DragState {
       return false;
     },
     start({ pageX }) {
-      endDrag();
-      endLatest = end;
-      landing = null;
+      takeOver();
       originX = pageX;
       listener.current.onStart();
     },

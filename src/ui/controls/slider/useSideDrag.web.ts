@@ -1,6 +1,8 @@
 import type { DOMAttributes } from 'react';
 import { useDragState, type DragState, type SideDragListener } from './useDragState';
 
+const MAIN_BUTTON = 1;
+
 const keepFromReact = (event: Event): void => event.stopPropagation();
 
 /** Moves are taken at the window: passing them through React costs more than drawing the thumb. */
@@ -32,8 +34,8 @@ function follow(drag: DragState, view: HTMLElement, landing: PointerEvent): void
 
   on('pointermove', (event) => {
     keepFromReact(event);
-    // A button that was let go over a menu or another window may never be reported.
-    if (event.buttons === 0) lift();
+    // No `pointerup` comes while another button is down, or over a menu.
+    if (!(event.buttons & MAIN_BUTTON)) lift();
     else if (drag.isSideways(event)) drag.start(event);
     else drag.move(event);
   });
