@@ -141,6 +141,30 @@ describe('the release bundle, run', () => {
     expect(usb.written).toBe('#1P2000T500\r\n#STOP\r\n');
   });
 
+  // A browser draws these two in its own way, so its tests do not see them.
+  it('draws the thumb under the finger, and marks what a search finds', async () => {
+    const { fabric, usb, until, shows, press } = await start();
+    const slider = 'Channel 1 pulse';
+    fabric.touch(slider, 'Start', [100, 300]);
+    for (const x of [110, 194]) fabric.touch(slider, 'Move', [x, 300]);
+    await until(() => {
+      const [track] = fabric.find(slider).children;
+      expect(track.children.at(-1).props.transform).toEqual([{ translateX: '-25%' }]);
+      expect(fabric.find('Channel 1 value').props.text).toBe('2000');
+    });
+    fabric.touch(slider, 'End', [194, 300]);
+
+    usb.say('WiFi up\r\n');
+    await press('Terminal');
+    await shows('WiFi up');
+    await press('Search');
+    await until(() => fabric.type('Search the log', 'wifi'));
+    await until(() => {
+      const marked = fabric.mounted().filter(({ children }) => children[0]?.props.text === 'WiFi');
+      expect(marked.map(({ props }) => props.backgroundColor >>> 0)).toEqual([0xffe3b341]);
+    });
+  });
+
   it('never takes back a keystroke in a dialog, which would move the cursor', async () => {
     const { fabric, until, press } = await start();
     await press('Groups');
