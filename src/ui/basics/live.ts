@@ -1,5 +1,5 @@
 import { atom, useAtomValue, useStore, type Atom } from 'jotai';
-import { useLayoutEffect, useMemo, useRef } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 
 export type Plain = string | number | null | undefined;
 
@@ -35,11 +35,20 @@ export function useLiveEffect<Value extends Plain>(
     run.current = () => effect(read());
     run.current();
   });
+  const [fault, setFault] = useState<{ error: unknown } | null>(null);
   const followed = isAtom(live) ? live : null;
-  useLayoutEffect(
-    () => (followed ? store.sub(followed, () => run.current()) : undefined),
-    [store, followed],
-  );
+  useLayoutEffect(() => {
+    if (!followed) return;
+    return store.sub(followed, () => {
+      try {
+        run.current();
+      } catch (error) {
+        // It belongs to the screen's error boundary, and must not reach whoever set the atom.
+        setFault({ error });
+      }
+    });
+  }, [store, followed]);
+  if (fault) throw fault.error;
 }
 
 /** `derive` must keep its identity between renders. */
