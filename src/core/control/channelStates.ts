@@ -35,7 +35,6 @@ export function createChannelStates(context: Context): ChannelStates {
   const viewOf = (channel: number): ChannelView => views[channel] as ChannelView;
   let savedStates = stored.control.get().channels;
   let saving = false;
-  let isHeld = false;
 
   function saveNow(): void {
     const states = views
@@ -86,12 +85,11 @@ export function createChannelStates(context: Context): ChannelStates {
     },
     setPulse(channel, pulseUs) {
       viewOf(channel).pulseUs = pulseUs;
-      (isHeld ? saveFollowed : saveTyped).request();
+      (rows.isHeld() ? saveFollowed : saveTyped).request();
     },
     hold(channel) {
-      isHeld = channel !== null;
       rows.hold(channel);
-      if (!isHeld) saveNow();
+      if (channel === null) saveNow();
     },
     follow(channel, pulseUs) {
       viewOf(channel).pulseUs = pulseUs;

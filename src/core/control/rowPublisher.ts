@@ -1,4 +1,4 @@
-import { atom, type Atom, type PrimitiveAtom, type Setter } from 'jotai/vanilla';
+import { atom, type Atom, type PrimitiveAtom } from 'jotai/vanilla';
 import type { Cancel } from '../../ports/cancel';
 import type { Context } from '../context';
 import type { ChannelState } from '../model/preferences';
@@ -22,6 +22,7 @@ export interface RowPublisher {
   publishNow(channel?: number): void;
   publishSoon(): void;
   hold(channel: number | null): void;
+  isHeld(): boolean;
 }
 
 /** `views` are indexed by channel, and changed in place. */
@@ -36,25 +37,23 @@ export function createRowPublisher(
   const atoms = views.map((view) => atom({ ...view }));
   const atomOf = (channel: number): PrimitiveAtom<ChannelView> =>
     atoms[channel] as PrimitiveAtom<ChannelView>;
-  /** Each row beside what its atom holds, the longest unpublished first. */
-  const rows = new Set(views.map((view) => ({ view, shown: { ...view } })));
+  const longestUnpublishedFirst = new Set(views);
 
   // One write, so that what is derived from many rows is worked out once.
-  const publishAtom = atom(null, (_, set: Setter, mostOtherRows: number) => {
+  const publishAtom = atom(null, (get, set, mostOtherRows: number) => {
     set(lastChangeUsAtom, lastChangeUs);
     let otherRows = 0;
-    for (const row of [...rows]) {
-      const { view, shown } = row;
+    for (const view of [...longestUnpublishedFirst]) {
+      const shown = get(atomOf(view.channel));
       view.positionKnown = motion.board.positions.estimateUs(view.channel, 0) !== null;
       const same =
         shown.pulseUs === view.pulseUs &&
         shown.enabled === view.enabled &&
         shown.positionKnown === view.positionKnown;
       if (same || (view.channel !== held && ++otherRows > mostOtherRows)) continue;
-      row.shown = { ...view };
-      set(atomOf(view.channel), row.shown);
-      rows.delete(row);
-      rows.add(row);
+      set(atomOf(view.channel), { ...view });
+      longestUnpublishedFirst.delete(view);
+      longestUnpublishedFirst.add(view);
     }
     if (otherRows > mostOtherRows) publishIn(WHILE_HELD.crowdedPublishMs);
   });
@@ -75,6 +74,7 @@ export function createRowPublisher(
     noteChange: (changeUs) => void (lastChangeUs = changeUs),
     publishNow: (channel) => (channel === held ? publishSoon() : publishAll()),
     publishSoon,
+    isHeld: () => held !== null,
     hold(channel) {
       held = channel;
       publishAll();

@@ -14,6 +14,7 @@ interface ReadoutProps extends Omit<TextProps, 'children'> {
 /** A number that can change every frame. Its box is fixed, so a browser lays out nothing around it. */
 export function Readout({ length, text, ...rest }: ReadoutProps): ReactElement {
   const box = useRef<NativeText>(null);
+  // Padded, not aligned: text of a new width has Chromium sort the page into layers again.
   const shown = useLiveProps(box, text, (now) => ({ children: now.padStart(length) }));
   return (
     <Text mono {...rest}>
