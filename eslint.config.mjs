@@ -13,26 +13,41 @@ const TIMERS = ['setTimeout', 'setInterval', 'setImmediate', 'requestAnimationFr
 // Patterns for package names.
 const REACT = ['@?react.*', 'jotai$', 'jotai/react'];
 const NODE = ['node:.*', ...builtinModules, ...Object.keys(manifest.dependencies)];
+const PLAIN = [...REACT, ...NODE];
 
-/** Imports point one way: each folder of src may reach `folders`, and none of `without`. */
+/** Imports point one way: each folder of src may reach `support` and `folders`, and none of `without`. */
 const LAYERS = {
-  ports: { folders: [], without: [...REACT, ...NODE] },
-  core: { folders: ['ports'], without: [...REACT, ...NODE] },
+  support: { folders: [], without: PLAIN },
+  ports: { folders: [], without: PLAIN },
+  model: { folders: ['ports'], without: PLAIN },
+  formats: { folders: ['model'], without: PLAIN },
+  engine: { folders: ['formats', 'model', 'ports'], without: PLAIN },
+  api: { folders: ['engine', 'formats', 'model', 'ports'], without: PLAIN },
+  client: { folders: ['api', 'ports'], without: PLAIN },
   ui: { folders: [], without: NODE },
-  screens: { folders: ['ui', 'core', 'ports'], without: NODE },
-  'platforms/shared': { folders: ['ports'], without: [...REACT, ...NODE] },
-  'platforms/virtual': { folders: ['ports', 'shared'], without: [...REACT, ...NODE] },
-  'platforms/database': { folders: ['ports', 'shared'], without: [...REACT, ...NODE] },
+  screens: {
+    folders: ['ui', 'client', 'api', 'engine', 'formats', 'model', 'ports'],
+    without: NODE,
+  },
+  'platforms/shared': { folders: ['ports'], without: PLAIN },
+  'platforms/virtual': { folders: ['ports', 'shared'], without: PLAIN },
+  'platforms/database': { folders: ['ports', 'shared'], without: PLAIN },
   'platforms/android': { folders: ['ports', 'shared', 'virtual', 'database'], without: NODE },
   'platforms/node': { folders: ['ports', 'shared', 'virtual', 'database'], without: REACT },
-  'platforms/web': { folders: ['ports', 'shared', 'virtual'], without: [...REACT, ...NODE] },
-  entry: { folders: ['screens', 'ui', 'core', 'ports', 'platforms'], without: [] },
-  cli: { folders: ['entry', 'core', 'ports', 'platforms'], without: REACT },
+  'platforms/web': { folders: ['ports', 'shared', 'virtual'], without: PLAIN },
+  entry: {
+    folders: ['screens', 'ui', 'client', 'api', 'engine', 'ports', 'platforms'],
+    without: [],
+  },
+  cli: {
+    folders: ['entry', 'api', 'engine', 'formats', 'model', 'ports', 'platforms'],
+    without: REACT,
+  },
 };
 const FOLDERS = ['src', 'test', 'bench', ...Object.keys(LAYERS).flatMap((path) => path.split('/'))];
 
 function direction([layer, { folders, without }]) {
-  const allowed = [layer.split('/').at(-1), ...folders];
+  const allowed = [layer.split('/').at(-1), 'support', ...folders];
   const forbidden = FOLDERS.filter((folder) => !allowed.includes(folder));
   const message = 'See docs/architecture.md.';
   const patterns = [
@@ -75,7 +90,7 @@ export default defineConfig(
   },
   Object.entries(LAYERS).map(direction),
   {
-    files: ['src/core/**', 'src/platforms/virtual/**'],
+    files: ['src/{engine,api,model,formats}/**', 'src/platforms/virtual/**'],
     ignores: TESTS,
     rules: {
       'no-restricted-globals': [

@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import { fileURLToPath } from 'node:url';
-import { wholeNumber } from '../core/support/check';
+import { wholeNumber } from '../support/check';
 import { startHost, type Host } from '../platforms/node/host/startHost';
 import { lockDataFolder } from '../platforms/node/lockDataFolder';
 import { createNodeNetworkInfo } from '../platforms/node/networkInfo';

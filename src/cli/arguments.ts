@@ -1,6 +1,6 @@
 import { InvalidArgumentError } from 'commander';
 import type { GenericSchema } from 'valibot';
-import { check } from '../core/support/check';
+import { check } from '../support/check';
 
 /** A commander parser that holds a value to the rule that the screens use. */
 export function parserFor<Value>(schema: GenericSchema<Value>): (input: unknown) => Value {

@@ -1,43 +1,43 @@
 import { Command } from 'commander';
-import type { Core } from '../core/createCore';
+import type { Engine } from '../engine/createEngine';
 import { createBridge } from '../entry/node';
-import type { Cancel } from '../ports/cancel';
+import type { Cancel } from '../support/cancel';
 import { narrateBridge } from './narrateBridge';
 import { onShutdown } from './onShutdown';
 import { nodeOptionsOf, overridesOf, withRunOptions, type RunOptions } from './runOptions';
 
 const HOUR_MS = 3_600_000;
 
-function serverFault({ store, remote }: Core): Promise<string> {
+function serverFault({ atoms, remote }: Engine): Promise<string> {
   return new Promise((resolve) => {
     function check(): void {
-      const { fault } = store.get(remote.serverAtom);
+      const { fault } = atoms.get(remote.serverAtom);
       if (fault !== null) resolve(fault);
     }
-    store.sub(remote.serverAtom, check);
+    atoms.sub(remote.serverAtom, check);
     check();
   });
 }
 
 async function runBridge(options: RunOptions): Promise<void> {
-  const core = createBridge(nodeOptionsOf(options), overridesOf(options));
+  const engine = createBridge(nodeOptionsOf(options), overridesOf(options));
   let stopNarrating: Cancel | undefined = undefined;
   function shutDown(): Promise<void> {
     stopNarrating?.();
-    return core.shutDown();
+    return engine.shutDown();
   }
   onShutdown(shutDown);
   // With no device and no network yet, nothing else keeps the process running.
   setInterval(() => {}, HOUR_MS);
 
-  const started = await core.start();
+  const started = await engine.start();
   if (!started.ok) throw new Error(`${started.reason} To use another folder, pass --data.`);
-  stopNarrating = narrateBridge(core, options);
+  stopNarrating = narrateBridge(engine, options);
 
-  const fault = await serverFault(core);
+  const fault = await serverFault(engine);
   await shutDown();
   throw new Error(
-    `UDP port ${core.stored.remote.get().port}: ${fault}. Choose another with --port.`,
+    `UDP port ${engine.library.remote.get().port}: ${fault}. Choose another with --port.`,
   );
 }
 

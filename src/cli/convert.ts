@@ -1,23 +1,18 @@
 import { Command, Option } from 'commander';
 import { basename } from 'node:path';
-import {
-  BOARD_NAMES,
-  BOARD_PROFILES,
-  type BoardName,
-  type BoardProfile,
-} from '../core/boards/profiles';
-import { buildRig } from '../core/channels/rig';
-import { planImport } from '../core/files/import/planImport';
-import type { FileContents } from '../core/files/read/contents';
-import type { PositionUnit } from '../core/files/read/positionUnits';
-import { emptyRigFile, type RigFile } from '../core/files/rigFile';
-import { writeLines } from '../core/files/write/writeLines';
-import { writeRig } from '../core/files/write/writeRig';
-import { pinBaudOf, writeSketch } from '../core/files/write/writeSketch';
-import { ANY_CHANNEL } from '../core/model/pose';
-import { BaudSchema } from '../core/model/preferences';
-import { STEP_TIME_RANGE_MS } from '../core/model/sequence';
-import { ok, refuse, type Result } from '../core/support/result';
+import { BOARD_NAMES, BOARD_PROFILES, type BoardName, type BoardProfile } from '../model/board';
+import { buildWiring } from '../model/wiring';
+import { planImport } from '../engine/files/import/planImport';
+import type { FileContents } from '../formats/read/contents';
+import type { PositionUnit } from '../formats/read/positionUnits';
+import { emptyRigFile, type RigFile } from '../formats/rigFile';
+import { writeLines } from '../engine/files/write/writeLines';
+import { writeRig } from '../formats/write/writeRig';
+import { pinBaudOf, writeSketch } from '../engine/files/write/writeSketch';
+import { ANY_CHANNEL } from '../model/pose';
+import { BaudSchema } from '../model/preferences';
+import { STEP_TIME_RANGE_MS } from '../model/sequence';
+import { ok, refuse, type Result } from '../support/result';
 import { numberParserFor } from './arguments';
 import {
   chooseSequences,
@@ -68,11 +63,15 @@ function toCommands(contents: FileContents, options: ConvertOptions): Result<str
   if (!sequences.ok) return sequences;
   const { settings, channels } = rigOf(contents, options);
   const isBound = options.to === 'arduino' || options.board !== undefined;
-  const rig = buildRig(isBound ? BOARD_PROFILES[settings.board] : NO_BOARD, channels);
+  const wiring = buildWiring(isBound ? BOARD_PROFILES[settings.board] : NO_BOARD, channels);
   const text =
     options.to === 'arduino'
-      ? writeSketch(sequences.value, rig, options.baud ?? pinBaudOf(rig.profile, settings.baud))
-      : writeLines(sequences.value, rig);
+      ? writeSketch(
+          sequences.value,
+          wiring,
+          options.baud ?? pinBaudOf(wiring.profile, settings.baud),
+        )
+      : writeLines(sequences.value, wiring);
   if (text.ok || !isBound) return text;
   return refuse(`${text.reason} (on the board "${settings.board}"; --board chooses another)`);
 }

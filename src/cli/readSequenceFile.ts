@@ -1,15 +1,15 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { Argument, Option } from 'commander';
-import { findSizeFault } from '../core/files/limits';
-import type { FileContents, FileSequence } from '../core/files/read/contents';
-import { quoteName } from '../core/files/read/place';
-import { POSITION_UNITS, unitLabel, type PositionUnit } from '../core/files/read/positionUnits';
-import { readFile } from '../core/files/read/readFile';
-import { sequenceNameKey } from '../core/model/sequence';
-import type { Range } from '../core/support/check';
-import { ok, refuse, type Result } from '../core/support/result';
-import { messageOf } from '../ports/messageOf';
+import { findSizeFault } from '../formats/limits';
+import type { FileContents, FileSequence } from '../formats/read/contents';
+import { quoteName } from '../formats/read/place';
+import { POSITION_UNITS, unitLabel, type PositionUnit } from '../formats/read/positionUnits';
+import { readFile } from '../formats/read/readFile';
+import { sequenceNameKey } from '../model/sequence';
+import type { Range } from '../support/check';
+import { ok, refuse, type Result } from '../support/result';
+import { messageOf } from '../support/messageOf';
 
 const STANDARD_INPUT = '-';
 const CAUSES: Record<string, string> = {

@@ -1,9 +1,9 @@
 import { Option, type Command } from 'commander';
 import envPaths from 'env-paths';
 import * as v from 'valibot';
-import { BOARD_NAMES, type BoardName } from '../core/boards/profiles';
-import { BaudSchema, HostSchema, UdpPortSchema } from '../core/model/preferences';
-import type { Overrides } from '../core/stored/createStored';
+import { BOARD_NAMES, type BoardName } from '../model/board';
+import { BaudSchema, HostSchema, UdpPortSchema } from '../model/preferences';
+import type { Overrides } from '../engine/library/createLibrary';
 import type { NodeOptions } from '../platforms/node/createNodePorts';
 import { ALL_ADDRESSES } from '../platforms/node/udp';
 import { numberParserFor, parserFor } from './arguments';

@@ -1,9 +1,9 @@
 import { Command } from 'commander';
 import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { ANY_BOARD } from '../core/commands/anyBoard';
-import { parseCommand, quote, splitLines } from '../core/commands/parseCommand';
-import { wholeNumber } from '../core/support/check';
+import { ANY_BOARD } from '../model/commands/anyBoard';
+import { parseCommand, quote, splitLines } from '../model/commands/parseCommand';
+import { wholeNumber } from '../support/check';
 import { MAX_DATAGRAM_BYTES } from '../ports/udp';
 import { numberParserFor } from './arguments';
 import { addressOf, HOST_HELP, portOption } from './remote/address';

@@ -2,21 +2,21 @@
 import '../ui/theme/configure';
 import { createStore } from 'jotai/vanilla';
 import { createElement, type ReactElement } from 'react';
-import { createCore } from '../core/createCore';
+import { createEngine } from '../engine/createEngine';
 import { createAndroidPorts } from '../platforms/android';
 import { isInFront, onFrontChange } from '../platforms/android/appFront';
 import { createScreenStore } from '../platforms/android/screenStore';
 import { App } from '../screens/App';
 
-// At module level, since the core runs on after a swipe away has unmounted the screens.
-const core = createCore({ ports: createAndroidPorts(), store: createStore() });
-void core.start();
+// At module level, since the engine runs on after a swipe away has unmounted the screens.
+const engine = createEngine({ ports: createAndroidPorts(), atoms: createStore() });
+void engine.start();
 
 // Android may end an app that has left the screen.
 onFrontChange(() => {
-  if (!isInFront()) core.saveBeforeLeaving();
+  if (!isInFront()) engine.saveBeforeLeaving();
 });
 
-const coreForScreens = { ...core, store: createScreenStore(core.store) };
+const engineForScreens = { ...engine, atoms: createScreenStore(engine.atoms) };
 
-export const Root = (): ReactElement => createElement(App, { core: coreForScreens });
+export const Root = (): ReactElement => createElement(App, { engine: engineForScreens });

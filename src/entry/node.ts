@@ -1,13 +1,13 @@
 import { createStore } from 'jotai/vanilla';
-import { createCore, type Core } from '../core/createCore';
-import type { Overrides } from '../core/stored/createStored';
+import { createEngine, type Engine } from '../engine/createEngine';
+import type { Overrides } from '../engine/library/createLibrary';
 import { createNodePorts, type NodeOptions } from '../platforms/node/createNodePorts';
 
-/** The core with no screens, and so with nobody to press Connect, Reconnect or Resume. */
-export function createBridge(options: NodeOptions, { settings, remote }: Overrides): Core {
-  return createCore({
+/** The engine with no screens, and so with nobody to press Connect, Reconnect or Resume. */
+export function createBridge(options: NodeOptions, { settings, remote }: Overrides): Engine {
+  return createEngine({
     ports: createNodePorts(options),
-    store: createStore(),
+    atoms: createStore(),
     unattended: true,
     overrides: {
       settings: { ...settings, autoConnect: true },

@@ -1,5 +1,5 @@
 import { createRoot } from 'react-dom/client';
-import type { Core } from '../core/createCore';
+import type { Engine } from '../engine/createEngine';
 import type { HostLoss } from '../platforms/web/hostLink';
 import { App } from '../screens/App';
 import { HostLostNotice } from './HostLostNotice';
@@ -7,8 +7,8 @@ import { HostLostNotice } from './HostLostNotice';
 const root = createRoot(document.getElementById('root')!);
 let isLost = false;
 
-export function showApp(core: Core): void {
-  if (!isLost) root.render(<App core={core} />);
+export function showApp(engine: Engine): void {
+  if (!isLost) root.render(<App engine={engine} />);
 }
 
 export function showLoss(loss: HostLoss): void {

@@ -1,5 +1,5 @@
 import { createStore } from 'jotai/vanilla';
-import { createCore } from '../core/createCore';
+import { createEngine } from '../engine/createEngine';
 import { SOCKET_PATH } from '../platforms/shared/hostProtocol';
 import { createWebPorts } from '../platforms/web/createWebPorts';
 import { linkToHost } from '../platforms/web/hostLink';
@@ -12,20 +12,20 @@ const link = linkToHost(new WebSocket(`ws://${location.host}${SOCKET_PATH}`));
 const page = import('./page');
 
 void link.host.launch().then(async ({ overrides, virtualBoardPluggedIn }) => {
-  const core = createCore({
+  const engine = createEngine({
     ports: createWebPorts(link, virtualBoardPluggedIn),
-    store: createStore(),
+    atoms: createStore(),
     overrides,
   });
   document.addEventListener('visibilitychange', () => {
-    if (document.hidden) core.saveBeforeLeaving();
+    if (document.hidden) engine.saveBeforeLeaving();
   });
   // Drawing would hold up connecting, and would then have to be done again.
   await new Promise<void>((resolve) => {
-    void core.start().finally(resolve);
+    void engine.start().finally(resolve);
     setTimeout(resolve, PATIENCE_MS);
   });
-  (await page).showApp(core);
+  (await page).showApp(engine);
 });
 
 void link.lost.then(async (loss) => (await page).showLoss(loss));

@@ -1,6 +1,6 @@
-import type { Cancel } from './cancel';
+import type { Cancel } from '../support/cancel';
 
-/** What the core is doing, for whatever keeps the process alive or outlives it. */
+/** What the engine is doing, for whatever keeps the process alive or outlives it. */
 export interface Activity {
   remoteEnabled: boolean;
   /** `host:port` while the server listens. */
@@ -9,7 +9,7 @@ export interface Activity {
   /** Timed work is under way: a repeat, a sequence or a queue that has yet to drain. */
   playing: boolean;
   recording: boolean;
-  /** What halts the machine, should the core be lost. Null while nothing can be moving. */
+  /** What halts the machine, should the engine be lost. Null while nothing can be moving. */
   stopText: string | null;
 }
 

@@ -1,6 +1,6 @@
-import type { Cancel } from './cancel';
+import type { Cancel } from '../support/cancel';
 
-/** The core's only source of time. It keeps running with the screen off or the tab hidden. */
+/** The engine's only source of time. It keeps running with the screen off or the tab hidden. */
 export interface Clock {
   /** Monotonic, with an arbitrary origin. */
   nowMs(): number;

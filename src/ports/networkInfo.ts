@@ -1,4 +1,4 @@
-import type { Cancel } from './cancel';
+import type { Cancel } from '../support/cancel';
 
 export interface InterfaceAddress {
   /** An IPv4 address. */

@@ -1,4 +1,4 @@
-import type { Cancel } from './cancel';
+import type { Cancel } from '../support/cancel';
 
 export interface SerialDevice {
   /** Stable while the device stays plugged in. */

@@ -18,7 +18,7 @@ export interface UdpFault {
 
 export interface UdpListener {
   onDatagram(datagram: Datagram): void;
-  /** The platform shed the oldest datagrams because the core could not keep up. */
+  /** The platform shed the oldest datagrams because the engine could not keep up. */
   onDropped(count: number): void;
   onSendFailed(message: string): void;
   /** The socket is gone. Never called after `close()`. */

@@ -1,4 +1,4 @@
-import type { Cancel } from './cancel';
+import type { Cancel } from '../support/cancel';
 
 /** Its id among the serial port's devices. */
 export const VIRTUAL_DEVICE_ID = 'virtual';

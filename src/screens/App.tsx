@@ -3,20 +3,20 @@ import { Frame } from '../ui';
 import { Provider, useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import type { Core } from '../core/createCore';
+import type { Engine } from '../engine/createEngine';
 import { ConnectionBar } from './connection/ConnectionBar';
 import { Container } from './navigation/Container';
 import { Navigator } from './navigation/Navigator';
 import { CrashGuard } from './shell/CrashGuard';
 import { Notices } from './shell/Notices';
 import { RefusedData } from './shell/RefusedData';
-import { CoreContext } from './useCore';
+import { EngineContext } from './useEngine';
 
-export function App({ core }: { core: Core }): ReactElement {
-  const startup = useAtomValue(core.startupAtom, { store: core.store });
+export function App({ engine }: { engine: Engine }): ReactElement {
+  const startup = useAtomValue(engine.startupAtom, { store: engine.atoms });
   return (
-    <CoreContext value={core}>
-      <Provider store={core.store}>
+    <EngineContext value={engine}>
+      <Provider store={engine.atoms}>
         <SafeAreaProvider>
           {startup.phase === 'ready' ? (
             <Container>
@@ -32,6 +32,6 @@ export function App({ core }: { core: Core }): ReactElement {
           )}
         </SafeAreaProvider>
       </Provider>
-    </CoreContext>
+    </EngineContext>
   );
 }

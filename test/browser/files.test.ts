@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { writeRig } from '../../src/core/files/write/writeRig';
+import { writeRig } from '../../src/formats/write/writeRig';
 import { button, confirmImport, openImport, pickFile } from '../support/browser/importScreen';
 import { launchApp } from '../support/browser/launchApp';
 import { blenderJson, maestroXml } from '../support/samples/sampleFiles';

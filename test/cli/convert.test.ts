@@ -1,7 +1,7 @@
 import { truncateSync } from 'node:fs';
 import { join } from 'node:path';
-import { MAX_FILE_BYTES } from '../../src/core/files/limits';
-import { writeRig } from '../../src/core/files/write/writeRig';
+import { MAX_FILE_BYTES } from '../../src/formats/limits';
+import { writeRig } from '../../src/formats/write/writeRig';
 import { runCli } from '../support/real/runCli';
 import { blenderJson, maestroXml, rtrobotXml } from '../support/samples/sampleFiles';
 import { sampleRig } from '../support/samples/sampleRig';

@@ -27,7 +27,7 @@ test('steps held up by a backlog each still get their time', async () => {
   const app = await startSimulatedApp({ baud: 9600 });
   fillWire(app);
   const steps = [step({ 1: 900 }, 500), step({ 1: 2000 }, 500), step({ 1: 1000 }, 500)];
-  app.core.player.play(app.addSequence('reach', steps));
+  app.engine.player.play(app.addSequence('reach', steps));
   await app.clock.advance(10_000);
   expect(pulsesOf(app, 1)).toEqual([900, 2000, 1000]);
   expect(Math.min(...gapsMs(app))).toBeGreaterThanOrEqual(499.9);
@@ -37,7 +37,7 @@ test('Home all behind a backlog still wakes one channel at a time', async () => 
   const app = await startSimulatedApp({ baud: 9600 });
   app.setUp(16, { hidden: true });
   fillWire(app);
-  app.core.control.homeAll();
+  app.engine.control.homeAll();
   await app.clock.advance(20_000);
   expect(gapsMs(app)).toHaveLength(14);
   expect(Math.min(...gapsMs(app))).toBeGreaterThanOrEqual(499.9);
@@ -51,7 +51,7 @@ test.each(['standard', 'torobot-16'])(
     const id = app.addSequence('lift', [step({ 1: 2200 }, 1000, { easing: 'ease-in' })]);
     app.network.send('#2P1500T1000\n#1P2000T100');
     fillWire(app);
-    app.core.player.play(id);
+    app.engine.player.play(id);
     await app.clock.advance(30_000);
     expect(Math.min(...pulsesOf(app, 1))).toBe(2000);
   },
@@ -63,7 +63,7 @@ test('an eased step that interrupts a move starts where the servo is', async () 
   app.network.send('#1P2500T1000');
   await app.clock.advance(100);
   app.line.take();
-  app.core.player.play(app.addSequence('lift', [step({ 1: 900 }, 1000, { easing: 'ease-in' })]));
+  app.engine.player.play(app.addSequence('lift', [step({ 1: 900 }, 1000, { easing: 'ease-in' })]));
   await app.clock.advance(2000);
   expect(Math.max(...pulsesOf(app, 1))).toBe(900);
 });
@@ -100,11 +100,11 @@ describe('a board that queues moves', () => {
   });
 
   test('keeps the phone awake for as long as a move waits its turn', async () => {
-    const { clock, background, core } = await startSimulatedApp({ board: 'torobot-16' });
+    const { clock, background, engine } = await startSimulatedApp({ board: 'torobot-16' });
     const isPlaying = () => background.reports.at(-1)?.playing;
-    core.terminal.send('#1P900T9000');
+    engine.terminal.send('#1P900T9000');
     await clock.advance(100);
-    core.terminal.send('#1P2000T100');
+    engine.terminal.send('#1P2000T100');
     await clock.advance(8000);
     expect(isPlaying()).toBe(true);
     await clock.advance(1000);
@@ -114,14 +114,14 @@ describe('a board that queues moves', () => {
 
 test("a slider's last value is sent even when it equals an older one that was waiting", async () => {
   const app = await startSimulatedApp({ baud: 9600 });
-  app.core.control.setLive(true);
+  app.engine.control.setLive(true);
   app.network.send(wideLine(10, 1500));
   for (const [pulseUs, waitMs] of [
     [1000, 50],
     [1100, 10],
     [1000, 1000],
   ]) {
-    app.core.control.setPulse(12, pulseUs);
+    app.engine.control.setPulse(12, pulseUs);
     await app.clock.advance(waitMs);
   }
   expect(pulsesOf(app, 12)).toEqual([1000, 1100, 1000]);
@@ -129,7 +129,11 @@ test("a slider's last value is sent even when it equals an older one that was wa
 
 test.each([
   ['a long move', 'torobot-16', (app: SimulatedApp) => app.network.send('#2P900T9000')],
-  ['raw text', 'standard', (app: SimulatedApp) => app.core.terminal.send('x'.repeat(9000), 'raw')],
+  [
+    'raw text',
+    'standard',
+    (app: SimulatedApp) => app.engine.terminal.send('x'.repeat(9000), 'raw'),
+  ],
 ])("a wheel's neutral pulse does not wait for %s", async (_, board, holdUp) => {
   const app = await startSimulatedApp({ board, baud: 9600 });
   app.setUp(1, { continuous: true });
@@ -154,15 +158,15 @@ test("a wheel's neutral pulse comes after the stream's own waiting lines", async
 test('after Stop a nudge starts from the last value sent, not from one that was dropped', async () => {
   const app = await startSimulatedApp({ board: 'torobot-16' });
   app.setUp(2, { mirrors: 1 });
-  app.core.control.setLive(true);
+  app.engine.control.setLive(true);
   for (const pulseUs of [1600, 2400]) {
-    app.core.control.setPulse(1, pulseUs);
+    app.engine.control.setPulse(1, pulseUs);
     await app.clock.advance(100);
   }
-  app.core.stop();
+  app.engine.stop();
   await app.clock.advance(100);
-  expect(app.read(app.core.control.channelAtom(2)).pulseUs).toBe(1400);
-  app.core.control.nudge(1, 1);
+  expect(app.read(app.engine.control.channelAtom(2)).pulseUs).toBe(1400);
+  app.engine.control.nudge(1, 1);
   await app.clock.advance(100);
   expect(pulsesOf(app, 1)).toEqual([1600, 1601]);
 });

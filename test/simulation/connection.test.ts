@@ -6,7 +6,7 @@ import {
 import { CH340 } from '../support/simulated/simulatedSerial';
 
 const FTDI = { ...CH340, id: 'ftdi', vendorId: 0x0403, productId: 0x6001, isPreferred: false };
-const stateOf = ({ core, read }: SimulatedApp) => read(core.connection.sessionAtom).state;
+const stateOf = ({ engine, read }: SimulatedApp) => read(engine.connection.sessionAtom).state;
 
 test('permission is asked once, then waits for Retry', async () => {
   const app = await startSimulatedApp({ devices: [] });
@@ -17,7 +17,7 @@ test('permission is asked once, then waits for Retry', async () => {
   }
   expect([stateOf(app), app.line.permissionRequests]).toEqual(['permission', 1]);
   app.line.grantsPermission = true;
-  await app.core.connection.connect();
+  await app.engine.connection.connect();
   expect(stateOf(app)).toBe('connected');
 });
 
@@ -69,7 +69,7 @@ test('auto-connect leaves alone other chips, a choice of two, and a device that 
     expect(stateOf(await startSimulatedApp(options))).toBe('none');
   }
   const app = await startSimulatedApp();
-  await app.core.connection.disconnect();
+  await app.engine.connection.disconnect();
   app.line.plug();
   await app.clock.advance(10);
   expect(stateOf(app)).toBe('none');
@@ -77,7 +77,7 @@ test('auto-connect leaves alone other chips, a choice of two, and a device that 
 
 test('the virtual board never takes the place of a device that went away', async () => {
   const app = await startSimulatedApp();
-  app.core.ports.virtualBoard.setPluggedIn(true);
+  app.engine.ports.virtualBoard.setPluggedIn(true);
   await app.clock.advance(10);
   app.line.unplug();
   await app.clock.advance(5000);
@@ -85,15 +85,15 @@ test('the virtual board never takes the place of a device that went away', async
 });
 
 test('line settings are remembered for each kind of device', async () => {
-  const { core, line } = await startSimulatedApp({ devices: [CH340, FTDI] });
-  core.connection.setLine({ baud: 9600 });
-  await core.connection.connect(FTDI.id);
-  core.connection.setLine({ baud: 74880 });
-  await core.connection.connect(CH340.id);
-  await core.connection.disconnect();
-  core.connection.setLine({ baud: 19200 });
-  await core.connection.connect(CH340.id);
-  await core.connection.connect(FTDI.id);
+  const { engine, line } = await startSimulatedApp({ devices: [CH340, FTDI] });
+  engine.connection.setLine({ baud: 9600 });
+  await engine.connection.connect(FTDI.id);
+  engine.connection.setLine({ baud: 74880 });
+  await engine.connection.connect(CH340.id);
+  await engine.connection.disconnect();
+  engine.connection.setLine({ baud: 19200 });
+  await engine.connection.connect(CH340.id);
+  await engine.connection.connect(FTDI.id);
   expect(line.opens.map(({ baud }) => baud)).toEqual([
     115200, 9600, 115200, 74880, 9600, 19200, 74880,
   ]);
@@ -102,34 +102,34 @@ test('line settings are remembered for each kind of device', async () => {
 test('a flag overrides a stored setting for that run only', async () => {
   const storage = createMemoryStorage();
   const first = await startSimulatedApp({ storage, overrides: { settings: { baud: 9600 } } });
-  first.core.stored.settings.update({ keepAwake: true });
+  first.engine.library.settings.update({ keepAwake: true });
   await first.clock.advance(0);
   const second = await startSimulatedApp({ storage });
   expect([first, second].map(({ line }) => line.opens[0].baud)).toEqual([9600, 115200]);
-  expect(second.core.stored.settings.get().keepAwake).toBe(true);
+  expect(second.engine.library.settings.get().keepAwake).toBe(true);
 });
 
 test('the power hint shows after 3 s of silence from a device that has never answered', async () => {
-  const { core, clock, line, network, read } = await startSimulatedApp();
+  const { engine, clock, line, network, read } = await startSimulatedApp();
   await clock.advance(10_000);
   network.send('#1P1500');
   await clock.advance(2999);
-  expect(read(core.hints.mayLackPowerAtom)).toBe(false);
+  expect(read(engine.hints.mayLackPowerAtom)).toBe(false);
   await clock.advance(1);
-  expect(read(core.hints.mayLackPowerAtom)).toBe(true);
+  expect(read(engine.hints.mayLackPowerAtom)).toBe(true);
   line.say('#CC\r\n');
   network.send('#1P1500');
   await clock.advance(10_000);
-  expect(read(core.hints.mayLackPowerAtom)).toBe(false);
-  expect(read(core.hints.offeredBoardAtom)).toBe('torobot-16');
+  expect(read(engine.hints.mayLackPowerAtom)).toBe(false);
+  expect(read(engine.hints.offeredBoardAtom)).toBe('torobot-16');
 });
 
 test('a stall of the app is not taken for a write that timed out', async () => {
-  const { core, clock, line, network, read } = await startSimulatedApp();
+  const { engine, clock, line, network, read } = await startSimulatedApp();
   // The driver's answer is heard only after the timers that fell due meanwhile.
   line.stallMs = 600;
   network.send('#1P1500T100');
   clock.stall(2000);
   await clock.advance(1000);
-  expect(read(core.connection.sessionAtom).state).toBe('connected');
+  expect(read(engine.connection.sessionAtom).state).toBe('connected');
 });

@@ -1,9 +1,9 @@
 import { createMemoryStorage, startSimulatedApp } from '../support/simulated/simulatedApp';
 
 test('Live sends at once, then at 50 ms and not a tick before, and always the last value', async () => {
-  const { core, clock, line } = await startSimulatedApp();
-  core.control.setLive(true);
-  for (const pulseUs of [1000, 1010, 1020]) core.control.setPulse(1, pulseUs);
+  const { engine, clock, line } = await startSimulatedApp();
+  engine.control.setLive(true);
+  for (const pulseUs of [1000, 1010, 1020]) engine.control.setPulse(1, pulseUs);
   await clock.advance(49);
   expect(line.take()).toEqual(['#1P1000T500']);
   await clock.advance(1);
@@ -11,46 +11,47 @@ test('Live sends at once, then at 50 ms and not a tick before, and always the la
   await clock.advance(1);
   expect(line.take()).toEqual([]);
   await clock.advance(49);
-  core.control.nudge(1, 1);
+  engine.control.nudge(1, 1);
   expect(line.take()).toEqual(['#1P1021T500']);
 });
 
 test('Live sends neither a clamped value nor one from a field that lost focus', async () => {
-  const { core, clock, line, read } = await startSimulatedApp();
-  core.control.setLive(true);
-  expect(core.control.setPulse(2, 2600)).toEqual({
+  const { engine, clock, line, read } = await startSimulatedApp();
+  engine.control.setLive(true);
+  expect(engine.control.setPulse(2, 2600)).toEqual({
     ok: false,
     reason: 'pulse 2600 is outside 500-2500',
   });
-  core.control.setPulse(3, 700, { send: false });
+  engine.control.setPulse(3, 700, { send: false });
   await clock.advance(1000);
   expect(line.lines()).toEqual([]);
-  expect([2, 3].map((channel) => read(core.control.channelAtom(channel)).pulseUs)).toEqual([
+  expect([2, 3].map((channel) => read(engine.control.channelAtom(channel)).pulseUs)).toEqual([
     2500, 700,
   ]);
 });
 
 test('sliders follow other sources, and a newer command beats a throttled value', async () => {
-  const { core, clock, line, network, read } = await startSimulatedApp();
-  core.control.setLive(true);
-  core.control.setPulse(1, 1000);
-  core.control.setPulse(1, 1010);
+  const { engine, clock, line, network, read } = await startSimulatedApp();
+  engine.control.setLive(true);
+  engine.control.setPulse(1, 1000);
+  engine.control.setPulse(1, 1010);
   network.send('#1P2000T100');
   await clock.advance(100);
-  expect(read(core.control.channelAtom(1))).toMatchObject({ pulseUs: 2000, positionKnown: true });
-  core.control.nudge(1, -1);
+  expect(read(engine.control.channelAtom(1))).toMatchObject({ pulseUs: 2000, positionKnown: true });
+  engine.control.nudge(1, -1);
   expect(line.lines()).toEqual(['#1P1000T500', '#1P2000T100', '#1P1999T500']);
 });
 
 test('while a slider is held the rows take turns, none is starved, and a release shows all', async () => {
-  const { core, clock, line, network, read } = await startSimulatedApp();
-  const shown = () => [1, 2, 3, 4, 5, 6].map((one) => read(core.control.channelAtom(one)).pulseUs);
+  const { engine, clock, line, network, read } = await startSimulatedApp();
+  const shown = () =>
+    [1, 2, 3, 4, 5, 6].map((one) => read(engine.control.channelAtom(one)).pulseUs);
   const moveOthers = (pulseUs) =>
     network.send(`${[2, 3, 4, 5, 6].map((one) => `#${one}P${pulseUs}`).join('')}T100`);
-  core.control.setLive(true);
-  core.control.hold(1);
+  engine.control.setLive(true);
+  engine.control.hold(1);
 
-  core.control.setPulse(1, 1000);
+  engine.control.setPulse(1, 1000);
   expect(line.take()).toEqual(['#1P1000T500']);
   moveOthers(2000);
   await clock.advance(50);
@@ -60,23 +61,23 @@ test('while a slider is held the rows take turns, none is starved, and a release
   await clock.advance(100);
   expect(shown()).toEqual([1000, 2100, 2000, 2000, 2100, 2100]);
 
-  core.control.setPulse(1, 1010);
-  core.control.hold(null);
+  engine.control.setPulse(1, 1010);
+  engine.control.hold(null);
   expect(shown()).toEqual([1010, 2100, 2100, 2100, 2100, 2100]);
-  expect(core.stored.control.get().channels[0]).toMatchObject({ channel: 1, pulseUs: 1010 });
+  expect(engine.library.control.get().channels[0]).toMatchObject({ channel: 1, pulseUs: 1010 });
 });
 
 test('the speed label is the largest change over the time', async () => {
-  const { core, read, place } = await startSimulatedApp();
+  const { engine, read, place } = await startSimulatedApp();
   await place({ 1: 1000 });
   for (const [channel, pulseUs] of [
     [1, 2000],
     [2, 1600],
   ]) {
-    core.control.setEnabled(channel, true);
-    core.control.setPulse(channel, pulseUs);
+    engine.control.setEnabled(channel, true);
+    engine.control.setPulse(channel, pulseUs);
   }
-  expect(read(core.control.speedUsPerMsAtom)).toBe(2);
+  expect(read(engine.control.speedUsPerMsAtom)).toBe(2);
 });
 
 test('a first run stores nothing; the state survives a restart, which writes nothing', async () => {
@@ -84,19 +85,19 @@ test('a first run stores nothing; the state survives a restart, which writes not
   const first = await startSimulatedApp({ storage, remote: false });
   await first.clock.advance(10_000);
   expect(storage.documents.size).toBe(0);
-  first.core.control.setLive(true);
-  first.core.control.setTimeMs(250);
-  first.core.control.setEnabled(4, true);
-  first.core.control.setPulse(4, 777);
+  first.engine.control.setLive(true);
+  first.engine.control.setTimeMs(250);
+  first.engine.control.setEnabled(4, true);
+  first.engine.control.setPulse(4, 777);
   await first.clock.advance(0);
 
-  const { core, clock, line, read } = await startSimulatedApp({ storage });
+  const { engine, clock, line, read } = await startSimulatedApp({ storage });
   await clock.advance(10_000);
-  expect(read(core.control.channelAtom(4))).toMatchObject({
+  expect(read(engine.control.channelAtom(4))).toMatchObject({
     enabled: true,
     pulseUs: 777,
     positionKnown: false,
   });
-  expect([read(core.control.liveAtom), read(core.control.timeMsAtom)]).toEqual([true, 250]);
+  expect([read(engine.control.liveAtom), read(engine.control.timeMsAtom)]).toEqual([true, 250]);
   expect(line.lines()).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { writeRig } from '../../src/core/files/write/writeRig';
+import { writeRig } from '../../src/formats/write/writeRig';
 import { maestroXml, rtrobotXml } from '../support/samples/sampleFiles';
 import { sampleRig } from '../support/samples/sampleRig';
 import {
@@ -12,30 +12,30 @@ const RIG = writeRig(sampleRig());
 
 const start = (options = {}) => startSimulatedApp({ overrides: {}, ...options });
 
-function choose({ core }, text, { withSetup = true, name = 'walk.txt' } = {}) {
-  const contents = valueOf(core.files.read({ name, bytes: Buffer.from(text) }));
+function choose({ engine }, text, { withSetup = true, name = 'walk.txt' } = {}) {
+  const contents = valueOf(engine.files.read({ name, bytes: Buffer.from(text) }));
   return { fileName: name, contents, withSetup };
 }
 
-async function exportRig({ core, sharedFiles }) {
-  valueOf(await core.files.exportRig());
+async function exportRig({ engine, sharedFiles }) {
+  valueOf(await engine.files.exportRig());
   return sharedFiles.pop().text;
 }
 
-const namesOf = ({ core }) => core.stored.sequences.all().map(({ name }) => name);
+const namesOf = ({ engine }) => engine.library.sequences.all().map(({ name }) => name);
 
 test('a rig file round-trips through an app and a restart, and moves nothing', async () => {
   const storage = createMemoryStorage();
   const app = await start({ storage });
   app.setUp(1, { maxUs: 1100, homeUs: 1000 });
   app.setUp(9, { name: 'Not in the file' });
-  valueOf(await app.core.files.import(choose(app, RIG)));
+  valueOf(await app.engine.files.import(choose(app, RIG)));
   await app.clock.advance(10_000);
 
   expect(app.line.lines()).toEqual([]);
   expect(await exportRig(app)).toBe(RIG);
   expect(await exportRig(await start({ storage, devices: [] }))).toBe(RIG);
-  expect(app.core.files.preview(choose(app, RIG)).changesAnything).toBe(false);
+  expect(app.engine.files.preview(choose(app, RIG)).changesAnything).toBe(false);
 });
 
 test('a preview changes nothing, and says what would be replaced', async () => {
@@ -44,7 +44,7 @@ test('a preview changes nothing, and says what would be replaced', async () => {
   app.saveGroup(2, { 5: 1500 });
   const before = await exportRig(app);
 
-  expect(app.core.files.preview(choose(app, RIG)).setupChanges).toEqual([
+  expect(app.engine.files.preview(choose(app, RIG)).setupChanges).toEqual([
     'Sets up channels 2, 3, 4.',
     'Replaces your set-up of channel 1.',
     'Replaces group 2, "Group 2", with "Rest".',
@@ -60,16 +60,16 @@ test('a rig file neither starts, resumes nor opens up remote control', async () 
   Object.assign(json.remote, { enabled: true, paused: false, approvedOnly: false });
 
   const off = await start({ remote: false });
-  valueOf(await off.core.files.import(choose(off, JSON.stringify(json))));
+  valueOf(await off.engine.files.import(choose(off, JSON.stringify(json))));
   await off.clock.advance(1000);
   expect(off.network.boundPort).toBeNull();
 
   const paused = await start();
-  paused.core.remote.configure({ approvedOnly: true });
-  const importing = paused.core.files.import(choose(paused, JSON.stringify(json)));
-  paused.core.stop();
+  paused.engine.remote.configure({ approvedOnly: true });
+  const importing = paused.engine.files.import(choose(paused, JSON.stringify(json)));
+  paused.engine.stop();
   valueOf(await importing);
-  expect(paused.core.stored.remote.get()).toMatchObject({ paused: true, approvedOnly: true });
+  expect(paused.engine.library.remote.get()).toMatchObject({ paused: true, approvedOnly: true });
 });
 
 test('an import is one transaction, and a failed one leaves no trace', async () => {
@@ -80,27 +80,27 @@ test('an import is one transaction, and a failed one leaves no trace', async () 
   const apply = jest.spyOn(storage, 'apply');
 
   storage.failure = 'disk full';
-  expect((await app.core.files.import(choose(app, RIG))).reason).toMatch(
+  expect((await app.engine.files.import(choose(app, RIG))).reason).toMatch(
     /nothing was imported: disk full/,
   );
   expect(apply).toHaveBeenCalledTimes(1);
   expect(new Set(apply.mock.calls[0][0].map(({ collection }) => collection)).size).toBe(5);
 
   storage.failure = null;
-  await app.core.stored.saver.flush();
+  await app.engine.library.saver.flush();
   expect(storage.documents).toEqual(documents);
   expect(await exportRig(app)).toBe(before);
 });
 
 test('no sequence, saved command or other group is lost to an import', async () => {
   const app = await start();
-  valueOf(await app.core.files.import(choose(app, RIG)));
-  valueOf(app.core.sequences.updateStep('sequence-a', 0, { holdMs: 7 }));
-  app.core.stored.savedCommands.put({ ...sampleRig().savedCommands[0], text: 'Q' });
+  valueOf(await app.engine.files.import(choose(app, RIG)));
+  valueOf(app.engine.sequences.updateStep('sequence-a', 0, { holdMs: 7 }));
+  app.engine.library.savedCommands.put({ ...sampleRig().savedCommands[0], text: 'Q' });
   app.saveGroup(1, { 5: 1500 });
-  valueOf(await app.core.files.import(choose(app, RIG)));
+  valueOf(await app.engine.files.import(choose(app, RIG)));
 
-  const { sequences, savedCommands, groups } = app.core.stored;
+  const { sequences, savedCommands, groups } = app.engine.library;
   expect(sequences.all().map(({ name, steps }) => [name, steps[0].holdMs])).toEqual([
     ['Pick', 7],
     ['Pick (2)', 100],
@@ -114,17 +114,17 @@ test('sequences keep file order, and get names that fit and are free', async () 
   app.addSequence('walk', [step({ 1: 700 }, 100)]);
   const long = 'x'.repeat(70);
   const groups = ['Walk', long, 'Walk'].map((name) => [name, '#1P900T100']);
-  valueOf(await app.core.files.import(choose(app, rtrobotXml(groups))));
-  valueOf(await app.core.files.import(choose(app, '#1P900T100', { name: 'wave.v2.txt' })));
+  valueOf(await app.engine.files.import(choose(app, rtrobotXml(groups))));
+  valueOf(await app.engine.files.import(choose(app, '#1P900T100', { name: 'wave.v2.txt' })));
   expect(namesOf(app)).toEqual(['walk', 'Walk (2)', long.slice(0, 64), 'Walk (3)', 'wave.v2']);
 });
 
 test('the set-up can be left behind', async () => {
   const app = await start();
-  valueOf(await app.core.files.import(choose(app, RIG, { withSetup: false })));
+  valueOf(await app.engine.files.import(choose(app, RIG, { withSetup: false })));
   expect(namesOf(app)).toEqual(['Pick']);
-  expect(app.core.stored.channels.all()).toEqual([]);
-  expect(app.core.stored.settings.get().board).toBe('standard');
+  expect(app.engine.library.channels.all()).toEqual([]);
+  expect(app.engine.library.settings.get().board).toBe('standard');
 });
 
 test('Maestro settings keep what they know nothing of, such as a neutral pulse', async () => {
@@ -132,8 +132,8 @@ test('Maestro settings keep what they know nothing of, such as a neutral pulse',
   app.setUp(1, { name: 'Wheel', continuous: true, homeUs: 1480, speedCapUsPerS: 900 });
   const channel = { homemode: 'Goto', home: 4400 };
   const file = maestroXml([channel, { ...channel, name: 'n'.repeat(40) }], []);
-  valueOf(await app.core.files.import(choose(app, file)));
-  expect(app.core.stored.channels.all()).toMatchObject([
+  valueOf(await app.engine.files.import(choose(app, file)));
+  expect(app.engine.library.channels.all()).toMatchObject([
     { name: 'Wheel', continuous: true, homeUs: 1480, minUs: 992, speedCapUsPerS: 900 },
     { name: 'n'.repeat(32), homeUs: 1100 },
   ]);
@@ -141,7 +141,7 @@ test('Maestro settings keep what they know nothing of, such as a neutral pulse',
 
 test('the preview flags a sequence that the board cannot play', async () => {
   const app = await start();
-  expect(app.core.files.preview(choose(app, '#1P900T100\n#24P900T100D50')).sequences).toEqual([
+  expect(app.engine.files.preview(choose(app, '#1P900T100\n#24P900T100D50')).sequences).toEqual([
     {
       name: 'walk',
       stepCount: 2,
@@ -154,14 +154,14 @@ test('the preview flags a sequence that the board cannot play', async () => {
 
 test('while servos move, only a small file that leaves the set-up alone is taken', async () => {
   const app = await start();
-  const { files, player } = app.core;
+  const { files, player } = app.engine;
   valueOf(player.play(app.addSequence('Loop', [step({ 1: 900 }, 500)]), { passes: Infinity }));
   const large = { name: 'large.txt', bytes: Buffer.from('#1P900T100\n'.repeat(10_000)) };
 
   expect(files.read(large).reason).toMatch(/^Servos are moving/);
   expect((await files.import(choose(app, RIG))).reason).toMatch(/^Servos are moving/);
   valueOf(await files.import(choose(app, '#2P900T100')));
-  app.core.stop();
+  app.engine.stop();
   await app.clock.advance(100);
   valueOf(await files.import(choose(app, RIG)));
 });
@@ -174,10 +174,10 @@ test('an exported sequence holds the lines that playing it sends', async () => {
     step({ 1: 1777 }, 900, { easing: 'ease-in-out' }),
     step({ 3: 2000 }, 2500),
   ]);
-  valueOf(app.core.player.play(id));
+  valueOf(app.engine.player.play(id));
   await app.clock.advance(10_000);
-  valueOf(await app.core.files.exportSequence(id, 'lines'));
-  valueOf(await app.core.files.exportSequence(id, 'arduino'));
+  valueOf(await app.engine.files.exportSequence(id, 'lines'));
+  valueOf(await app.engine.files.exportSequence(id, 'arduino'));
 
   expect(app.sharedFiles.map(({ name }) => name)).toEqual(['Lift.txt', 'Lift.ino']);
   for (const { text } of app.sharedFiles)

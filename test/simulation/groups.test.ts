@@ -1,19 +1,19 @@
 import { startSimulatedApp } from '../support/simulated/simulatedApp';
 
 test('a repeat comes at its deadline, not a tick before, and 99 do not drift', async () => {
-  const { core, clock, line, read, saveGroup } = await startSimulatedApp();
+  const { engine, clock, line, read, saveGroup } = await startSimulatedApp();
   saveGroup(1, { 1: 600 });
-  core.groups.run({ groups: [1], count: 99 });
+  engine.groups.run({ groups: [1], count: 99 });
   await clock.advance(99);
   expect(line.take()).toEqual(['#1P600T100', '#1GC99']);
   await clock.advance(1);
   expect(line.lines()).toEqual(['#1P600T100']);
   await clock.advance(1);
-  expect(read(core.groups.progressAtom)[1]).toMatchObject({ sentCount: 2, count: 99 });
+  expect(read(engine.groups.progressAtom)[1]).toMatchObject({ sentCount: 2, count: 99 });
   await clock.advance(20_000);
   expect(line.lines()).toHaveLength(98);
   expect(line.writes.at(-1)?.atMs).toBe(9800);
-  expect(read(core.groups.progressAtom)[1]).toBeUndefined();
+  expect(read(engine.groups.progressAtom)[1]).toBeUndefined();
 });
 
 test.each([
@@ -35,10 +35,10 @@ test.each([
 test.each(['both', 'pose', 'board'])(
   'groups that share a channel send nothing under "%s"',
   async (groupRun) => {
-    const { core, clock, line, saveGroup } = await startSimulatedApp({ groupRun });
+    const { engine, clock, line, saveGroup } = await startSimulatedApp({ groupRun });
     saveGroup(1, { 1: 600, 2: 900 });
     saveGroup(3, { 2: 1000 });
-    expect(core.groups.run({ groups: [1, 3], count: null })).toEqual({
+    expect(engine.groups.run({ groups: [1, 3], count: null })).toEqual({
       ok: false,
       reason: 'Channel 2 is in two groups',
     });
@@ -65,19 +65,19 @@ test('a new command ends the repeat on its channel and no other', async () => {
 });
 
 test('a repeat that replaces itself still shows its progress', async () => {
-  const { core, clock, read, saveGroup } = await startSimulatedApp({ groupRun: 'pose' });
+  const { engine, clock, read, saveGroup } = await startSimulatedApp({ groupRun: 'pose' });
   saveGroup(1, { 1: 600 });
-  core.groups.run({ groups: [1], count: 9 });
+  engine.groups.run({ groups: [1], count: 9 });
   await clock.advance(150);
-  core.groups.run({ groups: [1], count: 5 });
-  expect(read(core.groups.progressAtom)[1]).toMatchObject({ sentCount: 1, count: 5 });
+  engine.groups.run({ groups: [1], count: 5 });
+  expect(read(engine.groups.progressAtom)[1]).toMatchObject({ sentCount: 1, count: 5 });
 });
 
 test('saving over a group, and clearing it, can be undone', async () => {
-  const { core, read, saveGroup } = await startSimulatedApp();
+  const { engine, read, saveGroup } = await startSimulatedApp();
   saveGroup(1, { 1: 600 });
-  const before = read(core.groups.cardsAtom)[0].group;
+  const before = read(engine.groups.cardsAtom)[0].group;
   saveGroup(1, { 2: 700 })();
-  core.groups.clear(1)();
-  expect(read(core.groups.cardsAtom)[0].group).toEqual(before);
+  engine.groups.clear(1)();
+  expect(read(engine.groups.cardsAtom)[0].group).toEqual(before);
 });

@@ -1,28 +1,28 @@
-import { defaultChannelSetup } from '../../src/core/model/channelSetup';
+import { defaultJoint } from '../../src/model/joint';
 import { startSimulatedApp, step } from '../support/simulated/simulatedApp';
 
 test('limits hold for every source', async () => {
-  const { core, clock, line, network, read, setUp, saveGroup, addSequence } =
+  const { engine, clock, line, network, read, setUp, saveGroup, addSequence } =
     await startSimulatedApp();
   saveGroup(1, { 1: 2400 });
   const id = addSequence('reach', [step({ 1: 1500 }, 100), step({ 1: 2400 }, 100)]);
   setUp(1, { minUs: 1000, maxUs: 2000 });
   const reason = 'channel 1 pulse 2400 is outside 1000-2000';
-  core.control.setLive(true);
+  engine.control.setLive(true);
 
   network.send('#2P1500#1P2400T100');
   expect(network.takeAnswers()).toEqual([`ERR ${reason}`]);
-  expect(read(core.groups.cardsAtom)[0].fault).toBe(reason);
-  expect(core.groups.run({ groups: [1], count: null })).toEqual({ ok: false, reason });
-  expect(core.player.play(id)).toEqual({ ok: false, reason: `step 2: ${reason}` });
-  expect(core.control.setPulse(1, 2400).ok).toBe(false);
-  expect(read(core.control.channelAtom(1)).pulseUs).toBe(2000);
+  expect(read(engine.groups.cardsAtom)[0].fault).toBe(reason);
+  expect(engine.groups.run({ groups: [1], count: null })).toEqual({ ok: false, reason });
+  expect(engine.player.play(id)).toEqual({ ok: false, reason: `step 2: ${reason}` });
+  expect(engine.control.setPulse(1, 2400).ok).toBe(false);
+  expect(read(engine.control.channelAtom(1)).pulseUs).toBe(2000);
   await clock.advance(1000);
   expect(line.lines()).toEqual([]);
 });
 
 test('a mirror moves in the same line, within both limits, and is never fought', async () => {
-  const { core, clock, line, network, setUp } = await startSimulatedApp();
+  const { engine, clock, line, network, setUp } = await startSimulatedApp();
   setUp(2, { mirrors: 1, homeUs: 1400, minUs: 1000 });
   for (const text of [
     '#1P1700T100',
@@ -39,13 +39,13 @@ test('a mirror moves in the same line, within both limits, and is never fought',
     'ERR channel 2 pulse 999 is outside 1000-2500 (it mirrors channel 1)',
     ...new Array(2).fill('ERR channel 2 mirrors channel 1: move that one instead'),
   ]);
-  expect(core.channels.rig().channels.get(1)?.rangeUs).toEqual({ min: 500, max: 1900 });
+  expect(engine.joints.wiring().channels.get(1)?.rangeUs).toEqual({ min: 500, max: 1900 });
   for (const [channel, mirrors] of [
     [3, 2],
     [1, 4],
     [5, 5],
   ]) {
-    expect(core.channels.save({ ...defaultChannelSetup(channel), mirrors }).ok).toBe(false);
+    expect(engine.joints.save({ ...defaultJoint(channel), mirrors }).ok).toBe(false);
   }
 });
 
@@ -79,25 +79,25 @@ test('a capped move longer than the board allows is cut, until a newer command t
 });
 
 test('Home all moves known channels together and wakes the rest one at a time', async () => {
-  const { core, clock, line, setUp, place } = await startSimulatedApp();
+  const { engine, clock, line, setUp, place } = await startSimulatedApp();
   for (let channel = 5; channel <= 16; channel++) setUp(channel, { hidden: true });
   setUp(2, { homeUs: 900 });
   await place({ 1: 2000, 3: 2000 });
   const startMs = clock.nowMs();
-  core.control.homeAll();
+  engine.control.homeAll();
   await clock.advance(5000);
   expect(line.lines()).toEqual(['#1P1500#3P1500T500', '#2P900T500', '#4P1500T500']);
   expect(line.writes.map(({ atMs }) => atMs - startMs)).toEqual([0, 500, 1000]);
 });
 
 test('calibration creeps from a known position, and past a limit only when asked', async () => {
-  const { core, clock, line, setUp } = await startSimulatedApp();
+  const { engine, clock, line, setUp } = await startSimulatedApp();
   setUp(1, { maxUs: 1530 });
-  expect(core.calibration.creep(1, 10).ok).toBe(false);
-  core.calibration.wake(1);
+  expect(engine.calibration.creep(1, 10).ok).toBe(false);
+  engine.calibration.wake(1);
   for (const pastLimits of [false, false, false, true]) {
     await clock.advance(1000);
-    core.calibration.creep(1, 500, { pastLimits });
+    engine.calibration.creep(1, 500, { pastLimits });
   }
   expect(line.lines()).toEqual(['#1P1500T1000', '#1P1525T100', '#1P1530T100', '#1P1555T100']);
 });
@@ -131,8 +131,8 @@ describe('a continuous-rotation channel', () => {
   });
 
   test('is left alone once someone else has taken it', async () => {
-    const { core, clock, line } = await drive('#1P2000T100', '#1P2000T100');
-    core.motion.move({ targets: [{ channel: 1, pulseUs: 1800 }], timeMs: 100 });
+    const { engine, clock, line } = await drive('#1P2000T100', '#1P2000T100');
+    engine.motion.move({ targets: [{ channel: 1, pulseUs: 1800 }], timeMs: 100 });
     await clock.advance(5000);
     expect(line.lines()).toEqual(['#1P1800T100']);
   });
@@ -155,11 +155,11 @@ test.each([
   ['has no line ending', 'none', 'servo'],
   ['joins unfinished text', 'crlf', 'raw'],
 ])('the speed cap does not trust a Terminal move that %s', async (_, lineEnding, mode) => {
-  const { core, clock, line, network, setUp, place } = await startSimulatedApp({ lineEnding });
+  const { engine, clock, line, network, setUp, place } = await startSimulatedApp({ lineEnding });
   await place({ 1: 1000 });
   setUp(1, { minUs: 1000, maxUs: 2000, speedCapUsPerS: 1000 });
-  core.motion.raw(Buffer.from('x'));
-  core.terminal.send('#1P2000T1000', mode);
+  engine.motion.raw(Buffer.from('x'));
+  engine.terminal.send('#1P2000T1000', mode);
   await clock.advance(2000);
   network.send('#1P2000T100');
   await clock.advance(100);

@@ -1,4 +1,4 @@
-import { MAX_QUEUED_LINES } from '../../src/core/motion/intake';
+import { MAX_QUEUED_LINES } from '../../src/engine/motion/intake';
 import {
   startSimulatedApp,
   step,
@@ -49,7 +49,7 @@ test.each([
   app.network.send('#13P1000T100');
   await app.clock.advance(lastMs - 100);
   app.network.send(wideLine(12, 2000));
-  expect(app.core.motion.wireStatus().replacedCount).toBe(replacedCount);
+  expect(app.engine.motion.wireStatus().replacedCount).toBe(replacedCount);
 });
 
 test.each([
@@ -61,7 +61,7 @@ test.each([
     const app = await startSimulatedApp({ baud });
     const count = 4000 / periodMs;
     await stream(app, count, periodMs, (index) => wideLine(servos, 1000 + index));
-    const { load, outrunBaud } = app.read(app.core.motion.wireStatusAtom);
+    const { load, outrunBaud } = app.read(app.engine.motion.wireStatusAtom);
     await app.clock.advance(1000);
     const wireMs = ((wideLine(servos, 1000).length + 2) * 10_000) / baud;
     const agesMs = app.line.writes
@@ -77,7 +77,7 @@ test.each([
 test('a slow sender that outruns a slower wire is thinned too', async () => {
   const app = await startSimulatedApp({ baud: 2400 });
   await stream(app, 200, 250, (index) => wideLine(16, 1000 + index));
-  expect(app.core.motion.wireStatus().lagMs).toBeLessThan(1100);
+  expect(app.engine.motion.wireStatus().lagMs).toBeLessThan(1100);
 });
 
 test('once the wire has fallen idle, a burst is whole again', async () => {
@@ -92,12 +92,13 @@ test('once the wire has fallen idle, a burst is whole again', async () => {
 
 test('sixteen live sliders merge into shared lines', async () => {
   const app = await startSimulatedApp({ baud: 9600 });
-  app.core.control.setLive(true);
+  app.engine.control.setLive(true);
   for (let tick = 0; tick < 100; tick++) {
-    for (let channel = 1; channel <= 16; channel++) app.core.control.setPulse(channel, 1000 + tick);
+    for (let channel = 1; channel <= 16; channel++)
+      app.engine.control.setPulse(channel, 1000 + tick);
     await app.clock.advance(16);
   }
-  expect(app.core.motion.wireStatus().lagMs).toBeLessThan(300);
+  expect(app.engine.motion.wireStatus().lagMs).toBeLessThan(300);
   await app.clock.advance(400);
   expect(app.line.lines().at(-1)?.match(/P1099/g)).toHaveLength(16);
 });
@@ -124,9 +125,9 @@ test('sequence steps, group poses and raw text are never thinned beside a stream
   app.saveGroup(1, { 15: 900 });
   app.network.send('#1GC20');
   const steps = Array.from({ length: 20 }, (_, index) => step({ 16: 1000 + index }, 100));
-  app.core.player.play(app.addSequence('wave', steps));
+  app.engine.player.play(app.addSequence('wave', steps));
   await stream(app, 300, 20, (index) => {
-    if (index % 50 === 0) app.core.motion.raw(Buffer.from(`raw ${index}\r\n`));
+    if (index % 50 === 0) app.engine.motion.raw(Buffer.from(`raw ${index}\r\n`));
     return wideLine(12, 1000 + index);
   });
   await app.clock.advance(1000);
@@ -141,7 +142,7 @@ test('sequence steps, group poses and raw text are never thinned beside a stream
 test('a thinned target never overtakes an older command on its channel', async () => {
   const app = await startSimulatedApp({ baud: 9600 });
   await stream(app, 50, 20, (index) => wideLine(12, 1000 + index));
-  app.core.motion.move({ targets: [{ channel: 1, pulseUs: 600 }], timeMs: 100 });
+  app.engine.motion.move({ targets: [{ channel: 1, pulseUs: 600 }], timeMs: 100 });
   app.network.send('#1P2400T100');
   await app.clock.advance(1000);
   expect(app.line.lines().slice(-2)).toEqual(['#1P600T100', '#1P2400T100']);
@@ -158,7 +159,7 @@ test('what does not fit the queue is refused aloud', async () => {
 test('long text goes out whole, in pieces of at most 100 ms', async () => {
   const app = await startSimulatedApp({ baud: 9600 });
   const text = 'abcdefghij'.repeat(500);
-  app.core.motion.raw(Buffer.from(text));
+  app.engine.motion.raw(Buffer.from(text));
   await app.clock.advance(6000);
   expect(app.line.lines().join('')).toBe(text);
   expect(Math.max(...app.line.lines().map(({ length }) => length))).toBe(96);
@@ -166,9 +167,9 @@ test('long text goes out whole, in pieces of at most 100 ms', async () => {
 
 test('a board that queues moves gets each as the last one ends, and Live does not lag', async () => {
   const app = await startSimulatedApp({ board: 'torobot-16' });
-  app.core.control.setLive(true);
+  app.engine.control.setLive(true);
   for (let tick = 0; tick <= 60; tick++) {
-    app.core.control.setPulse(1, 1000 + tick * 10);
+    app.engine.control.setPulse(1, 1000 + tick * 10);
     await app.clock.advance(20);
   }
   await app.clock.advance(2000);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { SPOIL_LINE } from '../../src/core/motion/wire';
+import { SPOIL_LINE } from '../../src/engine/motion/wire';
 import {
   startSimulatedApp,
   step,
@@ -45,7 +45,7 @@ async function startRig(baud: number, board: string) {
     step({ 4: 900, 5: 900 }, 600, { easing: 'ease-in-out' }),
     step({ 4: 2000 }, 2500),
   ]);
-  app.core.control.setLive(true);
+  app.engine.control.setLive(true);
   return app;
 }
 
@@ -63,30 +63,30 @@ async function written({ line, clock }: SimulatedApp, act: () => unknown) {
 const lastBeforeUnplug = new WeakSet<Write>();
 
 async function perform(app: SimulatedApp, [name, a, b, c]) {
-  const { core, clock, line, network } = app;
+  const { engine, clock, line, network } = app;
   if (name === 'udp') network.send(`#${a}P${b}T${c}`);
-  if (name === 'slider') core.control.setPulse(a, b);
+  if (name === 'slider') engine.control.setPulse(a, b);
   if (name === 'wait') await clock.advance(a);
   if (name === 'group') network.send(`#${a}GC${b}`);
   if (name === 'play') network.send('PLAY wave 9');
-  if (name === 'home') core.control.homeAll();
-  if (name === 'raw') core.motion.raw(Buffer.from('note\r\n'));
-  if (name === 'unended') core.motion.raw(Buffer.from('#1P25'));
+  if (name === 'home') engine.control.homeAll();
+  if (name === 'raw') engine.motion.raw(Buffer.from('note\r\n'));
+  if (name === 'unended') engine.motion.raw(Buffer.from('#1P25'));
   for (let index = 0; name === 'stream' && index < a; index++) {
     network.send(wideLine(12, 1000 + index));
     await clock.advance(b);
   }
   for (let index = 0; name === 'drag' && index < a; index++) {
-    for (let key = 1; key <= 15; key++) core.control.setPulse(key, 1500 + b * index);
+    for (let key = 1; key <= 15; key++) engine.control.setPulse(key, 1500 + b * index);
     await clock.advance(50);
   }
   if (name === 'stop' || name === 'udp-stop') {
     const inFlight = line.writes.filter(({ landsAtMs }) => landsAtMs > clock.nowMs() + 1e-6);
     expect(inFlight.length).toBeLessThanOrEqual(1);
     expect(
-      await written(app, () => (name === 'stop' ? core.stop() : network.send('#STOP'))),
+      await written(app, () => (name === 'stop' ? engine.stop() : network.send('#STOP'))),
     ).toEqual(['#STOP\r\n', NEUTRAL]);
-    core.remote.resume();
+    engine.remote.resume();
   }
   if (name === 'unplug' || name === 'cut') {
     if (name === 'cut') line.failNextWrite({ afterBytes: a });
@@ -180,7 +180,7 @@ test('the speed cap holds in lines merged from many sliders', async () => {
   await app.place({ 1: 1500 });
   app.network.send('#1P1500T100');
   await app.clock.advance(200);
-  app.core.control.setTimeMs(100);
+  app.engine.control.setTimeMs(100);
   await perform(app, ['drag', 17, 40]);
   await app.clock.advance(5000);
   expectCappedSpeed(app, false);
@@ -188,16 +188,16 @@ test('the speed cap holds in lines merged from many sliders', async () => {
 
 test('lag stays bounded over ten minutes of overload from every source', async () => {
   const app = await startRig(9600, 'standard');
-  const { core, clock, line, network } = app;
+  const { engine, clock, line, network } = app;
   const picks = fc.sample(fc.nat(999), { seed: 2027, numRuns: 30_000 });
   let worstLagMs = 0;
   for (const [tick, pick] of picks.entries()) {
     network.send(wideLine(12, 1000 + pick, pick % 7 ? 100 : 200));
-    core.control.setPulse(13 + (pick % 3), 1000 + pick);
+    engine.control.setPulse(13 + (pick % 3), 1000 + pick);
     if (pick < 5) network.send('#2GC9\nPLAY wave');
-    if (pick > 995) core.motion.raw(Buffer.from('note\r\n'));
+    if (pick > 995) engine.motion.raw(Buffer.from('note\r\n'));
     await clock.advance(20);
-    if (tick > 50) worstLagMs = Math.max(worstLagMs, core.motion.wireStatus().lagMs);
+    if (tick > 50) worstLagMs = Math.max(worstLagMs, engine.motion.wireStatus().lagMs);
   }
   expect(worstLagMs).toBeLessThan(1000);
   network.send('#7P777T100');

@@ -1,12 +1,12 @@
 import { PHONE, SCRIPT, startSimulatedApp } from '../support/simulated/simulatedApp';
 
 test('valid lines pass beside invalid ones, with one ERR for the first fault', async () => {
-  const { core, clock, line, network, read } = await startSimulatedApp();
+  const { engine, clock, line, network, read } = await startSimulatedApp();
   network.send('#20P100\r\n #1p1500 t100 \n#Format\n');
   await clock.advance(200);
   expect(line.lines()).toEqual(['#1P1500T100']);
   expect(network.sent).toMatchObject([{ ...SCRIPT, text: 'ERR channel 20 is outside 1-16' }]);
-  expect(read(core.remote.trafficAtom)).toMatchObject({
+  expect(read(engine.remote.trafficAtom)).toMatchObject({
     rxCount: 1,
     fwdCount: 1,
     rejectCount: 1,
@@ -67,16 +67,16 @@ test('only local senders are heard', async () => {
 });
 
 test('an unapproved sender is refused until it is approved', async () => {
-  const { core, clock, line, network, read } = await startSimulatedApp();
-  core.remote.configure({ approvedOnly: true });
+  const { engine, clock, line, network, read } = await startSimulatedApp();
+  engine.remote.configure({ approvedOnly: true });
   network.send('#1P1000T100');
   await clock.advance(200);
   expect(network.takeAnswers()).toEqual(['ERR sender not approved']);
-  expect(read(core.remote.unapprovedHostAtom)).toBe(SCRIPT.host);
-  core.remote.approve(SCRIPT.host);
+  expect(read(engine.remote.unapprovedHostAtom)).toBe(SCRIPT.host);
+  engine.remote.approve(SCRIPT.host);
   network.send('#1P2000T100');
   expect(line.lines()).toEqual(['#1P2000T100']);
-  expect(read(core.remote.unapprovedHostAtom)).toBeNull();
+  expect(read(engine.remote.unapprovedHostAtom)).toBeNull();
 });
 
 describe('replies', () => {
@@ -140,27 +140,27 @@ describe('replies', () => {
 });
 
 test('a busy port turns the switch off with "Port in use"', async () => {
-  const { core, clock, network, read } = await startSimulatedApp();
+  const { engine, clock, network, read } = await startSimulatedApp();
   network.busyPorts.push(7000);
-  core.remote.configure({ port: 7000 });
+  engine.remote.configure({ port: 7000 });
   await clock.advance(0);
-  expect(read(core.remote.serverAtom)).toMatchObject({ status: 'off', fault: 'Port in use' });
-  expect([read(core.remote.configAtom).enabled, network.boundPort]).toEqual([false, null]);
+  expect(read(engine.remote.serverAtom)).toMatchObject({ status: 'off', fault: 'Port in use' });
+  expect([read(engine.remote.configAtom).enabled, network.boundPort]).toEqual([false, null]);
 });
 
 test('the server waits for a network, and survives a quick off and on', async () => {
-  const { core, clock, network, read } = await startSimulatedApp({ remote: false });
+  const { engine, clock, network, read } = await startSimulatedApp({ remote: false });
   network.setAddress(null);
-  core.remote.configure({ enabled: true });
+  engine.remote.configure({ enabled: true });
   await clock.advance(0);
-  expect(read(core.remote.serverAtom).status).toBe('waiting');
+  expect(read(engine.remote.serverAtom).status).toBe('waiting');
   network.setAddress(PHONE);
   for (const enabled of [false, true, false, true]) {
-    core.remote.configure({ enabled });
+    engine.remote.configure({ enabled });
     await Promise.resolve();
   }
   await clock.advance(0);
-  expect(read(core.remote.serverAtom)).toEqual({
+  expect(read(engine.remote.serverAtom)).toEqual({
     status: 'listening',
     address: PHONE,
     fault: null,

@@ -7,9 +7,9 @@ const PICK = [
 ];
 
 test('steps keep absolute deadlines over passes, at any speed', async () => {
-  const { core, clock, line, read, addSequence } = await startSimulatedApp();
+  const { engine, clock, line, read, addSequence } = await startSimulatedApp();
   const id = addSequence('pick', PICK);
-  core.player.play(id, { passes: 2, speed: 2 });
+  engine.player.play(id, { passes: 2, speed: 2 });
   await clock.advance(749);
   expect(line.writes.map(({ text, atMs }) => [atMs, text.trim()])).toEqual([
     [0, '#1P1000T100'],
@@ -17,15 +17,15 @@ test('steps keep absolute deadlines over passes, at any speed', async () => {
     [375, '#1P1000T100'],
     [550, '#1P2000#2P900T200'],
   ]);
-  expect(core.player.playheadMs(id)).toBe(748);
+  expect(engine.player.playheadMs(id)).toBe(748);
   await clock.advance(100);
-  expect(read(core.player.statesAtom)).toEqual({});
+  expect(read(engine.player.statesAtom)).toEqual({});
 });
 
 test('eased and long moves are cut into lines that the board takes', async () => {
-  const { core, clock, line, addSequence, place } = await startSimulatedApp();
+  const { engine, clock, line, addSequence, place } = await startSimulatedApp();
   await place({ 1: 1000 });
-  core.player.play(
+  engine.player.play(
     addSequence('a', [step({ 1: 1800 }, 400, { easing: 'ease-in' }), step({ 1: 600 }, 2400)]),
   );
   await clock.advance(5000);
@@ -36,43 +36,43 @@ test('eased and long moves are cut into lines that the board takes', async () =>
 });
 
 test('a servo of unknown position is never eased, which would rush it', async () => {
-  const { core, clock, line, addSequence } = await startSimulatedApp();
-  core.player.play(addSequence('a', [step({ 1: 1800 }, 900, { easing: 'ease-in-out' })]));
+  const { engine, clock, line, addSequence } = await startSimulatedApp();
+  engine.player.play(addSequence('a', [step({ 1: 1800 }, 900, { easing: 'ease-in-out' })]));
   await clock.advance(5000);
   expect(line.lines()).toEqual(['#1P1800T900']);
 });
 
 test('a speed cap delays the next step, so the path stays the same', async () => {
-  const { core, clock, line, read, addSequence, setUp, place } = await startSimulatedApp();
+  const { engine, clock, line, read, addSequence, setUp, place } = await startSimulatedApp();
   await place({ 1: 1000 });
   setUp(1, { speedCapUsPerS: 1000 });
   const id = addSequence('a', [step({ 1: 1600 }, 100), step({ 2: 900 }, 100)]);
-  core.player.play(id);
-  expect(read(core.player.statesAtom)[id]?.slowedBy).toBe('speed cap');
+  engine.player.play(id);
+  expect(read(engine.player.statesAtom)[id]?.slowedBy).toBe('speed cap');
   await clock.advance(5000);
   expect(line.lines()).toEqual(['#1P1600T600', '#2P900T100']);
   expect(line.writes[1].atMs - line.writes[0].atMs).toBe(600);
 });
 
 test('steps that the wire cannot carry are slowed, never skipped or piled up', async () => {
-  const { core, clock, line, read, addSequence } = await startSimulatedApp({ baud: 9600 });
+  const { engine, clock, line, read, addSequence } = await startSimulatedApp({ baud: 9600 });
   const id = addSequence(
     'fast',
     Array.from({ length: 200 }, (_, index) => step({ 1: 1000 + index, 2: 900 }, 5)),
   );
-  core.player.play(id);
+  engine.player.play(id);
   await clock.advance(1000);
-  expect(core.motion.wireStatus().lagMs).toBeLessThan(50);
-  expect(read(core.player.statesAtom)[id]?.slowedBy).toBe('wire');
+  expect(engine.motion.wireStatus().lagMs).toBeLessThan(50);
+  expect(read(engine.player.statesAtom)[id]?.slowedBy).toBe('wire');
   await clock.advance(5000);
   expect(line.lines()).toHaveLength(200);
 });
 
 test('a driver that stalls for a few steps does not delay the end', async () => {
-  const { core, clock, line, addSequence } = await startSimulatedApp();
+  const { engine, clock, line, addSequence } = await startSimulatedApp();
   const steps = Array.from({ length: 100 }, (_, index) => step({ 1: 1000 + index }, 10));
   line.stallMs = 80;
-  core.player.play(addSequence('fast', steps));
+  engine.player.play(addSequence('fast', steps));
   await clock.advance(1);
   line.stallMs = 0;
   await clock.advance(2000);
@@ -81,24 +81,24 @@ test('a driver that stalls for a few steps does not delay the end', async () => 
 });
 
 test('pause, single-step and resume', async () => {
-  const { core, clock, line, read, addSequence } = await startSimulatedApp();
+  const { engine, clock, line, read, addSequence } = await startSimulatedApp();
   const id = addSequence(
     'a',
     [1000, 1100, 1200, 1300].map((pulseUs) => step({ 1: pulseUs }, 200)),
   );
-  core.player.play(id);
+  engine.player.play(id);
   await clock.advance(50);
-  core.player.pause(id);
+  engine.player.pause(id);
   await clock.advance(5000);
   expect(line.take()).toEqual(['#1P1000T200']);
-  core.player.step(id);
+  engine.player.step(id);
   await clock.advance(5000);
   expect(line.take()).toEqual(['#1P1100T200']);
-  expect(read(core.player.statesAtom)[id]).toMatchObject({ status: 'paused', stepIndex: 1 });
-  core.player.resume(id);
+  expect(read(engine.player.statesAtom)[id]).toMatchObject({ status: 'paused', stepIndex: 1 });
+  engine.player.resume(id);
   await clock.advance(50);
-  core.player.pause(id);
-  core.player.resume(id);
+  engine.player.pause(id);
+  engine.player.resume(id);
   await clock.advance(5000);
   expect(line.lines()).toEqual(['#1P1200T200', '#1P1300T200']);
   expect(line.writes[1].atMs - line.writes[0].atMs).toBe(200);
@@ -133,28 +133,28 @@ test('PLAY does not guess whether a number is part of the name', async () => {
 });
 
 test('on a board that queues moves, two sequences share lines and keep their pace', async () => {
-  const { core, clock, line, read, addSequence, place } = await startSimulatedApp({
+  const { engine, clock, line, read, addSequence, place } = await startSimulatedApp({
     board: 'torobot-16',
   });
   await place({ 1: 1000, 2: 1000 });
   for (const channel of [1, 2]) {
     const steps = [2000, 1000, 2000, 1000].map((pulseUs) => step({ [channel]: pulseUs }, 1000));
-    core.player.play(addSequence(`leg ${channel}`, steps));
+    engine.player.play(addSequence(`leg ${channel}`, steps));
   }
   await clock.advance(5300);
-  expect(read(core.player.statesAtom)).toEqual({});
+  expect(read(engine.player.statesAtom)).toEqual({});
   expect(line.lines().filter((text) => /#1P.*#2P|#2P.*#1P/.test(text)).length).toBeGreaterThan(10);
-  expect(core.motion.board.commandedPose()).toEqual({ 1: 1000, 2: 1000 });
+  expect(engine.motion.board.commandedPose()).toEqual({ 1: 1000, 2: 1000 });
 });
 
 test('a new command, or an edit, ends the sequence', async () => {
-  const { core, clock, line, network, addSequence } = await startSimulatedApp();
+  const { engine, clock, line, network, addSequence } = await startSimulatedApp();
   const id = addSequence('pick', PICK);
   for (const interrupt of [
     () => network.send('#2P700T100'),
-    () => core.sequences.removeStep(id, 1),
+    () => engine.sequences.removeStep(id, 1),
   ]) {
-    core.player.play(id, { passes: Infinity });
+    engine.player.play(id, { passes: Infinity });
     await clock.advance(50);
     interrupt();
     await clock.advance(5000);
@@ -163,32 +163,32 @@ test('a new command, or an edit, ends the sequence', async () => {
 });
 
 test('edits can be undone and redone', async () => {
-  const { core, read, addSequence } = await startSimulatedApp();
+  const { engine, read, addSequence } = await startSimulatedApp();
   const id = addSequence('pick', PICK);
-  const steps = () => read(core.sequences.listAtom)[0].steps;
-  core.sequences.moveStep(id, 0, 2);
-  core.sequences.duplicateStep(id, 0);
-  expect(core.sequences.updateStep(id, 0, { moveMs: -1 }).ok).toBe(false);
+  const steps = () => read(engine.sequences.listAtom)[0].steps;
+  engine.sequences.moveStep(id, 0, 2);
+  engine.sequences.duplicateStep(id, 0);
+  expect(engine.sequences.updateStep(id, 0, { moveMs: -1 }).ok).toBe(false);
   expect(steps()).toEqual([PICK[1], PICK[1], PICK[2], PICK[0]]);
-  core.sequences.undo(id);
-  core.sequences.undo(id);
+  engine.sequences.undo(id);
+  engine.sequences.undo(id);
   expect(steps()).toEqual(PICK);
-  core.sequences.redo(id);
+  engine.sequences.redo(id);
   expect(steps()).toEqual([PICK[1], PICK[2], PICK[0]]);
 });
 
 test('a recording keeps the path, so an overlapped slow move stays slow', async () => {
-  const { core, clock, network, read, addSequence, place } = await startSimulatedApp();
+  const { engine, clock, network, read, addSequence, place } = await startSimulatedApp();
   await place({ 1: 1000, 2: 1000 });
-  core.performance.start(addSequence('take', []));
+  engine.takes.start(addSequence('take', []));
   await clock.advance(3000);
   network.send('#1P2000T1000');
   await clock.advance(100);
   network.send('#2P1200T100');
   await clock.advance(1400);
   network.send('#2P1000T100');
-  expect(valueOf(core.performance.finish())).toBe(5);
-  expect(read(core.sequences.listAtom)[0].steps).toEqual([
+  expect(valueOf(engine.takes.finish())).toBe(5);
+  expect(read(engine.sequences.listAtom)[0].steps).toEqual([
     step({ 1: 1000, 2: 1000 }, 1000),
     step({ 1: 1100 }, 100),
     step({ 1: 1200, 2: 1200 }, 100),
@@ -198,12 +198,12 @@ test('a recording keeps the path, so an overlapped slow move stays slow', async 
 });
 
 test('a run that is cut short says why, unless Stop did it', async () => {
-  const { core, line, network, read, addSequence } = await startSimulatedApp();
+  const { engine, line, network, read, addSequence } = await startSimulatedApp();
   const id = addSequence('pick', PICK);
-  const faults = [() => network.send('#2P700T100'), core.stop, line.unplug].map((interrupt) => {
-    core.player.play(id);
+  const faults = [() => network.send('#2P700T100'), engine.stop, line.unplug].map((interrupt) => {
+    engine.player.play(id);
     interrupt();
-    return read(core.player.faultsAtom)[id];
+    return read(engine.player.faultsAtom)[id];
   });
   expect(faults).toEqual([
     'step 1: another command took a channel',
@@ -213,9 +213,9 @@ test('a run that is cut short says why, unless Stop did it', async () => {
 });
 
 test('a long step stays slow when a group run has made positions unknown', async () => {
-  const { core, clock, line, network, addSequence, saveGroup } = await startSimulatedApp();
+  const { engine, clock, line, network, addSequence, saveGroup } = await startSimulatedApp();
   saveGroup(1, { 2: 900 });
-  core.player.play(addSequence('slow', [step({ 1: 1000 }, 500), step({ 1: 1900 }, 3000)]));
+  engine.player.play(addSequence('slow', [step({ 1: 1000 }, 500), step({ 1: 1900 }, 3000)]));
   network.send('#1G');
   await clock.advance(5000);
   expect(line.lines().slice(-3)).toEqual(['#1P1300T1000', '#1P1600T1000', '#1P1900T1000']);

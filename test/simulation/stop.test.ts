@@ -1,4 +1,4 @@
-import { SPOIL_LINE } from '../../src/core/motion/wire';
+import { SPOIL_LINE } from '../../src/engine/motion/wire';
 import {
   createMemoryStorage,
   startSimulatedApp,
@@ -7,20 +7,20 @@ import {
 } from '../support/simulated/simulatedApp';
 
 test('Stop goes straight behind the line in flight, and nothing follows', async () => {
-  const { core, clock, line, network, saveGroup, addSequence } = await startSimulatedApp({
+  const { engine, clock, line, network, saveGroup, addSequence } = await startSimulatedApp({
     baud: 9600,
   });
   saveGroup(1, { 13: 900 });
-  core.groups.run({ groups: [1], count: 99 });
-  core.player.play(addSequence('wave', [step({ 14: 900 }, 100)]), { passes: Infinity });
-  core.control.setLive(true);
+  engine.groups.run({ groups: [1], count: 99 });
+  engine.player.play(addSequence('wave', [step({ 14: 900 }, 100)]), { passes: Infinity });
+  engine.control.setLive(true);
   for (let tick = 0; tick < 150; tick++) {
     network.send(wideLine(12, 1000 + tick));
-    core.control.setPulse(15, 1000 + tick);
+    engine.control.setPulse(15, 1000 + tick);
     await clock.advance(20);
   }
   const stoppedAtMs = clock.nowMs();
-  core.stop();
+  engine.stop();
   await clock.advance(60_000);
   const later = line.writes.filter(({ landsAtMs }) => landsAtMs > stoppedAtMs);
   expect(later.map(({ text }) => text)).toEqual([expect.any(String), '#STOP\r\n']);
@@ -33,13 +33,13 @@ test.each([
   ['rtrobot-16', ['~ST', '#3P1480T0']],
   ['ssc-32', ['STOP2', 'STOP1', '#3P1480T0']],
 ])('on %s only a neutral pulse follows Stop', async (board, lines) => {
-  const { core, clock, line, network, setUp, place } = await startSimulatedApp({ board });
+  const { engine, clock, line, network, setUp, place } = await startSimulatedApp({ board });
   setUp(3, { continuous: true, homeUs: 1480, speedCapUsPerS: 10 });
   await place({ 1: 1500 });
   network.send('#2P2000T1000');
   await clock.advance(100);
   line.take();
-  core.stop();
+  engine.stop();
   await clock.advance(5000);
   expect(line.lines()).toEqual(lines);
 });
@@ -49,7 +49,7 @@ test('Stop on the phone pauses remote control, across a restart, until Resume', 
   const first = await startSimulatedApp({ storage });
   first.background.tap('stop');
   await first.clock.advance(10);
-  const { core, clock, line, network } = await startSimulatedApp({ storage });
+  const { engine, clock, line, network } = await startSimulatedApp({ storage });
   for (const text of ['#1P1500T100', '#1G', 'PLAY x', '#STOP', '#1P1500T100']) network.send(text);
   expect(network.takeAnswers()).toEqual([
     'ERR stopped',
@@ -58,7 +58,7 @@ test('Stop on the phone pauses remote control, across a restart, until Resume', 
     'OK stopped',
     'ERR stopped',
   ]);
-  core.remote.resume();
+  engine.remote.resume();
   network.send('#1P1500T100');
   await clock.advance(10);
   expect(line.lines()).toEqual(['#STOP', '#1P1500T100']);
@@ -79,10 +79,10 @@ test("a script's #STOP does not pause, is always answered, and a flood of them p
 });
 
 test('text with no line ending swallows neither a Stop nor a move', async () => {
-  const { core, clock, line, network } = await startSimulatedApp();
+  const { engine, clock, line, network } = await startSimulatedApp();
   for (const next of ['#STOP', '#2P900T100']) {
-    core.motion.raw(Buffer.from('#1P25'));
-    core.motion.raw(Buffer.from('00'));
+    engine.motion.raw(Buffer.from('#1P25'));
+    engine.motion.raw(Buffer.from('00'));
     await clock.advance(10);
     network.send(next);
     await clock.advance(100);
@@ -96,14 +96,14 @@ test('text with no line ending swallows neither a Stop nor a move', async () => 
 });
 
 test('a cut line is spoiled before anything else, but only once somebody asks', async () => {
-  const { core, clock, line, network } = await startSimulatedApp();
+  const { engine, clock, line, network } = await startSimulatedApp();
   line.failNextWrite({ afterBytes: 11 });
   network.send('#1P1500T1000\n#2P1500T100');
   await clock.advance(100);
-  await core.connection.connect();
+  await engine.connection.connect();
   await clock.advance(5000);
   expect(line.take()).toEqual(['#1P1500T100']);
-  core.motion.raw(Buffer.from('\r\n'));
+  engine.motion.raw(Buffer.from('\r\n'));
   await clock.advance(100);
   expect(line.writes.map(({ text }) => text)).toEqual([SPOIL_LINE, '\r\n']);
 });
@@ -138,23 +138,23 @@ test.each([
   [true, ['#1P1500T100', '#STOP']],
   [false, []],
 ])('shutting down after a move (%s) writes %j', async (moved, lines) => {
-  const { core, clock, line, network } = await startSimulatedApp();
+  const { engine, clock, line, network } = await startSimulatedApp();
   if (moved) network.send('#1P1500T100');
-  await Promise.all([core.shutDown(), clock.advance(100)]);
+  await Promise.all([engine.shutDown(), clock.advance(100)]);
   expect(line.lines()).toEqual(lines);
-  expect(core.stored.remote.get().paused).toBe(false);
+  expect(engine.library.remote.get().paused).toBe(false);
   expect(network.boundPort).toBeNull();
 });
 
 test('the stop text spoils a line that is only part of the way out', async () => {
-  const { core, clock, line, network, background } = await startSimulatedApp({ baud: 2400 });
+  const { engine, clock, line, network, background } = await startSimulatedApp({ baud: 2400 });
   const stopText = () => background.reports.at(-1)?.stopText;
   network.send(wideLine(16, 1500, 1000));
   expect(line.writes[0].text).not.toContain('\n');
   expect(stopText()).toBe(`${SPOIL_LINE}#STOP\r\n`);
   await clock.advance(700);
   expect(stopText()).toBe('#STOP\r\n');
-  core.motion.raw(Buffer.from('#1P25'));
+  engine.motion.raw(Buffer.from('#1P25'));
   expect(stopText()).toBe(`${SPOIL_LINE}#STOP\r\n`);
 });
 

@@ -1,5 +1,5 @@
-import { copyLines, MAX_COPY_LENGTH } from '../../src/core/terminal/copyLines';
-import { CONTROL_KEYS, MAX_RECENT } from '../../src/core/terminal/createTerminal';
+import { copyLines, MAX_COPY_LENGTH } from '../../src/engine/terminal/copyLines';
+import { CONTROL_KEYS, MAX_RECENT } from '../../src/engine/terminal/createTerminal';
 import { createMemoryStorage, startSimulatedApp, valueOf } from '../support/simulated/simulatedApp';
 
 async function start(options = {}) {
@@ -11,7 +11,7 @@ async function start(options = {}) {
       .map(({ text }) => text)
       .join('');
   };
-  return { ...app, terminal: app.core.terminal, written };
+  return { ...app, terminal: app.engine.terminal, written };
 }
 
 describe('a checked line', () => {
@@ -154,13 +154,13 @@ describe('control lines', () => {
   });
 
   test('a pulse ends with its connection', async () => {
-    const { terminal, core, clock, line } = await start();
+    const { terminal, engine, clock, line } = await start();
     const reset = terminal.signals.reset();
     await clock.advance(10);
     line.unplug();
     line.plug();
     await clock.advance(1000);
-    expect(core.connection.isConnected()).toBe(true);
+    expect(engine.connection.isConnected()).toBe(true);
     expect((await reset).ok).toBe(false);
     expect(levels(line)).toEqual(['0']);
   });
@@ -175,9 +175,9 @@ describe('control lines', () => {
 });
 
 test('a recording keeps the app alive in the background, and shutting down completes it', async () => {
-  const { terminal, core, line, background } = await start();
+  const { terminal, engine, line, background } = await start();
   const appended = [];
-  Object.assign(core.ports.files, {
+  Object.assign(engine.ports.files, {
     listRecordings: async () => [],
     createRecording: async () => ({
       append: async (bytes) => void appended.push(...bytes),
@@ -187,18 +187,18 @@ test('a recording keeps the app alive in the background, and shutting down compl
   await terminal.recorder.start();
   expect(background.reports.at(-1).recording).toBe(true);
   line.say('last words');
-  await core.shutDown();
+  await engine.shutDown();
   expect(String.fromCharCode(...appended)).toBe('last words');
   expect(background.reports.at(-1).recording).toBe(false);
 });
 
 test('Copy takes the newest lines that fit a clipboard', async () => {
-  const { core, line } = await start();
+  const { engine, line } = await start();
   line.say(`${`${'x'.repeat(400)}\n`.repeat(1000)}end\n`);
   let copied = '';
   const clipboard = { copy: async (text) => void (copied = text) };
   const count = valueOf(
-    await copyLines(clipboard, core.log.lines(), { isHex: false, stamps: 'delta' }),
+    await copyLines(clipboard, engine.log.lines(), { isHex: false, stamps: 'delta' }),
   );
   expect(copied.length).toBeLessThanOrEqual(MAX_COPY_LENGTH);
   expect(copied.split('\n')).toHaveLength(count + 1);

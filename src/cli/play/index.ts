@@ -1,8 +1,8 @@
 import { Command } from 'commander';
-import type { PositionUnit } from '../../core/files/read/positionUnits';
-import { RepeatSchema } from '../../core/model/group';
-import { ANY_CHANNEL } from '../../core/model/pose';
-import { ok, refuse } from '../../core/support/result';
+import type { PositionUnit } from '../../formats/read/positionUnits';
+import { RepeatSchema } from '../../model/group';
+import { ANY_CHANNEL } from '../../model/pose';
+import { ok, refuse } from '../../support/result';
 import { numberParserFor } from '../arguments';
 import {
   chooseSequences,

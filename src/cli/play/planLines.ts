@@ -1,14 +1,14 @@
-import { BOARD_PROFILES } from '../../core/boards/profiles';
-import { buildRig, resolveTargets, type Rig } from '../../core/channels/rig';
-import { formatMove, LINE_END } from '../../core/commands/formatCommand';
-import { byteTimeMs } from '../../core/connection/lineSettings';
-import type { FileSequence } from '../../core/files/read/contents';
-import { planExport } from '../../core/files/write/planExport';
-import type { ChannelSetup } from '../../core/model/channelSetup';
-import { poseOf, targetsOf } from '../../core/model/pose';
-import type { Step } from '../../core/model/sequence';
-import { WIRE_SHARE, type Segment } from '../../core/sequences/segments';
-import { ok, type Result } from '../../core/support/result';
+import { BOARD_PROFILES } from '../../model/board';
+import { buildWiring, resolveTargets, type Wiring } from '../../model/wiring';
+import { formatMove, LINE_END } from '../../model/commands/formatCommand';
+import { byteTimeMs } from '../../engine/connection/lineSettings';
+import type { FileSequence } from '../../formats/read/contents';
+import { planExport } from '../../engine/files/write/planExport';
+import type { Joint } from '../../model/joint';
+import { poseOf, targetsOf } from '../../model/pose';
+import type { Step } from '../../model/sequence';
+import { WIRE_SHARE, type Segment } from '../../engine/player/segments';
+import { ok, type Result } from '../../support/result';
 import type { Status } from '../remote/status';
 
 /** A wire with no slack would fall behind, and the device would then skip moves. */
@@ -22,7 +22,7 @@ export interface TimedLine {
   slowedBy: 'wire' | 'board' | null;
 }
 
-function timeLine(segment: Segment, { profile }: Rig, byteMs: number): TimedLine {
+function timeLine(segment: Segment, { profile }: Wiring, byteMs: number): TimedLine {
   const text = segment.targets.length > 0 ? formatMove(segment) : null;
   const lineMs = text === null ? 0 : (text.length + LINE_END.length) * byteMs + WIRE_SLACK_MS;
   const boardMs = profile.queuesMoves ? segment.timeMs : 0;
@@ -33,14 +33,14 @@ function timeLine(segment: Segment, { profile }: Rig, byteMs: number): TimedLine
 
 /** The lines of each pass, cut for the device's board and baud rate. None is ever skipped. */
 export function planLines(
-  file: { sequences: readonly FileSequence[]; setups: readonly ChannelSetup[] },
+  file: { sequences: readonly FileSequence[]; setups: readonly Joint[] },
   passCount: number,
   status: Pick<Status, 'board' | 'baud' | 'pose'>,
 ): Result<TimedLine[][]> {
-  const rig = buildRig(BOARD_PROFILES[status.board], file.setups);
+  const wiring = buildWiring(BOARD_PROFILES[status.board], file.setups);
   const byteMs = byteTimeMs({ baud: status.baud, dataBits: 8, parity: 'none', stopBits: 1 });
   // From outside the file's limits there is no legal way-point, so that counts as unknown.
-  const pose = poseOf(targetsOf(status.pose).filter((one) => resolveTargets(rig, [one]).ok));
+  const pose = poseOf(targetsOf(status.pose).filter((one) => resolveTargets(wiring, [one]).ok));
   const moved = new Set<string>();
 
   /** After a Stop a servo is short of its reported pose, and easing would start with a jump to it. */
@@ -55,10 +55,10 @@ export function planLines(
     const lines: TimedLine[] = [];
     for (const { name, steps } of file.sequences) {
       const sequence = { name, steps: steps.map(easedOnceKnown) };
-      const planned = planExport([sequence], rig, byteMs / WIRE_SHARE, pose);
+      const planned = planExport([sequence], wiring, byteMs / WIRE_SHARE, pose);
       if (!planned.ok) return planned;
       for (const segment of planned.value.flatMap(({ segments }) => segments)) {
-        lines.push(timeLine(segment, rig, byteMs));
+        lines.push(timeLine(segment, wiring, byteMs));
         Object.assign(pose, poseOf(segment.targets));
       }
     }

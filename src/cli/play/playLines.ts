@@ -1,7 +1,7 @@
 import { constants } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createNodeClock } from '../../platforms/node/clock';
-import { messageOf } from '../../ports/messageOf';
+import { messageOf } from '../../support/messageOf';
 import { ignoreOutputErrors, SIGNALS } from '../onShutdown';
 import type { Delivery } from '../remote/delivery';
 import { isRefusal, type Link } from '../remote/link';

@@ -1,5 +1,5 @@
-import { MAX_LATE_MS } from '../../core/motion/createCues';
-import type { Cancel } from '../../ports/cancel';
+import { MAX_LATE_MS } from '../../engine/motion/createCues';
+import type { Cancel } from '../../support/cancel';
 import type { Clock } from '../../ports/clock';
 import type { TimedLine } from './planLines';
 

@@ -1,5 +1,5 @@
 import { createFakeClock } from '../../../test/support/simulated/fakeClock';
-import { defaultChannelSetup } from '../../core/model/channelSetup';
+import { defaultJoint } from '../../model/joint';
 import { planLines } from './planLines';
 import { sendOnTime } from './sendOnTime';
 
@@ -23,8 +23,8 @@ describe('planLines', () => {
 
   test("a rig file's mirrors and speed caps hold", () => {
     const setups = [
-      { ...defaultChannelSetup(1), speedCapUsPerS: 2000 },
-      { ...defaultChannelSetup(2), mirrors: 1 },
+      { ...defaultJoint(1), speedCapUsPerS: 2000 },
+      { ...defaultJoint(2), mirrors: 1 },
     ];
     const [lines] = plan([step({ 1: 1000 }, 1000), step({ 1: 1800 }, 100)], { setups });
     expect(lines[1]).toMatchObject({ text: '#1P1800#2P1200T400', lastsMs: 400 });

@@ -1,6 +1,6 @@
 import { Option } from 'commander';
 import * as v from 'valibot';
-import { RemoteConfigSchema, UdpPortSchema } from '../../core/model/preferences';
+import { RemoteConfigSchema, UdpPortSchema } from '../../model/preferences';
 import { numberParserFor } from '../arguments';
 
 export interface Address {

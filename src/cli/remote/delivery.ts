@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { ANY_BOARD } from '../../core/commands/anyBoard';
-import { parseRequest } from '../../core/remote/parseRequest';
+import { ANY_BOARD } from '../../model/commands/anyBoard';
+import { parseRequest } from '../../engine/inputs/udp/parseRequest';
 import type { Link } from './link';
 import { askStatus, type Status } from './status';
 

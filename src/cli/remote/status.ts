@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import { BOARD_NAMES } from '../../core/boards/profiles';
-import { PoseSchema } from '../../core/model/pose';
-import { BaudSchema } from '../../core/model/preferences';
-import { check } from '../../core/support/check';
+import { BOARD_NAMES } from '../../model/board';
+import { PoseSchema } from '../../model/pose';
+import { BaudSchema } from '../../model/preferences';
+import { check } from '../../support/check';
 import { isRefusal, type Link, type Patience } from './link';
 import { explainRefusal } from './refusals';
 

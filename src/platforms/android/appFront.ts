@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import type { Cancel } from '../../ports/cancel';
+import type { Cancel } from '../../support/cancel';
 
 /** False with the screen off, after a swipe away, and also under a system dialog. */
 export const isInFront = (): boolean => AppState.currentState === 'active';

@@ -1,8 +1,8 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import type { Activity, Background, BackgroundAction } from '../../ports/background';
-import type { Cancel } from '../../ports/cancel';
+import type { Cancel } from '../../support/cancel';
 import type { Clock } from '../../ports/clock';
-import { createListeners } from '../shared/listeners';
+import { createListeners } from '../../support/listeners';
 import { isInFront, onFrontChange } from './appFront';
 import { noticeFor } from './noticeFor';
 import NativeWorkService from './specs/NativeWorkService';

@@ -3,7 +3,7 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { errorCodes, isErrorWithCode, pick } from '@react-native-documents/picker';
 import Share from 'react-native-share';
 import type { Files, PickedFile } from '../../ports/files';
-import { messageOf } from '../../ports/messageOf';
+import { messageOf } from '../../support/messageOf';
 import { fileTooLarge } from '../shared/fileTooLarge';
 import NativeFiles from './specs/NativeFiles';
 

@@ -1,4 +1,4 @@
-import { messageOf } from '../../ports/messageOf';
+import { messageOf } from '../../support/messageOf';
 import type { Storage } from '../../ports/storage';
 import { createDatabaseStorage } from '../database/createDatabaseStorage';
 import type { FileFacts } from '../database/judgeFile';

@@ -3,7 +3,7 @@ import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 import type { BatchOperation } from '@nozbe/watermelondb/adapters/type';
 import { buildQueryDescription } from '@nozbe/watermelondb/QueryDescription';
 import logger from '@nozbe/watermelondb/utils/common/logger';
-import { messageOf } from '../../ports/messageOf';
+import { messageOf } from '../../support/messageOf';
 import { COLLECTIONS, type Storage, type StoredDocument } from '../../ports/storage';
 import { joinDocuments, rowId, splitDocument, type Row } from './documentRows';
 import { judgeFile, type FileFacts } from './judgeFile';

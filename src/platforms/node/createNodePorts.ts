@@ -21,7 +21,7 @@ export function createNodePorts({ serialPath, listenHost, dataFolder }: NodeOpti
   const clock = createNodeClock();
   return {
     ...withVirtualBoard(createNodeSerial(serialPath), clock, { pluggedIn: serialPath === null }),
-    // The core is this process: nothing has to keep it alive, and nothing outlives it.
+    // The engine is this process: nothing has to keep it alive, and nothing outlives it.
     background: { report() {}, onAction: () => () => {} },
     clipboard: { copy: needsScreen },
     clock,

@@ -5,8 +5,8 @@ import { once } from 'node:events';
 import { readdirSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { temporaryFolder } from '../../../test/support/real/temporaryFolder';
-import { createStored } from '../../core/stored/createStored';
-import { DONE } from '../../core/support/result';
+import { createLibrary } from '../../engine/library/createLibrary';
+import { DONE } from '../../support/result';
 import { lockDataFolder } from './lockDataFolder';
 import { createNodeStorage, createReadOnlyStorage, DATABASE_NAME } from './storage';
 
@@ -25,8 +25,8 @@ const runSql = (sql: string) => new Sqlite(path).exec(sql).close();
 
 it('opens a version 1 database whole', async () => {
   runSql(VERSION_1);
-  const stored = createStored(createNodeStorage(folder), createStore(), {});
-  expect(await stored.load()).toEqual(DONE);
+  const library = createLibrary(createNodeStorage(folder), createStore(), {});
+  expect(await library.load()).toEqual(DONE);
 
   // SQLite's own reading of the rows is the reference.
   const written = (table: string) =>
@@ -38,12 +38,12 @@ it('opens a version 1 database whole', async () => {
       .pluck()
       .all()
       .map((json) => JSON.parse(json));
-  const preferences = [stored.control, stored.remote, stored.settings];
+  const preferences = [library.control, library.remote, library.settings];
   expect(preferences.map((one) => one.get())).toMatchObject(written('preferences'));
-  expect(stored.channels.all()).toMatchObject(written('channels'));
-  expect(stored.groups.all()).toMatchObject(written('groups'));
-  expect(stored.savedCommands.all()).toMatchObject(written('saved_commands'));
-  expect(stored.sequences.all()).toMatchObject(written('sequences'));
+  expect(library.channels.all()).toMatchObject(written('channels'));
+  expect(library.groups.all()).toMatchObject(written('groups'));
+  expect(library.savedCommands.all()).toMatchObject(written('saved_commands'));
+  expect(library.sequences.all()).toMatchObject(written('sequences'));
 });
 
 it.each([

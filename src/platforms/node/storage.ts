@@ -1,7 +1,7 @@
 import Sqlite from 'better-sqlite3';
 import { existsSync } from 'node:fs';
 import { resolve, sep, toNamespacedPath } from 'node:path';
-import { messageOf } from '../../ports/messageOf';
+import { messageOf } from '../../support/messageOf';
 import type { Storage } from '../../ports/storage';
 import { createDatabaseStorage } from '../database/createDatabaseStorage';
 import type { FileFacts } from '../database/judgeFile';

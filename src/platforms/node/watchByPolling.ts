@@ -1,5 +1,5 @@
-import type { Cancel } from '../../ports/cancel';
-import { createListeners } from '../shared/listeners';
+import type { Cancel } from '../../support/cancel';
+import { createListeners } from '../../support/listeners';
 
 export interface Watch {
   subscribe(listener: () => void): Cancel;

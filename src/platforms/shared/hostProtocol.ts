@@ -13,7 +13,7 @@ export const CLOSE_CODES = { takenOver: 4001, unresponsive: 4002 } as const;
 
 /** What the command line asked of this run. */
 export interface Launch {
-  /** For the core. The host only passes them on. */
+  /** For the engine. The host only passes them on. */
   overrides: object;
   virtualBoardPluggedIn: boolean;
 }

@@ -1,4 +1,4 @@
-import type { Cancel } from '../../ports/cancel';
+import type { Cancel } from '../../support/cancel';
 import type { Clock } from '../../ports/clock';
 import type { Horn } from '../../ports/virtualBoard';
 

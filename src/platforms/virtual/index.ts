@@ -5,7 +5,7 @@ import {
   type VirtualBoard,
   type VirtualBoardStatus,
 } from '../../ports/virtualBoard';
-import { createListeners } from '../shared/listeners';
+import { createListeners } from '../../support/listeners';
 import { createCable } from './cable';
 import { createController, type Controller } from './controller';
 

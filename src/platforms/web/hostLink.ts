@@ -9,7 +9,7 @@ import {
 export type HostLoss = keyof typeof CLOSE_CODES | 'gone';
 
 export interface HostLink {
-  /** Once the host is lost, calls never settle and the clock stops, so the core stands still. */
+  /** Once the host is lost, calls never settle and the clock stops, so the engine stands still. */
   host: BirpcReturn<HostFunctions, Partial<PageFunctions>>;
   /** Adds functions for the host to call. */
   expose(functions: Partial<PageFunctions>): void;

@@ -3,7 +3,7 @@ import type { Background } from '../../ports/background';
 import type { Clock } from '../../ports/clock';
 import type { Files } from '../../ports/files';
 import { createAlarmClock } from '../shared/alarmClock';
-import { createListeners } from '../shared/listeners';
+import { createListeners } from '../../support/listeners';
 import type { HostLink } from './hostLink';
 import { createWebSerial } from './serial';
 import { createWebUdp } from './udp';

@@ -1,6 +1,6 @@
 import type { Serial, SerialListener } from '../../ports/serial';
 import type { Handle } from '../shared/hostProtocol';
-import { createListeners } from '../shared/listeners';
+import { createListeners } from '../../support/listeners';
 import type { HostLink } from './hostLink';
 
 export function createWebSerial({ host, expose }: HostLink): Serial {

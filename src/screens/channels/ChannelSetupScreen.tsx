@@ -1,13 +1,13 @@
 import { useAtomValue } from 'jotai';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useState, type ReactElement } from 'react';
-import type { RigChannel } from '../../core/channels/rig';
+import type { WiredJoint } from '../../model/wiring';
 import { Button, EmptyState, FieldError, report, Row, Section, TextField } from '../../ui';
 import { useForm } from '../forms/useForm';
 import { useAppNavigation, type RouteProps } from '../navigation/routes';
 import { StackScreen } from '../navigation/StackScreen';
 import { useLeaveGuard } from '../navigation/useLeaveGuard';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 import { CalibrationDialog } from './calibration/CalibrationDialog';
 import { DisplaySection } from './DisplaySection';
 import { LimitsSection } from './LimitsSection';
@@ -16,10 +16,10 @@ import { draftOf, findSetupFaults, setupOf, type SetupDraft } from './setupDraft
 
 export function ChannelSetupScreen({ route }: RouteProps<'ChannelSetup'>): ReactElement {
   const { channel } = route.params;
-  const { channels } = useAtomValue(useCore().channels.rigAtom);
-  const rigChannel = channels.get(channel);
-  if (rigChannel) {
-    return <SetupForm key={channel} rigChannel={rigChannel} hasNext={channels.has(channel + 1)} />;
+  const { channels } = useAtomValue(useEngine().joints.wiringAtom);
+  const wired = channels.get(channel);
+  if (wired) {
+    return <SetupForm key={channel} wired={wired} hasNext={channels.has(channel + 1)} />;
   }
   return (
     <StackScreen title={`Channel ${channel}`}>
@@ -32,21 +32,21 @@ export function ChannelSetupScreen({ route }: RouteProps<'ChannelSetup'>): React
   );
 }
 
-function SetupForm(props: { rigChannel: RigChannel; hasNext: boolean }): ReactElement {
-  const { rigChannel, hasNext } = props;
-  const { channel } = rigChannel.setup;
-  const { channels, stored } = useCore();
+function SetupForm(props: { wired: WiredJoint; hasNext: boolean }): ReactElement {
+  const { wired, hasNext } = props;
+  const { channel } = wired.joint;
+  const { joints, library } = useEngine();
   const navigation = useAppNavigation();
-  const form = useForm(draftOf(rigChannel.setup), (draft) =>
-    findSetupFaults(draft, stored.channels.all()),
+  const form = useForm(draftOf(wired.joint), (draft) =>
+    findSetupFaults(draft, library.channels.all()),
   );
   const guard = useLeaveGuard(form.edited);
   const [calibrating, setCalibrating] = useState(false);
 
   function store(draft: SetupDraft): boolean {
-    const setup = setupOf(draft);
-    const saved = report(channels.save(setup));
-    if (saved) form.update(draftOf(setup));
+    const joint = setupOf(draft);
+    const saved = report(joints.save(joint));
+    if (saved) form.update(draftOf(joint));
     return saved;
   }
   const save = (): boolean => !form.edited || (form.validate() && store(form.draft));
@@ -81,12 +81,12 @@ function SetupForm(props: { rigChannel: RigChannel; hasNext: boolean }): ReactEl
         />
       </Section>
       {/* Calibration obeys what is stored, so what was typed is stored first. */}
-      <LimitsSection {...{ form, rigChannel }} onCalibrate={() => setCalibrating(save())} />
+      <LimitsSection {...{ form, wired }} onCalibrate={() => setCalibrating(save())} />
       <MotionSection form={form} />
       <DisplaySection form={form} />
       {calibrating && (
         <CalibrationDialog
-          rigChannel={rigChannel}
+          wired={wired}
           draft={form.draft}
           onMark={form.update}
           onFinish={(homeUs) => setCalibrating(!store({ ...form.draft, homeUs }))}

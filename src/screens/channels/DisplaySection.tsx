@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Button, report, Row, Section, showToast, Switch } from '../../ui';
 import { DraftNumber } from '../forms/DraftNumber';
 import type { Form } from '../forms/useForm';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 import { listChannels } from '../wording';
 import type { SetupDraft } from './setupDraft';
 
@@ -46,16 +46,16 @@ export function DisplaySection({ form }: { form: Form<SetupDraft> }): ReactEleme
 
 /** An arm has six servos and a board sixteen: hiding ten one at a time would be a chore. */
 function HideTheRest({ channel }: { channel: number }): ReactElement | null {
-  const { channels } = useCore();
-  const rest = [...useAtomValue(channels.rigAtom).channels.values()]
-    .filter(({ setup }) => setup.channel > channel && !setup.hidden)
-    .map(({ setup }) => setup.channel);
+  const { joints } = useEngine();
+  const rest = [...useAtomValue(joints.wiringAtom).channels.values()]
+    .filter(({ joint }) => joint.channel > channel && !joint.hidden)
+    .map(({ joint }) => joint.channel);
   if (rest.length === 0) return null;
 
   const setHidden = (hidden: boolean): boolean =>
-    [...channels.rig().channels.values()]
-      .filter(({ setup }) => rest.includes(setup.channel))
-      .every(({ setup }) => report(channels.save({ ...setup, hidden })));
+    [...joints.wiring().channels.values()]
+      .filter(({ joint }) => rest.includes(joint.channel))
+      .every(({ joint }) => report(joints.save({ ...joint, hidden })));
   const hide = (): void => {
     if (!setHidden(true)) return;
     showToast(`Hid ${listChannels(rest)}`, { label: 'Undo', onPress: () => setHidden(false) });

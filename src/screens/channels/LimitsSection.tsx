@@ -1,6 +1,6 @@
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
-import type { RigChannel } from '../../core/channels/rig';
+import type { WiredJoint } from '../../model/wiring';
 import { Button, Row, Section, Text } from '../../ui';
 import { useConnected } from '../connection/useConnected';
 import { DraftNumber } from '../forms/DraftNumber';
@@ -10,13 +10,13 @@ import type { SetupDraft } from './setupDraft';
 
 interface LimitsSectionProps {
   form: Form<SetupDraft>;
-  rigChannel: RigChannel;
+  wired: WiredJoint;
   onCalibrate(): void;
 }
 
-export function LimitsSection({ form, rigChannel, onCalibrate }: LimitsSectionProps): ReactElement {
+export function LimitsSection({ form, wired, onCalibrate }: LimitsSectionProps): ReactElement {
   const { draft, faults } = form;
-  const { followers, rangeUs } = rigChannel;
+  const { followers, rangeUs } = wired;
   const connected = useConnected();
   const field = (key: 'minUs' | 'homeUs' | 'maxUs', label: string): ReactElement => (
     <DraftNumber

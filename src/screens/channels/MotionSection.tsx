@@ -13,16 +13,16 @@ import {
 } from '../../ui';
 import { DraftNumber } from '../forms/DraftNumber';
 import type { Form } from '../forms/useForm';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 import type { SetupDraft } from './setupDraft';
 
 export function MotionSection({ form }: { form: Form<SetupDraft> }): ReactElement {
   const { draft, faults } = form;
-  const rig = useAtomValue(useCore().channels.rigAtom);
+  const wiring = useAtomValue(useEngine().joints.wiringAtom);
   const [picking, setPicking] = useState(false);
-  const leaders = [...rig.channels.values()]
-    .filter(({ setup }) => setup.channel !== draft.channel)
-    .map(({ setup: { channel, name } }) => ({
+  const leaders = [...wiring.channels.values()]
+    .filter(({ joint }) => joint.channel !== draft.channel)
+    .map(({ joint: { channel, name } }) => ({
       value: channel,
       label: `Channel ${channel}`,
       note: name,

@@ -1,33 +1,29 @@
-import {
-  ChannelSetupSchema,
-  ChannelSetupsSchema,
-  type ChannelSetup,
-} from '../../core/model/channelSetup';
+import { JointSchema, JointsSchema, type Joint } from '../../model/joint';
 import { findFaults, numberIn, type Faults } from '../forms/useForm';
 
 type Typed = 'minUs' | 'maxUs' | 'homeUs' | 'speedCapUsPerS' | 'degreesAt500Us' | 'degreesAt2500Us';
 
-export type SetupDraft = Omit<ChannelSetup, Typed | 'angleScale'> &
+export type SetupDraft = Omit<Joint, Typed | 'angleScale'> &
   Record<Typed, string> & { showsAngle: boolean };
 
 /** What most hobby servos turn through. */
 const USUAL_SCALE = { degreesAt500Us: -90, degreesAt2500Us: 90 };
 
-export function draftOf({ angleScale, ...setup }: ChannelSetup): SetupDraft {
+export function draftOf({ angleScale, ...joint }: Joint): SetupDraft {
   const { degreesAt500Us, degreesAt2500Us } = angleScale ?? USUAL_SCALE;
   return {
-    ...setup,
-    minUs: String(setup.minUs),
-    maxUs: String(setup.maxUs),
-    homeUs: String(setup.homeUs),
-    speedCapUsPerS: String(setup.speedCapUsPerS ?? ''),
+    ...joint,
+    minUs: String(joint.minUs),
+    maxUs: String(joint.maxUs),
+    homeUs: String(joint.homeUs),
+    speedCapUsPerS: String(joint.speedCapUsPerS ?? ''),
     showsAngle: angleScale !== null,
     degreesAt500Us: String(degreesAt500Us),
     degreesAt2500Us: String(degreesAt2500Us),
   };
 }
 
-export function setupOf(draft: SetupDraft): ChannelSetup {
+export function setupOf(draft: SetupDraft): Joint {
   const { showsAngle, degreesAt500Us, degreesAt2500Us, ...rest } = draft;
   return {
     ...rest,
@@ -42,10 +38,10 @@ export function setupOf(draft: SetupDraft): ChannelSetup {
   };
 }
 
-export function findSetupFaults(draft: SetupDraft, stored: readonly ChannelSetup[]): Faults {
-  const setup = setupOf(draft);
-  const others = stored.filter(({ channel }) => channel !== setup.channel);
+export function findSetupFaults(draft: SetupDraft, stored: readonly Joint[]): Faults {
+  const joint = setupOf(draft);
+  const others = stored.filter(({ channel }) => channel !== joint.channel);
   // Mirroring is the only rule that spans channels.
-  const mirrors = findFaults(ChannelSetupsSchema, [...others, setup])[''];
-  return { ...findFaults(ChannelSetupSchema, setup), mirrors };
+  const mirrors = findFaults(JointsSchema, [...others, joint])[''];
+  return { ...findFaults(JointSchema, joint), mirrors };
 }

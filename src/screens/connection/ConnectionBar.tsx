@@ -3,7 +3,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { DeviceSession } from '../../core/connection/createConnection';
+import type { DeviceSession } from '../../engine/connection/createConnection';
 import {
   Dialog,
   Icon,
@@ -16,7 +16,7 @@ import {
   type ColorName,
 } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 import { DeviceList } from './DeviceList';
 import { StopButton } from './StopButton';
 
@@ -33,10 +33,10 @@ const WORDS = { maxFontSizeMultiplier: 1.3 };
 const DETAIL = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
 
 export function ConnectionBar(): ReactElement {
-  const { connection, stored } = useCore();
+  const { connection, library } = useEngine();
   const { state, device } = useAtomValue(connection.sessionAtom);
   const devices = useAtomValue(connection.devicesAtom);
-  const { baud } = useAtomValue(stored.settings.atom);
+  const { baud } = useAtomValue(library.settings.atom);
   const navigation = useAppNavigation();
   const dialogOpen = useDialogOpen();
   const hasRoom = useBreakpoint() !== 'phone';

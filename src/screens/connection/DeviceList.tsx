@@ -3,7 +3,7 @@ import Cpu from 'lucide-react-native/icons/cpu';
 import Usb from 'lucide-react-native/icons/usb';
 import type { ReactElement } from 'react';
 import { Column, ListRow, Tag, Text } from '../../ui';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 import { useVirtualBoard } from '../virtualBoard/useVirtualBoard';
 import { describeDevice } from './describeDevice';
 import { NO_DEVICE_HINT } from './noDeviceHint';
@@ -11,7 +11,7 @@ import { useConnectVirtual } from './useConnectVirtual';
 
 /** Everything that could be connected. A failure shows in the Connection bar. */
 export function DeviceList({ onPicked }: { onPicked?(): void }): ReactElement {
-  const { connection } = useCore();
+  const { connection } = useEngine();
   const devices = useAtomValue(connection.devicesAtom);
   const session = useAtomValue(connection.sessionAtom);
   const virtualPluggedIn = useVirtualBoard('pluggedIn');

@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 
 export const useConnected = (): boolean =>
-  useAtomValue(useCore().connection.sessionAtom).state === 'connected';
+  useAtomValue(useEngine().connection.sessionAtom).state === 'connected';

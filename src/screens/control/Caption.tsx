@@ -1,38 +1,34 @@
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { degreesOf } from '../../core/channels/angle';
-import type { RigChannel } from '../../core/channels/rig';
-import type { ChannelSetup } from '../../core/model/channelSetup';
-import { PULSE_RANGE_US } from '../../core/model/pose';
+import { degreesOf } from '../../model/angle';
+import type { WiredJoint } from '../../model/wiring';
+import type { Joint } from '../../model/joint';
+import { PULSE_RANGE_US } from '../../model/pose';
 import { Readout, Row, Tag, Text, useDerived } from '../../ui';
 import { useRowAtoms } from './useRowAtoms';
 
 /** The line above a row. A channel that was never set up has none, and stays short. */
-export function Caption({
-  rigChannel: { setup },
-}: {
-  rigChannel: RigChannel;
-}): ReactElement | null {
-  if (setup.name === '' && !setup.angleScale && !setup.continuous) return null;
+export function Caption({ wired: { joint } }: { wired: WiredJoint }): ReactElement | null {
+  if (joint.name === '' && !joint.angleScale && !joint.continuous) return null;
   return (
     <Row style={styles.caption}>
       <Text variant="note" color="ink" numberOfLines={1} style={styles.name}>
-        {setup.name}
+        {joint.name}
       </Text>
-      {setup.continuous && <Tag label="Continuous" />}
-      {setup.angleScale && <Angle setup={setup} />}
+      {joint.continuous && <Tag label="Continuous" />}
+      {joint.angleScale && <Angle joint={joint} />}
     </Row>
   );
 }
 
-function formatAngle(setup: ChannelSetup, pulseUs: number): string {
-  const tenths = Math.round(10 * (degreesOf(setup, pulseUs) ?? 0));
+function formatAngle(joint: Joint, pulseUs: number): string {
+  const tenths = Math.round(10 * (degreesOf(joint, pulseUs) ?? 0));
   return `${(tenths / 10).toFixed(1)}°`;
 }
 
-function Angle({ setup }: { setup: ChannelSetup }): ReactElement {
-  const format = useCallback((pulseUs: number) => formatAngle(setup, pulseUs), [setup]);
-  const text = useDerived(useRowAtoms(setup.channel).pulseAtom, format);
+function Angle({ joint }: { joint: Joint }): ReactElement {
+  const format = useCallback((pulseUs: number) => formatAngle(joint, pulseUs), [joint]);
+  const text = useDerived(useRowAtoms(joint.channel).pulseAtom, format);
   const length = Math.max(format(PULSE_RANGE_US.min).length, format(PULSE_RANGE_US.max).length);
   return <Readout variant="note" length={length} text={text} />;
 }

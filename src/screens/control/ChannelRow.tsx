@@ -5,27 +5,27 @@ import Settings2 from 'lucide-react-native/icons/settings-2';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { RigChannel } from '../../core/channels/rig';
+import type { WiredJoint } from '../../model/wiring';
 import { Button, FieldError, Icon, IconButton, Text, Touchable } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 import { Caption } from './Caption';
 import { EnableSwitch, MirrorReadout, PulseInput, PulseSlider } from './channelControls';
 
 interface ChannelRowProps {
-  rigChannel: RigChannel;
+  wired: WiredJoint;
   /** With room, the fine controls sit in the row. Without, the channel's number unfolds them. */
   roomy: boolean;
 }
 
 /** Only the parts that show the pulse subscribe to it, so a drag renders none of the rest. */
-export const ChannelRow = memo(function ChannelRow({ rigChannel, roomy }: ChannelRowProps) {
-  const { control } = useCore();
+export const ChannelRow = memo(function ChannelRow({ wired, roomy }: ChannelRowProps) {
+  const { control } = useEngine();
   const navigation = useAppNavigation();
   const [unfolded, setUnfolded] = useState(false);
   const [fault, setFault] = useState<string | null>(null);
-  const { channel } = rigChannel.setup;
-  const { leader } = rigChannel;
+  const { channel } = wired.joint;
+  const { leader } = wired;
 
   const nudge = (deltaUs: number) => (
     <Touchable
@@ -53,7 +53,7 @@ export const ChannelRow = memo(function ChannelRow({ rigChannel, roomy }: Channe
 
   return (
     <View testID={`channel-${channel}`} style={styles.row}>
-      <Caption rigChannel={rigChannel} />
+      <Caption wired={wired} />
       <View style={styles.line}>
         {roomy ? (
           <View style={styles.centred}>{number}</View>
@@ -73,7 +73,7 @@ export const ChannelRow = memo(function ChannelRow({ rigChannel, roomy }: Channe
         ) : (
           <>
             <EnableSwitch channel={channel} />
-            <PulseSlider rigChannel={rigChannel} onFault={setFault} />
+            <PulseSlider wired={wired} onFault={setFault} />
             {roomy && nudge(-1)}
             <View style={styles.apart}>
               <PulseInput channel={channel} invalid={fault !== null} onFault={setFault} />

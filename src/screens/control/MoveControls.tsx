@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button, Column, Readout, report, Row, Switch, useDerived } from '../../ui';
 import { useConnected } from '../connection/useConnected';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 import { MAX_FONT_SCALE, TimeSlider } from './TimeSlider';
 
 export function MoveControls(): ReactElement {
-  const { control } = useCore();
+  const { control } = useEngine();
   const connected = useConnected();
   const homing = useAtomValue(control.homingAtom);
   return (
@@ -38,7 +38,7 @@ export function MoveControls(): ReactElement {
 }
 
 function MoveTime(): ReactElement {
-  const { control } = useCore();
+  const { control } = useEngine();
   const timeMs = useAtomValue(control.timeMsAtom);
   return (
     <TimeSlider timeMs={timeMs} onChange={control.setTimeMs}>
@@ -50,7 +50,7 @@ function MoveTime(): ReactElement {
 const formatSpeed = (usPerMs: number): string => `${usPerMs.toFixed(usPerMs < 10 ? 2 : 1)} µs/ms`;
 
 function Speed(): ReactElement {
-  const text = useDerived(useCore().control.speedUsPerMsAtom, formatSpeed);
+  const text = useDerived(useEngine().control.speedUsPerMsAtom, formatSpeed);
   return <Readout variant="note" length={10} text={text} maxFontSizeMultiplier={MAX_FONT_SCALE} />;
 }
 

@@ -4,10 +4,10 @@ import { Banner } from '../../ui';
 import { NO_DEVICE_HINT } from '../connection/noDeviceHint';
 import { useConnectVirtual } from '../connection/useConnectVirtual';
 import { useAppNavigation } from '../navigation/routes';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 
 export function OfflineNotice(): ReactElement | null {
-  const { connection } = useCore();
+  const { connection } = useEngine();
   const { state } = useAtomValue(connection.sessionAtom);
   const devices = useAtomValue(connection.devicesAtom);
   const navigation = useAppNavigation();

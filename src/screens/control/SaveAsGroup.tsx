@@ -1,14 +1,14 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-import type { GroupCard } from '../../core/groups/createGroups';
+import type { GroupCard } from '../../engine/library/createGroups';
 import { Button, Row, showError, showToast, Text } from '../../ui';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 import { MAX_FONT_SCALE } from './TimeSlider';
 
 const KEYS = { maxWidth: 280 };
 
 export function SaveAsGroup(): ReactElement {
-  const { groups } = useCore();
+  const { groups } = useEngine();
   const cards = useAtomValue(groups.cardsAtom);
 
   function save({ slot, group }: GroupCard): void {

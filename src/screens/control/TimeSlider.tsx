@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { SLIDER_TIME_RANGE_MS } from '../../core/model/pose';
+import { SLIDER_TIME_RANGE_MS } from '../../model/pose';
 import { Column, Row, Slider, Text } from '../../ui';
 
 const TIME_STEP_MS = 10;

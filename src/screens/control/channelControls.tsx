@@ -2,9 +2,9 @@ import { useAtomValue } from 'jotai';
 import Link2 from 'lucide-react-native/icons/link-2';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import type { RigChannel } from '../../core/channels/rig';
+import type { WiredJoint } from '../../model/wiring';
 import { Icon, NumberInput, Readout, Row, Slider, Switch, Text, useDerived } from '../../ui';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 import { useRowAtoms } from './useRowAtoms';
 
 const SLIDER_STEP_US = 10;
@@ -14,7 +14,7 @@ interface Faulting {
 }
 
 export function EnableSwitch({ channel }: { channel: number }): ReactElement {
-  const { control } = useCore();
+  const { control } = useEngine();
   const { enabledAtom } = useRowAtoms(channel);
   return (
     <Switch
@@ -26,26 +26,26 @@ export function EnableSwitch({ channel }: { channel: number }): ReactElement {
   );
 }
 
-export function PulseSlider(props: Faulting & { rigChannel: RigChannel }): ReactElement {
-  const { setup, rangeUs } = props.rigChannel;
-  const { control } = useCore();
-  const { pulseAtom, knownAtom } = useRowAtoms(setup.channel);
+export function PulseSlider(props: Faulting & { wired: WiredJoint }): ReactElement {
+  const { joint, rangeUs } = props.wired;
+  const { control } = useEngine();
+  const { pulseAtom, knownAtom } = useRowAtoms(joint.channel);
   const positionKnown = useAtomValue(knownAtom);
   return (
     <Slider
-      label={`Channel ${setup.channel} pulse`}
+      label={`Channel ${joint.channel} pulse`}
       value={pulseAtom}
       spokenUnit={positionKnown ? 'microseconds' : 'microseconds, position unknown'}
       min={rangeUs.min}
       max={rangeUs.max}
       step={SLIDER_STEP_US}
-      origin={setup.homeUs}
+      origin={joint.homeUs}
       uncertain={!positionKnown}
       onChange={(next) => {
         props.onFault(null);
-        control.setPulse(setup.channel, next);
+        control.setPulse(joint.channel, next);
       }}
-      onHold={(held) => control.hold(held ? setup.channel : null)}
+      onHold={(held) => control.hold(held ? joint.channel : null)}
       style={styles.slider}
     />
   );
@@ -53,7 +53,7 @@ export function PulseSlider(props: Faulting & { rigChannel: RigChannel }): React
 
 export function PulseInput(props: Faulting & { channel: number; invalid: boolean }): ReactElement {
   const { channel, invalid, onFault } = props;
-  const { control } = useCore();
+  const { control } = useEngine();
   return (
     <NumberInput
       label={`Channel ${channel} value`}

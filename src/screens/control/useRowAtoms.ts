@@ -1,6 +1,6 @@
 import { atom, type Atom } from 'jotai';
-import type { ChannelView } from '../../core/control/rowPublisher';
-import { useCore } from '../useCore';
+import type { ChannelView } from '../../engine/inputs/control/rowPublisher';
+import { useEngine } from '../useEngine';
 
 interface RowAtoms {
   pulseAtom: Atom<number>;
@@ -12,7 +12,7 @@ const atomsByView = new WeakMap<Atom<ChannelView>, RowAtoms>();
 
 /** An atom for each field, so that a change of pulse renders no switch. */
 export function useRowAtoms(channel: number): RowAtoms {
-  const viewAtom = useCore().control.channelAtom(channel);
+  const viewAtom = useEngine().control.channelAtom(channel);
   const atoms = atomsByView.get(viewAtom) ?? {
     pulseAtom: atom((get) => get(viewAtom).pulseUs),
     knownAtom: atom((get) => get(viewAtom).positionKnown),

@@ -2,13 +2,13 @@ import Cpu from 'lucide-react-native/icons/cpu';
 import FileText from 'lucide-react-native/icons/file-text';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement } from 'react';
-import type { ExportFormat } from '../../core/files/createFiles';
+import type { ExportFormat } from '../../engine/files/createFiles';
 import { Dialog, Divider, IconButton, ListRow, report } from '../../ui';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 
 /** For a title bar. */
 export function ExportSequenceButton({ sequenceId }: { sequenceId: string }): ReactElement {
-  const { files } = useCore();
+  const { files } = useEngine();
   const [choosing, setChoosing] = useState(false);
 
   async function exportAs(format: ExportFormat): Promise<void> {

@@ -1,7 +1,7 @@
 import FileInput from 'lucide-react-native/icons/file-input';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
-import { FORMAT_LABELS } from '../../core/files/read/contents';
+import { FORMAT_LABELS } from '../../formats/read/contents';
 import { Banner, Button, EmptyState, ListRow, Section, showToast, Text } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
 import { StackScreen } from '../navigation/StackScreen';

@@ -1,8 +1,8 @@
 import { Fragment, type ReactElement } from 'react';
-import type { ImportPreview, SequencePreview } from '../../core/files/createFiles';
+import type { ImportPreview, SequencePreview } from '../../engine/files/createFiles';
 import { Button, Checkbox, Column, Divider, report, Row, Section, Text } from '../../ui';
 import { formatTime } from '../sequences/sequenceWords';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 import { countOf, formatChannels } from '../wording';
 
 /** A file may hold a thousand of either. */
@@ -18,7 +18,7 @@ interface PreviewSectionsProps {
 export function PreviewSections(props: PreviewSectionsProps): ReactElement {
   const { preview, withSetup, disabled, onWithSetup } = props;
   const { sequences, savedCommandCount, setupChanges, notices } = preview;
-  const { files } = useCore();
+  const { files } = useEngine();
   const unlisted = sequences.length - MAX_ROWS;
   return (
     <>

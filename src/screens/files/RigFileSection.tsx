@@ -3,10 +3,10 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { Divider, ListRow, report, Section } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 
 export function RigFileSection(): ReactElement {
-  const { files } = useCore();
+  const { files } = useEngine();
   const navigation = useAppNavigation();
   return (
     <Section title="Rig file" flush>

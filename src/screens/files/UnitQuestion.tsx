@@ -4,9 +4,9 @@ import {
   toPulseUs,
   unitLabel,
   type PositionUnit,
-} from '../../core/files/read/positionUnits';
-import { PULSE_RANGE_US } from '../../core/model/pose';
-import { isWithin, type Range } from '../../core/support/check';
+} from '../../formats/read/positionUnits';
+import { PULSE_RANGE_US } from '../../model/pose';
+import { isWithin, type Range } from '../../support/check';
 import { Choice, Section, Text } from '../../ui';
 
 interface UnitQuestionProps {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import type { ImportChoice, ImportPreview } from '../../core/files/createFiles';
-import type { PositionUnit } from '../../core/files/read/positionUnits';
-import type { Range } from '../../core/support/check';
+import type { ImportChoice, ImportPreview } from '../../engine/files/createFiles';
+import type { PositionUnit } from '../../formats/read/positionUnits';
+import type { Range } from '../../support/check';
 import type { PickedFile } from '../../ports/files';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 
 export interface ImportState {
   file?: PickedFile;
@@ -24,7 +24,7 @@ export interface ImportFlow extends ImportState {
 }
 
 export function useImport(): ImportFlow {
-  const { files } = useCore();
+  const { files } = useEngine();
   const [state, setState] = useState<ImportState>({});
   const [busy, setBusy] = useState(false);
   const previewOf = (choice: ImportChoice): ImportState['ready'] => ({

@@ -2,7 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { GroupCard } from '../../core/groups/createGroups';
+import type { GroupCard } from '../../engine/library/createGroups';
 import { Button, Checkbox, Column, FieldError, Row, Text } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
 import { PosePins } from './PosePins';

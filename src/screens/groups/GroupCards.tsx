@@ -1,9 +1,9 @@
 import { useAtomValue } from 'jotai';
 import { Fragment, useState, type ReactElement } from 'react';
-import type { GroupSlot } from '../../core/model/group';
+import type { GroupSlot } from '../../model/group';
 import { Banner, Divider, Section } from '../../ui';
 import { useConnected } from '../connection/useConnected';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 import { Card } from './Card';
 import { RunTogether } from './RunTogether';
 import { useGroupRun } from './useGroupRun';
@@ -16,9 +16,9 @@ const NOTES = {
 
 /** The three groups. It does not scroll, so it can also head a list that does. */
 export function GroupCards(): ReactElement {
-  const { groups, stored } = useCore();
+  const { groups, library } = useEngine();
   const cards = useAtomValue(groups.cardsAtom);
-  const { groupRun } = useAtomValue(stored.settings.atom);
+  const { groupRun } = useAtomValue(library.settings.atom);
   const connected = useConnected();
   const [ticked, setTicked] = useState<GroupSlot[]>([]);
   const { run, question } = useGroupRun();

@@ -2,22 +2,22 @@ import { useAtomValue } from 'jotai';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { resolveTargets } from '../../core/channels/rig';
-import { PULSE_RANGE_US, type Target } from '../../core/model/pose';
+import { resolveTargets } from '../../model/wiring';
+import { PULSE_RANGE_US, type Target } from '../../model/pose';
 import { Meter, Text } from '../../ui';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 
 const { min, max } = PULSE_RANGE_US;
 
 /** A pose at a glance: each channel with its pulse, over a bar that gives the pose a shape. */
 export const PosePins = memo(function PosePins({ members }: { members: readonly Target[] }) {
-  const rig = useAtomValue(useCore().channels.rigAtom);
-  const nameOf = (channel: number): string => rig.channels.get(channel)?.setup.name ?? '';
+  const wiring = useAtomValue(useEngine().joints.wiringAtom);
+  const nameOf = (channel: number): string => wiring.channels.get(channel)?.joint.name ?? '';
   const anyNamed = members.some(({ channel }) => nameOf(channel) !== '');
   return (
     <View role="list" style={styles.pins}>
       {members.map(({ channel, pulseUs }) => {
-        const excluded = !resolveTargets(rig, [{ channel, pulseUs }]).ok;
+        const excluded = !resolveTargets(wiring, [{ channel, pulseUs }]).ok;
         return (
           <View key={channel} role="listitem" accessible style={styles.pin}>
             {anyNamed && (

@@ -2,22 +2,22 @@ import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { GroupProgress } from '../../core/groups/groupRunner';
-import type { GroupSlot } from '../../core/model/group';
+import type { GroupProgress } from '../../engine/player/groupRunner';
+import type { GroupSlot } from '../../model/group';
 import { Button, Meter, showToast, Text } from '../../ui';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 
 const useProgress = (slot: GroupSlot): GroupProgress | undefined =>
-  useAtomValue(useCore().groups.progressAtom)[slot];
+  useAtomValue(useEngine().groups.progressAtom)[slot];
 
 /** Beside Run and never in its place, or a late tap on End would start the repeat again. */
 export function EndRepeat({ slot }: { slot: GroupSlot }): ReactElement | null {
-  const { stored } = useCore();
+  const { library } = useEngine();
   const progress = useProgress(slot);
   if (!progress) return null;
   const end = (): void => {
     progress.end();
-    if (stored.settings.get().groupRun === 'pose') return;
+    if (library.settings.get().groupRun === 'pose') return;
     showToast("Repeat ended. The board's own program runs on, unless you tap Stop.");
   };
   return (

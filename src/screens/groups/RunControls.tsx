@@ -1,10 +1,10 @@
 import Play from 'lucide-react-native/icons/play';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import type { ServoGroup } from '../../core/model/group';
+import type { ServoGroup } from '../../model/group';
 import { Button, FieldError, NumberInput, report, Row, Text } from '../../ui';
 import { useConnected } from '../connection/useConnected';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 import { EndRepeat } from './RepeatProgress';
 import type { RunGroups } from './useGroupRun';
 
@@ -16,7 +16,7 @@ interface RunControlsProps {
 }
 
 export function RunControls({ group, excluded, onRun }: RunControlsProps): ReactElement {
-  const { groups, stored } = useCore();
+  const { groups, library } = useEngine();
   const connected = useConnected();
   const [fault, setFault] = useState<string | null>(null);
   const refusedCount = useRef(false);
@@ -24,7 +24,7 @@ export function RunControls({ group, excluded, onRun }: RunControlsProps): React
 
   // The press that runs it may also be the one that commits the count, with no render between.
   function run(): void {
-    const repeat = stored.groups.all().find(({ id }) => id === group.id)?.repeat ?? 1;
+    const repeat = library.groups.all().find(({ id }) => id === group.id)?.repeat ?? 1;
     if (!refusedCount.current) report(onRun({ groups: [slot], count: repeat > 1 ? repeat : null }));
   }
 

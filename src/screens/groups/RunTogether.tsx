@@ -1,10 +1,10 @@
 import { useAtomValue } from 'jotai';
 import Layers from 'lucide-react-native/icons/layers';
 import { useState, type ReactElement } from 'react';
-import type { GroupSlot } from '../../core/model/group';
+import type { GroupSlot } from '../../model/group';
 import { Button, Column, FieldError } from '../../ui';
 import { useConnected } from '../connection/useConnected';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 import type { RunGroups } from './useGroupRun';
 
 interface RunTogetherProps {
@@ -13,7 +13,7 @@ interface RunTogetherProps {
 }
 
 export function RunTogether({ slots, onRun }: RunTogetherProps): ReactElement {
-  const cards = useAtomValue(useCore().groups.cardsAtom);
+  const cards = useAtomValue(useEngine().groups.cardsAtom);
   const connected = useConnected();
   const [refusal, setRefusal] = useState<{ reason: string; about: string } | null>(null);
   // A refusal holds only until the selection, or a group in it, changes.

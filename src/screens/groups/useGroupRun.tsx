@@ -1,29 +1,29 @@
 import { useState, type ReactElement } from 'react';
-import type { GroupRun } from '../../core/commands/command';
-import type { GroupRunMode } from '../../core/model/preferences';
-import { DONE, type Result } from '../../core/support/result';
+import type { GroupRun } from '../../model/commands/command';
+import type { GroupRunMode } from '../../model/preferences';
+import { DONE, type Result } from '../../support/result';
 import { Column, Dialog, Divider, ListRow, report, Text } from '../../ui';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 import { GROUP_RUN_OPTIONS } from './groupRunOptions';
 
 export type RunGroups = (run: GroupRun) => Result;
 
 /** Runs groups, and the first time asks what a run should send. Render `question` anywhere. */
 export function useGroupRun(): { run: RunGroups; question: ReactElement } {
-  const { groups, stored } = useCore();
+  const { groups, library } = useEngine();
   const [waiting, setWaiting] = useState<GroupRun | null>(null);
 
   const run: RunGroups = (wanted) => {
     const allowed = groups.check(wanted.groups);
     if (!allowed.ok) return allowed;
-    if (stored.settings.get().groupRun !== null) return groups.run(wanted);
+    if (library.settings.get().groupRun !== null) return groups.run(wanted);
     setWaiting(wanted);
     return DONE;
   };
 
   function choose(groupRun: GroupRunMode): void {
     setWaiting(null);
-    if (waiting && report(stored.settings.update({ groupRun }))) report(run(waiting));
+    if (waiting && report(library.settings.update({ groupRun }))) report(run(waiting));
   }
 
   const question = (

@@ -1,8 +1,8 @@
 import type { Atom } from 'jotai';
-import type { Store } from '../../core/support/store';
-import type { Cancel } from '../../ports/cancel';
+import type { Atoms } from '../../engine/atoms';
+import type { Cancel } from '../../support/cancel';
 
-export interface PausableStore extends Store {
+export interface PausableStore extends Atoms {
   /** While paused it has no subscription. On resuming, each listener that missed a change is called. */
   setPaused(paused: boolean): void;
 }
@@ -18,7 +18,7 @@ interface Subscription {
 const MIXED = Symbol();
 
 /** A view of `store` for a screen that stays mounted while out of sight. It starts paused. */
-export function createPausableStore(store: Store): PausableStore {
+export function createPausableStore(store: Atoms): PausableStore {
   const subscriptions = new Set<Subscription>();
   /** What each atom's readers hold. Null unless paused. */
   let seen: WeakMap<Atom<unknown>, unknown> | null = new WeakMap();

@@ -4,7 +4,7 @@ import {
   type RouteProp,
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import type { GroupSlot } from '../../core/model/group';
+import type { GroupSlot } from '../../model/group';
 
 export type TabParams = {
   Control: undefined;

@@ -16,10 +16,10 @@ import {
   Switch,
   Text,
 } from '../../ui';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 
 export function SendersSection(): ReactElement {
-  const { remote } = useCore();
+  const { remote } = useEngine();
   const { approvedOnly, approvedHosts, forwardReplies } = useAtomValue(remote.configAtom);
   const refusedHost = useAtomValue(remote.unapprovedHostAtom);
 

@@ -1,8 +1,8 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import type { RemoteConfig } from '../../core/model/preferences';
-import type { ServerState } from '../../core/remote/server';
+import type { RemoteConfig } from '../../model/preferences';
+import type { ServerState } from '../../engine/inputs/udp/server';
 import {
   Column,
   Field,
@@ -14,7 +14,7 @@ import {
   Switch,
   Text,
 } from '../../ui';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 
 function describe({ status, fault }: ServerState, { port, paused }: RemoteConfig): string {
   if (fault !== null) return 'Off. Try again, or try another port.';
@@ -24,7 +24,7 @@ function describe({ status, fault }: ServerState, { port, paused }: RemoteConfig
 }
 
 export function ServerSection(): ReactElement {
-  const { remote } = useCore();
+  const { remote } = useEngine();
   const config = useAtomValue(remote.configAtom);
   const server = useAtomValue(remote.serverAtom);
   const { address, fault } = server;

@@ -2,19 +2,19 @@ import { useAtomValue } from 'jotai';
 import Copy from 'lucide-react-native/icons/copy';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { steerableChannels, type Rig } from '../../core/channels/rig';
-import { formatMove } from '../../core/commands/formatCommand';
-import { SLIDER_TIME_RANGE_MS } from '../../core/model/pose';
-import { messageOf } from '../../ports/messageOf';
+import { steerableChannels, type Wiring } from '../../model/wiring';
+import { formatMove } from '../../model/commands/formatCommand';
+import { SLIDER_TIME_RANGE_MS } from '../../model/pose';
+import { messageOf } from '../../support/messageOf';
 import { Choice, Column, IconButton, Row, Section, showError, showToast, Text } from '../../ui';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 import { snippetsFor, type Snippet } from './snippets';
 
 /** The move is a slow one to a channel's home, which is within its limits whatever they are. */
-function examplesFor(rig: Rig): { label: string; request: string; note: string }[] {
-  const moves = steerableChannels(rig)
+function examplesFor(wiring: Wiring): { label: string; request: string; note: string }[] {
+  const moves = steerableChannels(wiring)
     .slice(0, 1)
-    .map(({ setup: { channel, homeUs } }) => ({
+    .map(({ joint: { channel, homeUs } }) => ({
       label: 'Move',
       request: formatMove({
         targets: [{ channel, pulseUs: homeUs }],
@@ -31,10 +31,10 @@ function examplesFor(rig: Rig): { label: string; request: string; note: string }
 }
 
 export function SnippetsSection(): ReactElement | null {
-  const { remote, channels } = useCore();
+  const { remote, joints } = useEngine();
   const { address } = useAtomValue(remote.serverAtom);
   const { port } = useAtomValue(remote.configAtom);
-  const examples = examplesFor(useAtomValue(channels.rigAtom));
+  const examples = examplesFor(useAtomValue(joints.wiringAtom));
   const [chosen, setChosen] = useState<string | null>(null);
   const example = examples.find(({ label }) => label === chosen) ?? examples[0];
   if (!address || !example) return null;
@@ -56,7 +56,7 @@ export function SnippetsSection(): ReactElement | null {
 }
 
 function SnippetBox({ tool, text }: Snippet): ReactElement {
-  const { clipboard } = useCore().ports;
+  const { clipboard } = useEngine().ports;
   const copy = (): void =>
     void clipboard.copy(text).then(
       () => showToast(`Copied the ${tool} line`),

@@ -1,12 +1,12 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-import { formatPeer } from '../../core/remote/traffic';
+import { formatPeer } from '../../engine/inputs/udp/traffic';
 import { Divider, Row, Section, Text } from '../../ui';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 import { Figure } from './Figure';
 
 export function TrafficSection(): ReactElement {
-  const { rxCount, fwdCount, rejectCount, lastPeer } = useAtomValue(useCore().remote.trafficAtom);
+  const { rxCount, fwdCount, rejectCount, lastPeer } = useAtomValue(useEngine().remote.trafficAtom);
   return (
     <Section title="Datagrams">
       <Row wrap align="flex-start">

@@ -1,17 +1,17 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-import { BACKLOG_LIMIT_MS } from '../../core/motion/streamWatch';
-import { SATURATED_LOAD } from '../../core/motion/wireMeter';
+import { BACKLOG_LIMIT_MS } from '../../engine/motion/streamWatch';
+import { SATURATED_LOAD } from '../../engine/motion/wireMeter';
 import { Banner, Column, Meter, Row, Section } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 import { Figure } from './Figure';
 
 export function WireSection(): ReactElement {
-  const { motion, stored } = useCore();
+  const { motion, library } = useEngine();
   const navigation = useAppNavigation();
   const { load, lagMs, replacedCount, outrunBaud } = useAtomValue(motion.wireStatusAtom);
-  const { baud } = useAtomValue(stored.settings.atom);
+  const { baud } = useAtomValue(library.settings.atom);
   const saturated = load >= SATURATED_LOAD;
   return (
     <Section

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import type { Result } from '../../core/support/result';
+import type { Result } from '../../support/result';
 import { Button, TextField } from '../../ui';
 import { FormDialog } from '../forms/FormDialog';
 

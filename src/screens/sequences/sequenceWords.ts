@@ -1,7 +1,7 @@
-import type { Rig } from '../../core/channels/rig';
-import { targetsOf } from '../../core/model/pose';
-import type { Easing, Step } from '../../core/model/sequence';
-import { summarise } from '../../core/sequences/analyse';
+import type { Wiring } from '../../model/wiring';
+import { targetsOf } from '../../model/pose';
+import type { Easing, Step } from '../../model/sequence';
+import { summarise } from '../../engine/library/sequences/analyse';
 import { countOf, listChannels } from '../wording';
 
 export const EASING_LABELS: Record<Easing, string> = {
@@ -35,12 +35,12 @@ export function describeTiming({ moveMs, holdMs, easing }: Step): string {
 const MOST_CHANGES_SHOWN = 6;
 
 /** What tells a step from its neighbours: the channels that differ from the step before. */
-export function describeChange(rig: Rig, { pose }: Step, previous?: Step): string {
+export function describeChange(wiring: Wiring, { pose }: Step, previous?: Step): string {
   const changes = targetsOf(pose).filter(
     ({ channel, pulseUs }) => previous?.pose[channel] !== pulseUs,
   );
   const shown = changes.slice(0, MOST_CHANGES_SHOWN).map(({ channel, pulseUs }) => {
-    const name = rig.channels.get(channel)?.setup.name || `#${channel}`;
+    const name = wiring.channels.get(channel)?.joint.name || `#${channel}`;
     return `${name} ${pulseUs}`;
   });
   if (changes.length > shown.length) shown.push('…');

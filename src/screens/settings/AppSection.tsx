@@ -1,11 +1,11 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { NumberField, report, Section, Switch } from '../../ui';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 
 export function AppSection(): ReactElement {
-  const { stored, remote } = useCore();
-  const { settings } = stored;
+  const { library, remote } = useEngine();
+  const { settings } = library;
   const { autoConnect, keepAwake, maxLogLines } = useAtomValue(settings.atom);
   const { forwardReplies } = useAtomValue(remote.configAtom);
   return (

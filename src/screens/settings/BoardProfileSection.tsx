@@ -1,9 +1,9 @@
 import { useAtomValue } from 'jotai';
 import { useState, type ReactElement } from 'react';
-import { BOARD_NAMES, BOARD_PROFILES, type BoardProfile } from '../../core/boards/profiles';
+import { BOARD_NAMES, BOARD_PROFILES, type BoardProfile } from '../../model/board';
 import { Choice, Column, Dialog, Divider, ListRow, report, Section } from '../../ui';
 import { GROUP_RUN_OPTIONS } from '../groups/groupRunOptions';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 
 const describe = ({ channels, timeRangeMs, queuesMoves }: BoardProfile): string =>
   `Channels ${channels.min}-${channels.max}, ${timeRangeMs.min}-${timeRangeMs.max} ms` +
@@ -16,7 +16,7 @@ const BOARD_OPTIONS = BOARD_NAMES.map((value) => ({
 }));
 
 export function BoardProfileSection(): ReactElement {
-  const { settings } = useCore().stored;
+  const { settings } = useEngine().library;
   const { board, groupRun } = useAtomValue(settings.atom);
   const [picking, setPicking] = useState(false);
   const profile = BOARD_PROFILES[board];

@@ -1,8 +1,8 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-import { BAUD_PRESETS, DATA_BITS, PARITIES, STOP_BITS } from '../../core/model/preferences';
+import { BAUD_PRESETS, DATA_BITS, PARITIES, STOP_BITS } from '../../model/preferences';
 import { Choice, NumberField, report, Section, type ChoiceOption } from '../../ui';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 
 function optionsOf<Value extends string | number>(values: readonly Value[]): ChoiceOption<Value>[] {
   return values.map((value) => ({
@@ -12,8 +12,8 @@ function optionsOf<Value extends string | number>(values: readonly Value[]): Cho
 }
 
 export function LineSection(): ReactElement {
-  const { stored, connection } = useCore();
-  const { baud, dataBits, parity, stopBits } = useAtomValue(stored.settings.atom);
+  const { library, connection } = useEngine();
+  const { baud, dataBits, parity, stopBits } = useAtomValue(library.settings.atom);
   const { setLine } = connection;
   const isPreset = BAUD_PRESETS.some((preset) => preset === baud);
   return (

@@ -1,13 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type ReactNode } from 'react';
-import { messageOf } from '../../ports/messageOf';
+import { messageOf } from '../../support/messageOf';
 import { Button, EmptyState, Screen } from '../../ui';
 
 interface State {
   fault: string | null;
 }
 
-/** A screen that throws must not take Stop down with it: the core plays on. */
+/** A screen that throws must not take Stop down with it: the engine plays on. */
 export class CrashGuard extends Component<{ children: ReactNode }, State> {
   override state: State = { fault: null };
 

@@ -1,10 +1,10 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { BOARD_PROFILES } from '../../core/boards/profiles';
-import { POWER_HINT } from '../../core/connection/createHints';
+import { BOARD_PROFILES } from '../../model/board';
+import { POWER_HINT } from '../../engine/connection/createHints';
 import { Banner, report } from '../../ui';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 
 const AT_MOST_A_THIRD = { flexGrow: 0, flexShrink: 0, maxHeight: '33%' } as const;
 
@@ -22,12 +22,12 @@ export function Notices(): ReactElement {
 }
 
 function ConnectionFault(): ReactElement | null {
-  const { errorMessage } = useAtomValue(useCore().connection.sessionAtom);
+  const { errorMessage } = useAtomValue(useEngine().connection.sessionAtom);
   return errorMessage === null ? null : <Banner tone="danger" message={errorMessage} />;
 }
 
 function FailedSave(): ReactElement | null {
-  const { saver } = useCore().stored;
+  const { saver } = useEngine().library;
   const cause = useAtomValue(saver.errorAtom);
   if (cause === null) return null;
   const retry = (): void => void saver.flush().then(report);
@@ -41,7 +41,7 @@ function FailedSave(): ReactElement | null {
 }
 
 function RemotePaused(): ReactElement | null {
-  const { remote } = useCore();
+  const { remote } = useEngine();
   const { enabled, paused } = useAtomValue(remote.configAtom);
   if (!enabled || !paused) return null;
   return (
@@ -54,20 +54,20 @@ function RemotePaused(): ReactElement | null {
 }
 
 function PowerHint(): ReactElement | null {
-  const { hints, connection } = useCore();
+  const { hints, connection } = useEngine();
   const { device } = useAtomValue(connection.sessionAtom);
   if (!useAtomValue(hints.mayLackPowerAtom) || device?.isVirtual) return null;
   return <Banner tone="warning" message={POWER_HINT} onDismiss={hints.dismissPowerHint} />;
 }
 
 function BoardOffer(): ReactElement | null {
-  const { hints, stored } = useCore();
+  const { hints, library } = useEngine();
   const board = useAtomValue(hints.offeredBoardAtom);
   if (board === null) return null;
   return (
     <Banner
       message={`This board answers like a ${BOARD_PROFILES[board].label}. Its profile keeps Live from lagging.`}
-      action={{ label: 'Use profile', onPress: () => report(stored.settings.update({ board })) }}
+      action={{ label: 'Use profile', onPress: () => report(library.settings.update({ board })) }}
       onDismiss={hints.dismissOffer}
     />
   );

@@ -3,12 +3,12 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { Banner, Button, Icon, Readout, Row, Text } from '../../ui';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 import { RecordingsDialog } from './tools/RecordingsDialog';
 import { formatSize } from './words';
 
 export function RecordingBanner(): ReactElement {
-  const { recorder } = useCore().terminal;
+  const { recorder } = useEngine().terminal;
   const isRecording = useAtomValue(recorder.isRecordingAtom);
   const failure = useAtomValue(recorder.failureAtom);
   const [isListOpen, setListOpen] = useState(false);
@@ -42,7 +42,7 @@ export function RecordingBanner(): ReactElement {
 }
 
 function Progress(): ReactElement {
-  const { currentAtom } = useCore().terminal.recorder;
+  const { currentAtom } = useEngine().terminal.recorder;
   const sizeAtom = useMemo(
     () => atom((get) => formatSize(get(currentAtom)?.sizeBytes ?? 0)),
     [currentAtom],

@@ -9,7 +9,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button, IconButton, showError, showToast } from '../../ui';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 import { countOf } from '../wording';
 import { ToolsDialog } from './tools/ToolsDialog';
 import { useLineAtoms } from './useLineAtoms';
@@ -23,7 +23,7 @@ import {
 } from './viewAtoms';
 
 export function Toolbar(): ReactElement {
-  const { log, terminal } = useCore();
+  const { log, terminal } = useEngine();
   const store = useStore();
   const { shownAtom } = useLineAtoms();
   const isSearching = useAtomValue(isSearchingAtom);

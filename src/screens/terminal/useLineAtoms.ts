@@ -1,8 +1,8 @@
 import { atom, type Atom } from 'jotai';
-import type { Log } from '../../core/log/createLog';
-import { createNarrowingFilter } from '../../core/log/filterLines';
-import type { LogLine } from '../../core/log/logLine';
-import { useCore } from '../useCore';
+import type { Log } from '../../engine/log/createLog';
+import { createNarrowingFilter } from '../../engine/log/filterLines';
+import type { LogLine } from '../../engine/log/logLine';
+import { useEngine } from '../useEngine';
 import { formatAtom, pausedLinesAtom, searchAtom } from './viewAtoms';
 
 interface LineAtoms {
@@ -39,7 +39,7 @@ const atomsByLog = new WeakMap<Log, LineAtoms>();
 
 /** Shared by every part of the screen, so that the log is filtered once. */
 export function useLineAtoms(): LineAtoms {
-  const { log } = useCore();
+  const { log } = useEngine();
   const atoms = atomsByLog.get(log) ?? createLineAtoms(log);
   atomsByLog.set(log, atoms);
   return atoms;

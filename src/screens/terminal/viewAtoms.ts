@@ -1,8 +1,8 @@
 import { atom } from 'jotai';
-import type { LineFormat } from '../../core/log/formatLine';
-import { formatHex, parseHex } from '../../core/log/hex';
-import type { LogLine } from '../../core/log/logLine';
-import type { LogDirection } from '../../core/log/trafficLog';
+import type { LineFormat } from '../../engine/log/formatLine';
+import { formatHex, parseHex } from '../../engine/log/hex';
+import type { LogLine } from '../../engine/log/logLine';
+import type { LogDirection } from '../../engine/log/trafficLog';
 
 export const formatAtom = atom<LineFormat>({ isHex: false, stamps: 'clock' });
 

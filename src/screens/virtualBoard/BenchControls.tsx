@@ -2,12 +2,12 @@ import Plug from 'lucide-react-native/icons/plug';
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactElement } from 'react';
 import { Button, Column, Switch } from '../../ui';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 import { useVirtualBoard } from './useVirtualBoard';
 
 /** What can go wrong with a real board, on demand. */
 export function BenchControls(): ReactElement {
-  const { virtualBoard } = useCore().ports;
+  const { virtualBoard } = useEngine().ports;
   const pluggedIn = useVirtualBoard('pluggedIn');
   return (
     <Column gap="xs">

@@ -2,13 +2,13 @@ import { memo, useEffect, useState, type ReactElement } from 'react';
 import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
 import type { Horn } from '../../ports/virtualBoard';
 import { PlainView, useIsShown, useTheme } from '../../ui';
-import { useCore } from '../useCore';
+import { useEngine } from '../useEngine';
 import { armsPath, CELL, dotsPath, hubOf, sweepPath } from './hornGeometry';
 import { useVirtualBoard } from './useVirtualBoard';
 
 /** Follows the board frame by frame, and rests while it does. */
 function useHorns(): Horn[] {
-  const { virtualBoard } = useCore().ports;
+  const { virtualBoard } = useEngine().ports;
   const [horns, setHorns] = useState(() => virtualBoard.horns());
   const isShown = useIsShown();
   useEffect(() => {
@@ -51,7 +51,7 @@ function Arms({ columns }: { columns: number }): ReactElement {
 /** The virtual board's servo horns, live. It wants the `mask` colour behind it. */
 export const BoardDrawing = memo(function BoardDrawing({ rows }: { rows: number }) {
   const { colors, fonts } = useTheme();
-  const { virtualBoard } = useCore().ports;
+  const { virtualBoard } = useEngine().ports;
   useVirtualBoard('firmware');
   const count = useVirtualBoard('channelCount');
   const columns = Math.ceil(count / rows);

@@ -1,4 +1,4 @@
-import { targetsOf } from '../../../src/core/model/pose';
+import { targetsOf } from '../../../src/model/pose';
 import { launchControl, type App, type Options } from './launchControl';
 import { named, press } from './screenActions';
 import { waitFor } from '../waitFor';

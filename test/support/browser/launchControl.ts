@@ -1,5 +1,5 @@
-import { defaultChannelSetup, type ChannelSetup } from '../../../src/core/model/channelSetup';
-import type { Step } from '../../../src/core/model/sequence';
+import { defaultJoint, type Joint } from '../../../src/model/joint';
+import type { Step } from '../../../src/model/sequence';
 import { controlScreen } from './controlScreen';
 import { launchApp, waitFor, type LaunchOptions } from './launchApp';
 import { seedDataFolder } from '../real/seedDataFolder';
@@ -8,7 +8,7 @@ export interface Options extends LaunchOptions {
   /** Stored beforehand, by id: `settings`, `remote` and `control`. */
   preferences?: Record<string, object>;
   /** Stored beforehand: what differs from the default, by channel. */
-  channels?: Record<number, Partial<ChannelSetup>>;
+  channels?: Record<number, Partial<Joint>>;
   /** Stored beforehand, by slot. */
   groups?: Record<number, object>;
   /** Stored beforehand: steps, by name. */
@@ -18,9 +18,9 @@ export interface Options extends LaunchOptions {
 /** The app on its Control screen, with its controls by name. */
 export async function launchControl(start: Options = {}) {
   const { preferences = {}, channels = {}, groups = {}, sequences = {}, ...options } = start;
-  const setups = Object.entries(channels).map(([channel, setup]) => [
+  const setups = Object.entries(channels).map(([channel, joint]) => [
     channel,
-    { ...defaultChannelSetup(Number(channel)), ...setup },
+    { ...defaultJoint(Number(channel)), ...joint },
   ]);
   const dataFolder = await seedDataFolder({
     preferences,

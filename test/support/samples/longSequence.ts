@@ -1,4 +1,4 @@
-import type { Sequence } from '../../../src/core/model/sequence';
+import type { Sequence } from '../../../src/model/sequence';
 
 const CHANNELS = Array.from({ length: 16 }, (_, index) => index + 1);
 

@@ -1,5 +1,5 @@
-import type { RigFile } from '../../../src/core/files/rigFile';
-import { defaultChannelSetup } from '../../../src/core/model/channelSetup';
+import type { RigFile } from '../../../src/formats/rigFile';
+import { defaultJoint } from '../../../src/model/joint';
 
 /** A rig in which nothing is left at its default. */
 export const sampleRig = (): RigFile => ({
@@ -21,16 +21,16 @@ export const sampleRig = (): RigFile => ({
   control: { timeMs: 250, live: true, channels: [{ channel: 1, enabled: true, pulseUs: 1234 }] },
   channels: [
     {
-      ...defaultChannelSetup(1),
+      ...defaultJoint(1),
       name: 'Épaule "gauche" 🦾',
       minUs: 800,
       maxUs: 2200,
       homeUs: 1400,
       angleScale: { degreesAt500Us: -90.5, degreesAt2500Us: 90 },
     },
-    { ...defaultChannelSetup(2), mirrors: 1, hidden: true },
-    { ...defaultChannelSetup(3), continuous: true },
-    { ...defaultChannelSetup(4), speedCapUsPerS: 400 },
+    { ...defaultJoint(2), mirrors: 1, hidden: true },
+    { ...defaultJoint(3), continuous: true },
+    { ...defaultJoint(4), speedCapUsPerS: 400 },
   ],
   groups: [
     {

@@ -1,10 +1,10 @@
 import { createStore, type Atom } from 'jotai/vanilla';
-import { createCore, type CoreOptions } from '../../../src/core/createCore';
-import { defaultChannelSetup, type ChannelSetup } from '../../../src/core/model/channelSetup';
-import { targetsOf, type Pose } from '../../../src/core/model/pose';
-import type { Settings } from '../../../src/core/model/preferences';
-import type { Step } from '../../../src/core/model/sequence';
-import type { Result } from '../../../src/core/support/result';
+import { createEngine, type EngineOptions } from '../../../src/engine/createEngine';
+import { defaultJoint, type Joint } from '../../../src/model/joint';
+import { targetsOf, type Pose } from '../../../src/model/pose';
+import type { Settings } from '../../../src/model/preferences';
+import type { Step } from '../../../src/model/sequence';
+import type { Result } from '../../../src/support/result';
 import { withVirtualBoard } from '../../../src/platforms/virtual';
 import type { Ports } from '../../../src/ports';
 import type { Activity, BackgroundAction } from '../../../src/ports/background';
@@ -86,14 +86,14 @@ export const step = (pose: Pose, moveMs: number, rest: Partial<Step> = {}): Step
   ...rest,
 });
 
-interface Options extends Partial<Settings>, Pick<CoreOptions, 'overrides' | 'unattended'> {
+interface Options extends Partial<Settings>, Pick<EngineOptions, 'overrides' | 'unattended'> {
   storage?: Storage;
   devices?: SerialDevice[];
   /** Default true. */
   remote?: boolean;
 }
 
-/** The whole core on a fake clock, connected, with its UDP server on. */
+/** The whole engine on a fake clock, connected, with its UDP server on. */
 export async function startSimulatedApp(options: Options = {}) {
   const {
     storage = createMemoryStorage(),
@@ -104,7 +104,7 @@ export async function startSimulatedApp(options: Options = {}) {
     ...settings
   } = options;
   const clock = createFakeClock();
-  const store = createStore();
+  const atoms = createStore();
   const { serial, line } = createSimulatedSerial(clock, devices);
   const { network, ports: networkPorts } = createSimulatedNetwork(clock.nowMs);
   const background = {
@@ -126,33 +126,33 @@ export async function startSimulatedApp(options: Options = {}) {
       onAction: (listener) => ((background.tap = listener), () => {}),
     },
   } satisfies Partial<Ports> as Ports;
-  const core = createCore({ ports, store, unattended, overrides: overrides ?? { settings } });
-  const started = await core.start();
-  if (started.ok && remote !== false) core.remote.configure({ enabled: true });
+  const engine = createEngine({ ports, atoms, unattended, overrides: overrides ?? { settings } });
+  const started = await engine.start();
+  if (started.ok && remote !== false) engine.remote.configure({ enabled: true });
   await clock.advance(0);
 
   return {
-    core,
+    engine,
     clock,
     line,
     network,
     background,
     sharedFiles,
     started,
-    read: <Value>(atom: Atom<Value>) => store.get(atom),
+    read: <Value>(atom: Atom<Value>) => atoms.get(atom),
     errors: () =>
-      core.log
+      engine.log
         .lines()
         .filter(({ dir }) => dir === 'error')
         .map(({ text }) => text),
-    setUp: (channel: number, setup: Partial<ChannelSetup>) =>
-      valueOf(core.channels.save({ ...defaultChannelSetup(channel), ...setup })),
+    setUp: (channel: number, joint: Partial<Joint>) =>
+      valueOf(engine.joints.save({ ...defaultJoint(channel), ...joint })),
     saveGroup: (slot: 1 | 2 | 3, pose: Pose, timeMs = 100) =>
-      valueOf(core.groups.save(slot, { name: '', members: targetsOf(pose), timeMs })),
-    addSequence: (name: string, steps: Step[]) => valueOf(core.sequences.create(name, steps)).id,
+      valueOf(engine.groups.save(slot, { name: '', members: targetsOf(pose), timeMs })),
+    addSequence: (name: string, steps: Step[]) => valueOf(engine.sequences.create(name, steps)).id,
     /** Puts servos at a known position, and forgets that it did. */
     async place(pose: Pose) {
-      valueOf(core.motion.move({ targets: targetsOf(pose), timeMs: 100 }));
+      valueOf(engine.motion.move({ targets: targetsOf(pose), timeMs: 100 }));
       await clock.advance(70_000);
       line.take();
     },

@@ -1,6 +1,6 @@
-import type { Cancel } from '../../../ports/cancel';
+import type { Cancel } from '../../../support/cancel';
 import type { Clock } from '../../../ports/clock';
-import { createListeners } from '../../shared/listeners';
+import { createListeners } from '../../../support/listeners';
 import { isInFront, onReturnToFront } from '../appFront';
 import NativeNetworks from '../specs/NativeNetworks';
 import { chooseAddress, type Route } from './chooseAddress';

@@ -1,6 +1,6 @@
 import type { Clock } from '../../../ports/clock';
 import type { Serial, SerialDevice } from '../../../ports/serial';
-import { createListeners } from '../../shared/listeners';
+import { createListeners } from '../../../support/listeners';
 import { isInFront, onReturnToFront } from '../appFront';
 import NativeUsbSerial from '../specs/NativeUsbSerial';
 import { describeDevice } from './describeDevice';

@@ -1,4 +1,4 @@
-import type { Cancel } from '../../../ports/cancel';
+import type { Cancel } from '../../../support/cancel';
 import type { Page } from './page';
 
 const PING_MS = 1000;

@@ -4,13 +4,13 @@ import type { NodeSerial } from './createNodeSerial';
 export interface GuardedSerial {
   serial: NodeSerial;
   setStopText(stopText: string | null): void;
-  /** Shuts the core out, writes the stop text after any write in flight, and closes the port. */
+  /** Shuts the engine out, writes the stop text after any write in flight, and closes the port. */
   halt(): Promise<void>;
 }
 
 const ignore = (): void => {};
 
-/** Stops the machine on behalf of a core that is lost, or about to be. */
+/** Stops the machine on behalf of an engine that is lost, or about to be. */
 export function guardSerial(serial: NodeSerial): GuardedSerial {
   const halts = new Set<() => Promise<void>>();
   let stopText: string | null = null;
@@ -30,7 +30,7 @@ export function guardSerial(serial: NodeSerial): GuardedSerial {
 
     return {
       ...link,
-      // Once halted, the core's writes are dropped: nothing may follow the stop.
+      // Once halted, the engine's writes are dropped: nothing may follow the stop.
       write: (bytes) => halted ?? (writing = link.write(bytes)),
       close: () => halted ?? link.close().then(() => void halts.delete(halt)),
     };

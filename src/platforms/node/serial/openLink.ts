@@ -1,4 +1,4 @@
-import { messageOf } from '../../../ports/messageOf';
+import { messageOf } from '../../../support/messageOf';
 import {
   WRITE_TIMEOUT_MS,
   type LineSettings,

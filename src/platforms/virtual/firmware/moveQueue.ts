@@ -1,4 +1,4 @@
-import type { Cancel } from '../../../ports/cancel';
+import type { Cancel } from '../../../support/cancel';
 import type { Pulses } from '../horns';
 import type { Hardware } from './firmware';
 

@@ -1,17 +1,17 @@
 import { useAtomValue } from 'jotai';
 import { useState, type ReactElement } from 'react';
-import { isContinuous, type RigChannel } from '../../../core/channels/rig';
-import { isWithin, type Range } from '../../../core/support/check';
-import type { Result } from '../../../core/support/result';
+import { isContinuous, type WiredJoint } from '../../../model/wiring';
+import { isWithin, type Range } from '../../../support/check';
+import type { Result } from '../../../support/result';
 import { Banner, Button, Dialog, FieldError, Switch, Text } from '../../../ui';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 import { setupOf, type SetupDraft } from '../setupDraft';
 import { CreepKeys } from './CreepKeys';
 import { Gauge } from './Gauge';
 import { JOINT_STAGES, WHEEL_STAGES, type Stage } from './stages';
 
 interface CalibrationDialogProps {
-  rigChannel: RigChannel;
+  wired: WiredJoint;
   draft: SetupDraft;
   /** A limit that was found goes into the form at once, so closing loses nothing. */
   onMark(patch: Partial<SetupDraft>): void;
@@ -20,25 +20,25 @@ interface CalibrationDialogProps {
 }
 
 export function CalibrationDialog(props: CalibrationDialogProps): ReactElement {
-  const { rigChannel, draft, onMark, onFinish } = props;
-  const { setup } = rigChannel;
-  const { channel } = setup;
-  const { calibration, control } = useCore();
+  const { wired, draft, onMark, onFinish } = props;
+  const { joint } = wired;
+  const { channel } = joint;
+  const { calibration, control } = useEngine();
   const { positionKnown } = useAtomValue(control.channelAtom(channel));
   const [stageIndex, setStageIndex] = useState(0);
   const [pastLimits, setPastLimits] = useState(false);
   const [fault, setFault] = useState<string | null>(null);
 
-  const isWheel = isContinuous(rigChannel);
+  const isWheel = isContinuous(wired);
   const stages = isWheel ? WHEEL_STAGES : JOINT_STAGES;
   const stage = stages[stageIndex] as Stage;
   const { minUs, maxUs } = setupOf(draft);
   const foundUs: Range = { min: minUs, max: maxUs };
   const allowedUs = stage.allowedUs(foundUs);
-  const lowestUs = Math.max(rigChannel.rangeUs.min, allowedUs.min);
-  const highestUs = Math.min(rigChannel.rangeUs.max, allowedUs.max);
+  const lowestUs = Math.max(wired.rangeUs.min, allowedUs.min);
+  const highestUs = Math.min(wired.rangeUs.max, allowedUs.max);
   const positionUs = positionKnown ? calibration.positionUs(channel) : null;
-  const title = `Calibrate ${setup.name || `channel ${channel}`}`;
+  const title = `Calibrate ${joint.name || `channel ${channel}`}`;
 
   function show(result: Result<number>): boolean {
     setFault(result.ok ? null : result.reason);
@@ -48,7 +48,7 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement {
 
   function onClose(): void {
     // A wheel would be left turning.
-    if (isWheel && positionUs !== null && positionUs !== setup.homeUs) goHome();
+    if (isWheel && positionUs !== null && positionUs !== joint.homeUs) goHome();
     props.onClose();
   }
 
@@ -66,7 +66,7 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement {
   }
 
   if (positionUs === null) {
-    const wake = <Button variant="primary" label={`Wake at ${setup.homeUs} µs`} onPress={goHome} />;
+    const wake = <Button variant="primary" label={`Wake at ${joint.homeUs} µs`} onPress={goHome} />;
     return (
       <Dialog {...{ title, onClose }} actions={wake}>
         <Banner
@@ -74,7 +74,7 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement {
           message="The first move is at full speed, because the board does not know where the servo is."
         />
         <Text>
-          Keep hands clear. If the joint may not be able to reach {setup.homeUs} µs, take the horn
+          Keep hands clear. If the joint may not be able to reach {joint.homeUs} µs, take the horn
           off first, or close this and type another home.
         </Text>
         {fault && <FieldError message={fault} />}
@@ -97,7 +97,7 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement {
         {stage.word}
       </Text>
       <Text>{stage.guidance}</Text>
-      <Gauge {...{ setup, positionUs, foundUs }} />
+      <Gauge {...{ joint, positionUs, foundUs }} />
       {fault && <FieldError message={fault} />}
       <CreepKeys
         channel={channel}
@@ -106,8 +106,8 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement {
         }
       />
       <Button
-        label={`Return to ${setup.homeUs} µs`}
-        disabled={!isWithin(setup.homeUs, foundUs)}
+        label={`Return to ${joint.homeUs} µs`}
+        disabled={!isWithin(joint.homeUs, foundUs)}
         onPress={goHome}
       />
       {!isWheel && (

@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { MAX_CREEP_US } from '../../../core/control/calibration';
+import { MAX_CREEP_US } from '../../../engine/inputs/control/calibration';
 import { Column, Row, Text, Touchable } from '../../../ui';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 
 const STEPS_US = [-MAX_CREEP_US, -5, -1, 1, 5, MAX_CREEP_US];
 const REPEAT_MS = 150;
@@ -15,12 +15,12 @@ interface CreepKeysProps {
 
 /** A key that is held repeats, until it is let go, a step is refused or Stop is pressed. */
 export function CreepKeys({ channel, creep }: CreepKeysProps): ReactElement {
-  const { calibration, motion } = useCore();
+  const { calibration, motion } = useEngine();
   const [heldStep, setHeldStep] = useState<(() => boolean) | null>(null);
 
   useEffect(() => {
     if (!heldStep) return;
-    // Not the core's clock: this timer must not outlive the screen being in view.
+    // Not the engine's clock: this timer must not outlive the screen being in view.
     const timer = setInterval(() => {
       if (calibration.isSettled(channel) && !heldStep()) end();
     }, REPEAT_MS);

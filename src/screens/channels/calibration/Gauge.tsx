@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Line } from 'react-native-svg';
-import { degreesOf } from '../../../core/channels/angle';
-import type { ChannelSetup } from '../../../core/model/channelSetup';
-import { PULSE_RANGE_US } from '../../../core/model/pose';
-import type { Range } from '../../../core/support/check';
+import { degreesOf } from '../../../model/angle';
+import type { Joint } from '../../../model/joint';
+import { PULSE_RANGE_US } from '../../../model/pose';
+import type { Range } from '../../../support/check';
 import { Column, Row, Text, useTheme } from '../../../ui';
 
 const MARGIN_PERCENT = 3;
@@ -16,15 +16,15 @@ function across(pulseUs: number): string {
 }
 
 interface GaugeProps {
-  setup: ChannelSetup;
+  joint: Joint;
   positionUs: number;
   foundUs: Range;
 }
 
 /** Where the servo is, against the limits found so far. */
-export function Gauge({ setup, positionUs, foundUs }: GaugeProps): ReactElement {
+export function Gauge({ joint, positionUs, foundUs }: GaugeProps): ReactElement {
   const { colors } = useTheme();
-  const degrees = degreesOf(setup, positionUs);
+  const degrees = degreesOf(joint, positionUs);
   const band = ({ min, max }: Range) => ({ x1: across(min), x2: across(max), ...MIDDLE });
   return (
     <Column gap="xs">

@@ -1,5 +1,5 @@
-import { PULSE_RANGE_US } from '../../../core/model/pose';
-import type { Range } from '../../../core/support/check';
+import { PULSE_RANGE_US } from '../../../model/pose';
+import type { Range } from '../../../support/check';
 
 export interface Stage {
   field: 'minUs' | 'maxUs' | 'homeUs';

@@ -1,28 +1,28 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { steerableChannels, type Rig } from '../../../core/channels/rig';
-import type { Target } from '../../../core/model/pose';
+import { steerableChannels, type Wiring } from '../../../model/wiring';
+import type { Target } from '../../../model/pose';
 import { Button, Checkbox, Dialog, ListRow, Row, Text } from '../../../ui';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 import type { DraftActions } from './useDraft';
 
 interface ChannelPickerProps {
-  rig: Rig;
+  wiring: Wiring;
   members: readonly Target[];
   actions: DraftActions;
 }
 
-export function ChannelPicker({ rig, members, actions }: ChannelPickerProps): ReactElement {
-  const { control, store } = useCore();
+export function ChannelPicker({ wiring, members, actions }: ChannelPickerProps): ReactElement {
+  const { control, atoms } = useEngine();
   // Chosen when it opens, so that a ticked channel stays in its place.
   const [offered, setOffered] = useState<ReturnType<typeof steerableChannels> | null>(null);
   const isMember = (channel: number): boolean => members.some((one) => one.channel === channel);
-  const free = steerableChannels(rig).filter(({ setup }) => !isMember(setup.channel));
+  const free = steerableChannels(wiring).filter(({ joint }) => !isMember(joint.channel));
   const close = (): void => setOffered(null);
 
   function setMember(channel: number, on: boolean): void {
-    if (on) actions.add({ channel, pulseUs: store.get(control.channelAtom(channel)).pulseUs });
+    if (on) actions.add({ channel, pulseUs: atoms.get(control.channelAtom(channel)).pulseUs });
     else actions.remove(channel);
   }
 
@@ -42,7 +42,7 @@ export function ChannelPicker({ rig, members, actions }: ChannelPickerProps): Re
       >
         <Text variant="note">Each starts at the pulse that Control shows for it.</Text>
         <Row wrap gap="none" align="stretch">
-          {offered?.map(({ setup: { channel, name } }) => (
+          {offered?.map(({ joint: { channel, name } }) => (
             <Checkbox
               key={channel}
               label={`Channel ${channel}`}

@@ -1,14 +1,14 @@
 import { useAtomValue } from 'jotai';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { GROUP_NAME_LENGTH } from '../../../core/model/group';
+import { GROUP_NAME_LENGTH } from '../../../model/group';
 import { Button, report, Row, Section, showError, showToast, TextField } from '../../../ui';
 import { useConnected } from '../../connection/useConnected';
 import { TimeSlider } from '../../control/TimeSlider';
 import type { RouteProps } from '../../navigation/routes';
 import { StackScreen } from '../../navigation/StackScreen';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 import { BoardStrip } from '../../virtualBoard/BoardStrip';
 import { ChannelPicker } from './ChannelPicker';
 import { MemberRow } from './MemberRow';
@@ -16,12 +16,12 @@ import { useDraft } from './useDraft';
 
 export function GroupEditorScreen({ route }: RouteProps<'GroupEditor'>): ReactElement {
   const { slot } = route.params;
-  const { channels, groups, motion, stored } = useCore();
-  const rig = useAtomValue(channels.rigAtom);
+  const { joints, groups, motion, library } = useEngine();
+  const wiring = useAtomValue(joints.wiringAtom);
   const connected = useConnected();
   const group = useAtomValue(groups.cardsAtom).find((card) => card.slot === slot)?.group;
   const { draft, actions, edited } = useDraft(
-    group ?? { name: '', members: [], timeMs: stored.control.get().timeMs },
+    group ?? { name: '', members: [], timeMs: library.control.get().timeMs },
   );
   const { leave, question } = useLeaveGuard(edited);
 
@@ -87,9 +87,9 @@ export function GroupEditorScreen({ route }: RouteProps<'GroupEditor'>): ReactEl
         }
       >
         {draft.members.map((member) => (
-          <MemberRow key={member.channel} member={member} rig={rig} actions={actions} />
+          <MemberRow key={member.channel} member={member} wiring={wiring} actions={actions} />
         ))}
-        <ChannelPicker rig={rig} members={draft.members} actions={actions} />
+        <ChannelPicker wiring={wiring} members={draft.members} actions={actions} />
       </Section>
       {question}
     </StackScreen>

@@ -2,30 +2,30 @@ import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { resolveTargets, type Rig } from '../../../core/channels/rig';
-import { PULSE_RANGE_US } from '../../../core/model/pose';
+import { resolveTargets, type Wiring } from '../../../model/wiring';
+import { PULSE_RANGE_US } from '../../../model/pose';
 import { FieldError, IconButton, NumberInput, Row, Slider, Text } from '../../../ui';
 import type { DraftActions, Member } from './useDraft';
 
 interface MemberRowProps {
   member: Member;
-  rig: Rig;
+  wiring: Wiring;
   actions: DraftActions;
 }
 
-export const MemberRow = memo(function MemberRow({ member, rig, actions }: MemberRowProps) {
+export const MemberRow = memo(function MemberRow({ member, wiring, actions }: MemberRowProps) {
   const { channel, pulseUs, fieldFault } = member;
-  const found = rig.channels.get(channel);
-  const allowed = resolveTargets(rig, [member]);
+  const found = wiring.channels.get(channel);
+  const allowed = resolveTargets(wiring, [member]);
   const fault = fieldFault ?? (allowed.ok ? undefined : allowed.reason);
   // A typed pulse is kept even outside the limits, so that Save refuses it instead of guessing.
   const setPulse = (pulseUs: number): void => actions.changeMember(channel, { pulseUs });
 
   return (
     <View style={styles.row}>
-      {found?.setup.name ? (
+      {found?.joint.name ? (
         <Text variant="note" color="ink" numberOfLines={1}>
-          {found.setup.name}
+          {found.joint.name}
         </Text>
       ) : null}
       <Row gap="xs">
@@ -38,7 +38,7 @@ export const MemberRow = memo(function MemberRow({ member, rig, actions }: Membe
           spokenUnit="microseconds"
           {...(found?.rangeUs ?? PULSE_RANGE_US)}
           step={10}
-          origin={found?.setup.homeUs}
+          origin={found?.joint.homeUs}
           disabled={!found || found.leader !== null}
           onChange={setPulse}
           style={styles.slider}

@@ -1,7 +1,7 @@
 import { useMemo, useRef, useState } from 'react';
-import type { GroupDraft } from '../../../core/groups/createGroups';
-import type { Target } from '../../../core/model/pose';
-import { ok, refuse, type Result } from '../../../core/support/result';
+import type { GroupDraft } from '../../../engine/library/createGroups';
+import type { Target } from '../../../model/pose';
+import { ok, refuse, type Result } from '../../../support/result';
 
 export interface Member extends Target {
   /** Why the text in its field is not a pulse. */

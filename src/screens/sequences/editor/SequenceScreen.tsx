@@ -3,12 +3,12 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { Sequence } from '../../../core/model/sequence';
+import type { Sequence } from '../../../model/sequence';
 import { EmptyState } from '../../../ui';
 import { useSideBySide } from '../../control/useSideBySide';
 import type { RouteProps } from '../../navigation/routes';
 import { StackScreen } from '../../navigation/StackScreen';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 import { BoardStrip } from '../../virtualBoard/BoardStrip';
 import { PosePane } from '../pose/PosePane';
 import { StepsPane } from '../steps/StepsPane';
@@ -18,7 +18,7 @@ import { UndoRedo } from './UndoRedo';
 import { useSelection } from './useSelection';
 
 export function SequenceScreen({ route }: RouteProps<'Sequence'>): ReactElement {
-  const sequence = useAtomValue(useCore().sequences.listAtom).find(
+  const sequence = useAtomValue(useEngine().sequences.listAtom).find(
     ({ id }) => id === route.params.id,
   );
   if (sequence) return <Editor key={sequence.id} sequence={sequence} />;
@@ -30,12 +30,12 @@ export function SequenceScreen({ route }: RouteProps<'Sequence'>): ReactElement 
 }
 
 function Editor({ sequence }: { sequence: Sequence }): ReactElement {
-  const { store, performance } = useCore();
+  const { atoms, takes } = useEngine();
   const stepCount = sequence.steps.length;
   const selection = useSelection(stepCount);
   const sideBySide = useSideBySide();
   const [pane, setPane] = useState<PaneName>(() => {
-    const recording = store.get(performance.stateAtom)?.sequenceId === sequence.id;
+    const recording = atoms.get(takes.stateAtom)?.sequenceId === sequence.id;
     return stepCount === 0 || recording ? 'pose' : 'steps';
   });
   const editor = { sequence, selection };

@@ -7,14 +7,14 @@ import { useState, type ReactElement } from 'react';
 import { Dialog, IconButton, ListRow, Row, showError, showToast } from '../../../ui';
 import { ExportSequenceButton } from '../../files/ExportSequenceButton';
 import { useAppNavigation } from '../../navigation/routes';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 import { NameDialog } from '../NameDialog';
 import { useTransport } from '../playback/useTransport';
 import type { EditorProps } from './useSelection';
 
 export function TitleActions({ sequence, selection: { index } }: EditorProps): ReactElement {
   const { id, name, steps } = sequence;
-  const { sequences } = useCore();
+  const { sequences } = useEngine();
   const navigation = useAppNavigation();
   const transport = useTransport(id);
   const [open, setOpen] = useState<'menu' | 'rename' | null>(null);

@@ -3,10 +3,10 @@ import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { IconButton, Row } from '../../../ui';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 
 export function UndoRedo({ id }: { id: string }): ReactElement {
-  const { sequences } = useCore();
+  const { sequences } = useEngine();
   const history = useAtomValue(sequences.historyAtom)[id];
   return (
     <Row gap="none">

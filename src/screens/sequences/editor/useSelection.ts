@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Sequence } from '../../../core/model/sequence';
+import type { Sequence } from '../../../model/sequence';
 
 export interface Selection {
   /** Null when no step is selected. */

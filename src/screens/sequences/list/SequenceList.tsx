@@ -3,10 +3,10 @@ import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import FileInput from 'lucide-react-native/icons/file-input';
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, useState, type ReactElement } from 'react';
-import { sequenceNameKey } from '../../../core/model/sequence';
+import { sequenceNameKey } from '../../../model/sequence';
 import { Button, Column, Divider, EmptyState, Section, Text, TextField } from '../../../ui';
 import { useAppNavigation } from '../../navigation/routes';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 import { NameDialog } from '../NameDialog';
 import { SequenceRow } from './SequenceRow';
 
@@ -14,7 +14,7 @@ import { SequenceRow } from './SequenceRow';
 const PAGE_LENGTH = 10;
 
 export function SequenceList(): ReactElement {
-  const { sequences } = useCore();
+  const { sequences } = useEngine();
   const navigation = useAppNavigation();
   const all = useAtomValue(sequences.listAtom);
   const [naming, setNaming] = useState(false);

@@ -2,12 +2,12 @@ import { useAtomValue } from 'jotai';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import type { Sequence } from '../../../core/model/sequence';
-import { findStepFaults } from '../../../core/sequences/analyse';
+import type { Sequence } from '../../../model/sequence';
+import { findStepFaults } from '../../../engine/library/sequences/analyse';
 import { IconButton, Row, Tag, Text, Touchable } from '../../../ui';
 import { useConnected } from '../../connection/useConnected';
 import { useAppNavigation } from '../../navigation/routes';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 import { countOf } from '../../wording';
 import { playButton } from '../playback/playButton';
 import { usePlayback, useTransport } from '../playback/useTransport';
@@ -15,16 +15,16 @@ import { describeSteps } from '../sequenceWords';
 
 export const SequenceRow = memo(function SequenceRow({ sequence }: { sequence: Sequence }) {
   const { id, name, steps } = sequence;
-  const { channels, player, performance } = useCore();
+  const { joints, player, takes } = useEngine();
   const navigation = useAppNavigation();
   const transport = useTransport(id);
   const { status } = transport;
   const { icon, label } = playButton(transport);
   const connected = useConnected();
-  const excluded = findStepFaults(steps, useAtomValue(channels.rigAtom)).size;
+  const excluded = findStepFaults(steps, useAtomValue(joints.wiringAtom)).size;
   const endedAt = useAtomValue(player.faultsAtom)[id];
   const slowed = Boolean(usePlayback(id, 'slowedBy'));
-  const recording = useAtomValue(performance.stateAtom)?.sequenceId === id;
+  const recording = useAtomValue(takes.stateAtom)?.sequenceId === id;
 
   return (
     <Row gap="xs" style={styles.row}>

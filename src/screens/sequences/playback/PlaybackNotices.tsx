@@ -1,10 +1,10 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-import type { Sequence } from '../../../core/model/sequence';
-import { findStepFaults } from '../../../core/sequences/analyse';
+import type { Sequence } from '../../../model/sequence';
+import { findStepFaults } from '../../../engine/library/sequences/analyse';
 import { Banner } from '../../../ui';
 import { useConnected } from '../../connection/useConnected';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 import { countOf } from '../../wording';
 import { usePlayback } from './useTransport';
 
@@ -22,8 +22,8 @@ interface PlaybackNoticesProps {
 /** The one thing that most needs saying about a run. */
 export function PlaybackNotices(props: PlaybackNoticesProps): ReactElement | null {
   const { id, steps } = props.sequence;
-  const { channels, player } = useCore();
-  const faults = findStepFaults(steps, useAtomValue(channels.rigAtom));
+  const { joints, player } = useEngine();
+  const faults = findStepFaults(steps, useAtomValue(joints.wiringAtom));
   const endedAt = useAtomValue(player.faultsAtom)[id];
   const slowedBy = usePlayback(id, 'slowedBy');
   const connected = useConnected();

@@ -1,8 +1,8 @@
 import { atom, useAtom, useAtomValue } from 'jotai';
 import { useMemo } from 'react';
-import type { PlaybackOptions, PlaybackState } from '../../../core/sequences/playback';
+import type { PlaybackOptions, PlaybackState } from '../../../engine/player/playback';
 import { report } from '../../../ui';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 
 const ONCE: PlaybackOptions = { passes: 1, speed: 1 };
 
@@ -14,7 +14,7 @@ export function usePlayback<Field extends keyof PlaybackState>(
   id: string,
   field: Field,
 ): PlaybackState[Field] | undefined {
-  const { statesAtom } = useCore().player;
+  const { statesAtom } = useEngine().player;
   return useAtomValue(
     useMemo(() => atom((get) => get(statesAtom)[id]?.[field]), [statesAtom, id, field]),
   );
@@ -30,7 +30,7 @@ export interface Transport extends PlaybackOptions {
 }
 
 export function useTransport(id: string): Transport {
-  const { player } = useCore();
+  const { player } = useEngine();
   const [chosen, setChosen] = useAtom(chosenAtom);
   const options = chosen[id] ?? ONCE;
   const status = usePlayback(id, 'status');

@@ -1,16 +1,16 @@
 import { memo } from 'react';
-import type { Rig } from '../../../core/channels/rig';
+import type { Wiring } from '../../../model/wiring';
 import { PlainText, PlainView, useTheme } from '../../../ui';
 
 const COLUMN = { maxWidth: 76 };
 
 interface LaneLabelsProps {
-  rig: Rig;
+  wiring: Wiring;
   channels: readonly number[];
   laneDp: number;
 }
 
-export const LaneLabels = memo(function LaneLabels({ rig, channels, laneDp }: LaneLabelsProps) {
+export const LaneLabels = memo(function LaneLabels({ wiring, channels, laneDp }: LaneLabelsProps) {
   const { colors, fonts } = useTheme();
   const label = {
     height: laneDp,
@@ -24,7 +24,7 @@ export const LaneLabels = memo(function LaneLabels({ rig, channels, laneDp }: La
     <PlainView style={COLUMN}>
       {channels.map((channel) => (
         <PlainText key={channel} numberOfLines={1} allowFontScaling={false} style={label}>
-          {rig.channels.get(channel)?.setup.name || channel}
+          {wiring.channels.get(channel)?.joint.name || channel}
         </PlainText>
       ))}
     </PlainView>

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import type { Step } from '../../../core/model/sequence';
-import { extentsOf, poseAfter, summarise } from '../../../core/sequences/analyse';
-import { traceChannel } from '../../../core/sequences/traces';
+import type { Step } from '../../../model/sequence';
+import { extentsOf, poseAfter, summarise } from '../../../engine/library/sequences/analyse';
+import { traceChannel } from '../../../engine/library/sequences/traces';
 import { useTheme } from '../../../ui';
 
 /** Each lane is scaled to its own travel, but a twitch must not look like a full swing. */

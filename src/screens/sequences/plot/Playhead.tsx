@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { clamp } from '../../../core/support/check';
+import { clamp } from '../../../support/check';
 import { PlainView, useTheme } from '../../../ui';
 import { usePlayhead } from './usePlayhead';
 

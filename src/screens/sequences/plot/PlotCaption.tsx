@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { summarise } from '../../../core/sequences/analyse';
+import { summarise } from '../../../engine/library/sequences/analyse';
 import { Row, Text } from '../../../ui';
 import type { EditorProps } from '../editor/useSelection';
 import { usePlayback } from '../playback/useTransport';

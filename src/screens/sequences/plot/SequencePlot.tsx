@@ -4,10 +4,10 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { stepIndexAt, summarise } from '../../../core/sequences/analyse';
-import { clamp } from '../../../core/support/check';
+import { stepIndexAt, summarise } from '../../../engine/library/sequences/analyse';
+import { clamp } from '../../../support/check';
 import { IconButton, PlainView, useTheme } from '../../../ui';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 import type { EditorProps } from '../editor/useSelection';
 import { usePlayback, useTransport } from '../playback/useTransport';
 import { LaneLabels } from './LaneLabels';
@@ -26,7 +26,7 @@ export function SequencePlot({ sequence, selection }: EditorProps): ReactElement
   const { fromIndex, toIndex, zoom } = useZoom({ sequence, selection });
   const fromMs = startsMs[fromIndex] ?? 0;
   const spanMs = (startsMs[toIndex] ?? 0) - fromMs || 1;
-  const rig = useAtomValue(useCore().channels.rigAtom);
+  const wiring = useAtomValue(useEngine().joints.wiringAtom);
   const { colors } = useTheme();
   const loops = useTransport(id).passes === Infinity;
   const running = usePlayback(id, 'status') !== undefined;
@@ -52,7 +52,7 @@ export function SequencePlot({ sequence, selection }: EditorProps): ReactElement
     <View style={styles.plot}>
       <ScrollView tabIndex={0} style={{ flexGrow: 0, maxHeight: roomDp * 1.25 }}>
         <View role="img" aria-label="Plot of each channel over time" style={styles.lanes}>
-          <LaneLabels {...{ rig, channels, laneDp }} />
+          <LaneLabels {...{ wiring, channels, laneDp }} />
           <View
             testID="plot"
             onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width) || width)}

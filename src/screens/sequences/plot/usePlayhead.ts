@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 
 /** The playhead in milliseconds, to the nearest `unitMs`. Only its caller renders, and only when that changes. */
 export function usePlayhead(id: string, unitMs: number): number {
-  const { player } = useCore();
+  const { player } = useEngine();
   const [atMs, setAtMs] = useState(0);
   useEffect(() => {
     let frame: number;

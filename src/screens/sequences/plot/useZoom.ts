@@ -1,6 +1,6 @@
 import { atom, useAtomValue } from 'jotai';
 import { useMemo, useState } from 'react';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 import type { EditorProps } from '../editor/useSelection';
 
 /** About as many as can be told apart across a phone. */
@@ -15,7 +15,7 @@ interface Zoom {
 
 /** Zoomed in, the plot shows the page of steps that is playing, or else the selected step's. */
 export function useZoom({ sequence: { id, steps }, selection }: EditorProps): Zoom {
-  const { statesAtom } = useCore().player;
+  const { statesAtom } = useEngine().player;
   const [wanted, setWanted] = useState(false);
   const isLong = steps.length > PAGE_STEPS;
   const on = wanted && isLong;

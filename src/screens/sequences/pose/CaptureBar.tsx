@@ -3,10 +3,10 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useMemo, type ReactElement } from 'react';
-import type { Step } from '../../../core/model/sequence';
+import type { Step } from '../../../model/sequence';
 import { report, Row, showError, showToast, Switch, Text } from '../../../ui';
 import { useConnected } from '../../connection/useConnected';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 import { listChannels } from '../../wording';
 import type { EditorProps } from '../editor/useSelection';
 import { Tool } from '../Tool';
@@ -15,7 +15,7 @@ const FILL = { flex: 1 };
 const INSET = { paddingHorizontal: 8 };
 
 export function CaptureBar({ sequence: { id, steps }, selection }: EditorProps): ReactElement {
-  const { control, sequences, performance } = useCore();
+  const { control, sequences, takes } = useEngine();
   const connected = useConnected();
   const captured = useCapturedChannels();
   const { index } = selection;
@@ -39,7 +39,7 @@ export function CaptureBar({ sequence: { id, steps }, selection }: EditorProps):
 
   function record(): void {
     // Only what reaches the board is recorded.
-    if (report(performance.start(id))) control.setLive(true);
+    if (report(takes.start(id))) control.setLive(true);
   }
 
   return (
@@ -71,17 +71,17 @@ export function CaptureBar({ sequence: { id, steps }, selection }: EditorProps):
 
 /** As words, which a drag leaves unchanged, so that it renders nothing here. */
 function useCapturedChannels(): string {
-  const { control, channels } = useCore();
+  const { control, joints } = useEngine();
   const wordsAtom = useMemo(
     () =>
       atom((get) => {
-        for (const channel of get(channels.rigAtom).channels.keys()) {
+        for (const channel of get(joints.wiringAtom).channels.keys()) {
           get(control.channelAtom(channel));
         }
         const present = control.presentTargets().map(({ channel }) => channel);
         return present.length === 0 ? '' : listChannels(present);
       }),
-    [control, channels],
+    [control, joints],
   );
   return useAtomValue(wordsAtom);
 }

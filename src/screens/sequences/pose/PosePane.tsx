@@ -1,12 +1,12 @@
 import { useAtomValue } from 'jotai';
 import { memo, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { steerableChannels } from '../../../core/channels/rig';
+import { steerableChannels } from '../../../model/wiring';
 import { Button, Column, report, Row, Skippable, Text } from '../../../ui';
 import { useConnected } from '../../connection/useConnected';
 import { ChannelRow } from '../../control/ChannelRow';
 import { TimeSlider } from '../../control/TimeSlider';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 import { BoardStrip } from '../../virtualBoard/BoardStrip';
 import { Pane } from '../editor/Pane';
 import type { EditorProps } from '../editor/useSelection';
@@ -18,7 +18,7 @@ export function PosePane({
   showsBoard,
   ...editor
 }: EditorProps & { showsBoard: boolean }): ReactElement {
-  const recording = useAtomValue(useCore().performance.stateAtom);
+  const recording = useAtomValue(useEngine().takes.stateAtom);
   const tools =
     recording?.sequenceId === editor.sequence.id ? (
       <RecordingBar {...editor} moveCount={recording.moveCount} />
@@ -34,12 +34,12 @@ export function PosePane({
 }
 
 const Sliders = memo(function Sliders() {
-  const channels = steerableChannels(useAtomValue(useCore().channels.rigAtom));
+  const channels = steerableChannels(useAtomValue(useEngine().joints.wiringAtom));
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
       <Skippable label="Skip the channels">
         {channels.map((channel) => (
-          <ChannelRow key={channel.setup.channel} rigChannel={channel} roomy={false} />
+          <ChannelRow key={channel.joint.channel} wired={channel} roomy={false} />
         ))}
       </Skippable>
       <Column padded gap="sm">
@@ -54,7 +54,7 @@ const Sliders = memo(function Sliders() {
 });
 
 function Moves(): ReactElement {
-  const { control } = useCore();
+  const { control } = useEngine();
   const offline = !useConnected();
   const homing = useAtomValue(control.homingAtom);
   return (

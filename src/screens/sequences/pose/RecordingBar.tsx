@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Button, Column, ConfirmDialog, Row, showError, showToast, Tag, Text } from '../../../ui';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 import { countOf } from '../../wording';
 import type { EditorProps } from '../editor/useSelection';
 
@@ -8,11 +8,11 @@ const INSET = { padding: 4 };
 
 export function RecordingBar(props: EditorProps & { moveCount: number }): ReactElement {
   const { sequence, selection, moveCount } = props;
-  const { performance } = useCore();
+  const { takes } = useEngine();
   const [asking, setAsking] = useState(false);
 
   function finish(): void {
-    const added = performance.finish();
+    const added = takes.finish();
     if (!added.ok) return showError(added.reason);
     selection.select(sequence.steps.length + added.value - 1);
     showToast(`Added ${countOf(added.value, 'step')}`);
@@ -28,7 +28,7 @@ export function RecordingBar(props: EditorProps & { moveCount: number }): ReactE
       <Row wrap>
         <Button
           label="Discard"
-          onPress={() => (moveCount > 0 ? setAsking(true) : performance.discard())}
+          onPress={() => (moveCount > 0 ? setAsking(true) : takes.discard())}
         />
         <Button grow variant="primary" label="Finish recording" onPress={finish} />
       </Row>
@@ -40,7 +40,7 @@ export function RecordingBar(props: EditorProps & { moveCount: number }): ReactE
         confirmLabel="Discard"
         cancelLabel="Keep recording"
         onClose={() => setAsking(false)}
-        onConfirm={performance.discard}
+        onConfirm={takes.discard}
       />
     </Column>
   );

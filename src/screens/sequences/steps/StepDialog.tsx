@@ -1,13 +1,13 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-import { steerableChannels } from '../../../core/channels/rig';
-import { targetsOf } from '../../../core/model/pose';
-import { EASINGS, type Step } from '../../../core/model/sequence';
+import { steerableChannels } from '../../../model/wiring';
+import { targetsOf } from '../../../model/pose';
+import { EASINGS, type Step } from '../../../model/sequence';
 import { Button, Checkbox, Choice, report, Row, Text, TextField } from '../../../ui';
 import { DraftNumber } from '../../forms/DraftNumber';
 import { FormDialog } from '../../forms/FormDialog';
 import { numberIn, useForm } from '../../forms/useForm';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 import type { EditorProps } from '../editor/useSelection';
 import { EASING_LABELS } from '../sequenceWords';
 import { draftOf, findDraftFaults, stepOf } from './stepDraft';
@@ -21,11 +21,13 @@ type StepDialogProps = EditorProps & { index: number; onClose(): void };
 export function StepDialog({ sequence, selection, index, onClose }: StepDialogProps): ReactElement {
   const { id, steps } = sequence;
   const step = steps[index] as Step;
-  const { channels, sequences } = useCore();
-  const rig = useAtomValue(channels.rigAtom);
-  const form = useForm(draftOf(step, index), (draft) => findDraftFaults(draft, rig, steps.length));
+  const { joints, sequences } = useEngine();
+  const wiring = useAtomValue(joints.wiringAtom);
+  const form = useForm(draftOf(step, index), (draft) =>
+    findDraftFaults(draft, wiring, steps.length),
+  );
   const { draft, faults } = form;
-  const steerable = steerableChannels(rig).map(({ setup }) => setup);
+  const steerable = steerableChannels(wiring).map(({ joint }) => joint);
   const shown = new Set([...steerable, ...targetsOf(step.pose)].map(({ channel }) => channel));
 
   function save(): void {
@@ -90,7 +92,7 @@ export function StepDialog({ sequence, selection, index, onClose }: StepDialogPr
           .map((channel) => (
             <DraftNumber
               key={channel}
-              label={rig.channels.get(channel)?.setup.name || `Channel ${channel}`}
+              label={wiring.channels.get(channel)?.joint.name || `Channel ${channel}`}
               value={draft.pulses[channel] ?? ''}
               error={faults[channel]}
               onChangeText={(text) => form.update({ pulses: { ...draft.pulses, [channel]: text } })}

@@ -1,9 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useAtomValue } from 'jotai';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
-import type { Step } from '../../../core/model/sequence';
-import { findStepFaults } from '../../../core/sequences/analyse';
-import { useCore } from '../../useCore';
+import type { Step } from '../../../model/sequence';
+import { findStepFaults } from '../../../engine/library/sequences/analyse';
+import { useEngine } from '../../useEngine';
 import type { EditorProps } from '../editor/useSelection';
 import { StepRow } from './StepRow';
 
@@ -18,9 +18,9 @@ function isInView(list: FlashListRef<Step>, index: number): boolean {
 }
 
 export function StepList({ sequence: { id, steps }, selection }: EditorProps): ReactElement {
-  const { channels, player, store } = useCore();
-  const rig = useAtomValue(channels.rigAtom);
-  const faults = findStepFaults(steps, rig);
+  const { joints, player, atoms } = useEngine();
+  const wiring = useAtomValue(joints.wiringAtom);
+  const faults = findStepFaults(steps, wiring);
   const list = useRef<FlashListRef<Step>>(null);
   const [loaded, setLoaded] = useState(false);
   const { index: selected, request, select } = selection;
@@ -37,15 +37,15 @@ export function StepList({ sequence: { id, steps }, selection }: EditorProps): R
   // Follows playback, unless the user has scrolled away from it.
   useEffect(() => {
     let last: number | undefined;
-    return store.sub(player.statesAtom, () => {
-      const index = store.get(player.statesAtom)[id]?.stepIndex;
+    return atoms.sub(player.statesAtom, () => {
+      const index = atoms.get(player.statesAtom)[id]?.stepIndex;
       const step = steps[index ?? -1];
       const watching = last === undefined || (list.current && isInView(list.current, last));
       const readable = step && step.moveMs + step.holdMs >= FOLLOWED_FROM_MS;
       if (index !== undefined && index !== last && watching && readable) reveal(index);
       last = index;
     });
-  }, [store, player, id, steps, reveal]);
+  }, [atoms, player, id, steps, reveal]);
 
   return (
     <FlashList
@@ -55,7 +55,7 @@ export function StepList({ sequence: { id, steps }, selection }: EditorProps): R
       onLoad={() => setLoaded(true)}
       renderItem={({ item, index }) => (
         <StepRow
-          {...{ id, rig, index }}
+          {...{ id, wiring, index }}
           step={item}
           previous={steps[index - 1]}
           fault={faults.get(index)}

@@ -3,15 +3,15 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, useCallback, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { Rig } from '../../../core/channels/rig';
-import type { Step } from '../../../core/model/sequence';
+import type { Wiring } from '../../../model/wiring';
+import type { Step } from '../../../model/sequence';
 import { asSentence, Icon, Text, Touchable } from '../../../ui';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 import { describeChange, describeTiming } from '../sequenceWords';
 
 interface StepRowProps {
   id: string;
-  rig: Rig;
+  wiring: Wiring;
   index: number;
   step: Step;
   previous?: Step;
@@ -21,8 +21,8 @@ interface StepRowProps {
 }
 
 export const StepRow = memo(function StepRow(props: StepRowProps) {
-  const { id, rig, index, step, previous, fault, selected, onSelect } = props;
-  const change = describeChange(rig, step, previous);
+  const { id, wiring, index, step, previous, fault, selected, onSelect } = props;
+  const change = describeChange(wiring, step, previous);
   const timing = describeTiming(step);
   const detail = step.name ? `${timing} · ${change}` : timing;
   return (
@@ -50,10 +50,10 @@ export const StepRow = memo(function StepRow(props: StepRowProps) {
 
 /** Subscribes by itself, so that a new step renders two marks and no row. */
 function PlayingMark({ id, index }: { id: string; index: number }) {
-  const { store, player } = useCore();
+  const { atoms, player } = useEngine();
   const playing = useSyncExternalStore(
-    useCallback((onChange) => store.sub(player.statesAtom, onChange), [store, player]),
-    () => store.get(player.statesAtom)[id]?.stepIndex === index,
+    useCallback((onChange) => atoms.sub(player.statesAtom, onChange), [atoms, player]),
+    () => atoms.get(player.statesAtom)[id]?.stepIndex === index,
   );
   return playing && <Icon filled icon={Play} color="trace" size={16} />;
 }

@@ -5,10 +5,10 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
-import { goToStep } from '../../../core/sequences/goToStep';
-import type { Result } from '../../../core/support/result';
+import { goToStep } from '../../../engine/player/goToStep';
+import type { Result } from '../../../support/result';
 import { report, Row } from '../../../ui';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 import type { EditorProps } from '../editor/useSelection';
 import { Tool } from '../Tool';
 import { StepDialog } from './StepDialog';
@@ -17,8 +17,8 @@ import { StepDialog } from './StepDialog';
 export function StepTools(props: EditorProps & { index: number }): ReactElement {
   const { sequence, selection, index } = props;
   const { id, steps } = sequence;
-  const core = useCore();
-  const { sequences } = core;
+  const engine = useEngine();
+  const { sequences } = engine;
   const [editing, setEditing] = useState(false);
 
   const follow = (edit: Result, toIndex: number): void => {
@@ -28,7 +28,11 @@ export function StepTools(props: EditorProps & { index: number }): ReactElement 
 
   return (
     <Row role="group" aria-label={`Step ${index + 1}`} gap="xs">
-      <Tool icon={LocateFixed} label="Go to" onPress={() => report(goToStep(core, steps, index))} />
+      <Tool
+        icon={LocateFixed}
+        label="Go to"
+        onPress={() => report(goToStep(engine, steps, index))}
+      />
       <Tool icon={Pencil} label="Edit" onPress={() => setEditing(true)} />
       <Tool
         icon={Copy}

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import { resolveTargets, type Rig } from '../../../core/channels/rig';
-import { poseOf, PulseSchema, targetsOf, type Target } from '../../../core/model/pose';
-import { StepSchema, type Easing, type Step } from '../../../core/model/sequence';
-import { check, wholeNumber } from '../../../core/support/check';
+import { resolveTargets, type Wiring } from '../../../model/wiring';
+import { poseOf, PulseSchema, targetsOf, type Target } from '../../../model/pose';
+import { StepSchema, type Easing, type Step } from '../../../model/sequence';
+import { check, wholeNumber } from '../../../support/check';
 import { findFaults, numberIn, type Faults } from '../../forms/useForm';
 
 export interface StepDraft {
@@ -46,19 +46,23 @@ export const stepOf = (draft: StepDraft): Step => ({
   easing: draft.easing,
 });
 
-function findPulseFault(rig: Rig, target: Target, all: readonly Target[]): string | undefined {
+function findPulseFault(
+  wiring: Wiring,
+  target: Target,
+  all: readonly Target[],
+): string | undefined {
   const pulse = check(PulseSchema, target.pulseUs);
   if (!pulse.ok) return pulse.reason;
   // A mirror may be named beside its leader, if the two agree.
   const leader = all.filter(
-    ({ channel }) => channel === rig.channels.get(target.channel)?.leader?.channel,
+    ({ channel }) => channel === wiring.channels.get(target.channel)?.leader?.channel,
   );
-  const resolved = resolveTargets(rig, [target, ...leader]);
+  const resolved = resolveTargets(wiring, [target, ...leader]);
   return resolved.ok ? undefined : resolved.reason;
 }
 
 /** A pulse's fault is under its channel's number. */
-export function findDraftFaults(draft: StepDraft, rig: Rig, stepCount: number): Faults {
+export function findDraftFaults(draft: StepDraft, wiring: Wiring, stepCount: number): Faults {
   const schema = v.object({
     ...StepSchema.entries,
     place: wholeNumber('place', { min: 1, max: stepCount }),
@@ -66,6 +70,8 @@ export function findDraftFaults(draft: StepDraft, rig: Rig, stepCount: number): 
   const targets = typedTargets(draft);
   return {
     ...findFaults(schema, { ...stepOf(draft), place: numberIn(draft.place) }),
-    ...Object.fromEntries(targets.map((one) => [one.channel, findPulseFault(rig, one, targets)])),
+    ...Object.fromEntries(
+      targets.map((one) => [one.channel, findPulseFault(wiring, one, targets)]),
+    ),
   };
 }

@@ -2,7 +2,7 @@ import { useAtomValue, useStore } from 'jotai';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { InputMode, SendRefusal } from '../../../core/terminal/createTerminal';
+import type { InputMode, SendRefusal } from '../../../engine/terminal/createTerminal';
 import {
   Button,
   Column,
@@ -14,7 +14,7 @@ import {
   useIsShort,
   useKeyboardOpen,
 } from '../../../ui';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 import { useOptionsInTools } from '../useOptionsInTools';
 import { draftAtom } from '../viewAtoms';
 import { RAW_WARNING } from '../words';
@@ -28,7 +28,7 @@ interface Refused extends SendRefusal {
 }
 
 export function Composer(): ReactElement {
-  const { terminal } = useCore();
+  const { terminal } = useEngine();
   const store = useStore();
   const mode = useAtomValue(terminal.modeAtom);
   const isKeyboardOpen = useKeyboardOpen();
@@ -79,7 +79,7 @@ export function Composer(): ReactElement {
 }
 
 function ProgramNote(): ReactElement | null {
-  if (!useCore().terminal.startsProgram(useAtomValue(draftAtom))) return null;
+  if (!useEngine().terminal.startsProgram(useAtomValue(draftAtom))) return null;
   return (
     <Text variant="note">
       This starts a program stored in the board, which escapes channel limits.
@@ -88,7 +88,7 @@ function ProgramNote(): ReactElement | null {
 }
 
 function RawNote(): ReactElement {
-  const hint = useCore().terminal.hintFor(useAtomValue(draftAtom));
+  const hint = useEngine().terminal.hintFor(useAtomValue(draftAtom));
   return (
     <Text variant="note" color={hint ? 'warning' : 'muted'} aria-live="polite">
       {hint ? `As a servo command: ${hint}. It will be sent as it is.` : RAW_WARNING}

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { CONTROL_KEYS } from '../../../core/terminal/createTerminal';
+import { CONTROL_KEYS } from '../../../engine/terminal/createTerminal';
 import { report } from '../../../ui';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 import { Chip } from '../Chip';
 import { useConnected } from '../../connection/useConnected';
 
 export function ControlKeys(): ReactElement[] {
-  const { terminal } = useCore();
+  const { terminal } = useEngine();
   const disabled = !useConnected();
   return CONTROL_KEYS.map((key) => (
     <Chip

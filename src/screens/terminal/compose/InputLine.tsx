@@ -4,7 +4,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import type { TextInputKeyPressEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button, Dialog, EmptyState, IconButton, ListRow, Row, TextField } from '../../../ui';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 import { useConnected } from '../../connection/useConnected';
 import { draftAtom } from '../viewAtoms';
 
@@ -18,7 +18,7 @@ interface InputLineProps {
 }
 
 export function InputLine({ onSend, onEdit }: InputLineProps): ReactElement {
-  const { terminal } = useCore();
+  const { terminal } = useEngine();
   const [draft, setDraft] = useAtom(draftAtom);
   const mode = useAtomValue(terminal.modeAtom);
   const recent = useAtomValue(terminal.recentAtom);

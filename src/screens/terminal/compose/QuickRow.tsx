@@ -2,9 +2,9 @@ import { useAtomValue } from 'jotai';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
-import { titleOf } from '../../../core/terminal/createSavedCommands';
+import { titleOf } from '../../../engine/terminal/createSavedCommands';
 import { Button, IconButton, Row } from '../../../ui';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 import { Chip } from '../Chip';
 import { SavedCommandsDialog } from '../saved/SavedCommandsDialog';
 import { useConnected } from '../../connection/useConnected';
@@ -12,7 +12,7 @@ import { ControlKeys } from './ControlKeys';
 
 /** What one tap sends: saved commands, and in raw mode the control keys. */
 export function QuickRow({ onSend }: { onSend(text: string): void }): ReactElement {
-  const { terminal } = useCore();
+  const { terminal } = useEngine();
   const commands = useAtomValue(terminal.saved.atom);
   const isRaw = useAtomValue(terminal.modeAtom) !== 'servo';
   const disabled = !useConnected();

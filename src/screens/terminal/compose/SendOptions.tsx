@@ -1,9 +1,9 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { LINE_ENDINGS } from '../../../core/model/preferences';
+import { LINE_ENDINGS } from '../../../model/preferences';
 import { Choice, Row, Switch } from '../../../ui';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 
 const ENDINGS = LINE_ENDINGS.map((value) => ({
   value,
@@ -11,7 +11,7 @@ const ENDINGS = LINE_ENDINGS.map((value) => ({
 }));
 
 export function SendOptions(): ReactElement {
-  const { terminal } = useCore();
+  const { terminal } = useEngine();
   const mode = useAtomValue(terminal.modeAtom);
   const lineEnding = useAtomValue(terminal.lineEndingAtom);
 

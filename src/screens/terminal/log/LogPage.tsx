@@ -1,6 +1,6 @@
 import { createContext, use, type ReactElement } from 'react';
-import { PUBLISH_INTERVAL_MS } from '../../../core/log/createLog';
-import type { LogLine } from '../../../core/log/logLine';
+import { PUBLISH_INTERVAL_MS } from '../../../engine/log/createLog';
+import type { LogLine } from '../../../engine/log/logLine';
 import { PlainView } from '../../../ui';
 import { LogRow, type RowLook } from './LogRow';
 import type { Paging } from './paging';

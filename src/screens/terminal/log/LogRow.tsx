@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { plainSpan, type Span } from '../../../core/log/ansi';
-import { formatStamp, showsAsHex, type LineFormat } from '../../../core/log/formatLine';
-import { formatHex } from '../../../core/log/hex';
-import { highlight } from '../../../core/log/highlight';
-import type { LogLine } from '../../../core/log/logLine';
+import { plainSpan, type Span } from '../../../engine/log/ansi';
+import { formatStamp, showsAsHex, type LineFormat } from '../../../engine/log/formatLine';
+import { formatHex } from '../../../engine/log/hex';
+import { highlight } from '../../../engine/log/highlight';
+import type { LogLine } from '../../../engine/log/logLine';
 import type { RowStyles } from './rowStyles';
 import { RowText, SpanText } from './rowText';
 

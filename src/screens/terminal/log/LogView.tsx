@@ -5,9 +5,9 @@ import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { LogLine } from '../../../core/log/logLine';
+import type { LogLine } from '../../../engine/log/logLine';
 import { Button, EmptyState, useTheme } from '../../../ui';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 import { useLineAtoms } from '../useLineAtoms';
 import { formatAtom, isFilteredAtom, pausedLinesAtom, searchAtom } from '../viewAtoms';
 import { LogList } from './LogList';
@@ -47,7 +47,7 @@ function useDrawnLines(isPaused: boolean): readonly LogLine[] {
 }
 
 function Lines({ size }: { size: Size }): ReactElement {
-  const { log } = useCore();
+  const { log } = useEngine();
   const store = useStore();
   const look = useRowLook();
   const [pausedLines, setPausedLines] = useAtom(pausedLinesAtom);

@@ -1,6 +1,6 @@
 import { PixelRatio } from 'react-native';
-import { showsAsHex } from '../../../core/log/formatLine';
-import type { LogLine } from '../../../core/log/logLine';
+import { showsAsHex } from '../../../engine/log/formatLine';
+import type { LogLine } from '../../../engine/log/logLine';
 import { ROW_HEIGHT_DP } from './rowStyles';
 
 /** Text lines beyond the top edge, so that there is always something to scroll up to. */

@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
-import type { MarkedSpan } from '../../../core/log/highlight';
-import type { LogDirection } from '../../../core/log/trafficLog';
+import type { MarkedSpan } from '../../../engine/log/highlight';
+import type { LogDirection } from '../../../engine/log/trafficLog';
 import type { Theme } from '../../../ui';
 import { ansiColor, readableColor } from './ansiPalette';
 

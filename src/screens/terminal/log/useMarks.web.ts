@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import type { View } from 'react-native';
-import { highlight } from '../../../core/log/highlight';
+import { highlight } from '../../../engine/log/highlight';
 import { useLiveEffect } from '../../../ui';
 import { markedTextAtom } from '../viewAtoms';
 import type { Marks } from './useMarks';

@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
-import { plotLines, type Plot } from '../../../core/log/plot';
+import { plotLines, type Plot } from '../../../engine/log/plot';
 import { Row, Text, useTheme } from '../../../ui';
 import { readableColor } from '../log/ansiPalette';
 import { useLineAtoms } from '../useLineAtoms';

@@ -1,4 +1,4 @@
-import type { Plot } from '../../../core/log/plot';
+import type { Plot } from '../../../engine/log/plot';
 
 /** Keeps a trace at its highest or lowest clear of the frame. */
 const INSET_DP = 6;

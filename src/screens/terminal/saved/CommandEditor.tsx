@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { SavedCommandSchema } from '../../../core/model/savedCommand';
-import { check } from '../../../core/support/check';
-import type { CommandDraft } from '../../../core/terminal/createSavedCommands';
+import { SavedCommandSchema } from '../../../model/savedCommand';
+import { check } from '../../../support/check';
+import type { CommandDraft } from '../../../engine/terminal/createSavedCommands';
 import { Button, Dialog, TextField } from '../../../ui';
 import { DiscardDialog } from '../../forms/DiscardDialog';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 
 interface CommandEditorProps {
   command: CommandDraft;
@@ -17,7 +17,7 @@ function faultIn(field: 'label' | 'text', value: string): string | null {
 }
 
 export function CommandEditor({ command, onClose }: CommandEditorProps): ReactElement {
-  const { saved } = useCore().terminal;
+  const { saved } = useEngine().terminal;
   const [label, setLabel] = useState(command.label);
   const [text, setText] = useState(command.text);
   const [wasRefused, setWasRefused] = useState(false);

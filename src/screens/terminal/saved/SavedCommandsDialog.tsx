@@ -4,15 +4,15 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
-import type { SavedCommand } from '../../../core/model/savedCommand';
-import { titleOf, type CommandDraft } from '../../../core/terminal/createSavedCommands';
+import type { SavedCommand } from '../../../model/savedCommand';
+import { titleOf, type CommandDraft } from '../../../engine/terminal/createSavedCommands';
 import { Button, Dialog, EmptyState, IconButton, ListRow, report, showToast } from '../../../ui';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 import { draftAtom } from '../viewAtoms';
 import { CommandEditor } from './CommandEditor';
 
 export function SavedCommandsDialog({ onClose }: { onClose(): void }): ReactElement {
-  const { saved } = useCore().terminal;
+  const { saved } = useEngine().terminal;
   const store = useStore();
   const commands = useAtomValue(saved.atom);
   const [editing, setEditing] = useState<CommandDraft | null>(null);

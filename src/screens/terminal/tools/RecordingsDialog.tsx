@@ -3,7 +3,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import type { Result } from '../../../core/support/result';
+import type { Result } from '../../../support/result';
 import type { RecordingInfo } from '../../../ports/files';
 import {
   Banner,
@@ -14,11 +14,11 @@ import {
   ListRow,
   report,
 } from '../../../ui';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 import { formatSize } from '../words';
 
 export function RecordingsDialog({ onClose }: { onClose(): void }): ReactElement {
-  const { recorder } = useCore().terminal;
+  const { recorder } = useEngine().terminal;
   const current = useAtomValue(recorder.currentAtom);
   const [listed, setListed] = useState<Result<RecordingInfo[]> | null>(null);
   const [doomed, setDoomed] = useState<string | null>(null);

@@ -1,15 +1,15 @@
 import { useAtomValue } from 'jotai';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
-import type { Result } from '../../../core/support/result';
+import type { Result } from '../../../support/result';
 import { Button, Column, report, Row, showToast, Switch, Text } from '../../../ui';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 import { ControlKeys } from '../compose/ControlKeys';
 import { useConnected } from '../../connection/useConnected';
 
 /** `onDone` makes way for the log, where the device's answer will show. */
 export function SignalControls({ onDone }: { onDone(): void }): ReactElement {
-  const { connection, terminal } = useCore();
+  const { connection, terminal } = useEngine();
   const { signals } = terminal;
   const levels = useAtomValue(connection.signalsAtom);
   const disabled = !useConnected();

@@ -3,7 +3,7 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState, type ReactElement } from 'react';
 import { Button, Choice, Column, Dialog, Divider, Row, Switch } from '../../../ui';
-import { useCore } from '../../useCore';
+import { useEngine } from '../../useEngine';
 import { SendOptions } from '../compose/SendOptions';
 import { useOptionsInTools } from '../useOptionsInTools';
 import { formatAtom } from '../viewAtoms';
@@ -20,7 +20,7 @@ const STAMPS = [
 ] as const;
 
 export function ToolsDialog({ onClose }: { onClose(): void }): ReactElement {
-  const { terminal } = useCore();
+  const { terminal } = useEngine();
   const { recorder } = terminal;
   const [format, setFormat] = useAtom(formatAtom);
   const mode = useAtomValue(terminal.modeAtom);

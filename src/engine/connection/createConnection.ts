@@ -1,0 +1,258 @@
+import { atom, type Atom } from 'jotai/vanilla';
+import mitt, { type Emitter } from 'mitt';
+import type { Clock } from '../../ports/clock';
+import { messageOf } from '../../support/messageOf';
+import type { LineSettings, Serial, SerialDevice, SerialLink, Signals } from '../../ports/serial';
+import type { TrafficLog } from '../log/trafficLog';
+import type { Settings } from '../../model/preferences';
+import type { Preference } from '../library/documents/preference';
+import { DONE, refuse, type Result } from '../../support/result';
+import type { Atoms } from '../atoms';
+import { changeLine, isSameLine, lineOf, recallLine } from './lineSettings';
+import { writeInTime } from './writeInTime';
+
+export const NO_DEVICE = refuse('no device');
+const SIGNALS_AT_OPEN: Signals = { dtr: false, rts: false, break: false };
+
+export interface DeviceSession {
+  state: 'none' | 'permission' | 'connecting' | 'connected' | 'error';
+  /** Null in the state `none`. */
+  device: SerialDevice | null;
+  errorMessage: string | null;
+  openedAt: number | null;
+}
+
+type ConnectionEvents = { opened: void; closed: void; data: Uint8Array };
+
+export interface Connection {
+  sessionAtom: Atom<DeviceSession>;
+  /** Everything that could be connected. */
+  devicesAtom: Atom<SerialDevice[]>;
+  signalsAtom: Atom<Signals>;
+  events: Emitter<ConnectionEvents>;
+  isConnected(): boolean;
+  /** Also Retry and Reconnect. With no id: the device in the session, or the only candidate. */
+  connect(deviceId?: string): Promise<Result>;
+  disconnect(): Promise<void>;
+  /** Remembered for this kind of device, and applied at once. */
+  setLine(patch: Partial<LineSettings>): Result;
+  setSignals(patch: Partial<Signals>): Promise<Result>;
+  /** For the motion path alone. A failure closes the connection, and `onWritten` is not called. */
+  write(bytes: Uint8Array, onWritten: () => void): void;
+  /** Resolves once a device that needs no permission has been tried. */
+  start(): Promise<void>;
+}
+
+interface Dependencies {
+  serial: Serial;
+  clock: Clock;
+  atoms: Atoms;
+  log: TrafficLog;
+  settings: Preference<Settings>;
+}
+
+const NO_SESSION: DeviceSession = {
+  state: 'none',
+  device: null,
+  errorMessage: null,
+  openedAt: null,
+};
+
+/** The one device that the user must mean, if there is one. Real ones come first. */
+function soleCandidate(devices: SerialDevice[]): SerialDevice | undefined {
+  const real = devices.filter(({ isVirtual }) => !isVirtual);
+  const candidates = real.length > 0 ? real : devices;
+  return candidates.length === 1 ? candidates[0] : undefined;
+}
+
+export function createConnection({
+  serial,
+  clock,
+  atoms,
+  log,
+  settings,
+}: Dependencies): Connection {
+  const sessionAtom = atom(NO_SESSION);
+  const devicesAtom = atom<SerialDevice[]>([]);
+  const signalsAtom = atom(SIGNALS_AT_OPEN);
+  const events = mitt<ConnectionEvents>();
+  const session = (): DeviceSession => atoms.get(sessionAtom);
+
+  let link: SerialLink | null = null;
+  let linkLine = lineOf(settings.get());
+  /** Rises whenever a link is given up, so that its late callbacks cannot touch the next one. */
+  let generation = 0;
+  /** The last open or close. A port must be free before it is opened again. */
+  let portFree: Promise<unknown> = Promise.resolve();
+  /** Auto-connect acts once for each attachment, so neither a refusal nor Disconnect can loop. */
+  let seenIds = new Set<string>();
+  let scanning = Promise.resolve();
+  let autoConnecting = Promise.resolve(DONE);
+
+  function leave(next: Partial<DeviceSession>): void {
+    generation++;
+    const closing = link;
+    link = null;
+    if (closing) {
+      portFree = closing.close();
+      events.emit('closed');
+    }
+    atoms.set(signalsAtom, SIGNALS_AT_OPEN);
+    atoms.set(sessionAtom, { ...NO_SESSION, ...next });
+  }
+
+  function detach(): void {
+    const { device } = session();
+    leave({});
+    if (!device) return;
+    seenIds.delete(device.id);
+    log.note('error', `${device.name} was unplugged`);
+  }
+
+  function fail(message: string): Result {
+    leave({ state: 'error', device: session().device, errorMessage: message });
+    log.note('error', message);
+    // A pulled cable can show first as a failed read or write.
+    void scan();
+    return refuse(message);
+  }
+
+  async function open(device: SerialDevice): Promise<Result> {
+    leave({ state: 'connecting', device });
+    const mine = generation;
+    const overtaken = refuse('the connection was cancelled');
+    try {
+      const permitted = device.hasPermission || (await serial.requestPermission(device.id));
+      await portFree;
+      if (mine !== generation) return overtaken;
+      if (!permitted) {
+        leave({ state: 'permission', device });
+        return refuse('permission was refused');
+      }
+      recallLine(settings, device);
+      linkLine = lineOf(settings.get());
+      const opening = serial.open(device.id, linkLine, {
+        onData(bytes) {
+          if (mine !== generation) return;
+          log.received(bytes);
+          events.emit('data', bytes);
+        },
+        onLost(cause, message) {
+          if (mine !== generation) return;
+          if (cause === 'error') fail(message);
+          else {
+            detach();
+            void scan();
+          }
+        },
+      });
+      portFree = opening.then(
+        (opened) => (mine === generation ? undefined : opened.close()),
+        () => undefined,
+      );
+      const opened = await opening;
+      if (mine !== generation) return overtaken;
+      link = opened;
+    } catch (error) {
+      return mine === generation ? fail(messageOf(error)) : overtaken;
+    }
+    events.emit('opened');
+    atoms.set(sessionAtom, { ...NO_SESSION, state: 'connected', device, openedAt: clock.wallMs() });
+    applyLine();
+    return DONE;
+  }
+
+  function react(devices: SerialDevice[]): void {
+    atoms.set(devicesAtom, devices);
+    const present = devices.find(({ id }) => id === session().device?.id);
+    if (session().device && !present) detach();
+    const arrived = devices.filter(({ id, isPreferred }) => isPreferred && !seenIds.has(id));
+    seenIds = new Set(devices.map(({ id }) => id));
+
+    const { state, device } = session();
+    const candidate = soleCandidate(arrived);
+    if (state === 'none' && candidate && settings.get().autoConnect)
+      autoConnecting = open(candidate);
+    // The system's own dialog can grant what ours was refused.
+    else if (state === 'permission' && present?.hasPermission && !device?.hasPermission) {
+      void open(present);
+    }
+  }
+
+  function scan(): Promise<void> {
+    scanning = scanning
+      .then(() => serial.list())
+      .then(react, (error) => log.note('error', `Could not list devices: ${messageOf(error)}`));
+    return scanning;
+  }
+
+  function applyLine(): void {
+    if (!link || isSameLine(linkLine, settings.get())) return;
+    const mine = generation;
+    linkLine = lineOf(settings.get());
+    link.configure(linkLine).catch((error) => {
+      if (mine === generation) fail(`The device refused these settings: ${messageOf(error)}`);
+    });
+  }
+
+  return {
+    sessionAtom,
+    devicesAtom,
+    signalsAtom,
+    events,
+    isConnected: () => link !== null,
+
+    async connect(deviceId = session().device?.id) {
+      await scan();
+      const devices = atoms.get(devicesAtom);
+      const device =
+        deviceId === undefined
+          ? (soleCandidate(devices.filter(({ isPreferred }) => isPreferred)) ??
+            soleCandidate(devices))
+          : devices.find(({ id }) => id === deviceId);
+      if (!device) {
+        return deviceId === undefined && devices.length > 1 ? refuse('choose a device') : NO_DEVICE;
+      }
+      const { state, device: current } = session();
+      const underWay = current?.id === device.id && ['connecting', 'connected'].includes(state);
+      return underWay ? DONE : open(device);
+    },
+
+    async disconnect() {
+      leave({});
+      await portFree;
+    },
+
+    setLine: (patch) => changeLine(settings, session().device, patch),
+
+    async setSignals(patch) {
+      if (!link) return NO_DEVICE;
+      const mine = generation;
+      const signals = { ...atoms.get(signalsAtom), ...patch };
+      try {
+        await link.setSignals(signals);
+      } catch (error) {
+        return refuse(messageOf(error));
+      }
+      if (mine === generation) atoms.set(signalsAtom, signals);
+      return DONE;
+    },
+
+    write(bytes, onWritten) {
+      if (!link) return;
+      const mine = generation;
+      writeInTime(clock, link, bytes, (fault) => {
+        if (mine !== generation) return;
+        if (fault === null) onWritten();
+        else fail(`Write failed: ${fault}`);
+      });
+    },
+
+    async start() {
+      atoms.sub(settings.atom, applyLine);
+      serial.onDevicesChanged(() => void scan());
+      await scan();
+      if (session().device?.hasPermission) await autoConnecting;
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import type { Clock } from '../ports/clock';
+import type { Joints } from './library/createJoints';
+import type { Connection } from './connection/createConnection';
+import type { TrafficLog } from './log/trafficLog';
+import type { Cues } from './motion/createCues';
+import type { Motion } from './motion/createMotion';
+import type { Library } from './library/createLibrary';
+import type { Atoms } from './atoms';
+
+/** What every feature that moves servos is built on. */
+export interface Context {
+  clock: Clock;
+  atoms: Atoms;
+  log: TrafficLog;
+  library: Library;
+  joints: Joints;
+  connection: Connection;
+  motion: Motion;
+  cues: Cues;
+}
+
+/** A servo is on its way, or timed work is about to send it. */
+export const isAnythingMoving = ({ clock, atoms, motion, cues }: Context): boolean =>
+  atoms.get(cues.runningAtom) || clock.nowMs() < motion.board.restsAtMs();

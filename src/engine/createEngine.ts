@@ -1,0 +1,173 @@
+import { atom, type Atom } from 'jotai/vanilla';
+import type { Ports } from '../ports';
+import { channelsOf } from '../model/board';
+import { createJoints } from './library/createJoints';
+import type { Command } from '../model/commands/command';
+import { createConnection } from './connection/createConnection';
+import { createHints, type Hints } from './connection/createHints';
+import { keepReconnecting } from './connection/keepReconnecting';
+import { createReplyLines } from './connection/replyLines';
+import type { Context } from './context';
+import { createCalibration, type Calibration } from './inputs/control/calibration';
+import { createControl, type Control } from './inputs/control/createControl';
+import { createFiles, type FileService } from './files/createFiles';
+import { createGroups, type Groups } from './library/createGroups';
+import { createLog, type Log } from './log/createLog';
+import { createCues } from './motion/createCues';
+import { createMotion } from './motion/createMotion';
+import { createRemote, type Remote } from './inputs/udp/createRemote';
+import { reportActivity } from './reportActivity';
+import { createTakes, type Takes } from './takes/createTakes';
+import { createPlayer, type Player } from './player/createPlayer';
+import { createSequences, type Sequences } from './library/sequences/createSequences';
+import { createLibrary, type Overrides } from './library/createLibrary';
+import { DONE, type Result } from '../support/result';
+import type { Atoms } from './atoms';
+import { decodeText } from '../support/text';
+import { createTerminal, type Terminal } from './terminal/createTerminal';
+
+export type Startup = { phase: 'loading' | 'ready' } | { phase: 'refused'; reason: string };
+
+export interface Engine extends Context {
+  ports: Ports;
+  log: Log;
+  hints: Hints;
+  control: Control;
+  calibration: Calibration;
+  groups: Groups;
+  sequences: Sequences;
+  player: Player;
+  takes: Takes;
+  remote: Remote;
+  terminal: Terminal;
+  files: FileService;
+  /** Until it is `ready`, nothing else may be used. `refused` means the stored data would not open. */
+  startupAtom: Atom<Startup>;
+  /** Loads, connects if a device is there, and starts the UDP server if it is on. Writes nothing. */
+  start(): Promise<Result>;
+  /** The Stop of a person at this device, which also pauses remote control. */
+  stop(): Result;
+  /** Carries out a line typed at this device. */
+  execute(command: Command, ending?: string): Result;
+  /** Slider positions are saved after a pause, which an app that leaves the screen may not see out. */
+  saveBeforeLeaving(): void;
+  /** Stops whatever was set moving, saves, and lets go of the port and the socket. */
+  shutDown(): Promise<void>;
+}
+
+export interface EngineOptions {
+  ports: Ports;
+  atoms: Atoms;
+  overrides?: Overrides;
+  /** Nobody is there to press Reconnect. */
+  unattended?: boolean;
+}
+
+export function createEngine({ ports, atoms, overrides = {}, unattended }: EngineOptions): Engine {
+  const { clock, serial } = ports;
+  const startupAtom = atom<Startup>({ phase: 'loading' });
+  const library = createLibrary(ports.storage, atoms, overrides);
+  const { settings } = library;
+  const log = createLog({ clock, atoms, maxLines: () => settings.get().maxLogLines });
+  const joints = createJoints(library, atoms);
+  const connection = createConnection({ serial, clock, atoms, log, settings });
+  const motion = createMotion({ clock, atoms, log, connection, joints, settings });
+  const cues = createCues(clock, atoms, motion);
+  const context = { clock, atoms, log, library, joints, connection, motion, cues };
+
+  const hints = createHints({ connection, clock, atoms, settings });
+  const control = createControl(context);
+  const groups = createGroups(context, control);
+  const sequences = createSequences(context, control);
+  const player = createPlayer(context);
+  const takes = createTakes(context, sequences);
+  const remote = createRemote(context, ports, { groups, sequences, player });
+  const terminal = createTerminal(context, ports, execute);
+  const recordingAtoms = [
+    atom((get) => get(takes.stateAtom) !== null),
+    terminal.recorder.isRecordingAtom,
+  ];
+
+  motion.events.on('progressed', hints.noteWrite);
+  connection.events.on(
+    'data',
+    createReplyLines(clock, (bytes) => {
+      const line = decodeText(bytes);
+      hints.noteReply(line);
+      motion.noteReply(line);
+      remote.forwardReply(bytes, line);
+    }),
+  );
+
+  function stop(): Result {
+    const stopped = motion.stop();
+    remote.pause();
+    return stopped;
+  }
+
+  function execute(command: Command, ending?: string): Result {
+    if (command.kind === 'stop') return stop();
+    return command.kind === 'move' ? motion.move(command, { ending }) : groups.run(command, ending);
+  }
+
+  function follow<Value>(source: Atom<Value>, apply: (value: Value) => void): void {
+    atoms.sub(source, () => apply(atoms.get(source)));
+    apply(atoms.get(source));
+  }
+
+  async function start(): Promise<Result> {
+    const loaded = await library.load();
+    if (!loaded.ok) {
+      atoms.set(startupAtom, { phase: 'refused', reason: loaded.reason });
+      return loaded;
+    }
+    follow(
+      atom((get) => get(settings.atom).keepAwake),
+      (on) => ports.keepAwake.setScreenOn(on),
+    );
+    follow(
+      atom((get) => get(joints.wiringAtom).profile),
+      (profile) => ports.virtualBoard.setFirmware(profile.firmware, channelsOf(profile).length),
+    );
+    ports.background.onAction((action) =>
+      action === 'stop' ? stop() : remote.configure({ enabled: false }),
+    );
+    reportActivity(context, ports.background, remote, recordingAtoms);
+    if (unattended) keepReconnecting(connection, clock, atoms);
+    atoms.set(startupAtom, { phase: 'ready' });
+    await connection.start();
+    await remote.start();
+    return DONE;
+  }
+
+  return {
+    ...context,
+    ports,
+    hints,
+    control,
+    calibration: createCalibration(context),
+    groups,
+    sequences,
+    player,
+    takes,
+    remote,
+    terminal,
+    files: createFiles(context, ports.files, control),
+    startupAtom,
+    start,
+    stop,
+    execute,
+
+    saveBeforeLeaving() {
+      if (atoms.get(startupAtom).phase === 'ready') control.saveNow();
+    },
+    async shutDown() {
+      if (atoms.get(startupAtom).phase !== 'ready') return;
+      const closing = remote.close();
+      if (motion.board.wasDriven()) motion.stop();
+      await Promise.all([closing, motion.drained()]);
+      control.saveNow();
+      await Promise.all([connection.disconnect(), library.saver.flush(), terminal.recorder.stop()]);
+    },
+  };
+}

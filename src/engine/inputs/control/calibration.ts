@@ -1,0 +1,73 @@
+import type { Context } from '../../context';
+import { PULSE_RANGE_US } from '../../../model/pose';
+import { clamp, outside, type Range } from '../../../support/check';
+import { ok, refuse, type Result } from '../../../support/result';
+
+export const MAX_CREEP_US = 25;
+const CREEP_TIME_MS = 100;
+const WAKE_TIME_MS = 1000;
+
+interface CreepOptions {
+  pastLimits: boolean;
+  /** Limits that were found just now and are not stored yet. It stops at these too. */
+  withinUs?: Range;
+}
+
+/** Finds a servo's limits by creeping outward from where it is. Each call returns the new pulse. */
+export interface Calibration {
+  /** Where the servo will come to rest, or null while that is unknown. */
+  positionUs(channel: number): number | null;
+  /** False while a move is under way: a held button must not run ahead of the servo. */
+  isSettled(channel: number): boolean;
+  /** Sends the home pulse, which an unknown servo may reach at full speed. */
+  wake(channel: number): Result<number>;
+  /** Stops at the stored limits, unless the user has asked to widen them. */
+  creep(channel: number, deltaUs: number, options?: CreepOptions): Result<number>;
+}
+
+export function createCalibration({ clock, joints, motion }: Context): Calibration {
+  const positionUs = (channel: number): number | null =>
+    motion.board.positions.restingPose()[channel] ?? null;
+
+  function go(
+    channel: number,
+    pulseUs: number,
+    timeMs: number,
+    pastLimits = false,
+  ): Result<number> {
+    const sent = motion.move({ targets: [{ channel, pulseUs }], timeMs }, { pastLimits });
+    return sent.ok ? ok(pulseUs) : sent;
+  }
+
+  const missing = (channel: number): Result<number> =>
+    refuse(outside('channel', channel, joints.wiring().profile.channels));
+
+  return {
+    positionUs,
+    isSettled: (channel) =>
+      motion.wireStatus().lagMs === 0 && !motion.board.positions.isMoving(channel, clock.nowMs()),
+    wake(channel) {
+      const found = joints.wiring().channels.get(channel);
+      return found ? go(channel, found.joint.homeUs, WAKE_TIME_MS) : missing(channel);
+    },
+    creep(channel, deltaUs, options) {
+      const found = joints.wiring().channels.get(channel);
+      const fromUs = positionUs(channel);
+      if (!found) return missing(channel);
+      if (fromUs === null) return refuse('the position is unknown: wake the servo first');
+      if (motion.wireStatus().lagMs > CREEP_TIME_MS)
+        return refuse('the last step is still under way');
+      const limitsUs = options?.pastLimits ? PULSE_RANGE_US : found.rangeUs;
+      const withinUs = options?.withinUs ?? limitsUs;
+      const min = Math.max(limitsUs.min, withinUs.min);
+      const max = Math.min(limitsUs.max, withinUs.max);
+      // A servo that is already outside its limits may creep back, but never jumps.
+      const toUs = clamp(fromUs + clamp(deltaUs, { min: -MAX_CREEP_US, max: MAX_CREEP_US }), {
+        min: Math.min(min, fromUs),
+        max: Math.max(max, fromUs),
+      });
+      if (toUs === fromUs) return refuse(`channel ${channel} is at its limit`);
+      return go(channel, toUs, CREEP_TIME_MS, true);
+    },
+  };
+}

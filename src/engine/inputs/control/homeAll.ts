@@ -1,0 +1,30 @@
+import { steerableChannels } from '../../../model/wiring';
+import type { Context } from '../../context';
+import { maskOf } from '../../motion/channelMask';
+import { playMoves } from '../../motion/playMoves';
+import { refuse, type Result } from '../../../support/result';
+
+/** Long enough for a servo to cross its whole range at full speed. */
+const WAKE_GAP_MS = 500;
+
+/** Known channels go together. Unknown ones jump at full speed, so they wake one at a time. */
+export function homeAll(context: Context, onProgress: (homing: boolean) => void): Result {
+  const { library, joints, motion } = context;
+  const { timeMs } = library.control.get();
+  const homes = steerableChannels(joints.wiring()).map(({ joint }) => ({
+    channel: joint.channel,
+    pulseUs: joint.homeUs,
+  }));
+  if (homes.length === 0) return refuse('every channel is hidden');
+  const known = motion.board.positions.restingPose();
+  const batches = [
+    homes.filter(({ channel }) => channel in known),
+    ...homes.filter(({ channel }) => !(channel in known)).map((home) => [home]),
+  ];
+  return playMoves(context, {
+    moves: batches.filter((targets) => targets.length > 0).map((targets) => ({ targets, timeMs })),
+    mask: maskOf(homes),
+    gapMs: Math.max(WAKE_GAP_MS, timeMs),
+    onProgress: (sentCount) => onProgress(sentCount !== null),
+  });
+}

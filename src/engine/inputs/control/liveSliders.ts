@@ -1,0 +1,75 @@
+import type { Context } from '../../context';
+import { targetsOf } from '../../../model/pose';
+import { createThrottle, type Throttle } from '../../timing/throttle';
+import type { ChannelStates } from './channelStates';
+
+const LIVE_THROTTLE_MS = 50;
+
+export interface LiveSliders {
+  send(channel: number, pulseUs: number): void;
+  /** Forgets values that the throttles still hold. */
+  cancel(): void;
+}
+
+/** Sends slider moves, and has the sliders follow everyone else's. */
+export function createLiveSliders(context: Context, states: ChannelStates): LiveSliders {
+  const { clock, log, library, joints, motion } = context;
+  const throttles = new Map<number, Throttle>();
+  /** The user's latest values that have yet to be written. Until then, older lines are not followed. */
+  const unwrittenUs = new Map<number, number>();
+  /** Channels whose latest value the throttle still holds: an older line may carry the same pulse. */
+  const held = new Set<number>();
+
+  const isAwaited = (channel: number): boolean =>
+    unwrittenUs.size > 0 &&
+    unwrittenUs.has(joints.wiring().channels.get(channel)?.leader?.channel ?? channel);
+
+  function sendLatest(channel: number): void {
+    held.delete(channel);
+    const pulseUs = unwrittenUs.get(channel);
+    if (pulseUs === undefined) return;
+    const move = { targets: [{ channel, pulseUs }], timeMs: library.control.get().timeMs };
+    const sent = motion.move(move, { source: 'slider' });
+    if (sent.ok) return;
+    unwrittenUs.delete(channel);
+    log.note('error', `Channel ${channel} was not moved: ${sent.reason}`);
+  }
+
+  function cancel(): void {
+    throttles.forEach((throttle) => throttle.cancel());
+    unwrittenUs.clear();
+    held.clear();
+  }
+
+  motion.events.on('halted', () => {
+    // A slider goes back from a value that was never sent, or the next nudge would jump there.
+    for (const { channel, pulseUs } of targetsOf(motion.board.commandedPose())) {
+      if (isAwaited(channel)) states.follow(channel, pulseUs);
+    }
+    cancel();
+  });
+  motion.events.on('accepted', ({ source, targets }) => {
+    // A newer command wins over a value that the throttle is still holding.
+    if (source === 'slider' || unwrittenUs.size === 0) return;
+    for (const { channel } of targets) unwrittenUs.delete(channel);
+  });
+  motion.events.on('written', ({ targets }) => {
+    for (const { channel, pulseUs } of targets) {
+      if (unwrittenUs.get(channel) === pulseUs && !held.has(channel)) unwrittenUs.delete(channel);
+      if (!isAwaited(channel)) states.follow(channel, pulseUs);
+    }
+  });
+
+  return {
+    cancel,
+    send(channel, pulseUs) {
+      unwrittenUs.set(channel, pulseUs);
+      held.add(channel);
+      const throttle =
+        throttles.get(channel) ??
+        createThrottle(clock, LIVE_THROTTLE_MS, () => sendLatest(channel));
+      throttles.set(channel, throttle);
+      throttle.request();
+    },
+  };
+}

@@ -1,0 +1,92 @@
+import { atom, type Atom } from 'jotai/vanilla';
+import type { NetworkInfo } from '../../../ports/networkInfo';
+import type { Udp } from '../../../ports/udp';
+import { ANY_BOARD } from '../../../model/commands/anyBoard';
+import { trimLine } from '../../../model/commands/parseCommand';
+import type { Context } from '../../context';
+import type { RemoteConfig } from '../../../model/preferences';
+import type { Result } from '../../../support/result';
+import { parseRequest } from './parseRequest';
+import { createReceiver } from './receiver';
+import { createRequests, type Features } from './requests';
+import { createServer, type ServerState } from './server';
+import { createTraffic, formatPeer, type TrafficState } from './traffic';
+
+export interface Remote {
+  configAtom: Atom<RemoteConfig>;
+  serverAtom: Atom<ServerState>;
+  trafficAtom: Atom<TrafficState>;
+  /** The last sender that was turned away and is still not approved. */
+  unapprovedHostAtom: Atom<string | null>;
+  configure(patch: Partial<Omit<RemoteConfig, 'lastPeer' | 'paused'>>): Result;
+  approve(host: string): Result;
+  unapprove(host: string): Result;
+  /** Refuses remote moves until `resume`. With the server off there is nothing to pause. */
+  pause(): void;
+  resume(): void;
+  /** One line from the device, as bytes and as text. */
+  forwardReply(bytes: Uint8Array, text: string): void;
+  start(): Promise<void>;
+  close(): Promise<void>;
+}
+
+export function createRemote(
+  context: Context,
+  ports: { udp: Udp; networkInfo: NetworkInfo },
+  features: Features,
+): Remote {
+  const { log, library } = context;
+  const config = library.remote;
+  const traffic = createTraffic(context);
+  const server = createServer(context, ports, {
+    onDatagram: (datagram) => receive(datagram),
+    onDropped(count) {
+      traffic.state.rxCount += count;
+      traffic.state.rejectCount += count;
+      traffic.changed();
+    },
+  });
+  const requests = createRequests(context, features, traffic);
+  const receive = createReceiver(context, { server, traffic, requests });
+  const approvedBut = (host: string): string[] =>
+    config.get().approvedHosts.filter((other) => other !== host);
+
+  return {
+    configAtom: config.atom,
+    serverAtom: server.stateAtom,
+    trafficAtom: traffic.atom,
+    unapprovedHostAtom: atom((get) => {
+      const { refusedHost } = get(traffic.atom);
+      const { approvedOnly, approvedHosts } = get(config.atom);
+      return approvedOnly && refusedHost && !approvedHosts.includes(refusedHost)
+        ? refusedHost
+        : null;
+    }),
+    configure: config.update,
+    approve: (host) => config.update({ approvedHosts: [...approvedBut(host), host] }),
+    unapprove: (host) => config.update({ approvedHosts: approvedBut(host) }),
+    pause() {
+      if (config.get().enabled) config.update({ paused: true });
+    },
+    resume: () => void config.update({ paused: false }),
+
+    forwardReply(bytes, text) {
+      const { forwardReplies, port, approvedOnly, approvedHosts } = config.get();
+      const { lastPeer } = traffic.state;
+      if (!forwardReplies || !lastPeer) return;
+      if (approvedOnly && !approvedHosts.includes(lastPeer.host)) return;
+      // An echo would be obeyed by a second bridge, whose device would echo it back.
+      if (parseRequest(trimLine(text), ANY_BOARD).ok) return;
+      for (const toPort of new Set([port, lastPeer.port])) {
+        const peer = { host: lastPeer.host, port: toPort };
+        if (server.send(peer, bytes)) log.note('udp-out', text, formatPeer(peer));
+      }
+    },
+
+    start: server.start,
+    close() {
+      traffic.saveNow();
+      return server.close();
+    },
+  };
+}

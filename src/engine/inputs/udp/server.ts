@@ -1,0 +1,126 @@
+import { atom, type Atom } from 'jotai/vanilla';
+import { messageOf } from '../../../support/messageOf';
+import type { NetworkAddress, NetworkInfo } from '../../../ports/networkInfo';
+import type { Datagram, Peer, Udp, UdpFault, UdpSocket } from '../../../ports/udp';
+import type { Context } from '../../context';
+import { createDeferred } from '../../timing/throttle';
+import { reachesOwnSocket } from './addresses';
+
+const REBIND_MS = 1000;
+
+export interface ServerState {
+  /** `waiting` is on, but with no network yet. */
+  status: 'off' | 'waiting' | 'listening';
+  address: NetworkAddress | null;
+  /** Why the switch turned itself off, such as "Port in use". */
+  fault: string | null;
+}
+
+/** Keeps a socket bound for as long as the switch is on and there is a network. */
+export interface Server {
+  stateAtom: Atom<ServerState>;
+  address(): NetworkAddress | null;
+  /** Returns false, unsent, when there is no socket or the peer is this server itself. */
+  send(peer: Peer, bytes: Uint8Array): boolean;
+  start(): Promise<void>;
+  close(): Promise<void>;
+}
+
+export interface ServerListener {
+  onDatagram(datagram: Datagram): void;
+  onDropped(count: number): void;
+}
+
+export function createServer(
+  { clock, atoms, log, library }: Context,
+  { udp, networkInfo }: { udp: Udp; networkInfo: NetworkInfo },
+  listener: ServerListener,
+): Server {
+  const stateAtom = atom<ServerState>({ status: 'off', address: null, fault: null });
+  let bound: { socket: UdpSocket; port: number } | null = null;
+  let address: NetworkAddress | null = null;
+  let fault: string | null = null;
+  let closed = false;
+  /** Changes run one after another, so a quick on and off cannot leave a socket behind. */
+  let settled = Promise.resolve();
+  const rebind = createDeferred(clock, REBIND_MS, () => void reconcile());
+
+  function wantedPort(): number | null {
+    const { enabled, port } = library.remote.get();
+    return enabled && !closed ? port : null;
+  }
+
+  function handleFault({ code, message }: UdpFault): void {
+    if (code === 'ENETDOWN') return rebind.request();
+    fault = code === 'EADDRINUSE' ? 'Port in use' : message;
+    log.note('error', `UDP port ${library.remote.get().port}: ${fault}`);
+    library.remote.update({ enabled: false });
+  }
+
+  async function bind(port: number): Promise<void> {
+    const outcome = await udp.bind(port, {
+      // A switch that is off means off, even while the socket is still closing.
+      onDatagram: (datagram) => wantedPort() === port && listener.onDatagram(datagram),
+      onDropped: listener.onDropped,
+      onSendFailed: (message) => log.note('error', `UDP send failed: ${message}`),
+      onLost(lost) {
+        bound = null;
+        handleFault(lost);
+        publish();
+      },
+    });
+    if ('socket' in outcome) bound = { socket: outcome.socket, port };
+    else if (wantedPort() === port) handleFault(outcome.fault);
+  }
+
+  function publish(): void {
+    const status = wantedPort() === null ? 'off' : bound ? 'listening' : 'waiting';
+    if (status !== 'off') fault = null;
+    const next: ServerState = { status, address, fault };
+    if (JSON.stringify(next) !== JSON.stringify(atoms.get(stateAtom))) atoms.set(stateAtom, next);
+  }
+
+  async function matchSwitch(): Promise<void> {
+    address = await networkInfo.getAddress();
+    const port = address && wantedPort();
+    if (bound && bound.port !== port) {
+      const { socket } = bound;
+      bound = null;
+      await socket.close();
+    }
+    if (!bound && port !== null) await bind(port);
+  }
+
+  function reconcile(): Promise<void> {
+    settled = settled
+      .then(matchSwitch)
+      .catch((error) => handleFault({ code: 'EOTHER', message: messageOf(error) }))
+      .then(publish);
+    return settled;
+  }
+
+  return {
+    stateAtom,
+    address: () => address,
+    send(peer, bytes) {
+      if (!bound) return false;
+      const { socket, port } = bound;
+      if (peer.port === port && reachesOwnSocket(peer.host, socket.boundHost, address))
+        return false;
+      socket.send(peer, bytes);
+      return true;
+    },
+    start() {
+      const switchAtom = atom(
+        (get) => get(library.remote.atom).enabled && get(library.remote.atom).port,
+      );
+      atoms.sub(switchAtom, () => void reconcile());
+      networkInfo.onChange(() => void reconcile());
+      return reconcile();
+    },
+    close() {
+      closed = true;
+      return reconcile();
+    },
+  };
+}

@@ -1,0 +1,68 @@
+import { atom, type Atom } from 'jotai/vanilla';
+import type { Peer } from '../../../ports/udp';
+import type { Context } from '../../context';
+import { createDeferred } from '../../timing/throttle';
+
+const PUBLISH_MS = 100;
+/** A script may use a new port for every datagram, and that must not become a save for each. */
+const SAVE_PEER_MS = 1000;
+
+/** The counters count datagrams, and start from 0 with each run. */
+export interface TrafficState {
+  rxCount: number;
+  fwdCount: number;
+  rejectCount: number;
+  lastPeer: Peer | null;
+  /** The last sender turned away for not being approved. */
+  refusedHost: string | null;
+}
+
+export interface Traffic {
+  atom: Atom<TrafficState>;
+  /** Changed in place on the hot path; call `changed` afterwards. */
+  state: TrafficState;
+  changed(): void;
+  setLastPeer(peer: Peer): void;
+  saveNow(): void;
+}
+
+export const formatPeer = ({ host, port }: Peer): string => `${host}:${port}`;
+
+const isSamePeer = (a: Peer | null, b: Peer | null): boolean =>
+  a?.host === b?.host && a?.port === b?.port;
+
+export function createTraffic({ clock, atoms, library }: Context): Traffic {
+  const state: TrafficState = {
+    rxCount: 0,
+    fwdCount: 0,
+    rejectCount: 0,
+    lastPeer: null,
+    refusedHost: null,
+  };
+  const stateAtom = atom({ ...state });
+  const publish = createDeferred(clock, PUBLISH_MS, () => atoms.set(stateAtom, { ...state }));
+  const save = createDeferred(clock, SAVE_PEER_MS, saveNow);
+
+  function saveNow(): void {
+    const { lastPeer } = state;
+    if (!isSamePeer(lastPeer, library.remote.get().lastPeer)) library.remote.update({ lastPeer });
+  }
+
+  atoms.sub(library.remote.atom, () => {
+    if (state.lastPeer || !library.remote.get().lastPeer) return;
+    state.lastPeer = library.remote.get().lastPeer;
+    atoms.set(stateAtom, { ...state });
+  });
+
+  return {
+    atom: stateAtom,
+    state,
+    changed: publish.request,
+    saveNow,
+    setLastPeer({ host, port }) {
+      if (state.lastPeer?.host === host && state.lastPeer.port === port) return;
+      state.lastPeer = { host, port };
+      save.request();
+    },
+  };
+}

@@ -1,0 +1,89 @@
+import { atom, type Atom } from 'jotai/vanilla';
+import { v4 as uuid } from 'uuid';
+import { resolveTargets } from '../../model/wiring';
+import type { Context } from '../context';
+import { NONE_ENABLED, type Control } from '../inputs/control/createControl';
+import { GROUP_SLOTS, ServoGroupSchema, type GroupSlot, type ServoGroup } from '../../model/group';
+import { maskOf } from '../motion/channelMask';
+import { check } from '../../support/check';
+import { DONE, ok, refuse, type Result } from '../../support/result';
+import { createGroupRunner, type GroupRunner } from '../player/groupRunner';
+
+export type GroupDraft = Pick<ServoGroup, 'name' | 'members' | 'timeMs'>;
+export type Undo = () => void;
+
+export interface GroupCard {
+  slot: GroupSlot;
+  group: ServoGroup | null;
+  /** Why the present limits or board exclude its pose. */
+  fault: string | null;
+}
+
+export interface Groups extends GroupRunner {
+  cardsAtom: Atom<GroupCard[]>;
+  save(slot: GroupSlot, draft: GroupDraft): Result<Undo>;
+  /** Stores the enabled channels and the move time, and keeps the group's name. */
+  saveFromControl(slot: GroupSlot): Result<Undo>;
+  setRepeat(slot: GroupSlot, repeat: number): Result;
+  clear(slot: GroupSlot): Undo;
+}
+
+export function createGroups(context: Context, control: Control): Groups {
+  const { clock, atoms, library, joints, motion } = context;
+  const runner = createGroupRunner(context);
+  const groupIn = (wanted: GroupSlot): ServoGroup | undefined =>
+    library.groups.all().find(({ slot }) => slot === wanted);
+
+  function replace(slot: GroupSlot, next: ServoGroup | undefined): Undo {
+    const previous = groupIn(slot);
+    // A repeat must not go on playing a pose that the card no longer shows.
+    if (previous && atoms.get(runner.progressAtom)[slot])
+      motion.claims.end(maskOf(previous.members));
+    if (next) library.groups.put(next);
+    else if (previous) library.groups.remove(previous);
+    return () => void replace(slot, previous);
+  }
+
+  function save(slot: GroupSlot, draft: GroupDraft): Result<Undo> {
+    const { id, repeat } = groupIn(slot) ?? { id: uuid(), repeat: 1 };
+    const group = check(ServoGroupSchema, {
+      id,
+      slot,
+      repeat,
+      name: draft.name.trim() || `Group ${slot}`,
+      members: [...draft.members].sort((a, b) => a.channel - b.channel),
+      timeMs: draft.timeMs,
+      updatedAt: clock.wallMs(),
+    });
+    if (!group.ok) return group;
+    const allowed = resolveTargets(joints.wiring(), group.value.members);
+    return allowed.ok ? ok(replace(slot, group.value)) : allowed;
+  }
+
+  return {
+    ...runner,
+    cardsAtom: atom((get) =>
+      GROUP_SLOTS.map((slot) => {
+        const group = get(library.groups.atom).find((found) => found.slot === slot) ?? null;
+        const allowed = resolveTargets(get(joints.wiringAtom), group?.members ?? []);
+        return { slot, group, fault: allowed.ok ? null : allowed.reason };
+      }),
+    ),
+    save,
+    saveFromControl(slot) {
+      const members = control.enabledTargets();
+      if (members.length === 0) return NONE_ENABLED;
+      const name = groupIn(slot)?.name ?? '';
+      return save(slot, { name, members, timeMs: library.control.get().timeMs });
+    },
+    setRepeat(slot, repeat) {
+      const group = groupIn(slot);
+      if (!group) return refuse(`group ${slot} is empty`);
+      const changed = check(ServoGroupSchema, { ...group, repeat });
+      if (!changed.ok) return changed;
+      library.groups.put(changed.value);
+      return DONE;
+    },
+    clear: (slot) => replace(slot, undefined),
+  };
+}

@@ -1,0 +1,180 @@
+import { atom, type Atom } from 'jotai/vanilla';
+import { v4 as uuid } from 'uuid';
+import * as v from 'valibot';
+import type { Context } from '../../context';
+import type { Control } from '../../inputs/control/createControl';
+import { nextCreatedAt } from '../../../model/createdAt';
+import { poseOf } from '../../../model/pose';
+import {
+  MAX_STEPS,
+  SequenceNameSchema,
+  sequenceNameKey,
+  StepSchema,
+  type Sequence,
+  type Step,
+} from '../../../model/sequence';
+import { check } from '../../../support/check';
+import { DONE, ok, refuse, type Result } from '../../../support/result';
+import { freeSequenceName } from './names';
+
+const UNDO_DEPTH = 100;
+const GONE = refuse('that sequence no longer exists');
+const NO_STEP = refuse('that step no longer exists');
+
+type History = Record<'undo' | 'redo', Step[][]>;
+
+/** The library of sequences, and every edit of one. */
+export interface Sequences {
+  listAtom: Atom<readonly Sequence[]>;
+  /** By sequence id. Edits to steps can be undone until the app is closed. */
+  historyAtom: Atom<Readonly<Record<string, History | undefined>>>;
+  findByName(name: string): Sequence | undefined;
+  /** A name that is taken gets a number. */
+  create(name: string, steps?: Step[]): Result<Sequence>;
+  rename(id: string, name: string): Result;
+  /** Returns its undo. */
+  remove(id: string): () => void;
+  /** The Control screen's pose and move time, as a step. */
+  presentStep(): Result<Step>;
+  /** At `index`, or at the end. */
+  insertSteps(id: string, steps: Step[], index?: number): Result;
+  updateStep(id: string, index: number, patch: Partial<Step>): Result;
+  /** As one edit: replaces a step, moves it and, if asked, gives all steps its times and easing. */
+  rewriteStep(
+    id: string,
+    index: number,
+    step: Step,
+    options: { toIndex: number; retimesAll: boolean },
+  ): Result;
+  moveStep(id: string, index: number, toIndex: number): Result;
+  duplicateStep(id: string, index: number): Result;
+  removeStep(id: string, index: number): Result;
+  undo(id: string): void;
+  redo(id: string): void;
+}
+
+export function createSequences({ clock, atoms, library }: Context, control: Control): Sequences {
+  const historyAtom = atom<Record<string, History | undefined>>({});
+  const find = (wanted: string): Sequence | undefined =>
+    library.sequences.all().find(({ id }) => id === wanted);
+  const historyOf = (id: string): History => atoms.get(historyAtom)[id] ?? { undo: [], redo: [] };
+  const freeName = (name: string): string =>
+    freeSequenceName(
+      name,
+      new Set(library.sequences.all().map((one) => sequenceNameKey(one.name))),
+    );
+
+  function findByName(name: string): Sequence | undefined {
+    const key = sequenceNameKey(name);
+    return library.sequences.all().find((sequence) => sequenceNameKey(sequence.name) === key);
+  }
+
+  function commit(sequence: Sequence, steps: Step[], history: History): void {
+    library.sequences.put({ ...sequence, steps });
+    atoms.set(historyAtom, (all) => ({ ...all, [sequence.id]: history }));
+  }
+
+  function edit(id: string, change: (steps: Step[]) => Result<Step[]>): Result {
+    const sequence = find(id);
+    if (!sequence) return GONE;
+    const steps = change([...sequence.steps]);
+    if (!steps.ok) return steps;
+    if (steps.value.length > MAX_STEPS)
+      return refuse(`a sequence holds at most ${MAX_STEPS} steps`);
+    const undo = [...historyOf(id).undo, sequence.steps].slice(-UNDO_DEPTH);
+    commit(sequence, steps.value, { undo, redo: [] });
+    return DONE;
+  }
+
+  /** Puts what `replacement` gives in the place of one step. */
+  const replaceStep = (id: string, index: number, replacement: (step: Step) => Step[]): Result =>
+    edit(id, (steps) => {
+      const step = steps[index];
+      if (!step) return NO_STEP;
+      const checked = check(v.array(StepSchema), replacement(step));
+      if (!checked.ok) return checked;
+      steps.splice(index, 1, ...checked.value);
+      return ok(steps);
+    });
+
+  function travel(id: string, from: keyof History, to: keyof History): void {
+    const sequence = find(id);
+    const history = { ...historyOf(id) };
+    const steps = history[from].at(-1);
+    if (!sequence || !steps) return;
+    history[from] = history[from].slice(0, -1);
+    history[to] = [...history[to], sequence.steps];
+    commit(sequence, steps, history);
+  }
+
+  return {
+    listAtom: library.sequences.atom,
+    historyAtom,
+    findByName,
+
+    create(wantedName, steps = []) {
+      const name = check(SequenceNameSchema, freeName(wantedName));
+      if (!name.ok) return name;
+      const createdAt = nextCreatedAt(library.sequences.all(), clock.wallMs());
+      const sequence = { id: uuid(), name: name.value, steps, createdAt };
+      library.sequences.put(sequence);
+      return ok(sequence);
+    },
+
+    rename(id, wantedName) {
+      const sequence = find(id);
+      if (!sequence) return GONE;
+      const name = check(SequenceNameSchema, wantedName.trim());
+      if (!name.ok) return name;
+      if ((findByName(name.value)?.id ?? id) !== id)
+        return refuse('another sequence has that name');
+      library.sequences.put({ ...sequence, name: name.value });
+      return DONE;
+    },
+
+    remove(id) {
+      const sequence = find(id);
+      if (sequence) library.sequences.remove(sequence);
+      return () => {
+        if (sequence && !find(id))
+          library.sequences.put({ ...sequence, name: freeName(sequence.name) });
+      };
+    },
+
+    presentStep() {
+      const targets = control.presentTargets();
+      if (targets.length === 0) return refuse('Move a slider or switch on a channel first');
+      const moveMs = library.control.get().timeMs;
+      return ok({ pose: poseOf(targets), moveMs, holdMs: 0, easing: 'linear' });
+    },
+
+    insertSteps: (id, added, index) =>
+      edit(id, (steps) => {
+        const checked = check(v.array(StepSchema), added);
+        if (!checked.ok) return checked;
+        const tail = steps.splice(index ?? steps.length);
+        return ok(steps.concat(checked.value, tail));
+      }),
+    updateStep: (id, index, patch) => replaceStep(id, index, (step) => [{ ...step, ...patch }]),
+    rewriteStep: (id, index, step, { toIndex, retimesAll }) =>
+      edit(id, (steps) => {
+        if (!steps[index] || !steps[toIndex]) return NO_STEP;
+        const checked = check(StepSchema, step);
+        if (!checked.ok) return checked;
+        steps.splice(index, 1);
+        steps.splice(toIndex, 0, checked.value);
+        const { moveMs, holdMs, easing } = step;
+        return ok(retimesAll ? steps.map((one) => ({ ...one, moveMs, holdMs, easing })) : steps);
+      }),
+    duplicateStep: (id, index) => replaceStep(id, index, (step) => [step, step]),
+    removeStep: (id, index) => replaceStep(id, index, () => []),
+    moveStep: (id, index, toIndex) =>
+      edit(id, (steps) => {
+        if (!steps[index] || !steps[toIndex]) return NO_STEP;
+        steps.splice(toIndex, 0, ...steps.splice(index, 1));
+        return ok(steps);
+      }),
+    undo: (id) => travel(id, 'undo', 'redo'),
+    redo: (id) => travel(id, 'redo', 'undo'),
+  };
+}

@@ -1,0 +1,87 @@
+import { atom, type Atom } from 'jotai/vanilla';
+import type { Context } from '../context';
+import type { Pose } from '../../model/pose';
+import { MAX_STEPS } from '../../model/sequence';
+import { DONE, ok, refuse, type Result } from '../../support/result';
+import { createDeferred } from '../timing/throttle';
+import type { Sequences } from '../library/sequences/createSequences';
+import { takeSteps, type PerformedMove } from './takeSteps';
+
+/** Each move makes two steps at most. At this many the recording ends and is kept. */
+const MAX_PERFORMED_MOVES = MAX_STEPS / 4;
+const PUBLISH_MS = 250;
+
+export interface TakeState {
+  sequenceId: string;
+  moveCount: number;
+}
+
+/** Records every move that reaches the board, from the sliders, UDP or anywhere else. */
+export interface Takes {
+  stateAtom: Atom<TakeState | null>;
+  start(sequenceId: string): Result;
+  /** Appends the steps to the sequence, and returns how many. */
+  finish(): Result<number>;
+  discard(): void;
+}
+
+export function createTakes(context: Context, sequences: Sequences): Takes {
+  const { clock, atoms, log, library, joints, motion } = context;
+  const stateAtom = atom<TakeState | null>(null);
+  let take: { sequenceId: string; startPose: Pose; moves: PerformedMove[] } | null = null;
+
+  const publish = (): void =>
+    atoms.set(stateAtom, take && { sequenceId: take.sequenceId, moveCount: take.moves.length });
+  const publishSoon = createDeferred(clock, PUBLISH_MS, publish);
+
+  function discard(): void {
+    take = null;
+    publish();
+  }
+
+  function finish(): Result<number> {
+    if (!take) return refuse('nothing is being recorded');
+    const { sequenceId, startPose, moves } = take;
+    const steps = takeSteps(startPose, moves);
+    discard();
+    if (steps.length === 0) return refuse('nothing moved, so nothing was recorded');
+    // A take is never lost because its sequence has since gone or filled up.
+    const kept =
+      sequences.insertSteps(sequenceId, steps).ok || sequences.create('Recording', steps).ok;
+    return kept ? ok(steps.length) : refuse('the recording could not be kept');
+  }
+
+  motion.events.on('written', ({ move }) => {
+    if (!take) return;
+    // Mirrors follow by themselves on playback.
+    const targets = move.targets.filter(
+      ({ channel }) => !joints.wiring().channels.get(channel)?.leader,
+    );
+    const boardStartMs = motion.board.readyAtMs() - (move.timeMs ?? 0);
+    take.moves.push({ atMs: Math.max(clock.nowMs(), boardStartMs), move: { ...move, targets } });
+    publishSoon.request();
+    if (take.moves.length < MAX_PERFORMED_MOVES) return;
+    finish();
+    log.note('error', `The recording ended at its limit of ${MAX_PERFORMED_MOVES} moves`);
+  });
+  motion.events.on('halted', () => {
+    const last = take?.moves.at(-1);
+    if (last && last.move !== 'stop')
+      take?.moves.push({ atMs: Math.max(clock.nowMs(), last.atMs), move: 'stop' });
+  });
+
+  return {
+    stateAtom,
+    finish,
+    discard,
+    start(sequenceId) {
+      if (take) return refuse('another recording is under way');
+      if (!library.sequences.all().some(({ id }) => id === sequenceId)) {
+        return refuse('that sequence no longer exists');
+      }
+      take = { sequenceId, startPose: motion.board.positions.restingPose(), moves: [] };
+      publish();
+      return DONE;
+    },
+  };
+}

@@ -1,0 +1,121 @@
+import { atom, type Atom } from 'jotai/vanilla';
+import type { Clock } from '../../ports/clock';
+import type { Files, RecordingFile, RecordingInfo } from '../../ports/files';
+import type { Log } from '../log/createLog';
+import { attempt, ok, refuse, type Result } from '../../support/result';
+import type { Atoms } from '../atoms';
+import { createRecordingWriter } from './recordingWriter';
+
+export interface Recorder {
+  /** The recording under way. Its name is empty until its file exists. */
+  currentAtom: Atom<RecordingInfo | null>;
+  isRecordingAtom: Atom<boolean>;
+  /** Why the last recording ended unasked. */
+  failureAtom: Atom<string | null>;
+  dismissFailure(): void;
+  start(): Promise<void>;
+  /** Resolves once the file is whole and closed. */
+  stop(): Promise<void>;
+  /** Newest first. */
+  list(): Promise<Result<RecordingInfo[]>>;
+  share(name: string): Promise<Result>;
+  remove(name: string): Promise<Result>;
+}
+
+interface RecorderOptions {
+  clock: Clock;
+  atoms: Atoms;
+  files: Files;
+  log: Pick<Log, 'onReceived' | 'note'>;
+}
+
+interface Session {
+  flush(): Promise<void>;
+  end(): Promise<void>;
+}
+
+/** `serial-2027-01-06-140359.log`, in local time. */
+function freeName(wallMs: number, taken: readonly RecordingInfo[]): string {
+  const local = new Date(wallMs - new Date(wallMs).getTimezoneOffset() * 60_000);
+  const stem = `serial-${local.toISOString().slice(0, 19).replace(/:/g, '').replace('T', '-')}`;
+  for (let copy = 1; ; copy++) {
+    const name = copy === 1 ? `${stem}.log` : `${stem}_${copy}.log`;
+    if (!taken.some((other) => other.name === name)) return name;
+  }
+}
+
+/** Writes every byte from the device to a file. It listens to the log, so it outlives any one connection. */
+export function createRecorder({ clock, atoms, files, log }: RecorderOptions): Recorder {
+  const currentAtom = atom<RecordingInfo | null>(null);
+  const failureAtom = atom<string | null>(null);
+  let session: Session | null = null;
+
+  async function start(): Promise<void> {
+    if (session) return;
+    let name = '';
+    let ended: Promise<void> | null = null;
+    let hasFailed = false;
+
+    async function createFile(): Promise<RecordingFile> {
+      const wanted = freeName(clock.wallMs(), await files.listRecordings());
+      const created = await files.createRecording(wanted);
+      name = wanted;
+      showSize(0);
+      return created;
+    }
+
+    const showSize = (sizeBytes: number): void => atoms.set(currentAtom, { name, sizeBytes });
+
+    function fail(cause: string): void {
+      if (hasFailed) return;
+      hasFailed = true;
+      const message =
+        name === ''
+          ? `Could not start recording: ${cause}`
+          : `Recording stopped: ${cause.replace(/\.$/, '')}. What was written is kept in ${name}.`;
+      log.note('error', message);
+      atoms.set(failureAtom, message);
+      ended ??= end();
+    }
+
+    async function end(): Promise<void> {
+      stopListening();
+      await writer.flush();
+      const closed = await attempt(file.then((opened) => opened.close()));
+      if (!closed.ok) fail(closed.reason);
+      session = null;
+      atoms.set(currentAtom, null);
+    }
+
+    const file = createFile();
+    const writer = createRecordingWriter({ clock, file, onWritten: showSize, onFailure: fail });
+    const stopListening = log.onReceived(writer.write);
+    session = { flush: writer.flush, end: () => (ended ??= end()) };
+    atoms.set(failureAtom, null);
+    showSize(0);
+    const opened = await attempt(file);
+    if (!opened.ok) fail(opened.reason);
+    await ended;
+  }
+
+  return {
+    currentAtom,
+    isRecordingAtom: atom((get) => get(currentAtom) !== null),
+    failureAtom,
+    dismissFailure: () => atoms.set(failureAtom, null),
+    start,
+    stop: async () => session?.end(),
+    async list() {
+      const listed = await attempt(files.listRecordings());
+      return listed.ok ? ok([...listed.value].sort((a, b) => (a.name < b.name ? 1 : -1))) : listed;
+    },
+    async share(name) {
+      await session?.flush();
+      return attempt(files.shareRecording(name));
+    },
+    async remove(name) {
+      if (atoms.get(currentAtom)?.name === name) return refuse('stop the recording first');
+      return attempt(files.deleteRecording(name));
+    },
+  };
+}

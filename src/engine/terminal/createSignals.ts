@@ -1,0 +1,75 @@
+import type { Signals } from '../../ports/serial';
+import { NO_DEVICE } from '../connection/createConnection';
+import { isAnythingMoving, type Context } from '../context';
+import { DONE, refuse, type Result } from '../../support/result';
+
+interface Step {
+  levels: Partial<Signals>;
+  holdMs: number;
+}
+
+/**
+ * An Arduino restarts as DTR comes on. An ESP is held in reset by RTS alone, and starts its
+ * bootloader, not the program, if DTR is on as it wakes. So DTR pulses first, and stays off after.
+ */
+const RESET: readonly Step[] = [
+  { levels: { dtr: false, rts: false }, holdMs: 50 },
+  { levels: { dtr: true }, holdMs: 50 },
+  { levels: { dtr: false }, holdMs: 0 },
+  { levels: { rts: true }, holdMs: 100 },
+  { levels: { rts: false }, holdMs: 200 },
+];
+
+/** Longer than one character at the lowest baud rate. */
+const BREAK: readonly Step[] = [
+  { levels: { break: true }, holdMs: 250 },
+  { levels: { break: false }, holdMs: 0 },
+];
+
+/** The control lines. One change at a time, since each is made on top of the last. */
+export interface SignalControl {
+  set(levels: Partial<Signals>): Promise<Result>;
+  reset(): Promise<Result>;
+  sendBreak(): Promise<Result>;
+}
+
+export function createSignals(context: Context): SignalControl {
+  const { clock, atoms, connection, motion } = context;
+  let isBusy = false;
+  let closures = 0;
+  connection.events.on('closed', () => closures++);
+
+  async function play(steps: readonly Step[]): Promise<Result> {
+    if (isBusy) return refuse('the control lines are still changing');
+    isBusy = true;
+    const closuresAtStart = closures;
+    try {
+      for (const { levels, holdMs } of steps) {
+        // The rest of a pulse must not reach the next device to be plugged in.
+        const set = closures === closuresAtStart ? await connection.setSignals(levels) : NO_DEVICE;
+        if (!set.ok) return set;
+        if (holdMs > 0) await new Promise<void>((held) => clock.at(clock.nowMs() + holdMs, held));
+      }
+      return DONE;
+    } finally {
+      isBusy = false;
+    }
+  }
+
+  /** A device that is restarting, or under a break, hears only part of a line, and no Stop. */
+  async function interrupt(steps: readonly Step[]): Promise<Result> {
+    return isAnythingMoving(context) ? refuse('servos are moving: tap Stop first') : play(steps);
+  }
+
+  return {
+    set: (levels) => play([{ levels, holdMs: 0 }]),
+    sendBreak: () => interrupt(BREAK),
+    async reset() {
+      const { dtr, rts } = atoms.get(connection.signalsAtom);
+      const played = await interrupt([...RESET, { levels: { dtr, rts }, holdMs: 0 }]);
+      // A restarted board has forgotten where its servos are.
+      if (played.ok) motion.board.positions.forget();
+      return played;
+    },
+  };
+}

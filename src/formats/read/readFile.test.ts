@@ -1,0 +1,266 @@
+import fc from 'fast-check';
+import { blenderJson, maestroXml, rtrobotXml } from '../../../test/support/samples/sampleFiles';
+import { sampleRig } from '../../../test/support/samples/sampleRig';
+import { ANY_CHANNEL } from '../../model/pose';
+import { MAX_STEPS } from '../../model/sequence';
+import { MAX_FILE_BYTES } from '../limits';
+import { writeRig } from '../write/writeRig';
+import { readFile } from './readFile';
+
+const read = (file, unit?) => readFile(Buffer.from(file), { channels: ANY_CHANNEL, unit });
+
+function contentsOf(file, unit?) {
+  const reading = read(file, unit);
+  if (!reading.ok) throw new Error(reading.reason);
+  return reading.value;
+}
+
+const stepsOf = (file, unit?) =>
+  contentsOf(file, unit).sequences[0].steps.map(({ pose, moveMs, holdMs }) => [
+    pose,
+    moveMs,
+    holdMs,
+  ]);
+
+describe('command lines', () => {
+  const CLEAN = '#0P600#32P2500T7000D250\n#1P1500T20\n';
+  const STEPS = [
+    [{ 0: 600, 32: 2500 }, 7000, 250],
+    [{ 1: 1500 }, 20, 0],
+  ];
+
+  test.each([
+    ['clean', CLEAN],
+    ['CR LF', CLEAN.replaceAll('\n', '\r\n')],
+    ['CR', CLEAN.replaceAll('\n', '\r')],
+    ['a byte-order mark', `\uFEFF${CLEAN}`],
+    ['UTF-16', Buffer.from(`\uFEFF${CLEAN}`, 'utf16le')],
+    ['big-endian UTF-16', Buffer.from(`\uFEFF${CLEAN}`, 'utf16le').swap16()],
+    ['as typed', '; arm\n\n  #0 p600 #32 P2500.0 t7000 d 0250 ; reach D9\n\t#01P1500T20;\n\0'],
+    ['holds on lines of their own', '#0P600#32P2500T7000\nD200\nD50\n#1P1500T20'],
+  ])('%s', (_, file) => expect(stepsOf(file)).toEqual(STEPS));
+
+  test('headings start named sequences', () => {
+    const { sequences } = contentsOf('#1P500T1\n; Sequence: Left; fast\nD5\n;sequence:Empty\n');
+    expect(sequences.map(({ name, steps }) => [name, steps.length])).toEqual([
+      ['', 1],
+      ['Left; fast', 1],
+    ]);
+  });
+
+  test('a move with no time is announced', () => {
+    expect(stepsOf('#1P900')).toEqual([[{ 1: 900 }, 0, 0]]);
+    expect(contentsOf('#1P900').notices).toEqual([expect.stringContaining('no T')]);
+  });
+
+  test.each([
+    ['#1P1500T100\r\n\r\n#2P2600T100', 'line 3: channel 2 pulse 2600 is outside 500-2500'],
+    ['#33P1500T100', 'line 1: channel 33 is outside 0-32'],
+    ['#1P900#1P900T100', 'line 1: channel 1 is named twice'],
+    ['#1P900T100D-5', 'line 1: hold -5 is outside 0-3600000'],
+    ['#1P900T100D0.5', 'line 1: hold 0.5 is not a whole number'],
+    ['#1P900T100D5D5', 'line 1: unexpected "D5" at column 11'],
+    ['#1GC2', 'line 1: "#1GC2" is not a move, so it cannot be a step'],
+    ['; nothing\n', 'the file holds no moves'],
+    ['', 'the file holds no moves'],
+  ])('refuses %j', (file, reason) => expect(read(file)).toEqual({ ok: false, reason }));
+});
+
+describe('RTrobot XML', () => {
+  test('keeps the groups that have steps, in file order', () => {
+    const file = rtrobotXml([
+      ['Walk &amp; turn', '#1P1100#32P900T500D400\r\n#1P1500T300'],
+      ['Unused', ''],
+      ['', '<![CDATA[#2P700T100]]>'],
+    ]);
+    expect(contentsOf(file).sequences.map(({ name }) => name)).toEqual(['Walk & turn', 'Group 2']);
+    expect(stepsOf(file)).toEqual([
+      [{ 1: 1100, 32: 900 }, 500, 400],
+      [{ 1: 1500 }, 300, 0],
+    ]);
+  });
+
+  test('names the group and line of a fault', () => {
+    expect(read(rtrobotXml([['Walk', '\n#1P900T100\n#1P90T100']])).reason).toBe(
+      'group "Walk", line 2: channel 1 pulse 90 is outside 500-2500',
+    );
+  });
+
+  test('refuses a file that was cut short', () => {
+    expect(read(rtrobotXml([['Walk', '#1P900T100']]).slice(0, -14)).reason).toMatch(
+      /^the XML is damaged: .*\(line 3, column \d+\)$/,
+    );
+  });
+
+  test('says when a name is not UTF-8', () => {
+    const file = Buffer.from(rtrobotXml([['Arrière', '#1P900T100']]), 'latin1');
+    expect(contentsOf(file).notices).toEqual([expect.stringContaining('UTF-8')]);
+  });
+});
+
+describe('Maestro settings', () => {
+  test('shifts channels, rounds quarters, and skips what is off or no servo', () => {
+    const file = maestroXml(
+      [{}, { mode: 'Output' }, {}],
+      [
+        [7000, '4001 7000 4002 s 9 9 9 a 0 0 0'],
+        [50, '0 0 6003'],
+      ],
+    );
+    expect(stepsOf(file)).toEqual([
+      [{ 1: 1000, 3: 1001 }, 7000, 0],
+      [{ 3: 1501 }, 50, 0],
+    ]);
+    expect(contentsOf(file).channels.map(({ channel }) => channel)).toEqual([1, 3]);
+  });
+
+  test('reads names and limits, and narrows them with a notice', () => {
+    const base = { name: 'Base', min: 1984, max: 10240, homemode: 'Goto', home: 4800, speed: 20 };
+    const { channels, notices } = contentsOf(maestroXml([base, { max: 5000 }], []));
+    expect(channels).toEqual([
+      { channel: 1, name: 'Base', minUs: 500, maxUs: 2500, homeUs: 1200, speedCapUsPerS: 500 },
+      { channel: 2, name: '', minUs: 992, maxUs: 1250, homeUs: 1250, speedCapUsPerS: null },
+    ]);
+    expect(notices).toContain('Channel 1: limits 496-2560 µs narrowed to 500-2500.');
+  });
+
+  test.each([
+    [80_000, 500],
+    [20_000, 1000],
+    [160_000, 250],
+  ])('a period of %d quarter-microseconds scales the speed', (period, speedCapUsPerS) => {
+    const file = maestroXml([{ speed: 20 }], [], { MiniMaestroServoPeriod: period });
+    expect(contentsOf(file).channels[0]).toMatchObject({ speedCapUsPerS });
+  });
+
+  test('a target stops at its limit, as it did on the Maestro', () => {
+    expect(stepsOf(maestroXml([{}], [[100, '8400']]))).toEqual([[{ 1: 2000 }, 100, 0]]);
+  });
+
+  test.each([
+    [[100, '6000'], 'it needs one target for each of the 2 channels'],
+    [[100, '6000 6000 6000'], 'it needs one target for each of the 2 channels'],
+    [[100, '6000 6,000'], 'target "6,000" is not a whole number'],
+    [[100, '6000 12000'], 'channel 2 pulse 3000 is outside 500-2500'],
+    [['', '6000 6000'], 'duration "" is not a whole number'],
+  ])('refuses the frame %j', (frame, cause) => {
+    expect(read(maestroXml([{}, {}], [frame])).reason).toBe(
+      `sequence "Wave", frame "Frame 0": ${cause}`,
+    );
+  });
+});
+
+describe('Blender JSON', () => {
+  test('asks for the unit, even where only one fits', () => {
+    expect(contentsOf(blenderJson([{ 0: 1400 }, { 0: 1600 }]))).toEqual({
+      format: 'needs-unit',
+      positions: { min: 1400, max: 1600 },
+    });
+  });
+
+  test.each([
+    ['us', 1472.5, 1473],
+    ['deg', 45, 1000],
+    ['ticks', 375, 1526],
+    ['ticks50', 375, 1831],
+  ])('converts %s', (unit, position, pulseUs) => {
+    expect(stepsOf(blenderJson([{ 0: position }]), unit)).toEqual([[{ 1: pulseUs }, 33, 0]]);
+  });
+
+  test('frames with no change become a hold', () => {
+    expect(stepsOf(blenderJson([{ 0: 900, 4: 900 }, {}, {}, { 4: 950 }]), 'us')).toEqual([
+      [{ 1: 900, 5: 900 }, 33, 67],
+      [{ 5: 950 }, 33, 0],
+    ]);
+  });
+
+  test('a long animation does not drift', () => {
+    const steps = stepsOf(blenderJson(Array(2400).fill({ 0: 900 }), 24), 'us');
+    expect(steps.reduce((sum, [, moveMs]) => sum + moveMs, 0)).toBe(100_000);
+  });
+
+  test('reads the older layout, by servo', () => {
+    const servos = { 0: { name: 'Jaw', positions: [0, 90] }, 2: { positions: [180, 90] } };
+    expect(stepsOf(JSON.stringify({ fps: 10, servos }), 'deg')).toEqual([
+      [{ 1: 500, 3: 2500 }, 100, 0],
+      [{ 1: 1500, 3: 1500 }, 100, 0],
+    ]);
+  });
+
+  test.each([
+    [blenderJson([{ 0: 900 }, { 0: 375 }]), /^frame 2: servo 0 is at 375.*Is the unit right\?$/],
+    [blenderJson([{ 0: null }]), /^frame 1: servo 0's position is not a number$/],
+    [blenderJson([{ 32: 900 }]), /^frame 1: servo ID 32 is outside 0-31$/],
+    [blenderJson([{ jaw: 900 }]), /^frame 1: "jaw" is not a servo ID$/],
+    [blenderJson([{ 0: 900 }], 0), /^fps: frame rate 0 is outside/],
+    [blenderJson([{}]), /moves no servo/],
+    ['{"positions": []}', /^fps: it is missing$/],
+    ['{"positions": [', /^the JSON is damaged/],
+  ])('refuses bad file %#', (file, reason) => expect(read(file, 'us').reason).toMatch(reason));
+});
+
+describe('the rig file', () => {
+  const edited = (edit) => {
+    const json = JSON.parse(writeRig(sampleRig()));
+    edit(json);
+    return JSON.stringify(json);
+  };
+
+  test('round-trips exactly', () => {
+    const file = writeRig(sampleRig());
+    expect(contentsOf(file).rig).toStrictEqual(sampleRig());
+    expect(writeRig(contentsOf(file).rig)).toBe(file);
+  });
+
+  test('cannot carry the state of the UDP server', () => {
+    const file = edited(({ remote }) => Object.assign(remote, { enabled: true, paused: false }));
+    expect(contentsOf(file).rig.remote).toEqual(sampleRig().remote);
+  });
+
+  test.each([
+    [(rig) => (rig.version = 2), /^this rig file is version 2.*Update the app/],
+    [(rig) => delete rig.groups, /^groups: it is missing$/],
+    [(rig) => rig.groups.push({ ...rig.groups[0], id: 'b' }), /^groups: two groups share a slot$/],
+    [(rig) => (rig.channels[0].mirrors = 2), /^channels: channel 1 cannot mirror channel 2/],
+    [
+      (rig) => (rig.sequences[0].steps[1].pose[1] = 90),
+      /^sequences\[0\]\.steps\[1\]\.pose: channel 1 pulse 90 is outside 500-2500$/,
+    ],
+  ])('refuses bad file %#', (edit, reason) => expect(read(edited(edit)).reason).toMatch(reason));
+});
+
+describe('any file', () => {
+  test.each([
+    ['size', () => Buffer.alloc(MAX_FILE_BYTES + 1), 'the file is larger than 50 MB'],
+    ['steps', () => '#1P900T1\n'.repeat(MAX_STEPS + 1), 'at most 200000 steps'],
+    ['sequences', () => '; Sequence: A\n#1P900T1\n'.repeat(1001), 'at most 1000 sequences'],
+    ['tags', () => '<a/>'.repeat(2_000_001), 'more than 2000000 tags or objects'],
+    ['objects', () => '['.repeat(2_000_001), 'more than 2000000 tags or objects'],
+    ['nesting', () => '<a>'.repeat(100_000), 'nested too deeply'],
+  ])('is refused past the limit of %s', (_, make, reason) => {
+    expect(read(make()).reason).toContain(reason);
+  });
+
+  test('with bytes cut out or changed is read or refused, and never throws', () => {
+    const files = [
+      writeRig(sampleRig()),
+      maestroXml([{}], [[100, '6000']]),
+      rtrobotXml([['A', '#1P900T100D5']]),
+      blenderJson([{ 0: 900 }]),
+    ];
+    const damage = fc.tuple(
+      fc.constantFrom(...files),
+      fc.nat(),
+      fc.nat(20),
+      fc.string({ maxLength: 3 }),
+    );
+    fc.assert(
+      fc.property(damage, ([file, at, length, insert]) => {
+        const start = at % file.length;
+        const reading = read(file.slice(0, start) + insert + file.slice(start + length), 'us');
+        expect(reading.ok ? reading.value.format : reading.reason).toMatch(/\w/);
+      }),
+      { seed: 5, numRuns: 1000 },
+    );
+  });
+});

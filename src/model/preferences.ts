@@ -1,0 +1,72 @@
+import * as v from 'valibot';
+import { BOARD_NAMES } from './board';
+import { wholeNumber } from '../support/check';
+import { ChannelSchema, PulseSchema, SliderTimeSchema } from './pose';
+
+export const BAUD_PRESETS = [9600, 19200, 38400, 57600, 115200] as const;
+const BAUD_RANGE = { min: 50, max: 4_000_000 };
+export const DATA_BITS = [5, 6, 7, 8] as const;
+export const PARITIES = ['none', 'odd', 'even', 'mark', 'space'] as const;
+export const STOP_BITS = [1, 2] as const;
+export const LINE_ENDINGS = ['none', 'cr', 'lf', 'crlf'] as const;
+const GROUP_RUN_MODES = ['both', 'pose', 'board'] as const;
+export const LOG_LINES_RANGE = { min: 100, max: 20_000 };
+const UDP_PORT_RANGE = { min: 1024, max: 65535 };
+
+export type LineEnding = (typeof LINE_ENDINGS)[number];
+export type GroupRunMode = (typeof GROUP_RUN_MODES)[number];
+
+export const BaudSchema = wholeNumber('baud rate', BAUD_RANGE);
+const LogLinesSchema = wholeNumber('log lines', LOG_LINES_RANGE);
+export const UdpPortSchema = wholeNumber('port', UDP_PORT_RANGE);
+export const HostSchema = v.pipe(v.string(), v.ipv4('that is not an IPv4 address'));
+
+export const LineSettingsSchema = v.object({
+  baud: v.optional(BaudSchema, 115200),
+  dataBits: v.optional(v.picklist(DATA_BITS), 8),
+  parity: v.optional(v.picklist(PARITIES), 'none'),
+  stopBits: v.optional(v.picklist(STOP_BITS), 1),
+});
+
+// Every field has a default, so a document stored before the field existed still opens.
+export const SettingsSchema = v.object({
+  ...LineSettingsSchema.entries,
+  /** The line settings last used with each kind of device. */
+  lineByDeviceKind: v.optional(v.record(v.string(), LineSettingsSchema), () => ({})),
+  /** They were changed with no device connected, so the next device takes them. */
+  lineUnclaimed: v.optional(v.boolean(), false),
+  board: v.optional(v.picklist(BOARD_NAMES), 'standard'),
+  /** Null until the user has been asked. */
+  groupRun: v.optional(v.nullable(v.picklist(GROUP_RUN_MODES)), null),
+  lineEnding: v.optional(v.picklist(LINE_ENDINGS), 'crlf'),
+  autoConnect: v.optional(v.boolean(), true),
+  keepAwake: v.optional(v.boolean(), false),
+  maxLogLines: v.optional(LogLinesSchema, 2000),
+});
+export type Settings = v.InferOutput<typeof SettingsSchema>;
+
+export const RemoteConfigSchema = v.object({
+  enabled: v.optional(v.boolean(), false),
+  port: v.optional(UdpPortSchema, 6000),
+  forwardReplies: v.optional(v.boolean(), true),
+  lastPeer: v.optional(v.nullable(v.object({ host: v.string(), port: v.number() })), null),
+  /** Set by Stop on the phone, cleared by Resume. */
+  paused: v.optional(v.boolean(), false),
+  approvedOnly: v.optional(v.boolean(), false),
+  approvedHosts: v.optional(v.array(HostSchema), () => []),
+});
+export type RemoteConfig = v.InferOutput<typeof RemoteConfigSchema>;
+
+const ChannelStateSchema = v.object({
+  channel: ChannelSchema,
+  enabled: v.boolean(),
+  pulseUs: PulseSchema,
+});
+export type ChannelState = v.InferOutput<typeof ChannelStateSchema>;
+
+export const ControlStateSchema = v.object({
+  timeMs: v.optional(SliderTimeSchema, 500),
+  live: v.optional(v.boolean(), false),
+  channels: v.optional(v.array(ChannelStateSchema), () => []),
+});
+export type ControlState = v.InferOutput<typeof ControlStateSchema>;

@@ -1,0 +1,96 @@
+import { channelsOf, type BoardProfile } from './board';
+import { defaultJoint, type Joint } from './joint';
+import { PULSE_RANGE_US, type Target } from './pose';
+import { isWithin, outside, type Range } from '../support/check';
+import { ok, refuse, type Result } from '../support/result';
+
+export interface WiredJoint {
+  joint: Joint;
+  /** Where it may go: its own limits, narrowed so that its mirrors keep theirs. */
+  rangeUs: Range;
+  /** The channel that it mirrors, if the board has that one. */
+  leader: Joint | null;
+  followers: Joint[];
+}
+
+/** The board's channels with their set-up: what every move is checked against. */
+export interface Wiring {
+  profile: BoardProfile;
+  /** In channel order. */
+  channels: ReadonlyMap<number, WiredJoint>;
+}
+
+export const reflect = (pulseUs: number, from: Joint, to: Joint): number =>
+  to.homeUs - (pulseUs - from.homeUs);
+
+const limitsOf = ({ minUs, maxUs }: Joint): Range => ({ min: minUs, max: maxUs });
+
+export function buildWiring(profile: BoardProfile, stored: readonly Joint[]): Wiring {
+  const setups = channelsOf(profile).map(
+    (channel) => stored.find((joint) => joint.channel === channel) ?? defaultJoint(channel),
+  );
+  const describe = (joint: Joint): WiredJoint => {
+    const followers = setups.filter(({ mirrors }) => mirrors === joint.channel);
+    return {
+      joint,
+      followers,
+      leader: setups.find(({ channel }) => channel === joint.mirrors) ?? null,
+      rangeUs: {
+        min: Math.max(joint.minUs, ...followers.map((other) => reflect(other.maxUs, other, joint))),
+        max: Math.min(joint.maxUs, ...followers.map((other) => reflect(other.minUs, other, joint))),
+      },
+    };
+  };
+  return { profile, channels: new Map(setups.map((joint) => [joint.channel, describe(joint)])) };
+}
+
+/** Checks targets against the limits, and adds each mirror after the channel that it follows. */
+export function resolveTargets(
+  wiring: Wiring,
+  targets: readonly Target[],
+  { pastLimits = false } = {},
+): Result<Target[]> {
+  const resolved: Target[] = [];
+  const named = (wanted: number): Target | undefined =>
+    targets.find(({ channel }) => channel === wanted);
+
+  for (const target of targets) {
+    const { channel, pulseUs } = target;
+    const found = wiring.channels.get(channel);
+    if (!found) return refuse(outside('channel', channel, wiring.profile.channels));
+    const { joint, leader, followers } = found;
+    if (leader) {
+      const led = named(leader.channel);
+      if (led && reflect(led.pulseUs, leader, joint) === pulseUs) continue;
+      return refuse(`channel ${channel} mirrors channel ${leader.channel}: move that one instead`);
+    }
+    const rangeUs = pastLimits ? PULSE_RANGE_US : limitsOf(joint);
+    if (!isWithin(pulseUs, rangeUs)) {
+      return refuse(outside(`channel ${channel} pulse`, pulseUs, rangeUs));
+    }
+    resolved.push(target);
+    for (const follower of followers) {
+      const mirroredUs = reflect(pulseUs, joint, follower);
+      const followerRangeUs = pastLimits ? PULSE_RANGE_US : limitsOf(follower);
+      if (!isWithin(mirroredUs, followerRangeUs)) {
+        const fault = outside(`channel ${follower.channel} pulse`, mirroredUs, followerRangeUs);
+        return refuse(`${fault} (it mirrors channel ${channel})`);
+      }
+      resolved.push({ channel: follower.channel, pulseUs: mirroredUs });
+    }
+  }
+  return ok(resolved);
+}
+
+/** A joint turns without end if any of its servos does. */
+export const isContinuous = ({ joint, leader, followers }: WiredJoint): boolean =>
+  joint.continuous || leader?.continuous === true || followers.some((other) => other.continuous);
+
+export const neutralTargets = (wiring: Wiring): Target[] =>
+  [...wiring.channels.values()]
+    .filter(isContinuous)
+    .map(({ joint }) => ({ channel: joint.channel, pulseUs: joint.homeUs }));
+
+/** The channels that a person moves: neither hidden nor a mirror. */
+export const steerableChannels = (wiring: Wiring): WiredJoint[] =>
+  [...wiring.channels.values()].filter(({ joint, leader }) => !joint.hidden && !leader);
