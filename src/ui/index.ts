@@ -3,10 +3,8 @@ import './theme/configure';
 
 export { asSentence } from './basics/asSentence';
 export { Icon, type Glyph } from './basics/Icon';
-export { useDerived, useLiveEffect } from './basics/live';
 export { Meter } from './basics/Meter';
 export { PlainText, PlainView } from './basics/PlainView';
-export { Readout } from './basics/Readout';
 export { Tag } from './basics/Tag';
 export { Text } from './basics/Text';
 export { Button, IconButton } from './controls/Button';

@@ -1,10 +1,10 @@
-import { useCallback, type ReactElement } from 'react';
+import { useAtomValue } from 'jotai';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { degreesOf } from '../../model/angle';
 import type { WiredJoint } from '../../model/wiring';
 import type { Joint } from '../../model/joint';
-import { PULSE_RANGE_US } from '../../model/pose';
-import { Readout, Row, Tag, Text, useDerived } from '../../ui';
+import { Row, Tag, Text } from '../../ui';
 import { useRowAtoms } from './useRowAtoms';
 
 /** The line above a row. A channel that was never set up has none, and stays short. */
@@ -27,10 +27,12 @@ function formatAngle(joint: Joint, pulseUs: number): string {
 }
 
 function Angle({ joint }: { joint: Joint }): ReactElement {
-  const format = useCallback((pulseUs: number) => formatAngle(joint, pulseUs), [joint]);
-  const text = useDerived(useRowAtoms(joint.channel).pulseAtom, format);
-  const length = Math.max(format(PULSE_RANGE_US.min).length, format(PULSE_RANGE_US.max).length);
-  return <Readout variant="note" length={length} text={text} />;
+  const pulseUs = useAtomValue(useRowAtoms(joint.channel).pulseAtom);
+  return (
+    <Text variant="note" mono>
+      {formatAngle(joint, pulseUs)}
+    </Text>
+  );
 }
 
 const styles = StyleSheet.create((theme) => ({

@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import Send from 'lucide-react-native/icons/send-horizontal';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { Button, Column, Readout, report, Row, Switch, useDerived } from '../../ui';
+import { Button, Column, report, Row, Switch, Text } from '../../ui';
 import { useConnected } from '../connection/useConnected';
 import { useEngine } from '../useEngine';
 import { MAX_FONT_SCALE, TimeSlider } from './TimeSlider';
@@ -50,8 +50,12 @@ function MoveTime(): ReactElement {
 const formatSpeed = (usPerMs: number): string => `${usPerMs.toFixed(usPerMs < 10 ? 2 : 1)} µs/ms`;
 
 function Speed(): ReactElement {
-  const text = useDerived(useEngine().control.speedUsPerMsAtom, formatSpeed);
-  return <Readout variant="note" length={10} text={text} maxFontSizeMultiplier={MAX_FONT_SCALE} />;
+  const text = formatSpeed(useAtomValue(useEngine().control.speedUsPerMsAtom));
+  return (
+    <Text variant="note" mono maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      {text}
+    </Text>
+  );
 }
 
 const styles = StyleSheet.create((theme) => ({

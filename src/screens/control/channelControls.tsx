@@ -3,7 +3,7 @@ import Link2 from 'lucide-react-native/icons/link-2';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import type { WiredJoint } from '../../model/wiring';
-import { Icon, NumberInput, Readout, Row, Slider, Switch, Text, useDerived } from '../../ui';
+import { Icon, NumberInput, Row, Slider, Switch, Text } from '../../ui';
 import { useEngine } from '../useEngine';
 import { useRowAtoms } from './useRowAtoms';
 
@@ -34,7 +34,7 @@ export function PulseSlider(props: Faulting & { wired: WiredJoint }): ReactEleme
   return (
     <Slider
       label={`Channel ${joint.channel} pulse`}
-      value={pulseAtom}
+      value={useAtomValue(pulseAtom)}
       spokenUnit={positionKnown ? 'microseconds' : 'microseconds, position unknown'}
       min={rangeUs.min}
       max={rangeUs.max}
@@ -45,7 +45,6 @@ export function PulseSlider(props: Faulting & { wired: WiredJoint }): ReactEleme
         props.onFault(null);
         control.setPulse(joint.channel, next);
       }}
-      onHold={(held) => control.hold(held ? joint.channel : null)}
       style={styles.slider}
     />
   );
@@ -57,7 +56,7 @@ export function PulseInput(props: Faulting & { channel: number; invalid: boolean
   return (
     <NumberInput
       label={`Channel ${channel} value`}
-      value={useRowAtoms(channel).pulseAtom}
+      value={useAtomValue(useRowAtoms(channel).pulseAtom)}
       invalid={invalid}
       onFault={onFault}
       clamps
@@ -72,14 +71,16 @@ export function MirrorReadout(props: {
   leader: number;
   roomy: boolean;
 }): ReactElement {
-  const pulseText = useDerived(useRowAtoms(props.channel).pulseAtom, String);
+  const pulseUs = useAtomValue(useRowAtoms(props.channel).pulseAtom);
   return (
     <Row fill style={styles.mirror(props.roomy)}>
       <Icon icon={Link2} color="muted" />
       <Text variant="note" style={styles.slider}>
         Mirrors channel {props.leader}
       </Text>
-      <Readout color="muted" length={4} text={pulseText} />
+      <Text color="muted" mono>
+        {pulseUs}
+      </Text>
     </Row>
   );
 }

@@ -2,7 +2,7 @@ import { atom, useAtomValue } from 'jotai';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { Banner, Button, Icon, Readout, Row, Text } from '../../ui';
+import { Banner, Button, Icon, Row, Text } from '../../ui';
 import { useEngine } from '../useEngine';
 import { RecordingsDialog } from './tools/RecordingsDialog';
 import { formatSize } from './words';
@@ -52,7 +52,9 @@ function Progress(): ReactElement {
       <Text variant="note" color="ink">
         Recording
       </Text>
-      <Readout variant="note" color="ink" length={'9999.9 MB'.length} text={sizeAtom} />
+      <Text variant="note" color="ink" mono>
+        {useAtomValue(sizeAtom)}
+      </Text>
     </Row>
   );
 }

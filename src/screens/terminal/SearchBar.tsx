@@ -4,8 +4,7 @@ import { View, type TextInput } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { indexSome } from '../../engine/log/filterLines';
 import type { LogDirection } from '../../engine/log/trafficLog';
-import { LOG_LINES_RANGE } from '../../model/preferences';
-import { Readout, Row, TextField, useDerived, useIsShown } from '../../ui';
+import { Row, Text, TextField, useIsShown } from '../../ui';
 import { countOf } from '../wording';
 import { Chip } from './Chip';
 import { useLineAtoms } from './useLineAtoms';
@@ -106,8 +105,12 @@ function Directions(): ReactElement {
 const countLines = (count: number): string => countOf(count, 'line');
 
 function MatchCount(): ReactElement {
-  const text = useDerived(useLineAtoms().shownCountAtom, countLines);
-  return <Readout variant="note" length={countLines(LOG_LINES_RANGE.max).length} text={text} />;
+  const text = countLines(useAtomValue(useLineAtoms().shownCountAtom));
+  return (
+    <Text variant="note" mono>
+      {text}
+    </Text>
+  );
 }
 
 const styles = StyleSheet.create((theme) => ({

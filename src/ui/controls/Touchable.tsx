@@ -8,7 +8,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { commitPendingEdit } from '../fields/pendingEdit';
+import { useLatest } from '../basics/useLatest';
+import { commitPendingEdit, type Verdict } from '../fields/pendingEdit';
 import { focusRing } from '../theme/focusRing';
 import { themes } from '../theme/themes';
 
@@ -16,7 +17,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   onPress(): void;
   /** Makes it a toggle button, and says whether it is on. */
   selected?: boolean;
-  /** Sits out the press that brings a field's error to light, so that the error is seen first. */
+  /** Waits for a number that its press commits, and sits the press out if that is refused. */
   needsValidFields?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -31,7 +32,16 @@ const SELECTED = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 /** The base of every control: 48 dp, and shows a press without rendering again. */
 export function Touchable(props: TouchableProps): ReactElement {
   const { style, selected, needsValidFields, onPress, onPressIn, ...rest } = props;
-  const wasValid = useRef(true);
+  const latestPress = useLatest(onPress);
+  const verdictOnLanding = useRef<Verdict | null>(null);
+
+  function press(): void {
+    const verdict = verdictOnLanding.current ?? commitPendingEdit();
+    verdictOnLanding.current = null;
+    if (!needsValidFields || verdict === true) onPress();
+    else if (verdict !== false) void verdict.then((isValid) => isValid && latestPress.current());
+  }
+
   return (
     <Pressable
       role="button"
@@ -39,14 +49,10 @@ export function Touchable(props: TouchableProps): ReactElement {
       {...{ [SELECTED]: selected, delayPressIn: 0 }}
       {...rest}
       onPressIn={(event) => {
-        wasValid.current = commitPendingEdit();
+        verdictOnLanding.current = commitPendingEdit();
         onPressIn?.(event);
       }}
-      onPress={() => {
-        const isValid = commitPendingEdit() && wasValid.current;
-        wasValid.current = true;
-        if (isValid || !needsValidFields) onPress();
-      }}
+      onPress={press}
       style={[styles.target, rest.disabled ? styles.disabled : styles.enabled, style]}
     />
   );

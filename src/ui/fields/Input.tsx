@@ -1,19 +1,9 @@
-import {
-  useImperativeHandle,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactElement,
-  type Ref,
-} from 'react';
+import { useLayoutEffect, useState, type ReactElement, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { Live } from '../basics/live';
-import { useLiveProps } from '../basics/useLiveProps';
 import { useTheme } from '../theme/useTheme';
 
-export interface InputProps extends Omit<TextInputProps, 'value'> {
-  value?: Live<string>;
+export interface InputProps extends TextInputProps {
   /** Monospace, with the keyboard's corrections off. */
   mono?: boolean;
   invalid?: boolean;
@@ -23,15 +13,12 @@ export interface InputProps extends Omit<TextInputProps, 'value'> {
 const VERBATIM: TextInputProps = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false };
 
 export function Input(props: InputProps): ReactElement {
-  const { mono, invalid, value, onChangeText, style, ref, ...rest } = props;
+  const { mono, invalid, value, onChangeText, style, ...rest } = props;
   const { colors } = useTheme();
   // In a dialog the new value comes one render late. Meanwhile Android would put the old text back,
   // which moves the cursor and drops fast typing.
   const [justTyped, setJustTyped] = useState<string | null>(null);
   useLayoutEffect(() => setJustTyped(null), [justTyped]);
-  const field = useRef<TextInput>(null);
-  useImperativeHandle(ref, () => field.current!, []);
-  const shown = useLiveProps(field, justTyped ?? value, (text) => ({ value: text }));
   return (
     <TextInput
       autoComplete="off"
@@ -42,8 +29,7 @@ export function Input(props: InputProps): ReactElement {
       aria-invalid={invalid}
       {...(mono && VERBATIM)}
       {...rest}
-      ref={field}
-      {...shown}
+      value={justTyped ?? value}
       onChangeText={(text) => {
         if (value !== undefined) setJustTyped(text);
         onChangeText?.(text);

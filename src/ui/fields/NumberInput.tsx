@@ -1,18 +1,20 @@
-import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
-import { useDerived, useLiveEffect, useLiveReader, type Live } from '../basics/live';
+import { useEffectEvent, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { useLatest } from '../basics/useLatest';
 import { Input, type InputProps } from './Input';
-import { setPendingEdit } from './pendingEdit';
+import { setPendingEdit, type Verdict } from './pendingEdit';
 import { readNumber } from './readNumber';
 
 export type CommitCause = 'enter' | 'blur';
 
+type Outcome = { ok: boolean; reason?: string } | void;
+
 export interface NumberEntry {
-  value: Live<number | null>;
+  value: number | null;
   /**
    * On Enter, and on blur after an edit. Return a refusal, such as a failed `Result`, to show its
-   * reason and keep the typed text.
+   * reason and keep the typed text. With a promise of one, the typed text stays until it settles.
    */
-  onCommit(value: number, cause: CommitCause): { ok: boolean; reason?: string } | void;
+  onCommit(value: number, cause: CommitCause): Outcome | Promise<Outcome>;
   /** Lets the field be left empty. */
   onClear?(): void;
   placeholder?: string;
@@ -27,6 +29,8 @@ interface NumberInputProps extends NumberEntry, Pick<InputProps, 'invalid' | 'st
   clamps?: boolean;
 }
 
+const NOT_A_NUMBER = { ok: false, reason: 'Enter a whole number' };
+
 const textOf = (value: number | null): string => (value === null ? '' : String(value));
 
 /** The bare box of a `NumberField`, for rows that show the error elsewhere. */
@@ -34,46 +38,37 @@ export function NumberInput(props: NumberInputProps): ReactElement {
   const { label, value, onCommit, onClear, onFault } = props;
   const [draft, setDraft] = useState<string | null>(null);
   const edited = useRef(false);
-  const valueText = useDerived(value, textOf);
-  const readValueText = useLiveReader(valueText);
+  const awaited = useRef<Promise<boolean> | null>(null);
 
-  const findFault = (text: string, cause: CommitCause): string | null => {
-    if (onClear && text.trim() === '') {
-      onClear();
-      return null;
-    }
-    const typed = readNumber(text, false);
-    if (typed === null) return 'Enter a whole number';
-    const outcome = onCommit(typed, cause);
-    return outcome && !outcome.ok ? (outcome.reason ?? null) : null;
-  };
-
-  const commit = (cause: CommitCause): boolean => {
-    if (cause === 'blur' && !edited.current) return true;
+  const commit = (cause: CommitCause): Verdict => {
+    if (cause === 'blur' && !edited.current) return awaited.current ?? true;
     edited.current = false;
     onFault(null);
-    const text = draft ?? readValueText();
-    const fault = findFault(text, cause);
-    const wasClamped = props.clamps && readNumber(text, false) !== null;
-    if (fault === null || wasClamped) setDraft(null);
-    if (fault !== null) onFault(fault);
-    return fault === null;
-  };
+    const text = draft ?? textOf(value);
+    const typed = readNumber(text, false);
 
-  const latestCommit = useRef(commit);
-  useLayoutEffect(() => {
-    latestCommit.current = commit;
-  });
+    const settle = (outcome: Outcome): boolean => {
+      const fault = outcome && !outcome.ok ? outcome.reason : undefined;
+      const wasClamped = props.clamps && typed !== null;
+      awaited.current = null;
+      if (!edited.current && (!fault || wasClamped)) setDraft(null);
+      if (fault) onFault(fault);
+      return !fault;
+    };
+
+    if (typed === null) return settle(onClear && text.trim() === '' ? onClear() : NOT_A_NUMBER);
+    const outcome = onCommit(typed, cause);
+    return outcome instanceof Promise ? (awaited.current = outcome.then(settle)) : settle(outcome);
+  };
+  const latestCommit = useLatest(commit);
 
   // Refused text gives way when the value is set by other means, such as a slider.
-  const lastValueText = useRef('');
-  useLiveEffect(valueText, (text) => {
-    const hasChanged = text !== lastValueText.current;
-    lastValueText.current = text;
-    if (!hasChanged || edited.current || draft === null) return;
+  const dropRefusedText = useEffectEvent(() => {
+    if (draft === null || edited.current || awaited.current) return;
     setDraft(null);
     onFault(null);
   });
+  useLayoutEffect(() => dropRefusedText(), [value]);
 
   return (
     <Input
@@ -82,7 +77,7 @@ export function NumberInput(props: NumberInputProps): ReactElement {
       aria-label={label}
       keyboardType="number-pad"
       returnKeyType="done"
-      value={draft ?? valueText}
+      value={draft ?? textOf(value)}
       placeholder={props.placeholder}
       readOnly={props.disabled}
       invalid={props.invalid}

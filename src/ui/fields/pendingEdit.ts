@@ -1,13 +1,16 @@
 // A browser blurs a field when a button is pressed; Android does not. Controls call
 // `commitPendingEdit` first, so that on both they act on the number that was just typed.
-let pending: (() => boolean) | null = null;
 
-export function setPendingEdit(commit: () => boolean): void {
+/** Whether a number was taken as typed. A promise while the answer is on its way. */
+export type Verdict = boolean | Promise<boolean>;
+
+let pending: (() => Verdict) | null = null;
+
+export function setPendingEdit(commit: () => Verdict): void {
   pending = commit;
 }
 
-/** False if a field held a number that could not be taken as typed. */
-export function commitPendingEdit(): boolean {
+export function commitPendingEdit(): Verdict {
   const commit = pending;
   pending = null;
   return commit?.() ?? true;

@@ -1,17 +1,16 @@
 import { useRef, type KeyboardEvent, type ReactElement } from 'react';
 import { Platform, View, type StyleProp, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { useLiveReader, type Live } from '../../basics/live';
-import { useLiveProps } from '../../basics/useLiveProps';
 import { focusRing } from '../../theme/focusRing';
 import { stepBy, valueAfterKey } from './sliderScale';
 import { SliderTrack } from './SliderTrack';
+import { useOwnValue } from './useOwnValue';
 import { useThumbDrag } from './useThumbDrag';
 
 export interface SliderProps {
   /** The accessible name. A slider draws no words of its own. */
   label: string;
-  value: Live<number>;
+  value: number;
   min: number;
   max: number;
   step?: number;
@@ -22,9 +21,8 @@ export interface SliderProps {
   /** Draws the thumb hollow: the value is a guess. */
   uncertain?: boolean;
   disabled?: boolean;
-  onChange(value: number): void;
-  /** True when a drag starts, and false when it ends. */
-  onHold?(held: boolean): void;
+  /** May return a promise, which settles once the new `value` has arrived. */
+  onChange(value: number): unknown;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -38,25 +36,19 @@ export function Slider(props: SliderProps): ReactElement {
   const { label, value, min, max, step = 1, origin, disabled, onChange } = props;
   const scale = { min, max, step };
   const view = useRef<View>(null);
-  const readValue = useLiveReader(value);
-  const { held, shown, dragProps, measuring } = useThumbDrag(view, { ...props, scale });
+  const [shown, own] = useOwnValue(value, onChange);
+  const { held, dragProps, measuring } = useThumbDrag(view, own, scale, origin);
 
   const moveTo = (next: number): void => {
-    if (disabled || next === readValue()) return;
-    onChange(next);
+    if (!disabled) own.change(next);
   };
 
   const onKeyDown = (event: KeyboardEvent): void => {
-    const next = valueAfterKey(event.key, readValue(), scale);
+    const next = valueAfterKey(event.key, own.read(), scale);
     if (next === null || event.altKey || event.ctrlKey || event.metaKey) return;
     event.preventDefault();
     moveTo(next);
   };
-
-  const spoken = useLiveProps(view, shown, (now) => ({
-    'aria-valuenow': announced(now),
-    'aria-valuetext': `${now} ${props.spokenUnit}`,
-  }));
 
   return (
     <View
@@ -66,11 +58,12 @@ export function Slider(props: SliderProps): ReactElement {
       aria-label={label}
       aria-valuemin={announced(min)}
       aria-valuemax={announced(max)}
-      {...spoken}
+      aria-valuenow={announced(shown)}
+      aria-valuetext={`${shown} ${props.spokenUnit}`}
       aria-disabled={disabled}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={({ nativeEvent }) =>
-        moveTo(stepBy(readValue(), nativeEvent.actionName === 'increment' ? 1 : -1, scale))
+        moveTo(stepBy(own.read(), nativeEvent.actionName === 'increment' ? 1 : -1, scale))
       }
       tabIndex={disabled ? -1 : 0}
       {...measuring}

@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { useLiveValue } from '../../basics/live';
 import { PlainView } from '../../basics/PlainView';
 import { useTheme } from '../../theme/useTheme';
 import { FILL_DP, HELD_SCALE, HOLE, LINE_DP, THUMB, TICK, type TrackProps } from './sliderLook';
@@ -9,7 +8,7 @@ import { fractionOf } from './sliderScale';
 
 export function SliderTrack({ value, scale, origin, held, hollow }: TrackProps): ReactElement {
   const { colors } = useTheme();
-  const at = fractionOf(useLiveValue(value), scale) * 100;
+  const at = fractionOf(value, scale) * 100;
   const start = origin === undefined ? 0 : fractionOf(origin, scale) * 100;
   return (
     <View style={styles.track}>

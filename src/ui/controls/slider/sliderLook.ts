@@ -1,4 +1,3 @@
-import type { Live } from '../../basics/live';
 import type { SliderScale } from './sliderScale';
 
 export const LINE_DP = 2;
@@ -9,7 +8,7 @@ export const HOLE = { sizeDp: 9, edgeDp: 1 };
 export const HELD_SCALE = 1.25;
 
 export interface TrackProps {
-  value: Live<number>;
+  value: number;
   scale: SliderScale;
   origin: number | undefined;
   held: boolean;
