@@ -43,6 +43,8 @@ export interface Engine extends Context {
   files: FileService;
   /** Until it is `ready`, nothing else may be used. `refused` means the stored data would not open. */
   startupAtom: Atom<Startup>;
+  /** Resolves when the phase is no longer `loading`. */
+  loaded: Promise<void>;
   /** Loads, connects if a device is there, and starts the UDP server if it is on. Writes nothing. */
   start(): Promise<Result>;
   /** The Stop of a person at this device, which also pauses remote control. */
@@ -154,6 +156,7 @@ export function createEngine({ ports, atoms, overrides = {}, unattended }: Engin
     terminal,
     files: createFiles(context, ports.files, control),
     startupAtom,
+    loaded: new Promise((resolve) => atoms.sub(startupAtom, resolve)),
     start,
     stop,
     execute,

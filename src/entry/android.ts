@@ -2,6 +2,8 @@
 import '../ui/theme/configure';
 import { createStore } from 'jotai/vanilla';
 import { createElement, type ReactElement } from 'react';
+import { openSession } from '../api/session';
+import { createClient } from '../client/createClient';
 import { createEngine } from '../engine/createEngine';
 import { createAndroidPorts } from '../platforms/android';
 import { isInFront, onFrontChange } from '../platforms/android/appFront';
@@ -12,11 +14,16 @@ import { App } from '../screens/App';
 const engine = createEngine({ ports: createAndroidPorts(), atoms: createStore() });
 void engine.start();
 
-// Android may end an app that has left the screen.
+const client = createClient((deliver) => openSession(engine, deliver));
+
 onFrontChange(() => {
+  // React Native draws nothing out of front, but queues every change, so a stream would fill memory.
+  client.setPaused(!isInFront());
+  // Android may end an app that has left the screen.
   if (!isInFront()) engine.saveBeforeLeaving();
 });
 
 const engineForScreens = { ...engine, atoms: createScreenStore(engine.atoms) };
 
-export const Root = (): ReactElement => createElement(App, { engine: engineForScreens });
+export const Root = (): ReactElement =>
+  createElement(App, { engine: engineForScreens, client, ports: engine.ports });

@@ -1,4 +1,6 @@
 import { createRoot } from 'react-dom/client';
+import { openSession } from '../api/session';
+import { createClient } from '../client/createClient';
 import type { Engine } from '../engine/createEngine';
 import type { HostLoss } from '../platforms/web/hostLink';
 import { App } from '../screens/App';
@@ -8,7 +10,8 @@ const root = createRoot(document.getElementById('root')!);
 let isLost = false;
 
 export function showApp(engine: Engine): void {
-  if (!isLost) root.render(<App engine={engine} />);
+  const client = createClient((deliver) => openSession(engine, deliver));
+  if (!isLost) root.render(<App engine={engine} client={client} ports={engine.ports} />);
 }
 
 export function showLoss(loss: HostLoss): void {

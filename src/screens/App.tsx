@@ -1,8 +1,12 @@
 // First: it configures the themes that every screen's styles need.
 import { Frame } from '../ui';
-import { Provider, useAtomValue } from 'jotai';
+import { Provider } from 'jotai';
 import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { Client } from '../client/createClient';
+import type { ScreenPorts } from '../ports/screen';
+import { ClientContext, useTopicFor } from './useApi';
+import { ScreenPortsContext } from './useScreenPorts';
 import type { Engine } from '../engine/createEngine';
 import { ConnectionBar } from './connection/ConnectionBar';
 import { Container } from './navigation/Container';
@@ -12,13 +16,27 @@ import { Notices } from './shell/Notices';
 import { RefusedData } from './shell/RefusedData';
 import { EngineContext } from './useEngine';
 
-export function App({ engine }: { engine: Engine }): ReactElement {
-  const startup = useAtomValue(engine.startupAtom, { store: engine.atoms });
+interface AppProps {
+  engine: Engine;
+  client: Client;
+  ports: ScreenPorts;
+}
+
+export const App = ({ engine, client, ports }: AppProps): ReactElement => (
+  <ClientContext value={client}>
+    <ScreenPortsContext value={ports}>
+      <Started engine={engine} />
+    </ScreenPortsContext>
+  </ClientContext>
+);
+
+function Started({ engine }: { engine: Engine }): ReactElement {
+  const startup = useTopicFor('app.startup', undefined);
   return (
     <EngineContext value={engine}>
       <Provider store={engine.atoms}>
         <SafeAreaProvider>
-          {startup.phase === 'ready' ? (
+          {startup?.phase === 'ready' ? (
             <Container>
               <Frame bar={<ConnectionBar />}>
                 <Notices />
@@ -28,7 +46,7 @@ export function App({ engine }: { engine: Engine }): ReactElement {
               </Frame>
             </Container>
           ) : (
-            <Frame>{startup.phase === 'refused' && <RefusedData reason={startup.reason} />}</Frame>
+            <Frame>{startup?.phase === 'refused' && <RefusedData reason={startup.reason} />}</Frame>
           )}
         </SafeAreaProvider>
       </Provider>

@@ -1,5 +1,4 @@
-import { useAtomValue } from 'jotai';
-import { useEngine } from '../useEngine';
+import { useTopic } from '../useApi';
 
 export const useConnected = (): boolean =>
-  useAtomValue(useEngine().connection.sessionAtom).state === 'connected';
+  useTopic('connection.session', ({ state }) => state === 'connected');

@@ -1,0 +1,16 @@
+import type { Engine } from '../engine/createEngine';
+import { appApi } from './app';
+import type { Caller } from './caller';
+import { connectionApi } from './connection';
+import { jointsApi } from './joints';
+import { virtualBoardApi } from './virtualBoard';
+
+/** All that a client can do and see, by area. It is made anew for each client. */
+export const createApi = (engine: Engine, caller: Caller) => ({
+  app: appApi(engine, caller),
+  connection: connectionApi(engine),
+  joints: jointsApi(engine),
+  virtualBoard: virtualBoardApi(engine),
+});
+
+export type Api = ReturnType<typeof createApi>;

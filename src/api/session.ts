@@ -1,0 +1,70 @@
+import type { Engine } from '../engine/createEngine';
+import { check } from '../support/check';
+import { messageOf } from '../support/messageOf';
+import { DONE, ok, refuse, type Result } from '../support/result';
+import { createCaller } from './caller';
+import { createApi } from './createApi';
+import type { Command, Topic } from './define';
+import { createFeed, type Deliver } from './feed';
+
+const MAX_FOLLOWED = 1000;
+
+/** One client's way into the engine. It trusts nothing that it is given, and never throws. */
+export interface Session {
+  /** The answer comes after the state that the command changed. */
+  call(name: string, args: unknown): Promise<Result<unknown>>;
+  follow(key: string, name: string, argument: unknown): Result;
+  unfollow(key: string): void;
+  close(): void;
+}
+
+export function openSession(engine: Engine, deliver: Deliver): Session {
+  const caller = createCaller();
+  const feed = createFeed(engine, deliver);
+  const commands = new Map<string, Command>();
+  const topics = new Map<string, Topic<unknown, unknown>>();
+  for (const [area, members] of Object.entries(createApi(engine, caller))) {
+    for (const [name, member] of Object.entries<Command | Topic<unknown, unknown>>(members)) {
+      if ('run' in member) commands.set(`${area}.${name}`, member);
+      else topics.set(`${area}.${name}`, member);
+    }
+  }
+
+  async function run(name: string, given: unknown): Promise<Result<unknown>> {
+    const command = commands.get(name);
+    if (!command) return refuse('there is no such command');
+    if (engine.atoms.get(engine.startupAtom).phase !== 'ready') return refuse('it has not started');
+    const args = check(command.args, given);
+    try {
+      return args.ok ? (((await command.run(...args.value)) as Result | undefined) ?? DONE) : args;
+    } catch (error) {
+      return refuse(messageOf(error));
+    }
+  }
+
+  // So that a screen has something to draw at once.
+  void engine.loaded.then(() =>
+    deliver(
+      [...topics]
+        .filter(([, { argument }]) => argument === null)
+        .map(([name, topic]) => [name, topic.open(null, engine.atoms).read()]),
+    ),
+  );
+
+  return {
+    call: (name, args) => feed.after(() => run(name, args)),
+    follow(key, name, given) {
+      const topic = topics.get(name);
+      if (!topic) return refuse('there is no such state');
+      if (feed.count() >= MAX_FOLLOWED) return refuse(`at most ${MAX_FOLLOWED} can be followed`);
+      const argument = topic.argument ? check(topic.argument, given) : ok(null);
+      if (argument.ok) feed.follow(key, topic.open(argument.value, engine.atoms));
+      return argument.ok ? DONE : argument;
+    },
+    unfollow: feed.unfollow,
+    close() {
+      feed.close();
+      caller.leave();
+    },
+  };
+}

@@ -1,0 +1,78 @@
+import type { Deliver } from '../api/feed';
+import type { Session } from '../api/session';
+import type { Cancel } from '../support/cancel';
+import { createListeners, type Listeners } from '../support/listeners';
+import type { Commands } from './types';
+
+/** A session in this process, or its stand-in across a socket. */
+export interface EngineLink extends Pick<Session, 'call' | 'unfollow'> {
+  follow(...request: Parameters<Session['follow']>): unknown;
+}
+
+export interface Client {
+  api: Commands;
+  /** Undefined until the engine has sent it. */
+  read(name: string, argument?: unknown): unknown;
+  follow(name: string, argument: unknown, listener: () => void): Cancel;
+  /** While the app is out of sight, the engine sends it nothing. */
+  setPaused(paused: boolean): void;
+}
+
+const keyOf = (name: string, argument: unknown): string =>
+  argument === undefined ? name : `${name} ${JSON.stringify(argument)}`;
+
+/** An object that has every member, each made when it is first asked for. */
+function madeOnDemand(make: (name: string) => unknown): object {
+  return new Proxy<Record<string, unknown>>(
+    {},
+    { get: (made, name) => (made[String(name)] ??= make(String(name))) },
+  );
+}
+
+export function createClient(connect: (deliver: Deliver) => EngineLink): Client {
+  const values = new Map<string, unknown>();
+  const followed = new Map<string, { listeners: Listeners; ask(): void }>();
+  let isPaused = false;
+
+  const link = connect((changes) => {
+    for (const [key, value] of changes) {
+      const isPlain = !key.includes(' ');
+      if (isPlain || followed.has(key)) values.set(key, value);
+    }
+    for (const [key] of changes) followed.get(key)?.listeners.notify();
+  });
+
+  return {
+    api: madeOnDemand((area) =>
+      madeOnDemand(
+        (name) =>
+          (...args: unknown[]) =>
+            link.call(`${area}.${name}`, args),
+      ),
+    ) as Commands,
+
+    read: (name, argument) => values.get(keyOf(name, argument)),
+
+    follow(name, argument, listener) {
+      const key = keyOf(name, argument);
+      const ask = (): void => void link.follow(key, name, argument);
+      const entry = followed.get(key) ?? { listeners: createListeners(), ask };
+      if (!followed.has(key) && !isPaused) ask();
+      followed.set(key, entry);
+      const cancel = entry.listeners.add(listener);
+      return () => {
+        cancel();
+        if (entry.listeners.any()) return;
+        followed.delete(key);
+        if (argument !== undefined) values.delete(key);
+        link.unfollow(key);
+      };
+    },
+
+    setPaused(paused) {
+      if (paused === isPaused) return;
+      isPaused = paused;
+      followed.forEach(({ ask }, key) => (paused ? link.unfollow(key) : ask()));
+    },
+  };
+}

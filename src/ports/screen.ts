@@ -1,0 +1,8 @@
+import type { Files } from './files';
+
+/** What is done where the screens are, which need not be where the engine is. */
+export interface ScreenPorts {
+  clipboard: { copy(text: string): Promise<void> };
+  files: Pick<Files, 'pick' | 'share' | 'shareRecording'>;
+  keepAwake: { setScreenOn(on: boolean): void };
+}

@@ -1,0 +1,48 @@
+import isEqual from 'fast-deep-equal';
+import { createContext, use, useCallback, useState, useSyncExternalStore } from 'react';
+import { useSyncExternalStoreWithSelector } from 'use-sync-external-store/with-selector';
+import type { Client } from '../client/createClient';
+import type { ArgumentOf, Commands, PlainTopicName, TopicName, ValueOf } from '../client/types';
+import type { Cancel } from '../support/cancel';
+import { useIsShown } from '../ui';
+
+export const ClientContext = createContext<Client | null>(null);
+
+const useClient = (): Client => use(ClientContext)!;
+
+export const useApi = (): Commands => useClient().api;
+
+/** A screen that is out of sight follows nothing. */
+function useFollow(name: string, argument?: unknown): (listener: () => void) => Cancel {
+  const client = useClient();
+  const isShown = useIsShown();
+  const json = JSON.stringify(argument);
+  return useCallback(
+    (listener) => (isShown ? client.follow(name, json && JSON.parse(json), listener) : () => {}),
+    [client, isShown, name, json],
+  );
+}
+
+const whole = <Part>(value: unknown): Part => value as Part;
+
+/** A piece of the engine's state. It renders again only when what `select` gives is not equal. */
+export function useTopic<Name extends PlainTopicName, Part = ValueOf<Name>>(
+  name: Name,
+  select: (value: ValueOf<Name>) => Part = whole,
+): Part {
+  const client = useClient();
+  const read = useCallback(() => client.read(name) as ValueOf<Name>, [client, name]);
+  return useSyncExternalStoreWithSelector(useFollow(name), read, null, select, isEqual);
+}
+
+/** Undefined at first. When the argument changes, the old value stands until the new one comes. */
+export function useTopicFor<Name extends TopicName>(
+  name: Name,
+  argument: ArgumentOf<Name> | undefined,
+): ValueOf<Name> | undefined {
+  const client = useClient();
+  const value = useSyncExternalStore(useFollow(name, argument), () => client.read(name, argument));
+  const [last, setLast] = useState(value);
+  if (value !== undefined && value !== last) setLast(value);
+  return (value === undefined ? last : value) as ValueOf<Name> | undefined;
+}
