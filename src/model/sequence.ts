@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { shortText, wholeNumber } from '../support/check';
 import { PoseSchema } from './pose';
+import type { StepList } from './stepList';
 
 export const SEQUENCE_NAME_LENGTH = 64;
 export const MAX_STEPS = 200_000;
@@ -32,7 +33,9 @@ export const SequenceSchema = v.object({
   ),
   createdAt: v.number(),
 });
-export type Sequence = v.InferOutput<typeof SequenceSchema>;
+/** As a file holds it. */
+export type PlainSequence = v.InferOutput<typeof SequenceSchema>;
+export type Sequence = Omit<PlainSequence, 'steps'> & { steps: StepList };
 
 /** Two names with the same key are the same name to `PLAY`. */
 export const sequenceNameKey = (name: string): string =>

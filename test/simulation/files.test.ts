@@ -101,7 +101,7 @@ test('no sequence, saved command or other group is lost to an import', async () 
   valueOf(await app.engine.files.import(choose(app, RIG)));
 
   const { sequences, savedCommands, groups } = app.engine.library;
-  expect(sequences.all().map(({ name, steps }) => [name, steps[0].holdMs])).toEqual([
+  expect(sequences.all().map(({ name, steps }) => [name, steps.at(0).holdMs])).toEqual([
     ['Pick', 7],
     ['Pick (2)', 100],
   ]);

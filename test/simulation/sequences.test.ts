@@ -165,7 +165,7 @@ test('a new command, or an edit, ends the sequence', async () => {
 test('edits can be undone and redone', async () => {
   const { engine, read, addSequence } = await startSimulatedApp();
   const id = addSequence('pick', PICK);
-  const steps = () => read(engine.sequences.listAtom)[0].steps;
+  const steps = () => [...read(engine.sequences.listAtom)[0].steps];
   engine.sequences.moveStep(id, 0, 2);
   engine.sequences.duplicateStep(id, 0);
   expect(engine.sequences.updateStep(id, 0, { moveMs: -1 }).ok).toBe(false);
@@ -188,7 +188,7 @@ test('a recording keeps the path, so an overlapped slow move stays slow', async 
   await clock.advance(1400);
   network.send('#2P1000T100');
   expect(valueOf(engine.takes.finish())).toBe(5);
-  expect(read(engine.sequences.listAtom)[0].steps).toEqual([
+  expect([...read(engine.sequences.listAtom)[0].steps]).toEqual([
     step({ 1: 1000, 2: 1000 }, 1000),
     step({ 1: 1100 }, 100),
     step({ 1: 1200, 2: 1200 }, 100),

@@ -5,7 +5,8 @@ import { buildWiring } from '../../model/wiring';
 import { isAnythingMoving, type Context } from '../context';
 import type { Control } from '../inputs/control/createControl';
 import { ANY_CHANNEL } from '../../model/pose';
-import { findStepFaults, summarise } from '../library/sequences/analyse';
+import { StepList } from '../../model/stepList';
+import { findStepFaults } from '../library/sequences/faults';
 import { attempt, ok, refuse, type Refusal, type Result } from '../../support/result';
 import { encodeText } from '../../support/text';
 import { linesFileName, RIG_FILE_NAME, sketchFileName } from '../../formats/fileNames';
@@ -79,14 +80,14 @@ export function createFiles(context: Context, files: Files, control: Control): F
       channels: [...library.channels.all()],
       groups: [...library.groups.all()],
       savedCommands: [...library.savedCommands.all()],
-      sequences: [...library.sequences.all()],
+      sequences: library.sequences.all().map((one) => ({ ...one, steps: [...one.steps] })),
     };
   }
 
   const planOf = ({ contents, fileName }: ImportChoice): ImportPlan =>
     planImport(presentRig(), contents, { fileName, nowMs: clock.wallMs() });
 
-  const isLarge = (sequences: readonly { steps: unknown[] }[]): boolean =>
+  const isLarge = (sequences: readonly { steps: { length: number } }[]): boolean =>
     sequences.reduce((sum, { steps }) => sum + steps.length, 0) > QUICK_STEPS;
 
   const share = (
@@ -110,8 +111,9 @@ export function createFiles(context: Context, files: Files, control: Control): F
         ? buildWiring(BOARD_PROFILES[setup.settings.board], setup.channels)
         : joints.wiring();
       return {
-        sequences: sequences.map(({ name, steps }) => {
-          const { durationMs, channels: used } = summarise(steps);
+        sequences: sequences.map(({ name, steps: plain }) => {
+          const steps = StepList.of(plain);
+          const { durationMs, channels: used } = steps;
           const [first] = findStepFaults(steps, wiring);
           const fault = first ? `step ${first[0] + 1}: ${first[1]}` : null;
           return { name, stepCount: steps.length, durationMs, channels: used, fault };
@@ -138,7 +140,7 @@ export function createFiles(context: Context, files: Files, control: Control): F
     },
 
     async exportSequence(id, format) {
-      const sequence = library.sequences.all().find((one) => one.id === id);
+      const sequence = presentRig().sequences.find((one) => one.id === id);
       if (!sequence) return refuse('that sequence no longer exists');
       const fault = findMotionFault(isLarge([sequence]), 'export a long sequence');
       if (fault) return fault;

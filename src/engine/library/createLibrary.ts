@@ -13,6 +13,7 @@ import {
 } from '../../model/preferences';
 import { SavedCommandSchema, type SavedCommand } from '../../model/savedCommand';
 import { SequenceSchema, type Sequence } from '../../model/sequence';
+import { StepList } from '../../model/stepList';
 import { DONE, refuse, type Result } from '../../support/result';
 import type { Atoms } from '../atoms';
 import { createPreference, type Preference } from './documents/preference';
@@ -66,7 +67,12 @@ export function createLibrary(storage: Storage, atoms: Atoms, overrides: Overrid
   });
   const sequences = createRecords<Sequence>(context, {
     collection: 'sequences',
-    schema: v.array(SequenceSchema),
+    schema: v.array(
+      v.pipe(
+        SequenceSchema,
+        v.transform((one) => ({ ...one, steps: StepList.of(one.steps) })),
+      ),
+    ),
     idOf: ({ id }) => id,
     orderOf: ({ createdAt }) => createdAt,
   });

@@ -6,7 +6,7 @@ import { bitOf, maskOf } from '../motion/channelMask';
 import { clamp } from '../../support/check';
 import { ok, refuse, type Result } from '../../support/result';
 import { createDeferred } from '../timing/throttle';
-import { findStepFaults, summarise } from '../library/sequences/analyse';
+import { findStepFaults } from '../library/sequences/faults';
 import {
   createPlayback,
   type Playback,
@@ -74,7 +74,7 @@ export function createPlayer(context: Context): Player {
     const [firstFault] = findStepFaults(sequence.steps, wiring);
     if (firstFault) return refuse(`step ${firstFault[0] + 1}: ${firstFault[1]}`);
 
-    const used = summarise(sequence.steps).channels;
+    const used = sequence.steps.channels;
     const others = [...runs].filter(([otherId]) => otherId !== id);
     const shared = used.find((channel) =>
       others.some(([, run]) => run.playback.mask & bitOf(channel)),

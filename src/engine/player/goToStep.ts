@@ -2,9 +2,8 @@ import { isContinuous, resolveTargets } from '../../model/wiring';
 import type { Context } from '../context';
 import type { Control } from '../inputs/control/createControl';
 import { SLIDER_TIME_RANGE_MS, targetsOf, type Target } from '../../model/pose';
-import type { Step } from '../../model/sequence';
+import type { StepList } from '../../model/stepList';
 import { DONE, refuse, type Result } from '../../support/result';
-import { poseAfter } from '../library/sequences/analyse';
 
 /** Gentle, since it may start anywhere and a step's own time suits only its own distance. */
 const GO_TO_MS = SLIDER_TIME_RANGE_MS.max;
@@ -12,11 +11,11 @@ const GO_TO_MS = SLIDER_TIME_RANGE_MS.max;
 /** Takes the servos to where a step leaves them. With no device, only the sliders go. */
 export function goToStep(
   { joints, connection, motion, control }: Context & { control: Control },
-  steps: readonly Step[],
+  steps: StepList,
   index: number,
 ): Result {
   const wiring = joints.wiring();
-  const targets = targetsOf(poseAfter(steps, index));
+  const targets = targetsOf(steps.poseAfter(index));
   if (targets.length === 0) return refuse('no channel has moved by that step');
   const resolved = resolveTargets(wiring, targets);
   if (!resolved.ok) return resolved;

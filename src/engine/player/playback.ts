@@ -6,7 +6,6 @@ import type { ChannelMask } from '../motion/channelMask';
 import type { Claim } from '../motion/claims';
 import { clamp } from '../../support/check';
 import { DONE, type Result } from '../../support/result';
-import { summarise } from '../library/sequences/analyse';
 import { planStep, type StepPlan } from './planStep';
 import type { Segment } from './segments';
 
@@ -57,7 +56,6 @@ export function createPlayback(context: Context, setup: Setup): Playback {
   const { clock, motion, cues } = context;
   const { sequence, mask, sharesBoard, onChange, onEnded } = setup;
   const { steps } = sequence;
-  const { startsMs } = summarise(steps);
   const state: PlaybackState = {
     ...setup.options,
     status: 'paused',
@@ -105,7 +103,7 @@ export function createPlayback(context: Context, setup: Setup): Playback {
   function beginNextStep(): Result {
     if (isLastStep()) state.pass++;
     state.stepIndex = (state.stepIndex + 1) % steps.length;
-    const step = steps[state.stepIndex] as Step;
+    const step = steps.at(state.stepIndex) as Step;
     const planned = planStep(context, step, {
       speed: state.speed,
       sharesBoard: sharesBoard(),
@@ -159,8 +157,8 @@ export function createPlayback(context: Context, setup: Setup): Playback {
     mask,
     state: () => ({ ...state }),
     playheadMs() {
-      const startMs = startsMs[state.stepIndex] ?? 0;
-      const lengthMs = (startsMs[state.stepIndex + 1] ?? 0) - startMs;
+      const startMs = steps.startMsOf(state.stepIndex);
+      const lengthMs = steps.startMsOf(state.stepIndex + 1) - startMs;
       const intoLineMs = clamp(clock.nowMs() - line.dueMs, { min: 0, max: line.lastsMs });
       return startMs + (lengthMs * (line.offsetMs + intoLineMs)) / (plan.durationMs || 1);
     },

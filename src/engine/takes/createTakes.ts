@@ -2,6 +2,7 @@ import { atom, type Atom } from 'jotai/vanilla';
 import type { Context } from '../context';
 import type { Pose } from '../../model/pose';
 import { MAX_STEPS } from '../../model/sequence';
+import { StepList } from '../../model/stepList';
 import { DONE, ok, refuse, type Result } from '../../support/result';
 import { createDeferred } from '../timing/throttle';
 import type { Sequences } from '../library/sequences/createSequences';
@@ -47,7 +48,8 @@ export function createTakes(context: Context, sequences: Sequences): Takes {
     if (steps.length === 0) return refuse('nothing moved, so nothing was recorded');
     // A take is never lost because its sequence has since gone or filled up.
     const kept =
-      sequences.insertSteps(sequenceId, steps).ok || sequences.create('Recording', steps).ok;
+      sequences.insertSteps(sequenceId, steps).ok ||
+      sequences.create('Recording', StepList.of(steps)).ok;
     return kept ? ok(steps.length) : refuse('the recording could not be kept');
   }
 

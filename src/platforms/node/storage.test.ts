@@ -43,7 +43,9 @@ it('opens a version 1 database whole', async () => {
   expect(library.channels.all()).toMatchObject(written('channels'));
   expect(library.groups.all()).toMatchObject(written('groups'));
   expect(library.savedCommands.all()).toMatchObject(written('saved_commands'));
-  expect(library.sequences.all()).toMatchObject(written('sequences'));
+  expect(library.sequences.all().map((one) => ({ ...one, steps: [...one.steps] }))).toMatchObject(
+    written('sequences'),
+  );
 });
 
 it.each([

@@ -1,7 +1,6 @@
 import type { Wiring } from '../../model/wiring';
 import { targetsOf } from '../../model/pose';
-import type { Easing, Step } from '../../model/sequence';
-import { summarise } from '../../engine/library/sequences/analyse';
+import type { Easing, Sequence, Step } from '../../model/sequence';
 import { countOf, listChannels } from '../wording';
 
 export const EASING_LABELS: Record<Easing, string> = {
@@ -19,9 +18,9 @@ export function formatTime(timeMs: number): string {
   return minutes === 0 ? `${seconds} s` : `${minutes}:${seconds.padStart(4, '0')}`;
 }
 
-export function describeSteps(steps: readonly Step[]): string {
+export function describeSteps(steps: Sequence['steps']): string {
   if (steps.length === 0) return 'No steps yet';
-  const { channels, durationMs } = summarise(steps);
+  const { channels, durationMs } = steps;
   const parts = [countOf(steps.length, 'step'), formatTime(durationMs)];
   return (channels.length > 0 ? [...parts, listChannels(channels)] : parts).join(' · ');
 }

@@ -4,6 +4,7 @@ import { defaultJoint, type Joint } from '../../../src/model/joint';
 import { targetsOf, type Pose } from '../../../src/model/pose';
 import type { Settings } from '../../../src/model/preferences';
 import type { Step } from '../../../src/model/sequence';
+import { StepList } from '../../../src/model/stepList';
 import type { Result } from '../../../src/support/result';
 import { withVirtualBoard } from '../../../src/platforms/virtual';
 import type { Ports } from '../../../src/ports';
@@ -149,7 +150,8 @@ export async function startSimulatedApp(options: Options = {}) {
       valueOf(engine.joints.save({ ...defaultJoint(channel), ...joint })),
     saveGroup: (slot: 1 | 2 | 3, pose: Pose, timeMs = 100) =>
       valueOf(engine.groups.save(slot, { name: '', members: targetsOf(pose), timeMs })),
-    addSequence: (name: string, steps: Step[]) => valueOf(engine.sequences.create(name, steps)).id,
+    addSequence: (name: string, steps: Step[]) =>
+      valueOf(engine.sequences.create(name, StepList.of(steps))).id,
     /** Puts servos at a known position, and forgets that it did. */
     async place(pose: Pose) {
       valueOf(engine.motion.move({ targets: targetsOf(pose), timeMs: 100 }));

@@ -4,7 +4,7 @@ import type { SavedCommand } from '../../../model/savedCommand';
 import {
   SEQUENCE_NAME_LENGTH,
   sequenceNameKey,
-  type Sequence,
+  type PlainSequence,
   type Step,
 } from '../../../model/sequence';
 import { freeSequenceName } from '../../library/sequences/names';
@@ -33,7 +33,7 @@ const shortenName = (step: Step): Step =>
     ? { ...step, name: step.name.slice(0, SEQUENCE_NAME_LENGTH) }
     : step;
 
-function candidatesOf(contents: FileContents, origin: Origin, firstAtMs: number): Sequence[] {
+function candidatesOf(contents: FileContents, origin: Origin, firstAtMs: number): PlainSequence[] {
   if (contents.format === 'rig') return contents.rig.sequences;
   const fileTitle = origin.fileName.replace(/\.[^.]*$/, '').trim() || 'Imported';
   return contents.sequences.map(({ name, steps }, index) => ({
@@ -46,15 +46,15 @@ function candidatesOf(contents: FileContents, origin: Origin, firstAtMs: number)
 
 /** Never replaces a sequence: one that is here already is skipped, and a taken name gets a number. */
 export function addSequences(
-  present: readonly Sequence[],
+  present: readonly PlainSequence[],
   contents: FileContents,
   origin: Origin,
-): { sequences: Sequence[]; notices: string[] } {
+): { sequences: PlainSequence[]; notices: string[] } {
   const presentByName = new Map(present.map((one) => [sequenceNameKey(one.name), one]));
   const takenNames = new Set(presentByName.keys());
   const claimId = createIdClaimer(present);
   const firstAtMs = nextCreatedAt(present, origin.nowMs);
-  const sequences: Sequence[] = [];
+  const sequences: PlainSequence[] = [];
   const notices: string[] = [];
 
   for (const candidate of candidatesOf(contents, origin, firstAtMs)) {

@@ -1,6 +1,6 @@
 import { JOINT_NAME_LENGTH } from '../../../model/joint';
 import type { SavedCommand } from '../../../model/savedCommand';
-import type { Sequence } from '../../../model/sequence';
+import type { PlainSequence } from '../../../model/sequence';
 import type { FileContents } from '../../../formats/read/contents';
 import type { RigFile } from '../../../formats/rigFile';
 import { addSavedCommands, addSequences, type Origin } from './additions';
@@ -9,7 +9,7 @@ import { mergeSetup, type Setup } from './mergeSetup';
 
 export interface ImportPlan {
   /** The new ones only. */
-  sequences: Sequence[];
+  sequences: PlainSequence[];
   savedCommands: SavedCommand[];
   /** The whole set-up afterwards. */
   setup: Setup;

@@ -3,11 +3,10 @@ import * as v from 'valibot';
 import { check } from '../../../support/check';
 import { DONE, type Result } from '../../../support/result';
 import type { Atoms } from '../../atoms';
-import type { DocumentKey, Saver } from './saver';
+import type { Saver } from './saver';
 
 /** One stored document of settings, under the command line's overrides for this run. */
 export interface Preference<Value> {
-  key: DocumentKey;
   atom: Atom<Value>;
   get(): Value;
   /** Without the overrides. */
@@ -44,13 +43,14 @@ export function createPreference<Value extends object>(
   }
 
   function change(patch: Partial<Value>, endedOverrides: string[]): Result {
-    const adopted = adopt({ ...stored, ...patch }, endedOverrides);
-    if (adopted.ok) saver.save('preferences', id, stored);
-    return adopted;
+    const checked = check(schema, { ...stored, ...patch });
+    if (!checked.ok) return checked;
+    const { value } = checked;
+    saver.save([{ collection: 'preferences', id, value }], () => adopt(value, endedOverrides));
+    return DONE;
   }
 
   return {
-    key: { collection: 'preferences', id },
     atom: valueAtom,
     get: () => current,
     getStored: () => stored,

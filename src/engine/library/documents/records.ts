@@ -4,7 +4,7 @@ import type { Collection } from '../../../ports/storage';
 import { check } from '../../../support/check';
 import { DONE, type Result } from '../../../support/result';
 import type { Atoms } from '../../atoms';
-import type { DocumentKey, Saver } from './saver';
+import type { Saver } from './saver';
 
 /** A stored collection, held whole in memory so that nothing waits for the database. */
 export interface Records<Item> {
@@ -13,7 +13,6 @@ export interface Records<Item> {
   /** Adds or replaces. The caller has validated the items. */
   put(...items: Item[]): void;
   remove(...items: Item[]): void;
-  keyOf(item: Item): DocumentKey;
   /** Adds what is already on disk. */
   load(documents: unknown[]): Result;
 }
@@ -41,21 +40,22 @@ export function createRecords<Item extends object>(
   return {
     atom: itemsAtom,
     all: () => sorted,
-    keyOf: (item) => ({ collection, id: idOf(item) }),
-    put(...items) {
-      for (const item of items) {
-        byId.set(idOf(item), item);
-        saver.save(collection, idOf(item), item);
-      }
-      publish();
-    },
-    remove(...items) {
-      for (const item of items) {
-        byId.delete(idOf(item));
-        saver.save(collection, idOf(item), null);
-      }
-      publish();
-    },
+    put: (...items) =>
+      saver.save(
+        items.map((value) => ({ collection, id: idOf(value), value })),
+        () => {
+          for (const item of items) byId.set(idOf(item), item);
+          publish();
+        },
+      ),
+    remove: (...items) =>
+      saver.save(
+        items.map((item) => ({ collection, id: idOf(item), value: null })),
+        () => {
+          for (const item of items) byId.delete(idOf(item));
+          publish();
+        },
+      ),
     load(documents) {
       const checked = check(schema, documents);
       if (!checked.ok) return checked;

@@ -1,6 +1,7 @@
 import { atom, type Atom } from 'jotai/vanilla';
 import { messageOf } from '../../../support/messageOf';
 import type { Collection, Storage } from '../../../ports/storage';
+import { PagedList } from '../../../support/pagedList';
 import { DONE, refuse, type Result } from '../../../support/result';
 import type { Atoms } from '../../atoms';
 
@@ -8,9 +9,9 @@ export interface Saver {
   /** Why the last save failed. The changes stay in memory, and `flush` tries them again. */
   errorAtom: Atom<string | null>;
   /** Null deletes. Saves made in one tick reach the disk together or not at all. */
-  save(collection: Collection, id: string, value: object | null): void;
-  /** For changes that memory takes on only once they are on disk. A failure forgets them all. */
-  saveFirst(changes: () => Change[]): Promise<Result>;
+  save(changes: Change[], adopt: () => void): void;
+  /** All or nothing: `edit` runs once to learn what to write and, once that is on disk, for real. */
+  saveFirst(edit: () => void): Promise<Result>;
   /** Resolves once every change so far is on disk. */
   flush(): Promise<Result>;
 }
@@ -28,12 +29,18 @@ export function createSaver(storage: Storage, atoms: Atoms): Saver {
   const errorAtom = atom<string | null>(null);
   const unsaved = new Map<string, Change>();
   let running: Promise<Result> = Promise.resolve(DONE);
+  let rehearsed: Change[] | null = null;
   let next: Promise<Result> | null = null;
 
   async function write(changes: Change[]): Promise<Result> {
     try {
       await storage.apply(
-        changes.map(({ value, ...key }) => ({ ...key, json: value && JSON.stringify(value) })),
+        changes.map(({ value, ...key }) => ({
+          ...key,
+          json:
+            value &&
+            JSON.stringify(value, (_, part) => (part instanceof PagedList ? [...part] : part)),
+        })),
       );
       return DONE;
     } catch (error) {
@@ -63,9 +70,19 @@ export function createSaver(storage: Storage, atoms: Atoms): Saver {
   return {
     errorAtom,
     flush,
-    saveFirst: (changes) => (running = running.then(() => write(changes()))),
-    save(collection, id, value) {
-      unsaved.set(`${collection}/${id}`, { collection, id, value });
+    saveFirst: (edit) =>
+      (running = running.then(async () => {
+        const changes = (rehearsed = []);
+        edit();
+        rehearsed = null;
+        const written = await write(changes);
+        if (written.ok) edit();
+        return written;
+      })),
+    save(changes, adopt) {
+      if (rehearsed) return void rehearsed.push(...changes);
+      adopt();
+      for (const change of changes) unsaved.set(`${change.collection}/${change.id}`, change);
       void flush();
     },
   };

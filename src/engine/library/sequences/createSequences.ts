@@ -13,6 +13,7 @@ import {
   type Sequence,
   type Step,
 } from '../../../model/sequence';
+import { StepList } from '../../../model/stepList';
 import { check } from '../../../support/check';
 import { DONE, ok, refuse, type Result } from '../../../support/result';
 import { freeSequenceName } from './names';
@@ -21,7 +22,7 @@ const UNDO_DEPTH = 100;
 const GONE = refuse('that sequence no longer exists');
 const NO_STEP = refuse('that step no longer exists');
 
-type History = Record<'undo' | 'redo', Step[][]>;
+type History = Record<'undo' | 'redo', StepList[]>;
 
 /** The library of sequences, and every edit of one. */
 export interface Sequences {
@@ -30,7 +31,7 @@ export interface Sequences {
   historyAtom: Atom<Readonly<Record<string, History | undefined>>>;
   findByName(name: string): Sequence | undefined;
   /** A name that is taken gets a number. */
-  create(name: string, steps?: Step[]): Result<Sequence>;
+  create(name: string, steps?: StepList): Result<Sequence>;
   rename(id: string, name: string): Result;
   /** Returns its undo. */
   remove(id: string): () => void;
@@ -53,6 +54,16 @@ export interface Sequences {
   redo(id: string): void;
 }
 
+/** The step keeps its id, so that whoever has selected it follows it. */
+function replace(steps: StepList, index: number, step: Step, toIndex = index): Result<StepList> {
+  const checked = check(StepSchema, step);
+  if (!checked.ok) return checked;
+  if (steps.idAt(toIndex) === undefined) return NO_STEP;
+  const ids = [steps.idAt(index) as number];
+  if (toIndex === index) return ok(steps.splice(index, 1, [step], ids));
+  return ok(steps.splice(index, 1).splice(toIndex, 0, [step], ids));
+}
+
 export function createSequences({ clock, atoms, library }: Context, control: Control): Sequences {
   const historyAtom = atom<Record<string, History | undefined>>({});
   const find = (wanted: string): Sequence | undefined =>
@@ -69,15 +80,15 @@ export function createSequences({ clock, atoms, library }: Context, control: Con
     return library.sequences.all().find((sequence) => sequenceNameKey(sequence.name) === key);
   }
 
-  function commit(sequence: Sequence, steps: Step[], history: History): void {
+  function commit(sequence: Sequence, steps: StepList, history: History): void {
     library.sequences.put({ ...sequence, steps });
     atoms.set(historyAtom, (all) => ({ ...all, [sequence.id]: history }));
   }
 
-  function edit(id: string, change: (steps: Step[]) => Result<Step[]>): Result {
+  function edit(id: string, change: (steps: StepList) => Result<StepList>): Result {
     const sequence = find(id);
     if (!sequence) return GONE;
-    const steps = change([...sequence.steps]);
+    const steps = change(sequence.steps);
     if (!steps.ok) return steps;
     if (steps.value.length > MAX_STEPS)
       return refuse(`a sequence holds at most ${MAX_STEPS} steps`);
@@ -86,15 +97,14 @@ export function createSequences({ clock, atoms, library }: Context, control: Con
     return DONE;
   }
 
-  /** Puts what `replacement` gives in the place of one step. */
-  const replaceStep = (id: string, index: number, replacement: (step: Step) => Step[]): Result =>
+  const editStep = (
+    id: string,
+    index: number,
+    change: (steps: StepList, step: Step) => Result<StepList>,
+  ): Result =>
     edit(id, (steps) => {
-      const step = steps[index];
-      if (!step) return NO_STEP;
-      const checked = check(v.array(StepSchema), replacement(step));
-      if (!checked.ok) return checked;
-      steps.splice(index, 1, ...checked.value);
-      return ok(steps);
+      const step = steps.at(index);
+      return step ? change(steps, step) : NO_STEP;
     });
 
   function travel(id: string, from: keyof History, to: keyof History): void {
@@ -112,7 +122,7 @@ export function createSequences({ clock, atoms, library }: Context, control: Con
     historyAtom,
     findByName,
 
-    create(wantedName, steps = []) {
+    create(wantedName, steps = StepList.of([])) {
       const name = check(SequenceNameSchema, freeName(wantedName));
       if (!name.ok) return name;
       const createdAt = nextCreatedAt(library.sequences.all(), clock.wallMs());
@@ -152,28 +162,20 @@ export function createSequences({ clock, atoms, library }: Context, control: Con
       edit(id, (steps) => {
         const checked = check(v.array(StepSchema), added);
         if (!checked.ok) return checked;
-        const tail = steps.splice(index ?? steps.length);
-        return ok(steps.concat(checked.value, tail));
+        return ok(steps.splice(index ?? steps.length, 0, checked.value));
       }),
-    updateStep: (id, index, patch) => replaceStep(id, index, (step) => [{ ...step, ...patch }]),
+    updateStep: (id, index, patch) =>
+      editStep(id, index, (steps, step) => replace(steps, index, { ...step, ...patch })),
     rewriteStep: (id, index, step, { toIndex, retimesAll }) =>
-      edit(id, (steps) => {
-        if (!steps[index] || !steps[toIndex]) return NO_STEP;
-        const checked = check(StepSchema, step);
-        if (!checked.ok) return checked;
-        steps.splice(index, 1);
-        steps.splice(toIndex, 0, checked.value);
-        const { moveMs, holdMs, easing } = step;
-        return ok(retimesAll ? steps.map((one) => ({ ...one, moveMs, holdMs, easing })) : steps);
+      editStep(id, index, (steps) => {
+        const replaced = replace(steps, index, step, toIndex);
+        return replaced.ok && retimesAll ? ok(replaced.value.retime(step)) : replaced;
       }),
-    duplicateStep: (id, index) => replaceStep(id, index, (step) => [step, step]),
-    removeStep: (id, index) => replaceStep(id, index, () => []),
+    duplicateStep: (id, index) =>
+      editStep(id, index, (steps, step) => ok(steps.splice(index + 1, 0, [step]))),
+    removeStep: (id, index) => editStep(id, index, (steps) => ok(steps.splice(index, 1))),
     moveStep: (id, index, toIndex) =>
-      edit(id, (steps) => {
-        if (!steps[index] || !steps[toIndex]) return NO_STEP;
-        steps.splice(toIndex, 0, ...steps.splice(index, 1));
-        return ok(steps);
-      }),
+      editStep(id, index, (steps, step) => replace(steps, index, step, toIndex)),
     undo: (id) => travel(id, 'undo', 'redo'),
     redo: (id) => travel(id, 'redo', 'undo'),
   };

@@ -1,5 +1,5 @@
 import type { Easing } from '../../../model/sequence';
-import { poseAfter, stepIndexAt } from './analyse';
+import { StepList } from '../../../model/stepList';
 import { traceChannel } from './traces';
 
 const step = (pose, moveMs = 100, holdMs = 0, easing: Easing = 'linear') => ({
@@ -9,7 +9,7 @@ const step = (pose, moveMs = 100, holdMs = 0, easing: Easing = 'linear') => ({
   easing,
 });
 const pairs = (points) => points.map(({ x, pulseUs }) => [x, pulseUs]);
-const SPARSE = [step({ 1: 1000 }), step({ 2: 700 }), step({ 1: 2000 }, 100, 100)];
+const SPARSE = StepList.of([step({ 1: 1000 }), step({ 2: 700 }), step({ 1: 2000 }, 100, 100)]);
 
 test('a channel stays put through holds and through steps that leave it out', () => {
   expect(pairs(traceChannel(SPARSE, 1, { width: 400 }))).toEqual([
@@ -24,7 +24,7 @@ test('a channel stays put through holds and through steps that leave it out', ()
 
 test('easing is drawn, from the pose that a loop starts in', () => {
   const options = { width: 120, startPose: { 1: 1000 } };
-  const points = traceChannel([step({ 1: 2000 }, 100, 0, 'ease-in')], 1, options);
+  const points = traceChannel(StepList.of([step({ 1: 2000 }, 100, 0, 'ease-in')]), 1, options);
   expect(pairs(points)).toContainEqual([60, 1250]);
 });
 
@@ -32,20 +32,8 @@ test('a long sequence is thinned to the width and keeps a one-step spike each wa
   const steps = Array.from({ length: 50_000 }, (_, index) => step({ 1: 1500 + (index % 7) }));
   steps[12_345] = step({ 1: 2400 });
   steps[40_001] = step({ 1: 600 });
-  const points = traceChannel(steps, 1, { width: 300 });
+  const points = traceChannel(StepList.of(steps), 1, { width: 300 });
   expect(points.length).toBeLessThanOrEqual(4 * 301);
   expect(points.find(({ pulseUs }) => pulseUs === 2400).x).toBeCloseTo(74.5, -0.5);
   expect(points.find(({ pulseUs }) => pulseUs === 600).x).toBeCloseTo(240.5, -0.5);
-});
-
-test('the pose after a step includes what earlier steps left behind', () => {
-  expect([0, 1, 2].map((index) => poseAfter(SPARSE, index))).toEqual([
-    { 1: 1000 },
-    { 1: 1000, 2: 700 },
-    { 1: 2000, 2: 700 },
-  ]);
-});
-
-test('a time belongs to the step that is under way, and times past an end to that end', () => {
-  expect([-5, 99, 100, 399, 900].map((atMs) => stepIndexAt(SPARSE, atMs))).toEqual([0, 0, 1, 2, 2]);
 });

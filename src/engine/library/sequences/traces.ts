@@ -1,6 +1,7 @@
 import type { Pose } from '../../../model/pose';
-import type { Step } from '../../../model/sequence';
-import { summarise } from './analyse';
+import type { StepList } from '../../../model/stepList';
+import { lastsMs, STAYS, valueAt } from '../../../model/stepPage';
+import { runningTotals } from '../../../support/pagedList';
 import { EASE } from '../../player/segments';
 
 const MAX_CURVE_POINTS = 12;
@@ -57,31 +58,33 @@ function createDecimator() {
  * place in `startPose`, it begins at the channel's first target.
  */
 export function traceChannel(
-  steps: readonly Step[],
+  steps: StepList,
   channel: number,
   { width, startPose = {} }: { width: number; startPose?: Pose },
 ): TracePoint[] {
-  const { startsMs, durationMs } = summarise(steps);
-  const perMs = width / (durationMs || 1);
+  const perMs = width / (steps.durationMs || 1);
   const trace = createDecimator();
   let fromUs = startPose[channel];
   if (fromUs !== undefined) trace.add(0, fromUs);
 
-  for (let index = 0; index < steps.length; index++) {
-    const { pose, moveMs, easing } = steps[index] as Step;
-    const toUs = pose[channel];
-    if (toUs === undefined || toUs === fromUs) continue;
-    const startX = (startsMs[index] as number) * perMs;
-    const length = moveMs * perMs;
-    fromUs ??= toUs;
-    trace.add(startX, fromUs);
-    const count = easing === 'linear' ? 1 : Math.min(MAX_CURVE_POINTS, Math.ceil(length / 2));
-    for (let point = 1; point < count; point++) {
-      const fraction = point / count;
-      trace.add(startX + length * fraction, fromUs + (toUs - fromUs) * EASE[easing](fraction));
-    }
-    trace.add(startX + length, toUs);
-    fromUs = toUs;
+  for (const [pageIndex, { columns, lanes, ids }] of steps.pages.entries()) {
+    const lane = lanes.find((one) => one.channel === channel);
+    const startsMs = runningTotals(ids.map((_, offset) => lastsMs(columns, offset)));
+    lane?.pulsesUs.forEach((toUs, offset) => {
+      if (toUs === STAYS || toUs === fromUs) return;
+      const startX = (steps.pageStartsMs[pageIndex]! + startsMs[offset]!) * perMs;
+      const length = valueAt(columns.moveMs, offset) * perMs;
+      const easing = valueAt(columns.easing, offset);
+      fromUs ??= toUs;
+      trace.add(startX, fromUs);
+      const count = easing === 'linear' ? 1 : Math.min(MAX_CURVE_POINTS, Math.ceil(length / 2));
+      for (let point = 1; point < count; point++) {
+        const fraction = point / count;
+        trace.add(startX + length * fraction, fromUs + (toUs - fromUs) * EASE[easing](fraction));
+      }
+      trace.add(startX + length, toUs);
+      fromUs = toUs;
+    });
   }
   if (fromUs !== undefined) trace.add(width, fromUs);
   return trace.finish();

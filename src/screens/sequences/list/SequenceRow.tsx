@@ -3,7 +3,7 @@ import SkipBack from 'lucide-react-native/icons/skip-back';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import type { Sequence } from '../../../model/sequence';
-import { findStepFaults } from '../../../engine/library/sequences/analyse';
+import { findStepFaults } from '../../../engine/library/sequences/faults';
 import { IconButton, Row, Tag, Text, Touchable } from '../../../ui';
 import { useConnected } from '../../connection/useConnected';
 import { useAppNavigation } from '../../navigation/routes';

@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import type { Sequence } from '../../../model/sequence';
-import { findStepFaults } from '../../../engine/library/sequences/analyse';
+import { findStepFaults } from '../../../engine/library/sequences/faults';
 import { Banner } from '../../../ui';
 import { useConnected } from '../../connection/useConnected';
 import { useEngine } from '../../useEngine';

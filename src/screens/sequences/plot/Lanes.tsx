@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import type { Step } from '../../../model/sequence';
-import { extentsOf, poseAfter, summarise } from '../../../engine/library/sequences/analyse';
+import { StepList } from '../../../model/stepList';
 import { traceChannel } from '../../../engine/library/sequences/traces';
 import { useTheme } from '../../../ui';
 
@@ -12,7 +11,7 @@ const LEAST_RULED_STEP_DP = 8;
 const tenths = (dp: number): number => Math.round(dp * 10) / 10;
 
 interface LanesProps {
-  steps: readonly Step[];
+  steps: StepList;
   /** The steps that are drawn: from the first index up to, but not including, the second. */
   fromIndex: number;
   toIndex: number;
@@ -24,14 +23,15 @@ interface LanesProps {
 
 export const Lanes = memo(function Lanes(props: LanesProps) {
   const { steps, fromIndex, toIndex, width, laneDp, loops } = props;
-  const drawn = toIndex - fromIndex === steps.length ? steps : steps.slice(fromIndex, toIndex);
+  const drawn =
+    toIndex - fromIndex === steps.length ? steps : StepList.of(steps.slice(fromIndex, toIndex));
   const { colors } = useTheme();
-  const { startsMs, durationMs } = summarise(drawn);
-  const extents = [...extentsOf(steps)];
+  const { durationMs } = drawn;
+  const extents = [...steps.extents];
   const height = extents.length * laneDp;
   const startPose = {
-    ...(loops && poseAfter(steps, steps.length - 1)),
-    ...poseAfter(steps, fromIndex - 1),
+    ...(loops && steps.poseAfter(steps.length - 1)),
+    ...steps.poseAfter(fromIndex - 1),
   };
 
   const traces = extents.map(([channel, { minUs, maxUs }], lane) => {
@@ -45,7 +45,7 @@ export const Lanes = memo(function Lanes(props: LanesProps) {
   });
 
   const sparse = drawn.length * LEAST_RULED_STEP_DP <= width;
-  const stepRules = (sparse ? startsMs.slice(1, -1) : []).map(
+  const stepRules = (sparse ? [...drawn].slice(1).map((_, at) => drawn.startMsOf(at + 1)) : []).map(
     (startMs) => `M${Math.round((startMs / (durationMs || 1)) * width) + 0.5} 0v${height}`,
   );
   const laneRules = extents.slice(1).map((_, lane) => `M0 ${(lane + 1) * laneDp + 0.5}h${width}`);

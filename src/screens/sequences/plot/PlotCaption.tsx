@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { summarise } from '../../../engine/library/sequences/analyse';
 import { Row, Text } from '../../../ui';
 import type { EditorProps } from '../editor/useSelection';
 import { usePlayback } from '../playback/useTransport';
@@ -14,11 +13,11 @@ export function PlotCaption(props: EditorProps & { children: ReactNode }): React
   const { id, steps } = props.sequence;
   const status = usePlayback(id, 'status');
   const { index } = props.selection;
-  const { startsMs, durationMs } = summarise(steps);
+  const { durationMs } = steps;
   const atRest =
     index === null
       ? 'Tap a step to work on it'
-      : `Step ${index + 1} starts at ${formatTime(startsMs[index] ?? 0)}`;
+      : `Step ${index + 1} starts at ${formatTime(steps.startMsOf(index))}`;
   return (
     <Row style={styles.caption}>
       <Text

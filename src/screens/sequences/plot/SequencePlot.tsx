@@ -4,7 +4,6 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { stepIndexAt, summarise } from '../../../engine/library/sequences/analyse';
 import { clamp } from '../../../support/check';
 import { IconButton, PlainView, useTheme } from '../../../ui';
 import { useEngine } from '../../useEngine';
@@ -22,10 +21,10 @@ const LANE_HEIGHT_DP = { min: 12, max: 40 };
 /** A lane for each channel, as on a logic analyser: a gait's phases line up, and need no legend. */
 export function SequencePlot({ sequence, selection }: EditorProps): ReactElement {
   const { id, steps } = sequence;
-  const { channels, startsMs } = summarise(steps);
+  const { channels } = steps;
   const { fromIndex, toIndex, zoom } = useZoom({ sequence, selection });
-  const fromMs = startsMs[fromIndex] ?? 0;
-  const spanMs = (startsMs[toIndex] ?? 0) - fromMs || 1;
+  const fromMs = steps.startMsOf(fromIndex);
+  const spanMs = steps.startMsOf(toIndex) - fromMs || 1;
   const wiring = useAtomValue(useEngine().joints.wiringAtom);
   const { colors } = useTheme();
   const loops = useTransport(id).passes === Infinity;
@@ -33,11 +32,11 @@ export function SequencePlot({ sequence, selection }: EditorProps): ReactElement
   const [width, setWidth] = useState(0);
   const roomDp = useWindowDimensions().height * SHARE_OF_WINDOW;
   const laneDp = Math.floor(clamp(roomDp / (channels.length || 1), LANE_HEIGHT_DP));
-  const startX = (index: number): number => (((startsMs[index] ?? 0) - fromMs) / spanMs) * width;
+  const startX = (index: number): number => ((steps.startMsOf(index) - fromMs) / spanMs) * width;
 
   // A shortcut for fingers. The list below reaches every step by other means.
   const selectAt = ({ nativeEvent }: GestureResponderEvent): void =>
-    selection.select(stepIndexAt(steps, fromMs + (nativeEvent.locationX / width) * spanMs));
+    selection.select(steps.indexAt(fromMs + (nativeEvent.locationX / width) * spanMs));
 
   const { index } = selection;
   const band = index !== null &&

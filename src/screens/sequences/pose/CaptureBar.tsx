@@ -33,7 +33,9 @@ export function CaptureBar({ sequence: { id, steps }, selection }: EditorProps):
 
   function update({ pose }: Step): void {
     if (index === null) return;
-    const updated = sequences.updateStep(id, index, { pose: { ...steps[index]?.pose, ...pose } });
+    const updated = sequences.updateStep(id, index, {
+      pose: { ...steps.at(index)?.pose, ...pose },
+    });
     if (report(updated)) showToast(`Step ${index + 1} now has this pose`);
   }
 

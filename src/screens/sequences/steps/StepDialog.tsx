@@ -20,7 +20,7 @@ type StepDialogProps = EditorProps & { index: number; onClose(): void };
 
 export function StepDialog({ sequence, selection, index, onClose }: StepDialogProps): ReactElement {
   const { id, steps } = sequence;
-  const step = steps[index] as Step;
+  const step = steps.at(index) as Step;
   const { joints, sequences } = useEngine();
   const wiring = useAtomValue(joints.wiringAtom);
   const form = useForm(draftOf(step, index), (draft) =>

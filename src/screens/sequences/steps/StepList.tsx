@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useAtomValue } from 'jotai';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import type { Step } from '../../../model/sequence';
-import { findStepFaults } from '../../../engine/library/sequences/analyse';
+import { findStepFaults } from '../../../engine/library/sequences/faults';
 import { useEngine } from '../../useEngine';
 import type { EditorProps } from '../editor/useSelection';
 import { StepRow } from './StepRow';
@@ -39,7 +39,7 @@ export function StepList({ sequence: { id, steps }, selection }: EditorProps): R
     let last: number | undefined;
     return atoms.sub(player.statesAtom, () => {
       const index = atoms.get(player.statesAtom)[id]?.stepIndex;
-      const step = steps[index ?? -1];
+      const step = steps.at(index ?? -1);
       const watching = last === undefined || (list.current && isInView(list.current, last));
       const readable = step && step.moveMs + step.holdMs >= FOLLOWED_FROM_MS;
       if (index !== undefined && index !== last && watching && readable) reveal(index);
@@ -50,14 +50,14 @@ export function StepList({ sequence: { id, steps }, selection }: EditorProps): R
   return (
     <FlashList
       ref={list}
-      data={steps}
+      data={[...steps]}
       maintainVisibleContentPosition={NO_ANCHOR}
       onLoad={() => setLoaded(true)}
       renderItem={({ item, index }) => (
         <StepRow
           {...{ id, wiring, index }}
           step={item}
-          previous={steps[index - 1]}
+          previous={steps.at(index - 1)}
           fault={faults.get(index)}
           selected={index === selected}
           onSelect={select}

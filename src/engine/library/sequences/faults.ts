@@ -1,0 +1,50 @@
+import { targetsOf } from '../../../model/pose';
+import type { Step } from '../../../model/sequence';
+import type { StepList } from '../../../model/stepList';
+import { STAYS, type Lane, type StepPage } from '../../../model/stepPage';
+import { reflect, resolveTargets, type Wiring } from '../../../model/wiring';
+import { isWithin } from '../../../support/check';
+
+/** Finding them all in a long sequence would hold up whatever is playing. */
+export const MOST_FAULTS_FOUND = 100;
+
+const soundPages = new WeakMap<StepPage, Wiring>();
+
+export function findStepFault({ pose }: Step, wiring: Wiring): string | null {
+  const resolved = resolveTargets(wiring, targetsOf(pose));
+  return resolved.ok ? null : resolved.reason;
+}
+
+/** The offsets of the steps that are worth a closer look for this joint's sake. */
+function suspectsIn(page: StepPage, lane: Lane, wiring: Wiring): number[] {
+  const wired = wiring.channels.get(lane.channel);
+  let fits = (pulseUs: number, _offset = 0): boolean => !!wired && isWithin(pulseUs, wired.rangeUs);
+  if (wired?.leader) {
+    const { leader, joint } = wired;
+    const ledUs = page.columns.pulsesUs[leader.channel] ?? [];
+    const sumUs = reflect(0, leader, joint);
+    fits = (pulseUs, offset = 0) => pulseUs + (ledUs[offset] || NaN) === sumUs;
+  } else if (fits(lane.minUs) && fits(lane.maxUs)) return [];
+
+  const offsets: number[] = [];
+  lane.pulsesUs.forEach((pulseUs, offset) => {
+    if (pulseUs !== STAYS && !fits(pulseUs, offset)) offsets.push(offset);
+  });
+  return offsets;
+}
+
+/** Why the set-up excludes a step, for the first such steps, by index. Empty when it can play. */
+export function findStepFaults(steps: StepList, wiring: Wiring): ReadonlyMap<number, string> {
+  const found = new Map<number, string>();
+  for (const [pageIndex, page] of steps.pages.entries()) {
+    if (soundPages.get(page) === wiring) continue;
+    const suspects = new Set(page.lanes.flatMap((lane) => suspectsIn(page, lane, wiring)));
+    if (suspects.size === 0) soundPages.set(page, wiring);
+    for (const offset of [...suspects].sort((a, b) => a - b)) {
+      const index = (steps.pageStarts[pageIndex] as number) + offset;
+      const fault = findStepFault(steps.at(index) as Step, wiring);
+      if (fault !== null && found.set(index, fault).size === MOST_FAULTS_FOUND) return found;
+    }
+  }
+  return found;
+}

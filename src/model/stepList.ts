@@ -1,0 +1,85 @@
+import { PagedList, runningTotals, spanAt } from '../support/pagedList';
+import type { Pose } from './pose';
+import type { Step } from './sequence';
+import { lastsMs, packSteps, STAYS, unpackStep, type Extent, type StepPage } from './stepPage';
+
+/** A sequence's steps. Whatever it is asked costs a page of them, and a glance at each other page. */
+export class StepList extends PagedList<Step, StepPage> {
+  /** At normal speed. */
+  readonly pageStartsMs = runningTotals(this.pages.map(({ durationMs }) => durationMs));
+  readonly durationMs = this.pageStartsMs.at(-1) as number;
+  private knownExtents?: Map<number, Extent>;
+
+  /** The caller has validated the steps. */
+  static of(steps: readonly Step[]): StepList {
+    return new StepList([]).append(steps);
+  }
+
+  protected pack = packSteps;
+  protected unpack = unpackStep;
+  protected withPages(pages: readonly StepPage[]): this {
+    return new StepList(pages) as this;
+  }
+
+  /** The least and greatest pulse of each channel, in channel order. */
+  get extents(): ReadonlyMap<number, Extent> {
+    if (this.knownExtents) return this.knownExtents;
+    const found: Extent[] = [];
+    for (const { lanes } of this.pages) {
+      for (const { channel, minUs, maxUs } of lanes) {
+        const extent = (found[channel] ??= { minUs, maxUs });
+        if (minUs < extent.minUs) extent.minUs = minUs;
+        if (maxUs > extent.maxUs) extent.maxUs = maxUs;
+      }
+    }
+    return (this.knownExtents = new Map(found.flatMap((extent, channel) => [[channel, extent]])));
+  }
+
+  /** In order. */
+  get channels(): number[] {
+    return [...this.extents.keys()];
+  }
+
+  /** At normal speed. Past the last step, the end of that one. */
+  startMsOf(index: number): number {
+    const { page, pageIndex, offset } = this.locate(Math.min(index, this.length));
+    let startMs = this.pageStartsMs[pageIndex] as number;
+    for (let at = 0; page && at < offset; at++) startMs += lastsMs(page.columns, at);
+    return startMs;
+  }
+
+  /** The step that is under way at that time. */
+  indexAt(atMs: number): number {
+    const pageIndex = spanAt(this.pageStartsMs, atMs);
+    const page = this.pages[pageIndex];
+    const startsMs = runningTotals(page?.ids.map((_, at) => lastsMs(page.columns, at)) ?? []);
+    const intoPageMs = atMs - (this.pageStartsMs[pageIndex] as number);
+    return (this.pageStarts[pageIndex] as number) + spanAt(startsMs, intoPageMs);
+  }
+
+  /** Where a step leaves every channel that it, or a step before it, moves. */
+  poseAfter(index: number): Pose {
+    const { page, pageIndex, offset } = this.locate(index);
+    const pulses: number[] = [];
+    for (const { lanes } of this.pages.slice(0, pageIndex)) {
+      for (const { channel, lastUs } of lanes) pulses[channel] = lastUs;
+    }
+    for (const { channel, pulsesUs } of page?.lanes ?? []) {
+      let at = Math.min(offset, pulsesUs.length - 1);
+      while (pulsesUs[at] === STAYS) at--;
+      if (at >= 0) pulses[channel] = pulsesUs[at] as number;
+    }
+    return { ...pulses };
+  }
+
+  /** Gives every step these times and this easing. */
+  retime({ moveMs, holdMs, easing }: Omit<Step, 'pose'>): StepList {
+    return new StepList(
+      this.pages.map((page) => ({
+        ...page,
+        columns: { ...page.columns, moveMs: [moveMs], holdMs: [holdMs], easing: [easing] },
+        durationMs: page.ids.length * (moveMs + holdMs),
+      })),
+    );
+  }
+}

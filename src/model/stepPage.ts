@@ -1,0 +1,118 @@
+import * as v from 'valibot';
+import { isWithin, wholeNumber } from '../support/check';
+import { newIds, PAGE_LENGTH, type Page } from '../support/pagedList';
+import { ChannelSchema, PULSE_RANGE_US } from './pose';
+import { StepSchema, type Step } from './sequence';
+
+/** In a joint's column: this step does not move it. */
+export const STAYS = 0;
+
+const { name, moveMs, holdMs, easing } = StepSchema.entries;
+const isNumbers = (input: unknown): boolean => Array.isArray(input) && input.every(Number.isFinite);
+
+const ColumnsSchema = v.object({
+  length: wholeNumber('page length', { min: 1, max: PAGE_LENGTH }),
+  // These three end early when their last value holds for the rest of the page.
+  moveMs: v.pipe(v.array(moveMs), v.nonEmpty()),
+  holdMs: v.pipe(v.array(holdMs), v.nonEmpty()),
+  easing: v.pipe(v.array(easing), v.nonEmpty()),
+  /** By joint. */
+  pulsesUs: v.record(v.string(), v.custom<number[]>(isNumbers, 'pulses must be numbers')),
+  /** By offset: whatever else a step has. */
+  extras: v.record(v.string(), v.looseObject({ name })),
+});
+type Columns = v.InferOutput<typeof ColumnsSchema>;
+
+export interface Extent {
+  minUs: number;
+  maxUs: number;
+}
+
+export interface Lane extends Extent {
+  channel: number;
+  pulsesUs: readonly number[];
+  /** Where the page leaves the joint. */
+  lastUs: number;
+}
+
+export interface StepPage extends Page {
+  columns: Columns;
+  durationMs: number;
+  lanes: readonly Lane[];
+}
+
+export const valueAt = <Value>(column: readonly Value[], offset: number): Value =>
+  column[Math.min(offset, column.length - 1)] as Value;
+
+export const lastsMs = (columns: Columns, offset: number): number =>
+  valueAt(columns.moveMs, offset) + valueAt(columns.holdMs, offset);
+
+function laneOf(channel: number, pulsesUs: readonly number[]): Lane {
+  let minUs = Infinity;
+  let maxUs = -Infinity;
+  let lastUs = STAYS;
+  for (let offset = 0; offset < pulsesUs.length; offset++) {
+    if (pulsesUs[offset] === STAYS) continue;
+    lastUs = pulsesUs[offset] as number;
+    if (lastUs < minUs) minUs = lastUs;
+    if (lastUs > maxUs) maxUs = lastUs;
+  }
+  return { channel, pulsesUs, minUs, maxUs, lastUs };
+}
+
+function pageOf(columns: Columns, ids: readonly number[] = newIds(columns.length)): StepPage {
+  return {
+    ids,
+    columns,
+    durationMs: ids.reduce((sum, _, offset) => sum + lastsMs(columns, offset), 0),
+    lanes: Object.entries(columns.pulsesUs).map(([joint, column]) => laneOf(Number(joint), column)),
+  };
+}
+
+export function packSteps(steps: readonly Step[], ids: readonly number[]): StepPage {
+  const { length } = steps;
+  const columns: Columns = { length, moveMs: [], holdMs: [], easing: [], pulsesUs: {}, extras: {} };
+  steps.forEach(({ pose, moveMs, holdMs, easing, ...extras }, offset) => {
+    columns.moveMs.push(moveMs);
+    columns.holdMs.push(holdMs);
+    columns.easing.push(easing);
+    if (Object.keys(extras).length > 0) columns.extras[offset] = extras;
+    for (const joint in pose) {
+      (columns.pulsesUs[joint] ??= Array(length).fill(STAYS))[offset] = pose[joint] as number;
+    }
+  });
+  for (const column of [columns.moveMs, columns.holdMs, columns.easing]) {
+    while (column.length > 1 && column.at(-1) === column.at(-2)) column.pop();
+  }
+  return pageOf(columns, ids);
+}
+
+export function unpackStep({ columns, lanes }: StepPage, offset: number): Step {
+  const pose: Record<number, number> = {};
+  for (const { channel, pulsesUs } of lanes) {
+    if (pulsesUs[offset] !== STAYS) pose[channel] = pulsesUs[offset] as number;
+  }
+  return {
+    ...columns.extras[offset],
+    pose,
+    moveMs: valueAt(columns.moveMs, offset),
+    holdMs: valueAt(columns.holdMs, offset),
+    easing: valueAt(columns.easing, offset),
+  };
+}
+
+const isSound = ({ ids, lanes }: StepPage): boolean =>
+  lanes.every(
+    ({ channel, pulsesUs, minUs, maxUs }) =>
+      v.is(ChannelSchema, channel) &&
+      pulsesUs.length === ids.length &&
+      isWithin(minUs, PULSE_RANGE_US) &&
+      isWithin(maxUs, PULSE_RANGE_US),
+  );
+
+/** Reads a page's stored columns. */
+export const StepPageSchema = v.pipe(
+  ColumnsSchema,
+  v.transform((columns) => pageOf(columns)),
+  v.check(isSound, 'some pulses are missing or out of range'),
+);
