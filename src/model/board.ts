@@ -117,3 +117,7 @@ export const BOARD_PROFILES: Record<BoardName, BoardProfile> = {
 
 export const channelsOf = ({ channels }: BoardProfile): number[] =>
   Array.from({ length: channels.max - channels.min + 1 }, (_, index) => channels.min + index);
+
+/** How long a move keeps the board from starting the next. */
+export const boardTimeMs = ({ queuesMoves }: BoardProfile, timeMs: number | null): number =>
+  queuesMoves ? (timeMs ?? 0) : 0;

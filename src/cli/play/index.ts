@@ -17,7 +17,7 @@ import { trackDelivery } from '../remote/delivery';
 import { openLink, type Link } from '../remote/link';
 import { ADVICE } from '../remote/refusals';
 import { askStatus, type Status } from '../remote/status';
-import { planLines, type TimedLine } from './planLines';
+import { planLines, type PlannedLines } from './planLines';
 import { playLines } from './playLines';
 
 interface PlayOptions {
@@ -28,6 +28,7 @@ interface PlayOptions {
 }
 
 const SLOWED = {
+  'speed cap': 'Some steps are faster than a speed cap allows, so they play slower.',
   wire: 'The wire cannot carry some steps in time, so they play slower. Raise the baud rate.',
   board: 'The board cannot move as briefly as some steps ask, so they play slower.',
 };
@@ -43,7 +44,7 @@ async function planFile(
   path: string,
   options: PlayOptions,
   queries: Link,
-): Promise<{ passes: TimedLine[][]; status: Status }> {
+): Promise<{ plan: PlannedLines; status: Status }> {
   const contents = await readSequenceFile(path, { channels: ANY_CHANNEL, unit: options.unit });
   const chosen = unwrap(path, chooseSequences(contents.sequences, options.sequence));
   const filled = chosen.filter(({ steps }) => steps.length > 0);
@@ -55,27 +56,26 @@ async function planFile(
 
   const status = await askReadyStatus(queries);
   const planned = planLines({ sequences, setups }, options.repeat, status);
-  const passes = unwrap(
+  const plan = unwrap(
     path,
     planned.ok ? planned : refuse(`${planned.reason} (on the board "${status.board}")`),
   );
-  const slowedBy = passes[0]?.find((line) => line.slowedBy)?.slowedBy;
   for (const notice of contents.notices) console.error(`note: ${notice}`);
-  if (slowedBy) console.error(`note: ${SLOWED[slowedBy]}`);
-  return { passes, status };
+  if (plan.slowedBy) console.error(`note: ${SLOWED[plan.slowedBy]}`);
+  return { plan, status };
 }
 
 async function play(host: string, path: string, options: PlayOptions): Promise<void> {
   const address = addressOf(host, options.port);
   const queries = await openLink(address);
-  const { passes, status } = await planFile(path, options, queries);
+  const { plan, status } = await planFile(path, options, queries);
   const device = {
     moves: await openLink(address),
     stops: await openLink(address),
     delivery: trackDelivery(queries, status),
   };
   // A check that is still waiting for its answer no longer matters.
-  process.exit(await playLines(device, passes));
+  process.exit(await playLines(device, plan));
 }
 
 export default new Command('play')

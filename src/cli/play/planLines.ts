@@ -1,73 +1,69 @@
-import { BOARD_PROFILES } from '../../model/board';
-import { buildWiring, resolveTargets, type Wiring } from '../../model/wiring';
-import { formatMove, LINE_END } from '../../model/commands/formatCommand';
 import { byteTimeMs } from '../../engine/connection/lineSettings';
 import type { FileSequence } from '../../formats/read/contents';
-import { planExport } from '../../engine/files/write/planExport';
+import { quoteName } from '../../formats/read/place';
+import { BOARD_PROFILES } from '../../model/board';
+import type { Move } from '../../model/commands/command';
+import { formatMove, LINE_END } from '../../model/commands/formatCommand';
 import type { Joint } from '../../model/joint';
-import { poseOf, targetsOf } from '../../model/pose';
-import type { Step } from '../../model/sequence';
-import { WIRE_SHARE, type Segment } from '../../engine/player/segments';
-import { ok, type Result } from '../../support/result';
+import { planSteps, type PlanStart, type TimedFrame } from '../../model/plan';
+import { buildWiring } from '../../model/wiring';
+import { ok, refuse, type Result } from '../../support/result';
 import type { Status } from '../remote/status';
 
 /** A wire with no slack would fall behind, and the device would then skip moves. */
 const WIRE_SLACK_MS = 2;
 
 export interface TimedLine {
-  /** Null where a sequence opens with a wait. */
+  /** Null for a wait. */
   text: string | null;
   /** Until the next line. */
   lastsMs: number;
-  slowedBy: 'wire' | 'board' | null;
 }
 
-function timeLine(segment: Segment, { profile }: Wiring, byteMs: number): TimedLine {
-  const text = segment.targets.length > 0 ? formatMove(segment) : null;
-  const lineMs = text === null ? 0 : (text.length + LINE_END.length) * byteMs + WIRE_SLACK_MS;
-  const boardMs = profile.queuesMoves ? segment.timeMs : 0;
-  const lastsMs = Math.max(segment.lastsMs, lineMs, boardMs);
-  const slowedBy = lastsMs === segment.lastsMs ? null : lineMs > boardMs ? 'wire' : 'board';
-  return { text, lastsMs, slowedBy };
+export interface PlannedLines {
+  /** Made as they are asked for. */
+  lines: Iterator<TimedLine>;
+  totalMs: number;
+  slowedBy: TimedFrame['slowedBy'];
 }
 
-/** The lines of each pass, cut for the device's board and baud rate. None is ever skipped. */
+/** Checks the whole file, and cuts it for the device's board and baud rate. No step is skipped. */
 export function planLines(
   file: { sequences: readonly FileSequence[]; setups: readonly Joint[] },
   passCount: number,
   status: Pick<Status, 'board' | 'baud' | 'pose'>,
-): Result<TimedLine[][]> {
+): Result<PlannedLines> {
   const wiring = buildWiring(BOARD_PROFILES[status.board], file.setups);
   const byteMs = byteTimeMs({ baud: status.baud, dataBits: 8, parity: 'none', stopBits: 1 });
-  // From outside the file's limits there is no legal way-point, so that counts as unknown.
-  const pose = poseOf(targetsOf(status.pose).filter((one) => resolveTargets(wiring, [one]).ok));
-  const moved = new Set<string>();
+  const wireMs = (move: Move): number =>
+    (formatMove(move).length + LINE_END.length) * byteMs + WIRE_SLACK_MS;
 
-  /** After a Stop a servo is short of its reported pose, and easing would start with a jump to it. */
-  function easedOnceKnown(step: Step): Step {
-    const channels = Object.keys(step.pose);
-    if (channels.every((channel) => moved.has(channel))) return step;
-    channels.forEach((channel) => moved.add(channel));
-    return { ...step, easing: 'linear' };
-  }
-
-  function planPass(): Result<TimedLine[]> {
-    const lines: TimedLine[] = [];
-    for (const { name, steps } of file.sequences) {
-      const sequence = { name, steps: steps.map(easedOnceKnown) };
-      const planned = planExport([sequence], wiring, byteMs / WIRE_SHARE, pose);
-      if (!planned.ok) return planned;
-      for (const segment of planned.value.flatMap(({ segments }) => segments)) {
-        lines.push(timeLine(segment, wiring, byteMs));
-        Object.assign(pose, poseOf(segment.targets));
+  function* planPasses(count: number): Iterable<Result<TimedFrame> & { pass: number }> {
+    const start: PlanStart = { reached: {}, reported: status.pose };
+    for (let pass = 1; pass <= count; pass++) {
+      for (const { name, steps } of file.sequences) {
+        const place = name ? `sequence ${quoteName(name)}, ` : '';
+        for (const frame of planSteps(steps, { wiring, wireMs }, start)) {
+          yield { pass, ...(frame.ok ? frame : refuse(place + frame.reason)) };
+        }
       }
     }
-    return ok(lines);
   }
 
-  const first = planPass();
-  if (!first.ok) return first;
-  // Every later pass starts where the first ends, so they are all alike.
-  const later = passCount > 1 ? planPass() : first;
-  return later.ok ? ok([first.value, ...new Array(passCount - 1).fill(later.value)]) : later;
+  function* lines(): Iterator<TimedLine> {
+    for (const frame of planPasses(passCount)) {
+      if (!frame.ok) return;
+      const { targets, lastsMs } = frame.value;
+      yield { text: targets.length > 0 ? formatMove(frame.value) : null, lastsMs };
+    }
+  }
+
+  const planned: PlannedLines = { lines: lines(), totalMs: 0, slowedBy: null };
+  // Every later pass starts where the first ends, so the second stands for them all.
+  for (const frame of planPasses(Math.min(2, passCount))) {
+    if (!frame.ok) return frame;
+    planned.totalMs += frame.value.lastsMs * (frame.pass === 1 ? 1 : passCount - 1);
+    planned.slowedBy ??= frame.value.slowedBy;
+  }
+  return ok(planned);
 }

@@ -6,7 +6,7 @@ import { ignoreOutputErrors, SIGNALS } from '../onShutdown';
 import type { Delivery } from '../remote/delivery';
 import { isRefusal, type Link } from '../remote/link';
 import { explainRefusal } from '../remote/refusals';
-import type { TimedLine } from './planLines';
+import type { PlannedLines } from './planLines';
 import { showProgress } from './progress';
 import { sendOnTime } from './sendOnTime';
 import { stopDevice } from './stopDevice';
@@ -20,14 +20,11 @@ interface Device {
 
 type Interruption = { signal: NodeJS.Signals } | { fault: string };
 
-const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
-
 /** Plays to the end, or stops the servos at the first fault or signal. Returns the exit code. */
 export async function playLines(
   { moves, stops, delivery }: Device,
-  passes: TimedLine[][],
+  { lines, totalMs }: PlannedLines,
 ): Promise<number> {
-  const totalMs = sum(passes.map((lines) => sum(lines.map(({ lastsMs }) => lastsMs))));
   let lastText = '';
   const interrupted = new Promise<Interruption>((interrupt) => {
     for (const signal of SIGNALS) process.on(signal, () => interrupt({ signal }));
@@ -39,7 +36,7 @@ export async function playLines(
   });
   ignoreOutputErrors();
 
-  const sending = sendOnTime(createNodeClock(), passes, (text) => {
+  const sending = sendOnTime(createNodeClock(), lines, (text) => {
     moves.send((lastText = text));
     delivery.noteSent(text);
   });

@@ -1,6 +1,6 @@
-import { MAX_LATE_MS } from '../../engine/motion/createCues';
-import type { Cancel } from '../../support/cancel';
+import { createPacer } from '../../engine/player/pacer';
 import type { Clock } from '../../ports/clock';
+import type { Cancel } from '../../support/cancel';
 import type { TimedLine } from './planLines';
 
 export interface Sending {
@@ -10,35 +10,30 @@ export interface Sending {
   cancel: Cancel;
 }
 
-function* linesOf(passes: readonly TimedLine[][]): Generator<TimedLine, undefined> {
-  for (const pass of passes) yield* pass;
-}
-
-/** Sends each line at its absolute deadline, so that lateness never adds up. */
 export function sendOnTime(
   clock: Clock,
-  passes: readonly TimedLine[][],
+  lines: Iterator<TimedLine>,
   send: (text: string) => void,
 ): Sending {
-  const lines = linesOf(passes);
-  let startMs = clock.nowMs();
-  let plannedMs = 0;
-  let cancelTimer: Cancel | undefined;
-
-  const done = new Promise<void>(function playNext(resolve) {
-    const line = lines.next().value;
-    if (!line) return resolve();
-    // After a stall it carries on from now: catching up would rush the machine.
-    const lateMs = clock.nowMs() - (startMs + plannedMs);
-    if (lateMs > MAX_LATE_MS) startMs += lateMs;
-    if (line.text !== null) send(line.text);
-    plannedMs += line.lastsMs;
-    cancelTimer = clock.at(startMs + plannedMs, () => playNext(resolve));
+  let last = { startMs: 0, lastsMs: 0 };
+  let finish: () => void;
+  const done = new Promise<void>((resolve) => (finish = resolve));
+  const pacer = createPacer(clock, () => {
+    const line = lines.next();
+    if (line.done) {
+      finish();
+      return null;
+    }
+    const { text, lastsMs } = line.value;
+    if (text !== null) send(text);
+    last = { startMs: last.startMs + last.lastsMs, lastsMs };
+    return lastsMs;
   });
+  pacer.start();
 
   return {
     done,
-    playedMs: () => Math.min(plannedMs, clock.nowMs() - startMs),
-    cancel: () => cancelTimer?.(),
+    playedMs: () => last.startMs + last.lastsMs * pacer.frameShare(),
+    cancel: pacer.stop,
   };
 }

@@ -7,7 +7,13 @@ const step = (pose, moveMs, easing = 'linear') => ({ pose, moveMs, holdMs: 0, ea
 
 function plan(steps, { passCount = 1, setups = [], ...status } = {}) {
   const file = { sequences: [{ name: '', steps }], setups };
-  return planLines(file, passCount, { board: 'standard', baud: 115200, pose: {}, ...status }).value;
+  const { value } = planLines(file, passCount, {
+    board: 'standard',
+    baud: 115200,
+    pose: {},
+    ...status,
+  });
+  return { ...value, lines: [...value.lines] };
 }
 
 const texts = (lines) => lines.map(({ text }) => text);
@@ -15,10 +21,10 @@ const texts = (lines) => lines.map(({ text }) => text);
 describe('planLines', () => {
   test('it eases only from a position that it has commanded itself', () => {
     const steps = [step({ 1: 2000 }, 200, 'ease-in'), step({ 1: 1000 }, 100)];
-    expect(plan(steps, { passCount: 2, pose: { 1: 1200 } }).map(texts)).toEqual([
-      ['#1P2000T200', '#1P1000T100'],
-      ['#1P1250T100', '#1P2000T100', '#1P1000T100'],
-    ]);
+    const { lines, totalMs } = plan(steps, { passCount: 3, pose: { 1: 1200 } });
+    const eased = ['#1P1250T100', '#1P2000T100', '#1P1000T100'];
+    expect(texts(lines)).toEqual(['#1P2000T200', '#1P1000T100', ...eased, ...eased]);
+    expect(totalMs).toBe(900);
   });
 
   test("a rig file's mirrors and speed caps hold", () => {
@@ -26,7 +32,7 @@ describe('planLines', () => {
       { ...defaultJoint(1), speedCapUsPerS: 2000 },
       { ...defaultJoint(2), mirrors: 1 },
     ];
-    const [lines] = plan([step({ 1: 1000 }, 1000), step({ 1: 1800 }, 100)], { setups });
+    const { lines } = plan([step({ 1: 1000 }, 1000), step({ 1: 1800 }, 100)], { setups });
     expect(lines[1]).toMatchObject({ text: '#1P1800#2P1200T400', lastsMs: 400 });
   });
 
@@ -35,9 +41,10 @@ describe('planLines', () => {
     [{ baud: 1000 }, 132, 'wire'],
     [{ board: 'torobot-16' }, 100, 'board'],
   ])('a 10 ms step on %j lasts %i ms', (status, lastsMs, slowedBy) => {
-    expect(plan([step({ 1: 1000 }, 10)], status)).toEqual([
-      [{ text: '#1P1000T100', lastsMs, slowedBy }],
-    ]);
+    expect(plan([step({ 1: 1000 }, 10)], status)).toMatchObject({
+      lines: [{ text: '#1P1000T100', lastsMs }],
+      slowedBy,
+    });
   });
 });
 
@@ -45,9 +52,9 @@ describe('sendOnTime', () => {
   async function sendTimes(timerLatenessMs: number) {
     const clock = createFakeClock();
     const lateClock = { ...clock, at: (atMs, task) => clock.at(atMs + timerLatenessMs, task) };
-    const pass = [{ text: 'a', lastsMs: 100 }];
+    const lines = new Array(3).fill({ text: 'a', lastsMs: 100 }).values();
     const timesMs = [];
-    const { done } = sendOnTime(lateClock, [pass, pass, pass], () => timesMs.push(clock.nowMs()));
+    const { done } = sendOnTime(lateClock, lines, () => timesMs.push(clock.nowMs()));
     await clock.advance(5000);
     await done;
     return timesMs;

@@ -1,13 +1,13 @@
 import type { Wiring } from '../../../model/wiring';
 import { formatMove } from '../../../model/commands/formatCommand';
 import { STEP_TIME_RANGE_MS } from '../../../model/sequence';
-import type { Segment } from '../../player/segments';
+import type { TimedFrame } from '../../../model/plan';
 import { ok, type Result } from '../../../support/result';
 import type { FileSequence } from '../../../formats/read/contents';
 import { oneLine } from '../../../formats/oneLine';
 import { planExport } from './planExport';
 
-function formatSegment({ targets, timeMs, lastsMs }: Segment): string {
+function formatSegment({ targets, timeMs, lastsMs }: TimedFrame): string {
   // A line cannot say "go on before T has passed", so a short move keeps its own time.
   const moveMs = Math.min(timeMs, lastsMs);
   let text = targets.length > 0 ? formatMove({ targets, timeMs: moveMs }) : '';

@@ -1,0 +1,45 @@
+import type { Range } from '../support/check';
+import type { Target } from './pose';
+import { reflect, type Wiring } from './wiring';
+
+/** Where a servo probably is, and the range in which it may be. */
+export interface Position extends Range {
+  pulseUs: number;
+}
+
+/** Undefined for a servo that has never been driven. */
+export type Locate = (channel: number) => Position | undefined;
+
+export const isExact = (position?: Position): boolean =>
+  position !== undefined && position.max - position.min < 1;
+
+/** The least time that keeps every joint within its speed cap, wherever it may start. */
+export function cappedTimeMs(wiring: Wiring, targets: readonly Target[], locate: Locate): number {
+  let timeMs = 0;
+  for (const { channel, pulseUs } of targets) {
+    const wired = wiring.channels.get(channel);
+    if (!wired?.joint.speedCapUsPerS) continue;
+    const { min, max } = locate(channel) ?? wired.rangeUs;
+    const distanceUs = Math.max(pulseUs - min, max - pulseUs);
+    timeMs = Math.max(timeMs, Math.ceil((1000 * distanceUs) / wired.joint.speedCapUsPerS));
+  }
+  return timeMs;
+}
+
+/** The way-point at that share of a move. A joint with no known start goes the whole way. */
+export function partWay(
+  wiring: Wiring,
+  targets: readonly Target[],
+  startUs: (channel: number) => number | undefined,
+  share: number,
+): Target[] {
+  function partWayUs({ channel, pulseUs }: Target): number {
+    // A mirror is reflected, not rounded apart from its leader.
+    const { joint, leader } = wiring.channels.get(channel) ?? {};
+    const led = leader && targets.find((other) => other.channel === leader.channel);
+    if (joint && leader && led) return reflect(partWayUs(led), leader, joint);
+    const fromUs = startUs(channel) ?? pulseUs;
+    return Math.round(fromUs + (pulseUs - fromUs) * share);
+  }
+  return targets.map((target) => ({ channel: target.channel, pulseUs: partWayUs(target) }));
+}
