@@ -21,15 +21,7 @@ const typescript = {
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES.join('|')})/)`, '<rootDir>/dist/'],
 };
 
-const REACT_NATIVE_MODULES = [
-  '(jest-)?react-native[^/]*',
-  '@react-native[^/]*',
-  '@react-navigation',
-  '@sayem314',
-  '@shopify/flash-list',
-  'lucide-react-native',
-  'standard-navigation',
-];
+const REACT_NATIVE_MODULES = ['(jest-)?react-native[^/]*', '@react-native[^/]*', '@sayem314'];
 
 module.exports = {
   testTimeout: 60_000,
@@ -46,12 +38,19 @@ module.exports = {
       testMatch: ['<rootDir>/test/{browser,cli}/**/*.test.ts'],
     },
     {
-      // The phone's TypeScript, against scripted native modules.
-      displayName: 'android',
+      // The Android release bundle, on Hermes.
+      ...typescript,
+      displayName: 'android-app',
+      testMatch: ['<rootDir>/test/android/app/**/*.test.ts'],
+      globalSetup: '<rootDir>/test/android/hermes/prebuild.ts',
+    },
+    {
+      // The phone's ports, against scripted native modules.
+      displayName: 'android-ports',
       preset: '@react-native/jest-preset',
       haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
-      testMatch: ['<rootDir>/test/android/app/**/*.test.ts'],
-      setupFiles: ['react-native-unistyles/mocks', '<rootDir>/test/android/phone/install.js'],
+      testMatch: ['<rootDir>/test/android/ports/**/*.test.ts'],
+      setupFiles: ['<rootDir>/test/android/phone/install.js'],
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [
         `/node_modules/(?!(${[...ES_MODULES, ...REACT_NATIVE_MODULES].join('|')})/)`,

@@ -6,6 +6,11 @@ export function scriptFiles() {
     /** What the system's picker gives, or null when it is dismissed. */
     picked: null,
     shared: [],
+    offer(name: string, content: string | Uint8Array) {
+      const [uri, bytes] = [`content://documents/${name}`, Buffer.from(content)];
+      files.picked = { uri, name, size: bytes.length };
+      files.stored.set(uri, bytes);
+    },
   };
 
   function urlOf(folder, name) {

@@ -37,8 +37,3 @@ jest.mock('react-native/Libraries/BatchedBridge/NativeModules', () => {
   };
   return { __esModule: true, default: modules };
 });
-
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);

@@ -6,6 +6,6 @@ export function nativeEvent() {
     return { remove: () => handlers.delete(handler) };
   };
   const emit = (value?: unknown) =>
-    void Promise.resolve().then(() => [...handlers].forEach((handler) => handler(value)));
+    queueMicrotask(() => [...handlers].forEach((handler) => handler(value)));
   return Object.assign(subscribe, { emit });
 }

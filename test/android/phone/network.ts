@@ -37,7 +37,7 @@ export function scriptNetwork() {
       received: [] as string[],
       send(data: string | Uint8Array) {
         const { host, port } = network.peer;
-        const base64 = Buffer.from(data).subarray(0, RECEIVE_BYTES).toString('base64');
+        const base64 = Buffer.from(data).toString('base64', 0, RECEIVE_BYTES);
         for (const [socket, { batch }] of sockets) {
           const count = batch.datagrams.push({ host, port, base64 });
           if (count === 1) onReadable.emit(socket);

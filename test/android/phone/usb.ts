@@ -8,7 +8,7 @@ const CH340 = {
   hasPermission: true,
 };
 
-export function scriptUsb(setInFront: (inFront: boolean) => void) {
+export function scriptUsb(nowMs: () => number, setInFront: (inFront: boolean) => void) {
   const [onUsbEvent, onReadable, onWritten, onEnded] = Array.from({ length: 4 }, nativeEvent);
   const sessions = new Map();
   let attachments = 0;
@@ -37,7 +37,10 @@ export function scriptUsb(setInFront: (inFront: boolean) => void) {
     readCount: 0,
     /** What the last open or configure asked for. */
     line: null,
-    written: '',
+    writes: [] as { atMs: number; text: string }[],
+    get written() {
+      return usb.writes.map(({ text }) => text).join('');
+    },
     sessions,
 
     attach(changes = {}) {
@@ -54,7 +57,7 @@ export function scriptUsb(setInFront: (inFront: boolean) => void) {
       report('detached', device.id);
     },
     /** Android opens the app for the device, and grants permission with it. */
-    launch(device) {
+    launch(device = usb.devices[0]) {
       device.hasPermission = true;
       report('launched', device.id);
     },
@@ -101,7 +104,7 @@ export function scriptUsb(setInFront: (inFront: boolean) => void) {
     write(session, base64) {
       if (sessions.get(session)?.ended !== false) return false;
       if (usb.holdsWrites) return true;
-      usb.written += Buffer.from(base64, 'base64').toString();
+      usb.writes.push({ atMs: nowMs(), text: Buffer.from(base64, 'base64').toString('latin1') });
       onWritten.emit(session);
       return true;
     },

@@ -1,4 +1,4 @@
-import { read } from './project';
+import { version } from 'react-native-nitro-modules/package.json';
 
 /** Its C++ half, reduced to light styles and the list of views that it holds raw pointers to. */
 export function createUnistyles() {
@@ -21,6 +21,5 @@ export function createUnistyles() {
       setScopedTheme() {},
     },
   };
-  const { version } = JSON.parse(read('node_modules/react-native-nitro-modules/package.json'));
   return { linkedTags, nitro: { version, createHybridObject: (name) => objects[name] } };
 }

@@ -1,0 +1,71 @@
+import { thread, uncounted } from './thread';
+
+type Name = string | RegExp;
+
+const textOf = (view) => (view.props.text ?? '') + view.children.map(textOf).join('');
+const nameOf = (view) => view.props.accessibilityLabel ?? textOf(view);
+const asData = ({ tag, name, props, children }) => ({
+  tag,
+  name,
+  props,
+  children: children.map(asData),
+});
+
+/** What a person can see and do. Controls go by their accessible names. */
+export function createScreen(fabric) {
+  let keystrokes = 0;
+  const controls = () => fabric.shown().filter(({ props }) => props.accessible);
+
+  /** The last, since a stack keeps the screens beneath its top one. */
+  const match = uncounted((name: Name) =>
+    controls().findLast((view) =>
+      typeof name === 'string' ? nameOf(view) === name : name.test(nameOf(view)),
+    ),
+  );
+
+  function find(name: Name) {
+    const view = match(name);
+    if (view) return view;
+    throw new Error(`Nothing on screen is named ${name}: ${controls().map(nameOf).join(' | ')}`);
+  }
+
+  const emit = (name: Name, event: string, payload = {}) => fabric.emit(find(name), event, payload);
+
+  /** As on Android, all fingers belong to the view under the first. The last one is what changed. */
+  function touch(view, phase: 'Start' | 'Move' | 'End' | 'Cancel', points: [number, number][]) {
+    const all = points.map(([pageX, pageY], identifier) => ({
+      ...{ pageX, pageY, locationX: pageX, locationY: pageY, identifier },
+      target: view.tag,
+      timestamp: thread.nowMs(),
+    }));
+    const touches = phase === 'Start' || phase === 'Move' ? all : all.slice(0, -1);
+    const changed = all.at(-1);
+    fabric.emit(view, `topTouch${phase}`, { ...changed, touches, changedTouches: [changed] });
+  }
+
+  const text = uncounted(() =>
+    fabric
+      .shown()
+      .filter(({ name }) => name === 'RCTText' || name === 'AndroidTextInput')
+      .map(textOf)
+      .join('\n'),
+  );
+
+  return {
+    text,
+    emit,
+    has: (name: Name) => match(name) !== undefined,
+    find: (name: Name) => asData(find(name)),
+    viewCount: () => fabric.mounted().length,
+    overwrites: fabric.overwrites,
+    touch: (name: Name, phase, ...points) => touch(find(name), phase, points),
+    tap(name: Name) {
+      const view = find(name);
+      touch(view, 'Start', [[10, 10]]);
+      touch(view, 'End', [[10, 10]]);
+    },
+    type: (name: Name, typed: string) =>
+      emit(name, 'topChange', { text: typed, eventCount: ++keystrokes }),
+    submit: (name: Name) => emit(name, 'topSubmitEditing', { text: find(name).props.text }),
+  };
+}

@@ -1,0 +1,63 @@
+import type { Clock } from '../../../src/ports/clock';
+import { nativeEvent } from './nativeEvent';
+import { scriptNetwork } from './network';
+import { scriptService } from './service';
+import { scriptUsb } from './usb';
+
+/** The native modules that need no disk. They use nothing of Node, so they run on Hermes too. */
+export function scriptSystem(clock: Pick<Clock, 'nowMs' | 'at'>, onFrontChange: () => void) {
+  const onRing = nativeEvent();
+  let cancelAlarm = () => {};
+
+  function setInFront(inFront: boolean) {
+    system.appState = inFront ? 'active' : 'background';
+    onFrontChange();
+  }
+
+  const usb = scriptUsb(clock.nowMs, setInFront);
+  const service = scriptService(() => system.appState === 'active');
+  const { network, udp, networks } = scriptNetwork();
+
+  const system = {
+    appState: 'active',
+    setInFront,
+    nowMs: clock.nowMs,
+    usb: usb.usb,
+    network,
+    service: service.service,
+    clipboard: '',
+    keepsScreenOn: false,
+    permissionRequests: [],
+    modules: {
+      NativeAlarm: {
+        onRing,
+        nowMs: clock.nowMs,
+        arm(delayMs) {
+          cancelAlarm();
+          cancelAlarm = clock.at(clock.nowMs() + delayMs, onRing.emit);
+          return true;
+        },
+      },
+      NativeNetworks: networks,
+      NativeUdp: udp,
+      NativeUsbSerial: usb.module,
+      NativeWorkService: service.module,
+      PermissionsAndroid: {
+        async requestPermission(permission) {
+          system.permissionRequests.push(permission);
+          return 'denied';
+        },
+      },
+      ReactNativeKCKeepAwake: {
+        activate: () => (system.keepsScreenOn = true),
+        deactivate: () => (system.keepsScreenOn = false),
+      },
+      RNCClipboard: { setString: (text) => (system.clipboard = text) },
+      RNGetRandomValues: {
+        getRandomBase64: (length) =>
+          Buffer.from(Array.from({ length }, () => Math.random() * 256)).toString('base64'),
+      },
+    },
+  };
+  return system;
+}
