@@ -2,6 +2,7 @@ import type { Engine } from '../engine/createEngine';
 import { appApi } from './app';
 import type { Caller } from './caller';
 import { connectionApi } from './connection';
+import { filesApi } from './files';
 import { jointsApi } from './joints';
 import { virtualBoardApi } from './virtualBoard';
 
@@ -9,6 +10,7 @@ import { virtualBoardApi } from './virtualBoard';
 export const createApi = (engine: Engine, caller: Caller) => ({
   app: appApi(engine, caller),
   connection: connectionApi(engine),
+  files: filesApi(engine, caller),
   joints: jointsApi(engine),
   virtualBoard: virtualBoardApi(engine),
 });

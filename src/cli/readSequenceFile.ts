@@ -1,15 +1,14 @@
 import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
 import { Argument, Option } from 'commander';
-import { findSizeFault } from '../formats/limits';
-import type { FileContents, FileSequence } from '../formats/read/contents';
-import { quoteName } from '../formats/read/place';
-import { POSITION_UNITS, unitLabel, type PositionUnit } from '../formats/read/positionUnits';
+import { MAX_FILE_BYTES, TOO_LARGE } from '../formats/contents';
+import type { FileContents, FileSequence, ReadOptions } from '../formats/contents';
+import { quoteName, refusingFaults } from '../formats/faults';
+import { POSITION_UNITS, unitLabel } from '../model/positionUnits';
 import { readFile } from '../formats/read/readFile';
 import { sequenceNameKey } from '../model/sequence';
-import type { Range } from '../support/check';
 import { ok, refuse, type Result } from '../support/result';
 import { messageOf } from '../support/messageOf';
+import { runAtOnce } from '../support/work';
 
 const STANDARD_INPUT = '-';
 const CAUSES: Record<string, string> = {
@@ -46,31 +45,25 @@ export function unwrap<Value>(path: string, result: Result<Value>): Value {
   throw new Error(`${path === STANDARD_INPUT ? 'standard input' : path}: ${result.reason}`);
 }
 
-async function readBytes(path: string): Promise<Result<Uint8Array>> {
+async function readPieces(path: string): Promise<Result<Uint8Array[]>> {
   try {
-    const tooLarge = path !== STANDARD_INPUT && findSizeFault((await stat(path)).size);
-    if (tooLarge) return tooLarge;
-    // A pipe has no size to ask for.
-    const chunks: Buffer[] = [];
+    const pieces: Buffer[] = [];
     let sizeBytes = 0;
-    for await (const chunk of path === STANDARD_INPUT ? process.stdin : createReadStream(path)) {
-      const fault = findSizeFault((sizeBytes += chunk.length));
-      if (fault) return fault;
-      chunks.push(chunk);
+    for await (const piece of path === STANDARD_INPUT ? process.stdin : createReadStream(path)) {
+      if ((sizeBytes += piece.length) > MAX_FILE_BYTES) return refuse(TOO_LARGE);
+      pieces.push(piece);
     }
-    return ok(Buffer.concat(chunks));
+    return ok(pieces);
   } catch (error) {
     return refuse(CAUSES[(error as NodeJS.ErrnoException).code ?? ''] ?? messageOf(error));
   }
 }
 
 /** Reads a file of any known format, or `-` for standard input. Throws what to tell the user. */
-export async function readSequenceFile(
-  path: string,
-  options: { channels: Range; unit?: PositionUnit },
-): Promise<FileContents> {
-  const contents = unwrap(path, readFile(unwrap(path, await readBytes(path)), options));
-  if (contents.format !== 'needs-unit') return contents;
+export async function readSequenceFile(path: string, options: ReadOptions): Promise<FileContents> {
+  const reading = readFile(unwrap(path, await readPieces(path)), options);
+  const contents = unwrap(path, runAtOnce(refusingFaults(reading)));
+  if (!contents.positions || options.unit) return contents;
   const { min, max } = contents.positions;
   const choices = POSITION_UNITS.map((unit) => `\n  --unit ${unit.padEnd(8)} ${unitLabel(unit)}`);
   const reason = `its positions run from ${min} to ${max}, but it names no unit. Add one:${choices.join('')}`;

@@ -154,7 +154,7 @@ export function createEngine({ ports, atoms, overrides = {}, unattended }: Engin
     takes,
     remote,
     terminal,
-    files: createFiles(context, ports.files, control),
+    files: createFiles(context, control),
     startupAtom,
     loaded: new Promise((resolve) => atoms.sub(startupAtom, resolve)),
     start,

@@ -1,6 +1,11 @@
-export interface PickedFile {
+export const MAX_PIECE_BYTES = 256_000;
+
+/** A file on its way in or out. No piece of it is large enough to hold up a servo. */
+export interface FileInPieces {
   name: string;
-  bytes: Uint8Array;
+  sizeBytes?: number | null;
+  /** One call at a time. An empty piece ends the file. */
+  nextPiece(): Promise<Uint8Array>;
 }
 
 export interface RecordingFile {
@@ -16,10 +21,10 @@ export interface RecordingInfo {
 
 /** Every rejection carries a message for the user. Names are plain file names, never paths. */
 export interface Files {
-  /** The system's picker. Null when dismissed; rejects, unread, a file over `maxBytes`. */
-  pick(maxBytes: number): Promise<PickedFile | null>;
+  /** The system's picker. Null when dismissed. */
+  pick(): Promise<FileInPieces | null>;
   /** The system's share sheet, or a download in a browser. */
-  share(name: string, mimeType: string, text: string): Promise<void>;
+  share(file: FileInPieces, mimeType: string): Promise<void>;
   /** Rejects a name that exists: a recording is never overwritten. */
   createRecording(name: string): Promise<RecordingFile>;
   listRecordings(): Promise<RecordingInfo[]>;

@@ -17,3 +17,9 @@ export const refuse = (reason: string): Refusal => ({ ok: false, reason });
 /** For a port's calls, whose rejections carry a message for the user. */
 export const attempt = <Value>(work: Promise<Value>): Promise<Result<Value>> =>
   work.then(ok, (error) => refuse(messageOf(error)));
+
+/** For a run of calls inside `attempt`, which turns the error back into a refusal. */
+export function valueOf<Value>(result: Result<Value>): Value {
+  if (!result.ok) throw new Error(result.reason);
+  return result.value;
+}

@@ -1,9 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { writeRig } from '../../src/formats/write/writeRig';
 import { button, confirmImport, openImport, pickFile } from '../support/browser/importScreen';
 import { launchApp } from '../support/browser/launchApp';
 import { blenderJson, maestroXml } from '../support/samples/sampleFiles';
-import { sampleRig } from '../support/samples/sampleRig';
+import { rigText, sampleRig } from '../support/samples/sampleRig';
 
 async function download(page, name) {
   const [file] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);
@@ -27,7 +26,7 @@ test('a rig file is previewed, imported, and exported unchanged after a crash', 
   const app = await launchApp();
   const { page } = app;
   await openImport(page);
-  await pickFile(page, 'arm.json', writeRig(rig));
+  await pickFile(page, 'arm.json', rigText(rig));
 
   await page.getByText('Replaces the settings: board profile Torobot USC-24').waitFor();
   expect(await app.axeViolations()).toEqual([]);
@@ -35,7 +34,7 @@ test('a rig file is previewed, imported, and exported unchanged after a crash', 
   await confirmImport(page);
   await app.restart('SIGKILL');
 
-  expect(await exportRig(page)).toBe(writeRig(rig));
+  expect(await exportRig(page)).toBe(rigText(rig));
   expect(app.board.text()).toBe('');
 });
 

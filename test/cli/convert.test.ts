@@ -1,10 +1,9 @@
 import { truncateSync } from 'node:fs';
 import { join } from 'node:path';
-import { MAX_FILE_BYTES } from '../../src/formats/limits';
-import { writeRig } from '../../src/formats/write/writeRig';
+import { MAX_FILE_BYTES } from '../../src/formats/contents';
 import { runCli } from '../support/real/runCli';
 import { blenderJson, maestroXml, rtrobotXml } from '../support/samples/sampleFiles';
-import { sampleRig } from '../support/samples/sampleRig';
+import { rigText } from '../support/samples/sampleRig';
 import { temporaryFile, temporaryFolder } from '../support/real/temporaryFolder';
 
 const GAIT = rtrobotXml([
@@ -54,7 +53,7 @@ test('writes one sequence as a sketch, for the board that the file is from', asy
 });
 
 test('writes a rig file, and leaves one as it is', async () => {
-  const rig = writeRig(sampleRig());
+  const rig = rigText();
   expect((await convert(rig, '--to', 'rig')).stdout).toBe(rig);
   expect((await convert(rig)).stdout).toContain('; Sequence: Pick\n#1P1000#2P1900T500D100\n');
   const made = await convert(GAIT, '--to', 'rig');

@@ -1,5 +1,5 @@
 import { Command } from 'commander';
-import type { PositionUnit } from '../../formats/read/positionUnits';
+import type { PositionUnit } from '../../model/positionUnits';
 import { RepeatSchema } from '../../model/group';
 import { ANY_CHANNEL } from '../../model/pose';
 import { ok, refuse } from '../../support/result';
@@ -52,7 +52,7 @@ async function planFile(
     path,
     filled.length > 0 ? ok(filled) : refuse('it has no steps to play'),
   );
-  const setups = contents.format === 'rig' ? contents.rig.channels : [];
+  const setups = contents.rig?.channels ?? [];
 
   const status = await askReadyStatus(queries);
   const planned = planLines({ sequences, setups }, options.repeat, status);

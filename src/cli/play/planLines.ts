@@ -1,6 +1,6 @@
 import { byteTimeMs } from '../../engine/connection/lineSettings';
-import type { FileSequence } from '../../formats/read/contents';
-import { quoteName } from '../../formats/read/place';
+import type { FileSequence } from '../../formats/contents';
+import { quoteName } from '../../formats/faults';
 import { BOARD_PROFILES } from '../../model/board';
 import type { Move } from '../../model/commands/command';
 import { formatMove, LINE_END } from '../../model/commands/formatCommand';

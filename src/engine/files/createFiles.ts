@@ -1,40 +1,34 @@
-import * as v from 'valibot';
-import type { Files, PickedFile } from '../../ports/files';
+import { MAX_FILE_BYTES, TOO_LARGE } from '../../formats/contents';
+import { fail } from '../../formats/faults';
+import { tidyRig, writeRig, type RigFile } from '../../formats/rigFile';
+import { linesFileName, writeLines } from '../../formats/write/writeLines';
+import { pinBaudOf, sketchFileName, writeSketch } from '../../formats/write/writeSketch';
 import { BOARD_PROFILES } from '../../model/board';
-import { buildWiring } from '../../model/wiring';
+import { sequenceNameKey, type Sequence } from '../../model/sequence';
+import { StepList } from '../../model/stepList';
+import { buildWiring, type Wiring } from '../../model/wiring';
+import { refuse, type Result } from '../../support/result';
+import { encodeText } from '../../support/text';
+import type { Work } from '../../support/work';
 import { isAnythingMoving, type Context } from '../context';
 import type { Control } from '../inputs/control/createControl';
-import { ANY_CHANNEL } from '../../model/pose';
-import { StepList } from '../../model/stepList';
 import { findStepFaults } from '../library/sequences/faults';
-import { attempt, ok, refuse, type Refusal, type Result } from '../../support/result';
-import { encodeText } from '../../support/text';
-import { linesFileName, RIG_FILE_NAME, sketchFileName } from '../../formats/fileNames';
-import { planImport, type ImportPlan } from './import/planImport';
-import { storeImport } from './import/storeImport';
-import { findSizeFault, MAX_FILE_BYTES } from '../../formats/limits';
-import type { FileContents, UnitQuestion } from '../../formats/read/contents';
-import type { PositionUnit } from '../../formats/read/positionUnits';
-import { readFile } from '../../formats/read/readFile';
-import { RigFileSchema, type RigFile } from '../../formats/rigFile';
-import { writeLines } from './write/writeLines';
-import { writeRig } from '../../formats/write/writeRig';
-import { pinBaudOf, writeSketch } from './write/writeSketch';
+import { runInSlices } from '../timing/slices';
+import { planAdditions, type ReadFile } from './additions';
+import { adoptSetup, describeSetupChange, mergeSetup } from './setup';
 
-/** Past these sizes, the work would hold up the next line, or Stop, for long enough to feel. */
-const QUICK_BYTES = 50_000;
-const QUICK_STEPS = 300;
+/** As much text as a phone turns into bytes, and those into base64, in a few milliseconds. */
+const PIECE_LENGTH = 16_384;
 
-export type ExportFormat = 'lines' | 'arduino';
+export type ExportRequest = { format: 'rig' } | { format: 'lines' | 'arduino'; sequenceId: string };
 
-export interface ImportChoice {
-  fileName: string;
-  contents: FileContents;
-  /** False takes the sequences and saved commands alone. */
-  withSetup: boolean;
+interface Export {
+  name: string;
+  mimeType: string;
+  pieces: Uint8Array[];
 }
 
-export interface SequencePreview {
+interface SequencePreview {
   name: string;
   stepCount: number;
   durationMs: number;
@@ -43,128 +37,138 @@ export interface SequencePreview {
   fault: string | null;
 }
 
-export interface ImportPreview extends Pick<ImportPlan, 'setupChanges' | 'notices'> {
+export interface ImportPreview {
   sequences: SequencePreview[];
   savedCommandCount: number;
+  /** What taking the file's set-up would do, in sentences. */
+  setupChanges: string[];
+  notices: string[];
   changesAnything: boolean;
 }
 
-/** Import and export. None of it moves a servo. */
+/** Import and export. None of it moves a servo. Without the set-up, a file only adds. */
 export interface FileService {
-  /** Null when the picker is dismissed. */
-  pick(): Promise<Result<PickedFile | null>>;
-  read(file: PickedFile, unit?: PositionUnit): Result<FileContents | UnitQuestion>;
-  preview(choice: ImportChoice): ImportPreview;
+  preview(file: ReadFile, withSetup: boolean): Work<ImportPreview>;
   /** All or nothing. */
-  import(choice: ImportChoice): Promise<Result>;
-  exportSequence(id: string, format: ExportFormat): Promise<Result>;
-  exportRig(): Promise<Result>;
+  import(file: ReadFile, withSetup: boolean): Promise<Result>;
+  export(request: ExportRequest): Work<Export>;
 }
 
-export function createFiles(context: Context, files: Files, control: Control): FileService {
-  const { clock, library, joints } = context;
-  let importing = false;
-
-  function findMotionFault(isRisky: boolean, task: string): Refusal | null {
-    return isRisky && isAnythingMoving(context)
-      ? refuse(`Servos are moving. Stop them before you ${task}`)
-      : null;
+function* previewSequence({ name, steps }: Sequence, wiring: Wiring): Work<SequencePreview> {
+  let fault = null;
+  for (const [pageIndex, page] of steps.pages.entries()) {
+    const [first] = findStepFaults(new StepList([page]), wiring);
+    if (first) fault = `step ${steps.pageStarts[pageIndex]! + first[0] + 1}: ${first[1]}`;
+    yield;
+    if (fault) break;
   }
+  const { length: stepCount, durationMs, channels } = steps;
+  return { name, stepCount, durationMs, channels, fault };
+}
+
+function* encode(name: string, mimeType: string, texts: Iterable<string>): Work<Export> {
+  const pieces: Uint8Array[] = [];
+  let sizeBytes = 0;
+  let pending = '';
+  function cut(): void {
+    pieces.push(encodeText(pending));
+    pending = '';
+    // A backup that cannot be opened again is worse than none.
+    if ((sizeBytes += pieces.at(-1)!.length) > MAX_FILE_BYTES) {
+      fail(`${TOO_LARGE}. Export long sequences apart or in parts, then delete them`);
+    }
+  }
+  for (const text of texts) {
+    if ((pending += text).length >= PIECE_LENGTH) cut();
+    yield;
+  }
+  cut();
+  return { name, mimeType, pieces };
+}
+
+export function createFiles(context: Context, control: Control): FileService {
+  const { clock, library, joints } = context;
+  let isImporting = false;
 
   function presentRig(): RigFile {
     control.saveNow();
-    return {
+    const parts = {
       settings: library.settings.getStored(),
-      remote: v.parse(RigFileSchema.entries.remote, library.remote.getStored()),
+      remote: library.remote.getStored(),
       control: library.control.getStored(),
-      channels: [...library.channels.all()],
-      groups: [...library.groups.all()],
-      savedCommands: [...library.savedCommands.all()],
-      sequences: library.sequences.all().map((one) => ({ ...one, steps: [...one.steps] })),
+      channels: library.channels.all(),
+      groups: library.groups.all(),
+      savedCommands: library.savedCommands.all(),
     };
+    return tidyRig(parts, library.sequences.all());
   }
 
-  const planOf = ({ contents, fileName }: ImportChoice): ImportPlan =>
-    planImport(presentRig(), contents, { fileName, nowMs: clock.wallMs() });
+  function planSetup(file: ReadFile, withSetup: boolean) {
+    const present = presentRig();
+    const merged = mergeSetup(present, file);
+    const setupChanges = describeSetupChange(present, merged);
+    return { setupChanges, setup: withSetup && setupChanges.length > 0 ? merged : null };
+  }
 
-  const isLarge = (sequences: readonly { steps: { length: number } }[]): boolean =>
-    sequences.reduce((sum, { steps }) => sum + steps.length, 0) > QUICK_STEPS;
-
-  const share = (
-    name: string,
-    mimeType: string,
-    text: Result<string>,
-  ): Promise<Result> | Refusal =>
-    text.ok ? attempt(files.share(name, mimeType, text.value)) : text;
+  async function store(file: ReadFile, withSetup: boolean): Promise<Result> {
+    const additions = await runInSlices(clock, planAdditions(presentRig(), file, clock.wallMs()));
+    const takenNames = new Set(library.sequences.all().map(({ name }) => sequenceNameKey(name)));
+    if (additions.sequences.some(({ name }) => takenNames.has(sequenceNameKey(name)))) {
+      return refuse('a name that it needs has just been taken. Try again');
+    }
+    const { setup } = planSetup(file, withSetup);
+    if (setup && isAnythingMoving(context)) {
+      return refuse('Servos are moving. Stop them before you change their set-up');
+    }
+    const saved = await library.saver.saveFirst(() => {
+      library.sequences.put(...additions.sequences);
+      library.savedCommands.put(...additions.savedCommands);
+      if (setup) adoptSetup(library, setup);
+    });
+    return saved.ok ? saved : refuse(`Could not save, so nothing was imported: ${saved.reason}`);
+  }
 
   return {
-    pick: () => attempt(files.pick(MAX_FILE_BYTES)),
-
-    read: ({ bytes }, unit) =>
-      findMotionFault(bytes.length > QUICK_BYTES, 'open a large file') ??
-      readFile(bytes, { channels: ANY_CHANNEL, unit }),
-
-    preview(choice) {
-      const { sequences, savedCommands, setup, setupChanges, notices } = planOf(choice);
-      const changesSetup = choice.withSetup && setupChanges.length > 0;
-      const wiring = changesSetup
+    *preview(file, withSetup) {
+      const added = yield* planAdditions(presentRig(), file, clock.wallMs());
+      const { setup, setupChanges } = planSetup(file, withSetup);
+      const wiring = setup
         ? buildWiring(BOARD_PROFILES[setup.settings.board], setup.channels)
         : joints.wiring();
+      const sequences = [];
+      for (const one of added.sequences) sequences.push(yield* previewSequence(one, wiring));
+      const savedCommandCount = added.savedCommands.length;
+      const changesAnything = setup !== null || sequences.length + savedCommandCount > 0;
       return {
-        sequences: sequences.map(({ name, steps: plain }) => {
-          const steps = StepList.of(plain);
-          const { durationMs, channels: used } = steps;
-          const [first] = findStepFaults(steps, wiring);
-          const fault = first ? `step ${first[0] + 1}: ${first[1]}` : null;
-          return { name, stepCount: steps.length, durationMs, channels: used, fault };
-        }),
-        savedCommandCount: savedCommands.length,
+        sequences,
+        savedCommandCount,
         setupChanges,
-        notices,
-        changesAnything: changesSetup || sequences.length + savedCommands.length > 0,
+        notices: added.notices,
+        changesAnything,
       };
     },
 
-    async import(choice) {
-      if (importing) return refuse('another import is under way');
-      const largeFault = findMotionFault(isLarge(choice.contents.sequences), 'import a large file');
-      if (largeFault) return largeFault;
-      const plan = planOf(choice);
-      const changesSetup = choice.withSetup && plan.setupChanges.length > 0;
-      const setupFault = findMotionFault(changesSetup, 'change their set-up');
-      if (setupFault) return setupFault;
-      importing = true;
-      const saved = await storeImport(library, plan, changesSetup);
-      importing = false;
-      return saved;
+    async import(file, withSetup) {
+      if (isImporting) return refuse('another import is under way');
+      isImporting = true;
+      return store(file, withSetup).finally(() => (isImporting = false));
     },
 
-    async exportSequence(id, format) {
-      const sequence = presentRig().sequences.find((one) => one.id === id);
-      if (!sequence) return refuse('that sequence no longer exists');
-      const fault = findMotionFault(isLarge([sequence]), 'export a long sequence');
-      if (fault) return fault;
-      const wiring = joints.wiring();
-      if (format === 'lines') {
-        return share(linesFileName(sequence.name), 'text/plain', writeLines([sequence], wiring));
+    export(request) {
+      if (request.format === 'rig') {
+        return encode('servo-rig.json', 'application/json', writeRig(presentRig()));
       }
-      const sketch = writeSketch(
-        [sequence],
-        wiring,
-        pinBaudOf(wiring.profile, library.settings.get().baud),
-      );
-      return share(sketchFileName(sequence.name), 'text/x-arduino', sketch);
-    },
-
-    async exportRig() {
-      const fault = findMotionFault(isLarge(library.sequences.all()), 'export a large rig');
-      if (fault) return fault;
-      const text = writeRig(presentRig());
-      const tooLarge = findSizeFault(encodeText(text).length);
-      // A backup that cannot be opened again is worse than none.
-      if (tooLarge)
-        return refuse(`${tooLarge.reason}. Export the longest sequences apart, then delete them`);
-      return share(RIG_FILE_NAME, 'application/json', ok(text));
+      const sequence = library.sequences.all().find(({ id }) => id === request.sequenceId);
+      if (!sequence) fail('that sequence no longer exists');
+      const wiring = joints.wiring();
+      const baud = pinBaudOf(wiring.profile, library.settings.get().baud);
+      return request.format === 'lines'
+        ? encode(linesFileName(sequence.name), 'text/plain', writeLines([sequence], wiring))
+        : encode(
+            sketchFileName(sequence.name),
+            'text/x-arduino',
+            writeSketch([sequence], wiring, baud),
+          );
     },
   };
 }

@@ -1,13 +1,15 @@
 import fc from 'fast-check';
 import { blenderJson, maestroXml, rtrobotXml } from '../../../test/support/samples/sampleFiles';
-import { sampleRig } from '../../../test/support/samples/sampleRig';
+import { rigText, sampleRig } from '../../../test/support/samples/sampleRig';
 import { ANY_CHANNEL } from '../../model/pose';
 import { MAX_STEPS } from '../../model/sequence';
-import { MAX_FILE_BYTES } from '../limits';
-import { writeRig } from '../write/writeRig';
+import { runAtOnce } from '../../support/work';
+import { refusingFaults } from '../faults';
 import { readFile } from './readFile';
 
-const read = (file, unit?) => readFile(Buffer.from(file), { channels: ANY_CHANNEL, unit });
+const readPieces = (pieces, unit?) =>
+  runAtOnce(refusingFaults(readFile(pieces, { channels: ANY_CHANNEL, unit })));
+const read = (file, unit?) => readPieces([Buffer.from(file)], unit);
 
 function contentsOf(file, unit?) {
   const reading = read(file, unit);
@@ -15,8 +17,13 @@ function contentsOf(file, unit?) {
   return reading.value;
 }
 
+const unpacked = ({ sequences, ...rest }) => ({
+  ...rest,
+  sequences: sequences.map((one) => ({ ...one, steps: [...one.steps] })),
+});
+
 const stepsOf = (file, unit?) =>
-  contentsOf(file, unit).sequences[0].steps.map(({ pose, moveMs, holdMs }) => [
+  [...contentsOf(file, unit).sequences[0].steps].map(({ pose, moveMs, holdMs }) => [
     pose,
     moveMs,
     holdMs,
@@ -152,8 +159,8 @@ describe('Maestro settings', () => {
 
 describe('Blender JSON', () => {
   test('asks for the unit, even where only one fits', () => {
-    expect(contentsOf(blenderJson([{ 0: 1400 }, { 0: 1600 }]))).toEqual({
-      format: 'needs-unit',
+    expect(contentsOf(blenderJson([{ 0: 1400 }, { 0: 1600 }]))).toMatchObject({
+      sequences: [],
       positions: { min: 1400, max: 1600 },
     });
   });
@@ -195,21 +202,23 @@ describe('Blender JSON', () => {
     [blenderJson([{ 0: 900 }], 0), /^fps: frame rate 0 is outside/],
     [blenderJson([{}]), /moves no servo/],
     ['{"positions": []}', /^fps: it is missing$/],
-    ['{"positions": [', /^the JSON is damaged/],
+    ['{"positions": [', /^the JSON is damaged: it ends too soon$/],
+    ['{"positions": [1 2]}', /^the JSON is damaged near position 17$/],
+    [`${blenderJson([{ 0: 900 }])} {}`, /^the JSON is damaged/],
   ])('refuses bad file %#', (file, reason) => expect(read(file, 'us').reason).toMatch(reason));
 });
 
 describe('the rig file', () => {
   const edited = (edit) => {
-    const json = JSON.parse(writeRig(sampleRig()));
+    const json = JSON.parse(rigText());
     edit(json);
     return JSON.stringify(json);
   };
 
   test('round-trips exactly', () => {
-    const file = writeRig(sampleRig());
-    expect(contentsOf(file).rig).toStrictEqual(sampleRig());
-    expect(writeRig(contentsOf(file).rig)).toBe(file);
+    const file = rigText();
+    expect(unpacked(contentsOf(file).rig)).toStrictEqual(unpacked(sampleRig()));
+    expect(rigText(contentsOf(file).rig)).toBe(file);
   });
 
   test('cannot carry the state of the UDP server', () => {
@@ -231,23 +240,41 @@ describe('the rig file', () => {
 
 describe('any file', () => {
   test.each([
-    ['size', () => Buffer.alloc(MAX_FILE_BYTES + 1), 'the file is larger than 50 MB'],
+    ['a line', () => '#1P900'.repeat(1e6), 'line 1: it is longer than 20000 characters'],
     ['steps', () => '#1P900T1\n'.repeat(MAX_STEPS + 1), 'at most 200000 steps'],
     ['sequences', () => '; Sequence: A\n#1P900T1\n'.repeat(1001), 'at most 1000 sequences'],
-    ['tags', () => '<a/>'.repeat(2_000_001), 'more than 2000000 tags or objects'],
+    ['tags', () => `<a>${'<a/>'.repeat(2_000_000)}`, 'more than 2000000 tags or objects'],
     ['objects', () => '['.repeat(2_000_001), 'more than 2000000 tags or objects'],
     ['nesting', () => '<a>'.repeat(100_000), 'nested too deeply'],
   ])('is refused past the limit of %s', (_, make, reason) => {
     expect(read(make()).reason).toContain(reason);
   });
 
+  const files = [
+    rigText(),
+    maestroXml([{ name: 'Épaule 🦾' }], [[100, '6000']]),
+    rtrobotXml([['A &amp; B', '#1P900T100D5']]),
+    blenderJson([{ 0: 900 }]),
+    '; Sequence: 歩く\r\n#1P900T100\r\nD5\r',
+  ];
+
+  test.each([...files.keys()])(
+    'reads the same when padded, or in pieces of one byte: %d',
+    (index) => {
+      const found = ({ value: { sequences, channels } }) => unpacked({ sequences, channels });
+      for (const encoding of ['utf8', 'utf16le']) {
+        const bytes = Buffer.from(`\uFEFF \r\n${files[index]}\n\0\0`, encoding);
+        const pieces = [...bytes].map((byte) => Buffer.of(byte));
+        expect(found(readPieces(pieces, 'us'))).toEqual(found(read(files[index], 'us')));
+      }
+    },
+  );
+
+  test('names the right line, wherever its pieces end', () => {
+    expect(read(`${'#1P900T100 \r\n'.repeat(5000)}#1P9T100`).reason).toMatch(/^line 5001: /);
+  });
+
   test('with bytes cut out or changed is read or refused, and never throws', () => {
-    const files = [
-      writeRig(sampleRig()),
-      maestroXml([{}], [[100, '6000']]),
-      rtrobotXml([['A', '#1P900T100D5']]),
-      blenderJson([{ 0: 900 }]),
-    ];
     const damage = fc.tuple(
       fc.constantFrom(...files),
       fc.nat(),

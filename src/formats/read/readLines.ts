@@ -2,86 +2,70 @@ import { parseCommand, quote, trimLine, type Grammar } from '../../model/command
 import { poseOf } from '../../model/pose';
 import { STEP_TIME_RANGE_MS } from '../../model/sequence';
 import { check, wholeNumber } from '../../support/check';
-import { DONE, ok, refuse, type Result } from '../../support/result';
-import type { FileContents, ReadOptions } from './contents';
-import { refuseAt } from './place';
-import { createSequenceCollector, type SequenceCollector } from './sequenceCollector';
+import type { Work } from '../../support/work';
+import type { FileContents, ReadOptions } from '../contents';
+import { fail, failAt, orFail, quoteName } from '../faults';
+import { createCollector, type Collector } from './collector';
+import { childrenOf, forEachLine, inPieces, type Text, type XmlElement } from './syntax';
 
 const HEADING = /^;\s*sequence\s*:(.*)$/i;
 const HOLD = /D[ \t]*(-?\d+(?:\.\d*)?)$/i;
 const HoldSchema = wholeNumber('hold', STEP_TIME_RANGE_MS);
 
-export interface LineReader {
-  collector: SequenceCollector;
-  /** A refusal counts lines from the start of `text`. */
-  read(text: string): Result;
-  notices(): string[];
-}
-
 /** Reads move lines, each with an optional `D<ms>` hold and `;` comment. */
-export function createLineReader({ channels }: ReadOptions): LineReader {
+function readMoves(text: Text, collector: Collector, { channels }: ReadOptions): Work<void> {
   const grammar: Grammar = {
     channels,
     timeRangeMs: STEP_TIME_RANGE_MS,
     requiresTime: false,
     programs: { min: 0, max: Infinity },
   };
-  const collector = createSequenceCollector();
-  let hasUntimedMove = false;
 
-  function readStep(line: string): Result {
+  function readStep(line: string): void {
     const hold = HOLD.exec(line);
-    const holdMs = hold ? check(HoldSchema, Number(hold[1]) + 0) : ok(0);
-    if (!holdMs.ok) return holdMs;
-    if (hold?.index === 0) return collector.wait(holdMs.value);
-    const command = parseCommand(line.slice(0, hold?.index), grammar);
-    if (!command.ok) return command;
-    if (command.value.kind !== 'move') {
-      return refuse(`${quote(line)} is not a move, so it cannot be a step`);
+    const holdMs = hold ? orFail(check(HoldSchema, Number(hold[1]) + 0)) : 0;
+    if (hold?.index === 0) return collector.wait(holdMs);
+    const command = orFail(parseCommand(line.slice(0, hold?.index), grammar));
+    if (command.kind !== 'move') fail(`${quote(line)} is not a move, so it cannot be a step`);
+    const { targets, timeMs } = command;
+    if (timeMs === null) {
+      collector.notice('Moves with no T get a move time of 0, the fastest that the board allows.');
     }
-    const { targets, timeMs } = command.value;
-    hasUntimedMove ||= timeMs === null;
-    const pose = poseOf(targets);
-    return collector.add({ pose, moveMs: timeMs ?? 0, holdMs: holdMs.value, easing: 'linear' });
+    collector.add({ pose: poseOf(targets), moveMs: timeMs ?? 0, holdMs, easing: 'linear' });
   }
 
-  function readLine(line: string): Result {
+  return forEachLine(text, (line, number) => {
     const commentAt = line.indexOf(';');
-    if (commentAt !== 0) return readStep(commentAt < 0 ? line : trimLine(line.slice(0, commentAt)));
-    const heading = HEADING.exec(line);
+    const heading = commentAt === 0 ? HEADING.exec(line) : null;
     if (heading) collector.begin(heading[1] ?? '');
-    return DONE;
-  }
+    try {
+      if (commentAt !== 0) readStep(commentAt < 0 ? line : trimLine(line.slice(0, commentAt)));
+    } catch (error) {
+      failAt(`line ${number}: `, error);
+    }
+  });
+}
 
-  return {
-    collector,
-    read(text) {
-      // Starting at a visible character skips any run of blank lines in one go.
-      const nextLine = /[^\s\0][^\r\n]*/g;
-      for (let match; (match = nextLine.exec(text));) {
-        const outcome = readLine(trimLine(match[0]));
-        if (!outcome.ok) return refuseAt(`line ${lineNumberAt(text, match.index)}`, outcome);
+export function* readLines(text: Text, options: ReadOptions): Work<FileContents> {
+  const collector = createCollector();
+  yield* readMoves(text, collector, options);
+  return collector.finish('lines');
+}
+
+/** RTrobot's program wraps the same lines in XML, one element for each of its groups. */
+export function* readRtrobot(root: XmlElement, options: ReadOptions): Work<FileContents> {
+  const collector = createCollector();
+  for (const [index, group] of childrenOf(root, 'Group').entries()) {
+    const name = group.attributes.alias?.trim() || `Group ${group.attributes.id ?? index}`;
+    collector.begin(name);
+    try {
+      for (const { text } of childrenOf(group, 'value')) {
+        yield* readMoves(inPieces(text.trimStart()), collector, options);
       }
-      return DONE;
-    },
-    notices: () =>
-      hasUntimedMove
-        ? ['Moves with no T get a move time of 0, the fastest that the board allows.']
-        : [],
-  };
-}
-
-function lineNumberAt(text: string, index: number): number {
-  const lineEnd = /\r\n|[\r\n]/g;
-  let lineNumber = 1;
-  while (lineEnd.test(text) && lineEnd.lastIndex <= index) lineNumber++;
-  return lineNumber;
-}
-
-export function readLines(text: string, options: ReadOptions): Result<FileContents> {
-  const reader = createLineReader(options);
-  const outcome = reader.read(text);
-  if (!outcome.ok) return outcome;
-  const { sequences } = reader.collector;
-  return ok({ format: 'lines', sequences, channels: [], notices: reader.notices() });
+    } catch (error) {
+      failAt(`group ${quoteName(name)}, `, error);
+    }
+    yield;
+  }
+  return collector.finish('rtrobot');
 }

@@ -1,90 +1,142 @@
-import type { XmlElement } from '@rgrove/parse-xml';
-import { PULSE_RANGE_US, type Pose } from '../../model/pose';
-import { STEP_TIME_RANGE_MS, type Step } from '../../model/sequence';
-import { clamp, isWithin, outside } from '../../support/check';
-import { ok, refuse, type Result } from '../../support/result';
-import type { FileChannel, FileContents, ReadOptions } from './contents';
-import { quartersToUs, readMaestroChannels, readWhole } from './maestroChannels';
-import { quoteName, refuseAt } from './place';
-import { createSequenceCollector } from './sequenceCollector';
-import { elementsAt } from './xml';
+import { quote } from '../../model/commands/parseCommand';
+import { SPEED_CAP_RANGE_US_PER_S } from '../../model/joint';
+import { CENTRE_US, PULSE_RANGE_US, type Pose } from '../../model/pose';
+import { SEQUENCE_NAME_LENGTH, STEP_TIME_RANGE_MS, type Step } from '../../model/sequence';
+import { clamp } from '../../support/check';
+import type { Work } from '../../support/work';
+import type { FileChannel, FileContents, ReadOptions } from '../contents';
+import { fail, failAt, quoteName, within } from '../faults';
+import { createCollector, type Collector } from './collector';
+import { childrenOf, type XmlElement } from './syntax';
 
-type Channels = readonly (FileChannel | null)[];
+const QUARTERS_PER_US = 4;
+const DEFAULT_PERIOD_MS = 20;
+
+type Notice = Collector['notice'];
+/** One entry for each of the Maestro's channels: null for an input or an output. */
+type Channels = (FileChannel | null)[];
+
+const quartersToUs = (quarters: number): number => Math.round(quarters / QUARTERS_PER_US);
+
+function readWhole(subject: string, text: string | undefined): number {
+  if (text === undefined) fail(`${subject} is missing`);
+  if (!/^\s*\d+(\.0*)?\s*$/.test(text)) fail(`${subject} ${quote(text)} is not a whole number`);
+  return Number(text);
+}
+
+/** A speed is in quarter-microseconds for each update, and a Mini Maestro's period sets the update. */
+function readUpdateMs(period: string | undefined): number {
+  if (period === undefined) return DEFAULT_PERIOD_MS / 2;
+  const periodMs = readWhole('MiniMaestroServoPeriod', period) / QUARTERS_PER_US / 1000;
+  return periodMs < DEFAULT_PERIOD_MS ? periodMs : periodMs / 2;
+}
+
+function readServo(
+  { attributes }: XmlElement,
+  channel: number,
+  updateMs: number,
+  notice: Notice,
+): FileChannel {
+  const givenMin = quartersToUs(readWhole('min', attributes.min));
+  const givenMax = quartersToUs(readWhole('max', attributes.max));
+  const home = readWhole('home', attributes.home ?? '0');
+  const speed = readWhole('speed', attributes.speed ?? '0');
+
+  const min = Math.max(givenMin, PULSE_RANGE_US.min);
+  const max = Math.min(givenMax, PULSE_RANGE_US.max);
+  if (min > max) fail(`limits ${givenMin}-${givenMax} allow no pulse in 500-2500`);
+  if (min !== givenMin || max !== givenMax) {
+    notice(`Channel ${channel}: limits ${givenMin}-${givenMax} µs narrowed to ${min}-${max}.`);
+  }
+  // In the other home modes, the Maestro never sends the stored home.
+  const hasHome = attributes.homemode?.toLowerCase() === 'goto' && home > 0;
+  const speedUsPerS = Math.round(((speed / QUARTERS_PER_US) * 1000) / updateMs);
+  if (Number(attributes.acceleration) > 0) notice('Acceleration limits are left out.');
+  return {
+    channel,
+    name: attributes.name?.trim() ?? '',
+    minUs: min,
+    maxUs: max,
+    homeUs: clamp(hasHome ? quartersToUs(home) : CENTRE_US, { min, max }),
+    speedCapUsPerS: speed === 0 ? null : clamp(speedUsPerS, SPEED_CAP_RANGE_US_PER_S),
+  };
+}
+
+function readChannels(root: XmlElement, options: ReadOptions, notice: Notice): Channels {
+  const [list] = childrenOf(root, 'Channels');
+  const updateMs = readUpdateMs(list?.attributes.MiniMaestroServoPeriod);
+  return childrenOf(list, 'Channel').map((element, index) => {
+    const channel = within('channel', index + 1, options.channels);
+    if (/^(input|output)$/i.test(element.attributes.mode ?? '')) {
+      notice(`Channel ${channel} is not a servo, and is left out.`);
+      return null;
+    }
+    try {
+      return readServo(element, channel, updateMs, notice);
+    } catch (error) {
+      failAt(`Maestro channel ${index}: `, error);
+    }
+  });
+}
 
 /** The targets come first. A list of speeds follows an `s`, and one of accelerations an `a`. */
-function readPose(text: string, channels: Channels, notices: Set<string>): Result<Pose> {
-  const listsAt = text.search(/\s[sa]\s/i);
-  const targets = (listsAt < 0 ? text : text.slice(0, listsAt))
-    .trim()
-    .split(/\s+/, channels.length + 1);
+function readPose(text: string, channels: Channels, notice: Notice): Pose {
+  const [targetList = ''] = text.split(/\s[sa]\s/i, 1);
+  const targets = targetList.trim().split(/\s+/, channels.length + 1);
   if (targets.length !== channels.length) {
-    return refuse(`it needs one target for each of the ${channels.length} channels`);
+    fail(`it needs one target for each of the ${channels.length} channels`);
   }
   const pose: Record<number, number> = {};
-  for (let index = 0; index < targets.length; index++) {
-    const quarters = readWhole('target', targets[index]);
-    if (!quarters.ok) return quarters;
-    const setup = channels[index];
-    if (!setup) continue;
-    const { channel, minUs, maxUs } = setup;
-    if (quarters.value === 0) {
-      notices.add('Where a frame switches a servo off, the servo stays where it is.');
-      continue;
+  targets.forEach((target, index) => {
+    const quarters = readWhole('target', target);
+    if (!channels[index]) return;
+    if (quarters === 0) {
+      return notice('Where a frame switches a servo off, the servo stays where it is.');
     }
-    const pulseUs = quartersToUs(quarters.value);
-    if (!isWithin(pulseUs, PULSE_RANGE_US)) {
-      return refuse(outside(`channel ${channel} pulse`, pulseUs, PULSE_RANGE_US));
-    }
+    const { channel, minUs, maxUs } = channels[index];
+    const pulseUs = within(`channel ${channel} pulse`, quartersToUs(quarters), PULSE_RANGE_US);
     pose[channel] = clamp(pulseUs, { min: minUs, max: maxUs });
     if (pose[channel] !== pulseUs) {
-      notices.add(`Channel ${channel}: targets past its limits stop at them, as on the Maestro.`);
+      notice(`Channel ${channel}: targets past its limits stop at them, as on the Maestro.`);
     }
-  }
-  return ok(pose);
-}
-
-function readFrame(frame: XmlElement, channels: Channels, notices: Set<string>): Result<Step> {
-  const duration = readWhole('duration', frame.attributes.duration);
-  if (!duration.ok) return duration;
-  if (!isWithin(duration.value, STEP_TIME_RANGE_MS)) {
-    return refuse(outside('duration', duration.value, STEP_TIME_RANGE_MS));
-  }
-  const pose = readPose(frame.text, channels, notices);
-  if (!pose.ok) return pose;
-  const step: Step = { pose: pose.value, moveMs: duration.value, holdMs: 0, easing: 'linear' };
-  const name = frame.attributes.name?.trim();
-  return ok(name ? { name, ...step } : step);
-}
-
-export function readMaestro(root: XmlElement, options: ReadOptions): Result<FileContents> {
-  const notices = new Set(['The Maestro counts channels from 0: its channel 0 is channel 1 here.']);
-  const channels = readMaestroChannels(root, options, notices);
-  if (!channels.ok) return channels;
-
-  const collector = createSequenceCollector();
-  for (const [index, sequence] of elementsAt(root, 'Sequences', 'Sequence').entries()) {
-    const name = sequence.attributes.name?.trim() || `Sequence ${index}`;
-    collector.begin(name);
-    notices.add("A frame's duration becomes its step's move time.");
-    if (sequence.attributes.useSpeedAndAcceleration?.toLowerCase() === 'true') {
-      notices.add('Speeds and accelerations stored in frames are left out.');
-    }
-    for (const [frameIndex, frame] of elementsAt(sequence, 'Frame').entries()) {
-      const step = readFrame(frame, channels.value, notices);
-      const added = step.ok ? collector.add(step.value) : step;
-      if (!added.ok) {
-        const frameName = quoteName(frame.attributes.name ?? `Frame ${frameIndex}`);
-        return refuseAt(`sequence ${quoteName(name)}, frame ${frameName}`, added);
-      }
-    }
-  }
-  if (elementsAt(root, 'Script').some(({ text }) => text.trim() !== '')) {
-    notices.add('The script is left out.');
-  }
-  return ok({
-    format: 'maestro',
-    sequences: collector.sequences,
-    channels: channels.value.filter((channel) => channel !== null),
-    notices: [...notices],
   });
+  return pose;
+}
+
+function readFrame({ attributes, text }: XmlElement, channels: Channels, notice: Notice): Step {
+  const moveMs = within('duration', readWhole('duration', attributes.duration), STEP_TIME_RANGE_MS);
+  const pose = readPose(text, channels, notice);
+  const step: Step = { pose, moveMs, holdMs: 0, easing: 'linear' };
+  const name = attributes.name?.trim().slice(0, SEQUENCE_NAME_LENGTH);
+  return name ? { name, ...step } : step;
+}
+
+export function* readMaestro(root: XmlElement, options: ReadOptions): Work<FileContents> {
+  const { begin, add, notice, finish } = createCollector();
+  notice('The Maestro counts channels from 0: its channel 0 is channel 1 here.');
+  const channels = readChannels(root, options, notice);
+
+  const sequences = childrenOf(childrenOf(root, 'Sequences')[0], 'Sequence');
+  for (const [index, sequence] of sequences.entries()) {
+    const name = sequence.attributes.name?.trim() || `Sequence ${index}`;
+    begin(name);
+    notice("A frame's duration becomes its step's move time.");
+    if (sequence.attributes.useSpeedAndAcceleration?.toLowerCase() === 'true') {
+      notice('Speeds and accelerations stored in frames are left out.');
+    }
+    for (const [frameIndex, frame] of childrenOf(sequence, 'Frame').entries()) {
+      try {
+        add(readFrame(frame, channels, notice));
+      } catch (error) {
+        const frameName = quoteName(frame.attributes.name ?? `Frame ${frameIndex}`);
+        failAt(`sequence ${quoteName(name)}, frame ${frameName}: `, error);
+      }
+      yield;
+    }
+  }
+  if (childrenOf(root, 'Script').some(({ text }) => /\S/.test(text))) {
+    notice('The script is left out.');
+  }
+  const servos = channels.filter((channel) => channel !== null);
+  return finish('maestro', servos);
 }

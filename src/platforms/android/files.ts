@@ -1,23 +1,32 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { errorCodes, isErrorWithCode, pick } from '@react-native-documents/picker';
 import Share from 'react-native-share';
-import type { Files, PickedFile } from '../../ports/files';
+import type { FileInPieces, Files } from '../../ports/files';
 import { messageOf } from '../../support/messageOf';
-import { fileTooLarge } from '../shared/fileTooLarge';
 import NativeFiles from './specs/NativeFiles';
+
+/** As much base64 as a phone decodes in a few milliseconds. */
+const PIECE_BYTES = 32_768;
 
 function explain(error: unknown): never {
   const message = messageOf(error);
   throw new Error(/ENOSPC|EDQUOT|No space left/.test(message) ? 'The disk is full' : message);
 }
 
-async function pickAndRead(maxBytes: number): Promise<PickedFile> {
-  const [{ uri, size, name: givenName }] = await pick();
-  const name = givenName ?? 'The file';
-  const base64 = (size ?? 0) > maxBytes ? null : await NativeFiles.readDocument(uri, maxBytes);
-  if (base64 === null) throw fileTooLarge(name, maxBytes);
-  return { name, bytes: fromBase64(base64) };
+async function pickDocument(): Promise<FileInPieces> {
+  const [{ uri, size, name }] = await pick();
+  await NativeFiles.openDocument(uri);
+  const nextPiece = async (): Promise<Uint8Array> =>
+    fromBase64(await NativeFiles.readDocument(PIECE_BYTES));
+  return { name: name ?? 'The file', sizeBytes: size, nextPiece };
+}
+
+async function writeExport({ name, nextPiece }: FileInPieces): Promise<string> {
+  const url = await NativeFiles.createExport(name);
+  for (let piece; (piece = await nextPiece()).length > 0;) {
+    await NativeFiles.appendToExport(name, toBase64(piece));
+  }
+  return url;
 }
 
 async function shareFile(url: Promise<string>, type: string): Promise<void> {
@@ -25,14 +34,13 @@ async function shareFile(url: Promise<string>, type: string): Promise<void> {
 }
 
 export const androidFiles: Files = {
-  pick: (maxBytes) =>
-    pickAndRead(maxBytes).catch((error) =>
+  pick: () =>
+    pickDocument().catch((error) =>
       isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED
         ? null
         : explain(error),
     ),
-  share: async (name, mimeType, text) =>
-    shareFile(NativeFiles.writeExport(name, toBase64(utf8fromStringLoose(text))), mimeType),
+  share: (file, mimeType) => shareFile(writeExport(file), mimeType),
 
   async createRecording(name) {
     const isNew = await NativeFiles.createRecording(name).catch(explain);

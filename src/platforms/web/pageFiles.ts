@@ -1,5 +1,4 @@
-import type { Files } from '../../ports/files';
-import { fileTooLarge } from '../shared/fileTooLarge';
+import { MAX_PIECE_BYTES, type Files } from '../../ports/files';
 import { RECORDINGS_PATH } from '../shared/hostProtocol';
 
 /** The browser needs a blob's address only until the download has begun. */
@@ -20,14 +19,18 @@ function download(href: string, name: string): void {
 }
 
 export const pageFiles: Pick<Files, 'pick' | 'share' | 'shareRecording'> = {
-  async pick(maxBytes) {
+  async pick() {
     const file = await choose();
     if (!file) return null;
-    if (file.size > maxBytes) throw fileTooLarge(file.name, maxBytes);
-    return { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
+    let offset = 0;
+    const nextPiece = async (): Promise<Uint8Array> =>
+      new Uint8Array(await file.slice(offset, (offset += MAX_PIECE_BYTES)).arrayBuffer());
+    return { name: file.name, sizeBytes: file.size, nextPiece };
   },
-  async share(name, mimeType, text) {
-    const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  async share({ name, nextPiece }, type) {
+    const pieces: BlobPart[] = [];
+    for (let piece; (piece = await nextPiece()).length > 0;) pieces.push(piece.slice());
+    const href = URL.createObjectURL(new Blob(pieces, { type }));
     download(href, name);
     setTimeout(() => URL.revokeObjectURL(href), BLOB_LIFE_MS);
   },

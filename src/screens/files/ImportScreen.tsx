@@ -1,7 +1,6 @@
 import FileInput from 'lucide-react-native/icons/file-input';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
-import { FORMAT_LABELS } from '../../formats/read/contents';
 import { Banner, Button, EmptyState, ListRow, Section, showToast, Text } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
 import { StackScreen } from '../navigation/StackScreen';
@@ -13,48 +12,46 @@ import { useImport } from './useImport';
 export function ImportScreen(): ReactElement {
   const navigation = useAppNavigation();
   const flow = useImport();
-  const { file, positions, unit, ready, error, busy } = flow;
+  const { fileName, format, positions, choice, preview, error, busy } = flow;
   const pick = (): void => void flow.pick();
 
   async function confirm(): Promise<void> {
-    const count = ready?.preview.sequences.length ?? 0;
+    const count = preview?.sequences.length ?? 0;
     if (!(await flow.confirm())) return;
-    showToast(`Imported ${count > 0 ? countOf(count, 'sequence') : file?.name}`);
+    showToast(`Imported ${count > 0 ? countOf(count, 'sequence') : fileName}`);
     if (!navigation.isFocused()) return;
     if (count > 0) navigation.popTo('Tabs', { screen: 'Groups' });
     else navigation.goBack();
   }
 
-  const footer = ready && (
+  const footer = preview && (
     <>
       <Text variant="note">
-        {ready.preview.changesAnything
-          ? 'Importing moves no servo.'
-          : 'There is nothing new to import.'}
+        {preview.changesAnything ? 'Importing moves no servo.' : 'There is nothing new to import.'}
       </Text>
       <Button
         label={busy ? 'Working…' : 'Import'}
         variant="primary"
-        disabled={busy || !ready.preview.changesAnything}
+        disabled={busy || !preview.changesAnything}
         onPress={() => void confirm()}
       />
     </>
   );
-  const isRefused = error !== undefined && !ready && !positions;
-  const format = ready?.choice.contents.format ?? (positions && 'blender');
 
   return (
     <StackScreen
       title="Import"
-      header={error && <Banner tone="danger" message={`${file ? `${file.name}: ` : ''}${error}`} />}
+      header={
+        error && <Banner tone="danger" message={`${fileName ? `${fileName}: ` : ''}${error}`} />
+      }
       footer={footer}
     >
-      {file && format ? (
+      {fileName && format ? (
         <Section title="File" flush>
           <ListRow
             icon={FileText}
-            title={file.name}
-            note={FORMAT_LABELS[format]}
+            title={fileName}
+            note={format}
             trailing={
               <Button
                 label="Change"
@@ -69,26 +66,31 @@ export function ImportScreen(): ReactElement {
       ) : (
         <EmptyState
           icon={FileInput}
-          title={isRefused ? 'Nothing was imported' : 'Bring in sequences or a whole rig'}
+          title={error ? 'Nothing was imported' : 'Bring in sequences or a whole rig'}
           message="Choose a rig file, command lines, RTrobot XML, Maestro settings or Blender Servo Animation JSON. You see what it holds before anything changes."
         >
-          <Button label="Choose a file" variant="primary" disabled={busy} onPress={pick} />
+          <Button
+            label={busy && fileName ? 'Reading…' : 'Choose a file'}
+            variant="primary"
+            disabled={busy}
+            onPress={pick}
+          />
         </EmptyState>
       )}
       {positions && (
         <UnitQuestion
           positions={positions}
-          unit={unit ?? null}
+          unit={choice.unit}
           disabled={busy}
-          onChoose={flow.chooseUnit}
+          onChoose={(unit) => void flow.choose({ unit })}
         />
       )}
-      {ready && (
+      {preview && (
         <PreviewSections
-          preview={ready.preview}
-          withSetup={ready.choice.withSetup}
+          preview={preview}
+          withSetup={choice.withSetup}
           disabled={busy}
-          onWithSetup={flow.setWithSetup}
+          onWithSetup={(withSetup) => void flow.choose({ withSetup })}
         />
       )}
     </StackScreen>

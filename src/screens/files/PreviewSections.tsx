@@ -1,9 +1,9 @@
 import { Fragment, type ReactElement } from 'react';
-import type { ImportPreview, SequencePreview } from '../../engine/files/createFiles';
-import { Button, Checkbox, Column, Divider, report, Row, Section, Text } from '../../ui';
+import type { ImportPreview } from '../../api/files';
+import { Button, Checkbox, Column, Divider, Row, Section, Text } from '../../ui';
 import { formatTime } from '../sequences/sequenceWords';
-import { useEngine } from '../useEngine';
 import { countOf, formatChannels } from '../wording';
+import { useExport } from './useExport';
 
 /** A file may hold a thousand of either. */
 const MAX_ROWS = 50;
@@ -18,7 +18,7 @@ interface PreviewSectionsProps {
 export function PreviewSections(props: PreviewSectionsProps): ReactElement {
   const { preview, withSetup, disabled, onWithSetup } = props;
   const { sequences, savedCommandCount, setupChanges, notices } = preview;
-  const { files } = useEngine();
+  const exportFile = useExport();
   const unlisted = sequences.length - MAX_ROWS;
   return (
     <>
@@ -33,10 +33,7 @@ export function PreviewSections(props: PreviewSectionsProps): ReactElement {
           {withSetup ? (
             <>
               <Sentences sentences={setupChanges} />
-              <Button
-                label="Back up my rig first"
-                onPress={() => void files.exportRig().then(report)}
-              />
+              <Button label="Back up my rig first" onPress={() => exportFile({ format: 'rig' })} />
             </>
           ) : (
             <Text color="muted">Your settings, channels and groups stay as they are.</Text>
@@ -71,13 +68,8 @@ export function PreviewSections(props: PreviewSectionsProps): ReactElement {
   );
 }
 
-function SequenceRow({
-  name,
-  stepCount,
-  durationMs,
-  channels,
-  fault,
-}: SequencePreview): ReactElement {
+function SequenceRow(sequence: ImportPreview['sequences'][number]): ReactElement {
+  const { name, stepCount, durationMs, channels, fault } = sequence;
   return (
     <Column padded gap="xs">
       <Text variant="strong">{name}</Text>

@@ -1,12 +1,12 @@
 import FileInput from 'lucide-react-native/icons/file-input';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
-import { Divider, ListRow, report, Section } from '../../ui';
+import { Divider, ListRow, Section } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
-import { useEngine } from '../useEngine';
+import { useExport } from './useExport';
 
 export function RigFileSection(): ReactElement {
-  const { files } = useEngine();
+  const exportFile = useExport();
   const navigation = useAppNavigation();
   return (
     <Section title="Rig file" flush>
@@ -14,7 +14,7 @@ export function RigFileSection(): ReactElement {
         icon={Share2}
         title="Export rig file"
         note="Settings, channels, groups, sequences and saved commands in one file: a backup, or the way to another device."
-        onPress={() => void files.exportRig().then(report)}
+        onPress={() => exportFile({ format: 'rig' })}
       />
       <Divider />
       <ListRow

@@ -1,10 +1,5 @@
 import type { ReactElement } from 'react';
-import {
-  POSITION_UNITS,
-  toPulseUs,
-  unitLabel,
-  type PositionUnit,
-} from '../../formats/read/positionUnits';
+import { POSITION_UNITS, toPulseUs, unitLabel, type PositionUnit } from '../../model/positionUnits';
 import { PULSE_RANGE_US } from '../../model/pose';
 import { isWithin, type Range } from '../../support/check';
 import { Choice, Section, Text } from '../../ui';
@@ -22,12 +17,8 @@ function describePulses({ min, max }: Range, unit: PositionUnit): string {
   return `${ends.join(' to ')} µs${fits ? '' : ': out of range'}`;
 }
 
-export function UnitQuestion({
-  positions,
-  unit,
-  disabled,
-  onChoose,
-}: UnitQuestionProps): ReactElement {
+export function UnitQuestion(props: UnitQuestionProps): ReactElement {
+  const { positions, unit, disabled, onChoose } = props;
   const options = POSITION_UNITS.map((value) => ({
     value,
     label: unitLabel(value),

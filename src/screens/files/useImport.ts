@@ -1,69 +1,64 @@
-import { useState } from 'react';
-import type { ImportChoice, ImportPreview } from '../../engine/files/createFiles';
-import type { PositionUnit } from '../../formats/read/positionUnits';
+import { useEffect, useState } from 'react';
+import type { ImportChoice, ImportPreview } from '../../api/files';
 import type { Range } from '../../support/check';
-import type { PickedFile } from '../../ports/files';
-import { useEngine } from '../useEngine';
+import { attempt, valueOf } from '../../support/result';
+import { useApi } from '../useApi';
+import { useScreenPorts } from '../useScreenPorts';
 
-export interface ImportState {
-  file?: PickedFile;
+const FIRST_CHOICE: ImportChoice = { unit: null, withSetup: true };
+
+interface ImportState {
+  choice: ImportChoice;
+  fileName?: string;
+  format?: string;
   /** The range of the positions, for a file that names no unit. */
-  positions?: Range;
-  unit?: PositionUnit;
-  ready?: { choice: ImportChoice; preview: ImportPreview };
+  positions?: Range | null;
+  preview?: ImportPreview | null;
   error?: string;
+  busy: boolean;
 }
 
-export interface ImportFlow extends ImportState {
-  busy: boolean;
-  pick(): Promise<void>;
-  chooseUnit(unit: PositionUnit): void;
-  setWithSetup(withSetup: boolean): void;
-  /** True once it is stored. */
+/** Each says whether it went well. */
+interface ImportFlow extends ImportState {
+  pick(): Promise<boolean>;
+  choose(change: Partial<ImportChoice>): Promise<boolean>;
   confirm(): Promise<boolean>;
 }
 
 export function useImport(): ImportFlow {
-  const { files } = useEngine();
-  const [state, setState] = useState<ImportState>({});
-  const [busy, setBusy] = useState(false);
-  const previewOf = (choice: ImportChoice): ImportState['ready'] => ({
-    choice,
-    preview: files.preview(choice),
-  });
+  const api = useApi();
+  const { files } = useScreenPorts();
+  const [state, setState] = useState<ImportState>({ choice: FIRST_CHOICE, busy: false });
+  const update = (change: Partial<ImportState>): void => setState((now) => ({ ...now, ...change }));
+  useEffect(() => () => void api.files.close(), [api]);
 
-  function read(file: PickedFile, unit?: PositionUnit): ImportState {
-    const reading = files.read(file, unit);
-    if (!reading.ok) return { file, unit, error: reading.reason };
-    const contents = reading.value;
-    if (contents.format === 'needs-unit') return { file, positions: contents.positions };
-    return { file, unit, ready: previewOf({ fileName: file.name, contents, withSetup: true }) };
+  async function work(task: () => Promise<unknown>): Promise<boolean> {
+    update({ busy: true, error: undefined });
+    const outcome = await attempt(task());
+    update({ busy: false, error: outcome.ok ? undefined : outcome.reason });
+    return outcome.ok;
+  }
+
+  async function show(choice: ImportChoice): Promise<void> {
+    update(choice.unit === state.choice.unit ? { choice } : { choice, preview: null });
+    update(valueOf(await api.files.preview(choice)));
+  }
+
+  async function pick(): Promise<void> {
+    const file = await files.pick();
+    if (!file) return;
+    setState({ choice: FIRST_CHOICE, fileName: file.name, busy: true });
+    const number = valueOf(await api.files.open(file.name, file.sizeBytes ?? 0));
+    for (let piece; (piece = await file.nextPiece()).length > 0;) {
+      valueOf(await api.files.addPiece(number, piece));
+    }
+    await show(FIRST_CHOICE);
   }
 
   return {
     ...state,
-    busy,
-    async pick() {
-      setBusy(true);
-      const picked = await files.pick();
-      if (!picked.ok) setState({ error: picked.reason });
-      else if (picked.value) setState(read(picked.value));
-      setBusy(false);
-    },
-    chooseUnit(unit) {
-      if (state.file) setState({ ...read(state.file, unit), positions: state.positions });
-    },
-    setWithSetup(withSetup) {
-      if (state.ready)
-        setState({ ...state, ready: previewOf({ ...state.ready.choice, withSetup }) });
-    },
-    async confirm() {
-      if (!state.ready) return false;
-      setBusy(true);
-      const imported = await files.import(state.ready.choice);
-      setState((now) => ({ ...now, error: imported.ok ? undefined : imported.reason }));
-      setBusy(false);
-      return imported.ok;
-    },
+    pick: () => work(pick),
+    choose: (change) => work(() => show({ ...state.choice, ...change })),
+    confirm: () => work(() => api.files.import(state.choice).then(valueOf)),
   };
 }

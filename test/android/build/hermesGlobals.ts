@@ -15,8 +15,8 @@ const REACT_NATIVE = `
   clearInterval clearTimeout console fetch global navigator performance process queueMicrotask
   requestAnimationFrame requestIdleCallback setImmediate setInterval setTimeout window`;
 
-/** From react-native-get-random-values. */
-const POLYFILLED = 'crypto';
+/** By index.js. */
+const POLYFILLED = 'crypto TextDecoder';
 
 const PRESENT = new Set(`${HERMES} ${REACT_NATIVE} ${POLYFILLED}`.trim().split(/\s+/));
 const GLOBAL_OBJECTS = ['window', 'globalThis', 'global'];

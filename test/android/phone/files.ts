@@ -24,21 +24,26 @@ export function scriptFiles() {
     return url;
   }
 
+  function append(folder, name, base64) {
+    const url = urlOf(folder, name);
+    write(url, files.stored.get(url), Buffer.from(base64, 'base64'));
+  }
+
+  let unread: Buffer;
   const module = {
-    async readDocument(uri, maxBytes) {
-      const bytes = files.stored.get(uri);
-      return bytes.length > maxBytes ? null : bytes.toString('base64');
+    openDocument: async (uri) => void (unread = files.stored.get(uri)),
+    async readDocument(maxBytes) {
+      const piece = unread.subarray(0, maxBytes);
+      unread = unread.subarray(maxBytes);
+      return piece.toString('base64');
     },
-    writeExport: async (name, base64) =>
-      write(urlOf('exports', name), Buffer.from(base64, 'base64')),
+    createExport: async (name) => write(urlOf('exports', name)),
+    appendToExport: async (name, base64) => append('exports', name, base64),
     async createRecording(name) {
       const url = urlOf('recordings', name);
       return !files.stored.has(url) && Boolean(write(url));
     },
-    async appendToRecording(name, base64) {
-      const url = urlOf('recordings', name);
-      write(url, files.stored.get(url), Buffer.from(base64, 'base64'));
-    },
+    appendToRecording: async (name, base64) => append('recordings', name, base64),
     listRecordings: async () =>
       [...files.stored]
         .filter(([url]) => url.includes('/recordings/'))

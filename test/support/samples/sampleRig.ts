@@ -1,5 +1,8 @@
-import type { RigFile } from '../../../src/formats/rigFile';
+import { writeRig, type RigFile } from '../../../src/formats/rigFile';
 import { defaultJoint } from '../../../src/model/joint';
+import { StepList } from '../../../src/model/stepList';
+
+export const rigText = (rig = sampleRig()): string => [...writeRig(rig)].join('');
 
 /** A rig in which nothing is left at its default. */
 export const sampleRig = (): RigFile => ({
@@ -49,10 +52,10 @@ export const sampleRig = (): RigFile => ({
       id: 'sequence-a',
       name: 'Pick',
       createdAt: 13,
-      steps: [
+      steps: StepList.of([
         { name: 'Reach', pose: { 1: 1000 }, moveMs: 500, holdMs: 100, easing: 'linear' },
         { pose: { 1: 2000 }, moveMs: 2000, holdMs: 0, easing: 'ease-in-out' },
-      ],
+      ]),
     },
   ],
 });

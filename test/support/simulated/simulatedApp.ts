@@ -112,15 +112,12 @@ export async function startSimulatedApp(options: Options = {}) {
     reports: [] as Activity[],
     tap: (action: BackgroundAction): unknown => action,
   };
-  const sharedFiles: { name: string; text: string }[] = [];
   const ports = {
     ...networkPorts,
     ...withVirtualBoard(serial, clock, { pluggedIn: false }),
     clock,
     storage,
-    files: {
-      share: async (name, _, text) => void sharedFiles.push({ name, text }),
-    } as Ports['files'],
+    files: {} as Ports['files'],
     keepAwake: { setScreenOn() {} },
     background: {
       report: (activity) => background.reports.push(activity),
@@ -138,7 +135,6 @@ export async function startSimulatedApp(options: Options = {}) {
     line,
     network,
     background,
-    sharedFiles,
     started,
     read: <Value>(atom: Atom<Value>) => atoms.get(atom),
     errors: () =>

@@ -4,10 +4,13 @@ export type Recording = { name: string; sizeBytes: number };
 
 /** Rejections carry the system's words. */
 export interface Spec extends TurboModule {
-  /** Base64, or null when there is more than `maxBytes`. */
-  readDocument(uri: string, maxBytes: number): Promise<string | null>;
-  /** Resolves with a URL for the share sheet. */
-  writeExport(name: string, base64: string): Promise<string>;
+  /** Closes the document that was open. */
+  openDocument(uri: string): Promise<void>;
+  /** Its next bytes as base64, which is empty at its end. */
+  readDocument(maxBytes: number): Promise<string>;
+  /** Starts an empty file, and resolves with its URL for the share sheet. */
+  createExport(name: string): Promise<string>;
+  appendToExport(name: string, base64: string): Promise<void>;
   /** False when the name is taken. */
   createRecording(name: string): Promise<boolean>;
   appendToRecording(name: string, base64: string): Promise<void>;

@@ -1,28 +1,33 @@
 import fc from 'fast-check';
 import { execFileSync } from 'node:child_process';
 import { join, resolve } from 'node:path';
-import { step, valueOf } from '../../../../test/support/simulated/simulatedApp';
-import { temporaryFolder } from '../../../../test/support/real/temporaryFolder';
-import { BOARD_PROFILES } from '../../../model/board';
-import { buildWiring } from '../../../model/wiring';
-import { defaultJoint } from '../../../model/joint';
-import { ANY_CHANNEL } from '../../../model/pose';
-import { linesFileName, sketchFileName } from '../../../formats/fileNames';
-import { readFile } from '../../../formats/read/readFile';
-import { writeLines } from './writeLines';
-import { writeSketch } from './writeSketch';
+import { step } from '../../../test/support/simulated/simulatedApp';
+import { temporaryFolder } from '../../../test/support/real/temporaryFolder';
+import { BOARD_PROFILES } from '../../model/board';
+import { buildWiring } from '../../model/wiring';
+import { defaultJoint } from '../../model/joint';
+import { ANY_CHANNEL } from '../../model/pose';
+import { StepList } from '../../model/stepList';
+import { runAtOnce } from '../../support/work';
+import { readFile } from '../read/readFile';
+import { linesFileName, writeLines } from './writeLines';
+import { sketchFileName, writeSketch } from './writeSketch';
 
 const rigOf = (board = 'standard', ...setups) =>
   buildWiring(
     BOARD_PROFILES[board],
     setups.map((setup) => ({ ...defaultJoint(setup.channel), ...setup })),
   );
+const packed = (sequences) => sequences.map((one) => ({ ...one, steps: StepList.of(one.steps) }));
+const textOf = (sequences, wiring) => [...writeLines(packed(sequences), wiring)].join('');
 const linesOf = (steps, wiring = rigOf()) =>
-  valueOf(writeLines([{ name: '', steps }], wiring))
+  textOf([{ name: '', steps }], wiring)
     .trimEnd()
     .split('\n');
-const readBack = (text) =>
-  valueOf(readFile(Buffer.from(text), { channels: ANY_CHANNEL })).sequences;
+function readBack(text) {
+  const { sequences } = runAtOnce(readFile([Buffer.from(text)], { channels: ANY_CHANNEL }));
+  return sequences.map(({ name, steps }) => ({ name, steps: [...steps] }));
+}
 
 describe('command lines', () => {
   test('steps that the board can take come back as they were', () => {
@@ -43,7 +48,7 @@ describe('command lines', () => {
           { name: 'First; one', steps: first },
           { name: '', steps: second },
         ];
-        expect(readBack(valueOf(writeLines(sequences, rigOf('ssc-32'))))).toEqual(sequences);
+        expect(readBack(textOf(sequences, rigOf('ssc-32')))).toEqual(sequences);
       }),
       { seed: 3, numRuns: 50 },
     );
@@ -88,26 +93,24 @@ describe('command lines', () => {
 
   test('a step outside the limits is refused', () => {
     const sequences = [{ name: 'Pick', steps: [step({ 1: 1500 }, 100), step({ 1: 2100 }, 100)] }];
-    expect(writeLines(sequences, rigOf('standard', { channel: 1, maxUs: 2000 })).reason).toBe(
+    expect(() => textOf(sequences, rigOf('standard', { channel: 1, maxUs: 2000 }))).toThrow(
       'sequence "Pick", step 2: channel 1 pulse 2100 is outside 500-2000',
     );
   });
 
   test('a name cannot become a move', () => {
     const sequences = [{ name: 'A\r\n#9P500T1', steps: [step({ 1: 900 }, 100)] }];
-    expect(readBack(valueOf(writeLines(sequences, rigOf())))).toEqual([
-      { ...sequences[0], name: 'A #9P500T1' },
-    ]);
+    expect(readBack(textOf(sequences, rigOf()))).toEqual([{ ...sequences[0], name: 'A #9P500T1' }]);
   });
 });
 
 describe('the Arduino sketch', () => {
   function run(sequences, rig, baud) {
     const program = join(temporaryFolder(), 'sketch');
-    const include = resolve(__dirname, '../../../../test/fixtures/arduino');
+    const include = resolve(__dirname, '../../../test/fixtures/arduino');
     const flags = ['-std=c++11', '-Wall', '-Werror', '-I', include, '-o', program];
     execFileSync('c++', [...flags, '-x', 'c++', '-'], {
-      input: valueOf(writeSketch(sequences, rig, baud)),
+      input: [...writeSketch(packed(sequences), rig, baud)].join(''),
     });
     return execFileSync(program, { encoding: 'utf8' });
   }

@@ -1,0 +1,108 @@
+import * as v from 'valibot';
+import type { Engine } from '../engine/createEngine';
+import type { ReadFile } from '../engine/files/additions';
+import { runInSlices } from '../engine/timing/slices';
+import { FORMAT_LABELS, MAX_FILE_BYTES, TOO_LARGE } from '../formats/contents';
+import { fail } from '../formats/faults';
+import { readFile } from '../formats/read/readFile';
+import { ANY_CHANNEL } from '../model/pose';
+import { POSITION_UNITS } from '../model/positionUnits';
+import { MAX_PIECE_BYTES } from '../ports/files';
+import { ok } from '../support/result';
+import type { Work } from '../support/work';
+import type { Caller } from './caller';
+import { command } from './define';
+
+export type { ExportRequest, ImportPreview } from '../engine/files/createFiles';
+export type ImportChoice = v.InferOutput<typeof ChoiceSchema>;
+
+const NOT_OPEN = 'that file is no longer open. Choose it again';
+
+const ChoiceSchema = v.object({
+  unit: v.nullable(v.picklist(POSITION_UNITS)),
+  withSetup: v.boolean(),
+});
+const PieceSchema = v.custom<Uint8Array>(
+  (piece) => piece instanceof Uint8Array && piece.length <= MAX_PIECE_BYTES,
+  `a piece is up to ${MAX_PIECE_BYTES} bytes`,
+);
+const RequestSchema = v.variant('format', [
+  v.object({ format: v.literal('rig') }),
+  v.object({ format: v.picklist(['lines', 'arduino']), sequenceId: v.string() }),
+]);
+
+interface Incoming {
+  name: string;
+  sizeBytes: number;
+  pieces: Uint8Array[];
+  last?: { unit: ImportChoice['unit']; file: ReadFile };
+}
+
+/** A client has one file on its way in, and one on its way out. Another of either replaces it. */
+export function filesApi({ clock, files }: Engine, caller: Caller) {
+  let incoming: Incoming | null = null;
+  let incomingNumber = 0;
+  let outgoing: Uint8Array[] = [];
+  const close = (): void => void (incoming = null);
+  caller.onLeave(close);
+  caller.onLeave(() => (outgoing = []));
+
+  function* whileWanted<Value>(isWanted: () => boolean, work: Work<Value>): Work<Value> {
+    while (isWanted()) {
+      const step = work.next();
+      if (step.done) return step.value;
+      yield;
+    }
+    fail(NOT_OPEN);
+  }
+
+  async function read({ unit }: ImportChoice): Promise<ReadFile> {
+    const open = incoming ?? fail(NOT_OPEN);
+    if (open.last?.unit === unit) return open.last.file;
+    const reading = readFile(open.pieces, { channels: ANY_CHANNEL, unit });
+    const contents = await runInSlices(
+      clock,
+      whileWanted(() => incoming === open, reading),
+    );
+    open.last = { unit, file: { ...contents, fileName: open.name } };
+    return open.last.file;
+  }
+
+  return {
+    /** Answers with a number for its pieces. `sizeBytes` may be 0, where it is not known. */
+    open: command([v.string(), v.number()], (name, sizeBytes) => {
+      incoming = sizeBytes > MAX_FILE_BYTES ? null : { name, sizeBytes: 0, pieces: [] };
+      return incoming ? ok(++incomingNumber) : fail(TOO_LARGE);
+    }),
+    addPiece: command([v.number(), PieceSchema], (number, piece) => {
+      if (!incoming || number !== incomingNumber) fail(NOT_OPEN);
+      incoming.pieces.push(piece);
+      if ((incoming.sizeBytes += piece.length) <= MAX_FILE_BYTES) return;
+      close();
+      fail(TOO_LARGE);
+    }),
+    preview: command([ChoiceSchema], async (choice) => {
+      const file = await read(choice);
+      const { format, positions = null } = file;
+      const needsUnit = positions !== null && choice.unit === null;
+      const preview = needsUnit
+        ? null
+        : await runInSlices(clock, files.preview(file, choice.withSetup));
+      return ok({ format: FORMAT_LABELS[format], positions, preview });
+    }),
+    import: command([ChoiceSchema], async (choice) =>
+      files.import(await read(choice), choice.withSetup),
+    ),
+    close: command([], close),
+
+    export: command([RequestSchema], async (request) => {
+      const own: Uint8Array[] = (outgoing = []);
+      const writing = whileWanted(() => outgoing === own, files.export(request));
+      const { pieces, ...file } = await runInSlices(clock, writing);
+      own.push(...pieces, new Uint8Array());
+      return ok(file);
+    }),
+    /** An empty piece is the last. */
+    takePiece: command([], () => ok(outgoing.shift() ?? fail('the export was cut short'))),
+  };
+}

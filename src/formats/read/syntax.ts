@@ -1,0 +1,124 @@
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { JSONParser, TokenType } from '@streamparser/json';
+import { SaxesParser } from 'saxes';
+import { trimLine } from '../../model/commands/parseCommand';
+import type { Work } from '../../support/work';
+import { fail } from '../faults';
+
+/** As much as a phone parses in a millisecond or two. */
+const PIECE_LENGTH = 1024;
+const MAX_LINE_LENGTH = 20_000;
+/** More than any real file has. Millions of empty tags or objects would take gigabytes. */
+const MAX_NODES = 2_000_000;
+const TOO_MANY_NODES = `the file has more than ${MAX_NODES} tags or objects`;
+const MAX_XML_DEPTH = 1000;
+
+/** A file's text, in pieces that are short enough to work on without a pause. */
+export type Text = Iterable<string>;
+
+export function* inPieces<Whole extends string | Uint8Array>(whole: Whole): Generator<Whole> {
+  for (let start = 0; start < whole.length; start += PIECE_LENGTH) {
+    yield whole.slice(start, start + PIECE_LENGTH) as Whole;
+  }
+}
+
+export function* decode(file: readonly Uint8Array[]): Text {
+  const firstBytes = Uint8Array.from(file.slice(0, 3).flatMap((part) => [...part.subarray(0, 3)]));
+  const decoder = new TextDecoder(getBOMEncoding(firstBytes) ?? 'utf-8');
+  for (const part of file) {
+    for (const piece of inPieces(part)) yield decoder.decode(piece, { stream: true });
+  }
+  yield decoder.decode();
+}
+
+/** Neither parser takes the padding that editors and downloads leave around a document. */
+function* withoutPadding(text: Text): Text {
+  let hasBegun = false;
+  for (const piece of text) {
+    const kept: string = piece.replace(hasBegun ? /\0/g : /^[\s\0]+|\0/g, '');
+    hasBegun ||= kept !== '';
+    yield kept;
+  }
+}
+
+/** Gives `read` each line that is not blank, trimmed, with its number. */
+export function* forEachLine(text: Text, read: (line: string, number: number) => void): Work<void> {
+  let unfinished = '';
+  let number = 1;
+  const take = (line: string): void => {
+    const trimmed = trimLine(line);
+    if (trimmed !== '') read(trimmed, number);
+    number++;
+  };
+  for (const piece of text) {
+    // A CR at the very end may be half of a CR LF.
+    const lines = (unfinished + piece).split(/\r\n|\n|\r(?!$)/);
+    unfinished = (lines.pop() as string).replace(/^[ \t\0]+/, '');
+    lines.forEach(take);
+    if (unfinished.length > MAX_LINE_LENGTH) {
+      fail(`line ${number}: it is longer than ${MAX_LINE_LENGTH} characters`);
+    }
+    yield;
+  }
+  take(unfinished);
+}
+
+export function* parseJson(text: Text): Work<object> {
+  const parser = new JSONParser({ paths: ['$'] });
+  let root: unknown;
+  let nodeCount = 0;
+  let position = 0;
+  parser.onValue = ({ value }) => (root = value);
+  parser.onToken = ({ token, offset }) => {
+    if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET) nodeCount++;
+    position = offset;
+  };
+  parser.onError = () => fail(`the JSON is damaged near position ${position}`);
+  for (const piece of withoutPadding(text)) {
+    parser.write(piece);
+    if (nodeCount > MAX_NODES) fail(TOO_MANY_NODES);
+    yield;
+  }
+  return root ?? fail('the JSON is damaged: it ends too soon');
+}
+
+export interface XmlElement {
+  name: string;
+  attributes: Record<string, string | undefined>;
+  /** By name, each list in file order. */
+  children?: Map<string, XmlElement[]>;
+  text: string;
+}
+
+export function* parseXml(text: Text): Work<XmlElement> {
+  const parser = new SaxesParser();
+  const parents: XmlElement[] = [];
+  let element: XmlElement = { name: '', attributes: {}, text: '' };
+  let root = element;
+  let nodeCount = 0;
+  parser.on('opentag', ({ name, attributes }) => {
+    if (++nodeCount > MAX_NODES) fail(TOO_MANY_NODES);
+    if (parents.push(element) > MAX_XML_DEPTH) fail('the XML is nested too deeply');
+    const siblings = childrenOf(element, name);
+    (element.children ??= new Map()).set(name, siblings);
+    element = { name, attributes, text: '' };
+    siblings.push(element);
+    if (nodeCount === 1) root = element;
+  });
+  parser.on('closetag', () => (element = parents.pop() as XmlElement));
+  parser.on('text', (more) => (element.text += more));
+  parser.on('cdata', (more) => (element.text += more));
+  parser.on('error', ({ message }) => {
+    const cause = message.replace(/^[\d: ]+|\.$/g, '');
+    fail(`the XML is damaged: ${cause} (line ${parser.line}, column ${parser.column})`);
+  });
+  for (const piece of withoutPadding(text)) {
+    parser.write(piece);
+    yield;
+  }
+  parser.close();
+  return root;
+}
+
+export const childrenOf = (parent: XmlElement | undefined, name: string): XmlElement[] =>
+  parent?.children?.get(name) ?? [];

@@ -1,0 +1,25 @@
+import { planSteps, type Pace, type TimedFrame } from '../../model/plan';
+import type { FileSequence } from '../contents';
+import { fail, quoteName } from '../faults';
+
+export function withSteps(sequences: readonly FileSequence[]): FileSequence[] {
+  const filled = sequences.filter(({ steps }) => steps.length > 0);
+  return filled.length > 0 ? filled : fail('there are no steps to write');
+}
+
+/** The moves that the app would send. Waits join the move before them, where there is one. */
+export function* writeFrames(
+  { name, steps }: FileSequence,
+  pace: Pace,
+  format: (frame: TimedFrame) => string,
+): Iterable<string> {
+  let last: TimedFrame | undefined;
+  for (const frame of planSteps(steps, pace)) {
+    if (!frame.ok) fail(name ? `sequence ${quoteName(name)}, ${frame.reason}` : frame.reason);
+    const { targets, lastsMs } = frame.value;
+    yield last && targets.length > 0 ? format(last) : '';
+    if (last && targets.length === 0) last.lastsMs += lastsMs;
+    else last = frame.value;
+  }
+  if (last) yield format(last);
+}

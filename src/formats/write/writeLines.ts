@@ -1,0 +1,30 @@
+import { formatMove } from '../../model/commands/formatCommand';
+import type { TimedFrame } from '../../model/plan';
+import { STEP_TIME_RANGE_MS } from '../../model/sequence';
+import type { Wiring } from '../../model/wiring';
+import type { FileSequence } from '../contents';
+import { oneLine } from '../faults';
+import { withSteps, writeFrames } from './frames';
+
+export function linesFileName(sequenceName: string): string {
+  const title = oneLine(sequenceName).replace(/[\\/:*?"<>|%#]+/g, '_');
+  return `${title.replace(/^[. ]+/, '') || 'sequence'}.txt`;
+}
+
+function formatFrame({ targets, timeMs, lastsMs }: TimedFrame): string {
+  // A line cannot say "go on before T has passed", so a short move keeps its own time.
+  const moveMs = Math.min(timeMs, lastsMs);
+  let text = targets.length > 0 ? formatMove({ targets, timeMs: moveMs }) : '';
+  let holdMs = lastsMs - moveMs;
+  for (; holdMs > STEP_TIME_RANGE_MS.max; holdMs -= STEP_TIME_RANGE_MS.max) {
+    text += `D${STEP_TIME_RANGE_MS.max}\n`;
+  }
+  return holdMs > 0 || text === '' ? `${text}D${holdMs}\n` : `${text}\n`;
+}
+
+export function* writeLines(sequences: readonly FileSequence[], wiring: Wiring): Iterable<string> {
+  for (const [index, sequence] of withSteps(sequences).entries()) {
+    if (sequence.name || index > 0) yield `; Sequence: ${oneLine(sequence.name)}\n`;
+    yield* writeFrames(sequence, { wiring, wireMs: () => 0 }, formatFrame);
+  }
+}
