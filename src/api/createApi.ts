@@ -4,6 +4,7 @@ import type { Caller } from './caller';
 import { connectionApi } from './connection';
 import { filesApi } from './files';
 import { jointsApi } from './joints';
+import { logApi, recorderApi, terminalApi } from './terminal';
 import { virtualBoardApi } from './virtualBoard';
 
 /** All that a client can do and see, by area. It is made anew for each client. */
@@ -12,6 +13,9 @@ export const createApi = (engine: Engine, caller: Caller) => ({
   connection: connectionApi(engine),
   files: filesApi(engine, caller),
   joints: jointsApi(engine),
+  log: logApi(engine),
+  recorder: recorderApi(engine),
+  terminal: terminalApi(engine),
   virtualBoard: virtualBoardApi(engine),
 });
 

@@ -70,7 +70,7 @@ export function createEngine({ ports, atoms, overrides = {}, unattended }: Engin
   const startupAtom = atom<Startup>({ phase: 'loading' });
   const library = createLibrary(ports.storage, atoms, overrides);
   const { settings } = library;
-  const log = createLog({ clock, atoms, maxLines: () => settings.get().maxLogLines });
+  const log = createLog(clock, () => settings.get().maxLogLines);
   const joints = createJoints(library, atoms);
   const connection = createConnection({ serial, clock, atoms, log, settings });
   const motion = createMotion({ clock, atoms, log, connection, joints, settings });

@@ -20,11 +20,6 @@
       #root {
         display: flex;
       }
-      /* The Terminal's search marks, in the theme's colours. */
-      [role='log'] span::highlight(match) {
-        color: var(--colors-on-pad);
-        background-color: var(--colors-pad);
-      }
     </style>
   </head>
   <body>

@@ -270,11 +270,7 @@ test.each([
 test('a search marks its matches, across colours and in lines that come later', async () => {
   const app = await openTerminal();
   const marked = () =>
-    app.page.evaluate(() =>
-      [...(CSS.highlights.get('match') ?? [])].map(({ startContainer, startOffset, endOffset }) =>
-        startContainer.textContent.slice(startOffset, endOffset),
-      ),
-    );
+    app.log.locator('span[style*="background-color: rgb(227, 179, 65)"]').allTextContents();
   const expectMarks = (marks) => waitFor(async () => expect(await marked()).toEqual(marks));
   await app.board.write('a \x1b[31mWi\x1b[0mFi in range\r\n');
   await app.button('Search').click();
@@ -285,8 +281,6 @@ test('a search marks its matches, across colours and in lines that come later', 
   await expectMarks(['Wi', 'Fi']);
   await app.board.write('no WIFI\r\n');
   await expectMarks(['Wi', 'Fi', 'WIFI']);
-  const markColour = (span) => getComputedStyle(span, '::highlight(match)').backgroundColor;
-  expect(await app.log.getByText('no WIFI').evaluate(markColour)).toBe('rgb(227, 179, 65)');
 
   await app.button('Search').click();
   await expectMarks([]);

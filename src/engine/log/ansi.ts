@@ -1,26 +1,22 @@
 /* eslint-disable no-control-regex -- control characters are this file's subject */
 import Anser from 'anser';
-
-export interface TextStyle {
-  /** `red`, `bright-red` and so on for the 16 named colours, else `rgb(r, g, b)`. */
-  color: string | null;
-  background: string | null;
-  bold: boolean;
-  italic: boolean;
-  underline: boolean;
-}
-
-export interface Span extends TextStyle {
-  text: string;
-}
+import type { Span } from '../../model/log';
 
 // The three forms in ECMA-48 (a control sequence, a control string, a short escape), or a stray ESC.
 const ESCAPE =
   /\x1b(?:\[[0-?]*[ -/]*[@-~]|[\]PX^_][^\x07\x1b]*(?:\x07|\x1b\\)|(?![[\]PX^_])[ -/]*[0-~])?/g;
 const COLOUR_ESCAPE = /^\x1b\[[\d;]*m$/;
+const COLOUR_ESCAPES = /\x1b\[[\d;]*m/g;
+const UP_TO_LAST_RESET = /^.*(?:\x1b\[0*m|(?=\x1b\[0*;))/s;
+const MAX_STYLES = 8;
 const LINE_END = /^\r+|\r*\n?$/g;
 // Controls but Tab, and the marks that would reorder or break the row.
 const UNPRINTABLE = /[\0-\x08\x0a-\x1f\x7f-\x9f\u2028-\u202e\u2066-\u2069]/g;
+
+// These two read bytes, not text.
+export const HALF_CHARACTER =
+  /(?:[\xc2-\xdf]|[\xe0-\xef][\x80-\xbf]?|[\xf0-\xf4][\x80-\xbf]{0,2})$/;
+export const UNFINISHED = new RegExp(`\x1b(?:\\[[ -?]{0,61})?$|${HALF_CHARACTER.source}`);
 
 /** Caret notation, as in `^C`: many fonts lack Unicode's pictures of the controls. */
 function picture(character: string): string {
@@ -65,11 +61,9 @@ export function toSpans(source: string, openingStyle = ''): Span[] {
     .filter(({ text }) => text !== '');
 }
 
-export const plainSpan = (text: string): Span => ({
-  text,
-  color: null,
-  background: null,
-  bold: false,
-  italic: false,
-  underline: false,
-});
+/** Escapes that restore the colours in force at the end of a row. */
+export function styleAfter(openingStyle: string, raw: string): string {
+  if (!raw.includes('\x1b')) return openingStyle;
+  const escapes = (openingStyle + raw).replace(UP_TO_LAST_RESET, '').match(COLOUR_ESCAPES) ?? [];
+  return [...new Set(escapes.reverse())].slice(0, MAX_STYLES).reverse().join('');
+}

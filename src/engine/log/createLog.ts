@@ -1,12 +1,13 @@
-import { atom, type Atom } from 'jotai/vanilla';
 import mitt from 'mitt';
+import type { LogDirection } from '../../model/log';
 import type { Cancel } from '../../support/cancel';
 import type { Clock } from '../../ports/clock';
-import type { Atoms } from '../atoms';
+import { createListeners } from '../../support/listeners';
+import { createDeferred, createThrottle } from '../timing/throttle';
 import { createLineBuffer } from './lineBuffer';
 import { LineSplitter, ROW_BYTES } from './lineSplitter';
 import { LogLine } from './logLine';
-import type { LogDirection, TrafficLog } from './trafficLog';
+import type { TrafficLog } from './trafficLog';
 
 /** Faster than anyone reads, and slow enough to leave a phone most of its frames. */
 export const PUBLISH_INTERVAL_MS = 125;
@@ -16,53 +17,30 @@ export const PUBLISH_DELAY_MS = 10;
 const OVERTAKEN = { ageMs: 1000, lines: 64 };
 
 export interface Log extends TrafficLog {
-  /** Oldest first. It is kept up to date only while something subscribes to it. */
-  linesAtom: Atom<readonly LogLine[]>;
-  /** The lines at this moment, whether or not anything subscribes. */
+  /** Oldest first. */
   lines(): LogLine[];
+  totals(): { newestId: number; errorCount: number };
+  /** Told in batches, and never inside the call that made the change. */
+  onChange(listener: () => void): Cancel;
   clear(): void;
   /** Every read from the device, as it came. */
   onReceived(listener: (bytes: Uint8Array) => void): Cancel;
 }
 
-interface LogOptions {
-  clock: Clock;
-  atoms: Atoms;
-  maxLines: () => number;
-}
-
-export function createLog({ clock, atoms, maxLines }: LogOptions): Log {
+export function createLog(clock: Clock, maxLines: () => number): Log {
   const buffer = createLineBuffer(maxLines);
   const events = mitt<{ received: Uint8Array }>();
-  const linesAtom = atom<readonly LogLine[]>([]);
-  let isWatched = false;
-  let cancelPublish: Cancel | null = null;
-  let publishedAtMs = -Infinity;
+  const watchers = createListeners();
+  const publishSoon = createDeferred(clock, PUBLISH_DELAY_MS, watchers.notify);
+  const publish = createThrottle(clock, PUBLISH_INTERVAL_MS, publishSoon.request);
   let lastId = 0;
   let lastAtMs: number | null = null;
   /** The time of the call under way: one read makes many lines, and a phone's clock is a native call. */
   let callAtMs = 0;
 
-  linesAtom.onMount = (setLines) => {
-    isWatched = true;
-    setLines(buffer.snapshot());
-    return () => {
-      isWatched = false;
-      cancelPublish?.();
-      cancelPublish = null;
-    };
-  };
-
-  function publish(): void {
-    cancelPublish?.();
-    cancelPublish = null;
-    publishedAtMs = clock.nowMs();
-    atoms.set(linesAtom, buffer.snapshot());
-  }
-
-  function add(dir: LogDirection, content: Uint8Array | string, peer: string | null): LogLine {
+  function add(dir: LogDirection, note: string | null = null, peer: string | null = null): LogLine {
     const deltaMs = callAtMs - (lastAtMs ?? callAtMs);
-    const line = new LogLine(++lastId, callAtMs, deltaMs, dir, peer, content);
+    const line = new LogLine(++lastId, callAtMs, deltaMs, dir, peer, note);
     lastAtMs = callAtMs;
     buffer.add(line);
     return line;
@@ -70,20 +48,19 @@ export function createLog({ clock, atoms, maxLines }: LogOptions): Log {
 
   function beginCall(): void {
     callAtMs = clock.wallMs();
-    if (!isWatched || cancelPublish) return;
-    const dueMs = Math.max(clock.nowMs() + PUBLISH_DELAY_MS, publishedAtMs + PUBLISH_INTERVAL_MS);
-    cancelPublish = clock.at(dueMs, publish);
+    if (watchers.any()) publish.request();
   }
 
-  const incoming = new LineSplitter((content) => add('in', content, null));
-  const outgoing = new LineSplitter((content) => add('out', content, null));
+  const incoming = new LineSplitter(() => add('in'));
+  const outgoing = new LineSplitter(() => add('out'));
 
   const isOvertaken = ({ id, atMs }: LogLine): boolean =>
     id !== lastId && (callAtMs - atMs > OVERTAKEN.ageMs || lastId - id > OVERTAKEN.lines);
 
   return {
-    linesAtom,
+    onChange: watchers.add,
     lines: buffer.snapshot,
+    totals: () => ({ newestId: lastId, errorCount: buffer.errorCount() }),
     received(bytes) {
       beginCall();
       if (incoming.openLine && isOvertaken(incoming.openLine)) incoming.cutSoon();
@@ -93,24 +70,20 @@ export function createLog({ clock, atoms, maxLines }: LogOptions): Log {
     sent(bytes) {
       beginCall();
       // Long text is written in pieces, which may halve a character.
-      if (outgoing.openLine && isOvertaken(outgoing.openLine)) outgoing.drop();
+      if (outgoing.openLine && isOvertaken(outgoing.openLine)) outgoing.close();
       else outgoing.cut();
       outgoing.push(bytes);
     },
     note(dir, text, peer) {
       beginCall();
-      add(
-        dir,
-        text.length > 2 * ROW_BYTES ? `${text.slice(0, 2 * ROW_BYTES)}…` : text,
-        peer ?? null,
-      );
+      add(dir, text.length > 2 * ROW_BYTES ? `${text.slice(0, 2 * ROW_BYTES)}…` : text, peer);
     },
     clear() {
-      incoming.drop();
-      outgoing.drop();
+      incoming.close();
+      outgoing.close();
       buffer.clear();
       lastAtMs = null;
-      publish();
+      watchers.notify();
     },
     onReceived(listener) {
       events.on('received', listener);

@@ -1,15 +1,12 @@
+import type { LogRequest, ShownRow } from '../../model/log';
 import { formatHex } from './hex';
+import { highlight } from './highlight';
 import type { LogLine } from './logLine';
-
-export interface LineFormat {
-  isHex: boolean;
-  stamps: 'clock' | 'delta';
-}
 
 const pad = (value: number, length = 2): string => String(value).padStart(length, '0');
 
 /** Local time as `14:03:59.120`, or the gap since the line before as `+0.020`. */
-export function formatStamp({ atMs, deltaMs }: LogLine, stamps: LineFormat['stamps']): string {
+function formatStamp({ atMs, deltaMs }: LogLine, stamps: LogRequest['stamps']): string {
   // The wall clock can be set back.
   if (stamps === 'delta') return `+${(Math.max(0, deltaMs) / 1000).toFixed(3)}`;
   const at = new Date(atMs);
@@ -19,8 +16,14 @@ export function formatStamp({ atMs, deltaMs }: LogLine, stamps: LineFormat['stam
 /** An error is the app's own sentence and no traffic, so it is never shown as hex. */
 export const showsAsHex = (line: LogLine, isHex: boolean): boolean => isHex && line.dir !== 'error';
 
-export function formatLine(line: LogLine, { isHex, stamps }: LineFormat): string {
+export function toRow(line: LogLine, { isHex, stamps }: LogRequest, marked: string): ShownRow {
+  const spans = showsAsHex(line, isHex) ? [{ text: formatHex(line.bytes) }] : line.spans;
+  const { dir, peer } = line;
+  return { stamp: formatStamp(line, stamps), dir, peer, spans: highlight(spans, marked) };
+}
+
+export function formatLine(line: LogLine, { isHex, stamps }: LogRequest): string {
   const body = showsAsHex(line, isHex) ? formatHex(line.bytes) : line.text;
   const peer = line.peer === null ? '' : `${line.peer} `;
-  return `${formatStamp(line, stamps)} ${line.dir} ${peer}${body}`;
+  return `${formatStamp(line, stamps)} ${line.dir} ${peer}${body}\n`;
 }

@@ -1,12 +1,7 @@
-import type { Span } from './ansi';
-
-export type MarkedSpan<Piece = Span> = Piece & { isMatch?: boolean };
+import type { Span } from '../../model/log';
 
 /** Cuts spans at the ends of each match, which may run across a change of colour. */
-export function highlight<Piece extends { text: string }>(
-  spans: readonly Piece[],
-  query: string,
-): readonly MarkedSpan<Piece>[] {
+export function highlight(spans: Span[], query: string): Span[] {
   if (query === '') return spans;
   const text = spans.map((span) => span.text).join('');
   const folded = text.toLowerCase();
@@ -14,7 +9,7 @@ export function highlight<Piece extends { text: string }>(
   // A few letters, such as İ, grow in lower case, and the offsets would be wrong.
   if (folded.length !== text.length) return spans;
 
-  const marked: MarkedSpan<Piece>[] = [];
+  const marked: Span[] = [];
   let at = 0;
   let matchAt = folded.indexOf(wanted);
   for (const span of spans) {

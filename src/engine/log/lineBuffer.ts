@@ -9,6 +9,7 @@ export interface LineBuffer {
   add(line: LogLine): void;
   /** Oldest first, and at most `maxLines`. */
   snapshot(): LogLine[];
+  errorCount(): number;
   clear(): void;
 }
 
@@ -38,6 +39,10 @@ export function createLineBuffer(maxLines: () => number): LineBuffer {
     snapshot() {
       trim();
       return oldErrors.concat(lines);
+    },
+    errorCount() {
+      trim();
+      return oldErrors.length + lines.filter(({ dir }) => dir === 'error').length;
     },
     clear() {
       lines = [];

@@ -1,6 +1,10 @@
+import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
+import type { LogDirection, Span } from '../../model/log';
 import { decodeText, encodeText } from '../../support/text';
-import { toPlainText, toSpans, toVisibleText, type Span } from './ansi';
-import type { LogDirection } from './trafficLog';
+import { toPlainText, toSpans, toVisibleText, UNFINISHED } from './ansi';
+
+/** A phone decodes about this many in a millisecond. */
+export const LINES_PER_STEP = 20;
 
 /** One row of the log. It keeps what crossed the wire, and works out its text only when asked. */
 export class LogLine {
@@ -8,15 +12,10 @@ export class LogLine {
   openingStyle = '';
   /** True for the rest of a line whose start is in an earlier row. */
   isContinuation = false;
-  /** True once its line ending has come. */
-  isEnded = false;
 
-  private content: Uint8Array | string;
-  private unfinishedBytes = 0;
-  private decoded: string | null = null;
-  private colouredSpans: Span[] | null = null;
+  private wireBytes = '';
+  private isOpen = false;
   private plainText: string | null = null;
-  private foldedText: string | null = null;
 
   constructor(
     readonly id: number,
@@ -25,57 +24,48 @@ export class LogLine {
     readonly deltaMs: number,
     readonly dir: LogDirection,
     readonly peer: string | null,
-    content: Uint8Array | string,
-  ) {
-    this.content = content;
+    /** The text of a row that did not cross the serial wire. */
+    private readonly note: string | null,
+  ) {}
+
+  /** Its bytes, line ending included, as one character each. */
+  get raw(): string {
+    return this.note === null ? this.wireBytes : latin1toString(encodeText(this.note));
   }
 
-  /** Line ending included. A new array whenever the line grows. */
   get bytes(): Uint8Array {
-    if (typeof this.content === 'string') this.content = encodeText(this.content);
-    return this.content;
+    return latin1fromString(this.raw);
   }
 
-  /** Escapes and control characters included. */
-  private get source(): string {
-    if (typeof this.content === 'string') return this.content;
-    const wholeLength = this.content.length - this.unfinishedBytes;
-    return (this.decoded ??= decodeText(this.content.subarray(0, wholeLength)));
+  get isEnded(): boolean {
+    return this.wireBytes.endsWith('\n') || this.wireBytes.endsWith('\r');
   }
 
   get text(): string {
     return (this.plainText ??= (this.isFromDevice ? toPlainText : toVisibleText)(this.source));
   }
 
-  /** The text in the device's colours. Null when it has none. */
-  get spans(): Span[] | null {
-    if (!this.isFromDevice) return null;
-    const { source, openingStyle } = this;
-    if (openingStyle === '' && !source.includes('\x1b')) return null;
-    return (this.colouredSpans ??= toSpans(source, openingStyle));
+  /** The text in the device's colours. */
+  get spans(): Span[] {
+    const isColoured = this.isFromDevice && (this.openingStyle + this.raw).includes('\x1b');
+    return isColoured ? toSpans(this.source, this.openingStyle) : [{ text: this.text }];
+  }
+
+  /** While more may join it, half a character or escape at its end stays out of the text. */
+  fill(raw: string, isOpen: boolean): void {
+    this.wireBytes = raw;
+    this.isOpen = isOpen;
+    this.plainText = null;
+  }
+
+  /** Escapes and control characters included. */
+  private get source(): string {
+    const whole = this.isOpen ? this.wireBytes.replace(UNFINISHED, '') : this.wireBytes;
+    return this.note ?? decodeText(latin1fromString(whole));
   }
 
   /** Only a device's escapes are obeyed. In anything else they are drawn. */
   private get isFromDevice(): boolean {
     return this.dir === 'in' || this.dir === 'udp-out';
-  }
-
-  /** What a search looks through. */
-  get searchText(): string {
-    return (this.foldedText ??= this.text.toLowerCase());
-  }
-
-  get isIndexed(): boolean {
-    return this.foldedText !== null;
-  }
-
-  /** Copies `more`. The last `unfinishedBytes` are half a character or escape, and stay out of the text. */
-  append(more: Uint8Array, unfinishedBytes: number): void {
-    const grown = new Uint8Array(this.bytes.length + more.length);
-    grown.set(this.bytes);
-    grown.set(more, this.bytes.length);
-    this.content = grown;
-    this.unfinishedBytes = Math.min(unfinishedBytes, grown.length);
-    this.decoded = this.colouredSpans = this.plainText = this.foldedText = null;
   }
 }

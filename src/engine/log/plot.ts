@@ -1,4 +1,6 @@
-import type { LogLine } from './logLine';
+import type { Plot } from '../../model/log';
+import type { Work } from '../../support/work';
+import { LINES_PER_STEP, type LogLine } from './logLine';
 
 export const PLOT_SAMPLES = 200;
 export const MAX_SERIES = 8;
@@ -9,20 +11,7 @@ const NUMBER = /^[-+]?(?:\d+\.?\d*|\.\d+)(?:e[-+]?\d+)?$/i;
 // What Arduino's print() gives for a float that it cannot show.
 const NOT_A_NUMBER = /^-?(?:nan|inf|ovf)$/i;
 
-export type Sample = ReadonlyMap<string, number>;
-
-export interface Series {
-  label: string;
-  /** Oldest first, one for each sample. Null where the sample lacks this label. */
-  values: (number | null)[];
-  latest: number;
-}
-
-export interface Plot {
-  series: Series[];
-  min: number;
-  max: number;
-}
+type Sample = ReadonlyMap<string, number>;
 
 function splitFields(text: string): string[] {
   const parts = text.replace(/: +/g, ':').split(/[,\t]/);
@@ -57,20 +46,21 @@ function sampleOf(line: LogLine): Sample | null {
   return parsed.get(line) ?? null;
 }
 
-function newestSamplesFirst(lines: readonly LogLine[]): Sample[] {
+function* newestSamplesFirst(lines: readonly LogLine[]): Work<Sample[]> {
   const samples: Sample[] = [];
   const oldest = Math.max(0, lines.length - MAX_LINES_READ);
   for (let index = lines.length - 1; index >= oldest && samples.length < PLOT_SAMPLES; index--) {
     const sample = sampleOf(lines[index] as LogLine);
     if (sample) samples.push(sample);
+    if (index % LINES_PER_STEP === 0) yield;
   }
   return samples;
 }
 
 /** The newest numbers that the device printed, or null if there are none. */
-export function plotLines(lines: readonly LogLine[]): Plot | null {
-  const samples = newestSamplesFirst(lines);
-  const byLabel = new Map<string, Series>();
+export function* plotLines(lines: readonly LogLine[]): Work<Plot | null> {
+  const samples = yield* newestSamplesFirst(lines);
+  const byLabel = new Map<string, Plot['series'][number]>();
   let min = Infinity;
   let max = -Infinity;
   for (const [age, sample] of samples.entries()) {

@@ -1,5 +1,3 @@
-export type LogDirection = 'out' | 'in' | 'udp-in' | 'udp-out' | 'error';
-
 /** What the rest of the engine tells the log. Every call is on a hot path. */
 export interface TrafficLog {
   /** Bytes from the device, split anywhere. */

@@ -8,11 +8,10 @@ import { FLUSH_DELAY_MS, MAX_BACKLOG_BYTES } from './recordingWriter';
 /** A disk with a size, on which an append takes time and must not overlap another. */
 function createDisk(clock, { freeBytes = Infinity, appendMs = 0 }) {
   const contents = new Map();
-  const disk = { contents, appends: 0, openFiles: 0, shared: [] };
+  const disk = { contents, appends: 0, openFiles: 0 };
   disk.files = {
     listRecordings: async () =>
       [...contents].map(([name, bytes]) => ({ name, sizeBytes: bytes.length })),
-    shareRecording: async (name) => void disk.shared.push(String(contents.get(name))),
     deleteRecording: async (name) => void contents.delete(name),
     async createRecording(name) {
       if (freeBytes === 0 || contents.has(name)) throw new Error('the disk is full');
@@ -40,7 +39,7 @@ function createDisk(clock, { freeBytes = Infinity, appendMs = 0 }) {
 function setUp(diskOptions = {}) {
   const clock = createFakeClock();
   const atoms = createStore();
-  const log = createLog({ clock, atoms, maxLines: () => 100 });
+  const log = createLog(clock, () => 100);
   const disk = createDisk(clock, diskOptions);
   const recorder = createRecorder({ clock, atoms, log, files: disk.files });
   const receive = (text) => log.received(encodeText(text));
@@ -109,16 +108,16 @@ test('a stalled disk cannot grow memory without bound', async () => {
   expect(atoms.get(recorder.failureAtom)).toContain('cannot keep up');
 });
 
-test('recordings of one second get their own files; the open one is shared whole and cannot be deleted', async () => {
-  const { disk, recorder, receive, texts } = setUp();
+test('recordings of one second get their own files; the open one can be read whole and cannot be deleted', async () => {
+  const { recorder, receive, texts } = setUp();
   await recorder.start();
   receive('one');
   await recorder.stop();
   await recorder.start();
   receive('two');
   const [newest, oldest] = (await recorder.list()).value;
-  await recorder.share(newest.name);
-  expect(disk.shared).toEqual(['two']);
+  await recorder.flush();
+  expect(texts()).toEqual(['one', 'two']);
   expect((await recorder.remove(newest.name)).ok).toBe(false);
   expect((await recorder.remove(oldest.name)).ok).toBe(true);
   expect(texts()).toEqual(['two']);

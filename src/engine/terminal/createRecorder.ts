@@ -18,7 +18,8 @@ export interface Recorder {
   stop(): Promise<void>;
   /** Newest first. */
   list(): Promise<Result<RecordingInfo[]>>;
-  share(name: string): Promise<Result>;
+  /** Resolves once all that has come is in the file. */
+  flush(): Promise<void>;
   remove(name: string): Promise<Result>;
 }
 
@@ -109,10 +110,7 @@ export function createRecorder({ clock, atoms, files, log }: RecorderOptions): R
       const listed = await attempt(files.listRecordings());
       return listed.ok ? ok([...listed.value].sort((a, b) => (a.name < b.name ? 1 : -1))) : listed;
     },
-    async share(name) {
-      await session?.flush();
-      return attempt(files.shareRecording(name));
-    },
+    flush: async () => session?.flush(),
     async remove(name) {
       if (atoms.get(currentAtom)?.name === name) return refuse('stop the recording first');
       return attempt(files.deleteRecording(name));

@@ -2,13 +2,10 @@ import type { Atom } from 'jotai/vanilla';
 import { v4 as uuid } from 'uuid';
 import type { Clock } from '../../ports/clock';
 import { nextCreatedAt } from '../../model/createdAt';
-import { SavedCommandSchema, type SavedCommand } from '../../model/savedCommand';
+import { SavedCommandSchema, type CommandDraft, type SavedCommand } from '../../model/savedCommand';
 import type { Records } from '../library/documents/records';
 import { check } from '../../support/check';
 import { DONE, type Result } from '../../support/result';
-
-/** A new command has no id yet. */
-export type CommandDraft = Pick<SavedCommand, 'label' | 'text'> & Partial<SavedCommand>;
 
 export interface SavedCommands {
   /** Oldest first. */
@@ -17,8 +14,6 @@ export interface SavedCommands {
   save(draft: CommandDraft): Result;
   remove(command: SavedCommand): void;
 }
-
-export const titleOf = ({ label, text }: SavedCommand): string => label || text;
 
 export function createSavedCommands(records: Records<SavedCommand>, clock: Clock): SavedCommands {
   return {

@@ -1,16 +1,15 @@
-import { atom, useAtomValue } from 'jotai';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { Banner, Button, Icon, Row, Text } from '../../ui';
-import { useEngine } from '../useEngine';
+import { useApi, useTopic } from '../useApi';
 import { RecordingsDialog } from './tools/RecordingsDialog';
 import { formatSize } from './words';
 
 export function RecordingBanner(): ReactElement {
-  const { recorder } = useEngine().terminal;
-  const isRecording = useAtomValue(recorder.isRecordingAtom);
-  const failure = useAtomValue(recorder.failureAtom);
+  const { recorder } = useApi();
+  const size = useTopic('recorder.current', (current) => current && formatSize(current.sizeBytes));
+  const failure = useTopic('recorder.failure');
   const [isListOpen, setListOpen] = useState(false);
   const openList = (): void => setListOpen(true);
   return (
@@ -20,14 +19,21 @@ export function RecordingBanner(): ReactElement {
           tone="danger"
           message={failure}
           action={{ label: 'Recordings', onPress: openList }}
-          onDismiss={recorder.dismissFailure}
+          onDismiss={() => void recorder.dismissFailure()}
         />
       )}
       {/* Not a Banner, which a screen reader would read out at every change of size. */}
-      {isRecording && !failure && (
+      {size && !failure && (
         <Row gap="md" style={styles.strip}>
           <Icon icon={CircleDot} color="danger" />
-          <Progress />
+          <Row fill wrap style={styles.progress}>
+            <Text variant="note" color="ink">
+              Recording
+            </Text>
+            <Text variant="note" color="ink" mono>
+              {size}
+            </Text>
+          </Row>
           <Button
             variant="quiet"
             label="Finish"
@@ -38,24 +44,6 @@ export function RecordingBanner(): ReactElement {
       )}
       {isListOpen && <RecordingsDialog onClose={() => setListOpen(false)} />}
     </>
-  );
-}
-
-function Progress(): ReactElement {
-  const { currentAtom } = useEngine().terminal.recorder;
-  const sizeAtom = useMemo(
-    () => atom((get) => formatSize(get(currentAtom)?.sizeBytes ?? 0)),
-    [currentAtom],
-  );
-  return (
-    <Row fill wrap style={styles.progress}>
-      <Text variant="note" color="ink">
-        Recording
-      </Text>
-      <Text variant="note" color="ink" mono>
-        {useAtomValue(sizeAtom)}
-      </Text>
-    </Row>
   );
 }
 

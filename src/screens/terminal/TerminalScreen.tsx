@@ -23,7 +23,7 @@ export function TerminalScreen(): ReactElement {
       footer={!isCrowded && <Composer />}
     >
       <RecordingBanner />
-      <SearchBar />
+      {isSearching && <SearchBar />}
       <PlotPanel />
       <LogView />
     </Screen>

@@ -1,4 +1,4 @@
-import { useAtom, useAtomValue, useSetAtom, useStore } from 'jotai';
+import { useAtom } from 'jotai';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Copy from 'lucide-react-native/icons/copy';
@@ -8,40 +8,39 @@ import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Button, IconButton, showError, showToast } from '../../ui';
-import { useEngine } from '../useEngine';
+import type { LogDirection } from '../../model/log';
+import { attempt } from '../../support/result';
+import { Button, IconButton, report, showError, showToast } from '../../ui';
+import { useApi, useTopic } from '../useApi';
+import { useScreenPorts } from '../useScreenPorts';
 import { countOf } from '../wording';
 import { ToolsDialog } from './tools/ToolsDialog';
-import { useLineAtoms } from './useLineAtoms';
-import {
-  EMPTY_SEARCH,
-  formatAtom,
-  isPlotShownAtom,
-  isSearchingAtom,
-  pausedLinesAtom,
-  searchAtom,
-} from './viewAtoms';
+import { FOLLOWING, isSearchingAtom, requestAtom } from './viewAtoms';
 
 export function Toolbar(): ReactElement {
-  const { log, terminal } = useEngine();
-  const store = useStore();
-  const { shownAtom } = useLineAtoms();
-  const isSearching = useAtomValue(isSearchingAtom);
-  const [isPlotShown, setPlotShown] = useAtom(isPlotShownAtom);
+  const { log } = useApi();
+  const { clipboard } = useScreenPorts();
+  const errorCount = useTopic('log.totals', (totals) => totals.errorCount);
+  const [{ hasPlot }, change] = useAtom(requestAtom);
+  const [isSearching, setSearching] = useAtom(isSearchingAtom);
   const [areToolsOpen, setToolsOpen] = useState(false);
 
   async function copy(): Promise<void> {
-    const lines = store.get(shownAtom);
-    const copied = await terminal.copy(lines, store.get(formatAtom));
+    const copied = await log.copy();
     if (!copied.ok) return showError(copied.reason);
-    showToast(
-      `Copied ${copied.value < lines.length ? 'the last ' : ''}${countOf(copied.value, 'line')}`,
-    );
+    const { text, count, isWhole } = copied.value;
+    if (!report(await attempt(clipboard.copy(text)))) return;
+    showToast(`Copied ${isWhole ? '' : 'the last '}${countOf(count, 'line')}`);
   }
 
   function clear(): void {
-    store.set(pausedLinesAtom, null);
-    log.clear();
+    change(FOLLOWING);
+    void log.clear();
+  }
+
+  function resetSearch(isOpen: boolean, directions: LogDirection[] = []): void {
+    setSearching(isOpen);
+    change({ ...FOLLOWING, query: '', directions });
   }
 
   return (
@@ -50,42 +49,31 @@ export function Toolbar(): ReactElement {
         icon={Search}
         label="Search"
         selected={isSearching}
-        onPress={() => store.set(searchAtom, isSearching ? null : EMPTY_SEARCH)}
+        onPress={() => resetSearch(!isSearching)}
       />
       <IconButton
         icon={ChartLine}
         label="Plot"
-        selected={isPlotShown}
-        onPress={() => setPlotShown(!isPlotShown)}
+        selected={hasPlot}
+        onPress={() => change({ hasPlot: !hasPlot })}
       />
       <View style={styles.middle}>
-        <ErrorCount />
+        {errorCount > 0 && (
+          <Button
+            variant="quiet"
+            color="danger"
+            icon={CircleAlert}
+            label={errorCount > 99 ? '99+' : String(errorCount)}
+            aria-label={`Show ${countOf(errorCount, 'error')}`}
+            onPress={() => resetSearch(true, ['error'])}
+          />
+        )}
       </View>
       <IconButton icon={Copy} label="Copy" onPress={() => void copy()} />
       <IconButton icon={Eraser} label="Clear log" onPress={clear} />
       <IconButton icon={EllipsisVertical} label="Tools" onPress={() => setToolsOpen(true)} />
       {areToolsOpen && <ToolsDialog onClose={() => setToolsOpen(false)} />}
     </View>
-  );
-}
-
-function ErrorCount(): ReactElement | null {
-  const count = useAtomValue(useLineAtoms().errorCountAtom);
-  const setSearch = useSetAtom(searchAtom);
-  const setPausedLines = useSetAtom(pausedLinesAtom);
-  if (count === 0) return null;
-  return (
-    <Button
-      variant="quiet"
-      color="danger"
-      icon={CircleAlert}
-      label={count > 99 ? '99+' : String(count)}
-      aria-label={`Show ${countOf(count, 'error')}`}
-      onPress={() => {
-        setPausedLines(null);
-        setSearch({ query: '', directions: ['error'] });
-      }}
-    />
   );
 }
 

@@ -1,36 +1,37 @@
-import { useAtomValue, useStore } from 'jotai';
+import { useAtomValue, useSetAtom } from 'jotai';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { InputMode, SendRefusal } from '../../../engine/terminal/createTerminal';
+import type { InputMode } from '../../../model/savedCommand';
 import {
   Button,
   Column,
   FieldError,
-  report,
   Row,
   Text,
   useBreakpoint,
   useIsShort,
   useKeyboardOpen,
 } from '../../../ui';
-import { useEngine } from '../../useEngine';
+import { useApi, useTopicFor } from '../../useApi';
 import { useOptionsInTools } from '../useOptionsInTools';
-import { draftAtom } from '../viewAtoms';
+import { draftAtom, modeAtom } from '../viewAtoms';
 import { RAW_WARNING } from '../words';
 import { InputLine } from './InputLine';
 import { QuickRow } from './QuickRow';
 import { SendOptions } from './SendOptions';
 
-interface Refused extends SendRefusal {
+interface Refused {
+  reason: string;
+  canSendRaw?: boolean;
   text: string;
   mode: InputMode;
 }
 
 export function Composer(): ReactElement {
-  const { terminal } = useEngine();
-  const store = useStore();
-  const mode = useAtomValue(terminal.modeAtom);
+  const { terminal } = useApi();
+  const setDraft = useSetAtom(draftAtom);
+  const mode = useAtomValue(modeAtom);
   const isKeyboardOpen = useKeyboardOpen();
   const isShort = useIsShort();
   const optionsInTools = useOptionsInTools();
@@ -38,16 +39,15 @@ export function Composer(): ReactElement {
   const [refused, setRefused] = useState<Refused | null>(null);
   const dismiss = (): void => setRefused(null);
 
-  function send(text: string): boolean {
-    const sent = terminal.send(text);
+  async function send(text: string, as = mode): Promise<boolean> {
+    const sent = await terminal.send(text, as);
     setRefused(sent.ok ? null : { ...sent, text, mode });
     return sent.ok;
   }
 
-  function sendRaw(text: string): void {
-    if (!report(terminal.send(text, 'raw'))) return;
+  async function sendRaw(text: string): Promise<void> {
     dismiss();
-    store.set(draftAtom, (draft) => (draft === text ? '' : draft));
+    if (await send(text, 'raw')) setDraft((draft) => (draft === text ? '' : draft));
   }
 
   return (
@@ -59,7 +59,7 @@ export function Composer(): ReactElement {
             {refused.canSendRaw && <Text variant="note">{RAW_WARNING}</Text>}
           </Column>
           {refused.canSendRaw && (
-            <Button variant="danger" label="Send raw" onPress={() => sendRaw(refused.text)} />
+            <Button variant="danger" label="Send raw" onPress={() => void sendRaw(refused.text)} />
           )}
         </Row>
       )}
@@ -72,26 +72,18 @@ export function Composer(): ReactElement {
           <InputLine onSend={send} onEdit={dismiss} />
         </Column>
       </View>
-      {mode === 'servo' ? <ProgramNote /> : <RawNote />}
+      <Hint mode={mode} />
       {isPhone && !optionsInTools && !isKeyboardOpen && <SendOptions />}
     </View>
   );
 }
 
-function ProgramNote(): ReactElement | null {
-  if (!useEngine().terminal.startsProgram(useAtomValue(draftAtom))) return null;
-  return (
-    <Text variant="note">
-      This starts a program stored in the board, which escapes channel limits.
-    </Text>
-  );
-}
-
-function RawNote(): ReactElement {
-  const hint = useEngine().terminal.hintFor(useAtomValue(draftAtom));
+function Hint({ mode }: { mode: InputMode }): ReactElement | null {
+  const hint = useTopicFor('terminal.hint', { text: useAtomValue(draftAtom), mode });
+  if (!hint && mode === 'servo') return null;
   return (
     <Text variant="note" color={hint ? 'warning' : 'muted'} aria-live="polite">
-      {hint ? `As a servo command: ${hint}. It will be sent as it is.` : RAW_WARNING}
+      {hint ?? RAW_WARNING}
     </Text>
   );
 }

@@ -1,19 +1,20 @@
 import type { ReactElement } from 'react';
-import { CONTROL_KEYS } from '../../../engine/terminal/createTerminal';
 import { report } from '../../../ui';
-import { useEngine } from '../../useEngine';
+import { useApi } from '../../useApi';
 import { Chip } from '../Chip';
 import { useConnected } from '../../connection/useConnected';
 
+const CONTROL_KEYS = { 'Ctrl-C': 0x03, 'Ctrl-D': 0x04, Esc: 0x1b, Tab: 0x09 };
+
 export function ControlKeys(): ReactElement[] {
-  const { terminal } = useEngine();
+  const { terminal } = useApi();
   const disabled = !useConnected();
-  return CONTROL_KEYS.map((key) => (
+  return Object.entries(CONTROL_KEYS).map(([name, byte]) => (
     <Chip
-      key={key.name}
-      label={key.name}
+      key={name}
+      label={name}
       disabled={disabled}
-      onPress={() => report(terminal.sendKey(key))}
+      onPress={() => void terminal.sendKey(byte).then(report)}
     />
   ));
 }

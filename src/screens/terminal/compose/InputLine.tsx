@@ -4,24 +4,23 @@ import { useRef, useState, type ReactElement } from 'react';
 import type { TextInputKeyPressEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button, Dialog, EmptyState, IconButton, ListRow, Row, TextField } from '../../../ui';
-import { useEngine } from '../../useEngine';
+import { useTopic } from '../../useApi';
 import { useConnected } from '../../connection/useConnected';
-import { draftAtom } from '../viewAtoms';
+import { draftAtom, modeAtom } from '../viewAtoms';
 
 const PLACEHOLDERS = { servo: '#1P1500T500', raw: 'Any text', hex: '55 AA 01' };
 const RECALL_STEPS: Record<string, number> = { ArrowUp: 1, ArrowDown: -1 };
 
 interface InputLineProps {
   /** True if it went out. */
-  onSend(text: string): boolean;
+  onSend(text: string): Promise<boolean>;
   onEdit(): void;
 }
 
 export function InputLine({ onSend, onEdit }: InputLineProps): ReactElement {
-  const { terminal } = useEngine();
   const [draft, setDraft] = useAtom(draftAtom);
-  const mode = useAtomValue(terminal.modeAtom);
-  const recent = useAtomValue(terminal.recentAtom);
+  const mode = useAtomValue(modeAtom);
+  const recent = useTopic('terminal.recent');
   const isConnected = useConnected();
   const [isRecentOpen, setRecentOpen] = useState(false);
   /** What was being typed when the arrow keys went back to earlier input. */
@@ -33,8 +32,10 @@ export function InputLine({ onSend, onEdit }: InputLineProps): ReactElement {
     onEdit();
   }
 
+  /** The field is emptied at once, so that a second press cannot send the line again. */
   function send(): void {
-    if (onSend(draft)) edit('');
+    edit('');
+    void onSend(draft).then((wasSent) => wasSent || setDraft((typed) => draft + typed));
   }
 
   function onKeyPress(event: TextInputKeyPressEvent): void {

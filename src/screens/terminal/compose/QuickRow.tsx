@@ -2,9 +2,10 @@ import { useAtomValue } from 'jotai';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
-import { titleOf } from '../../../engine/terminal/createSavedCommands';
+import { titleOf } from '../../../model/savedCommand';
 import { Button, IconButton, Row } from '../../../ui';
-import { useEngine } from '../../useEngine';
+import { useTopic } from '../../useApi';
+import { modeAtom } from '../viewAtoms';
 import { Chip } from '../Chip';
 import { SavedCommandsDialog } from '../saved/SavedCommandsDialog';
 import { useConnected } from '../../connection/useConnected';
@@ -12,9 +13,8 @@ import { ControlKeys } from './ControlKeys';
 
 /** What one tap sends: saved commands, and in raw mode the control keys. */
 export function QuickRow({ onSend }: { onSend(text: string): void }): ReactElement {
-  const { terminal } = useEngine();
-  const commands = useAtomValue(terminal.saved.atom);
-  const isRaw = useAtomValue(terminal.modeAtom) !== 'servo';
+  const commands = useTopic('terminal.saved');
+  const isRaw = useAtomValue(modeAtom) !== 'servo';
   const disabled = !useConnected();
   const [isListOpen, setListOpen] = useState(false);
   const opener = { icon: Bookmark, label: 'Saved commands', onPress: () => setListOpen(true) };

@@ -1,9 +1,10 @@
-import { useAtomValue } from 'jotai';
+import { useAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { LINE_ENDINGS } from '../../../model/preferences';
 import { Choice, Row, Switch } from '../../../ui';
-import { useEngine } from '../../useEngine';
+import { useApi, useTopic } from '../../useApi';
+import { modeAtom } from '../viewAtoms';
 
 const ENDINGS = LINE_ENDINGS.map((value) => ({
   value,
@@ -11,24 +12,28 @@ const ENDINGS = LINE_ENDINGS.map((value) => ({
 }));
 
 export function SendOptions(): ReactElement {
-  const { terminal } = useEngine();
-  const mode = useAtomValue(terminal.modeAtom);
-  const lineEnding = useAtomValue(terminal.lineEndingAtom);
+  const { terminal } = useApi();
+  const [mode, setMode] = useAtom(modeAtom);
+  const { lineEnding } = useTopic('app.settings');
 
   return (
     <Row wrap gap="xs" style={styles.row}>
       {mode === 'hex' ? (
-        <Switch label="Send as hex" value onChange={terminal.setHex} />
+        <Switch label="Send as hex" value onChange={() => setMode('servo')} />
       ) : (
         <Choice
           hideLabel
           label="Line ending"
           options={ENDINGS}
           value={lineEnding}
-          onChange={terminal.setLineEnding}
+          onChange={(ending) => void terminal.setLineEnding(ending)}
         />
       )}
-      <Switch label="Raw mode" value={mode !== 'servo'} onChange={terminal.setRaw} />
+      <Switch
+        label="Raw mode"
+        value={mode !== 'servo'}
+        onChange={(isRaw) => setMode(isRaw ? 'raw' : 'servo')}
+      />
     </Row>
   );
 }

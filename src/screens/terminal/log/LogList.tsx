@@ -1,102 +1,80 @@
-import { useStore } from 'jotai';
-import { memo, useLayoutEffect, useMemo, useRef, type KeyboardEvent } from 'react';
-import { FlatList, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
-import { searchAtom } from '../viewAtoms';
-import { LogPage } from './LogPage';
-import { ROW_HEIGHT_DP } from './rowStyles';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useAtom } from 'jotai';
+import { useLayoutEffect, useMemo, useRef, type KeyboardEvent, type ReactElement } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import type { ShownLog } from '../../../model/log';
+import { PlainView, useTheme } from '../../../ui';
+import { FOLLOWING, requestAtom } from '../viewAtoms';
+import { Cell } from './Cell';
+import { LogRow, ROW_HEIGHT_DP } from './LogRow';
 
 const AT_END_DP = 8;
-const PAST_EITHER_END_DP = 1e8;
+/** A paused view reads at least this many rows beyond each edge. */
+const MARGIN_ROWS = 100;
 
-interface LogListProps {
-  pageCount: number;
-  heightDp: number;
-  isPaused: boolean;
-  onLeaveEnd(): void;
-  onReachEnd(): void;
-}
-
-/**
- * The list is upside down, so its end is offset 0 and following it takes no scrolling. Its items are
- * pages counted from the end, and only a paused view has more than one.
- */
-export const LogList = memo(function LogList(props: LogListProps) {
-  const { pageCount, heightDp, isPaused, onLeaveEnd, onReachEnd } = props;
-  const list = useRef<FlatList<number>>(null);
-  const offsetDp = useRef(0);
-  const pages = useMemo(() => Array.from({ length: pageCount }, (_, page) => page), [pageCount]);
-
-  const scrollTo = (offset: number): void =>
-    list.current?.scrollToOffset({ offset, animated: false });
-
-  // A new search starts from its last line.
-  const store = useStore();
-  useLayoutEffect(
-    () =>
-      store.sub(searchAtom, () => {
-        if (offsetDp.current > 0) scrollTo(0);
-        offsetDp.current = 0;
-      }),
-    [store],
-  );
+/** Its items are places in the log. Only those in the engine's window have a row to draw. */
+export function LogList({ shown: { rows, skip, count } }: { shown: ShownLog }): ReactElement {
+  const theme = useTheme();
+  const [request, change] = useAtom(requestAtom);
+  const { isPaused } = request;
+  const list = useRef<FlashListRef<number>>(null);
+  const before = useRef({ offsetDp: 0, endDp: 0 });
+  const places = useMemo(() => [...Array(count).keys()], [count]);
 
   useLayoutEffect(() => {
-    if (!isPaused) scrollTo(0);
-  }, [isPaused]);
+    if (!isPaused) list.current?.scrollToEnd({ animated: false });
+  }, [isPaused, count]);
 
-  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const wasAtEnd = offsetDp.current <= AT_END_DP;
-    offsetDp.current = nativeEvent.contentOffset.y;
-    const isAtEnd = offsetDp.current <= AT_END_DP;
-    if (isAtEnd !== wasAtEnd) (isAtEnd ? onReachEnd : onLeaveEnd)();
+  function pauseAt(place: number): void {
+    const skip = Math.max(0, Math.floor((count - place) / MARGIN_ROWS) - 1) * MARGIN_ROWS;
+    if (!isPaused || skip !== request.skip) change({ isPaused: true, skip, take: 4 * MARGIN_ROWS });
   }
 
-  // A browser would scroll an upside-down list the wrong way.
+  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const offsetDp = nativeEvent.contentOffset.y;
+    const endDp = nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height;
+    // The list also scrolls itself, whenever rows change in height.
+    const movedDp = endDp === before.current.endDp ? offsetDp - before.current.offsetDp : 0;
+    before.current = { offsetDp, endDp };
+    if (offsetDp >= endDp - AT_END_DP) {
+      if (isPaused && movedDp > 0) change(FOLLOWING);
+    } else if (list.current && (isPaused || movedDp < 0)) {
+      pauseAt(list.current.computeVisibleIndices().endIndex);
+    }
+  }
+
+  // A browser's own glide to either end is cut short as rows are measured on the way.
   function onKeyDown(event: KeyboardEvent): void {
-    const row = ROW_HEIGHT_DP;
-    const page = heightDp - row;
-    const stepsDp = { ArrowUp: row, ArrowDown: -row, PageUp: page, PageDown: -page };
-    const stepDp = (
-      { ...stepsDp, Home: PAST_EITHER_END_DP, End: -PAST_EITHER_END_DP } as Record<string, number>
-    )[event.key];
-    if (stepDp === undefined) return;
+    if (event.key !== 'Home' && event.key !== 'End') return;
     event.preventDefault();
-    scrollTo(Math.max(0, offsetDp.current + stepDp));
+    if (event.key === 'End') return change(FOLLOWING);
+    pauseAt(0);
+    void list.current?.scrollToIndex({ index: 0, animated: false });
   }
 
   return (
-    <View style={styles.frame}>
-      <FlatList
-        ref={list}
-        inverted
-        role="log"
-        aria-label="Traffic"
-        aria-live="off"
-        tabIndex={0}
-        {...{ onKeyDown }}
-        data={pages}
-        keyExtractor={String}
-        renderItem={({ item: page }) => <LogPage page={page} />}
-        initialNumToRender={1}
-        maxToRenderPerBatch={2}
-        windowSize={7}
-        // On by default on Android, where it is a known cause of crashes and blank rows.
-        removeClippedSubviews={false}
-        onScroll={onScroll}
-        scrollEventThrottle={16}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={SHORT_LOG_AT_TOP}
-        style={styles.list}
-      />
-    </View>
+    <FlashList
+      ref={list}
+      role="log"
+      aria-label="Traffic"
+      aria-live="off"
+      tabIndex={0}
+      {...{ onKeyDown }}
+      data={places}
+      keyExtractor={String}
+      CellRendererComponent={Cell}
+      renderItem={({ item: place }) => {
+        const row = rows[count - 1 - place - skip];
+        if (row) return <LogRow row={row} theme={theme} />;
+        const { height, isHeightMeasured } = list.current?.getLayout(place) ?? {};
+        return <PlainView style={{ height: isHeightMeasured ? height : ROW_HEIGHT_DP }} />;
+      }}
+      onCommitLayoutEffect={() => {
+        if (!isPaused) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+      }}
+      onScroll={onScroll}
+      scrollEventThrottle={1}
+      keyboardShouldPersistTaps="handled"
+    />
   );
-});
-
-const SHORT_LOG_AT_TOP = { flexGrow: 1, justifyContent: 'flex-end', paddingVertical: 4 } as const;
-
-// Contained, and no flex item, so that a browser lays out new rows without the rest of the page.
-const styles = StyleSheet.create({
-  frame: { flex: 1, _web: { display: 'block' } },
-  list: { _web: { contain: 'strict', height: '100%' } },
-});
+}

@@ -1,45 +1,58 @@
+import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
-import { plainSpan, type Span } from '../../../engine/log/ansi';
-import { formatStamp, showsAsHex, type LineFormat } from '../../../engine/log/formatLine';
-import { formatHex } from '../../../engine/log/hex';
-import { highlight } from '../../../engine/log/highlight';
-import type { LogLine } from '../../../engine/log/logLine';
-import type { RowStyles } from './rowStyles';
-import { RowText, SpanText } from './rowText';
+import type { TextStyle } from 'react-native';
+import type { LogDirection, ShownRow, Span } from '../../../model/log';
+import { PlainText, type ColorName, type Theme } from '../../../ui';
+import { ansiColor, readableColor } from './ansiPalette';
 
-/** The same for every row. */
-export interface RowLook extends LineFormat {
-  styles: RowStyles;
+export const ROW_HEIGHT_DP = 19;
+
+const TAG_COLORS: Record<LogDirection, ColorName> = {
+  out: 'warning',
+  in: 'trace',
+  'udp-in': 'muted',
+  'udp-out': 'muted',
+  error: 'danger',
+};
+
+function styleOf(span: Span, { colors }: Theme): TextStyle {
+  const { color, background, bold, italic, underline, isMatch } = span;
+  if (isMatch) return { color: colors.onPad, backgroundColor: colors.pad };
+  return {
+    ...((color || background) && {
+      color: readableColor(color ?? colors.ink, background ?? colors.surface),
+    }),
+    ...(background && { backgroundColor: ansiColor(background) }),
+    ...(bold && { fontWeight: '700' }),
+    ...(italic && { fontStyle: 'italic' }),
+    ...(underline && { textDecorationLine: 'underline' }),
+  };
 }
 
-interface LogRowProps {
-  line: LogLine;
-  /** The newest line grows in place, and this is what tells. */
-  bytes: Uint8Array;
-  look: RowLook;
-  /** The text to mark. */
-  query: string;
-}
-
-function spansOf(line: LogLine, isHex: boolean): Span[] {
-  if (showsAsHex(line, isHex)) return [plainSpan(formatHex(line.bytes))];
-  return line.spans ?? [plainSpan(line.text)];
-}
-
-export const LogRow = memo(function LogRow({ line, look, query }: LogRowProps) {
-  const { styles, stamps, isHex } = look;
+export const LogRow = memo(function LogRow({ row, theme }: { row: ShownRow; theme: Theme }) {
+  const { stamp, dir, peer, spans } = row;
+  const { colors, fonts, space } = theme;
+  const aside = { color: colors.muted, fontSize: 11 };
+  const style = {
+    paddingHorizontal: space.md,
+    color: colors.ink,
+    fontFamily: fonts.mono,
+    fontSize: 13,
+    lineHeight: ROW_HEIGHT_DP,
+    ...(dir === 'error' && { color: colors.danger, backgroundColor: colors.dangerWash }),
+  };
   return (
-    <RowText style={line.dir === 'error' ? styles.errorRow : styles.row}>
-      <SpanText style={styles.aside}>{`${formatStamp(line, stamps)} `}</SpanText>
-      <SpanText style={styles.tags[line.dir]}>{`${line.dir.padEnd(3)} `}</SpanText>
-      {line.peer !== null && <SpanText style={styles.aside}>{`${line.peer} `}</SpanText>}
-      <SpanText>
-        {highlight(spansOf(line, isHex), query).map((span, index) => (
-          <SpanText key={index} style={styles.ofSpan(span)}>
-            {span.text}
-          </SpanText>
-        ))}
-      </SpanText>
-    </RowText>
+    <PlainText role="listitem" style={style}>
+      <PlainText style={aside}>{`${stamp} `}</PlainText>
+      <PlainText style={{ color: colors[TAG_COLORS[dir]], fontWeight: '700' }}>
+        {`${dir.padEnd(3)} `}
+      </PlainText>
+      {peer !== null && <PlainText style={aside}>{`${peer} `}</PlainText>}
+      {spans.map((span, index) => (
+        <PlainText key={index} style={styleOf(span, theme)}>
+          {span.text}
+        </PlainText>
+      ))}
+    </PlainText>
   );
-});
+}, isEqual);

@@ -3,11 +3,10 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
-import { plotLines, type Plot } from '../../../engine/log/plot';
+import type { Plot } from '../../../model/log';
 import { Row, Text, useTheme } from '../../../ui';
 import { readableColor } from '../log/ansiPalette';
-import { useLineAtoms } from '../useLineAtoms';
-import { isPlotShownAtom } from '../viewAtoms';
+import { requestAtom, useShownLog } from '../viewAtoms';
 import { formatValue, tracePath } from './tracePath';
 
 // Dashes tell traces apart where colours do not.
@@ -23,12 +22,8 @@ const PENS = [
 ];
 
 export function PlotPanel(): ReactElement | null {
-  return useAtomValue(isPlotShownAtom) ? <OpenPlot /> : null;
-}
-
-function OpenPlot(): ReactElement {
-  const lines = useAtomValue(useLineAtoms().shownAtom);
-  const plot = useMemo(() => plotLines(lines), [lines]);
+  const plot = useShownLog()?.plot;
+  if (!useAtomValue(requestAtom).hasPlot) return null;
   if (plot) return <Chart plot={plot} />;
   return (
     <View style={styles.panel}>

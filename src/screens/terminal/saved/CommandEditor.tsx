@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { SavedCommandSchema } from '../../../model/savedCommand';
+import { SavedCommandSchema, type CommandDraft } from '../../../model/savedCommand';
 import { check } from '../../../support/check';
-import type { CommandDraft } from '../../../engine/terminal/createSavedCommands';
 import { Button, Dialog, TextField } from '../../../ui';
 import { DiscardDialog } from '../../forms/DiscardDialog';
-import { useEngine } from '../../useEngine';
+import { useApi } from '../../useApi';
 
 interface CommandEditorProps {
   command: CommandDraft;
@@ -17,14 +16,14 @@ function faultIn(field: 'label' | 'text', value: string): string | null {
 }
 
 export function CommandEditor({ command, onClose }: CommandEditorProps): ReactElement {
-  const { saved } = useEngine().terminal;
+  const { terminal } = useApi();
   const [label, setLabel] = useState(command.label);
   const [text, setText] = useState(command.text);
   const [wasRefused, setWasRefused] = useState(false);
   const [isAsking, setAsking] = useState(false);
 
-  function save(): void {
-    if (saved.save({ ...command, label, text }).ok) onClose();
+  async function save(): Promise<void> {
+    if ((await terminal.save({ ...command, label: label.trim(), text })).ok) onClose();
     else setWasRefused(true);
   }
 

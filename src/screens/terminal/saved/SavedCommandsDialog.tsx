@@ -1,25 +1,25 @@
-import { useAtomValue, useStore } from 'jotai';
+import { useStore } from 'jotai';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
-import type { SavedCommand } from '../../../model/savedCommand';
-import { titleOf, type CommandDraft } from '../../../engine/terminal/createSavedCommands';
+import { titleOf, type CommandDraft, type SavedCommand } from '../../../model/savedCommand';
 import { Button, Dialog, EmptyState, IconButton, ListRow, report, showToast } from '../../../ui';
-import { useEngine } from '../../useEngine';
+import { useApi, useTopic } from '../../useApi';
 import { draftAtom } from '../viewAtoms';
 import { CommandEditor } from './CommandEditor';
 
 export function SavedCommandsDialog({ onClose }: { onClose(): void }): ReactElement {
-  const { saved } = useEngine().terminal;
+  const { terminal } = useApi();
   const store = useStore();
-  const commands = useAtomValue(saved.atom);
+  const commands = useTopic('terminal.saved');
   const [editing, setEditing] = useState<CommandDraft | null>(null);
 
   function remove(command: SavedCommand): void {
-    saved.remove(command);
-    showToast('Command deleted', { label: 'Undo', onPress: () => report(saved.save(command)) });
+    void terminal.remove(command);
+    const onPress = (): void => void terminal.save(command).then(report);
+    showToast('Command deleted', { label: 'Undo', onPress });
   }
 
   if (editing) return <CommandEditor command={editing} onClose={() => setEditing(null)} />;

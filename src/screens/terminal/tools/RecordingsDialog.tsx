@@ -1,9 +1,8 @@
-import { useAtomValue } from 'jotai';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import type { Result } from '../../../support/result';
+import { attempt, type Result } from '../../../support/result';
 import type { RecordingInfo } from '../../../ports/files';
 import {
   Banner,
@@ -14,12 +13,14 @@ import {
   ListRow,
   report,
 } from '../../../ui';
-import { useEngine } from '../../useEngine';
+import { useApi, useTopic } from '../../useApi';
+import { useScreenPorts } from '../../useScreenPorts';
 import { formatSize } from '../words';
 
 export function RecordingsDialog({ onClose }: { onClose(): void }): ReactElement {
-  const { recorder } = useEngine().terminal;
-  const current = useAtomValue(recorder.currentAtom);
+  const { recorder } = useApi();
+  const { files } = useScreenPorts();
+  const current = useTopic('recorder.current');
   const [listed, setListed] = useState<Result<RecordingInfo[]> | null>(null);
   const [doomed, setDoomed] = useState<string | null>(null);
   const refresh = useCallback(() => void recorder.list().then(setListed), [recorder]);
@@ -39,7 +40,9 @@ export function RecordingsDialog({ onClose }: { onClose(): void }): ReactElement
           <IconButton
             icon={Share2}
             label={`Share ${name}`}
-            onPress={() => void recorder.share(name).then(report)}
+            onPress={() =>
+              void attempt(recorder.flush().then(() => files.shareRecording(name))).then(report)
+            }
           />
           <IconButton
             icon={Trash2}

@@ -1,17 +1,15 @@
-import { useAtomValue } from 'jotai';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import type { Result } from '../../../support/result';
 import { Button, Column, report, Row, showToast, Switch, Text } from '../../../ui';
-import { useEngine } from '../../useEngine';
+import { useApi, useTopic } from '../../useApi';
 import { ControlKeys } from '../compose/ControlKeys';
 import { useConnected } from '../../connection/useConnected';
 
 /** `onDone` makes way for the log, where the device's answer will show. */
 export function SignalControls({ onDone }: { onDone(): void }): ReactElement {
-  const { connection, terminal } = useEngine();
-  const { signals } = terminal;
-  const levels = useAtomValue(connection.signalsAtom);
+  const { terminal } = useApi();
+  const levels = useTopic('terminal.signals');
   const disabled = !useConnected();
 
   async function pulse(played: Promise<Result>, notice: string): Promise<void> {
@@ -32,7 +30,7 @@ export function SignalControls({ onDone }: { onDone(): void }): ReactElement {
             label={line.toUpperCase()}
             value={levels[line]}
             disabled={disabled}
-            onChange={(on) => void signals.set({ [line]: on }).then(report)}
+            onChange={(on) => void terminal.setSignal(line, on).then(report)}
           />
         ))}
       </Row>
@@ -42,13 +40,13 @@ export function SignalControls({ onDone }: { onDone(): void }): ReactElement {
           icon={RotateCcw}
           label="Reset"
           disabled={disabled}
-          onPress={() => void pulse(signals.reset(), 'Reset pulse sent')}
+          onPress={() => void pulse(terminal.reset(), 'Reset pulse sent')}
         />
         <Button
           grow
           label="Break"
           disabled={disabled}
-          onPress={() => void pulse(signals.sendBreak(), 'Break sent')}
+          onPress={() => void pulse(terminal.sendBreak(), 'Break sent')}
         />
       </Row>
     </Column>

@@ -1,12 +1,12 @@
-import { useAtom, useAtomValue } from 'jotai';
+import { useAtom } from 'jotai';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState, type ReactElement } from 'react';
 import { Button, Choice, Column, Dialog, Divider, Row, Switch } from '../../../ui';
-import { useEngine } from '../../useEngine';
+import { useApi, useTopic } from '../../useApi';
 import { SendOptions } from '../compose/SendOptions';
 import { useOptionsInTools } from '../useOptionsInTools';
-import { formatAtom } from '../viewAtoms';
+import { modeAtom, requestAtom } from '../viewAtoms';
 import { RecordingsDialog } from './RecordingsDialog';
 import { SignalControls } from './SignalControls';
 
@@ -20,11 +20,10 @@ const STAMPS = [
 ] as const;
 
 export function ToolsDialog({ onClose }: { onClose(): void }): ReactElement {
-  const { terminal } = useEngine();
-  const { recorder } = terminal;
-  const [format, setFormat] = useAtom(formatAtom);
-  const mode = useAtomValue(terminal.modeAtom);
-  const isRecording = useAtomValue(recorder.isRecordingAtom);
+  const { recorder } = useApi();
+  const [{ isHex, stamps }, change] = useAtom(requestAtom);
+  const [mode, setMode] = useAtom(modeAtom);
+  const isRecording = useTopic('recorder.current', Boolean);
   const optionsInTools = useOptionsInTools();
   const [isListOpen, setListOpen] = useState(false);
 
@@ -36,16 +35,16 @@ export function ToolsDialog({ onClose }: { onClose(): void }): ReactElement {
           <Choice
             label="Show as"
             options={VIEWS}
-            value={format.isHex}
-            onChange={(isHex) => setFormat({ ...format, isHex })}
+            value={isHex}
+            onChange={(isHex) => change({ isHex })}
           />
         </Column>
         <Column fill style={HALF}>
           <Choice
             label="Time stamps"
             options={STAMPS}
-            value={format.stamps}
-            onChange={(stamps) => setFormat({ ...format, stamps })}
+            value={stamps}
+            onChange={(stamps) => change({ stamps })}
           />
         </Column>
       </Row>
@@ -54,7 +53,7 @@ export function ToolsDialog({ onClose }: { onClose(): void }): ReactElement {
         label="Send as hex"
         note="Bytes such as 55 AA 01, with no line ending"
         value={mode === 'hex'}
-        onChange={terminal.setHex}
+        onChange={(isOn) => setMode(isOn ? 'hex' : 'servo')}
       />
       <Divider />
       <SignalControls onDone={onClose} />

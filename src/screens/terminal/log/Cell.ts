@@ -1,0 +1,1 @@
+export { PlainView as Cell } from '../../../ui';
