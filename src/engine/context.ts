@@ -2,7 +2,7 @@ import type { Clock } from '../ports/clock';
 import type { Joints } from './library/createJoints';
 import type { Connection } from './connection/createConnection';
 import type { TrafficLog } from './log/trafficLog';
-import type { Cues } from './motion/createCues';
+import type { Runs } from './player/runs';
 import type { Motion } from './motion/createMotion';
 import type { Library } from './library/createLibrary';
 import type { Atoms } from './atoms';
@@ -16,9 +16,9 @@ export interface Context {
   joints: Joints;
   connection: Connection;
   motion: Motion;
-  cues: Cues;
+  runs: Runs;
 }
 
 /** A servo is on its way, or timed work is about to send it. */
-export const isAnythingMoving = ({ clock, atoms, motion, cues }: Context): boolean =>
-  atoms.get(cues.runningAtom) || clock.nowMs() < motion.board.restsAtMs();
+export const isAnythingMoving = ({ clock, atoms, connection, motion, runs }: Context): boolean =>
+  connection.isConnected() && (atoms.get(runs.playingAtom) || motion.board.isMoving(clock.nowMs()));

@@ -6,14 +6,13 @@ import type { Command } from '../model/commands/command';
 import { createConnection } from './connection/createConnection';
 import { createHints, type Hints } from './connection/createHints';
 import { keepReconnecting } from './connection/keepReconnecting';
-import { createReplyLines } from './connection/replyLines';
 import type { Context } from './context';
 import { createCalibration, type Calibration } from './inputs/control/calibration';
 import { createControl, type Control } from './inputs/control/createControl';
 import { createFiles, type FileService } from './files/createFiles';
 import { createGroups, type Groups } from './library/createGroups';
 import { createLog, type Log } from './log/createLog';
-import { createCues } from './motion/createCues';
+import { createRuns } from './player/runs';
 import { createMotion } from './motion/createMotion';
 import { createRemote, type Remote } from './inputs/udp/createRemote';
 import { reportActivity } from './reportActivity';
@@ -23,7 +22,6 @@ import { createSequences, type Sequences } from './library/sequences/createSeque
 import { createLibrary, type Overrides } from './library/createLibrary';
 import { DONE, type Result } from '../support/result';
 import type { Atoms } from './atoms';
-import { decodeText } from '../support/text';
 import { createTerminal, type Terminal } from './terminal/createTerminal';
 
 export type Startup = { phase: 'loading' | 'ready' } | { phase: 'refused'; reason: string };
@@ -74,8 +72,8 @@ export function createEngine({ ports, atoms, overrides = {}, unattended }: Engin
   const joints = createJoints(library, atoms);
   const connection = createConnection({ serial, clock, atoms, log, settings });
   const motion = createMotion({ clock, atoms, log, connection, joints, settings });
-  const cues = createCues(clock, atoms, motion);
-  const context = { clock, atoms, log, library, joints, connection, motion, cues };
+  const runs = createRuns(clock, atoms, log, motion);
+  const context = { clock, atoms, log, library, joints, connection, motion, runs };
 
   const hints = createHints({ connection, clock, atoms, settings });
   const control = createControl(context);
@@ -91,15 +89,8 @@ export function createEngine({ ports, atoms, overrides = {}, unattended }: Engin
   ];
 
   motion.events.on('progressed', hints.noteWrite);
-  connection.events.on(
-    'data',
-    createReplyLines(clock, (bytes) => {
-      const line = decodeText(bytes);
-      hints.noteReply(line);
-      motion.noteReply(line);
-      remote.forwardReply(bytes, line);
-    }),
-  );
+  motion.events.on('reply', hints.noteReply);
+  motion.events.on('reply', remote.forwardReply);
 
   function stop(): Result {
     const stopped = motion.stop();

@@ -1,95 +1,47 @@
 import { atom, type Atom } from 'jotai/vanilla';
 import type { Activity, Background } from '../ports/background';
-import type { Cancel } from '../support/cancel';
+import type { Wiring } from '../model/wiring';
+import { decodeText } from '../support/text';
+import { DRIVERS } from './drivers';
 import type { Context } from './context';
 import type { Remote } from './inputs/udp/createRemote';
 
-/** Tells the platform what needs keeping alive, and what to write if the engine is lost. */
+function stopTextOf({ profile, channels, neutrals }: Wiring): string {
+  const order = { channels: [...channels.keys()], halted: [], neutrals, endsProgram: true };
+  return DRIVERS[profile.firmware](profile).stop(order).map(decodeText).join('');
+}
+
+/** Tells the platform what needs keeping alive. */
 export function reportActivity(
-  { clock, atoms, library, joints, connection, motion, cues }: Context,
+  { atoms, library, joints, connection, motion, runs }: Context,
   background: Background,
   remote: Remote,
   /** Each is true while its kind of recording is under way. */
   recordingAtoms: Atom<boolean>[],
 ): void {
-  const recordingAtom = atom((get) => recordingAtoms.some((one) => get(one)));
-  let moving = false;
-  let backlogged = false;
-  let lastReport = '';
-  let cancelRestCheck: Cancel | null = null;
-
-  function report(): void {
-    const { enabled, port } = library.remote.get();
-    const { status, address } = atoms.get(remote.serverAtom);
-    const connected = connection.isConnected();
-    const playing = backlogged || atoms.get(cues.runningAtom);
-    const activity: Activity = {
+  const drivenAtom = atom(false);
+  const noteDriven = (): void => atoms.set(drivenAtom, motion.board.wasDriven());
+  motion.events.on('written', noteDriven);
+  motion.events.on('idle', noteDriven);
+  const activityAtom = atom((get): Activity => {
+    const { enabled, port } = get(library.remote.atom);
+    const { status, address } = get(remote.serverAtom);
+    return {
       remoteEnabled: enabled,
       remoteAddress: status === 'listening' && address ? `${address.host}:${port}` : null,
-      connected,
-      playing,
-      recording: atoms.get(recordingAtom),
-      stopText: connected && (moving || atoms.get(cues.runningAtom)) ? motion.stopText() : null,
+      connected: get(connection.sessionAtom).state === 'connected',
+      playing: get(motion.busyAtom) || get(runs.playingAtom),
+      recording: recordingAtoms.some((one) => get(one)),
+      stopText: get(drivenAtom) ? stopTextOf(get(joints.wiringAtom)) : null,
     };
-    const text = JSON.stringify(activity);
-    if (text !== lastReport) background.report(activity);
+  });
+  let lastReport = '';
+
+  function report(): void {
+    const text = JSON.stringify(atoms.get(activityAtom));
+    if (text !== lastReport) background.report(atoms.get(activityAtom));
     lastReport = text;
   }
-
-  function checkForRest(): void {
-    if (cancelRestCheck || !moving) return;
-    const restsAtMs = motion.board.restsAtMs();
-    if (clock.nowMs() >= restsAtMs) {
-      moving = false;
-      report();
-    } else if (restsAtMs < Infinity) {
-      cancelRestCheck = clock.at(restsAtMs, () => {
-        cancelRestCheck = null;
-        checkForRest();
-      });
-    }
-  }
-
-  function checkForBacklog(): void {
-    if (backlogged || !motion.isBacklogged()) return;
-    backlogged = true;
-    report();
-  }
-
-  motion.events.on('starting', () => {
-    if (moving) return;
-    moving = true;
-    report();
-  });
-  motion.events.on('progressed', checkForBacklog);
-  motion.events.on('held', checkForBacklog);
-  motion.events.on('idle', () => {
-    if (backlogged && !motion.isBacklogged()) {
-      backlogged = false;
-      report();
-    }
-    checkForRest();
-  });
-  motion.events.on('stopTextChanged', report);
-  motion.events.on('halted', () => {
-    cancelRestCheck?.();
-    cancelRestCheck = null;
-  });
-  connection.events.on('closed', () => (moving = backlogged = false));
-  // A channel that was left off centre may have been declared a wheel, or no longer be one.
-  atoms.sub(joints.wiringAtom, () => {
-    moving ||= clock.nowMs() < motion.board.restsAtMs();
-    report();
-    checkForRest();
-  });
-
-  const watched: Atom<unknown>[] = [
-    library.remote.atom,
-    remote.serverAtom,
-    connection.sessionAtom,
-    cues.runningAtom,
-    recordingAtom,
-  ];
-  for (const one of watched) atoms.sub(one, report);
+  atoms.sub(activityAtom, report);
   report();
 }

@@ -1,5 +1,6 @@
 import type { VirtualFirmware } from '../ports/virtualBoard';
 import type { Range } from '../support/check';
+import { PULSE_RANGE_US } from './pose';
 
 export const BOARD_NAMES = [
   'standard',
@@ -13,33 +14,28 @@ export const BOARD_NAMES = [
 ] as const;
 export type BoardName = (typeof BOARD_NAMES)[number];
 
+/** What a board can do, as plain data. How to tell it is its driver's business. */
 export interface BoardProfile {
   name: BoardName;
   label: string;
+  /** Picks the driver, and the virtual board. */
   firmware: VirtualFirmware;
   channels: Range;
+  /** What the value in `#1P1500` counts. Its range stands for 500 to 2500 µs. */
+  unit: { symbol: string; range: Range };
   timeRangeMs: Range;
   /** A move with no T is refused, since the board would ignore it and keep its targets. */
   requiresTime: boolean;
-  /** A new move waits for the last one to end, where other boards replace it. */
-  queuesMoves: boolean;
+  /** A `timed` move replaces the last, a `queued` one waits for it, and an `untimed` one jumps. */
+  moves: 'timed' | 'queued' | 'untimed';
+  /** It can say where its servos are. */
+  hasFeedback: boolean;
   /** The numbers of the programs that the board can store. */
   programs: Range;
-  programCommand: {
-    /** `{group}` stands for the number. */
-    each: string;
-    /** `{count}` stands for the repeat count. Null where the board cannot count. */
-    count: string | null;
-    /** The board ignores the command without a count. */
-    requiresCount: boolean;
-    /** Several programs can be named in one line. */
-    chains: boolean;
-    /** Ends a running program, where the stop command does not. */
-    stop?: string;
-  };
-  /** A `{channel}` makes it one line for each channel in use. */
-  stopCommand: string;
-  replies: { moveDone: string | null; programDone: string | null };
+  /** The rate to start with over USB. */
+  baud: number;
+  /** The rate of its serial pins as it is sold, where that is not the USB rate. */
+  pinBaud: number | null;
 }
 
 const STANDARD: BoardProfile = {
@@ -47,43 +43,38 @@ const STANDARD: BoardProfile = {
   label: 'Standard',
   firmware: 'standard',
   channels: { min: 1, max: 16 },
+  unit: { symbol: 'µs', range: PULSE_RANGE_US },
   timeRangeMs: { min: 100, max: 1000 },
   requiresTime: false,
-  queuesMoves: false,
+  moves: 'timed',
+  hasFeedback: false,
   programs: { min: 1, max: 3 },
-  programCommand: { each: '#{group}G', count: 'C{count}', requiresCount: false, chains: true },
-  stopCommand: '#STOP',
-  replies: { moveDone: null, programDone: '#AGF' },
+  baud: 115200,
+  pinBaud: null,
 };
 
 type ChannelCount = 16 | 24 | 32;
 
 const torobot = (channelCount: ChannelCount): BoardProfile => ({
+  ...STANDARD,
   name: `torobot-${channelCount}`,
   label: `Torobot USC-${channelCount}`,
   firmware: 'torobot',
   channels: { min: 1, max: channelCount },
   timeRangeMs: { min: 100, max: 9999 },
   requiresTime: true,
-  queuesMoves: true,
+  moves: 'queued',
   programs: { min: 1, max: 255 },
-  programCommand: { ...STANDARD.programCommand, requiresCount: true },
-  stopCommand: '#STOP',
-  replies: { moveDone: '#CC', programDone: '#AGF' },
+  pinBaud: 9600,
 });
 
 const rtrobot = (channelCount: ChannelCount): BoardProfile => ({
+  ...torobot(channelCount),
   name: `rtrobot-${channelCount}`,
   label: `RTrobot ${channelCount}`,
   firmware: 'rtrobot',
-  channels: { min: 1, max: channelCount },
   timeRangeMs: { min: 0, max: 9999 },
-  requiresTime: true,
-  queuesMoves: true,
   programs: { min: 0, max: 254 },
-  programCommand: { each: 'G{group}', count: 'F{count}', requiresCount: true, chains: false },
-  stopCommand: '~ST',
-  replies: { moveDone: 'OK', programDone: null },
 });
 
 export const BOARD_PROFILES: Record<BoardName, BoardProfile> = {
@@ -95,23 +86,13 @@ export const BOARD_PROFILES: Record<BoardName, BoardProfile> = {
   'rtrobot-24': rtrobot(24),
   'rtrobot-32': rtrobot(32),
   'ssc-32': {
+    ...STANDARD,
     name: 'ssc-32',
     label: 'Lynxmotion SSC-32',
     firmware: 'ssc-32',
     channels: { min: 0, max: 31 },
     timeRangeMs: { min: 0, max: 65535 },
-    requiresTime: false,
-    queuesMoves: false,
     programs: { min: 0, max: 127 },
-    programCommand: {
-      each: 'PL0SQ{group}ONCE',
-      count: null,
-      requiresCount: false,
-      chains: false,
-      stop: 'PL0',
-    },
-    stopCommand: 'STOP{channel}',
-    replies: { moveDone: null, programDone: null },
   },
 };
 
@@ -119,5 +100,8 @@ export const channelsOf = ({ channels }: BoardProfile): number[] =>
   Array.from({ length: channels.max - channels.min + 1 }, (_, index) => channels.min + index);
 
 /** How long a move keeps the board from starting the next. */
-export const boardTimeMs = ({ queuesMoves }: BoardProfile, timeMs: number | null): number =>
-  queuesMoves ? (timeMs ?? 0) : 0;
+export const boardTimeMs = ({ moves }: BoardProfile, timeMs: number | null): number =>
+  moves === 'queued' ? (timeMs ?? 0) : 0;
+
+export const toPulseUs = (value: number, { min, max }: Range): number =>
+  PULSE_RANGE_US.min + ((value - min) * (PULSE_RANGE_US.max - PULSE_RANGE_US.min)) / (max - min);

@@ -1,6 +1,6 @@
 import type { Range } from '../support/check';
 import type { Target } from './pose';
-import { reflect, type Wiring } from './wiring';
+import { isContinuous, reflect, type Wiring } from './wiring';
 
 /** Where a servo probably is, and the range in which it may be. */
 export interface Position extends Range {
@@ -13,12 +13,13 @@ export type Locate = (channel: number) => Position | undefined;
 export const isExact = (position?: Position): boolean =>
   position !== undefined && position.max - position.min < 1;
 
-/** The least time that keeps every joint within its speed cap, wherever it may start. */
+/** The least time within every joint's speed cap, wherever it may start. A neutral has no cap. */
 export function cappedTimeMs(wiring: Wiring, targets: readonly Target[], locate: Locate): number {
   let timeMs = 0;
   for (const { channel, pulseUs } of targets) {
     const wired = wiring.channels.get(channel);
     if (!wired?.joint.speedCapUsPerS) continue;
+    if (pulseUs === wired.joint.homeUs && isContinuous(wired)) continue;
     const { min, max } = locate(channel) ?? wired.rangeUs;
     const distanceUs = Math.max(pulseUs - min, max - pulseUs);
     timeMs = Math.max(timeMs, Math.ceil((1000 * distanceUs) / wired.joint.speedCapUsPerS));

@@ -18,6 +18,8 @@ export interface Wiring {
   profile: BoardProfile;
   /** In channel order. */
   channels: ReadonlyMap<number, WiredJoint>;
+  /** What brings each wheel to rest. */
+  neutrals: readonly Target[];
 }
 
 export const reflect = (pulseUs: number, from: Joint, to: Joint): number =>
@@ -41,7 +43,11 @@ export function buildWiring(profile: BoardProfile, stored: readonly Joint[]): Wi
       },
     };
   };
-  return { profile, channels: new Map(setups.map((joint) => [joint.channel, describe(joint)])) };
+  const channels = new Map(setups.map((joint) => [joint.channel, describe(joint)]));
+  const neutrals = [...channels.values()]
+    .filter(isContinuous)
+    .map(({ joint }) => ({ channel: joint.channel, pulseUs: joint.homeUs }));
+  return { profile, channels, neutrals };
 }
 
 /** Checks targets against the limits, and adds each mirror after the channel that it follows. */
@@ -85,11 +91,6 @@ export function resolveTargets(
 /** A joint turns without end if any of its servos does. */
 export const isContinuous = ({ joint, leader, followers }: WiredJoint): boolean =>
   joint.continuous || leader?.continuous === true || followers.some((other) => other.continuous);
-
-export const neutralTargets = (wiring: Wiring): Target[] =>
-  [...wiring.channels.values()]
-    .filter(isContinuous)
-    .map(({ joint }) => ({ channel: joint.channel, pulseUs: joint.homeUs }));
 
 /** The channels that a person moves: neither hidden nor a mirror. */
 export const steerableChannels = (wiring: Wiring): WiredJoint[] =>

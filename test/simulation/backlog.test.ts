@@ -146,13 +146,13 @@ test.each([
   expect(pulsesOf(app, 1)).toEqual([2000, 2000, 1500]);
 });
 
-test("a wheel's neutral pulse comes after the stream's own waiting lines", async () => {
+test('a wheel is never started by a stream that has fallen silent meanwhile', async () => {
   const app = await startSimulatedApp({ baud: 9600 });
   app.setUp(1, { continuous: true });
   fillWire(app);
   for (const text of ['#1P1900T100', '#1P2000T100']) app.network.send(text);
   await app.clock.advance(5000);
-  expect(pulsesOf(app, 1)).toEqual([1900, 2000, 1500]);
+  expect(pulsesOf(app, 1)).toEqual([]);
 });
 
 test('after Stop a nudge starts from the last value sent, not from one that was dropped', async () => {

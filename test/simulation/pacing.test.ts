@@ -1,4 +1,4 @@
-import { MAX_QUEUED_LINES } from '../../src/engine/motion/intake';
+import { MAX_QUEUED } from '../../src/engine/motion/intake';
 import {
   startSimulatedApp,
   step,
@@ -150,10 +150,10 @@ test('a thinned target never overtakes an older command on its channel', async (
 
 test('what does not fit the queue is refused aloud', async () => {
   const app = await startSimulatedApp();
-  await stream(app, MAX_QUEUED_LINES + 2, 0, () => '#1P1500T100');
+  await stream(app, MAX_QUEUED + 2, 0, () => '#1P1500T100');
   expect(app.network.takeAnswers()).toEqual([expect.stringMatching(/^ERR the queue is full/)]);
   await app.clock.advance(5000);
-  expect(app.line.lines()).toHaveLength(MAX_QUEUED_LINES + 1);
+  expect(app.line.lines()).toHaveLength(MAX_QUEUED + 1);
 });
 
 test('long text goes out whole, in pieces of at most 100 ms', async () => {

@@ -1,15 +1,15 @@
 import { atom, type Atom } from 'jotai/vanilla';
 import type { Clock } from '../../ports/clock';
-import { BOARD_PROFILES, type BoardName } from '../../model/board';
+import type { BoardName } from '../../model/board';
 import type { Settings } from '../../model/preferences';
 import type { Preference } from '../library/documents/preference';
 import type { Atoms } from '../atoms';
+import type { Reply } from '../drivers/driver';
 import { createDeferred } from '../timing/throttle';
 import type { Connection } from './createConnection';
 
 export const POWER_HINT = 'Device may lack power; enable USB power in phone settings if available.';
 const POWER_HINT_MS = 3000;
-const OFFERED_BOARD = BOARD_PROFILES['torobot-16'];
 
 /** What the device's answers, or its silence, suggest to the user. */
 export interface Hints {
@@ -19,7 +19,7 @@ export interface Hints {
   dismissPowerHint(): void;
   dismissOffer(): void;
   noteWrite(): void;
-  noteReply(line: string): void;
+  noteReply(reply: Reply): void;
 }
 
 interface Dependencies {
@@ -31,7 +31,8 @@ interface Dependencies {
 
 export function createHints({ connection, clock, atoms, settings }: Dependencies): Hints {
   const mayLackPowerAtom = atom(false);
-  const offerAtom = atom<'unheard' | 'heard' | 'dismissed'>('unheard');
+  /** It is made once for each connection, and stands while the board `insteadOf` is chosen. */
+  const offerAtom = atom<{ board: BoardName; insteadOf: BoardName } | 'dismissed' | null>(null);
   const silence = createDeferred(clock, POWER_HINT_MS, () => atoms.set(mayLackPowerAtom, true));
   let watchingForSilence = false;
 
@@ -46,24 +47,24 @@ export function createHints({ connection, clock, atoms, settings }: Dependencies
   connection.events.on('data', dismissPowerHint);
   connection.events.on('closed', () => {
     dismissPowerHint();
-    atoms.set(offerAtom, 'unheard');
+    atoms.set(offerAtom, null);
   });
 
   return {
     mayLackPowerAtom,
-    offeredBoardAtom: atom((get) =>
-      get(offerAtom) === 'heard' && get(settings.atom).board === 'standard'
-        ? OFFERED_BOARD.name
-        : null,
-    ),
+    offeredBoardAtom: atom((get) => {
+      const offer = get(offerAtom);
+      return offer !== 'dismissed' && offer?.insteadOf === get(settings.atom).board
+        ? offer.board
+        : null;
+    }),
     dismissPowerHint,
     dismissOffer: () => atoms.set(offerAtom, 'dismissed'),
     noteWrite() {
       if (watchingForSilence) silence.request();
     },
-    noteReply(line) {
-      if (line !== OFFERED_BOARD.replies.moveDone || settings.get().board !== 'standard') return;
-      if (atoms.get(offerAtom) === 'unheard') atoms.set(offerAtom, 'heard');
+    noteReply({ soundsLike: board }) {
+      if (board) atoms.set(offerAtom, (made) => made ?? { board, insteadOf: settings.get().board });
     },
   };
 }

@@ -4,7 +4,6 @@ import { resolveTargets } from '../../model/wiring';
 import type { Context } from '../context';
 import { NONE_ENABLED, type Control } from '../inputs/control/createControl';
 import { GROUP_SLOTS, ServoGroupSchema, type GroupSlot, type ServoGroup } from '../../model/group';
-import { maskOf } from '../motion/channelMask';
 import { check } from '../../support/check';
 import { DONE, ok, refuse, type Result } from '../../support/result';
 import { createGroupRunner, type GroupRunner } from '../player/groupRunner';
@@ -29,7 +28,7 @@ export interface Groups extends GroupRunner {
 }
 
 export function createGroups(context: Context, control: Control): Groups {
-  const { clock, atoms, library, joints, motion } = context;
+  const { clock, library, joints } = context;
   const runner = createGroupRunner(context);
   const groupIn = (wanted: GroupSlot): ServoGroup | undefined =>
     library.groups.all().find(({ slot }) => slot === wanted);
@@ -37,8 +36,7 @@ export function createGroups(context: Context, control: Control): Groups {
   function replace(slot: GroupSlot, next: ServoGroup | undefined): Undo {
     const previous = groupIn(slot);
     // A repeat must not go on playing a pose that the card no longer shows.
-    if (previous && atoms.get(runner.progressAtom)[slot])
-      motion.claims.end(maskOf(previous.members));
+    runner.end(slot);
     if (next) library.groups.put(next);
     else if (previous) library.groups.remove(previous);
     return () => void replace(slot, previous);

@@ -1,118 +1,123 @@
-import { neutralTargets, type Wiring } from '../../model/wiring';
+import { boardTimeMs } from '../../model/board';
 import type { Move } from '../../model/commands/command';
-import { formatMove, formatStop, LINE_END } from '../../model/commands/formatCommand';
-import { PULSE_RANGE_US, type Pose } from '../../model/pose';
-import type { ChannelMask } from './channelMask';
+import { poseOf, PULSE_RANGE_US, type Pose, type Target } from '../../model/pose';
+import type { Wiring } from '../../model/wiring';
+import type { StopOrder } from '../drivers/driver';
+import type { Input } from './inputs';
 import { createPositions, type Positions } from './positions';
 
 /** About how long a servo takes over its whole range, for a move with no T. */
 const FULL_SPEED_MS = 500;
 
+/** What to bring to rest. */
+export interface Halt {
+  channels: readonly number[];
+  endsProgram: boolean;
+}
+
 /** What the board must be doing, going by what has been written to it. */
 export interface BoardModel {
   positions: Positions;
-  /** The last target written for each channel since the device was connected. */
+  /** Where each channel that was commanded since the device was connected will come to rest. */
   commandedPose(): Pose;
-  /** When the last move ends. Never, while a wheel turns or a stored program runs. */
-  restsAtMs(): number;
-  /** When a board that queues moves can start the next. */
+  /** The neutral of each wheel that is turning. */
+  turningWheels(): readonly Target[];
+  /** The input whose stored program may be running. */
+  programOwner(): Input | undefined;
+  isMoving(atMs: number): boolean;
+  /** When the board can start another move. */
   readyAtMs(): number;
   /** Whether anything that moves servos has been written since the device was connected. */
   wasDriven(): boolean;
   noteMove(move: Move, landsAtMs: number): void;
-  /** The positions of the channels in `unsure` count as unknown from now. */
-  noteProgram(unsure: ChannelMask): void;
-  noteProgramDone(): void;
-  /** Text that the board may or may not have obeyed. */
-  noteUnknownText(unsure: ChannelMask): void;
-  noteStop(landsAtMs: number): void;
-  reset(): void;
-  /** The stop command, then the neutral pulses, each with its line ending. */
-  stopLines(nowMs: number, options?: { everyChannel: boolean }): string[];
+  /** With no input, the program has ended. */
+  noteProgram(input?: Input): void;
+  /** Bytes that the board may or may not have obeyed. */
+  noteUnknown(channels?: number[]): void;
+  /** Gives what to tell the board, and the moves of other joints that this cuts short. */
+  noteHalt(halt: Halt, atMs: number): { order: StopOrder; interrupted: Move[] };
+  noteDisconnected(): void;
 }
 
-export const neutralMove = (wiring: Wiring): Move => ({
-  targets: neutralTargets(wiring),
-  timeMs: wiring.profile.timeRangeMs.min,
-});
-
 export function createBoardModel(wiring: () => Wiring): BoardModel {
-  const positions = createPositions();
-  let commanded: Record<number, number> = {};
+  const positions = createPositions(
+    (channel) => wiring().channels.get(channel)?.rangeUs ?? PULSE_RANGE_US,
+  );
+  const { travels } = positions;
+  const commanded = new Set<number>();
   let movesEndMs = -Infinity;
   let readyAtMs = -Infinity;
-  let programRunning = false;
+  let programOwner: Input | undefined;
   /** Something may have moved channels that were never commanded. */
   let unaccounted = false;
 
-  const isWheelTurning = (): boolean =>
-    neutralTargets(wiring()).some(
-      ({ channel, pulseUs }) => (commanded[channel] ?? pulseUs) !== pulseUs,
+  const restOf = (channel: number): Target => ({
+    channel,
+    pulseUs: travels.get(channel)?.to.pulseUs as number,
+  });
+
+  const turningWheels = (): Target[] =>
+    wiring().neutrals.filter(
+      ({ channel, pulseUs }) => travels.has(channel) && restOf(channel).pulseUs !== pulseUs,
     );
 
-  function noteUnknownText(unsure: ChannelMask): void {
-    unaccounted = true;
-    positions.forget(unsure);
-  }
-
-  function settle(): void {
-    movesEndMs = readyAtMs = -Infinity;
-    programRunning = false;
+  /** What is left of the moves of these channels. Those that end together share one. */
+  function movesLeft(channels: number[], atMs: number): Move[] {
+    const leftMs = (channel: number): number =>
+      Math.ceil((travels.get(channel)?.endMs ?? atMs) - atMs);
+    return [...new Set(channels.map(leftMs))].map((timeMs) => ({
+      targets: channels.filter((channel) => leftMs(channel) === timeMs).map(restOf),
+      timeMs,
+    }));
   }
 
   return {
     positions,
-    commandedPose: () => ({ ...commanded }),
-    restsAtMs: () => (programRunning || isWheelTurning() ? Infinity : movesEndMs),
+    turningWheels,
+    commandedPose: () => poseOf([...commanded].map(restOf)),
+    programOwner: () => programOwner,
+    isMoving: (atMs) => !!programOwner || atMs < movesEndMs || turningWheels().length > 0,
     readyAtMs: () => readyAtMs,
-    wasDriven: () => programRunning || Object.keys(commanded).length > 0,
+    wasDriven: () => !!programOwner || commanded.size > 0,
 
-    noteMove({ targets, timeMs }, landsAtMs) {
-      const { channels, profile } = wiring();
+    noteMove(move, landsAtMs) {
       const startMs = Math.max(landsAtMs, readyAtMs);
-      if (profile.queuesMoves) readyAtMs = startMs + (timeMs ?? 0);
-      movesEndMs = Math.max(movesEndMs, startMs + (timeMs ?? FULL_SPEED_MS));
-      for (const target of targets) {
-        const found = channels.get(target.channel);
-        positions.begin(target, found?.rangeUs ?? PULSE_RANGE_US, startMs, timeMs ?? 0);
-        commanded[target.channel] = target.pulseUs;
-      }
+      readyAtMs = startMs + boardTimeMs(wiring().profile, move.timeMs);
+      movesEndMs = Math.max(movesEndMs, startMs + (move.timeMs ?? FULL_SPEED_MS));
+      positions.begin(move, startMs);
+      for (const { channel } of move.targets) commanded.add(channel);
     },
 
-    noteProgram(unsure) {
-      programRunning = true;
-      noteUnknownText(unsure);
-    },
-    noteProgramDone: () => void (programRunning = false),
-    noteUnknownText,
+    noteProgram: (input) => void (programOwner = input),
 
-    noteStop(landsAtMs) {
-      positions.freeze(landsAtMs);
-      settle();
+    noteUnknown(channels) {
+      unaccounted = true;
+      positions.forget(channels);
     },
 
-    reset() {
-      settle();
+    noteHalt({ channels, endsProgram }, atMs) {
+      const isHalted = (channel: number): boolean => channels.includes(channel);
+      const moving = [...wiring().channels.keys()].filter((one) => positions.isMoving(one, atMs));
+      const others = moving.filter((channel) => !isHalted(channel));
+      const interrupted = movesLeft(others, atMs);
+      const used = channels.filter((channel) => travels.has(channel));
+      const suspects = unaccounted || used.length === 0 ? channels : used;
+      positions.freeze(atMs);
+      const order = {
+        channels: [...new Set([...moving.filter(isHalted), ...suspects])],
+        halted: moving.filter(positions.isKnown).map(restOf),
+        neutrals: wiring().neutrals.filter(({ channel }) => isHalted(channel)),
+        endsProgram: endsProgram && !!programOwner,
+      };
+      movesEndMs = readyAtMs = -Infinity;
+      if (endsProgram) programOwner = undefined;
+      return { order, interrupted };
+    },
+
+    noteDisconnected() {
+      readyAtMs = -Infinity;
       positions.forget();
-      commanded = {};
-      unaccounted = false;
-    },
-
-    stopLines(nowMs, options) {
-      const { channels, profile } = wiring();
-      const all = [...channels.keys()];
-      const used = all.filter((channel) => channel in commanded);
-      const halted = options?.everyChannel || unaccounted || used.length === 0 ? all : used;
-      const urgency = (channel: number): number => (positions.isMoving(channel, nowMs) ? 0 : 1);
-      const lines = formatStop(
-        profile,
-        halted.sort((a, b) => urgency(a) - urgency(b)),
-      );
-      const mayRunProgram = programRunning || options?.everyChannel;
-      if (mayRunProgram && profile.programCommand.stop) lines.unshift(profile.programCommand.stop);
-      const neutral = neutralMove(wiring());
-      if (neutral.targets.length > 0) lines.push(formatMove(neutral));
-      return lines.map((line) => line + LINE_END);
+      commanded.clear();
     },
   };
 }

@@ -1,82 +1,77 @@
-import type { Atom } from 'jotai/vanilla';
+import { atom, type Atom } from 'jotai/vanilla';
 import mitt, { type Emitter } from 'mitt';
-import type { Clock } from '../../ports/clock';
-import type { Joints } from '../library/createJoints';
-import { resolveTargets } from '../../model/wiring';
-import type { Move } from '../../model/commands/command';
-import { formatMove, LINE_END } from '../../model/commands/formatCommand';
-import { NO_DEVICE, type Connection } from '../connection/createConnection';
-import { byteTimeMs } from '../connection/lineSettings';
-import type { TrafficLog } from '../log/trafficLog';
+import type { GroupRun, Move } from '../../model/commands/command';
 import type { Target } from '../../model/pose';
 import type { Settings } from '../../model/preferences';
-import type { Preference } from '../library/documents/preference';
-import { DONE, type Result } from '../../support/result';
+import type { Locate } from '../../model/travel';
+import { resolveTargets } from '../../model/wiring';
+import type { Clock } from '../../ports/clock';
+import { DONE, refuse, type Result } from '../../support/result';
 import type { Atoms } from '../atoms';
+import { NO_DEVICE, type Connection } from '../connection/createConnection';
+import { byteTimeMs } from '../connection/lineSettings';
+import type { Frames, Reply } from '../drivers/driver';
+import type { Joints } from '../library/createJoints';
+import type { Preference } from '../library/documents/preference';
+import type { TrafficLog } from '../log/trafficLog';
 import { createBoardModel, type BoardModel } from './boardModel';
-import { maskOf, type ChannelMask } from './channelMask';
-import { createClaims, type Claim, type Claims } from './claims';
-import { forecast, type Forecast } from './forecast';
+import { comesFrom, createOwners, SCREENS, type Input, type Owners } from './inputs';
 import { createIntake } from './intake';
-import type { QueuedMove, Source } from './items';
-import { createQueue } from './queue';
-import { readRawAsMove } from './readRawAsMove';
-import { createSender } from './sender';
-import { BACKLOG_LIMIT_MS } from './streamWatch';
-import { createWire, SPOIL_LINE } from './wire';
+import { createLongMoves } from './longMoves';
+import { BACKLOG_LIMIT_MS } from './overload';
+import { createQueue, type Entry } from './queue';
+import { createRelease } from './release';
+import { createSender, type WrittenMove } from './sender';
+import { createWire } from './wire';
 import { createWireMeter, type WireStatus } from './wireMeter';
 
-export interface MoveOptions extends Pick<QueuedMove, 'urgent' | 'sequenceId'> {
+interface MoveOptions extends Pick<Entry, 'ending' | 'mayShare'> {
+  /** The screens, unless it says otherwise. */
+  input?: Input;
   /** For calibration, which has to look beyond the stored limits to widen them. */
   pastLimits?: boolean;
-  source?: Source;
-  /** The Terminal's choice. Everything else ends in CR LF. */
-  ending?: string;
-  /** The loop or sequence that this move belongs to, which it must not end. */
-  claim?: Claim;
 }
 
 type MotionEvents = {
-  accepted: { source: Source; targets: readonly Target[] };
-  /** Just before servos are set going. */
-  starting: void;
-  written: { move: Move; targets: readonly Target[] };
-  /** The driver took a write. */
+  accepted: { input: Input; targets: readonly Target[] };
+  written: WrittenMove;
+  /** The port took a command. */
   progressed: void;
-  /** The next line has to wait for the board. */
-  held: void;
-  stopTextChanged: void;
-  /** The wire is free and the queue is empty. */
+  reply: Reply;
+  /** All that waited has crossed the wire. */
   idle: void;
   /** Stop, a lost device or a new rig: whatever was waiting is gone. */
   halted: void;
+  released: (input: Input) => boolean;
 };
 
-/** The one way to the serial port: limits, then the queue, then pacing by wire time. */
+/** The one way to the serial port: limits, owners, the queue, then pacing by wire time. */
 export interface Motion {
   events: Emitter<MotionEvents>;
   board: BoardModel;
-  claims: Claims;
+  owners: Owners;
   wireStatusAtom: Atom<WireStatus>;
   wireStatus(): WireStatus;
-  /** The wire time of this move's line. */
+  /** Commands are waiting that will need the clock for a while yet. */
+  busyAtom: Atom<boolean>;
   wireTimeMs(move: Move): number;
   move(move: Move, options?: MoveOptions): Result;
+  encodeProgram(run: GroupRun, ending?: string): Result<Frames>;
   /** Starts programs stored in the board, which escape the limits. */
-  program(line: string, ending?: string): Result;
+  program(frames: Frames, input: Input): Result;
   /** Bytes as they are, never thinned. They escape the limits. */
   raw(bytes: Uint8Array): Result;
   /** Ends everything and writes the board's stop command next. */
   stop(): Result;
-  /** A line from the device, which may say that a stored program has ended. */
-  noteReply(line: string): void;
-  forecast(): Forecast;
-  /** The run on these channels has all the lines waiting that it may. */
-  isHoldingCues(mask: ChannelMask): boolean;
-  /** Lines are waiting that will need the clock for a while yet. */
-  isBacklogged(): boolean;
-  /** What `stop` would write, for a host that outlives the engine. */
-  stopText(): string;
+  /** Ends all that these inputs, and those that they opened, have started. The rest goes on. */
+  release(isGone: (input: Input) => boolean): void;
+  releaseScreens(): void;
+  /** Gives the neutral to the wheels that the input owns. Returns those that were turning. */
+  releaseWheels(input: Input): Target[];
+  /** The servos as a move that is queued now will find them or, with `atRest`, once all has ended. */
+  forecast(options: { atRest: boolean }): Locate;
+  /** The input has all the moves waiting that a run may. */
+  isHoldingUp(input: Input): boolean;
   /** Resolves when all is written, or the device is gone. */
   drained(): Promise<void>;
 }
@@ -92,164 +87,158 @@ interface Dependencies {
 
 export function createMotion(dependencies: Dependencies): Motion {
   const { clock, atoms, log, connection, joints, settings } = dependencies;
-  const { wiring } = joints;
   const events = mitt<MotionEvents>();
-  const byteMs = (): number => byteTimeMs(settings.get());
-  const board = createBoardModel(wiring);
-  const claims = createClaims();
-  const queue = createQueue();
+  const busyAtom = atom(false);
+  let isBusy = false;
+  // Plain copies, since reading an atom costs more than all else on the way to the wire.
+  let currentWiring = joints.wiring();
+  let byteMs = byteTimeMs(settings.get());
+  const wiring = () => currentWiring;
 
+  const owners = createOwners();
+  const queue = createQueue();
+  const board = createBoardModel(wiring);
+  const longMoves = createLongMoves(wiring, board.positions);
   const wire = createWire({
-    connection,
-    clock,
-    log,
-    byteMs,
-    onMidLineChanged: () => events.emit('stopTextChanged'),
+    ...dependencies,
+    board: () => currentWiring.profile,
+    byteMs: () => byteMs,
     onWritten() {
       meter.noteTraffic();
       events.emit('progressed');
       sender.pump();
     },
-  });
-  const sender = createSender({
-    clock,
-    wire,
-    queue,
-    board,
-    wiring,
-    byteMs,
-    onMotion: () => events.emit('starting'),
-    onMoveWritten: (move, targets) => events.emit('written', { move, targets }),
-    onHeld: () => events.emit('held'),
-    onIdle() {
-      if (clock.nowMs() >= board.readyAtMs()) intake.endThinning();
-      events.emit('idle');
+    onReplies(replies) {
+      for (const reply of replies) {
+        if (reply.endsProgram) board.noteProgram();
+        events.emit('reply', reply);
+      }
+      sender.pump();
     },
   });
-  const freeAtMs = (): number => Math.max(wire.freeAtMs(), board.readyAtMs());
+  const freeAtMs = (): number => Math.max(clock.nowMs(), wire.freeAtMs(), board.readyAtMs());
   const lagMs = (): number => Math.max(0, freeAtMs() - clock.nowMs()) + queue.backlogMs();
+  const parts = { clock, atoms, wiring, owners, queue, board, longMoves, wire, lagMs };
   const meter = createWireMeter({
-    clock,
-    atoms,
-    lagMs,
+    ...parts,
     busyTotalMs: wire.busyTotalMs,
     baud: () => settings.get().baud,
   });
-  const intake = createIntake({
-    clock,
-    queue,
-    wiring,
-    byteMs,
-    lagMs,
-    onReplaced: meter.noteReplaced,
+  const intake = createIntake({ ...parts, onReplaced: meter.noteReplaced });
+  const sender = createSender({
+    ...parts,
+    onMoveWritten: (written) => events.emit('written', written),
+    onPumped() {
+      const isBacklogged = queue.entries().length > 0 && (isBusy || lagMs() > BACKLOG_LIMIT_MS);
+      const isBusyNow = isBacklogged || longMoves.dueMs() < Infinity;
+      if (isBusyNow !== isBusy) atoms.set(busyAtom, (isBusy = isBusyNow));
+      if (sender.isIdle()) events.emit('idle');
+    },
   });
+  const releaser = createRelease({ ...parts, intake, sender });
 
-  const wireTimeMs = (move: Move): number => (formatMove(move).length + LINE_END.length) * byteMs();
-
-  function takeChannels(source: Source, targets: readonly Target[], claim?: Claim): void {
-    claims.end(maskOf(targets), claim);
-    events.emit('accepted', { source, targets });
+  function accept(queued: Result, input: Input, targets: readonly Target[] = []): Result {
+    if (!queued.ok) return queued;
+    events.emit('accepted', { input, targets });
+    owners.take(input, targets);
+    sender.pump();
+    return DONE;
   }
 
-  function sendIfQueued(queued: Result): Result {
-    if (queued.ok) sender.pump();
-    return queued;
-  }
-
-  function halt(): void {
+  function noteHalted(): void {
     intake.endThinning();
-    claims.end();
     events.emit('halted');
   }
 
-  connection.events.on('closed', () => {
-    sender.clear();
-    board.reset();
-    halt();
-  });
-
-  // What waits was checked against the old limits, or written for another board.
-  atoms.sub(joints.wiringAtom, () => {
-    if (queue.length() === 0 && !sender.hasRemainders()) return;
-    log.note('error', 'Stopped: the board or its channels were changed while moves were waiting');
-    stop();
-  });
-
   function stop(): Result {
-    halt();
+    noteHalted();
     if (!connection.isConnected()) return NO_DEVICE;
     sender.stop();
     return DONE;
   }
 
+  function release(test: (input: Input) => boolean): void {
+    const isGone = (input?: Input): boolean => comesFrom(input, test);
+    events.emit('released', isGone);
+    if (connection.isConnected()) releaser.everything(isGone);
+  }
+
+  // A wheel that was left turning has had no owner since.
+  connection.events.on('opened', () => releaser.wheels(() => true));
+  connection.events.on('closed', () => {
+    board.noteDisconnected();
+    sender.clear();
+    noteHalted();
+  });
+  atoms.sub(settings.atom, () => (byteMs = byteTimeMs(settings.get())));
+  atoms.sub(joints.wiringAtom, () => {
+    currentWiring = joints.wiring();
+    // What waits was checked against the old limits, or written for another board.
+    if (queue.entries().length === 0 && longMoves.dueMs() === Infinity) return;
+    log.note('error', 'Stopped: the board or its channels were changed while moves were waiting');
+    stop();
+  });
+
   return {
     events,
     board,
-    claims,
+    owners,
+    busyAtom,
     wireStatusAtom: meter.statusAtom,
     wireStatus: meter.status,
-    wireTimeMs,
+    wireTimeMs: (move) => wire.timeMs(wire.driver().move(move)),
     stop,
+    release,
+    releaseScreens: () => release((input) => input === SCREENS),
+    releaseWheels: (input) =>
+      connection.isConnected() ? releaser.wheels((owner) => owner === input) : [],
 
     move({ targets: named, timeMs }, options = {}) {
-      const { source = 'single', ending = LINE_END, urgent, sequenceId, claim } = options;
-      const resolved = resolveTargets(wiring(), named, options);
-      if (!resolved.ok) return resolved;
+      const { input = SCREENS } = options;
+      const targets = resolveTargets(currentWiring, named, options);
+      if (!targets.ok) return targets;
       if (!connection.isConnected()) return NO_DEVICE;
-      const targets = resolved.value;
-      const wireMs = wireTimeMs({ targets, timeMs });
-      const queued = intake.move({
-        kind: 'move',
-        source,
-        targets,
-        timeMs,
-        ending,
-        wireMs,
-        urgent,
-        sequenceId,
-      });
-      if (queued.ok) takeChannels(source, targets, claim);
-      return sendIfQueued(queued);
+      return accept(
+        intake.move({ targets: targets.value, timeMs }, input, options),
+        input,
+        targets.value,
+      );
     },
 
-    program: (line, ending = LINE_END) =>
-      connection.isConnected() ? sendIfQueued(intake.program(line, ending)) : NO_DEVICE,
+    encodeProgram: (run, ending) =>
+      wire.driver().program?.(run, ending) ??
+      refuse(`${currentWiring.profile.label} stores no programs`),
+    program: (frames, input) =>
+      connection.isConnected() ? accept(intake.program(frames, input), input) : NO_DEVICE,
 
     raw(bytes) {
       if (!connection.isConnected()) return NO_DEVICE;
-      const move = readRawAsMove(bytes, wiring().profile);
-      const queued = intake.raw(bytes, move);
-      if (queued.ok && move) takeChannels('single', move.targets);
-      return sendIfQueued(queued);
+      const move = wire.driver().readMove?.(bytes);
+      return accept(intake.raw(bytes, move), SCREENS, move?.targets);
     },
 
-    noteReply(line) {
-      if (line !== wiring().profile.replies.programDone) return;
-      board.noteProgramDone();
-      sender.pump();
+    forecast({ atRest }) {
+      const positions = board.positions.copy();
+      let atMs = freeAtMs();
+      for (const entry of queue.entries()) {
+        positions.begin(entry, atMs);
+        atMs += Math.max(entry.wireMs, entry.boardMs);
+      }
+      return (channel) => positions.at(channel, atRest ? Infinity : atMs);
     },
 
-    forecast: () => forecast(board.positions, queue, Math.max(clock.nowMs(), freeAtMs())),
-    // A board that queues moves spaces them itself, and a line in hand lets sequences share the next.
-    isHoldingCues: (mask) =>
-      queue.countTouching(mask, 'cue') > (wiring().profile.queuesMoves ? 1 : 0),
-    isBacklogged: () =>
-      (queue.length() > 0 && lagMs() > BACKLOG_LIMIT_MS) || sender.hasRemainders(),
-
-    stopText: () =>
-      (wire.mayBeMidLine() ? SPOIL_LINE : '') +
-      board.stopLines(clock.nowMs(), { everyChannel: true }).join(''),
+    isHoldingUp(input) {
+      const [first, second] = queue.entries().filter((entry) => entry.input === input);
+      // A board that queues moves spaces them itself, and a move in hand can be shared.
+      return second !== undefined || first?.boardMs === 0;
+    },
 
     drained: () =>
       new Promise((resolve) => {
-        if (!connection.isConnected()) return resolve();
-        const finish = (): void => {
+        events.on('idle', function finish() {
           events.off('idle', finish);
-          connection.events.off('closed', finish);
           resolve();
-        };
-        events.on('idle', finish);
-        connection.events.on('closed', finish);
+        });
         sender.pump();
       }),
   };

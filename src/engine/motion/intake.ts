@@ -1,94 +1,91 @@
-import type { Clock } from '../../ports/clock';
-import type { Wiring } from '../../model/wiring';
+import { boardTimeMs } from '../../model/board';
 import type { Move } from '../../model/commands/command';
+import type { Wiring } from '../../model/wiring';
+import type { Clock } from '../../ports/clock';
 import { DONE, refuse, type Result } from '../../support/result';
-import type { QueuedMove, Stream } from './items';
-import type { Queue } from './queue';
-import { createStreamWatch } from './streamWatch';
-import { pieceLength } from './wire';
+import type { Frames } from '../drivers/driver';
+import { SCREENS, type Input, type Stream } from './inputs';
+import { watchStream } from './overload';
+import type { Entry, Queue } from './queue';
+import type { Wire } from './wire';
 
-export const MAX_QUEUED_LINES = 1000;
+export const MAX_QUEUED = 1000;
 /** A servo command that would wait longer than this is refused. */
 const MAX_BACKLOG_MS = 30_000;
 const MAX_RAW_BYTES = 65_536;
 /** Raw text is never thinned, so it may fill the queue for far longer. */
 const MAX_RAW_BACKLOG_MS = 300_000;
 const QUEUE_FULL = refuse('the queue is full: send more slowly or raise the baud rate');
+const NO_MOVE: Move = { targets: [], timeMs: null };
 
 /** The queue's door: it refuses what does not fit, and thins a stream that outruns the wire. */
 export interface Intake {
-  move(move: QueuedMove): Result;
-  program(line: string, ending: string): Result;
-  raw(bytes: Uint8Array, readsAs: Move | null): Result;
-  /** Every line counts again, until a stream next outruns the wire. */
+  move(move: Move, input: Input, options: Pick<Entry, 'ending' | 'mayShare'>): Result;
+  /** For bringing joints to rest, which is never refused. */
+  force(move: Move): void;
+  program(frames: Frames, input: Input): Result;
+  raw(bytes: Uint8Array, readsAs?: Move | null): Result;
+  /** Every move counts again, until a stream next outruns the wire. */
   endThinning(): void;
 }
 
 interface Dependencies {
   clock: Clock;
   queue: Queue;
+  wire: Wire;
   wiring(): Wiring;
-  byteMs(): number;
   lagMs(): number;
   onReplaced(count: number): void;
 }
 
-export function createIntake({
-  clock,
-  queue,
-  wiring,
-  byteMs,
-  lagMs,
-  onReplaced,
-}: Dependencies): Intake {
-  const outruns = { slider: createStreamWatch(), udp: createStreamWatch() };
-  const thinned = new Set<Stream>();
+export function createIntake(dependencies: Dependencies): Intake {
+  const { queue, wire, wiring, lagMs, onReplaced } = dependencies;
+  const watches = new Map<Stream, ReturnType<typeof watchStream>>();
 
-  const isFull = (): boolean =>
-    queue.length() >= MAX_QUEUED_LINES || queue.backlogMs() > MAX_BACKLOG_MS;
+  const isFull = (limitMs = MAX_BACKLOG_MS): boolean =>
+    queue.entries().length >= MAX_QUEUED || queue.backlogMs() > limitMs;
 
-  function isThinned(stream: Stream): boolean {
-    // On a board that finishes each move first, every older slider position is pure delay.
-    const outrun =
-      outruns[stream](clock.nowMs(), lagMs()) ||
-      (stream === 'slider' && wiring().profile.queuesMoves);
-    if (outrun && !thinned.has(stream)) {
-      thinned.add(stream);
-      onReplaced(queue.thin(stream));
-    }
-    return thinned.has(stream);
+  function entryOf(kind: Entry['kind'], input: Input, frames: Frames, move: Move): Entry {
+    const { targets, timeMs } = move;
+    const boardMs = boardTimeMs(wiring().profile, timeMs);
+    return { kind, input, targets, timeMs, frames, wireMs: wire.timeMs(frames), boardMs };
+  }
+
+  function isThinned(entry: Entry, stream: Stream): boolean {
+    const watch = watches.get(stream) ?? watchStream(stream, dependencies);
+    watches.set(stream, watch);
+    return watch(entry, lagMs());
   }
 
   return {
-    move(move) {
-      const { source, timeMs, wireMs } = move;
-      const costMs = Math.max(wireMs, wiring().profile.queuesMoves ? (timeMs ?? 0) : 0);
-      const thins = (source === 'slider' || source === 'udp') && isThinned(source);
-      if (isFull() && !move.urgent) return QUEUE_FULL;
-      if (!thins) queue.push(move, costMs);
-      else if (queue.pushNewest({ ...move, source }, costMs)) onReplaced(1);
-      return DONE;
-    },
-
-    program(line, ending) {
+    move(move, input, { ending, mayShare }) {
+      const entry = entryOf('move', input, wire.driver().move(move, ending), move);
+      const stream = input.stream && isThinned(entry, input.stream) ? input.stream : null;
       if (isFull()) return QUEUE_FULL;
-      queue.push({ kind: 'program', line, ending }, (line.length + ending.length) * byteMs());
+      if (!stream) queue.push(Object.assign(entry, { ending, mayShare }));
+      else if (queue.pushNewest(entry, stream)) onReplaced(1);
       return DONE;
     },
 
-    raw(bytes, move) {
+    force: (move) => queue.push(entryOf('move', {}, wire.driver().move(move), move)),
+
+    program(frames, input) {
+      if (isFull()) return QUEUE_FULL;
+      queue.push(entryOf('program', input, frames, NO_MOVE));
+      return DONE;
+    },
+
+    raw(bytes, readsAs) {
       if (bytes.length > MAX_RAW_BYTES) return refuse(`text is over ${MAX_RAW_BYTES} bytes`);
-      if (queue.backlogMs() + bytes.length * byteMs() > MAX_RAW_BACKLOG_MS) return QUEUE_FULL;
-      if (queue.length() >= MAX_QUEUED_LINES) return QUEUE_FULL;
-      const length = pieceLength(byteMs());
+      if (isFull(MAX_RAW_BACKLOG_MS - wire.timeMs([bytes]))) return QUEUE_FULL;
+      const length = wire.pieceLength();
       for (let start = 0; start < bytes.length; start += length) {
-        const piece = bytes.subarray(start, start + length);
-        const readsAs = start + length >= bytes.length ? move : null;
-        queue.push({ kind: 'raw', bytes: piece, readsAs }, piece.length * byteMs());
+        const move = (start + length >= bytes.length && readsAs) || NO_MOVE;
+        queue.push(entryOf('raw', SCREENS, [bytes.subarray(start, start + length)], move));
       }
       return DONE;
     },
 
-    endThinning: () => thinned.clear(),
+    endThinning: () => watches.clear(),
   };
 }

@@ -1,95 +1,92 @@
-import type { Pose, Target } from '../../model/pose';
+import type { Move } from '../../model/commands/command';
+import type { Pose } from '../../model/pose';
+import { isExact, type Position } from '../../model/travel';
 import type { Range } from '../../support/check';
-import { ALL_CHANNELS, bitOf, type ChannelMask } from './channelMask';
 
 interface Travel {
-  fromUs: number;
-  toUs: number;
-  /** How far from `fromUs` the servo may really have started. It shrinks to 0 on arrival. */
-  doubtUs: number;
+  from: Position;
+  to: Position;
   startMs: number;
   endMs: number;
 }
 
-/** Where each servo is estimated to be. Boards cannot say, so it follows what they were told. */
+/** Where each servo is estimated to be, going by what it was told. */
 export interface Positions {
-  /** Null while unknown. */
-  estimateUs(channel: number, atMs: number): number | null;
-  /** The most that the servo may have to travel. */
-  distanceUs(target: Target, limitsUs: Range, atMs: number): number;
+  /** Each channel's last move. */
+  travels: ReadonlyMap<number, Travel>;
+  at(channel: number, atMs: number): Position | undefined;
+  /** Whether it is certain where the servo will come to rest. */
+  isKnown(channel: number): boolean;
   /** Where each known channel will come to rest. */
   restingPose(): Pose;
   isMoving(channel: number, atMs: number): boolean;
-  begin(target: Target, limitsUs: Range, startMs: number, timeMs: number): void;
+  begin(move: Move, startMs: number): void;
   freeze(atMs: number): void;
-  forget(mask?: ChannelMask): void;
+  /** They may now be anywhere within their limits. The last estimate stays the best guess. */
+  forget(channels?: Iterable<number>): void;
   copy(): Positions;
 }
 
-function remainingFraction({ startMs, endMs }: Travel, atMs: number): number {
-  if (atMs >= endMs) return 0;
-  return atMs <= startMs ? 1 : (endMs - atMs) / (endMs - startMs);
+function positionAt({ from, to, startMs, endMs }: Travel, atMs: number): Position {
+  if (atMs >= endMs) return to;
+  const done = Math.max(0, (atMs - startMs) / (endMs - startMs));
+  return {
+    pulseUs: from.pulseUs + (to.pulseUs - from.pulseUs) * done,
+    min: from.min + (to.min - from.min) * done,
+    max: from.max + (to.max - from.max) * done,
+  };
 }
 
-const positionUs = (travel: Travel, atMs: number): number =>
-  travel.toUs + (travel.fromUs - travel.toUs) * remainingFraction(travel, atMs);
+export function createPositions(
+  limitsOf: (channel: number) => Range,
+  travels = new Map<number, Travel>(),
+): Positions {
+  function anywhere(channel: number, pulseUs: number): Position {
+    const { min, max } = limitsOf(channel);
+    return { pulseUs, min: Math.min(min, pulseUs), max: Math.max(max, pulseUs) };
+  }
 
-const farthestUs = (pulseUs: number, { min, max }: Range): number =>
-  Math.max(pulseUs - min, max - pulseUs);
+  function at(channel: number, atMs: number): Position | undefined {
+    const travel = travels.get(channel);
+    return travel && positionAt(travel, atMs);
+  }
 
-export function createPositions(travels = new Map<number, Travel>()): Positions {
   return {
-    estimateUs(channel, atMs) {
-      const travel = travels.get(channel);
-      return travel ? positionUs(travel, atMs) : null;
-    },
-
-    distanceUs({ channel, pulseUs }, limitsUs, atMs) {
-      const travel = travels.get(channel);
-      if (!travel) return farthestUs(pulseUs, limitsUs);
-      const sureUs = Math.abs(pulseUs - positionUs(travel, atMs));
-      const doubtUs = travel.doubtUs * remainingFraction(travel, atMs);
-      return Math.max(sureUs, Math.min(sureUs + doubtUs, farthestUs(pulseUs, limitsUs)));
-    },
-
-    restingPose: () => Object.fromEntries([...travels].map(([key, { toUs }]) => [key, toUs])),
-
+    travels,
+    at,
+    isKnown: (channel) => isExact(travels.get(channel)?.to),
     isMoving: (channel, atMs) => atMs < (travels.get(channel)?.endMs ?? -Infinity),
+    restingPose: () =>
+      Object.fromEntries(
+        [...travels].flatMap(([channel, { to }]) => (isExact(to) ? [[channel, to.pulseUs]] : [])),
+      ),
 
-    begin({ channel, pulseUs }, limitsUs, startMs, timeMs) {
-      const last = travels.get(channel);
-      travels.set(channel, {
+    begin({ targets, timeMs }, startMs) {
+      const endMs = startMs + (timeMs ?? 0);
+      for (const { channel, pulseUs } of targets) {
         // A board makes its first move at full speed, unless it kept its power while we were away.
-        fromUs: last ? positionUs(last, startMs) : pulseUs,
-        doubtUs: last
-          ? last.doubtUs * remainingFraction(last, startMs)
-          : farthestUs(pulseUs, limitsUs),
-        toUs: pulseUs,
-        startMs,
-        endMs: startMs + timeMs,
-      });
-    },
-
-    freeze(atMs) {
-      for (const [channel, travel] of travels) {
-        const hereUs = Math.round(positionUs(travel, atMs));
-        const inDoubt = travel.doubtUs * remainingFraction(travel, atMs) >= 1;
-        if (inDoubt) travels.delete(channel);
-        else
-          travels.set(channel, {
-            fromUs: hereUs,
-            toUs: hereUs,
-            doubtUs: 0,
-            startMs: 0,
-            endMs: -Infinity,
-          });
+        const from = at(channel, startMs) ?? anywhere(channel, pulseUs);
+        travels.set(channel, { from, to: { pulseUs, min: pulseUs, max: pulseUs }, startMs, endMs });
       }
     },
 
-    forget(mask = ALL_CHANNELS) {
-      for (const channel of travels.keys()) if (mask & bitOf(channel)) travels.delete(channel);
+    freeze(atMs) {
+      travels.forEach((travel, channel) => {
+        const { pulseUs, min, max } = positionAt(travel, atMs);
+        const here = { pulseUs: Math.round(pulseUs), min, max };
+        travels.set(channel, { from: here, to: here, startMs: -Infinity, endMs: -Infinity });
+      });
     },
 
-    copy: () => createPositions(new Map(travels)),
+    forget(channels = travels.keys()) {
+      for (const channel of channels) {
+        const travel = travels.get(channel);
+        if (!travel) continue;
+        const from = anywhere(channel, travel.from.pulseUs);
+        travels.set(channel, { ...travel, from, to: anywhere(channel, travel.to.pulseUs) });
+      }
+    },
+
+    copy: () => createPositions(limitsOf, new Map(travels)),
   };
 }

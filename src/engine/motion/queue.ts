@@ -1,160 +1,173 @@
 import type { Move } from '../../model/commands/command';
-import { ALL_CHANNELS, bitOf, maskOf, type ChannelMask } from './channelMask';
-import type { Item, QueuedMove, Source, Stream } from './items';
-import { costMsOf, createPool, movesIn, nextLineOf, type Pool } from './pool';
+import type { Target } from '../../model/pose';
+import type { Frames } from '../drivers/driver';
+import type { Input, Stream } from './inputs';
 
-interface Entry {
-  item: Item | Pool;
-  mask: ChannelMask;
-  /** The time that it takes from the wire, or from a board that queues moves. */
-  costMs: number;
+/** A command that waits for the wire. Raw bytes have targets where they read as a move. */
+export interface Entry extends Move {
+  kind: 'move' | 'program' | 'raw';
+  input: Input;
+  /** Null for a move whose targets have changed since it was encoded. */
+  frames: Frames | null;
+  wireMs: number;
+  /** How long it keeps the board from starting the next move. */
+  boardMs: number;
+  ending?: string;
+  /** It may be written as one move with other inputs' entries that say the same. */
+  mayShare?: boolean;
+  /** It is that stream's newest target for one channel. */
+  newestOf?: Stream;
+}
+
+/** What could be written next. It goes on waiting until it is taken. */
+export interface Candidate {
+  entry: Entry;
+  take(): void;
 }
 
 export interface Queue {
-  length(): number;
+  entries(): readonly Entry[];
   backlogMs(): number;
-  /** How many waiting entries touch these channels. */
-  countTouching(mask: ChannelMask, source: Source): number;
-  /** In order, with what each entry will do to the servos where that is known. */
-  waiting(): { moves: Move[]; costMs: number }[];
-  push(item: Item, costMs: number): void;
+  push(entry: Entry): void;
   /** Queues a move so that it replaces its stream's older targets. Returns whether it did. */
-  pushNewest(move: QueuedMove & { source: Stream }, costMs: number): boolean;
+  pushNewest(entry: Entry, stream: Stream): boolean;
   /** Thins what a stream already has waiting. Returns how many moves were replaced. */
   thin(stream: Stream): number;
-  peek(): Item | undefined;
-  /** Removes what `peek` gave. */
-  shift(item: Item): void;
-  clear(): void;
+  peek(): Candidate | undefined;
+  /** The first of these targets to be waiting. Taking them drops older ones on their channels. */
+  peekAhead(wanted: readonly Target[]): Candidate | undefined;
+  drop(test: (entry: Entry) => boolean): void;
+  dropTargets(joints: readonly Target[]): void;
 }
 
-function movesOf(item: Item | Pool): Move[] {
-  if (item.kind === 'pool') return movesIn(item);
-  if (item.kind === 'move') return [item];
-  return item.kind === 'raw' && item.readsAs ? [item.readsAs] : [];
-}
+const names = ({ targets }: Pick<Move, 'targets'>, channel: number): boolean =>
+  targets.some((target) => target.channel === channel);
+
+/** The same entries, with these joints taken out of every move. */
+export const without = (entries: readonly Entry[], targets: readonly Target[]): Entry[] =>
+  entries.flatMap((entry) => {
+    const left = entry.targets.filter(({ channel }) => !names({ targets }, channel));
+    if (entry.kind !== 'move' || left.length === entry.targets.length) return entry;
+    return left.length > 0 ? { ...entry, targets: left, frames: null } : [];
+  });
 
 export function createQueue(): Queue {
   let entries: Entry[] = [];
-  let backlogMs = 0;
 
-  function insert(entry: Entry, index = entries.length): Entry {
-    entries.splice(index, 0, entry);
-    backlogMs += entry.costMs;
-    return entry;
+  function drop(test: (entry: Entry) => boolean): void {
+    entries = entries.filter((entry) => !test(entry));
   }
 
-  /** The last pool that a target can join without overtaking anything on its channel. */
-  function findPool(stream: Stream, bit: ChannelMask): Entry | undefined {
-    let open: Entry | undefined;
-    for (let index = entries.length - 1; index >= 0; index--) {
+  /** A target never overtakes another command on its channel, raw bytes or a stored program. */
+  function pushTarget(newest: Entry, channel: number): boolean {
+    const own: number[] = [];
+    let isBlocked = false;
+    for (let index = 0; index < entries.length; index++) {
       const entry = entries[index] as Entry;
-      const { item } = entry;
-      const ownPool = item.kind === 'pool' && item.source === stream;
-      if (entry.mask & bit) return ownPool ? entry : open;
-      if (ownPool && !item.draining) open ??= entry;
+      if (entry.newestOf !== newest.newestOf) {
+        isBlocked ||= entry.kind !== 'move' || names(entry, channel);
+      } else if (entry.targets[0]?.channel === channel) {
+        own.push(index);
+        isBlocked = false;
+      }
     }
-    return open;
+    const last = own.pop();
+    if (last !== undefined && !isBlocked) {
+      entries[last] = newest;
+      return true;
+    }
+    entries.push(newest);
+    // The channel's foremost target stays, or a run of other commands could starve it.
+    if (last !== undefined && own.length > 0) entries.splice(last, 1);
+    return own.length > 0;
   }
 
-  function price(entry: Entry, pool: Pool): void {
-    const costMs = costMsOf(pool);
-    backlogMs += costMs - entry.costMs;
-    entry.costMs = costMs;
-  }
-
-  /**
-   * Makes way for a target that has to wait behind something else. The channel's foremost target
-   * stays, or a run of such things could starve it.
-   */
-  function dropMiddleTarget(stream: Stream, channel: number): boolean {
-    const bit = bitOf(channel);
-    const [, entry] = entries.filter(
-      ({ item, mask }) => mask & bit && item.kind === 'pool' && item.source === stream,
-    );
-    if (entry?.item.kind !== 'pool') return false;
-    entry.item.newest.delete(channel);
-    entry.mask &= ~bit;
-    price(entry, entry.item);
-    if (entry.mask === 0) entries.splice(entries.indexOf(entry), 1);
-    return true;
-  }
-
-  function pushNewest(move: QueuedMove & { source: Stream }, costMs: number): boolean {
-    const { source, targets, timeMs } = move;
+  function pushNewest(
+    { input, targets, timeMs, boardMs, ...move }: Entry,
+    newestOf: Stream,
+  ): boolean {
     const wireMs = move.wireMs / targets.length;
-    const boardMs = costMs > move.wireMs ? costMs : 0;
-    const grown = new Set<Entry>();
-    let replaced = false;
-    for (const { channel, pulseUs } of targets) {
-      const bit = bitOf(channel);
-      const entry =
-        findPool(source, bit) ?? insert({ item: createPool(source, boardMs), mask: 0, costMs: 0 });
-      const overwrites = (entry.mask & bit) !== 0;
-      if (!overwrites) grown.add(entry);
-      if (overwrites || dropMiddleTarget(source, channel)) replaced = true;
-      entry.mask |= bit;
-      (entry.item as Pool).newest.set(channel, { pulseUs, timeMs, wireMs });
+    const replaces = (target: Target): boolean =>
+      pushTarget(
+        { kind: 'move', input, targets: [target], timeMs, frames: null, wireMs, boardMs, newestOf },
+        target.channel,
+      );
+    return targets.filter(replaces).length > 0;
+  }
+
+  /** The entries that can be written with the first, without overtaking one on their channels. */
+  function companionsOf(first: Entry): Entry[] {
+    const passed = new Set<number | Input>();
+    const companions: Entry[] = [];
+    for (const entry of entries) {
+      if (entry.kind !== 'move') break;
+      const fits = first.newestOf
+        ? entry.newestOf === first.newestOf && entry.timeMs === first.timeMs
+        : entry.mayShare && !passed.has(entry.input);
+      if (fits && !entry.targets.some(({ channel }) => passed.has(channel))) companions.push(entry);
+      passed.add(entry.input);
+      for (const { channel } of entry.targets) passed.add(channel);
     }
-    grown.forEach((entry) => price(entry, entry.item as Pool));
-    return replaced;
+    return companions;
   }
 
   return {
-    length: () => entries.length,
-    backlogMs: () => backlogMs,
-    countTouching: (mask, source) =>
-      entries.filter(
-        (entry) => entry.mask & mask && entry.item.kind === 'move' && entry.item.source === source,
-      ).length,
-    waiting: () => entries.map(({ item, costMs }) => ({ moves: movesOf(item), costMs })),
+    entries: () => entries,
+    push: (entry) => void entries.push(entry),
+    pushNewest,
+    drop,
+    dropTargets: (joints) => void (entries = without(entries, joints)),
 
-    push(item, costMs) {
-      const mask = item.kind === 'move' ? maskOf(item.targets) : ALL_CHANNELS;
-      let index = entries.length;
-      const mayOvertake = (entry?: Entry): boolean =>
-        entry !== undefined &&
-        movesOf(entry.item).every(({ targets }) => !(maskOf(targets) & mask));
-      while (item.kind === 'move' && item.urgent && mayOvertake(entries[index - 1])) index--;
-      insert({ item, costMs, mask }, index);
+    backlogMs() {
+      let wholeMs = 0;
+      let thinnedWireMs = 0;
+      let thinnedBoardMs = 0;
+      for (const { wireMs, boardMs, newestOf } of entries) {
+        if (newestOf) {
+          thinnedWireMs += wireMs;
+          thinnedBoardMs = Math.max(thinnedBoardMs, boardMs);
+        } else wholeMs += Math.max(wireMs, boardMs);
+      }
+      return wholeMs + Math.max(thinnedWireMs, thinnedBoardMs);
     },
 
-    pushNewest,
-
     thin(stream) {
-      const waiting = entries;
-      let replaced = 0;
-      entries = [];
-      backlogMs = 0;
-      for (const entry of waiting) {
-        const { item, costMs } = entry;
-        if (item.kind !== 'move' || item.source !== stream) insert(entry);
-        else if (pushNewest({ ...item, source: stream }, costMs)) replaced++;
+      let replacedCount = 0;
+      for (const entry of entries.splice(0)) {
+        if (entry.kind !== 'move' || entry.input.stream !== stream) entries.push(entry);
+        else if (pushNewest(entry, stream)) replacedCount++;
       }
-      return replaced;
+      return replacedCount;
     },
 
     peek() {
-      const item = entries[0]?.item;
-      return item?.kind === 'pool' ? nextLineOf(item) : item;
+      const first = entries[0];
+      if (!first) return undefined;
+      if (!first.newestOf && !first.mayShare) return { entry: first, take: () => entries.shift() };
+      const shared = companionsOf(first);
+      const targets = shared.flatMap((entry) => entry.targets);
+      const longest = shared.reduce((a, b) => ((b.timeMs ?? 0) > (a.timeMs ?? 0) ? b : a));
+      return {
+        entry: shared.length > 1 ? { ...longest, targets, frames: null } : first,
+        take: () => drop((entry) => shared.includes(entry)),
+      };
     },
 
-    shift(taken) {
-      const head = entries[0];
-      if (!head) return;
-      if (head.item.kind === 'pool' && taken.kind === 'move') {
-        for (const { channel } of taken.targets) head.item.newest.delete(channel);
-        head.item.draining = true;
-        head.mask &= ~maskOf(taken.targets);
-        if (head.mask !== 0) return price(head, head.item);
-      }
-      entries.shift();
-      backlogMs = entries.length === 0 ? 0 : backlogMs - head.costMs;
-    },
-
-    clear() {
-      entries = [];
-      backlogMs = 0;
+    peekAhead(wanted) {
+      const isWanted = (target: Target): boolean =>
+        wanted.some(
+          ({ channel, pulseUs }) => channel === target.channel && pulseUs === target.pulseUs,
+        );
+      const found =
+        wanted.length > 0 &&
+        entries.find(({ kind, targets }) => kind === 'move' && targets.some(isWanted));
+      if (!found) return undefined;
+      const targets = found.targets.filter(isWanted);
+      return {
+        entry: { ...found, targets, frames: null },
+        take: () =>
+          entries.unshift(...without(entries.splice(0, entries.indexOf(found) + 1), targets)),
+      };
     },
   };
 }

@@ -1,216 +1,197 @@
-import type { Cancel } from '../../support/cancel';
-import type { Clock } from '../../ports/clock';
-import type { Wiring } from '../../model/wiring';
 import type { Move } from '../../model/commands/command';
-import { formatMove, LINE_END } from '../../model/commands/formatCommand';
 import type { Target } from '../../model/pose';
-import { neutralMove, type BoardModel } from './boardModel';
-import { ALL_CHANNELS, bitOf, maskOf, type ChannelMask } from './channelMask';
-import type { Item, QueuedMove } from './items';
-import type { Queue } from './queue';
-import { cutMove, fitMove, type FittedMove } from './speedCap';
+import { cappedTimeMs } from '../../model/travel';
+import type { Wiring } from '../../model/wiring';
+import type { Clock } from '../../ports/clock';
+import type { Cancel } from '../../support/cancel';
+import type { Frames } from '../drivers/driver';
+import type { BoardModel, Halt } from './boardModel';
+import type { LongMoves } from './longMoves';
+import { leaveOutSettled } from './overload';
+import type { Entry, Queue } from './queue';
 import type { Wire } from './wire';
 
-/** The rest of a move that was too long for one line. */
-interface Remainder {
-  move: QueuedMove & { timeMs: number };
-  dueMs: number;
+/** As long as a usual stop command: where the servos halt has to be known before it is made. */
+const USUAL_STOP: Frames = [new Uint8Array(7)];
+/** A wheel's neutral waits this long for the board to finish a move, and cuts a longer one short. */
+const NEUTRAL_PATIENCE_MS = 100;
+const START_UP_RETRY_MS = 1000;
+
+export interface WrittenMove {
+  /** It may go only part of the way to `targets`. */
+  move: Move;
+  targets: readonly Target[];
+  /** When the board can start it, wire time aside. */
+  atMs: number;
 }
 
-/** Decides what goes on the wire next, and when: Stop, then remainders, then the queue. */
+/** Decides what is written next, and when: a halt, a wheel's neutral, a long move, the queue. */
 export interface Sender {
   /** Writes what is due. Call it whenever something may have become so. */
   pump(): void;
+  /** Writes the board's stop command next. Moves of other joints carry on after it. */
+  halt(halt: Halt): void;
+  /** Forgets all that waits, and halts everything. */
   stop(): void;
-  /** Forgets everything unwritten, a Stop included. */
+  /** Forgets all that waits, a Stop included. */
   clear(): void;
-  hasRemainders(): boolean;
+  /** Nothing waits, and all that was written has crossed the wire. */
+  isIdle(): boolean;
 }
 
 interface Dependencies {
   clock: Clock;
   wire: Wire;
   queue: Queue;
+  longMoves: LongMoves;
   board: BoardModel;
   wiring(): Wiring;
-  byteMs(): number;
-  /** Just before servos are set going. */
-  onMotion(): void;
-  /** `targets` are where the servos will end up; `written` may go only part of the way. */
-  onMoveWritten(written: Move, targets: readonly Target[]): void;
-  /** The next line has to wait for the board. */
-  onHeld(): void;
-  onIdle(): void;
+  onMoveWritten(written: WrittenMove): void;
+  onPumped(): void;
 }
 
 export function createSender(dependencies: Dependencies): Sender {
-  const { clock, wire, queue, board, wiring, byteMs } = dependencies;
-  const { onMotion, onMoveWritten, onHeld, onIdle } = dependencies;
-  let stopLines: string[] = [];
-  let stopCrossedAtMs = -Infinity;
-  let remainders: Remainder[] = [];
+  const { clock, wire, queue, longMoves, board, wiring, onMoveWritten, onPumped } = dependencies;
+  let halts: Halt[] = [];
+  let nothingFollowsStop = false;
+  let startUpAtMs = -Infinity;
   let wake: { atMs: number; cancel: Cancel } | null = null;
 
-  const lineMs = (line: string): number => (line.length + LINE_END.length) * byteMs();
+  const isWireBusy = (): boolean => wire.isWriting() || clock.nowMs() < wire.freeAtMs();
 
   function wakeAt(atMs: number): void {
     if (wake?.atMs === atMs) return;
     wake?.cancel();
-    const cancel = clock.at(atMs, () => {
+    const ring = (): void => {
       wake = null;
       pump();
-    });
-    wake = { atMs, cancel };
+    };
+    wake = atMs < Infinity ? { atMs, cancel: clock.at(atMs, ring) } : null;
   }
 
-  function noteMove(written: Move, targets: readonly Target[]): void {
-    if (remainders.length > 0) {
-      const mask = maskOf(targets);
-      for (const { move } of remainders) {
-        move.targets = move.targets.filter(({ channel }) => !(mask & bitOf(channel)));
-      }
-      remainders = remainders.filter(({ move }) => move.targets.length > 0);
+  function noteMove(move: Move, targets = move.targets): void {
+    if (targets.length === 0) return;
+    const atMs = Math.max(clock.nowMs(), board.readyAtMs());
+    board.noteMove(move, wire.freeAtMs());
+    onMoveWritten({ move, targets, atMs });
+  }
+
+  function writeHalt(halt: Halt): void {
+    const { order, interrupted } = board.noteHalt(halt, wire.landsAtMs(USUAL_STOP));
+    longMoves.drop(order.neutrals);
+    longMoves.resume(interrupted);
+    wire.send(wire.driver().stop(order));
+    noteMove({ targets: order.neutrals, timeMs: wiring().profile.timeRangeMs.min });
+  }
+
+  const writers: Record<Entry['kind'], (entry: Entry, frames: Frames) => void> = {
+    move(entry, whole) {
+      const driver = wire.driver();
+      const move = longMoves.fit(entry, Math.max(wire.landsAtMs(whole), board.readyAtMs()));
+      const frames = move === entry ? whole : driver.move(move, entry.ending);
+      wire.send(driver.prepare?.(move, frames) ?? frames);
+      noteMove(move, entry.targets);
+      // With the Terminal's other line endings, only some boards play it.
+      if (wire.isMidFrame()) board.noteUnknown(entry.targets.map(({ channel }) => channel));
+    },
+    program({ input }, frames) {
+      wire.send(frames);
+      board.noteProgram(input);
+      board.noteUnknown();
+    },
+    raw(entry, frames) {
+      const isSure = entry.targets.length > 0 && !wire.isMidFrame();
+      wire.send(frames, { isRaw: true });
+      longMoves.drop(entry.targets);
+      noteMove(entry);
+      if (!isSure) board.noteUnknown();
+    },
+  };
+
+  /** Whether writing `next` as it is gives these wheels their neutral, in the time asked for. */
+  const carries = (next: Entry, neutral: Entry, nowMs: number): boolean =>
+    neutral.targets.every((target) => next.targets.includes(target)) &&
+    cappedTimeMs(wiring(), next.targets, (one) => board.positions.at(one, nowMs)) <=
+      (next.timeMs ?? 0);
+
+  function writeNext(): void {
+    if (wire.isWriting()) return;
+    // The port holds one frame at most, so a halt can go straight in behind it.
+    if (halts.length > 0) return writeHalt(halts.shift() as Halt);
+    const nowMs = clock.nowMs();
+    if (nowMs < wire.freeAtMs()) return wakeAt(wire.freeAtMs());
+
+    const inTurn = longMoves.peek(nowMs) ?? queue.peek();
+    if (!inTurn) return wakeAt(longMoves.dueMs());
+    const readyMs = Math.max(nowMs, board.readyAtMs());
+    const neutral = queue.peekAhead(board.turningWheels());
+    if (neutral && readyMs > nowMs + NEUTRAL_PATIENCE_MS) {
+      neutral.take();
+      return writeHalt({
+        channels: neutral.entry.targets.map(({ channel }) => channel),
+        endsProgram: false,
+      });
     }
-    board.noteMove(written, wire.freeAtMs());
-    onMoveWritten(written, targets);
-  }
 
-  /** A move that is being cut keeps its estimate, or its rest would go in one line, past the cap. */
-  const unlessBeingCut = (mask: ChannelMask): ChannelMask =>
-    remainders.reduce((left, { move }) => left & ~maskOf(move.targets), mask);
-
-  function writeMove(move: QueuedMove, { now, restMs }: FittedMove, nowMs: number): void {
-    onMotion();
-    wire.sendLine(formatMove(now) + move.ending);
-    noteMove(now, move.targets);
-    if (restMs === 0) {
-      // Only some boards play a line that does not end in CR LF.
-      if (move.ending !== LINE_END) board.noteUnknownText(maskOf(move.targets));
-      return;
+    const next = neutral && !carries(inTurn.entry, neutral.entry, readyMs) ? neutral : inTurn;
+    let { entry } = next;
+    if (entry.newestOf) entry = leaveOutSettled(entry, wiring(), board.positions, readyMs);
+    if (entry.kind === 'move' && entry.targets.length === 0) {
+      next.take();
+      return writeNext();
     }
-    const dueMs = wiring().profile.queuesMoves ? nowMs : nowMs + (now.timeMs ?? 0);
-    remainders.push({ move: { ...move, timeMs: restMs }, dueMs });
-    remainders.sort((a, b) => a.dueMs - b.dueMs);
-  }
 
-  function fit(move: QueuedMove, nowMs: number): FittedMove {
-    if (move.urgent) return { now: move, restMs: 0 };
-    // It starts when its line lands or, on a board that queues moves, when the last one ends.
-    const startMs = Math.max(nowMs + lineMs(formatMove(move)), board.readyAtMs());
-    return fitMove(wiring(), board.positions, move, startMs);
-  }
-
-  /** A board that runs one move at a time can play two sequences only from shared lines. */
-  function withOtherSequences(move: QueuedMove, sequenceIds: (string | undefined)[]): QueuedMove {
-    const next = queue.peek();
-    if (next?.kind !== 'move' || !next.sequenceId || sequenceIds.includes(next.sequenceId))
-      return move;
-    if (maskOf(move.targets) & maskOf(next.targets)) return move;
-    queue.shift(next);
-    const timeMs = Math.max(move.timeMs ?? 0, next.timeMs ?? 0);
-    const shared = { ...move, targets: [...move.targets, ...next.targets], timeMs };
-    return withOtherSequences(shared, [...sequenceIds, next.sequenceId]);
-  }
-
-  function write(item: Item, nowMs: number): void {
-    if (item.kind === 'move') {
-      const shares = item.sequenceId !== undefined && wiring().profile.queuesMoves;
-      const move = shares ? withOtherSequences(item, [item.sequenceId]) : item;
-      writeMove(move, fit(move, nowMs), nowMs);
-    } else if (item.kind === 'program') {
-      board.noteProgram(unlessBeingCut(ALL_CHANNELS));
-      onMotion();
-      wire.sendLine(item.line + item.ending);
-    } else if (item.readsAs) {
-      const joinsText = wire.unfinishedLine() !== null;
-      onMotion();
-      wire.sendRaw(item.bytes);
-      noteMove(item.readsAs, item.readsAs.targets);
-      if (joinsText) board.noteUnknownText(unlessBeingCut(ALL_CHANNELS));
-    } else {
-      wire.sendRaw(item.bytes);
-      board.noteUnknownText(unlessBeingCut(ALL_CHANNELS));
+    const frames = entry.frames ?? wire.driver().move(entry, entry.ending);
+    if (entry.kind !== 'raw') {
+      const startUp = wire.driver().startUp?.();
+      if (startUp) return writeStartUp(startUp, nowMs);
+      // Timed so that the last byte lands as the board finishes its last move.
+      const writeAtMs = readyMs - wire.timeMs(frames);
+      if (nowMs < writeAtMs) return wakeAt(writeAtMs);
     }
+    next.take();
+    nothingFollowsStop = false;
+    writers[entry.kind](entry, frames);
   }
 
-  function writeStopLine(line: string): void {
-    wire.sendLine(line, { pauseAfter: stopLines.length > 0 });
-    stopCrossedAtMs = wire.freeAtMs();
-    board.noteStop(stopCrossedAtMs);
-    const neutral = neutralMove(wiring());
-    if (stopLines.length === 0 && neutral.targets.length > 0) noteMove(neutral, neutral.targets);
-  }
-
-  /** Timed so that the line's last byte lands as a board that queues moves finishes the last. */
-  function readyForMs(item: Item): number {
-    if (item.kind === 'raw' || !wiring().profile.queuesMoves) return -Infinity;
-    if (item.kind === 'move' && item.urgent) return -Infinity;
-    return board.readyAtMs() - lineMs(item.kind === 'move' ? formatMove(item) : item.line);
+  function writeStartUp(frames: Frames, nowMs: number): void {
+    if (nowMs < startUpAtMs) return wakeAt(startUpAtMs);
+    startUpAtMs = nowMs + START_UP_RETRY_MS;
+    wire.send(frames);
   }
 
   function pump(): void {
-    if (wire.isWriting()) return;
-    const nowMs = clock.nowMs();
-    if (nowMs < wire.freeAtMs()) return wakeAt(wire.freeAtMs());
-    if (stopLines.length > 0) return continueStop();
-
-    const [remainder] = remainders;
-    const due = remainder && remainder.dueMs <= nowMs ? remainder.move : undefined;
-    const item = due ?? queue.peek();
-    if (!item) {
-      // The wire is idle once more when a board that queues moves ends the last.
-      const nextMs = remainder?.dueMs ?? board.readyAtMs();
-      if (nowMs < nextMs) wakeAt(nextMs);
-      return onIdle();
-    }
-    const readyMs = readyForMs(item);
-    if (nowMs < readyMs) {
-      wakeAt(readyMs);
-      return onHeld();
-    }
-
-    // Raw text may continue raw text. Nothing else joins an unfinished line.
-    const unfinished = wire.unfinishedLine();
-    if (unfinished === 'cut' || (unfinished && item.kind !== 'raw')) return wire.spoilLine();
-
-    if (due) {
-      remainders.shift();
-      writeMove(due, cutMove(wiring(), board.positions, due, Infinity), nowMs);
-    } else {
-      queue.shift(item);
-      write(item, nowMs);
-    }
+    writeNext();
+    onPumped();
   }
 
-  function continueStop(): void {
-    if (wire.unfinishedLine()) wire.spoilLine();
-    else writeStopLine(stopLines.shift() as string);
+  function halt(wanted: Halt): void {
+    halts.push(wanted);
+    pump();
   }
 
-  function clear(): void {
-    queue.clear();
-    remainders = [];
+  function dropWaiting(): void {
+    queue.drop(() => true);
+    longMoves.drop();
   }
-
-  const isStopping = (): boolean => stopLines.length > 0 || clock.nowMs() < stopCrossedAtMs;
 
   return {
     pump,
+    halt,
+    isIdle: () => !isWireBusy() && queue.entries().length === 0,
     stop() {
-      clear();
-      // Nothing has been written since the Stop that is on its way, and a flood must not pile up.
-      if (isStopping()) return;
-      stopLines = board.stopLines(clock.nowMs());
-      // The driver holds one line at most, so Stop can go straight in behind it.
-      if (!wire.isWriting()) continueStop();
+      dropWaiting();
+      // A flood of Stops must not pile up behind the one that is on its way.
+      if (nothingFollowsStop && isWireBusy()) return;
+      nothingFollowsStop = true;
+      wire.cutShort();
+      halts = [];
+      halt({ channels: [...wiring().channels.keys()], endsProgram: true });
     },
     clear() {
-      clear();
-      stopLines = [];
-      stopCrossedAtMs = -Infinity;
-      wake?.cancel();
-      wake = null;
+      dropWaiting();
+      halts = [];
+      pump();
     },
-    hasRemainders: () => remainders.length > 0,
   };
 }

@@ -1,119 +1,138 @@
-import type { Cancel } from '../../support/cancel';
+import type { BoardProfile } from '../../model/board';
 import type { Clock } from '../../ports/clock';
+import type { Cancel } from '../../support/cancel';
 import type { Connection } from '../connection/createConnection';
+import { DRIVERS } from '../drivers';
+import type { Driver, Frames, Reply } from '../drivers/driver';
 import type { TrafficLog } from '../log/trafficLog';
-import { encodeText } from '../../support/text';
 
 /** Long text goes out in pieces, since each write has a timeout and Stop must be able to cut in. */
 const PIECE_MS = 100;
-/** A servo line stays one write if it can, as a write is likelier than two to arrive whole. */
-const WHOLE_LINE_MS = 300;
-/** Some firmware drops what arrives while it parses a finished line. */
-const PARSE_GAP_MS = 5;
-/**
- * Makes every known board discard an unfinished line. ESC abandons it on an SSC-32 and spoils it
- * elsewhere; LF with no CR ends it unplayed on Torobot firmware; CR LF ends it on the rest.
- */
-export const SPOIL_LINE = '\x1b\n\r\n';
+/** A frame stays one write if it can, as a write is likelier than two to arrive whole. */
+const WHOLE_FRAME_MS = 300;
+const REPLY_SILENCE_MS = 100;
 
-/** `open` was left on purpose by Terminal text. `cut` is what remains of a servo line. */
-type UnfinishedLine = 'open' | 'cut' | null;
-
-/** The serial line as a paced resource: it takes the next write only when the last has crossed. */
+/** The serial line with the board's driver on it. It takes a write when the last has crossed. */
 export interface Wire {
-  /** When the bytes handed to the driver will have crossed. */
+  driver(): Driver;
+  timeMs(frames: Frames): number;
+  pieceLength(): number;
+  /** When all that was sent will have crossed. */
   freeAtMs(): number;
-  /** The driver has yet to take a write, or a line is part-way out. */
+  /** When the last byte of a command that is sent now will reach the board. */
+  landsAtMs(frames: Frames): number;
+  /** The port has yet to take a write, or a command is part-way out. */
   isWriting(): boolean;
+  /** What was sent leaves the board with an unfinished frame. */
+  isMidFrame(): boolean;
   busyTotalMs(): number;
-  unfinishedLine(): UnfinishedLine;
-  /** Whether the board could be left with half a line, were nothing more written. */
-  mayBeMidLine(): boolean;
-  sendLine(text: string, options?: { pauseAfter: boolean }): void;
-  sendRaw(bytes: Uint8Array): void;
-  spoilLine(): void;
+  /** Raw bytes may continue raw bytes. Nothing else joins an unfinished frame. */
+  send(frames: Frames, options?: { isRaw: boolean }): void;
+  /** Drops the frames that have not been begun. */
+  cutShort(): void;
 }
 
 interface Dependencies {
   connection: Connection;
   clock: Clock;
   log: TrafficLog;
+  board(): BoardProfile;
   byteMs(): number;
   onWritten(): void;
-  /** Before the write that makes it so, and after the write that ends the line. */
-  onMidLineChanged(): void;
+  onReplies(replies: Reply[]): void;
 }
 
-export const pieceLength = (byteMs: number): number => Math.max(1, Math.floor(PIECE_MS / byteMs));
-
 export function createWire(dependencies: Dependencies): Wire {
-  const { connection, clock, log, byteMs, onWritten, onMidLineChanged } = dependencies;
-  let freeAtMs = -Infinity;
+  const { connection, clock, log, board, byteMs, onWritten, onReplies } = dependencies;
+  let session: { board: BoardProfile; driver: Driver } | null = null;
+  let unsent: Uint8Array[] = [];
+  let crossedAtMs = -Infinity;
   let busyTotalMs = 0;
   let writing = false;
-  let cancelNextPiece: Cancel | null = null;
-  let unfinished: UnfinishedLine = null;
-  /** What the board is left with if the write in flight never completes. */
-  let ifCut: UnfinishedLine = null;
-  let lastByte = 0;
-  let midLine = false;
+  let cancelNextWrite: Cancel | undefined;
+  let cancelSilence: Cancel | undefined;
+  /** A frame is left `open` on purpose, from the Terminal, or `cut` by a fault. */
+  let unfinished: 'open' | 'cut' | null = null;
+  /** What the board is left with if the command in flight never arrives whole. */
+  let ifCut: 'open' | 'cut' = 'cut';
 
-  function setMidLine(next: boolean): void {
-    if (midLine === next) return;
-    midLine = next;
-    onMidLineChanged();
+  function driver(): Driver {
+    const wanted = board();
+    if (session?.board !== wanted)
+      session = { board: wanted, driver: DRIVERS[wanted.firmware](wanted) };
+    return session.driver;
+  }
+
+  function timeMs(frames: Frames): number {
+    const gapsMs = frames.length > 1 ? (frames.length - 1) * driver().frameGapMs : 0;
+    return frames.reduce((sum, { length }) => sum + length, 0) * byteMs() + gapsMs;
   }
 
   function writePieces(bytes: Uint8Array, maxLength: number): void {
-    const piece = bytes.length > maxLength ? bytes.subarray(0, maxLength) : bytes;
-    connection.write(piece, () => {
-      if (piece === bytes) {
-        writing = false;
-        setMidLine(unfinished !== null);
-        onWritten();
-        return;
-      }
-      const rest = bytes.subarray(maxLength);
-      cancelNextPiece = clock.at(freeAtMs - rest.length * byteMs(), () => {
-        freeAtMs = Math.max(freeAtMs, clock.nowMs() + rest.length * byteMs());
-        writePieces(rest, maxLength);
+    const rest = bytes.length > maxLength ? bytes.subarray(maxLength) : null;
+    connection.write(rest ? bytes.subarray(0, maxLength) : bytes, () => {
+      if (!rest && unsent.length === 0) return writeFrame();
+      const restMs = rest ? timeMs([rest]) : 0;
+      cancelNextWrite = clock.at(crossedAtMs - restMs, () => {
+        crossedAtMs = clock.nowMs() + restMs;
+        if (rest) writePieces(rest, maxLength);
+        else writeFrame();
       });
     });
   }
 
-  function send(bytes: Uint8Array, kind: 'open' | 'cut', pauseMs = 0): void {
-    const wireMs = bytes.length * byteMs();
-    writing = true;
-    freeAtMs = Math.max(freeAtMs, clock.nowMs()) + wireMs + pauseMs;
+  function writeFrame(): void {
+    const frame = unsent.shift();
+    writing = frame !== undefined;
+    if (!frame) return onWritten();
+    const wireMs = frame.length * byteMs();
+    const gapMs = unsent.length > 0 ? driver().frameGapMs : 0;
+    crossedAtMs = Math.max(crossedAtMs, clock.nowMs()) + wireMs + gapMs;
     busyTotalMs += wireMs;
-    const maxLength = wireMs > WHOLE_LINE_MS ? pieceLength(byteMs()) : bytes.length;
-    const endsLine = (bytes[bytes.length - 2] ?? lastByte) === 0x0d && bytes.at(-1) === 0x0a;
-    if (!endsLine || maxLength < bytes.length) setMidLine(true);
-    writePieces(bytes, maxLength);
-    lastByte = bytes.at(-1) ?? 0;
-    unfinished = endsLine ? null : 'open';
-    ifCut = kind;
-    log.sent(bytes);
+    writePieces(frame, wireMs > WHOLE_FRAME_MS ? pieceLength() : frame.length);
+    log.sent(frame);
   }
 
+  const pieceLength = (): number => Math.max(1, Math.floor(PIECE_MS / byteMs()));
+  const recovered = (frames: Frames): Frames =>
+    unfinished ? [driver().recovery, ...frames] : frames;
+
+  connection.events.on('data', (bytes) => {
+    cancelSilence?.();
+    cancelSilence = clock.at(clock.nowMs() + REPLY_SILENCE_MS, () => onReplies(driver().flush()));
+    onReplies(driver().decode(bytes));
+  });
+  connection.events.on('opened', () => (session = null));
   connection.events.on('closed', () => {
-    // The board may have its own power, and so keep half a line across a replug.
-    if (writing || clock.nowMs() < freeAtMs) unfinished = ifCut;
-    midLine = unfinished !== null;
+    // The board may have its own power, and so keep half a frame across a replug.
+    if (writing || clock.nowMs() < crossedAtMs) unfinished = ifCut;
+    unsent = [];
     writing = false;
-    freeAtMs = -Infinity;
-    cancelNextPiece?.();
+    crossedAtMs = -Infinity;
+    cancelNextWrite?.();
   });
 
   return {
-    freeAtMs: () => freeAtMs,
+    driver,
+    timeMs,
+    pieceLength,
+    freeAtMs: () => (unsent.length > 0 ? crossedAtMs + timeMs(unsent) : crossedAtMs),
+    landsAtMs: (frames) => Math.max(crossedAtMs, clock.nowMs()) + timeMs(recovered(frames)),
     isWriting: () => writing,
+    isMidFrame: () => unfinished !== null,
     busyTotalMs: () => busyTotalMs,
-    unfinishedLine: () => unfinished,
-    mayBeMidLine: () => midLine,
-    sendLine: (text, options) =>
-      send(encodeText(text), 'cut', options?.pauseAfter ? PARSE_GAP_MS : 0),
-    sendRaw: (bytes) => send(bytes, 'open'),
-    spoilLine: () => send(encodeText(SPOIL_LINE), 'cut', PARSE_GAP_MS),
+
+    send(frames, { isRaw } = { isRaw: false }) {
+      const last = frames[frames.length - 1];
+      const continues = isRaw && unfinished !== 'cut';
+      unsent = (continues ? frames : recovered(frames)).slice();
+      ifCut = continues ? 'open' : 'cut';
+      unfinished = !last || (driver().endsFrame?.(last) ?? !isRaw) ? null : 'open';
+      writeFrame();
+    },
+
+    cutShort() {
+      if (unsent.splice(0).length > 0) unfinished = null;
+    },
   };
 }

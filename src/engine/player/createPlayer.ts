@@ -2,9 +2,9 @@ import { atom, type Atom } from 'jotai/vanilla';
 import { NO_DEVICE } from '../connection/createConnection';
 import type { Context } from '../context';
 import type { Sequence } from '../../model/sequence';
-import { bitOf, maskOf } from '../motion/channelMask';
+import { SCREENS, type Input } from '../motion/inputs';
 import { clamp } from '../../support/check';
-import { ok, refuse, type Result } from '../../support/result';
+import { refuse, type Result } from '../../support/result';
 import { createDeferred } from '../timing/throttle';
 import { findStepFaults } from '../library/sequences/faults';
 import {
@@ -13,6 +13,7 @@ import {
   type PlaybackOptions,
   type PlaybackState,
 } from './playback';
+import type { RunEnd } from './runs';
 
 const SPEED_RANGE = { min: 0.1, max: 4 };
 /** Screens hear of a new step after its line has left, and at most this often. */
@@ -20,6 +21,8 @@ const PUBLISH_MS = 50;
 
 export interface StartOptions extends Partial<PlaybackOptions> {
   fromStep?: number;
+  /** The screens, unless it says otherwise. */
+  starter?: Input;
 }
 
 export interface Player {
@@ -45,12 +48,12 @@ export function createPlayer(context: Context): Player {
   const { clock, atoms, log, library, joints, connection } = context;
   const statesAtom = atom<Record<string, PlaybackState | undefined>>({});
   const faultsAtom = atom<Record<string, string | undefined>>({});
-  const runs = new Map<string, { playback: Playback; sequence: Sequence }>();
+  const runs = new Map<string, Playback>();
   const find = (wanted: string): Sequence | undefined =>
     library.sequences.all().find(({ id }) => id === wanted);
 
   function publish(): void {
-    const states = [...runs].map(([id, { playback }]) => [id, playback.state()]);
+    const states = [...runs].map(([id, playback]) => [id, playback.state()]);
     atoms.set(statesAtom, Object.fromEntries(states));
   }
   const publishSoon = createDeferred(clock, PUBLISH_MS, publish);
@@ -63,66 +66,55 @@ export function createPlayer(context: Context): Player {
   const setFault = (id: string, fault: string | undefined): void =>
     atoms.set(faultsAtom, (all) => ({ ...all, [id]: fault }));
 
-  function prepare(
-    id: string,
-    { passes = 1, speed = 1, fromStep = 0 }: StartOptions,
-  ): Result<Playback> {
+  function explain(playback: Playback, end: RunEnd): string | undefined {
+    const step = `step ${playback.state().stepIndex + 1}`;
+    if (end === 'taken') return `${step}: another command took a channel`;
+    // Whoever pressed Stop needs no telling.
+    if (end === 'halted' && !connection.isConnected()) return `${step}: the device was lost`;
+    if (typeof end === 'string') return undefined;
+    log.note('error', `"${playback.sequence.name}" ended early at ${step}: ${end.reason}`);
+    return `${step}: ${end.reason}`;
+  }
+
+  function start(id: string, options: StartOptions, oneStep: boolean): Result {
+    const { passes = 1, speed = 1, fromStep = 0, starter = SCREENS } = options;
     const sequence = find(id);
     if (!sequence) return refuse('that sequence no longer exists');
     if (sequence.steps.length === 0) return refuse('the sequence has no steps');
-    const wiring = joints.wiring();
-    const [firstFault] = findStepFaults(sequence.steps, wiring);
+    const [firstFault] = findStepFaults(sequence.steps, joints.wiring());
     if (firstFault) return refuse(`step ${firstFault[0] + 1}: ${firstFault[1]}`);
 
-    const used = sequence.steps.channels;
-    const others = [...runs].filter(([otherId]) => otherId !== id);
-    const shared = used.find((channel) =>
-      others.some(([, run]) => run.playback.mask & bitOf(channel)),
+    const others = [...runs.values()].filter((run) => run.sequence.id !== id);
+    const shared = sequence.steps.channels.find((channel) =>
+      others.some((run) => run.sequence.steps.channels.includes(channel)),
     );
     if (shared !== undefined) return refuse(`Channel ${shared} is in two sequences`);
     if (!connection.isConnected()) return NO_DEVICE;
 
-    runs.get(id)?.playback.end();
+    runs.get(id)?.end();
     setFault(id, undefined);
     const playback: Playback = createPlayback(context, {
       sequence,
-      mask: maskOf(used.map((channel) => ({ channel }))),
+      starter,
       fromStep: clamp(fromStep, { min: 0, max: sequence.steps.length - 1 }),
       options: { passes, speed: clamp(speed, SPEED_RANGE) },
       sharesBoard: () => runs.size > 1,
       onChange: publishSoon.request,
-      onEnded(fault) {
+      onEnded(end) {
         runs.delete(id);
         publishSoon.request();
-        if (fault === null) return;
-        log.note('error', `"${sequence.name}" ended early at ${fault}`);
-        setFault(id, fault);
-      },
-      onInterrupted(cause) {
-        // Whoever pressed Stop needs no telling.
-        if (cause === 'halted' && connection.isConnected()) return;
-        const reason = cause === 'taken' ? 'another command took a channel' : 'the device was lost';
-        setFault(id, `step ${playback.state().stepIndex + 1}: ${reason}`);
+        setFault(id, explain(playback, end));
       },
     });
-    runs.set(id, { playback, sequence });
-    return ok(playback);
-  }
-
-  function start(id: string, options: StartOptions, oneStep: boolean): Result {
-    const prepared = prepare(id, options);
-    return prepared.ok ? prepared.value.resume(oneStep) : prepared;
+    runs.set(id, playback);
+    return playback.resume(oneStep);
   }
 
   // A run must not go on playing steps that the screen no longer shows.
   atoms.sub(library.sequences.atom, () => {
-    for (const [id, { playback, sequence }] of runs) {
-      if (find(id)?.steps !== sequence.steps) playback.end();
+    for (const [id, playback] of runs) {
+      if (find(id)?.steps !== playback.sequence.steps) playback.end();
     }
-  });
-  context.motion.events.on('halted', () => {
-    // A sequence that only waits claims no channel, so Stop has to be passed on.
-    runs.forEach(({ playback }) => playback.end());
   });
 
   return {
@@ -130,17 +122,17 @@ export function createPlayer(context: Context): Player {
     faultsAtom,
     dismissFault: (id) => setFault(id, undefined),
     play: (id, options = {}) => published(start(id, options, false)),
-    pause: (id) => published(runs.get(id)?.playback.pause()),
-    resume: (id) => published(runs.get(id)?.playback.resume(false) ?? refuse('it is not paused')),
-    step: (id, options = {}) =>
-      published(runs.get(id)?.playback.resume(true) ?? start(id, options, true)),
-    end: (id) => published(runs.get(id)?.playback.end()),
+    pause: (id) => published(runs.get(id)?.pause()),
+    resume: (id) => published(runs.get(id)?.resume(false) ?? refuse('it is not paused')),
+    step: (id, options = {}) => published(runs.get(id)?.resume(true) ?? start(id, options, true)),
+    end: (id) => published(runs.get(id)?.end()),
     setOptions(id, { speed, passes }) {
-      const playback = runs.get(id)?.playback;
-      if (speed !== undefined) playback?.setOptions({ speed: clamp(speed, SPEED_RANGE) });
-      if (passes !== undefined) playback?.setOptions({ passes });
+      const options = runs.get(id)?.options;
+      if (!options) return;
+      options.speed = clamp(speed ?? options.speed, SPEED_RANGE);
+      options.passes = passes ?? options.passes;
       publish();
     },
-    playheadMs: (id) => runs.get(id)?.playback.playheadMs() ?? null,
+    playheadMs: (id) => runs.get(id)?.playheadMs() ?? null,
   };
 }

@@ -1,20 +1,17 @@
 import { atom, type Atom } from 'jotai/vanilla';
 import { resolveTargets } from '../../model/wiring';
 import type { GroupRun, Move } from '../../model/commands/command';
-import { formatProgram } from '../../model/commands/formatCommand';
+import { findRepeatedChannel } from '../../model/pose';
 import type { Context } from '../context';
 import { RepeatSchema } from '../../model/group';
-import { maskOf } from '../motion/channelMask';
-import { playMoves } from '../motion/playMoves';
+import { SCREENS, type Input } from '../motion/inputs';
 import { check } from '../../support/check';
 import { DONE, ok, refuse, type Result } from '../../support/result';
-import { mergeGroups } from './mergeGroups';
+import type { Run } from './runs';
 
 export interface GroupProgress {
   sentCount: number;
   count: number;
-  /** Ends the repeat and lets the move under way finish. */
-  end(): void;
 }
 
 export interface GroupRunner {
@@ -23,40 +20,47 @@ export interface GroupRunner {
   /** Finds an overlap or a pose outside the limits, and sends nothing. */
   check(slots: readonly number[]): Result;
   /** Follows the setting "Group run". `ending` applies to the board's command. */
-  run(run: GroupRun, ending?: string): Result;
+  run(run: GroupRun, ending?: string, starter?: Input): Result;
+  /** Ends the repeats and lets the move under way finish. */
+  end(slot: number): void;
 }
 
 export function createGroupRunner(context: Context): GroupRunner {
-  const { atoms, library, joints, motion } = context;
+  const { atoms, library, joints, motion, runs } = context;
+  const runBySlot = new Map<number, Run>();
   const progressAtom = atom<Record<number, GroupProgress | undefined>>({});
   const groupIn = (wanted: number) => library.groups.all().find(({ slot }) => slot === wanted);
 
+  /** One move for all the groups, in channel order, over the longest of their times. */
   function poseOf(slots: readonly number[]): Result<Move & { timeMs: number }> {
     if (slots.length === 0) return refuse('Select a group first');
     const empty = slots.find((slot) => !groupIn(slot));
     if (empty !== undefined) return refuse(`group ${empty} is empty`);
-    const merged = mergeGroups(slots.flatMap((slot) => groupIn(slot) ?? []));
-    if (!merged.ok) return merged;
-    const resolved = resolveTargets(joints.wiring(), merged.value.targets);
-    return resolved.ok ? ok({ ...merged.value, targets: resolved.value }) : resolved;
+    const groups = slots.flatMap((slot) => groupIn(slot) ?? []);
+    const members = groups.flatMap((group) => group.members).sort((a, b) => a.channel - b.channel);
+    const shared = findRepeatedChannel(members);
+    if (shared !== undefined) return refuse(`Channel ${shared} is in two groups`);
+    const targets = resolveTargets(joints.wiring(), members);
+    const timeMs = Math.max(...groups.map((group) => group.timeMs));
+    return targets.ok ? ok({ targets: targets.value, timeMs }) : targets;
   }
 
-  function playPose({ groups, count }: GroupRun): Result {
+  function playPose({ groups, count }: GroupRun, starter: Input): Result {
     const pose = poseOf(groups);
     if (!pose.ok) return pose;
     const moves = new Array<Move>(count ?? 1).fill(pose.value);
-    const mask = maskOf(pose.value.targets);
-    const end = (): void => motion.claims.end(mask);
-    return playMoves(context, {
+    const run = runs.openList({
+      starter,
       moves,
-      mask,
       gapMs: pose.value.timeMs,
       onProgress(sentCount) {
-        const progress = sentCount === null ? undefined : { sentCount, count: moves.length, end };
+        const progress = sentCount === null ? undefined : { sentCount, count: moves.length };
         const bySlot = Object.fromEntries(groups.map((slot) => [slot, progress]));
         atoms.set(progressAtom, (all) => ({ ...all, ...bySlot }));
+        for (const slot of groups) runBySlot.set(slot, run);
       },
     });
+    return run.resume();
   }
 
   return {
@@ -65,19 +69,20 @@ export function createGroupRunner(context: Context): GroupRunner {
       const pose = poseOf(slots);
       return pose.ok ? DONE : pose;
     },
-    run(run, ending) {
+    end: (slot) => runBySlot.get(slot)?.end(),
+    run(run, ending, starter = SCREENS) {
       const count = check(RepeatSchema, run.count ?? 1);
       if (!count.ok) return count;
       const mode = library.settings.get().groupRun ?? 'both';
-      if (mode === 'pose' || run.groups.length === 0) return playPose(run);
+      if (mode === 'pose' || run.groups.length === 0) return playPose(run, starter);
 
-      const program = formatProgram(run, joints.wiring().profile);
+      const program = motion.encodeProgram(run, ending);
       if (!program.ok) return program;
       if (run.groups.every(groupIn)) {
-        const allowed = mode === 'both' ? playPose(run) : poseOf(run.groups);
+        const allowed = mode === 'both' ? playPose(run, starter) : poseOf(run.groups);
         if (!allowed.ok) return allowed;
       }
-      return motion.program(program.value, ending);
+      return motion.program(program.value, starter);
     },
   };
 }

@@ -53,14 +53,13 @@ export function createTakes(context: Context, sequences: Sequences): Takes {
     return kept ? ok(steps.length) : refuse('the recording could not be kept');
   }
 
-  motion.events.on('written', ({ move }) => {
+  motion.events.on('written', ({ move, atMs }) => {
     if (!take) return;
     // Mirrors follow by themselves on playback.
     const targets = move.targets.filter(
       ({ channel }) => !joints.wiring().channels.get(channel)?.leader,
     );
-    const boardStartMs = motion.board.readyAtMs() - (move.timeMs ?? 0);
-    take.moves.push({ atMs: Math.max(clock.nowMs(), boardStartMs), move: { ...move, targets } });
+    take.moves.push({ atMs, move: { ...move, targets } });
     publishSoon.request();
     if (take.moves.length < MAX_PERFORMED_MOVES) return;
     finish();

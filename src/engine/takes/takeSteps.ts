@@ -5,7 +5,7 @@ import { createPositions } from '../motion/positions';
 
 /** One servo pulse. Corners closer than this become one step. */
 const RESOLUTION_MS = 20;
-/** The first step goes to where the performance began. */
+/** The first step goes to where the take began. */
 const LEAD_IN_MS = 1000;
 
 /** A move as it was written, or a Stop. */
@@ -22,7 +22,7 @@ const endMsOf = ({ atMs, move }: PerformedMove): number =>
  * that the next line overlaps would play back as a fast one.
  */
 export function takeSteps(startPose: Pose, performed: readonly PerformedMove[]): Step[] {
-  const positions = createPositions();
+  const positions = createPositions(() => PULSE_RANGE_US);
   const pose: Record<number, number> = {};
   for (const { move } of performed) {
     if (move === 'stop') continue;
@@ -31,7 +31,7 @@ export function takeSteps(startPose: Pose, performed: readonly PerformedMove[]):
   }
   const start = targetsOf(pose);
   if (start.length === 0) return [];
-  for (const target of start) positions.begin(target, PULSE_RANGE_US, -Number.MAX_VALUE, 0);
+  positions.begin({ targets: start, timeMs: 0 }, -Infinity);
 
   const steps: Step[] = [{ pose: { ...pose }, moveMs: LEAD_IN_MS, holdMs: 0, easing: 'linear' }];
   const cornersMs = performed.flatMap((one) => [one.atMs, endMsOf(one)]).sort((a, b) => a - b);
@@ -46,13 +46,11 @@ export function takeSteps(startPose: Pose, performed: readonly PerformedMove[]):
     for (let next; (next = performed[appliedCount]) && next.atMs < cornerMs; appliedCount++) {
       const { atMs, move } = next;
       if (move === 'stop') positions.freeze(atMs);
-      else
-        for (const one of move.targets)
-          positions.begin(one, PULSE_RANGE_US, atMs, move.timeMs ?? 0);
+      else positions.begin(move, atMs);
     }
     const moved: Record<number, number> = {};
     for (const { channel } of start) {
-      const pulseUs = Math.round(positions.estimateUs(channel, cornerMs) as number);
+      const pulseUs = Math.round(positions.at(channel, cornerMs)?.pulseUs as number);
       if (pulseUs !== pose[channel]) moved[channel] = pose[channel] = pulseUs;
     }
     const previous = steps.at(-1) as Step;

@@ -1,3 +1,4 @@
+import { ANY_BOARD } from '../../model/commands/anyBoard';
 import { parseCommand, quote, trimLine, type Grammar } from '../../model/commands/parseCommand';
 import { poseOf } from '../../model/pose';
 import { STEP_TIME_RANGE_MS } from '../../model/sequence';
@@ -15,9 +16,9 @@ const HoldSchema = wholeNumber('hold', STEP_TIME_RANGE_MS);
 /** Reads move lines, each with an optional `D<ms>` hold and `;` comment. */
 function readMoves(text: Text, collector: Collector, { channels }: ReadOptions): Work<void> {
   const grammar: Grammar = {
+    ...ANY_BOARD,
     channels,
     timeRangeMs: STEP_TIME_RANGE_MS,
-    requiresTime: false,
     programs: { min: 0, max: Infinity },
   };
 

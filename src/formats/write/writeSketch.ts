@@ -16,8 +16,7 @@ export function sketchFileName(sequenceName: string): string {
 }
 
 /** These boards' pins have a rate of their own, whatever USB runs at. This is how they are sold. */
-export const pinBaudOf = ({ firmware }: BoardProfile, usbBaud: number): number =>
-  firmware === 'torobot' || firmware === 'rtrobot' ? 9600 : usbBaud;
+export const pinBaudOf = ({ pinBaud }: BoardProfile, usbBaud: number): number => pinBaud ?? usbBaud;
 
 const opening = (profile: BoardProfile, baud: number): string => `\
 // Made by Servo Controller Terminal for the board profile "${profile.label}".

@@ -1,12 +1,15 @@
 import * as v from 'valibot';
-import type { BoardProfile } from '../board';
+import { toPulseUs, type BoardProfile } from '../board';
 import { REPEAT_RANGE } from '../group';
-import { findRepeatedChannel, PULSE_RANGE_US, type Target } from '../pose';
+import { findRepeatedChannel, type Target } from '../pose';
 import { check, isWithin, outside, type Range } from '../../support/check';
 import { ok, refuse, type Refusal, type Result } from '../../support/result';
 import type { Command } from './command';
 
-export type Grammar = Pick<BoardProfile, 'channels' | 'timeRangeMs' | 'requiresTime' | 'programs'>;
+export type Grammar = Pick<
+  BoardProfile,
+  'channels' | 'unit' | 'timeRangeMs' | 'requiresTime' | 'programs'
+>;
 
 // Signs and fractions are matched so that they are refused by name.
 const NUMBER = String.raw`(-?\d+(?:\.\d*)?)`;
@@ -71,13 +74,13 @@ function readMove(line: string, grammar: Grammar): Result<Command> | null {
   let index = 0;
   for (let pair; (pair = matchAt(PAIR, line, index)); index = PAIR.lastIndex) {
     const channel = Number(pair[1]);
-    const pulseUs = Number(pair[2]);
+    const value = Number(pair[2]);
     const fault =
       findNumberFault('channel', channel, grammar.channels) ??
-      findNumberFault(`channel ${channel} pulse`, pulseUs, PULSE_RANGE_US);
+      findNumberFault(`channel ${channel} pulse`, value, grammar.unit.range);
     if (fault) return fault;
     // Adding 0 turns -0 into 0.
-    targets.push({ channel: channel + 0, pulseUs });
+    targets.push({ channel: channel + 0, pulseUs: toPulseUs(value, grammar.unit.range) });
   }
   if (targets.length === 0) return null;
   const repeated = findRepeatedChannel(targets);

@@ -12,11 +12,11 @@ const useProgress = (slot: GroupSlot): GroupProgress | undefined =>
 
 /** Beside Run and never in its place, or a late tap on End would start the repeat again. */
 export function EndRepeat({ slot }: { slot: GroupSlot }): ReactElement | null {
-  const { library } = useEngine();
+  const { library, groups } = useEngine();
   const progress = useProgress(slot);
   if (!progress) return null;
   const end = (): void => {
-    progress.end();
+    groups.end(slot);
     if (library.settings.get().groupRun === 'pose') return;
     showToast("Repeat ended. The board's own program runs on, unless you tap Stop.");
   };

@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-import { BACKLOG_LIMIT_MS } from '../../engine/motion/streamWatch';
+import { BACKLOG_LIMIT_MS } from '../../engine/motion/overload';
 import { SATURATED_LOAD } from '../../engine/motion/wireMeter';
 import { Banner, Column, Meter, Row, Section } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';

@@ -5,9 +5,9 @@ import { Choice, Column, Dialog, Divider, ListRow, report, Section } from '../..
 import { GROUP_RUN_OPTIONS } from '../groups/groupRunOptions';
 import { useEngine } from '../useEngine';
 
-const describe = ({ channels, timeRangeMs, queuesMoves }: BoardProfile): string =>
+const describe = ({ channels, timeRangeMs, moves }: BoardProfile): string =>
   `Channels ${channels.min}-${channels.max}, ${timeRangeMs.min}-${timeRangeMs.max} ms` +
-  (queuesMoves ? ', queues moves' : '');
+  (moves === 'queued' ? ', queues moves' : '');
 
 const BOARD_OPTIONS = BOARD_NAMES.map((value) => ({
   value,

@@ -1,7 +1,6 @@
 import { steerableChannels } from '../../../model/wiring';
 import type { Context } from '../../context';
-import { maskOf } from '../../motion/channelMask';
-import { playMoves } from '../../motion/playMoves';
+import { SCREENS } from '../../motion/inputs';
 import { refuse, type Result } from '../../../support/result';
 
 /** Long enough for a servo to cross its whole range at full speed. */
@@ -9,7 +8,7 @@ const WAKE_GAP_MS = 500;
 
 /** Known channels go together. Unknown ones jump at full speed, so they wake one at a time. */
 export function homeAll(context: Context, onProgress: (homing: boolean) => void): Result {
-  const { library, joints, motion } = context;
+  const { library, joints, motion, runs } = context;
   const { timeMs } = library.control.get();
   const homes = steerableChannels(joints.wiring()).map(({ joint }) => ({
     channel: joint.channel,
@@ -21,10 +20,11 @@ export function homeAll(context: Context, onProgress: (homing: boolean) => void)
     homes.filter(({ channel }) => channel in known),
     ...homes.filter(({ channel }) => !(channel in known)).map((home) => [home]),
   ];
-  return playMoves(context, {
+  const run = runs.openList({
     moves: batches.filter((targets) => targets.length > 0).map((targets) => ({ targets, timeMs })),
-    mask: maskOf(homes),
+    starter: SCREENS,
     gapMs: Math.max(WAKE_GAP_MS, timeMs),
     onProgress: (sentCount) => onProgress(sentCount !== null),
   });
+  return run.resume();
 }

@@ -1,9 +1,11 @@
 import type { Context } from '../../context';
 import { targetsOf } from '../../../model/pose';
+import { SCREENS, type Input } from '../../motion/inputs';
 import { createThrottle, type Throttle } from '../../timing/throttle';
 import type { ChannelStates } from './channelStates';
 
 const LIVE_THROTTLE_MS = 50;
+const SLIDERS: Input = { parent: SCREENS, stream: { isSteered: true } };
 
 export interface LiveSliders {
   send(channel: number, pulseUs: number): void;
@@ -29,7 +31,7 @@ export function createLiveSliders(context: Context, states: ChannelStates): Live
     const pulseUs = unwrittenUs.get(channel);
     if (pulseUs === undefined) return;
     const move = { targets: [{ channel, pulseUs }], timeMs: library.control.get().timeMs };
-    const sent = motion.move(move, { source: 'slider' });
+    const sent = motion.move(move, { input: SLIDERS });
     if (sent.ok) return;
     unwrittenUs.delete(channel);
     log.note('error', `Channel ${channel} was not moved: ${sent.reason}`);
@@ -48,9 +50,9 @@ export function createLiveSliders(context: Context, states: ChannelStates): Live
     }
     cancel();
   });
-  motion.events.on('accepted', ({ source, targets }) => {
+  motion.events.on('accepted', ({ input, targets }) => {
     // A newer command wins over a value that the throttle is still holding.
-    if (source === 'slider' || unwrittenUs.size === 0) return;
+    if (input === SLIDERS || unwrittenUs.size === 0) return;
     for (const { channel } of targets) unwrittenUs.delete(channel);
   });
   motion.events.on('written', ({ targets }) => {

@@ -45,7 +45,7 @@ export function createRowPublisher(
     let otherRows = 0;
     for (const view of [...longestUnpublishedFirst]) {
       const shown = get(atomOf(view.channel));
-      view.positionKnown = motion.board.positions.estimateUs(view.channel, 0) !== null;
+      view.positionKnown = motion.board.positions.isKnown(view.channel);
       const same =
         shown.pulseUs === view.pulseUs &&
         shown.enabled === view.enabled &&

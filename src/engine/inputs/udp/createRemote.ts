@@ -4,6 +4,7 @@ import type { Udp } from '../../../ports/udp';
 import { ANY_BOARD } from '../../../model/commands/anyBoard';
 import { trimLine } from '../../../model/commands/parseCommand';
 import type { Context } from '../../context';
+import type { Reply } from '../../drivers/driver';
 import type { RemoteConfig } from '../../../model/preferences';
 import type { Result } from '../../../support/result';
 import { parseRequest } from './parseRequest';
@@ -24,8 +25,7 @@ export interface Remote {
   /** Refuses remote moves until `resume`. With the server off there is nothing to pause. */
   pause(): void;
   resume(): void;
-  /** One line from the device, as bytes and as text. */
-  forwardReply(bytes: Uint8Array, text: string): void;
+  forwardReply(reply: Reply): void;
   start(): Promise<void>;
   close(): Promise<void>;
 }
@@ -70,7 +70,7 @@ export function createRemote(
     },
     resume: () => void config.update({ paused: false }),
 
-    forwardReply(bytes, text) {
+    forwardReply({ bytes, text }) {
       const { forwardReplies, port, approvedOnly, approvedHosts } = config.get();
       const { lastPeer } = traffic.state;
       if (!forwardReplies || !lastPeer) return;

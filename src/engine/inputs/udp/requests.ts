@@ -7,7 +7,7 @@ import { refuse, type Result, DONE } from '../../../support/result';
 import type { Request } from './parseRequest';
 import { playByName } from './playByName';
 import type { Traffic } from './traffic';
-import { createWheelWatchdog } from './wheelWatchdog';
+import { createSenders } from './senders';
 
 const PAUSED = refuse('stopped');
 
@@ -25,7 +25,7 @@ export interface Requests {
 
 export function createRequests(context: Context, features: Features, traffic: Traffic): Requests {
   const { atoms, library, connection, motion } = context;
-  const watchWheels = createWheelWatchdog(context);
+  const senderAt = createSenders(context);
 
   function status(): string {
     const { state, device } = atoms.get(connection.sessionAtom);
@@ -49,16 +49,15 @@ export function createRequests(context: Context, features: Features, traffic: Tr
   }
 
   return {
-    carryOut(request, sender) {
+    carryOut(request, peer) {
       if (request.kind === 'ping' || request.kind === 'status') return DONE;
       if (request.kind === 'stop') return motion.stop();
       if (library.remote.get().paused) return PAUSED;
-      if (request.kind === 'groups') return features.groups.run(request);
-      if (request.kind === 'play') {
-        return playByName(features.sequences, features.player, request.words);
-      }
-      const sent = motion.move(request, { source: 'udp' });
-      if (sent.ok) watchWheels(sender.host, traffic.state.rxCount, request.targets);
+      const sender = senderAt(peer);
+      if (request.kind === 'groups') return features.groups.run(request, undefined, sender);
+      if (request.kind === 'play') return playByName(features, request.words, sender);
+      const sent = motion.move(request, { input: sender });
+      if (sent.ok) sender.noteMove(traffic.state.rxCount, request.targets);
       return sent;
     },
 

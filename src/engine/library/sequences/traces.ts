@@ -2,7 +2,7 @@ import type { Pose } from '../../../model/pose';
 import type { StepList } from '../../../model/stepList';
 import { lastsMs, STAYS, valueAt } from '../../../model/stepPage';
 import { runningTotals } from '../../../support/pagedList';
-import { EASE } from '../../player/segments';
+import { EASE } from '../../../model/plan';
 
 const MAX_CURVE_POINTS = 12;
 

@@ -1,0 +1,87 @@
+import type { BoardProfile } from '../../model/board';
+import { ANY_BOARD } from '../../model/commands/anyBoard';
+import type { GroupRun, Move } from '../../model/commands/command';
+import { formatMove, LINE_END } from '../../model/commands/formatCommand';
+import { parseCommand } from '../../model/commands/parseCommand';
+import { MAX_DATAGRAM_BYTES } from '../../ports/udp';
+import { ok, type Result } from '../../support/result';
+import { decodeText, encodeText } from '../../support/text';
+import type { Driver, Frames, Reply, StopOrder } from './driver';
+
+const CR = 0x0d;
+const LF = 0x0a;
+/**
+ * ESC abandons an unfinished line on an SSC-32 and makes it invalid elsewhere; LF with no CR ends
+ * it unplayed on Torobot firmware; CR LF ends it on the rest.
+ */
+export const ABANDON_LINE = '\x1b\n\r\n';
+
+/** How one family of boards that read `#1P1500T100` differs from the next. */
+export interface Dialect {
+  stopLines(order: StopOrder): string[];
+  programLine(run: GroupRun): Result<string>;
+  meaningOf?(reply: string): Partial<Reply>;
+}
+
+export const lineFrame = (line: string, ending = LINE_END): Uint8Array => encodeText(line + ending);
+
+export function createTextDriver(board: BoardProfile, dialect: Dialect): Driver {
+  const heard = new Uint8Array(MAX_DATAGRAM_BYTES);
+  let heardLength = 0;
+  let lastWritten: number | undefined;
+
+  const move = (wanted: Move, ending?: string): Frames => [lineFrame(formatMove(wanted), ending)];
+
+  function flush(): Reply[] {
+    if (heardLength === 0) return [];
+    const bytes = heard.slice(0, heardLength);
+    const text = decodeText(bytes);
+    heardLength = 0;
+    return [{ bytes, text, ...dialect.meaningOf?.(text) }];
+  }
+
+  return {
+    move,
+    flush,
+    recovery: encodeText(ABANDON_LINE),
+    // Some firmware drops what arrives while it parses a finished line.
+    frameGapMs: 5,
+
+    stop(order) {
+      const lines = dialect.stopLines(order).map((line) => lineFrame(line));
+      if (order.neutrals.length === 0) return lines;
+      return [...lines, ...move({ targets: order.neutrals, timeMs: board.timeRangeMs.min })];
+    },
+
+    program(run, ending) {
+      const line = dialect.programLine(run);
+      return line.ok ? ok([lineFrame(line.value, ending)]) : line;
+    },
+
+    endsFrame(bytes) {
+      const beforeLast = bytes[bytes.length - 2] ?? lastWritten;
+      lastWritten = bytes[bytes.length - 1];
+      return beforeLast === CR && lastWritten === LF;
+    },
+
+    readMove(bytes) {
+      if (bytes.length > MAX_DATAGRAM_BYTES) return null;
+      const text = decodeText(bytes);
+      const command = parseCommand(text, { ...board, timeRangeMs: ANY_BOARD.timeRangeMs });
+      if (!command.ok || command.value.kind !== 'move') return null;
+      // Boards differ on anything but the canonical form.
+      return formatMove(command.value) + LINE_END === text ? command.value : null;
+    },
+
+    decode(bytes) {
+      const replies: Reply[] = [];
+      for (let index = 0; index < bytes.length; index++) {
+        const byte = bytes[index] as number;
+        const endsLine = byte === CR || byte === LF;
+        if (endsLine || heardLength === heard.length) replies.push(...flush());
+        if (!endsLine) heard[heardLength++] = byte;
+      }
+      return replies;
+    },
+  };
+}

@@ -1,0 +1,72 @@
+import type { Move } from '../../model/commands/command';
+import type { Target } from '../../model/pose';
+import { cappedTimeMs, partWay, type Locate } from '../../model/travel';
+import type { Wiring } from '../../model/wiring';
+import { clamp } from '../../support/check';
+import type { Positions } from './positions';
+import { without, type Candidate, type Entry } from './queue';
+
+/** Lengthens moves to their speed caps, and writes one that outlasts the board's longest T in parts. */
+export interface LongMoves {
+  /** The part to write now: the entry itself, if it needs no change. The rest is kept for later. */
+  fit(entry: Entry, startMs: number): Move;
+  /** Carries on with moves that the board's stop command cut short. */
+  resume(moves: Move[]): void;
+  peek(nowMs: number): Candidate | undefined;
+  /** When the next part is due. Infinity when none is left. */
+  dueMs(): number;
+  targets(): Target[];
+  drop(joints?: readonly Target[]): void;
+}
+
+export function createLongMoves(wiring: () => Wiring, positions: Positions): LongMoves {
+  /** Its entries' times are already within the caps. */
+  const input = {};
+  let rests: Entry[] = [];
+
+  /** As the last part ends. A board that finishes each move first gets nothing in between. */
+  function dueMs({ targets, wireMs, boardMs }: Entry): number {
+    const endsMs = targets.map(({ channel }) => positions.travels.get(channel)?.endMs ?? -Infinity);
+    return boardMs > 0 ? -Infinity : Math.max(...endsMs) - wireMs;
+  }
+
+  function drop(joints?: readonly Target[]): void {
+    if (rests.length > 0) rests = joints ? without(rests, joints) : [];
+  }
+
+  return {
+    drop,
+    dueMs: () => Math.min(...rests.map(dueMs)),
+    targets: () => rests.flatMap(({ targets }) => targets),
+
+    fit(entry, startMs) {
+      const { targets } = entry;
+      const { timeRangeMs } = wiring().profile;
+      const isRest = entry.input === input;
+      const locate: Locate = (channel) => positions.at(channel, isRest ? Infinity : startMs);
+      if (!isRest) drop(targets);
+      const timeMs = Math.max(
+        entry.timeMs ?? 0,
+        isRest ? 0 : cappedTimeMs(wiring(), targets, locate),
+      );
+      if (timeMs <= timeRangeMs.max || !targets.some(({ channel }) => locate(channel))) {
+        const fittedMs = timeMs === 0 && entry.timeMs === null ? null : clamp(timeMs, timeRangeMs);
+        return fittedMs === entry.timeMs ? entry : { targets, timeMs: fittedMs };
+      }
+      const partMs = Math.round(timeMs / Math.ceil(timeMs / timeRangeMs.max));
+      rests.push({ ...entry, input, timeMs: timeMs - partMs, frames: null, newestOf: undefined });
+      const startUs = (channel: number): number | undefined => locate(channel)?.pulseUs;
+      return { targets: partWay(wiring(), targets, startUs, partMs / timeMs), timeMs: partMs };
+    },
+
+    resume(moves) {
+      const blank = { kind: 'move', input, frames: null, wireMs: 0, boardMs: 0 } as const;
+      rests.unshift(...moves.map((move) => ({ ...blank, ...move })));
+    },
+
+    peek(nowMs) {
+      const entry = rests.find((rest) => dueMs(rest) <= nowMs);
+      return entry && { entry, take: () => rests.splice(rests.indexOf(entry), 1) };
+    },
+  };
+}

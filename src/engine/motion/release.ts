@@ -1,0 +1,88 @@
+import type { Target } from '../../model/pose';
+import { isExact, partWay } from '../../model/travel';
+import type { Wiring } from '../../model/wiring';
+import type { Clock } from '../../ports/clock';
+import type { BoardModel } from './boardModel';
+import type { Input, Owners } from './inputs';
+import type { Intake } from './intake';
+import type { LongMoves } from './longMoves';
+import type { Queue } from './queue';
+import type { Sender } from './sender';
+
+type IsGone = (input: Input | undefined) => boolean;
+
+/** Brings to rest what lost inputs had set going, and leaves everyone else's motion alone. */
+export interface Release {
+  /** Gives their wheels the neutral. Returns those that were turning. */
+  wheels(isGone: IsGone): Target[];
+  /** Also ends their waiting moves, their moves under way and their stored program. */
+  everything(isGone: IsGone): void;
+}
+
+interface Dependencies {
+  clock: Clock;
+  wiring(): Wiring;
+  owners: Owners;
+  board: BoardModel;
+  queue: Queue;
+  longMoves: LongMoves;
+  intake: Intake;
+  sender: Sender;
+}
+
+export function createRelease(dependencies: Dependencies): Release {
+  const { clock, wiring, owners, board, queue, longMoves, intake, sender } = dependencies;
+  const { positions } = board;
+
+  const ownedBy = (isGone: IsGone, targets: readonly Target[]): Target[] =>
+    targets.filter(({ channel }) => isGone(owners.of(channel)));
+
+  function sendAtOnce(targets: Target[]): void {
+    if (targets.length > 0) intake.force({ targets, timeMs: wiring().profile.timeRangeMs.min });
+    sender.pump();
+  }
+
+  function dropWheelTargets(isGone: IsGone): Target[] {
+    const owned = ownedBy(isGone, wiring().neutrals);
+    queue.dropTargets(owned);
+    longMoves.drop(owned);
+    return ownedBy(isGone, board.turningWheels());
+  }
+
+  return {
+    wheels(isGone) {
+      const neutrals = dropWheelTargets(isGone);
+      sendAtOnce(neutrals);
+      return neutrals;
+    },
+
+    everything(isGone) {
+      const nowMs = clock.nowMs();
+      queue.drop(({ input }) => isGone(input));
+      longMoves.drop(ownedBy(isGone, longMoves.targets()));
+      const neutrals = dropWheelTargets(isGone);
+      const endsProgram = isGone(board.programOwner());
+      const all = [...wiring().channels.keys()];
+      const isWheel = (channel: number): boolean =>
+        wiring().neutrals.some((one) => one.channel === channel);
+      const moving = all.filter(
+        (channel) => positions.isMoving(channel, nowMs) && !isWheel(channel),
+      );
+      const theirs = moving.filter((channel) => isGone(owners.of(channel)));
+      // The stop command would make the others stumble. A move to where a joint is halts it alone.
+      const canHold =
+        wiring().profile.moves !== 'queued' &&
+        theirs.length < moving.length &&
+        queue.entries().length === 0 &&
+        theirs.every((channel) => isExact(positions.at(channel, nowMs)));
+      if (!endsProgram && (theirs.length === 0 || canHold)) {
+        const hereUs = (channel: number): number => positions.at(channel, nowMs)?.pulseUs as number;
+        const here = theirs.map((channel) => ({ channel, pulseUs: hereUs(channel) }));
+        return sendAtOnce([...partWay(wiring(), here, hereUs, 0), ...neutrals]);
+      }
+      const isHalted = (channel: number): boolean =>
+        owners.of(channel) ? isGone(owners.of(channel)) : endsProgram;
+      sender.halt({ channels: all.filter(isHalted), endsProgram });
+    },
+  };
+}

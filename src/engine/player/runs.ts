@@ -1,0 +1,135 @@
+import { atom, type Atom } from 'jotai/vanilla';
+import type { Move } from '../../model/commands/command';
+import type { Clock } from '../../ports/clock';
+import { DONE, ok, type Refusal, type Result } from '../../support/result';
+import type { Atoms } from '../atoms';
+import type { TrafficLog } from '../log/trafficLog';
+import type { Motion } from '../motion/createMotion';
+import type { Input } from '../motion/inputs';
+import { createPacer } from './pacer';
+
+/** `halted` is Stop or a lost device; `released`, the loss of the input that started it. */
+export type RunEnd = 'done' | 'taken' | 'halted' | 'released' | Refusal;
+
+export interface RunPlan {
+  starter: Input;
+  /** It owns them from its first frame on, also while paused, and ends when one is taken. */
+  joints: readonly { channel: number }[];
+  /** Each is asked for when it is due. */
+  frames: Iterator<Result<Move & { lastsMs: number }> | 'pause'>;
+  mayShare?: boolean;
+  /** A frame was accepted, or the run was paused. */
+  onChange(): void;
+  onEnded(end: RunEnd): void;
+}
+
+/** An input that plays timed frames: a sequence, a group's repeats or Home all. */
+export interface Run {
+  /** Also starts it. The result is that of the frame that is played inside the call. */
+  resume(): Result;
+  /** The move already sent runs to its end. */
+  pause(): void;
+  end(): void;
+  isPlaying(): boolean;
+  /** How much of the last frame is over, from 0 to 1. */
+  frameShare(): number;
+}
+
+interface MoveList {
+  starter: Input;
+  moves: readonly Move[];
+  gapMs: number;
+  /** Called with the number sent so far, and with null at the end, however it comes. */
+  onProgress(sentCount: number | null): void;
+}
+
+export interface Runs {
+  open(plan: RunPlan): Run;
+  /** A run of moves that are evenly spaced. */
+  openList(list: MoveList): Run;
+  playingAtom: Atom<boolean>;
+}
+
+export function createRuns(clock: Clock, atoms: Atoms, log: TrafficLog, motion: Motion): Runs {
+  const enders = new Map<Input, (end: RunEnd) => void>();
+  const playing = new Set<Input>();
+  const playingAtom = atom(false);
+
+  function open({ starter, joints, frames, mayShare, onChange, onEnded }: RunPlan): Run {
+    const input: Input = { parent: starter, onTaken: () => end('taken') };
+    const pacer = createPacer(clock, playFrame, () => motion.isHoldingUp(input));
+    let outcome = DONE;
+
+    function rest(): void {
+      pacer.stop();
+      playing.delete(input);
+      atoms.set(playingAtom, playing.size > 0);
+    }
+
+    function pause(): null {
+      rest();
+      onChange();
+      return null;
+    }
+
+    function end(cause: RunEnd): null {
+      if (!enders.delete(input)) return null;
+      if (typeof cause === 'object') outcome = cause;
+      rest();
+      onEnded(cause);
+      return null;
+    }
+
+    function playFrame(): number | null {
+      const next = frames.next();
+      if (next.done) return end('done');
+      if (next.value === 'pause') return pause();
+      if (!next.value.ok) return end(next.value);
+      const frame = next.value.value;
+      const sent = frame.targets.length > 0 ? motion.move(frame, { input, mayShare }) : DONE;
+      if (!sent.ok) return end(sent);
+      onChange();
+      // Time must pass, or a loop of empty waits would spin.
+      return frame.lastsMs || 1;
+    }
+
+    enders.set(input, end);
+    return {
+      resume() {
+        playing.add(input);
+        pacer.start();
+        if (enders.has(input)) motion.owners.take(input, joints);
+        atoms.set(playingAtom, playing.size > 0);
+        return outcome;
+      },
+      pause,
+      end: () => end('done'),
+      isPlaying: () => playing.has(input),
+      frameShare: pacer.frameShare,
+    };
+  }
+
+  motion.events.on('halted', () => enders.forEach((end) => end('halted')));
+  motion.events.on('released', (isGone) =>
+    enders.forEach((end, input) => isGone(input) && end('released')),
+  );
+
+  return {
+    playingAtom,
+    open,
+    openList({ starter, moves, gapMs, onProgress }) {
+      let sentCount = 0;
+      return open({
+        starter,
+        joints: moves.flatMap(({ targets }) => targets),
+        frames: moves.map((move) => ok({ ...move, lastsMs: gapMs })).values(),
+        onChange: () => onProgress(++sentCount < moves.length ? sentCount : null),
+        onEnded(end) {
+          if (typeof end === 'object' && sentCount > 0)
+            log.note('error', `Ended early: ${end.reason}`);
+          if (sentCount > 0) onProgress(null);
+        },
+      });
+    },
+  };
+}
