@@ -1,6 +1,20 @@
+import * as v from 'valibot';
 import type { Engine } from '../engine/createEngine';
-import { topic } from './define';
+import { LineSettingsSchema } from '../model/preferences';
+import { command, patchOf, topic } from './define';
 
-export const connectionApi = ({ connection }: Engine) => ({
+const FramingSchema = patchOf(LineSettingsSchema, ['baud', 'dataBits', 'parity', 'stopBits']);
+
+export const connectionApi = ({ connection, hints }: Engine) => ({
   session: topic(connection.sessionAtom),
+  devices: topic(connection.devicesAtom),
+  mayLackPower: topic(hints.mayLackPowerAtom),
+  offeredBoard: topic(hints.offeredBoardAtom),
+
+  /** By the id of one of `devices`: a client cannot name a path. Null picks the obvious one. */
+  connect: command([v.nullable(v.string())], (id) => connection.connect(id ?? undefined)),
+  disconnect: command([], connection.disconnect),
+  configure: command([FramingSchema], connection.setLine),
+  dismissPowerHint: command([], hints.dismissPowerHint),
+  dismissOffer: command([], hints.dismissOffer),
 });

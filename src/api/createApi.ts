@@ -2,20 +2,26 @@ import type { Engine } from '../engine/createEngine';
 import { appApi } from './app';
 import type { Caller } from './caller';
 import { connectionApi } from './connection';
+import { controlApi } from './control';
 import { filesApi } from './files';
+import { groupsApi } from './groups';
 import { jointsApi } from './joints';
 import { logApi, recorderApi, terminalApi } from './terminal';
+import { remoteApi } from './remote';
 import { virtualBoardApi } from './virtualBoard';
 
 /** All that a client can do and see, by area. It is made anew for each client. */
 export const createApi = (engine: Engine, caller: Caller) => ({
   app: appApi(engine, caller),
   connection: connectionApi(engine),
+  control: controlApi(engine),
   files: filesApi(engine, caller),
+  groups: groupsApi(engine, caller),
   joints: jointsApi(engine),
   log: logApi(engine),
   recorder: recorderApi(engine),
   terminal: terminalApi(engine),
+  remote: remoteApi(engine),
   virtualBoard: virtualBoardApi(engine),
 });
 

@@ -51,3 +51,13 @@ export const topicFor = <Argument, Value>(
   argument: v.GenericSchema<unknown, Argument>,
   open: (argument: Argument) => Atom<Value> | Source<Value>,
 ): Topic<Value, Argument> => ({ argument, open: (given, atoms) => sourceOf(open(given), atoms) });
+
+/** Any of these fields, and no other. The document's own schema checks the values. */
+export const patchOf = <Entries extends v.ObjectEntries, const Key extends keyof Entries & string>(
+  _document: { entries: Entries },
+  keys: Key[],
+) =>
+  v.record(v.picklist(keys), v.unknown()) as v.GenericSchema<
+    unknown,
+    { [One in Key]?: v.InferOutput<Entries[One]> }
+  >;

@@ -1,9 +1,28 @@
+import * as v from 'valibot';
 import type { Engine } from '../engine/createEngine';
-import { topic } from './define';
+import { JointSchema } from '../model/joint';
+import { ChannelSchema } from '../model/pose';
+import { command, topic, topicFor } from './define';
 
-export const jointsApi = ({ joints, library }: Engine) => ({
+const WholeSchema = v.pipe(v.number(), v.integer());
+const CreepSchema = v.object({
+  pastLimits: v.boolean(),
+  withinUs: v.object({ min: WholeSchema, max: WholeSchema }),
+  isRepeat: v.boolean(),
+});
+
+export const jointsApi = ({ joints, calibration, control, library }: Engine) => ({
   wiring: topic({
     read: () => ({ board: joints.wiring().profile, joints: library.channels.all() }),
     on: [joints.wiringAtom],
   }),
+  /** Where a channel will come to rest, or null while that is unknown. */
+  positionUs: topicFor(ChannelSchema, (channel) => ({
+    read: () => calibration.positionUs(channel),
+    on: [control.onChange],
+  })),
+
+  save: command([v.array(JointSchema)], (changed) => joints.save(...changed)),
+  wake: command([ChannelSchema], calibration.wake),
+  creep: command([ChannelSchema, WholeSchema, CreepSchema], calibration.creep),
 });

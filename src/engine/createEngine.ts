@@ -115,10 +115,6 @@ export function createEngine({ ports, atoms, overrides = {}, unattended }: Engin
       return loaded;
     }
     follow(
-      atom((get) => get(settings.atom).keepAwake),
-      (on) => ports.keepAwake.setScreenOn(on),
-    );
-    follow(
       atom((get) => get(joints.wiringAtom).profile),
       (profile) => ports.virtualBoard.setFirmware(profile.firmware, channelsOf(profile).length),
     );

@@ -26,3 +26,6 @@ export const ServoGroupSchema = v.object({
   updatedAt: v.number(),
 });
 export type ServoGroup = v.InferOutput<typeof ServoGroupSchema>;
+
+export const GroupDraftSchema = v.pick(ServoGroupSchema, ['name', 'members', 'timeMs']);
+export type GroupDraft = v.InferOutput<typeof GroupDraftSchema>;

@@ -3,6 +3,8 @@ import { shortText, wholeNumber } from '../support/check';
 import { CENTRE_US, ChannelSchema, findRepeatedChannel, PULSE_RANGE_US } from './pose';
 
 export const JOINT_NAME_LENGTH = 32;
+/** The largest step of a calibration. */
+export const MAX_CREEP_US = 25;
 export const SPEED_CAP_RANGE_US_PER_S = { min: 10, max: 100_000 };
 
 const DegreesSchema = v.pipe(v.number('angle must be a number'), v.finite());

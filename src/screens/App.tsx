@@ -1,12 +1,12 @@
 // First: it configures the themes that every screen's styles need.
 import { Frame } from '../ui';
 import { Provider } from 'jotai';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Client } from '../client/createClient';
 import type { ScreenPorts } from '../ports/screen';
-import { ClientContext, useTopicFor } from './useApi';
-import { ScreenPortsContext } from './useScreenPorts';
+import { ClientContext, useTopic, useTopicFor } from './useApi';
+import { ScreenPortsContext, useScreenPorts } from './useScreenPorts';
 import type { Engine } from '../engine/createEngine';
 import { ConnectionBar } from './connection/ConnectionBar';
 import { Container } from './navigation/Container';
@@ -39,6 +39,7 @@ function Started({ engine }: { engine: Engine }): ReactElement {
           {startup?.phase === 'ready' ? (
             <Container>
               <Frame bar={<ConnectionBar />}>
+                <KeepAwake />
                 <Notices />
                 <CrashGuard>
                   <Navigator />
@@ -52,4 +53,14 @@ function Started({ engine }: { engine: Engine }): ReactElement {
       </Provider>
     </EngineContext>
   );
+}
+
+function KeepAwake(): null {
+  const { keepAwake } = useScreenPorts();
+  const isWanted = useTopic('app.settings').keepAwake;
+  useEffect(() => {
+    keepAwake.setScreenOn(isWanted);
+    return () => keepAwake.setScreenOn(false);
+  }, [keepAwake, isWanted]);
+  return null;
 }

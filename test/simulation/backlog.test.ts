@@ -165,7 +165,7 @@ test('after Stop a nudge starts from the last value sent, not from one that was 
   }
   app.engine.stop();
   await app.clock.advance(100);
-  expect(app.read(app.engine.control.channelAtom(2)).pulseUs).toBe(1400);
+  expect(app.engine.control.row(2).pulseUs).toBe(1400);
   app.engine.control.nudge(1, 1);
   await app.clock.advance(100);
   expect(pulsesOf(app, 1)).toEqual([1600, 1601]);

@@ -16,7 +16,7 @@ test('limits hold for every source', async () => {
   expect(engine.groups.run({ groups: [1], count: null })).toEqual({ ok: false, reason });
   expect(engine.player.play(id)).toEqual({ ok: false, reason: `step 2: ${reason}` });
   expect(engine.control.setPulse(1, 2400).ok).toBe(false);
-  expect(read(engine.control.channelAtom(1)).pulseUs).toBe(2000);
+  expect(engine.control.row(1).pulseUs).toBe(2000);
   await clock.advance(1000);
   expect(line.lines()).toEqual([]);
 });

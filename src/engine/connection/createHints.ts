@@ -8,7 +8,6 @@ import type { Reply } from '../drivers/driver';
 import { createDeferred } from '../timing/throttle';
 import type { Connection } from './createConnection';
 
-export const POWER_HINT = 'Device may lack power; enable USB power in phone settings if available.';
 const POWER_HINT_MS = 3000;
 
 /** What the device's answers, or its silence, suggest to the user. */

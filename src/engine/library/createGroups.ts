@@ -3,12 +3,17 @@ import { v4 as uuid } from 'uuid';
 import { resolveTargets } from '../../model/wiring';
 import type { Context } from '../context';
 import { NONE_ENABLED, type Control } from '../inputs/control/createControl';
-import { GROUP_SLOTS, ServoGroupSchema, type GroupSlot, type ServoGroup } from '../../model/group';
+import {
+  GROUP_SLOTS,
+  ServoGroupSchema,
+  type GroupDraft,
+  type GroupSlot,
+  type ServoGroup,
+} from '../../model/group';
 import { check } from '../../support/check';
 import { DONE, ok, refuse, type Result } from '../../support/result';
 import { createGroupRunner, type GroupRunner } from '../player/groupRunner';
 
-export type GroupDraft = Pick<ServoGroup, 'name' | 'members' | 'timeMs'>;
 export type Undo = () => void;
 
 export interface GroupCard {

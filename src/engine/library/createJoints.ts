@@ -10,7 +10,7 @@ import { buildWiring, type Wiring } from '../../model/wiring';
 export interface Joints {
   wiringAtom: Atom<Wiring>;
   wiring(): Wiring;
-  save(joint: Joint): Result;
+  save(...changed: Joint[]): Result;
 }
 
 export function createJoints(library: Library, atoms: Atoms): Joints {
@@ -20,11 +20,13 @@ export function createJoints(library: Library, atoms: Atoms): Joints {
   return {
     wiringAtom,
     wiring: () => atoms.get(wiringAtom),
-    save(joint) {
-      const others = library.channels.all().filter(({ channel }) => channel !== joint.channel);
-      const checked = check(JointsSchema, [...others, joint]);
+    save(...changed) {
+      const others = library.channels
+        .all()
+        .filter(({ channel }) => !changed.some((joint) => joint.channel === channel));
+      const checked = check(JointsSchema, [...others, ...changed]);
       if (!checked.ok) return checked;
-      library.channels.put(joint);
+      library.channels.put(...changed);
       return DONE;
     },
   };

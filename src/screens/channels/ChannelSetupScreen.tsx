@@ -1,4 +1,3 @@
-import { useAtomValue } from 'jotai';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useState, type ReactElement } from 'react';
 import type { WiredJoint } from '../../model/wiring';
@@ -7,7 +6,8 @@ import { useForm } from '../forms/useForm';
 import { useAppNavigation, type RouteProps } from '../navigation/routes';
 import { StackScreen } from '../navigation/StackScreen';
 import { useLeaveGuard } from '../navigation/useLeaveGuard';
-import { useEngine } from '../useEngine';
+import { useApi, useTopic } from '../useApi';
+import { useWiring } from '../useWiring';
 import { CalibrationDialog } from './calibration/CalibrationDialog';
 import { DisplaySection } from './DisplaySection';
 import { LimitsSection } from './LimitsSection';
@@ -16,7 +16,7 @@ import { draftOf, findSetupFaults, setupOf, type SetupDraft } from './setupDraft
 
 export function ChannelSetupScreen({ route }: RouteProps<'ChannelSetup'>): ReactElement {
   const { channel } = route.params;
-  const { channels } = useAtomValue(useEngine().joints.wiringAtom);
+  const { channels } = useWiring();
   const wired = channels.get(channel);
   if (wired) {
     return <SetupForm key={channel} wired={wired} hasNext={channels.has(channel + 1)} />;
@@ -35,21 +35,20 @@ export function ChannelSetupScreen({ route }: RouteProps<'ChannelSetup'>): React
 function SetupForm(props: { wired: WiredJoint; hasNext: boolean }): ReactElement {
   const { wired, hasNext } = props;
   const { channel } = wired.joint;
-  const { joints, library } = useEngine();
+  const api = useApi();
+  const { joints } = useTopic('joints.wiring');
   const navigation = useAppNavigation();
-  const form = useForm(draftOf(wired.joint), (draft) =>
-    findSetupFaults(draft, library.channels.all()),
-  );
+  const form = useForm(draftOf(wired.joint), (draft) => findSetupFaults(draft, joints));
   const guard = useLeaveGuard(form.edited);
   const [calibrating, setCalibrating] = useState(false);
 
-  function store(draft: SetupDraft): boolean {
+  async function store(draft: SetupDraft): Promise<boolean> {
     const joint = setupOf(draft);
-    const saved = report(joints.save(joint));
+    const saved = report(await api.joints.save([joint]));
     if (saved) form.update(draftOf(joint));
     return saved;
   }
-  const save = (): boolean => !form.edited || (form.validate() && store(form.draft));
+  const save = async (): Promise<boolean> => !form.edited || (form.validate() && store(form.draft));
 
   const footer = (
     <>
@@ -61,10 +60,15 @@ function SetupForm(props: { wired: WiredJoint; hasNext: boolean }): ReactElement
           <Button
             grow
             label="Save and next"
-            onPress={() => save() && navigation.setParams({ channel: channel + 1 })}
+            onPress={async () => (await save()) && navigation.setParams({ channel: channel + 1 })}
           />
         )}
-        <Button grow variant="primary" label="Save" onPress={() => save() && guard.leave()} />
+        <Button
+          grow
+          variant="primary"
+          label="Save"
+          onPress={async () => (await save()) && guard.leave()}
+        />
       </Row>
     </>
   );
@@ -81,7 +85,7 @@ function SetupForm(props: { wired: WiredJoint; hasNext: boolean }): ReactElement
         />
       </Section>
       {/* Calibration obeys what is stored, so what was typed is stored first. */}
-      <LimitsSection {...{ form, wired }} onCalibrate={() => setCalibrating(save())} />
+      <LimitsSection {...{ form, wired }} onCalibrate={() => save().then(setCalibrating)} />
       <MotionSection form={form} />
       <DisplaySection form={form} />
       {calibrating && (
@@ -89,7 +93,7 @@ function SetupForm(props: { wired: WiredJoint; hasNext: boolean }): ReactElement
           wired={wired}
           draft={form.draft}
           onMark={form.update}
-          onFinish={(homeUs) => setCalibrating(!store({ ...form.draft, homeUs }))}
+          onFinish={async (homeUs) => setCalibrating(!(await store({ ...form.draft, homeUs })))}
           onClose={() => setCalibrating(false)}
         />
       )}

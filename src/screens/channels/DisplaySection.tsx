@@ -1,10 +1,10 @@
-import { useAtomValue } from 'jotai';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { Button, report, Row, Section, showToast, Switch } from '../../ui';
 import { DraftNumber } from '../forms/DraftNumber';
 import type { Form } from '../forms/useForm';
-import { useEngine } from '../useEngine';
+import { useApi } from '../useApi';
+import { useWiring } from '../useWiring';
 import { listChannels } from '../wording';
 import type { SetupDraft } from './setupDraft';
 
@@ -46,19 +46,16 @@ export function DisplaySection({ form }: { form: Form<SetupDraft> }): ReactEleme
 
 /** An arm has six servos and a board sixteen: hiding ten one at a time would be a chore. */
 function HideTheRest({ channel }: { channel: number }): ReactElement | null {
-  const { joints } = useEngine();
-  const rest = [...useAtomValue(joints.wiringAtom).channels.values()]
-    .filter(({ joint }) => joint.channel > channel && !joint.hidden)
-    .map(({ joint }) => joint.channel);
+  const { joints } = useApi();
+  const rest = [...useWiring().channels.values()]
+    .map(({ joint }) => joint)
+    .filter((joint) => joint.channel > channel && !joint.hidden);
   if (rest.length === 0) return null;
+  const named = listChannels(rest.map((joint) => joint.channel));
 
-  const setHidden = (hidden: boolean): boolean =>
-    [...joints.wiring().channels.values()]
-      .filter(({ joint }) => rest.includes(joint.channel))
-      .every(({ joint }) => report(joints.save({ ...joint, hidden })));
-  const hide = (): void => {
-    if (!setHidden(true)) return;
-    showToast(`Hid ${listChannels(rest)}`, { label: 'Undo', onPress: () => setHidden(false) });
-  };
-  return <Button icon={EyeOff} label={`Hide ${listChannels(rest)}`} onPress={hide} />;
+  async function hide(): Promise<void> {
+    if (!report(await joints.save(rest.map((joint) => ({ ...joint, hidden: true }))))) return;
+    showToast(`Hid ${named}`, { label: 'Undo', onPress: () => joints.save(rest).then(report) });
+  }
+  return <Button icon={EyeOff} label={`Hide ${named}`} onPress={hide} />;
 }

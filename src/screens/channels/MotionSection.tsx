@@ -1,4 +1,3 @@
-import { useAtomValue } from 'jotai';
 import { useState, type ReactElement } from 'react';
 import {
   Choice,
@@ -13,12 +12,12 @@ import {
 } from '../../ui';
 import { DraftNumber } from '../forms/DraftNumber';
 import type { Form } from '../forms/useForm';
-import { useEngine } from '../useEngine';
+import { useWiring } from '../useWiring';
 import type { SetupDraft } from './setupDraft';
 
 export function MotionSection({ form }: { form: Form<SetupDraft> }): ReactElement {
   const { draft, faults } = form;
-  const wiring = useAtomValue(useEngine().joints.wiringAtom);
+  const wiring = useWiring();
   const [picking, setPicking] = useState(false);
   const leaders = [...wiring.channels.values()]
     .filter(({ joint }) => joint.channel !== draft.channel)

@@ -1,9 +1,8 @@
-import { useAtomValue } from 'jotai';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { DeviceSession } from '../../engine/connection/createConnection';
+import type { ValueOf } from '../../client/types';
 import {
   Dialog,
   Icon,
@@ -16,11 +15,13 @@ import {
   type ColorName,
 } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
-import { useEngine } from '../useEngine';
+import { useApi, useTopic } from '../useApi';
 import { DeviceList } from './DeviceList';
 import { StopButton } from './StopButton';
 
-const STATES: Record<DeviceSession['state'], { name: string; action: string; led: ColorName }> = {
+type State = ValueOf<'connection.session'>['state'];
+
+const STATES: Record<State, { name: string; action: string; led: ColorName }> = {
   none: { name: 'No device', action: 'Connect', led: 'mask' },
   permission: { name: 'Permission needed', action: 'Retry', led: 'pad' },
   connecting: { name: 'Connecting', action: 'Cancel', led: 'pad' },
@@ -33,10 +34,10 @@ const WORDS = { maxFontSizeMultiplier: 1.3 };
 const DETAIL = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
 
 export function ConnectionBar(): ReactElement {
-  const { connection, library } = useEngine();
-  const { state, device } = useAtomValue(connection.sessionAtom);
-  const devices = useAtomValue(connection.devicesAtom);
-  const { baud } = useAtomValue(library.settings.atom);
+  const { connection } = useApi();
+  const { state, device } = useTopic('connection.session');
+  const devices = useTopic('connection.devices');
+  const { baud } = useTopic('app.settings');
   const navigation = useAppNavigation();
   const dialogOpen = useDialogOpen();
   const hasRoom = useBreakpoint() !== 'phone';
@@ -50,7 +51,7 @@ export function ConnectionBar(): ReactElement {
 
   const act = (): void => {
     if (isOpen) void connection.disconnect();
-    else if (device || devices.length === 1) void connection.connect();
+    else if (device || devices.length === 1) void connection.connect(null);
     else setPicking(true);
   };
 

@@ -1,21 +1,27 @@
-import { useAtomValue } from 'jotai';
 import Cpu from 'lucide-react-native/icons/cpu';
 import Usb from 'lucide-react-native/icons/usb';
 import type { ReactElement } from 'react';
+import type { ValueOf } from '../../client/types';
 import { Column, ListRow, Tag, Text } from '../../ui';
-import { useEngine } from '../useEngine';
-import { useVirtualBoard } from '../virtualBoard/useVirtualBoard';
-import { describeDevice } from './describeDevice';
+import { useApi, useTopic } from '../useApi';
 import { NO_DEVICE_HINT } from './noDeviceHint';
-import { useConnectVirtual } from './useConnectVirtual';
+
+type Device = ValueOf<'connection.devices'>[number];
+
+const hex = (id: number): string => id.toString(16).padStart(4, '0');
+
+function describeDevice({ isVirtual, vendorId, productId, driver }: Device): string {
+  if (isVirtual) return 'Simulated: no real servo moves';
+  const usbId = vendorId === null ? '' : `USB ${hex(vendorId)}:${hex(productId ?? 0)} · `;
+  return `${usbId}Driver: ${driver}`;
+}
 
 /** Everything that could be connected. A failure shows in the Connection bar. */
 export function DeviceList({ onPicked }: { onPicked?(): void }): ReactElement {
-  const { connection } = useEngine();
-  const devices = useAtomValue(connection.devicesAtom);
-  const session = useAtomValue(connection.sessionAtom);
-  const virtualPluggedIn = useVirtualBoard('pluggedIn');
-  const connectVirtual = useConnectVirtual();
+  const { connection, virtualBoard } = useApi();
+  const devices = useTopic('connection.devices');
+  const session = useTopic('connection.session');
+  const virtualPluggedIn = useTopic('virtualBoard.status').pluggedIn;
   const inUseId = session.state === 'connected' ? session.device?.id : null;
 
   return (
@@ -44,7 +50,7 @@ export function DeviceList({ onPicked }: { onPicked?(): void }): ReactElement {
           title="Use the virtual board"
           note="Try everything with no hardware"
           onPress={() => {
-            connectVirtual();
+            void virtualBoard.connect();
             onPicked?.();
           }}
         />

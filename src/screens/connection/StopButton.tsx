@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon, Text, Touchable, useBreakpoint, useHotKey, useSecondFinger } from '../../ui';
-import { useEngine } from '../useEngine';
+import { useApi } from '../useApi';
 
 const STOP_KEY = 'F2';
 
 /** Never disabled: with no device it still ends loops and pauses remote control. */
 export function StopButton(): ReactElement {
-  const engine = useEngine();
-  const stop = (): void => void engine.stop();
+  const api = useApi();
+  const stop = (): void => void api.app.stop();
   const showsKey = useBreakpoint() === 'wide' && Platform.OS === 'web';
   useHotKey(STOP_KEY, stop);
   return (

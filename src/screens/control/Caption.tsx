@@ -1,11 +1,10 @@
-import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { degreesOf } from '../../model/angle';
 import type { WiredJoint } from '../../model/wiring';
 import type { Joint } from '../../model/joint';
 import { Row, Tag, Text } from '../../ui';
-import { useRowAtoms } from './useRowAtoms';
+import { useRow } from './useRow';
 
 /** The line above a row. A channel that was never set up has none, and stays short. */
 export function Caption({ wired: { joint } }: { wired: WiredJoint }): ReactElement | null {
@@ -27,7 +26,7 @@ function formatAngle(joint: Joint, pulseUs: number): string {
 }
 
 function Angle({ joint }: { joint: Joint }): ReactElement {
-  const pulseUs = useAtomValue(useRowAtoms(joint.channel).pulseAtom);
+  const pulseUs = useRow(joint.channel, 'pulseUs');
   return (
     <Text variant="note" mono>
       {formatAngle(joint, pulseUs)}

@@ -1,30 +1,26 @@
-import { useAtomValue } from 'jotai';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { memo } from 'react';
-import { ListRow, Section, Skippable } from '../../ui';
+import { Column, ListRow, Section, Skippable, Text } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
-import { useEngine } from '../useEngine';
-import { useTurn } from '../useTurn';
+import { useWiring } from '../useWiring';
 import { ChannelRow } from './ChannelRow';
-import { UnknownLegend } from './UnknownLegend';
-
-const ROWS_AT_ONCE = 16;
-const SCREENFUL = 10;
 
 export const ChannelList = memo(function ChannelList({ roomy }: { roomy: boolean }) {
   const navigation = useAppNavigation();
-  const channels = [...useAtomValue(useEngine().joints.wiringAtom).channels.values()];
+  const channels = [...useWiring().channels.values()];
   const shown = channels.filter(({ joint }) => !joint.hidden);
   const hidden = channels.filter(({ joint }) => joint.hidden);
-  // A larger board shows a screenful first, and its other rows follow.
-  const rowCount =
-    useTurn('belowTheFold') || shown.length <= ROWS_AT_ONCE ? shown.length : SCREENFUL;
   return (
     <Skippable label="Skip the channels">
-      {shown.slice(0, rowCount).map((channel) => (
+      {shown.map((channel) => (
         <ChannelRow key={channel.joint.channel} wired={channel} roomy={roomy} />
       ))}
-      <UnknownLegend />
+      <Column padded>
+        <Text variant="note">
+          A hollow knob means that the servo's position is unknown, so its first move may be at full
+          speed. Home all wakes such servos one at a time.
+        </Text>
+      </Column>
       {hidden.length > 0 && (
         <Section title="Hidden channels" flush>
           {hidden.map(({ joint: { channel, name } }) => (

@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { WiredJoint } from '../../model/wiring';
 import { Button, FieldError, Icon, IconButton, Text, Touchable } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
-import { useEngine } from '../useEngine';
+import { useApi } from '../useApi';
 import { Caption } from './Caption';
 import { EnableSwitch, MirrorReadout, PulseInput, PulseSlider } from './channelControls';
 
@@ -20,7 +20,7 @@ interface ChannelRowProps {
 
 /** Only the parts that show the pulse subscribe to it, so a drag renders none of the rest. */
 export const ChannelRow = memo(function ChannelRow({ wired, roomy }: ChannelRowProps) {
-  const { control } = useEngine();
+  const { control } = useApi();
   const navigation = useAppNavigation();
   const [unfolded, setUnfolded] = useState(false);
   const [fault, setFault] = useState<string | null>(null);
@@ -32,7 +32,7 @@ export const ChannelRow = memo(function ChannelRow({ wired, roomy }: ChannelRowP
       aria-label={`Channel ${channel} ${deltaUs < 0 ? 'down' : 'up'} ${Math.abs(deltaUs)} µs`}
       onPress={() => {
         setFault(null);
-        control.nudge(channel, deltaUs);
+        void control.nudge(channel, deltaUs);
       }}
       style={[styles.centred, !roomy && styles.key]}
     >
@@ -75,9 +75,8 @@ export const ChannelRow = memo(function ChannelRow({ wired, roomy }: ChannelRowP
             <EnableSwitch channel={channel} />
             <PulseSlider wired={wired} onFault={setFault} />
             {roomy && nudge(-1)}
-            <View style={styles.apart}>
-              <PulseInput channel={channel} invalid={fault !== null} onFault={setFault} />
-            </View>
+
+            <PulseInput channel={channel} invalid={fault !== null} onFault={setFault} />
             {roomy && nudge(1)}
             <IconButton
               icon={Crosshair}
@@ -85,7 +84,7 @@ export const ChannelRow = memo(function ChannelRow({ wired, roomy }: ChannelRowP
               label={`Centre channel ${channel}`}
               onPress={() => {
                 setFault(null);
-                control.centre(channel);
+                void control.centre(channel);
               }}
             />
           </>
@@ -120,12 +119,8 @@ const styles = StyleSheet.create((theme) => ({
     borderBottomWidth: 1,
     borderColor: theme.colors.rule,
     backgroundColor: theme.colors.surface,
-    // A browser then lays out and paints only the rows in view.
-    _web: { contentVisibility: 'auto', containIntrinsicHeight: `auto ${theme.target}px` },
   },
   line: { flexDirection: 'row', alignItems: 'center' },
-  // A browser lays out a flex item's ancestors whenever it changes, however fixed its size.
-  apart: { _web: { display: 'block' } },
   centred: {
     flexDirection: 'row',
     alignItems: 'center',

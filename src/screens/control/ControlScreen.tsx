@@ -5,9 +5,8 @@ import { Screen, Section, useBreakpoint, useKeyboardOpen } from '../../ui';
 import { BoardSection } from '../virtualBoard/BoardSection';
 import { BoardStrip } from '../virtualBoard/BoardStrip';
 import { ChannelList } from './ChannelList';
-import { FirstMoveHint } from './FirstMoveHint';
 import { MoveControls } from './MoveControls';
-import { OfflineNotice } from './OfflineNotice';
+import { ControlNotice } from './ControlNotice';
 import { SaveAsGroup } from './SaveAsGroup';
 import { useSideBySide } from './useSideBySide';
 
@@ -20,8 +19,7 @@ function Stacked(): ReactElement {
   const roomy = useBreakpoint() !== 'phone';
   return (
     <Screen wide title="Control" header={<BoardStrip />} footer={!keyboardOpen && <MoveControls />}>
-      <OfflineNotice />
-      <FirstMoveHint />
+      <ControlNotice />
       <View style={styles.save}>
         <SaveAsGroup />
       </View>
@@ -36,8 +34,7 @@ function SideBySide(): ReactElement {
     <Screen wide scroll={false} title="Control">
       <View style={styles.columns}>
         <ScrollView keyboardShouldPersistTaps="handled" style={styles.channels}>
-          <OfflineNotice />
-          <FirstMoveHint />
+          <ControlNotice />
           <ChannelList roomy={roomy} />
         </ScrollView>
         <ScrollView keyboardShouldPersistTaps="handled" style={styles.side}>

@@ -1,59 +1,66 @@
-import { useAtomValue } from 'jotai';
 import Send from 'lucide-react-native/icons/send-horizontal';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button, Column, report, Row, Switch, Text } from '../../ui';
 import { useConnected } from '../connection/useConnected';
-import { useEngine } from '../useEngine';
+import { useApi, useTopic } from '../useApi';
 import { MAX_FONT_SCALE, TimeSlider } from './TimeSlider';
 
 export function MoveControls(): ReactElement {
-  const { control } = useEngine();
-  const connected = useConnected();
-  const homing = useAtomValue(control.homingAtom);
   return (
     <Column gap="xs">
       <MoveTime />
       <Row wrap>
-        <Switch label="Live" value={useAtomValue(control.liveAtom)} onChange={control.setLive} />
-        <Row style={styles.buttons}>
-          <Button
-            label={homing ? 'Homing…' : 'Home all'}
-            disabled={!connected || homing}
-            onPress={() => report(control.homeAll())}
-            style={styles.button}
-          />
-          <Button
-            variant="primary"
-            icon={Send}
-            label="Send all"
-            disabled={!connected}
-            onPress={() => report(control.sendAll())}
-            style={styles.button}
-          />
-        </Row>
+        <LiveSwitch />
+        <MoveButtons />
       </Row>
     </Column>
   );
 }
 
-function MoveTime(): ReactElement {
-  const { control } = useEngine();
-  const timeMs = useAtomValue(control.timeMsAtom);
+export function MoveButtons(): ReactElement {
+  const { control } = useApi();
+  const connected = useConnected();
+  const homing = useTopic('control.homing');
   return (
-    <TimeSlider timeMs={timeMs} onChange={control.setTimeMs}>
+    <Row style={styles.buttons}>
+      <Button
+        label={homing ? 'Homing…' : 'Home all'}
+        disabled={!connected || homing}
+        onPress={() => control.homeAll().then(report)}
+        style={styles.button}
+      />
+      <Button
+        variant="primary"
+        icon={Send}
+        label="Send all"
+        disabled={!connected}
+        onPress={() => control.sendAll().then(report)}
+        style={styles.button}
+      />
+    </Row>
+  );
+}
+
+export function LiveSwitch(): ReactElement {
+  const live = useTopic('control.moves', (moves) => moves.live);
+  return <Switch label="Live" value={live} onChange={useApi().control.setLive} />;
+}
+
+export function MoveTime(): ReactElement {
+  const timeMs = useTopic('control.moves', (moves) => moves.timeMs);
+  return (
+    <TimeSlider timeMs={timeMs} onChange={useApi().control.setTimeMs}>
       <Speed />
     </TimeSlider>
   );
 }
 
-const formatSpeed = (usPerMs: number): string => `${usPerMs.toFixed(usPerMs < 10 ? 2 : 1)} µs/ms`;
-
 function Speed(): ReactElement {
-  const text = formatSpeed(useAtomValue(useEngine().control.speedUsPerMsAtom));
+  const usPerMs = useTopic('control.moves', (moves) => moves.speedUsPerMs);
   return (
     <Text variant="note" mono maxFontSizeMultiplier={MAX_FONT_SCALE}>
-      {text}
+      {`${usPerMs.toFixed(usPerMs < 10 ? 2 : 1)} µs/ms`}
     </Text>
   );
 }

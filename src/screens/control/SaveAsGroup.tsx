@@ -1,21 +1,19 @@
-import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-import type { GroupCard } from '../../engine/library/createGroups';
-import { Button, Row, showError, showToast, Text } from '../../ui';
-import { useEngine } from '../useEngine';
+import { Button, Row, Text } from '../../ui';
+import { useApi, useTopic } from '../useApi';
+import { useUndoable } from '../useUndoable';
 import { MAX_FONT_SCALE } from './TimeSlider';
 
 const KEYS = { maxWidth: 280 };
 
 export function SaveAsGroup(): ReactElement {
-  const { groups } = useEngine();
-  const cards = useAtomValue(groups.cardsAtom);
+  const { groups } = useApi();
+  const cards = useTopic('groups.cards');
+  const offerUndo = useUndoable();
 
-  function save({ slot, group }: GroupCard): void {
-    const saved = groups.saveFromControl(slot);
-    if (!saved.ok) return showError(saved.reason);
+  async function save({ slot, group }: (typeof cards)[number]): Promise<void> {
     const message = group ? `Saved over ${group.name}` : `Saved as group ${slot}`;
-    showToast(message, { label: 'Undo', onPress: saved.value });
+    offerUndo(await groups.saveFromControl(slot), message);
   }
 
   return (

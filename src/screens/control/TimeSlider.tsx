@@ -9,7 +9,7 @@ export const MAX_FONT_SCALE = 1.3;
 
 interface TimeSliderProps {
   timeMs: number;
-  onChange(timeMs: number): void;
+  onChange(timeMs: number): void | Promise<unknown>;
   /** Shown under the time. */
   children?: ReactNode;
 }

@@ -1,11 +1,10 @@
-import { useAtomValue } from 'jotai';
 import Link2 from 'lucide-react-native/icons/link-2';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import type { WiredJoint } from '../../model/wiring';
 import { Icon, NumberInput, Row, Slider, Switch, Text } from '../../ui';
-import { useEngine } from '../useEngine';
-import { useRowAtoms } from './useRowAtoms';
+import { useApi } from '../useApi';
+import { useRow } from './useRow';
 
 const SLIDER_STEP_US = 10;
 
@@ -14,13 +13,12 @@ interface Faulting {
 }
 
 export function EnableSwitch({ channel }: { channel: number }): ReactElement {
-  const { control } = useEngine();
-  const { enabledAtom } = useRowAtoms(channel);
+  const { control } = useApi();
   return (
     <Switch
       hideLabel
       label={`Channel ${channel} enabled`}
-      value={useAtomValue(enabledAtom)}
+      value={useRow(channel, 'enabled')}
       onChange={(enabled) => control.setEnabled(channel, enabled)}
     />
   );
@@ -28,13 +26,12 @@ export function EnableSwitch({ channel }: { channel: number }): ReactElement {
 
 export function PulseSlider(props: Faulting & { wired: WiredJoint }): ReactElement {
   const { joint, rangeUs } = props.wired;
-  const { control } = useEngine();
-  const { pulseAtom, knownAtom } = useRowAtoms(joint.channel);
-  const positionKnown = useAtomValue(knownAtom);
+  const { control } = useApi();
+  const positionKnown = useRow(joint.channel, 'positionKnown');
   return (
     <Slider
       label={`Channel ${joint.channel} pulse`}
-      value={useAtomValue(pulseAtom)}
+      value={useRow(joint.channel, 'pulseUs')}
       spokenUnit={positionKnown ? 'microseconds' : 'microseconds, position unknown'}
       min={rangeUs.min}
       max={rangeUs.max}
@@ -43,7 +40,7 @@ export function PulseSlider(props: Faulting & { wired: WiredJoint }): ReactEleme
       uncertain={!positionKnown}
       onChange={(next) => {
         props.onFault(null);
-        control.setPulse(joint.channel, next);
+        return control.setPulse(joint.channel, next, { send: true });
       }}
       style={styles.slider}
     />
@@ -52,11 +49,11 @@ export function PulseSlider(props: Faulting & { wired: WiredJoint }): ReactEleme
 
 export function PulseInput(props: Faulting & { channel: number; invalid: boolean }): ReactElement {
   const { channel, invalid, onFault } = props;
-  const { control } = useEngine();
+  const { control } = useApi();
   return (
     <NumberInput
       label={`Channel ${channel} value`}
-      value={useAtomValue(useRowAtoms(channel).pulseAtom)}
+      value={useRow(channel, 'pulseUs')}
       invalid={invalid}
       onFault={onFault}
       clamps
@@ -71,7 +68,7 @@ export function MirrorReadout(props: {
   leader: number;
   roomy: boolean;
 }): ReactElement {
-  const pulseUs = useAtomValue(useRowAtoms(props.channel).pulseAtom);
+  const pulseUs = useRow(props.channel, 'pulseUs');
   return (
     <Row fill style={styles.mirror(props.roomy)}>
       <Icon icon={Link2} color="muted" />

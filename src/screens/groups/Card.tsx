@@ -2,13 +2,15 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { GroupCard } from '../../engine/library/createGroups';
+import type { ValueOf } from '../../client/types';
 import { Button, Checkbox, Column, FieldError, Row, Text } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
 import { PosePins } from './PosePins';
 import { RepeatMeter } from './RepeatProgress';
 import { RunControls } from './RunControls';
 import type { RunGroups } from './useGroupRun';
+
+type GroupCard = ValueOf<'groups.cards'>[number];
 
 interface CardProps extends GroupCard {
   selected: boolean;

@@ -1,9 +1,8 @@
-import { useAtomValue } from 'jotai';
 import { Fragment, useState, type ReactElement } from 'react';
 import type { GroupSlot } from '../../model/group';
 import { Banner, Divider, Section } from '../../ui';
 import { useConnected } from '../connection/useConnected';
-import { useEngine } from '../useEngine';
+import { useTopic } from '../useApi';
 import { Card } from './Card';
 import { RunTogether } from './RunTogether';
 import { useGroupRun } from './useGroupRun';
@@ -16,9 +15,8 @@ const NOTES = {
 
 /** The three groups. It does not scroll, so it can also head a list that does. */
 export function GroupCards(): ReactElement {
-  const { groups, library } = useEngine();
-  const cards = useAtomValue(groups.cardsAtom);
-  const { groupRun } = useAtomValue(library.settings.atom);
+  const cards = useTopic('groups.cards');
+  const { groupRun } = useTopic('app.settings');
   const connected = useConnected();
   const [ticked, setTicked] = useState<GroupSlot[]>([]);
   const { run, question } = useGroupRun();

@@ -1,17 +1,16 @@
-import { useAtomValue } from 'jotai';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { resolveTargets } from '../../model/wiring';
 import { PULSE_RANGE_US, type Target } from '../../model/pose';
 import { Meter, Text } from '../../ui';
-import { useEngine } from '../useEngine';
+import { useWiring } from '../useWiring';
 
 const { min, max } = PULSE_RANGE_US;
 
 /** A pose at a glance: each channel with its pulse, over a bar that gives the pose a shape. */
 export const PosePins = memo(function PosePins({ members }: { members: readonly Target[] }) {
-  const wiring = useAtomValue(useEngine().joints.wiringAtom);
+  const wiring = useWiring();
   const nameOf = (channel: number): string => wiring.channels.get(channel)?.joint.name ?? '';
   const anyNamed = members.some(({ channel }) => nameOf(channel) !== '');
   return (
@@ -21,7 +20,7 @@ export const PosePins = memo(function PosePins({ members }: { members: readonly 
         return (
           <View key={channel} role="listitem" accessible style={styles.pin}>
             {anyNamed && (
-              <Text variant="note" numberOfLines={1} style={styles.name}>
+              <Text variant="note" numberOfLines={1}>
                 {nameOf(channel)}
               </Text>
             )}
@@ -51,7 +50,5 @@ const styles = StyleSheet.create((theme, runtime) => ({
     rowGap: theme.space.sm,
   },
   pin: { width: 68 * runtime.fontScale, justifyContent: 'flex-end', gap: 2 },
-  // Unlike `hidden`, it makes a browser no scrolling box for each.
-  name: { _web: { overflow: 'clip' } },
   pulse: { fontWeight: '700' },
 }));

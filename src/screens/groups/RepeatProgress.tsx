@@ -1,23 +1,21 @@
-import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { GroupProgress } from '../../engine/player/groupRunner';
 import type { GroupSlot } from '../../model/group';
 import { Button, Meter, showToast, Text } from '../../ui';
-import { useEngine } from '../useEngine';
+import { useApi, useTopic } from '../useApi';
 
-const useProgress = (slot: GroupSlot): GroupProgress | undefined =>
-  useAtomValue(useEngine().groups.progressAtom)[slot];
+const useProgress = (slot: GroupSlot) => useTopic('groups.repeats', (repeats) => repeats[slot]);
 
 /** Beside Run and never in its place, or a late tap on End would start the repeat again. */
 export function EndRepeat({ slot }: { slot: GroupSlot }): ReactElement | null {
-  const { library, groups } = useEngine();
+  const { groups } = useApi();
+  const { groupRun } = useTopic('app.settings');
   const progress = useProgress(slot);
   if (!progress) return null;
   const end = (): void => {
-    groups.end(slot);
-    if (library.settings.get().groupRun === 'pose') return;
+    void groups.endRepeat(slot);
+    if (groupRun === 'pose') return;
     showToast("Repeat ended. The board's own program runs on, unless you tap Stop.");
   };
   return (

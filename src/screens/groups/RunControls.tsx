@@ -1,10 +1,10 @@
 import Play from 'lucide-react-native/icons/play';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import type { ServoGroup } from '../../model/group';
 import { Button, FieldError, NumberInput, report, Row, Text } from '../../ui';
 import { useConnected } from '../connection/useConnected';
-import { useEngine } from '../useEngine';
+import { useApi } from '../useApi';
 import { EndRepeat } from './RepeatProgress';
 import type { RunGroups } from './useGroupRun';
 
@@ -16,16 +16,13 @@ interface RunControlsProps {
 }
 
 export function RunControls({ group, excluded, onRun }: RunControlsProps): ReactElement {
-  const { groups, library } = useEngine();
+  const { groups } = useApi();
   const connected = useConnected();
   const [fault, setFault] = useState<string | null>(null);
-  const refusedCount = useRef(false);
-  const { slot } = group;
+  const { slot, repeat } = group;
 
-  // The press that runs it may also be the one that commits the count, with no render between.
-  function run(): void {
-    const repeat = library.groups.all().find(({ id }) => id === group.id)?.repeat ?? 1;
-    if (!refusedCount.current) report(onRun({ groups: [slot], count: repeat > 1 ? repeat : null }));
+  async function run(): Promise<void> {
+    if (fault === null) report(await onRun([slot], repeat > 1 ? repeat : null));
   }
 
   return (
@@ -36,13 +33,10 @@ export function RunControls({ group, excluded, onRun }: RunControlsProps): React
         </Text>
         <NumberInput
           label={`Repeat group ${slot}`}
-          value={group.repeat}
+          value={repeat}
           invalid={fault !== null}
-          onCommit={(repeat) => groups.setRepeat(slot, repeat)}
-          onFault={(message) => {
-            refusedCount.current = message !== null;
-            setFault(message);
-          }}
+          onCommit={(typed) => groups.setRepeat(slot, typed)}
+          onFault={setFault}
           style={styles.count}
         />
         <Row style={styles.buttons}>

@@ -1,10 +1,9 @@
-import { useAtomValue } from 'jotai';
 import Layers from 'lucide-react-native/icons/layers';
 import { useState, type ReactElement } from 'react';
 import type { GroupSlot } from '../../model/group';
 import { Button, Column, FieldError } from '../../ui';
 import { useConnected } from '../connection/useConnected';
-import { useEngine } from '../useEngine';
+import { useTopic } from '../useApi';
 import type { RunGroups } from './useGroupRun';
 
 interface RunTogetherProps {
@@ -13,14 +12,14 @@ interface RunTogetherProps {
 }
 
 export function RunTogether({ slots, onRun }: RunTogetherProps): ReactElement {
-  const cards = useAtomValue(useEngine().groups.cardsAtom);
+  const cards = useTopic('groups.cards');
   const connected = useConnected();
   const [refusal, setRefusal] = useState<{ reason: string; about: string } | null>(null);
   // A refusal holds only until the selection, or a group in it, changes.
   const about = JSON.stringify(cards.filter(({ slot }) => slots.includes(slot)));
 
-  function run(): void {
-    const started = onRun({ groups: slots, count: null });
+  async function run(): Promise<void> {
+    const started = await onRun(slots, null);
     setRefusal(started.ok ? null : { reason: started.reason, about });
   }
 

@@ -1,29 +1,29 @@
 import { useState, type ReactElement } from 'react';
-import type { GroupRun } from '../../model/commands/command';
+import type { Commands } from '../../client/types';
 import type { GroupRunMode } from '../../model/preferences';
-import { DONE, type Result } from '../../support/result';
 import { Column, Dialog, Divider, ListRow, report, Text } from '../../ui';
-import { useEngine } from '../useEngine';
+import { useApi, useTopic } from '../useApi';
 import { GROUP_RUN_OPTIONS } from './groupRunOptions';
 
-export type RunGroups = (run: GroupRun) => Result;
+export type RunGroups = Commands['groups']['run'];
 
 /** Runs groups, and the first time asks what a run should send. Render `question` anywhere. */
 export function useGroupRun(): { run: RunGroups; question: ReactElement } {
-  const { groups, library } = useEngine();
-  const [waiting, setWaiting] = useState<GroupRun | null>(null);
+  const { app, groups } = useApi();
+  const isChosen = useTopic('app.settings', ({ groupRun }) => groupRun !== null);
+  const [waiting, setWaiting] = useState<Parameters<RunGroups> | null>(null);
 
-  const run: RunGroups = (wanted) => {
-    const allowed = groups.check(wanted.groups);
-    if (!allowed.ok) return allowed;
-    if (library.settings.get().groupRun !== null) return groups.run(wanted);
-    setWaiting(wanted);
-    return DONE;
+  const run: RunGroups = async (slots, count) => {
+    if (isChosen) return groups.run(slots, count);
+    const allowed = await groups.check(slots);
+    if (allowed.ok) setWaiting([slots, count]);
+    return allowed;
   };
 
-  function choose(groupRun: GroupRunMode): void {
+  async function choose(groupRun: GroupRunMode): Promise<void> {
     setWaiting(null);
-    if (waiting && report(library.settings.update({ groupRun }))) report(run(waiting));
+    void app.choose({ groupRun });
+    if (waiting) report(await groups.run(...waiting));
   }
 
   const question = (

@@ -1,13 +1,15 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
-import { useBreakpoint } from '../../ui';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { ShownContext, useBreakpoint } from '../../ui';
 import { ControlScreen } from '../control/ControlScreen';
 import { GroupsScreen } from '../groups/GroupsScreen';
 import { RemoteScreen } from '../remote/RemoteScreen';
 import { TerminalScreen } from '../terminal/TerminalScreen';
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
-import { WhileShown } from './WhileShown';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -17,11 +19,7 @@ export function Tabs(): ReactElement {
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} isRail={isRail} />}
       screenLayout={({ children }) => <WhileShown>{children}</WhileShown>}
-      screenOptions={{
-        headerShown: false,
-        lazy: false,
-        tabBarPosition: isRail ? 'left' : 'bottom',
-      }}
+      screenOptions={{ headerShown: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
     >
       <Tab.Screen name="Control" component={ControlScreen} />
       <Tab.Screen name="Groups" component={GroupsScreen} />
@@ -30,3 +28,19 @@ export function Tabs(): ReactElement {
     </Tab.Navigator>
   );
 }
+
+/** A hidden tab stays mounted, but follows none of the engine's state. */
+function WhileShown({ children }: { children: ReactNode }): ReactElement {
+  const focused = useIsFocused();
+  return (
+    <View style={[styles.tab, !focused && styles.hidden]}>
+      <ShownContext value={focused}>{children}</ShownContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { flex: 1 },
+  // Out of the keyboard's reach, yet scrolled to the same place on its return.
+  hidden: { _web: { contentVisibility: 'hidden' } },
+});

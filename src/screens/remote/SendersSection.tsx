@@ -1,4 +1,3 @@
-import { useAtomValue } from 'jotai';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -16,15 +15,15 @@ import {
   Switch,
   Text,
 } from '../../ui';
-import { useEngine } from '../useEngine';
+import { useApi, useTopic } from '../useApi';
 
 export function SendersSection(): ReactElement {
-  const { remote } = useEngine();
-  const { approvedOnly, approvedHosts, forwardReplies } = useAtomValue(remote.configAtom);
-  const refusedHost = useAtomValue(remote.unapprovedHostAtom);
+  const { remote } = useApi();
+  const { approvedOnly, approvedHosts, forwardReplies } = useTopic('remote.config');
+  const refusedHost = useTopic('remote.unapprovedHost');
 
-  function setApproved(host: string, approved: boolean): void {
-    if (!report(approved ? remote.approve(host) : remote.unapprove(host))) return;
+  async function setApproved(host: string, approved: boolean): Promise<void> {
+    if (!report(await (approved ? remote.approve : remote.unapprove)(host))) return;
     showToast(`${approved ? 'Approved' : 'Removed'} ${host}`, {
       label: 'Undo',
       onPress: () => setApproved(host, !approved),
@@ -38,7 +37,7 @@ export function SendersSection(): ReactElement {
           label="Forward device replies"
           note="To the last sender, a line at a time."
           value={forwardReplies}
-          onChange={(forwardReplies) => report(remote.configure({ forwardReplies }))}
+          onChange={(forwardReplies) => remote.configure({ forwardReplies }).then(report)}
         />
         <Switch
           label="Approved senders only"
@@ -48,7 +47,7 @@ export function SendersSection(): ReactElement {
               : 'Off: any machine on this network can move the servos.'
           }
           value={approvedOnly}
-          onChange={(approvedOnly) => report(remote.configure({ approvedOnly }))}
+          onChange={(approvedOnly) => remote.configure({ approvedOnly }).then(report)}
         />
       </Column>
       {refusedHost !== null && (

@@ -1,8 +1,7 @@
-import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
+import type { ValueOf } from '../../client/types';
 import type { RemoteConfig } from '../../model/preferences';
-import type { ServerState } from '../../engine/inputs/udp/server';
 import {
   Column,
   Field,
@@ -14,9 +13,12 @@ import {
   Switch,
   Text,
 } from '../../ui';
-import { useEngine } from '../useEngine';
+import { useApi, useTopic } from '../useApi';
 
-function describe({ status, fault }: ServerState, { port, paused }: RemoteConfig): string {
+function describe(
+  { status, fault }: ValueOf<'remote.server'>,
+  { port, paused }: RemoteConfig,
+): string {
   if (fault !== null) return 'Off. Try again, or try another port.';
   if (status === 'off') return 'Off. No other machine is heard.';
   if (status === 'waiting') return 'It starts when there is a network.';
@@ -24,9 +26,9 @@ function describe({ status, fault }: ServerState, { port, paused }: RemoteConfig
 }
 
 export function ServerSection(): ReactElement {
-  const { remote } = useEngine();
-  const config = useAtomValue(remote.configAtom);
-  const server = useAtomValue(remote.serverAtom);
+  const { remote } = useApi();
+  const config = useTopic('remote.config');
+  const server = useTopic('remote.server');
   const { address, fault } = server;
   return (
     <Section title="Remote control">
@@ -35,7 +37,7 @@ export function ServerSection(): ReactElement {
           label="UDP server"
           note={describe(server, config)}
           value={config.enabled}
-          onChange={(enabled) => report(remote.configure({ enabled }))}
+          onChange={(enabled) => remote.configure({ enabled }).then(report)}
         />
         {fault !== null && <FieldError message={fault} />}
       </Column>

@@ -1,4 +1,3 @@
-import { useAtomValue } from 'jotai';
 import Copy from 'lucide-react-native/icons/copy';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
@@ -7,7 +6,9 @@ import { formatMove } from '../../model/commands/formatCommand';
 import { SLIDER_TIME_RANGE_MS } from '../../model/pose';
 import { messageOf } from '../../support/messageOf';
 import { Choice, Column, IconButton, Row, Section, showError, showToast, Text } from '../../ui';
-import { useEngine } from '../useEngine';
+import { useTopic } from '../useApi';
+import { useScreenPorts } from '../useScreenPorts';
+import { useWiring } from '../useWiring';
 import { snippetsFor, type Snippet } from './snippets';
 
 /** The move is a slow one to a channel's home, which is within its limits whatever they are. */
@@ -31,10 +32,9 @@ function examplesFor(wiring: Wiring): { label: string; request: string; note: st
 }
 
 export function SnippetsSection(): ReactElement | null {
-  const { remote, joints } = useEngine();
-  const { address } = useAtomValue(remote.serverAtom);
-  const { port } = useAtomValue(remote.configAtom);
-  const examples = examplesFor(useAtomValue(joints.wiringAtom));
+  const { address } = useTopic('remote.server');
+  const { port } = useTopic('remote.config');
+  const examples = examplesFor(useWiring());
   const [chosen, setChosen] = useState<string | null>(null);
   const example = examples.find(({ label }) => label === chosen) ?? examples[0];
   if (!address || !example) return null;
@@ -56,7 +56,7 @@ export function SnippetsSection(): ReactElement | null {
 }
 
 function SnippetBox({ tool, text }: Snippet): ReactElement {
-  const { clipboard } = useEngine().ports;
+  const { clipboard } = useScreenPorts();
   const copy = (): void =>
     void clipboard.copy(text).then(
       () => showToast(`Copied the ${tool} line`),

@@ -1,12 +1,10 @@
-import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-import { formatPeer } from '../../engine/inputs/udp/traffic';
 import { Divider, Row, Section, Text } from '../../ui';
-import { useEngine } from '../useEngine';
+import { useTopic } from '../useApi';
 import { Figure } from './Figure';
 
 export function TrafficSection(): ReactElement {
-  const { rxCount, fwdCount, rejectCount, lastPeer } = useAtomValue(useEngine().remote.trafficAtom);
+  const { rxCount, fwdCount, rejectCount, lastPeer } = useTopic('remote.traffic');
   return (
     <Section title="Datagrams">
       <Row wrap align="flex-start">
@@ -18,7 +16,7 @@ export function TrafficSection(): ReactElement {
       <Row wrap>
         <Text variant="note">Last sender</Text>
         <Text mono={lastPeer !== null} selectable>
-          {lastPeer ? formatPeer(lastPeer) : 'None yet'}
+          {lastPeer ? `${lastPeer.host}:${lastPeer.port}` : 'None yet'}
         </Text>
       </Row>
     </Section>

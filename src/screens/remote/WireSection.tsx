@@ -1,18 +1,13 @@
-import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-import { BACKLOG_LIMIT_MS } from '../../engine/motion/overload';
-import { SATURATED_LOAD } from '../../engine/motion/wireMeter';
 import { Banner, Column, Meter, Row, Section } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
-import { useEngine } from '../useEngine';
+import { useTopic } from '../useApi';
 import { Figure } from './Figure';
 
 export function WireSection(): ReactElement {
-  const { motion, library } = useEngine();
   const navigation = useAppNavigation();
-  const { load, lagMs, replacedCount, outrunBaud } = useAtomValue(motion.wireStatusAtom);
-  const { baud } = useAtomValue(library.settings.atom);
-  const saturated = load >= SATURATED_LOAD;
+  const { load, lagMs, replacedCount, outrunBaud, isSaturated, isBehind } = useTopic('remote.wire');
+  const { baud } = useTopic('app.settings');
   return (
     <Section
       flush
@@ -21,11 +16,11 @@ export function WireSection(): ReactElement {
     >
       <Column padded gap="sm">
         <Row wrap align="flex-start">
-          <Figure label="Load" value={Math.round(load * 100)} unit="%" alarming={saturated} />
-          <Figure label="Lag" value={lagMs} unit="ms" alarming={lagMs > BACKLOG_LIMIT_MS} />
+          <Figure label="Load" value={Math.round(load * 100)} unit="%" alarming={isSaturated} />
+          <Figure label="Lag" value={lagMs} unit="ms" alarming={isBehind} />
           <Figure label="Replaced" value={replacedCount} />
         </Row>
-        <Meter fraction={load} color={saturated ? 'warning' : 'trace'} />
+        <Meter fraction={load} color={isSaturated ? 'warning' : 'trace'} />
       </Column>
       {outrunBaud === baud && (
         <Banner

@@ -1,34 +1,32 @@
-import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { NumberField, report, Section, Switch } from '../../ui';
-import { useEngine } from '../useEngine';
+import { useApi, useTopic } from '../useApi';
 
 export function AppSection(): ReactElement {
-  const { library, remote } = useEngine();
-  const { settings } = library;
-  const { autoConnect, keepAwake, maxLogLines } = useAtomValue(settings.atom);
-  const { forwardReplies } = useAtomValue(remote.configAtom);
+  const { app, remote } = useApi();
+  const { autoConnect, keepAwake, maxLogLines } = useTopic('app.settings');
+  const { forwardReplies } = useTopic('remote.config');
   return (
     <Section title="App">
       <Switch
         label="Auto-connect on attach"
         value={autoConnect}
-        onChange={(autoConnect) => report(settings.update({ autoConnect }))}
+        onChange={(autoConnect) => app.choose({ autoConnect }).then(report)}
       />
       <Switch
         label="Keep screen on"
         value={keepAwake}
-        onChange={(keepAwake) => report(settings.update({ keepAwake }))}
+        onChange={(keepAwake) => app.choose({ keepAwake }).then(report)}
       />
       <Switch
         label="Forward device replies over UDP"
         value={forwardReplies}
-        onChange={(forwardReplies) => report(remote.configure({ forwardReplies }))}
+        onChange={(forwardReplies) => remote.configure({ forwardReplies }).then(report)}
       />
       <NumberField
         label="Maximum log lines"
         value={maxLogLines}
-        onCommit={(maxLogLines) => settings.update({ maxLogLines })}
+        onCommit={(maxLogLines) => app.choose({ maxLogLines })}
       />
     </Section>
   );

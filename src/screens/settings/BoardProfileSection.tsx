@@ -1,25 +1,24 @@
-import { useAtomValue } from 'jotai';
 import { useState, type ReactElement } from 'react';
-import { BOARD_NAMES, BOARD_PROFILES, type BoardProfile } from '../../model/board';
+import type { BoardProfile } from '../../model/board';
 import { Choice, Column, Dialog, Divider, ListRow, report, Section } from '../../ui';
 import { GROUP_RUN_OPTIONS } from '../groups/groupRunOptions';
-import { useEngine } from '../useEngine';
+import { useApi, useTopic } from '../useApi';
+import { useWiring } from '../useWiring';
 
 const describe = ({ channels, timeRangeMs, moves }: BoardProfile): string =>
   `Channels ${channels.min}-${channels.max}, ${timeRangeMs.min}-${timeRangeMs.max} ms` +
   (moves === 'queued' ? ', queues moves' : '');
 
-const BOARD_OPTIONS = BOARD_NAMES.map((value) => ({
-  value,
-  label: BOARD_PROFILES[value].label,
-  note: describe(BOARD_PROFILES[value]),
-}));
-
 export function BoardProfileSection(): ReactElement {
-  const { settings } = useEngine().library;
-  const { board, groupRun } = useAtomValue(settings.atom);
+  const { app } = useApi();
+  const { board, groupRun } = useTopic('app.settings');
+  const { profile } = useWiring();
+  const options = useTopic('app.boards').map((one) => ({
+    value: one.name,
+    label: one.label,
+    note: describe(one),
+  }));
   const [picking, setPicking] = useState(false);
-  const profile = BOARD_PROFILES[board];
   return (
     <Section title="Board" flush>
       <ListRow
@@ -36,7 +35,7 @@ export function BoardProfileSection(): ReactElement {
           note={groupRun === null ? 'Not chosen yet: the first Run will ask.' : undefined}
           options={GROUP_RUN_OPTIONS}
           value={groupRun}
-          onChange={(groupRun) => report(settings.update({ groupRun }))}
+          onChange={(groupRun) => app.choose({ groupRun }).then(report)}
         />
       </Column>
       <Dialog visible={picking} title="Board profile" onClose={() => setPicking(false)}>
@@ -44,9 +43,9 @@ export function BoardProfileSection(): ReactElement {
           hideLabel
           label="Board profile"
           layout="list"
-          options={BOARD_OPTIONS}
+          options={options}
           value={board}
-          onChange={(board) => report(settings.update({ board })) && setPicking(false)}
+          onChange={async (board) => report(await app.choose({ board })) && setPicking(false)}
         />
       </Dialog>
     </Section>

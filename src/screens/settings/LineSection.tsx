@@ -1,8 +1,7 @@
-import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { BAUD_PRESETS, DATA_BITS, PARITIES, STOP_BITS } from '../../model/preferences';
 import { Choice, NumberField, report, Section, type ChoiceOption } from '../../ui';
-import { useEngine } from '../useEngine';
+import { useApi, useTopic } from '../useApi';
 
 function optionsOf<Value extends string | number>(values: readonly Value[]): ChoiceOption<Value>[] {
   return values.map((value) => ({
@@ -12,9 +11,8 @@ function optionsOf<Value extends string | number>(values: readonly Value[]): Cho
 }
 
 export function LineSection(): ReactElement {
-  const { library, connection } = useEngine();
-  const { baud, dataBits, parity, stopBits } = useAtomValue(library.settings.atom);
-  const { setLine } = connection;
+  const { configure } = useApi().connection;
+  const { baud, dataBits, parity, stopBits } = useTopic('app.settings');
   const isPreset = BAUD_PRESETS.some((preset) => preset === baud);
   return (
     <Section title="Serial line" note="Applied at once, and remembered for each kind of device.">
@@ -23,13 +21,13 @@ export function LineSection(): ReactElement {
         label="Baud rate"
         options={optionsOf(BAUD_PRESETS)}
         value={baud}
-        onChange={(baud) => report(setLine({ baud }))}
+        onChange={(baud) => configure({ baud }).then(report)}
       />
       <NumberField
         label="Other baud rate"
         placeholder="74880, 921600…"
         value={isPreset ? null : baud}
-        onCommit={(baud) => setLine({ baud })}
+        onCommit={(baud) => configure({ baud })}
         onClear={() => undefined}
       />
       <Choice
@@ -37,20 +35,20 @@ export function LineSection(): ReactElement {
         label="Data bits"
         options={optionsOf(DATA_BITS)}
         value={dataBits}
-        onChange={(dataBits) => report(setLine({ dataBits }))}
+        onChange={(dataBits) => configure({ dataBits }).then(report)}
       />
       <Choice
         label="Parity"
         options={optionsOf(PARITIES)}
         value={parity}
-        onChange={(parity) => report(setLine({ parity }))}
+        onChange={(parity) => configure({ parity }).then(report)}
       />
       <Choice
         mono
         label="Stop bits"
         options={optionsOf(STOP_BITS)}
         value={stopBits}
-        onChange={(stopBits) => report(setLine({ stopBits }))}
+        onChange={(stopBits) => configure({ stopBits }).then(report)}
       />
     </Section>
   );

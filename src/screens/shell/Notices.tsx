@@ -1,11 +1,9 @@
-import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { BOARD_PROFILES } from '../../model/board';
-import { POWER_HINT } from '../../engine/connection/createHints';
 import { Banner, report } from '../../ui';
-import { useEngine } from '../useEngine';
+import { useApi, useTopic } from '../useApi';
 
+const POWER_HINT = 'Device may lack power; enable USB power in phone settings if available.';
 const AT_MOST_A_THIRD = { flexGrow: 0, flexShrink: 0, maxHeight: '33%' } as const;
 
 /** What the user must know whichever screen is showing, the gravest first. */
@@ -22,15 +20,15 @@ export function Notices(): ReactElement {
 }
 
 function ConnectionFault(): ReactElement | null {
-  const { errorMessage } = useAtomValue(useEngine().connection.sessionAtom);
+  const { errorMessage } = useTopic('connection.session');
   return errorMessage === null ? null : <Banner tone="danger" message={errorMessage} />;
 }
 
 function FailedSave(): ReactElement | null {
-  const { saver } = useEngine().library;
-  const cause = useAtomValue(saver.errorAtom);
+  const { app } = useApi();
+  const cause = useTopic('app.saveFault');
   if (cause === null) return null;
-  const retry = (): void => void saver.flush().then(report);
+  const retry = (): void => void app.retrySave().then(report);
   return (
     <Banner
       tone="danger"
@@ -41,8 +39,8 @@ function FailedSave(): ReactElement | null {
 }
 
 function RemotePaused(): ReactElement | null {
-  const { remote } = useEngine();
-  const { enabled, paused } = useAtomValue(remote.configAtom);
+  const { remote } = useApi();
+  const { enabled, paused } = useTopic('remote.config');
   if (!enabled || !paused) return null;
   return (
     <Banner
@@ -54,21 +52,27 @@ function RemotePaused(): ReactElement | null {
 }
 
 function PowerHint(): ReactElement | null {
-  const { hints, connection } = useEngine();
-  const { device } = useAtomValue(connection.sessionAtom);
-  if (!useAtomValue(hints.mayLackPowerAtom) || device?.isVirtual) return null;
-  return <Banner tone="warning" message={POWER_HINT} onDismiss={hints.dismissPowerHint} />;
+  const { connection } = useApi();
+  const { device } = useTopic('connection.session');
+  if (!useTopic('connection.mayLackPower') || device?.isVirtual) return null;
+  return (
+    <Banner tone="warning" message={POWER_HINT} onDismiss={() => connection.dismissPowerHint()} />
+  );
 }
 
 function BoardOffer(): ReactElement | null {
-  const { hints, library } = useEngine();
-  const board = useAtomValue(hints.offeredBoardAtom);
-  if (board === null) return null;
+  const { app, connection } = useApi();
+  const offered = useTopic('connection.offeredBoard');
+  const board = useTopic('app.boards').find(({ name }) => name === offered);
+  if (!board) return null;
   return (
     <Banner
-      message={`This board answers like a ${BOARD_PROFILES[board].label}. Its profile keeps Live from lagging.`}
-      action={{ label: 'Use profile', onPress: () => report(library.settings.update({ board })) }}
-      onDismiss={hints.dismissOffer}
+      message={`This board answers like a ${board.label}. Its profile keeps Live from lagging.`}
+      action={{
+        label: 'Use profile',
+        onPress: () => app.choose({ board: board.name }).then(report),
+      }}
+      onDismiss={() => connection.dismissOffer()}
     />
   );
 }

@@ -2,24 +2,23 @@ import Plug from 'lucide-react-native/icons/plug';
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactElement } from 'react';
 import { Button, Column, Switch } from '../../ui';
-import { useEngine } from '../useEngine';
-import { useVirtualBoard } from './useVirtualBoard';
+import { useApi, useTopic } from '../useApi';
 
 /** What can go wrong with a real board, on demand. */
 export function BenchControls(): ReactElement {
-  const { virtualBoard } = useEngine().ports;
-  const pluggedIn = useVirtualBoard('pluggedIn');
+  const { virtualBoard } = useApi();
+  const { pluggedIn, refusesPermission, failsNextWrite } = useTopic('virtualBoard.status');
   return (
     <Column gap="xs">
       <Switch
         label="Refuse permission"
         note="From the next time it connects"
-        value={useVirtualBoard('refusesPermission')}
+        value={refusesPermission}
         onChange={virtualBoard.setRefusesPermission}
       />
       <Switch
         label="Fail the next write"
-        value={useVirtualBoard('failsNextWrite')}
+        value={failsNextWrite}
         onChange={virtualBoard.setFailsNextWrite}
       />
       <Button

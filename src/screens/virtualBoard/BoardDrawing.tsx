@@ -1,39 +1,12 @@
-import { memo, useEffect, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
-import type { Horn } from '../../ports/virtualBoard';
-import { PlainView, useIsShown, useTheme } from '../../ui';
-import { useEngine } from '../useEngine';
+import { PlainView, useTheme } from '../../ui';
+import { useTopic } from '../useApi';
 import { armsPath, CELL, dotsPath, hubOf, sweepPath } from './hornGeometry';
-import { useVirtualBoard } from './useVirtualBoard';
-
-/** Follows the board frame by frame, and rests while it does. */
-function useHorns(): Horn[] {
-  const { virtualBoard } = useEngine().ports;
-  const [horns, setHorns] = useState(() => virtualBoard.horns());
-  const isShown = useIsShown();
-  useEffect(() => {
-    if (!isShown) return;
-    let frame: number | null = null;
-    const request = (): void => {
-      frame ??= requestAnimationFrame(() => {
-        frame = null;
-        setHorns(virtualBoard.horns());
-        if (virtualBoard.status().moving) request();
-      });
-    };
-    request();
-    const unsubscribe = virtualBoard.onChange(request);
-    return () => {
-      unsubscribe();
-      if (frame !== null) cancelAnimationFrame(frame);
-    };
-  }, [virtualBoard, isShown]);
-  return horns;
-}
 
 function Arms({ columns }: { columns: number }): ReactElement {
   const { colors } = useTheme();
-  const horns = useHorns();
+  const horns = useTopic('virtualBoard.horns');
   const arm = { strokeWidth: 5.5, strokeLinecap: 'round' } as const;
   return (
     <>
@@ -51,11 +24,9 @@ function Arms({ columns }: { columns: number }): ReactElement {
 /** The virtual board's servo horns, live. It wants the `mask` colour behind it. */
 export const BoardDrawing = memo(function BoardDrawing({ rows }: { rows: number }) {
   const { colors, fonts } = useTheme();
-  const { virtualBoard } = useEngine().ports;
-  useVirtualBoard('firmware');
-  const count = useVirtualBoard('channelCount');
+  const channels = useTopic('virtualBoard.horns', (horns) => horns.map(({ channel }) => channel));
+  const count = channels.length;
   const columns = Math.ceil(count / rows);
-  const channels = virtualBoard.horns().map(({ channel }) => channel);
   const hubs = channels.map((_, index) => hubOf(index, columns));
   const [width, height] = [columns * CELL.width, rows * CELL.height];
   const dots = { d: dotsPath(hubs), strokeLinecap: 'round' } as const;

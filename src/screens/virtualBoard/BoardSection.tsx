@@ -5,13 +5,15 @@ import { Column, Section } from '../../ui';
 import { BenchControls } from './BenchControls';
 import { BoardDrawing } from './BoardDrawing';
 import { useBoardInView } from './useBoardInView';
-import { useVirtualBoard } from './useVirtualBoard';
+import { useTopic } from '../useApi';
 
 const HORNS_PER_ROW = 8;
 
 /** The virtual board with its controls, for a side column. */
 export function BoardSection(): ReactElement | null {
-  const rows = Math.ceil(useVirtualBoard('channelCount') / HORNS_PER_ROW);
+  const rows = useTopic('virtualBoard.status', ({ channelCount }) =>
+    Math.ceil(channelCount / HORNS_PER_ROW),
+  );
   if (!useBoardInView()) return null;
   return (
     <Section title="Virtual board" flush>

@@ -1,9 +1,9 @@
-import { useAtomValue } from 'jotai';
-import { useEngine } from '../useEngine';
-import { useVirtualBoard } from './useVirtualBoard';
+import { useTopic } from '../useApi';
 
 /** Never beside a real device: its horns would look like that device's. */
 export function useBoardInView(): boolean {
-  const { device } = useAtomValue(useEngine().connection.sessionAtom);
-  return useVirtualBoard('pluggedIn') && (device?.isVirtual ?? true);
+  const { device } = useTopic('connection.session');
+  return (
+    useTopic('virtualBoard.status', ({ pluggedIn }) => pluggedIn) && (device?.isVirtual ?? true)
+  );
 }

@@ -1,9 +1,9 @@
 import type { Context } from '../../context';
+import { MAX_CREEP_US } from '../../../model/joint';
 import { PULSE_RANGE_US } from '../../../model/pose';
 import { clamp, outside, type Range } from '../../../support/check';
 import { ok, refuse, type Result } from '../../../support/result';
 
-export const MAX_CREEP_US = 25;
 const CREEP_TIME_MS = 100;
 const WAKE_TIME_MS = 1000;
 
@@ -11,14 +11,14 @@ interface CreepOptions {
   pastLimits: boolean;
   /** Limits that were found just now and are not stored yet. It stops at these too. */
   withinUs?: Range;
+  /** From a key that is held. It never runs ahead of the servo, and Stop ends it. */
+  isRepeat?: boolean;
 }
 
 /** Finds a servo's limits by creeping outward from where it is. Each call returns the new pulse. */
 export interface Calibration {
   /** Where the servo will come to rest, or null while that is unknown. */
   positionUs(channel: number): number | null;
-  /** False while a move is under way: a held button must not run ahead of the servo. */
-  isSettled(channel: number): boolean;
   /** Sends the home pulse, which an unknown servo may reach at full speed. */
   wake(channel: number): Result<number>;
   /** Stops at the stored limits, unless the user has asked to widen them. */
@@ -26,6 +26,11 @@ export interface Calibration {
 }
 
 export function createCalibration({ clock, joints, motion }: Context): Calibration {
+  let wasStopped = false;
+  motion.events.on('halted', () => (wasStopped = true));
+
+  const isSettled = (channel: number): boolean =>
+    motion.wireStatus().lagMs === 0 && !motion.board.positions.isMoving(channel, clock.nowMs());
   const positionUs = (channel: number): number | null =>
     motion.board.positions.restingPose()[channel] ?? null;
 
@@ -44,8 +49,6 @@ export function createCalibration({ clock, joints, motion }: Context): Calibrati
 
   return {
     positionUs,
-    isSettled: (channel) =>
-      motion.wireStatus().lagMs === 0 && !motion.board.positions.isMoving(channel, clock.nowMs()),
     wake(channel) {
       const found = joints.wiring().channels.get(channel);
       return found ? go(channel, found.joint.homeUs, WAKE_TIME_MS) : missing(channel);
@@ -55,6 +58,9 @@ export function createCalibration({ clock, joints, motion }: Context): Calibrati
       const fromUs = positionUs(channel);
       if (!found) return missing(channel);
       if (fromUs === null) return refuse('the position is unknown: wake the servo first');
+      if (options?.isRepeat && wasStopped) return refuse('stopped');
+      if (options?.isRepeat && !isSettled(channel)) return ok(fromUs);
+      wasStopped = false;
       if (motion.wireStatus().lagMs > CREEP_TIME_MS)
         return refuse('the last step is still under way');
       const limitsUs = options?.pastLimits ? PULSE_RANGE_US : found.rangeUs;

@@ -1,99 +1,68 @@
-import type { Context } from '../../context';
-import { ANY_CHANNEL, CENTRE_US } from '../../../model/pose';
+import { CENTRE_US } from '../../../model/pose';
+import type { ChannelState } from '../../../model/preferences';
 import { clamp } from '../../../support/check';
-import { createDeferred, createThrottle } from '../../timing/throttle';
-import { createRowPublisher, type ChannelView, type RowPublisher } from './rowPublisher';
+import type { Context } from '../../context';
+import { createThrottle } from '../../timing/throttle';
 
-/** A drag, and moves from other sources, reach the disk seldom. */
-const FOLLOW_SAVE_MS = 2000;
-const KEY_SAVE_MS = 250;
+/** A drag or a stream must not become a save for each move. */
+const SAVE_MS = 1000;
 
-/** Each row of the Control screen. */
+/** Each row's switch and slider. */
 export interface ChannelStates {
-  rows: RowPublisher;
-  get(channel: number): ChannelView;
+  get(channel: number): ChannelState;
   setEnabled(channel: number, enabled: boolean): void;
-  /** The user's own change. The caller publishes it. */
+  /** Cheap enough for every move. */
   setPulse(channel: number, pulseUs: number): void;
-  /** A move from elsewhere. Cheap enough for every line. */
-  follow(channel: number, pulseUs: number): void;
-  /** The channel whose slider is under a finger, or null. */
-  hold(channel: number | null): void;
   /** Saves what is still waiting to be. */
   saveNow(): void;
 }
 
-export function createChannelStates(context: Context): ChannelStates {
-  const { clock, atoms, library, joints, motion } = context;
-  const views = Array.from({ length: ANY_CHANNEL.max + 1 }, (_, channel): ChannelView => ({
-    channel,
-    enabled: false,
-    pulseUs: CENTRE_US,
-    positionKnown: false,
-  }));
-  const rows = createRowPublisher(context, views);
-  const viewOf = (channel: number): ChannelView => views[channel] as ChannelView;
-  let savedStates = library.control.get().channels;
-  let saving = false;
+export function createChannelStates({ clock, atoms, library, joints }: Context): ChannelStates {
+  let states = new Map<number, ChannelState>();
+  let savedJson = '[]';
+
+  function get(channel: number): ChannelState {
+    let state = states.get(channel);
+    if (!state) states.set(channel, (state = { channel, enabled: false, pulseUs: CENTRE_US }));
+    return state;
+  }
 
   function saveNow(): void {
-    const states = views
+    const channels = [...states.values()]
       .filter(({ enabled, pulseUs }) => enabled || pulseUs !== CENTRE_US)
-      .map(({ channel, enabled, pulseUs }) => ({ channel, enabled, pulseUs }));
-    if (JSON.stringify(states) === JSON.stringify(savedStates)) return;
-    saving = true;
-    library.control.update({ channels: states });
-    saving = false;
+      .sort((a, b) => a.channel - b.channel);
+    if (JSON.stringify(channels) === savedJson) return;
+    savedJson = JSON.stringify(channels);
+    library.control.update({ channels: channels.map((state) => ({ ...state })) });
   }
 
   function keepWithinLimits(): void {
-    for (const { joint, rangeUs } of joints.wiring().channels.values()) {
-      const view = viewOf(joint.channel);
-      view.pulseUs = clamp(view.pulseUs, rangeUs);
+    for (const [channel, { rangeUs }] of joints.wiring().channels) {
+      get(channel).pulseUs = clamp(get(channel).pulseUs, rangeUs);
     }
-    rows.publishNow();
   }
 
-  /** Takes on what was loaded or imported. */
-  function adoptStored(): void {
-    const states = library.control.get().channels;
-    const unchanged = JSON.stringify(states) === JSON.stringify(savedStates);
-    savedStates = states;
-    if (saving || unchanged) return;
-    for (const view of views) {
-      const state = states.find(({ channel }) => channel === view.channel);
-      Object.assign(view, state ?? { enabled: false, pulseUs: CENTRE_US });
-    }
-    keepWithinLimits();
-  }
-
-  const saveFollowed = createDeferred(clock, FOLLOW_SAVE_MS, saveNow);
-  const saveTyped = createThrottle(clock, KEY_SAVE_MS, saveNow);
-  atoms.sub(library.control.atom, adoptStored);
+  const save = createThrottle(clock, SAVE_MS, saveNow);
   atoms.sub(joints.wiringAtom, keepWithinLimits);
-  motion.events.on('progressed', rows.publishSoon);
-  motion.events.on('halted', rows.publishSoon);
+  // Takes on what was loaded or imported.
+  atoms.sub(library.control.atom, () => {
+    const { channels } = library.control.get();
+    if (JSON.stringify(channels) === savedJson) return;
+    savedJson = JSON.stringify(channels);
+    states = new Map(channels.map((state) => [state.channel, { ...state }]));
+    keepWithinLimits();
+  });
 
   return {
-    rows,
-    get: viewOf,
+    get,
     saveNow,
     setEnabled(channel, enabled) {
-      viewOf(channel).enabled = enabled;
-      rows.publishNow();
+      get(channel).enabled = enabled;
       saveNow();
     },
     setPulse(channel, pulseUs) {
-      viewOf(channel).pulseUs = pulseUs;
-      (rows.isHeld() ? saveFollowed : saveTyped).request();
-    },
-    hold(channel) {
-      rows.hold(channel);
-      if (channel === null) saveNow();
-    },
-    follow(channel, pulseUs) {
-      viewOf(channel).pulseUs = pulseUs;
-      saveFollowed.request();
+      get(channel).pulseUs = pulseUs;
+      save.request();
     },
   };
 }

@@ -2,21 +2,28 @@ import { atom, type Atom } from 'jotai/vanilla';
 import { reflect, steerableChannels } from '../../../model/wiring';
 import type { Context } from '../../context';
 import { CENTRE_US, type Target } from '../../../model/pose';
+import type { ChannelState } from '../../../model/preferences';
+import type { Cancel } from '../../../support/cancel';
+import { createListeners } from '../../../support/listeners';
 import { clamp, outside } from '../../../support/check';
 import { DONE, refuse, type Result } from '../../../support/result';
 import { createChannelStates } from './channelStates';
 import { homeAll } from './homeAll';
 import { createLiveSliders } from './liveSliders';
-import type { ChannelView } from './rowPublisher';
 
 export const NONE_ENABLED = refuse('Switch on at least one channel first');
 
+export interface ControlRow extends ChannelState {
+  /** False until the servo has been commanded, and again after anything that may have moved it. */
+  positionKnown: boolean;
+}
+
 export interface Control {
-  channelAtom(channel: number): Atom<ChannelView>;
-  timeMsAtom: Atom<number>;
-  liveAtom: Atom<boolean>;
+  row(channel: number): ControlRow;
   /** The largest pulse change that Send all or the last slider move makes, over the move time. */
-  speedUsPerMsAtom: Atom<number>;
+  speedUsPerMs(): number;
+  /** Fires when a row or the speed may have changed. */
+  onChange(listener: () => void): Cancel;
   homingAtom: Atom<boolean>;
   setEnabled(channel: number, enabled: boolean): void;
   /**
@@ -24,8 +31,6 @@ export interface Control {
    * limits is clamped and not sent, and the refusal is the field's error.
    */
   setPulse(channel: number, pulseUs: number, options?: { send: boolean }): Result;
-  /** The channel whose slider is under a finger, or null. Meanwhile the atoms change less often. */
-  hold(channel: number | null): void;
   nudge(channel: number, deltaUs: number): Result;
   /** To 1500, or as near as the limits allow. */
   centre(channel: number): Result;
@@ -42,10 +47,15 @@ export interface Control {
 export function createControl(context: Context): Control {
   const { atoms, library, joints, connection, motion } = context;
   const states = createChannelStates(context);
-  const { rows } = states;
   const live = createLiveSliders(context, states);
-  const timeMsAtom = atom((get) => get(library.control.atom).timeMs);
   const homingAtom = atom(false);
+  const changes = createListeners();
+  let lastChangeUs = 0;
+
+  atoms.sub(library.control.atom, changes.notify);
+  atoms.sub(joints.wiringAtom, changes.notify);
+  motion.events.on('progressed', changes.notify);
+  motion.events.on('halted', changes.notify);
 
   const changeUs = ({ channel, pulseUs }: Target): number =>
     Math.abs(pulseUs - (motion.board.commandedPose()[channel] ?? CENTRE_US));
@@ -58,14 +68,14 @@ export function createControl(context: Context): Control {
     if (!Number.isInteger(wantedUs)) return refuse('the pulse must be a whole number');
 
     const pulseUs = clamp(wantedUs, found.rangeUs);
-    rows.noteChange(changeUs({ channel, pulseUs }));
+    lastChangeUs = changeUs({ channel, pulseUs });
     const sends = pulseUs === wantedUs && options?.send !== false && library.control.get().live;
     if (sends && connection.isConnected()) live.send(channel, pulseUs);
     states.setPulse(channel, pulseUs);
     for (const follower of found.followers) {
       states.setPulse(follower.channel, reflect(pulseUs, found.joint, follower));
     }
-    rows.publishNow(channel);
+    changes.notify();
     return pulseUs === wantedUs ? DONE : refuse(outside('pulse', wantedUs, found.rangeUs));
   }
 
@@ -74,7 +84,7 @@ export function createControl(context: Context): Control {
     return setPulse(channel, rangeUs ? clamp(pulseUs, rangeUs) : pulseUs);
   }
 
-  const targetsWhere = (wanted: (view: ChannelView) => boolean): Target[] =>
+  const targetsWhere = (wanted: (state: ChannelState) => boolean): Target[] =>
     steerableChannels(joints.wiring())
       .map(({ joint }) => states.get(joint.channel))
       .filter(wanted)
@@ -83,19 +93,16 @@ export function createControl(context: Context): Control {
   const enabledTargets = (): Target[] => targetsWhere(({ enabled }) => enabled);
 
   return {
-    channelAtom: rows.atomOf,
-    timeMsAtom,
-    liveAtom: atom((get) => get(library.control.atom).live),
-    speedUsPerMsAtom: atom((get) => {
-      const enabled = steerableChannels(get(joints.wiringAtom))
-        .map(({ joint }) => get(rows.atomOf(joint.channel)))
-        .filter((view) => view.enabled);
-      return Math.max(get(rows.lastChangeUsAtom), ...enabled.map(changeUs)) / get(timeMsAtom);
+    row: (channel) => ({
+      ...states.get(channel),
+      positionKnown: motion.board.positions.isKnown(channel),
     }),
+    speedUsPerMs: () =>
+      Math.max(lastChangeUs, ...enabledTargets().map(changeUs)) / library.control.get().timeMs,
+    onChange: changes.add,
     homingAtom,
     setEnabled: states.setEnabled,
     setPulse,
-    hold: states.hold,
     nudge: (channel, deltaUs) => setNear(channel, states.get(channel).pulseUs + deltaUs),
     centre: (channel) => setNear(channel, CENTRE_US),
     setTimeMs: (timeMs) => library.control.update({ timeMs }),
@@ -114,10 +121,8 @@ export function createControl(context: Context): Control {
     sendAll() {
       const targets = enabledTargets();
       if (targets.length === 0) return NONE_ENABLED;
-      rows.noteChange(Math.max(...targets.map(changeUs)));
-      const sent = motion.move({ targets, timeMs: library.control.get().timeMs });
-      rows.publishNow();
-      return sent;
+      lastChangeUs = Math.max(...targets.map(changeUs));
+      return motion.move({ targets, timeMs: library.control.get().timeMs });
     },
     homeAll: () => homeAll(context, (homing) => atoms.set(homingAtom, homing)),
     saveNow: states.saveNow,

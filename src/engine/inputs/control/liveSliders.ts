@@ -46,7 +46,7 @@ export function createLiveSliders(context: Context, states: ChannelStates): Live
   motion.events.on('halted', () => {
     // A slider goes back from a value that was never sent, or the next nudge would jump there.
     for (const { channel, pulseUs } of targetsOf(motion.board.commandedPose())) {
-      if (isAwaited(channel)) states.follow(channel, pulseUs);
+      if (isAwaited(channel)) states.setPulse(channel, pulseUs);
     }
     cancel();
   });
@@ -58,7 +58,7 @@ export function createLiveSliders(context: Context, states: ChannelStates): Live
   motion.events.on('written', ({ targets }) => {
     for (const { channel, pulseUs } of targets) {
       if (unwrittenUs.get(channel) === pulseUs && !held.has(channel)) unwrittenUs.delete(channel);
-      if (!isAwaited(channel)) states.follow(channel, pulseUs);
+      if (!isAwaited(channel)) states.setPulse(channel, pulseUs);
     }
   });
 

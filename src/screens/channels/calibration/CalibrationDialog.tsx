@@ -1,10 +1,9 @@
-import { useAtomValue } from 'jotai';
 import { useState, type ReactElement } from 'react';
 import { isContinuous, type WiredJoint } from '../../../model/wiring';
 import { isWithin, type Range } from '../../../support/check';
 import type { Result } from '../../../support/result';
 import { Banner, Button, Dialog, FieldError, Switch, Text } from '../../../ui';
-import { useEngine } from '../../useEngine';
+import { useApi, useTopicFor } from '../../useApi';
 import { setupOf, type SetupDraft } from '../setupDraft';
 import { CreepKeys } from './CreepKeys';
 import { Gauge } from './Gauge';
@@ -19,12 +18,12 @@ interface CalibrationDialogProps {
   onClose(): void;
 }
 
-export function CalibrationDialog(props: CalibrationDialogProps): ReactElement {
+export function CalibrationDialog(props: CalibrationDialogProps): ReactElement | null {
   const { wired, draft, onMark, onFinish } = props;
   const { joint } = wired;
   const { channel } = joint;
-  const { calibration, control } = useEngine();
-  const { positionKnown } = useAtomValue(control.channelAtom(channel));
+  const { joints } = useApi();
+  const positionUs = useTopicFor('joints.positionUs', channel);
   const [stageIndex, setStageIndex] = useState(0);
   const [pastLimits, setPastLimits] = useState(false);
   const [fault, setFault] = useState<string | null>(null);
@@ -37,14 +36,13 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement {
   const allowedUs = stage.allowedUs(foundUs);
   const lowestUs = Math.max(wired.rangeUs.min, allowedUs.min);
   const highestUs = Math.min(wired.rangeUs.max, allowedUs.max);
-  const positionUs = positionKnown ? calibration.positionUs(channel) : null;
   const title = `Calibrate ${joint.name || `channel ${channel}`}`;
 
   function show(result: Result<number>): boolean {
     setFault(result.ok ? null : result.reason);
     return result.ok;
   }
-  const goHome = (): boolean => show(calibration.wake(channel));
+  const goHome = (): void => void joints.wake(channel).then(show);
 
   function onClose(): void {
     // A wheel would be left turning.
@@ -52,10 +50,7 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement {
     props.onClose();
   }
 
-  function mark(): void {
-    // The newest step may not have been drawn yet.
-    const pulseUs = calibration.positionUs(channel);
-    if (pulseUs === null) return;
+  function mark(pulseUs: number): void {
     if (!isWithin(pulseUs, allowedUs)) {
       return setFault(`The ${stage.word} must lie between ${allowedUs.min} and ${allowedUs.max}`);
     }
@@ -65,6 +60,7 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement {
     setStageIndex(stageIndex + 1);
   }
 
+  if (positionUs === undefined) return null;
   if (positionUs === null) {
     const wake = <Button variant="primary" label={`Wake at ${joint.homeUs} µs`} onPress={goHome} />;
     return (
@@ -87,7 +83,7 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement {
       {stageIndex > 0 && (
         <Button variant="quiet" label="Previous" onPress={() => setStageIndex(stageIndex - 1)} />
       )}
-      <Button grow variant="primary" label={`Set ${stage.word}`} onPress={mark} />
+      <Button grow variant="primary" label={`Set ${stage.word}`} onPress={() => mark(positionUs)} />
     </>
   );
   return (
@@ -100,9 +96,8 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement {
       <Gauge {...{ joint, positionUs, foundUs }} />
       {fault && <FieldError message={fault} />}
       <CreepKeys
-        channel={channel}
-        creep={(deltaUs) =>
-          show(calibration.creep(channel, deltaUs, { pastLimits, withinUs: allowedUs }))
+        creep={(deltaUs, isRepeat) =>
+          joints.creep(channel, deltaUs, { pastLimits, withinUs: allowedUs, isRepeat }).then(show)
         }
       />
       <Button

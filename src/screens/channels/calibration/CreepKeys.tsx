@@ -1,36 +1,30 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { MAX_CREEP_US } from '../../../engine/inputs/control/calibration';
+import { MAX_CREEP_US } from '../../../model/joint';
 import { Column, Row, Text, Touchable } from '../../../ui';
-import { useEngine } from '../../useEngine';
 
 const STEPS_US = [-MAX_CREEP_US, -5, -1, 1, 5, MAX_CREEP_US];
 const REPEAT_MS = 150;
 
 interface CreepKeysProps {
-  channel: number;
   /** False when the step was refused. */
-  creep(deltaUs: number): boolean;
+  creep(deltaUs: number, isRepeat: boolean): Promise<boolean>;
 }
 
 /** A key that is held repeats, until it is let go, a step is refused or Stop is pressed. */
-export function CreepKeys({ channel, creep }: CreepKeysProps): ReactElement {
-  const { calibration, motion } = useEngine();
-  const [heldStep, setHeldStep] = useState<(() => boolean) | null>(null);
+export function CreepKeys({ creep }: CreepKeysProps): ReactElement {
+  const [heldUs, setHeldUs] = useState<number | null>(null);
+  const step = useEffectEvent(async (deltaUs: number, isRepeat: boolean) => {
+    if (!(await creep(deltaUs, isRepeat))) setHeldUs(null);
+  });
 
   useEffect(() => {
-    if (!heldStep) return;
-    // Not the engine's clock: this timer must not outlive the screen being in view.
-    const timer = setInterval(() => {
-      if (calibration.isSettled(channel) && !heldStep()) end();
-    }, REPEAT_MS);
-    function end(): void {
-      clearInterval(timer);
-      motion.events.off('halted', end);
-    }
-    motion.events.on('halted', end);
-    return end;
-  }, [calibration, motion, channel, heldStep]);
+    if (heldUs === null) return;
+    void step(heldUs, false);
+    // The screen's own timer, so that a screen that hangs or goes creeps no further.
+    const timer = setInterval(() => void step(heldUs, true), REPEAT_MS);
+    return () => clearInterval(timer);
+  }, [heldUs]);
 
   return (
     <Column gap="xs">
@@ -39,9 +33,9 @@ export function CreepKeys({ channel, creep }: CreepKeysProps): ReactElement {
           <Touchable
             key={deltaUs}
             aria-label={`Creep ${deltaUs < 0 ? 'down' : 'up'} ${Math.abs(deltaUs)} µs`}
-            onPress={() => creep(deltaUs)}
-            onLongPress={() => setHeldStep(() => () => creep(deltaUs))}
-            onPressOut={() => setHeldStep(null)}
+            onPress={() => creep(deltaUs, false)}
+            onLongPress={() => setHeldUs(deltaUs)}
+            onPressOut={() => setHeldUs(null)}
             style={styles.key}
           >
             <Text mono variant="strong" maxFontSizeMultiplier={1.5}>

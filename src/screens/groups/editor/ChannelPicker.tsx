@@ -2,9 +2,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { steerableChannels, type Wiring } from '../../../model/wiring';
-import type { Target } from '../../../model/pose';
+import { CENTRE_US, type Target } from '../../../model/pose';
 import { Button, Checkbox, Dialog, ListRow, Row, Text } from '../../../ui';
-import { useEngine } from '../../useEngine';
+import { useTopic } from '../../useApi';
 import type { DraftActions } from './useDraft';
 
 interface ChannelPickerProps {
@@ -14,7 +14,7 @@ interface ChannelPickerProps {
 }
 
 export function ChannelPicker({ wiring, members, actions }: ChannelPickerProps): ReactElement {
-  const { control, atoms } = useEngine();
+  const rows = useTopic('control.rows');
   // Chosen when it opens, so that a ticked channel stays in its place.
   const [offered, setOffered] = useState<ReturnType<typeof steerableChannels> | null>(null);
   const isMember = (channel: number): boolean => members.some((one) => one.channel === channel);
@@ -22,7 +22,7 @@ export function ChannelPicker({ wiring, members, actions }: ChannelPickerProps):
   const close = (): void => setOffered(null);
 
   function setMember(channel: number, on: boolean): void {
-    if (on) actions.add({ channel, pulseUs: atoms.get(control.channelAtom(channel)).pulseUs });
+    if (on) actions.add({ channel, pulseUs: rows[channel]?.pulseUs ?? CENTRE_US });
     else actions.remove(channel);
   }
 

@@ -1,14 +1,15 @@
-import { useAtomValue } from 'jotai';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { GROUP_NAME_LENGTH } from '../../../model/group';
-import { Button, report, Row, Section, showError, showToast, TextField } from '../../../ui';
+import { Button, report, Row, Section, TextField } from '../../../ui';
 import { useConnected } from '../../connection/useConnected';
 import { TimeSlider } from '../../control/TimeSlider';
 import type { RouteProps } from '../../navigation/routes';
 import { StackScreen } from '../../navigation/StackScreen';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
-import { useEngine } from '../../useEngine';
+import { useApi, useTopic } from '../../useApi';
+import { useUndoable } from '../../useUndoable';
+import { useWiring } from '../../useWiring';
 import { BoardStrip } from '../../virtualBoard/BoardStrip';
 import { ChannelPicker } from './ChannelPicker';
 import { MemberRow } from './MemberRow';
@@ -16,34 +17,29 @@ import { useDraft } from './useDraft';
 
 export function GroupEditorScreen({ route }: RouteProps<'GroupEditor'>): ReactElement {
   const { slot } = route.params;
-  const { joints, groups, motion, library } = useEngine();
-  const wiring = useAtomValue(joints.wiringAtom);
+  const { groups } = useApi();
+  const wiring = useWiring();
   const connected = useConnected();
-  const group = useAtomValue(groups.cardsAtom).find((card) => card.slot === slot)?.group;
-  const { draft, actions, edited } = useDraft(
-    group ?? { name: '', members: [], timeMs: library.control.get().timeMs },
-  );
+  const offerUndo = useUndoable();
+  const group = useTopic('groups.cards').find((card) => card.slot === slot)?.group;
+  const timeMs = useTopic('control.moves', (moves) => moves.timeMs);
+  const { draft, actions, edited } = useDraft(group ?? { name: '', members: [], timeMs });
   const { leave, question } = useLeaveGuard(edited);
 
-  function save(): void {
+  async function save(): Promise<void> {
     const read = actions.read();
-    const saved = read.ok ? groups.save(slot, read.value) : read;
-    if (!saved.ok) return showError(saved.reason);
-    leave();
-    showToast(`Saved group ${slot}`, { label: 'Undo', onPress: saved.value });
+    const saved = read.ok ? await groups.save(slot, read.value) : read;
+    if (offerUndo(saved, `Saved group ${slot}`)) leave();
   }
 
-  function remove(): void {
-    const undo = groups.clear(slot);
+  async function remove(): Promise<void> {
     leave();
-    showToast(`Deleted ${group?.name}`, { label: 'Undo', onPress: undo });
+    offerUndo(await groups.clear(slot), `Deleted ${group?.name}`);
   }
 
-  function tryPose(): void {
+  async function tryPose(): Promise<void> {
     const read = actions.read();
-    report(
-      read.ok ? motion.move({ targets: read.value.members, timeMs: read.value.timeMs }) : read,
-    );
+    report(read.ok ? await groups.tryPose(read.value) : read);
   }
 
   return (

@@ -1,5 +1,5 @@
 import { useMemo, useRef, useState } from 'react';
-import type { GroupDraft } from '../../../engine/library/createGroups';
+import type { GroupDraft } from '../../../model/group';
 import type { Target } from '../../../model/pose';
 import { ok, refuse, type Result } from '../../../support/result';
 

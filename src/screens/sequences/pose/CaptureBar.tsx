@@ -1,11 +1,12 @@
-import { atom, useAtomValue } from 'jotai';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { Step } from '../../../model/sequence';
-import { report, Row, showError, showToast, Switch, Text } from '../../../ui';
+import { report, Row, showError, showToast, Text } from '../../../ui';
 import { useConnected } from '../../connection/useConnected';
+import { LiveSwitch } from '../../control/MoveControls';
+import { useTopic } from '../../useApi';
 import { useEngine } from '../../useEngine';
 import { listChannels } from '../../wording';
 import type { EditorProps } from '../editor/useSelection';
@@ -17,7 +18,7 @@ const INSET = { paddingHorizontal: 8 };
 export function CaptureBar({ sequence: { id, steps }, selection }: EditorProps): ReactElement {
   const { control, sequences, takes } = useEngine();
   const connected = useConnected();
-  const captured = useCapturedChannels();
+  const captured = useTopic('control.captured');
   const { index } = selection;
   const nextIndex = index === null ? steps.length : index + 1;
 
@@ -48,9 +49,11 @@ export function CaptureBar({ sequence: { id, steps }, selection }: EditorProps):
     <>
       <Row gap="lg" style={INSET}>
         <Text variant="note" style={FILL}>
-          {captured ? `Captures ${captured}` : 'Move a slider or switch on a channel'}
+          {captured.length > 0
+            ? `Captures ${listChannels(captured)}`
+            : 'Move a slider or switch on a channel'}
         </Text>
-        <Switch label="Live" value={useAtomValue(control.liveAtom)} onChange={control.setLive} />
+        <LiveSwitch />
       </Row>
       <Row gap="xs">
         <Tool icon={CircleDot} label="Record" disabled={!connected} onPress={record} />
@@ -69,21 +72,4 @@ export function CaptureBar({ sequence: { id, steps }, selection }: EditorProps):
       </Row>
     </>
   );
-}
-
-/** As words, which a drag leaves unchanged, so that it renders nothing here. */
-function useCapturedChannels(): string {
-  const { control, joints } = useEngine();
-  const wordsAtom = useMemo(
-    () =>
-      atom((get) => {
-        for (const channel of get(joints.wiringAtom).channels.keys()) {
-          get(control.channelAtom(channel));
-        }
-        const present = control.presentTargets().map(({ channel }) => channel);
-        return present.length === 0 ? '' : listChannels(present);
-      }),
-    [control, joints],
-  );
-  return useAtomValue(wordsAtom);
 }

@@ -2,10 +2,9 @@ import { useAtomValue } from 'jotai';
 import { memo, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { steerableChannels } from '../../../model/wiring';
-import { Button, Column, report, Row, Skippable, Text } from '../../../ui';
-import { useConnected } from '../../connection/useConnected';
+import { Column, Skippable, Text } from '../../../ui';
 import { ChannelRow } from '../../control/ChannelRow';
-import { TimeSlider } from '../../control/TimeSlider';
+import { MoveButtons, MoveTime } from '../../control/MoveControls';
 import { useEngine } from '../../useEngine';
 import { BoardStrip } from '../../virtualBoard/BoardStrip';
 import { Pane } from '../editor/Pane';
@@ -43,7 +42,8 @@ const Sliders = memo(function Sliders() {
         ))}
       </Skippable>
       <Column padded gap="sm">
-        <Moves />
+        <MoveTime />
+        <MoveButtons />
         <Text variant="note">
           A step takes the channels that are switched on or, with none on, all that have been moved.
           Its time is the move time, until you edit it.
@@ -52,28 +52,3 @@ const Sliders = memo(function Sliders() {
     </ScrollView>
   );
 });
-
-function Moves(): ReactElement {
-  const { control } = useEngine();
-  const offline = !useConnected();
-  const homing = useAtomValue(control.homingAtom);
-  return (
-    <>
-      <TimeSlider timeMs={useAtomValue(control.timeMsAtom)} onChange={control.setTimeMs} />
-      <Row wrap>
-        <Button
-          grow
-          label={homing ? 'Homing…' : 'Home all'}
-          disabled={offline || homing}
-          onPress={() => report(control.homeAll())}
-        />
-        <Button
-          grow
-          label="Send all"
-          disabled={offline}
-          onPress={() => report(control.sendAll())}
-        />
-      </Row>
-    </>
-  );
-}
