@@ -1,5 +1,7 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
-import { JSONParser, TokenType } from '@streamparser/json';
+// Metro cannot read the package's index.
+import JSONParser from '@streamparser/json/jsonparser.js';
+import TokenType from '@streamparser/json/utils/types/tokenType.js';
 import { SaxesParser } from 'saxes';
 import { trimLine } from '../../model/commands/parseCommand';
 import type { Work } from '../../support/work';
