@@ -8,6 +8,7 @@ import { groupsApi } from './groups';
 import { jointsApi } from './joints';
 import { logApi, recorderApi, terminalApi } from './terminal';
 import { remoteApi } from './remote';
+import { sequencesApi } from './sequences';
 import { virtualBoardApi } from './virtualBoard';
 
 /** All that a client can do and see, by area. It is made anew for each client. */
@@ -22,6 +23,7 @@ export const createApi = (engine: Engine, caller: Caller) => ({
   recorder: recorderApi(engine),
   terminal: terminalApi(engine),
   remote: remoteApi(engine),
+  sequences: sequencesApi(engine, caller),
   virtualBoard: virtualBoardApi(engine),
 });
 

@@ -1,7 +1,15 @@
 import { PagedList, runningTotals, spanAt } from '../support/pagedList';
 import type { Pose } from './pose';
 import type { Step } from './sequence';
-import { lastsMs, packSteps, STAYS, unpackStep, type Extent, type StepPage } from './stepPage';
+import {
+  lastsMs,
+  packSteps,
+  startsMsOf,
+  STAYS,
+  unpackStep,
+  type Extent,
+  type StepPage,
+} from './stepPage';
 
 /** A sequence's steps. Whatever it is asked costs a page of them, and a glance at each other page. */
 export class StepList extends PagedList<Step, StepPage> {
@@ -52,7 +60,7 @@ export class StepList extends PagedList<Step, StepPage> {
   indexAt(atMs: number): number {
     const pageIndex = spanAt(this.pageStartsMs, atMs);
     const page = this.pages[pageIndex];
-    const startsMs = runningTotals(page?.ids.map((_, at) => lastsMs(page.columns, at)) ?? []);
+    const startsMs = page ? startsMsOf(page) : [];
     const intoPageMs = atMs - (this.pageStartsMs[pageIndex] as number);
     return (this.pageStarts[pageIndex] as number) + spanAt(startsMs, intoPageMs);
   }

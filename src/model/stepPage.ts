@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { isWithin, wholeNumber } from '../support/check';
-import { newIds, PAGE_LENGTH, type Page } from '../support/pagedList';
+import { newIds, PAGE_LENGTH, runningTotals, type Page } from '../support/pagedList';
 import { ChannelSchema, PULSE_RANGE_US } from './pose';
 import { StepSchema, type Step } from './sequence';
 
@@ -47,6 +47,10 @@ export const valueAt = <Value>(column: readonly Value[], offset: number): Value 
 export const lastsMs = (columns: Columns, offset: number): number =>
   valueAt(columns.moveMs, offset) + valueAt(columns.holdMs, offset);
 
+/** Each step's start in its page, then the end of the last. */
+export const startsMsOf = ({ ids, columns }: Pick<StepPage, 'ids' | 'columns'>): number[] =>
+  runningTotals(ids.map((_, offset) => lastsMs(columns, offset)));
+
 function laneOf(channel: number, pulsesUs: readonly number[]): Lane {
   let minUs = Infinity;
   let maxUs = -Infinity;
@@ -64,7 +68,7 @@ function pageOf(columns: Columns, ids: readonly number[] = newIds(columns.length
   return {
     ids,
     columns,
-    durationMs: ids.reduce((sum, _, offset) => sum + lastsMs(columns, offset), 0),
+    durationMs: startsMsOf({ ids, columns }).at(-1) as number,
     lanes: Object.entries(columns.pulsesUs).map(([joint, column]) => laneOf(Number(joint), column)),
   };
 }

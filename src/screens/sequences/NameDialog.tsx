@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import type { Result } from '../../support/result';
 import { Button, TextField } from '../../ui';
 import { FormDialog } from '../forms/FormDialog';
@@ -8,7 +8,7 @@ interface NameDialogProps {
   name: string;
   confirmLabel: string;
   /** A refusal is shown beside the field, and the dialog stays. */
-  onConfirm(name: string): Result<unknown>;
+  onConfirm(name: string): Promise<Result<unknown>>;
   onClose(): void;
 }
 
@@ -16,9 +16,13 @@ export function NameDialog(props: NameDialogProps): ReactElement {
   const { title, name, confirmLabel, onConfirm, onClose } = props;
   const [typed, setTyped] = useState(name);
   const [fault, setFault] = useState<string | null>(null);
+  const isConfirming = useRef(false);
 
-  function confirm(): void {
-    const result = onConfirm(typed);
+  async function confirm(): Promise<void> {
+    if (isConfirming.current) return;
+    isConfirming.current = true;
+    const result = await onConfirm(typed);
+    isConfirming.current = result.ok;
     if (result.ok) onClose();
     else setFault(result.reason);
   }

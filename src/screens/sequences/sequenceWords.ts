@@ -1,7 +1,8 @@
 import type { Wiring } from '../../model/wiring';
 import { targetsOf } from '../../model/pose';
-import type { Easing, Sequence, Step } from '../../model/sequence';
+import type { Easing, Step } from '../../model/sequence';
 import { countOf, listChannels } from '../wording';
+import type { Summary } from './editor/editorProps';
 
 export const EASING_LABELS: Record<Easing, string> = {
   linear: 'Linear',
@@ -18,12 +19,14 @@ export function formatTime(timeMs: number): string {
   return minutes === 0 ? `${seconds} s` : `${minutes}:${seconds.padStart(4, '0')}`;
 }
 
-export function describeSteps(steps: Sequence['steps']): string {
-  if (steps.length === 0) return 'No steps yet';
-  const { channels, durationMs } = steps;
-  const parts = [countOf(steps.length, 'step'), formatTime(durationMs)];
+export function describeSteps({ stepCount, durationMs, channels }: Summary): string {
+  if (stepCount === 0) return 'No steps yet';
+  const parts = [countOf(stepCount, 'step'), formatTime(durationMs)];
   return (channels.length > 0 ? [...parts, listChannels(channels)] : parts).join(' · ');
 }
+
+export const describeExcluded = ({ count, orMore }: NonNullable<Summary['excluded']>): string =>
+  `Cannot play: the set-up excludes ${countOf(count, 'step')}${orMore ? ' or more' : ''}`;
 
 export function describeTiming({ moveMs, holdMs, easing }: Step): string {
   const hold = holdMs > 0 ? ` · hold ${holdMs}` : '';

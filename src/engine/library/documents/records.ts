@@ -10,6 +10,7 @@ import type { Saver } from './saver';
 export interface Records<Item> {
   atom: Atom<readonly Item[]>;
   all(): readonly Item[];
+  find(id: string): Item | undefined;
   /** Adds or replaces. The caller has validated the items. */
   put(...items: Item[]): void;
   remove(...items: Item[]): void;
@@ -40,6 +41,7 @@ export function createRecords<Item extends object>(
   return {
     atom: itemsAtom,
     all: () => sorted,
+    find: (id) => byId.get(id),
     put: (...items) =>
       saver.save(
         items.map((value) => ({ collection, id: idOf(value), value })),

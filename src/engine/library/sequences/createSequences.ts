@@ -1,4 +1,4 @@
-import { atom, type Atom } from 'jotai/vanilla';
+import { atom, type Atom, type PrimitiveAtom } from 'jotai/vanilla';
 import { v4 as uuid } from 'uuid';
 import * as v from 'valibot';
 import type { Context } from '../../context';
@@ -19,22 +19,27 @@ import { DONE, ok, refuse, type Result } from '../../../support/result';
 import { freeSequenceName } from './names';
 
 const UNDO_DEPTH = 100;
-const GONE = refuse('that sequence no longer exists');
-const NO_STEP = refuse('that step no longer exists');
+export const GONE = refuse('that sequence no longer exists');
+export const NO_STEP = refuse('that step no longer exists');
 
 type History = Record<'undo' | 'redo', StepList[]>;
+type Choices = Record<string, { passes?: number; speed?: number } | undefined>;
 
 /** The library of sequences, and every edit of one. */
 export interface Sequences {
   listAtom: Atom<readonly Sequence[]>;
-  /** By sequence id. Edits to steps can be undone until the app is closed. */
-  historyAtom: Atom<Readonly<Record<string, History | undefined>>>;
+  /** Loop and speed as last chosen, by sequence id. */
+  choicesAtom: PrimitiveAtom<Choices>;
+  /** Edits to steps can be undone until the app is closed. Each one raises the revision. */
+  editsOf(id: string): { revision: number; canUndo: boolean; canRedo: boolean };
+  /** Those whose name contains the text. */
+  search(text: string): Sequence[];
   findByName(name: string): Sequence | undefined;
   /** A name that is taken gets a number. */
-  create(name: string, steps?: StepList): Result<Sequence>;
+  create(name: string, steps?: StepList): Result<{ id: string; name: string }>;
   rename(id: string, name: string): Result;
   /** Returns its undo. */
-  remove(id: string): () => void;
+  remove(id: string): Result<() => void>;
   /** The Control screen's pose and move time, as a step. */
   presentStep(): Result<Step>;
   /** At `index`, or at the end. */
@@ -65,10 +70,9 @@ function replace(steps: StepList, index: number, step: Step, toIndex = index): R
 }
 
 export function createSequences({ clock, atoms, library }: Context, control: Control): Sequences {
-  const historyAtom = atom<Record<string, History | undefined>>({});
-  const find = (wanted: string): Sequence | undefined =>
-    library.sequences.all().find(({ id }) => id === wanted);
-  const historyOf = (id: string): History => atoms.get(historyAtom)[id] ?? { undo: [], redo: [] };
+  const { find } = library.sequences;
+  const histories = new Map<string, History & { revision: number }>();
+  const historyOf = (id: string) => histories.get(id) ?? { undo: [], redo: [], revision: 0 };
   const freeName = (name: string): string =>
     freeSequenceName(
       name,
@@ -81,8 +85,8 @@ export function createSequences({ clock, atoms, library }: Context, control: Con
   }
 
   function commit(sequence: Sequence, steps: StepList, history: History): void {
+    histories.set(sequence.id, { ...history, revision: historyOf(sequence.id).revision + 1 });
     library.sequences.put({ ...sequence, steps });
-    atoms.set(historyAtom, (all) => ({ ...all, [sequence.id]: history }));
   }
 
   function edit(id: string, change: (steps: StepList) => Result<StepList>): Result {
@@ -119,16 +123,26 @@ export function createSequences({ clock, atoms, library }: Context, control: Con
 
   return {
     listAtom: library.sequences.atom,
-    historyAtom,
+    choicesAtom: atom<Choices>({}),
+    editsOf(id) {
+      const { revision, undo, redo } = historyOf(id);
+      return { revision, canUndo: undo.length > 0, canRedo: redo.length > 0 };
+    },
+    search(text) {
+      const key = sequenceNameKey(text);
+      return library.sequences
+        .all()
+        .filter(({ name }) => !key || sequenceNameKey(name).includes(key));
+    },
     findByName,
 
     create(wantedName, steps = StepList.of([])) {
       const name = check(SequenceNameSchema, freeName(wantedName));
       if (!name.ok) return name;
       const createdAt = nextCreatedAt(library.sequences.all(), clock.wallMs());
-      const sequence = { id: uuid(), name: name.value, steps, createdAt };
-      library.sequences.put(sequence);
-      return ok(sequence);
+      const created = { id: uuid(), name: name.value };
+      library.sequences.put({ ...created, steps, createdAt });
+      return ok(created);
     },
 
     rename(id, wantedName) {
@@ -144,11 +158,11 @@ export function createSequences({ clock, atoms, library }: Context, control: Con
 
     remove(id) {
       const sequence = find(id);
-      if (sequence) library.sequences.remove(sequence);
-      return () => {
-        if (sequence && !find(id))
-          library.sequences.put({ ...sequence, name: freeName(sequence.name) });
-      };
+      if (!sequence) return GONE;
+      library.sequences.remove(sequence);
+      return ok(() => {
+        if (!find(id)) library.sequences.put({ ...sequence, name: freeName(sequence.name) });
+      });
     },
 
     presentStep() {
@@ -167,8 +181,10 @@ export function createSequences({ clock, atoms, library }: Context, control: Con
     updateStep: (id, index, patch) =>
       editStep(id, index, (steps, step) => replace(steps, index, { ...step, ...patch })),
     rewriteStep: (id, index, step, { toIndex, retimesAll }) =>
-      editStep(id, index, (steps) => {
-        const replaced = replace(steps, index, step, toIndex);
+      editStep(id, index, (steps, old) => {
+        // It keeps only what this release has no field for.
+        delete old.name;
+        const replaced = replace(steps, index, { ...old, ...step }, toIndex);
         return replaced.ok && retimesAll ? ok(replaced.value.retime(step)) : replaced;
       }),
     duplicateStep: (id, index) =>

@@ -1,45 +1,51 @@
-import { useAtomValue } from 'jotai';
+import Redo from 'lucide-react-native/icons/redo-2';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { Sequence } from '../../../model/sequence';
-import { EmptyState } from '../../../ui';
+import { EmptyState, IconButton, Row } from '../../../ui';
 import { useSideBySide } from '../../control/useSideBySide';
 import type { RouteProps } from '../../navigation/routes';
 import { StackScreen } from '../../navigation/StackScreen';
-import { useEngine } from '../../useEngine';
+import { useApi, useTopic, useTopicFor } from '../../useApi';
 import { BoardStrip } from '../../virtualBoard/BoardStrip';
 import { PosePane } from '../pose/PosePane';
 import { StepsPane } from '../steps/StepsPane';
+import type { EditorProps } from './editorProps';
 import { PaneTabs, type PaneName } from './PaneTabs';
 import { TitleActions } from './TitleActions';
-import { UndoRedo } from './UndoRedo';
-import { useSelection } from './useSelection';
 
 export function SequenceScreen({ route }: RouteProps<'Sequence'>): ReactElement {
-  const sequence = useAtomValue(useEngine().sequences.listAtom).find(
-    ({ id }) => id === route.params.id,
-  );
-  if (sequence) return <Editor key={sequence.id} sequence={sequence} />;
+  const [stepId, select] = useState<number | null>(null);
+  const selection = { id: route.params.id, stepId };
+  const sequence = useTopicFor('sequences.opened', selection);
+  if (sequence) return <Editor key={sequence.id} {...{ sequence, selection, select }} />;
   return (
     <StackScreen title="Sequence">
-      <EmptyState icon={SearchX} title="This sequence is gone" message="Go back for the others." />
+      {sequence === null && (
+        <EmptyState
+          icon={SearchX}
+          title="This sequence is gone"
+          message="Go back for the others."
+        />
+      )}
     </StackScreen>
   );
 }
 
-function Editor({ sequence }: { sequence: Sequence }): ReactElement {
-  const { atoms, takes } = useEngine();
-  const stepCount = sequence.steps.length;
-  const selection = useSelection(stepCount);
+function Editor(editor: EditorProps): ReactElement {
+  const { id, name, stepCount, canUndo, canRedo } = editor.sequence;
+  const { undo, redo } = useApi().sequences;
   const sideBySide = useSideBySide();
-  const [pane, setPane] = useState<PaneName>(() => {
-    const recording = atoms.get(takes.stateAtom)?.sequenceId === sequence.id;
-    return stepCount === 0 || recording ? 'pose' : 'steps';
-  });
-  const editor = { sequence, selection };
-  const undoRedo = <UndoRedo id={sequence.id} />;
+  const recording = useTopic('sequences.take', (take) => take?.sequenceId === id);
+  const [pane, setPane] = useState<PaneName>(stepCount === 0 || recording ? 'pose' : 'steps');
+  const undoRedo = (
+    <Row gap="none">
+      <IconButton icon={Undo} label="Undo edit" disabled={!canUndo} onPress={() => undo(id)} />
+      <IconButton icon={Redo} label="Redo edit" disabled={!canRedo} onPress={() => redo(id)} />
+    </Row>
+  );
   const openPose = sideBySide ? undefined : () => setPane('pose');
 
   return (
@@ -47,7 +53,7 @@ function Editor({ sequence }: { sequence: Sequence }): ReactElement {
       wide
       scroll={false}
       anchorsToasts={false}
-      title={sequence.name}
+      title={name}
       actions={
         <>
           {sideBySide && undoRedo}

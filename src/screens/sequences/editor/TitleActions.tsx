@@ -4,32 +4,39 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
-import { Dialog, IconButton, ListRow, Row, showError, showToast } from '../../../ui';
+import { Dialog, IconButton, ListRow, report, Row, showError, showToast } from '../../../ui';
 import { ExportSequenceButton } from '../../files/ExportSequenceButton';
 import { useAppNavigation } from '../../navigation/routes';
-import { useEngine } from '../../useEngine';
+import { useApi } from '../../useApi';
 import { NameDialog } from '../NameDialog';
-import { useTransport } from '../playback/useTransport';
-import type { EditorProps } from './useSelection';
+import type { EditorProps } from './editorProps';
 
-export function TitleActions({ sequence, selection: { index } }: EditorProps): ReactElement {
-  const { id, name, steps } = sequence;
-  const { sequences } = useEngine();
+export function TitleActions({ sequence, selection }: EditorProps): ReactElement {
+  const { id, name, selected } = sequence;
+  const { app, sequences } = useApi();
   const navigation = useAppNavigation();
-  const transport = useTransport(id);
   const [open, setOpen] = useState<'menu' | 'rename' | null>(null);
   const close = (): void => setOpen(null);
 
-  function duplicate(): void {
-    const copy = sequences.create(name, steps);
+  async function playFrom(): Promise<void> {
+    close();
+    report(await sequences.playFrom(selection));
+  }
+
+  async function duplicate(): Promise<void> {
+    close();
+    const copy = await sequences.duplicate(id);
     if (!copy.ok) return showError(copy.reason);
     navigation.setParams({ id: copy.value.id });
     showToast(`Now editing the copy, "${copy.value.name}"`);
   }
 
-  function remove(): void {
+  async function remove(): Promise<void> {
     navigation.goBack();
-    showToast(`Deleted "${name}"`, { label: 'Undo', onPress: sequences.remove(id) });
+    const removed = await sequences.remove(id);
+    if (!removed.ok) return showError(removed.reason);
+    const onPress = () => app.undo(removed.value).then(report);
+    showToast(`Deleted "${name}"`, { label: 'Undo', onPress });
   }
 
   return (
@@ -37,15 +44,8 @@ export function TitleActions({ sequence, selection: { index } }: EditorProps): R
       <ExportSequenceButton sequenceId={id} />
       <IconButton icon={EllipsisVertical} label="More" onPress={() => setOpen('menu')} />
       <Dialog flush visible={open === 'menu'} title={name} onClose={close}>
-        {index !== null && (
-          <ListRow
-            icon={Play}
-            title={`Play from step ${index + 1}`}
-            onPress={() => {
-              close();
-              transport.playFrom(index);
-            }}
-          />
+        {selected && (
+          <ListRow icon={Play} title={`Play from step ${selected.index + 1}`} onPress={playFrom} />
         )}
         <ListRow icon={Pencil} title="Rename" onPress={() => setOpen('rename')} />
         <ListRow icon={Copy} title="Duplicate sequence" onPress={duplicate} />

@@ -1,12 +1,10 @@
-import { useAtomValue } from 'jotai';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import FileInput from 'lucide-react-native/icons/file-input';
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, useState, type ReactElement } from 'react';
-import { sequenceNameKey } from '../../../model/sequence';
 import { Button, Column, Divider, EmptyState, Section, Text, TextField } from '../../../ui';
 import { useAppNavigation } from '../../navigation/routes';
-import { useEngine } from '../../useEngine';
+import { useApi, useTopicFor } from '../../useApi';
 import { NameDialog } from '../NameDialog';
 import { SequenceRow } from './SequenceRow';
 
@@ -14,13 +12,13 @@ import { SequenceRow } from './SequenceRow';
 const PAGE_LENGTH = 10;
 
 export function SequenceList(): ReactElement {
-  const { sequences } = useEngine();
+  const { sequences } = useApi();
   const navigation = useAppNavigation();
-  const all = useAtomValue(sequences.listAtom);
   const [naming, setNaming] = useState(false);
   const [query, setQuery] = useState('');
   const [shownCount, setShownCount] = useState(PAGE_LENGTH);
-  const found = all.filter(({ name }) => sequenceNameKey(name).includes(sequenceNameKey(query)));
+  const list = useTopicFor('sequences.list', { query, count: shownCount });
+  const { total = 0, foundCount = 0, shown = [] } = list ?? {};
 
   const actions = (
     <>
@@ -42,29 +40,29 @@ export function SequenceList(): ReactElement {
 
   return (
     <Section title="Sequences" flush action={actions}>
-      {all.length === 0 && (
+      {list && total === 0 && (
         <EmptyState
           icon={ChartSpline}
           title="No sequences yet"
           message="A sequence plays poses in order: a pick-and-place, a gait, a wave. Make a new one, or import a file."
         />
       )}
-      {(all.length > PAGE_LENGTH || query !== '') && (
+      {(total > PAGE_LENGTH || query !== '') && (
         <Column padded>
           <TextField label="Find a sequence" value={query} onChangeText={setQuery} />
-          {found.length === 0 && <Text variant="note">No name contains that.</Text>}
+          {foundCount === 0 && <Text variant="note">No name contains that.</Text>}
         </Column>
       )}
-      {found.slice(0, shownCount).map((sequence, index) => (
+      {shown.map((sequence, index) => (
         <Fragment key={sequence.id}>
           {index > 0 && <Divider />}
           <SequenceRow sequence={sequence} />
         </Fragment>
       ))}
-      {found.length > shownCount && (
+      {foundCount > shownCount && (
         <Button
           variant="quiet"
-          label={`Show more (${found.length - shownCount} left)`}
+          label={`Show more (${foundCount - shownCount} left)`}
           onPress={() => setShownCount(shownCount + PAGE_LENGTH)}
         />
       )}
@@ -74,8 +72,8 @@ export function SequenceList(): ReactElement {
           name=""
           confirmLabel="Create"
           onClose={() => setNaming(false)}
-          onConfirm={(name) => {
-            const created = sequences.create(name);
+          onConfirm={async (name) => {
+            const created = await sequences.create(name);
             if (created.ok) navigation.navigate('Sequence', { id: created.value.id });
             return created;
           }}

@@ -1,30 +1,20 @@
-import { useAtomValue } from 'jotai';
 import SkipBack from 'lucide-react-native/icons/skip-back';
-import { memo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import type { Sequence } from '../../../model/sequence';
-import { findStepFaults } from '../../../engine/library/sequences/faults';
 import { IconButton, Row, Tag, Text, Touchable } from '../../../ui';
 import { useConnected } from '../../connection/useConnected';
 import { useAppNavigation } from '../../navigation/routes';
-import { useEngine } from '../../useEngine';
-import { countOf } from '../../wording';
-import { playButton } from '../playback/playButton';
-import { usePlayback, useTransport } from '../playback/useTransport';
-import { describeSteps } from '../sequenceWords';
+import { useTopic } from '../../useApi';
+import type { Summary } from '../editor/editorProps';
+import { useTransport } from '../playback/useTransport';
+import { describeExcluded, describeSteps } from '../sequenceWords';
 
-export const SequenceRow = memo(function SequenceRow({ sequence }: { sequence: Sequence }) {
-  const { id, name, steps } = sequence;
-  const { joints, player, takes } = useEngine();
+export function SequenceRow({ sequence }: { sequence: Summary }): ReactElement {
+  const { id, name, stepCount, excluded } = sequence;
   const navigation = useAppNavigation();
-  const transport = useTransport(id);
-  const { status } = transport;
-  const { icon, label } = playButton(transport);
+  const { status, loops, speed, slowedBy, endedAt, playButton, end } = useTransport(id);
   const connected = useConnected();
-  const excluded = findStepFaults(steps, useAtomValue(joints.wiringAtom)).size;
-  const endedAt = useAtomValue(player.faultsAtom)[id];
-  const slowed = Boolean(usePlayback(id, 'slowedBy'));
-  const recording = useAtomValue(takes.stateAtom)?.sequenceId === id;
+  const recording = useTopic('sequences.take', (take) => take?.sequenceId === id);
 
   return (
     <Row gap="xs" style={styles.row}>
@@ -34,15 +24,15 @@ export const SequenceRow = memo(function SequenceRow({ sequence }: { sequence: S
             {name}
           </Text>
           {status && <Tag label={status === 'playing' ? 'Playing' : 'Paused'} color="trace" />}
-          {transport.passes === Infinity && <Tag label="Loop" />}
-          {transport.speed !== 1 && <Tag label={`${transport.speed}×`} />}
-          {slowed && <Tag label="Slowed" color="warning" />}
+          {loops && <Tag label="Loop" />}
+          {speed !== 1 && <Tag label={`${speed}×`} />}
+          {slowedBy && <Tag label="Slowed" color="warning" />}
           {recording && <Tag label="Recording" color="danger" />}
         </Row>
-        <Text variant="note">{describeSteps(steps)}</Text>
-        {excluded > 0 && (
+        <Text variant="note">{describeSteps(sequence)}</Text>
+        {excluded && (
           <Text variant="note" color="danger">
-            Cannot play: the set-up excludes {countOf(excluded, 'step')}
+            {describeExcluded(excluded)}
           </Text>
         )}
         {endedAt && (
@@ -51,23 +41,19 @@ export const SequenceRow = memo(function SequenceRow({ sequence }: { sequence: S
           </Text>
         )}
       </Touchable>
-      {status && <IconButton icon={SkipBack} label={`End ${name}`} onPress={transport.end} />}
+      {status && <IconButton icon={SkipBack} label={`End ${name}`} onPress={end} />}
       <IconButton
-        icon={icon}
-        label={`${label} ${name}`}
+        {...playButton}
+        label={`${playButton.label} ${name}`}
         variant={status ? 'primary' : 'secondary'}
-        disabled={!connected || steps.length === 0 || excluded > 0}
-        onPress={transport.playOrPause}
+        disabled={!connected || stepCount === 0 || !!excluded}
       />
     </Row>
   );
-});
+}
 
 const styles = StyleSheet.create((theme) => ({
-  row: {
-    paddingRight: theme.space.md,
-    _web: { contentVisibility: 'auto', containIntrinsicHeight: 'auto 64px' },
-  },
+  row: { paddingRight: theme.space.md },
   words: {
     flex: 1,
     gap: 2,

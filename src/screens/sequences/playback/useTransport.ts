@@ -1,54 +1,42 @@
-import { atom, useAtom, useAtomValue } from 'jotai';
-import { useMemo } from 'react';
-import type { PlaybackOptions, PlaybackState } from '../../../engine/player/playback';
-import { report } from '../../../ui';
-import { useEngine } from '../../useEngine';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import type { ValueOf } from '../../../client/types';
+import { report, type Glyph } from '../../../ui';
+import { useApi, useTopic } from '../../useApi';
 
-const ONCE: PlaybackOptions = { passes: 1, speed: 1 };
+type Run = NonNullable<ValueOf<'sequences.playback'>['runs'][string]>;
 
-/** Loop and speed as last chosen, by sequence id, so that the list and the editor agree. */
-const chosenAtom = atom<Record<string, PlaybackOptions | undefined>>({});
+/** One button plays, pauses and continues. "Resume" belongs to remote control. */
+const PLAY_BUTTONS = {
+  idle: { icon: Play, label: 'Play', command: 'play' },
+  playing: { icon: Pause, label: 'Pause', command: 'pause' },
+  paused: { icon: Play, label: 'Continue', command: 'resume' },
+} as const;
 
-/** One field of a run, so that a new step renders only what shows the step. */
-export function usePlayback<Field extends keyof PlaybackState>(
-  id: string,
-  field: Field,
-): PlaybackState[Field] | undefined {
-  const { statesAtom } = useEngine().player;
-  return useAtomValue(
-    useMemo(() => atom((get) => get(statesAtom)[id]?.[field]), [statesAtom, id, field]),
-  );
-}
+/** Part of a run, so that a new step renders only what shows the step. */
+export const useRun = <Part>(id: string, select: (run: Run) => Part): Part | undefined =>
+  useTopic('sequences.playback', ({ runs }) => runs[id] && select(runs[id]));
 
-export interface Transport extends PlaybackOptions {
-  status: PlaybackState['status'] | undefined;
-  playOrPause(): void;
-  playFrom(stepIndex: number): void;
-  step(): void;
+interface Transport extends Partial<Pick<Run, 'status' | 'slowedBy'>> {
+  loops: boolean;
+  speed: number;
+  /** Why its last run ended early. */
+  endedAt?: string;
+  playButton: { icon: Glyph; label: string; onPress(): void };
   end(): void;
-  choose(options: Partial<PlaybackOptions>): void;
 }
 
 export function useTransport(id: string): Transport {
-  const { player } = useEngine();
-  const [chosen, setChosen] = useAtom(chosenAtom);
-  const options = chosen[id] ?? ONCE;
-  const status = usePlayback(id, 'status');
-  return {
-    status,
+  const { sequences } = useApi();
+  const state = useTopic('sequences.playback', ({ runs, choices, endings }) => {
     // A run that UDP started has options of its own.
-    passes: usePlayback(id, 'passes') ?? options.passes,
-    speed: usePlayback(id, 'speed') ?? options.speed,
-    playOrPause() {
-      if (status === 'playing') player.pause(id);
-      else report(status === 'paused' ? player.resume(id) : player.play(id, options));
-    },
-    playFrom: (fromStep) => report(player.play(id, { ...options, fromStep })),
-    step: () => report(player.step(id, options)),
-    end: () => player.end(id),
-    choose(patch) {
-      setChosen({ ...chosen, [id]: { ...options, ...patch } });
-      player.setOptions(id, patch);
-    },
+    const { status, slowedBy, passes, speed = 1 } = { ...choices[id], ...runs[id] };
+    return { status, slowedBy, speed, loops: passes === Infinity, endedAt: endings[id] };
+  });
+  const { icon, label, command } = PLAY_BUTTONS[state.status ?? 'idle'];
+  return {
+    ...state,
+    playButton: { icon, label, onPress: () => sequences[command](id).then(report) },
+    end: () => sequences.end(id),
   };
 }

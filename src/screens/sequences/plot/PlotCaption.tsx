@@ -1,50 +1,41 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { Row, Text } from '../../../ui';
-import type { EditorProps } from '../editor/useSelection';
-import { usePlayback } from '../playback/useTransport';
+import { useTopicFor } from '../../useApi';
+import type { EditorProps } from '../editor/editorProps';
+import { useRun } from '../playback/useTransport';
 import { formatTime } from '../sequenceWords';
-import { usePlayhead } from './usePlayhead';
 
 const TENTH_MS = 100;
-const COMPACT = { maxFontSizeMultiplier: 1.3 };
+const NOTE = { variant: 'note', maxFontSizeMultiplier: 1.3 } as const;
 
-export function PlotCaption(props: EditorProps & { children: ReactNode }): ReactElement {
-  const { id, steps } = props.sequence;
-  const status = usePlayback(id, 'status');
-  const { index } = props.selection;
-  const { durationMs } = steps;
-  const atRest =
-    index === null
-      ? 'Tap a step to work on it'
-      : `Step ${index + 1} starts at ${formatTime(steps.startMsOf(index))}`;
+type PlotCaptionProps = Pick<EditorProps, 'sequence'> & { children: ReactNode };
+
+export function PlotCaption({ sequence, children }: PlotCaptionProps): ReactElement {
+  const { id, durationMs, selected } = sequence;
+  const progress = useRun(id, ({ status, stepIndex, pass }) => {
+    const doing = status === 'paused' ? 'Paused at' : 'Playing';
+    return `${doing} step ${stepIndex + 1}${pass > 1 ? `, pass ${pass}` : ''}`;
+  });
+  const atRest = selected
+    ? `Step ${selected.index + 1} starts at ${formatTime(selected.startMs)}`
+    : 'Tap a step to work on it';
   return (
     <Row style={styles.caption}>
-      <Text
-        variant="note"
-        color={status && 'ink'}
-        numberOfLines={1}
-        {...COMPACT}
-        style={styles.progress}
-      >
-        {status ? <Progress id={id} paused={status === 'paused'} /> : atRest}
+      <Text {...NOTE} color={progress ? 'ink' : 'muted'} numberOfLines={1} style={styles.progress}>
+        {progress ?? atRest}
       </Text>
-      <Text variant="note" mono {...COMPACT}>
-        {status && <Elapsed id={id} />}
+      <Text {...NOTE} mono>
+        {progress && <Elapsed id={id} />}
         {formatTime(durationMs)}
       </Text>
-      {props.children}
+      {children}
     </Row>
   );
 }
 
-function Progress({ id, paused }: { id: string; paused: boolean }): string {
-  const step = (usePlayback(id, 'stepIndex') ?? 0) + 1;
-  const pass = usePlayback(id, 'pass') ?? 1;
-  return `${paused ? 'Paused at' : 'Playing'} step ${step}${pass > 1 ? `, pass ${pass}` : ''}`;
-}
-
-const Elapsed = ({ id }: { id: string }): string => `${formatTime(usePlayhead(id, TENTH_MS))} / `;
+const Elapsed = ({ id }: { id: string }): string =>
+  `${formatTime(useTopicFor('sequences.playheadMs', { id, everyMs: TENTH_MS }) ?? 0)} / `;
 
 const styles = StyleSheet.create((theme) => ({
   caption: { paddingHorizontal: theme.space.md, minHeight: 28 },

@@ -1,57 +1,66 @@
-import { useAtomValue } from 'jotai';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import type { Plot } from '../../../api/sequences';
 import { clamp } from '../../../support/check';
-import { IconButton, PlainView, useTheme } from '../../../ui';
-import { useEngine } from '../../useEngine';
-import type { EditorProps } from '../editor/useSelection';
-import { usePlayback, useTransport } from '../playback/useTransport';
-import { LaneLabels } from './LaneLabels';
-import { Lanes } from './Lanes';
-import { Playhead } from './Playhead';
+import { IconButton, useTheme } from '../../../ui';
+import { useApi, useTopicFor } from '../../useApi';
+import type { EditorProps } from '../editor/editorProps';
+import { useRun, useTransport } from '../playback/useTransport';
+import { LaneLabels, Lanes } from './Lanes';
 import { PlotCaption } from './PlotCaption';
-import { useZoom } from './useZoom';
 
 const SHARE_OF_WINDOW = 0.22;
 const LANE_HEIGHT_DP = { min: 12, max: 40 };
+/** About as many as can be told apart across a phone. */
+const ZOOMED_STEPS = 60;
+const PLAYHEAD_EVERY_MS = { min: 33, max: 1000 };
 
 /** A lane for each channel, as on a logic analyser: a gait's phases line up, and need no legend. */
-export function SequencePlot({ sequence, selection }: EditorProps): ReactElement {
-  const { id, steps } = sequence;
-  const { channels } = steps;
-  const { fromIndex, toIndex, zoom } = useZoom({ sequence, selection });
-  const fromMs = steps.startMsOf(fromIndex);
-  const spanMs = steps.startMsOf(toIndex) - fromMs || 1;
-  const wiring = useAtomValue(useEngine().joints.wiringAtom);
-  const { colors } = useTheme();
-  const loops = useTransport(id).passes === Infinity;
-  const running = usePlayback(id, 'status') !== undefined;
+export function SequencePlot({ sequence, select }: EditorProps): ReactElement {
+  const { id, revision, stepCount, channels, selected } = sequence;
+  const { sequences } = useApi();
+  const { status, loops } = useTransport(id);
+  const { traceWash } = useTheme().colors;
   const [width, setWidth] = useState(0);
   const roomDp = useWindowDimensions().height * SHARE_OF_WINDOW;
   const laneDp = Math.floor(clamp(roomDp / (channels.length || 1), LANE_HEIGHT_DP));
-  const startX = (index: number): number => ((steps.startMsOf(index) - fromMs) / spanMs) * width;
+
+  // Zoomed in, it shows the steps around the one that is playing, or else the selected one.
+  const [wantsZoom, setWantsZoom] = useState(false);
+  const zoomed = wantsZoom && stepCount > ZOOMED_STEPS;
+  const windowAt = (index = 0): number | null => (zoomed ? index - (index % ZOOMED_STEPS) : null);
+  const from = useRun(id, ({ stepIndex }) => windowAt(stepIndex)) ?? windowAt(selected?.index);
+
+  const [plot, setPlot] = useState<Plot>();
+  useEffect(() => {
+    if (width === 0) return;
+    const window = from === null ? null : { from, count: ZOOMED_STEPS };
+    void sequences
+      .plot(id, { width, laneDp, loops, window })
+      .then((drawn) => drawn.ok && setPlot(drawn.value));
+  }, [sequences, id, revision, width, laneDp, loops, from]);
+  const fromMs = plot?.fromMs ?? 0;
+  const msPerDp = (plot?.spanMs ?? sequence.durationMs) / width;
 
   // A shortcut for fingers. The list below reaches every step by other means.
-  const selectAt = ({ nativeEvent }: GestureResponderEvent): void =>
-    selection.select(steps.indexAt(fromMs + (nativeEvent.locationX / width) * spanMs));
+  async function selectAt({ nativeEvent }: GestureResponderEvent): Promise<void> {
+    const found = await sequences.stepAt(id, fromMs + nativeEvent.locationX * msPerDp);
+    if (found.ok) select(found.value);
+  }
 
-  const { index } = selection;
-  const band = index !== null &&
-    index >= fromIndex &&
-    index < toIndex && {
-      left: startX(index),
-      width: Math.max(2, startX(index + 1) - startX(index)),
-      backgroundColor: colors.traceWash,
-    };
+  const band = selected && {
+    left: (selected.startMs - fromMs) / msPerDp,
+    width: Math.max(2, (selected.step.moveMs + selected.step.holdMs) / msPerDp),
+  };
 
   return (
     <View style={styles.plot}>
       <ScrollView tabIndex={0} style={{ flexGrow: 0, maxHeight: roomDp * 1.25 }}>
         <View role="img" aria-label="Plot of each channel over time" style={styles.lanes}>
-          <LaneLabels {...{ wiring, channels, laneDp }} />
+          <LaneLabels {...{ channels, laneDp }} />
           <View
             testID="plot"
             onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width) || width)}
@@ -59,22 +68,24 @@ export function SequencePlot({ sequence, selection }: EditorProps): ReactElement
             onResponderRelease={selectAt}
             style={styles.area}
           >
-            <PlainView style={LAYERS}>
-              {band && <PlainView style={{ ...FULL_HEIGHT, ...band }} />}
-              <PlainView>
-                {width > 0 && <Lanes {...{ steps, fromIndex, toIndex, width, laneDp, loops }} />}
-              </PlainView>
-              {running && <Playhead {...{ id, width, fromMs, spanMs }} />}
-            </PlainView>
+            {plot && (
+              <View style={LAYERS}>
+                {band && <View style={{ ...FULL_HEIGHT, ...band, backgroundColor: traceWash }} />}
+                <View>
+                  <Lanes {...plot} {...{ width, laneDp }} />
+                </View>
+                {status && <Playhead {...{ id, fromMs, msPerDp }} />}
+              </View>
+            )}
           </View>
         </View>
       </ScrollView>
-      <PlotCaption {...{ sequence, selection }}>
-        {zoom && (
+      <PlotCaption sequence={sequence}>
+        {stepCount > ZOOMED_STEPS && (
           <IconButton
-            icon={zoom.on ? ZoomOut : ZoomIn}
-            label={zoom.on ? 'Zoom out' : 'Zoom in'}
-            onPress={zoom.toggle}
+            icon={zoomed ? ZoomOut : ZoomIn}
+            label={zoomed ? 'Zoom out' : 'Zoom in'}
+            onPress={() => setWantsZoom(!zoomed)}
           />
         )}
       </PlotCaption>
@@ -82,8 +93,18 @@ export function SequencePlot({ sequence, selection }: EditorProps): ReactElement
   );
 }
 
-const FULL_HEIGHT = { position: 'absolute', top: 0, bottom: 0 } as const;
-const LAYERS = { ...FULL_HEIGHT, left: 0, right: 0, pointerEvents: 'none' } as const;
+function Playhead({ id, fromMs, msPerDp }: { id: string; fromMs: number; msPerDp: number }) {
+  const backgroundColor = useTheme().colors.padEdge;
+  const everyMs = clamp(Math.round(msPerDp / 2), PLAYHEAD_EVERY_MS);
+  const atMs = useTopicFor('sequences.playheadMs', { id, everyMs }) ?? 0;
+  const transform = [{ translateX: (atMs - fromMs) / msPerDp - 1 }];
+  return (
+    <View testID="playhead" style={{ ...FULL_HEIGHT, width: 2, backgroundColor, transform }} />
+  );
+}
+
+const FULL_HEIGHT = { position: 'absolute', top: 0, bottom: 0, left: 0 } as const;
+const LAYERS = { ...FULL_HEIGHT, right: 0, overflow: 'hidden', pointerEvents: 'none' } as const;
 
 const styles = StyleSheet.create((theme) => ({
   plot: {

@@ -1,14 +1,14 @@
-import { useAtomValue } from 'jotai';
 import { memo, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { steerableChannels } from '../../../model/wiring';
 import { Column, Skippable, Text } from '../../../ui';
 import { ChannelRow } from '../../control/ChannelRow';
 import { MoveButtons, MoveTime } from '../../control/MoveControls';
-import { useEngine } from '../../useEngine';
+import { useTopic } from '../../useApi';
+import { useWiring } from '../../useWiring';
 import { BoardStrip } from '../../virtualBoard/BoardStrip';
 import { Pane } from '../editor/Pane';
-import type { EditorProps } from '../editor/useSelection';
+import type { EditorProps } from '../editor/editorProps';
 import { CaptureBar } from './CaptureBar';
 import { RecordingBar } from './RecordingBar';
 
@@ -17,7 +17,7 @@ export function PosePane({
   showsBoard,
   ...editor
 }: EditorProps & { showsBoard: boolean }): ReactElement {
-  const recording = useAtomValue(useEngine().takes.stateAtom);
+  const recording = useTopic('sequences.take');
   const tools =
     recording?.sequenceId === editor.sequence.id ? (
       <RecordingBar {...editor} moveCount={recording.moveCount} />
@@ -33,7 +33,7 @@ export function PosePane({
 }
 
 const Sliders = memo(function Sliders() {
-  const channels = steerableChannels(useAtomValue(useEngine().joints.wiringAtom));
+  const channels = steerableChannels(useWiring());
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
       <Skippable label="Skip the channels">

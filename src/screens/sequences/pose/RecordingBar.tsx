@@ -1,21 +1,22 @@
 import { useState, type ReactElement } from 'react';
 import { Button, Column, ConfirmDialog, Row, showError, showToast, Tag, Text } from '../../../ui';
-import { useEngine } from '../../useEngine';
+import { useApi } from '../../useApi';
 import { countOf } from '../../wording';
-import type { EditorProps } from '../editor/useSelection';
+import type { EditorProps } from '../editor/editorProps';
 
 const INSET = { padding: 4 };
 
 export function RecordingBar(props: EditorProps & { moveCount: number }): ReactElement {
-  const { sequence, selection, moveCount } = props;
-  const { takes } = useEngine();
+  const { sequence, select, moveCount } = props;
+  const { sequences } = useApi();
   const [asking, setAsking] = useState(false);
+  const discard = () => sequences.discardTake();
 
-  function finish(): void {
-    const added = takes.finish();
+  async function finish(): Promise<void> {
+    const added = await sequences.finishTake(sequence.id);
     if (!added.ok) return showError(added.reason);
-    selection.select(sequence.steps.length + added.value - 1);
-    showToast(`Added ${countOf(added.value, 'step')}`);
+    select(added.value.lastStepId);
+    showToast(`Added ${countOf(added.value.stepCount, 'step')}`);
   }
 
   return (
@@ -26,10 +27,7 @@ export function RecordingBar(props: EditorProps & { moveCount: number }): ReactE
       </Row>
       <Text variant="note">Move the sliders or send over UDP. Time starts at the first move.</Text>
       <Row wrap>
-        <Button
-          label="Discard"
-          onPress={() => (moveCount > 0 ? setAsking(true) : takes.discard())}
-        />
+        <Button label="Discard" onPress={moveCount > 0 ? () => setAsking(true) : discard} />
         <Button grow variant="primary" label="Finish recording" onPress={finish} />
       </Row>
       <ConfirmDialog
@@ -40,7 +38,7 @@ export function RecordingBar(props: EditorProps & { moveCount: number }): ReactE
         confirmLabel="Discard"
         cancelLabel="Keep recording"
         onClose={() => setAsking(false)}
-        onConfirm={takes.discard}
+        onConfirm={discard}
       />
     </Column>
   );

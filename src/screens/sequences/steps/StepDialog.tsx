@@ -1,14 +1,14 @@
-import { useAtomValue } from 'jotai';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { steerableChannels } from '../../../model/wiring';
 import { targetsOf } from '../../../model/pose';
-import { EASINGS, type Step } from '../../../model/sequence';
+import { EASINGS } from '../../../model/sequence';
 import { Button, Checkbox, Choice, report, Row, Text, TextField } from '../../../ui';
 import { DraftNumber } from '../../forms/DraftNumber';
 import { FormDialog } from '../../forms/FormDialog';
 import { numberIn, useForm } from '../../forms/useForm';
-import { useEngine } from '../../useEngine';
-import type { EditorProps } from '../editor/useSelection';
+import { useApi } from '../../useApi';
+import { useWiring } from '../../useWiring';
+import type { EditorProps } from '../editor/editorProps';
 import { EASING_LABELS } from '../sequenceWords';
 import { draftOf, findDraftFaults, stepOf } from './stepDraft';
 
@@ -16,28 +16,28 @@ const EASING_OPTIONS = EASINGS.map((value) => ({ value, label: EASING_LABELS[val
 const NAME_WIDTH = { flexGrow: 4, flexBasis: 180 };
 const PULSE_WIDTH = { width: 104 };
 
-type StepDialogProps = EditorProps & { index: number; onClose(): void };
+interface StepDialogProps {
+  selected: NonNullable<EditorProps['sequence']['selected']>;
+  stepCount: number;
+  onClose(): void;
+}
 
-export function StepDialog({ sequence, selection, index, onClose }: StepDialogProps): ReactElement {
-  const { id, steps } = sequence;
-  const step = steps.at(index) as Step;
-  const { joints, sequences } = useEngine();
-  const wiring = useAtomValue(joints.wiringAtom);
-  const form = useForm(draftOf(step, index), (draft) =>
-    findDraftFaults(draft, wiring, steps.length),
-  );
+export function StepDialog({ selected, stepCount, onClose }: StepDialogProps): ReactElement {
+  // As it was when opened, so that another page's edit does not count as typed here.
+  const [{ id, stepId, index, step }] = useState(selected);
+  const { sequences } = useApi();
+  const wiring = useWiring();
+  const form = useForm(draftOf(step, index), (draft) => findDraftFaults(draft, wiring, stepCount));
   const { draft, faults } = form;
   const steerable = steerableChannels(wiring).map(({ joint }) => joint);
   const shown = new Set([...steerable, ...targetsOf(step.pose)].map(({ channel }) => channel));
 
-  function save(): void {
+  async function save(): Promise<void> {
     if (!form.edited) return onClose();
     if (!form.validate()) return;
-    const toIndex = numberIn(draft.place) - 1;
-    const { retimesAll } = draft;
-    if (!report(sequences.rewriteStep(id, index, stepOf(draft), { toIndex, retimesAll }))) return;
-    selection.select(toIndex);
-    onClose();
+    const place = numberIn(draft.place) - 1;
+    const options = { toIndex: place === index ? null : place, retimesAll: draft.retimesAll };
+    if (report(await sequences.rewriteStep({ id, stepId }, stepOf(draft), options))) onClose();
   }
 
   const number = (key: 'place' | 'moveMs' | 'holdMs', label: string): ReactElement => (

@@ -1,68 +1,99 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useAtomValue } from 'jotai';
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
-import type { Step } from '../../../model/sequence';
-import { findStepFaults } from '../../../engine/library/sequences/faults';
-import { useEngine } from '../../useEngine';
-import type { EditorProps } from '../editor/useSelection';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useTopicFor } from '../../useApi';
+import { useWiring } from '../../useWiring';
+import type { EditorProps } from '../editor/editorProps';
+import { useRun } from '../playback/useTransport';
+import { describeChange, describeTiming } from '../sequenceWords';
 import { StepRow } from './StepRow';
 
+/** Each item of the list is a window of this many steps, which it asks the engine for. */
+const WINDOW_STEPS = 10;
+const ROW_DP = 52;
 /** Shorter steps would scroll by faster than anyone reads. */
 const FOLLOWED_FROM_MS = 200;
 const NO_ANCHOR = { disabled: true };
 
-function isInView(list: FlashListRef<Step>, index: number): boolean {
-  const row = list.getLayout(index);
-  const top = list.getAbsoluteLastScrollOffset();
-  return !!row && row.y >= top - 1 && row.y + row.height <= top + list.getWindowSize().height + 1;
-}
-
-export function StepList({ sequence: { id, steps }, selection }: EditorProps): ReactElement {
-  const { joints, player, atoms } = useEngine();
-  const wiring = useAtomValue(joints.wiringAtom);
-  const faults = findStepFaults(steps, wiring);
-  const list = useRef<FlashListRef<Step>>(null);
+export function StepList({ sequence, selection, select }: EditorProps): ReactElement {
+  const { id, stepCount, durationMs, selected } = sequence;
+  const list = useRef<FlashListRef<null>>(null);
   const [loaded, setLoaded] = useState(false);
-  const { index: selected, request, select } = selection;
+  const rowDp = Math.ceil(ROW_DP * Math.max(1, useWindowDimensions().fontScale));
+  const windowCount = Math.ceil(stepCount / WINDOW_STEPS);
+  const windows = useMemo(() => Array<null>(windowCount).fill(null), [windowCount]);
 
-  const reveal = useCallback((index: number) => {
-    if (!list.current || isInView(list.current, index)) return;
-    void list.current.scrollToIndex({ index, viewPosition: 0.5, animated: false });
-  }, []);
+  function isInView(index: number): boolean {
+    const window = list.current?.getLayout(Math.floor(index / WINDOW_STEPS));
+    if (!list.current || !window) return false;
+    const y =
+      window.y + (index % WINDOW_STEPS) * rowDp - list.current.getAbsoluteLastScrollOffset();
+    return y >= -1 && y + rowDp <= list.current.getWindowSize().height + 1;
+  }
 
-  useEffect(() => {
-    if (loaded && selected !== null) reveal(selected);
-  }, [loaded, selected, request, reveal]);
-
-  // Follows playback, unless the user has scrolled away from it.
-  useEffect(() => {
-    let last: number | undefined;
-    return atoms.sub(player.statesAtom, () => {
-      const index = atoms.get(player.statesAtom)[id]?.stepIndex;
-      const step = steps.at(index ?? -1);
-      const watching = last === undefined || (list.current && isInView(list.current, last));
-      const readable = step && step.moveMs + step.holdMs >= FOLLOWED_FROM_MS;
-      if (index !== undefined && index !== last && watching && readable) reveal(index);
-      last = index;
+  /** Scrolls to a step, unless the user has scrolled away from `watched`. */
+  const reveal = useEffectEvent((index = -1, watched = -1) => {
+    if (!list.current || index < 0 || isInView(index)) return;
+    if (watched >= 0 && !isInView(watched)) return;
+    const aboveDp = (list.current.getWindowSize().height - rowDp) / 2;
+    void list.current.scrollToIndex({
+      index: Math.floor(index / WINDOW_STEPS),
+      viewOffset: (index % WINDOW_STEPS) * rowDp - aboveDp,
+      animated: false,
     });
-  }, [atoms, player, id, steps, reveal]);
+  });
+
+  useEffect(() => {
+    if (loaded) reveal(selected?.index);
+  }, [loaded, selected?.index]);
+
+  const isFollowed = durationMs >= stepCount * FOLLOWED_FROM_MS;
+  const playing = useRun(id, ({ stepIndex }) => (isFollowed ? stepIndex : undefined));
+  const lastPlaying = useRef(playing);
+  useEffect(() => {
+    reveal(playing, lastPlaying.current);
+    lastPlaying.current = playing;
+  }, [playing]);
 
   return (
     <FlashList
       ref={list}
-      data={[...steps]}
+      data={windows}
       maintainVisibleContentPosition={NO_ANCHOR}
       onLoad={() => setLoaded(true)}
-      renderItem={({ item, index }) => (
-        <StepRow
-          {...{ id, wiring, index }}
-          step={item}
-          previous={steps.at(index - 1)}
-          fault={faults.get(index)}
-          selected={index === selected}
-          onSelect={select}
-        />
-      )}
+      renderItem={({ index }) => {
+        const from = index * WINDOW_STEPS;
+        return (
+          <View style={{ height: Math.min(WINDOW_STEPS, stepCount - from) * rowDp }}>
+            <Rows {...{ from, rowDp, selection, select }} />
+          </View>
+        );
+      }}
     />
   );
+}
+
+function Rows(props: Omit<EditorProps, 'sequence'> & { from: number; rowDp: number }) {
+  const { from, rowDp, selection, select } = props;
+  const { id } = selection;
+  const wiring = useWiring();
+  const window = useTopicFor('sequences.steps', { id, from, count: WINDOW_STEPS });
+  const playing = useRun(id, ({ stepIndex }) =>
+    stepIndex - (stepIndex % WINDOW_STEPS) === from ? stepIndex : null,
+  );
+  // A recycled item still holds the steps of its last place.
+  if (window?.from !== from) return null;
+  return window.rows.map(({ stepId, step, fault }, offset) => (
+    <StepRow
+      key={offset}
+      {...{ stepId, fault, rowDp }}
+      number={from + offset + 1}
+      name={step.name}
+      change={describeChange(wiring, step, window.rows[offset - 1]?.step ?? window.before)}
+      timing={describeTiming(step)}
+      playing={playing === from + offset}
+      selected={stepId === selection.stepId}
+      onSelect={select}
+    />
+  ));
 }

@@ -1,71 +1,56 @@
 import Play from 'lucide-react-native/icons/play';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { memo, useCallback, useSyncExternalStore } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { Wiring } from '../../../model/wiring';
-import type { Step } from '../../../model/sequence';
 import { asSentence, Icon, Text, Touchable } from '../../../ui';
-import { useEngine } from '../../useEngine';
-import { describeChange, describeTiming } from '../sequenceWords';
 
 interface StepRowProps {
-  id: string;
-  wiring: Wiring;
-  index: number;
-  step: Step;
-  previous?: Step;
-  fault?: string;
+  stepId: number;
+  number: number;
+  name?: string;
+  change: string;
+  timing: string;
+  fault: string | null;
+  playing: boolean;
   selected: boolean;
-  onSelect(index: number | null): void;
+  rowDp: number;
+  onSelect(stepId: number | null): void;
 }
 
 export const StepRow = memo(function StepRow(props: StepRowProps) {
-  const { id, wiring, index, step, previous, fault, selected, onSelect } = props;
-  const change = describeChange(wiring, step, previous);
-  const timing = describeTiming(step);
-  const detail = step.name ? `${timing} · ${change}` : timing;
+  const { stepId, number, name, change, timing, fault, playing, selected, onSelect } = props;
+  const detail = name ? `${timing} · ${change}` : timing;
   return (
     <Touchable
       testID="step"
       selected={selected}
-      onPress={() => onSelect(selected ? null : index)}
-      style={[styles.row, selected && styles.selected]}
+      onPress={() => onSelect(selected ? null : stepId)}
+      style={[styles.row, selected && styles.selected, { height: props.rowDp }]}
     >
       <Text mono color="muted" style={styles.number}>
-        {index + 1}
+        {number}
       </Text>
       <View style={styles.words}>
-        <Text variant={step.name ? 'strong' : 'body'} numberOfLines={1}>
-          {step.name || change}
+        <Text variant={name ? 'strong' : 'body'} numberOfLines={1}>
+          {name || change}
         </Text>
         <Text variant="note" color={fault ? 'danger' : 'muted'} numberOfLines={1}>
           {fault ? asSentence(fault) : detail}
         </Text>
       </View>
-      {fault ? <Icon icon={TriangleAlert} color="danger" /> : <PlayingMark {...{ id, index }} />}
+      {fault && <Icon icon={TriangleAlert} color="danger" />}
+      {playing && <Icon filled icon={Play} color="trace" size={16} />}
     </Touchable>
   );
 });
-
-/** Subscribes by itself, so that a new step renders two marks and no row. */
-function PlayingMark({ id, index }: { id: string; index: number }) {
-  const { atoms, player } = useEngine();
-  const playing = useSyncExternalStore(
-    useCallback((onChange) => atoms.sub(player.statesAtom, onChange), [atoms, player]),
-    () => atoms.get(player.statesAtom)[id]?.stepIndex === index,
-  );
-  return playing && <Icon filled icon={Play} color="trace" size={16} />;
-}
 
 const styles = StyleSheet.create((theme) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: theme.space.md,
-    minHeight: 52,
     paddingHorizontal: theme.space.md,
-    paddingVertical: theme.space.xs,
     borderBottomWidth: 1,
     borderLeftWidth: 4,
     borderBottomColor: theme.colors.rule,

@@ -5,49 +5,37 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
-import { goToStep } from '../../../engine/player/goToStep';
-import type { Result } from '../../../support/result';
-import { report, Row } from '../../../ui';
-import { useEngine } from '../../useEngine';
-import type { EditorProps } from '../editor/useSelection';
+import { report, Row, showError } from '../../../ui';
+import { useApi } from '../../useApi';
+import type { EditorProps } from '../editor/editorProps';
 import { Tool } from '../Tool';
 import { StepDialog } from './StepDialog';
 
 /** What can be done to the selected step. It stays put, so a step can be tapped along the list. */
-export function StepTools(props: EditorProps & { index: number }): ReactElement {
-  const { sequence, selection, index } = props;
-  const { id, steps } = sequence;
-  const engine = useEngine();
-  const { sequences } = engine;
+export function StepTools({ sequence, selection, select }: EditorProps): ReactElement {
+  const { stepCount, selected } = sequence;
+  const number = (selected?.index ?? 0) + 1;
+  const { goTo, copyStep, moveStep, removeStep } = useApi().sequences;
   const [editing, setEditing] = useState(false);
+  const move = (by: -1 | 1) => moveStep(selection, by).then(report);
 
-  const follow = (edit: Result, toIndex: number): void => {
-    if (report(edit)) selection.select(toIndex);
-  };
-  const moveTo = (toIndex: number): void => follow(sequences.moveStep(id, index, toIndex), toIndex);
+  async function copy(): Promise<void> {
+    const copied = await copyStep(selection);
+    if (copied.ok) select(copied.value);
+    else showError(copied.reason);
+  }
 
   return (
-    <Row role="group" aria-label={`Step ${index + 1}`} gap="xs">
-      <Tool
-        icon={LocateFixed}
-        label="Go to"
-        onPress={() => report(goToStep(engine, steps, index))}
-      />
+    <Row role="group" aria-label={`Step ${number}`} gap="xs">
+      <Tool icon={LocateFixed} label="Go to" onPress={() => goTo(selection).then(report)} />
       <Tool icon={Pencil} label="Edit" onPress={() => setEditing(true)} />
-      <Tool
-        icon={Copy}
-        label="Copy"
-        onPress={() => follow(sequences.duplicateStep(id, index), index + 1)}
-      />
-      <Tool icon={ArrowUp} label="Up" disabled={index === 0} onPress={() => moveTo(index - 1)} />
-      <Tool
-        icon={ArrowDown}
-        label="Down"
-        disabled={index === steps.length - 1}
-        onPress={() => moveTo(index + 1)}
-      />
-      <Tool icon={Trash} label="Delete" onPress={() => report(sequences.removeStep(id, index))} />
-      {editing && <StepDialog {...props} onClose={() => setEditing(false)} />}
+      <Tool icon={Copy} label="Copy" onPress={copy} />
+      <Tool icon={ArrowUp} label="Up" disabled={number === 1} onPress={() => move(-1)} />
+      <Tool icon={ArrowDown} label="Down" disabled={number === stepCount} onPress={() => move(1)} />
+      <Tool icon={Trash} label="Delete" onPress={() => removeStep(selection).then(report)} />
+      {editing && selected?.stepId === selection.stepId && (
+        <StepDialog {...{ selected, stepCount }} onClose={() => setEditing(false)} />
+      )}
     </Row>
   );
 }

@@ -1,9 +1,9 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { Button, Divider, EmptyState, PlainView } from '../../../ui';
+import { useWindowDimensions, View } from 'react-native';
+import { Button, Divider, EmptyState } from '../../../ui';
 import { Pane } from '../editor/Pane';
-import type { EditorProps } from '../editor/useSelection';
+import type { EditorProps } from '../editor/editorProps';
 import { PlaybackNotices } from '../playback/PlaybackNotices';
 import { TransportBar } from '../playback/TransportBar';
 import { SequencePlot } from '../plot/SequencePlot';
@@ -20,9 +20,9 @@ interface StepsPaneProps extends EditorProps {
 }
 
 export function StepsPane({ onAddSteps, ...editor }: StepsPaneProps): ReactElement {
-  const { sequence, selection } = editor;
+  const { sequence } = editor;
   const isLow = useWindowDimensions().height < PLOT_FROM_HEIGHT_DP;
-  if (sequence.steps.length === 0) {
+  if (sequence.stepCount === 0) {
     return (
       <Pane tools={null}>
         <EmptyState
@@ -38,9 +38,9 @@ export function StepsPane({ onAddSteps, ...editor }: StepsPaneProps): ReactEleme
 
   const tools = (
     <>
-      {selection.index !== null && (
+      {sequence.selected && (
         <>
-          <StepTools {...editor} index={selection.index} />
+          <StepTools {...editor} />
           <Divider />
         </>
       )}
@@ -50,10 +50,10 @@ export function StepsPane({ onAddSteps, ...editor }: StepsPaneProps): ReactEleme
   return (
     <Pane tools={tools}>
       {!isLow && <SequencePlot {...editor} />}
-      <PlaybackNotices sequence={sequence} onShowStep={selection.select} />
-      <PlainView style={LIST}>
+      <PlaybackNotices {...editor} />
+      <View style={LIST}>
         <StepList {...editor} />
-      </PlainView>
+      </View>
     </Pane>
   );
 }
