@@ -19,9 +19,12 @@ export const appApi = ({ startupAtom, library, stop }: Engine, caller: Caller) =
   settings: topic(library.settings.atom),
   /** Why the last save failed. */
   saveFault: topic(library.saver.errorAtom),
+  /** A sentence for each stored document that could not be read. */
+  setAside: topic(library.setAside.noticesAtom),
 
   stop: command([], stop),
   choose: command([ChoicesSchema], library.settings.update),
   retrySave: command([], library.saver.flush),
+  dismissSetAside: command([], library.setAside.dismiss),
   undo: command([v.number()], caller.undo),
 });

@@ -13,7 +13,11 @@ const CreepSchema = v.object({
 
 export const jointsApi = ({ joints, calibration, control, library }: Engine) => ({
   wiring: topic({
-    read: () => ({ board: joints.wiring().profile, joints: library.channels.all() }),
+    read: () => ({
+      board: joints.wiring().profile,
+      joints: library.channels.all(),
+      locked: joints.wiring().locked,
+    }),
     on: [joints.wiringAtom],
   }),
   /** Where a channel will come to rest, or null while that is unknown. */

@@ -19,6 +19,7 @@ export function narrateBridge(engine: Engine, { serial, listen }: RunOptions): C
     return atoms.sub(source, print);
   }
 
+  for (const notice of atoms.get(library.setAside.noticesAtom)) console.log(notice);
   if (library.remote.getStored().paused) {
     console.log('Remote control is paused in the app. That does not hold for the bridge.');
   }

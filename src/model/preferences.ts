@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { BOARD_NAMES } from './board';
-import { wholeNumber } from '../support/check';
+import { shortText, wholeNumber } from '../support/check';
 import { ChannelSchema, PulseSchema, SliderTimeSchema } from './pose';
 
 export const BAUD_PRESETS = [9600, 19200, 38400, 57600, 115200] as const;
@@ -11,6 +11,7 @@ export const STOP_BITS = [1, 2] as const;
 export const LINE_ENDINGS = ['none', 'cr', 'lf', 'crlf'] as const;
 const GROUP_RUN_MODES = ['both', 'pose', 'board'] as const;
 export const LOG_LINES_RANGE = { min: 100, max: 20_000 };
+const ROBOT_NAME_LENGTH = 64;
 const UDP_PORT_RANGE = { min: 1024, max: 65535 };
 
 export type LineEnding = (typeof LINE_ENDINGS)[number];
@@ -29,19 +30,32 @@ export const LineSettingsSchema = v.object({
 });
 
 // Every field has a default, so a document stored before the field existed still opens.
-export const SettingsSchema = v.object({
+export const DeviceSettingsSchema = v.object({
   ...LineSettingsSchema.entries,
   /** The line settings last used with each kind of device. */
   lineByDeviceKind: v.optional(v.record(v.string(), LineSettingsSchema), () => ({})),
   /** They were changed with no device connected, so the next device takes them. */
   lineUnclaimed: v.optional(v.boolean(), false),
-  board: v.optional(v.picklist(BOARD_NAMES), 'standard'),
-  /** Null until the user has been asked. */
-  groupRun: v.optional(v.nullable(v.picklist(GROUP_RUN_MODES)), null),
   lineEnding: v.optional(v.picklist(LINE_ENDINGS), 'crlf'),
   autoConnect: v.optional(v.boolean(), true),
   keepAwake: v.optional(v.boolean(), false),
   maxLogLines: v.optional(LogLinesSchema, 2000),
+});
+
+export const RobotSchema = v.object({
+  name: v.optional(shortText('name', ROBOT_NAME_LENGTH), 'My robot'),
+  board: v.optional(
+    v.picklist(BOARD_NAMES, 'the board is not one that this release knows'),
+    'standard',
+  ),
+  /** Null until the user has been asked. */
+  groupRun: v.optional(v.nullable(v.picklist(GROUP_RUN_MODES)), null),
+});
+
+/** The device's settings with the robot's, as the Settings screen shows them. */
+export const SettingsSchema = v.object({
+  ...DeviceSettingsSchema.entries,
+  ...v.omit(RobotSchema, ['name']).entries,
 });
 export type Settings = v.InferOutput<typeof SettingsSchema>;
 

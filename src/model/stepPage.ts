@@ -114,9 +114,9 @@ const isSound = ({ ids, lanes }: StepPage): boolean =>
       isWithin(maxUs, PULSE_RANGE_US),
   );
 
-/** Reads a page's stored columns. */
+/** Reads a page's stored columns. It keeps that very object, by which a saved page is known. */
 export const StepPageSchema = v.pipe(
-  ColumnsSchema,
+  v.custom<Columns>((input) => v.is(ColumnsSchema, input), 'some steps are damaged'),
   v.transform((columns) => pageOf(columns)),
   v.check(isSound, 'some pulses are missing or out of range'),
 );

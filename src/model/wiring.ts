@@ -2,7 +2,7 @@ import { channelsOf, type BoardProfile } from './board';
 import { defaultJoint, type Joint } from './joint';
 import { PULSE_RANGE_US, type Target } from './pose';
 import { isWithin, outside, type Range } from '../support/check';
-import { ok, refuse, type Result } from '../support/result';
+import { ok, refuse, type Refusal, type Result } from '../support/result';
 
 export interface WiredJoint {
   joint: Joint;
@@ -20,14 +20,25 @@ export interface Wiring {
   channels: ReadonlyMap<number, WiredJoint>;
   /** What brings each wheel to rest. */
   neutrals: readonly Target[];
+  /** The channels whose limits are unknown, since stored set-up could not be read. */
+  locked: readonly number[];
 }
+
+export type Locks = readonly number[] | 'all';
+
+export const refuseLocked = (channel: number): Refusal =>
+  refuse(`channel ${channel} does not move while stored set-up is unreadable`);
 
 export const reflect = (pulseUs: number, from: Joint, to: Joint): number =>
   to.homeUs - (pulseUs - from.homeUs);
 
 const limitsOf = ({ minUs, maxUs }: Joint): Range => ({ min: minUs, max: maxUs });
 
-export function buildWiring(profile: BoardProfile, stored: readonly Joint[]): Wiring {
+export function buildWiring(
+  profile: BoardProfile,
+  stored: readonly Joint[],
+  locks: Locks = [],
+): Wiring {
   const setups = channelsOf(profile).map(
     (channel) => stored.find((joint) => joint.channel === channel) ?? defaultJoint(channel),
   );
@@ -44,10 +55,11 @@ export function buildWiring(profile: BoardProfile, stored: readonly Joint[]): Wi
     };
   };
   const channels = new Map(setups.map((joint) => [joint.channel, describe(joint)]));
+  const locked = channelsOf(profile).filter((one) => locks === 'all' || locks.includes(one));
   const neutrals = [...channels.values()]
-    .filter(isContinuous)
+    .filter((one) => isContinuous(one) && !locked.includes(one.joint.channel))
     .map(({ joint }) => ({ channel: joint.channel, pulseUs: joint.homeUs }));
-  return { profile, channels, neutrals };
+  return { profile, channels, neutrals, locked };
 }
 
 /** Checks targets against the limits, and adds each mirror after the channel that it follows. */
@@ -85,7 +97,8 @@ export function resolveTargets(
       resolved.push({ channel: follower.channel, pulseUs: mirroredUs });
     }
   }
-  return ok(resolved);
+  const locked = wiring.locked.find((one) => resolved.some(({ channel }) => channel === one));
+  return locked === undefined ? ok(resolved) : refuseLocked(locked);
 }
 
 /** A joint turns without end if any of its servos does. */

@@ -1,22 +1,14 @@
-export const COLLECTIONS = [
-  'preferences',
-  'channels',
-  'groups',
-  'saved_commands',
-  'sequences',
-] as const;
-
-export type Collection = (typeof COLLECTIONS)[number];
+/** A format 1 database gives its documents as `format-1/<table>/<id>`, for the engine to convert. */
+export const FORMAT_1 = 'format-1/';
 
 export interface StoredDocument {
-  collection: Collection;
-  id: string;
-  /** Of any size: a long sequence takes many megabytes. */
+  key: string;
+  /** Of any size. */
   json: string;
 }
 
 /** A null `json` deletes the document. */
-export type DocumentChange = Omit<StoredDocument, 'json'> & { json: string | null };
+export type DocumentChange = { key: string; json: string | null };
 
 export interface Storage {
   /** Rejects with a message for the user, file untouched, when it is damaged or from a newer release. */

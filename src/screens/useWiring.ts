@@ -3,6 +3,6 @@ import { buildWiring, type Wiring } from '../model/wiring';
 import { useTopic } from './useApi';
 
 export function useWiring(): Wiring {
-  const { board, joints } = useTopic('joints.wiring');
-  return useMemo(() => buildWiring(board, joints), [board, joints]);
+  const { board, joints, locked } = useTopic('joints.wiring');
+  return useMemo(() => buildWiring(board, joints, locked), [board, joints, locked]);
 }

@@ -89,7 +89,7 @@ describe('calibration', () => {
     await app.see('Channel 1 is at its limit');
     await creep('down 1', 1524);
     await app.press('Set home');
-    await waitUntilStored(app, 'channels', '"minUs":1465,"maxUs":1525,"homeUs":1524');
+    await waitUntilStored(app, '"minUs":1465,"maxUs":1525,"homeUs":1524');
     await app.press('Back');
     expect(await app.slider('Channel 1 pulse').getAttribute('aria-valuemin')).toBe('1465');
   });

@@ -130,7 +130,7 @@ test('a silent board brings the power hint, and #CC the profile that fits', asyn
 test('a failed save is shown, and Retry stores it', async () => {
   const app = await launchControl();
   const database = new Sqlite(join(app.dataFolder, DATABASE_NAME));
-  database.exec(`create trigger full before insert on preferences
+  database.exec(`create trigger full before insert on documents
     begin select raise(fail, 'the disk is full'); end`);
 
   await app.toggle('Channel 7 enabled').click();

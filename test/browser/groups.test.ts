@@ -30,7 +30,7 @@ describe('running a group', () => {
     await choose(app, 'Pose only');
     await expectLines(app, ['#STOP', WAVE_LINE]);
 
-    await waitUntilStored(app, 'preferences', '"groupRun":"pose"');
+    await waitUntilStored(app, '"groupRun":"pose"');
     await app.restart();
     await app.openTab('Groups');
     await press(app, 'Run group 1');

@@ -128,7 +128,7 @@ it('keeps a save when the host is killed, and drops a flag at the next run', asy
   await first.page.getByText('9600 baud').waitFor();
   await first.page.getByRole('slider', { name: 'Move time' }).press('End');
   const database = new Sqlite(join(first.dataFolder, DATABASE_NAME));
-  const saved = database.prepare(`select 1 from preferences where text like '%"timeMs":1000%'`);
+  const saved = database.prepare(`select 1 from documents where text like '%"timeMs":1000%'`);
   await waitFor(() => expect(saved.get()).toBeDefined());
   database.close();
   await first.host.stop('SIGKILL');

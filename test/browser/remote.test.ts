@@ -72,7 +72,7 @@ test("Stop pauses remote control across a restart until Resume; a script's does 
   await shown(app, /^Paused/).waitFor();
   expect(await computer.ask('#1P700T100')).toBe('ERR stopped');
 
-  await waitUntilStored(app, 'preferences', '"paused":true');
+  await waitUntilStored(app, '"paused":true');
   await app.restart();
   await app.openTab('Remote');
   await shown(app, /^Paused/).waitFor();

@@ -53,7 +53,7 @@ test(
     await app.press('Play');
     await app.takeLines(...job);
 
-    await waitUntilStored(app, 'sequences', '1860');
+    await waitUntilStored(app, '1860');
     await app.restart();
     await app.takeLines('#STOP');
     await app.tab('Groups');

@@ -158,6 +158,20 @@ describe('recording', () => {
   });
 });
 
+test('a set-up that cannot be read is named, and its channel moves once it is saved again', async () => {
+  const app = await launchRobot({ sequences: { Wave: WAVE }, channels: { 1: { minUs: 9 } } });
+  await app.see('Set aside the set-up of channel 1: minimum 9 is outside 500-2500');
+  await app.tab('Groups');
+  await app.see('Cannot play: the set-up excludes 3 steps');
+  await app.tab('Control');
+  await app.openSetup(1);
+  await app.press('Save');
+  await app.tab('Groups');
+  await app.press('Play Wave');
+  await app.takeLines('#1P1000T200', '#1P1400T200', '#1P2000T200');
+  expect(await app.text('Set aside').count()).toBe(0);
+});
+
 describe('at scale', () => {
   test('a tap on the plot finds its step among 10,000, of which few are drawn', async () => {
     const app = await launchRobot({ sequences: { Long: longSequence(10_000, 100).steps } });

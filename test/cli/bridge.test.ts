@@ -103,6 +103,13 @@ it('refuses to run without the limits in a damaged database', async () => {
   });
 });
 
+it('names a damaged set-up, and moves every channel but that one', async () => {
+  const bridge = await launchBridge({ dataFolder: await seedDataFolder({ channels: { 3: {} } }) });
+  expect(bridge.output.stdout).toContain('Set aside the set-up of channel 3');
+  await (await bridge.createPeer()).send('#3P1500T100\n#2P1500T100');
+  await waitFor(() => expect(bridge.board.lines()).toEqual(['#2P1500T100']));
+});
+
 it('outlives whatever reads its output', async () => {
   const { flags, board, createPeer } = await createBench({});
   startCli(['bridge', ...flags]).child.stdout.destroy();

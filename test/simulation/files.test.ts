@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { openSession } from '../../src/api/session';
 import { createClient } from '../../src/client/createClient';
 import { MAX_FILE_BYTES } from '../../src/formats/contents';
@@ -44,6 +45,24 @@ async function whenDone({ clock }, work) {
 }
 
 const namesOf = ({ engine }) => engine.library.sequences.all().map(({ name }) => name);
+
+test("release 1.0.0's rig file opens whole, and is whole after a restart", async () => {
+  const text = readFileSync('test/fixtures/release-1.0.0/rig.json', 'utf8');
+  const storage = createMemoryStorage();
+  valueOf(await importFile(await start({ storage }), text));
+  const { library } = (await start({ storage, devices: [] })).engine;
+  expect({
+    format: 'servo-terminal-rig',
+    version: 1,
+    settings: library.settings.get(),
+    remote: library.remote.get(),
+    control: library.control.get(),
+    channels: library.channels.all(),
+    groups: library.groups.all(),
+    savedCommands: library.savedCommands.all(),
+    sequences: library.sequences.all().map((one) => ({ ...one, steps: [...one.steps] })),
+  }).toMatchObject(JSON.parse(text));
+});
 
 test('a rig file round-trips through an app and a restart, and moves nothing', async () => {
   const storage = createMemoryStorage();
@@ -103,7 +122,7 @@ test('an import is one transaction, and a failed one leaves no trace', async () 
   storage.failure = 'disk full';
   expect((await importFile(app, RIG)).reason).toMatch(/nothing was imported: disk full/);
   expect(apply).toHaveBeenCalledTimes(1);
-  expect(new Set(apply.mock.calls[0][0].map(({ collection }) => collection)).size).toBe(5);
+  expect(new Set(apply.mock.calls[0][0].map(({ key }) => key.split('/')[1])).size).toBe(8);
 
   storage.failure = null;
   await app.engine.library.saver.flush();

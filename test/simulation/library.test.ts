@@ -1,29 +1,192 @@
-import { createMemoryStorage, startSimulatedApp } from '../support/simulated/simulatedApp';
+import { defaultJoint } from '../../src/model/joint';
+import { longSequence } from '../support/samples/longSequence';
+import { createMemoryStorage, startSimulatedApp, step } from '../support/simulated/simulatedApp';
 
-test('a failed save is shown, and is made good by the next', async () => {
-  const storage = createMemoryStorage();
-  const { engine, clock, read, saveGroup } = await startSimulatedApp({ storage, remote: false });
-  storage.failure = 'disk full';
-  saveGroup(1, { 1: 600 });
-  await clock.advance(0);
-  expect(read(engine.library.saver.errorAtom)).toBe('disk full');
-  storage.failure = null;
-  saveGroup(2, { 2: 700 });
-  await clock.advance(0);
-  expect(read(engine.library.saver.errorAtom)).toBeNull();
-  expect([...storage.documents.keys()]).toEqual(['groups/1', 'groups/2']);
+const JOINT = 'robot-1/joint/3';
+const GROUP = { version: 1, id: 'a', slot: 1, name: 'Up', timeMs: 100, repeat: 1, updatedAt: 0 };
+
+async function start(documents = {}, storage = createMemoryStorage()) {
+  for (const [key, value] of Object.entries(documents)) {
+    storage.documents.set(key, typeof value === 'string' ? value : JSON.stringify(value));
+  }
+  const app = await startSimulatedApp({
+    storage,
+    overrides: { remote: { enabled: true } },
+    remote: false,
+  });
+  const { saver, setAside } = app.engine.library;
+  return {
+    ...app,
+    storage,
+    flush: saver.flush,
+    notices: () => app.read(setAside.noticesAtom),
+    stored: (key) => JSON.parse(storage.documents.get(key)),
+    restart: () => saver.flush().then(() => start({}, storage)),
+    /** What reaches the board, then what the sender is told. */
+    async send(...lines: string[]) {
+      lines.forEach((line) => app.network.send(line));
+      await app.clock.advance(1000);
+      return [...app.line.take(), ...app.network.takeAnswers()];
+    },
+  };
+}
+
+describe('saving', () => {
+  test('a failed save is shown, and is made good by the next', async () => {
+    const { engine, storage, flush, read, saveGroup } = await start();
+    storage.failure = 'disk full';
+    saveGroup(1, { 1: 600 });
+    await flush();
+    expect(read(engine.library.saver.errorAtom)).toBe('disk full');
+    storage.failure = null;
+    saveGroup(2, { 2: 700 });
+    await flush();
+    expect(read(engine.library.saver.errorAtom)).toBeNull();
+    expect([...storage.documents.keys()]).toEqual(['robot-1/group/1', 'robot-1/group/2']);
+  });
+
+  test('an edit writes one page and the head, and a deletion leaves nothing', async () => {
+    let app = await start();
+    const { steps } = longSequence(3000, 100);
+    const id = app.addSequence('Long', steps);
+    app = await app.restart();
+    const { size } = app.storage.documents;
+    const apply = jest.spyOn(app.storage, 'apply');
+    app.engine.sequences.updateStep(id, 1500, { holdMs: (steps[1500].holdMs = 7) });
+    app = await app.restart();
+    expect(apply.mock.calls.flat(2).filter(({ json }) => json !== null)).toHaveLength(2);
+    expect(app.storage.documents.size).toBe(size);
+    expect(JSON.stringify([...app.engine.library.sequences.find(id).steps])).toBe(
+      JSON.stringify(steps),
+    );
+    app.engine.sequences.remove(id);
+    await app.flush();
+    expect(app.storage.documents.size).toBe(0);
+  });
+
+  test('a long save that is cut short leaves the sequence as it was, and is tidied away', async () => {
+    const app = await start();
+    const id = app.addSequence('Long', longSequence(3000, 100).steps);
+    await app.flush();
+    const { documents, apply } = app.storage;
+    const { size } = documents;
+    app.storage.apply = (changes) =>
+      apply(changes).then(() => void (app.storage.failure = 'killed'));
+    app.engine.sequences.rewriteStep(id, 0, step({ 1: 900 }, 20), { toIndex: 0, retimesAll: true });
+    const next = await app.restart();
+    expect(documents.size).toBeGreaterThan(size);
+    expect(next.engine.library.sequences.find(id).steps.durationMs).toBe(300_000);
+    Object.assign(app.storage, { apply, failure: null });
+    next.engine.sequences.rename(id, 'Renamed');
+    expect((await next.restart()).notices()).toEqual([]);
+    expect(documents.size).toBe(size);
+  });
+
+  test("a later release's fields, pages and kinds of document survive edits", async () => {
+    const timing = { moveMs: [100], holdMs: [0], easing: ['linear'] };
+    const others = { 'robot-1/show/a': '?', 'robot-2/joint/3': '?', 'robot-1/sequence/s#2': '[7]' };
+    const app = await start({
+      ...others,
+      [JOINT]: { version: 1, ...defaultJoint(3), trimUs: 12 },
+      'robot-1/group/1': { ...GROUP, members: [{ channel: 2, pulseUs: 900, note: 'x' }] },
+      'robot-1/sequence/s': {
+        version: 1,
+        id: 's',
+        name: 'S',
+        createdAt: 0,
+        steps: { $pages: [1] },
+        beats: { $pages: [2] },
+      },
+      'robot-1/sequence/s#1': {
+        length: 1,
+        ...timing,
+        pulsesUs: { 1: [900] },
+        extras: { 0: { link: 'p' } },
+      },
+    });
+    app.setUp(3, { name: 'Wrist' });
+    app.saveGroup(1, { 1: 600, 2: 700 });
+    app.engine.sequences.rewriteStep('s', 0, step({ 1: 800 }, 50), {
+      toIndex: 0,
+      retimesAll: false,
+    });
+    const { engine, stored, storage } = await app.restart();
+    expect(stored(JOINT)).toMatchObject({ name: 'Wrist', trimUs: 12 });
+    expect(stored('robot-1/group/1').members).toEqual([
+      { channel: 1, pulseUs: 600 },
+      { channel: 2, pulseUs: 700, note: 'x' },
+    ]);
+    expect(stored('robot-1/sequence/s').beats).toEqual({ $pages: [2] });
+    expect(engine.library.sequences.find('s').steps.at(0)).toMatchObject({ moveMs: 50, link: 'p' });
+    expect(Object.fromEntries(storage.documents)).toMatchObject(others);
+  });
 });
 
-test.each(['{"slot":', '{"slot":9}'])(
-  'the damaged document %s is refused and left alone',
-  async (json) => {
-    const storage = createMemoryStorage();
-    const document = { collection: 'groups', id: '1', json };
-    await storage.apply([document]);
-    const { started, clock, line } = await startSimulatedApp({ storage });
-    await clock.advance(10_000);
-    expect(started).toEqual({ ok: false, reason: expect.stringContaining('damaged') });
-    expect([...storage.documents.values()]).toEqual([document]);
-    expect(line.opens).toEqual([]);
-  },
-);
+describe('a document that cannot be read', () => {
+  test.each([
+    ['{"channel":', 'its text is damaged'],
+    ['null', 'it has no version'],
+    [JSON.stringify({ version: 2, ...defaultJoint(3) }), 'it was written by a newer release'],
+    [JSON.stringify({ version: 1, ...defaultJoint(3), minUs: 9 }), 'minimum 9 is outside 500-2500'],
+    [JSON.stringify({ version: 1, ...defaultJoint(4) }), 'it is stored in the wrong place'],
+  ])(
+    'is named and kept, and its joint stays still until it is set up: %s',
+    async (json, reason) => {
+      const app = await start({ [JOINT]: json });
+      expect(app.notices()).toEqual([
+        expect.stringContaining(`the set-up of channel 3: ${reason}.`),
+      ]);
+      app.engine.library.setAside.dismiss();
+      expect(await app.send('#3P1500T100', '#1G', '#2P1500T100')).toEqual([
+        '#2P1500T100',
+        'ERR channel 3 does not move while stored set-up is unreadable',
+        expect.stringMatching(/^ERR/),
+      ]);
+      app.setUp(3, {});
+      expect(await app.send('#3P1500T100')).toEqual(['#3P1500T100']);
+      expect((await app.restart()).notices()).toEqual([]);
+      expect([...app.storage.documents]).toContainEqual([
+        expect.stringMatching(/^set-aside\/.*joint\/3$/),
+        json,
+      ]);
+    },
+  );
+
+  test('holds still the joint that it mirrored', async () => {
+    const app = await start({ [JOINT]: '{"mirrors":2,' });
+    expect(await app.send('#2P1500T100')).toEqual([expect.stringContaining('does not move')]);
+  });
+
+  test("lets nothing move if it is the robot's own, until a board is chosen", async () => {
+    const app = await start({ 'robot-1/robot/main': { version: 1, board: 'from-the-future' } });
+    expect(app.engine.library.settings.update({ groupRun: 'board' }).ok).toBe(false);
+    expect(app.engine.library.settings.update({ keepAwake: true }).ok).toBe(true);
+    app.engine.control.homeAll();
+    expect(await app.send('#9P1500T100', '#1G')).toEqual(
+      Array(2).fill(expect.stringMatching(/^ERR/)),
+    );
+    app.engine.library.settings.update({ board: 'standard' });
+    expect(await app.send('#9P1500T100')).toEqual(['#9P1500T100']);
+  });
+
+  test('lets no stranger command if it said who may', async () => {
+    const app = await start({ 'device/remote/main': '' });
+    expect(await app.send('#9P1500T100')).toEqual(['ERR sender not approved']);
+  });
+
+  test('is named until that is dismissed, and stays in the file with its pages', async () => {
+    const first = await start();
+    first.addSequence('Long', longSequence(600, 100).steps);
+    first.addSequence('Short', [step({ 1: 900 }, 100)]);
+    await first.flush();
+    const { documents } = first.storage;
+    documents.delete([...documents.keys()].find((key) => key.endsWith('#2')));
+    const texts = [...documents.values()].sort();
+    const app = await first.restart();
+    expect(app.notices()).toEqual(['Set aside sequence "Long": part of it is missing.']);
+    expect(app.engine.library.sequences.all().map(({ name }) => name)).toEqual(['Short']);
+    app.engine.library.setAside.dismiss();
+    expect((await app.restart()).notices()).toEqual([]);
+    expect([...documents.values()].sort()).toEqual(texts);
+  });
+});

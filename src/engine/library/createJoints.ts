@@ -15,7 +15,9 @@ export interface Joints {
 
 export function createJoints(library: Library, atoms: Atoms): Joints {
   const profileAtom = atom((get) => BOARD_PROFILES[get(library.settings.atom).board]);
-  const wiringAtom = atom((get) => buildWiring(get(profileAtom), get(library.channels.atom)));
+  const wiringAtom = atom((get) =>
+    buildWiring(get(profileAtom), get(library.channels.atom), get(library.setAside.locksAtom)),
+  );
 
   return {
     wiringAtom,

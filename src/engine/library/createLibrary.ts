@@ -1,24 +1,22 @@
-import * as v from 'valibot';
-import { messageOf } from '../../support/messageOf';
-import type { Collection, Storage, StoredDocument } from '../../ports/storage';
-import { JointsSchema, type Joint } from '../../model/joint';
-import { ServoGroupSchema, type ServoGroup } from '../../model/group';
+import type { ServoGroup } from '../../model/group';
+import type { Joint } from '../../model/joint';
 import {
-  ControlStateSchema,
-  RemoteConfigSchema,
   SettingsSchema,
   type ControlState,
   type RemoteConfig,
   type Settings,
 } from '../../model/preferences';
-import { SavedCommandSchema, type SavedCommand } from '../../model/savedCommand';
-import { SequenceSchema, type Sequence } from '../../model/sequence';
-import { StepList } from '../../model/stepList';
-import { DONE, refuse, type Result } from '../../support/result';
+import type { SavedCommand } from '../../model/savedCommand';
+import type { Sequence } from '../../model/sequence';
+import type { Storage } from '../../ports/storage';
+import { attempt, refuse, type Result } from '../../support/result';
 import type { Atoms } from '../atoms';
+import { loadUpToDate } from './documents/format1';
+import { idIn, KINDS, type Kind } from './documents/kinds';
 import { createPreference, type Preference } from './documents/preference';
 import { createRecords, type Records } from './documents/records';
 import { createSaver, type Saver } from './documents/saver';
+import { createSetAside, type SetAside } from './setAside';
 
 /** Settings for this run only. */
 export interface Overrides {
@@ -29,6 +27,7 @@ export interface Overrides {
 /** Everything that outlives the process. */
 export interface Library {
   saver: Saver;
+  setAside: SetAside;
   settings: Preference<Settings>;
   remote: Preference<RemoteConfig>;
   control: Preference<ControlState>;
@@ -41,76 +40,51 @@ export interface Library {
 
 export function createLibrary(storage: Storage, atoms: Atoms, overrides: Overrides): Library {
   const saver = createSaver(storage, atoms);
-  const context = { saver, atoms };
-  const preferences = {
-    settings: createPreference(context, 'settings', SettingsSchema, overrides.settings),
-    remote: createPreference(context, 'remote', RemoteConfigSchema, overrides.remote),
-    control: createPreference(context, 'control', ControlStateSchema),
+  const all: Records<object>[] = [];
+  function recordsOf<Item extends object>(kind: Kind<Item>): Records<Item> {
+    const records = createRecords(saver, atoms, kind);
+    all.push(records);
+    return records;
+  }
+  const setAside = createSetAside(saver, atoms);
+  const settingsParts = [recordsOf(KINDS.settings), recordsOf(KINDS.robot)];
+  const settings = createPreference(atoms, SettingsSchema, settingsParts, overrides.settings);
+  const remote = createPreference(
+    atoms,
+    KINDS.remote.schema,
+    [recordsOf(KINDS.remote)],
+    overrides.remote,
+  );
+
+  async function load(): Promise<void> {
+    saver.open(await loadUpToDate(storage), (key) => {
+      const records = all.find(({ kind }) => idIn(kind, key) !== null);
+      return records?.readerOf(idIn(records.kind, key) as string);
+    });
+    // Losing the list of who may command must not let everyone in.
+    if (atoms.get(saver.unreadableAtom).some(({ key }) => idIn(KINDS.remote, key))) {
+      remote.assume({ approvedOnly: true });
+    }
+    for (const records of all) records.publish();
+  }
+
+  return {
+    saver,
+    remote,
+    setAside,
+    settings: {
+      ...settings,
+      // It would store the default board in the place of one that is unknown.
+      update: (patch) =>
+        'groupRun' in patch && !patch.board && atoms.get(setAside.locksAtom) === 'all'
+          ? refuse('choose the board first')
+          : settings.update(patch),
+    },
+    control: createPreference(atoms, KINDS.control.schema, [recordsOf(KINDS.control)]),
+    channels: recordsOf(KINDS.joint),
+    groups: recordsOf(KINDS.group),
+    savedCommands: recordsOf(KINDS.command),
+    sequences: recordsOf(KINDS.sequence),
+    load: () => attempt(load()),
   };
-  const channels = createRecords<Joint>(context, {
-    collection: 'channels',
-    schema: JointsSchema,
-    idOf: ({ channel }) => String(channel),
-    orderOf: ({ channel }) => channel,
-  });
-  const groups = createRecords<ServoGroup>(context, {
-    collection: 'groups',
-    schema: v.array(ServoGroupSchema),
-    idOf: ({ slot }) => String(slot),
-    orderOf: ({ slot }) => slot,
-  });
-  const savedCommands = createRecords<SavedCommand>(context, {
-    collection: 'saved_commands',
-    schema: v.array(SavedCommandSchema),
-    idOf: ({ id }) => id,
-    orderOf: ({ createdAt }) => createdAt,
-  });
-  const sequences = createRecords<Sequence>(context, {
-    collection: 'sequences',
-    schema: v.array(
-      v.pipe(
-        SequenceSchema,
-        v.transform((one) => ({ ...one, steps: StepList.of(one.steps) })),
-      ),
-    ),
-    idOf: ({ id }) => id,
-    orderOf: ({ createdAt }) => createdAt,
-  });
-
-  function adopt(documents: StoredDocument[]): Result {
-    const read = (collection: Collection, id?: string): unknown[] =>
-      documents
-        .filter((found) => found.collection === collection && (id ?? found.id) === found.id)
-        .map(({ json }) => JSON.parse(json));
-    const results = [
-      ...Object.entries(preferences).map(([id, preference]) =>
-        preference.load(read('preferences', id)[0] ?? {}),
-      ),
-      channels.load(read('channels')),
-      groups.load(read('groups')),
-      savedCommands.load(read('saved_commands')),
-      sequences.load(read('sequences')),
-    ];
-    return results.find((result) => !result.ok) ?? DONE;
-  }
-
-  const damaged = (cause: string): Result =>
-    refuse(`The stored data is damaged (${cause}). It has been left untouched.`);
-
-  async function load(): Promise<Result> {
-    let documents: StoredDocument[];
-    try {
-      documents = await storage.load();
-    } catch (error) {
-      return refuse(messageOf(error));
-    }
-    try {
-      const adopted = adopt(documents);
-      return adopted.ok ? DONE : damaged(adopted.reason);
-    } catch (error) {
-      return damaged(messageOf(error));
-    }
-  }
-
-  return { saver, ...preferences, channels, groups, savedCommands, sequences, load };
 }

@@ -1,5 +1,5 @@
 import { atom, type Atom } from 'jotai/vanilla';
-import { resolveTargets } from '../../model/wiring';
+import { refuseLocked, resolveTargets } from '../../model/wiring';
 import type { GroupRun, Move } from '../../model/commands/command';
 import { findRepeatedChannel } from '../../model/pose';
 import type { Context } from '../context';
@@ -76,6 +76,11 @@ export function createGroupRunner(context: Context): GroupRunner {
       const mode = library.settings.get().groupRun ?? 'both';
       if (mode === 'pose' || run.groups.length === 0) return playPose(run, starter);
 
+      // A program in the board may move any channel.
+      const [locked] = joints.wiring().locked;
+      if (locked !== undefined) {
+        return run.groups.every(groupIn) ? playPose(run, starter) : refuseLocked(locked);
+      }
       const program = motion.encodeProgram(run, ending);
       if (!program.ok) return program;
       if (run.groups.every(groupIn)) {

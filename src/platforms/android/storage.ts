@@ -16,4 +16,9 @@ async function inspect(): Promise<FileFacts> {
 }
 
 export const createAndroidStorage = (): Storage =>
-  createDatabaseStorage({ dbName: DB_NAME, inspect });
+  createDatabaseStorage({
+    dbName: DB_NAME,
+    inspect,
+    keepCopy: () => NativeDatabaseCheck.keepCopy(DB_NAME),
+    dropCopy: () => NativeDatabaseCheck.dropCopy(DB_NAME),
+  });

@@ -1,13 +1,12 @@
 import DatabaseAdapterCompat from '@nozbe/watermelondb/adapters/compat';
-import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
-import type { BatchOperation } from '@nozbe/watermelondb/adapters/type';
-import { buildQueryDescription } from '@nozbe/watermelondb/QueryDescription';
+import SQLiteAdapter, { type SQLiteQuery } from '@nozbe/watermelondb/adapters/sqlite';
+import { buildQueryDescription, unsafeSqlQuery } from '@nozbe/watermelondb/QueryDescription';
 import logger from '@nozbe/watermelondb/utils/common/logger';
+import { FORMAT_1, type DocumentChange, type Storage } from '../../ports/storage';
 import { messageOf } from '../../support/messageOf';
-import { COLLECTIONS, type Storage, type StoredDocument } from '../../ports/storage';
-import { joinDocuments, rowId, splitDocument, type Row } from './documentRows';
+import { joinRows, splitText } from './documentRows';
 import { judgeFile, type FileFacts } from './judgeFile';
-import { migrations, schema } from './schema';
+import { INSERT, migrations, schema, SELECT_FORMAT_1 } from './schema';
 
 export interface DatabaseFile {
   /** WatermelonDB's name for it: an absolute path on Node, a bare name on Android. */
@@ -16,83 +15,83 @@ export interface DatabaseFile {
   label?: string;
   /** Runs before WatermelonDB opens the file. */
   inspect(): Promise<FileFacts>;
-  /** An empty or absent file stays so, for a process that only reads. */
-  createIfEmpty?: boolean;
+  /** A format 1 file is copied, and the copy is kept until the engine has read the new one back. */
+  keepCopy(): Promise<void>;
+  dropCopy(): Promise<void>;
+  isWritable?(): boolean;
+  /** For a process that only loads: it neither creates nor migrates the file. */
+  readOnly?: boolean;
 }
+
+const isOfFormat1 = ({ key }: DocumentChange): boolean => key.startsWith(FORMAT_1);
+
+const statementsFor = ({ key, json }: DocumentChange): SQLiteQuery[] => [
+  ['delete from documents where key = ?', [key]],
+  ...(json === null ? [] : splitText(json)).map((text, index, { length }): SQLiteQuery => [
+    `${INSERT} values (?, ?, ?, ?, ?)`,
+    [`${index}:${key}`, key, index, length, text],
+  ]),
+];
 
 /**
  * This uses WatermelonDB's adapter and not its `Database`, whose writer queue waits on
  * `setTimeout`, which stops in the background, and whose cache would hold every document twice.
  */
 export function createDatabaseStorage(file: DatabaseFile): Storage {
-  const { dbName, label = 'The stored data', createIfEmpty = true } = file;
+  const { dbName, label = 'The stored data', readOnly, isWritable = () => true } = file;
+  /** Null until a load succeeds, so that refused data is never written to. */
   let adapter: DatabaseAdapterCompat | null = null;
-  /** By `collection/id`. Null until a load succeeds, so that refused data is never written to. */
-  let partCounts: Map<string, number> | null = null;
+  let wasWritable = true;
 
   const refusal = (problem: string): Error =>
     new Error(`${label} ${problem}. It has been left untouched.`);
 
-  async function open(): Promise<DatabaseAdapterCompat> {
+  async function open(version = schema.version): Promise<DatabaseAdapterCompat> {
     logger.silence();
-    const sqlite = new SQLiteAdapter({ dbName, schema, migrations, jsi: false });
+    wasWritable = isWritable();
+    const layout = readOnly ? { schema: { ...schema, version } } : { schema, migrations };
+    const sqlite = new SQLiteAdapter({ dbName, ...layout, jsi: false, onSetUpError() {} });
     await sqlite.initializingPromise;
     return new DatabaseAdapterCompat(sqlite);
   }
 
-  async function readAll(from: DatabaseAdapterCompat): Promise<StoredDocument[]> {
-    const documents: StoredDocument[] = [];
-    const counts = new Map<string, number>();
-    for (const collection of COLLECTIONS) {
-      const query = { table: collection, description: buildQueryDescription([]), associations: [] };
-      const rows: Row[] = await from.unsafeQueryRaw(query);
-      for (const { id, json, partCount } of joinDocuments(rows)) {
-        documents.push({ collection, id, json });
-        counts.set(`${collection}/${id}`, partCount);
-      }
-    }
-    partCounts = counts;
-    return documents;
-  }
-
   return {
     async load() {
-      partCounts = null;
-      if (!adapter) {
-        const verdict = judgeFile(await file.inspect());
-        if (verdict.kind === 'refused') throw refusal(verdict.problem);
-        if (verdict.kind === 'empty' && !createIfEmpty) return [];
-      }
+      const verdict = judgeFile(await file.inspect());
+      if (!verdict.ok) throw refusal(verdict.reason);
+      const version = verdict.value;
+      if (version === 0 && readOnly) return [];
+      const migrates = version === 1 && !readOnly;
       try {
-        adapter ??= await open();
-        return await readAll(adapter);
+        if (migrates) await file.keepCopy();
+        const opened = adapter ?? (await open(version));
+        const sql = version === 1 && readOnly ? SELECT_FORMAT_1 : 'select * from documents';
+        const description = buildQueryDescription([unsafeSqlQuery(sql)]);
+        const rows = await opened.unsafeQueryRaw({
+          table: 'documents',
+          description,
+          associations: [],
+        });
+        if (migrates && rows.length === 0) await file.dropCopy();
+        adapter = opened;
+        return joinRows(rows);
       } catch (error) {
-        throw refusal(`is damaged or unreadable (${messageOf(error)})`);
+        const problem = migrates ? 'could not be brought up to date' : 'is damaged or unreadable';
+        throw refusal(`${problem} (${messageOf(error)})`);
       }
     },
 
     async apply(changes) {
-      const stored = partCounts;
-      if (!adapter || !stored) throw new Error(`${label} is not open, so nothing was saved.`);
-      const changed = new Map<string, number>();
-      const operations: BatchOperation[] = [];
-      for (const { collection, id, json } of changes) {
-        const key = `${collection}/${id}`;
-        const oldCount = changed.get(key) ?? stored.get(key) ?? 0;
-        for (let index = 0; index < oldCount; index++) {
-          operations.push(['destroyPermanently', collection, rowId(id, index)]);
-        }
-        const rows = json === null ? [] : splitDocument(id, json);
-        for (const row of rows) {
-          operations.push(['create', collection, { ...row, _status: 'created', _changed: '' }]);
-        }
-        changed.set(key, rows.length);
-      }
-      await adapter.batch(operations).catch((error: unknown) => {
+      if (!adapter) throw new Error(`${label} is not open, so nothing was saved.`);
+      try {
+        // SQLite keeps to reading a file that it could not write when it opened it.
+        if (!wasWritable && isWritable()) adapter = await open();
+        if (changes.some(isOfFormat1)) await file.dropCopy();
+        await adapter.unsafeExecute({ sqls: changes.flatMap(statementsFor) });
+      } catch (error) {
         // The driver's own error class loses its message on the way out of a worker thread.
-        throw new Error(messageOf(error));
-      });
-      changed.forEach((count, key) => stored.set(key, count));
+        throw new Error(messageOf(error), { cause: error });
+      }
     },
   };
 }

@@ -1,18 +1,18 @@
+import type { StoredDocument } from '../../ports/storage';
+
 /** At most 384 kB as UTF-8. Android cannot read a row that outgrows its 2 MB cursor window. */
 const MAX_PART_LENGTH = 128 * 1024;
+/** It is not JSON wherever it stands, so what is left of a document cannot pass for all of it. */
+const LOST_PART = '\n<lost>\n';
 
 export interface Row {
-  id: string;
-  document_id: string;
+  key: string;
   part_index: number;
   part_count: number;
   text: string;
 }
 
-export const rowId = (documentId: string, partIndex: number): string =>
-  `${partIndex}:${documentId}`;
-
-export function splitDocument(documentId: string, json: string): Row[] {
+export function splitText(json: string): string[] {
   const parts: string[] = [];
   let start = 0;
   do {
@@ -22,30 +22,21 @@ export function splitDocument(documentId: string, json: string): Row[] {
     parts.push(json.slice(start, end));
     start = end;
   } while (start < json.length);
-
-  return parts.map((text, index) => ({
-    id: rowId(documentId, index),
-    document_id: documentId,
-    part_index: index,
-    part_count: parts.length,
-    text,
-  }));
+  return parts;
 }
 
-/** Throws when a document lacks a part. */
-export function joinDocuments(rows: Row[]): { id: string; json: string; partCount: number }[] {
-  const rowsByDocument = new Map<string, Row[]>();
-  for (const row of rows) {
-    const parts = rowsByDocument.get(row.document_id) ?? [];
-    parts.push(row);
-    rowsByDocument.set(row.document_id, parts);
-  }
+export function joinRows(rows: Row[]): StoredDocument[] {
+  const rowsByKey = new Map<string, Row[]>(rows.map(({ key }) => [key, []]));
+  for (const row of rows) rowsByKey.get(row.key)?.push(row);
 
-  return [...rowsByDocument].map(([id, parts]) => {
+  return [...rowsByKey].map(([key, parts]) => {
     parts.sort((a, b) => a.part_index - b.part_index);
-    if (parts.some((row, index) => row.part_index !== index || row.part_count !== parts.length)) {
-      throw new Error(`part of "${id}" is missing`);
-    }
-    return { id, json: parts.map((row) => row.text).join(''), partCount: parts.length };
+    const isWhole = parts.every(
+      (row, at) => row.part_index === at && row.part_count === parts.length,
+    );
+    return {
+      key: String(key),
+      json: parts.map((row) => row.text).join('') + (isWhole ? '' : LOST_PART),
+    };
   });
 }

@@ -1,21 +1,42 @@
-import { appSchema, tableSchema } from '@nozbe/watermelondb/Schema';
-import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
-import { COLLECTIONS } from '../../ports/storage';
+import { appSchema, tableSchema, type TableSchemaSpec } from '@nozbe/watermelondb/Schema';
+import {
+  createTable,
+  schemaMigrations,
+  unsafeExecuteSql,
+} from '@nozbe/watermelondb/Schema/migrations';
+import { FORMAT_1 } from '../../ports/storage';
 
-/** Any change here, a new collection included, needs a higher version and a migration to it. */
-export const schema = appSchema({
-  version: 1,
-  tables: COLLECTIONS.map((name) =>
-    tableSchema({
-      name,
-      columns: [
-        { name: 'document_id', type: 'string' },
-        { name: 'part_index', type: 'number' },
-        { name: 'part_count', type: 'number' },
-        { name: 'text', type: 'string' },
+const DOCUMENTS: TableSchemaSpec = {
+  name: 'documents',
+  columns: [
+    { name: 'key', type: 'string', isIndexed: true },
+    { name: 'part_index', type: 'number' },
+    { name: 'part_count', type: 'number' },
+    { name: 'text', type: 'string' },
+  ],
+};
+
+/** Every kind of document shares the one table, so a new kind changes nothing here. */
+export const schema = appSchema({ version: 2, tables: [tableSchema(DOCUMENTS)] });
+
+export const INSERT = 'insert into documents (id, key, part_index, part_count, text)';
+
+const FORMAT_1_TABLES = ['preferences', 'channels', 'groups', 'saved_commands', 'sequences'];
+
+export const SELECT_FORMAT_1 = FORMAT_1_TABLES.map(
+  (table) =>
+    `select '${table}/' || id, '${FORMAT_1}${table}/' || document_id as key, part_index, part_count, text from "${table}"`,
+).join(' union all ');
+
+export const migrations = schemaMigrations({
+  migrations: [
+    {
+      toVersion: 2,
+      steps: [
+        createTable(DOCUMENTS),
+        unsafeExecuteSql(`${INSERT} ${SELECT_FORMAT_1};`),
+        ...FORMAT_1_TABLES.map((table) => unsafeExecuteSql(`drop table "${table}";`)),
       ],
-    }),
-  ),
+    },
+  ],
 });
-
-export const migrations = schemaMigrations({ migrations: [] });

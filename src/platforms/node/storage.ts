@@ -1,5 +1,6 @@
 import Sqlite from 'better-sqlite3';
-import { existsSync } from 'node:fs';
+import { accessSync, constants, existsSync } from 'node:fs';
+import { readFile, rm, writeFile } from 'node:fs/promises';
 import { resolve, sep, toNamespacedPath } from 'node:path';
 import { messageOf } from '../../support/messageOf';
 import type { Storage } from '../../ports/storage';
@@ -30,14 +31,25 @@ function inspect(path: string): FileFacts {
   }
 }
 
-export function createNodeStorage(dataFolder: string, { createIfEmpty = true } = {}): Storage {
+export function createNodeStorage(dataFolder: string, { readOnly = false } = {}): Storage {
   const path = resolve(dataFolder, DATABASE_NAME);
+  const copyPath = `${path}.format-1`;
   return createDatabaseStorage({
     // WatermelonDB takes only a leading slash as absolute, so Windows needs the //?/C:/ form.
     dbName: toNamespacedPath(path).replaceAll(sep, '/'),
     label: `The database ${path}`,
     inspect: async () => inspect(path),
-    createIfEmpty,
+    keepCopy: async () => writeFile(copyPath, await readFile(path), { flush: true }),
+    dropCopy: () => rm(copyPath, { force: true }),
+    isWritable() {
+      try {
+        accessSync(path, constants.W_OK);
+        return true;
+      } catch {
+        return !existsSync(path);
+      }
+    },
+    readOnly,
   });
 }
 
@@ -46,6 +58,16 @@ export function createNodeStorage(dataFolder: string, { createIfEmpty = true } =
  * writing it cannot overwrite those of an `app` on the same folder, nor hold a move up for the disk.
  */
 export function createReadOnlyStorage(dataFolder: string): Storage {
-  const { load } = createNodeStorage(dataFolder, { createIfEmpty: false });
-  return { load, apply: async () => {} };
+  const file = createNodeStorage(dataFolder, { readOnly: true });
+  let texts: Map<string, string> | undefined;
+  return {
+    async load() {
+      texts ??= new Map((await file.load()).map(({ key, json }) => [key, json]));
+      return [...texts].map(([key, json]) => ({ key, json }));
+    },
+    apply: async (changes) =>
+      changes.forEach(({ key, json }) =>
+        json === null ? texts?.delete(key) : texts?.set(key, json),
+      ),
+  };
 }

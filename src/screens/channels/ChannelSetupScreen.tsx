@@ -36,7 +36,7 @@ function SetupForm(props: { wired: WiredJoint; hasNext: boolean }): ReactElement
   const { wired, hasNext } = props;
   const { channel } = wired.joint;
   const api = useApi();
-  const { joints } = useTopic('joints.wiring');
+  const { joints, locked } = useTopic('joints.wiring');
   const navigation = useAppNavigation();
   const form = useForm(draftOf(wired.joint), (draft) => findSetupFaults(draft, joints));
   const guard = useLeaveGuard(form.edited);
@@ -48,7 +48,8 @@ function SetupForm(props: { wired: WiredJoint; hasNext: boolean }): ReactElement
     if (saved) form.update(draftOf(joint));
     return saved;
   }
-  const save = async (): Promise<boolean> => !form.edited || (form.validate() && store(form.draft));
+  const isStored = !form.edited && !locked.includes(channel);
+  const save = async (): Promise<boolean> => isStored || (form.validate() && store(form.draft));
 
   const footer = (
     <>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { Banner, report } from '../../ui';
 import { useApi, useTopic } from '../useApi';
@@ -12,6 +12,7 @@ export function Notices(): ReactElement {
     <ScrollView keyboardShouldPersistTaps="handled" style={AT_MOST_A_THIRD}>
       <ConnectionFault />
       <FailedSave />
+      <SetAside />
       <RemotePaused />
       <PowerHint />
       <BoardOffer />
@@ -36,6 +37,15 @@ function FailedSave(): ReactElement | null {
       action={{ label: 'Retry', 'aria-label': 'Retry saving', onPress: retry }}
     />
   );
+}
+
+function SetAside(): ReactElement | null {
+  const { app } = useApi();
+  const notices = useTopic('app.setAside');
+  const [dismissed, setDismissed] = useState(false);
+  if (notices.length === 0 || dismissed) return null;
+  const dismiss = () => app.dismissSetAside().then(() => setDismissed(true));
+  return <Banner tone="danger" message={notices.join('\n')} onDismiss={dismiss} />;
 }
 
 function RemotePaused(): ReactElement | null {

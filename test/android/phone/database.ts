@@ -1,6 +1,6 @@
 import NodeBridge from '@nozbe/watermelondb/adapters/sqlite/sqlite-node/DatabaseBridge';
 import Sqlite from 'better-sqlite3';
-import { existsSync } from 'node:fs';
+import { copyFileSync, existsSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 const OPENING_METHODS = ['initialize', 'setUpWithSchema', 'setUpWithMigrations'];
@@ -26,6 +26,8 @@ export function scriptDatabase(folder: string) {
   const bridge = Object.fromEntries(methods.map((method) => [method, callOf(method)]));
 
   const check = {
+    keepCopy: async (dbName) => copyFileSync(pathOf(dbName), `${pathOf(dbName)}.format-1`),
+    dropCopy: async (dbName) => rmSync(`${pathOf(dbName)}.format-1`, { force: true }),
     async inspect(dbName) {
       if (!existsSync(pathOf(dbName))) return null;
       const database = new Sqlite(pathOf(dbName), { readonly: true });

@@ -1,6 +1,8 @@
 import Sqlite from 'better-sqlite3';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { loadUpToDate } from '../../../src/engine/library/documents/format1';
 import { createAndroidPorts } from '../../../src/platforms/android';
+import { releasedDataFolder } from '../../support/real/seedDataFolder';
 import { createPhone } from '../phone';
 
 let phone, files, storage, clipboard;
@@ -57,4 +59,14 @@ it.each([
   const before = readFileSync(phone.databasePath);
   await expect(storage.load()).rejects.toThrow(words);
   expect(readFileSync(phone.databasePath).equals(before)).toBe(true);
+});
+
+it('keeps a copy of a format 1 database until the new one has been read back', async () => {
+  const released = `${releasedDataFolder()}/servo-terminal.db`;
+  const copy = `${phone.databasePath}.format-1`;
+  copyFileSync(released, phone.databasePath);
+  await storage.load();
+  expect(readFileSync(copy).equals(readFileSync(released))).toBe(true);
+  expect((await loadUpToDate(storage)).map(({ key }) => key)).toContain('robot-1/joint/4');
+  expect(existsSync(copy)).toBe(false);
 });

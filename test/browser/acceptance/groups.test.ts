@@ -25,7 +25,7 @@ test('acceptance check 6: a saved group lists its channels, also after a restart
   await app.openTab('Groups');
   await expectCardToList(app, 1, ['#1 600', '#8 2500']);
 
-  await waitUntilStored(app, 'groups', '2500');
+  await waitUntilStored(app, '2500');
   await app.restart();
   await app.openTab('Groups');
   await expectCardToList(app, 1, ['#1 600', '#8 2500']);

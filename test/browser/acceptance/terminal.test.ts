@@ -22,7 +22,7 @@ test('acceptance check 12: a saved command is added, edited and deleted', async 
   await list.getByText('#1P900T200').waitFor();
   expect(await list.getByText('Centre').count()).toBe(0);
 
-  await waitUntilStored(app, 'saved_commands', 'Left');
+  await waitUntilStored(app, 'Left');
   await app.restart();
   await app.show();
   await button('Send Left').click();

@@ -26,11 +26,11 @@ export async function expectNothingSent(app: App) {
   await expectLines(app, ['#STOP']);
 }
 
-export const waitUntilStored = ({ dataFolder }: App, table: string, text: string) =>
+export const waitUntilStored = ({ dataFolder }: App, text: string) =>
   waitFor(() => {
     const database = new Sqlite(join(dataFolder, DATABASE_NAME), { readonly: true });
     try {
-      expect(database.prepare(`select text from "${table}"`).pluck().all().join()).toContain(text);
+      expect(database.prepare('select text from documents').pluck().all().join()).toContain(text);
     } finally {
       database.close();
     }

@@ -1,9 +1,9 @@
-import type { Sequence } from '../../../src/model/sequence';
+import type { PlainSequence } from '../../../src/model/sequence';
 
 const CHANNELS = Array.from({ length: 16 }, (_, index) => index + 1);
 
 /** Named "Long". Every channel moves in every step, each to a wave of its own. */
-export const longSequence = (stepCount: number, moveMs: number): Sequence => ({
+export const longSequence = (stepCount: number, moveMs: number): PlainSequence => ({
   id: 'long',
   name: 'Long',
   createdAt: 1,

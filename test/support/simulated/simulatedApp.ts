@@ -11,7 +11,7 @@ import type { Ports } from '../../../src/ports';
 import type { Activity, BackgroundAction } from '../../../src/ports/background';
 import type { NetworkAddress } from '../../../src/ports/networkInfo';
 import type { SerialDevice } from '../../../src/ports/serial';
-import type { Storage, StoredDocument } from '../../../src/ports/storage';
+import type { Storage } from '../../../src/ports/storage';
 import type { Peer, UdpListener } from '../../../src/ports/udp';
 import { createFakeClock } from './fakeClock';
 import { createSimulatedSerial } from './simulatedSerial';
@@ -20,16 +20,16 @@ export const SCRIPT: Peer = { host: '192.168.1.20', port: 50_000 };
 export const PHONE: NetworkAddress = { host: '192.168.1.5', prefixLength: 24, others: [] };
 
 export function createMemoryStorage() {
-  const documents = new Map<string, StoredDocument>();
+  const documents = new Map<string, string>();
   const storage = {
     documents,
     failure: null as string | null,
-    load: async () => [...documents.values()],
+    load: async () => [...documents].map(([key, json]) => ({ key, json })),
     async apply(changes) {
       if (storage.failure) throw new Error(storage.failure);
-      for (const { collection, id, json } of changes) {
-        if (json === null) documents.delete(`${collection}/${id}`);
-        else documents.set(`${collection}/${id}`, { collection, id, json });
+      for (const { key, json } of changes) {
+        if (json === null) documents.delete(key);
+        else documents.set(key, json);
       }
     },
   } satisfies Storage & Record<string, unknown>;

@@ -3,9 +3,9 @@ import * as v from 'valibot';
 import { check } from '../../../support/check';
 import { DONE, type Result } from '../../../support/result';
 import type { Atoms } from '../../atoms';
-import type { Saver } from './saver';
+import type { Records } from './records';
 
-/** One stored document of settings, under the command line's overrides for this run. */
+/** Stored settings, under the command line's overrides for this run. */
 export interface Preference<Value> {
   atom: Atom<Value>;
   get(): Value;
@@ -15,47 +15,48 @@ export interface Preference<Value> {
   update(patch: Partial<Value>): Result;
   /** Leaves the overrides in force. */
   updateStored(patch: Partial<Value>): Result;
-  load(document: unknown): Result;
+  /** Other defaults, for as long as nothing is stored. */
+  assume(patch: Partial<Value>): void;
 }
 
+/** Each of `parts` is a single document with some of the fields, all of which have defaults. */
 export function createPreference<Value extends object>(
-  { saver, atoms }: { saver: Saver; atoms: Atoms },
-  id: string,
+  atoms: Atoms,
   schema: v.GenericSchema<unknown, Value>,
-  givenOverrides: Partial<Value> = {},
+  parts: Records<object>[],
+  overrides: Partial<Value> = {},
 ): Preference<Value> {
-  const overrides = new Map(
-    Object.entries(givenOverrides).filter(([, value]) => value !== undefined),
-  );
-  let stored = v.parse(schema, {});
-  const withOverrides = (): Value => ({ ...stored, ...Object.fromEntries(overrides) });
+  const assumed = {};
+  const valueOf = ({ kind, all }: Records<object>): object =>
+    all()[0] ?? v.parse(kind.schema, assumed);
+  const getStored = (): Value => v.parse(schema, Object.assign({}, ...parts.map(valueOf)));
+  let inForce = Object.entries(overrides).filter(([, value]) => value !== undefined);
+  const withOverrides = (): Value => ({ ...getStored(), ...Object.fromEntries(inForce) });
   let current = withOverrides();
   const valueAtom = atom(current);
+  for (const part of parts)
+    atoms.sub(part.atom, () => atoms.set(valueAtom, (current = withOverrides())));
 
-  function adopt(document: unknown, endedOverrides: string[] = []): Result {
-    const checked = check(schema, document);
-    if (!checked.ok) return checked;
-    for (const field of endedOverrides) overrides.delete(field);
-    stored = checked.value;
-    current = withOverrides();
-    atoms.set(valueAtom, current);
-    return DONE;
-  }
-
-  function change(patch: Partial<Value>, endedOverrides: string[]): Result {
-    const checked = check(schema, { ...stored, ...patch });
-    if (!checked.ok) return checked;
-    const { value } = checked;
-    saver.save([{ collection: 'preferences', id, value }], () => adopt(value, endedOverrides));
+  function change(patch: Partial<Value>, ended: object): Result {
+    const puts: (() => void)[] = [];
+    for (const part of parts) {
+      const stored = valueOf(part);
+      if (!Object.keys(patch).some((field) => field in stored)) continue;
+      const checked = check(part.kind.schema, { ...stored, ...patch });
+      if (!checked.ok) return checked;
+      puts.push(() => part.put(checked.value));
+    }
+    inForce = inForce.filter(([field]) => !(field in ended));
+    for (const put of puts) put();
     return DONE;
   }
 
   return {
     atom: valueAtom,
     get: () => current,
-    getStored: () => stored,
-    update: (patch) => change(patch, Object.keys(patch)),
-    updateStored: (patch) => change(patch, []),
-    load: adopt,
+    getStored,
+    update: (patch) => change(patch, patch),
+    updateStored: (patch) => change(patch, {}),
+    assume: (patch) => void Object.assign(assumed, patch),
   };
 }

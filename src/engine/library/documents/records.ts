@@ -1,34 +1,29 @@
 import { atom, type Atom } from 'jotai/vanilla';
-import type * as v from 'valibot';
-import type { Collection } from '../../../ports/storage';
-import { check } from '../../../support/check';
-import { DONE, type Result } from '../../../support/result';
+import * as v from 'valibot';
 import type { Atoms } from '../../atoms';
-import type { Saver } from './saver';
+import type { Kind } from './kinds';
+import type { Reader, Saver } from './saver';
 
-/** A stored collection, held whole in memory so that nothing waits for the database. */
+/** The documents of one kind, held whole in memory so that nothing waits for the database. */
 export interface Records<Item> {
+  kind: Kind<Item>;
   atom: Atom<readonly Item[]>;
   all(): readonly Item[];
   find(id: string): Item | undefined;
   /** Adds or replaces. The caller has validated the items. */
   put(...items: Item[]): void;
   remove(...items: Item[]): void;
-  /** Adds what is already on disk. */
-  load(documents: unknown[]): Result;
-}
-
-export interface RecordsShape<Item> {
-  collection: Collection;
-  schema: v.GenericSchema<unknown, Item[]>;
-  idOf(item: Item): string;
-  orderOf(item: Item): number;
+  readerOf(id: string): Reader;
+  /** Makes known what its readers have read. */
+  publish(): void;
 }
 
 export function createRecords<Item extends object>(
-  { saver, atoms }: { saver: Saver; atoms: Atoms },
-  { collection, schema, idOf, orderOf }: RecordsShape<Item>,
+  saver: Saver,
+  atoms: Atoms,
+  kind: Kind<Item>,
 ): Records<Item> {
+  const { path, schema, together, idOf, orderOf } = kind;
   const byId = new Map<string, Item>();
   let sorted: readonly Item[] = [];
   const itemsAtom = atom(sorted);
@@ -38,32 +33,29 @@ export function createRecords<Item extends object>(
     atoms.set(itemsAtom, sorted);
   }
 
+  const change = (items: Item[], keeps: boolean): void =>
+    saver.save(
+      items.map((item) => [path + idOf(item), keeps ? item : null]),
+      () => {
+        items.forEach((item) => (keeps ? byId.set(idOf(item), item) : byId.delete(idOf(item))));
+        publish();
+      },
+    );
+
   return {
+    kind,
+    publish,
     atom: itemsAtom,
     all: () => sorted,
     find: (id) => byId.get(id),
-    put: (...items) =>
-      saver.save(
-        items.map((value) => ({ collection, id: idOf(value), value })),
-        () => {
-          for (const item of items) byId.set(idOf(item), item);
-          publish();
-        },
-      ),
-    remove: (...items) =>
-      saver.save(
-        items.map((item) => ({ collection, id: idOf(item), value: null })),
-        () => {
-          for (const item of items) byId.delete(idOf(item));
-          publish();
-        },
-      ),
-    load(documents) {
-      const checked = check(schema, documents);
-      if (!checked.ok) return checked;
-      for (const item of checked.value) byId.set(idOf(item), item);
-      publish();
-      return DONE;
+    put: (...items) => change(items, true),
+    remove: (...items) => change(items, false),
+    readerOf: (id) => (fields) => {
+      const item = v.parse(schema, fields, { abortEarly: true });
+      if (idOf(item) !== id) throw new Error('it is stored in the wrong place');
+      if (together) v.parse(together, [...byId.values(), item]);
+      byId.set(id, item);
+      return item;
     },
   };
 }

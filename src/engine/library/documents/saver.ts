@@ -1,89 +1,158 @@
 import { atom, type Atom } from 'jotai/vanilla';
+import { v4 as uuid } from 'uuid';
+import type { DocumentChange, Storage, StoredDocument } from '../../../ports/storage';
 import { messageOf } from '../../../support/messageOf';
-import type { Collection, Storage } from '../../../ports/storage';
-import { PagedList } from '../../../support/pagedList';
-import { DONE, refuse, type Result } from '../../../support/result';
+import { attempt, DONE, refuse, type Result } from '../../../support/result';
 import type { Atoms } from '../../atoms';
+import { createCodec, headKeyOf, keepUnknown } from './codec';
 
+/** Pages go to the disk about this many characters at a time, so that moves get their turn. */
+const BATCH_LENGTH = 64_000;
+
+/** A null value deletes. */
+type Change = [key: string, value: object | null];
+
+/** The documents on disk, and the changes on their way there. */
 export interface Saver {
   /** Why the last save failed. The changes stay in memory, and `flush` tries them again. */
   errorAtom: Atom<string | null>;
-  /** Null deletes. Saves made in one tick reach the disk together or not at all. */
-  save(changes: Change[], adopt: () => void): void;
+  /** A change to one of these first moves what is there to a key under `set-aside/`. */
+  unreadableAtom: Atom<Unreadable[]>;
+  /** A document with no reader is left alone. */
+  open(documents: StoredDocument[], readerFor: (key: string) => Reader | undefined): void;
+  /** Calls `adopt` to put the changes in memory. Those of one tick reach the disk together. */
+  save(changes: Change[], adopt?: () => void): void;
   /** All or nothing: `edit` runs once to learn what to write and, once that is on disk, for real. */
   saveFirst(edit: () => void): Promise<Result>;
   /** Resolves once every change so far is on disk. */
   flush(): Promise<Result>;
 }
 
-export interface DocumentKey {
-  collection: Collection;
-  id: string;
-}
+export type Unreadable = StoredDocument & { reason: string };
+/** Throws for a damaged document, and gives what it understood of any other. */
+export type Reader = (fields: unknown) => object;
 
-export interface Change extends DocumentKey {
-  value: object | null;
+interface OnDisk {
+  json?: string;
+  pageKeys: Set<string>;
+  /** As it was found, and as it was understood. */
+  head?: unknown;
+  known?: object;
+  /** The texts, by key, of a document that could not be read. */
+  unreadable?: Map<string, string>;
 }
 
 export function createSaver(storage: Storage, atoms: Atoms): Saver {
   const errorAtom = atom<string | null>(null);
-  const unsaved = new Map<string, Change>();
-  let running: Promise<Result> = Promise.resolve(DONE);
+  const unreadableAtom = atom<Unreadable[]>([]);
+  const onDisk = new Map<string, OnDisk>();
+  const unsaved = new Map<string, object | null>();
+  let codec = createCodec();
+  /** Pages that a crash left without their document. */
+  let leftovers: string[] = [];
   let rehearsed: Change[] | null = null;
+  let running: Promise<Result> = Promise.resolve(DONE);
   let next: Promise<Result> | null = null;
 
-  async function write(changes: Change[]): Promise<Result> {
+  function open(key: string, texts: Map<string, string>, read: Reader): void {
+    const found: OnDisk = { json: texts.get(key), pageKeys: new Set() };
+    onDisk.set(key, found);
     try {
-      await storage.apply(
-        changes.map(({ value, ...key }) => ({
-          ...key,
-          json:
-            value &&
-            JSON.stringify(value, (_, part) => (part instanceof PagedList ? [...part] : part)),
-        })),
-      );
-      return DONE;
+      if (found.json !== undefined) {
+        const { head, whole } = codec.decode(key, texts);
+        const pageKeys = new Set(codec.encode(key, head).pages.keys());
+        Object.assign(found, { known: read(whole), head, pageKeys });
+      }
+      leftovers.push(...[...texts.keys()].filter((one) => one !== key && !found.pageKeys.has(one)));
     } catch (error) {
-      return refuse(messageOf(error));
+      found.unreadable = texts;
+      const reason = error instanceof SyntaxError ? 'its text is damaged' : messageOf(error);
+      atoms.set(unreadableAtom, (others) => [...others, { key, reason, json: found.json ?? '' }]);
     }
+  }
+
+  /** New pages count for nothing until a document names them, so only the last batch is atomic. */
+  async function write(changes: Iterable<Change>): Promise<void> {
+    const last: DocumentChange[] = leftovers.map((key) => ({ key, json: null }));
+    const written = new Map<string, OnDisk>();
+    let batch: DocumentChange[] = [];
+    let batchLength = 0;
+    for (const [key, value] of changes) {
+      const { head, known, unreadable, ...old } = onDisk.get(key) ?? {
+        pageKeys: new Set<string>(),
+      };
+      const { json, pages = new Map() } = value
+        ? codec.encode(key, keepUnknown(head, known, value))
+        : {};
+      if (json === old.json) continue;
+      for (const [pageKey, columns] of pages) {
+        if (old.pageKeys.has(pageKey)) continue;
+        if (batchLength > BATCH_LENGTH) {
+          await storage.apply(batch);
+          [batch, batchLength] = [[], 0];
+        }
+        const text = JSON.stringify(columns);
+        batch.push({ key: pageKey, json: text });
+        batchLength += text.length;
+      }
+      const aside = unreadable && `set-aside/${uuid()}/`;
+      unreadable?.forEach((text, at) =>
+        last.push({ key: aside + at, json: text }, { key: at, json: null }),
+      );
+      old.pageKeys.forEach((at) => pages.has(at) || last.push({ key: at, json: null }));
+      last.push({ key, json: json ?? null });
+      written.set(key, { json, head, known, pageKeys: new Set(pages.keys()) });
+    }
+    if (written.size > 0) await storage.apply([...batch, ...last]);
+    written.forEach((now, key) => onDisk.set(key, now));
+    leftovers = [];
   }
 
   async function writeUnsaved(): Promise<Result> {
     next = null;
-    const batch = [...unsaved];
-    if (batch.length === 0) return DONE;
-    const written = await write(batch.map(([, change]) => change));
-    if (!written.ok) {
-      atoms.set(errorAtom, written.reason);
-      return refuse(`Could not save: ${written.reason}`);
-    }
-    for (const [key, change] of batch) if (unsaved.get(key) === change) unsaved.delete(key);
-    atoms.set(errorAtom, null);
+    const changes = [...unsaved];
+    const written = await attempt(write(changes));
+    atoms.set(errorAtom, written.ok ? null : written.reason);
+    if (!written.ok) return refuse(`Could not save: ${written.reason}`);
+    for (const [key, value] of changes) if (unsaved.get(key) === value) unsaved.delete(key);
     return DONE;
   }
 
-  function flush(): Promise<Result> {
-    next ??= running = running.then(writeUnsaved);
-    return next;
-  }
+  const flush = (): Promise<Result> => (next ??= running = running.then(writeUnsaved));
 
   return {
     errorAtom,
+    unreadableAtom,
     flush,
-    saveFirst: (edit) =>
-      (running = running.then(async () => {
-        const changes = (rehearsed = []);
-        edit();
-        rehearsed = null;
-        const written = await write(changes);
-        if (written.ok) edit();
-        return written;
-      })),
+    open(documents, readerFor) {
+      codec = createCodec(documents.map(({ key }) => key));
+      const textsByHead = new Map(documents.map(({ key }) => [headKeyOf(key), new Map()]));
+      for (const { key, json } of documents) textsByHead.get(headKeyOf(key))?.set(key, json);
+      textsByHead.forEach((texts, key) => {
+        const read = readerFor(key);
+        if (read) open(key, texts, read);
+      });
+    },
     save(changes, adopt) {
       if (rehearsed) return void rehearsed.push(...changes);
-      adopt();
-      for (const change of changes) unsaved.set(`${change.collection}/${change.id}`, change);
+      for (const [key, value] of changes) unsaved.set(key, value);
+      adopt?.();
+      const left = atoms.get(unreadableAtom).filter(({ key }) => !unsaved.has(key));
+      if (left.length < atoms.get(unreadableAtom).length) atoms.set(unreadableAtom, left);
       void flush();
+    },
+    saveFirst(edit) {
+      async function rehearseAndWrite(): Promise<void> {
+        const changes = (rehearsed = []);
+        try {
+          edit();
+        } finally {
+          rehearsed = null;
+        }
+        await write(new Map(changes));
+        edit();
+      }
+      return (running = running.then(() => attempt(rehearseAndWrite())));
     },
   };
 }

@@ -69,7 +69,7 @@ function replace(steps: StepList, index: number, step: Step, toIndex = index): R
   return ok(steps.splice(index, 1).splice(toIndex, 0, [step], ids));
 }
 
-export function createSequences({ clock, atoms, library }: Context, control: Control): Sequences {
+export function createSequences({ clock, library }: Context, control: Control): Sequences {
   const { find } = library.sequences;
   const histories = new Map<string, History & { revision: number }>();
   const historyOf = (id: string) => histories.get(id) ?? { undo: [], redo: [], revision: 0 };

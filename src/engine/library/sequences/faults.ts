@@ -17,7 +17,7 @@ export function findStepFault({ pose }: Step, wiring: Wiring): string | null {
 
 /** The offsets of the steps that are worth a closer look for this joint's sake. */
 function suspectsIn(page: StepPage, lane: Lane, wiring: Wiring): number[] {
-  const wired = wiring.channels.get(lane.channel);
+  const wired = wiring.locked.includes(lane.channel) ? null : wiring.channels.get(lane.channel);
   let fits = (pulseUs: number, _offset = 0): boolean => !!wired && isWithin(pulseUs, wired.rangeUs);
   if (wired?.leader) {
     const { leader, joint } = wired;

@@ -8,12 +8,14 @@ import { Dialog, IconButton, ListRow, report, Row, showError, showToast } from '
 import { ExportSequenceButton } from '../../files/ExportSequenceButton';
 import { useAppNavigation } from '../../navigation/routes';
 import { useApi } from '../../useApi';
+import { useUndoable } from '../../useUndoable';
 import { NameDialog } from '../NameDialog';
 import type { EditorProps } from './editorProps';
 
 export function TitleActions({ sequence, selection }: EditorProps): ReactElement {
   const { id, name, selected } = sequence;
-  const { app, sequences } = useApi();
+  const { sequences } = useApi();
+  const showUndoable = useUndoable();
   const navigation = useAppNavigation();
   const [open, setOpen] = useState<'menu' | 'rename' | null>(null);
   const close = (): void => setOpen(null);
@@ -33,10 +35,7 @@ export function TitleActions({ sequence, selection }: EditorProps): ReactElement
 
   async function remove(): Promise<void> {
     navigation.goBack();
-    const removed = await sequences.remove(id);
-    if (!removed.ok) return showError(removed.reason);
-    const onPress = () => app.undo(removed.value).then(report);
-    showToast(`Deleted "${name}"`, { label: 'Undo', onPress });
+    showUndoable(await sequences.remove(id), `Deleted "${name}"`);
   }
 
   return (
