@@ -2,7 +2,7 @@ import Octagon from 'lucide-react-native/icons/octagon';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Icon, Text, Touchable, useBreakpoint, useHotKey, useSecondFinger } from '../../ui';
+import { cancelTouches, Icon, InstantButton, Text, useBreakpoint, useHotKey } from '../../ui';
 import { useApi } from '../useApi';
 
 const STOP_KEY = 'F2';
@@ -10,12 +10,14 @@ const STOP_KEY = 'F2';
 /** Never disabled: with no device it still ends loops and pauses remote control. */
 export function StopButton(): ReactElement {
   const api = useApi();
-  const stop = (): void => void api.app.stop();
+  const stop = (): void => {
+    void api.app.stop();
+    cancelTouches();
+  };
   const showsKey = useBreakpoint() === 'wide' && Platform.OS === 'web';
   useHotKey(STOP_KEY, stop);
   return (
-    <Touchable
-      ref={useSecondFinger(stop)}
+    <InstantButton
       aria-label="Stop"
       {...{ 'aria-keyshortcuts': STOP_KEY }}
       onPress={stop}
@@ -26,7 +28,7 @@ export function StopButton(): ReactElement {
         Stop
       </Text>
       {showsKey && <Text variant="note" color="onStop" mono aria-hidden style={styles.key} />}
-    </Touchable>
+    </InstantButton>
   );
 }
 

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { endDrag, useTheme } from '../../ui';
+import { cancelTouches, useTheme } from '../../ui';
 
 const KEEP_PAGE_TITLE = { enabled: false };
 
@@ -16,7 +16,11 @@ export function Container({ children }: { children: ReactNode }): ReactElement {
   );
   // A slider that has gone out of sight must move nothing.
   return (
-    <NavigationContainer theme={theme} documentTitle={KEEP_PAGE_TITLE} onStateChange={endDrag}>
+    <NavigationContainer
+      theme={theme}
+      documentTitle={KEEP_PAGE_TITLE}
+      onStateChange={cancelTouches}
+    >
       {children}
     </NavigationContainer>
   );

@@ -21,5 +21,4 @@ export const Icon = memo(function Icon({ icon: Drawing, color = 'ink', size, fil
   );
 });
 
-// With nothing to clip, a browser has less to do for each icon at every repaint.
-const RIGID = { flexShrink: 0, overflow: 'visible' } as const;
+const RIGID = { flexShrink: 0 };

@@ -28,56 +28,38 @@ interface ChoiceProps<Value> {
 
 export function Choice<Value>(props: ChoiceProps<Value>): ReactElement {
   const { label, hideLabel, note, options, value, onChange, layout, mono, disabled } = props;
-  const Option = layout === 'list' ? Radio : Segment;
+  const isList = layout === 'list';
+
+  function renderOption(option: ChoiceOption<Value>): ReactElement {
+    const chosen = option.value === value;
+    const choose = (): void => onChange(option.value);
+    const key = String(option.value);
+    return isList ? (
+      <Toggle key={key} role="radio" {...option} {...{ disabled }} value={chosen} onChange={choose}>
+        <View style={[styles.ring, chosen && styles.chosenRing]} />
+      </Toggle>
+    ) : (
+      <Touchable
+        key={key}
+        role="radio"
+        aria-checked={chosen}
+        disabled={disabled}
+        onPress={choose}
+        style={[styles.segment, chosen && styles.chosenSegment]}
+      >
+        <Text variant={chosen ? 'strong' : 'body'} color={chosen ? 'surface' : 'ink'} mono={mono}>
+          {option.label}
+        </Text>
+      </Touchable>
+    );
+  }
+
   return (
     <Field label={label} hideLabel={hideLabel} note={note}>
-      <View role="radiogroup" aria-label={label} style={layout !== 'list' && styles.segments}>
-        {options.map((option) => (
-          <Option
-            key={String(option.value)}
-            label={option.label}
-            note={option.note}
-            mono={mono}
-            disabled={disabled}
-            chosen={option.value === value}
-            onChoose={() => onChange(option.value)}
-          />
-        ))}
+      <View role="radiogroup" aria-label={label} style={!isList && styles.segments}>
+        {options.map(renderOption)}
       </View>
     </Field>
-  );
-}
-
-interface OptionProps {
-  label: string;
-  note?: string;
-  mono?: boolean;
-  disabled?: boolean;
-  chosen: boolean;
-  onChoose(): void;
-}
-
-function Segment({ label, mono, disabled, chosen, onChoose }: OptionProps): ReactElement {
-  return (
-    <Touchable
-      role="radio"
-      aria-checked={chosen}
-      disabled={disabled}
-      onPress={onChoose}
-      style={[styles.segment, chosen && styles.chosenSegment]}
-    >
-      <Text variant={chosen ? 'strong' : 'body'} color={chosen ? 'surface' : 'ink'} mono={mono}>
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
-
-function Radio({ label, note, disabled, chosen, onChoose }: OptionProps): ReactElement {
-  return (
-    <Toggle role="radio" {...{ label, note, disabled }} value={chosen} onChange={onChoose}>
-      <View style={[styles.ring, chosen && styles.chosenRing]} />
-    </Toggle>
   );
 }
 

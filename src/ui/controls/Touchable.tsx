@@ -1,10 +1,9 @@
-import { useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import {
   Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
-  type View,
   type ViewStyle,
 } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -13,15 +12,17 @@ import { commitPendingEdit, type Verdict } from '../fields/pendingEdit';
 import { focusRing } from '../theme/focusRing';
 import { themes } from '../theme/themes';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+export interface TargetProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress(): void;
   /** Makes it a toggle button, and says whether it is on. */
   selected?: boolean;
-  /** Waits for a number that its press commits, and sits the press out if that is refused. */
-  needsValidFields?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
-  ref?: Ref<View>;
+}
+
+export interface TouchableProps extends TargetProps {
+  /** Waits for a number that its press commits, and sits the press out if that is refused. */
+  needsValidFields?: boolean;
 }
 
 const RIPPLE = { color: themes.light.colors.pressWash, foreground: true };
@@ -29,9 +30,21 @@ const RIPPLE = { color: themes.light.colors.pressWash, foreground: true };
 // A browser allows a button only the first, and Android knows only the second.
 const SELECTED = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 
-/** The base of every control: 48 dp, and shows a press without rendering again. */
-export function Touchable(props: TouchableProps): ReactElement {
-  const { style, selected, needsValidFields, onPress, onPressIn, ...rest } = props;
+/** How every control looks and reads: 48 dp, and shows a press without rendering again. */
+export function Target({ style, selected, ...rest }: TargetProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      android_ripple={RIPPLE}
+      {...{ [SELECTED]: selected, delayPressIn: 0 }}
+      {...rest}
+      style={[styles.target, rest.disabled ? styles.disabled : styles.enabled, style]}
+    />
+  );
+}
+
+/** A control that first commits whatever number is being typed. */
+export function Touchable({ needsValidFields, onPress, ...rest }: TouchableProps): ReactElement {
   const latestPress = useLatest(onPress);
   const verdictOnLanding = useRef<Verdict | null>(null);
 
@@ -42,20 +55,8 @@ export function Touchable(props: TouchableProps): ReactElement {
     else if (verdict !== false) void verdict.then((isValid) => isValid && latestPress.current());
   }
 
-  return (
-    <Pressable
-      role="button"
-      android_ripple={RIPPLE}
-      {...{ [SELECTED]: selected, delayPressIn: 0 }}
-      {...rest}
-      onPressIn={(event) => {
-        verdictOnLanding.current = commitPendingEdit();
-        onPressIn?.(event);
-      }}
-      onPress={press}
-      style={[styles.target, rest.disabled ? styles.disabled : styles.enabled, style]}
-    />
-  );
+  const land = (): void => void (verdictOnLanding.current = commitPendingEdit());
+  return <Target {...rest} onPressIn={land} onPress={press} />;
 }
 
 const wash = (color: string): string => `linear-gradient(${color}, ${color})`;

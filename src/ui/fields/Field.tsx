@@ -1,10 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { asSentence } from '../basics/asSentence';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
+import { Column, Row } from '../layout/Stack';
 
 export interface FieldProps {
   label: string;
@@ -19,7 +20,7 @@ export interface FieldProps {
 export function Field(props: FieldProps & { children: ReactNode }): ReactElement {
   const { label, hideLabel, note, error, style, children } = props;
   return (
-    <View style={[styles.field, style]}>
+    <Column gap="xs" style={style}>
       {!hideLabel && (
         <Text variant="note" color="ink" style={styles.label}>
           {label}
@@ -28,24 +29,23 @@ export function Field(props: FieldProps & { children: ReactNode }): ReactElement
       {children}
       {error ? <FieldError message={error} /> : null}
       {note && !error ? <Text variant="note">{note}</Text> : null}
-    </View>
+    </Column>
   );
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
   return (
-    <View role="alert" aria-live="polite" style={styles.error}>
+    <Row gap="xs" role="alert" aria-live="polite" style={styles.error}>
       <Icon icon={CircleAlert} color="danger" size={16} />
       <Text variant="note" color="danger" style={styles.message}>
         {asSentence(message)}
       </Text>
-    </View>
+    </Row>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  field: { gap: theme.space.xs },
+const styles = StyleSheet.create({
   label: { fontWeight: '600' },
-  error: { flexDirection: 'row', alignItems: 'center', gap: theme.space.xs, maxWidth: '100%' },
+  error: { maxWidth: '100%' },
   message: { flexShrink: 1 },
-}));
+});

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { Row } from '../layout/Stack';
 import { Field, type FieldProps } from './Field';
 import { NumberInput, type NumberEntry } from './NumberInput';
 
@@ -10,7 +10,7 @@ export function NumberField(props: FieldProps & NumberEntry): ReactElement {
   const shownError = fault ?? error;
   return (
     <Field {...{ label, hideLabel, note, style }} error={shownError}>
-      <View style={styles.box}>
+      <Row>
         <NumberInput
           {...entry}
           label={label}
@@ -18,12 +18,9 @@ export function NumberField(props: FieldProps & NumberEntry): ReactElement {
           onFault={setFault}
           style={styles.input}
         />
-      </View>
+      </Row>
     </Field>
   );
 }
 
-const styles = StyleSheet.create({
-  box: { flexDirection: 'row', alignItems: 'center' },
-  input: { width: 88, flexGrow: 1, flexShrink: 1 },
-});
+const styles = StyleSheet.create({ input: { width: 88, flexGrow: 1, flexShrink: 1 } });

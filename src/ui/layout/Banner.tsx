@@ -3,11 +3,11 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { Button, IconButton } from '../controls/Button';
+import { Row } from './Stack';
 
 const TONES = {
   info: { icon: Info, ink: 'trace', wash: 'traceWash' },
@@ -32,28 +32,23 @@ interface BannerProps {
 
 export function Banner({ tone = 'info', message, action, onDismiss }: BannerProps): ReactElement {
   const { icon, ink } = TONES[tone];
+  const role = tone === 'danger' ? 'alert' : 'status';
   return (
-    <View
-      role={tone === 'danger' ? 'alert' : 'status'}
-      aria-live="polite"
-      style={styles.banner(tone)}
-    >
+    <Row gap="none" role={role} aria-live="polite" style={styles.banner(tone)}>
       <Icon icon={icon} color={ink} />
-      <View style={styles.content}>
+      <Row fill wrap gap="none" style={styles.content}>
         <Text variant="note" color="ink" style={styles.message}>
           {message}
         </Text>
         {action && <Button variant="quiet" color={ink} {...action} />}
-      </View>
+      </Row>
       {onDismiss && <IconButton icon={X} label="Dismiss" color="muted" onPress={onDismiss} />}
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   banner: (tone: Tone) => ({
-    flexDirection: 'row',
-    alignItems: 'center',
     minHeight: theme.target,
     paddingLeft: theme.space.lg,
     paddingRight: theme.space.xs,
@@ -61,13 +56,7 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors.rule,
     backgroundColor: theme.colors[TONES[tone].wash],
   }),
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-  },
+  content: { justifyContent: 'flex-end' },
   message: {
     flexGrow: 1,
     flexShrink: 1,

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon, type Glyph } from '../basics/Icon';
 import { Text } from '../basics/Text';
+import { Row } from './Stack';
 
 interface EmptyStateProps {
   icon: Glyph;
@@ -27,7 +28,9 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
           {message}
         </Text>
       ) : null}
-      {children ? <View style={styles.actions}>{children}</View> : null}
+      <Row wrap style={styles.actions}>
+        {children}
+      </Row>
     </View>
   );
 }
@@ -51,12 +54,5 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors.pad,
   },
   words: { maxWidth: 400, textAlign: 'center' },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: theme.space.sm,
-    maxWidth: '100%',
-    marginTop: theme.space.sm,
-  },
+  actions: { justifyContent: 'center', maxWidth: '100%', marginTop: theme.space.sm },
 }));

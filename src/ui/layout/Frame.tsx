@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
-import { PlainView } from '../basics/PlainView';
-import { noticeSecondFinger } from '../controls/useSecondFinger';
 import { DialogHost } from '../overlays/DialogHost';
 import { useKeyboardOpen } from './useKeyboardOpen';
 
@@ -25,15 +24,15 @@ export function Frame({ bar, children }: FrameProps): ReactElement {
     paddingBottom: keyboardOpen ? 0 : insets.bottom,
   };
   return (
-    <View onTouchStart={noticeSecondFinger} style={styles.window}>
+    <View style={styles.window}>
       <StatusBar barStyle="light-content" />
       <KeyboardAvoidingView behavior="padding" enabled={keyboardOpen} style={styles.fill}>
-        <PlainView style={clearOfBars}>
+        <GestureHandlerRootView style={clearOfBars}>
           {bar}
           <View role="main" style={styles.main}>
             <DialogHost>{children}</DialogHost>
           </View>
-        </PlainView>
+        </GestureHandlerRootView>
       </KeyboardAvoidingView>
     </View>
   );

@@ -40,12 +40,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable
-          aria-label={props['aria-label']}
-          disabled={disabled}
-          onPress={onPress}
-          style={styles.main}
-        >
+        <Touchable aria-label={props['aria-label']} {...{ disabled, onPress }} style={styles.main}>
           {content}
         </Touchable>
       ) : (

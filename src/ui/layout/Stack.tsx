@@ -26,13 +26,8 @@ interface RowProps extends StackProps {
   align?: FlexAlignType;
 }
 
-export function Row({
-  gap = 'sm',
-  wrap,
-  align = 'center',
-  style,
-  ...rest
-}: RowProps): ReactElement {
+export function Row(props: RowProps): ReactElement {
+  const { gap = 'sm', wrap, align = 'center', style, ...rest } = props;
   return <Column {...rest} gap={gap} style={[styles.row(align), wrap && styles.wrap, style]} />;
 }
 

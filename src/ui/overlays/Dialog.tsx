@@ -78,14 +78,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingTop: theme.space.lg,
     paddingBottom: { phone: 0, tablet: theme.space.lg },
   },
-  scrim: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: 0,
-    backgroundColor: theme.colors.scrim,
-  },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: theme.colors.scrim },
   panel: {
     width: '100%',
     maxWidth: { phone: '100%', tablet: 520 },

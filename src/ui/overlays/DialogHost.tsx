@@ -29,5 +29,5 @@ export function DialogHost({ children }: { children: ReactNode }): ReactElement 
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  layer: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+  layer: { position: 'absolute', inset: 0 },
 });

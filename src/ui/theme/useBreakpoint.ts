@@ -1,18 +1,8 @@
-import { useSyncExternalStore } from 'react';
-import { Dimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { breakpoints } from './themes';
 
-export type Breakpoint = keyof typeof breakpoints;
-
-function subscribe(onChange: () => void): () => void {
-  const subscription = Dimensions.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
-
-function read(): Breakpoint {
-  const { width } = Dimensions.get('window');
+export function useBreakpoint(): keyof typeof breakpoints {
+  const { width } = useWindowDimensions();
   if (width >= breakpoints.wide) return 'wide';
   return width >= breakpoints.tablet ? 'tablet' : 'phone';
 }
-
-export const useBreakpoint = (): Breakpoint => useSyncExternalStore(subscribe, read);

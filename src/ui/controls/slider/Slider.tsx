@@ -1,13 +1,13 @@
-import { useRef, type KeyboardEvent, type ReactElement } from 'react';
+import type { KeyboardEvent, ReactElement } from 'react';
 import { Platform, View, type StyleProp, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { focusRing } from '../../theme/focusRing';
-import { stepBy, valueAfterKey } from './sliderScale';
-import { SliderTrack } from './SliderTrack';
+import { Knob, Track } from './sliderParts';
+import { fractionOf, stepBy, valueAfterKey } from './sliderScale';
 import { useOwnValue } from './useOwnValue';
 import { useThumbDrag } from './useThumbDrag';
 
-export interface SliderProps {
+interface SliderProps {
   /** The accessible name. A slider draws no words of its own. */
   label: string;
   value: number;
@@ -33,44 +33,39 @@ const announced = (value: number): number => (Platform.OS === 'web' ? value : Ma
 
 /** Moves by as much as the finger does, from wherever it lands: no touch makes it jump. */
 export function Slider(props: SliderProps): ReactElement {
-  const { label, value, min, max, step = 1, origin, disabled, onChange } = props;
+  const { min, max, step = 1, origin, disabled } = props;
   const scale = { min, max, step };
-  const view = useRef<View>(null);
-  const [shown, own] = useOwnValue(value, onChange);
-  const { held, dragProps, measuring } = useThumbDrag(view, own, scale, origin);
-
-  const moveTo = (next: number): void => {
-    if (!disabled) own.change(next);
-  };
+  const [value, own] = useOwnValue(props);
+  const [held, drag] = useThumbDrag(own, scale, origin ?? min);
+  const start = fractionOf(origin ?? min, scale);
 
   const onKeyDown = (event: KeyboardEvent): void => {
     const next = valueAfterKey(event.key, own.read(), scale);
     if (next === null || event.altKey || event.ctrlKey || event.metaKey) return;
     event.preventDefault();
-    moveTo(next);
+    own.change(next);
   };
 
   return (
     <View
-      ref={view}
       accessible
       role="slider"
-      aria-label={label}
+      aria-label={props.label}
       aria-valuemin={announced(min)}
       aria-valuemax={announced(max)}
-      aria-valuenow={announced(shown)}
-      aria-valuetext={`${shown} ${props.spokenUnit}`}
+      aria-valuenow={announced(value)}
+      aria-valuetext={`${value} ${props.spokenUnit}`}
       aria-disabled={disabled}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={({ nativeEvent }) =>
-        moveTo(stepBy(own.read(), nativeEvent.actionName === 'increment' ? 1 : -1, scale))
+        own.change(stepBy(own.read(), nativeEvent.actionName === 'increment' ? 1 : -1, scale))
       }
       tabIndex={disabled ? -1 : 0}
-      {...measuring}
-      {...(disabled ? null : { ...dragProps, onKeyDown })}
+      {...{ onKeyDown }}
       style={[styles.slider, disabled && styles.disabled, props.style]}
     >
-      <SliderTrack {...{ scale, origin, held }} value={shown} hollow={Boolean(props.uncertain)} />
+      <Track drag={drag} tickAt={origin === undefined ? null : start} />
+      <Knob from={start} at={fractionOf(value, scale)} held={held} hollow={props.uncertain} />
     </View>
   );
 }
@@ -81,12 +76,7 @@ const styles = StyleSheet.create((theme) => ({
     minWidth: theme.target,
     justifyContent: 'center',
     borderRadius: theme.radius,
-    userSelect: 'none',
-    _web: {
-      cursor: 'ew-resize',
-      touchAction: 'pan-y',
-      '_focus-visible': focusRing(theme),
-    },
+    _web: { cursor: 'ew-resize', '_focus-visible': focusRing(theme) },
   },
-  disabled: { opacity: 0.45, _web: { cursor: 'default' } },
+  disabled: { opacity: 0.45, pointerEvents: 'none' },
 }));

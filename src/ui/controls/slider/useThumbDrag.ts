@@ -1,43 +1,51 @@
-import { useRef, useState, type RefObject } from 'react';
-import type { ViewProps } from 'react-native';
+import { useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+import { useLatest } from '../../basics/useLatest';
 import { commitPendingEdit } from '../../fields/pendingEdit';
-import { THUMB } from './sliderLook';
+import type { FingerListener } from '../../touch/followFinger';
 import { catchOn, snap, type SliderScale } from './sliderScale';
 import type { OwnValue } from './useOwnValue';
-import { useSideDrag } from './useSideDrag';
-import { useWidth } from './useWidth';
 
-/** Turns a drag on `view` into values. */
+export interface ThumbDrag extends FingerListener {
+  onTravelLayout(event: LayoutChangeEvent): void;
+}
+
+/** Turns a finger's way along the track into values. The drag is the same in every render. */
 export function useThumbDrag(
-  view: RefObject<unknown>,
   own: OwnValue,
   scale: SliderScale,
-  origin?: number,
-): { held: boolean; dragProps: ViewProps; measuring: ViewProps } {
-  const [measuring, widthDp] = useWidth(view);
+  origin: number,
+): [held: boolean, drag: ThumbDrag] {
+  const latest = useLatest({ scale, origin });
   const [held, setHeld] = useState(false);
-  const drag = useRef({ from: null as number | null, release: () => {} });
-
-  const dragProps = useSideDrag({
-    onStart() {
-      void commitPendingEdit();
-      drag.current = { from: null, release: own.keep() };
-      setHeld(true);
-    },
-    onMove(distanceDp) {
-      const travelDp = widthDp() - THUMB.sizeDp;
-      if (travelDp <= 0) return;
-      const from = (drag.current.from ??= own.read());
-      const { min, max } = scale;
-      const perDp = (max - min) / travelDp;
-      const reached = catchOn(from + distanceDp * perDp, [min, max, origin ?? min], perDp);
-      own.change(distanceDp === 0 ? from : snap(reached, scale));
-    },
-    onEnd() {
-      setHeld(false);
-      drag.current.release();
-    },
+  const [drag] = useState((): ThumbDrag => {
+    let travelDp = 0;
+    let startX = 0;
+    let from: number | null = null;
+    let awaitsTypedValue = false;
+    return {
+      onTravelLayout: ({ nativeEvent }) => (travelDp = nativeEvent.layout.width),
+      onTake({ x }) {
+        // The drag goes on from a number that was half typed beside it.
+        awaitsTypedValue = true;
+        void Promise.resolve(commitPendingEdit()).finally(() => (awaitsTypedValue = false));
+        [startX, from] = [x, null];
+        own.keep();
+        setHeld(true);
+      },
+      onMove({ x }) {
+        if (awaitsTypedValue || travelDp === 0) return;
+        const { scale, origin } = latest.current;
+        const perDp = (scale.max - scale.min) / travelDp;
+        from ??= own.read();
+        const reached = catchOn(from + (x - startX) * perDp, [scale.min, scale.max, origin], perDp);
+        own.change(x === startX ? from : snap(reached, scale));
+      },
+      onRelease() {
+        setHeld(false);
+        own.letGo();
+      },
+    };
   });
-
-  return { held, dragProps, measuring };
+  return [held, drag];
 }
