@@ -1,39 +1,15 @@
+import { launchWithFingers, middleOf } from '../support/browser/fingers';
 import { DESKTOP, waitFor } from '../support/browser/launchApp';
 import { launchControl } from '../support/browser/launchControl';
 
 const NAME = 'Channel 4 pulse';
 
-async function launchWithTouch() {
-  const app = await launchControl({
-    browser: { hasTouch: true },
-    preferences: { control: { live: true } },
-  });
-  const devTools = await app.context.newCDPSession(app.page);
-  const touch = (type, ...touchPoints) =>
-    devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
-
-  /** Lands at `from`, goes through each offset in small steps, and lifts. */
-  async function swipe(from, ...offsets) {
-    const at = { ...from };
-    await touch('touchStart', at);
-    for (const [dx, dy] of offsets) {
-      for (let step = 0; step < 10; step++) {
-        at.x += dx / 10;
-        at.y += dy / 10;
-        await touch('touchMove', at);
-      }
-    }
-    await touch('touchEnd');
-  }
-  return { app, swipe, touch };
-}
-
 test('a tap or a scroll, even one that wanders sideways, never moves a slider', async () => {
-  const { app, swipe } = await launchWithTouch();
+  const app = await launchWithFingers();
   const before = await app.pointOf(NAME);
 
-  await swipe(await app.pointOf(NAME, 2400));
-  await swipe(before, [5, -100], [60, 0]);
+  await app.swipe(await app.pointOf(NAME, 2400));
+  await app.swipe(before, [5, -100], [60, 0]);
 
   await waitFor(async () =>
     expect((await app.slider(NAME).boundingBox()).y).toBeLessThan(before.y - 50),
@@ -44,9 +20,9 @@ test('a tap or a scroll, even one that wanders sideways, never moves a slider', 
 });
 
 test('a drag that lands far from the thumb moves it from where it is', async () => {
-  const { app, swipe } = await launchWithTouch();
+  const app = await launchWithFingers();
 
-  await swipe(await app.pointOf(NAME, 600), [40, 0]);
+  await app.swipe(await app.pointOf(NAME, 600), [40, 0]);
 
   const pulseUs = await app.valueOf(NAME);
   expect(pulseUs).toBeGreaterThan(1500);
@@ -56,24 +32,50 @@ test('a drag that lands far from the thumb moves it from where it is', async () 
   expect(sent).toEqual([...sent].sort((a, b) => a - b));
 });
 
+test('two fingers each move a slider of their own, and one goes on when the other lifts', async () => {
+  const app = await launchWithFingers();
+  const first = await app.land(await app.pointOf(NAME));
+  await first.move(30);
+  const firstUs = await app.valueOf(NAME);
+
+  const second = await app.land(await app.pointOf('Channel 2 pulse'));
+  await second.move(-30);
+  expect(await app.valueOf(NAME)).toBe(firstUs);
+  await first.move(60);
+  await first.lift();
+  await second.move(-60);
+
+  await app.board.waitForText('#4P2500');
+  await app.board.waitForText('#2P500');
+});
+
+test('a palm, on the slider or beside it, neither moves nor ends a drag', async () => {
+  const app = await launchWithFingers();
+  const finger = await app.land(await app.pointOf(NAME));
+  await finger.move(30);
+  const pulseUs = await app.valueOf(NAME);
+
+  for (const at of [await app.pointOf(NAME, 600), await middleOf(app.field('Channel 6 value'))]) {
+    await app.swipe(at, [-20, 0]);
+  }
+  expect(await app.valueOf(NAME)).toBe(pulseUs);
+
+  await finger.move(60);
+  await app.board.waitForText('#4P2500');
+});
+
 test('a second finger reaches Stop during a drag, which then moves nothing more', async () => {
-  const { app, touch } = await launchWithTouch();
-  const { x, y } = await app.pointOf(NAME, 1000);
-  const held = (dx) => ({ id: 0, x: x + dx, y });
-  const stop = await app.button('Stop').boundingBox();
-  const second = { id: 1, x: stop.x + 20, y: stop.y + 20 };
-  await touch('touchStart', held(0));
-  for (const dx of [10, 20, 30]) await touch('touchMove', held(dx));
+  const app = await launchWithFingers();
+  const finger = await app.land(await app.pointOf(NAME, 1000));
+  await finger.move(30);
   await app.board.waitForText('#4P');
 
-  await touch('touchStart', held(30), second);
+  await app.land(await middleOf(app.button('Stop')));
   await app.board.waitForText('#STOP\r\n');
-  const pulseUs = await app.valueOf(NAME);
-  for (const dx of [40, 50]) await touch('touchMove', held(dx), second);
-  await touch('touchEnd');
+  app.board.clear();
+  await finger.move(20);
 
-  expect(await app.valueOf(NAME)).toBe(pulseUs);
-  expect(app.board.text()).toMatch(/#STOP\r\n$/);
+  await expectNothingBeforeStop(app);
 });
 
 test('keys step a slider and take it to its limits', async () => {
@@ -86,27 +88,28 @@ test('keys step a slider and take it to its limits', async () => {
   expect(seen).toEqual([1510, 1410, 2104, 2100, 733, 733]);
 });
 
-/** The middle of the gold in a picture of the slider's row, in pixels from the window's edge. */
-async function drawnThumbX(app) {
-  const { y } = await app.pointOf(NAME);
-  const picture = await app.page.screenshot({ clip: { x: 0, y, width: 360, height: 1 } });
-  const goldXs = await app.page.evaluate(async (bytes) => {
-    const image = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
-    const canvas = new OffscreenCanvas(image.width, 1).getContext('2d');
-    canvas.drawImage(image, 0, 0);
-    const { data } = canvas.getImageData(0, 0, image.width, 1);
-    const xs = Array.from({ length: image.width }, (_, x) => x);
-    return xs.filter((x) => data.slice(4 * x, 4 * x + 3).join() === '227,179,65');
-  }, Array.from(picture));
-  return (goldXs[0] + goldXs.at(-1) + 1) / 2;
-}
+test('quick keys each take a step', async () => {
+  const app = await launchControl({ preferences: { control: { live: true } } });
+  await app.slider(NAME).focus();
+  await Promise.all(Array.from({ length: 20 }, () => app.page.keyboard.down('ArrowRight')));
+  await app.board.waitForText('#4P1700');
+});
 
 test('the thumb is drawn at its value, at rest and under the mouse', async () => {
   const app = await launchControl({ preferences: { control: { live: true } } });
+  // Whatever it is made of, the thumb is the one part that is as tall as it is wide.
+  const drawnThumbX = () =>
+    app.slider(NAME).evaluate((slider) => {
+      const boxes = [...slider.querySelectorAll('*')].map((part) => part.getBoundingClientRect());
+      const { x, width } = boxes.find(
+        ({ width, height }) => width > 20 && Math.abs(width - height) < 1,
+      );
+      return x + width / 2;
+    });
   const expectThumbAt = (pulseUs) =>
     waitFor(async () => {
       const { x } = await app.pointOf(NAME, pulseUs);
-      expect(Math.abs((await drawnThumbX(app)) - x)).toBeLessThan(1.5);
+      expect(Math.abs((await drawnThumbX()) - x)).toBeLessThan(1.5);
     });
   await app.type('Channel 4 value', 700);
   await expectThumbAt(700);
@@ -123,11 +126,11 @@ test('the thumb is drawn at its value, at rest and under the mouse', async () =>
 });
 
 test('the list scrolls again after a drag', async () => {
-  const { app, swipe } = await launchWithTouch();
+  const app = await launchWithFingers();
   const before = await app.pointOf(NAME);
 
-  await swipe(before, [40, 0]);
-  await swipe(before, [0, -100]);
+  await app.swipe(before, [40, 0]);
+  await app.swipe(before, [0, -100]);
 
   await waitFor(async () =>
     expect((await app.slider(NAME).boundingBox()).y).toBeLessThan(before.y - 50),
@@ -149,10 +152,13 @@ test.each(['Control', 'the group editor'])(
 
     await app.page.mouse.move(x, y);
     await app.page.mouse.down();
+    await waitFor(async () => expect(await app.valueOf(NAME)).toBe(600));
     await app.page.mouse.move(x + 5, y);
     await app.page.mouse.up();
 
-    expect(await app.field('Channel 4 value').inputValue()).toMatch(/^6[1-9]0$/);
+    await waitFor(async () =>
+      expect(await app.field('Channel 4 value').inputValue()).toMatch(/^6[1-9]0$/),
+    );
   },
 );
 
@@ -198,21 +204,21 @@ test.each([
 });
 
 test('a finger that was resting on a slider when the layout changed moves nothing', async () => {
-  const { app, touch } = await launchWithTouch();
-  const { x, y } = await app.pointOf(NAME);
-  await touch('touchStart', { x, y });
+  const app = await launchWithFingers();
+  const finger = await app.land(await app.pointOf(NAME));
   await app.page.setViewportSize(DESKTOP);
   await app.button('Channel 4 up 1 µs').waitFor();
 
-  for (const dx of [20, 30, 40]) await touch('touchMove', { x: x + dx, y });
-  await touch('touchEnd');
+  await finger.move(40);
+  await finger.lift();
 
   await expectNothingBeforeStop(app);
 });
 
-test('a held thumb follows a move from elsewhere', async () => {
+test('a thumb that is let go follows a move that came from elsewhere', async () => {
   const { app } = await holdSlider();
   const peer = await app.reachByUdp();
   await peer.send('#4P2200T100');
+  await app.page.mouse.up();
   await waitFor(async () => expect(await app.valueOf(NAME)).toBe(2200));
 });

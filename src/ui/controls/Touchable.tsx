@@ -46,16 +46,16 @@ export function Target({ style, selected, ...rest }: TargetProps): ReactElement 
 /** A control that first commits whatever number is being typed. */
 export function Touchable({ needsValidFields, onPress, ...rest }: TouchableProps): ReactElement {
   const latestPress = useLatest(onPress);
-  const verdictOnLanding = useRef<Verdict | null>(null);
+  const verdictOnLanding = useRef<Verdict>(true);
 
   function press(): void {
-    const verdict = verdictOnLanding.current ?? commitPendingEdit();
-    verdictOnLanding.current = null;
+    const verdict = commitPendingEdit() ?? verdictOnLanding.current;
+    verdictOnLanding.current = true;
     if (!needsValidFields || verdict === true) onPress();
     else if (verdict !== false) void verdict.then((isValid) => isValid && latestPress.current());
   }
 
-  const land = (): void => void (verdictOnLanding.current = commitPendingEdit());
+  const land = (): void => void (verdictOnLanding.current = commitPendingEdit() ?? true);
   return <Target {...rest} onPressIn={land} onPress={press} />;
 }
 

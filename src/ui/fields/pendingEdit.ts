@@ -10,8 +10,8 @@ export function setPendingEdit(commit: () => Verdict): void {
   pending = commit;
 }
 
-export function commitPendingEdit(): Verdict {
+export function commitPendingEdit(): Verdict | undefined {
   const commit = pending;
   pending = null;
-  return commit?.() ?? true;
+  return commit?.();
 }
