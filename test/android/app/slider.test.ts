@@ -1,23 +1,38 @@
 import { describeOnHermes, launchConnected } from '../hermes';
 
-const SLIDER = 'Channel 1 pulse';
-
-describeOnHermes('a slider', () => {
-  it('sends a drag, and stops for a second finger', async () => {
+// Every view here is 360 dp wide, so 90 dp are 500 µs.
+describeOnHermes('sliders', () => {
+  it('each follow a finger of their own, until a third lands on Stop', async () => {
     const phone = await launchConnected();
     const { screen, usb } = phone;
+    async function slide(finger, ...xs: number[]) {
+      for (const x of xs) await screen.slide(finger, x, 24);
+      await phone.pass(300);
+    }
     await phone.tap('Live');
-    await screen.touch(SLIDER, 'Start', [100, 300]);
-    for (const x of [110, 194]) await screen.touch(SLIDER, 'Move', [x, 300]);
-    await phone.pass(100);
-    expect(await usb.written).toBe('#1P2000T500\r\n');
-    expect((await screen.find('Channel 1 value')).props.text).toBe('2000');
 
-    await screen.touch(SLIDER, 'Start', [194, 300], [10, 10]);
-    await screen.touch(SLIDER, 'End', [194, 300], [10, 10]);
-    await screen.touch(SLIDER, 'Move', [250, 300]);
-    await screen.touch(SLIDER, 'End', [250, 300]);
-    await phone.pass(1000);
-    expect(await usb.written).toBe('#1P2000T500\r\n#STOP\r\n');
+    const first = await screen.land('Channel 1 pulse', 100, 24);
+    await slide(first, 110, 200);
+    const second = await screen.land('Channel 2 pulse', 200, 24);
+    await slide(second, 190, 100);
+    await screen.lift(second);
+    await slide(first, 290);
+    expect((await screen.find('Channel 1 value')).props.text).toBe('2500');
+
+    await phone.tap('Stop');
+    await slide(first, 150);
+    expect(await usb.written).toBe('#1P2000T500\r\n#2P1000T500\r\n#1P2500T500\r\n#STOP\r\n');
+  });
+
+  it("answer a screen reader's steps, and Stop its click", async () => {
+    const phone = await launchConnected();
+    await phone.tap('Live');
+    for (const actionName of ['increment', 'increment', 'increment', 'decrement']) {
+      await phone.screen.emit('Channel 1 pulse', 'topAccessibilityAction', { actionName });
+    }
+    await phone.pass(300);
+    await phone.screen.emit('Stop', 'topClick');
+    await phone.pass(100);
+    expect(await phone.usb.written).toBe('#1P1510T500\r\n#1P1520T500\r\n#STOP\r\n');
   });
 });

@@ -47,6 +47,7 @@ export function createNativeModules(phone, fabric, diskMethods: Record<string, s
     NativeReactNativeFeatureFlagsCxx: {},
     PlatformConstants: withConstants({ Version: 36, reactNativeVersion: {} }),
     RNCClipboard: quiet(scripted.RNCClipboard),
+    RNGestureHandlerModule: quiet({ getModuleId: () => 1 }),
     RNShare: withConstants({}, scripted.RNShare),
     SoundManager: quiet(),
     SourceCode: withConstants({ scriptURL: 'assets://index.android.bundle' }),

@@ -1,4 +1,5 @@
-import { thread, uncounted } from './thread';
+import { createFingers } from './fingers';
+import { uncounted } from './thread';
 
 type Name = string | RegExp;
 
@@ -14,6 +15,7 @@ const asData = ({ tag, name, props, children }) => ({
 /** What a person can see and do. Controls go by their accessible names. */
 export function createScreen(fabric) {
   let keystrokes = 0;
+  const fingers = createFingers(fabric);
   const controls = () => fabric.shown().filter(({ props }) => props.accessible);
 
   /** The last, since a stack keeps the screens beneath its top one. */
@@ -31,18 +33,6 @@ export function createScreen(fabric) {
 
   const emit = (name: Name, event: string, payload = {}) => fabric.emit(find(name), event, payload);
 
-  /** As on Android, all fingers belong to the view under the first. The last one is what changed. */
-  function touch(view, phase: 'Start' | 'Move' | 'End' | 'Cancel', points: [number, number][]) {
-    const all = points.map(([pageX, pageY], identifier) => ({
-      ...{ pageX, pageY, locationX: pageX, locationY: pageY, identifier },
-      target: view.tag,
-      timestamp: thread.nowMs(),
-    }));
-    const touches = phase === 'Start' || phase === 'Move' ? all : all.slice(0, -1);
-    const changed = all.at(-1);
-    fabric.emit(view, `topTouch${phase}`, { ...changed, touches, changedTouches: [changed] });
-  }
-
   const text = uncounted(() =>
     fabric
       .shown()
@@ -58,12 +48,9 @@ export function createScreen(fabric) {
     find: (name: Name) => asData(find(name)),
     viewCount: () => fabric.mounted().length,
     overwrites: fabric.overwrites,
-    touch: (name: Name, phase, ...points) => touch(find(name), phase, points),
-    tap(name: Name) {
-      const view = find(name);
-      touch(view, 'Start', [[10, 10]]);
-      touch(view, 'End', [[10, 10]]);
-    },
+    ...fingers,
+    land: (name: Name, x?: number, y?: number) => fingers.land(find(name), x, y),
+    tap: (name: Name) => fingers.lift(fingers.land(find(name))),
     type: (name: Name, typed: string) =>
       emit(name, 'topChange', { text: typed, eventCount: ++keystrokes }),
     submit: (name: Name) => emit(name, 'topSubmitEditing', { text: find(name).props.text }),
