@@ -32,10 +32,17 @@ module.exports = {
       testMatch: ['<rootDir>/src/**/*.test.ts', '<rootDir>/test/simulation/**/*.test.ts'],
     },
     {
-      // These run what `npm run build` made.
+      // This and the next run what `npm run build` made.
       ...typescript,
-      displayName: 'built',
-      testMatch: ['<rootDir>/test/{browser,cli}/**/*.test.ts'],
+      displayName: 'cli',
+      testMatch: ['<rootDir>/test/cli/**/*.test.ts'],
+    },
+    {
+      ...typescript,
+      displayName: 'browser',
+      testMatch: ['<rootDir>/test/browser/**/*.test.ts'],
+      globalSetup: '<rootDir>/test/support/browser/startChromium.ts',
+      globalTeardown: '<rootDir>/test/support/browser/stopChromium.ts',
     },
     {
       // The Android release bundle, on Hermes.

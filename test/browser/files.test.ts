@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { bytesOf } from '../support/browser/chromium';
 import { button, confirmImport, openImport, pickFile } from '../support/browser/importScreen';
 import { launchApp } from '../support/browser/launchApp';
 import { blenderJson, maestroXml } from '../support/samples/sampleFiles';
@@ -6,7 +6,7 @@ import { rigText, sampleRig } from '../support/samples/sampleRig';
 
 async function download(page, name) {
   const [file] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);
-  return { name: file.suggestedFilename(), text: readFileSync(await file.path(), 'utf8') };
+  return { name: file.suggestedFilename(), text: String(await bytesOf(file)) };
 }
 
 async function exportRig(page) {

@@ -11,6 +11,7 @@ import {
   waitForLogLine,
   waitUntilStored,
 } from '../support/browser/screenActions';
+import { describeWithProgram } from '../support/real/programs';
 import { APP_HOST, createUdpPeer, freeUdpPort } from '../support/real/udpPeer';
 
 const isOn = (app: App, name: string) => app.toggle(name).isChecked();
@@ -135,7 +136,7 @@ test('a stream that outruns the wire shows replaced moves and suggests a higher 
   expect(await shown(app, 'baud is too slow').count()).toBe(0);
 });
 
-test.each(['nc', 'Python'])('the copied %s line runs as it is', async (tool) => {
+async function expectCopiedLineToRun(tool: string) {
   const app = await launchListening();
   async function runCopied(request: string) {
     await press(app, `Copy ${tool} line`);
@@ -151,6 +152,12 @@ test.each(['nc', 'Python'])('the copied %s line runs as it is', async (tool) => 
   await expectLines(app, ['#1P1500T1000']);
   await named(app, 'radio', 'PING').click();
   await waitFor(async () => expect((await runCopied('PING')).stdout.trim()).toBe('PONG'));
+}
+
+test('the copied Python line runs as it is', () => expectCopiedLineToRun('Python'));
+
+describeWithProgram('nc', 'the copied nc line', () => {
+  test('runs as it is', () => expectCopiedLineToRun('nc'));
 });
 
 test.each([

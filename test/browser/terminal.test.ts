@@ -1,8 +1,9 @@
-import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { bytesOf } from '../support/browser/chromium';
 import { DESKTOP, PHONE, waitFor } from '../support/browser/launchApp';
 import { openTerminal } from '../support/browser/openTerminal';
+import { limitFileSize } from '../support/real/limitFileSize';
 
 const numbered = (from, to) =>
   Array.from({ length: to - from + 1 }, (_, index) => `line ${from + index}\r\n`).join('');
@@ -168,7 +169,7 @@ test('a recording goes on behind another tab and across a replug, and is shared 
 
   const downloading = page.waitForEvent('download');
   await button(/^Share serial-/).click();
-  const shared = readFileSync(await (await downloading).path());
+  const shared = await bytesOf(await downloading);
   expect(shared.equals(Buffer.concat([before, after]))).toBe(true);
 
   await button(/^Delete serial-/).click();
@@ -180,7 +181,7 @@ test('a recording goes on behind another tab and across a replug, and is shared 
 test('a disk that takes no more is reported, and the file keeps its start', async () => {
   const app = await openTerminal();
   await app.record();
-  execFileSync('prlimit', ['--pid', String(app.host.child.pid), '--fsize=1000']);
+  limitFileSize(app.host.child.pid, 1000);
   await app.board.write(numbered(1, 500));
   await app.page
     .getByRole('alert')

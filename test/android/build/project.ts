@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { delimiter, join, resolve } from 'node:path';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 
 export const ROOT = resolve(__dirname, '../../..');
@@ -33,16 +33,3 @@ export async function run(program: string, ...args: string[]) {
 
 export const runNode = (script: string, ...args: string[]) =>
   run(process.execPath, join('node_modules', script), ...args);
-
-const findTool = (name: string) =>
-  (process.env.PATH ?? '')
-    .split(delimiter)
-    .map((folder) => join(folder, name))
-    .find((path) => existsSync(path));
-
-/** Checks that need a program. Without it they are skipped aloud, or under .ci/run they fail. */
-export function describeWithTool(tool: string, title: string, checks: () => void) {
-  if (findTool(tool) || process.env.REQUIRE_ALL_CHECKS) return describe(title, checks);
-  process.stderr.write(`Skipped "${title}": ${tool} is not on PATH. .ci/run installs it.\n`);
-  describe.skip(title, checks);
-}

@@ -1,12 +1,14 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
-import { captures, describeWithTool, filesIn, MAIN, read, run, SLOW_MS } from './project';
+import { inConda } from '../../../scripts/programs';
+import { describeWithProgram } from '../../support/real/programs';
+import { captures, filesIn, MAIN, read, run, SLOW_MS } from './project';
 
 const JVM_SOURCES = `${MAIN}/java/app/servoterminal/jvm`;
 const JVM_TESTS = 'test/android/kotlin';
 
-describeWithTool('kotlinc', 'the Kotlin that needs only the JVM', () => {
+describeWithProgram('kotlinc', 'the Kotlin that needs only the JVM', () => {
   const tests = filesIn(JVM_TESTS, /Test\.kt$/).flatMap((path) =>
     captures(read(path), /@Test\s+fun `(.+?)`/g).map((name) => [basename(path, '.kt'), name]),
   );
@@ -17,13 +19,24 @@ describeWithTool('kotlinc', 'the Kotlin that needs only the JVM', () => {
     const [, version] = read('android/build.gradle').match(/kotlinVersion = "(\d+\.\d+)/);
     try {
       // The script runner knows where this installation keeps its jars.
-      const home = await run('kotlin', '-e', 'System.getProperty("kotlin.home")');
+      const home = await run(...inConda('kotlin'), '-e', 'System.getProperty("kotlin.home")');
       const testJar = join(home.trim(), 'lib/kotlin-test.jar');
       const asInTheApp = ['-language-version', version, '-api-version', version];
-      await run('kotlinc', ...asInTheApp, '-cp', testJar, '-d', folder, JVM_SOURCES, JVM_TESTS);
+      await run(
+        ...inConda('kotlinc'),
+        ...asInTheApp,
+        '-cp',
+        testJar,
+        '-d',
+        folder,
+        JVM_SOURCES,
+        JVM_TESTS,
+      );
       const classes = new Set(tests.map(([className]) => className));
       const main = 'app.servoterminal.jvm.HarnessKt';
-      outcomes = (await run('kotlin', '-cp', folder, '-cp', testJar, main, ...classes)).split('\n');
+      outcomes = (
+        await run(...inConda('kotlin'), '-cp', folder, '-cp', testJar, main, ...classes)
+      ).split('\n');
     } finally {
       rmSync(folder, { recursive: true });
     }
@@ -35,19 +48,19 @@ describeWithTool('kotlinc', 'the Kotlin that needs only the JVM', () => {
   });
 });
 
-describeWithTool('ktlint', 'ktlint', () => {
+describeWithProgram('ktlint', 'ktlint', () => {
   it(
     'parses and passes all the Kotlin',
     async () => {
       const patterns = ['android/app/src/**/*.kt', `${JVM_TESTS}/*.kt`];
-      expect(await run('ktlint', '--log-level=error', ...patterns)).toBe('');
+      expect(await run(...inConda('ktlint'), '--log-level=error', ...patterns)).toBe('');
     },
     SLOW_MS,
   );
 });
 
-describeWithTool('actionlint', 'actionlint', () => {
+describeWithProgram('actionlint', 'actionlint', () => {
   it('passes the workflows', async () => {
-    expect(await run('actionlint', ...filesIn('.github/workflows', /\.yml$/))).toBe('');
+    expect(await run(...inConda('actionlint'), ...filesIn('.github/workflows', /\.yml$/))).toBe('');
   });
 });

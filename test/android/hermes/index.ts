@@ -1,3 +1,4 @@
+import { describeUnless } from '../../support/real/programs';
 import { temporaryFolder } from '../../support/real/temporaryFolder';
 import { scriptDisk } from '../phone/disk';
 import { NO_HERMES } from './programs';
@@ -88,8 +89,5 @@ export async function launchConnected(dataFolder?: string) {
   return phone;
 }
 
-export function describeOnHermes(title: string, tests: () => void) {
-  if (!NO_HERMES) return describe(title, tests);
-  process.stderr.write(`Skipped "${title}": ${NO_HERMES}.\n`);
-  describe.skip(title, tests);
-}
+export const describeOnHermes = (title: string, checks: () => void) =>
+  describeUnless(NO_HERMES, title, checks);

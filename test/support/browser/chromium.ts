@@ -1,28 +1,25 @@
 import axe from 'axe-core';
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
-import { chromium, type BrowserContextOptions, type Page } from 'playwright-core';
+import { buffer } from 'node:stream/consumers';
+import { chromium, type BrowserContextOptions, type Download, type Page } from 'playwright-core';
+import { findProgram } from '../../../scripts/programs';
 import { onCleanUp } from '../cleanUp';
 
 export const PHONE = { width: 360, height: 740 };
 export const DESKTOP = { width: 1280, height: 800 };
 
-const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium() {
-  const folders = process.env.PATH.split(delimiter);
-  const candidates = BROWSER_NAMES.flatMap((name) => folders.map((folder) => join(folder, name)));
-  const path = process.env.CHROMIUM ?? candidates.find(existsSync);
-  if (!path) throw new Error('These tests need Chromium. Put it on PATH, or its path in CHROMIUM.');
-  return path;
+export function launchOptions() {
+  const executablePath = findProgram('chromium');
+  if (!executablePath) throw new Error('Chromium is needed. Run `npm test`, or set CHROMIUM.');
+  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
 }
 
-/** A browser of its own, at phone size. An error on any of its pages fails the clean-up. */
+/**
+ * A profile of its own at phone size, in the tests' one Chromium. A benchmark gets a new Chromium.
+ * An error on any of its pages fails the clean-up.
+ */
 export async function openBrowser(options: BrowserContextOptions = {}) {
-  const browser = await chromium.launch({
-    executablePath: findChromium(),
-    args: ['--disable-gpu', '--disable-quic'],
-  });
+  const shared = process.env.SHARED_CHROMIUM;
+  const browser = await (shared ? chromium.connect(shared) : chromium.launch(launchOptions()));
   const pageErrors: string[] = [];
   onCleanUp(async () => {
     const errors = [...pageErrors];
@@ -42,6 +39,9 @@ export async function openBrowser(options: BrowserContextOptions = {}) {
   });
   return { context, pageErrors };
 }
+
+/** In a shared browser a download has no path. */
+export const bytesOf = async (download: Download) => buffer(await download.createReadStream());
 
 /** One line for each element that breaks one of axe's rules. */
 export async function axeViolations(page: Page) {
