@@ -19,6 +19,9 @@ export interface Context {
   runs: Runs;
 }
 
+/** What the connection and the motion are built on. */
+export type Basics = Pick<Context, 'clock' | 'atoms' | 'log' | 'library' | 'joints'>;
+
 /** A servo is on its way, or timed work is about to send it. */
 export const isAnythingMoving = ({ clock, atoms, connection, motion, runs }: Context): boolean =>
   connection.isConnected() && (atoms.get(runs.playingAtom) || motion.board.isMoving(clock.nowMs()));

@@ -5,7 +5,6 @@ import { createJoints } from './library/createJoints';
 import type { Command } from '../model/commands/command';
 import { createConnection } from './connection/createConnection';
 import { createHints, type Hints } from './connection/createHints';
-import { keepReconnecting } from './connection/keepReconnecting';
 import type { Context } from './context';
 import { createCalibration, type Calibration } from './inputs/control/calibration';
 import { createControl, type Control } from './inputs/control/createControl';
@@ -70,12 +69,13 @@ export function createEngine({ ports, atoms, overrides = {}, unattended }: Engin
   const { settings } = library;
   const log = createLog(clock, () => settings.get().maxLogLines);
   const joints = createJoints(library, atoms);
-  const connection = createConnection({ serial, clock, atoms, log, settings });
-  const motion = createMotion({ clock, atoms, log, connection, joints, settings });
-  const runs = createRuns(clock, atoms, log, motion);
-  const context = { clock, atoms, log, library, joints, connection, motion, runs };
+  const basics = { clock, atoms, log, library, joints };
+  const connection = createConnection(basics, serial);
+  const motion = createMotion(basics, connection);
+  const runs = createRuns(basics, motion);
+  const context = { ...basics, connection, motion, runs };
 
-  const hints = createHints({ connection, clock, atoms, settings });
+  const hints = createHints(context);
   const control = createControl(context);
   const groups = createGroups(context, control);
   const sequences = createSequences(context, control);
@@ -87,10 +87,6 @@ export function createEngine({ ports, atoms, overrides = {}, unattended }: Engin
     atom((get) => get(takes.stateAtom) !== null),
     terminal.recorder.isRecordingAtom,
   ];
-
-  motion.events.on('progressed', hints.noteWrite);
-  motion.events.on('reply', hints.noteReply);
-  motion.events.on('reply', remote.forwardReply);
 
   function stop(): Result {
     const stopped = motion.stop();
@@ -122,7 +118,7 @@ export function createEngine({ ports, atoms, overrides = {}, unattended }: Engin
       action === 'stop' ? stop() : remote.configure({ enabled: false }),
     );
     reportActivity(context, ports.background, remote, recordingAtoms);
-    if (unattended) keepReconnecting(connection, clock, atoms);
+    if (unattended) connection.keepReconnecting();
     atoms.set(startupAtom, { phase: 'ready' });
     await connection.start();
     await remote.start();

@@ -2,21 +2,8 @@ import type { VirtualFirmware } from '../ports/virtualBoard';
 import type { Range } from '../support/check';
 import { PULSE_RANGE_US } from './pose';
 
-export const BOARD_NAMES = [
-  'standard',
-  'torobot-16',
-  'torobot-24',
-  'torobot-32',
-  'rtrobot-16',
-  'rtrobot-24',
-  'rtrobot-32',
-  'ssc-32',
-] as const;
-export type BoardName = (typeof BOARD_NAMES)[number];
-
 /** What a board can do, as plain data. How to tell it is its driver's business. */
-export interface BoardProfile {
-  name: BoardName;
+interface Traits {
   label: string;
   /** Picks the driver, and the virtual board. */
   firmware: VirtualFirmware;
@@ -38,8 +25,7 @@ export interface BoardProfile {
   pinBaud: number | null;
 }
 
-const STANDARD: BoardProfile = {
-  name: 'standard',
+const STANDARD: Traits = {
   label: 'Standard',
   firmware: 'standard',
   channels: { min: 1, max: 16 },
@@ -53,11 +39,8 @@ const STANDARD: BoardProfile = {
   pinBaud: null,
 };
 
-type ChannelCount = 16 | 24 | 32;
-
-const torobot = (channelCount: ChannelCount): BoardProfile => ({
+const torobot = (channelCount: number): Traits => ({
   ...STANDARD,
-  name: `torobot-${channelCount}`,
   label: `Torobot USC-${channelCount}`,
   firmware: 'torobot',
   channels: { min: 1, max: channelCount },
@@ -68,16 +51,15 @@ const torobot = (channelCount: ChannelCount): BoardProfile => ({
   pinBaud: 9600,
 });
 
-const rtrobot = (channelCount: ChannelCount): BoardProfile => ({
+const rtrobot = (channelCount: number): Traits => ({
   ...torobot(channelCount),
-  name: `rtrobot-${channelCount}`,
   label: `RTrobot ${channelCount}`,
   firmware: 'rtrobot',
   timeRangeMs: { min: 0, max: 9999 },
   programs: { min: 0, max: 254 },
 });
 
-export const BOARD_PROFILES: Record<BoardName, BoardProfile> = {
+const BOARDS = {
   standard: STANDARD,
   'torobot-16': torobot(16),
   'torobot-24': torobot(24),
@@ -87,14 +69,20 @@ export const BOARD_PROFILES: Record<BoardName, BoardProfile> = {
   'rtrobot-32': rtrobot(32),
   'ssc-32': {
     ...STANDARD,
-    name: 'ssc-32',
     label: 'Lynxmotion SSC-32',
     firmware: 'ssc-32',
     channels: { min: 0, max: 31 },
     timeRangeMs: { min: 0, max: 65535 },
     programs: { min: 0, max: 127 },
   },
-};
+} satisfies Record<string, Traits>;
+
+export type BoardName = keyof typeof BOARDS;
+export type BoardProfile = Traits & { name: BoardName };
+export const BOARD_NAMES = Object.keys(BOARDS) as BoardName[];
+export const BOARD_PROFILES = Object.fromEntries(
+  BOARD_NAMES.map((name) => [name, { ...BOARDS[name], name }]),
+) as Record<BoardName, BoardProfile>;
 
 export const channelsOf = ({ channels }: BoardProfile): number[] =>
   Array.from({ length: channels.max - channels.min + 1 }, (_, index) => channels.min + index);

@@ -6,7 +6,7 @@ export const CENTRE_US = 1500;
 /** The time sliders' range. Each board profile has its own for lines. */
 export const SLIDER_TIME_RANGE_MS = { min: 100, max: 1000 };
 /** Every number that some board gives to a channel. The app never renumbers one. */
-export const ANY_CHANNEL = { min: 0, max: 32 };
+export const ANY_CHANNEL = { min: 0, max: 253 };
 
 export const ChannelSchema = wholeNumber('channel', ANY_CHANNEL);
 export const PulseSchema = wholeNumber('pulse', PULSE_RANGE_US);
@@ -26,17 +26,17 @@ function findPoseFault(input: unknown): string | null {
   if (typeof input !== 'object' || input === null || Array.isArray(input)) {
     return 'a pose must map channels to pulses';
   }
-  let count = 0;
-  for (let channel = ANY_CHANNEL.min; channel <= ANY_CHANNEL.max; channel++) {
+  let uncheckedCount = Object.values(input).length;
+  for (let channel = ANY_CHANNEL.min; uncheckedCount > 0 && channel <= ANY_CHANNEL.max; channel++) {
     if (!(channel in input)) continue;
     const pulseUs = (input as Pose)[channel] as number;
     if (!Number.isInteger(pulseUs)) return `channel ${channel} pulse is not a whole number`;
     if (!isWithin(pulseUs, PULSE_RANGE_US)) {
       return outside(`channel ${channel} pulse`, pulseUs, PULSE_RANGE_US);
     }
-    count++;
+    uncheckedCount--;
   }
-  if (count === Object.values(input).length) return null;
+  if (uncheckedCount === 0) return null;
   const stray = Object.keys(input).find((key) => !CHANNEL_KEYS.has(key));
   return outside('channel', stray, ANY_CHANNEL);
 }

@@ -177,3 +177,86 @@ test('a board that queues moves gets each as the last one ends, and Live does no
   expect(landedMs).toEqual([1, 501, 1001, 1501]);
   expect(app.line.lines().at(-1)).toBe('#1P1600T500');
 });
+
+describe('under overload, a script that names every channel in every frame', () => {
+  const frameOf = (movingCount: number) => (index: number) =>
+    wideLine(16, 1500).replace(/#(\d+)P1500/g, (pair, channel) =>
+      channel <= movingCount ? `#${channel}P${1000 + index}` : pair,
+    );
+
+  test.each([1, 3])('has its %i moving channels kept fresh, and the rest resent', async (count) => {
+    const app = await startSimulatedApp({ baud: 9600 });
+    await stream(app, 400, 20, frameOf(count));
+    await app.clock.advance(1000);
+    const writes = app.line.writes.filter(({ atMs }) => atMs > 1000);
+    const agesMs = writes.map(
+      ({ text, landsAtMs }) => landsAtMs - (Number(/#1P(\d+)/.exec(text)[1]) - 1000) * 20,
+    );
+    expect(Math.max(...agesMs.slice(0, -1))).toBeLessThan(57);
+    expect(writes.at(-1).text).toContain('#1P1399');
+    expect(writes.filter(({ text }) => text.includes('#16P1500'))).toHaveLength(2);
+  });
+
+  test('gets the same target through when it asks for it sooner, or after raw text', async () => {
+    const app = await startSimulatedApp({ baud: 9600 });
+    const slowly = (index: number) => `${frameOf(3)(index)}0`;
+    await stream(app, 40, 20, slowly);
+    for (const unsettle of [() => {}, () => app.engine.motion.raw(Buffer.from('x\r\n'))]) {
+      app.line.take();
+      unsettle();
+      await stream(app, 20, 20, frameOf(3));
+      expect(app.line.lines().filter((text) => text.includes('#16P1500'))).toHaveLength(1);
+    }
+  });
+});
+
+test('a stream is thinned only once its backlog passes 200 ms', async () => {
+  const app = await startSimulatedApp({ baud: 10_000 });
+  await stream(app, 60, 10, (index) => `#1P${1000 + index}T100`);
+  expect(app.engine.motion.wireStatus()).toMatchObject({ replacedCount: 0, lagMs: 180 });
+});
+
+test('a command behind a thinned stream gets its turn, however the stream varies', async () => {
+  const app = await startSimulatedApp({ baud: 9600 });
+  const lineAt = (index: number) => `#${(index % 8) + 1}P${1000 + index}T${100 + (index % 8)}`;
+  await stream(app, 200, 2, lineAt);
+  app.engine.motion.move({ targets: [{ channel: 16, pulseUs: 600 }], timeMs: 100 });
+  await stream(app, 75, 2, lineAt);
+  expect(app.line.lines()).toContain('#16P600T100');
+});
+
+test('between other commands a thinned channel keeps only its first and its newest target', async () => {
+  const app = await startSimulatedApp({ baud: 9600 });
+  await stream(app, 50, 20, (index) => wideLine(12, 1000 + index));
+  await stream(app, 4, 0, (index) => {
+    if (index > 0) app.engine.motion.raw(Buffer.from('x\r\n'));
+    return `#16P${600 + index}T200`;
+  });
+  await app.clock.advance(1000);
+  expect(app.line.lines().slice(-5)).toEqual(['#16P600T200', 'x', 'x', 'x', '#16P603T200']);
+});
+
+test('a board that queues moves counts their times as lag, and takes 30 s of them', async () => {
+  const app = await startSimulatedApp({ board: 'torobot-16' });
+  await stream(app, 6, 0, () => '#1P1500T9000');
+  expect(app.engine.motion.wireStatus().lagMs).toBe(45_001);
+  app.network.send('#1G');
+  expect(app.network.takeAnswers()).toEqual(
+    new Array(2).fill(expect.stringMatching(/queue is full/)),
+  );
+});
+
+test('raw text may fill five minutes of the wire, and no more', async () => {
+  const { engine } = await startSimulatedApp({ baud: 1000 });
+  expect(engine.motion.raw(new Uint8Array(30_001)).ok).toBe(false);
+  expect(engine.motion.raw(new Uint8Array(29_999)).ok).toBe(true);
+});
+
+test('a faster wire is not suggested when the board is the bottleneck, and the load falls to 0', async () => {
+  const app = await startSimulatedApp({ board: 'torobot-16', baud: 9600 });
+  await stream(app, 100, 20, (index) => `#1P${1000 + index}T500`);
+  await app.clock.advance(3000);
+  const status = app.read(app.engine.motion.wireStatusAtom);
+  expect(status).toMatchObject({ outrunBaud: null, load: 0, lagMs: 0 });
+  expect(status.replacedCount).toBeGreaterThan(90);
+});

@@ -220,3 +220,29 @@ test('a long step stays slow when a group run has made positions unknown', async
   await clock.advance(5000);
   expect(line.lines().slice(-3)).toEqual(['#1P1300T1000', '#1P1600T1000', '#1P1900T1000']);
 });
+
+test.each([
+  ['a late timer does not delay the steps after it', 107, [0, 107, 200, 300]],
+  ['after a stall a run does not rush to catch up', 600, [0, 600, 700, 800]],
+])('%s', async (_, stallMs, timesMs) => {
+  const { engine, clock, line, addSequence } = await startSimulatedApp();
+  engine.player.play(addSequence('a', [step({ 1: 900 }, 100)]), { passes: 4 });
+  await clock.advance(0);
+  clock.stall(stallMs);
+  await clock.advance(5000);
+  expect(line.writes.map(({ atMs }) => atMs)).toEqual(timesMs);
+});
+
+test('the waiting step of an ended sequence shares no line with the next one on its channel', async () => {
+  const { engine, clock, line, network, addSequence } = await startSimulatedApp({
+    board: 'torobot-16',
+  });
+  network.send('#16P1500T3000');
+  for (const pulseUs of [900, 2000]) {
+    const id = addSequence(`to ${pulseUs}`, [step({ 1: pulseUs }, 500)]);
+    engine.player.play(id);
+    engine.player.end(id);
+  }
+  await clock.advance(5000);
+  expect(line.lines()).toEqual(['#16P1500T3000', '#1P900T500', '#1P2000T500']);
+});

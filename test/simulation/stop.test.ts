@@ -127,3 +127,73 @@ test.each([
   expect(engine.library.remote.get().paused).toBe(false);
   expect(network.boundPort).toBeNull();
 });
+
+test.each([
+  ['nothing', '', 32],
+  ['one move', '#5P900', 1],
+  ['a move and a stored program', '#5P900\n#1G', 33],
+])('after %s an SSC-32 is stopped', async (_, text, lineCount) => {
+  const { clock, line, network } = await startSimulatedApp({ board: 'ssc-32' });
+  network.send(text);
+  await clock.advance(100);
+  line.take();
+  network.send('#STOP');
+  await clock.advance(1000);
+  expect(line.lines()).toHaveLength(lineCount);
+  expect(line.lines()).toContain('STOP5');
+  expect(line.lines()[0] === 'PL0').toBe(text.endsWith('G'));
+  line.writes.slice(1).forEach(({ atMs }, index) => {
+    expect(atMs - line.writes[index].landsAtMs).toBeCloseTo(5);
+  });
+});
+
+test.each([
+  [['a\r', '\n'], false],
+  [['a\n'], true],
+  [['a\rb'], true],
+])('after the raw writes %j, a move needs a fresh line: %s', async (texts, abandons) => {
+  const { engine, clock, line, network } = await startSimulatedApp();
+  for (const text of texts) engine.motion.raw(Buffer.from(text));
+  network.send('#1P900T100');
+  await clock.advance(100);
+  expect(line.writes.some(({ text }) => text === ABANDON_LINE)).toBe(abandons);
+});
+
+describe('a line that goes out in pieces', () => {
+  const LONG_LINE = wideLine(16, 1500);
+
+  test('is finished before Stop, and the port never holds two pieces', async () => {
+    const { clock, line, network } = await startSimulatedApp({ baud: 2400 });
+    network.send(LONG_LINE);
+    await clock.advance(150);
+    network.send('#STOP');
+    await clock.advance(2000);
+    expect(line.writes.map(({ text }) => text).join('')).toBe(`${LONG_LINE}\r\n#STOP\r\n`);
+    expect(line.writes.map(({ atMs }) => Math.round(atMs))).toEqual([
+      0, 100, 200, 300, 400, 500, 500,
+    ]);
+  });
+
+  test('is not carried on after a replug', async () => {
+    const { clock, line, network } = await startSimulatedApp({ baud: 2400 });
+    network.send(LONG_LINE);
+    await clock.advance(150);
+    line.unplug();
+    line.plug();
+    await clock.advance(1);
+    line.take();
+    network.send('#1P900T100');
+    await clock.advance(100);
+    expect(line.writes.map(({ text }) => text)).toEqual([ABANDON_LINE, '#1P900T100\r\n']);
+  });
+});
+
+test('a second Stop is written if a move has gone out since the first', async () => {
+  const { clock, line, network } = await startSimulatedApp({ baud: 10_000 });
+  network.send('#STOP\n#STOP\n#1P900T1000');
+  await clock.advance(10);
+  network.send('#STOP');
+  await clock.advance(100);
+  network.send('#STOP');
+  expect(line.lines()).toEqual(['#STOP', '#1P900T1000', '#STOP', '#STOP']);
+});

@@ -1,5 +1,6 @@
 import { constants } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { createPacer } from '../../engine/player/pacer';
 import { createNodeClock } from '../../platforms/node/clock';
 import { messageOf } from '../../support/messageOf';
 import { ignoreOutputErrors, SIGNALS } from '../onShutdown';
@@ -8,7 +9,6 @@ import { isRefusal, type Link } from '../remote/link';
 import { explainRefusal } from '../remote/refusals';
 import type { PlannedLines } from './planLines';
 import { showProgress } from './progress';
-import { sendOnTime } from './sendOnTime';
 import { stopDevice } from './stopDevice';
 
 interface Device {
@@ -36,18 +36,32 @@ export async function playLines(
   });
   ignoreOutputErrors();
 
-  const sending = sendOnTime(createNodeClock(), lines, (text) => {
-    moves.send((lastText = text));
-    delivery.noteSent(text);
+  let last = { startMs: 0, lastsMs: 0 };
+  let finish: () => void;
+  const sent = new Promise<void>((resolve) => (finish = resolve));
+  const pacer = createPacer(createNodeClock(), () => {
+    const line = lines.next();
+    if (line.done) {
+      finish();
+      return null;
+    }
+    const { text, lastsMs } = line.value;
+    if (text !== null) {
+      moves.send((lastText = text));
+      delivery.noteSent(text);
+    }
+    last = { startMs: last.startMs + last.lastsMs, lastsMs };
+    return lastsMs;
   });
-  const progress = showProgress(totalMs, sending.playedMs);
-  const drained = sending.done.then(delivery.check).then(
+  pacer.start();
+  const endProgress = showProgress(totalMs, () => last.startMs + last.lastsMs * pacer.frameShare());
+  const drained = sent.then(delivery.check).then(
     ({ lagMs }) => sleep(lagMs, null),
     (error): Interruption => ({ fault: messageOf(error) }),
   );
   const cause = await Promise.race([interrupted, drained]);
-  sending.cancel();
-  progress.end();
+  pacer.stop();
+  endProgress();
 
   if (cause === null) {
     delivery.throwOnLoss();

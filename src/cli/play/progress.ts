@@ -1,12 +1,9 @@
+import type { Cancel } from '../../support/cancel';
+
 const BAR_WIDTH = 24;
 
-export interface Progress {
-  /** Leaves the cursor on a fresh line. */
-  end(): void;
-}
-
 /** Follows the clock: as a bar on a terminal, and anywhere else as a line for each tenth. */
-export function showProgress(totalMs: number, playedMs: () => number): Progress {
+export function showProgress(totalMs: number, playedMs: () => number): Cancel {
   const { stderr } = process;
   let shownTenth = -1;
 
@@ -21,11 +18,9 @@ export function showProgress(totalMs: number, playedMs: () => number): Progress 
   }
 
   const timer = setInterval(draw, 100);
-  return {
-    end() {
-      clearInterval(timer);
-      draw();
-      if (stderr.isTTY) stderr.write('\n');
-    },
+  return () => {
+    clearInterval(timer);
+    draw();
+    if (stderr.isTTY) stderr.write('\n');
   };
 }

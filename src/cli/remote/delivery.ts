@@ -1,9 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { ANY_BOARD } from '../../model/commands/anyBoard';
-import { parseRequest } from '../../engine/inputs/udp/parseRequest';
 import type { Link } from './link';
 import { askStatus, type Status } from './status';
 
+const QUESTION = /^\s*(PING|STATUS)\s*$/i;
 const CHECK_EVERY_MS = 500;
 /** The device answers 50 times a second, and these checks must leave room for an ERR. */
 const LEAST_GAP_MS = 25;
@@ -27,11 +26,6 @@ interface Reading {
   status: Status;
   /** Lines sent before it, less the questions, which are neither forwarded nor rejected. */
   commandCount: number;
-}
-
-function isQuestion(line: string): boolean {
-  const request = parseRequest(line, ANY_BOARD);
-  return request.ok && ['ping', 'status'].includes(request.value.kind);
 }
 
 const missingCount = ({ commandCount, status }: Reading): number =>
@@ -78,7 +72,7 @@ export function trackDelivery(queries: Link, known?: Status): Delivery {
     uncheckedCount: () => uncheckedCount,
     noteSent(line) {
       uncheckedCount++;
-      if (!isQuestion(line)) commandCount++;
+      if (!QUESTION.test(line)) commandCount++;
       timer ??= setTimeout(() => {
         timer = null;
         check().catch(markBroken);

@@ -1,17 +1,16 @@
 import { atom, type Atom } from 'jotai/vanilla';
 import mitt, { type Emitter } from 'mitt';
-import type { Clock } from '../../ports/clock';
 import { messageOf } from '../../support/messageOf';
 import type { LineSettings, Serial, SerialDevice, SerialLink, Signals } from '../../ports/serial';
-import type { TrafficLog } from '../log/trafficLog';
-import type { Settings } from '../../model/preferences';
-import type { Preference } from '../library/documents/preference';
+import { WRITE_TIMEOUT_MS } from '../../ports/serial';
 import { DONE, refuse, type Result } from '../../support/result';
-import type { Atoms } from '../atoms';
+import type { Basics } from '../context';
+import { createDeferred } from '../timing/throttle';
 import { changeLine, isSameLine, lineOf, recallLine } from './lineSettings';
-import { writeInTime } from './writeInTime';
 
 export const NO_DEVICE = refuse('no device');
+const TIMED_OUT = `no progress in ${WRITE_TIMEOUT_MS} ms`;
+const RECONNECT_MS = 1000;
 const SIGNALS_AT_OPEN: Signals = { dtr: false, rts: false, break: false };
 
 export interface DeviceSession {
@@ -41,14 +40,8 @@ export interface Connection {
   write(bytes: Uint8Array, onWritten: () => void): void;
   /** Resolves once a device that needs no permission has been tried. */
   start(): Promise<void>;
-}
-
-interface Dependencies {
-  serial: Serial;
-  clock: Clock;
-  atoms: Atoms;
-  log: TrafficLog;
-  settings: Preference<Settings>;
+  /** Presses Reconnect from now on, where there is nobody to do it. */
+  keepReconnecting(): void;
 }
 
 const NO_SESSION: DeviceSession = {
@@ -65,13 +58,11 @@ function soleCandidate(devices: SerialDevice[]): SerialDevice | undefined {
   return candidates.length === 1 ? candidates[0] : undefined;
 }
 
-export function createConnection({
-  serial,
-  clock,
-  atoms,
-  log,
-  settings,
-}: Dependencies): Connection {
+export function createConnection(
+  { clock, atoms, log, library }: Basics,
+  serial: Serial,
+): Connection {
+  const { settings } = library;
   const sessionAtom = atom(NO_SESSION);
   const devicesAtom = atom<SerialDevice[]>([]);
   const signalsAtom = atom(SIGNALS_AT_OPEN);
@@ -241,11 +232,22 @@ export function createConnection({
     write(bytes, onWritten) {
       if (!link) return;
       const mine = generation;
-      writeInTime(clock, link, bytes, (fault) => {
-        if (mine !== generation) return;
-        if (fault === null) onWritten();
-        else fail(`Write failed: ${fault}`);
+      const giveUp = (cause: unknown): unknown =>
+        mine === generation && fail(`Write failed: ${messageOf(cause)}`);
+      // The timeout goes last, so that the platform's alarm is not disarmed only to be armed again.
+      const written = link.write(bytes).then(() => mine === generation && onWritten(), giveUp);
+      void written.then(() => cancelTimeout());
+      // If the app itself stalled, the port's answer is waiting to be heard, so it gets a turn.
+      let cancelTimeout = clock.at(clock.nowMs() + WRITE_TIMEOUT_MS, () => {
+        cancelTimeout = clock.at(clock.nowMs(), () => giveUp(TIMED_OUT));
       });
+    },
+
+    keepReconnecting() {
+      const retry = createDeferred(clock, RECONNECT_MS, () => void this.connect());
+      atoms.sub(sessionAtom, () =>
+        session().state === 'error' ? retry.request() : retry.cancel(),
+      );
     },
 
     async start() {

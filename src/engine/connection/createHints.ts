@@ -1,12 +1,7 @@
 import { atom, type Atom } from 'jotai/vanilla';
-import type { Clock } from '../../ports/clock';
 import type { BoardName } from '../../model/board';
-import type { Settings } from '../../model/preferences';
-import type { Preference } from '../library/documents/preference';
-import type { Atoms } from '../atoms';
-import type { Reply } from '../drivers/driver';
+import type { Context } from '../context';
 import { createDeferred } from '../timing/throttle';
-import type { Connection } from './createConnection';
 
 const POWER_HINT_MS = 3000;
 
@@ -17,18 +12,10 @@ export interface Hints {
   offeredBoardAtom: Atom<BoardName | null>;
   dismissPowerHint(): void;
   dismissOffer(): void;
-  noteWrite(): void;
-  noteReply(reply: Reply): void;
 }
 
-interface Dependencies {
-  connection: Connection;
-  clock: Clock;
-  atoms: Atoms;
-  settings: Preference<Settings>;
-}
-
-export function createHints({ connection, clock, atoms, settings }: Dependencies): Hints {
+export function createHints({ clock, atoms, library, connection, motion }: Context): Hints {
+  const { settings } = library;
   const mayLackPowerAtom = atom(false);
   /** It is made once for each connection, and stands while the board `insteadOf` is chosen. */
   const offerAtom = atom<{ board: BoardName; insteadOf: BoardName } | 'dismissed' | null>(null);
@@ -42,6 +29,10 @@ export function createHints({ connection, clock, atoms, settings }: Dependencies
     atoms.set(mayLackPowerAtom, false);
   }
 
+  motion.events.on('progressed', () => watchingForSilence && silence.request());
+  motion.events.on('reply', ({ soundsLike: board }) => {
+    if (board) atoms.set(offerAtom, (made) => made ?? { board, insteadOf: settings.get().board });
+  });
   connection.events.on('opened', () => (watchingForSilence = true));
   connection.events.on('data', dismissPowerHint);
   connection.events.on('closed', () => {
@@ -59,11 +50,5 @@ export function createHints({ connection, clock, atoms, settings }: Dependencies
     }),
     dismissPowerHint,
     dismissOffer: () => atoms.set(offerAtom, 'dismissed'),
-    noteWrite() {
-      if (watchingForSilence) silence.request();
-    },
-    noteReply({ soundsLike: board }) {
-      if (board) atoms.set(offerAtom, (made) => made ?? { board, insteadOf: settings.get().board });
-    },
   };
 }

@@ -2,27 +2,21 @@ import { atom, type Atom } from 'jotai/vanilla';
 import mitt, { type Emitter } from 'mitt';
 import type { GroupRun, Move } from '../../model/commands/command';
 import type { Target } from '../../model/pose';
-import type { Settings } from '../../model/preferences';
 import type { Locate } from '../../model/travel';
-import { resolveTargets } from '../../model/wiring';
-import type { Clock } from '../../ports/clock';
+import { resolveTargets, type Wiring } from '../../model/wiring';
 import { DONE, refuse, type Result } from '../../support/result';
-import type { Atoms } from '../atoms';
 import { NO_DEVICE, type Connection } from '../connection/createConnection';
-import { byteTimeMs } from '../connection/lineSettings';
+import type { Basics } from '../context';
 import type { Frames, Reply } from '../drivers/driver';
-import type { Joints } from '../library/createJoints';
-import type { Preference } from '../library/documents/preference';
-import type { TrafficLog } from '../log/trafficLog';
 import { createBoardModel, type BoardModel } from './boardModel';
 import { comesFrom, createOwners, SCREENS, type Input, type Owners } from './inputs';
 import { createIntake } from './intake';
-import { createLongMoves } from './longMoves';
+import { createLongMoves, type LongMoves } from './longMoves';
 import { BACKLOG_LIMIT_MS } from './overload';
-import { createQueue, type Entry } from './queue';
+import { createQueue, type Entry, type Queue } from './queue';
 import { createRelease } from './release';
-import { createSender, type WrittenMove } from './sender';
-import { createWire } from './wire';
+import { createSender } from './sender';
+import { createWire, type Wire } from './wire';
 import { createWireMeter, type WireStatus } from './wireMeter';
 
 interface MoveOptions extends Pick<Entry, 'ending' | 'mayShare'> {
@@ -34,7 +28,8 @@ interface MoveOptions extends Pick<Entry, 'ending' | 'mayShare'> {
 
 type MotionEvents = {
   accepted: { input: Input; targets: readonly Target[] };
-  written: WrittenMove;
+  /** `move` may go only part of the way to `targets`. The board can start it at `atMs`. */
+  written: { move: Move; targets: readonly Target[]; atMs: number };
   /** The port took a command. */
   progressed: void;
   reply: Reply;
@@ -76,66 +71,41 @@ export interface Motion {
   drained(): Promise<void>;
 }
 
-interface Dependencies {
-  clock: Clock;
-  atoms: Atoms;
-  log: TrafficLog;
-  connection: Connection;
-  joints: Joints;
-  settings: Preference<Settings>;
+/** What the motion's own files share. */
+export interface MotionParts extends Basics, Pick<Motion, 'events' | 'board' | 'owners'> {
+  wire: Wire;
+  queue: Queue;
+  longMoves: LongMoves;
+  wiring(): Wiring;
+  /** How long a command that is queued now would wait. */
+  lagMs(): number;
 }
 
-export function createMotion(dependencies: Dependencies): Motion {
-  const { clock, atoms, log, connection, joints, settings } = dependencies;
+export function createMotion(basics: Basics, connection: Connection): Motion {
+  const { clock, atoms, log, joints } = basics;
   const events = mitt<MotionEvents>();
   const busyAtom = atom(false);
   let isBusy = false;
-  // Plain copies, since reading an atom costs more than all else on the way to the wire.
+  // A plain copy, since reading an atom costs more than all else on the way to the wire.
   let currentWiring = joints.wiring();
-  let byteMs = byteTimeMs(settings.get());
-  const wiring = () => currentWiring;
+  const wiring = (): Wiring => currentWiring;
 
   const owners = createOwners();
   const queue = createQueue();
   const board = createBoardModel(wiring);
   const longMoves = createLongMoves(wiring, board.positions);
-  const wire = createWire({
-    ...dependencies,
-    board: () => currentWiring.profile,
-    byteMs: () => byteMs,
-    onWritten() {
-      meter.noteTraffic();
-      events.emit('progressed');
-      sender.pump();
-    },
-    onReplies(replies) {
-      for (const reply of replies) {
-        if (reply.endsProgram) board.noteProgram();
-        events.emit('reply', reply);
-      }
-      sender.pump();
-    },
-  });
+  const wire = createWire({ ...basics, events, wiring }, connection);
   const freeAtMs = (): number => Math.max(clock.nowMs(), wire.freeAtMs(), board.readyAtMs());
   const lagMs = (): number => Math.max(0, freeAtMs() - clock.nowMs()) + queue.backlogMs();
-  const parts = { clock, atoms, wiring, owners, queue, board, longMoves, wire, lagMs };
-  const meter = createWireMeter({
-    ...parts,
-    busyTotalMs: wire.busyTotalMs,
-    baud: () => settings.get().baud,
+  const parts = { ...basics, events, wiring, owners, queue, board, longMoves, wire, lagMs };
+  const meter = createWireMeter(parts);
+  const intake = createIntake(parts, meter.noteReplaced);
+  const sender = createSender(parts, () => {
+    const isBacklogged = queue.entries().length > 0 && (isBusy || lagMs() > BACKLOG_LIMIT_MS);
+    const isBusyNow = isBacklogged || longMoves.dueMs() < Infinity;
+    if (isBusyNow !== isBusy) atoms.set(busyAtom, (isBusy = isBusyNow));
   });
-  const intake = createIntake({ ...parts, onReplaced: meter.noteReplaced });
-  const sender = createSender({
-    ...parts,
-    onMoveWritten: (written) => events.emit('written', written),
-    onPumped() {
-      const isBacklogged = queue.entries().length > 0 && (isBusy || lagMs() > BACKLOG_LIMIT_MS);
-      const isBusyNow = isBacklogged || longMoves.dueMs() < Infinity;
-      if (isBusyNow !== isBusy) atoms.set(busyAtom, (isBusy = isBusyNow));
-      if (sender.isIdle()) events.emit('idle');
-    },
-  });
-  const releaser = createRelease({ ...parts, intake, sender });
+  const releaser = createRelease(parts, intake, sender);
 
   function accept(queued: Result, input: Input, targets: readonly Target[] = []): Result {
     if (!queued.ok) return queued;
@@ -170,7 +140,6 @@ export function createMotion(dependencies: Dependencies): Motion {
     sender.clear();
     noteHalted();
   });
-  atoms.sub(settings.atom, () => (byteMs = byteTimeMs(settings.get())));
   atoms.sub(joints.wiringAtom, () => {
     currentWiring = joints.wiring();
     // What waits was checked against the old limits, or written for another board.

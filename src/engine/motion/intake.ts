@@ -1,13 +1,11 @@
 import { boardTimeMs } from '../../model/board';
 import type { Move } from '../../model/commands/command';
-import type { Wiring } from '../../model/wiring';
-import type { Clock } from '../../ports/clock';
 import { DONE, refuse, type Result } from '../../support/result';
 import type { Frames } from '../drivers/driver';
 import { SCREENS, type Input, type Stream } from './inputs';
 import { watchStream } from './overload';
-import type { Entry, Queue } from './queue';
-import type { Wire } from './wire';
+import type { Entry } from './queue';
+import type { MotionParts } from './createMotion';
 
 export const MAX_QUEUED = 1000;
 /** A servo command that would wait longer than this is refused. */
@@ -29,17 +27,8 @@ export interface Intake {
   endThinning(): void;
 }
 
-interface Dependencies {
-  clock: Clock;
-  queue: Queue;
-  wire: Wire;
-  wiring(): Wiring;
-  lagMs(): number;
-  onReplaced(count: number): void;
-}
-
-export function createIntake(dependencies: Dependencies): Intake {
-  const { queue, wire, wiring, lagMs, onReplaced } = dependencies;
+export function createIntake(parts: MotionParts, onReplaced: (count: number) => void): Intake {
+  const { queue, wire, wiring } = parts;
   const watches = new Map<Stream, ReturnType<typeof watchStream>>();
 
   const isFull = (limitMs = MAX_BACKLOG_MS): boolean =>
@@ -52,9 +41,9 @@ export function createIntake(dependencies: Dependencies): Intake {
   }
 
   function isThinned(entry: Entry, stream: Stream): boolean {
-    const watch = watches.get(stream) ?? watchStream(stream, dependencies);
+    const watch = watches.get(stream) ?? watchStream(parts, stream, onReplaced);
     watches.set(stream, watch);
-    return watch(entry, lagMs());
+    return watch(entry);
   }
 
   return {

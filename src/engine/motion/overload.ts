@@ -1,8 +1,8 @@
-import type { Clock } from '../../ports/clock';
 import type { Wiring } from '../../model/wiring';
 import type { Stream } from './inputs';
 import type { Positions } from './positions';
-import type { Entry, Queue } from './queue';
+import type { Entry } from './queue';
+import type { MotionParts } from './createMotion';
 
 const SUSTAINED_MS = 200;
 export const BACKLOG_LIMIT_MS = 200;
@@ -16,9 +16,10 @@ const RESEND_MS = 3000;
  * shown each of the stream's moves, and says whether to thin it.
  */
 export function watchStream(
+  { clock, queue, ...parts }: MotionParts,
   stream: Stream,
-  { clock, queue, onReplaced }: { clock: Clock; queue: Queue; onReplaced(count: number): void },
-): (entry: Entry, lagMs: number) => boolean {
+  onReplaced: (count: number) => void,
+): (entry: Entry) => boolean {
   let firstMs = -Infinity;
   let lastMs = -Infinity;
   let lagAtFirstMs = Infinity;
@@ -27,7 +28,8 @@ export function watchStream(
   let wholeUntilMs = -Infinity;
   let isThinned = false;
 
-  return ({ wireMs, boardMs }, lagMs) => {
+  return ({ wireMs, boardMs }) => {
+    const lagMs = parts.lagMs();
     const nowMs = clock.nowMs();
     isThinned &&= nowMs < wholeUntilMs || queue.entries().some((one) => one.newestOf === stream);
     const costMs = Math.max(wireMs, boardMs);

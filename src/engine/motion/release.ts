@@ -1,13 +1,9 @@
 import type { Target } from '../../model/pose';
 import { isExact, partWay } from '../../model/travel';
-import type { Wiring } from '../../model/wiring';
-import type { Clock } from '../../ports/clock';
-import type { BoardModel } from './boardModel';
-import type { Input, Owners } from './inputs';
+import type { Input } from './inputs';
 import type { Intake } from './intake';
-import type { LongMoves } from './longMoves';
-import type { Queue } from './queue';
 import type { Sender } from './sender';
+import type { MotionParts } from './createMotion';
 
 type IsGone = (input: Input | undefined) => boolean;
 
@@ -19,19 +15,8 @@ export interface Release {
   everything(isGone: IsGone): void;
 }
 
-interface Dependencies {
-  clock: Clock;
-  wiring(): Wiring;
-  owners: Owners;
-  board: BoardModel;
-  queue: Queue;
-  longMoves: LongMoves;
-  intake: Intake;
-  sender: Sender;
-}
-
-export function createRelease(dependencies: Dependencies): Release {
-  const { clock, wiring, owners, board, queue, longMoves, intake, sender } = dependencies;
+export function createRelease(parts: MotionParts, intake: Intake, sender: Sender): Release {
+  const { clock, wiring, owners, board, queue, longMoves } = parts;
   const { positions } = board;
 
   const ownedBy = (isGone: IsGone, targets: readonly Target[]): Target[] =>

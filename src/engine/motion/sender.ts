@@ -1,29 +1,17 @@
 import type { Move } from '../../model/commands/command';
-import type { Target } from '../../model/pose';
 import { cappedTimeMs } from '../../model/travel';
-import type { Wiring } from '../../model/wiring';
-import type { Clock } from '../../ports/clock';
 import type { Cancel } from '../../support/cancel';
 import type { Frames } from '../drivers/driver';
-import type { BoardModel, Halt } from './boardModel';
-import type { LongMoves } from './longMoves';
+import type { Halt } from './boardModel';
 import { leaveOutSettled } from './overload';
-import type { Entry, Queue } from './queue';
-import type { Wire } from './wire';
+import type { Entry } from './queue';
+import type { MotionParts } from './createMotion';
 
 /** As long as a usual stop command: where the servos halt has to be known before it is made. */
 const USUAL_STOP: Frames = [new Uint8Array(7)];
 /** A wheel's neutral waits this long for the board to finish a move, and cuts a longer one short. */
 const NEUTRAL_PATIENCE_MS = 100;
 const START_UP_RETRY_MS = 1000;
-
-export interface WrittenMove {
-  /** It may go only part of the way to `targets`. */
-  move: Move;
-  targets: readonly Target[];
-  /** When the board can start it, wire time aside. */
-  atMs: number;
-}
 
 /** Decides what is written next, and when: a halt, a wheel's neutral, a long move, the queue. */
 export interface Sender {
@@ -35,23 +23,10 @@ export interface Sender {
   stop(): void;
   /** Forgets all that waits, a Stop included. */
   clear(): void;
-  /** Nothing waits, and all that was written has crossed the wire. */
-  isIdle(): boolean;
 }
 
-interface Dependencies {
-  clock: Clock;
-  wire: Wire;
-  queue: Queue;
-  longMoves: LongMoves;
-  board: BoardModel;
-  wiring(): Wiring;
-  onMoveWritten(written: WrittenMove): void;
-  onPumped(): void;
-}
-
-export function createSender(dependencies: Dependencies): Sender {
-  const { clock, wire, queue, longMoves, board, wiring, onMoveWritten, onPumped } = dependencies;
+export function createSender(parts: MotionParts, onPumped: () => void): Sender {
+  const { clock, events, wire, queue, longMoves, board, wiring } = parts;
   let halts: Halt[] = [];
   let nothingFollowsStop = false;
   let startUpAtMs = -Infinity;
@@ -73,7 +48,7 @@ export function createSender(dependencies: Dependencies): Sender {
     if (targets.length === 0) return;
     const atMs = Math.max(clock.nowMs(), board.readyAtMs());
     board.noteMove(move, wire.freeAtMs());
-    onMoveWritten({ move, targets, atMs });
+    events.emit('written', { move, targets, atMs });
   }
 
   function writeHalt(halt: Halt): void {
@@ -163,6 +138,7 @@ export function createSender(dependencies: Dependencies): Sender {
   function pump(): void {
     writeNext();
     onPumped();
+    if (!isWireBusy() && queue.entries().length === 0) events.emit('idle');
   }
 
   function halt(wanted: Halt): void {
@@ -175,10 +151,15 @@ export function createSender(dependencies: Dependencies): Sender {
     longMoves.drop();
   }
 
+  events.on('progressed', pump);
+  events.on('reply', ({ endsProgram }) => {
+    if (endsProgram) board.noteProgram();
+    pump();
+  });
+
   return {
     pump,
     halt,
-    isIdle: () => !isWireBusy() && queue.entries().length === 0,
     stop() {
       dropWaiting();
       // A flood of Stops must not pile up behind the one that is on its way.

@@ -1,10 +1,11 @@
 import type { BoardProfile } from '../../model/board';
-import type { Clock } from '../../ports/clock';
 import type { Cancel } from '../../support/cancel';
 import type { Connection } from '../connection/createConnection';
+import { byteTimeMs } from '../connection/lineSettings';
+import type { Basics } from '../context';
 import { DRIVERS } from '../drivers';
 import type { Driver, Frames, Reply } from '../drivers/driver';
-import type { TrafficLog } from '../log/trafficLog';
+import type { MotionParts } from './createMotion';
 
 /** Long text goes out in pieces, since each write has a timeout and Stop must be able to cut in. */
 const PIECE_MS = 100;
@@ -32,18 +33,12 @@ export interface Wire {
   cutShort(): void;
 }
 
-interface Dependencies {
-  connection: Connection;
-  clock: Clock;
-  log: TrafficLog;
-  board(): BoardProfile;
-  byteMs(): number;
-  onWritten(): void;
-  onReplies(replies: Reply[]): void;
-}
-
-export function createWire(dependencies: Dependencies): Wire {
-  const { connection, clock, log, board, byteMs, onWritten, onReplies } = dependencies;
+export function createWire(
+  parts: Basics & Pick<MotionParts, 'events' | 'wiring'>,
+  connection: Connection,
+): Wire {
+  const { clock, atoms, log, library, events, wiring } = parts;
+  let byteMs = byteTimeMs(library.settings.get());
   let session: { board: BoardProfile; driver: Driver } | null = null;
   let unsent: Uint8Array[] = [];
   let crossedAtMs = -Infinity;
@@ -57,15 +52,14 @@ export function createWire(dependencies: Dependencies): Wire {
   let ifCut: 'open' | 'cut' = 'cut';
 
   function driver(): Driver {
-    const wanted = board();
-    if (session?.board !== wanted)
-      session = { board: wanted, driver: DRIVERS[wanted.firmware](wanted) };
+    const board = wiring().profile;
+    if (session?.board !== board) session = { board, driver: DRIVERS[board.firmware](board) };
     return session.driver;
   }
 
   function timeMs(frames: Frames): number {
     const gapsMs = frames.length > 1 ? (frames.length - 1) * driver().frameGapMs : 0;
-    return frames.reduce((sum, { length }) => sum + length, 0) * byteMs() + gapsMs;
+    return frames.reduce((sum, { length }) => sum + length, 0) * byteMs + gapsMs;
   }
 
   function writePieces(bytes: Uint8Array, maxLength: number): void {
@@ -84,8 +78,8 @@ export function createWire(dependencies: Dependencies): Wire {
   function writeFrame(): void {
     const frame = unsent.shift();
     writing = frame !== undefined;
-    if (!frame) return onWritten();
-    const wireMs = frame.length * byteMs();
+    if (!frame) return events.emit('progressed');
+    const wireMs = frame.length * byteMs;
     const gapMs = unsent.length > 0 ? driver().frameGapMs : 0;
     crossedAtMs = Math.max(crossedAtMs, clock.nowMs()) + wireMs + gapMs;
     busyTotalMs += wireMs;
@@ -93,10 +87,13 @@ export function createWire(dependencies: Dependencies): Wire {
     log.sent(frame);
   }
 
-  const pieceLength = (): number => Math.max(1, Math.floor(PIECE_MS / byteMs()));
+  const pieceLength = (): number => Math.max(1, Math.floor(PIECE_MS / byteMs));
   const recovered = (frames: Frames): Frames =>
     unfinished ? [driver().recovery, ...frames] : frames;
 
+  const onReplies = (replies: Reply[]): void => replies.forEach((one) => events.emit('reply', one));
+
+  atoms.sub(library.settings.atom, () => (byteMs = byteTimeMs(library.settings.get())));
   connection.events.on('data', (bytes) => {
     cancelSilence?.();
     cancelSilence = clock.at(clock.nowMs() + REPLY_SILENCE_MS, () => onReplies(driver().flush()));

@@ -1,8 +1,7 @@
 import { atom, type Atom } from 'jotai/vanilla';
-import type { Clock } from '../../ports/clock';
 import { BAUD_PRESETS } from '../../model/preferences';
-import type { Atoms } from '../atoms';
 import { createDeferred } from '../timing/throttle';
+import type { MotionParts } from './createMotion';
 
 const WINDOW_MS = 500;
 /** Below this, a backlog is the board's doing and a faster wire would not help. */
@@ -22,26 +21,11 @@ export interface WireStatus {
 export interface WireMeter {
   statusAtom: Atom<WireStatus>;
   status(): WireStatus;
-  /** Keeps the meter running. It stops by itself once the wire is quiet. */
-  noteTraffic(): void;
   noteReplaced(count: number): void;
 }
 
-interface Dependencies {
-  clock: Clock;
-  atoms: Atoms;
-  busyTotalMs(): number;
-  lagMs(): number;
-  baud(): number;
-}
-
-export function createWireMeter({
-  clock,
-  atoms,
-  busyTotalMs,
-  lagMs,
-  baud,
-}: Dependencies): WireMeter {
+export function createWireMeter(parts: MotionParts): WireMeter {
+  const { clock, atoms, library, events, wire, lagMs } = parts;
   let load = 0;
   let replacedCount = 0;
   let outrunBaud: number | null = null;
@@ -52,21 +36,19 @@ export function createWireMeter({
     replacedCount,
     outrunBaud,
   });
-  const statusAtom = atom<WireStatus>({ load, lagMs: 0, replacedCount, outrunBaud });
+  const statusAtom = atom(status());
 
   const nextWindow = createDeferred(clock, WINDOW_MS, () => {
-    load = Math.min(1, (busyTotalMs() - atLastWindow.busyMs) / WINDOW_MS);
+    load = Math.min(1, (wire.busyTotalMs() - atLastWindow.busyMs) / WINDOW_MS);
+    const { baud } = library.settings.get();
     const outrun = replacedCount > atLastWindow.replacedCount && load >= SATURATED_LOAD;
-    if (outrun && BAUD_PRESETS.some((preset) => preset > baud())) outrunBaud = baud();
-    atLastWindow = { busyMs: busyTotalMs(), replacedCount };
+    if (outrun && BAUD_PRESETS.some((preset) => preset > baud)) outrunBaud = baud;
+    atLastWindow = { busyMs: wire.busyTotalMs(), replacedCount };
     atoms.set(statusAtom, status());
     if (load > 0 || lagMs() > 0) nextWindow.request();
   });
 
-  return {
-    statusAtom,
-    status,
-    noteTraffic: nextWindow.request,
-    noteReplaced: (count) => void (replacedCount += count),
-  };
+  events.on('progressed', nextWindow.request);
+
+  return { statusAtom, status, noteReplaced: (count) => void (replacedCount += count) };
 }

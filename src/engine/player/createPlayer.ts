@@ -5,7 +5,6 @@ import type { Sequence } from '../../model/sequence';
 import { SCREENS, type Input } from '../motion/inputs';
 import { clamp } from '../../support/check';
 import { refuse, type Result } from '../../support/result';
-import { createDeferred } from '../timing/throttle';
 import { findStepFaults } from '../library/sequences/faults';
 import {
   createPlayback,
@@ -16,8 +15,6 @@ import {
 import type { RunEnd } from './runs';
 
 const SPEED_RANGE = { min: 0.1, max: 4 };
-/** Screens hear of a new step after its line has left, and at most this often. */
-const PUBLISH_MS = 50;
 
 export interface StartOptions extends Partial<PlaybackOptions> {
   fromStep?: number;
@@ -45,7 +42,7 @@ export interface Player {
 }
 
 export function createPlayer(context: Context): Player {
-  const { clock, atoms, log, library, joints, connection } = context;
+  const { atoms, log, library, joints, connection } = context;
   const statesAtom = atom<Record<string, PlaybackState | undefined>>({});
   const faultsAtom = atom<Record<string, string | undefined>>({});
   const runs = new Map<string, Playback>();
@@ -55,12 +52,6 @@ export function createPlayer(context: Context): Player {
   function publish(): void {
     const states = [...runs].map(([id, playback]) => [id, playback.state()]);
     atoms.set(statesAtom, Object.fromEntries(states));
-  }
-  const publishSoon = createDeferred(clock, PUBLISH_MS, publish);
-
-  function published<Value>(value: Value): Value {
-    publish();
-    return value;
   }
 
   const setFault = (id: string, fault: string | undefined): void =>
@@ -99,10 +90,10 @@ export function createPlayer(context: Context): Player {
       fromStep: clamp(fromStep, { min: 0, max: sequence.steps.length - 1 }),
       options: { passes, speed: clamp(speed, SPEED_RANGE) },
       sharesBoard: () => runs.size > 1,
-      onChange: publishSoon.request,
+      onChange: publish,
       onEnded(end) {
         runs.delete(id);
-        publishSoon.request();
+        publish();
         setFault(id, explain(playback, end));
       },
     });
@@ -121,11 +112,11 @@ export function createPlayer(context: Context): Player {
     statesAtom,
     faultsAtom,
     dismissFault: (id) => setFault(id, undefined),
-    play: (id, options = {}) => published(start(id, options, false)),
-    pause: (id) => published(runs.get(id)?.pause()),
-    resume: (id) => published(runs.get(id)?.resume(false) ?? refuse('it is not paused')),
-    step: (id, options = {}) => published(runs.get(id)?.resume(true) ?? start(id, options, true)),
-    end: (id) => published(runs.get(id)?.end()),
+    play: (id, options = {}) => start(id, options, false),
+    pause: (id) => runs.get(id)?.pause(),
+    resume: (id) => runs.get(id)?.resume(false) ?? refuse('it is not paused'),
+    step: (id, options = {}) => runs.get(id)?.resume(true) ?? start(id, options, true),
+    end: (id) => runs.get(id)?.end(),
     setOptions(id, { speed, passes }) {
       const options = runs.get(id)?.options;
       if (!options) return;

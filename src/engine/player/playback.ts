@@ -104,7 +104,9 @@ export function createPlayback({ joints, motion, runs }: Context, setup: Setup):
     },
     resume(oneStep) {
       singleStep = oneStep ? 'asked' : null;
-      return run.resume();
+      const resumed = run.resume();
+      setup.onChange();
+      return resumed;
     },
   };
 }

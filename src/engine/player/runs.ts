@@ -1,9 +1,7 @@
 import { atom, type Atom } from 'jotai/vanilla';
 import type { Move } from '../../model/commands/command';
-import type { Clock } from '../../ports/clock';
 import { DONE, ok, type Refusal, type Result } from '../../support/result';
-import type { Atoms } from '../atoms';
-import type { TrafficLog } from '../log/trafficLog';
+import type { Basics } from '../context';
 import type { Motion } from '../motion/createMotion';
 import type { Input } from '../motion/inputs';
 import { createPacer } from './pacer';
@@ -50,7 +48,7 @@ export interface Runs {
   playingAtom: Atom<boolean>;
 }
 
-export function createRuns(clock: Clock, atoms: Atoms, log: TrafficLog, motion: Motion): Runs {
+export function createRuns({ clock, atoms, log }: Basics, motion: Motion): Runs {
   const enders = new Map<Input, (end: RunEnd) => void>();
   const playing = new Set<Input>();
   const playingAtom = atom(false);
@@ -102,8 +100,8 @@ export function createRuns(clock: Clock, atoms: Atoms, log: TrafficLog, motion: 
         atoms.set(playingAtom, playing.size > 0);
         return outcome;
       },
-      pause,
-      end: () => end('done'),
+      pause: () => void pause(),
+      end: () => void end('done'),
       isPlaying: () => playing.has(input),
       frameShare: pacer.frameShare,
     };

@@ -4,13 +4,11 @@ import type { Pose } from '../../model/pose';
 import { MAX_STEPS } from '../../model/sequence';
 import { StepList } from '../../model/stepList';
 import { DONE, ok, refuse, type Result } from '../../support/result';
-import { createDeferred } from '../timing/throttle';
 import type { Sequences } from '../library/sequences/createSequences';
 import { takeSteps, type PerformedMove } from './takeSteps';
 
 /** Each move makes two steps at most. At this many the recording ends and is kept. */
 const MAX_PERFORMED_MOVES = MAX_STEPS / 4;
-const PUBLISH_MS = 250;
 
 export interface TakeState {
   sequenceId: string;
@@ -33,7 +31,6 @@ export function createTakes(context: Context, sequences: Sequences): Takes {
 
   const publish = (): void =>
     atoms.set(stateAtom, take && { sequenceId: take.sequenceId, moveCount: take.moves.length });
-  const publishSoon = createDeferred(clock, PUBLISH_MS, publish);
 
   function discard(): void {
     take = null;
@@ -60,7 +57,7 @@ export function createTakes(context: Context, sequences: Sequences): Takes {
       ({ channel }) => !joints.wiring().channels.get(channel)?.leader,
     );
     take.moves.push({ atMs, move: { ...move, targets } });
-    publishSoon.request();
+    publish();
     if (take.moves.length < MAX_PERFORMED_MOVES) return;
     finish();
     log.note('error', `The recording ended at its limit of ${MAX_PERFORMED_MOVES} moves`);

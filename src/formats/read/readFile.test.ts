@@ -62,7 +62,7 @@ describe('command lines', () => {
 
   test.each([
     ['#1P1500T100\r\n\r\n#2P2600T100', 'line 3: channel 2 pulse 2600 is outside 500-2500'],
-    ['#33P1500T100', 'line 1: channel 33 is outside 0-32'],
+    ['#254P1500T100', 'line 1: channel 254 is outside 0-253'],
     ['#1P900#1P900T100', 'line 1: channel 1 is named twice'],
     ['#1P900T100D-5', 'line 1: hold -5 is outside 0-3600000'],
     ['#1P900T100D0.5', 'line 1: hold 0.5 is not a whole number'],
@@ -197,7 +197,7 @@ describe('Blender JSON', () => {
   test.each([
     [blenderJson([{ 0: 900 }, { 0: 375 }]), /^frame 2: servo 0 is at 375.*Is the unit right\?$/],
     [blenderJson([{ 0: null }]), /^frame 1: servo 0's position is not a number$/],
-    [blenderJson([{ 32: 900 }]), /^frame 1: servo ID 32 is outside 0-31$/],
+    [blenderJson([{ 253: 900 }]), /^frame 1: servo ID 253 is outside 0-252$/],
     [blenderJson([{ jaw: 900 }]), /^frame 1: "jaw" is not a servo ID$/],
     [blenderJson([{ 0: 900 }], 0), /^fps: frame rate 0 is outside/],
     [blenderJson([{}]), /moves no servo/],

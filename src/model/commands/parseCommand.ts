@@ -116,25 +116,16 @@ function readCommand(line: string, grammar: Grammar): Result<Command> {
   );
 }
 
-const schemas = new WeakMap<Grammar, v.GenericSchema<string, Command>>();
-
 /** The command grammar, shared by the screens, UDP and files. */
-function commandSchema(grammar: Grammar): v.GenericSchema<string, Command> {
-  let schema = schemas.get(grammar);
-  if (!schema) {
-    schema = v.pipe(
-      v.string(),
-      v.rawTransform(({ dataset, addIssue, NEVER }) => {
-        const command = readCommand(trimLine(dataset.value), grammar);
-        if (command.ok) return command.value;
-        addIssue({ message: command.reason });
-        return NEVER;
-      }),
-    );
-    schemas.set(grammar, schema);
-  }
-  return schema;
-}
+const CommandSchema = v.pipe(
+  v.custom<{ line: string; grammar: Grammar }>(() => true),
+  v.rawTransform(({ dataset: { value }, addIssue, NEVER }) => {
+    const command = readCommand(trimLine(value.line), value.grammar);
+    if (command.ok) return command.value;
+    addIssue({ message: command.reason });
+    return NEVER;
+  }),
+);
 
 export const parseCommand = (line: string, grammar: Grammar): Result<Command> =>
-  check(commandSchema(grammar), line);
+  check(CommandSchema, { line, grammar });

@@ -4,12 +4,10 @@ import type { Udp } from '../../../ports/udp';
 import { ANY_BOARD } from '../../../model/commands/anyBoard';
 import { trimLine } from '../../../model/commands/parseCommand';
 import type { Context } from '../../context';
-import type { Reply } from '../../drivers/driver';
 import type { RemoteConfig } from '../../../model/preferences';
 import type { Result } from '../../../support/result';
-import { parseRequest } from './parseRequest';
 import { createReceiver } from './receiver';
-import { createRequests, type Features } from './requests';
+import { createRequests, parseRequest, type Features } from './requests';
 import { createServer, type ServerState } from './server';
 import { createTraffic, formatPeer, type TrafficState } from './traffic';
 
@@ -25,7 +23,6 @@ export interface Remote {
   /** Refuses remote moves until `resume`. With the server off there is nothing to pause. */
   pause(): void;
   resume(): void;
-  forwardReply(reply: Reply): void;
   start(): Promise<void>;
   close(): Promise<void>;
 }
@@ -35,7 +32,7 @@ export function createRemote(
   ports: { udp: Udp; networkInfo: NetworkInfo },
   features: Features,
 ): Remote {
-  const { log, library } = context;
+  const { log, library, motion } = context;
   const config = library.remote;
   const traffic = createTraffic(context);
   const server = createServer(context, ports, {
@@ -47,9 +44,22 @@ export function createRemote(
     },
   });
   const requests = createRequests(context, features, traffic);
-  const receive = createReceiver(context, { server, traffic, requests });
+  const receive = createReceiver(context, server, traffic, requests);
   const approvedBut = (host: string): string[] =>
     config.get().approvedHosts.filter((other) => other !== host);
+
+  motion.events.on('reply', ({ bytes, text }) => {
+    const { forwardReplies, port, approvedOnly, approvedHosts } = config.get();
+    const { lastPeer } = traffic.state;
+    if (!forwardReplies || !lastPeer) return;
+    if (approvedOnly && !approvedHosts.includes(lastPeer.host)) return;
+    // An echo would be obeyed by a second bridge, whose device would echo it back.
+    if (parseRequest(trimLine(text), ANY_BOARD).ok) return;
+    for (const toPort of new Set([port, lastPeer.port])) {
+      const peer = { host: lastPeer.host, port: toPort };
+      if (server.send(peer, bytes)) log.note('udp-out', text, formatPeer(peer));
+    }
+  });
 
   return {
     configAtom: config.atom,
@@ -69,19 +79,6 @@ export function createRemote(
       if (config.get().enabled) config.update({ paused: true });
     },
     resume: () => void config.update({ paused: false }),
-
-    forwardReply({ bytes, text }) {
-      const { forwardReplies, port, approvedOnly, approvedHosts } = config.get();
-      const { lastPeer } = traffic.state;
-      if (!forwardReplies || !lastPeer) return;
-      if (approvedOnly && !approvedHosts.includes(lastPeer.host)) return;
-      // An echo would be obeyed by a second bridge, whose device would echo it back.
-      if (parseRequest(trimLine(text), ANY_BOARD).ok) return;
-      for (const toPort of new Set([port, lastPeer.port])) {
-        const peer = { host: lastPeer.host, port: toPort };
-        if (server.send(peer, bytes)) log.note('udp-out', text, formatPeer(peer));
-      }
-    },
 
     start: server.start,
     close() {

@@ -4,8 +4,7 @@ import type { Context } from '../../context';
 import { decodeText, encodeText } from '../../../support/text';
 import { isLocalSender } from './addresses';
 import { createAnswerBudget } from './answerBudget';
-import { parseRequest, type Request } from './parseRequest';
-import type { Requests } from './requests';
+import { parseRequest, type Request, type Requests } from './requests';
 import type { Server } from './server';
 import { formatPeer, type Traffic } from './traffic';
 
@@ -14,21 +13,17 @@ const IS_ERROR_ANSWER = /^ERR/i;
 
 interface Outcome {
   accepted: Set<Request['kind']>;
-  refused: boolean;
-  firstFault: { line: string; reason: string } | null;
-  askedToStop: boolean;
-}
-
-interface Dependencies {
-  server: Pick<Server, 'send' | 'address'>;
-  traffic: Traffic;
-  requests: Requests;
+  refused?: boolean;
+  firstFault?: { line: string; reason: string };
+  askedToStop?: boolean;
 }
 
 /** Takes each datagram from its sender's check to its answer. */
 export function createReceiver(
   { clock, log, library, joints }: Context,
-  { server, traffic, requests }: Dependencies,
+  server: Server,
+  traffic: Traffic,
+  requests: Requests,
 ): (datagram: Datagram) => void {
   const budget = createAnswerBudget(clock);
   let lastCheck = { host: '', address: server.address(), isLocal: false };
@@ -60,12 +55,7 @@ export function createReceiver(
   }
 
   function carryOutLines(datagram: Datagram, sender: Peer): Outcome {
-    const outcome: Outcome = {
-      accepted: new Set(),
-      refused: false,
-      firstFault: null,
-      askedToStop: false,
-    };
+    const outcome: Outcome = { accepted: new Set() };
     const datagramFault = findDatagramFault(datagram);
     const { profile } = joints.wiring();
 

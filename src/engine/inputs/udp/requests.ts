@@ -1,15 +1,20 @@
+import type { Command } from '../../../model/commands/command';
+import { parseCommand, quote, type Grammar } from '../../../model/commands/parseCommand';
+import { RepeatSchema } from '../../../model/group';
+import { check } from '../../../support/check';
 import type { Peer } from '../../../ports/udp';
 import type { Context } from '../../context';
 import type { Groups } from '../../library/createGroups';
 import type { Player } from '../../player/createPlayer';
 import type { Sequences } from '../../library/sequences/createSequences';
-import { refuse, type Result, DONE } from '../../../support/result';
-import type { Request } from './parseRequest';
-import { playByName } from './playByName';
+import { DONE, ok, refuse, type Result } from '../../../support/result';
+import type { Input } from '../../motion/inputs';
 import type { Traffic } from './traffic';
 import { createSenders } from './senders';
 
 const PAUSED = refuse('stopped');
+const PLAY = /^PLAY(?:\s+|$)/i;
+const TRAILING_COUNT = /^(.*\S)\s+(-?\d+(?:\.\d*)?)$/;
 
 export interface Features {
   groups: Groups;
@@ -21,6 +26,39 @@ export interface Requests {
   carryOut(request: Request, sender: Peer): Result;
   /** For a request that succeeded. Moves and group runs get none. */
   answerTo(kind: Request['kind']): string | null;
+}
+
+export type Request =
+  | Command
+  | { kind: 'ping' }
+  | { kind: 'status' }
+  /** The name and count are told apart later, since a name may end in a number. */
+  | { kind: 'play'; words: string };
+
+/** Reads one trimmed line of a datagram. No other board command passes: some erase the board. */
+export function parseRequest(line: string, grammar: Grammar): Result<Request> {
+  if (!line.startsWith('#')) {
+    const word = line.toUpperCase();
+    if (word === 'PING') return ok({ kind: 'ping' });
+    if (word === 'STATUS') return ok({ kind: 'status' });
+    if (PLAY.test(line)) return ok({ kind: 'play', words: line.replace(PLAY, '') });
+  }
+  return parseCommand(line, grammar);
+}
+
+/** `PLAY <name> [count]`. Quotes round the name settle whether a last number is part of it. */
+function playByName({ sequences, player }: Features, words: string, starter: Input): Result {
+  if (words === '') return refuse('PLAY needs the name of a sequence');
+  const find = (name: string) =>
+    sequences.findByName(name) ?? sequences.findByName(name.replace(/^"(.*)"$/, '$1'));
+  const [, name, countText] = TRAILING_COUNT.exec(words) ?? [];
+  const whole = find(words);
+  const counted = name === undefined ? undefined : find(name);
+  if (whole && counted) return refuse(`${quote(words)} fits two sequences: put the name in quotes`);
+  if (whole) return player.play(whole.id, { starter });
+  if (!counted) return refuse(`no sequence is named ${quote(words)}`);
+  const passes = check(RepeatSchema, Number(countText));
+  return passes.ok ? player.play(counted.id, { passes: passes.value, starter }) : passes;
 }
 
 export function createRequests(context: Context, features: Features, traffic: Traffic): Requests {

@@ -1,7 +1,7 @@
 import { atom, type Atom } from 'jotai/vanilla';
 import { messageOf } from '../../../support/messageOf';
 import type { NetworkAddress, NetworkInfo } from '../../../ports/networkInfo';
-import type { Datagram, Peer, Udp, UdpFault, UdpSocket } from '../../../ports/udp';
+import type { Peer, Udp, UdpFault, UdpListener, UdpSocket } from '../../../ports/udp';
 import type { Context } from '../../context';
 import { createDeferred } from '../../timing/throttle';
 import { reachesOwnSocket } from './addresses';
@@ -26,15 +26,10 @@ export interface Server {
   close(): Promise<void>;
 }
 
-export interface ServerListener {
-  onDatagram(datagram: Datagram): void;
-  onDropped(count: number): void;
-}
-
 export function createServer(
   { clock, atoms, log, library }: Context,
   { udp, networkInfo }: { udp: Udp; networkInfo: NetworkInfo },
-  listener: ServerListener,
+  listener: Pick<UdpListener, 'onDatagram' | 'onDropped'>,
 ): Server {
   const stateAtom = atom<ServerState>({ status: 'off', address: null, fault: null });
   let bound: { socket: UdpSocket; port: number } | null = null;

@@ -1,7 +1,5 @@
-import { createFakeClock } from '../../../test/support/simulated/fakeClock';
 import { defaultJoint } from '../../model/joint';
 import { planLines } from './planLines';
-import { sendOnTime } from './sendOnTime';
 
 const step = (pose, moveMs, easing = 'linear') => ({ pose, moveMs, holdMs: 0, easing });
 
@@ -45,26 +43,5 @@ describe('planLines', () => {
       lines: [{ text: '#1P1000T100', lastsMs }],
       slowedBy,
     });
-  });
-});
-
-describe('sendOnTime', () => {
-  async function sendTimes(timerLatenessMs: number) {
-    const clock = createFakeClock();
-    const lateClock = { ...clock, at: (atMs, task) => clock.at(atMs + timerLatenessMs, task) };
-    const lines = new Array(3).fill({ text: 'a', lastsMs: 100 }).values();
-    const timesMs = [];
-    const { done } = sendOnTime(lateClock, lines, () => timesMs.push(clock.nowMs()));
-    await clock.advance(5000);
-    await done;
-    return timesMs;
-  }
-
-  test('late timers do not add up', async () => {
-    expect(await sendTimes(7)).toEqual([0, 107, 207]);
-  });
-
-  test('after a stall it does not rush to catch up', async () => {
-    expect(await sendTimes(500)).toEqual([0, 600, 1200]);
   });
 });

@@ -1,0 +1,104 @@
+import fc from 'fast-check';
+import { DRIVERS } from '../../src/engine/drivers';
+import type { Frames } from '../../src/engine/drivers/driver';
+import { channelsOf, type BoardProfile } from '../../src/model/board';
+import { targetsOf, type Pose } from '../../src/model/pose';
+import { openVirtualBoard } from '../support/simulated/virtualBench';
+
+/** A board with coarser steps than a microsecond gets as near as it can. */
+const near = (pulseUs: number) => expect.closeTo(pulseUs, -1);
+
+/** A driver at one end of a wire, started up, and its virtual board at the other. */
+async function connect(board: BoardProfile) {
+  const bench = await openVirtualBoard(board.firmware, channelsOf(board).length);
+  const driver = DRIVERS[board.firmware](board);
+
+  async function send(frames: Frames) {
+    for (const frame of frames) {
+      await bench.send(Buffer.from(frame).toString('latin1'));
+      await bench.clock.advance(driver.frameGapMs);
+    }
+  }
+
+  function move(pose: Pose, timeMs = board.timeRangeMs.min) {
+    const wanted = { targets: targetsOf(pose), timeMs };
+    const frames = driver.move(wanted);
+    return send(driver.prepare?.(wanted, frames) ?? frames);
+  }
+
+  const settle = async () => driver.decode(Buffer.from(await bench.replies(), 'latin1'));
+  for (let tries = 0, frames; tries < 10 && (frames = driver.startUp?.()); tries++) {
+    await send(frames);
+    await settle();
+  }
+  expect(driver.startUp?.() ?? null).toBeNull();
+  return { driver, send, move, settle, clock: bench.clock, pulse: bench.pulse };
+}
+
+export function driverContract(board: BoardProfile) {
+  const [first, second] = channelsOf(board).slice(1);
+
+  test('a move takes each servo to its target, at both ends of the range', async () => {
+    const { move, settle, pulse } = await connect(board);
+    for (const [a, b] of [
+      [500, 2500],
+      [1830, 1170],
+    ]) {
+      await move({ [first]: a, [second]: b });
+      await settle();
+      expect([pulse(first), pulse(second)]).toEqual([near(a), near(b)]);
+    }
+  });
+
+  test('a move that was encoded but never written changes nothing', async () => {
+    const { driver, move, settle, pulse } = await connect(board);
+    driver.move({ targets: targetsOf({ [first]: 900 }), timeMs: board.timeRangeMs.min });
+    await move({ [first]: 900 });
+    await settle();
+    expect(pulse(first)).toEqual(near(900));
+  });
+
+  test('Stop halts a move part of the way, and gives a wheel its neutral', async () => {
+    const { driver, send, move, settle, clock, pulse } = await connect(board);
+    await move({ [first]: 1000, [second]: 1850 });
+    await settle();
+    // With no timed move, the app itself has taken the servo only so far.
+    await move({ [first]: board.moves === 'untimed' ? 1500 : 2000 }, 1000);
+    await clock.advance(500);
+    const [halted, neutrals] = [targetsOf({ [first]: 1500 }), targetsOf({ [second]: 1486 })];
+    await send(driver.stop({ channels: [first, second], halted, neutrals, endsProgram: true }));
+    await settle();
+    expect([pulse(first), pulse(second)]).toEqual([expect.closeTo(1500, -2.2), near(1486)]);
+  });
+
+  test('after a frame cut at any byte, recovery moves nothing astray and the next move arrives', async () => {
+    const cutMove = { targets: targetsOf({ [first]: 2000 }), timeMs: 1000 };
+    const [frame] = DRIVERS[board.firmware](board).move(cutMove);
+    for (let length = 0; length <= frame.length; length++) {
+      const { driver, send, move, settle, pulse } = await connect(board);
+      await move({ [first]: 1000, [second]: 1000 });
+      await send([frame.subarray(0, length), driver.recovery]);
+      await move({ [second]: 1700 });
+      await settle();
+      expect([1000, 2000]).toContainEqual(near(pulse(first)));
+      expect(pulse(second)).toEqual(near(1700));
+    }
+  });
+
+  test('replies do not depend on where the reads were split, and noise never piles up', () => {
+    const decode = (reads: Uint8Array[]) => {
+      const driver = DRIVERS[board.firmware](board);
+      return [...reads.flatMap((bytes) => driver.decode(bytes)), ...driver.flush()];
+    };
+    fc.assert(
+      fc.property(fc.uint8Array({ maxLength: 2000, size: 'max' }), fc.nat(2000), (noise, split) => {
+        const replies = decode([noise]);
+        expect(
+          decode([noise.subarray(0, split), noise.subarray(split)]).map(({ text }) => text),
+        ).toEqual(replies.map(({ text }) => text));
+        expect(replies.filter(({ bytes }) => bytes.length > 512)).toEqual([]);
+      }),
+      { seed: 2027, numRuns: 20 },
+    );
+  });
+}
