@@ -15,7 +15,10 @@ const REACT = ['@?react.*', 'jotai$', 'jotai/react'];
 const NODE = ['node:.*', ...builtinModules, ...Object.keys(manifest.dependencies)];
 const PLAIN = [...REACT, ...NODE];
 
-/** Imports point one way: each folder of src may reach `support` and `folders`, and none of `without`. */
+/**
+ * Imports point one way: each folder of src may reach `support` and `folders`, only types of
+ * `typesFrom`, and no package of `without`.
+ */
 const LAYERS = {
   support: { folders: [], without: PLAIN },
   ports: { folders: [], without: PLAIN },
@@ -23,35 +26,38 @@ const LAYERS = {
   formats: { folders: ['model'], without: PLAIN },
   engine: { folders: ['formats', 'model', 'ports'], without: PLAIN },
   api: { folders: ['engine', 'formats', 'model', 'ports'], without: PLAIN },
-  client: { folders: ['api', 'ports'], without: PLAIN },
+  client: { folders: [], typesFrom: ['api'], without: PLAIN },
+  host: { folders: ['api', 'client', 'ports'], typesFrom: ['engine'], without: REACT },
   ui: { folders: [], without: NODE },
-  screens: {
-    folders: ['ui', 'client', 'api', 'engine', 'formats', 'model', 'ports'],
-    without: NODE,
-  },
+  screens: { folders: ['ui', 'model'], typesFrom: ['api', 'client', 'ports'], without: NODE },
   'platforms/shared': { folders: ['ports'], without: PLAIN },
   'platforms/virtual': { folders: ['ports', 'shared'], without: PLAIN },
   'platforms/database': { folders: ['ports', 'shared'], without: PLAIN },
   'platforms/android': { folders: ['ports', 'shared', 'virtual', 'database'], without: NODE },
   'platforms/node': { folders: ['ports', 'shared', 'virtual', 'database'], without: REACT },
-  'platforms/web': { folders: ['ports', 'shared', 'virtual'], without: PLAIN },
+  'platforms/web': { folders: ['ports'], without: PLAIN },
   entry: {
     folders: ['screens', 'ui', 'client', 'api', 'engine', 'ports', 'platforms'],
     without: [],
   },
   cli: {
-    folders: ['entry', 'api', 'engine', 'formats', 'model', 'ports', 'platforms'],
+    folders: ['host', 'engine', 'formats', 'model', 'ports', 'platforms'],
     without: REACT,
   },
 };
 const FOLDERS = ['src', 'test', 'bench', ...Object.keys(LAYERS).flatMap((path) => path.split('/'))];
 
-function direction([layer, { folders, without }]) {
-  const allowed = [layer.split('/').at(-1), 'support', ...folders];
+function direction([layer, { folders, typesFrom = [], without }]) {
+  const allowed = [layer.split('/').at(-1), 'support', ...folders, ...typesFrom];
   const forbidden = FOLDERS.filter((folder) => !allowed.includes(folder));
   const message = 'See docs/architecture.md.';
   const patterns = [
     { regex: `^(\\.\\./)+(${forbidden.join('|')})(/|$)`, message },
+    ...typesFrom.map((name) => ({
+      regex: `^(\\.\\./)+${name}(/|$)`,
+      allowTypeImports: true,
+      message,
+    })),
     ...without.map((name) => ({ regex: `^${name}(/|$)`, message })),
   ];
   return {

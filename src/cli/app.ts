@@ -1,13 +1,11 @@
 import { Command } from 'commander';
 import { fileURLToPath } from 'node:url';
 import { wholeNumber } from '../support/check';
-import { startHost, type Host } from '../platforms/node/host/startHost';
+import { createEngine } from '../engine/createEngine';
+import { startHost, type Host } from '../host/startHost';
+import { createNodePorts } from '../platforms/node/createNodePorts';
 import { lockDataFolder } from '../platforms/node/lockDataFolder';
-import { createNodeNetworkInfo } from '../platforms/node/networkInfo';
-import { createRecordings } from '../platforms/node/recordings';
-import { createNodeSerial } from '../platforms/node/serial/createNodeSerial';
 import { startStorageThread } from '../platforms/node/storageThread';
-import { createNodeUdp } from '../platforms/node/udp';
 import { numberParserFor } from './arguments';
 import { onShutdown } from './onShutdown';
 import { nodeOptionsOf, overridesOf, withRunOptions, type RunOptions } from './runOptions';
@@ -43,26 +41,23 @@ async function openBrowser(url: string): Promise<void> {
 }
 
 async function runApp(options: AppOptions): Promise<void> {
-  const { serialPath, listenHost, dataFolder } = nodeOptionsOf(options);
-  const unlock = lockDataFolder(dataFolder);
-  const serial = createNodeSerial(serialPath);
-  const virtualBoardPluggedIn =
-    serialPath === undefined
-      ? !(await serial.list()).some((device) => device.isPreferred)
-      : serialPath === null;
+  const unlock = lockDataFolder(options.data);
+  const storage = startStorageThread(STORAGE_SCRIPT, options.data);
+  const ports = createNodePorts(nodeOptionsOf(options), storage);
+  if (options.serial === undefined) {
+    const devices = await ports.serial.list();
+    ports.virtualBoard.setPluggedIn(!devices.some(({ isPreferred }) => isPreferred));
+  }
+  const engine = createEngine({ ports, overrides: overridesOf(options) });
 
-  const parts = {
-    launch: { overrides: overridesOf(options), virtualBoardPluggedIn },
-    networkInfo: createNodeNetworkInfo(listenHost),
-    recordings: createRecordings(dataFolder),
-    serial,
-    storage: startStorageThread(STORAGE_SCRIPT, dataFolder),
-    udp: createNodeUdp(listenHost),
-  };
-  const host = await listen(options.httpPort, (httpPort) =>
-    startHost(httpPort, PAGE_FOLDER, parts),
-  );
-  onShutdown(() => host.close().finally(unlock));
+  const served = { pageFolder: PAGE_FOLDER, pathOfRecording: ports.recordings.pathOf };
+  const host = await listen(options.httpPort, (httpPort) => startHost(httpPort, engine, served));
+  onShutdown(() => {
+    host.close();
+    return engine.shutDown().finally(unlock);
+  });
+  // Data that will not open is explained on the page.
+  await engine.start();
 
   console.log(host.url);
   console.error('Open that address in a browser on this computer. Ctrl-C stops the app.');

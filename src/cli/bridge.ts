@@ -1,12 +1,26 @@
 import { Command } from 'commander';
-import type { Engine } from '../engine/createEngine';
-import { createBridge } from '../entry/node';
+import { createEngine, type Engine } from '../engine/createEngine';
+import { createNodePorts } from '../platforms/node/createNodePorts';
+import { createReadOnlyStorage } from '../platforms/node/storage';
 import type { Cancel } from '../support/cancel';
 import { narrateBridge } from './narrateBridge';
 import { onShutdown } from './onShutdown';
 import { nodeOptionsOf, overridesOf, withRunOptions, type RunOptions } from './runOptions';
 
 const HOUR_MS = 3_600_000;
+
+/** The engine with no screens, and so with nobody to press Connect, Reconnect or Resume. */
+function createBridge(options: RunOptions): Engine {
+  const { settings, remote } = overridesOf(options);
+  return createEngine({
+    ports: createNodePorts(nodeOptionsOf(options), createReadOnlyStorage(options.data)),
+    unattended: true,
+    overrides: {
+      settings: { ...settings, autoConnect: true },
+      remote: { ...remote, enabled: true, forwardReplies: true, paused: false },
+    },
+  });
+}
 
 function serverFault({ atoms, remote }: Engine): Promise<string> {
   return new Promise((resolve) => {
@@ -20,7 +34,7 @@ function serverFault({ atoms, remote }: Engine): Promise<string> {
 }
 
 async function runBridge(options: RunOptions): Promise<void> {
-  const engine = createBridge(nodeOptionsOf(options), overridesOf(options));
+  const engine = createBridge(options);
   let stopNarrating: Cancel | undefined = undefined;
   function shutDown(): Promise<void> {
     stopNarrating?.();

@@ -1,4 +1,4 @@
-import { atom, type Atom } from 'jotai/vanilla';
+import { atom, createStore, type Atom } from 'jotai/vanilla';
 import type { Ports } from '../ports';
 import { channelsOf } from '../model/board';
 import { createJoints } from './library/createJoints';
@@ -13,6 +13,7 @@ import { createGroups, type Groups } from './library/createGroups';
 import { createLog, type Log } from './log/createLog';
 import { createRuns } from './player/runs';
 import { createMotion } from './motion/createMotion';
+import { createScreens, type Screens } from './inputs/screens';
 import { createRemote, type Remote } from './inputs/udp/createRemote';
 import { reportActivity } from './reportActivity';
 import { createTakes, type Takes } from './takes/createTakes';
@@ -20,7 +21,6 @@ import { createPlayer, type Player } from './player/createPlayer';
 import { createSequences, type Sequences } from './library/sequences/createSequences';
 import { createLibrary, type Overrides } from './library/createLibrary';
 import { DONE, type Result } from '../support/result';
-import type { Atoms } from './atoms';
 import { createTerminal, type Terminal } from './terminal/createTerminal';
 
 export type Startup = { phase: 'loading' | 'ready' } | { phase: 'refused'; reason: string };
@@ -29,6 +29,7 @@ export interface Engine extends Context {
   ports: Ports;
   log: Log;
   hints: Hints;
+  screens: Screens;
   control: Control;
   calibration: Calibration;
   groups: Groups;
@@ -56,14 +57,14 @@ export interface Engine extends Context {
 
 export interface EngineOptions {
   ports: Ports;
-  atoms: Atoms;
   overrides?: Overrides;
   /** Nobody is there to press Reconnect. */
   unattended?: boolean;
 }
 
-export function createEngine({ ports, atoms, overrides = {}, unattended }: EngineOptions): Engine {
+export function createEngine({ ports, overrides = {}, unattended }: EngineOptions): Engine {
   const { clock, serial } = ports;
+  const atoms = createStore();
   const startupAtom = atom<Startup>({ phase: 'loading' });
   const library = createLibrary(ports.storage, atoms, overrides);
   const { settings } = library;
@@ -129,6 +130,7 @@ export function createEngine({ ports, atoms, overrides = {}, unattended }: Engin
     ...context,
     ports,
     hints,
+    screens: createScreens(context),
     control,
     calibration: createCalibration(context),
     groups,

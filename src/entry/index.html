@@ -24,6 +24,6 @@
   </head>
   <body>
     <div id="root"></div>
-    <script type="module" src="./web.ts"></script>
+    <script type="module" src="./web.tsx"></script>
   </body>
 </html>

@@ -1,6 +1,6 @@
 import type { Cancel } from '../support/cancel';
 
-/** What the engine is doing, for whatever keeps the process alive or outlives it. */
+/** What the engine is doing, for whatever keeps the process alive. */
 export interface Activity {
   remoteEnabled: boolean;
   /** `host:port` while the server listens. */
@@ -9,14 +9,12 @@ export interface Activity {
   /** Timed work is under way: a repeat, a sequence or a queue that has yet to drain. */
   playing: boolean;
   recording: boolean;
-  /** What halts the machine, should the engine be lost. Null while nothing can be moving. */
-  stopText: string | null;
 }
 
 export type BackgroundAction = 'stop' | 'remote-off';
 
 export interface Background {
-  /** Called on each change, and before the write that makes `stopText` matter. */
+  /** Called on each change. */
   report(activity: Activity): void;
   /** The notification's buttons. */
   onAction(listener: (action: BackgroundAction) => void): Cancel;

@@ -5,54 +5,54 @@ import { createServer } from 'node:http';
 import { join } from 'node:path';
 import type { Page } from 'playwright-core';
 import { DATABASE_NAME } from '../../src/platforms/node/storage';
-import { SOCKET_PATH } from '../../src/platforms/shared/hostProtocol';
+import { SOCKET_PATH } from '../../src/client/protocol';
 import { onCleanUp } from '../support/cleanUp';
 import { launchApp, waitFor, type LaunchedApp } from '../support/browser/launchApp';
 import { launchControl } from '../support/browser/launchControl';
 import { temporaryFolder } from '../support/real/temporaryFolder';
-
-const SLOW_MOVE = '#1P1500T60000';
+import { step } from '../support/simulated/simulatedApp';
 
 const channelSwitch = (page: Page) => page.getByRole('switch', { name: 'Channel 2 enabled' });
 
-const launchWithServerOn = (args: string[] = []) =>
-  launchControl({ args, preferences: { remote: { enabled: true } } });
+const launchWithServerOn = () => launchControl({ preferences: { remote: { enabled: true } } });
 
-/** A move that is sure to outlast the test, on a board that allows one. */
+/** The page has started a move that is sure to outlast the test, on a board that allows one. */
 async function launchMidMotion() {
-  const app = await launchWithServerOn(['--board', 'ssc-32']);
-  await (await app.reachByUdp()).send(SLOW_MOVE);
-  await waitFor(() => expect(app.board.lines()).toEqual([SLOW_MOVE]));
+  const app = await launchControl({
+    args: ['--board', 'ssc-32'],
+    preferences: { remote: { enabled: true } },
+    sequences: { Slow: [step({ 1: 1000 }, 100), step({ 1: 2000 }, 60_000)] },
+  });
+  await app.page.getByRole('tab', { name: 'Groups' }).click();
+  await app.page.getByRole('button', { name: 'Play Slow' }).click();
+  await app.board.waitForText('#1P2000T60000\r\n');
   app.board.clear();
   return app;
 }
 
 const expectStopped = (app: LaunchedApp) => app.board.waitForText('STOP1\r\n');
 
-describe('the host writes the stop', () => {
-  it('when the tab is closed', async () => {
-    const app = await launchMidMotion();
-    await app.page.close();
-    await expectStopped(app);
-  });
+it('keeps a run and the log through a reload, stops once the tab is closed, and serves UDP on', async () => {
+  const app = await launchMidMotion();
+  await app.page.reload();
+  await app.page.getByRole('tab', { name: 'Groups' }).click();
+  await app.page.getByRole('button', { name: 'Pause Slow' }).waitFor();
+  await app.page.getByRole('tab', { name: 'Terminal' }).click();
+  await app.page.getByText('#1P2000T60000').waitFor();
+  expect(app.board.text()).toBe('');
 
-  it('when the page hangs, and the page says so', async () => {
-    const app = await launchMidMotion();
-    const debuggerSession = await app.context.newCDPSession(app.page);
-    await debuggerSession.send('Debugger.enable');
-    await debuggerSession.send('Debugger.pause');
-    await expectStopped(app);
-    await debuggerSession.send('Debugger.disable');
-    await app.page.getByText('This page stopped responding').waitFor();
-  });
+  await app.page.close();
+  await expectStopped(app);
+  await (await app.reachByUdp()).send('#2P900T100');
+  await app.board.waitForText('#2P900T100');
+});
 
-  it('when it is told to end, and the page says that it has gone', async () => {
-    const app = await launchMidMotion();
-    expect(await app.host.stop('SIGINT')).toMatchObject({ code: 0 });
-    await expectStopped(app);
-    await app.page.getByText('The host has gone').waitFor();
-    expect(await app.axeViolations()).toEqual([]);
-  });
+it('writes the stop when it is told to end, and the page says that it has gone', async () => {
+  const app = await launchMidMotion();
+  expect(await app.host.stop('SIGINT')).toMatchObject({ code: 0 });
+  await expectStopped(app);
+  await app.page.getByText('The host has gone').waitFor();
+  expect(await app.axeViolations()).toEqual([]);
 });
 
 it('takes a Stop while both UDP and the device flood it', async () => {
@@ -82,19 +82,16 @@ it('comes back connected after a reload, with the last touch kept and nothing wr
   await waitFor(() => expect(board.lines()).toEqual(['#2P2500T500']));
 });
 
-it('lets a second tab take over, and the first take it back', async () => {
+it('keeps two tabs in step, and either can send', async () => {
   const app = await launchApp();
-  await channelSwitch(app.page).click();
   const second = await app.context.newPage();
   await second.goto(app.url);
-  await app.page.getByText('Another tab has taken over').waitFor();
-  expect(await app.axeViolations()).toEqual([]);
-  await second.getByRole('button', { name: 'Send all' }).click();
-  await waitFor(() => expect(app.board.lines()).toEqual(['#2P1500T500']));
-
-  await app.page.getByRole('button', { name: 'Use this tab' }).click();
-  await app.waitUntilConnected();
-  await second.getByText('Another tab has taken over').waitFor();
+  await channelSwitch(second).waitFor();
+  await channelSwitch(app.page).click();
+  await waitFor(async () => expect(await channelSwitch(second).isChecked()).toBe(true));
+  for (const page of [second, app.page])
+    await page.getByRole('button', { name: 'Send all' }).click();
+  await waitFor(() => expect(app.board.lines()).toEqual(['#2P1500T500', '#2P1500T500']));
 });
 
 it("keeps another site's page away from the socket, and out of a frame", async () => {

@@ -1,7 +1,7 @@
-import type { Files } from '../../src/ports/files';
+import type { Recordings } from '../../src/ports/recordings';
 
 export interface RecordingsRig {
-  files: Pick<Files, 'createRecording' | 'listRecordings' | 'deleteRecording'>;
+  files: Recordings;
   /** What the file holds now. */
   read(name: string): Uint8Array | Promise<Uint8Array>;
 }
@@ -10,7 +10,7 @@ export function describeRecordingsContract(
   name: string,
   setUp: () => RecordingsRig | Promise<RecordingsRig>,
 ) {
-  describe(`Files contract, recordings: ${name}`, () => {
+  describe(`Recordings contract: ${name}`, () => {
     let rig: RecordingsRig;
 
     async function record(...pieces: number[][]) {

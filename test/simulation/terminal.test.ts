@@ -169,7 +169,7 @@ describe('control lines', () => {
 test('a recording keeps the app alive in the background, and shutting down completes it', async () => {
   const { terminal, engine, line, background } = await start();
   const appended = [];
-  Object.assign(engine.ports.files, {
+  Object.assign(engine.ports.recordings, {
     listRecordings: async () => [],
     createRecording: async () => ({
       append: async (bytes) => void appended.push(...bytes),

@@ -1,6 +1,6 @@
 import { atom, type Atom } from 'jotai/vanilla';
 import type { Clock } from '../../ports/clock';
-import type { Files, RecordingFile, RecordingInfo } from '../../ports/files';
+import type { RecordingFile, RecordingInfo, Recordings } from '../../ports/recordings';
 import type { Log } from '../log/createLog';
 import { attempt, ok, refuse, type Result } from '../../support/result';
 import type { Atoms } from '../atoms';
@@ -26,7 +26,7 @@ export interface Recorder {
 interface RecorderOptions {
   clock: Clock;
   atoms: Atoms;
-  files: Files;
+  recordings: Recordings;
   log: Pick<Log, 'onReceived' | 'note'>;
 }
 
@@ -46,7 +46,7 @@ function freeName(wallMs: number, taken: readonly RecordingInfo[]): string {
 }
 
 /** Writes every byte from the device to a file. It listens to the log, so it outlives any one connection. */
-export function createRecorder({ clock, atoms, files, log }: RecorderOptions): Recorder {
+export function createRecorder({ clock, atoms, recordings, log }: RecorderOptions): Recorder {
   const currentAtom = atom<RecordingInfo | null>(null);
   const failureAtom = atom<string | null>(null);
   let session: Session | null = null;
@@ -58,8 +58,8 @@ export function createRecorder({ clock, atoms, files, log }: RecorderOptions): R
     let hasFailed = false;
 
     async function createFile(): Promise<RecordingFile> {
-      const wanted = freeName(clock.wallMs(), await files.listRecordings());
-      const created = await files.createRecording(wanted);
+      const wanted = freeName(clock.wallMs(), await recordings.listRecordings());
+      const created = await recordings.createRecording(wanted);
       name = wanted;
       showSize(0);
       return created;
@@ -107,13 +107,13 @@ export function createRecorder({ clock, atoms, files, log }: RecorderOptions): R
     start,
     stop: async () => session?.end(),
     async list() {
-      const listed = await attempt(files.listRecordings());
+      const listed = await attempt(recordings.listRecordings());
       return listed.ok ? ok([...listed.value].sort((a, b) => (a.name < b.name ? 1 : -1))) : listed;
     },
     flush: async () => session?.flush(),
     async remove(name) {
       if (atoms.get(currentAtom)?.name === name) return refuse('stop the recording first');
-      return attempt(files.deleteRecording(name));
+      return attempt(recordings.deleteRecording(name));
     },
   };
 }

@@ -38,7 +38,7 @@ export interface Terminal {
 
 export function createTerminal(
   context: Context & { log: Log },
-  { files }: Pick<Ports, 'files'>,
+  { recordings }: Pick<Ports, 'recordings'>,
   execute: (command: Command, ending: string) => Result,
 ): Terminal {
   const { clock, atoms, log, library, joints, motion } = context;
@@ -95,6 +95,6 @@ export function createTerminal(
     },
     saved: createSavedCommands(library.savedCommands, clock),
     signals: createSignals(context),
-    recorder: createRecorder({ clock, atoms, files, log }),
+    recorder: createRecorder({ clock, atoms, recordings, log }),
   };
 }

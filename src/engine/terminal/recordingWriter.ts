@@ -1,5 +1,5 @@
 import type { Clock } from '../../ports/clock';
-import type { RecordingFile } from '../../ports/files';
+import type { RecordingFile } from '../../ports/recordings';
 import { messageOf } from '../../support/messageOf';
 import { createDeferred } from '../timing/throttle';
 

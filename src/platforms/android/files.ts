@@ -2,6 +2,7 @@ import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { errorCodes, isErrorWithCode, pick } from '@react-native-documents/picker';
 import Share from 'react-native-share';
 import type { FileInPieces, Files } from '../../ports/files';
+import type { Recordings } from '../../ports/recordings';
 import { messageOf } from '../../support/messageOf';
 import NativeFiles from './specs/NativeFiles';
 
@@ -41,7 +42,10 @@ export const androidFiles: Files = {
         : explain(error),
     ),
   share: (file, mimeType) => shareFile(writeExport(file), mimeType),
+  shareRecording: (name) => shareFile(NativeFiles.recordingUrl(name), 'text/plain'),
+};
 
+export const androidRecordings: Recordings = {
   async createRecording(name) {
     const isNew = await NativeFiles.createRecording(name).catch(explain);
     if (!isNew) throw new Error('A recording with that name exists already');
@@ -52,6 +56,5 @@ export const androidFiles: Files = {
     };
   },
   listRecordings: () => NativeFiles.listRecordings(),
-  shareRecording: (name) => shareFile(NativeFiles.recordingUrl(name), 'text/plain'),
   deleteRecording: (name) => NativeFiles.deleteRecording(name),
 };

@@ -1,9 +1,10 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import type { Ports } from '../../ports';
+import type { ScreenPorts } from '../../ports/screen';
 import { withVirtualBoard } from '../virtual';
 import { createAndroidBackground } from './background';
 import { createAndroidClock } from './clock';
-import { androidFiles } from './files';
+import { androidFiles, androidRecordings } from './files';
 import { createAndroidKeepAwake } from './keepAwake';
 import { createAndroidUdp } from './network/createAndroidUdp';
 import { watchRoute } from './network/watchRoute';
@@ -18,12 +19,16 @@ export function createAndroidPorts(): Ports {
   return {
     ...withVirtualBoard(createAndroidSerial(clock), clock, { pluggedIn: false }),
     background,
-    clipboard: { copy: async (text) => Clipboard.setString(text) },
     clock,
-    files: androidFiles,
-    keepAwake: createAndroidKeepAwake(),
     networkInfo: { getAddress: async () => (await route.read()).address, onChange: route.onChange },
+    recordings: androidRecordings,
     storage: createAndroidStorage(),
     udp: createAndroidUdp(route),
   };
 }
+
+export const createAndroidScreenPorts = (): ScreenPorts => ({
+  clipboard: { copy: async (text) => Clipboard.setString(text) },
+  files: androidFiles,
+  keepAwake: createAndroidKeepAwake(),
+});

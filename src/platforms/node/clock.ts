@@ -10,7 +10,7 @@ const LONGEST_SLEEP_MS = 500;
 const LONGEST_NAP_MS = 0.25;
 const NEVER_SET = new Int32Array(new SharedArrayBuffer(4));
 
-export function createNodeAlarm(): Alarm {
+function createNodeAlarm(): Alarm {
   let timeout: NodeJS.Timeout | undefined;
   let immediate: NodeJS.Immediate | undefined;
 

@@ -1,10 +1,10 @@
 import type { Ports } from '../../ports';
+import type { Storage } from '../../ports/storage';
 import { withVirtualBoard } from '../virtual';
 import { createNodeClock } from './clock';
 import { createNodeNetworkInfo } from './networkInfo';
-import { createRecordings } from './recordings';
+import { createRecordings, type NodeRecordings } from './recordings';
 import { createNodeSerial } from './serial/createNodeSerial';
-import { createReadOnlyStorage } from './storage';
 import { createNodeUdp } from './udp';
 
 export interface NodeOptions {
@@ -14,26 +14,19 @@ export interface NodeOptions {
   dataFolder: string;
 }
 
-const needsScreen = (): Promise<never> => Promise.reject(new Error('This needs a screen'));
-
-/** The ports of a process that has no screens. */
-export function createNodePorts({ serialPath, listenHost, dataFolder }: NodeOptions): Ports {
+export function createNodePorts(
+  { serialPath, listenHost, dataFolder }: NodeOptions,
+  storage: Storage,
+): Ports & { recordings: NodeRecordings } {
   const clock = createNodeClock();
   return {
     ...withVirtualBoard(createNodeSerial(serialPath), clock, { pluggedIn: serialPath === null }),
-    // The engine is this process: nothing has to keep it alive, and nothing outlives it.
+    // Nothing has to keep this process alive, and it has no notification.
     background: { report() {}, onAction: () => () => {} },
-    clipboard: { copy: needsScreen },
     clock,
-    files: {
-      ...createRecordings(dataFolder),
-      pick: needsScreen,
-      share: needsScreen,
-      shareRecording: needsScreen,
-    },
-    keepAwake: { setScreenOn() {} },
     networkInfo: createNodeNetworkInfo(listenHost),
-    storage: createReadOnlyStorage(dataFolder),
+    recordings: createRecordings(dataFolder),
+    storage,
     udp: createNodeUdp(listenHost),
   };
 }

@@ -1,11 +1,8 @@
 import { mkdir, open, readdir, rm, stat } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import type { Files } from '../../ports/files';
+import type { Recordings } from '../../ports/recordings';
 
-export interface Recordings extends Pick<
-  Files,
-  'createRecording' | 'listRecordings' | 'deleteRecording'
-> {
+export interface NodeRecordings extends Recordings {
   /** Throws unless `name` is a plain file name. */
   pathOf(name: string): string;
 }
@@ -20,7 +17,7 @@ function explain(error: NodeJS.ErrnoException): never {
   throw new Error(EXPLANATIONS[error.code ?? ''] ?? error.message, { cause: error });
 }
 
-export function createRecordings(dataFolder: string): Recordings {
+export function createRecordings(dataFolder: string): NodeRecordings {
   const folder = join(dataFolder, 'recordings');
   const makeFolder = (): Promise<unknown> => mkdir(folder, { recursive: true }).catch(explain);
 

@@ -1,6 +1,6 @@
-import type { KeepAwake } from '../../ports';
+import type { ScreenPorts } from '../../ports/screen';
 
-export function createWebKeepAwake(): KeepAwake {
+export function createWebKeepAwake(): ScreenPorts['keepAwake'] {
   let isWanted = false;
   let held: Promise<WakeLockSentinel | null> = Promise.resolve(null);
 

@@ -1,5 +1,4 @@
 import { MAX_PIECE_BYTES, type Files } from '../../ports/files';
-import { RECORDINGS_PATH } from '../shared/hostProtocol';
 
 /** The browser needs a blob's address only until the download has begun. */
 const BLOB_LIFE_MS = 60_000;
@@ -18,7 +17,7 @@ function download(href: string, name: string): void {
   Object.assign(document.createElement('a'), { href, download: name }).click();
 }
 
-export const pageFiles: Pick<Files, 'pick' | 'share' | 'shareRecording'> = {
+export const createPageFiles = (recordingsPath: string): Files => ({
   async pick() {
     const file = await choose();
     if (!file) return null;
@@ -34,5 +33,5 @@ export const pageFiles: Pick<Files, 'pick' | 'share' | 'shareRecording'> = {
     download(href, name);
     setTimeout(() => URL.revokeObjectURL(href), BLOB_LIFE_MS);
   },
-  shareRecording: async (name) => download(RECORDINGS_PATH + encodeURIComponent(name), name),
-};
+  shareRecording: async (name) => download(recordingsPath + encodeURIComponent(name), name),
+});

@@ -8,7 +8,6 @@ const IDLE = {
   connected: true,
   playing: false,
   recording: false,
-  stopText: null,
 };
 const LISTENING = { remoteEnabled: true, remoteAddress: '192.168.1.20:6000' };
 let phone, service, ports, actions;

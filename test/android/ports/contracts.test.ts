@@ -25,7 +25,7 @@ describeNetworkInfoContract('Android', () => {
 describeRecordingsContract('Android', () => {
   const { phone, ports } = setUp();
   const read = (name) => phone.files.stored.get(`file:///recordings/${name}`);
-  return { files: ports.files, read };
+  return { files: ports.recordings, read };
 });
 
 describeSerialContract('Android', () => {

@@ -1,4 +1,4 @@
-import { createStore, type Atom } from 'jotai/vanilla';
+import type { Atom } from 'jotai/vanilla';
 import { createEngine, type EngineOptions } from '../../../src/engine/createEngine';
 import { defaultJoint, type Joint } from '../../../src/model/joint';
 import { targetsOf, type Pose } from '../../../src/model/pose';
@@ -105,7 +105,6 @@ export async function startSimulatedApp(options: Options = {}) {
     ...settings
   } = options;
   const clock = createFakeClock();
-  const atoms = createStore();
   const { serial, line } = createSimulatedSerial(clock, devices);
   const { network, ports: networkPorts } = createSimulatedNetwork(clock.nowMs);
   const background = {
@@ -117,14 +116,13 @@ export async function startSimulatedApp(options: Options = {}) {
     ...withVirtualBoard(serial, clock, { pluggedIn: false }),
     clock,
     storage,
-    files: {} as Ports['files'],
-    keepAwake: { setScreenOn() {} },
+    recordings: {} as Ports['recordings'],
     background: {
       report: (activity) => background.reports.push(activity),
       onAction: (listener) => ((background.tap = listener), () => {}),
     },
   } satisfies Partial<Ports> as Ports;
-  const engine = createEngine({ ports, atoms, unattended, overrides: overrides ?? { settings } });
+  const engine = createEngine({ ports, unattended, overrides: overrides ?? { settings } });
   const started = await engine.start();
   if (started.ok && remote !== false) engine.remote.configure({ enabled: true });
   await clock.advance(0);
@@ -136,7 +134,7 @@ export async function startSimulatedApp(options: Options = {}) {
     network,
     background,
     started,
-    read: <Value>(atom: Atom<Value>) => atoms.get(atom),
+    read: <Value>(atom: Atom<Value>) => engine.atoms.get(atom),
     errors: () =>
       engine.log
         .lines()

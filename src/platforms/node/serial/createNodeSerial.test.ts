@@ -44,7 +44,7 @@ it('applies new line settings, and keeps the old ones when they are refused', as
 
 it('notices a device that died while nothing was reading', async () => {
   const board = createPseudoTerminal();
-  const { listener } = await open(board.path, { whenReady: () => board.unplug() });
+  const { listener } = await open(board.path, { onData: () => board.unplug() });
   await board.write('bye');
   await waitFor(() =>
     expect(listener.onLost.mock.calls).toEqual([['detached', expect.any(String)]]),

@@ -1,12 +1,8 @@
-import type { LineSettings, Serial, SerialDevice, SerialLink } from '../../../ports/serial';
+import type { Serial, SerialDevice } from '../../../ports/serial';
 import { ch34xNameOf } from '../../shared/ch34x';
 import { watchByPolling } from '../watchByPolling';
 import { createPortFinder, type FoundPort } from './findPorts';
-import { openLink, type NodeSerialListener } from './openLink';
-
-export interface NodeSerial extends Serial {
-  open(deviceId: string, settings: LineSettings, listener: NodeSerialListener): Promise<SerialLink>;
-}
+import { openLink } from './openLink';
 
 const POLL_MS = 250;
 
@@ -20,7 +16,7 @@ interface Plug {
 }
 
 /** Offers the port at `namedPath` alone, whenever it exists; for null, none; else every USB port. */
-export function createNodeSerial(namedPath?: string | null): NodeSerial {
+export function createNodeSerial(namedPath?: string | null): Serial {
   const findPorts = namedPath === null ? async () => [] : createPortFinder(namedPath);
   let plugs: Plug[] = [];
   let plugCount = 0;

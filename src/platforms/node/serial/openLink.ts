@@ -9,18 +9,13 @@ import {
 import { openPort, setSignals } from './openPort';
 import { createTransfer, type Port } from './transfer';
 
-export interface NodeSerialListener extends SerialListener {
-  /** Reading waits for what this returns, so that a slow consumer holds the device back. */
-  whenReady?(): Promise<void> | null;
-}
-
 const framingOf = ({ dataBits, parity, stopBits }: LineSettings): string =>
   `${dataBits} ${parity} ${stopBits}`;
 
 export async function openLink(
   path: string,
   initialSettings: LineSettings,
-  listener: NodeSerialListener,
+  listener: SerialListener,
 ): Promise<SerialLink> {
   let settings = initialSettings;
   let signals: Signals = { dtr: false, rts: false, break: false };
@@ -48,7 +43,6 @@ export async function openLink(
       if (closed || !from.isOpen) return;
       if (!bytes) return lose('detached', `${path} was unplugged`);
       listener.onData(bytes);
-      await listener.whenReady?.();
     }
   }
 

@@ -3,7 +3,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { attempt, type Result } from '../../../support/result';
-import type { RecordingInfo } from '../../../ports/files';
+import type { RecordingInfo } from '../../../ports/recordings';
 import {
   Banner,
   ConfirmDialog,

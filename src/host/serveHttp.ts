@@ -2,9 +2,13 @@ import { open } from 'node:fs/promises';
 import type { RequestListener, ServerResponse } from 'node:http';
 import { pipeline } from 'node:stream/promises';
 import sirv from 'sirv';
-import { RECORDINGS_PATH } from '../../shared/hostProtocol';
-import type { Recordings } from '../recordings';
+import { RECORDINGS_PATH } from '../client/protocol';
 import { isOwnRequest } from './isOwnRequest';
+
+export interface Served {
+  pageFolder: string;
+  pathOfRecording(name: string): string;
+}
 
 const HEADERS = new Map([
   ['Content-Security-Policy', "frame-ancestors 'none'"],
@@ -18,11 +22,11 @@ function refuse(response: ServerResponse, status: number, message: string): void
 }
 
 /** Serves the built page, and recordings as downloads. */
-export function serveHttp(pageFolder: string, recordings: Recordings): RequestListener {
+export function serveHttp({ pageFolder, pathOfRecording }: Served): RequestListener {
   const servePage = sirv(pageFolder, { etag: true });
 
   async function download(encodedName: string, response: ServerResponse): Promise<void> {
-    const file = await open(recordings.pathOf(decodeURIComponent(encodedName)));
+    const file = await open(pathOfRecording(decodeURIComponent(encodedName)));
     response.setHeader('Content-Type', 'application/octet-stream');
     response.setHeader('Content-Disposition', 'attachment');
     await pipeline(file.createReadStream(), response);

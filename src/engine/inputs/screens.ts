@@ -1,0 +1,53 @@
+import type { Cancel } from '../../support/cancel';
+import type { Context } from '../context';
+import { createDeferred } from '../timing/throttle';
+
+/** Long enough for a reload. */
+const GRACE_MS = 3000;
+const PING_MS = 1000;
+const MOST_MISSED_PINGS = 3;
+
+/** Ends what the screens started, once none is left on which to press Stop. */
+export interface Screens {
+  /**
+   * For a screen in another process. One that hangs keeps its socket open, so it counts as gone for
+   * as long as it leaves `ping` unanswered.
+   */
+  join(ping: () => Promise<unknown>): Cancel;
+}
+
+export function createScreens({ clock, motion }: Context): Screens {
+  const present = new Set<object>();
+  const release = createDeferred(clock, GRACE_MS, motion.releaseScreens);
+
+  return {
+    join(ping) {
+      // Pings are counted, and not time, lest a stall here be blamed on the screen.
+      const screen = { missedPings: 0, hasLeft: false };
+      const nextPing = createDeferred(clock, PING_MS, () => {
+        if (screen.missedPings++ === 0) ping().then(markPresent, markAbsent);
+        if (screen.missedPings > MOST_MISSED_PINGS) markAbsent();
+        nextPing.request();
+      });
+
+      function markPresent(): void {
+        if (screen.hasLeft) return;
+        screen.missedPings = 0;
+        present.add(screen);
+        release.cancel();
+      }
+
+      function markAbsent(): void {
+        if (present.delete(screen) && present.size === 0) release.request();
+      }
+
+      markPresent();
+      nextPing.request();
+      return () => {
+        screen.hasLeft = true;
+        nextPing.cancel();
+        markAbsent();
+      };
+    },
+  };
+}
