@@ -21,7 +21,7 @@ export interface Form<Draft> {
   edited: boolean;
   /** Empty until `validate` has failed, and from then on up to date with every key. */
   faults: Faults;
-  update(patch: Partial<Draft>): void;
+  update(patch: Partial<Draft> | ((draft: Draft) => Partial<Draft>)): void;
   /** Says whether the draft can be saved, and shows its faults if not. */
   validate(): boolean;
 }
@@ -37,7 +37,11 @@ export function useForm<Draft extends object>(
     draft,
     edited: JSON.stringify(draft) !== JSON.stringify(saved),
     faults: showsFaults ? faultsOf(draft) : {},
-    update: (patch) => setDraft((before) => ({ ...before, ...patch })),
+    update: (patch) =>
+      setDraft((before) => ({
+        ...before,
+        ...(typeof patch === 'function' ? patch(before) : patch),
+      })),
     validate() {
       const valid = Object.values(faultsOf(draft)).every((fault) => fault === undefined);
       setShowsFaults(!valid);

@@ -5,26 +5,24 @@ import { steerableChannels, type Wiring } from '../../../model/wiring';
 import { CENTRE_US, type Target } from '../../../model/pose';
 import { Button, Checkbox, Dialog, ListRow, Row, Text } from '../../../ui';
 import { useTopic } from '../../useApi';
-import type { DraftActions } from './useDraft';
 
 interface ChannelPickerProps {
   wiring: Wiring;
   members: readonly Target[];
-  actions: DraftActions;
+  onChange(channel: number, member: Target | null): void;
 }
 
-export function ChannelPicker({ wiring, members, actions }: ChannelPickerProps): ReactElement {
+export function ChannelPicker({ wiring, members, onChange }: ChannelPickerProps): ReactElement {
   const rows = useTopic('control.rows');
   // Chosen when it opens, so that a ticked channel stays in its place.
   const [offered, setOffered] = useState<ReturnType<typeof steerableChannels> | null>(null);
   const isMember = (channel: number): boolean => members.some((one) => one.channel === channel);
   const free = steerableChannels(wiring).filter(({ joint }) => !isMember(joint.channel));
   const close = (): void => setOffered(null);
-
-  function setMember(channel: number, on: boolean): void {
-    if (on) actions.add({ channel, pulseUs: rows[channel]?.pulseUs ?? CENTRE_US });
-    else actions.remove(channel);
-  }
+  const targetOf = (channel: number): Target => ({
+    channel,
+    pulseUs: rows[channel]?.pulseUs ?? CENTRE_US,
+  });
 
   return (
     <>
@@ -48,7 +46,7 @@ export function ChannelPicker({ wiring, members, actions }: ChannelPickerProps):
               label={`Channel ${channel}`}
               note={name}
               value={isMember(channel)}
-              onChange={(on) => setMember(channel, on)}
+              onChange={(on) => onChange(channel, on ? targetOf(channel) : null)}
               style={styles.option}
             />
           ))}

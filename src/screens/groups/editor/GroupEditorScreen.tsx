@@ -1,9 +1,11 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { GROUP_NAME_LENGTH } from '../../../model/group';
+import { GROUP_NAME_LENGTH, type GroupDraft } from '../../../model/group';
+import { refuse } from '../../../support/result';
 import { Button, report, Row, Section, TextField } from '../../../ui';
 import { useConnected } from '../../connection/useConnected';
 import { TimeSlider } from '../../control/TimeSlider';
+import { useForm } from '../../forms/useForm';
 import type { RouteProps } from '../../navigation/routes';
 import { StackScreen } from '../../navigation/StackScreen';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
@@ -12,8 +14,13 @@ import { useUndoable } from '../../useUndoable';
 import { useWiring } from '../../useWiring';
 import { BoardStrip } from '../../virtualBoard/BoardStrip';
 import { ChannelPicker } from './ChannelPicker';
-import { MemberRow } from './MemberRow';
-import { useDraft } from './useDraft';
+import { MemberRow, type Member } from './MemberRow';
+
+interface Draft extends GroupDraft {
+  members: Member[];
+}
+
+const UNREAD = refuse('correct the fields that are marked');
 
 export function GroupEditorScreen({ route }: RouteProps<'GroupEditor'>): ReactElement {
   const { slot } = route.params;
@@ -23,23 +30,27 @@ export function GroupEditorScreen({ route }: RouteProps<'GroupEditor'>): ReactEl
   const offerUndo = useUndoable();
   const group = useTopic('groups.cards').find((card) => card.slot === slot)?.group;
   const timeMs = useTopic('control.moves', (moves) => moves.timeMs);
-  const { draft, actions, edited } = useDraft(group ?? { name: '', members: [], timeMs });
+  const first: Draft = group ?? { name: '', members: [], timeMs };
+  const { draft, edited, update, validate } = useForm(first, ({ members }) => ({
+    members: members.find(({ fieldFault }) => fieldFault)?.fieldFault,
+  }));
   const { leave, question } = useLeaveGuard(edited);
 
+  function setMember(channel: number, member: Member | null): void {
+    update(({ members }) => {
+      const others = members.filter((other) => other.channel !== channel);
+      return { members: others.concat(member ?? []).sort((a, b) => a.channel - b.channel) };
+    });
+  }
+
   async function save(): Promise<void> {
-    const read = actions.read();
-    const saved = read.ok ? await groups.save(slot, read.value) : read;
-    if (offerUndo(saved, `Saved group ${slot}`)) leave();
+    if (offerUndo(validate() ? await groups.save(slot, draft) : UNREAD, `Saved group ${slot}`))
+      leave();
   }
 
   async function remove(): Promise<void> {
     leave();
     offerUndo(await groups.clear(slot), `Deleted ${group?.name}`);
-  }
-
-  async function tryPose(): Promise<void> {
-    const read = actions.read();
-    report(read.ok ? await groups.tryPose(read.value) : read);
   }
 
   return (
@@ -57,7 +68,8 @@ export function GroupEditorScreen({ route }: RouteProps<'GroupEditor'>): ReactEl
             grow
             label="Try pose"
             disabled={!connected || draft.members.length === 0}
-            onPress={tryPose}
+            needsValidFields
+            onPress={async () => report(validate() ? await groups.tryPose(draft) : UNREAD)}
           />
           <Button grow variant="primary" label="Save" onPress={save} />
         </Row>
@@ -69,9 +81,9 @@ export function GroupEditorScreen({ route }: RouteProps<'GroupEditor'>): ReactEl
           value={draft.name}
           placeholder={`Group ${slot}`}
           maxLength={GROUP_NAME_LENGTH}
-          onChangeText={(name) => actions.change({ name })}
+          onChangeText={(name) => update({ name })}
         />
-        <TimeSlider timeMs={draft.timeMs} onChange={(timeMs) => actions.change({ timeMs })} />
+        <TimeSlider timeMs={draft.timeMs} onChange={(timeMs) => update({ timeMs })} />
       </Section>
       <Section
         flush
@@ -83,9 +95,9 @@ export function GroupEditorScreen({ route }: RouteProps<'GroupEditor'>): ReactEl
         }
       >
         {draft.members.map((member) => (
-          <MemberRow key={member.channel} member={member} wiring={wiring} actions={actions} />
+          <MemberRow key={member.channel} member={member} wiring={wiring} onChange={setMember} />
         ))}
-        <ChannelPicker wiring={wiring} members={draft.members} actions={actions} />
+        <ChannelPicker wiring={wiring} members={draft.members} onChange={setMember} />
       </Section>
       {question}
     </StackScreen>

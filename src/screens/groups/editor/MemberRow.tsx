@@ -1,25 +1,30 @@
 import X from 'lucide-react-native/icons/x';
-import { memo } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { resolveTargets, type Wiring } from '../../../model/wiring';
-import { PULSE_RANGE_US } from '../../../model/pose';
+import { PULSE_RANGE_US, type Target } from '../../../model/pose';
 import { FieldError, IconButton, NumberInput, Row, Slider, Text } from '../../../ui';
-import type { DraftActions, Member } from './useDraft';
+
+export interface Member extends Target {
+  /** Why the text in its field is not a pulse. */
+  fieldFault?: string;
+}
 
 interface MemberRowProps {
   member: Member;
   wiring: Wiring;
-  actions: DraftActions;
+  /** Null removes it. */
+  onChange(channel: number, member: Member | null): void;
 }
 
-export const MemberRow = memo(function MemberRow({ member, wiring, actions }: MemberRowProps) {
+export function MemberRow({ member, wiring, onChange }: MemberRowProps): ReactElement {
   const { channel, pulseUs, fieldFault } = member;
   const found = wiring.channels.get(channel);
   const allowed = resolveTargets(wiring, [member]);
   const fault = fieldFault ?? (allowed.ok ? undefined : allowed.reason);
   // A typed pulse is kept even outside the limits, so that Save refuses it instead of guessing.
-  const setPulse = (pulseUs: number): void => actions.changeMember(channel, { pulseUs });
+  const setPulse = (pulseUs: number): void => onChange(channel, { channel, pulseUs });
 
   return (
     <View style={styles.row}>
@@ -47,21 +52,22 @@ export const MemberRow = memo(function MemberRow({ member, wiring, actions }: Me
           label={`Channel ${channel} value`}
           value={pulseUs}
           invalid={fault !== undefined}
-          onCommit={setPulse}
-          onFault={(message) => actions.changeMember(channel, { fieldFault: message ?? undefined })}
+          // A promise, so that a press that commits it waits for the new draft.
+          onCommit={async (typed) => setPulse(typed)}
+          onFault={(message) => onChange(channel, { ...member, fieldFault: message ?? undefined })}
           style={styles.input}
         />
         <IconButton
           icon={X}
           color="muted"
           label={`Remove channel ${channel}`}
-          onPress={() => actions.remove(channel)}
+          onPress={() => onChange(channel, null)}
         />
       </Row>
       {fault !== undefined && <FieldError message={fault} />}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create((theme, { fontScale }) => ({
   row: {
