@@ -47,23 +47,16 @@ export function filesApi({ clock, files }: Engine, caller: Caller) {
   caller.onLeave(close);
   caller.onLeave(() => (outgoing = []));
 
-  function* whileWanted<Value>(isWanted: () => boolean, work: Work<Value>): Work<Value> {
-    while (isWanted()) {
-      const step = work.next();
-      if (step.done) return step.value;
-      yield;
-    }
-    fail(NOT_OPEN);
+  function runWhile<Value>(isWanted: () => boolean, work: Work<Value>): Promise<Value> {
+    const next = (): IteratorResult<void, Value> => (isWanted() ? work.next() : fail(NOT_OPEN));
+    return runInSlices(clock, { next });
   }
 
   async function read({ unit }: ImportChoice): Promise<ReadFile> {
     const open = incoming ?? fail(NOT_OPEN);
     if (open.last?.unit === unit) return open.last.file;
     const reading = readFile(open.pieces, { channels: ANY_CHANNEL, unit });
-    const contents = await runInSlices(
-      clock,
-      whileWanted(() => incoming === open, reading),
-    );
+    const contents = await runWhile(() => incoming === open, reading);
     open.last = { unit, file: { ...contents, fileName: open.name } };
     return open.last.file;
   }
@@ -84,10 +77,8 @@ export function filesApi({ clock, files }: Engine, caller: Caller) {
     preview: command([ChoiceSchema], async (choice) => {
       const file = await read(choice);
       const { format, positions = null } = file;
-      const needsUnit = positions !== null && choice.unit === null;
-      const preview = needsUnit
-        ? null
-        : await runInSlices(clock, files.preview(file, choice.withSetup));
+      const previewing = positions && !choice.unit ? null : files.preview(file, choice.withSetup);
+      const preview = previewing && (await runInSlices(clock, previewing));
       return ok({ format: FORMAT_LABELS[format], positions, preview });
     }),
     import: command([ChoiceSchema], async (choice) =>
@@ -97,8 +88,7 @@ export function filesApi({ clock, files }: Engine, caller: Caller) {
 
     export: command([RequestSchema], async (request) => {
       const own: Uint8Array[] = (outgoing = []);
-      const writing = whileWanted(() => outgoing === own, files.export(request));
-      const { pieces, ...file } = await runInSlices(clock, writing);
+      const { pieces, ...file } = await runWhile(() => outgoing === own, files.export(request));
       own.push(...pieces, new Uint8Array());
       return ok(file);
     }),

@@ -2,11 +2,10 @@ import { createReadStream } from 'node:fs';
 import { Argument, Option } from 'commander';
 import { MAX_FILE_BYTES, TOO_LARGE } from '../formats/contents';
 import type { FileContents, FileSequence, ReadOptions } from '../formats/contents';
-import { quoteName, refusingFaults } from '../formats/faults';
+import { fail, quoteName } from '../formats/faults';
 import { POSITION_UNITS, unitLabel } from '../model/positionUnits';
 import { readFile } from '../formats/read/readFile';
 import { sequenceNameKey } from '../model/sequence';
-import { ok, refuse, type Result } from '../support/result';
 import { messageOf } from '../support/messageOf';
 import { runAtOnce } from '../support/work';
 
@@ -29,43 +28,36 @@ export const fileArgument = (): Argument =>
 export const sequenceOption = (): Option =>
   new Option('--sequence <name>', 'only this sequence (default: all, in file order)');
 
-export function chooseSequences<One extends FileSequence>(
-  sequences: One[],
-  name: string | undefined,
-): Result<One[]> {
-  if (name === undefined) return ok(sequences);
+function choose(sequences: FileSequence[], name: string): FileSequence[] {
   const chosen = sequences.filter((one) => sequenceNameKey(one.name) === sequenceNameKey(name));
-  if (chosen.length > 0) return ok(chosen);
   const names = sequences.map((one) => quoteName(one.name)).join(', ');
-  return refuse(`no sequence is named ${quoteName(name)}. It has: ${names}`);
+  if (chosen.length === 0) fail(`no sequence is named ${quoteName(name)}. It has: ${names}`);
+  return chosen;
 }
 
-export function unwrap<Value>(path: string, result: Result<Value>): Value {
-  if (result.ok) return result.value;
-  throw new Error(`${path === STANDARD_INPUT ? 'standard input' : path}: ${result.reason}`);
-}
-
-async function readPieces(path: string): Promise<Result<Uint8Array[]>> {
+/** Reads a file of any known format, or `-` for standard input. Throws what to tell the user. */
+export async function readSequenceFile(
+  path: string,
+  options: ReadOptions & { sequence?: string },
+): Promise<FileContents> {
   try {
     const pieces: Buffer[] = [];
     let sizeBytes = 0;
     for await (const piece of path === STANDARD_INPUT ? process.stdin : createReadStream(path)) {
-      if ((sizeBytes += piece.length) > MAX_FILE_BYTES) return refuse(TOO_LARGE);
+      if ((sizeBytes += piece.length) > MAX_FILE_BYTES) fail(TOO_LARGE);
       pieces.push(piece);
     }
-    return ok(pieces);
-  } catch (error) {
-    return refuse(CAUSES[(error as NodeJS.ErrnoException).code ?? ''] ?? messageOf(error));
+    const contents = runAtOnce(readFile(pieces, options));
+    if (contents.positions && !options.unit) throw new Error(askUnit(contents.positions));
+    if (options.sequence === undefined) return contents;
+    return { ...contents, sequences: choose(contents.sequences, options.sequence) };
+  } catch (cause) {
+    const reason = CAUSES[(cause as NodeJS.ErrnoException).code ?? ''] ?? messageOf(cause);
+    throw new Error(`${path === STANDARD_INPUT ? 'standard input' : path}: ${reason}`, { cause });
   }
 }
 
-/** Reads a file of any known format, or `-` for standard input. Throws what to tell the user. */
-export async function readSequenceFile(path: string, options: ReadOptions): Promise<FileContents> {
-  const reading = readFile(unwrap(path, await readPieces(path)), options);
-  const contents = unwrap(path, runAtOnce(refusingFaults(reading)));
-  if (!contents.positions || options.unit) return contents;
-  const { min, max } = contents.positions;
+function askUnit({ min, max }: NonNullable<FileContents['positions']>): string {
   const choices = POSITION_UNITS.map((unit) => `\n  --unit ${unit.padEnd(8)} ${unitLabel(unit)}`);
-  const reason = `its positions run from ${min} to ${max}, but it names no unit. Add one:${choices.join('')}`;
-  return unwrap(path, refuse(reason));
+  return `its positions run from ${min} to ${max}, but it names no unit. Add one:${choices.join('')}`;
 }

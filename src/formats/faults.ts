@@ -1,35 +1,16 @@
 import * as v from 'valibot';
 import { isWithin, outside, type Range } from '../support/check';
-import { ok, refuse, type Result } from '../support/result';
-import type { Work } from '../support/work';
+import { messageOf } from '../support/messageOf';
 
-/** What is wrong with a file, in words for the user. */
-class FileFault extends Error {}
-
+/** Readers and writers throw what is wrong with a file, in words for the user. */
 export function fail(reason: string): never {
-  throw new FileFault(oneLine(reason));
+  throw new Error(oneLine(reason));
 }
 
-export const orFail = <Value>(result: Result<Value>): Value =>
-  result.ok ? result.value : fail(result.reason);
+export const failAt = (place: string, error: unknown): never => fail(place + messageOf(error));
 
 export const within = (subject: string, value: number, range: Range): number =>
   isWithin(value, range) ? value : fail(outside(subject, value, range));
-
-/** Throws `error` again, with the place before its words if the file is at fault. */
-export function failAt(place: string, error: unknown): never {
-  if (error instanceof FileFault) fail(place + error.message);
-  throw error;
-}
-
-export function* refusingFaults<Value>(work: Work<Value>): Work<Result<Value>> {
-  try {
-    return ok(yield* work);
-  } catch (error) {
-    if (error instanceof FileFault) return refuse(error.message);
-    throw error;
-  }
-}
 
 /** Text from a file or a user, made unable to end its line or steer a terminal. */
 export const oneLine = (text: string): string =>

@@ -85,8 +85,7 @@ test('a preview changes nothing, and says what would be replaced', async () => {
   const before = await exportRig(app);
 
   expect((await preview(app, RIG)).setupChanges).toEqual([
-    'Sets up channels 2, 3, 4.',
-    'Replaces your set-up of channel 1.',
+    ...[1, 2, 3, 4].map((channel) => `Replaces the set-up of channel ${channel}.`),
     'Replaces group 2, "Group 2", with "Rest".',
     expect.stringContaining('Torobot USC-24, 57600 baud'),
     expect.stringContaining('port 6123'),

@@ -2,16 +2,8 @@ import { Command } from 'commander';
 import type { PositionUnit } from '../../model/positionUnits';
 import { RepeatSchema } from '../../model/group';
 import { ANY_CHANNEL } from '../../model/pose';
-import { ok, refuse } from '../../support/result';
 import { numberParserFor } from '../arguments';
-import {
-  chooseSequences,
-  fileArgument,
-  readSequenceFile,
-  sequenceOption,
-  unitOption,
-  unwrap,
-} from '../readSequenceFile';
+import { fileArgument, readSequenceFile, sequenceOption, unitOption } from '../readSequenceFile';
 import { addressOf, HOST_HELP, portOption } from '../remote/address';
 import { trackDelivery } from '../remote/delivery';
 import { openLink, type Link } from '../remote/link';
@@ -45,21 +37,15 @@ async function planFile(
   options: PlayOptions,
   queries: Link,
 ): Promise<{ plan: PlannedLines; status: Status }> {
-  const contents = await readSequenceFile(path, { channels: ANY_CHANNEL, unit: options.unit });
-  const chosen = unwrap(path, chooseSequences(contents.sequences, options.sequence));
-  const filled = chosen.filter(({ steps }) => steps.length > 0);
-  const sequences = unwrap(
-    path,
-    filled.length > 0 ? ok(filled) : refuse('it has no steps to play'),
-  );
+  const contents = await readSequenceFile(path, { ...options, channels: ANY_CHANNEL });
+  const sequences = contents.sequences.filter(({ steps }) => steps.length > 0);
+  if (sequences.length === 0) throw new Error('the file has no steps to play');
   const setups = contents.rig?.channels ?? [];
 
   const status = await askReadyStatus(queries);
   const planned = planLines({ sequences, setups }, options.repeat, status);
-  const plan = unwrap(
-    path,
-    planned.ok ? planned : refuse(`${planned.reason} (on the board "${status.board}")`),
-  );
+  if (!planned.ok) throw new Error(`${planned.reason} (on the board "${status.board}")`);
+  const plan = planned.value;
   for (const notice of contents.notices) console.error(`note: ${notice}`);
   if (plan.slowedBy) console.error(`note: ${SLOWED[plan.slowedBy]}`);
   return { plan, status };

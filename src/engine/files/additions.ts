@@ -80,5 +80,6 @@ export function* planAdditions(present: RigFile, file: ReadFile, nowMs: number):
     notices.push(`Channel ${channel}: the name is cut to ${JOINT_NAME_LENGTH} characters.`);
   }
   const savedCommands = newCommands(present.savedCommands, file.rig?.savedCommands);
+  if (savedCommands.length > 0) notices.push(`New saved commands: ${savedCommands.length}.`);
   return { sequences, savedCommands, notices };
 }

@@ -1,8 +1,9 @@
 import { MAX_FILE_BYTES, TOO_LARGE } from '../../formats/contents';
 import { fail } from '../../formats/faults';
 import { tidyRig, writeRig, type RigFile } from '../../formats/rigFile';
+import { inLongPieces } from '../../formats/write/frames';
 import { linesFileName, writeLines } from '../../formats/write/writeLines';
-import { pinBaudOf, sketchFileName, writeSketch } from '../../formats/write/writeSketch';
+import { sketchFileName, writeSketch } from '../../formats/write/writeSketch';
 import { BOARD_PROFILES } from '../../model/board';
 import { sequenceNameKey, type Sequence } from '../../model/sequence';
 import { StepList } from '../../model/stepList';
@@ -16,9 +17,6 @@ import { findStepFaults } from '../library/sequences/faults';
 import { runInSlices } from '../timing/slices';
 import { planAdditions, type ReadFile } from './additions';
 import { adoptSetup, describeSetupChange, mergeSetup } from './setup';
-
-/** As much text as a phone turns into bytes, and those into base64, in a few milliseconds. */
-const PIECE_LENGTH = 16_384;
 
 export type ExportRequest = { format: 'rig' } | { format: 'lines' | 'arduino'; sequenceId: string };
 
@@ -39,7 +37,6 @@ interface SequencePreview {
 
 export interface ImportPreview {
   sequences: SequencePreview[];
-  savedCommandCount: number;
   /** What taking the file's set-up would do, in sentences. */
   setupChanges: string[];
   notices: string[];
@@ -69,20 +66,14 @@ function* previewSequence({ name, steps }: Sequence, wiring: Wiring): Work<Seque
 function* encode(name: string, mimeType: string, texts: Iterable<string>): Work<Export> {
   const pieces: Uint8Array[] = [];
   let sizeBytes = 0;
-  let pending = '';
-  function cut(): void {
-    pieces.push(encodeText(pending));
-    pending = '';
-    // A backup that cannot be opened again is worse than none.
-    if ((sizeBytes += pieces.at(-1)!.length) > MAX_FILE_BYTES) {
-      fail(`${TOO_LARGE}. Export long sequences apart or in parts, then delete them`);
-    }
-  }
-  for (const text of texts) {
-    if ((pending += text).length >= PIECE_LENGTH) cut();
+  for (const text of inLongPieces(texts)) {
     yield;
+    if (text === '') continue;
+    pieces.push(encodeText(text));
+    sizeBytes += pieces.at(-1)!.length;
+    // A backup that cannot be opened again is worse than none.
+    if (sizeBytes > MAX_FILE_BYTES) fail(`${TOO_LARGE}. Export long sequences apart, or in parts`);
   }
-  cut();
   return { name, mimeType, pieces };
 }
 
@@ -137,15 +128,8 @@ export function createFiles(context: Context, control: Control): FileService {
         : joints.wiring();
       const sequences = [];
       for (const one of added.sequences) sequences.push(yield* previewSequence(one, wiring));
-      const savedCommandCount = added.savedCommands.length;
-      const changesAnything = setup !== null || sequences.length + savedCommandCount > 0;
-      return {
-        sequences,
-        savedCommandCount,
-        setupChanges,
-        notices: added.notices,
-        changesAnything,
-      };
+      const changesAnything = setup !== null || sequences.length + added.savedCommands.length > 0;
+      return { sequences, setupChanges, notices: added.notices, changesAnything };
     },
 
     async import(file, withSetup) {
@@ -161,14 +145,11 @@ export function createFiles(context: Context, control: Control): FileService {
       const sequence = library.sequences.all().find(({ id }) => id === request.sequenceId);
       if (!sequence) fail('that sequence no longer exists');
       const wiring = joints.wiring();
-      const baud = pinBaudOf(wiring.profile, library.settings.get().baud);
+      const baud = wiring.profile.pinBaud ?? library.settings.get().baud;
+      const { name } = sequence;
       return request.format === 'lines'
-        ? encode(linesFileName(sequence.name), 'text/plain', writeLines([sequence], wiring))
-        : encode(
-            sketchFileName(sequence.name),
-            'text/x-arduino',
-            writeSketch([sequence], wiring, baud),
-          );
+        ? encode(linesFileName(name), 'text/plain', writeLines([sequence], wiring))
+        : encode(sketchFileName(name), 'text/x-arduino', writeSketch([sequence], wiring, baud));
     },
   };
 }

@@ -60,25 +60,12 @@ export function adoptSetup(library: Library, setup: Setup): void {
   library.control.updateStored(setup.control);
 }
 
-function describeChannels(before: readonly Joint[], after: readonly Joint[]): string[] {
-  const changed = [...new Set([...before, ...after].map(({ channel }) => channel))]
-    .filter((channel) => !isSame(jointOf(before, channel), jointOf(after, channel)))
-    .sort((a, b) => a - b);
-  const isUntouched = (channel: number): boolean =>
-    isSame(jointOf(before, channel), defaultJoint(channel));
-  const sentence = (verb: string, channels: number[]): string[] =>
-    channels.length > 0
-      ? [`${verb} channel${channels.length > 1 ? 's' : ''} ${channels.join(', ')}.`]
-      : [];
-  const replaced = changed.filter((channel) => !isUntouched(channel));
-  return [
-    ...sentence('Sets up', changed.filter(isUntouched)),
-    ...sentence('Replaces your set-up of', replaced),
-  ];
-}
-
 /** One sentence for each thing that differs. */
 export function describeSetupChange(before: Setup, after: Setup): string[] {
+  const channels = [...new Set([...before.channels, ...after.channels].map((one) => one.channel))]
+    .filter((one) => !isSame(jointOf(before.channels, one), jointOf(after.channels, one)))
+    .sort((a, b) => a - b)
+    .map((channel) => `Replaces the set-up of channel ${channel}.`);
   const groups = after.groups.flatMap((group) => {
     const old = before.groups.find(({ slot }) => slot === group.slot);
     const name = quoteName(group.name);
@@ -96,5 +83,5 @@ export function describeSetupChange(before: Setup, after: Setup): string[] {
   const parts = (['settings', 'remote', 'control'] as const)
     .filter((part) => !isSame(before[part], after[part]))
     .map((part) => sentences[part]);
-  return [...describeChannels(before.channels, after.channels), ...groups, ...parts];
+  return [...channels, ...groups, ...parts];
 }

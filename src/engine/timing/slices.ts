@@ -1,10 +1,12 @@
 import type { Clock } from '../../ports/clock';
-import type { Work } from '../../support/work';
 
 const SLICE_MS = 4;
 
 /** Lets moves, input and screens have the thread between slices. */
-export async function runInSlices<Value>(clock: Clock, work: Work<Value>): Promise<Value> {
+export async function runInSlices<Value>(
+  clock: Clock,
+  work: Iterator<void, Value>,
+): Promise<Value> {
   for (;;) {
     const endMs = clock.nowMs() + SLICE_MS;
     do {

@@ -3,15 +3,17 @@ import { parseCommand, quote, trimLine, type Grammar } from '../../model/command
 import { poseOf } from '../../model/pose';
 import { STEP_TIME_RANGE_MS } from '../../model/sequence';
 import { check, wholeNumber } from '../../support/check';
+import { valueOf } from '../../support/result';
 import type { Work } from '../../support/work';
 import type { FileContents, ReadOptions } from '../contents';
-import { fail, failAt, orFail, quoteName } from '../faults';
-import { createCollector, type Collector } from './collector';
+import { fail, failAt, quoteName } from '../faults';
+import { Collector } from './collector';
 import { childrenOf, forEachLine, inPieces, type Text, type XmlElement } from './syntax';
 
 const HEADING = /^;\s*sequence\s*:(.*)$/i;
 const HOLD = /D[ \t]*(-?\d+(?:\.\d*)?)$/i;
 const HoldSchema = wholeNumber('hold', STEP_TIME_RANGE_MS);
+const UNTIMED = 'Moves with no T get a move time of 0, the fastest that the board allows.';
 
 /** Reads move lines, each with an optional `D<ms>` hold and `;` comment. */
 function readMoves(text: Text, collector: Collector, { channels }: ReadOptions): Work<void> {
@@ -24,14 +26,12 @@ function readMoves(text: Text, collector: Collector, { channels }: ReadOptions):
 
   function readStep(line: string): void {
     const hold = HOLD.exec(line);
-    const holdMs = hold ? orFail(check(HoldSchema, Number(hold[1]) + 0)) : 0;
+    const holdMs = hold ? valueOf(check(HoldSchema, Number(hold[1]) + 0)) : 0;
     if (hold?.index === 0) return collector.wait(holdMs);
-    const command = orFail(parseCommand(line.slice(0, hold?.index), grammar));
+    const command = valueOf(parseCommand(line.slice(0, hold?.index), grammar));
     if (command.kind !== 'move') fail(`${quote(line)} is not a move, so it cannot be a step`);
     const { targets, timeMs } = command;
-    if (timeMs === null) {
-      collector.notice('Moves with no T get a move time of 0, the fastest that the board allows.');
-    }
+    if (timeMs === null) collector.notices.add(UNTIMED);
     collector.add({ pose: poseOf(targets), moveMs: timeMs ?? 0, holdMs, easing: 'linear' });
   }
 
@@ -48,14 +48,14 @@ function readMoves(text: Text, collector: Collector, { channels }: ReadOptions):
 }
 
 export function* readLines(text: Text, options: ReadOptions): Work<FileContents> {
-  const collector = createCollector();
+  const collector = new Collector();
   yield* readMoves(text, collector, options);
   return collector.finish('lines');
 }
 
 /** RTrobot's program wraps the same lines in XML, one element for each of its groups. */
 export function* readRtrobot(root: XmlElement, options: ReadOptions): Work<FileContents> {
-  const collector = createCollector();
+  const collector = new Collector();
   for (const [index, group] of childrenOf(root, 'Group').entries()) {
     const name = group.attributes.alias?.trim() || `Group ${group.attributes.id ?? index}`;
     collector.begin(name);

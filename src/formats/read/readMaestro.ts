@@ -6,13 +6,12 @@ import { clamp } from '../../support/check';
 import type { Work } from '../../support/work';
 import type { FileChannel, FileContents, ReadOptions } from '../contents';
 import { fail, failAt, quoteName, within } from '../faults';
-import { createCollector, type Collector } from './collector';
+import { Collector } from './collector';
 import { childrenOf, type XmlElement } from './syntax';
 
 const QUARTERS_PER_US = 4;
 const DEFAULT_PERIOD_MS = 20;
 
-type Notice = Collector['notice'];
 /** One entry for each of the Maestro's channels: null for an input or an output. */
 type Channels = (FileChannel | null)[];
 
@@ -35,7 +34,7 @@ function readServo(
   { attributes }: XmlElement,
   channel: number,
   updateMs: number,
-  notice: Notice,
+  notices: Set<string>,
 ): FileChannel {
   const givenMin = quartersToUs(readWhole('min', attributes.min));
   const givenMax = quartersToUs(readWhole('max', attributes.max));
@@ -46,12 +45,12 @@ function readServo(
   const max = Math.min(givenMax, PULSE_RANGE_US.max);
   if (min > max) fail(`limits ${givenMin}-${givenMax} allow no pulse in 500-2500`);
   if (min !== givenMin || max !== givenMax) {
-    notice(`Channel ${channel}: limits ${givenMin}-${givenMax} µs narrowed to ${min}-${max}.`);
+    notices.add(`Channel ${channel}: limits ${givenMin}-${givenMax} µs narrowed to ${min}-${max}.`);
   }
   // In the other home modes, the Maestro never sends the stored home.
   const hasHome = attributes.homemode?.toLowerCase() === 'goto' && home > 0;
   const speedUsPerS = Math.round(((speed / QUARTERS_PER_US) * 1000) / updateMs);
-  if (Number(attributes.acceleration) > 0) notice('Acceleration limits are left out.');
+  if (Number(attributes.acceleration) > 0) notices.add('Acceleration limits are left out.');
   return {
     channel,
     name: attributes.name?.trim() ?? '',
@@ -62,25 +61,25 @@ function readServo(
   };
 }
 
-function readChannels(root: XmlElement, options: ReadOptions, notice: Notice): Channels {
+function readChannels(root: XmlElement, options: ReadOptions, notices: Set<string>): Channels {
   const [list] = childrenOf(root, 'Channels');
   const updateMs = readUpdateMs(list?.attributes.MiniMaestroServoPeriod);
   return childrenOf(list, 'Channel').map((element, index) => {
     const channel = within('channel', index + 1, options.channels);
     if (/^(input|output)$/i.test(element.attributes.mode ?? '')) {
-      notice(`Channel ${channel} is not a servo, and is left out.`);
+      notices.add(`Channel ${channel} is not a servo, and is left out.`);
       return null;
     }
     try {
-      return readServo(element, channel, updateMs, notice);
+      return readServo(element, channel, updateMs, notices);
     } catch (error) {
-      failAt(`Maestro channel ${index}: `, error);
+      return failAt(`Maestro channel ${index}: `, error);
     }
   });
 }
 
 /** The targets come first. A list of speeds follows an `s`, and one of accelerations an `a`. */
-function readPose(text: string, channels: Channels, notice: Notice): Pose {
+function readPose(text: string, channels: Channels, notices: Set<string>): Pose {
   const [targetList = ''] = text.split(/\s[sa]\s/i, 1);
   const targets = targetList.trim().split(/\s+/, channels.length + 1);
   if (targets.length !== channels.length) {
@@ -91,42 +90,47 @@ function readPose(text: string, channels: Channels, notice: Notice): Pose {
     const quarters = readWhole('target', target);
     if (!channels[index]) return;
     if (quarters === 0) {
-      return notice('Where a frame switches a servo off, the servo stays where it is.');
+      return notices.add('Where a frame switches a servo off, the servo stays where it is.');
     }
     const { channel, minUs, maxUs } = channels[index];
     const pulseUs = within(`channel ${channel} pulse`, quartersToUs(quarters), PULSE_RANGE_US);
     pose[channel] = clamp(pulseUs, { min: minUs, max: maxUs });
     if (pose[channel] !== pulseUs) {
-      notice(`Channel ${channel}: targets past its limits stop at them, as on the Maestro.`);
+      notices.add(`Channel ${channel}: targets past its limits stop at them, as on the Maestro.`);
     }
   });
   return pose;
 }
 
-function readFrame({ attributes, text }: XmlElement, channels: Channels, notice: Notice): Step {
+function readFrame(
+  { attributes, text }: XmlElement,
+  channels: Channels,
+  notices: Set<string>,
+): Step {
   const moveMs = within('duration', readWhole('duration', attributes.duration), STEP_TIME_RANGE_MS);
-  const pose = readPose(text, channels, notice);
+  const pose = readPose(text, channels, notices);
   const step: Step = { pose, moveMs, holdMs: 0, easing: 'linear' };
   const name = attributes.name?.trim().slice(0, SEQUENCE_NAME_LENGTH);
   return name ? { name, ...step } : step;
 }
 
 export function* readMaestro(root: XmlElement, options: ReadOptions): Work<FileContents> {
-  const { begin, add, notice, finish } = createCollector();
-  notice('The Maestro counts channels from 0: its channel 0 is channel 1 here.');
-  const channels = readChannels(root, options, notice);
+  const collector = new Collector();
+  const { notices } = collector;
+  notices.add('The Maestro counts channels from 0: its channel 0 is channel 1 here.');
+  const channels = readChannels(root, options, notices);
 
   const sequences = childrenOf(childrenOf(root, 'Sequences')[0], 'Sequence');
   for (const [index, sequence] of sequences.entries()) {
     const name = sequence.attributes.name?.trim() || `Sequence ${index}`;
-    begin(name);
-    notice("A frame's duration becomes its step's move time.");
+    collector.begin(name);
+    notices.add("A frame's duration becomes its step's move time.");
     if (sequence.attributes.useSpeedAndAcceleration?.toLowerCase() === 'true') {
-      notice('Speeds and accelerations stored in frames are left out.');
+      notices.add('Speeds and accelerations stored in frames are left out.');
     }
     for (const [frameIndex, frame] of childrenOf(sequence, 'Frame').entries()) {
       try {
-        add(readFrame(frame, channels, notice));
+        collector.add(readFrame(frame, channels, notices));
       } catch (error) {
         const frameName = quoteName(frame.attributes.name ?? `Frame ${frameIndex}`);
         failAt(`sequence ${quoteName(name)}, frame ${frameName}: `, error);
@@ -135,8 +139,8 @@ export function* readMaestro(root: XmlElement, options: ReadOptions): Work<FileC
     }
   }
   if (childrenOf(root, 'Script').some(({ text }) => /\S/.test(text))) {
-    notice('The script is left out.');
+    notices.add('The script is left out.');
   }
   const servos = channels.filter((channel) => channel !== null);
-  return finish('maestro', servos);
+  return collector.finish('maestro', servos);
 }

@@ -2,6 +2,9 @@ import { planSteps, type Pace, type TimedFrame } from '../../model/plan';
 import type { FileSequence } from '../contents';
 import { fail, quoteName } from '../faults';
 
+/** As much text as a phone turns into bytes, and those into base64, in a few milliseconds. */
+const PIECE_LENGTH = 16_384;
+
 export function withSteps(sequences: readonly FileSequence[]): FileSequence[] {
   const filled = sequences.filter(({ steps }) => steps.length > 0);
   return filled.length > 0 ? filled : fail('there are no steps to write');
@@ -22,4 +25,15 @@ export function* writeFrames(
     else last = frame.value;
   }
   if (last) yield format(last);
+}
+
+/** Joins a writer's short texts. Between the long ones come empty ones, where work can pause. */
+export function* inLongPieces(texts: Iterable<string>): Iterable<string> {
+  let pending = '';
+  for (const text of texts) {
+    const isLong = (pending += text).length >= PIECE_LENGTH;
+    yield isLong ? pending : '';
+    if (isLong) pending = '';
+  }
+  yield pending;
 }

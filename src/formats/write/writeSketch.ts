@@ -15,9 +15,6 @@ export function sketchFileName(sequenceName: string): string {
   return `${words.join('_').slice(0, 63)}.ino`;
 }
 
-/** These boards' pins have a rate of their own, whatever USB runs at. This is how they are sold. */
-export const pinBaudOf = ({ pinBaud }: BoardProfile, usbBaud: number): number => pinBaud ?? usbBaud;
-
 const opening = (profile: BoardProfile, baud: number): string => `\
 // Made by Servo Controller Terminal for the board profile "${profile.label}".
 //

@@ -12,7 +12,7 @@ import { useImport } from './useImport';
 export function ImportScreen(): ReactElement {
   const navigation = useAppNavigation();
   const flow = useImport();
-  const { fileName, format, positions, choice, preview, error, busy } = flow;
+  const { fileName, format, preview, error, busy } = flow;
   const pick = (): void => void flow.pick();
 
   async function confirm(): Promise<void> {
@@ -77,22 +77,8 @@ export function ImportScreen(): ReactElement {
           />
         </EmptyState>
       )}
-      {positions && (
-        <UnitQuestion
-          positions={positions}
-          unit={choice.unit}
-          disabled={busy}
-          onChoose={(unit) => void flow.choose({ unit })}
-        />
-      )}
-      {preview && (
-        <PreviewSections
-          preview={preview}
-          withSetup={choice.withSetup}
-          disabled={busy}
-          onWithSetup={(withSetup) => void flow.choose({ withSetup })}
-        />
-      )}
+      <UnitQuestion {...flow} />
+      <PreviewSections {...flow} />
     </StackScreen>
   );
 }

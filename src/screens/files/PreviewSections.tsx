@@ -4,20 +4,13 @@ import { Button, Checkbox, Column, Divider, Row, Section, Text } from '../../ui'
 import { formatTime } from '../sequences/sequenceWords';
 import { countOf, formatChannels } from '../wording';
 import { useExport } from './useExport';
+import type { ImportFlow } from './useImport';
 
 /** A file may hold a thousand of either. */
 const MAX_ROWS = 50;
 
-interface PreviewSectionsProps {
-  preview: ImportPreview;
-  withSetup: boolean;
-  disabled: boolean;
-  onWithSetup(withSetup: boolean): void;
-}
-
-export function PreviewSections(props: PreviewSectionsProps): ReactElement {
-  const { preview, withSetup, disabled, onWithSetup } = props;
-  const { sequences, savedCommandCount, setupChanges, notices } = preview;
+export function PreviewSections({ preview, choice, busy, choose }: ImportFlow): ReactElement {
+  const { sequences = [], setupChanges = [], notices = [] } = preview ?? {};
   const exportFile = useExport();
   const unlisted = sequences.length - MAX_ROWS;
   return (
@@ -26,11 +19,11 @@ export function PreviewSections(props: PreviewSectionsProps): ReactElement {
         <Section title="Set-up">
           <Checkbox
             label="Take the set-up from this file"
-            value={withSetup}
-            disabled={disabled}
-            onChange={onWithSetup}
+            value={choice.withSetup}
+            disabled={busy}
+            onChange={(withSetup) => void choose({ withSetup })}
           />
-          {withSetup ? (
+          {choice.withSetup ? (
             <>
               <Sentences sentences={setupChanges} />
               <Button label="Back up my rig first" onPress={() => exportFile({ format: 'rig' })} />
@@ -52,11 +45,6 @@ export function PreviewSections(props: PreviewSectionsProps): ReactElement {
               <SequenceRow {...sequence} />
             </Fragment>
           ))}
-        </Section>
-      )}
-      {savedCommandCount > 0 && (
-        <Section title="Terminal">
-          <Text>Adds {countOf(savedCommandCount, 'saved command')}.</Text>
         </Section>
       )}
       {notices.length > 0 && (

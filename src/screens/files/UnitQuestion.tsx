@@ -3,13 +3,7 @@ import { POSITION_UNITS, toPulseUs, unitLabel, type PositionUnit } from '../../m
 import { PULSE_RANGE_US } from '../../model/pose';
 import { isWithin, type Range } from '../../support/check';
 import { Choice, Section, Text } from '../../ui';
-
-interface UnitQuestionProps {
-  positions: Range;
-  unit: PositionUnit | null;
-  disabled: boolean;
-  onChoose(unit: PositionUnit): void;
-}
+import type { ImportFlow } from './useImport';
 
 function describePulses({ min, max }: Range, unit: PositionUnit): string {
   const ends = [toPulseUs(min, unit), toPulseUs(max, unit)];
@@ -17,8 +11,8 @@ function describePulses({ min, max }: Range, unit: PositionUnit): string {
   return `${ends.join(' to ')} µs${fits ? '' : ': out of range'}`;
 }
 
-export function UnitQuestion(props: UnitQuestionProps): ReactElement {
-  const { positions, unit, disabled, onChoose } = props;
+export function UnitQuestion({ positions, choice, busy, choose }: ImportFlow): ReactElement | null {
+  if (!positions) return null;
   const options = POSITION_UNITS.map((value) => ({
     value,
     label: unitLabel(value),
@@ -35,9 +29,9 @@ export function UnitQuestion(props: UnitQuestionProps): ReactElement {
         label="Unit"
         layout="list"
         options={options}
-        value={unit}
-        disabled={disabled}
-        onChange={onChoose}
+        value={choice.unit}
+        disabled={busy}
+        onChange={(unit) => void choose({ unit })}
       />
     </Section>
   );

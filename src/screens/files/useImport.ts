@@ -19,7 +19,7 @@ interface ImportState {
 }
 
 /** Each says whether it went well. */
-interface ImportFlow extends ImportState {
+export interface ImportFlow extends ImportState {
   pick(): Promise<boolean>;
   choose(change: Partial<ImportChoice>): Promise<boolean>;
   confirm(): Promise<boolean>;
