@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 import type { Engine } from '../engine/createEngine';
-import { GONE, NO_STEP } from '../engine/library/sequences/createSequences';
 import {
   findStepFault,
   findStepFaults,
@@ -9,10 +8,17 @@ import {
 import { drawPlot, PlotViewSchema, type Plot } from '../engine/library/sequences/plot';
 import { goToStep } from '../engine/player/goToStep';
 import { runInSlices } from '../engine/timing/slices';
-import { MAX_STEPS, StepSchema, type Sequence } from '../model/sequence';
+import { poseOf } from '../model/pose';
+import {
+  MAX_STEPS,
+  sequenceNameKey,
+  StepSchema,
+  type Sequence,
+  type Step,
+} from '../model/sequence';
 import type { StepList } from '../model/stepList';
-import { wholeNumber } from '../support/check';
-import { DONE, ok, refuse, type Refusal, type Result } from '../support/result';
+import { clamp, wholeNumber } from '../support/check';
+import { ok, refuse, valueOf } from '../support/result';
 import type { Work } from '../support/work';
 import type { Caller } from './caller';
 import { command, topic, topicFor } from './define';
@@ -34,7 +40,7 @@ const Choice = v.object({
 
 export function sequencesApi(engine: Engine, caller: Caller) {
   const { atoms, clock, control, joints, library, player, sequences, takes } = engine;
-  const { find } = library.sequences;
+  const { all, find } = library.sequences;
   const on = [library.sequences.atom, joints.wiringAtom];
   let plotting: Work<Plot | null> | undefined;
 
@@ -57,30 +63,41 @@ export function sequencesApi(engine: Engine, caller: Caller) {
     };
   }
 
-  function withSequence<Answer>(id: string, act: (found: Sequence) => Answer): Answer | Refusal {
-    const sequence = find(id);
-    return sequence ? act(sequence) : GONE;
+  // These three throw, which the session turns into a refusal.
+  const open = (id: string): Sequence =>
+    find(id) ?? valueOf(refuse('that sequence no longer exists'));
+
+  function indexOf({ id, stepId }: StepRef): number {
+    const index = open(id).steps.indexOf(stepId);
+    if (index < 0) throw new Error('that step no longer exists');
+    return index;
   }
 
-  const indexOf = ({ id, stepId }: StepRef): number =>
-    stepId === null ? -1 : (find(id)?.steps.indexOf(stepId) ?? -1);
-
-  function withStep<Answer>(ref: StepRef, act: (index: number, steps: StepList) => Answer) {
-    const index = indexOf(ref);
-    return withSequence(ref.id, ({ steps }) => (index < 0 ? NO_STEP : act(index, steps)));
+  function presentStep(): Step {
+    const targets = control.presentTargets();
+    if (targets.length === 0) throw new Error('Move a slider or switch on a channel first');
+    const moveMs = library.control.get().timeMs;
+    return { pose: poseOf(targets), moveMs, holdMs: 0, easing: 'linear' };
   }
 
-  const idOfAdded = (id: string, index: number, added: Result): Result<number> =>
-    added.ok ? ok(find(id)?.steps.idAt(index) as number) : added;
+  function insert(id: string, index: number, step: Step) {
+    valueOf(sequences.edit(open(id), open(id).steps.splice(index, 0, [step])));
+    return ok(open(id).steps.idAt(index) as number);
+  }
 
+  const stepOf = (ref: StepRef) => open(ref.id).steps.at(indexOf(ref)) as Step;
+  const edit = (ref: StepRef, change: (steps: StepList, index: number) => StepList) =>
+    sequences.edit(open(ref.id), change(open(ref.id).steps, indexOf(ref)));
+  const within = ({ length }: StepList, index: number) => clamp(index, { min: 0, max: length - 1 });
   const choiceOf = (id: string) => atoms.get(sequences.choicesAtom)[id];
 
   return {
     list: topicFor(v.object({ query: v.string(), count: Index }), ({ query, count }) => ({
       on,
       read() {
-        const found = sequences.search(query);
-        const { length: total } = library.sequences.all();
+        const key = sequenceNameKey(query);
+        const found = all().filter(({ name }) => !key || sequenceNameKey(name).includes(key));
+        const total = all().length;
         return { total, foundCount: found.length, shown: found.slice(0, count).map(summarise) };
       },
     })),
@@ -90,10 +107,12 @@ export function sequencesApi(engine: Engine, caller: Caller) {
       read() {
         const sequence = find(ref.id);
         if (!sequence) return null;
-        const index = indexOf(ref);
+        const index = sequence.steps.indexOf(ref.stepId);
         const step = sequence.steps.at(index);
         const selected = step && { ...ref, index, step, startMs: sequence.steps.startMsOf(index) };
-        return { ...summarise(sequence), ...sequences.editsOf(ref.id), selected };
+        const { revision, undo, redo } = sequences.historyOf(ref.id);
+        const history = { revision, canUndo: undo.length > 0, canRedo: redo.length > 0 };
+        return { ...summarise(sequence), ...history, selected };
       },
     })),
     steps: topicFor(Window, ({ id, from, count }) => ({
@@ -126,66 +145,53 @@ export function sequencesApi(engine: Engine, caller: Caller) {
     take: topic(takes.stateAtom),
 
     /** Only the last one that a client asks for is finished. */
-    plot: command([Id, PlotViewSchema], (id, view) =>
-      withSequence(id, async ({ steps }) => {
-        plotting?.return(null);
-        const plot = await runInSlices(clock, (plotting = drawPlot(steps, view)));
-        return plot ? ok(plot) : refuse('a later plot took its place');
-      }),
-    ),
+    plot: command([Id, PlotViewSchema], async (id, view) => {
+      plotting?.return(null);
+      const plot = await runInSlices(clock, (plotting = drawPlot(open(id).steps, view)));
+      return plot ? ok(plot) : refuse('a later plot took its place');
+    }),
     stepAt: command([Id, v.number()], (id, atMs) =>
-      withSequence(id, ({ steps }) => ok(steps.idAt(steps.indexAt(atMs)) ?? null)),
+      ok(open(id).steps.idAt(open(id).steps.indexAt(atMs)) ?? null),
     ),
 
     create: command([v.string()], (name) => sequences.create(name)),
-    duplicate: command([Id], (id) =>
-      withSequence(id, ({ name, steps }) => sequences.create(name, steps)),
-    ),
-    rename: command([Id, v.string()], sequences.rename),
-    remove: command([Id], (id) => caller.undoable(sequences.remove(id))),
+    duplicate: command([Id], (id) => sequences.create(open(id).name, open(id).steps)),
+    rename: command([Id, v.string()], (id, name) => sequences.rename(open(id), name)),
+    remove: command([Id], (id) => caller.undoable(ok(sequences.remove(open(id))))),
 
     /** Goes after that step, or at the end. */
-    capture: command([StepRef], (ref) =>
-      withSequence(ref.id, ({ id, steps }) => {
-        const index = indexOf(ref) + 1 || steps.length;
-        const step = sequences.presentStep();
-        return step.ok
-          ? idOfAdded(id, index, sequences.insertSteps(id, [step.value], index))
-          : step;
-      }),
+    capture: command([StepRef], ({ id, stepId }) =>
+      insert(id, open(id).steps.indexOf(stepId) + 1 || open(id).steps.length, presentStep()),
     ),
-    teach: command([StepRef], (ref) =>
-      withStep(ref, (index, steps) => {
-        const present = sequences.presentStep();
-        if (!present.ok) return present;
-        const pose = { ...steps.at(index)?.pose, ...present.value.pose };
-        return sequences.updateStep(ref.id, index, { pose });
-      }),
-    ),
+    copyStep: command([StepRef], (ref) => insert(ref.id, indexOf(ref) + 1, stepOf(ref))),
+    teach: command([StepRef], (ref) => {
+      const pose = { ...stepOf(ref).pose, ...presentStep().pose };
+      return edit(ref, (steps, index) => steps.replace(index, { ...stepOf(ref), pose }));
+    }),
     rewriteStep: command([StepRef, StepSchema, Rewrite], (ref, step, { toIndex, retimesAll }) =>
-      withStep(ref, (index) =>
-        sequences.rewriteStep(ref.id, index, step, { toIndex: toIndex ?? index, retimesAll }),
-      ),
-    ),
-    copyStep: command([StepRef], (ref) =>
-      withStep(ref, (index) =>
-        idOfAdded(ref.id, index + 1, sequences.duplicateStep(ref.id, index)),
-      ),
+      edit(ref, (steps, index) => {
+        // It keeps only what this release has no field for.
+        const old = stepOf(ref);
+        delete old.name;
+        const edited = steps.replace(index, { ...old, ...step }, within(steps, toIndex ?? index));
+        return retimesAll ? edited.retime(step) : edited;
+      }),
     ),
     moveStep: command([StepRef, v.picklist([-1, 1])], (ref, by) =>
-      withStep(ref, (index) => sequences.moveStep(ref.id, index, index + by)),
+      edit(ref, (steps, index) => steps.replace(index, stepOf(ref), within(steps, index + by))),
     ),
-    removeStep: command([StepRef], (ref) => {
-      const index = indexOf(ref);
-      return index < 0 ? DONE : sequences.removeStep(ref.id, index);
+    /** A second tap finds nothing left to do. */
+    removeStep: command([StepRef], ({ id, stepId }) => {
+      const index = open(id).steps.indexOf(stepId);
+      if (index >= 0) sequences.edit(open(id), open(id).steps.splice(index, 1));
     }),
-    undo: command([Id], sequences.undo),
-    redo: command([Id], sequences.redo),
+    undo: command([Id], (id) => sequences.travel(open(id), 'undo')),
+    redo: command([Id], (id) => sequences.travel(open(id), 'redo')),
 
-    goTo: command([StepRef], (ref) => withStep(ref, (at, steps) => goToStep(engine, steps, at))),
+    goTo: command([StepRef], (ref) => goToStep(engine, open(ref.id).steps, indexOf(ref))),
     play: command([Id], (id) => player.play(id, choiceOf(id))),
     playFrom: command([StepRef], (ref) =>
-      withStep(ref, (fromStep) => player.play(ref.id, { ...choiceOf(ref.id), fromStep })),
+      player.play(ref.id, { ...choiceOf(ref.id), fromStep: indexOf(ref) }),
     ),
     pause: command([Id], player.pause),
     resume: command([Id], player.resume),

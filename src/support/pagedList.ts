@@ -66,7 +66,8 @@ export abstract class PagedList<Item, ItemPage extends Page> {
   }
 
   /** -1 when that item has gone. */
-  indexOf(id: number): number {
+  indexOf(id: number | null): number {
+    if (id === null) return -1;
     const pageIndex = this.pages.findIndex(({ ids }) => ids.includes(id));
     const page = this.pages[pageIndex];
     return page ? (this.pageStarts[pageIndex] as number) + page.ids.indexOf(id) : -1;
@@ -101,6 +102,13 @@ export abstract class PagedList<Item, ItemPage extends Page> {
       ...this.paginate(before.concat(added, after), idsBefore.concat(addedIds, idsAfter)),
       ...this.pages.slice(last.pageIndex + 1),
     ]);
+  }
+
+  /** The item keeps its id, so that whoever has selected it follows it. */
+  replace(index: number, item: Item, toIndex = index): this {
+    const ids = [this.idAt(index) as number];
+    if (toIndex === index) return this.splice(index, 1, [item], ids);
+    return this.splice(index, 1).splice(toIndex, 0, [item], ids);
   }
 
   /** A long list is built a page at a time, with other work in between. */

@@ -132,7 +132,7 @@ test('an import is one transaction, and a failed one leaves no trace', async () 
 test('no sequence, saved command or other group is lost to an import', async () => {
   const app = await start();
   valueOf(await importFile(app, RIG));
-  valueOf(app.engine.sequences.updateStep('sequence-a', 0, { holdMs: 7 }));
+  app.editSteps('sequence-a', (steps) => steps.replace(0, { ...steps.at(0), holdMs: 7 }));
   app.engine.library.savedCommands.put({ ...sampleRig().savedCommands[0], text: 'Q' });
   app.saveGroup(1, { 5: 1500 });
   valueOf(await importFile(app, RIG));

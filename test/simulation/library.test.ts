@@ -1,3 +1,4 @@
+import { openSession } from '../../src/api/session';
 import { defaultJoint } from '../../src/model/joint';
 import { longSequence } from '../support/samples/longSequence';
 import { createMemoryStorage, startSimulatedApp, step } from '../support/simulated/simulatedApp';
@@ -52,14 +53,15 @@ describe('saving', () => {
     app = await app.restart();
     const { size } = app.storage.documents;
     const apply = jest.spyOn(app.storage, 'apply');
-    app.engine.sequences.updateStep(id, 1500, { holdMs: (steps[1500].holdMs = 7) });
+    steps[1500].holdMs = 7;
+    app.editSteps(id, (list) => list.replace(1500, steps[1500]));
     app = await app.restart();
     expect(apply.mock.calls.flat(2).filter(({ json }) => json !== null)).toHaveLength(2);
     expect(app.storage.documents.size).toBe(size);
     expect(JSON.stringify([...app.engine.library.sequences.find(id).steps])).toBe(
       JSON.stringify(steps),
     );
-    app.engine.sequences.remove(id);
+    app.engine.sequences.remove(app.engine.library.sequences.find(id));
     await app.flush();
     expect(app.storage.documents.size).toBe(0);
   });
@@ -72,12 +74,12 @@ describe('saving', () => {
     const { size } = documents;
     app.storage.apply = (changes) =>
       apply(changes).then(() => void (app.storage.failure = 'killed'));
-    app.engine.sequences.rewriteStep(id, 0, step({ 1: 900 }, 20), { toIndex: 0, retimesAll: true });
+    app.editSteps(id, (steps) => steps.retime(step({}, 20)));
     const next = await app.restart();
     expect(documents.size).toBeGreaterThan(size);
     expect(next.engine.library.sequences.find(id).steps.durationMs).toBe(300_000);
     Object.assign(app.storage, { apply, failure: null });
-    next.engine.sequences.rename(id, 'Renamed');
+    next.engine.sequences.rename(next.engine.library.sequences.find(id), 'Renamed');
     expect((await next.restart()).notices()).toEqual([]);
     expect(documents.size).toBe(size);
   });
@@ -106,10 +108,9 @@ describe('saving', () => {
     });
     app.setUp(3, { name: 'Wrist' });
     app.saveGroup(1, { 1: 600, 2: 700 });
-    app.engine.sequences.rewriteStep('s', 0, step({ 1: 800 }, 50), {
-      toIndex: 0,
-      retimesAll: false,
-    });
+    const ref = { id: 's', stepId: app.engine.library.sequences.find('s').steps.idAt(0) };
+    const edit = [ref, step({ 1: 800 }, 50), { toIndex: 0, retimesAll: false }];
+    await openSession(app.engine, () => {}).call('sequences.rewriteStep', edit);
     const { engine, stored, storage } = await app.restart();
     expect(stored(JOINT)).toMatchObject({ name: 'Wrist', trimUs: 12 });
     expect(stored('robot-1/group/1').members).toEqual([

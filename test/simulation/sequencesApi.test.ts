@@ -30,6 +30,20 @@ async function openWave(length = 4) {
   };
 }
 
+test('edits can be undone and redone', async () => {
+  const { id, here, refs, pulses } = await openWave(3);
+  const toEnd = { toIndex: 2, retimesAll: false };
+  await here.rewriteStep(refs[0], step({ 1: 900 }, 100), toEnd);
+  await here.copyStep(refs[1]);
+  expect((await here.rewriteStep(refs[1], step({ 1: 900 }, -1), toEnd)).ok).toBe(false);
+  expect(await pulses()).toEqual([1002, 1002, 1003, 900]);
+  await here.undo(id);
+  await here.undo(id);
+  expect(await pulses()).toEqual([1001, 1002, 1003]);
+  await here.redo(id);
+  expect(await pulses()).toEqual([1002, 1003, 900]);
+});
+
 test('a second tap acts on the same step, or on none', async () => {
   const { here, refs, pulses } = await openWave();
   await Promise.all([here.moveStep(refs[0], 1), here.moveStep(refs[0], 1)]);

@@ -35,8 +35,7 @@ export interface Groups extends GroupRunner {
 export function createGroups(context: Context, control: Control): Groups {
   const { clock, library, joints } = context;
   const runner = createGroupRunner(context);
-  const groupIn = (wanted: GroupSlot): ServoGroup | undefined =>
-    library.groups.all().find(({ slot }) => slot === wanted);
+  const groupIn = (slot: GroupSlot) => library.groups.find(String(slot));
 
   function replace(slot: GroupSlot, next: ServoGroup | undefined): Undo {
     const previous = groupIn(slot);

@@ -1,18 +1,13 @@
 import type { ServoGroup } from '../../model/group';
 import type { Joint } from '../../model/joint';
-import {
-  SettingsSchema,
-  type ControlState,
-  type RemoteConfig,
-  type Settings,
-} from '../../model/preferences';
+import type { ControlState, RemoteConfig, Settings } from '../../model/preferences';
 import type { SavedCommand } from '../../model/savedCommand';
 import type { Sequence } from '../../model/sequence';
 import type { Storage } from '../../ports/storage';
 import { attempt, refuse, type Result } from '../../support/result';
 import type { Atoms } from '../atoms';
 import { loadUpToDate } from './documents/format1';
-import { idIn, KINDS, type Kind } from './documents/kinds';
+import { KINDS } from './documents/kinds';
 import { createPreference, type Preference } from './documents/preference';
 import { createRecords, type Records } from './documents/records';
 import { createSaver, type Saver } from './documents/saver';
@@ -40,37 +35,11 @@ export interface Library {
 
 export function createLibrary(storage: Storage, atoms: Atoms, overrides: Overrides): Library {
   const saver = createSaver(storage, atoms);
-  const all: Records<object>[] = [];
-  function recordsOf<Item extends object>(kind: Kind<Item>): Records<Item> {
-    const records = createRecords(saver, atoms, kind);
-    all.push(records);
-    return records;
-  }
   const setAside = createSetAside(saver, atoms);
-  const settingsParts = [recordsOf(KINDS.settings), recordsOf(KINDS.robot)];
-  const settings = createPreference(atoms, SettingsSchema, settingsParts, overrides.settings);
-  const remote = createPreference(
-    atoms,
-    KINDS.remote.schema,
-    [recordsOf(KINDS.remote)],
-    overrides.remote,
-  );
-
-  async function load(): Promise<void> {
-    saver.open(await loadUpToDate(storage), (key) => {
-      const records = all.find(({ kind }) => idIn(kind, key) !== null);
-      return records?.readerOf(idIn(records.kind, key) as string);
-    });
-    // Losing the list of who may command must not let everyone in.
-    if (atoms.get(saver.unreadableAtom).some(({ key }) => idIn(KINDS.remote, key))) {
-      remote.assume({ approvedOnly: true });
-    }
-    for (const records of all) records.publish();
-  }
-
+  const settingsKinds = [KINDS.settings, KINDS.robot];
+  const settings = createPreference<Settings>(saver, atoms, settingsKinds, overrides.settings);
   return {
     saver,
-    remote,
     setAside,
     settings: {
       ...settings,
@@ -80,11 +49,12 @@ export function createLibrary(storage: Storage, atoms: Atoms, overrides: Overrid
           ? refuse('choose the board first')
           : settings.update(patch),
     },
-    control: createPreference(atoms, KINDS.control.schema, [recordsOf(KINDS.control)]),
-    channels: recordsOf(KINDS.joint),
-    groups: recordsOf(KINDS.group),
-    savedCommands: recordsOf(KINDS.command),
-    sequences: recordsOf(KINDS.sequence),
-    load: () => attempt(load()),
+    remote: createPreference(saver, atoms, [KINDS.remote], overrides.remote),
+    control: createPreference<ControlState>(saver, atoms, [KINDS.control]),
+    channels: createRecords(saver, atoms, KINDS.joint),
+    groups: createRecords(saver, atoms, KINDS.group),
+    savedCommands: createRecords(saver, atoms, KINDS.command),
+    sequences: createRecords(saver, atoms, KINDS.sequence),
+    load: () => attempt(loadUpToDate(storage).then(saver.open)),
   };
 }

@@ -2,7 +2,7 @@ import { atom, type Atom } from 'jotai/vanilla';
 import type { Locks } from '../../model/wiring';
 import type { Atoms } from '../atoms';
 import { FROM_NEWER_RELEASE } from './documents/codec';
-import { idIn, KINDS } from './documents/kinds';
+import { KINDS } from './documents/kinds';
 import type { Saver, Unreadable } from './documents/saver';
 
 /** The documents that could not be read. */
@@ -38,7 +38,7 @@ function locksOf(documents: Unreadable[]): Locks {
       .filter((one) => kindOf(one) === KINDS.joint)
       // A joint that it mirrored would strain against it.
       .flatMap(({ key, json }) =>
-        [idIn(KINDS.joint, key), /"mirrors":(\d+)/.exec(json)?.[1] ?? []].flat(),
+        [key.slice(KINDS.joint.path.length), /"mirrors":(\d+)/.exec(json)?.[1] ?? []].flat(),
       )
       .map(Number)
   );

@@ -44,8 +44,9 @@ export function createTakes(context: Context, sequences: Sequences): Takes {
     discard();
     if (steps.length === 0) return refuse('nothing moved, so nothing was recorded');
     // A take is never lost because its sequence has since gone or filled up.
+    const sequence = library.sequences.find(sequenceId);
     const kept =
-      sequences.insertSteps(sequenceId, steps).ok ||
+      (sequence && sequences.edit(sequence, sequence.steps.append(steps)).ok) ||
       sequences.create('Recording', StepList.of(steps)).ok;
     return kept ? ok(steps.length) : refuse('the recording could not be kept');
   }
@@ -74,9 +75,7 @@ export function createTakes(context: Context, sequences: Sequences): Takes {
     discard,
     start(sequenceId) {
       if (take) return refuse('another recording is under way');
-      if (!library.sequences.all().some(({ id }) => id === sequenceId)) {
-        return refuse('that sequence no longer exists');
-      }
+      if (!library.sequences.find(sequenceId)) return refuse('that sequence no longer exists');
       take = { sequenceId, startPose: motion.board.positions.restingPose(), moves: [] };
       publish();
       return DONE;

@@ -4,6 +4,7 @@ import { buildQueryDescription, unsafeSqlQuery } from '@nozbe/watermelondb/Query
 import logger from '@nozbe/watermelondb/utils/common/logger';
 import { FORMAT_1, type DocumentChange, type Storage } from '../../ports/storage';
 import { messageOf } from '../../support/messageOf';
+import { attempt, ok } from '../../support/result';
 import { joinRows, splitText } from './documentRows';
 import { judgeFile, type FileFacts } from './judgeFile';
 import { INSERT, migrations, schema, SELECT_FORMAT_1 } from './schema';
@@ -13,8 +14,8 @@ export interface DatabaseFile {
   dbName: string;
   /** How messages name it, as the start of a sentence. */
   label?: string;
-  /** Runs before WatermelonDB opens the file. */
-  inspect(): Promise<FileFacts>;
+  /** Null when it is absent. Finding out must neither change nor delete it. */
+  inspect(): Promise<FileFacts | null>;
   /** A format 1 file is copied, and the copy is kept until the engine has read the new one back. */
   keepCopy(): Promise<void>;
   dropCopy(): Promise<void>;
@@ -57,7 +58,9 @@ export function createDatabaseStorage(file: DatabaseFile): Storage {
 
   return {
     async load() {
-      const verdict = judgeFile(await file.inspect());
+      const facts = await attempt(file.inspect());
+      if (!facts.ok) throw refusal(`is damaged or unreadable (${facts.reason})`);
+      const verdict = facts.value ? judgeFile(facts.value) : ok(0);
       if (!verdict.ok) throw refusal(verdict.reason);
       const version = verdict.value;
       if (version === 0 && readOnly) return [];

@@ -1,19 +1,15 @@
 import { ok, refuse, type Result } from '../../support/result';
 import { migrations, schema } from './schema';
 
-/** What plain SQLite says of the file. Finding out must neither change nor delete it. */
-export type FileFacts =
-  | { kind: 'absent' }
-  | { kind: 'unreadable'; message: string }
-  | {
-      kind: 'readable';
-      /** `PRAGMA user_version` */
-      version: number;
-      /** The first row of `PRAGMA integrity_check` or `quick_check`. */
-      integrity: string;
-      /** Every table in `sqlite_master`. */
-      tables: string[];
-    };
+/** What plain SQLite says of the file. */
+export interface FileFacts {
+  /** `PRAGMA user_version` */
+  version: number;
+  /** The first row of `PRAGMA integrity_check` or `quick_check`. */
+  integrity: string;
+  /** Every table in `sqlite_master`. */
+  tables: string[];
+}
 
 const SYSTEM_TABLE = /^(android_metadata$|sqlite_)/;
 
@@ -21,11 +17,7 @@ const SYSTEM_TABLE = /^(android_metadata$|sqlite_)/;
  * The file's version, or 0 for an empty one. WatermelonDB silently resets any file that it cannot
  * migrate, so it gets only those it can.
  */
-export function judgeFile(facts: FileFacts): Result<number> {
-  if (facts.kind === 'absent') return ok(0);
-  if (facts.kind === 'unreadable') return refuse(`is damaged or unreadable (${facts.message})`);
-
-  const { version, integrity, tables } = facts;
+export function judgeFile({ version, integrity, tables }: FileFacts): Result<number> {
   if (version > schema.version) {
     return refuse('was written by a newer release, so update the app to open it');
   }

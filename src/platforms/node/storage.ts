@@ -2,7 +2,6 @@ import Sqlite from 'better-sqlite3';
 import { accessSync, constants, existsSync } from 'node:fs';
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import { resolve, sep, toNamespacedPath } from 'node:path';
-import { messageOf } from '../../support/messageOf';
 import type { Storage } from '../../ports/storage';
 import { createDatabaseStorage } from '../database/createDatabaseStorage';
 import type { FileFacts } from '../database/judgeFile';
@@ -10,24 +9,17 @@ import type { FileFacts } from '../database/judgeFile';
 export const DATABASE_NAME = 'servo-terminal.db';
 
 function inspect(path: string): FileFacts {
-  if (!existsSync(path)) return { kind: 'absent' };
-  let database: Sqlite.Database | undefined;
+  // Not read-only: SQLite has to be able to roll back a save that a crash cut short.
+  const database = new Sqlite(path, { fileMustExist: true });
+  const column = (sql: string) => database.prepare<[], string>(sql).pluck().all();
   try {
-    // Not read-only: SQLite has to be able to roll back a save that a crash cut short.
-    database = new Sqlite(path, { fileMustExist: true });
-    const tables = database.prepare<[], string>(
-      `select name from sqlite_master where type='table'`,
-    );
     return {
-      kind: 'readable',
-      version: Number(database.pragma('user_version', { simple: true })),
-      integrity: String(database.pragma('integrity_check(1)', { simple: true })),
-      tables: tables.pluck().all(),
+      version: Number(column('pragma user_version')),
+      integrity: String(column('pragma integrity_check(1)')),
+      tables: column("select name from sqlite_master where type = 'table'"),
     };
-  } catch (error) {
-    return { kind: 'unreadable', message: messageOf(error) };
   } finally {
-    database?.close();
+    database.close();
   }
 }
 
@@ -38,7 +30,7 @@ export function createNodeStorage(dataFolder: string, { readOnly = false } = {})
     // WatermelonDB takes only a leading slash as absolute, so Windows needs the //?/C:/ form.
     dbName: toNamespacedPath(path).replaceAll(sep, '/'),
     label: `The database ${path}`,
-    inspect: async () => inspect(path),
+    inspect: async () => (existsSync(path) ? inspect(path) : null),
     keepCopy: async () => writeFile(copyPath, await readFile(path), { flush: true }),
     dropCopy: () => rm(copyPath, { force: true }),
     isWritable() {

@@ -146,6 +146,10 @@ export async function startSimulatedApp(options: Options = {}) {
       valueOf(engine.groups.save(slot, { name: '', members: targetsOf(pose), timeMs })),
     addSequence: (name: string, steps: Step[]) =>
       valueOf(engine.sequences.create(name, StepList.of(steps))).id,
+    editSteps(id: string, change: (steps: StepList) => StepList) {
+      const sequence = engine.library.sequences.find(id);
+      valueOf(engine.sequences.edit(sequence, change(sequence.steps)));
+    },
     /** Puts servos at a known position, and forgets that it did. */
     async place(pose: Pose) {
       valueOf(engine.motion.move({ targets: targetsOf(pose), timeMs: 100 }));

@@ -21,36 +21,18 @@ export interface Kind<Item> {
   schema: v.GenericSchema<unknown, Item>;
   /** The rules that span documents. */
   together?: v.GenericSchema;
-  idOf(item: Item): string;
-  orderOf(item: Item): number;
+  /** What it is safer to assume than the defaults. */
+  whenUnreadable?: object;
 }
 
-const ROBOT = 'robot-1';
 /** The id of a document that is the only one of its kind. */
 export const ONLY = 'main';
 
-type Schema<Item> = v.GenericSchema<unknown, Item>;
-
-const single = <Item>(path: string, title: string, schema: Schema<Item>): Kind<Item> => ({
-  path,
-  title,
-  schema,
-  idOf: () => ONLY,
-  orderOf: () => 0,
-});
-
-const many = <Item>(
+const kind = <Item>(
   path: string,
   title: string,
-  schema: Schema<Item>,
-  [id, order = id]: [keyof Item, (keyof Item)?],
-): Kind<Item> => ({
-  path,
-  title,
-  schema,
-  idOf: (item) => String(item[id]),
-  orderOf: (item) => Number(item[order]),
-});
+  schema: v.GenericSchema<unknown, Item>,
+): Kind<Item> => ({ path, title, schema });
 
 const StoredSequenceSchema = v.object({
   ...SequenceSchema.entries,
@@ -61,19 +43,18 @@ const StoredSequenceSchema = v.object({
 });
 
 export const KINDS = {
-  settings: single('device/settings/', 'the settings', DeviceSettingsSchema),
-  remote: single('device/remote/', 'the remote settings', RemoteConfigSchema),
-  command: many('device/command/', 'saved command', SavedCommandSchema, ['id', 'createdAt']),
-  robot: single(`${ROBOT}/robot/`, "the robot's board", RobotSchema),
-  control: single(`${ROBOT}/control/`, 'the slider positions', ControlStateSchema),
+  settings: kind('device/settings/', 'the settings', DeviceSettingsSchema),
+  remote: {
+    ...kind('device/remote/', 'the remote settings', RemoteConfigSchema),
+    whenUnreadable: { approvedOnly: true },
+  },
+  command: kind('device/command/', 'saved command', SavedCommandSchema),
+  robot: kind('robot-1/robot/', "the robot's board", RobotSchema),
+  control: kind('robot-1/control/', 'the slider positions', ControlStateSchema),
   joint: {
-    ...many(`${ROBOT}/joint/`, 'the set-up of channel', JointSchema, ['channel']),
+    ...kind('robot-1/joint/', 'the set-up of channel', JointSchema),
     together: JointsSchema,
   },
-  group: many(`${ROBOT}/group/`, 'group', ServoGroupSchema, ['slot']),
-  sequence: many(`${ROBOT}/sequence/`, 'sequence', StoredSequenceSchema, ['id', 'createdAt']),
+  group: kind('robot-1/group/', 'group', ServoGroupSchema),
+  sequence: kind('robot-1/sequence/', 'sequence', StoredSequenceSchema),
 };
-
-/** Null for a key of another kind. */
-export const idIn = ({ path }: { path: string }, key: string): string | null =>
-  key.startsWith(path) ? key.slice(path.length) : null;

@@ -3,7 +3,9 @@ import * as v from 'valibot';
 import { check } from '../../../support/check';
 import { DONE, type Result } from '../../../support/result';
 import type { Atoms } from '../../atoms';
-import type { Records } from './records';
+import type { Kind } from './kinds';
+import { createRecords } from './records';
+import type { Saver } from './saver';
 
 /** Stored settings, under the command line's overrides for this run. */
 export interface Preference<Value> {
@@ -15,21 +17,21 @@ export interface Preference<Value> {
   update(patch: Partial<Value>): Result;
   /** Leaves the overrides in force. */
   updateStored(patch: Partial<Value>): Result;
-  /** Other defaults, for as long as nothing is stored. */
-  assume(patch: Partial<Value>): void;
 }
 
-/** Each of `parts` is a single document with some of the fields, all of which have defaults. */
+/** Each of `kinds` is a single document with some of the fields, all of which have defaults. */
 export function createPreference<Value extends object>(
+  saver: Saver,
   atoms: Atoms,
-  schema: v.GenericSchema<unknown, Value>,
-  parts: Records<object>[],
+  kinds: Kind<Partial<Value>>[],
   overrides: Partial<Value> = {},
 ): Preference<Value> {
-  const assumed = {};
-  const valueOf = ({ kind, all }: Records<object>): object =>
-    all()[0] ?? v.parse(kind.schema, assumed);
-  const getStored = (): Value => v.parse(schema, Object.assign({}, ...parts.map(valueOf)));
+  const parts = kinds.map((kind) => ({ ...kind, ...createRecords(saver, atoms, kind) }));
+  function valueOf({ path, schema, whenUnreadable, all }: (typeof parts)[number]): Partial<Value> {
+    const isUnreadable = atoms.get(saver.unreadableAtom).some(({ key }) => key.startsWith(path));
+    return all()[0] ?? v.parse(schema, { ...(isUnreadable && whenUnreadable) });
+  }
+  const getStored = (): Value => Object.assign({}, ...parts.map(valueOf));
   let inForce = Object.entries(overrides).filter(([, value]) => value !== undefined);
   const withOverrides = (): Value => ({ ...getStored(), ...Object.fromEntries(inForce) });
   let current = withOverrides();
@@ -42,7 +44,7 @@ export function createPreference<Value extends object>(
     for (const part of parts) {
       const stored = valueOf(part);
       if (!Object.keys(patch).some((field) => field in stored)) continue;
-      const checked = check(part.kind.schema, { ...stored, ...patch });
+      const checked = check(part.schema, { ...stored, ...patch });
       if (!checked.ok) return checked;
       puts.push(() => part.put(checked.value));
     }
@@ -57,6 +59,5 @@ export function createPreference<Value extends object>(
     getStored,
     update: (patch) => change(patch, patch),
     updateStored: (patch) => change(patch, {}),
-    assume: (patch) => void Object.assign(assumed, patch),
   };
 }

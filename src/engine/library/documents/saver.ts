@@ -18,8 +18,9 @@ export interface Saver {
   errorAtom: Atom<string | null>;
   /** A change to one of these first moves what is there to a key under `set-aside/`. */
   unreadableAtom: Atom<Unreadable[]>;
-  /** A document with no reader is left alone. */
-  open(documents: StoredDocument[], readerFor: (key: string) => Reader | undefined): void;
+  /** A document that has no reader is left alone. */
+  readers: Reader[];
+  open(documents: StoredDocument[]): void;
   /** Calls `adopt` to put the changes in memory. Those of one tick reach the disk together. */
   save(changes: Change[], adopt?: () => void): void;
   /** All or nothing: `edit` runs once to learn what to write and, once that is on disk, for real. */
@@ -29,8 +30,13 @@ export interface Saver {
 }
 
 export type Unreadable = StoredDocument & { reason: string };
-/** Throws for a damaged document, and gives what it understood of any other. */
-export type Reader = (fields: unknown) => object;
+
+interface Reader {
+  path: string;
+  /** Throws for a damaged document, and gives what it understood of any other. */
+  read(key: string, fields: unknown): object;
+  onRead(): void;
+}
 
 interface OnDisk {
   json?: string;
@@ -45,6 +51,7 @@ interface OnDisk {
 export function createSaver(storage: Storage, atoms: Atoms): Saver {
   const errorAtom = atom<string | null>(null);
   const unreadableAtom = atom<Unreadable[]>([]);
+  const readers: Reader[] = [];
   const onDisk = new Map<string, OnDisk>();
   const unsaved = new Map<string, object | null>();
   let codec = createCodec();
@@ -54,14 +61,16 @@ export function createSaver(storage: Storage, atoms: Atoms): Saver {
   let running: Promise<Result> = Promise.resolve(DONE);
   let next: Promise<Result> | null = null;
 
-  function open(key: string, texts: Map<string, string>, read: Reader): void {
+  function open(key: string, texts: Map<string, string>): void {
+    const reader = readers.find(({ path }) => key.startsWith(path));
+    if (!reader) return;
     const found: OnDisk = { json: texts.get(key), pageKeys: new Set() };
     onDisk.set(key, found);
     try {
       if (found.json !== undefined) {
         const { head, whole } = codec.decode(key, texts);
         const pageKeys = new Set(codec.encode(key, head).pages.keys());
-        Object.assign(found, { known: read(whole), head, pageKeys });
+        Object.assign(found, { known: reader.read(key, whole), head, pageKeys });
       }
       leftovers.push(...[...texts.keys()].filter((one) => one !== key && !found.pageKeys.has(one)));
     } catch (error) {
@@ -124,14 +133,13 @@ export function createSaver(storage: Storage, atoms: Atoms): Saver {
     errorAtom,
     unreadableAtom,
     flush,
-    open(documents, readerFor) {
+    readers,
+    open(documents) {
       codec = createCodec(documents.map(({ key }) => key));
       const textsByHead = new Map(documents.map(({ key }) => [headKeyOf(key), new Map()]));
       for (const { key, json } of documents) textsByHead.get(headKeyOf(key))?.set(key, json);
-      textsByHead.forEach((texts, key) => {
-        const read = readerFor(key);
-        if (read) open(key, texts, read);
-      });
+      textsByHead.forEach((texts, key) => open(key, texts));
+      for (const { onRead } of readers) onRead();
     },
     save(changes, adopt) {
       if (rehearsed) return void rehearsed.push(...changes);

@@ -13,19 +13,11 @@ import { CaptureBar } from './CaptureBar';
 import { RecordingBar } from './RecordingBar';
 
 /** Control's own sliders, so that posing and capturing need no trip between tabs. */
-export function PosePane({
-  showsBoard,
-  ...editor
-}: EditorProps & { showsBoard: boolean }): ReactElement {
-  const recording = useTopic('sequences.take');
-  const tools =
-    recording?.sequenceId === editor.sequence.id ? (
-      <RecordingBar {...editor} moveCount={recording.moveCount} />
-    ) : (
-      <CaptureBar {...editor} />
-    );
+export function PosePane(props: EditorProps & { showsBoard: boolean }): ReactElement {
+  const { showsBoard, sequence } = props;
+  const recording = useTopic('sequences.take', (take) => take?.sequenceId === sequence.id);
   return (
-    <Pane tools={tools}>
+    <Pane tools={recording ? <RecordingBar {...props} /> : <CaptureBar {...props} />}>
       {showsBoard && <BoardStrip />}
       <Sliders />
     </Pane>

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { Button, Column, ConfirmDialog, Row, showError, showToast, Tag, Text } from '../../../ui';
-import { useApi } from '../../useApi';
+import { useApi, useTopic } from '../../useApi';
 import { countOf } from '../../wording';
 import type { EditorProps } from '../editor/editorProps';
 
 const INSET = { padding: 4 };
 
-export function RecordingBar(props: EditorProps & { moveCount: number }): ReactElement {
-  const { sequence, select, moveCount } = props;
+export function RecordingBar({ sequence, select }: EditorProps): ReactElement {
+  const moveCount = useTopic('sequences.take')?.moveCount ?? 0;
   const { sequences } = useApi();
   const [asking, setAsking] = useState(false);
   const discard = () => sequences.discardTake();

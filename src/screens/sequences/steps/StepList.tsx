@@ -20,7 +20,8 @@ export function StepList({ sequence, selection, select }: EditorProps): ReactEle
   const list = useRef<FlashListRef<null>>(null);
   const [loaded, setLoaded] = useState(false);
   const rowDp = Math.ceil(ROW_DP * Math.max(1, useWindowDimensions().fontScale));
-  const windowCount = Math.ceil(stepCount / WINDOW_STEPS);
+  // FlashList places the rest by the height of those that it has measured, so it gets one first.
+  const windowCount = loaded ? Math.ceil(stepCount / WINDOW_STEPS) : 1;
   const windows = useMemo(() => Array<null>(windowCount).fill(null), [windowCount]);
 
   function isInView(index: number): boolean {

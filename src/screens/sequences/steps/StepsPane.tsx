@@ -12,6 +12,8 @@ import { StepTools } from './StepTools';
 
 /** On a phone on its side, the plot would leave no room for the list. */
 const PLOT_FROM_HEIGHT_DP = 480;
+/** A list that grows past this measures its rows afresh. */
+const LONG_FROM_STEPS = 2000;
 const LIST = { flexGrow: 1, flexShrink: 1, flexBasis: 130 };
 
 interface StepsPaneProps extends EditorProps {
@@ -52,7 +54,7 @@ export function StepsPane({ onAddSteps, ...editor }: StepsPaneProps): ReactEleme
       {!isLow && <SequencePlot {...editor} />}
       <PlaybackNotices {...editor} />
       <View style={LIST}>
-        <StepList {...editor} />
+        <StepList key={String(sequence.stepCount > LONG_FROM_STEPS)} {...editor} />
       </View>
     </Pane>
   );
