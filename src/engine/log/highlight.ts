@@ -3,24 +3,18 @@ import type { Span } from '../../model/log';
 /** Cuts spans at the ends of each match, which may run across a change of colour. */
 export function highlight(spans: Span[], query: string): Span[] {
   if (query === '') return spans;
-  const text = spans.map((span) => span.text).join('');
-  const folded = text.toLowerCase();
-  const wanted = query.toLowerCase();
-  // A few letters, such as İ, grow in lower case, and the offsets would be wrong.
-  if (folded.length !== text.length) return spans;
-
+  const pattern = new RegExp(`(${query.replace(/\W/g, '\\$&')})`, 'i');
+  const whole = spans.map((span) => span.text).join('');
+  /** Every second one is a match. */
+  const pieces = whole.split(pattern);
   const marked: Span[] = [];
   let at = 0;
-  let matchAt = folded.indexOf(wanted);
   for (const span of spans) {
-    const spanEnd = at + span.text.length;
-    while (at < spanEnd) {
-      const isMatch = matchAt >= 0 && at >= matchAt;
-      const edge = isMatch ? matchAt + wanted.length : matchAt < 0 ? spanEnd : matchAt;
-      const end = Math.min(edge, spanEnd);
-      marked.push({ ...span, text: text.slice(at, end), isMatch });
-      if (isMatch && end === edge) matchAt = folded.indexOf(wanted, end);
-      at = end;
+    for (let left = span.text.length; left > 0;) {
+      const text = pieces[at]!.slice(0, left);
+      if (text !== '') marked.push({ ...span, text, isMatch: at % 2 === 1 });
+      if ((pieces[at] = pieces[at]!.slice(left)) === '') at++;
+      left -= text.length;
     }
   }
   return marked;

@@ -41,7 +41,7 @@ function setUp(diskOptions = {}) {
   const atoms = createStore();
   const log = createLog(clock, () => 100);
   const disk = createDisk(clock, diskOptions);
-  const recorder = createRecorder({ clock, atoms, log, recordings: disk.files });
+  const recorder = createRecorder(clock, atoms, log, disk.files);
   const receive = (text) => log.received(encodeText(text));
   const texts = () => [...disk.contents.values()].map(String);
   return { clock, atoms, log, disk, recorder, receive, texts };

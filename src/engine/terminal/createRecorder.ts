@@ -23,18 +23,6 @@ export interface Recorder {
   remove(name: string): Promise<Result>;
 }
 
-interface RecorderOptions {
-  clock: Clock;
-  atoms: Atoms;
-  recordings: Recordings;
-  log: Pick<Log, 'onReceived' | 'note'>;
-}
-
-interface Session {
-  flush(): Promise<void>;
-  end(): Promise<void>;
-}
-
 /** `serial-2027-01-06-140359.log`, in local time. */
 function freeName(wallMs: number, taken: readonly RecordingInfo[]): string {
   const local = new Date(wallMs - new Date(wallMs).getTimezoneOffset() * 60_000);
@@ -46,30 +34,32 @@ function freeName(wallMs: number, taken: readonly RecordingInfo[]): string {
 }
 
 /** Writes every byte from the device to a file. It listens to the log, so it outlives any one connection. */
-export function createRecorder({ clock, atoms, recordings, log }: RecorderOptions): Recorder {
+export function createRecorder(clock: Clock, atoms: Atoms, log: Log, disk: Recordings): Recorder {
   const currentAtom = atom<RecordingInfo | null>(null);
   const failureAtom = atom<string | null>(null);
-  let session: Session | null = null;
+  let session: { flush(): Promise<void>; end(): Promise<void> } | null = null;
 
   async function start(): Promise<void> {
     if (session) return;
     let name = '';
     let ended: Promise<void> | null = null;
-    let hasFailed = false;
+    let sizeBytes = 0;
 
     async function createFile(): Promise<RecordingFile> {
-      const wanted = freeName(clock.wallMs(), await recordings.listRecordings());
-      const created = await recordings.createRecording(wanted);
+      const wanted = freeName(clock.wallMs(), await disk.listRecordings());
+      const created = await disk.createRecording(wanted);
       name = wanted;
-      showSize(0);
+      atoms.set(currentAtom, { name, sizeBytes });
       return created;
     }
 
-    const showSize = (sizeBytes: number): void => atoms.set(currentAtom, { name, sizeBytes });
+    async function append(bytes: Uint8Array): Promise<void> {
+      await (await file).append(bytes);
+      atoms.set(currentAtom, { name, sizeBytes: (sizeBytes += bytes.length) });
+    }
 
     function fail(cause: string): void {
-      if (hasFailed) return;
-      hasFailed = true;
+      if (atoms.get(failureAtom) !== null) return;
       const message =
         name === ''
           ? `Could not start recording: ${cause}`
@@ -89,11 +79,11 @@ export function createRecorder({ clock, atoms, recordings, log }: RecorderOption
     }
 
     const file = createFile();
-    const writer = createRecordingWriter({ clock, file, onWritten: showSize, onFailure: fail });
+    const writer = createRecordingWriter(clock, append, fail);
     const stopListening = log.onReceived(writer.write);
     session = { flush: writer.flush, end: () => (ended ??= end()) };
     atoms.set(failureAtom, null);
-    showSize(0);
+    atoms.set(currentAtom, { name, sizeBytes });
     const opened = await attempt(file);
     if (!opened.ok) fail(opened.reason);
     await ended;
@@ -107,13 +97,13 @@ export function createRecorder({ clock, atoms, recordings, log }: RecorderOption
     start,
     stop: async () => session?.end(),
     async list() {
-      const listed = await attempt(recordings.listRecordings());
+      const listed = await attempt(disk.listRecordings());
       return listed.ok ? ok([...listed.value].sort((a, b) => (a.name < b.name ? 1 : -1))) : listed;
     },
     flush: async () => session?.flush(),
     async remove(name) {
       if (atoms.get(currentAtom)?.name === name) return refuse('stop the recording first');
-      return attempt(recordings.deleteRecording(name));
+      return attempt(disk.deleteRecording(name));
     },
   };
 }

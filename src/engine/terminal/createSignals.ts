@@ -3,28 +3,22 @@ import { NO_DEVICE } from '../connection/createConnection';
 import { isAnythingMoving, type Context } from '../context';
 import { DONE, refuse, type Result } from '../../support/result';
 
-interface Step {
-  levels: Partial<Signals>;
-  holdMs: number;
-}
+type Step = Partial<Signals> & { holdMs?: number };
 
 /**
  * An Arduino restarts as DTR comes on. An ESP is held in reset by RTS alone, and starts its
  * bootloader, not the program, if DTR is on as it wakes. So DTR pulses first, and stays off after.
  */
 const RESET: readonly Step[] = [
-  { levels: { dtr: false, rts: false }, holdMs: 50 },
-  { levels: { dtr: true }, holdMs: 50 },
-  { levels: { dtr: false }, holdMs: 0 },
-  { levels: { rts: true }, holdMs: 100 },
-  { levels: { rts: false }, holdMs: 200 },
+  { dtr: false, rts: false, holdMs: 50 },
+  { dtr: true, holdMs: 50 },
+  { dtr: false },
+  { rts: true, holdMs: 100 },
+  { rts: false, holdMs: 200 },
 ];
 
 /** Longer than one character at the lowest baud rate. */
-const BREAK: readonly Step[] = [
-  { levels: { break: true }, holdMs: 250 },
-  { levels: { break: false }, holdMs: 0 },
-];
+const BREAK: readonly Step[] = [{ break: true, holdMs: 250 }, { break: false }];
 
 /** The control lines. One change at a time, since each is made on top of the last. */
 export interface SignalControl {
@@ -43,17 +37,15 @@ export function createSignals(context: Context): SignalControl {
     if (isBusy) return refuse('the control lines are still changing');
     isBusy = true;
     const closuresAtStart = closures;
-    try {
-      for (const { levels, holdMs } of steps) {
-        // The rest of a pulse must not reach the next device to be plugged in.
-        const set = closures === closuresAtStart ? await connection.setSignals(levels) : NO_DEVICE;
-        if (!set.ok) return set;
-        if (holdMs > 0) await new Promise<void>((held) => clock.at(clock.nowMs() + holdMs, held));
-      }
-      return DONE;
-    } finally {
-      isBusy = false;
+    let outcome = DONE;
+    for (const { holdMs, ...levels } of steps) {
+      // The rest of a pulse must not reach the next device to be plugged in.
+      outcome = closures === closuresAtStart ? await connection.setSignals(levels) : NO_DEVICE;
+      if (!outcome.ok) break;
+      if (holdMs) await new Promise<void>((held) => clock.at(clock.nowMs() + holdMs, held));
     }
+    isBusy = false;
+    return outcome;
   }
 
   /** A device that is restarting, or under a break, hears only part of a line, and no Stop. */
@@ -62,11 +54,11 @@ export function createSignals(context: Context): SignalControl {
   }
 
   return {
-    set: (levels) => play([{ levels, holdMs: 0 }]),
+    set: (levels) => play([levels]),
     sendBreak: () => interrupt(BREAK),
     async reset() {
       const { dtr, rts } = atoms.get(connection.signalsAtom);
-      const played = await interrupt([...RESET, { levels: { dtr, rts }, holdMs: 0 }]);
+      const played = await interrupt([...RESET, { dtr, rts }]);
       // A restarted board has forgotten where its servos are.
       if (played.ok) motion.board.positions.forget();
       return played;

@@ -95,6 +95,6 @@ export function createTerminal(
     },
     saved: createSavedCommands(library.savedCommands, clock),
     signals: createSignals(context),
-    recorder: createRecorder({ clock, atoms, recordings, log }),
+    recorder: createRecorder(clock, atoms, log, recordings),
   };
 }

@@ -26,14 +26,12 @@ export function RecordingBanner(): ReactElement {
       {size && !failure && (
         <Row gap="md" style={styles.strip}>
           <Icon icon={CircleDot} color="danger" />
-          <Row fill wrap style={styles.progress}>
-            <Text variant="note" color="ink">
-              Recording
-            </Text>
-            <Text variant="note" color="ink" mono>
-              {size}
-            </Text>
-          </Row>
+          <Text
+            variant="note"
+            color="ink"
+            mono
+            style={styles.progress}
+          >{`Recording, ${size}`}</Text>
           <Button
             variant="quiet"
             label="Finish"
@@ -48,7 +46,7 @@ export function RecordingBanner(): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  progress: { justifyContent: 'space-between' },
+  progress: { flex: 1 },
   strip: {
     paddingLeft: theme.space.lg,
     paddingRight: theme.space.xs,

@@ -1,8 +1,6 @@
 type Rgb = readonly [number, number, number];
 
 const MIN_CONTRAST = 4.5;
-const BLACK: Rgb = [0, 0, 0];
-const WHITE: Rgb = [255, 255, 255];
 
 const NAMED: Record<string, Rgb> = {
   black: [0, 0, 0],
@@ -32,7 +30,7 @@ function toRgb(color: string): Rgb {
   return [red, green, blue];
 }
 
-const toCss = (rgb: Rgb): string => `rgb(${rgb.join(', ')})`;
+const toCss = (rgb: readonly number[]): string => `rgb(${rgb.join(', ')})`;
 
 // As WCAG defines it.
 function luminance([red, green, blue]: Rgb): number {
@@ -52,11 +50,9 @@ export const ansiColor = (color: string): string => toCss(toRgb(color));
 export function readableColor(color: string, background: string): string {
   const from = toRgb(color);
   const isDarkGround = contrast('bright-white', background) > contrast('black', background);
-  const to = isDarkGround ? WHITE : BLACK;
+  const to = isDarkGround ? 255 : 0;
   for (let tenths = 0; ; tenths++) {
-    const mix = (channel: 0 | 1 | 2): number =>
-      Math.round(from[channel] + ((to[channel] - from[channel]) * tenths) / 10);
-    const mixed = toCss([mix(0), mix(1), mix(2)]);
+    const mixed = toCss(from.map((level) => Math.round(level + ((to - level) * tenths) / 10)));
     if (tenths === 10 || contrast(mixed, background) >= MIN_CONTRAST) return mixed;
   }
 }

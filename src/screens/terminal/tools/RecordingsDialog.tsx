@@ -26,23 +26,21 @@ export function RecordingsDialog({ onClose }: { onClose(): void }): ReactElement
   const refresh = useCallback(() => void recorder.list().then(setListed), [recorder]);
   useEffect(refresh, [refresh, current?.name]);
 
+  const progress = `Recording, ${formatSize(current?.sizeBytes ?? 0)}`;
+  const share = (name: string): Promise<void> =>
+    recorder.flush().then(() => files.shareRecording(name));
+
   const row = ({ name, sizeBytes }: RecordingInfo): ReactElement => (
     <ListRow
       key={name}
       title={name}
-      note={
-        name === current?.name
-          ? `Recording, ${formatSize(current.sizeBytes)}`
-          : formatSize(sizeBytes)
-      }
+      note={name === current?.name ? progress : formatSize(sizeBytes)}
       trailing={
         <>
           <IconButton
             icon={Share2}
             label={`Share ${name}`}
-            onPress={() =>
-              void attempt(recorder.flush().then(() => files.shareRecording(name))).then(report)
-            }
+            onPress={() => void attempt(share(name)).then(report)}
           />
           <IconButton
             icon={Trash2}
