@@ -94,8 +94,11 @@ export default defineConfig(
       ],
     },
   },
-  // The api's types are inferred from its schemas, so that each command is declared once.
-  { files: ['src/api/**'], rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' } },
+  // A factory's type is inferred from the object that it returns, so each member is declared once.
+  {
+    files: ['src/{api,engine,cli/remote}/**'],
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' },
+  },
   Object.entries(LAYERS).map(direction),
   {
     files: ['src/{engine,api,model,formats}/**', 'src/platforms/virtual/**'],

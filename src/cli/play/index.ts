@@ -9,7 +9,7 @@ import { trackDelivery } from '../remote/delivery';
 import { openLink, type Link } from '../remote/link';
 import { ADVICE } from '../remote/refusals';
 import { askStatus, type Status } from '../remote/status';
-import { planLines, type PlannedLines } from './planLines';
+import { planLines } from './planLines';
 import { playLines } from './playLines';
 
 interface PlayOptions {
@@ -32,11 +32,9 @@ async function askReadyStatus(link: Link): Promise<Status> {
   throw new Error(`${link.name} has no device. ${ADVICE['ERR no device']}`);
 }
 
-async function planFile(
-  path: string,
-  options: PlayOptions,
-  queries: Link,
-): Promise<{ plan: PlannedLines; status: Status }> {
+async function play(host: string, path: string, options: PlayOptions): Promise<void> {
+  const address = addressOf(host, options.port);
+  const queries = await openLink(address);
   const contents = await readSequenceFile(path, { ...options, channels: ANY_CHANNEL });
   const sequences = contents.sequences.filter(({ steps }) => steps.length > 0);
   if (sequences.length === 0) throw new Error('the file has no steps to play');
@@ -48,20 +46,8 @@ async function planFile(
   const plan = planned.value;
   for (const notice of contents.notices) console.error(`note: ${notice}`);
   if (plan.slowedBy) console.error(`note: ${SLOWED[plan.slowedBy]}`);
-  return { plan, status };
-}
-
-async function play(host: string, path: string, options: PlayOptions): Promise<void> {
-  const address = addressOf(host, options.port);
-  const queries = await openLink(address);
-  const { plan, status } = await planFile(path, options, queries);
-  const device = {
-    moves: await openLink(address),
-    stops: await openLink(address),
-    delivery: trackDelivery(queries, status),
-  };
   // A check that is still waiting for its answer no longer matters.
-  process.exit(await playLines(device, plan));
+  process.exit(await playLines(address, trackDelivery(queries, status), plan));
 }
 
 export default new Command('play')

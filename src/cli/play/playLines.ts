@@ -4,27 +4,44 @@ import { createPacer } from '../../engine/player/pacer';
 import { createNodeClock } from '../../platforms/node/clock';
 import { messageOf } from '../../support/messageOf';
 import { ignoreOutputErrors, SIGNALS } from '../onShutdown';
+import type { Address } from '../remote/address';
 import type { Delivery } from '../remote/delivery';
-import { isRefusal, type Link } from '../remote/link';
+import { askToStop, isRefusal, openLink, type Link } from '../remote/link';
 import { explainRefusal } from '../remote/refusals';
 import type { PlannedLines } from './planLines';
 import { showProgress } from './progress';
-import { stopDevice } from './stopDevice';
-
-interface Device {
-  moves: Link;
-  /** Apart from the moves, so that no late refusal can pass for the answer to Stop. */
-  stops: Link;
-  delivery: Delivery;
-}
 
 type Interruption = { signal: NodeJS.Signals } | { fault: string };
 
+/** Sends Stop until it is answered, and says how that went. Returns whether the board was told. */
+async function stopDevice(link: Link, { forEver }: { forEver: boolean }): Promise<boolean> {
+  let answer = await askToStop(link).catch(() => null);
+  if (answer === null && forEver) {
+    console.error(`No answer from ${link.name} yet. Still sending Stop; Ctrl-C gives up.`);
+    process.once('SIGINT', () => {
+      console.error('Gave up. The servos may still be moving.');
+      process.exit(1);
+    });
+    answer = await askToStop(link, { timeoutMs: Infinity });
+  }
+  if (answer !== null && !isRefusal(answer)) {
+    console.error('Stopped.');
+    return true;
+  }
+  const cause = answer === null ? 'Stop got no answer.' : explainRefusal(link.name, answer);
+  console.error(`${cause} The servos may still be moving.`);
+  return false;
+}
+
 /** Plays to the end, or stops the servos at the first fault or signal. Returns the exit code. */
 export async function playLines(
-  { moves, stops, delivery }: Device,
+  address: Address,
+  delivery: Delivery,
   { lines, totalMs }: PlannedLines,
 ): Promise<number> {
+  const moves = await openLink(address);
+  // Apart from the moves, so that no late refusal can pass for the answer to Stop.
+  const stops = await openLink(address);
   let lastText = '';
   const interrupted = new Promise<Interruption>((interrupt) => {
     for (const signal of SIGNALS) process.on(signal, () => interrupt({ signal }));

@@ -10,17 +10,7 @@ const LEAST_GAP_MS = 25;
 const ONE_TRY = { timeoutMs: 1000, retryMs: 1000 };
 
 /** A good move gets no answer, so this reads the device's counters to learn what arrived. */
-export interface Delivery {
-  /** Counts a line sent as one datagram, which is then checked soon in the background. */
-  noteSent(line: string): void;
-  uncheckedCount(): number;
-  /** Resolves once the device has dealt with all that was sent, with how long its queue is. */
-  check(): Promise<{ lagMs: number }>;
-  /** Rejects when a check in the background gets no answer. */
-  broken: Promise<never>;
-  /** For lines that never reached the board. Other senders can hide a loss on the network. */
-  throwOnLoss(): void;
-}
+export type Delivery = ReturnType<typeof trackDelivery>;
 
 interface Reading {
   status: Status;
@@ -32,7 +22,7 @@ const missingCount = ({ commandCount, status }: Reading): number =>
   commandCount - status.forwarded - status.rejected;
 
 /** `queries` must carry nothing else, so that its answers are told from the user's own. */
-export function trackDelivery(queries: Link, known?: Status): Delivery {
+export function trackDelivery(queries: Link, known?: Status) {
   let commandCount = 0;
   let uncheckedCount = 0;
   let checkedAtMs = -Infinity;
@@ -40,6 +30,7 @@ export function trackDelivery(queries: Link, known?: Status): Delivery {
   let first: Reading | undefined;
   let last: Reading | undefined;
   let markBroken: (error: unknown) => void;
+  /** Rejects when a check in the background gets no answer. */
   const broken = new Promise<never>((_, reject) => (markBroken = reject));
   broken.catch(() => {});
 
@@ -60,6 +51,7 @@ export function trackDelivery(queries: Link, known?: Status): Delivery {
     return { lagMs: last?.status.lagMs ?? 0 };
   }
 
+  /** Resolves once the device has dealt with all that was sent, with how long its queue is. */
   function check(): Promise<{ lagMs: number }> {
     const checked = checking.then(checkNow);
     checking = checked;
@@ -69,8 +61,9 @@ export function trackDelivery(queries: Link, known?: Status): Delivery {
   return {
     check,
     broken,
-    uncheckedCount: () => uncheckedCount,
-    noteSent(line) {
+    uncheckedCount: (): number => uncheckedCount,
+    /** Counts a line sent as one datagram, which is then checked soon in the background. */
+    noteSent(line: string): void {
       uncheckedCount++;
       if (!QUESTION.test(line)) commandCount++;
       timer ??= setTimeout(() => {
@@ -78,7 +71,8 @@ export function trackDelivery(queries: Link, known?: Status): Delivery {
         check().catch(markBroken);
       }, CHECK_EVERY_MS).unref();
     },
-    throwOnLoss() {
+    /** For lines that never reached the board. Other senders can hide a loss on the network. */
+    throwOnLoss(): void {
       if (!first || !last) return;
       const lostCount = missingCount(last) - missingCount(first);
       const replacedCount = last.status.replaced - first.status.replaced;

@@ -13,22 +13,10 @@ const ADVICE = 'Check the address, and that the UDP server is on in the Remote t
 export const isRefusal = (answer: string): boolean => /^ERR\b/.test(answer);
 
 /** One socket, which hears only the device. */
-export interface Link {
-  name: string;
-  send(line: string): void;
-  onMessage(listener: (text: string) => void): void;
-  /**
-   * Sends at once, and again until the answer starts with `expected` or is a refusal. UDP may lose
-   * either datagram, so this is only for lines that are safe to repeat.
-   */
-  ask(line: string, expected: string, patience?: Patience): Promise<string>;
-}
+export type Link = Awaited<ReturnType<typeof openLink>>;
 
 /** It does not keep the process alive. */
-export async function openLink(
-  { host, port }: Address,
-  socket: Socket = createSocket('udp4'),
-): Promise<Link> {
+export async function openLink({ host, port }: Address, socket: Socket = createSocket('udp4')) {
   const name = `${host}:${port}`;
   socket.unref().connect(port, host);
   await once(socket, 'connect').catch((error: unknown) => {
@@ -44,6 +32,10 @@ export async function openLink(
 
   const send = (line: string): void => socket.send(line, noteFault);
 
+  /**
+   * Sends at once, and again until the answer starts with `expected` or is a refusal. UDP may lose
+   * either datagram, so this is only for lines that are safe to repeat.
+   */
   function ask(
     line: string,
     expected: string,
@@ -79,7 +71,8 @@ export async function openLink(
     name,
     send,
     ask,
-    onMessage: (listener) => void socket.on('message', (bytes) => listener(bytes.toString())),
+    onMessage: (listener: (text: string) => void): void =>
+      void socket.on('message', (bytes) => listener(bytes.toString())),
   };
 }
 

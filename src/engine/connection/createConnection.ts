@@ -1,5 +1,5 @@
-import { atom, type Atom } from 'jotai/vanilla';
-import mitt, { type Emitter } from 'mitt';
+import { atom } from 'jotai/vanilla';
+import mitt from 'mitt';
 import { messageOf } from '../../support/messageOf';
 import type { LineSettings, Serial, SerialDevice, SerialLink, Signals } from '../../ports/serial';
 import { WRITE_TIMEOUT_MS } from '../../ports/serial';
@@ -23,26 +23,7 @@ export interface DeviceSession {
 
 type ConnectionEvents = { opened: void; closed: void; data: Uint8Array };
 
-export interface Connection {
-  sessionAtom: Atom<DeviceSession>;
-  /** Everything that could be connected. */
-  devicesAtom: Atom<SerialDevice[]>;
-  signalsAtom: Atom<Signals>;
-  events: Emitter<ConnectionEvents>;
-  isConnected(): boolean;
-  /** Also Retry and Reconnect. With no id: the device in the session, or the only candidate. */
-  connect(deviceId?: string): Promise<Result>;
-  disconnect(): Promise<void>;
-  /** Remembered for this kind of device, and applied at once. */
-  setLine(patch: Partial<LineSettings>): Result;
-  setSignals(patch: Partial<Signals>): Promise<Result>;
-  /** For the motion path alone. A failure closes the connection, and `onWritten` is not called. */
-  write(bytes: Uint8Array, onWritten: () => void): void;
-  /** Resolves once a device that needs no permission has been tried. */
-  start(): Promise<void>;
-  /** Presses Reconnect from now on, where there is nobody to do it. */
-  keepReconnecting(): void;
-}
+export type Connection = ReturnType<typeof createConnection>;
 
 const NO_SESSION: DeviceSession = {
   state: 'none',
@@ -58,12 +39,10 @@ function soleCandidate(devices: SerialDevice[]): SerialDevice | undefined {
   return candidates.length === 1 ? candidates[0] : undefined;
 }
 
-export function createConnection(
-  { clock, atoms, log, library }: Basics,
-  serial: Serial,
-): Connection {
+export function createConnection({ clock, atoms, log, library }: Basics, serial: Serial) {
   const { settings } = library;
   const sessionAtom = atom(NO_SESSION);
+  /** Everything that could be connected. */
   const devicesAtom = atom<SerialDevice[]>([]);
   const signalsAtom = atom(SIGNALS_AT_OPEN);
   const events = mitt<ConnectionEvents>();
@@ -191,9 +170,10 @@ export function createConnection(
     devicesAtom,
     signalsAtom,
     events,
-    isConnected: () => link !== null,
+    isConnected: (): boolean => link !== null,
 
-    async connect(deviceId = session().device?.id) {
+    /** Also Retry and Reconnect. With no id: the device in the session, or the only candidate. */
+    async connect(deviceId = session().device?.id): Promise<Result> {
       await scan();
       const devices = atoms.get(devicesAtom);
       const device =
@@ -209,14 +189,16 @@ export function createConnection(
       return underWay ? DONE : open(device);
     },
 
-    async disconnect() {
+    async disconnect(): Promise<void> {
       leave({});
       await portFree;
     },
 
-    setLine: (patch) => changeLine(settings, session().device, patch),
+    /** Remembered for this kind of device, and applied at once. */
+    setLine: (patch: Partial<LineSettings>): Result =>
+      changeLine(settings, session().device, patch),
 
-    async setSignals(patch) {
+    async setSignals(patch: Partial<Signals>): Promise<Result> {
       if (!link) return NO_DEVICE;
       const mine = generation;
       const signals = { ...atoms.get(signalsAtom), ...patch };
@@ -229,7 +211,8 @@ export function createConnection(
       return DONE;
     },
 
-    write(bytes, onWritten) {
+    /** For the motion path alone. A failure closes the connection, and `onWritten` is not called. */
+    write(bytes: Uint8Array, onWritten: () => void): void {
       if (!link) return;
       const mine = generation;
       const giveUp = (cause: unknown): unknown =>
@@ -243,14 +226,16 @@ export function createConnection(
       });
     },
 
-    keepReconnecting() {
+    /** Presses Reconnect from now on, where there is nobody to do it. */
+    keepReconnecting(): void {
       const retry = createDeferred(clock, RECONNECT_MS, () => void this.connect());
       atoms.sub(sessionAtom, () =>
         session().state === 'error' ? retry.request() : retry.cancel(),
       );
     },
 
-    async start() {
+    /** Resolves once a device that needs no permission has been tried. */
+    async start(): Promise<void> {
       atoms.sub(settings.atom, applyLine);
       serial.onDevicesChanged(() => void scan());
       await scan();

@@ -1,4 +1,4 @@
-import { atom, type Atom } from 'jotai/vanilla';
+import { atom } from 'jotai/vanilla';
 import type { BoardName } from '../../model/board';
 import type { Context } from '../context';
 import { createDeferred } from '../timing/throttle';
@@ -6,15 +6,9 @@ import { createDeferred } from '../timing/throttle';
 const POWER_HINT_MS = 3000;
 
 /** What the device's answers, or its silence, suggest to the user. */
-export interface Hints {
-  mayLackPowerAtom: Atom<boolean>;
-  /** A profile that fits the board's replies better than the one in use. */
-  offeredBoardAtom: Atom<BoardName | null>;
-  dismissPowerHint(): void;
-  dismissOffer(): void;
-}
+export type Hints = ReturnType<typeof createHints>;
 
-export function createHints({ clock, atoms, library, connection, motion }: Context): Hints {
+export function createHints({ clock, atoms, library, connection, motion }: Context) {
   const { settings } = library;
   const mayLackPowerAtom = atom(false);
   /** It is made once for each connection, and stands while the board `insteadOf` is chosen. */
@@ -42,6 +36,7 @@ export function createHints({ clock, atoms, library, connection, motion }: Conte
 
   return {
     mayLackPowerAtom,
+    /** A profile that fits the board's replies better than the one in use. */
     offeredBoardAtom: atom((get) => {
       const offer = get(offerAtom);
       return offer !== 'dismissed' && offer?.insteadOf === get(settings.atom).board
@@ -49,6 +44,6 @@ export function createHints({ clock, atoms, library, connection, motion }: Conte
         : null;
     }),
     dismissPowerHint,
-    dismissOffer: () => atoms.set(offerAtom, 'dismissed'),
+    dismissOffer: (): void => atoms.set(offerAtom, 'dismissed'),
   };
 }

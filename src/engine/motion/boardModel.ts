@@ -16,33 +16,11 @@ export interface Halt {
 }
 
 /** What the board must be doing, going by what has been written to it. */
-export interface BoardModel {
-  positions: Positions;
-  /** Where each channel that was commanded since the device was connected will come to rest. */
-  commandedPose(): Pose;
-  /** The neutral of each wheel that is turning. */
-  turningWheels(): readonly Target[];
-  /** The input whose stored program may be running. */
-  programOwner(): Input | undefined;
-  isMoving(atMs: number): boolean;
-  /** When the board can start another move. */
-  readyAtMs(): number;
-  /** Whether anything that moves servos has been written since the device was connected. */
-  wasDriven(): boolean;
-  noteMove(move: Move, landsAtMs: number): void;
-  /** With no input, the program has ended. */
-  noteProgram(input?: Input): void;
-  /** Bytes that the board may or may not have obeyed. */
-  noteUnknown(channels?: number[]): void;
-  /** Gives what to tell the board, and the moves of other joints that this cuts short. */
-  noteHalt(halt: Halt, atMs: number): { order: StopOrder; interrupted: Move[] };
-  noteDisconnected(): void;
-}
+export type BoardModel = ReturnType<typeof createBoardModel>;
 
-export function createBoardModel(wiring: () => Wiring): BoardModel {
-  const positions = createPositions(
-    (channel) => wiring().channels.get(channel)?.rangeUs ?? PULSE_RANGE_US,
-  );
+export function createBoardModel(wiring: () => Wiring) {
+  const limitsOf = (channel: number) => wiring().channels.get(channel)?.rangeUs ?? PULSE_RANGE_US;
+  const positions = createPositions(limitsOf);
   const { travels } = positions;
   const commanded = new Set<number>();
   let movesEndMs = -Infinity;
@@ -56,6 +34,7 @@ export function createBoardModel(wiring: () => Wiring): BoardModel {
     pulseUs: travels.get(channel)?.to.pulseUs as number,
   });
 
+  /** The neutral of each wheel that is turning. */
   const turningWheels = (): Target[] =>
     wiring().neutrals.filter(
       ({ channel, pulseUs }) => travels.has(channel) && restOf(channel).pulseUs !== pulseUs,
@@ -73,14 +52,20 @@ export function createBoardModel(wiring: () => Wiring): BoardModel {
 
   return {
     positions,
+    copyPositions: (): Positions => createPositions(limitsOf, new Map(travels)),
     turningWheels,
-    commandedPose: () => poseOf([...commanded].map(restOf)),
-    programOwner: () => programOwner,
-    isMoving: (atMs) => !!programOwner || atMs < movesEndMs || turningWheels().length > 0,
-    readyAtMs: () => readyAtMs,
-    wasDriven: () => !!programOwner || commanded.size > 0,
+    /** Where each channel that was commanded since the device was connected will come to rest. */
+    commandedPose: (): Pose => poseOf([...commanded].map(restOf)),
+    /** The input whose stored program may be running. */
+    programOwner: (): Input | undefined => programOwner,
+    isMoving: (atMs: number): boolean =>
+      !!programOwner || atMs < movesEndMs || turningWheels().length > 0,
+    /** When the board can start another move. */
+    readyAtMs: (): number => readyAtMs,
+    /** Whether anything that moves servos has been written since the device was connected. */
+    wasDriven: (): boolean => !!programOwner || commanded.size > 0,
 
-    noteMove(move, landsAtMs) {
+    noteMove(move: Move, landsAtMs: number): void {
       const startMs = Math.max(landsAtMs, readyAtMs);
       readyAtMs = startMs + boardTimeMs(wiring().profile, move.timeMs);
       movesEndMs = Math.max(movesEndMs, startMs + (move.timeMs ?? FULL_SPEED_MS));
@@ -88,14 +73,20 @@ export function createBoardModel(wiring: () => Wiring): BoardModel {
       for (const { channel } of move.targets) commanded.add(channel);
     },
 
-    noteProgram: (input) => void (programOwner = input),
+    /** With no input, the program has ended. */
+    noteProgram: (input?: Input): void => void (programOwner = input),
 
-    noteUnknown(channels) {
+    /** Bytes that the board may or may not have obeyed. */
+    noteUnknown(channels?: number[]): void {
       unaccounted = true;
       positions.forget(channels);
     },
 
-    noteHalt({ channels, endsProgram }, atMs) {
+    /** Gives what to tell the board, and the moves of other joints that this cuts short. */
+    noteHalt(
+      { channels, endsProgram }: Halt,
+      atMs: number,
+    ): { order: StopOrder; interrupted: Move[] } {
       const isHalted = (channel: number): boolean => channels.includes(channel);
       const moving = [...wiring().channels.keys()].filter((one) => positions.isMoving(one, atMs));
       const others = moving.filter((channel) => !isHalted(channel));
@@ -114,7 +105,7 @@ export function createBoardModel(wiring: () => Wiring): BoardModel {
       return { order, interrupted };
     },
 
-    noteDisconnected() {
+    noteDisconnected(): void {
       readyAtMs = -Infinity;
       positions.forget();
       commanded.clear();

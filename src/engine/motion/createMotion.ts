@@ -1,4 +1,4 @@
-import { atom, type Atom } from 'jotai/vanilla';
+import { atom } from 'jotai/vanilla';
 import mitt, { type Emitter } from 'mitt';
 import type { GroupRun, Move } from '../../model/commands/command';
 import type { Target } from '../../model/pose';
@@ -17,7 +17,7 @@ import { createQueue, type Entry, type Queue } from './queue';
 import { createRelease } from './release';
 import { createSender } from './sender';
 import { createWire, type Wire } from './wire';
-import { createWireMeter, type WireStatus } from './wireMeter';
+import { createWireMeter } from './wireMeter';
 
 interface MoveOptions extends Pick<Entry, 'ending' | 'mayShare'> {
   /** The screens, unless it says otherwise. */
@@ -41,38 +41,13 @@ type MotionEvents = {
 };
 
 /** The one way to the serial port: limits, owners, the queue, then pacing by wire time. */
-export interface Motion {
+export type Motion = ReturnType<typeof createMotion>;
+
+/** What the motion's own files share. */
+export interface MotionParts extends Basics {
   events: Emitter<MotionEvents>;
   board: BoardModel;
   owners: Owners;
-  wireStatusAtom: Atom<WireStatus>;
-  wireStatus(): WireStatus;
-  /** Commands are waiting that will need the clock for a while yet. */
-  busyAtom: Atom<boolean>;
-  wireTimeMs(move: Move): number;
-  move(move: Move, options?: MoveOptions): Result;
-  encodeProgram(run: GroupRun, ending?: string): Result<Frames>;
-  /** Starts programs stored in the board, which escape the limits. */
-  program(frames: Frames, input: Input): Result;
-  /** Bytes as they are, never thinned. They escape the limits. */
-  raw(bytes: Uint8Array): Result;
-  /** Ends everything and writes the board's stop command next. */
-  stop(): Result;
-  /** Ends all that these inputs, and those that they opened, have started. The rest goes on. */
-  release(isGone: (input: Input) => boolean): void;
-  releaseScreens(): void;
-  /** Gives the neutral to the wheels that the input owns. Returns those that were turning. */
-  releaseWheels(input: Input): Target[];
-  /** The servos as a move that is queued now will find them or, with `atRest`, once all has ended. */
-  forecast(options: { atRest: boolean }): Locate;
-  /** The input has all the moves waiting that a run may. */
-  isHoldingUp(input: Input): boolean;
-  /** Resolves when all is written, or the device is gone. */
-  drained(): Promise<void>;
-}
-
-/** What the motion's own files share. */
-export interface MotionParts extends Basics, Pick<Motion, 'events' | 'board' | 'owners'> {
   wire: Wire;
   queue: Queue;
   longMoves: LongMoves;
@@ -81,9 +56,10 @@ export interface MotionParts extends Basics, Pick<Motion, 'events' | 'board' | '
   lagMs(): number;
 }
 
-export function createMotion(basics: Basics, connection: Connection): Motion {
+export function createMotion(basics: Basics, connection: Connection) {
   const { clock, atoms, log, joints } = basics;
   const events = mitt<MotionEvents>();
+  /** Commands are waiting that will need the clock for a while yet. */
   const busyAtom = atom(false);
   let isBusy = false;
   // A plain copy, since reading an atom costs more than all else on the way to the wire.
@@ -120,6 +96,7 @@ export function createMotion(basics: Basics, connection: Connection): Motion {
     events.emit('halted');
   }
 
+  /** Ends everything and writes the board's stop command next. */
   function stop(): Result {
     noteHalted();
     if (!connection.isConnected()) return NO_DEVICE;
@@ -127,6 +104,7 @@ export function createMotion(basics: Basics, connection: Connection): Motion {
     return DONE;
   }
 
+  /** Ends all that these inputs, and those that they opened, have started. The rest goes on. */
   function release(test: (input: Input) => boolean): void {
     const isGone = (input?: Input): boolean => comesFrom(input, test);
     events.emit('released', isGone);
@@ -155,14 +133,15 @@ export function createMotion(basics: Basics, connection: Connection): Motion {
     busyAtom,
     wireStatusAtom: meter.statusAtom,
     wireStatus: meter.status,
-    wireTimeMs: (move) => wire.timeMs(wire.driver().move(move)),
+    wireTimeMs: (move: Move): number => wire.timeMs(wire.driver().move(move)),
     stop,
     release,
-    releaseScreens: () => release((input) => input === SCREENS),
-    releaseWheels: (input) =>
+    releaseScreens: (): void => release((input) => input === SCREENS),
+    /** Gives the neutral to the wheels that the input owns. Returns those that were turning. */
+    releaseWheels: (input: Input): Target[] =>
       connection.isConnected() ? releaser.wheels((owner) => owner === input) : [],
 
-    move({ targets: named, timeMs }, options = {}) {
+    move({ targets: named, timeMs }: Move, options: MoveOptions = {}): Result {
       const { input = SCREENS } = options;
       const targets = resolveTargets(currentWiring, named, options);
       if (!targets.ok) return targets;
@@ -174,20 +153,23 @@ export function createMotion(basics: Basics, connection: Connection): Motion {
       );
     },
 
-    encodeProgram: (run, ending) =>
+    encodeProgram: (run: GroupRun, ending?: string): Result<Frames> =>
       wire.driver().program?.(run, ending) ??
       refuse(`${currentWiring.profile.label} stores no programs`),
-    program: (frames, input) =>
+    /** Starts programs stored in the board, which escape the limits. */
+    program: (frames: Frames, input: Input): Result =>
       connection.isConnected() ? accept(intake.program(frames, input), input) : NO_DEVICE,
 
-    raw(bytes) {
+    /** Bytes as they are, never thinned. They escape the limits. */
+    raw(bytes: Uint8Array): Result {
       if (!connection.isConnected()) return NO_DEVICE;
       const move = wire.driver().readMove?.(bytes);
       return accept(intake.raw(bytes, move), SCREENS, move?.targets);
     },
 
-    forecast({ atRest }) {
-      const positions = board.positions.copy();
+    /** The servos as a move that is queued now will find them or, with `atRest`, once all has ended. */
+    forecast({ atRest }: { atRest: boolean }): Locate {
+      const positions = board.copyPositions();
       let atMs = freeAtMs();
       for (const entry of queue.entries()) {
         positions.begin(entry, atMs);
@@ -196,13 +178,15 @@ export function createMotion(basics: Basics, connection: Connection): Motion {
       return (channel) => positions.at(channel, atRest ? Infinity : atMs);
     },
 
-    isHoldingUp(input) {
+    /** The input has all the moves waiting that a run may. */
+    isHoldingUp(input: Input): boolean {
       const [first, second] = queue.entries().filter((entry) => entry.input === input);
       // A board that queues moves spaces them itself, and a move in hand can be shared.
       return second !== undefined || first?.boardMs === 0;
     },
 
-    drained: () =>
+    /** Resolves when all is written, or the device is gone. */
+    drained: (): Promise<void> =>
       new Promise((resolve) => {
         events.on('idle', function finish() {
           events.off('idle', finish);

@@ -21,16 +21,13 @@ export const comesFrom = (input: Input | undefined, test: (one: Input) => boolea
   input !== undefined && (test(input) || comesFrom(input.parent, test));
 
 /** Each joint's owner is the input that last commanded it. */
-export interface Owners {
-  of(channel: number): Input | undefined;
-  take(input: Input, joints: readonly { channel: number }[]): void;
-}
+export type Owners = ReturnType<typeof createOwners>;
 
-export function createOwners(): Owners {
+export function createOwners() {
   const owners = new Map<number, Input>();
   return {
-    of: (channel) => owners.get(channel),
-    take(input, joints) {
+    of: (channel: number): Input | undefined => owners.get(channel),
+    take(input: Input, joints: readonly { channel: number }[]): void {
       const losses: [Input, number][] = [];
       for (const { channel } of joints) {
         const last = owners.get(channel);

@@ -17,17 +17,9 @@ const QUEUE_FULL = refuse('the queue is full: send more slowly or raise the baud
 const NO_MOVE: Move = { targets: [], timeMs: null };
 
 /** The queue's door: it refuses what does not fit, and thins a stream that outruns the wire. */
-export interface Intake {
-  move(move: Move, input: Input, options: Pick<Entry, 'ending' | 'mayShare'>): Result;
-  /** For bringing joints to rest, which is never refused. */
-  force(move: Move): void;
-  program(frames: Frames, input: Input): Result;
-  raw(bytes: Uint8Array, readsAs?: Move | null): Result;
-  /** Every move counts again, until a stream next outruns the wire. */
-  endThinning(): void;
-}
+export type Intake = ReturnType<typeof createIntake>;
 
-export function createIntake(parts: MotionParts, onReplaced: (count: number) => void): Intake {
+export function createIntake(parts: MotionParts, onReplaced: (count: number) => void) {
   const { queue, wire, wiring } = parts;
   const watches = new Map<Stream, ReturnType<typeof watchStream>>();
 
@@ -47,7 +39,11 @@ export function createIntake(parts: MotionParts, onReplaced: (count: number) => 
   }
 
   return {
-    move(move, input, { ending, mayShare }) {
+    move(
+      move: Move,
+      input: Input,
+      { ending, mayShare }: Pick<Entry, 'ending' | 'mayShare'>,
+    ): Result {
       const entry = entryOf('move', input, wire.driver().move(move, ending), move);
       const stream = input.stream && isThinned(entry, input.stream) ? input.stream : null;
       if (isFull()) return QUEUE_FULL;
@@ -56,15 +52,16 @@ export function createIntake(parts: MotionParts, onReplaced: (count: number) => 
       return DONE;
     },
 
-    force: (move) => queue.push(entryOf('move', {}, wire.driver().move(move), move)),
+    /** For bringing joints to rest, which is never refused. */
+    force: (move: Move): void => queue.push(entryOf('move', {}, wire.driver().move(move), move)),
 
-    program(frames, input) {
+    program(frames: Frames, input: Input): Result {
       if (isFull()) return QUEUE_FULL;
       queue.push(entryOf('program', input, frames, NO_MOVE));
       return DONE;
     },
 
-    raw(bytes, readsAs) {
+    raw(bytes: Uint8Array, readsAs?: Move | null): Result {
       if (bytes.length > MAX_RAW_BYTES) return refuse(`text is over ${MAX_RAW_BYTES} bytes`);
       if (isFull(MAX_RAW_BACKLOG_MS - wire.timeMs([bytes]))) return QUEUE_FULL;
       const length = wire.pieceLength();
@@ -75,6 +72,7 @@ export function createIntake(parts: MotionParts, onReplaced: (count: number) => 
       return DONE;
     },
 
-    endThinning: () => watches.clear(),
+    /** Every move counts again, until a stream next outruns the wire. */
+    endThinning: (): void => watches.clear(),
   };
 }

@@ -7,19 +7,9 @@ import type { Positions } from './positions';
 import { without, type Candidate, type Entry } from './queue';
 
 /** Lengthens moves to their speed caps, and writes one that outlasts the board's longest T in parts. */
-export interface LongMoves {
-  /** The part to write now: the entry itself, if it needs no change. The rest is kept for later. */
-  fit(entry: Entry, startMs: number): Move;
-  /** Carries on with moves that the board's stop command cut short. */
-  resume(moves: Move[]): void;
-  peek(nowMs: number): Candidate | undefined;
-  /** When the next part is due. Infinity when none is left. */
-  dueMs(): number;
-  targets(): Target[];
-  drop(joints?: readonly Target[]): void;
-}
+export type LongMoves = ReturnType<typeof createLongMoves>;
 
-export function createLongMoves(wiring: () => Wiring, positions: Positions): LongMoves {
+export function createLongMoves(wiring: () => Wiring, positions: Positions) {
   /** Its entries' times are already within the caps. */
   const input = {};
   let rests: Entry[] = [];
@@ -36,10 +26,12 @@ export function createLongMoves(wiring: () => Wiring, positions: Positions): Lon
 
   return {
     drop,
-    dueMs: () => Math.min(...rests.map(dueMs)),
-    targets: () => rests.flatMap(({ targets }) => targets),
+    /** When the next part is due. Infinity when none is left. */
+    dueMs: (): number => Math.min(...rests.map(dueMs)),
+    targets: (): Target[] => rests.flatMap(({ targets }) => targets),
 
-    fit(entry, startMs) {
+    /** The part to write now: the entry itself, if it needs no change. The rest is kept for later. */
+    fit(entry: Entry, startMs: number): Move {
       const { targets } = entry;
       const { timeRangeMs } = wiring().profile;
       const isRest = entry.input === input;
@@ -59,12 +51,13 @@ export function createLongMoves(wiring: () => Wiring, positions: Positions): Lon
       return { targets: partWay(wiring(), targets, startUs, partMs / timeMs), timeMs: partMs };
     },
 
-    resume(moves) {
+    /** Carries on with moves that the board's stop command cut short. */
+    resume(moves: Move[]): void {
       const blank = { kind: 'move', input, frames: null, wireMs: 0, boardMs: 0 } as const;
       rests.unshift(...moves.map((move) => ({ ...blank, ...move })));
     },
 
-    peek(nowMs) {
+    peek(nowMs: number): Candidate | undefined {
       const entry = rests.find((rest) => dueMs(rest) <= nowMs);
       return entry && { entry, take: () => rests.splice(rests.indexOf(entry), 1) };
     },

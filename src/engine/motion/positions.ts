@@ -11,21 +11,7 @@ interface Travel {
 }
 
 /** Where each servo is estimated to be, going by what it was told. */
-export interface Positions {
-  /** Each channel's last move. */
-  travels: ReadonlyMap<number, Travel>;
-  at(channel: number, atMs: number): Position | undefined;
-  /** Whether it is certain where the servo will come to rest. */
-  isKnown(channel: number): boolean;
-  /** Where each known channel will come to rest. */
-  restingPose(): Pose;
-  isMoving(channel: number, atMs: number): boolean;
-  begin(move: Move, startMs: number): void;
-  freeze(atMs: number): void;
-  /** They may now be anywhere within their limits. The last estimate stays the best guess. */
-  forget(channels?: Iterable<number>): void;
-  copy(): Positions;
-}
+export type Positions = ReturnType<typeof createPositions>;
 
 function positionAt({ from, to, startMs, endMs }: Travel, atMs: number): Position {
   if (atMs >= endMs) return to;
@@ -40,7 +26,7 @@ function positionAt({ from, to, startMs, endMs }: Travel, atMs: number): Positio
 export function createPositions(
   limitsOf: (channel: number) => Range,
   travels = new Map<number, Travel>(),
-): Positions {
+) {
   function anywhere(channel: number, pulseUs: number): Position {
     const { min, max } = limitsOf(channel);
     return { pulseUs, min: Math.min(min, pulseUs), max: Math.max(max, pulseUs) };
@@ -52,16 +38,20 @@ export function createPositions(
   }
 
   return {
+    /** Each channel's last move. */
     travels,
     at,
-    isKnown: (channel) => isExact(travels.get(channel)?.to),
-    isMoving: (channel, atMs) => atMs < (travels.get(channel)?.endMs ?? -Infinity),
-    restingPose: () =>
+    /** Whether it is certain where the servo will come to rest. */
+    isKnown: (channel: number): boolean => isExact(travels.get(channel)?.to),
+    isMoving: (channel: number, atMs: number): boolean =>
+      atMs < (travels.get(channel)?.endMs ?? -Infinity),
+    /** Where each known channel will come to rest. */
+    restingPose: (): Pose =>
       Object.fromEntries(
         [...travels].flatMap(([channel, { to }]) => (isExact(to) ? [[channel, to.pulseUs]] : [])),
       ),
 
-    begin({ targets, timeMs }, startMs) {
+    begin({ targets, timeMs }: Move, startMs: number): void {
       const endMs = startMs + (timeMs ?? 0);
       for (const { channel, pulseUs } of targets) {
         // A board makes its first move at full speed, unless it kept its power while we were away.
@@ -70,7 +60,7 @@ export function createPositions(
       }
     },
 
-    freeze(atMs) {
+    freeze(atMs: number): void {
       travels.forEach((travel, channel) => {
         const { pulseUs, min, max } = positionAt(travel, atMs);
         const here = { pulseUs: Math.round(pulseUs), min, max };
@@ -78,7 +68,8 @@ export function createPositions(
       });
     },
 
-    forget(channels = travels.keys()) {
+    /** They may now be anywhere within their limits. The last estimate stays the best guess. */
+    forget(channels: Iterable<number> = travels.keys()): void {
       for (const channel of channels) {
         const travel = travels.get(channel);
         if (!travel) continue;
@@ -86,7 +77,5 @@ export function createPositions(
         travels.set(channel, { ...travel, from, to: anywhere(channel, travel.to.pulseUs) });
       }
     },
-
-    copy: () => createPositions(limitsOf, new Map(travels)),
   };
 }

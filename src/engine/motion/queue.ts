@@ -25,20 +25,7 @@ export interface Candidate {
   take(): void;
 }
 
-export interface Queue {
-  entries(): readonly Entry[];
-  backlogMs(): number;
-  push(entry: Entry): void;
-  /** Queues a move so that it replaces its stream's older targets. Returns whether it did. */
-  pushNewest(entry: Entry, stream: Stream): boolean;
-  /** Thins what a stream already has waiting. Returns how many moves were replaced. */
-  thin(stream: Stream): number;
-  peek(): Candidate | undefined;
-  /** The first of these targets to be waiting. Taking them drops older ones on their channels. */
-  peekAhead(wanted: readonly Target[]): Candidate | undefined;
-  drop(test: (entry: Entry) => boolean): void;
-  dropTargets(joints: readonly Target[]): void;
-}
+export type Queue = ReturnType<typeof createQueue>;
 
 const names = ({ targets }: Pick<Move, 'targets'>, channel: number): boolean =>
   targets.some((target) => target.channel === channel);
@@ -51,7 +38,7 @@ export const without = (entries: readonly Entry[], targets: readonly Target[]): 
     return left.length > 0 ? { ...entry, targets: left, frames: null } : [];
   });
 
-export function createQueue(): Queue {
+export function createQueue() {
   let entries: Entry[] = [];
 
   function drop(test: (entry: Entry) => boolean): void {
@@ -82,6 +69,7 @@ export function createQueue(): Queue {
     return own.length > 0;
   }
 
+  /** Queues a move so that it replaces its stream's older targets. Returns whether it did. */
   function pushNewest(
     { input, targets, timeMs, boardMs, ...move }: Entry,
     newestOf: Stream,
@@ -112,13 +100,13 @@ export function createQueue(): Queue {
   }
 
   return {
-    entries: () => entries,
-    push: (entry) => void entries.push(entry),
+    entries: (): readonly Entry[] => entries,
+    push: (entry: Entry): void => void entries.push(entry),
     pushNewest,
     drop,
-    dropTargets: (joints) => void (entries = without(entries, joints)),
+    dropTargets: (joints: readonly Target[]): void => void (entries = without(entries, joints)),
 
-    backlogMs() {
+    backlogMs(): number {
       let wholeMs = 0;
       let thinnedWireMs = 0;
       let thinnedBoardMs = 0;
@@ -131,7 +119,8 @@ export function createQueue(): Queue {
       return wholeMs + Math.max(thinnedWireMs, thinnedBoardMs);
     },
 
-    thin(stream) {
+    /** Thins what a stream already has waiting. Returns how many moves were replaced. */
+    thin(stream: Stream): number {
       let replacedCount = 0;
       for (const entry of entries.splice(0)) {
         if (entry.kind !== 'move' || entry.input.stream !== stream) entries.push(entry);
@@ -140,7 +129,7 @@ export function createQueue(): Queue {
       return replacedCount;
     },
 
-    peek() {
+    peek(): Candidate | undefined {
       const first = entries[0];
       if (!first) return undefined;
       if (!first.newestOf && !first.mayShare) return { entry: first, take: () => entries.shift() };
@@ -153,7 +142,8 @@ export function createQueue(): Queue {
       };
     },
 
-    peekAhead(wanted) {
+    /** The first of these targets to be waiting. Taking them drops older ones on their channels. */
+    peekAhead(wanted: readonly Target[]): Candidate | undefined {
       const isWanted = (target: Target): boolean =>
         wanted.some(
           ({ channel, pulseUs }) => channel === target.channel && pulseUs === target.pulseUs,

@@ -8,14 +8,7 @@ import type { MotionParts } from './createMotion';
 type IsGone = (input: Input | undefined) => boolean;
 
 /** Brings to rest what lost inputs had set going, and leaves everyone else's motion alone. */
-export interface Release {
-  /** Gives their wheels the neutral. Returns those that were turning. */
-  wheels(isGone: IsGone): Target[];
-  /** Also ends their waiting moves, their moves under way and their stored program. */
-  everything(isGone: IsGone): void;
-}
-
-export function createRelease(parts: MotionParts, intake: Intake, sender: Sender): Release {
+export function createRelease(parts: MotionParts, intake: Intake, sender: Sender) {
   const { clock, wiring, owners, board, queue, longMoves } = parts;
   const { positions } = board;
 
@@ -35,13 +28,15 @@ export function createRelease(parts: MotionParts, intake: Intake, sender: Sender
   }
 
   return {
-    wheels(isGone) {
+    /** Gives their wheels the neutral. Returns those that were turning. */
+    wheels(isGone: IsGone): Target[] {
       const neutrals = dropWheelTargets(isGone);
       sendAtOnce(neutrals);
       return neutrals;
     },
 
-    everything(isGone) {
+    /** Also ends their waiting moves, their moves under way and their stored program. */
+    everything(isGone: IsGone): void {
       const nowMs = clock.nowMs();
       queue.drop(({ input }) => isGone(input));
       longMoves.drop(ownedBy(isGone, longMoves.targets()));

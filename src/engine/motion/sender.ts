@@ -14,18 +14,9 @@ const NEUTRAL_PATIENCE_MS = 100;
 const START_UP_RETRY_MS = 1000;
 
 /** Decides what is written next, and when: a halt, a wheel's neutral, a long move, the queue. */
-export interface Sender {
-  /** Writes what is due. Call it whenever something may have become so. */
-  pump(): void;
-  /** Writes the board's stop command next. Moves of other joints carry on after it. */
-  halt(halt: Halt): void;
-  /** Forgets all that waits, and halts everything. */
-  stop(): void;
-  /** Forgets all that waits, a Stop included. */
-  clear(): void;
-}
+export type Sender = ReturnType<typeof createSender>;
 
-export function createSender(parts: MotionParts, onPumped: () => void): Sender {
+export function createSender(parts: MotionParts, onPumped: () => void) {
   const { clock, events, wire, queue, longMoves, board, wiring } = parts;
   let halts: Halt[] = [];
   let nothingFollowsStop = false;
@@ -135,12 +126,14 @@ export function createSender(parts: MotionParts, onPumped: () => void): Sender {
     wire.send(frames);
   }
 
+  /** Writes what is due. Call it whenever something may have become so. */
   function pump(): void {
     writeNext();
     onPumped();
     if (!isWireBusy() && queue.entries().length === 0) events.emit('idle');
   }
 
+  /** Writes the board's stop command next. Moves of other joints carry on after it. */
   function halt(wanted: Halt): void {
     halts.push(wanted);
     pump();
@@ -160,7 +153,8 @@ export function createSender(parts: MotionParts, onPumped: () => void): Sender {
   return {
     pump,
     halt,
-    stop() {
+    /** Forgets all that waits, and halts everything. */
+    stop(): void {
       dropWaiting();
       // A flood of Stops must not pile up behind the one that is on its way.
       if (nothingFollowsStop && isWireBusy()) return;
@@ -169,7 +163,8 @@ export function createSender(parts: MotionParts, onPumped: () => void): Sender {
       halts = [];
       halt({ channels: [...wiring().channels.keys()], endsProgram: true });
     },
-    clear() {
+    /** Forgets all that waits, a Stop included. */
+    clear(): void {
       dropWaiting();
       halts = [];
       pump();

@@ -14,29 +14,12 @@ const WHOLE_FRAME_MS = 300;
 const REPLY_SILENCE_MS = 100;
 
 /** The serial line with the board's driver on it. It takes a write when the last has crossed. */
-export interface Wire {
-  driver(): Driver;
-  timeMs(frames: Frames): number;
-  pieceLength(): number;
-  /** When all that was sent will have crossed. */
-  freeAtMs(): number;
-  /** When the last byte of a command that is sent now will reach the board. */
-  landsAtMs(frames: Frames): number;
-  /** The port has yet to take a write, or a command is part-way out. */
-  isWriting(): boolean;
-  /** What was sent leaves the board with an unfinished frame. */
-  isMidFrame(): boolean;
-  busyTotalMs(): number;
-  /** Raw bytes may continue raw bytes. Nothing else joins an unfinished frame. */
-  send(frames: Frames, options?: { isRaw: boolean }): void;
-  /** Drops the frames that have not been begun. */
-  cutShort(): void;
-}
+export type Wire = ReturnType<typeof createWire>;
 
 export function createWire(
   parts: Basics & Pick<MotionParts, 'events' | 'wiring'>,
   connection: Connection,
-): Wire {
+) {
   const { clock, atoms, log, library, events, wiring } = parts;
   let byteMs = byteTimeMs(library.settings.get());
   let session: { board: BoardProfile; driver: Driver } | null = null;
@@ -113,13 +96,19 @@ export function createWire(
     driver,
     timeMs,
     pieceLength,
-    freeAtMs: () => (unsent.length > 0 ? crossedAtMs + timeMs(unsent) : crossedAtMs),
-    landsAtMs: (frames) => Math.max(crossedAtMs, clock.nowMs()) + timeMs(recovered(frames)),
-    isWriting: () => writing,
-    isMidFrame: () => unfinished !== null,
-    busyTotalMs: () => busyTotalMs,
+    /** When all that was sent will have crossed. */
+    freeAtMs: (): number => (unsent.length > 0 ? crossedAtMs + timeMs(unsent) : crossedAtMs),
+    /** When the last byte of a command that is sent now will reach the board. */
+    landsAtMs: (frames: Frames): number =>
+      Math.max(crossedAtMs, clock.nowMs()) + timeMs(recovered(frames)),
+    /** The port has yet to take a write, or a command is part-way out. */
+    isWriting: (): boolean => writing,
+    /** What was sent leaves the board with an unfinished frame. */
+    isMidFrame: (): boolean => unfinished !== null,
+    busyTotalMs: (): number => busyTotalMs,
 
-    send(frames, { isRaw } = { isRaw: false }) {
+    /** Raw bytes may continue raw bytes. Nothing else joins an unfinished frame. */
+    send(frames: Frames, { isRaw }: { isRaw: boolean } = { isRaw: false }): void {
       const last = frames[frames.length - 1];
       const continues = isRaw && unfinished !== 'cut';
       unsent = (continues ? frames : recovered(frames)).slice();
@@ -128,7 +117,8 @@ export function createWire(
       writeFrame();
     },
 
-    cutShort() {
+    /** Drops the frames that have not been begun. */
+    cutShort(): void {
       if (unsent.splice(0).length > 0) unfinished = null;
     },
   };

@@ -1,4 +1,4 @@
-import { atom, type Atom } from 'jotai/vanilla';
+import { atom } from 'jotai/vanilla';
 import { BAUD_PRESETS } from '../../model/preferences';
 import { createDeferred } from '../timing/throttle';
 import type { MotionParts } from './createMotion';
@@ -18,13 +18,7 @@ export interface WireStatus {
   outrunBaud: number | null;
 }
 
-export interface WireMeter {
-  statusAtom: Atom<WireStatus>;
-  status(): WireStatus;
-  noteReplaced(count: number): void;
-}
-
-export function createWireMeter(parts: MotionParts): WireMeter {
+export function createWireMeter(parts: MotionParts) {
   const { clock, atoms, library, events, wire, lagMs } = parts;
   let load = 0;
   let replacedCount = 0;
@@ -50,5 +44,9 @@ export function createWireMeter(parts: MotionParts): WireMeter {
 
   events.on('progressed', nextWindow.request);
 
-  return { statusAtom, status, noteReplaced: (count) => void (replacedCount += count) };
+  return {
+    statusAtom,
+    status,
+    noteReplaced: (count: number): void => void (replacedCount += count),
+  };
 }

@@ -1,4 +1,4 @@
-import { atom, type Atom } from 'jotai/vanilla';
+import { atom } from 'jotai/vanilla';
 import { NO_DEVICE } from '../connection/createConnection';
 import type { Context } from '../context';
 import type { Sequence } from '../../model/sequence';
@@ -22,28 +22,13 @@ export interface StartOptions extends Partial<PlaybackOptions> {
   starter?: Input;
 }
 
-export interface Player {
-  /** By sequence id, for those that are playing or paused. */
-  statesAtom: Atom<Readonly<Record<string, PlaybackState | undefined>>>;
-  /** By sequence id: why its last run ended early. */
-  faultsAtom: Atom<Readonly<Record<string, string | undefined>>>;
-  dismissFault(id: string): void;
-  /** Starts afresh, even if it is already playing. */
-  play(id: string, options?: StartOptions): Result;
-  pause(id: string): void;
-  resume(id: string): Result;
-  /** Plays one step and pauses. The options apply if this starts the run. */
-  step(id: string, options?: StartOptions): Result;
-  /** Lets the line already sent finish. To halt the servos, use Stop. */
-  end(id: string): void;
-  setOptions(id: string, options: Partial<PlaybackOptions>): void;
-  /** Cheap enough for every frame. Null when it is not running. */
-  playheadMs(id: string): number | null;
-}
+export type Player = ReturnType<typeof createPlayer>;
 
-export function createPlayer(context: Context): Player {
+export function createPlayer(context: Context) {
   const { atoms, log, library, joints, connection } = context;
+  /** By sequence id, for those that are playing or paused. */
   const statesAtom = atom<Record<string, PlaybackState | undefined>>({});
+  /** By sequence id: why its last run ended early. */
   const faultsAtom = atom<Record<string, string | undefined>>({});
   const runs = new Map<string, Playback>();
   const find = (wanted: string): Sequence | undefined =>
@@ -111,19 +96,24 @@ export function createPlayer(context: Context): Player {
   return {
     statesAtom,
     faultsAtom,
-    dismissFault: (id) => setFault(id, undefined),
-    play: (id, options = {}) => start(id, options, false),
-    pause: (id) => runs.get(id)?.pause(),
-    resume: (id) => runs.get(id)?.resume(false) ?? refuse('it is not paused'),
-    step: (id, options = {}) => runs.get(id)?.resume(true) ?? start(id, options, true),
-    end: (id) => runs.get(id)?.end(),
-    setOptions(id, { speed, passes }) {
+    dismissFault: (id: string): void => setFault(id, undefined),
+    /** Starts afresh, even if it is already playing. */
+    play: (id: string, options: StartOptions = {}): Result => start(id, options, false),
+    pause: (id: string): void => runs.get(id)?.pause(),
+    resume: (id: string): Result => runs.get(id)?.resume(false) ?? refuse('it is not paused'),
+    /** Plays one step and pauses. The options apply if this starts the run. */
+    step: (id: string, options: StartOptions = {}): Result =>
+      runs.get(id)?.resume(true) ?? start(id, options, true),
+    /** Lets the line already sent finish. To halt the servos, use Stop. */
+    end: (id: string): void => runs.get(id)?.end(),
+    setOptions(id: string, { speed, passes }: Partial<PlaybackOptions>): void {
       const options = runs.get(id)?.options;
       if (!options) return;
       options.speed = clamp(speed ?? options.speed, SPEED_RANGE);
       options.passes = passes ?? options.passes;
       publish();
     },
-    playheadMs: (id) => runs.get(id)?.playheadMs() ?? null,
+    /** Cheap enough for every frame. Null when it is not running. */
+    playheadMs: (id: string): number | null => runs.get(id)?.playheadMs() ?? null,
   };
 }

@@ -1,4 +1,4 @@
-import { atom, type Atom } from 'jotai/vanilla';
+import { atom } from 'jotai/vanilla';
 import { refuseLocked, resolveTargets } from '../../model/wiring';
 import type { GroupRun, Move } from '../../model/commands/command';
 import { findRepeatedChannel } from '../../model/pose';
@@ -14,20 +14,12 @@ export interface GroupProgress {
   count: number;
 }
 
-export interface GroupRunner {
-  /** By slot, for the groups that are repeating. */
-  progressAtom: Atom<Readonly<Record<number, GroupProgress | undefined>>>;
-  /** Finds an overlap or a pose outside the limits, and sends nothing. */
-  check(slots: readonly number[]): Result;
-  /** Follows the setting "Group run". `ending` applies to the board's command. */
-  run(run: GroupRun, ending?: string, starter?: Input): Result;
-  /** Ends the repeats and lets the move under way finish. */
-  end(slot: number): void;
-}
+export type GroupRunner = ReturnType<typeof createGroupRunner>;
 
-export function createGroupRunner(context: Context): GroupRunner {
+export function createGroupRunner(context: Context) {
   const { atoms, library, joints, motion, runs } = context;
   const runBySlot = new Map<number, Run>();
+  /** By slot, for the groups that are repeating. */
   const progressAtom = atom<Record<number, GroupProgress | undefined>>({});
   const groupIn = (wanted: number) => library.groups.all().find(({ slot }) => slot === wanted);
 
@@ -65,12 +57,15 @@ export function createGroupRunner(context: Context): GroupRunner {
 
   return {
     progressAtom,
-    check(slots) {
+    /** Finds an overlap or a pose outside the limits, and sends nothing. */
+    check(slots: readonly number[]): Result {
       const pose = poseOf(slots);
       return pose.ok ? DONE : pose;
     },
-    end: (slot) => runBySlot.get(slot)?.end(),
-    run(run, ending, starter = SCREENS) {
+    /** Ends the repeats and lets the move under way finish. */
+    end: (slot: number): void => runBySlot.get(slot)?.end(),
+    /** Follows the setting "Group run". `ending` applies to the board's command. */
+    run(run: GroupRun, ending?: string, starter: Input = SCREENS): Result {
       const count = check(RepeatSchema, run.count ?? 1);
       if (!count.ok) return count;
       const mode = library.settings.get().groupRun ?? 'both';

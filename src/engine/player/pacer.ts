@@ -6,21 +6,15 @@ import { clamp } from '../../support/check';
 const MAX_LATE_MS = 200;
 const RECHECK_MS = 5;
 
-/** Plays frames on absolute deadlines, so that lateness never adds up. */
-export interface Pacer {
-  /** Plays the next frame inside the call, unless the last has yet to last its time. */
-  start(): void;
-  stop(): void;
-  /** How much of the last frame is over, from 0 to 1. */
-  frameShare(): number;
-}
-
-/** `playFrame` returns how long its frame lasts, or null to stop. */
+/**
+ * Plays frames on absolute deadlines, so that lateness never adds up. `playFrame` returns how long
+ * its frame lasts, or null to stop.
+ */
 export function createPacer(
   clock: Clock,
   playFrame: () => number | null,
   isHeldUp = (): boolean => false,
-): Pacer {
+) {
   let frame = { dueMs: -Infinity, lastsMs: 0 };
   let cancelTimer: Cancel | undefined;
   let isRunning = false;
@@ -46,18 +40,20 @@ export function createPacer(
   }
 
   return {
-    start() {
+    /** Plays the next frame inside the call, unless the last has yet to last its time. */
+    start(): void {
       cancelTimer?.();
       isRunning = true;
       const nextMs = frame.dueMs + frame.lastsMs;
       if (nextMs > clock.nowMs()) playAt(nextMs);
       else play(clock.nowMs());
     },
-    stop() {
+    stop(): void {
       cancelTimer?.();
       isRunning = false;
     },
-    frameShare: () =>
+    /** How much of the last frame is over, from 0 to 1. */
+    frameShare: (): number =>
       clamp((clock.nowMs() - frame.dueMs) / (frame.lastsMs || 1), { min: 0, max: 1 }),
   };
 }

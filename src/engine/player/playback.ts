@@ -2,7 +2,7 @@ import { planStep, type TimedFrame } from '../../model/plan';
 import type { Sequence, Step } from '../../model/sequence';
 import { ok, type Result } from '../../support/result';
 import type { Context } from '../context';
-import type { Run, RunPlan } from './runs';
+import type { RunPlan } from './runs';
 
 /** On a board that runs one move at a time, sequences play together in frames this short. */
 const TURN_MS = 200;
@@ -24,16 +24,7 @@ export interface PlaybackState extends PlaybackOptions {
 }
 
 /** One run of one sequence. */
-export interface Playback extends Pick<Run, 'pause' | 'end'> {
-  sequence: Sequence;
-  /** Changed in place. */
-  options: PlaybackOptions;
-  state(): PlaybackState;
-  /** In the sequence's own time, at normal speed. */
-  playheadMs(): number;
-  /** With `oneStep`, pauses again at the end of the step. */
-  resume(oneStep: boolean): Result;
-}
+export type Playback = ReturnType<typeof createPlayback>;
 
 interface Setup extends Pick<RunPlan, 'starter' | 'onChange' | 'onEnded'> {
   sequence: Sequence;
@@ -42,7 +33,7 @@ interface Setup extends Pick<RunPlan, 'starter' | 'onChange' | 'onEnded'> {
   sharesBoard(): boolean;
 }
 
-export function createPlayback({ joints, motion, runs }: Context, setup: Setup): Playback {
+export function createPlayback({ joints, motion, runs }: Context, setup: Setup) {
   const { sequence, options, sharesBoard } = setup;
   const { steps } = sequence;
   const takesTurns = joints.wiring().profile.moves === 'queued';
@@ -90,19 +81,22 @@ export function createPlayback({ joints, motion, runs }: Context, setup: Setup):
 
   return {
     sequence,
+    /** Changed in place. */
     options,
     pause: run.pause,
     end: run.end,
-    state() {
+    state(): PlaybackState {
       const status = run.isPlaying() ? 'playing' : 'paused';
       return { ...options, status, stepIndex, pass, slowedBy };
     },
-    playheadMs() {
+    /** In the sequence's own time, at normal speed. */
+    playheadMs(): number {
       const startMs = steps.startMsOf(stepIndex);
       const share = stepShare.from + (stepShare.to - stepShare.from) * run.frameShare();
       return startMs + (steps.startMsOf(stepIndex + 1) - startMs) * share;
     },
-    resume(oneStep) {
+    /** With `oneStep`, pauses again at the end of the step. */
+    resume(oneStep: boolean): Result {
       singleStep = oneStep ? 'asked' : null;
       const resumed = run.resume();
       setup.onChange();

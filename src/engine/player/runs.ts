@@ -1,4 +1,4 @@
-import { atom, type Atom } from 'jotai/vanilla';
+import { atom } from 'jotai/vanilla';
 import type { Move } from '../../model/commands/command';
 import { DONE, ok, type Refusal, type Result } from '../../support/result';
 import type { Basics } from '../context';
@@ -41,14 +41,9 @@ interface MoveList {
   onProgress(sentCount: number | null): void;
 }
 
-export interface Runs {
-  open(plan: RunPlan): Run;
-  /** A run of moves that are evenly spaced. */
-  openList(list: MoveList): Run;
-  playingAtom: Atom<boolean>;
-}
+export type Runs = ReturnType<typeof createRuns>;
 
-export function createRuns({ clock, atoms, log }: Basics, motion: Motion): Runs {
+export function createRuns({ clock, atoms, log }: Basics, motion: Motion) {
   const enders = new Map<Input, (end: RunEnd) => void>();
   const playing = new Set<Input>();
   const playingAtom = atom(false);
@@ -115,7 +110,8 @@ export function createRuns({ clock, atoms, log }: Basics, motion: Motion): Runs 
   return {
     playingAtom,
     open,
-    openList({ starter, moves, gapMs, onProgress }) {
+    /** A run of moves that are evenly spaced. */
+    openList({ starter, moves, gapMs, onProgress }: MoveList): Run {
       let sentCount = 0;
       return open({
         starter,

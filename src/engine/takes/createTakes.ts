@@ -1,4 +1,4 @@
-import { atom, type Atom } from 'jotai/vanilla';
+import { atom } from 'jotai/vanilla';
 import type { Context } from '../context';
 import type { Pose } from '../../model/pose';
 import { MAX_STEPS } from '../../model/sequence';
@@ -16,15 +16,9 @@ export interface TakeState {
 }
 
 /** Records every move that reaches the board, from the sliders, UDP or anywhere else. */
-export interface Takes {
-  stateAtom: Atom<TakeState | null>;
-  start(sequenceId: string): Result;
-  /** Appends the steps to the sequence, and returns how many. */
-  finish(): Result<number>;
-  discard(): void;
-}
+export type Takes = ReturnType<typeof createTakes>;
 
-export function createTakes(context: Context, sequences: Sequences): Takes {
+export function createTakes(context: Context, sequences: Sequences) {
   const { clock, atoms, log, library, joints, motion } = context;
   const stateAtom = atom<TakeState | null>(null);
   let take: { sequenceId: string; startPose: Pose; moves: PerformedMove[] } | null = null;
@@ -37,6 +31,7 @@ export function createTakes(context: Context, sequences: Sequences): Takes {
     publish();
   }
 
+  /** Appends the steps to the sequence, and returns how many. */
   function finish(): Result<number> {
     if (!take) return refuse('nothing is being recorded');
     const { sequenceId, startPose, moves } = take;
@@ -73,7 +68,7 @@ export function createTakes(context: Context, sequences: Sequences): Takes {
     stateAtom,
     finish,
     discard,
-    start(sequenceId) {
+    start(sequenceId: string): Result {
       if (take) return refuse('another recording is under way');
       if (!library.sequences.find(sequenceId)) return refuse('that sequence no longer exists');
       take = { sequenceId, startPose: motion.board.positions.restingPose(), moves: [] };

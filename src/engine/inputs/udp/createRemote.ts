@@ -1,37 +1,22 @@
-import { atom, type Atom } from 'jotai/vanilla';
+import { atom } from 'jotai/vanilla';
 import type { NetworkInfo } from '../../../ports/networkInfo';
 import type { Udp } from '../../../ports/udp';
 import { ANY_BOARD } from '../../../model/commands/anyBoard';
 import { trimLine } from '../../../model/commands/parseCommand';
 import type { Context } from '../../context';
-import type { RemoteConfig } from '../../../model/preferences';
 import type { Result } from '../../../support/result';
 import { createReceiver } from './receiver';
 import { createRequests, parseRequest, type Features } from './requests';
-import { createServer, type ServerState } from './server';
-import { createTraffic, formatPeer, type TrafficState } from './traffic';
+import { createServer } from './server';
+import { createTraffic, formatPeer } from './traffic';
 
-export interface Remote {
-  configAtom: Atom<RemoteConfig>;
-  serverAtom: Atom<ServerState>;
-  trafficAtom: Atom<TrafficState>;
-  /** The last sender that was turned away and is still not approved. */
-  unapprovedHostAtom: Atom<string | null>;
-  configure(patch: Partial<Omit<RemoteConfig, 'lastPeer' | 'paused'>>): Result;
-  approve(host: string): Result;
-  unapprove(host: string): Result;
-  /** Refuses remote moves until `resume`. With the server off there is nothing to pause. */
-  pause(): void;
-  resume(): void;
-  start(): Promise<void>;
-  close(): Promise<void>;
-}
+export type Remote = ReturnType<typeof createRemote>;
 
 export function createRemote(
   context: Context,
   ports: { udp: Udp; networkInfo: NetworkInfo },
   features: Features,
-): Remote {
+) {
   const { log, library, motion } = context;
   const config = library.remote;
   const traffic = createTraffic(context);
@@ -65,6 +50,7 @@ export function createRemote(
     configAtom: config.atom,
     serverAtom: server.stateAtom,
     trafficAtom: traffic.atom,
+    /** The last sender that was turned away and is still not approved. */
     unapprovedHostAtom: atom((get) => {
       const { refusedHost } = get(traffic.atom);
       const { approvedOnly, approvedHosts } = get(config.atom);
@@ -73,15 +59,17 @@ export function createRemote(
         : null;
     }),
     configure: config.update,
-    approve: (host) => config.update({ approvedHosts: [...approvedBut(host), host] }),
-    unapprove: (host) => config.update({ approvedHosts: approvedBut(host) }),
-    pause() {
+    approve: (host: string): Result =>
+      config.update({ approvedHosts: [...approvedBut(host), host] }),
+    unapprove: (host: string): Result => config.update({ approvedHosts: approvedBut(host) }),
+    /** Refuses remote moves until `resume`. With the server off there is nothing to pause. */
+    pause(): void {
       if (config.get().enabled) config.update({ paused: true });
     },
-    resume: () => void config.update({ paused: false }),
+    resume: (): void => void config.update({ paused: false }),
 
     start: server.start,
-    close() {
+    close(): Promise<void> {
       traffic.saveNow();
       return server.close();
     },

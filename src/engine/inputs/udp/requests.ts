@@ -22,11 +22,7 @@ export interface Features {
   player: Player;
 }
 
-export interface Requests {
-  carryOut(request: Request, sender: Peer): Result;
-  /** For a request that succeeded. Moves and group runs get none. */
-  answerTo(kind: Request['kind']): string | null;
-}
+export type Requests = ReturnType<typeof createRequests>;
 
 export type Request =
   | Command
@@ -61,7 +57,7 @@ function playByName({ sequences, player }: Features, words: string, starter: Inp
   return passes.ok ? player.play(counted.id, { passes: passes.value, starter }) : passes;
 }
 
-export function createRequests(context: Context, features: Features, traffic: Traffic): Requests {
+export function createRequests(context: Context, features: Features, traffic: Traffic) {
   const { atoms, library, connection, motion } = context;
   const senderAt = createSenders(context);
 
@@ -87,7 +83,7 @@ export function createRequests(context: Context, features: Features, traffic: Tr
   }
 
   return {
-    carryOut(request, peer) {
+    carryOut(request: Request, peer: Peer): Result {
       if (request.kind === 'ping' || request.kind === 'status') return DONE;
       if (request.kind === 'stop') return motion.stop();
       if (library.remote.get().paused) return PAUSED;
@@ -99,7 +95,8 @@ export function createRequests(context: Context, features: Features, traffic: Tr
       return sent;
     },
 
-    answerTo(kind) {
+    /** For a request that succeeded. Moves and group runs get none. */
+    answerTo(kind: Request['kind']): string | null {
       if (kind === 'status') return `STATUS ${status()}`;
       if (kind === 'move' || kind === 'groups') return null;
       return { ping: 'PONG', stop: 'OK stopped', play: 'OK playing' }[kind];

@@ -1,4 +1,4 @@
-import { atom, type Atom } from 'jotai/vanilla';
+import { atom } from 'jotai/vanilla';
 import { messageOf } from '../../../support/messageOf';
 import type { NetworkAddress, NetworkInfo } from '../../../ports/networkInfo';
 import type { Peer, Udp, UdpFault, UdpListener, UdpSocket } from '../../../ports/udp';
@@ -17,20 +17,13 @@ export interface ServerState {
 }
 
 /** Keeps a socket bound for as long as the switch is on and there is a network. */
-export interface Server {
-  stateAtom: Atom<ServerState>;
-  address(): NetworkAddress | null;
-  /** Returns false, unsent, when there is no socket or the peer is this server itself. */
-  send(peer: Peer, bytes: Uint8Array): boolean;
-  start(): Promise<void>;
-  close(): Promise<void>;
-}
+export type Server = ReturnType<typeof createServer>;
 
 export function createServer(
   { clock, atoms, log, library }: Context,
   { udp, networkInfo }: { udp: Udp; networkInfo: NetworkInfo },
   listener: Pick<UdpListener, 'onDatagram' | 'onDropped'>,
-): Server {
+) {
   const stateAtom = atom<ServerState>({ status: 'off', address: null, fault: null });
   let bound: { socket: UdpSocket; port: number } | null = null;
   let address: NetworkAddress | null = null;
@@ -96,8 +89,9 @@ export function createServer(
 
   return {
     stateAtom,
-    address: () => address,
-    send(peer, bytes) {
+    address: (): NetworkAddress | null => address,
+    /** Returns false, unsent, when there is no socket or the peer is this server itself. */
+    send(peer: Peer, bytes: Uint8Array): boolean {
       if (!bound) return false;
       const { socket, port } = bound;
       if (peer.port === port && reachesOwnSocket(peer.host, socket.boundHost, address))
@@ -105,7 +99,7 @@ export function createServer(
       socket.send(peer, bytes);
       return true;
     },
-    start() {
+    start(): Promise<void> {
       const switchAtom = atom(
         (get) => get(library.remote.atom).enabled && get(library.remote.atom).port,
       );
@@ -113,7 +107,7 @@ export function createServer(
       networkInfo.onChange(() => void reconcile());
       return reconcile();
     },
-    close() {
+    close(): Promise<void> {
       closed = true;
       return reconcile();
     },

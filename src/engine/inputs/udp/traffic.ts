@@ -1,4 +1,4 @@
-import { atom, type Atom } from 'jotai/vanilla';
+import { atom } from 'jotai/vanilla';
 import type { Peer } from '../../../ports/udp';
 import type { Context } from '../../context';
 import { createDeferred } from '../../timing/throttle';
@@ -17,21 +17,15 @@ export interface TrafficState {
   refusedHost: string | null;
 }
 
-export interface Traffic {
-  atom: Atom<TrafficState>;
-  /** Changed in place on the hot path; call `changed` afterwards. */
-  state: TrafficState;
-  changed(): void;
-  setLastPeer(peer: Peer): void;
-  saveNow(): void;
-}
+export type Traffic = ReturnType<typeof createTraffic>;
 
 export const formatPeer = ({ host, port }: Peer): string => `${host}:${port}`;
 
 const isSamePeer = (a: Peer | null, b: Peer | null): boolean =>
   a?.host === b?.host && a?.port === b?.port;
 
-export function createTraffic({ clock, atoms, library }: Context): Traffic {
+export function createTraffic({ clock, atoms, library }: Context) {
+  /** Changed in place on the hot path; call `changed` afterwards. */
   const state: TrafficState = {
     rxCount: 0,
     fwdCount: 0,
@@ -59,7 +53,7 @@ export function createTraffic({ clock, atoms, library }: Context): Traffic {
     state,
     changed: publish.request,
     saveNow,
-    setLastPeer({ host, port }) {
+    setLastPeer({ host, port }: Peer): void {
       if (state.lastPeer?.host === host && state.lastPeer.port === port) return;
       state.lastPeer = { host, port };
       save.request();
