@@ -57,10 +57,10 @@ export function createFeed({ clock, atoms, log }: Context, deliver: Deliver): Fe
       const { source, change, dueMs, onSent } = followed;
       if (change === 0 || dueMs > nowMs) continue;
       followed.change = 0;
-      followed.dueMs = nowMs + (source.everyMs ?? 0);
       onSent.splice(0).forEach((resolve) => resolve());
       try {
         changes.push([key, source.read()]);
+        followed.dueMs = nowMs + (source.everyMs ?? 0);
         if (source.isMoving?.()) followed.change = change;
       } catch (error) {
         // What a screen asks for must never bring the engine down.

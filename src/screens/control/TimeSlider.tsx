@@ -16,7 +16,7 @@ interface TimeSliderProps {
 
 export function TimeSlider({ timeMs, onChange, children }: TimeSliderProps): ReactElement {
   return (
-    <Row>
+    <Row gap="xs">
       <Text variant="note" color="ink" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         Move time
       </Text>
@@ -27,7 +27,6 @@ export function TimeSlider({ timeMs, onChange, children }: TimeSliderProps): Rea
         {...SLIDER_TIME_RANGE_MS}
         step={TIME_STEP_MS}
         onChange={onChange}
-        style={styles.slider}
       />
       <Column gap="none" style={styles.readout}>
         <Text mono maxFontSizeMultiplier={MAX_FONT_SCALE}>
@@ -40,6 +39,5 @@ export function TimeSlider({ timeMs, onChange, children }: TimeSliderProps): Rea
 }
 
 const styles = StyleSheet.create((_, runtime) => ({
-  slider: { flex: 1 },
   readout: { minWidth: 64 * Math.min(runtime.fontScale, MAX_FONT_SCALE), alignItems: 'flex-end' },
 }));

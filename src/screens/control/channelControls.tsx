@@ -42,7 +42,6 @@ export function PulseSlider(props: Faulting & { wired: WiredJoint }): ReactEleme
         props.onFault(null);
         return control.setPulse(joint.channel, next, { send: true });
       }}
-      style={styles.slider}
     />
   );
 }
@@ -72,7 +71,7 @@ export function MirrorReadout(props: {
   return (
     <Row fill style={styles.mirror(props.roomy)}>
       <Icon icon={Link2} color="muted" />
-      <Text variant="note" style={styles.slider}>
+      <Text variant="note" style={styles.leader}>
         Mirrors channel {props.leader}
       </Text>
       <Text color="muted" mono>
@@ -83,19 +82,13 @@ export function MirrorReadout(props: {
 }
 
 const styles = StyleSheet.create((theme, runtime) => ({
-  slider: { flex: 1, marginHorizontal: theme.space.xs },
+  leader: { flex: 1, marginHorizontal: theme.space.xs },
   input: {
     width: 22 + 37 * runtime.fontScale,
     paddingLeft: 10,
     paddingRight: 0,
     // On Android a list cannot be scrolled from a field whose text is centred.
-    _web: {
-      display: 'block',
-      paddingLeft: 0,
-      textAlign: 'center',
-      contain: 'strict',
-      height: theme.target,
-    },
+    _web: { paddingLeft: 0, textAlign: 'center' },
   },
   quiet: { borderColor: theme.colors.rule, backgroundColor: theme.colors.ground },
   // Its value lines up with the fields above and below.

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '../basics/Text';
 import { IconButton } from '../controls/Button';
 import { ToastAnchor } from '../overlays/ToastAnchor';
+import { Row } from './Stack';
 
 export interface ScreenProps {
   title: string;
@@ -32,13 +33,13 @@ export function Screen(props: ScreenProps): ReactElement {
   return (
     <View style={styles.screen}>
       <View style={onBack ? styles.titleBand : styles.unseen}>
-        <View style={[styles.titleBar, width]}>
+        <Row gap="xs" style={[styles.titleBar, width]}>
           {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />}
           <Text variant="title" role="heading" aria-level={1} numberOfLines={1} style={styles.fill}>
             {title}
           </Text>
           {onBack && actions}
-        </View>
+        </Row>
       </View>
       {header ? <View style={width}>{header}</View> : null}
       <View style={styles.fill}>
@@ -73,12 +74,7 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors.rule,
     backgroundColor: theme.colors.surface,
   },
-  titleBar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: theme.space.xs,
-    padding: theme.space.xs,
-  },
+  titleBar: { padding: theme.space.xs },
   footerBand: {
     borderTopWidth: 1,
     borderColor: theme.colors.rule,

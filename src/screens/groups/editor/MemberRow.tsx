@@ -46,7 +46,6 @@ export function MemberRow({ member, wiring, onChange }: MemberRowProps): ReactEl
           origin={found?.joint.homeUs}
           disabled={!found || found.leader !== null}
           onChange={setPulse}
-          style={styles.slider}
         />
         <NumberInput
           label={`Channel ${channel} value`}
@@ -77,6 +76,5 @@ const styles = StyleSheet.create((theme, { fontScale }) => ({
     borderColor: theme.colors.rule,
   },
   number: { minWidth: 20 * fontScale },
-  slider: { flex: 1, marginRight: theme.space.xs },
   input: { width: 24 + 37 * fontScale, paddingHorizontal: 0, textAlign: 'center' },
 }));

@@ -1,7 +1,6 @@
 import type { KeyboardEvent, ReactElement } from 'react';
-import { Platform, View, type StyleProp, type ViewStyle } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
-import { focusRing } from '../../theme/focusRing';
+import { Platform, type ViewStyle } from 'react-native';
+import { PlainView } from '../../basics/PlainView';
 import { Knob, Track } from './sliderParts';
 import { fractionOf, stepBy, valueAfterKey } from './sliderScale';
 import { useOwnValue } from './useOwnValue';
@@ -23,7 +22,6 @@ interface SliderProps {
   disabled?: boolean;
   /** May return a promise, which settles once the new `value` has arrived. */
   onChange(value: number): unknown;
-  style?: StyleProp<ViewStyle>;
 }
 
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -31,7 +29,7 @@ const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 // Android's accessibility values are integers.
 const announced = (value: number): number => (Platform.OS === 'web' ? value : Math.round(value));
 
-/** Moves by as much as the finger does, from wherever it lands: no touch makes it jump. */
+/** Fills its row. It moves by as much as the finger does, so no touch makes it jump. */
 export function Slider(props: SliderProps): ReactElement {
   const { min, max, step = 1, origin, disabled } = props;
   const scale = { min, max, step };
@@ -47,7 +45,7 @@ export function Slider(props: SliderProps): ReactElement {
   };
 
   return (
-    <View
+    <PlainView
       accessible
       role="slider"
       aria-label={props.label}
@@ -62,21 +60,13 @@ export function Slider(props: SliderProps): ReactElement {
       }
       tabIndex={disabled ? -1 : 0}
       {...{ onKeyDown }}
-      style={[styles.slider, disabled && styles.disabled, props.style]}
+      style={disabled ? DISABLED : ENABLED}
     >
       <Track drag={drag} tickAt={origin === undefined ? null : start} />
       <Knob from={start} at={fractionOf(value, scale)} held={held} hollow={props.uncertain} />
-    </View>
+    </PlainView>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  slider: {
-    minHeight: theme.target,
-    minWidth: theme.target,
-    justifyContent: 'center',
-    borderRadius: theme.radius,
-    _web: { cursor: 'ew-resize', '_focus-visible': focusRing(theme) },
-  },
-  disabled: { opacity: 0.45, pointerEvents: 'none' },
-}));
+const ENABLED: ViewStyle = { flex: 1, marginHorizontal: 4, justifyContent: 'center' };
+const DISABLED: ViewStyle = { ...ENABLED, opacity: 0.45, pointerEvents: 'none' };

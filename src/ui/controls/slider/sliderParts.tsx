@@ -72,7 +72,7 @@ const Thumb = memo(function Thumb({ held, hollow }: ThumbProps) {
 });
 
 const styles = StyleSheet.create((theme) => ({
-  area: { flexGrow: 1, justifyContent: 'center' },
+  area: { height: theme.target, justifyContent: 'center', _web: { cursor: 'ew-resize' } },
   line: { height: 2, marginHorizontal: THUMB_DP / 2, backgroundColor: theme.colors.outline },
   tick: { width: 2, height: 12, marginRight: -1, backgroundColor: theme.colors.outline },
   thumb: {
