@@ -1,7 +1,7 @@
 import type { KeyboardEvent, ReactElement } from 'react';
 import { Platform, type ViewStyle } from 'react-native';
 import { PlainView } from '../../basics/PlainView';
-import { Knob, Track } from './sliderParts';
+import { Fill, THUMB_DP, Track } from './sliderParts';
 import { fractionOf, stepBy, valueAfterKey } from './sliderScale';
 import { useOwnValue } from './useOwnValue';
 import { useThumbDrag } from './useThumbDrag';
@@ -63,10 +63,16 @@ export function Slider(props: SliderProps): ReactElement {
       style={disabled ? DISABLED : ENABLED}
     >
       <Track drag={drag} tickAt={origin === undefined ? null : start} />
-      <Knob from={start} at={fractionOf(value, scale)} held={held} hollow={props.uncertain} />
+      <Fill from={start} to={fractionOf(value, scale)} held={held} hollow={props.uncertain} />
     </PlainView>
   );
 }
 
-const ENABLED: ViewStyle = { flex: 1, marginHorizontal: 4, justifyContent: 'center' };
+const ENABLED: ViewStyle = {
+  flex: 1,
+  minHeight: 48,
+  marginHorizontal: 4,
+  paddingHorizontal: THUMB_DP / 2,
+  justifyContent: 'center',
+};
 const DISABLED: ViewStyle = { ...ENABLED, opacity: 0.45, pointerEvents: 'none' };

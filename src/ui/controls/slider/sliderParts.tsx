@@ -6,7 +6,7 @@ import { useTheme } from '../../theme/useTheme';
 import { FingerArea } from '../../touch/FingerArea';
 import type { ThumbDrag } from './useThumbDrag';
 
-const THUMB_DP = 24;
+export const THUMB_DP = 24;
 
 /** All that stays as it is while the value changes. */
 export const Track = memo(function Track(props: { drag: ThumbDrag; tickAt: number | null }) {
@@ -14,12 +14,13 @@ export const Track = memo(function Track(props: { drag: ThumbDrag; tickAt: numbe
   return (
     <FingerArea sideways {...drag}>
       <View collapsable={false} style={styles.area}>
-        <View style={styles.line} onLayout={drag.onTravelLayout} />
-        {tickAt !== null && (
-          <PlainView style={carrierTo(tickAt)}>
-            <View style={styles.tick} />
-          </PlainView>
-        )}
+        <View style={styles.line} onLayout={drag.onTravelLayout}>
+          {tickAt !== null && (
+            <PlainView style={{ marginLeft: `${100 * tickAt}%` }}>
+              <View style={styles.tick} />
+            </PlainView>
+          )}
+        </View>
       </View>
     </FingerArea>
   );
@@ -30,38 +31,23 @@ interface ThumbProps {
   hollow?: boolean;
 }
 
-/** The fill and the thumb. `from` and `at` are fractions of the travel. */
-export function Knob(props: ThumbProps & { from: number; at: number }): ReactElement {
-  const { from, at, held, hollow } = props;
-  const backgroundColor = useTheme().colors.trace;
-  const transform = [
-    { translateX: `${50 * (from + at - 1)}%` as const },
-    { scaleX: Math.abs(at - from) },
-  ];
+const FILL: ViewStyle = { height: 6, justifyContent: 'center', pointerEvents: 'none' };
+
+/** The one view that a new value changes, with the thumb at its end. It spans fractions of the travel. */
+export function Fill(props: ThumbProps & { from: number; to: number }): ReactElement {
+  const { from, to, held, hollow } = props;
+  const span: ViewStyle = {
+    marginLeft: `${100 * Math.min(from, to)}%`,
+    width: `${100 * Math.abs(to - from)}%`,
+    alignItems: to < from ? 'flex-start' : 'flex-end',
+    backgroundColor: useTheme().colors.trace,
+  };
   return (
-    <>
-      <PlainView style={[FILL, { backgroundColor, transform }]} />
-      <PlainView style={carrierTo(at)}>
-        <Thumb held={held} hollow={hollow} />
-      </PlainView>
-    </>
+    <PlainView style={[FILL, span]}>
+      <Thumb held={held} hollow={hollow} />
+    </PlainView>
   );
 }
-
-// Each layer is as wide as the travel and is moved by a transform, so a move needs no layout.
-const LAYER: ViewStyle = {
-  position: 'absolute',
-  left: THUMB_DP / 2,
-  right: THUMB_DP / 2,
-  alignItems: 'flex-end',
-  pointerEvents: 'none',
-};
-const FILL: ViewStyle = { ...LAYER, height: 6 };
-
-const carrierTo = (fraction: number): ViewStyle[] => [
-  LAYER,
-  { transform: [{ translateX: `${100 * (fraction - 1)}%` }] },
-];
 
 const Thumb = memo(function Thumb({ held, hollow }: ThumbProps) {
   return (
@@ -72,13 +58,19 @@ const Thumb = memo(function Thumb({ held, hollow }: ThumbProps) {
 });
 
 const styles = StyleSheet.create((theme) => ({
-  area: { height: theme.target, justifyContent: 'center', _web: { cursor: 'ew-resize' } },
-  line: { height: 2, marginHorizontal: THUMB_DP / 2, backgroundColor: theme.colors.outline },
-  tick: { width: 2, height: 12, marginRight: -1, backgroundColor: theme.colors.outline },
+  area: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'center',
+    paddingHorizontal: THUMB_DP / 2,
+    _web: { cursor: 'ew-resize' },
+  },
+  line: { height: 2, justifyContent: 'center', backgroundColor: theme.colors.outline },
+  tick: { width: 2, height: 12, marginLeft: -1, backgroundColor: theme.colors.outline },
   thumb: {
     width: THUMB_DP,
     height: THUMB_DP,
-    marginRight: -THUMB_DP / 2,
+    marginHorizontal: -THUMB_DP / 2,
     padding: 6,
     borderRadius: THUMB_DP,
     borderWidth: 1.5,
