@@ -26,7 +26,7 @@ function formatAngle(joint: Joint, pulseUs: number): string {
 }
 
 function Angle({ joint }: { joint: Joint }): ReactElement {
-  const pulseUs = useRow(joint.channel, 'pulseUs');
+  const pulseUs = useRow(joint.channel, 'numberUs');
   return (
     <Text variant="note" mono>
       {formatAngle(joint, pulseUs)}

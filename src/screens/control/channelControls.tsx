@@ -52,7 +52,7 @@ export function PulseInput(props: Faulting & { channel: number; invalid: boolean
   return (
     <NumberInput
       label={`Channel ${channel} value`}
-      value={useRow(channel, 'pulseUs')}
+      value={useRow(channel, 'numberUs')}
       invalid={invalid}
       onFault={onFault}
       clamps
@@ -67,7 +67,7 @@ export function MirrorReadout(props: {
   leader: number;
   roomy: boolean;
 }): ReactElement {
-  const pulseUs = useRow(props.channel, 'pulseUs');
+  const pulseUs = useRow(props.channel, 'numberUs');
   return (
     <Row fill style={styles.mirror(props.roomy)}>
       <Icon icon={Link2} color="muted" />

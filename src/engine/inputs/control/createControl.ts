@@ -16,6 +16,8 @@ export const NONE_ENABLED = refuse('Switch on at least one channel first');
 export interface ControlRow extends ChannelState {
   /** False until the servo has been commanded, and again after anything that may have moved it. */
   positionKnown: boolean;
+  /** The last row that was moved from a screen. */
+  wasSetLast: boolean;
 }
 
 export interface Control {
@@ -51,6 +53,7 @@ export function createControl(context: Context): Control {
   const homingAtom = atom(false);
   const changes = createListeners();
   let lastChangeUs = 0;
+  let lastSetChannel: number | null = null;
 
   atoms.sub(library.control.atom, changes.notify);
   atoms.sub(joints.wiringAtom, changes.notify);
@@ -69,6 +72,7 @@ export function createControl(context: Context): Control {
 
     const pulseUs = clamp(wantedUs, found.rangeUs);
     lastChangeUs = changeUs({ channel, pulseUs });
+    lastSetChannel = channel;
     const sends = pulseUs === wantedUs && options?.send !== false && library.control.get().live;
     if (sends && connection.isConnected()) live.send(channel, pulseUs);
     states.setPulse(channel, pulseUs);
@@ -95,6 +99,7 @@ export function createControl(context: Context): Control {
   return {
     row: (channel) => ({
       ...states.get(channel),
+      wasSetLast: channel === lastSetChannel,
       positionKnown: motion.board.positions.isKnown(channel),
     }),
     speedUsPerMs: () =>
