@@ -4,7 +4,7 @@ import type { Source } from './define';
 
 /** A dragged slider draws its own thumb, so this is the pace only of numbers and of other moves. */
 export const ROWS_EVERY_MS = 50;
-const GAP_PER_MOVED_ROW_MS = 8;
+const GAP_PER_MOVED_ROW_MS = 10;
 /** Nobody can read more numbers than this while they run, and a field is dear to draw. */
 const READABLE_NUMBERS = 4;
 

@@ -13,12 +13,10 @@ const INKS = {
   danger: 'danger',
 } satisfies Record<string, ColorName>;
 
-export type ButtonVariant = keyof typeof INKS;
-
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   /** Also its accessible name, unless `aria-label` gives a fuller one. */
   label: string;
-  variant?: ButtonVariant;
+  variant?: keyof typeof INKS;
   icon?: Glyph;
   color?: ColorName;
   /** Shares the free width of its row. */
@@ -41,15 +39,8 @@ export function Button(props: ButtonProps): ReactElement {
   );
 }
 
-interface IconButtonProps extends Omit<TouchableProps, 'children'> {
-  icon: Glyph;
-  /** The accessible name. */
-  label: string;
-  variant?: ButtonVariant;
-  color?: ColorName;
-}
-
-export function IconButton(props: IconButtonProps): ReactElement {
+/** Its `label` is its accessible name. */
+export function IconButton(props: Omit<ButtonProps, 'grow'> & { icon: Glyph }): ReactElement {
   const { icon, label, variant, color, selected, style, ...rest } = props;
   const ink = color ?? (selected ? 'trace' : INKS[variant ?? 'secondary']);
   return (

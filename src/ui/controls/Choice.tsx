@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '../basics/Text';
-import { Field } from '../fields/Field';
-import { Toggle } from './Toggle';
+import { Field, type FieldProps } from '../fields/Field';
+import { Radio } from './Toggle';
 import { Touchable } from './Touchable';
 
 export interface ChoiceOption<Value> {
@@ -13,10 +13,7 @@ export interface ChoiceOption<Value> {
   note?: string;
 }
 
-interface ChoiceProps<Value> {
-  label: string;
-  hideLabel?: boolean;
-  note?: string;
+interface ChoiceProps<Value> extends FieldProps {
   options: readonly ChoiceOption<Value>[];
   value: Value | null;
   onChange(value: Value): void;
@@ -27,17 +24,15 @@ interface ChoiceProps<Value> {
 }
 
 export function Choice<Value>(props: ChoiceProps<Value>): ReactElement {
-  const { label, hideLabel, note, options, value, onChange, layout, mono, disabled } = props;
+  const { options, value, onChange, layout, mono, disabled, ...field } = props;
   const isList = layout === 'list';
 
-  function renderOption(option: ChoiceOption<Value>): ReactElement {
+  function renderOption({ label, note, ...option }: ChoiceOption<Value>): ReactElement {
     const chosen = option.value === value;
     const choose = (): void => onChange(option.value);
     const key = String(option.value);
     return isList ? (
-      <Toggle key={key} role="radio" {...option} {...{ disabled }} value={chosen} onChange={choose}>
-        <View style={[styles.ring, chosen && styles.chosenRing]} />
-      </Toggle>
+      <Radio key={key} {...{ label, note, disabled }} value={chosen} onChange={choose} />
     ) : (
       <Touchable
         key={key}
@@ -48,14 +43,14 @@ export function Choice<Value>(props: ChoiceProps<Value>): ReactElement {
         style={[styles.segment, chosen && styles.chosenSegment]}
       >
         <Text variant={chosen ? 'strong' : 'body'} color={chosen ? 'surface' : 'ink'} mono={mono}>
-          {option.label}
+          {label}
         </Text>
       </Touchable>
     );
   }
 
   return (
-    <Field label={label} hideLabel={hideLabel} note={note}>
+    <Field {...field}>
       <View role="radiogroup" aria-label={label} style={!isList && styles.segments}>
         {options.map(renderOption)}
       </View>
@@ -82,12 +77,4 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.surface,
   },
   chosenSegment: { backgroundColor: theme.colors.trace },
-  ring: {
-    width: 22,
-    height: 22,
-    borderRadius: 11,
-    borderWidth: 2,
-    borderColor: theme.colors.outline,
-  },
-  chosenRing: { borderWidth: 7, borderColor: theme.colors.trace },
 }));

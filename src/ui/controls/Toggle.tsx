@@ -1,39 +1,31 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TargetProps } from './Touchable';
 
-export interface ToggleProps {
+interface ToggleProps extends Omit<TargetProps, 'onPress'> {
+  /** Also its accessible name, unless `aria-label` gives a fuller one. */
   label: string;
-  /** Draws the mark alone; `label` is still its accessible name. */
   hideLabel?: boolean;
-  /** A fuller accessible name than `label`. */
-  'aria-label'?: string;
   note?: string;
   value: boolean;
   onChange(value: boolean): void;
-  disabled?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
-interface Props extends ToggleProps {
-  role: 'switch' | 'checkbox' | 'radio';
-  children: ReactNode;
-}
-
-/** What switches, checkboxes and radios share: a mark and its words, pressed as one. */
-export function Toggle(props: Props): ReactElement {
-  const { role, label, hideLabel, note, value, onChange, disabled, style, children } = props;
+/** A mark and its words, pressed as one. */
+function Toggle(props: ToggleProps): ReactElement {
+  const { label, hideLabel, note, value, onChange, style, children, ...rest } = props;
   return (
     <Touchable
-      role={role}
-      aria-label={props['aria-label'] ?? label}
+      aria-label={label}
+      {...rest}
       aria-checked={value}
       accessibilityHint={note}
-      disabled={disabled}
       onPress={() => onChange(!value)}
-      style={[styles.toggle, role === 'switch' && styles.markLast, style]}
+      style={[styles.toggle, rest.role === 'switch' && styles.markLast, style]}
     >
       {children}
       {!hideLabel && (
@@ -46,6 +38,29 @@ export function Toggle(props: Props): ReactElement {
   );
 }
 
+/** Drawn as a DIP switch. */
+export const Switch = (props: ToggleProps): ReactElement => (
+  <Toggle {...props} role="switch">
+    <View style={[styles.mark, styles.slot, props.value && styles.filled]}>
+      <View style={[styles.knob, props.value && styles.knobOn]} />
+    </View>
+  </Toggle>
+);
+
+export const Checkbox = (props: ToggleProps): ReactElement => (
+  <Toggle {...props} role="checkbox">
+    <View style={[styles.mark, props.value && styles.filled]}>
+      {props.value && <Icon icon={Check} color="surface" size={16} />}
+    </View>
+  </Toggle>
+);
+
+export const Radio = (props: ToggleProps): ReactElement => (
+  <Toggle {...props} role="radio">
+    <View style={[styles.mark, styles.ring, props.value && styles.chosenRing]} />
+  </Toggle>
+);
+
 const styles = StyleSheet.create((theme) => ({
   toggle: {
     flexDirection: 'row',
@@ -56,4 +71,18 @@ const styles = StyleSheet.create((theme) => ({
   },
   markLast: { flexDirection: 'row-reverse' },
   words: { flexGrow: 1, flexShrink: 1, gap: 2, paddingVertical: theme.space.xs },
+  mark: {
+    width: 22,
+    height: 22,
+    padding: 1,
+    borderWidth: 2,
+    borderRadius: theme.radius,
+    borderColor: theme.colors.outline,
+  },
+  filled: { borderColor: theme.colors.trace, backgroundColor: theme.colors.trace },
+  slot: { width: 36, height: 20, padding: 2, borderWidth: 1, backgroundColor: theme.colors.ground },
+  knob: { width: 14, height: 14, borderRadius: 2, backgroundColor: theme.colors.outline },
+  knobOn: { alignSelf: 'flex-end', backgroundColor: theme.colors.surface },
+  ring: { borderRadius: 11 },
+  chosenRing: { borderWidth: 7, borderColor: theme.colors.trace },
 }));

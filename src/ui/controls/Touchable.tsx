@@ -9,7 +9,6 @@ import {
 import { StyleSheet } from 'react-native-unistyles';
 import { useLatest } from '../basics/useLatest';
 import { commitPendingEdit, type Verdict } from '../fields/pendingEdit';
-import { focusRing } from '../theme/focusRing';
 import { themes } from '../theme/themes';
 
 export interface TargetProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
@@ -67,7 +66,12 @@ const styles = StyleSheet.create((theme) => ({
     _web: {
       _hover: { backgroundImage: wash(theme.colors.hoverWash) },
       _active: { backgroundImage: wash(theme.colors.pressWash) },
-      '_focus-visible': focusRing(theme),
+      // In two tones, so that one of them shows on any ground: the bar, Stop or a chosen segment.
+      '_focus-visible': {
+        outline: `2px solid ${theme.colors.ink}`,
+        outlineOffset: -2,
+        boxShadow: `inset 0 0 0 4px ${theme.colors.surface}`,
+      },
     },
   },
   disabled: { opacity: 0.45 },

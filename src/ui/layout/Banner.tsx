@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
-import { Button, IconButton } from '../controls/Button';
+import { Button, IconButton, type ButtonProps } from '../controls/Button';
 import { Row } from './Stack';
 
 const TONES = {
@@ -17,11 +17,7 @@ const TONES = {
 
 type Tone = keyof typeof TONES;
 
-export interface Action {
-  label: string;
-  'aria-label'?: string;
-  onPress(): void;
-}
+export type Action = Pick<ButtonProps, 'label' | 'aria-label' | 'onPress'>;
 
 interface BannerProps {
   tone?: Tone;

@@ -6,14 +6,8 @@ import { StyleSheet } from 'react-native-unistyles';
 import { DialogHost } from '../overlays/DialogHost';
 import { useKeyboardOpen } from './useKeyboardOpen';
 
-interface FrameProps {
-  /** Nothing ever covers it: dialogs open below it, and the keyboard shrinks the rest. */
-  bar?: ReactNode;
-  children: ReactNode;
-}
-
-/** The whole window, once, inside a `SafeAreaProvider`. */
-export function Frame({ bar, children }: FrameProps): ReactElement {
+/** The whole window, inside a `SafeAreaProvider`. Neither a dialog nor the keyboard covers `bar`. */
+export function Frame({ bar, children }: { bar?: ReactNode; children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
   const keyboardOpen = useKeyboardOpen();
   const clearOfBars = {

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon, type Glyph } from '../basics/Icon';
 import { Text } from '../basics/Text';
-import { Touchable } from '../controls/Touchable';
+import { Touchable, type TargetProps } from '../controls/Touchable';
 
-interface ListRowProps {
+interface ListRowProps extends Partial<Pick<TargetProps, 'onPress' | 'disabled' | 'aria-label'>> {
   title: string;
   note?: string;
   monoNote?: boolean;
@@ -14,15 +14,12 @@ interface ListRowProps {
   danger?: boolean;
   /** Controls at the right end, outside the part that `onPress` covers. */
   trailing?: ReactNode;
-  onPress?(): void;
   /** Draws a chevron: pressing leads to another screen. */
   leadsOn?: boolean;
-  disabled?: boolean;
-  'aria-label'?: string;
 }
 
 export function ListRow(props: ListRowProps): ReactElement {
-  const { title, note, monoNote, icon, danger, trailing, onPress, leadsOn, disabled } = props;
+  const { title, note, monoNote, icon, danger, trailing, onPress, leadsOn, ...rest } = props;
   const content = (
     <>
       {icon && <Icon icon={icon} color={danger ? 'danger' : 'muted'} />}
@@ -40,7 +37,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable aria-label={props['aria-label']} {...{ disabled, onPress }} style={styles.main}>
+        <Touchable {...rest} onPress={onPress} style={styles.main}>
           {content}
         </Touchable>
       ) : (

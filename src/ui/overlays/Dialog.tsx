@@ -4,6 +4,7 @@ import { Pressable, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '../basics/Text';
 import { IconButton } from '../controls/Button';
+import { Row } from '../layout/Stack';
 import { useIsShown } from '../layout/useIsShown';
 import { dialogsAtom, overlayStore } from './overlayStore';
 import { ToastAnchor } from './ToastAnchor';
@@ -56,12 +57,12 @@ function Panel(props: DialogProps): ReactElement {
     <View style={styles.stage}>
       <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
       <View ref={panel} role="dialog" aria-label={title} tabIndex={-1} style={styles.panel}>
-        <View style={styles.heading}>
+        <Row style={styles.heading}>
           <Text variant="title" role="heading" aria-level={1} style={styles.title}>
             {title}
           </Text>
           <IconButton icon={X} label="Close" color="muted" onPress={onClose} />
-        </View>
+        </Row>
         {scroll ? <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView> : content}
         {actions ? <View style={styles.actions}>{actions}</View> : null}
       </View>
@@ -89,12 +90,7 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.surface,
     _web: { outline: 'none' },
   },
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    padding: theme.space.xs,
-    paddingLeft: theme.space.lg,
-  },
+  heading: { padding: theme.space.xs, paddingLeft: theme.space.lg },
   title: { flex: 1, paddingVertical: theme.space.sm },
   content: { flexShrink: 1, paddingBottom: theme.space.lg },
   padded: { gap: theme.space.md, paddingHorizontal: theme.space.lg, paddingTop: theme.space.xs },

@@ -1,18 +1,18 @@
-import { atom, useAtomValue } from 'jotai';
+import { atom } from 'jotai';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { dialogsAtom, overlayStore } from './overlayStore';
+import { dialogsAtom, useOverlay } from './overlayStore';
 
 const anyDialogAtom = atom((get) => get(dialogsAtom).size > 0);
 
-export const useDialogOpen = (): boolean => useAtomValue(anyDialogAtom, { store: overlayStore });
+export const useDialogOpen = (): boolean => useOverlay(anyDialogAtom);
 
 const outOfReach = (covered: boolean): object => ({ 'aria-hidden': covered, inert: covered });
 
 /** Draws dialogs over its children alone. React Native's `Modal` would cover Stop too. */
 export function DialogHost({ children }: { children: ReactNode }): ReactElement {
-  const dialogs = [...useAtomValue(dialogsAtom, { store: overlayStore })];
+  const dialogs = [...useOverlay(dialogsAtom)];
   return (
     <>
       <View collapsable={false} {...outOfReach(dialogs.length > 0)} style={styles.page}>

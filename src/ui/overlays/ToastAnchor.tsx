@@ -1,15 +1,15 @@
-import { atom, useAtomValue } from 'jotai';
+import { atom } from 'jotai';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
-import { useId, useLayoutEffect, useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useId, useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '../basics/Icon';
 import { PlainView } from '../basics/PlainView';
 import { Text } from '../basics/Text';
 import { Button, IconButton } from '../controls/Button';
+import { Row } from '../layout/Stack';
 import { useIsShown } from '../layout/useIsShown';
-import { overlayStore } from './overlayStore';
+import { overlayStore, useOverlay } from './overlayStore';
 import { dismissToast, toastAtom, type Toast } from './toast';
 
 const anchorsAtom = atom<readonly string[]>([]);
@@ -20,11 +20,8 @@ const PLACE = { position: 'absolute', left: 8, right: 8, alignItems: 'center' } 
 export function ToastAnchor({ edge = 'bottom' }: { edge?: 'top' | 'bottom' }): ReactElement {
   const id = useId();
   const isShown = useIsShown();
-  const ownToastAtom = useMemo(
-    () => atom((get) => (get(anchorsAtom).at(-1) === id ? get(toastAtom) : null)),
-    [id],
-  );
-  const toast = useAtomValue(ownToastAtom, { store: overlayStore });
+  const isNewest = useOverlay(anchorsAtom).at(-1) === id;
+  const toast = useOverlay(toastAtom);
 
   useLayoutEffect(() => {
     if (!isShown) return;
@@ -34,7 +31,7 @@ export function ToastAnchor({ edge = 'bottom' }: { edge?: 'top' | 'bottom' }): R
 
   return (
     <PlainView aria-live="polite" pointerEvents="box-none" style={{ ...PLACE, [edge]: 8 }}>
-      {toast && <ToastBar {...toast} />}
+      {isNewest && toast && <ToastBar {...toast} />}
     </PlainView>
   );
 }
@@ -45,14 +42,14 @@ function ToastBar({ message, isError, action }: Toast): ReactElement {
     action?.onPress();
   };
   return (
-    <View role={isError ? 'alert' : 'status'} style={styles.toast}>
+    <Row gap="none" role={isError ? 'alert' : 'status'} style={styles.toast}>
       {isError && <Icon icon={CircleAlert} color="pad" />}
       <Text color="silk" maxFontSizeMultiplier={1.5} style={styles.message}>
         {message}
       </Text>
       {action && <Button {...action} variant="quiet" color="pad" onPress={act} />}
       <IconButton icon={X} label="Dismiss" color="silkMuted" onPress={dismissToast} />
-    </View>
+    </Row>
   );
 }
 
@@ -60,8 +57,6 @@ const styles = StyleSheet.create((theme) => ({
   toast: {
     width: '100%',
     maxWidth: 520,
-    flexDirection: 'row',
-    alignItems: 'center',
     paddingLeft: theme.space.md,
     borderWidth: 1,
     borderRadius: theme.radius,

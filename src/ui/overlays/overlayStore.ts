@@ -1,8 +1,11 @@
-import { atom, createStore } from 'jotai';
+import { atom, createStore, useAtomValue, type Atom } from 'jotai';
 import type { ReactNode } from 'react';
 
-/** What floats over the screens. It is apart from the app's store, which knows no React. */
+/** What floats over the screens. */
 export const overlayStore = createStore();
+
+export const useOverlay = <Value>(state: Atom<Value>): Awaited<Value> =>
+  useAtomValue(state, { store: overlayStore });
 
 /** Open dialogs by id, the topmost last. */
 export const dialogsAtom = atom<ReadonlyMap<string, ReactNode>>(new Map());

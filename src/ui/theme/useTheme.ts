@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { Appearance } from 'react-native';
+import { createListeners } from '../../support/listeners';
 import { themes, type Theme } from './themes';
 
 const themeOf = (scheme: unknown): Theme => (scheme === 'dark' ? themes.dark : themes.light);
@@ -7,17 +8,12 @@ const themeOf = (scheme: unknown): Theme => (scheme === 'dark' ? themes.dark : t
 // Not asked for on each render: Chromium drops the change event of a query that was just read.
 let current = themeOf(Appearance.getColorScheme());
 // Every icon listens, so they share one subscription to the system.
-const listeners = new Set<() => void>();
+const listeners = createListeners();
 
 Appearance.addChangeListener(({ colorScheme }) => {
   current = themeOf(colorScheme);
-  listeners.forEach((listener) => listener());
+  listeners.notify();
 });
 
-function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
-
 /** For colours that are props, as in SVG. Styles get the theme from `StyleSheet.create`. */
-export const useTheme = (): Theme => useSyncExternalStore(subscribe, () => current);
+export const useTheme = (): Theme => useSyncExternalStore(listeners.add, () => current);

@@ -1,11 +1,6 @@
-export interface SliderScale {
-  min: number;
-  max: number;
-  step: number;
-}
+import { clamp, type Range } from '../../../support/check';
 
-const clamp = (value: number, { min, max }: SliderScale): number =>
-  Math.min(max, Math.max(min, value));
+export type SliderScale = Range & { step: number };
 
 // Drops the float noise of steps such as 0.1.
 const onGrid = (index: number, step: number): number => Number((index * step).toFixed(6));
