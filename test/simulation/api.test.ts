@@ -46,6 +46,23 @@ test('state comes at most once a frame, and ends on the last value', async () =>
   expect(read('joints.positionUs', 1)).toBe(1100);
 });
 
+test('sixteen streamed rows come less often than two, and every number ends on its pulse', async () => {
+  const { clock, network, read, follow, screen, stream } = await startWithClient();
+  follow('control.rows', undefined, () => {});
+  await stream(400);
+  const batchesForTwo = screen.batches.splice(0).length;
+
+  for (let index = 1; index <= 100; index++) {
+    network.send(wideLine(16, 2000 + index));
+    await clock.advance(20);
+  }
+  await clock.advance(500);
+
+  expect(screen.batches.length).toBeLessThan(batchesForTwo / 2);
+  const numbers = Object.values(read('control.rows')).map(({ numberUs }) => numberUs);
+  expect(numbers).toEqual(Array(16).fill(2100));
+});
+
 test('a client that stalls is owed one batch, and delays no move', async () => {
   const { clock, line, read, follow, screen, stream } = await startWithClient();
   let recover;

@@ -51,7 +51,7 @@ export function Choice<Value>(props: ChoiceProps<Value>): ReactElement {
 
   return (
     <Field {...field}>
-      <View role="radiogroup" aria-label={label} style={!isList && styles.segments}>
+      <View role="radiogroup" aria-label={field.label} style={!isList && styles.segments}>
         {options.map(renderOption)}
       </View>
     </Field>

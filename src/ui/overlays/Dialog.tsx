@@ -1,3 +1,4 @@
+import { useSetAtom } from 'jotai';
 import X from 'lucide-react-native/icons/x';
 import { useId, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
@@ -6,7 +7,7 @@ import { Text } from '../basics/Text';
 import { IconButton } from '../controls/Button';
 import { Row } from '../layout/Stack';
 import { useIsShown } from '../layout/useIsShown';
-import { dialogsAtom, overlayStore } from './overlayStore';
+import { dialogsAtom } from './DialogHost';
 import { ToastAnchor } from './ToastAnchor';
 import { useDialogKeys } from './useDialogKeys';
 
@@ -32,18 +33,15 @@ export interface DialogProps {
 export function Dialog({ visible = true, ...props }: DialogProps): null {
   const id = useId();
   const isOpen = useIsShown() && visible;
+  const setDialogs = useSetAtom(dialogsAtom);
 
   useLayoutEffect(() => {
-    if (!isOpen) return;
-    overlayStore.set(dialogsAtom, (open) => new Map(open).set(id, <Panel {...props} />));
+    if (isOpen) setDialogs((open) => new Map(open).set(id, <Panel {...props} />));
   });
 
   useLayoutEffect(() => {
-    if (!isOpen) return;
-    return () => {
-      overlayStore.set(dialogsAtom, (open) => new Map([...open].filter(([key]) => key !== id)));
-    };
-  }, [id, isOpen]);
+    if (isOpen) return () => setDialogs((open) => new Map([...open].filter(([key]) => key !== id)));
+  }, [id, isOpen, setDialogs]);
 
   return null;
 }

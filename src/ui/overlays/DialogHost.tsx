@@ -1,18 +1,19 @@
-import { atom } from 'jotai';
+import { atom, useAtomValue } from 'jotai';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { dialogsAtom, useOverlay } from './overlayStore';
 
+/** Open dialogs by id, the topmost last. */
+export const dialogsAtom = atom<ReadonlyMap<string, ReactNode>>(new Map());
 const anyDialogAtom = atom((get) => get(dialogsAtom).size > 0);
 
-export const useDialogOpen = (): boolean => useOverlay(anyDialogAtom);
+export const useDialogOpen = (): boolean => useAtomValue(anyDialogAtom);
 
 const outOfReach = (covered: boolean): object => ({ 'aria-hidden': covered, inert: covered });
 
 /** Draws dialogs over its children alone. React Native's `Modal` would cover Stop too. */
 export function DialogHost({ children }: { children: ReactNode }): ReactElement {
-  const dialogs = [...useOverlay(dialogsAtom)];
+  const dialogs = [...useAtomValue(dialogsAtom)];
   return (
     <>
       <View collapsable={false} {...outOfReach(dialogs.length > 0)} style={styles.page}>

@@ -1,4 +1,4 @@
-import { atom } from 'jotai';
+import { atom, useAtom, useAtomValue } from 'jotai';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useId, useLayoutEffect, type ReactElement } from 'react';
@@ -9,7 +9,6 @@ import { Text } from '../basics/Text';
 import { Button, IconButton } from '../controls/Button';
 import { Row } from '../layout/Stack';
 import { useIsShown } from '../layout/useIsShown';
-import { overlayStore, useOverlay } from './overlayStore';
 import { dismissToast, toastAtom, type Toast } from './toast';
 
 const anchorsAtom = atom<readonly string[]>([]);
@@ -20,18 +19,18 @@ const PLACE = { position: 'absolute', left: 8, right: 8, alignItems: 'center' } 
 export function ToastAnchor({ edge = 'bottom' }: { edge?: 'top' | 'bottom' }): ReactElement {
   const id = useId();
   const isShown = useIsShown();
-  const isNewest = useOverlay(anchorsAtom).at(-1) === id;
-  const toast = useOverlay(toastAtom);
+  const [anchors, setAnchors] = useAtom(anchorsAtom);
+  const toast = useAtomValue(toastAtom);
 
   useLayoutEffect(() => {
     if (!isShown) return;
-    overlayStore.set(anchorsAtom, (ids) => [...ids, id]);
-    return () => overlayStore.set(anchorsAtom, (ids) => ids.filter((other) => other !== id));
-  }, [id, isShown]);
+    setAnchors((ids) => [...ids, id]);
+    return () => setAnchors((ids) => ids.filter((other) => other !== id));
+  }, [id, isShown, setAnchors]);
 
   return (
     <PlainView aria-live="polite" pointerEvents="box-none" style={{ ...PLACE, [edge]: 8 }}>
-      {isNewest && toast && <ToastBar {...toast} />}
+      {anchors.at(-1) === id && toast && <ToastBar {...toast} />}
     </PlainView>
   );
 }

@@ -1,7 +1,6 @@
-import { atom } from 'jotai';
+import { atom, getDefaultStore } from 'jotai';
 import { asSentence } from '../basics/asSentence';
 import type { Action } from '../layout/Banner';
-import { overlayStore } from './overlayStore';
 
 export interface Toast {
   message: string;
@@ -18,12 +17,12 @@ let timer: ReturnType<typeof setTimeout> | undefined;
 
 export function dismissToast(): void {
   clearTimeout(timer);
-  overlayStore.set(toastAtom, null);
+  getDefaultStore().set(toastAtom, null);
 }
 
 function show(toast: Toast): void {
   clearTimeout(timer);
-  overlayStore.set(toastAtom, toast);
+  getDefaultStore().set(toastAtom, toast);
   timer = setTimeout(dismissToast, toast.action || toast.isError ? ACTION_OR_ERROR_MS : NOTICE_MS);
 }
 
