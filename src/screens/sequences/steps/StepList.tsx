@@ -17,12 +17,15 @@ const NO_ANCHOR = { disabled: true };
 
 export function StepList({ sequence, selection, select }: EditorProps): ReactElement {
   const { id, stepCount, durationMs, selected } = sequence;
-  const list = useRef<FlashListRef<null>>(null);
+  const list = useRef<FlashListRef<number>>(null);
   const [loaded, setLoaded] = useState(false);
   const rowDp = Math.ceil(ROW_DP * Math.max(1, useWindowDimensions().fontScale));
   // FlashList places the rest by the height of those that it has measured, so it gets one first.
   const windowCount = loaded ? Math.ceil(stepCount / WINDOW_STEPS) : 1;
-  const windows = useMemo(() => Array<null>(windowCount).fill(null), [windowCount]);
+  const windows = useMemo(
+    () => Array.from({ length: windowCount }, (_, index) => index * WINDOW_STEPS),
+    [windowCount],
+  );
 
   function isInView(index: number): boolean {
     const window = list.current?.getLayout(Math.floor(index / WINDOW_STEPS));
@@ -62,14 +65,11 @@ export function StepList({ sequence, selection, select }: EditorProps): ReactEle
       data={windows}
       maintainVisibleContentPosition={NO_ANCHOR}
       onLoad={() => setLoaded(true)}
-      renderItem={({ index }) => {
-        const from = index * WINDOW_STEPS;
-        return (
-          <View style={{ height: Math.min(WINDOW_STEPS, stepCount - from) * rowDp }}>
-            <Rows {...{ from, rowDp, selection, select }} />
-          </View>
-        );
-      }}
+      renderItem={({ item: from }) => (
+        <View style={{ height: Math.min(WINDOW_STEPS, stepCount - from) * rowDp }}>
+          <Rows {...{ from, rowDp, selection, select }} />
+        </View>
+      )}
     />
   );
 }
