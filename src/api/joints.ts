@@ -4,10 +4,10 @@ import { JointSchema } from '../model/joint';
 import { ChannelSchema } from '../model/pose';
 import { command, topic, topicFor } from './define';
 
-const WholeSchema = v.pipe(v.number(), v.integer());
+const FiniteSchema = v.pipe(v.number(), v.finite());
 const CreepSchema = v.object({
   pastLimits: v.boolean(),
-  withinUs: v.object({ min: WholeSchema, max: WholeSchema }),
+  withinUs: v.object({ min: FiniteSchema, max: FiniteSchema }),
   isRepeat: v.boolean(),
 });
 
@@ -28,5 +28,5 @@ export const jointsApi = ({ joints, calibration, control, library }: Engine) => 
 
   save: command([v.array(JointSchema)], (changed) => joints.save(...changed)),
   wake: command([ChannelSchema], calibration.wake),
-  creep: command([ChannelSchema, WholeSchema, CreepSchema], calibration.creep),
+  creep: command([ChannelSchema, FiniteSchema, CreepSchema], calibration.creep),
 });

@@ -62,7 +62,7 @@ function toCommands(contents: FileContents, options: ConvertOptions): Iterable<s
     if (first) fail(`${place}step ${first[0] + 1}: ${first[1]}${advice}`);
   }
   if (options.to === 'lines') return writeLines(contents.sequences, wiring);
-  const baud = options.baud ?? wiring.profile.pinBaud ?? settings.baud;
+  const baud = options.baud ?? wiring.profile.pinBaud ?? settings.baud ?? wiring.profile.baud;
   return writeSketch(contents.sequences, wiring, baud);
 }
 

@@ -32,7 +32,7 @@ export function withRunOptions(command: Command, withoutSerial: string): Command
     )
     .option(
       '--baud <n>',
-      'baud rate (default: as stored, at first 115200)',
+      "baud rate (default: as chosen in Settings, or else the board's)",
       numberParserFor(BaudSchema),
     )
     .addOption(new Option('--board <name>', 'board profile').choices(BOARD_NAMES))

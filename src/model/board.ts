@@ -2,14 +2,22 @@ import type { VirtualFirmware } from '../ports/virtualBoard';
 import type { Range } from '../support/check';
 import { PULSE_RANGE_US } from './pose';
 
+/** What the value in `#1P1500` counts. Its range stands for 500 to 2500 µs. */
+export interface Unit {
+  symbol: string;
+  name: string;
+  /** What such a value is called. */
+  noun: 'pulse' | 'position';
+  range: Range;
+}
+
 /** What a board can do, as plain data. How to tell it is its driver's business. */
 interface Traits {
   label: string;
   /** Picks the driver, and the virtual board. */
   firmware: VirtualFirmware;
   channels: Range;
-  /** What the value in `#1P1500` counts. Its range stands for 500 to 2500 µs. */
-  unit: { symbol: string; range: Range };
+  unit: Unit;
   timeRangeMs: Range;
   /** A move with no T is refused, since the board would ignore it and keep its targets. */
   requiresTime: boolean;
@@ -29,7 +37,7 @@ const STANDARD: Traits = {
   label: 'Standard',
   firmware: 'standard',
   channels: { min: 1, max: 16 },
-  unit: { symbol: 'µs', range: PULSE_RANGE_US },
+  unit: { symbol: 'µs', name: 'microseconds', noun: 'pulse', range: PULSE_RANGE_US },
   timeRangeMs: { min: 100, max: 1000 },
   requiresTime: false,
   moves: 'timed',
@@ -91,5 +99,18 @@ export const channelsOf = ({ channels }: BoardProfile): number[] =>
 export const boardTimeMs = ({ moves }: BoardProfile, timeMs: number | null): number =>
   moves === 'queued' ? (timeMs ?? 0) : 0;
 
+const SPAN_US = PULSE_RANGE_US.max - PULSE_RANGE_US.min;
+
+/** In sixteenths, which are far finer than any board's step, and stay short when they are stored. */
 export const toPulseUs = (value: number, { min, max }: Range): number =>
-  PULSE_RANGE_US.min + ((value - min) * (PULSE_RANGE_US.max - PULSE_RANGE_US.min)) / (max - min);
+  PULSE_RANGE_US.min + Math.round((16 * (value - min) * SPAN_US) / (max - min)) / 16;
+
+/** To the nearest of the board's own steps. */
+export const toBoardValue = (pulseUs: number, { min, max }: Range): number =>
+  min + Math.round(((pulseUs - PULSE_RANGE_US.min) * (max - min)) / SPAN_US);
+
+/** Positions that are on the same step are equal after this. */
+export const nearestStepUs = (pulseUs: number, values: Range): number =>
+  values === PULSE_RANGE_US
+    ? Math.round(pulseUs)
+    : toPulseUs(toBoardValue(pulseUs, values), values);

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { shortText, wholeNumber } from '../support/check';
+import { numberWithin, shortText } from '../support/check';
 import { CENTRE_US, ChannelSchema, findRepeatedChannel, PULSE_RANGE_US } from './pose';
 
 export const JOINT_NAME_LENGTH = 32;
@@ -13,11 +13,11 @@ export const JointSchema = v.pipe(
   v.object({
     channel: ChannelSchema,
     name: shortText('name', JOINT_NAME_LENGTH),
-    minUs: wholeNumber('minimum', PULSE_RANGE_US),
-    maxUs: wholeNumber('maximum', PULSE_RANGE_US),
+    minUs: numberWithin('minimum', PULSE_RANGE_US),
+    maxUs: numberWithin('maximum', PULSE_RANGE_US),
     /** On a continuous-rotation channel, the neutral pulse. */
-    homeUs: wholeNumber('home', PULSE_RANGE_US),
-    speedCapUsPerS: v.nullable(wholeNumber('speed cap', SPEED_CAP_RANGE_US_PER_S)),
+    homeUs: numberWithin('home', PULSE_RANGE_US),
+    speedCapUsPerS: v.nullable(numberWithin('speed cap', SPEED_CAP_RANGE_US_PER_S)),
     /** For display only. Tied to the full range, so that new limits leave it true. */
     angleScale: v.nullable(
       v.object({ degreesAt500Us: DegreesSchema, degreesAt2500Us: DegreesSchema }),

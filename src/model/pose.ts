@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { isWithin, outside, wholeNumber } from '../support/check';
+import { isWithin, numberWithin, outside, wholeNumber } from '../support/check';
 
 export const PULSE_RANGE_US = { min: 500, max: 2500 };
 export const CENTRE_US = 1500;
@@ -9,7 +9,8 @@ export const SLIDER_TIME_RANGE_MS = { min: 100, max: 1000 };
 export const ANY_CHANNEL = { min: 0, max: 253 };
 
 export const ChannelSchema = wholeNumber('channel', ANY_CHANNEL);
-export const PulseSchema = wholeNumber('pulse', PULSE_RANGE_US);
+/** It has a fraction where a board's steps are not microseconds. */
+export const PulseSchema = numberWithin('pulse', PULSE_RANGE_US);
 export const SliderTimeSchema = wholeNumber('time', SLIDER_TIME_RANGE_MS);
 
 export const TargetSchema = v.object({ channel: ChannelSchema, pulseUs: PulseSchema });
@@ -30,7 +31,7 @@ function findPoseFault(input: unknown): string | null {
   for (let channel = ANY_CHANNEL.min; uncheckedCount > 0 && channel <= ANY_CHANNEL.max; channel++) {
     if (!(channel in input)) continue;
     const pulseUs = (input as Pose)[channel] as number;
-    if (!Number.isInteger(pulseUs)) return `channel ${channel} pulse is not a whole number`;
+    if (!Number.isFinite(pulseUs)) return `channel ${channel} pulse must be a number`;
     if (!isWithin(pulseUs, PULSE_RANGE_US)) {
       return outside(`channel ${channel} pulse`, pulseUs, PULSE_RANGE_US);
     }
@@ -58,6 +59,9 @@ export function poseOf(targets: readonly Target[]): Pose {
   for (const { channel, pulseUs } of targets) pose[channel] = pulseUs;
   return pose;
 }
+
+export const mapPose = (pose: Pose, convert: (value: number) => number): Pose =>
+  Object.fromEntries(Object.entries(pose).map(([channel, value]) => [channel, convert(value)]));
 
 export function findRepeatedChannel(targets: readonly { channel: number }[]): number | undefined {
   const seen = new Set<number>();

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { BOARD_NAMES } from './board';
+import { BOARD_NAMES, BOARD_PROFILES } from './board';
 import { shortText, wholeNumber } from '../support/check';
 import { ChannelSchema, PulseSchema, SliderTimeSchema } from './pose';
 
@@ -23,7 +23,8 @@ export const UdpPortSchema = wholeNumber('port', UDP_PORT_RANGE);
 export const HostSchema = v.pipe(v.string(), v.ipv4('that is not an IPv4 address'));
 
 export const LineSettingsSchema = v.object({
-  baud: v.optional(BaudSchema, 115200),
+  /** Null leaves it to the board. */
+  baud: v.optional(v.nullable(BaudSchema), null),
   dataBits: v.optional(v.picklist(DATA_BITS), 8),
   parity: v.optional(v.picklist(PARITIES), 'none'),
   stopBits: v.optional(v.picklist(STOP_BITS), 1),
@@ -57,7 +58,13 @@ export const SettingsSchema = v.object({
   ...DeviceSettingsSchema.entries,
   ...v.omit(RobotSchema, ['name']).entries,
 });
-export type Settings = v.InferOutput<typeof SettingsSchema>;
+export type StoredSettings = v.InferOutput<typeof SettingsSchema>;
+export type Settings = StoredSettings & { baud: number };
+
+export const withBoardBaud = (settings: StoredSettings): Settings => ({
+  ...settings,
+  baud: settings.baud ?? BOARD_PROFILES[settings.board].baud,
+});
 
 export const RemoteConfigSchema = v.object({
   enabled: v.optional(v.boolean(), false),

@@ -1,4 +1,5 @@
 import type { Range } from '../support/check';
+import { nearestStepUs } from './board';
 import type { Target } from './pose';
 import { isContinuous, reflect, type Wiring } from './wiring';
 
@@ -34,13 +35,14 @@ export function partWay(
   startUs: (channel: number) => number | undefined,
   share: number,
 ): Target[] {
+  const onStep = (pulseUs: number): number => nearestStepUs(pulseUs, wiring.profile.unit.range);
   function partWayUs({ channel, pulseUs }: Target): number {
     // A mirror is reflected, not rounded apart from its leader.
     const { joint, leader } = wiring.channels.get(channel) ?? {};
     const led = leader && targets.find((other) => other.channel === leader.channel);
-    if (joint && leader && led) return reflect(partWayUs(led), leader, joint);
+    if (joint && leader && led) return onStep(reflect(partWayUs(led), leader, joint));
     const fromUs = startUs(channel) ?? pulseUs;
-    return Math.round(fromUs + (pulseUs - fromUs) * share);
+    return onStep(fromUs + (pulseUs - fromUs) * share);
   }
   return targets.map((target) => ({ channel: target.channel, pulseUs: partWayUs(target) }));
 }

@@ -1,11 +1,14 @@
-import { channelsOf, type BoardProfile } from './board';
+import { channelsOf, nearestStepUs, type BoardProfile } from './board';
 import { defaultJoint, type Joint } from './joint';
 import { PULSE_RANGE_US, type Target } from './pose';
+import { scaleOf, type Scale } from './scale';
 import { isWithin, outside, type Range } from '../support/check';
 import { ok, refuse, type Refusal, type Result } from '../support/result';
 
 export interface WiredJoint {
+  /** Its limits and home are on the board's steps. */
   joint: Joint;
+  scale: Scale;
   /** Where it may go: its own limits, narrowed so that its mirrors keep theirs. */
   rangeUs: Range;
   /** The channel that it mirrors, if the board has that one. */
@@ -16,6 +19,8 @@ export interface WiredJoint {
 /** The board's channels with their set-up: what every move is checked against. */
 export interface Wiring {
   profile: BoardProfile;
+  /** For what concerns no one joint. */
+  scale: Scale;
   /** In channel order. */
   channels: ReadonlyMap<number, WiredJoint>;
   /** What brings each wheel to rest. */
@@ -39,18 +44,25 @@ export function buildWiring(
   stored: readonly Joint[],
   locks: Locks = [],
 ): Wiring {
-  const setups = channelsOf(profile).map(
-    (channel) => stored.find((joint) => joint.channel === channel) ?? defaultJoint(channel),
-  );
+  const scale = scaleOf(profile.unit);
+  const onStep = (pulseUs: number): number => nearestStepUs(pulseUs, profile.unit.range);
+  const setups = channelsOf(profile).map((channel): Joint => {
+    const { minUs, maxUs, homeUs, ...rest } =
+      stored.find((joint) => joint.channel === channel) ?? defaultJoint(channel);
+    return { ...rest, minUs: onStep(minUs), maxUs: onStep(maxUs), homeUs: onStep(homeUs) };
+  });
   const describe = (joint: Joint): WiredJoint => {
     const followers = setups.filter(({ mirrors }) => mirrors === joint.channel);
+    const mirrored = (end: 'minUs' | 'maxUs'): number[] =>
+      followers.map((other) => onStep(reflect(other[end], other, joint)));
     return {
       joint,
+      scale,
       followers,
       leader: setups.find(({ channel }) => channel === joint.mirrors) ?? null,
       rangeUs: {
-        min: Math.max(joint.minUs, ...followers.map((other) => reflect(other.maxUs, other, joint))),
-        max: Math.min(joint.maxUs, ...followers.map((other) => reflect(other.minUs, other, joint))),
+        min: Math.max(joint.minUs, ...mirrored('maxUs')),
+        max: Math.min(joint.maxUs, ...mirrored('minUs')),
       },
     };
   };
@@ -59,39 +71,52 @@ export function buildWiring(
   const neutrals = [...channels.values()]
     .filter((one) => isContinuous(one) && !locked.includes(one.joint.channel))
     .map(({ joint }) => ({ channel: joint.channel, pulseUs: joint.homeUs }));
-  return { profile, channels, neutrals, locked };
+  return { profile, scale, channels, neutrals, locked };
 }
 
-/** Checks targets against the limits, and adds each mirror after the channel that it follows. */
+/** A stored pose may name a channel that this board lacks. */
+export const scaleAt = (wiring: Wiring, channel: number): Scale =>
+  (wiring.channels.get(channel) ?? wiring).scale;
+
+const describeOutside = (
+  wiring: Wiring,
+  channel: number,
+  pulseUs: number,
+  rangeUs: Range,
+): string => `channel ${channel} ${scaleAt(wiring, channel).outside(pulseUs, rangeUs)}`;
+
+/** Puts targets on the board's steps, checks the limits, and adds each mirror after its leader. */
 export function resolveTargets(
   wiring: Wiring,
   targets: readonly Target[],
   { pastLimits = false } = {},
 ): Result<Target[]> {
   const resolved: Target[] = [];
+  const onStep = (pulseUs: number): number => nearestStepUs(pulseUs, wiring.profile.unit.range);
   const named = (wanted: number): Target | undefined =>
     targets.find(({ channel }) => channel === wanted);
 
   for (const target of targets) {
-    const { channel, pulseUs } = target;
+    const { channel } = target;
+    const pulseUs = onStep(target.pulseUs);
     const found = wiring.channels.get(channel);
     if (!found) return refuse(outside('channel', channel, wiring.profile.channels));
     const { joint, leader, followers } = found;
     if (leader) {
       const led = named(leader.channel);
-      if (led && reflect(led.pulseUs, leader, joint) === pulseUs) continue;
+      if (led && onStep(reflect(onStep(led.pulseUs), leader, joint)) === pulseUs) continue;
       return refuse(`channel ${channel} mirrors channel ${leader.channel}: move that one instead`);
     }
     const rangeUs = pastLimits ? PULSE_RANGE_US : limitsOf(joint);
     if (!isWithin(pulseUs, rangeUs)) {
-      return refuse(outside(`channel ${channel} pulse`, pulseUs, rangeUs));
+      return refuse(describeOutside(wiring, channel, pulseUs, rangeUs));
     }
-    resolved.push(target);
+    resolved.push(pulseUs === target.pulseUs ? target : { ...target, pulseUs });
     for (const follower of followers) {
-      const mirroredUs = reflect(pulseUs, joint, follower);
+      const mirroredUs = onStep(reflect(pulseUs, joint, follower));
       const followerRangeUs = pastLimits ? PULSE_RANGE_US : limitsOf(follower);
       if (!isWithin(mirroredUs, followerRangeUs)) {
-        const fault = outside(`channel ${follower.channel} pulse`, mirroredUs, followerRangeUs);
+        const fault = describeOutside(wiring, follower.channel, mirroredUs, followerRangeUs);
         return refuse(`${fault} (it mirrors channel ${channel})`);
       }
       resolved.push({ channel: follower.channel, pulseUs: mirroredUs });

@@ -35,6 +35,16 @@ export function wholeNumber(subject: string, range: Range): v.GenericSchema<numb
   );
 }
 
+export function numberWithin(subject: string, range: Range): v.GenericSchema<number> {
+  return v.pipe(
+    v.number(`${subject} must be a number`),
+    v.check(
+      (input) => isWithin(input, range),
+      ({ input }) => outside(subject, input, range),
+    ),
+  );
+}
+
 export function shortText(subject: string, maxLength: number): v.GenericSchema<string> {
   return v.pipe(
     v.string(`${subject} must be text`),

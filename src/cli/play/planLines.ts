@@ -1,11 +1,12 @@
 import { byteTimeMs } from '../../engine/connection/lineSettings';
 import type { FileSequence } from '../../formats/contents';
 import { quoteName } from '../../formats/faults';
-import { BOARD_PROFILES } from '../../model/board';
+import { BOARD_PROFILES, toPulseUs } from '../../model/board';
 import type { Move } from '../../model/commands/command';
 import { formatMove, LINE_END } from '../../model/commands/formatCommand';
 import type { Joint } from '../../model/joint';
 import { planSteps, type PlanStart, type TimedFrame } from '../../model/plan';
+import { mapPose } from '../../model/pose';
 import { buildWiring } from '../../model/wiring';
 import { ok, refuse, type Result } from '../../support/result';
 import type { Status } from '../remote/status';
@@ -34,12 +35,16 @@ export function planLines(
   status: Pick<Status, 'board' | 'baud' | 'pose'>,
 ): Result<PlannedLines> {
   const wiring = buildWiring(BOARD_PROFILES[status.board], file.setups);
+  const values = wiring.profile.unit.range;
   const byteMs = byteTimeMs({ baud: status.baud, dataBits: 8, parity: 'none', stopBits: 1 });
   const wireMs = (move: Move): number =>
     (formatMove(move).length + LINE_END.length) * byteMs + WIRE_SLACK_MS;
 
   function* planPasses(count: number): Iterable<Result<TimedFrame> & { pass: number }> {
-    const start: PlanStart = { reached: {}, reported: status.pose };
+    const start: PlanStart = {
+      reached: {},
+      reported: mapPose(status.pose, (value) => toPulseUs(value, values)),
+    };
     for (let pass = 1; pass <= count; pass++) {
       for (const { name, steps } of file.sequences) {
         const place = name ? `sequence ${quoteName(name)}, ` : '';
@@ -54,7 +59,7 @@ export function planLines(
     for (const frame of planPasses(passCount)) {
       if (!frame.ok) return;
       const { targets, lastsMs } = frame.value;
-      yield { text: targets.length > 0 ? formatMove(frame.value) : null, lastsMs };
+      yield { text: targets.length > 0 ? formatMove(frame.value, values) : null, lastsMs };
     }
   }
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { BOARD_NAMES } from '../../model/board';
-import { PoseSchema } from '../../model/pose';
+
 import { BaudSchema } from '../../model/preferences';
 import { check } from '../../support/check';
 import { isRefusal, type Link, type Patience } from './link';
@@ -16,7 +16,8 @@ const StatusSchema = v.pipe(
     baud: BaudSchema,
     board: v.picklist(BOARD_NAMES),
     paused: v.boolean(),
-    pose: PoseSchema,
+    /** In the board's own unit. */
+    pose: v.record(v.string(), v.number()),
     lagMs: v.number(),
     forwarded: v.number(),
     rejected: v.number(),

@@ -1,12 +1,12 @@
 import { atom } from 'jotai/vanilla';
 import mitt from 'mitt';
 import { messageOf } from '../../support/messageOf';
-import type { LineSettings, Serial, SerialDevice, SerialLink, Signals } from '../../ports/serial';
+import type { Serial, SerialDevice, SerialLink, Signals } from '../../ports/serial';
 import { WRITE_TIMEOUT_MS } from '../../ports/serial';
 import { DONE, refuse, type Result } from '../../support/result';
 import type { Basics } from '../context';
 import { createDeferred } from '../timing/throttle';
-import { changeLine, isSameLine, lineOf, recallLine } from './lineSettings';
+import { changeLine, isSameLine, lineOf, recallLine, type ChosenLine } from './lineSettings';
 
 export const NO_DEVICE = refuse('no device');
 const TIMED_OUT = `no progress in ${WRITE_TIMEOUT_MS} ms`;
@@ -195,8 +195,7 @@ export function createConnection({ clock, atoms, log, library }: Basics, serial:
     },
 
     /** Remembered for this kind of device, and applied at once. */
-    setLine: (patch: Partial<LineSettings>): Result =>
-      changeLine(settings, session().device, patch),
+    setLine: (patch: Partial<ChosenLine>): Result => changeLine(settings, session().device, patch),
 
     async setSignals(patch: Partial<Signals>): Promise<Result> {
       if (!link) return NO_DEVICE;

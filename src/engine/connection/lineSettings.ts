@@ -1,17 +1,24 @@
 import * as v from 'valibot';
 import type { LineSettings, SerialDevice } from '../../ports/serial';
-import { LineSettingsSchema, type Settings } from '../../model/preferences';
+import { LineSettingsSchema, type Settings, type StoredSettings } from '../../model/preferences';
 import type { Preference } from '../library/documents/preference';
 import type { Result } from '../../support/result';
 
-export const lineOf = ({ baud, dataBits, parity, stopBits }: LineSettings): LineSettings => ({
+export type ChosenLine = v.InferOutput<typeof LineSettingsSchema>;
+
+export const lineOf = <Line extends ChosenLine>({
+  baud,
+  dataBits,
+  parity,
+  stopBits,
+}: Line): Pick<Line, keyof ChosenLine> => ({
   baud,
   dataBits,
   parity,
   stopBits,
 });
 
-export const isSameLine = (a: LineSettings, b: LineSettings): boolean =>
+export const isSameLine = (a: ChosenLine, b: ChosenLine): boolean =>
   JSON.stringify(lineOf(a)) === JSON.stringify(lineOf(b));
 
 export function byteTimeMs({ baud, dataBits, parity, stopBits }: LineSettings): number {
@@ -26,9 +33,9 @@ function kindOf({ isVirtual, vendorId, productId }: SerialDevice): string {
 
 /** Stores a change, under the kind of device that it was made for. */
 export function changeLine(
-  settings: Preference<Settings>,
+  settings: Preference<StoredSettings, Settings>,
   device: SerialDevice | null,
-  patch: Partial<LineSettings>,
+  patch: Partial<ChosenLine>,
 ): Result {
   if (!device) return settings.update({ ...patch, lineUnclaimed: true });
   const stored = settings.getStored();
@@ -41,7 +48,10 @@ export function changeLine(
 }
 
 /** Brings back the settings last used with this kind of device. */
-export function recallLine(settings: Preference<Settings>, device: SerialDevice): void {
+export function recallLine(
+  settings: Preference<StoredSettings, Settings>,
+  device: SerialDevice,
+): void {
   const stored = settings.getStored();
   if (stored.lineUnclaimed) {
     changeLine(settings, device, {});

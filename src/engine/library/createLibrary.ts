@@ -1,6 +1,12 @@
 import type { ServoGroup } from '../../model/group';
 import type { Joint } from '../../model/joint';
-import type { ControlState, RemoteConfig, Settings } from '../../model/preferences';
+import {
+  withBoardBaud,
+  type ControlState,
+  type RemoteConfig,
+  type Settings,
+  type StoredSettings,
+} from '../../model/preferences';
 import type { SavedCommand } from '../../model/savedCommand';
 import type { Sequence } from '../../model/sequence';
 import type { Storage } from '../../ports/storage';
@@ -23,7 +29,7 @@ export interface Overrides {
 export interface Library {
   saver: Saver;
   setAside: SetAside;
-  settings: Preference<Settings>;
+  settings: Preference<StoredSettings, Settings>;
   remote: Preference<RemoteConfig>;
   control: Preference<ControlState>;
   channels: Records<Joint>;
@@ -37,7 +43,13 @@ export function createLibrary(storage: Storage, atoms: Atoms, overrides: Overrid
   const saver = createSaver(storage, atoms);
   const setAside = createSetAside(saver, atoms);
   const settingsKinds = [KINDS.settings, KINDS.robot];
-  const settings = createPreference<Settings>(saver, atoms, settingsKinds, overrides.settings);
+  const settings = createPreference<StoredSettings, Settings>(
+    saver,
+    atoms,
+    settingsKinds,
+    overrides.settings,
+    withBoardBaud,
+  );
   return {
     saver,
     setAside,

@@ -93,7 +93,7 @@ export function createBoardModel(wiring: () => Wiring) {
       const interrupted = movesLeft(others, atMs);
       const used = channels.filter((channel) => travels.has(channel));
       const suspects = unaccounted || used.length === 0 ? channels : used;
-      positions.freeze(atMs);
+      positions.freeze(atMs, wiring().profile.unit.range);
       const order = {
         channels: [...new Set([...moving.filter(isHalted), ...suspects])],
         halted: moving.filter(positions.isKnown).map(restOf),

@@ -1,3 +1,4 @@
+import { nearestStepUs } from '../../model/board';
 import type { Move } from '../../model/commands/command';
 import type { Pose } from '../../model/pose';
 import { isExact, type Position } from '../../model/travel';
@@ -60,10 +61,11 @@ export function createPositions(
       }
     },
 
-    freeze(atMs: number): void {
+    /** On the nearest of the board's `values`. */
+    freeze(atMs: number, values: Range): void {
       travels.forEach((travel, channel) => {
         const { pulseUs, min, max } = positionAt(travel, atMs);
-        const here = { pulseUs: Math.round(pulseUs), min, max };
+        const here = { pulseUs: nearestStepUs(pulseUs, values), min, max };
         travels.set(channel, { from: here, to: here, startMs: -Infinity, endMs: -Infinity });
       });
     },

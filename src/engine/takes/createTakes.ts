@@ -35,7 +35,7 @@ export function createTakes(context: Context, sequences: Sequences) {
   function finish(): Result<number> {
     if (!take) return refuse('nothing is being recorded');
     const { sequenceId, startPose, moves } = take;
-    const steps = takeSteps(startPose, moves);
+    const steps = takeSteps(startPose, moves, joints.wiring().profile.unit.range);
     discard();
     if (steps.length === 0) return refuse('nothing moved, so nothing was recorded');
     // A take is never lost because its sequence has since gone or filled up.

@@ -1,6 +1,8 @@
+import { nearestStepUs } from '../../model/board';
 import type { Move } from '../../model/commands/command';
 import { PULSE_RANGE_US, targetsOf, type Pose } from '../../model/pose';
 import { STEP_TIME_RANGE_MS, type Step } from '../../model/sequence';
+import type { Range } from '../../support/check';
 import { createPositions } from '../motion/positions';
 
 /** One servo pulse. Corners closer than this become one step. */
@@ -21,7 +23,11 @@ const endMsOf = ({ atMs, move }: PerformedMove): number =>
  * The path that the servos took, as straight steps. Copying the lines would not do: a slow move
  * that the next line overlaps would play back as a fast one.
  */
-export function takeSteps(startPose: Pose, performed: readonly PerformedMove[]): Step[] {
+export function takeSteps(
+  startPose: Pose,
+  performed: readonly PerformedMove[],
+  values: Range,
+): Step[] {
   const positions = createPositions(() => PULSE_RANGE_US);
   const pose: Record<number, number> = {};
   for (const { move } of performed) {
@@ -45,12 +51,12 @@ export function takeSteps(startPose: Pose, performed: readonly PerformedMove[]):
     if (gapMs < RESOLUTION_MS && !isLast) return;
     for (let next; (next = performed[appliedCount]) && next.atMs < cornerMs; appliedCount++) {
       const { atMs, move } = next;
-      if (move === 'stop') positions.freeze(atMs);
+      if (move === 'stop') positions.freeze(atMs, values);
       else positions.begin(move, atMs);
     }
     const moved: Record<number, number> = {};
     for (const { channel } of start) {
-      const pulseUs = Math.round(positions.at(channel, cornerMs)?.pulseUs as number);
+      const pulseUs = nearestStepUs(positions.at(channel, cornerMs)?.pulseUs as number, values);
       if (pulseUs !== pose[channel]) moved[channel] = pose[channel] = pulseUs;
     }
     const previous = steps.at(-1) as Step;

@@ -38,14 +38,16 @@ function SetupForm(props: { wired: WiredJoint; hasNext: boolean }): ReactElement
   const api = useApi();
   const { joints, locked } = useTopic('joints.wiring');
   const navigation = useAppNavigation();
-  const form = useForm(draftOf(wired.joint), (draft) => findSetupFaults(draft, joints));
+  const form = useForm(draftOf(wired.joint, wired.scale), (draft) =>
+    findSetupFaults(draft, joints),
+  );
   const guard = useLeaveGuard(form.edited);
   const [calibrating, setCalibrating] = useState(false);
 
   async function store(draft: SetupDraft): Promise<boolean> {
     const joint = setupOf(draft);
     const saved = report(await api.joints.save([joint]));
-    if (saved) form.update(draftOf(joint));
+    if (saved) form.update(draftOf(joint, wired.scale));
     return saved;
   }
   const isStored = !form.edited && !locked.includes(channel);

@@ -23,14 +23,14 @@ export function DisplaySection({ form }: { form: Form<SetupDraft> }): ReactEleme
     <Section title="Display">
       <Switch
         label="Show an angle"
-        note="Beside the pulse. Everything is still set in microseconds."
+        note={`Beside the ${draft.scale.noun}. Everything is still set in ${draft.scale.name}.`}
         value={draft.showsAngle}
         onChange={(showsAngle) => form.update({ showsAngle })}
       />
       {draft.showsAngle && (
         <Row wrap align="flex-start">
-          {angle('degreesAt500Us', 'Degrees at 500 µs')}
-          {angle('degreesAt2500Us', 'Degrees at 2500 µs')}
+          {angle('degreesAt500Us', `Degrees at ${draft.scale.label(500)}`)}
+          {angle('degreesAt2500Us', `Degrees at ${draft.scale.label(2500)}`)}
         </Row>
       )}
       <Switch

@@ -16,7 +16,7 @@ interface LimitsSectionProps {
 
 export function LimitsSection({ form, wired, onCalibrate }: LimitsSectionProps): ReactElement {
   const { draft, faults } = form;
-  const { followers, rangeUs } = wired;
+  const { followers, rangeUs, scale } = wired;
   const connected = useConnected();
   const field = (key: 'minUs' | 'homeUs' | 'maxUs', label: string): ReactElement => (
     <DraftNumber
@@ -33,7 +33,7 @@ export function LimitsSection({ form, wired, onCalibrate }: LimitsSectionProps):
   if (draft.mirrors !== null) note = `A mirror moves when channel ${draft.mirrors} is calibrated.`;
 
   return (
-    <Section title="Limits, in microseconds">
+    <Section title={`Limits, in ${scale.name}`}>
       <Row wrap align="flex-start">
         {field('minUs', 'Minimum')}
         {field('homeUs', draft.continuous ? 'Neutral' : 'Home')}
@@ -42,7 +42,7 @@ export function LimitsSection({ form, wired, onCalibrate }: LimitsSectionProps):
       {followers.length > 0 && (
         <Text variant="note">
           Mirrored by {listChannels(followers.map(({ channel }) => channel))}, so the joint goes
-          from {rangeUs.min} to {rangeUs.max}.
+          from {scale.show(rangeUs.min)} to {scale.show(rangeUs.max)}.
         </Text>
       )}
       <Button

@@ -32,7 +32,7 @@ export function MotionSection({ form }: { form: Form<SetupDraft> }): ReactElemen
       <Column padded>
         <Row>
           <DraftNumber
-            label="Speed cap, in µs a second"
+            label={`Speed cap, in ${draft.scale.symbol} a second`}
             placeholder="None"
             note="A move that would be faster is made longer."
             value={draft.speedCapUsPerS}

@@ -25,19 +25,19 @@ export const ChannelRow = memo(function ChannelRow({ wired, roomy }: ChannelRowP
   const [unfolded, setUnfolded] = useState(false);
   const [fault, setFault] = useState<string | null>(null);
   const { channel } = wired.joint;
-  const { leader } = wired;
+  const { leader, scale } = wired;
 
-  const nudge = (deltaUs: number) => (
+  const nudge = (delta: number) => (
     <Touchable
-      aria-label={`Channel ${channel} ${deltaUs < 0 ? 'down' : 'up'} ${Math.abs(deltaUs)} µs`}
+      aria-label={`Channel ${channel} ${delta < 0 ? 'down' : 'up'} ${Math.abs(delta)} ${scale.symbol}`}
       onPress={() => {
         setFault(null);
-        void control.nudge(channel, deltaUs);
+        void control.nudge(channel, delta * scale.usPerUnit);
       }}
       style={[styles.centred, !roomy && styles.key]}
     >
       <Text mono color={roomy ? 'muted' : 'ink'}>
-        {deltaUs < 0 ? `−${-deltaUs}` : `+${deltaUs}`}
+        {delta < 0 ? `−${-delta}` : `+${delta}`}
       </Text>
     </Touchable>
   );
@@ -69,14 +69,14 @@ export const ChannelRow = memo(function ChannelRow({ wired, roomy }: ChannelRowP
           </Touchable>
         )}
         {leader ? (
-          <MirrorReadout channel={channel} leader={leader.channel} roomy={roomy} />
+          <MirrorReadout wired={wired} leader={leader.channel} roomy={roomy} />
         ) : (
           <>
             <EnableSwitch channel={channel} />
             <PulseSlider wired={wired} onFault={setFault} />
             {roomy && nudge(-1)}
 
-            <PulseInput channel={channel} invalid={fault !== null} onFault={setFault} />
+            <PulseInput wired={wired} invalid={fault !== null} onFault={setFault} />
             {roomy && nudge(1)}
             <IconButton
               icon={Crosshair}

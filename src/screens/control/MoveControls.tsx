@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Button, Column, report, Row, Switch, Text } from '../../ui';
 import { useConnected } from '../connection/useConnected';
 import { useApi, useTopic } from '../useApi';
+import { useWiring } from '../useWiring';
 import { MAX_FONT_SCALE, TimeSlider } from './TimeSlider';
 
 export function MoveControls(): ReactElement {
@@ -57,10 +58,11 @@ export function MoveTime(): ReactElement {
 }
 
 function Speed(): ReactElement {
-  const usPerMs = useTopic('control.moves', (moves) => moves.speedUsPerMs);
+  const { usPerUnit, symbol } = useWiring().scale;
+  const perMs = useTopic('control.moves', (moves) => moves.speedUsPerMs) / usPerUnit;
   return (
     <Text variant="note" mono maxFontSizeMultiplier={MAX_FONT_SCALE}>
-      {`${usPerMs.toFixed(usPerMs < 10 ? 2 : 1)} µs/ms`}
+      {`${perMs.toFixed(perMs < 10 ? 2 : 1)} ${symbol}/ms`}
     </Text>
   );
 }

@@ -6,7 +6,7 @@ import { Icon, NumberInput, Row, Slider, Switch, Text } from '../../ui';
 import { useApi } from '../useApi';
 import { useRow } from './useRow';
 
-const SLIDER_STEP_US = 10;
+const SLIDER_STEP = 10;
 
 interface Faulting {
   onFault(message: string | null): void;
@@ -25,49 +25,54 @@ export function EnableSwitch({ channel }: { channel: number }): ReactElement {
 }
 
 export function PulseSlider(props: Faulting & { wired: WiredJoint }): ReactElement {
-  const { joint, rangeUs } = props.wired;
+  const { joint, rangeUs, scale } = props.wired;
   const { control } = useApi();
   const positionKnown = useRow(joint.channel, 'positionKnown');
   return (
     <Slider
       label={`Channel ${joint.channel} pulse`}
-      value={useRow(joint.channel, 'pulseUs')}
-      spokenUnit={positionKnown ? 'microseconds' : 'microseconds, position unknown'}
-      min={rangeUs.min}
-      max={rangeUs.max}
-      step={SLIDER_STEP_US}
-      origin={joint.homeUs}
+      value={scale.show(useRow(joint.channel, 'pulseUs'))}
+      spokenUnit={positionKnown ? scale.name : `${scale.name}, position unknown`}
+      {...scale.range(rangeUs)}
+      step={SLIDER_STEP}
+      origin={scale.show(joint.homeUs)}
       uncertain={!positionKnown}
       onChange={(next) => {
         props.onFault(null);
-        return control.setPulse(joint.channel, next, { send: true });
+        return control.setPulse(joint.channel, scale.read(next), { send: true });
       }}
     />
   );
 }
 
-export function PulseInput(props: Faulting & { channel: number; invalid: boolean }): ReactElement {
-  const { channel, invalid, onFault } = props;
+export function PulseInput(
+  props: Faulting & { wired: WiredJoint; invalid: boolean },
+): ReactElement {
+  const { invalid, onFault } = props;
+  const { scale } = props.wired;
+  const { channel } = props.wired.joint;
   const { control } = useApi();
   return (
     <NumberInput
       label={`Channel ${channel} value`}
-      value={useRow(channel, 'numberUs')}
+      value={scale.show(useRow(channel, 'numberUs'))}
       invalid={invalid}
       onFault={onFault}
       clamps
-      onCommit={(pulseUs, cause) => control.setPulse(channel, pulseUs, { send: cause === 'enter' })}
+      onCommit={(typed, cause) =>
+        control.setPulse(channel, scale.read(typed), { send: cause === 'enter' })
+      }
       style={[styles.input, !invalid && styles.quiet]}
     />
   );
 }
 
 export function MirrorReadout(props: {
-  channel: number;
+  wired: WiredJoint;
   leader: number;
   roomy: boolean;
 }): ReactElement {
-  const pulseUs = useRow(props.channel, 'numberUs');
+  const pulseUs = useRow(props.wired.joint.channel, 'numberUs');
   return (
     <Row fill style={styles.mirror(props.roomy)}>
       <Icon icon={Link2} color="muted" />
@@ -75,7 +80,7 @@ export function MirrorReadout(props: {
         Mirrors channel {props.leader}
       </Text>
       <Text color="muted" mono>
-        {pulseUs}
+        {props.wired.scale.show(pulseUs)}
       </Text>
     </Row>
   );

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { resolveTargets } from '../../model/wiring';
+import { resolveTargets, scaleAt } from '../../model/wiring';
 import { PULSE_RANGE_US, type Target } from '../../model/pose';
 import { Meter, Text } from '../../ui';
 import { useWiring } from '../useWiring';
@@ -27,7 +27,7 @@ export const PosePins = memo(function PosePins({ members }: { members: readonly 
             <Text variant="note" mono>
               #{channel}{' '}
               <Text variant="note" mono color={excluded ? 'danger' : 'ink'} style={styles.pulse}>
-                {pulseUs}
+                {scaleAt(wiring, channel).show(pulseUs)}
               </Text>
             </Text>
             <Meter

@@ -17,10 +17,13 @@ function examplesFor(wiring: Wiring): { label: string; request: string; note: st
     .slice(0, 1)
     .map(({ joint: { channel, homeUs } }) => ({
       label: 'Move',
-      request: formatMove({
-        targets: [{ channel, pulseUs: homeUs }],
-        timeMs: SLIDER_TIME_RANGE_MS.max,
-      }),
+      request: formatMove(
+        {
+          targets: [{ channel, pulseUs: homeUs }],
+          timeMs: SLIDER_TIME_RANGE_MS.max,
+        },
+        wiring.profile.unit.range,
+      ),
       note: `Moves channel ${channel} to its home.`,
     }));
   return [

@@ -1,4 +1,4 @@
-import type { Wiring } from '../../model/wiring';
+import { scaleAt, type Wiring } from '../../model/wiring';
 import { targetsOf } from '../../model/pose';
 import type { Easing, Step } from '../../model/sequence';
 import { countOf, listChannels } from '../wording';
@@ -43,7 +43,7 @@ export function describeChange(wiring: Wiring, { pose }: Step, previous?: Step):
   );
   const shown = changes.slice(0, MOST_CHANGES_SHOWN).map(({ channel, pulseUs }) => {
     const name = wiring.channels.get(channel)?.joint.name || `#${channel}`;
-    return `${name} ${pulseUs}`;
+    return `${name} ${scaleAt(wiring, channel).show(pulseUs)}`;
   });
   if (changes.length > shown.length) shown.push('…');
   return shown.join(', ') || 'Stays put';

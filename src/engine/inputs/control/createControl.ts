@@ -1,4 +1,5 @@
 import { atom, type Atom } from 'jotai/vanilla';
+import { nearestStepUs } from '../../../model/board';
 import { reflect, steerableChannels } from '../../../model/wiring';
 import type { Context } from '../../context';
 import { CENTRE_US, type Target } from '../../../model/pose';
@@ -63,13 +64,14 @@ export function createControl(context: Context): Control {
   const changeUs = ({ channel, pulseUs }: Target): number =>
     Math.abs(pulseUs - (motion.board.commandedPose()[channel] ?? CENTRE_US));
 
-  function setPulse(channel: number, wantedUs: number, options?: { send: boolean }): Result {
+  function setPulse(channel: number, askedUs: number, options?: { send: boolean }): Result {
     const { profile, channels: wiredJoints } = joints.wiring();
     const found = wiredJoints.get(channel);
     if (!found) return refuse(outside('channel', channel, profile.channels));
     if (found.leader) return refuse(`channel ${channel} mirrors channel ${found.leader.channel}`);
-    if (!Number.isInteger(wantedUs)) return refuse('the pulse must be a whole number');
+    if (!Number.isFinite(askedUs)) return refuse('the pulse must be a number');
 
+    const wantedUs = nearestStepUs(askedUs, profile.unit.range);
     const pulseUs = clamp(wantedUs, found.rangeUs);
     lastChangeUs = changeUs({ channel, pulseUs });
     lastSetChannel = channel;
@@ -80,7 +82,7 @@ export function createControl(context: Context): Control {
       states.setPulse(follower.channel, reflect(pulseUs, found.joint, follower));
     }
     changes.notify();
-    return pulseUs === wantedUs ? DONE : refuse(outside('pulse', wantedUs, found.rangeUs));
+    return pulseUs === wantedUs ? DONE : refuse(found.scale.outside(wantedUs, found.rangeUs));
   }
 
   function setNear(channel: number, pulseUs: number): Result {

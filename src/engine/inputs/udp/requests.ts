@@ -1,6 +1,8 @@
+import { toBoardValue } from '../../../model/board';
 import type { Command } from '../../../model/commands/command';
 import { parseCommand, quote, type Grammar } from '../../../model/commands/parseCommand';
 import { RepeatSchema } from '../../../model/group';
+import { mapPose } from '../../../model/pose';
 import { check } from '../../../support/check';
 import type { Peer } from '../../../ports/udp';
 import type { Context } from '../../context';
@@ -64,6 +66,7 @@ export function createRequests(context: Context, features: Features, traffic: Tr
   function status(): string {
     const { state, device } = atoms.get(connection.sessionAtom);
     const { baud, board } = library.settings.get();
+    const { unit } = context.joints.wiring().profile;
     const { lagMs, load, replacedCount } = motion.wireStatus();
     const { rxCount, fwdCount, rejectCount } = traffic.state;
     return JSON.stringify({
@@ -72,7 +75,7 @@ export function createRequests(context: Context, features: Features, traffic: Tr
       baud,
       board,
       paused: library.remote.get().paused,
-      pose: motion.board.commandedPose(),
+      pose: mapPose(motion.board.commandedPose(), (us) => toBoardValue(us, unit.range)),
       lagMs,
       load: Math.round(load * 100) / 100,
       received: rxCount,

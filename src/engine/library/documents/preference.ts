@@ -8,9 +8,9 @@ import { createRecords } from './records';
 import type { Saver } from './saver';
 
 /** Stored settings, under the command line's overrides for this run. */
-export interface Preference<Value> {
-  atom: Atom<Value>;
-  get(): Value;
+export interface Preference<Value, InForce = Value> {
+  atom: Atom<InForce>;
+  get(): InForce;
   /** Without the overrides. */
   getStored(): Value;
   /** The user's own choice, so it also ends any override of those fields. */
@@ -20,12 +20,13 @@ export interface Preference<Value> {
 }
 
 /** Each of `kinds` is a single document with some of the fields, all of which have defaults. */
-export function createPreference<Value extends object>(
+export function createPreference<Value extends object, InForce extends Value = Value>(
   saver: Saver,
   atoms: Atoms,
   kinds: Kind<Partial<Value>>[],
   overrides: Partial<Value> = {},
-): Preference<Value> {
+  complete = (value: Value) => value as InForce,
+): Preference<Value, InForce> {
   const parts = kinds.map((kind) => ({ ...kind, ...createRecords(saver, atoms, kind) }));
   function valueOf({ path, schema, whenUnreadable, all }: (typeof parts)[number]): Partial<Value> {
     const isUnreadable = atoms.get(saver.unreadableAtom).some(({ key }) => key.startsWith(path));
@@ -33,7 +34,7 @@ export function createPreference<Value extends object>(
   }
   const getStored = (): Value => Object.assign({}, ...parts.map(valueOf));
   let inForce = Object.entries(overrides).filter(([, value]) => value !== undefined);
-  const withOverrides = (): Value => ({ ...getStored(), ...Object.fromEntries(inForce) });
+  const withOverrides = (): InForce => complete({ ...getStored(), ...Object.fromEntries(inForce) });
   let current = withOverrides();
   const valueAtom = atom(current);
   for (const part of parts)

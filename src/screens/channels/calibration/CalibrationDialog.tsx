@@ -20,7 +20,7 @@ interface CalibrationDialogProps {
 
 export function CalibrationDialog(props: CalibrationDialogProps): ReactElement | null {
   const { wired, draft, onMark, onFinish } = props;
-  const { joint } = wired;
+  const { joint, scale } = wired;
   const { channel } = joint;
   const { joints } = useApi();
   const positionUs = useTopicFor('joints.positionUs', channel);
@@ -52,17 +52,21 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement |
 
   function mark(pulseUs: number): void {
     if (!isWithin(pulseUs, allowedUs)) {
-      return setFault(`The ${stage.word} must lie between ${allowedUs.min} and ${allowedUs.max}`);
+      return setFault(
+        `The ${stage.word} must lie between ${scale.show(allowedUs.min)} and ${scale.show(allowedUs.max)}`,
+      );
     }
     setFault(null);
-    if (stage.field === 'homeUs') return onFinish(String(pulseUs));
-    onMark({ [stage.field]: String(pulseUs) });
+    if (stage.field === 'homeUs') return onFinish(String(scale.show(pulseUs)));
+    onMark({ [stage.field]: String(scale.show(pulseUs)) });
     setStageIndex(stageIndex + 1);
   }
 
   if (positionUs === undefined) return null;
   if (positionUs === null) {
-    const wake = <Button variant="primary" label={`Wake at ${joint.homeUs} µs`} onPress={goHome} />;
+    const wake = (
+      <Button variant="primary" label={`Wake at ${scale.label(joint.homeUs)}`} onPress={goHome} />
+    );
     return (
       <Dialog {...{ title, onClose }} actions={wake}>
         <Banner
@@ -70,8 +74,8 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement |
           message="The first move is at full speed, because the board does not know where the servo is."
         />
         <Text>
-          Keep hands clear. If the joint may not be able to reach {joint.homeUs} µs, take the horn
-          off first, or close this and type another home.
+          Keep hands clear. If the joint may not be able to reach {scale.label(joint.homeUs)}, take
+          the horn off first, or close this and type another home.
         </Text>
         {fault && <FieldError message={fault} />}
       </Dialog>
@@ -93,22 +97,23 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement |
         {stage.word}
       </Text>
       <Text>{stage.guidance}</Text>
-      <Gauge {...{ joint, positionUs, foundUs }} />
+      <Gauge {...{ joint, scale, positionUs, foundUs }} />
       {fault && <FieldError message={fault} />}
       <CreepKeys
+        scale={scale}
         creep={(deltaUs, isRepeat) =>
           joints.creep(channel, deltaUs, { pastLimits, withinUs: allowedUs, isRepeat }).then(show)
         }
       />
       <Button
-        label={`Return to ${joint.homeUs} µs`}
+        label={`Return to ${scale.label(joint.homeUs)}`}
         disabled={!isWithin(joint.homeUs, foundUs)}
         onPress={goHome}
       />
       {!isWheel && (
         <Switch
           label="Go past the stored limits"
-          note={`Otherwise it stops at ${lowestUs} and ${highestUs}.`}
+          note={`Otherwise it stops at ${scale.show(lowestUs)} and ${scale.show(highestUs)}.`}
           value={pastLimits}
           onChange={setPastLimits}
         />

@@ -1,18 +1,20 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { MAX_CREEP_US } from '../../../model/joint';
+import type { Scale } from '../../../model/scale';
 import { Column, Row, Text, Touchable } from '../../../ui';
 
-const STEPS_US = [-MAX_CREEP_US, -5, -1, 1, 5, MAX_CREEP_US];
 const REPEAT_MS = 150;
 
 interface CreepKeysProps {
+  scale: Scale;
   /** False when the step was refused. */
   creep(deltaUs: number, isRepeat: boolean): Promise<boolean>;
 }
 
 /** A key that is held repeats, until it is let go, a step is refused or Stop is pressed. */
-export function CreepKeys({ creep }: CreepKeysProps): ReactElement {
+export function CreepKeys({ scale, creep }: CreepKeysProps): ReactElement {
+  const largest = Math.floor(MAX_CREEP_US / Math.max(1, scale.usPerUnit));
   const [heldUs, setHeldUs] = useState<number | null>(null);
   const step = useEffectEvent(async (deltaUs: number, isRepeat: boolean) => {
     if (!(await creep(deltaUs, isRepeat))) setHeldUs(null);
@@ -29,17 +31,17 @@ export function CreepKeys({ creep }: CreepKeysProps): ReactElement {
   return (
     <Column gap="xs">
       <Row gap="xs">
-        {STEPS_US.map((deltaUs) => (
+        {[-largest, -5, -1, 1, 5, largest].map((delta) => (
           <Touchable
-            key={deltaUs}
-            aria-label={`Creep ${deltaUs < 0 ? 'down' : 'up'} ${Math.abs(deltaUs)} µs`}
-            onPress={() => creep(deltaUs, false)}
-            onLongPress={() => setHeldUs(deltaUs)}
+            key={delta}
+            aria-label={`Creep ${delta < 0 ? 'down' : 'up'} ${Math.abs(delta)} ${scale.symbol}`}
+            onPress={() => creep(delta * scale.usPerUnit, false)}
+            onLongPress={() => setHeldUs(delta * scale.usPerUnit)}
             onPressOut={() => setHeldUs(null)}
             style={styles.key}
           >
             <Text mono variant="strong" maxFontSizeMultiplier={1.5}>
-              {deltaUs < 0 ? `−${-deltaUs}` : `+${deltaUs}`}
+              {delta < 0 ? `−${-delta}` : `+${delta}`}
             </Text>
           </Touchable>
         ))}

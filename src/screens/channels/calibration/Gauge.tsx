@@ -3,6 +3,7 @@ import Svg, { Circle, Line } from 'react-native-svg';
 import { degreesOf } from '../../../model/angle';
 import type { Joint } from '../../../model/joint';
 import { PULSE_RANGE_US } from '../../../model/pose';
+import type { Scale } from '../../../model/scale';
 import type { Range } from '../../../support/check';
 import { Column, Row, Text, useTheme } from '../../../ui';
 
@@ -17,12 +18,13 @@ function across(pulseUs: number): string {
 
 interface GaugeProps {
   joint: Joint;
+  scale: Scale;
   positionUs: number;
   foundUs: Range;
 }
 
 /** Where the servo is, against the limits found so far. */
-export function Gauge({ joint, positionUs, foundUs }: GaugeProps): ReactElement {
+export function Gauge({ joint, scale, positionUs, foundUs }: GaugeProps): ReactElement {
   const { colors } = useTheme();
   const degrees = degreesOf(joint, positionUs);
   const band = ({ min, max }: Range) => ({ x1: across(min), x2: across(max), ...MIDDLE });
@@ -30,13 +32,14 @@ export function Gauge({ joint, positionUs, foundUs }: GaugeProps): ReactElement 
     <Column gap="xs">
       <Row align="baseline" style={SPREAD}>
         <Text variant="note" mono>
-          {foundUs.min}
+          {scale.show(foundUs.min)}
         </Text>
         <Text variant="title" mono role="status">
-          {positionUs} µs{degrees !== null && ` ${Math.round(degrees)}°`}
+          {scale.label(positionUs)}
+          {degrees !== null && ` ${Math.round(degrees)}°`}
         </Text>
         <Text variant="note" mono>
-          {foundUs.max}
+          {scale.show(foundUs.max)}
         </Text>
       </Row>
       <Svg aria-hidden width="100%" height={20}>

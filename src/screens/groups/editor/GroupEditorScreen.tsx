@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { GROUP_NAME_LENGTH, type GroupDraft } from '../../../model/group';
+import { resolveTargets } from '../../../model/wiring';
 import { refuse } from '../../../support/result';
 import { Button, report, Row, Section, TextField } from '../../../ui';
 import { useConnected } from '../../connection/useConnected';
@@ -43,9 +44,11 @@ export function GroupEditorScreen({ route }: RouteProps<'GroupEditor'>): ReactEl
     });
   }
 
+  const isSound = (): boolean =>
+    report(validate() ? resolveTargets(wiring, draft.members) : UNREAD);
+
   async function save(): Promise<void> {
-    if (offerUndo(validate() ? await groups.save(slot, draft) : UNREAD, `Saved group ${slot}`))
-      leave();
+    if (isSound() && offerUndo(await groups.save(slot, draft), `Saved group ${slot}`)) leave();
   }
 
   async function remove(): Promise<void> {
@@ -69,7 +72,7 @@ export function GroupEditorScreen({ route }: RouteProps<'GroupEditor'>): ReactEl
             label="Try pose"
             disabled={!connected || draft.members.length === 0}
             needsValidFields
-            onPress={async () => report(validate() ? await groups.tryPose(draft) : UNREAD)}
+            onPress={async () => isSound() && report(await groups.tryPose(draft))}
           />
           <Button grow variant="primary" label="Save" onPress={save} />
         </Row>

@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { resolveTargets, type Wiring } from '../../../model/wiring';
+import { resolveTargets, scaleAt, type Wiring } from '../../../model/wiring';
 import { PULSE_RANGE_US, type Target } from '../../../model/pose';
 import { FieldError, IconButton, NumberInput, Row, Slider, Text } from '../../../ui';
 
@@ -21,10 +21,12 @@ interface MemberRowProps {
 export function MemberRow({ member, wiring, onChange }: MemberRowProps): ReactElement {
   const { channel, pulseUs, fieldFault } = member;
   const found = wiring.channels.get(channel);
+  const scale = scaleAt(wiring, channel);
   const allowed = resolveTargets(wiring, [member]);
   const fault = fieldFault ?? (allowed.ok ? undefined : allowed.reason);
   // A typed pulse is kept even outside the limits, so that Save refuses it instead of guessing.
-  const setPulse = (pulseUs: number): void => onChange(channel, { channel, pulseUs });
+  const setPulse = (shown: number): void =>
+    onChange(channel, { channel, pulseUs: scale.read(shown) });
 
   return (
     <View style={styles.row}>
@@ -39,17 +41,17 @@ export function MemberRow({ member, wiring, onChange }: MemberRowProps): ReactEl
         </Text>
         <Slider
           label={`Channel ${channel} pulse`}
-          value={pulseUs}
-          spokenUnit="microseconds"
-          {...(found?.rangeUs ?? PULSE_RANGE_US)}
+          value={scale.show(pulseUs)}
+          spokenUnit={scale.name}
+          {...scale.range(found?.rangeUs ?? PULSE_RANGE_US)}
           step={10}
-          origin={found?.joint.homeUs}
+          origin={found && scale.show(found.joint.homeUs)}
           disabled={!found || found.leader !== null}
           onChange={setPulse}
         />
         <NumberInput
           label={`Channel ${channel} value`}
-          value={pulseUs}
+          value={scale.show(pulseUs)}
           invalid={fault !== undefined}
           // A promise, so that a press that commits it waits for the new draft.
           onCommit={async (typed) => setPulse(typed)}

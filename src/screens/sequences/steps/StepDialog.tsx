@@ -27,7 +27,9 @@ export function StepDialog({ selected, stepCount, onClose }: StepDialogProps): R
   const [{ id, stepId, index, step }] = useState(selected);
   const { sequences } = useApi();
   const wiring = useWiring();
-  const form = useForm(draftOf(step, index), (draft) => findDraftFaults(draft, wiring, stepCount));
+  const form = useForm(draftOf(step, index, wiring), (draft) =>
+    findDraftFaults(draft, wiring, stepCount),
+  );
   const { draft, faults } = form;
   const steerable = steerableChannels(wiring).map(({ joint }) => joint);
   const shown = new Set([...steerable, ...targetsOf(step.pose)].map(({ channel }) => channel));
@@ -37,7 +39,8 @@ export function StepDialog({ selected, stepCount, onClose }: StepDialogProps): R
     if (!form.validate()) return;
     const place = numberIn(draft.place) - 1;
     const options = { toIndex: place === index ? null : place, retimesAll: draft.retimesAll };
-    if (report(await sequences.rewriteStep({ id, stepId }, stepOf(draft), options))) onClose();
+    if (report(await sequences.rewriteStep({ id, stepId }, stepOf(draft, wiring), options)))
+      onClose();
   }
 
   const number = (key: 'place' | 'moveMs' | 'holdMs', label: string): ReactElement => (
@@ -85,7 +88,9 @@ export function StepDialog({ selected, stepCount, onClose }: StepDialogProps): R
         value={draft.retimesAll}
         onChange={(retimesAll) => form.update({ retimesAll })}
       />
-      <Text variant="note">Pulses, in µs. A channel left empty stays where it is.</Text>
+      <Text variant="note">
+        Positions, in {wiring.scale.symbol}. A channel left empty stays where it is.
+      </Text>
       <Row wrap align="flex-end">
         {[...shown]
           .sort((a, b) => a - b)

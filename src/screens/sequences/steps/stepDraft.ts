@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { resolveTargets, type Wiring } from '../../../model/wiring';
-import { poseOf, PulseSchema, targetsOf, type Target } from '../../../model/pose';
+import { resolveTargets, scaleAt, type Wiring } from '../../../model/wiring';
+import { poseOf, targetsOf, type Target } from '../../../model/pose';
 import { StepSchema, type Easing, type Step } from '../../../model/sequence';
 import { check, wholeNumber } from '../../../support/check';
 import { findFaults, numberIn, type Faults } from '../../forms/useForm';
@@ -21,6 +21,7 @@ export interface StepDraft {
 export const draftOf = (
   { name = '', moveMs, holdMs, easing, pose }: Step,
   index: number,
+  wiring: Wiring,
 ): StepDraft => ({
   name,
   place: String(index + 1),
@@ -29,18 +30,24 @@ export const draftOf = (
   easing,
   retimesAll: false,
   pulses: Object.fromEntries(
-    targetsOf(pose).map(({ channel, pulseUs }) => [channel, `${pulseUs}`]),
+    targetsOf(pose).map(({ channel, pulseUs }) => [
+      channel,
+      String(scaleAt(wiring, channel).show(pulseUs)),
+    ]),
   ),
 });
 
-const typedTargets = ({ pulses }: StepDraft): Target[] =>
+const typedTargets = ({ pulses }: StepDraft, wiring: Wiring): Target[] =>
   Object.entries(pulses)
     .filter(([, text]) => text.trim() !== '')
-    .map(([channel, text]) => ({ channel: Number(channel), pulseUs: numberIn(text) }));
+    .map(([channel, text]) => ({
+      channel: Number(channel),
+      pulseUs: scaleAt(wiring, Number(channel)).read(numberIn(text)),
+    }));
 
-export const stepOf = (draft: StepDraft): Step => ({
+export const stepOf = (draft: StepDraft, wiring: Wiring): Step => ({
   ...(draft.name.trim() !== '' && { name: draft.name.trim() }),
-  pose: poseOf(typedTargets(draft)),
+  pose: poseOf(typedTargets(draft, wiring)),
   moveMs: numberIn(draft.moveMs),
   holdMs: draft.holdMs.trim() === '' ? 0 : numberIn(draft.holdMs),
   easing: draft.easing,
@@ -50,8 +57,10 @@ function findPulseFault(
   wiring: Wiring,
   target: Target,
   all: readonly Target[],
+  text = '',
 ): string | undefined {
-  const pulse = check(PulseSchema, target.pulseUs);
+  const scale = scaleAt(wiring, target.channel);
+  const pulse = check(scale.schemaOf(scale.noun), numberIn(text));
   if (!pulse.ok) return pulse.reason;
   // A mirror may be named beside its leader, if the two agree.
   const leader = all.filter(
@@ -67,11 +76,14 @@ export function findDraftFaults(draft: StepDraft, wiring: Wiring, stepCount: num
     ...StepSchema.entries,
     place: wholeNumber('place', { min: 1, max: stepCount }),
   });
-  const targets = typedTargets(draft);
+  const targets = typedTargets(draft, wiring);
   return {
-    ...findFaults(schema, { ...stepOf(draft), place: numberIn(draft.place) }),
+    ...findFaults(schema, { ...stepOf(draft, wiring), place: numberIn(draft.place) }),
     ...Object.fromEntries(
-      targets.map((one) => [one.channel, findPulseFault(wiring, one, targets)]),
+      targets.map((one) => [
+        one.channel,
+        findPulseFault(wiring, one, targets, draft.pulses[one.channel]),
+      ]),
     ),
   };
 }

@@ -1,0 +1,43 @@
+import { BOARD_PROFILES, toBoardValue, toPulseUs } from './board';
+import { defaultJoint } from './joint';
+import { buildWiring, resolveTargets } from './wiring';
+
+const STEPS = { min: 0, max: 4095 };
+const us = (value: number) => toPulseUs(value, STEPS);
+const wiring = buildWiring(
+  {
+    ...BOARD_PROFILES.standard,
+    unit: { symbol: 'steps', name: 'steps', noun: 'position', range: STEPS },
+  },
+  [
+    { ...defaultJoint(1), homeUs: us(1999) },
+    { ...defaultJoint(2), homeUs: us(2101), minUs: us(1001), maxUs: us(3003), mirrors: 1 },
+  ],
+);
+
+test.each([4095, 1023, 1000])(
+  'every value from 0 to %i comes back from storage as it was',
+  (max) => {
+    const range = { min: 0, max };
+    const values = Array.from({ length: max + 1 }, (_, value) => value);
+    const stored = JSON.stringify(values.map((value) => toPulseUs(value, range)));
+    expect(JSON.parse(stored).map((pulseUs) => toBoardValue(pulseUs, range))).toEqual(values);
+  },
+);
+
+test('a mirror is exact in steps, up to its very limits, and may be named beside its leader', () => {
+  for (let value = 1097; value <= 3099; value++) {
+    const both = [
+      { channel: 1, pulseUs: us(value) },
+      { channel: 2, pulseUs: us(4100 - value) },
+    ];
+    expect(resolveTargets(wiring, both)).toEqual({ ok: true, value: both });
+  }
+});
+
+test("a refusal speaks the board's unit", () => {
+  expect(resolveTargets(wiring, [{ channel: 1, pulseUs: us(3100) }])).toEqual({
+    ok: false,
+    reason: 'channel 2 position 1000 is outside 1001-3003 (it mirrors channel 1)',
+  });
+});
