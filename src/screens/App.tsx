@@ -1,5 +1,5 @@
 // First: it configures the themes that every screen's styles need.
-import { Frame } from '../ui';
+import { AppNoticesContext, Frame } from '../ui';
 import { useEffect, type ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Client } from '../client/createClient';
@@ -37,10 +37,11 @@ function Screens(): ReactElement {
     <Container>
       <Frame bar={<ConnectionBar />}>
         <KeepAwake />
-        <Notices />
-        <CrashGuard>
-          <Navigator />
-        </CrashGuard>
+        <AppNoticesContext value={<Notices />}>
+          <CrashGuard>
+            <Navigator />
+          </CrashGuard>
+        </AppNoticesContext>
       </Frame>
     </Container>
   );

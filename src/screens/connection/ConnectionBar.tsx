@@ -1,10 +1,11 @@
 import Settings from 'lucide-react-native/icons/settings';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { ValueOf } from '../../client/types';
 import {
   Dialog,
+  endDrags,
   Icon,
   Row,
   Tag,
@@ -35,7 +36,7 @@ const DETAIL = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
 
 export function ConnectionBar(): ReactElement {
   const { connection } = useApi();
-  const { state, device } = useTopic('connection.session');
+  const { state, device, openedAt } = useTopic('connection.session');
   const devices = useTopic('connection.devices');
   const { baud } = useTopic('app.settings');
   const navigation = useAppNavigation();
@@ -49,6 +50,9 @@ export function ConnectionBar(): ReactElement {
   const rate = hasRoom || !tag ? `${baud} baud` : String(baud);
   const deviceName = (hasRoom && !tag && device?.name) || null;
 
+  // A finger that stayed down through a replug must not move what is there now.
+  useEffect(endDrags, [openedAt]);
+
   const act = (): void => {
     if (isOpen) void connection.disconnect();
     else if (device || devices.length === 1) void connection.connect(null);
@@ -61,7 +65,7 @@ export function ConnectionBar(): ReactElement {
         <Touchable
           aria-label={['Settings:', name, rate, tag, deviceName].filter(Boolean).join(' ')}
           // A dialog belongs to the screen under it, which must not change.
-          onPress={() => dialogOpen || navigation.navigate('Settings')}
+          onPress={() => dialogOpen || navigation.navigate('Settings', undefined, { pop: true })}
           style={[styles.status, !hasRoom && styles.wholeWords]}
         >
           {(hasRoom || !largeText) && <Icon icon={Settings} color="silkMuted" />}
@@ -85,7 +89,7 @@ export function ConnectionBar(): ReactElement {
             </Row>
           </View>
         </Touchable>
-        <Touchable onPress={act} style={styles.action}>
+        <Touchable aria-label={action} onPress={act} style={styles.action}>
           <Text variant="strong" color={isOpen ? 'silkMuted' : 'pad'} {...WORDS}>
             {action}
           </Text>

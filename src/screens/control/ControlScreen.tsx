@@ -18,8 +18,13 @@ function Stacked(): ReactElement {
   const keyboardOpen = useKeyboardOpen();
   const roomy = useBreakpoint() !== 'phone';
   return (
-    <Screen wide title="Control" header={<BoardStrip />} footer={!keyboardOpen && <MoveControls />}>
-      <ControlNotice />
+    <Screen
+      wide
+      title="Control"
+      notices={<ControlNotice />}
+      header={<BoardStrip />}
+      footer={!keyboardOpen && <MoveControls />}
+    >
       <View style={styles.save}>
         <SaveAsGroup />
       </View>
@@ -31,10 +36,9 @@ function Stacked(): ReactElement {
 function SideBySide(): ReactElement {
   const roomy = useBreakpoint() === 'wide';
   return (
-    <Screen wide scroll={false} title="Control">
+    <Screen wide scroll={false} title="Control" notices={<ControlNotice />}>
       <View style={styles.columns}>
         <ScrollView keyboardShouldPersistTaps="handled" style={styles.channels}>
-          <ControlNotice />
           <ChannelList roomy={roomy} />
         </ScrollView>
         <ScrollView keyboardShouldPersistTaps="handled" style={styles.side}>

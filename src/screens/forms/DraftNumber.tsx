@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { TextField, type TextFieldProps } from '../../ui';
+import { ambiguityOf, TextField, type TextFieldProps } from '../../ui';
 
 /** A number in a form's draft, which stays text until the form is saved. Put it in a `Row`. */
 export const DraftNumber = (props: TextFieldProps): ReactElement => (
@@ -10,6 +10,7 @@ export const DraftNumber = (props: TextFieldProps): ReactElement => (
     keyboardType="number-pad"
     style={styles.shareOfARow}
     {...props}
+    error={props.error && (ambiguityOf(props.value ?? '') ?? props.error)}
   />
 );
 

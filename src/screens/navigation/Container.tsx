@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { cancelTouches, useTheme } from '../../ui';
+import { endDrags, useTheme } from '../../ui';
 
 const KEEP_PAGE_TITLE = { enabled: false };
 
@@ -16,11 +16,7 @@ export function Container({ children }: { children: ReactNode }): ReactElement {
   );
   // A slider that has gone out of sight must move nothing.
   return (
-    <NavigationContainer
-      theme={theme}
-      documentTitle={KEEP_PAGE_TITLE}
-      onStateChange={cancelTouches}
-    >
+    <NavigationContainer theme={theme} documentTitle={KEEP_PAGE_TITLE} onStateChange={endDrags}>
       {children}
     </NavigationContainer>
   );

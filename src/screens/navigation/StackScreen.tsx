@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { Screen, useReturnFocus, type ScreenProps } from '../../ui';
+import { Screen, useBrowserBack, useReturnFocus, type ScreenProps } from '../../ui';
 import { useAppNavigation } from './routes';
 
 /** A screen above the tabs, with its title bar and Back. */
 export function StackScreen(props: ScreenProps): ReactElement {
   const navigation = useAppNavigation();
+  const { onBack = () => navigation.goBack() } = props;
   useReturnFocus();
-  return <Screen onBack={() => navigation.goBack()} {...props} />;
+  useBrowserBack(onBack);
+  return <Screen {...props} onBack={onBack} />;
 }

@@ -6,7 +6,7 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Icon, Text, Touchable, useKeyboardOpen, type Glyph } from '../../ui';
+import { Icon, Text, Touchable, useBrowserBack, useKeyboardOpen, type Glyph } from '../../ui';
 import type { TabParams } from './routes';
 
 const ICONS: Record<keyof TabParams, Glyph> = {
@@ -19,6 +19,7 @@ const ICONS: Record<keyof TabParams, Glyph> = {
 type Props = BottomTabBarProps & { isRail: boolean };
 
 export function TabBar({ state, navigation, isRail }: Props): ReactElement | null {
+  useBrowserBack(() => navigation.goBack(), state.index > 0);
   if (useKeyboardOpen() && !isRail) return null;
   return (
     <View role="tablist" style={isRail ? styles.rail : styles.bar}>

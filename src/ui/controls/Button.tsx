@@ -27,6 +27,7 @@ export function Button(props: ButtonProps): ReactElement {
   const { label, variant = 'secondary', icon, color = INKS[variant], grow, style, ...rest } = props;
   return (
     <Touchable
+      aria-label={label}
       needsValidFields={variant === 'primary'}
       {...rest}
       style={[styles.button, styles[variant], grow && styles.grow, style]}

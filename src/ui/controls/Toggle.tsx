@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
-import { Touchable, type TargetProps } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-interface ToggleProps extends Omit<TargetProps, 'onPress'> {
+interface ToggleProps extends Omit<TouchableProps, 'onPress'> {
   /** Also its accessible name, unless `aria-label` gives a fuller one. */
   label: string;
   hideLabel?: boolean;

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import {
   Platform,
   Pressable,
@@ -7,22 +7,17 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { useLatest } from '../basics/useLatest';
-import { commitPendingEdit, type Verdict } from '../fields/pendingEdit';
 import { themes } from '../theme/themes';
+import { usePress, type Press } from '../touch/usePress';
 
-export interface TargetProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
-  onPress(): void;
+interface TargetProps extends Omit<PressableProps, 'style' | 'children'> {
   /** Makes it a toggle button, and says whether it is on. */
   selected?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-export interface TouchableProps extends TargetProps {
-  /** Waits for a number that its press commits, and sits the press out if that is refused. */
-  needsValidFields?: boolean;
-}
+export type TouchableProps = Omit<TargetProps, keyof Press | 'onPressIn'> & Press;
 
 const RIPPLE = { color: themes.light.colors.pressWash, foreground: true };
 
@@ -42,20 +37,9 @@ export function Target({ style, selected, ...rest }: TargetProps): ReactElement 
   );
 }
 
-/** A control that first commits whatever number is being typed. */
-export function Touchable({ needsValidFields, onPress, ...rest }: TouchableProps): ReactElement {
-  const latestPress = useLatest(onPress);
-  const verdictOnLanding = useRef<Verdict>(true);
-
-  function press(): void {
-    const verdict = commitPendingEdit() ?? verdictOnLanding.current;
-    verdictOnLanding.current = true;
-    if (!needsValidFields || verdict === true) onPress();
-    else if (verdict !== false) void verdict.then((isValid) => isValid && latestPress.current());
-  }
-
-  const land = (): void => void (verdictOnLanding.current = commitPendingEdit() ?? true);
-  return <Target {...rest} onPressIn={land} onPress={press} />;
+/** The base of every control but Stop. */
+export function Touchable({ needsValidFields, ...rest }: TouchableProps): ReactElement {
+  return <Target {...rest} {...usePress({ ...rest, needsValidFields })} />;
 }
 
 const wash = (color: string): string => `linear-gradient(${color}, ${color})`;

@@ -1,8 +1,9 @@
 import { useEffectEvent, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { refuse } from '../../support/result';
 import { useLatest } from '../basics/useLatest';
 import { Input, type InputProps } from './Input';
 import { setPendingEdit, type Verdict } from './pendingEdit';
-import { readNumber } from './readNumber';
+import { ambiguityOf, readNumber } from './readNumber';
 
 export type CommitCause = 'enter' | 'blur';
 
@@ -29,22 +30,23 @@ interface NumberInputProps extends NumberEntry, Pick<InputProps, 'invalid' | 'st
   clamps?: boolean;
 }
 
-const NOT_A_NUMBER = { ok: false, reason: 'Enter a whole number' };
-
 const textOf = (value: number | null): string => (value === null ? '' : String(value));
 
 /** The bare box of a `NumberField`, for rows that show the error elsewhere. */
 export function NumberInput(props: NumberInputProps): ReactElement {
   const { label, value, onCommit, onClear, onFault } = props;
   const [draft, setDraft] = useState<string | null>(null);
+  // A value that moved on under the cursor would lose its selection, and mix with what is typed.
+  const [textOnFocus, setTextOnFocus] = useState<string | null>(null);
+  const text = draft ?? textOnFocus ?? textOf(value);
   const edited = useRef(false);
   const awaited = useRef<Promise<boolean> | null>(null);
 
   const commit = (cause: CommitCause): Verdict => {
+    setTextOnFocus(null);
     if (cause === 'blur' && !edited.current) return awaited.current ?? true;
     edited.current = false;
     onFault(null);
-    const text = draft ?? textOf(value);
     const typed = readNumber(text, false);
 
     const settle = (outcome: Outcome): boolean => {
@@ -56,11 +58,17 @@ export function NumberInput(props: NumberInputProps): ReactElement {
       return !fault;
     };
 
-    if (typed === null) return settle(onClear && text.trim() === '' ? onClear() : NOT_A_NUMBER);
+    if (onClear && text.trim() === '') return settle(onClear());
+    if (typed === null) return settle(refuse(ambiguityOf(text) ?? 'Enter a whole number'));
     const outcome = onCommit(typed, cause);
     return outcome instanceof Promise ? (awaited.current = outcome.then(settle)) : settle(outcome);
   };
   const latestCommit = useLatest(commit);
+
+  function beginEdit(): void {
+    setTextOnFocus(text);
+    setPendingEdit(() => latestCommit.current('blur'));
+  }
 
   // Refused text gives way when the value is set by other means, such as a slider.
   const dropRefusedText = useEffectEvent(() => {
@@ -77,15 +85,17 @@ export function NumberInput(props: NumberInputProps): ReactElement {
       aria-label={label}
       keyboardType="number-pad"
       returnKeyType="done"
-      value={draft ?? textOf(value)}
+      value={text}
       placeholder={props.placeholder}
       readOnly={props.disabled}
       invalid={props.invalid}
       onChangeText={(typed) => {
         edited.current = true;
         setDraft(typed);
-        setPendingEdit(() => latestCommit.current('blur'));
+        beginEdit();
       }}
+      onFocus={beginEdit}
+      onPressIn={beginEdit}
       onSubmitEditing={() => commit('enter')}
       onBlur={() => commit('blur')}
       style={props.style}

@@ -8,6 +8,8 @@ test.each([
   ['0.125', true, 0.125],
   ['1500.5', false, null],
   ['2.000', false, null],
+  ['10.000', true, null],
+  ['1500.000', false, 1500],
   ['1,500', true, null],
   ['1e3', true, null],
   ['0x10', false, null],

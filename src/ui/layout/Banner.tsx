@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { Button, IconButton, type ButtonProps } from '../controls/Button';
+import { useCover } from '../touch/doubleTaps';
 import { Row } from './Stack';
 
 const TONES = {
@@ -30,7 +31,7 @@ export function Banner({ tone = 'info', message, action, onDismiss }: BannerProp
   const { icon, ink } = TONES[tone];
   const role = tone === 'danger' ? 'alert' : 'status';
   return (
-    <Row gap="none" role={role} aria-live="polite" style={styles.banner(tone)}>
+    <Row ref={useCover()} gap="none" role={role} aria-live="polite" style={styles.banner(tone)}>
       <Icon icon={icon} color={ink} />
       <Row fill wrap gap="none" style={styles.content}>
         <Text variant="note" color="ink" style={styles.message}>

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { DialogHost } from '../overlays/DialogHost';
+import { TapShield } from '../touch/doubleTaps';
 import { useKeyboardOpen } from './useKeyboardOpen';
 
 /** The whole window, inside a `SafeAreaProvider`. Neither a dialog nor the keyboard covers `bar`. */
@@ -28,6 +29,7 @@ export function Frame({ bar, children }: { bar?: ReactNode; children: ReactNode 
           </View>
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
+      <TapShield />
     </View>
   );
 }

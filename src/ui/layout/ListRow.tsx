@@ -4,9 +4,11 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon, type Glyph } from '../basics/Icon';
 import { Text } from '../basics/Text';
-import { Touchable, type TargetProps } from '../controls/Touchable';
+import { Touchable, type TouchableProps } from '../controls/Touchable';
 
-interface ListRowProps extends Partial<Pick<TargetProps, 'onPress' | 'disabled' | 'aria-label'>> {
+interface ListRowProps extends Partial<
+  Pick<TouchableProps, 'onPress' | 'disabled' | 'aria-label'>
+> {
   title: string;
   note?: string;
   monoNote?: boolean;

@@ -4,8 +4,10 @@ import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '../basics/Text';
 import { IconButton } from '../controls/Button';
-import { ToastAnchor } from '../overlays/ToastAnchor';
+import { NoticeArea } from '../overlays/NoticeArea';
+import { useCover } from '../touch/doubleTaps';
 import { Row } from './Stack';
+import { useIsShown } from './useIsShown';
 
 export interface ScreenProps {
   title: string;
@@ -15,14 +17,16 @@ export interface ScreenProps {
   actions?: ReactNode;
   /** Stays above the content. */
   header?: ReactNode;
+  /** Banners that come and go. Anywhere else they would shift a control. */
+  notices?: ReactNode;
   /** Stays below the content and above the keyboard: the place for the main action. */
   footer?: ReactNode;
   /** False when the content scrolls by itself, as a virtualised list does. */
   scroll?: boolean;
   /** Uses the whole width, instead of a column that suits reading. */
   wide?: boolean;
-  /** False when the content has tools at its foot, and its own `ToastAnchor` above them. */
-  anchorsToasts?: boolean;
+  /** False when the content has tools at its foot, and its own `NoticeArea` above them. */
+  showsNotices?: boolean;
   children: ReactNode;
 }
 
@@ -30,8 +34,15 @@ export interface ScreenProps {
 export function Screen(props: ScreenProps): ReactElement {
   const { title, onBack, actions, header, footer, scroll = true, wide, children } = props;
   const width = !wide && styles.column;
+  const content = scroll ? (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrolled}>
+      <View style={[styles.scrolled, styles.endSpace, width]}>{children}</View>
+    </ScrollView>
+  ) : (
+    <View style={[styles.fill, width]}>{children}</View>
+  );
   return (
-    <View style={styles.screen}>
+    <View ref={useCover(useIsShown())} style={styles.screen}>
       <View style={onBack ? styles.titleBand : styles.unseen}>
         <Row gap="xs" style={[styles.titleBar, width]}>
           {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />}
@@ -42,16 +53,11 @@ export function Screen(props: ScreenProps): ReactElement {
         </Row>
       </View>
       {header ? <View style={width}>{header}</View> : null}
-      <View style={styles.fill}>
-        {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrolled}>
-            <View style={[styles.scrolled, styles.endSpace, width]}>{children}</View>
-          </ScrollView>
-        ) : (
-          <View style={[styles.fill, width]}>{children}</View>
-        )}
-        {props.anchorsToasts !== false && <ToastAnchor />}
-      </View>
+      {props.showsNotices === false ? (
+        content
+      ) : (
+        <NoticeArea notices={props.notices}>{content}</NoticeArea>
+      )}
       {footer ? (
         <View style={styles.footerBand}>
           <View style={[styles.footer, width]}>{footer}</View>

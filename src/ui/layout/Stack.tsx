@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View, type FlexAlignType, type ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { Theme } from '../theme/themes';
@@ -10,6 +10,7 @@ interface StackProps extends ViewProps {
   /** Takes the free space of its parent, and lets long text inside it wrap. */
   fill?: boolean;
   padded?: boolean;
+  ref?: Ref<View>;
 }
 
 export function Column({ gap = 'md', fill, padded, style, ...rest }: StackProps): ReactElement {

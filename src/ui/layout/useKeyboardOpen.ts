@@ -1,13 +1,18 @@
-import { useSyncExternalStore } from 'react';
+import { atom, useAtomValue } from 'jotai';
 import { Keyboard } from 'react-native';
 
-function subscribe(onChange: () => void): () => void {
-  const subscriptions = [
-    Keyboard.addListener('keyboardDidShow', onChange),
-    Keyboard.addListener('keyboardDidHide', onChange),
-  ];
-  return () => subscriptions.forEach((subscription) => subscription.remove());
-}
+// Not `Keyboard.isVisible()`, which stays true if the activity dies with the keyboard up.
+const isOpenAtom = atom(false);
 
-export const useKeyboardOpen = (): boolean =>
-  useSyncExternalStore(subscribe, () => Keyboard.isVisible());
+isOpenAtom.onMount = (setOpen) => {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', () => setOpen(true)),
+    Keyboard.addListener('keyboardDidHide', () => setOpen(false)),
+  ];
+  return () => {
+    subscriptions.forEach((subscription) => subscription.remove());
+    setOpen(false);
+  };
+};
+
+export const useKeyboardOpen = (): boolean => useAtomValue(isOpenAtom);

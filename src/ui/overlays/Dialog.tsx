@@ -7,6 +7,8 @@ import { Text } from '../basics/Text';
 import { IconButton } from '../controls/Button';
 import { Row } from '../layout/Stack';
 import { useIsShown } from '../layout/useIsShown';
+import { useCover, useTapWatch } from '../touch/doubleTaps';
+import { endDrags } from '../touch/touches';
 import { dialogsAtom } from './DialogHost';
 import { ToastAnchor } from './ToastAnchor';
 import { useDialogKeys } from './useDialogKeys';
@@ -49,11 +51,22 @@ export function Dialog({ visible = true, ...props }: DialogProps): null {
 function Panel(props: DialogProps): ReactElement {
   const { title, onClose, actions, flush, scroll = true, children } = props;
   const panel = useRef<View>(null);
+  const [scrim, noteTap] = useTapWatch();
   useDialogKeys(panel, onClose);
+  useLayoutEffect(endDrags, []);
   const content = <View style={[styles.content, !flush && styles.padded]}>{children}</View>;
   return (
-    <View style={styles.stage}>
-      <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
+    <View ref={useCover()} style={styles.stage}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        ref={scrim}
+        onPress={(event) => {
+          noteTap(event);
+          onClose();
+        }}
+        style={styles.scrim}
+      />
       <View ref={panel} role="dialog" aria-label={title} tabIndex={-1} style={styles.panel}>
         <Row style={styles.heading}>
           <Text variant="title" role="heading" aria-level={1} style={styles.title}>

@@ -1,36 +1,28 @@
-import { atom, useAtom, useAtomValue } from 'jotai';
+import { atom, useAtomValue } from 'jotai';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
-import { useId, useLayoutEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '../basics/Icon';
 import { PlainView } from '../basics/PlainView';
 import { Text } from '../basics/Text';
 import { Button, IconButton } from '../controls/Button';
 import { Row } from '../layout/Stack';
-import { useIsShown } from '../layout/useIsShown';
+import { useCover } from '../touch/doubleTaps';
 import { dismissToast, toastAtom, type Toast } from './toast';
+import { useIsNewest } from './useIsNewest';
 
-const anchorsAtom = atom<readonly string[]>([]);
+const anchorsAtom = atom<string[]>([]);
 
 const PLACE = { position: 'absolute', left: 8, right: 8, alignItems: 'center' } as const;
 
 /** Where a screen wants toasts: above its footer. The newest anchor shows them. */
 export function ToastAnchor({ edge = 'bottom' }: { edge?: 'top' | 'bottom' }): ReactElement {
-  const id = useId();
-  const isShown = useIsShown();
-  const [anchors, setAnchors] = useAtom(anchorsAtom);
+  const isNewest = useIsNewest(anchorsAtom);
   const toast = useAtomValue(toastAtom);
-
-  useLayoutEffect(() => {
-    if (!isShown) return;
-    setAnchors((ids) => [...ids, id]);
-    return () => setAnchors((ids) => ids.filter((other) => other !== id));
-  }, [id, isShown, setAnchors]);
-
   return (
     <PlainView aria-live="polite" pointerEvents="box-none" style={{ ...PLACE, [edge]: 8 }}>
-      {anchors.at(-1) === id && toast && <ToastBar {...toast} />}
+      {isNewest && toast && <ToastBar {...toast} />}
     </PlainView>
   );
 }
@@ -41,7 +33,7 @@ function ToastBar({ message, isError, action }: Toast): ReactElement {
     action?.onPress();
   };
   return (
-    <Row gap="none" role={isError ? 'alert' : 'status'} style={styles.toast}>
+    <Row ref={useCover()} gap="none" role={isError ? 'alert' : 'status'} style={styles.toast}>
       {isError && <Icon icon={CircleAlert} color="pad" />}
       <Text color="silk" maxFontSizeMultiplier={1.5} style={styles.message}>
         {message}

@@ -6,7 +6,7 @@ import { followFinger, SLOP_DP, type FingerListener } from './followFinger';
 
 /**
  * Follows the first finger that lands on its child, whatever other fingers do there or elsewhere.
- * The finger is released when the area goes, and by `cancelTouches`.
+ * The finger is released when the area goes, and by `endDrags`.
  */
 export function FingerArea(props: FingerListener & { children: ReactElement }): ReactElement {
   const { sideways, children } = props;

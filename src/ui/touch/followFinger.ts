@@ -1,6 +1,6 @@
 import type { RefObject } from 'react';
 import { PointerType, type GestureTouchEvent } from 'react-native-gesture-handler';
-import { touches } from './touches';
+import { drags } from './touches';
 
 export const SLOP_DP = 8;
 
@@ -38,7 +38,7 @@ export function followFinger(listener: RefObject<FingerListener>): Callbacks & {
     const wasTaken = isTaken;
     landing = undefined;
     isTaken = false;
-    touches.delete(release);
+    drags.delete(release);
     if (wasTaken) listener.current.onRelease?.();
   }
 
@@ -49,7 +49,7 @@ export function followFinger(listener: RefObject<FingerListener>): Callbacks & {
     onTouchesDown({ changedTouches: [touch], pointerType }) {
       if (landing || !touch || pointerType === PointerType.KEY) return;
       landing = touch;
-      touches.add(release);
+      drags.add(release);
       if (!listener.current.sideways || pointerType === PointerType.MOUSE) take(touch);
     },
     onTouchesMove(event) {

@@ -52,7 +52,7 @@ function Editor(editor: EditorProps): ReactElement {
     <StackScreen
       wide
       scroll={false}
-      anchorsToasts={false}
+      showsNotices={false}
       title={name}
       actions={
         <>
