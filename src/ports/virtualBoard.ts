@@ -9,6 +9,8 @@ export interface VirtualBoardStatus {
   firmware: VirtualFirmware;
   channelCount: number;
   pluggedIn: boolean;
+  /** Plugged in, or unplugged with no real device opened since. */
+  onBench: boolean;
   refusesPermission: boolean;
   failsNextWrite: boolean;
   /** Some horn is turning, so a drawing should keep asking for `horns()`. */

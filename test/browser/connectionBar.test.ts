@@ -116,7 +116,7 @@ test('the virtual board is offered with no device, and two devices need a choice
 test('a silent board brings the power hint, and #CC the profile that fits', async () => {
   const app = await launchControl({ preferences: { control: { live: true } } });
   await app.slider('Channel 1 pulse').press('ArrowRight');
-  const hint = app.page.getByText('Device may lack power; enable USB power in phone settings');
+  const hint = app.page.getByText('Device may lack power; check its supply');
   await hint.waitFor();
 
   await app.board.write('#CC\r\n');

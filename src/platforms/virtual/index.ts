@@ -35,6 +35,7 @@ export function withVirtualBoard(
     firmware: 'standard',
     channelCount: 16,
     pluggedIn,
+    onBench: pluggedIn,
     refusesPermission: false,
     failsNextWrite: false,
     moving: false,
@@ -76,7 +77,10 @@ export function withVirtualBoard(
       return status.pluggedIn && !status.refusesPermission;
     },
     async open(deviceId, settings, listener) {
-      if (deviceId !== VIRTUAL_DEVICE_ID) return realSerial.open(deviceId, settings, listener);
+      if (deviceId !== VIRTUAL_DEVICE_ID) {
+        update({ onBench: status.pluggedIn });
+        return realSerial.open(deviceId, settings, listener);
+      }
       if (!status.pluggedIn) throw new Error('The virtual board is unplugged. Plug it in first.');
       if (status.refusesPermission) throw new Error('The virtual board is set to refuse access.');
       return cable.open(settings, listener);
@@ -95,7 +99,7 @@ export function withVirtualBoard(
     },
     setPluggedIn(isPluggedIn) {
       if (isPluggedIn === status.pluggedIn) return;
-      update({ pluggedIn: isPluggedIn });
+      update({ pluggedIn: isPluggedIn, onBench: true });
       if (!isPluggedIn) cable.pull();
       deviceChanges.notify();
     },

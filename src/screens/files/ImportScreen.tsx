@@ -41,7 +41,7 @@ export function ImportScreen(): ReactElement {
   return (
     <StackScreen
       title="Import"
-      header={
+      notices={
         error && <Banner tone="danger" message={`${fileName ? `${fileName}: ` : ''}${error}`} />
       }
       footer={footer}

@@ -15,6 +15,10 @@ const NOTES = {
   pose: undefined,
 };
 
+const OFFLINE = (
+  <Banner tone="warning" message="Connect a device to run anything. You can still edit." />
+);
+
 export function GroupsScreen(): ReactElement {
   const cards = useTopic('groups.cards');
   const { groupRun } = useTopic('app.settings');
@@ -28,10 +32,7 @@ export function GroupsScreen(): ReactElement {
     setTicked(on ? [...selected, slot] : selected.filter((other) => other !== slot));
 
   return (
-    <Screen title="Groups" header={<BoardStrip />}>
-      {!connected && (
-        <Banner tone="warning" message="Connect a device to run anything. You can still edit." />
-      )}
+    <Screen title="Groups" header={<BoardStrip />} notices={!connected && OFFLINE}>
       <Section flush title="Groups" note={groupRun ? NOTES[groupRun] : undefined}>
         {cards.map((card) => (
           <Fragment key={card.slot}>

@@ -1,22 +1,24 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { Platform } from 'react-native';
 import { Banner, report } from '../../ui';
 import { useApi, useTopic } from '../useApi';
 
-const POWER_HINT = 'Device may lack power; enable USB power in phone settings if available.';
-const AT_MOST_A_THIRD = { flexGrow: 0, flexShrink: 0, maxHeight: '33%' } as const;
+const POWER_HINT = Platform.select({
+  android: 'Device may lack power; enable USB power in phone settings if available.',
+  default: 'Device may lack power; check its supply and its cable.',
+});
 
 /** What the user must know whichever screen is showing, the gravest first. */
 export function Notices(): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" style={AT_MOST_A_THIRD}>
+    <>
       <ConnectionFault />
       <FailedSave />
       <SetAside />
       <RemotePaused />
       <PowerHint />
       <BoardOffer />
-    </ScrollView>
+    </>
   );
 }
 

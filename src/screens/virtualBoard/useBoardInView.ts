@@ -3,7 +3,5 @@ import { useTopic } from '../useApi';
 /** Never beside a real device: its horns would look like that device's. */
 export function useBoardInView(): boolean {
   const { device } = useTopic('connection.session');
-  return (
-    useTopic('virtualBoard.status', ({ pluggedIn }) => pluggedIn) && (device?.isVirtual ?? true)
-  );
+  return useTopic('virtualBoard.status', ({ onBench }) => onBench) && (device?.isVirtual ?? true);
 }

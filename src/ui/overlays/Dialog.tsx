@@ -6,7 +6,9 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '../basics/Text';
 import { IconButton } from '../controls/Button';
 import { Row } from '../layout/Stack';
+import { useIsShort } from '../layout/useIsShort';
 import { useIsShown } from '../layout/useIsShown';
+import { useBreakpoint } from '../theme/useBreakpoint';
 import { useCover, useTapWatch } from '../touch/doubleTaps';
 import { endDrags } from '../touch/touches';
 import { dialogsAtom } from './DialogHost';
@@ -54,9 +56,12 @@ function Panel(props: DialogProps): ReactElement {
   const [scrim, noteTap] = useTapWatch();
   useDialogKeys(panel, onClose);
   useLayoutEffect(endDrags, []);
+  // A phone on its side has width to spare, and no height for a row of buttons.
+  const isWide = useBreakpoint() !== 'phone';
+  const isOnSide = useIsShort() && isWide;
   const content = <View style={[styles.content, !flush && styles.padded]}>{children}</View>;
   return (
-    <View ref={useCover()} style={styles.stage}>
+    <View ref={useCover()} style={[styles.stage, !isOnSide && styles.margins]}>
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -67,15 +72,22 @@ function Panel(props: DialogProps): ReactElement {
         }}
         style={styles.scrim}
       />
-      <View ref={panel} role="dialog" aria-label={title} tabIndex={-1} style={styles.panel}>
+      <View
+        ref={panel}
+        role="dialog"
+        aria-label={title}
+        tabIndex={-1}
+        style={[styles.panel, !isOnSide && styles.narrow]}
+      >
         <Row style={styles.heading}>
           <Text variant="title" role="heading" aria-level={1} style={styles.title}>
             {title}
           </Text>
+          {isOnSide && <Row>{actions}</Row>}
           <IconButton icon={X} label="Close" color="muted" onPress={onClose} />
         </Row>
         {scroll ? <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView> : content}
-        {actions ? <View style={styles.actions}>{actions}</View> : null}
+        {actions && !isOnSide ? <View style={styles.actions}>{actions}</View> : null}
       </View>
       <ToastAnchor edge="top" />
     </View>
@@ -87,13 +99,14 @@ const styles = StyleSheet.create((theme) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: { phone: 'flex-end', tablet: 'center' },
+  },
+  margins: {
     paddingTop: theme.space.lg,
     paddingBottom: { phone: 0, tablet: theme.space.lg },
   },
   scrim: { position: 'absolute', inset: 0, backgroundColor: theme.colors.scrim },
   panel: {
     width: '100%',
-    maxWidth: { phone: '100%', tablet: 520 },
     flexShrink: 1,
     borderTopWidth: 3,
     borderColor: theme.colors.pad,
@@ -101,6 +114,7 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.surface,
     _web: { outline: 'none' },
   },
+  narrow: { maxWidth: { phone: '100%', tablet: 520 } },
   heading: { padding: theme.space.xs, paddingLeft: theme.space.lg },
   title: { flex: 1, paddingVertical: theme.space.sm },
   content: { flexShrink: 1, paddingBottom: theme.space.lg },

@@ -25,7 +25,9 @@ const land = (): Landing => ({
 });
 
 /** Decides whether a press counts, and gives the props for its `Pressable`. */
-export function usePress(press: Press): PressableProps & { ref: Ref<View> } {
+export function usePress(
+  press: Press,
+): Omit<PressableProps, 'style' | 'children'> & { ref: Ref<View> } {
   const latest = useLatest(press);
   const landing = useRef<Landing | null>(null);
   const [ref, noteTap] = useTapWatch(press['aria-label']);

@@ -1,16 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { Column, ToastAnchor, useKeyboardOpen } from '../../../ui';
+import { Column, NoticeArea, useKeyboardOpen } from '../../../ui';
+
+interface PaneProps {
+  tools: ReactNode;
+  notices?: ReactNode;
+  children: ReactNode;
+}
 
 /** Half of the editor. Its tools stay at its foot, where no toast covers them. */
-export function Pane({ tools, children }: { tools: ReactNode; children: ReactNode }): ReactElement {
+export function Pane({ tools, notices, children }: PaneProps): ReactElement {
   const keyboardOpen = useKeyboardOpen();
   return (
     <Column fill gap="none">
-      <Column fill gap="none">
-        {children}
-        <ToastAnchor />
-      </Column>
+      <NoticeArea notices={notices}>{children}</NoticeArea>
       {tools && (
         <Column gap="xs" style={[styles.tools, keyboardOpen && styles.away]}>
           {tools}

@@ -50,9 +50,8 @@ export function StepsPane({ onAddSteps, ...editor }: StepsPaneProps): ReactEleme
     </>
   );
   return (
-    <Pane tools={tools}>
+    <Pane tools={tools} notices={<PlaybackNotices {...editor} />}>
       {!isLow && <SequencePlot {...editor} />}
-      <PlaybackNotices {...editor} />
       <View style={LIST}>
         <StepList key={String(sequence.stepCount > LONG_FROM_STEPS)} {...editor} />
       </View>

@@ -1,6 +1,7 @@
 import type { KeyboardEvent, ReactElement } from 'react';
 import { Platform, type ViewStyle } from 'react-native';
 import { PlainView } from '../../basics/PlainView';
+import { FinenessCue } from './FinenessCue';
 import { Fill, THUMB_DP, Track } from './sliderParts';
 import { fractionOf, stepBy, valueAfterKey } from './sliderScale';
 import { useOwnValue } from './useOwnValue';
@@ -13,6 +14,8 @@ interface SliderProps {
   min: number;
   max: number;
   step?: number;
+  /** A drag becomes finer, down to this step, as the finger moves away from the track. */
+  fineStep?: number;
   /** What a screen reader says after the value, such as "microseconds". */
   spokenUnit: string;
   /** Where the fill starts and a tick is drawn. The left end if not given. */
@@ -31,10 +34,11 @@ const announced = (value: number): number => (Platform.OS === 'web' ? value : Ma
 
 /** Fills its row. It moves by as much as the finger does, so no touch makes it jump. */
 export function Slider(props: SliderProps): ReactElement {
-  const { min, max, step = 1, origin, disabled } = props;
-  const scale = { min, max, step };
+  const { min, max, step = 1, fineStep, origin, disabled } = props;
+  const scale = { min, max, step, fineStep };
   const [value, own] = useOwnValue(props);
-  const [held, drag] = useThumbDrag(own, scale, origin ?? min);
+  const [fineness, drag] = useThumbDrag(own, scale, origin ?? min);
+  const held = fineness !== null;
   const start = fractionOf(origin ?? min, scale);
 
   const onKeyDown = (event: KeyboardEvent): void => {
@@ -64,6 +68,7 @@ export function Slider(props: SliderProps): ReactElement {
     >
       <Track drag={drag} tickAt={origin === undefined ? null : start} />
       <Fill from={start} to={fractionOf(value, scale)} held={held} hollow={props.uncertain} />
+      {held && fineStep ? <FinenessCue fineness={fineness} /> : null}
     </PlainView>
   );
 }

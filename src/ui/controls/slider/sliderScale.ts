@@ -1,6 +1,10 @@
 import { clamp, type Range } from '../../../support/check';
 
-export type SliderScale = Range & { step: number };
+export type SliderScale = Range & { step: number; fineStep?: number };
+
+/** How far from the track a drag becomes fine, and then finest. */
+const FINE_FROM_DP = [56, 128];
+const DP_PER_FINEST_STEP = 4;
 
 // Drops the float noise of steps such as 0.1.
 const onGrid = (index: number, step: number): number => Number((index * step).toFixed(6));
@@ -17,6 +21,24 @@ export function snap(value: number, scale: SliderScale): number {
 /** On a short slider one pixel spans several steps, so a drag catches on values that matter. */
 export const catchOn = (value: number, detents: readonly number[], reach: number): number =>
   detents.find((detent) => Math.abs(value - detent) <= reach) ?? value;
+
+/** From 0 on the track, to 1. */
+export const finenessAt = (awayDp: number, { fineStep }: SliderScale): number =>
+  fineStep ? FINE_FROM_DP.filter((fromDp) => awayDp >= fromDp).length / FINE_FROM_DP.length : 0;
+
+/** How much a dp of the finger changes the value, and in what steps. */
+export function gearOf(
+  { min, max, step, fineStep = step }: SliderScale,
+  travelDp: number,
+  fineness: number,
+): { perDp: number; step: number } {
+  const onTrack = (max - min) / travelDp;
+  const finest = Math.min(onTrack, fineStep / DP_PER_FINEST_STEP);
+  return {
+    perDp: onTrack ** (1 - fineness) * finest ** fineness,
+    step: fineness ? fineStep : step,
+  };
+}
 
 /** From between two multiples, the first step ends on the next one. */
 export function stepBy(value: number, steps: number, scale: SliderScale): number {

@@ -2,50 +2,60 @@ import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { useLatest } from '../../basics/useLatest';
 import { commitPendingEdit } from '../../fields/pendingEdit';
-import type { FingerListener } from '../../touch/followFinger';
-import { catchOn, snap, type SliderScale } from './sliderScale';
+import type { FingerListener, Point } from '../../touch/followFinger';
+import { catchOn, finenessAt, gearOf, snap, type SliderScale } from './sliderScale';
 import type { OwnValue } from './useOwnValue';
 
 export interface ThumbDrag extends FingerListener {
   onTravelLayout(event: LayoutChangeEvent): void;
 }
 
-/** Turns a finger's way along the track into values. The drag is the same in every render. */
+/** Turns a finger's way into values. Fineness is null with no finger; the drag never changes. */
 export function useThumbDrag(
   own: OwnValue,
   scale: SliderScale,
   origin: number,
-): [held: boolean, drag: ThumbDrag] {
+): [fineness: number | null, drag: ThumbDrag] {
   const latest = useLatest({ scale, origin });
-  const [held, setHeld] = useState(false);
+  const [shownFineness, showFineness] = useState<number | null>(null);
   const [drag] = useState((): ThumbDrag => {
     let travelDp = 0;
-    let startX = 0;
-    let from: number | null = null;
+    let [lastX, startY, fineness] = [0, 0, 0];
+    /** Not snapped, and beyond an end for as long as the finger is. Null starts from the value. */
+    let reached: number | null = null;
     let awaitsTypedValue = false;
+
+    function onMove({ x, y }: Point): void {
+      const { scale, origin } = latest.current;
+      const finenessBefore = fineness;
+      fineness = finenessAt(Math.abs(y - startY), scale);
+      if (fineness !== finenessBefore) {
+        reached = null;
+        showFineness(fineness);
+      }
+      if (awaitsTypedValue || travelDp === 0 || x === lastX) return;
+      const { perDp, step } = gearOf(scale, travelDp, fineness);
+      reached = (reached ?? own.read()) + (x - lastX) * perDp;
+      lastX = x;
+      own.change(snap(catchOn(reached, [scale.min, scale.max, origin], perDp), { ...scale, step }));
+    }
+
     return {
       onTravelLayout: ({ nativeEvent }) => (travelDp = nativeEvent.layout.width),
-      onTake({ x }) {
+      onTake({ x, y }) {
         // The drag goes on from a number that was half typed beside it.
         awaitsTypedValue = true;
         void Promise.resolve(commitPendingEdit()).finally(() => (awaitsTypedValue = false));
-        [startX, from] = [x, null];
+        [lastX, startY, fineness, reached] = [x, y, 0, null];
         own.keep();
-        setHeld(true);
+        showFineness(0);
       },
-      onMove({ x }) {
-        if (awaitsTypedValue || travelDp === 0) return;
-        const { scale, origin } = latest.current;
-        const perDp = (scale.max - scale.min) / travelDp;
-        from ??= own.read();
-        const reached = catchOn(from + (x - startX) * perDp, [scale.min, scale.max, origin], perDp);
-        own.change(x === startX ? from : snap(reached, scale));
-      },
+      onMove,
       onRelease() {
-        setHeld(false);
+        showFineness(null);
         own.letGo();
       },
     };
   });
-  return [held, drag];
+  return [shownFineness, drag];
 }
