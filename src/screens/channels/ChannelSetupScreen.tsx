@@ -8,6 +8,7 @@ import { StackScreen } from '../navigation/StackScreen';
 import { useLeaveGuard } from '../navigation/useLeaveGuard';
 import { useApi, useTopic } from '../useApi';
 import { useWiring } from '../useWiring';
+import { calibratedMirrors } from './calibration/calibratedMirrors';
 import { CalibrationDialog } from './calibration/CalibrationDialog';
 import { DisplaySection } from './DisplaySection';
 import { LimitsSection } from './LimitsSection';
@@ -44,14 +45,19 @@ function SetupForm(props: { wired: WiredJoint; hasNext: boolean }): ReactElement
   const guard = useLeaveGuard(form.edited);
   const [calibrating, setCalibrating] = useState(false);
 
-  async function store(draft: SetupDraft): Promise<boolean> {
+  async function store(draft: SetupDraft, { wasCalibrated = false } = {}): Promise<boolean> {
     const joint = setupOf(draft);
-    const saved = report(await api.joints.save([joint]));
+    const mirrors = wasCalibrated ? calibratedMirrors(wired, joint) : [];
+    const saved = report(await api.joints.save([joint, ...mirrors]));
     if (saved) form.update(draftOf(joint, wired.scale));
     return saved;
   }
   const isStored = !form.edited && !locked.includes(channel);
   const save = async (): Promise<boolean> => isStored || (form.validate() && store(form.draft));
+
+  async function finishCalibration(homeUs: string): Promise<void> {
+    if (await store({ ...form.draft, homeUs }, { wasCalibrated: true })) setCalibrating(false);
+  }
 
   const footer = (
     <>
@@ -96,7 +102,7 @@ function SetupForm(props: { wired: WiredJoint; hasNext: boolean }): ReactElement
           wired={wired}
           draft={form.draft}
           onMark={form.update}
-          onFinish={async (homeUs) => setCalibrating(!(await store({ ...form.draft, homeUs })))}
+          onFinish={finishCalibration}
           onClose={() => setCalibrating(false)}
         />
       )}

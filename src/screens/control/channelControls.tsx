@@ -35,6 +35,7 @@ export function PulseSlider(props: Faulting & { wired: WiredJoint }): ReactEleme
       spokenUnit={positionKnown ? scale.name : `${scale.name}, position unknown`}
       {...scale.range(rangeUs)}
       step={SLIDER_STEP}
+      fineStep={1}
       origin={scale.show(joint.homeUs)}
       uncertain={!positionKnown}
       onChange={(next) => {

@@ -4,6 +4,9 @@ import { PlainView, useTheme } from '../../ui';
 import { useTopic } from '../useApi';
 import { armsPath, CELL, dotsPath, hubOf, sweepPath } from './hornGeometry';
 
+const LEAST_CELL_DP = 24;
+const LABEL_DP = 11;
+
 function Arms({ columns }: { columns: number }): ReactElement {
   const { colors } = useTheme();
   const horns = useTopic('virtualBoard.horns');
@@ -21,11 +24,12 @@ function Arms({ columns }: { columns: number }): ReactElement {
   );
 }
 
-/** The virtual board's servo horns, live. It wants the `mask` colour behind it. */
-export const BoardDrawing = memo(function BoardDrawing({ rows }: { rows: number }) {
+/** The virtual board's horns, laid out for about `widthDp`. It wants the `mask` colour behind it. */
+export const BoardDrawing = memo(function BoardDrawing({ widthDp }: { widthDp: number }) {
   const { colors, fonts } = useTheme();
   const channels = useTopic('virtualBoard.horns', (horns) => horns.map(({ channel }) => channel));
   const count = channels.length;
+  const rows = Math.ceil(count / Math.floor(widthDp / LEAST_CELL_DP));
   const columns = Math.ceil(count / rows);
   const hubs = channels.map((_, index) => hubOf(index, columns));
   const [width, height] = [columns * CELL.width, rows * CELL.height];
@@ -40,9 +44,9 @@ export const BoardDrawing = memo(function BoardDrawing({ rows }: { rows: number 
     >
       <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`} style={COVER}>
         <Path d={sweepPath(hubs)} fill="none" stroke={colors.silkMuted} opacity={0.35} />
-        <G fill={colors.silkMuted} fontFamily={fonts.mono} fontSize={columns > 8 ? 14 : 10}>
+        <G fill={colors.silkMuted} fontFamily={fonts.mono} fontSize={(LABEL_DP * width) / widthDp}>
           {hubs.map(({ x, y }, index) => (
-            <SvgText key={index} x={x} y={y + 17} textAnchor="middle">
+            <SvgText key={index} x={x} y={y + 19} textAnchor="middle">
               {channels[index]}
             </SvgText>
           ))}

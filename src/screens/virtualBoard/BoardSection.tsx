@@ -5,20 +5,16 @@ import { Column, Section } from '../../ui';
 import { BenchControls } from './BenchControls';
 import { BoardDrawing } from './BoardDrawing';
 import { useBoardInView } from './useBoardInView';
-import { useTopic } from '../useApi';
 
-const HORNS_PER_ROW = 8;
+const USUAL_WIDTH_DP = 316;
 
 /** The virtual board with its controls, for a side column. */
 export function BoardSection(): ReactElement | null {
-  const rows = useTopic('virtualBoard.status', ({ channelCount }) =>
-    Math.ceil(channelCount / HORNS_PER_ROW),
-  );
   if (!useBoardInView()) return null;
   return (
     <Section title="Virtual board" flush>
       <View style={styles.board}>
-        <BoardDrawing rows={rows} />
+        <BoardDrawing widthDp={USUAL_WIDTH_DP} />
       </View>
       <Column padded>
         <BenchControls />

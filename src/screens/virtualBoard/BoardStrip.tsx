@@ -7,12 +7,12 @@ import { BenchControls } from './BenchControls';
 import { BoardDrawing } from './BoardDrawing';
 import { useBoardInView } from './useBoardInView';
 
-const ONE_ROW_FROM_DP = 520;
+const BESIDE_DRAWING_DP = 56;
 
 /** The virtual board across the top of a narrow screen, with its controls a tap away. */
 export function BoardStrip(): ReactElement {
   const [benchOpen, setBenchOpen] = useState(false);
-  const rows = useWindowDimensions().width < ONE_ROW_FROM_DP ? 2 : 1;
+  const widthDp = useWindowDimensions().width - BESIDE_DRAWING_DP;
   const inView = useBoardInView();
   const keyboardOpen = useKeyboardOpen();
   const isShort = useIsShort();
@@ -21,7 +21,7 @@ export function BoardStrip(): ReactElement {
       {inView && !keyboardOpen && !isShort && (
         <View style={styles.strip}>
           <View style={styles.drawing}>
-            <BoardDrawing rows={rows} />
+            <BoardDrawing widthDp={widthDp} />
           </View>
           <IconButton
             icon={Wrench}

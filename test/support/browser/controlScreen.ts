@@ -36,6 +36,8 @@ export function controlScreen(page: Page) {
       await field(name).press('Enter');
     },
     async drag(name: string, value: number) {
+      // Waits for the shield that a tap in the same place may have left.
+      await slider(name).hover();
       const [from, to] = [await pointOf(name), await pointOf(name, value)];
       await page.mouse.move(from.x, from.y);
       await page.mouse.down();

@@ -2,12 +2,15 @@ import { useState, type ReactElement } from 'react';
 import { isContinuous, type WiredJoint } from '../../../model/wiring';
 import { isWithin, type Range } from '../../../support/check';
 import type { Result } from '../../../support/result';
-import { Banner, Button, Dialog, FieldError, Switch, Text } from '../../../ui';
+import { Banner, Button, Column, Dialog, FieldError, Row, Switch, Text } from '../../../ui';
 import { useApi, useTopicFor } from '../../useApi';
 import { setupOf, type SetupDraft } from '../setupDraft';
 import { CreepKeys } from './CreepKeys';
 import { Gauge } from './Gauge';
 import { JOINT_STAGES, WHEEL_STAGES, type Stage } from './stages';
+
+/** Side by side where there is room, as on a phone on its side. */
+const HALF = { flexGrow: 1, flexShrink: 1, flexBasis: 288 };
 
 interface CalibrationDialogProps {
   wired: WiredJoint;
@@ -92,32 +95,39 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement |
   );
   return (
     <Dialog {...{ title, onClose, actions }}>
-      <Text variant="label" aria-live="polite">
-        {stages.length > 1 && `${stageIndex + 1} of ${stages.length}: `}
-        {stage.word}
-      </Text>
-      <Text>{stage.guidance}</Text>
-      <Gauge {...{ joint, scale, positionUs, foundUs }} />
-      {fault && <FieldError message={fault} />}
-      <CreepKeys
-        scale={scale}
-        creep={(deltaUs, isRepeat) =>
-          joints.creep(channel, deltaUs, { pastLimits, withinUs: allowedUs, isRepeat }).then(show)
-        }
-      />
-      <Button
-        label={`Return to ${scale.label(joint.homeUs)}`}
-        disabled={!isWithin(joint.homeUs, foundUs)}
-        onPress={goHome}
-      />
-      {!isWheel && (
-        <Switch
-          label="Go past the stored limits"
-          note={`Otherwise it stops at ${scale.show(lowestUs)} and ${scale.show(highestUs)}.`}
-          value={pastLimits}
-          onChange={setPastLimits}
-        />
-      )}
+      <Row wrap gap="md" align="flex-start">
+        <Column style={HALF}>
+          <Text variant="label" aria-live="polite">
+            {stages.length > 1 && `${stageIndex + 1} of ${stages.length}: `}
+            {stage.word}
+          </Text>
+          <Text>{stage.guidance}</Text>
+          <Gauge {...{ joint, scale, positionUs, foundUs }} />
+        </Column>
+        <Column gap="sm" style={HALF}>
+          <CreepKeys
+            {...{ scale, fault }}
+            creep={(deltaUs, isRepeat) =>
+              joints
+                .creep(channel, deltaUs, { pastLimits, withinUs: allowedUs, isRepeat })
+                .then(show)
+            }
+          />
+          <Button
+            label={`Return to ${scale.label(joint.homeUs)}`}
+            disabled={!isWithin(joint.homeUs, foundUs)}
+            onPress={goHome}
+          />
+          {!isWheel && (
+            <Switch
+              label="Go past the stored limits"
+              note={`Otherwise it stops at ${scale.show(lowestUs)} and ${scale.show(highestUs)}.`}
+              value={pastLimits}
+              onChange={setPastLimits}
+            />
+          )}
+        </Column>
+      </Row>
     </Dialog>
   );
 }

@@ -2,18 +2,19 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { MAX_CREEP_US } from '../../../model/joint';
 import type { Scale } from '../../../model/scale';
-import { Column, Row, Text, Touchable } from '../../../ui';
+import { Column, FieldError, Row, Text, Touchable } from '../../../ui';
 
 const REPEAT_MS = 150;
 
 interface CreepKeysProps {
   scale: Scale;
+  fault: string | null;
   /** False when the step was refused. */
   creep(deltaUs: number, isRepeat: boolean): Promise<boolean>;
 }
 
 /** A key that is held repeats, until it is let go, a step is refused or Stop is pressed. */
-export function CreepKeys({ scale, creep }: CreepKeysProps): ReactElement {
+export function CreepKeys({ scale, fault, creep }: CreepKeysProps): ReactElement {
   const largest = Math.floor(MAX_CREEP_US / Math.max(1, scale.usPerUnit));
   const [heldUs, setHeldUs] = useState<number | null>(null);
   const step = useEffectEvent(async (deltaUs: number, isRepeat: boolean) => {
@@ -46,14 +47,23 @@ export function CreepKeys({ scale, creep }: CreepKeysProps): ReactElement {
           </Touchable>
         ))}
       </Row>
-      <Text variant="note">Hold a key to keep creeping.</Text>
+      <Row style={styles.note}>
+        {fault ? (
+          <FieldError message={fault} />
+        ) : (
+          <Text variant="note">Hold a key to keep creeping.</Text>
+        )}
+      </Row>
     </Column>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
+  // Room for two lines, so that a fault shifts no key.
+  note: { minHeight: 32 },
   key: {
     flex: 1,
+    minWidth: 44,
     minHeight: 56,
     alignItems: 'center',
     justifyContent: 'center',

@@ -45,6 +45,7 @@ export function MemberRow({ member, wiring, onChange }: MemberRowProps): ReactEl
           spokenUnit={scale.name}
           {...scale.range(found?.rangeUs ?? PULSE_RANGE_US)}
           step={10}
+          fineStep={1}
           origin={found && scale.show(found.joint.homeUs)}
           disabled={!found || found.leader !== null}
           onChange={setPulse}
