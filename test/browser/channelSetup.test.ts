@@ -16,6 +16,8 @@ describe('the form', () => {
 
     await app.press('Back', 'Keep editing');
     expect(await app.field('Minimum').inputValue()).toBe('low');
+    await app.fill({ 'Speed cap, in µs a second': '10.000' });
+    await app.see('10.000 can be read in two ways');
     await app.fill({ Minimum: 1600, Maximum: 2000, 'Speed cap, in µs a second': 1000 });
     await app.see('Home must lie between minimum and maximum');
     await app.fill({ Home: 1800 });

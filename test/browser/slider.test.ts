@@ -78,6 +78,38 @@ test('a second finger reaches Stop during a drag, which then moves nothing more'
   await expectNothingBeforeStop(app);
 });
 
+test('a drag becomes finer away from the track, down to single steps, with no jump', async () => {
+  const app = await launchWithFingers();
+  const finger = await app.land(await app.pointOf(NAME));
+  await finger.move(20);
+  const pulseUs = await app.valueOf(NAME);
+  await app.page.getByText('Away for fine').waitFor();
+
+  await finger.move(0, 140);
+  await app.page.getByText('Finest').waitFor();
+  expect(await app.valueOf(NAME)).toBe(pulseUs);
+  await finger.move(12);
+
+  await app.board.waitForText(`#4P${pulseUs + 3}T500`);
+});
+
+test('a field keeps its text for typing while the servo moves on', async () => {
+  const app = await launchControl({
+    preferences: { control: { live: true }, remote: { enabled: true } },
+  });
+  const peer = await app.reachByUdp();
+  async function moveTo(pulseUs) {
+    await peer.send(`#4P${pulseUs}T100`);
+    await waitFor(async () => expect(await app.valueOf(NAME)).toBe(pulseUs));
+  }
+  await app.field('Channel 4 value').selectText();
+  await moveTo(2000);
+  await app.page.keyboard.type('7');
+  await moveTo(2100);
+  await app.page.keyboard.type('50\n');
+  await app.board.waitForText('#4P750T500');
+});
+
 test('keys step a slider and take it to its limits', async () => {
   const app = await launchControl({ channels: { 4: { minUs: 733, maxUs: 2104 } } });
   const seen = [];
@@ -184,6 +216,15 @@ async function expectNothingBeforeStop(app) {
 test.each([
   ['another tab', (app) => app.page.getByRole('tab', { name: 'Terminal' }).press('Enter')],
   ['Settings', (app) => app.bar.getByRole('button', { name: /^Settings/ }).press('Enter')],
+  [
+    'a replug',
+    async (app) => {
+      await app.board.unplug();
+      await app.waitForState('No device');
+      await app.board.replug();
+      await app.waitForState('Connected');
+    },
+  ],
   [
     'letting go while the right button is down',
     async ({ page }) => {

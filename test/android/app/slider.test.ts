@@ -24,6 +24,16 @@ describeOnHermes('sliders', () => {
     expect(await usb.written).toBe('#1P2000T500\r\n#2P1000T500\r\n#1P2500T500\r\n#STOP\r\n');
   });
 
+  it('a finger that was on Centre when another hit Stop does nothing as it lifts', async () => {
+    const phone = await launchConnected();
+    await phone.tap('Live');
+    const first = await phone.screen.land('Centre channel 1');
+    await phone.tap('Stop');
+    await phone.screen.lift(first);
+    await phone.tap('Centre channel 2');
+    expect(await phone.usb.written).toBe('#STOP\r\n#2P1500T500\r\n');
+  });
+
   it("answer a screen reader's steps, and Stop its click", async () => {
     const phone = await launchConnected();
     await phone.tap('Live');

@@ -6,8 +6,6 @@ import { expectLines } from './screenActions';
 /** The app, with the controls of channel set-up and the sequence editor. */
 export async function launchRobot(options?: Options) {
   const app = await launchControl(options);
-  // A board that never answers would bring up the power hint, and move the page under the pointer.
-  await app.board?.write('OK\r\n');
   const screens = robotScreens(app.page);
   return Object.assign(app, screens, {
     /** Waits for exactly these lines at the board, and forgets them. */

@@ -1,0 +1,82 @@
+import { waitFor } from '../support/browser/launchApp';
+import { launchRobot } from '../support/browser/launchRobot';
+
+test('no notice shifts a control', async () => {
+  const app = await launchRobot({ preferences: { remote: { enabled: true } } });
+  const controls = [app.slider('Channel 1 pulse'), app.button('Send all')];
+  const places = () => Promise.all(controls.map((control) => control.boundingBox()));
+  const before = await places();
+
+  await app.press('Stop');
+  await app.see('Stop paused remote control');
+  await app.see('Device may lack power');
+  expect(await places()).toEqual(before);
+
+  await app.board.unplug();
+  await app.see('Sending is off');
+  expect(await places()).toEqual(before);
+});
+
+test("the browser's Back closes what is on top, and Settings opens only once", async () => {
+  const app = await launchRobot();
+  const back = () => app.page.evaluate('history.back()');
+  const heading = (name: string) => app.role('heading', name).waitFor();
+  await app.openSetup(1);
+  await app.fill({ Name: 'Base' });
+  await back();
+  await heading('Discard changes?');
+  await back();
+  await heading('Channel 1');
+  await app.press('Back', 'Discard');
+
+  await app.tab('Groups');
+  await app.openSettings();
+  await app.press(/^Import/);
+  await heading('Import');
+  await app.openSettings();
+  await heading('Settings');
+  await back();
+  await heading('Groups');
+  await back();
+  await heading('Control');
+});
+
+test('calibration fits a narrow phone, and one on its side', async () => {
+  const app = await launchRobot();
+  await app.openSetup(1);
+  await app.press('Calibrate', 'Wake at 1500 µs');
+  const names = ['Creep down 25 µs', 'Creep up 25 µs', 'Return to 1500 µs', 'Set minimum'];
+  const shareInView = (name: string) =>
+    app
+      .button(name)
+      .evaluate(
+        (button) =>
+          new Promise((resolve) =>
+            new IntersectionObserver(([seen]) => resolve(seen.intersectionRatio)).observe(button),
+          ),
+      );
+
+  for (const size of [
+    { width: 320, height: 568 },
+    { width: 780, height: 360 },
+  ]) {
+    await app.page.setViewportSize(size);
+    await waitFor(async () =>
+      expect(await Promise.all(names.map(shareInView))).toEqual([1, 1, 1, 1]),
+    );
+  }
+});
+
+test("the virtual board's 32 labels can be read, and its panel outlasts Unplug", async () => {
+  const app = await launchRobot({
+    serial: 'virtual',
+    preferences: { settings: { board: 'ssc-32' } },
+  });
+  const label = app.role('img', /32 servo horns/).getByText('31');
+  expect((await label.boundingBox()).height).toBeGreaterThanOrEqual(11);
+
+  await app.press('Virtual board controls', 'Unplug', 'Close');
+  await app.waitForState('No device');
+  await app.press('Virtual board controls', 'Plug in');
+  await app.waitForState('Connected');
+});
