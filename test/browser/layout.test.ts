@@ -20,7 +20,7 @@ test('no notice shifts a control', async () => {
 test("the browser's Back closes what is on top, and Settings opens only once", async () => {
   const app = await launchRobot();
   const back = () => app.page.evaluate('history.back()');
-  const heading = (name: string) => app.role('heading', name).waitFor();
+  const heading = (name: string) => app.role('heading', name).first().waitFor();
   await app.openSetup(1);
   await app.fill({ Name: 'Base' });
   await back();

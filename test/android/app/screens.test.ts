@@ -72,3 +72,16 @@ describeOnHermes('the screens', () => {
     expect([await screen.viewCount(), await phone.styledTags()]).toEqual([0, []]);
   });
 });
+
+describeOnHermes('the tab bar', () => {
+  it('is back after the activity died with the keyboard up', async () => {
+    const phone = await launchConnected();
+    await phone.emit('keyboardDidShow', { endCoordinates: { screenY: 400, height: 340 } });
+    await phone.pass(100);
+    expect(await phone.screen.has('Groups')).toBe(false);
+    await phone.swipeAway();
+    await phone.pass(100);
+    await phone.reopen();
+    await phone.see('Groups');
+  });
+});
