@@ -1,7 +1,7 @@
 import Redo from 'lucide-react-native/icons/redo-2';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { EmptyState, IconButton, Row } from '../../../ui';
@@ -18,8 +18,10 @@ import { TitleActions } from './TitleActions';
 
 export function SequenceScreen({ route }: RouteProps<'Sequence'>): ReactElement {
   const [stepId, select] = useState<number | null>(null);
-  const selection = { id: route.params.id, stepId };
-  const sequence = useTopicFor('sequences.opened', selection);
+  const { id } = route.params;
+  const selection = useMemo(() => ({ id, stepId }), [id, stepId]);
+  // A deferred render gives way to moves, which share its thread on a phone.
+  const sequence = useDeferredValue(useTopicFor('sequences.opened', selection));
   if (sequence) return <Editor key={sequence.id} {...{ sequence, selection, select }} />;
   return (
     <StackScreen title="Sequence">
@@ -34,7 +36,7 @@ export function SequenceScreen({ route }: RouteProps<'Sequence'>): ReactElement 
   );
 }
 
-function Editor(editor: EditorProps): ReactElement {
+const Editor = memo(function Editor(editor: EditorProps) {
   const { id, name, stepCount, canUndo, canRedo } = editor.sequence;
   const { undo, redo } = useApi().sequences;
   const sideBySide = useSideBySide();
@@ -76,7 +78,7 @@ function Editor(editor: EditorProps): ReactElement {
       </View>
     </StackScreen>
   );
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   panes: { flex: 1, flexDirection: 'row' },

@@ -2,7 +2,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Repeat from 'lucide-react-native/icons/repeat';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import StepForward from 'lucide-react-native/icons/step-forward';
-import { useState, type ReactElement } from 'react';
+import { memo, useState } from 'react';
 import { Choice, Dialog, report, Row } from '../../../ui';
 import { useConnected } from '../../connection/useConnected';
 import { useApi } from '../../useApi';
@@ -11,7 +11,7 @@ import { useTransport } from './useTransport';
 
 const SPEEDS = [0.1, 0.25, 0.5, 0.75, 1, 1.5, 2, 4].map((value) => ({ value, label: `${value}×` }));
 
-export function TransportBar({ id }: { id: string }): ReactElement {
+export const TransportBar = memo(function TransportBar({ id }: { id: string }) {
   const { choose, step } = useApi().sequences;
   const { status, loops, speed, playButton, end } = useTransport(id);
   const offline = !useConnected();
@@ -56,4 +56,4 @@ export function TransportBar({ id }: { id: string }): ReactElement {
       </Dialog>
     </Row>
   );
-}
+});

@@ -1,4 +1,5 @@
-import { memo, type ReactElement } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
@@ -28,7 +29,7 @@ export const Lanes = memo(function Lanes({ traces, rulesX, width, laneDp }: Lane
   );
 });
 
-export function LaneLabels(props: { channels: number[]; laneDp: number }): ReactElement {
+export const LaneLabels = memo(function LaneLabels(props: { channels: number[]; laneDp: number }) {
   const wiring = useWiring();
   return (
     <View style={styles.labels}>
@@ -45,7 +46,7 @@ export function LaneLabels(props: { channels: number[]; laneDp: number }): React
       ))}
     </View>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   labels: { maxWidth: 76 },

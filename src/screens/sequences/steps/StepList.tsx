@@ -1,5 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useTopicFor } from '../../useApi';
 import { useWiring } from '../../useWiring';
@@ -63,6 +71,7 @@ export function StepList({ sequence, selection, select }: EditorProps): ReactEle
     <FlashList
       ref={list}
       data={windows}
+      drawDistance={2 * rowDp}
       maintainVisibleContentPosition={NO_ANCHOR}
       onLoad={() => setLoaded(true)}
       renderItem={({ item: from }) => (
@@ -78,7 +87,9 @@ function Rows(props: Omit<EditorProps, 'sequence'> & { from: number; rowDp: numb
   const { from, rowDp, selection, select } = props;
   const { id } = selection;
   const wiring = useWiring();
-  const window = useTopicFor('sequences.steps', { id, from, count: WINDOW_STEPS });
+  const window = useDeferredValue(
+    useTopicFor('sequences.steps', { id, from, count: WINDOW_STEPS }),
+  );
   const playing = useRun(id, ({ stepIndex }) =>
     stepIndex - (stepIndex % WINDOW_STEPS) === from ? stepIndex : null,
   );
@@ -86,7 +97,7 @@ function Rows(props: Omit<EditorProps, 'sequence'> & { from: number; rowDp: numb
   if (window?.from !== from) return null;
   return window.rows.map(({ stepId, step, fault }, offset) => (
     <StepRow
-      key={offset}
+      key={stepId}
       {...{ stepId, fault, rowDp }}
       number={from + offset + 1}
       name={step.name}

@@ -5,13 +5,16 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { asSentence, Icon, Text, Touchable } from '../../../ui';
 
-interface StepRowProps {
-  stepId: number;
-  number: number;
+interface WordsProps {
   name?: string;
   change: string;
   timing: string;
   fault: string | null;
+}
+
+interface StepRowProps extends WordsProps {
+  stepId: number;
+  number: number;
   playing: boolean;
   selected: boolean;
   rowDp: number;
@@ -19,29 +22,36 @@ interface StepRowProps {
 }
 
 export const StepRow = memo(function StepRow(props: StepRowProps) {
-  const { stepId, number, name, change, timing, fault, playing, selected, onSelect } = props;
-  const detail = name ? `${timing} · ${change}` : timing;
+  const { stepId, number, playing, selected, rowDp, onSelect, ...words } = props;
   return (
     <Touchable
       testID="step"
       selected={selected}
       onPress={() => onSelect(selected ? null : stepId)}
-      style={[styles.row, selected && styles.selected, { height: props.rowDp }]}
+      style={[styles.row, selected && styles.selected, { height: rowDp }]}
     >
       <Text mono color="muted" style={styles.number}>
         {number}
       </Text>
-      <View style={styles.words}>
-        <Text variant={name ? 'strong' : 'body'} numberOfLines={1}>
-          {name || change}
-        </Text>
-        <Text variant="note" color={fault ? 'danger' : 'muted'} numberOfLines={1}>
-          {fault ? asSentence(fault) : detail}
-        </Text>
-      </View>
-      {fault && <Icon icon={TriangleAlert} color="danger" />}
+      <Words {...words} />
+      {words.fault && <Icon icon={TriangleAlert} color="danger" />}
       {playing && <Icon filled icon={Play} color="trace" size={16} />}
     </Touchable>
+  );
+});
+
+/** Apart, since an edit above a step changes only its number. */
+const Words = memo(function Words({ name, change, timing, fault }: WordsProps) {
+  const detail = name ? `${timing} · ${change}` : timing;
+  return (
+    <View style={styles.words}>
+      <Text variant={name ? 'strong' : 'body'} numberOfLines={1}>
+        {name || change}
+      </Text>
+      <Text variant="note" color={fault ? 'danger' : 'muted'} numberOfLines={1}>
+        {fault ? asSentence(fault) : detail}
+      </Text>
+    </View>
   );
 });
 
