@@ -3,7 +3,7 @@ import { launchControl } from '../support/browser/launchControl';
 
 const LIVE = { control: { live: true } };
 
-test('a typed value is sent on Enter, but not when Stop takes the focus', async () => {
+test('a typed value is sent on Enter, and Stop leaves one that is half typed as it is', async () => {
   const app = await launchControl({ preferences: LIVE });
   await app.type('Channel 1 value', 1200);
   await app.board.waitForText('#1P1200T500\r\n');
@@ -13,7 +13,8 @@ test('a typed value is sent on Enter, but not when Stop takes the focus', async 
 
   await app.board.waitForText('#STOP\r\n');
   expect(app.board.lines()).toEqual(['#1P1200T500', '#STOP']);
-  expect(await app.valueOf('Channel 2 pulse')).toBe(600);
+  expect(await app.valueOf('Channel 2 pulse')).toBe(1500);
+  expect(await app.field('Channel 2 value').inputValue()).toBe('600');
 });
 
 test('text that is no number stays, with its error, until the slider moves', async () => {

@@ -20,7 +20,8 @@ test('no notice shifts a control', async () => {
 test("the browser's Back closes what is on top, and Settings opens only once", async () => {
   const app = await launchRobot();
   const back = () => app.page.evaluate('history.back()');
-  const heading = (name: string) => app.role('heading', name).first().waitFor();
+  const heading = (name: string) => app.role('heading', name).waitFor();
+  const tab = (name: string) => app.page.getByRole('tab', { name, selected: true }).waitFor();
   await app.openSetup(1);
   await app.fill({ Name: 'Base' });
   await back();
@@ -36,9 +37,9 @@ test("the browser's Back closes what is on top, and Settings opens only once", a
   await app.openSettings();
   await heading('Settings');
   await back();
-  await heading('Groups');
+  await tab('Groups');
   await back();
-  await heading('Control');
+  await tab('Control');
 });
 
 test('calibration fits a narrow phone, and one on its side', async () => {

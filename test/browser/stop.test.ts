@@ -39,4 +39,12 @@ test('Stop commits nothing that is half typed, and Resume is far from it', async
   expect(await app.bar.innerText()).toContain('115200');
   await app.page.keyboard.type('00\n');
   await shown(app, '230400 baud').waitFor();
+
+  await app.button('Resume').click();
+  await app.button('Back').click();
+  await app.openTab('Remote');
+  await app.field('Port').fill('60');
+  await app.button('Stop').click();
+  await app.button('Resume').waitFor();
+  expect(await app.field('Port').getAttribute('aria-invalid')).not.toBe('true');
 });
