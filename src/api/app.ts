@@ -13,10 +13,12 @@ const ChoicesSchema = patchOf(SettingsSchema, [
   'maxLogLines',
 ]);
 
-export const appApi = ({ startupAtom, library, stop }: Engine, caller: Caller) => ({
+export const appApi = ({ startupAtom, library, motion, stop }: Engine, caller: Caller) => ({
   startup: topic(startupAtom),
   boards: topic({ read: () => Object.values(BOARD_PROFILES), on: [] }),
   settings: topic(library.settings.atom),
+  /** A Stop has yet to reach the board. */
+  stopOwed: topic(motion.stopOwedAtom),
   /** Why the last save failed. */
   saveFault: topic(library.saver.errorAtom),
   /** A sentence for each stored document that could not be read. */

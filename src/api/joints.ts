@@ -5,9 +5,10 @@ import { ChannelSchema } from '../model/pose';
 import { command, topic, topicFor } from './define';
 
 const FiniteSchema = v.pipe(v.number(), v.finite());
+const RangeSchema = v.object({ min: FiniteSchema, max: FiniteSchema });
 const CreepSchema = v.object({
   pastLimits: v.boolean(),
-  withinUs: v.object({ min: FiniteSchema, max: FiniteSchema }),
+  withinUs: RangeSchema,
   isRepeat: v.boolean(),
 });
 
@@ -25,8 +26,20 @@ export const jointsApi = ({ joints, calibration, control, library }: Engine) => 
     read: () => calibration.positionUs(channel),
     on: [control.onChange],
   })),
+  /** The servos that rest outside their limits. */
+  strays: topic({
+    read: () =>
+      [...joints.wiring().channels.values()].flatMap(({ joint }) => {
+        const pulseUs = calibration.positionUs(joint.channel);
+        return pulseUs !== null && (pulseUs < joint.minUs || pulseUs > joint.maxUs)
+          ? [{ joint, pulseUs }]
+          : [];
+      }),
+    on: [control.onChange],
+    everyMs: 500,
+  }),
 
   save: command([v.array(JointSchema)], (changed) => joints.save(...changed)),
-  wake: command([ChannelSchema], calibration.wake),
+  wake: command([ChannelSchema, RangeSchema], calibration.wake),
   creep: command([ChannelSchema, FiniteSchema, CreepSchema], calibration.creep),
 });

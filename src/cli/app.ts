@@ -55,7 +55,7 @@ async function runApp(options: AppOptions): Promise<void> {
   onShutdown(() => {
     host.close();
     return engine.shutDown().finally(unlock);
-  });
+  }, engine.halt);
   // Data that will not open is explained on the page.
   await engine.start();
 

@@ -40,7 +40,7 @@ async function runBridge(options: RunOptions): Promise<void> {
     stopNarrating?.();
     return engine.shutDown();
   }
-  onShutdown(shutDown);
+  onShutdown(shutDown, engine.halt);
   // With no device and no network yet, nothing else keeps the process running.
   setInterval(() => {}, HOUR_MS);
 

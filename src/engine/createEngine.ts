@@ -5,7 +5,7 @@ import { createJoints } from './library/createJoints';
 import type { Command } from '../model/commands/command';
 import { createConnection } from './connection/createConnection';
 import { createHints, type Hints } from './connection/createHints';
-import type { Context } from './context';
+import { isAnythingMoving, type Context } from './context';
 import { createCalibration, type Calibration } from './inputs/control/calibration';
 import { createControl, type Control } from './inputs/control/createControl';
 import { createFiles, type FileService } from './files/createFiles';
@@ -47,6 +47,8 @@ export interface Engine extends Context {
   start(): Promise<Result>;
   /** The Stop of a person at this device, which also pauses remote control. */
   stop(): Result;
+  /** Stops whatever was set moving, and resolves once that is written. */
+  halt(): Promise<void>;
   /** Carries out a line typed at this device. */
   execute(command: Command, ending?: string): Result;
   /** Slider positions are saved after a pause, which an app that leaves the screen may not see out. */
@@ -93,6 +95,11 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
     const stopped = motion.stop();
     remote.pause();
     return stopped;
+  }
+
+  function halt(): Promise<void> {
+    if (motion.board.wasDriven() || isAnythingMoving(context)) motion.stop();
+    return motion.drained();
   }
 
   function execute(command: Command, ending?: string): Result {
@@ -144,6 +151,7 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
     loaded: new Promise((resolve) => atoms.sub(startupAtom, resolve)),
     start,
     stop,
+    halt,
     execute,
 
     saveBeforeLeaving() {
@@ -151,9 +159,7 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
     },
     async shutDown() {
       if (atoms.get(startupAtom).phase !== 'ready') return;
-      const closing = remote.close();
-      if (motion.board.wasDriven()) motion.stop();
-      await Promise.all([closing, motion.drained()]);
+      await Promise.all([halt(), remote.close()]);
       control.saveNow();
       await Promise.all([connection.disconnect(), library.saver.flush(), terminal.recorder.stop()]);
     },

@@ -4,7 +4,7 @@ import { boardTimeMs } from './board';
 import type { Move } from './commands/command';
 import { PULSE_RANGE_US, targetsOf, type Pose, type Target } from './pose';
 import type { Easing, Step } from './sequence';
-import { cappedTimeMs, isExact, partWay, type Locate } from './travel';
+import { cappedTimeMs, exactly, isExact, partWay, type Locate } from './travel';
 import { resolveTargets, type Wiring } from './wiring';
 
 /** Shorter eased frames look no smoother: servos get a pulse only every 20 ms. */
@@ -51,6 +51,20 @@ function* cutStep(step: Step, targets: Target[], locate: Locate, pace: Pace): It
   const moveMs = Math.max(step.moveMs / speed, capMs);
   const wholeMs = Math.round(moveMs);
   let slowedBy: TimedFrame['slowedBy'] = capMs > step.moveMs / speed ? 'speed cap' : null;
+
+  const isStopping = ({ channel, pulseUs }: Target): boolean =>
+    locate(channel)?.pulseUs !== pulseUs &&
+    wiring.neutrals.some((neutral) => neutral.channel === channel && neutral.pulseUs === pulseUs);
+  // A wheel's neutral waits for no other joint's speed cap.
+  if (slowedBy && targets.some(isStopping)) {
+    const stop = {
+      targets: targets.filter(isStopping),
+      timeMs: clamp(Math.round(step.moveMs / speed), timeRangeMs),
+    };
+    const lastsMs = Math.max(wireMs(stop), boardTimeMs(wiring.profile, stop.timeMs));
+    targets = targets.filter((target) => !isStopping(target));
+    yield { ...stop, lastsMs, stepShare: 0, slowedBy };
+  }
 
   /** From outside the limits there is no legal way-point, so that counts as unknown. */
   function startUs(channel: number): number | undefined {
@@ -121,7 +135,8 @@ export function* planSteps(
   const locate: Locate = (channel) => {
     const pulseUs = reached[channel] ?? reported[channel];
     if (pulseUs === undefined) return undefined;
-    return { pulseUs, ...(channel in reached ? { min: pulseUs, max: pulseUs } : PULSE_RANGE_US) };
+    if (channel in reached) return exactly(pulseUs);
+    return { pulseUs, ...(pace.wiring.channels.get(channel)?.rangeUs ?? PULSE_RANGE_US) };
   };
   let number = 0;
   for (const step of steps) {

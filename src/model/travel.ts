@@ -11,6 +11,8 @@ export interface Position extends Range {
 /** Undefined for a servo that has never been driven. */
 export type Locate = (channel: number) => Position | undefined;
 
+export const exactly = (pulseUs: number): Position => ({ pulseUs, min: pulseUs, max: pulseUs });
+
 export const isExact = (position?: Position): boolean =>
   position !== undefined && position.max - position.min < 1;
 

@@ -1,6 +1,7 @@
 import { channelsOf, nearestStepUs, type BoardProfile } from './board';
 import { defaultJoint, type Joint } from './joint';
 import { PULSE_RANGE_US, type Target } from './pose';
+import type { GroupRunMode } from './preferences';
 import { scaleOf, type Scale } from './scale';
 import { isWithin, outside, type Range } from '../support/check';
 import { ok, refuse, type Refusal, type Result } from '../support/result';
@@ -129,6 +130,16 @@ export function resolveTargets(
 /** A joint turns without end if any of its servos does. */
 export const isContinuous = ({ joint, leader, followers }: WiredJoint): boolean =>
   joint.continuous || leader?.continuous === true || followers.some((other) => other.continuous);
+
+/** Until it is chosen, a robot with a limit, a cap or a wheel starts no program that escapes them. */
+export function groupRunOf(chosen: GroupRunMode | null, { channels }: Wiring): GroupRunMode {
+  const isGuarded = ({ joint }: WiredJoint): boolean =>
+    joint.minUs > PULSE_RANGE_US.min ||
+    joint.maxUs < PULSE_RANGE_US.max ||
+    joint.speedCapUsPerS !== null ||
+    joint.continuous;
+  return chosen ?? ([...channels.values()].some(isGuarded) ? 'pose' : 'both');
+}
 
 /** The channels that a person moves: neither hidden nor a mirror. */
 export const steerableChannels = (wiring: Wiring): WiredJoint[] =>

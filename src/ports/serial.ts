@@ -42,10 +42,15 @@ export interface SerialLink {
    * One write at a time. Rejects when closed: nothing is held for later.
    */
   write(bytes: Uint8Array): Promise<void>;
+  /**
+   * If the device has stopped taking bytes, drops those that the driver holds and returns true. A
+   * driver that holds none needs no such call.
+   */
+  dropStalled?(): boolean;
   configure(settings: LineSettings): Promise<void>;
   /** Rejects where the device has no such lines; the link stays usable. */
   setSignals(signals: Signals): Promise<void>;
-  /** Never rejects, and may be called twice. */
+  /** Lets what was written leave first. Never rejects, and may be called twice. */
   close(): Promise<void>;
 }
 

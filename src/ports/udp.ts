@@ -9,6 +9,8 @@ export interface Peer {
 export interface Datagram extends Peer {
   /** A platform may cut an oversized datagram, but to no less than MAX_DATAGRAM_BYTES + 1. */
   bytes: Uint8Array;
+  /** It waited while the process was suspended, so its sender may have thought better of it. */
+  isStale?: boolean;
 }
 
 export interface UdpFault {

@@ -92,7 +92,7 @@ test('a refusal ends it, and with no device it does not start', async () => {
 test('a device that falls silent ends it', async () => {
   const bridge = await launchBridge();
   const network = await createLossyNetwork(bridge.udpPort);
-  network.drops = (text) => text === 'STATUS' && network.sent.some((sent) => sent !== 'STATUS');
+  network.drops = (text) => text === 'STATUS' && network.sent.some((sent) => sent.startsWith('#'));
   const { code, stderr } = await runCli(['play', network.address, temporaryFile(ENDLESS)]);
   expect([code, stderr]).toEqual([1, expect.stringMatching(/No answer from .*\nStopped/)]);
   await bridge.board.waitForText('#STOP\r\n');

@@ -139,7 +139,9 @@ describe('a continuous-rotation channel', () => {
 });
 
 test.each(['#1G', '#1GC5'])('a capped pose stays slow when %s follows it', async (text) => {
-  const { clock, line, network, setUp, place, saveGroup } = await startSimulatedApp();
+  const { clock, line, network, setUp, place, saveGroup } = await startSimulatedApp({
+    groupRun: 'both',
+  });
   await place({ 1: 1000 });
   setUp(1, { speedCapUsPerS: 100 });
   saveGroup(1, { 1: 2000 });
@@ -164,4 +166,90 @@ test.each([
   network.send('#1P2000T100');
   await clock.advance(100);
   expect(line.lines().at(-1)).toBe('#1P2000T1000');
+});
+
+test.each([
+  ['a stored program', ({ network }) => network.send('#1G')],
+  ['raw text', ({ engine }) => engine.motion.raw(Buffer.from('x\r\n'))],
+  ['a replug', ({ line }) => (line.unplug(), line.plug())],
+])('after %s a capped move takes as long as it would from the farthest limit', async (_, act) => {
+  const app = await startSimulatedApp({ groupRun: 'board' });
+  await app.place({ 1: 1400 });
+  app.setUp(1, { minUs: 1000, maxUs: 2000, speedCapUsPerS: 250 });
+  act(app);
+  await app.clock.advance(100);
+  app.line.take();
+  app.network.send('#1P2000T100');
+  await app.clock.advance(10_000);
+  expect(app.line.lines()).toEqual([1550, 1700, 1850, 2000].map((us) => `#1P${us}T1000`));
+});
+
+test.each([
+  [{ maxUs: 2400 }, ['#1P900T100']],
+  [{ speedCapUsPerS: 5000 }, ['#1P900T100']],
+  [{ continuous: true }, ['#1P900T100']],
+  [{ name: 'Elbow' }, ['#1P900T100', '#1G', '#2G']],
+])('with %j and no Group run chosen, #1G and #2G write %j', async (joint, lines) => {
+  const { clock, line, network, setUp, saveGroup } = await startSimulatedApp();
+  setUp(2, joint);
+  saveGroup(1, { 1: 900 });
+  network.send('#1G\n#2G');
+  await clock.advance(1000);
+  expect(line.lines()).toEqual(lines);
+});
+
+test('renaming a joint, or setting up another, does not stop its move', async () => {
+  const { clock, line, network, setUp, place } = await startSimulatedApp();
+  await place({ 1: 1000 });
+  setUp(1, { speedCapUsPerS: 100 });
+  network.send('#1P1200T100');
+  setUp(1, { speedCapUsPerS: 100, name: 'Elbow' });
+  setUp(2, { maxUs: 2000 });
+  await clock.advance(5000);
+  expect(line.lines()).toEqual(['#1P1100T1000', '#1P1200T1000']);
+});
+
+test('a move that is heading past a new limit is stopped', async () => {
+  const { clock, line, network, setUp } = await startSimulatedApp();
+  network.send('#1P2400T1000');
+  await clock.advance(100);
+  setUp(1, { maxUs: 2000 });
+  expect(line.lines()).toEqual(['#1P2400T1000', '#STOP']);
+});
+
+test('a nudge takes one joint out of Home all, and the others go on', async () => {
+  const { engine, clock, line, setUp } = await startSimulatedApp();
+  for (let channel = 4; channel <= 16; channel++) setUp(channel, { hidden: true });
+  engine.control.setLive(true);
+  engine.control.homeAll();
+  engine.control.nudge(2, 10);
+  await clock.advance(5000);
+  expect(line.lines()).toEqual(['#1P1500T500', '#2P1510T500', '#3P1500T500']);
+});
+
+test('Wake keeps to limits that are not stored yet, and a creep during Return does not lurch', async () => {
+  const { engine, clock, line } = await startSimulatedApp({ baud: 4_000_000 });
+  engine.calibration.wake(1, { min: 2100, max: 2300 });
+  await clock.advance(2000);
+  engine.calibration.wake(1);
+  await clock.advance(500);
+  engine.calibration.creep(1, 5);
+  expect(line.lines()).toEqual(['#1P2100T1000', '#1P1500T1000', '#1P1805T100']);
+});
+
+test('the speed readout keeps to the caps', async () => {
+  const { engine, setUp } = await startSimulatedApp();
+  setUp(1, { speedCapUsPerS: 200 });
+  engine.control.setPulse(1, 2500);
+  expect(engine.control.speedUsPerMs()).toBe(0.2);
+});
+
+test('LIMITS names what has been set, and the servos that are known to rest', async () => {
+  const { network, setUp, place } = await startSimulatedApp();
+  setUp(2, { name: 'Elbow', maxUs: 2000 });
+  await place({ 1: 1000 });
+  network.send('#2P900T100\nLIMITS');
+  expect(network.takeAnswers()).toEqual([
+    'LIMITS {"joints":[{"channel":2,"maxUs":2000}],"locked":[],"resting":{"1":1000}}',
+  ]);
 });

@@ -6,11 +6,12 @@ import {
   wideLine,
   type SimulatedApp,
 } from '../support/simulated/simulatedApp';
-import type { Write } from '../support/simulated/simulatedSerial';
 
 // Written apart from the app's grammar, so that one mistake cannot hide in both.
 const WHOLE_LINE = /^(?:(?:#\d+P\d+)+(?:T\d+)?|(?:#[123]G)+(?:C\d+)?|#STOP|note)\r\n$/;
 const NEUTRAL = '#6P1500T100\r\n';
+// On a Torobot, the neutral's line also holds the halted servos where they are.
+const STOP = ['#STOP\r\n', expect.stringMatching(/^#6P1500(#.*)?T100\r\n$/)];
 const LIMITS_US = { min: 800, max: 2200 };
 const CAP_US_PER_S = 700;
 
@@ -26,6 +27,11 @@ const action = fc.oneof(
   fc.tuple(kind('drag'), fc.integer({ min: 5, max: 30 }), fc.integer({ min: -40, max: 40 })),
   fc.tuple(kind('group'), fc.integer({ min: 1, max: 2 }), fc.integer({ min: 1, max: 9 })),
   fc.tuple(fc.constantFrom('play', 'home', 'raw', 'unended', 'stop', 'udp-stop')),
+  {
+    weight: 2,
+    arbitrary: fc.tuple(fc.constantFrom('drive', 'pause', 'resume', 'leave', 'disconnect')),
+  },
+  { weight: 2, arbitrary: fc.tuple(kind('quiet')) },
   fc.tuple(fc.constantFrom('unplug', 'cut'), fc.nat(30)),
 );
 const scripts = fc.record({
@@ -35,7 +41,7 @@ const scripts = fc.record({
 });
 
 async function startRig(baud: number, board: string) {
-  const app = await startSimulatedApp({ baud, board });
+  const app = await startSimulatedApp({ baud, board, groupRun: 'both' });
   app.setUp(1, { minUs: LIMITS_US.min, maxUs: LIMITS_US.max, speedCapUsPerS: CAP_US_PER_S });
   app.setUp(6, { continuous: true });
   app.setUp(16, { mirrors: 2 });
@@ -45,8 +51,19 @@ async function startRig(baud: number, board: string) {
     step({ 4: 900, 5: 900 }, 600, { easing: 'ease-in-out' }),
     step({ 4: 2000 }, 2500),
   ]);
+  const driveId = app.addSequence('drive', [step({ 6: 1850, 7: 900 }, 100, { holdMs: 400 })]);
   app.engine.control.setLive(true);
-  return app;
+  // `heldUs` is what the last deliberate command told the wheel, if nothing has undone it.
+  return { ...app, driveId, heldUs: 1500 };
+}
+type Rig = Awaited<ReturnType<typeof startRig>>;
+
+/** Once every stream and run is over, the wheel turns only if one deliberate command holds it. */
+async function expectNoOwnerlessWheel({ engine, clock, line, heldUs }: Rig) {
+  await clock.advance(10_000 + 2 * engine.motion.wireStatus().lagMs);
+  const arrived = line.writes.filter(({ cut }) => !cut).map(({ text }) => text);
+  const wheelUs = Number([...arrived.join('').matchAll(/#6P(\d+)/g)].at(-1)?.[1] ?? 1500);
+  expect([1500, heldUs]).toContain(wheelUs);
 }
 
 /** Waits, and returns what was written meanwhile. */
@@ -60,12 +77,27 @@ async function written({ line, clock }: SimulatedApp, act: () => unknown) {
     .filter((text) => text !== ABANDON_LINE);
 }
 
-const lastBeforeUnplug = new WeakSet<Write>();
-
-async function perform(app: SimulatedApp, [name, a, b, c]) {
+async function perform(app: Rig, [name, a, b, c]) {
   const { engine, clock, line, network } = app;
   if (name === 'udp') network.send(`#${a}P${b}T${c}`);
   if (name === 'slider') engine.control.setPulse(a, b);
+  if ((name === 'udp' || name === 'slider') && a === 6) app.heldUs = b;
+  if (['stream', 'stop', 'udp-stop', 'unplug', 'cut', 'disconnect'].includes(name))
+    app.heldUs = 1500;
+  if (name === 'drag') app.heldUs = 1500 + b * Math.min(a - 1, Math.floor(1000 / Math.abs(b)));
+  if (name === 'drive') engine.player.play(app.driveId);
+  if (name === 'pause' || name === 'resume') engine.player[name](app.driveId);
+  if (name === 'quiet') await expectNoOwnerlessWheel(app);
+  if (name === 'leave') {
+    await clock.advance(50);
+    engine.motion.releaseScreens();
+    await clock.advance(300);
+  }
+  if (name === 'disconnect') {
+    void engine.connection.disconnect();
+    await expectNoOwnerlessWheel(app);
+    await engine.connection.connect();
+  }
   if (name === 'wait') await clock.advance(a);
   if (name === 'group') network.send(`#${a}GC${b}`);
   if (name === 'play') network.send('PLAY wave 9');
@@ -85,7 +117,7 @@ async function perform(app: SimulatedApp, [name, a, b, c]) {
     expect(inFlight.length).toBeLessThanOrEqual(1);
     expect(
       await written(app, () => (name === 'stop' ? engine.stop() : network.send('#STOP'))),
-    ).toEqual(['#STOP\r\n', NEUTRAL]);
+    ).toEqual(STOP);
     engine.remote.resume();
   }
   if (name === 'unplug' || name === 'cut') {
@@ -94,9 +126,9 @@ async function perform(app: SimulatedApp, [name, a, b, c]) {
     await clock.advance(a / 3);
     line.unplug(a % 2 ? 'error' : 'detached');
     line.failNextWrite(null);
-    lastBeforeUnplug.add(line.writes.at(-1)!);
     await clock.advance(1);
-    expect([[], [NEUTRAL]]).toContainEqual(await written(app, line.plug));
+    const undelivered = app.read(engine.motion.stopOwedAtom) ? [STOP] : [[], [NEUTRAL]];
+    expect(undelivered).toContainEqual(await written(app, line.plug));
   }
 }
 
@@ -126,7 +158,7 @@ function expectOnlyWholeValidLines({ line }: SimulatedApp) {
   }
 }
 
-/** Follows channel 1 as a board would. Its speed can be judged only from a known position. */
+/** Follows channel 1 as a board with its own power would, from the end of its first move. */
 function expectCappedSpeed({ line }: SimulatedApp, queuesMoves: boolean) {
   let travel: { fromUs: number; toUs: number; startMs: number; timeMs: number } | null = null;
   let readyAtMs = 0;
@@ -142,8 +174,10 @@ function expectCappedSpeed({ line }: SimulatedApp, queuesMoves: boolean) {
     const toUs = Number(/^(?:.*\d)?#1P(\d+)/.exec(text)?.[1]);
     const startMs = Math.max(landsAtMs, readyAtMs);
     readyAtMs = queuesMoves && timeMs ? startMs + timeMs : text === '#STOP\r\n' ? 0 : readyAtMs;
-    if (write.cut || lastBeforeUnplug.has(write) || !timeMs) travel = null;
-    else if (toUs) {
+    if (text === '#STOP\r\n') {
+      const hereUs = positionUs(landsAtMs);
+      travel = { fromUs: hereUs, toUs: hereUs, startMs: 0, timeMs: 1 };
+    } else if (toUs && timeMs) {
       const fromUs = positionUs(startMs);
       // The app works out when a line will land before it knows the line's last digits.
       const allowedUs = (CAP_US_PER_S * (timeMs + 10)) / 1000;
@@ -153,7 +187,7 @@ function expectCappedSpeed({ line }: SimulatedApp, queuesMoves: boolean) {
   }
 }
 
-test('at random: only whole valid lines leave, nothing follows Stop or a reconnect, the last target arrives', async () => {
+test('at random: only whole valid lines leave, caps hold, no wheel lacks an owner, nothing follows Stop, the last target arrives', async () => {
   await fc.assert(
     fc.asyncProperty(scripts, async ({ baud, board, actions }) => {
       const app = await startRig(baud, board);
@@ -162,6 +196,7 @@ test('at random: only whole valid lines leave, nothing follows Stop or a reconne
       await app.clock.advance(1000);
       app.network.send('#1P2100#2P1234#3P1234#4P1234T100');
       await app.clock.advance(120_000);
+      await expectNoOwnerlessWheel(app);
       expectOnlyWholeValidLines(app);
       expectCappedSpeed(app, board !== 'standard');
       expect(app.network.takeAnswers()).toEqual([]);

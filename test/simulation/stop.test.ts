@@ -1,6 +1,7 @@
 import { ABANDON_LINE } from '../../src/engine/drivers/textDriver';
 import {
   createMemoryStorage,
+  SCRIPT,
   startSimulatedApp,
   step,
   wideLine,
@@ -31,10 +32,11 @@ test('Stop goes straight behind the line in flight, and nothing follows', async 
 test.each([
   ['standard', ['#STOP', '#3P1480T100']],
   ['rtrobot-16', ['~ST', '#3P1480T0']],
-  ['ssc-32', ['STOP2', 'STOP1', '#3P1480T0']],
+  ['ssc-32', ['#3P1480T0', 'STOP2', 'STOP1', 'STOP3', '#3P1480T0']],
 ])('on %s only a neutral pulse follows Stop', async (board, lines) => {
   const { engine, clock, line, network, setUp, place } = await startSimulatedApp({ board });
   setUp(3, { continuous: true, homeUs: 1480, speedCapUsPerS: 10 });
+  network.send('#STOP');
   await place({ 1: 1500 });
   network.send('#2P2000T1000');
   await clock.advance(100);
@@ -129,19 +131,19 @@ test.each([
 });
 
 test.each([
-  ['nothing', '', 32],
-  ['one move', '#5P900', 1],
-  ['a move and a stored program', '#5P900\n#1G', 33],
+  ['connecting', '#5P900', 33],
+  ['a Stop and one move', '#STOP\n#5P900', 1],
+  ['a Stop and a stored program', '#STOP\n#5P900\n#1G', 33],
 ])('after %s an SSC-32 is stopped', async (_, text, lineCount) => {
   const { clock, line, network } = await startSimulatedApp({ board: 'ssc-32' });
   network.send(text);
-  await clock.advance(100);
+  await clock.advance(1000);
   line.take();
   network.send('#STOP');
   await clock.advance(1000);
   expect(line.lines()).toHaveLength(lineCount);
   expect(line.lines()).toContain('STOP5');
-  expect(line.lines()[0] === 'PL0').toBe(text.endsWith('G'));
+  expect(line.lines()[0] === 'PL0').toBe(lineCount > 1);
   line.writes.slice(1).forEach(({ atMs }, index) => {
     expect(atMs - line.writes[index].landsAtMs).toBeCloseTo(5);
   });
@@ -196,4 +198,71 @@ test('a second Stop is written if a move has gone out since the first', async ()
   await clock.advance(100);
   network.send('#STOP');
   expect(line.lines()).toEqual(['#STOP', '#1P900T1000', '#STOP', '#STOP']);
+});
+
+test.each([
+  ['standard', '#1P1510T500'],
+  ['torobot-16', '#1P1510#2P1500T500'],
+])(
+  'on %s a nudge after Stop starts where the servo halted, and no other moves',
+  async (board, text) => {
+    const { engine, clock, line, network, place } = await startSimulatedApp({
+      board,
+      baud: 4_000_000,
+    });
+    await place({ 1: 1000, 2: 2000 });
+    engine.control.setLive(true);
+    network.send('#1P2000#2P1000T1000');
+    await clock.advance(500);
+    engine.stop();
+    engine.control.nudge(1, 10);
+    await clock.advance(100);
+    expect(line.lines().slice(1)).toEqual(['#STOP', text]);
+  },
+);
+
+test('an SSC-32 is stopped whole after Disconnect and Connect, its moving channel first', async () => {
+  const { engine, clock, line, network } = await startSimulatedApp({ board: 'ssc-32' });
+  network.send('#STOP\n#5P2400T15000');
+  await clock.advance(1000);
+  await engine.connection.disconnect();
+  await engine.connection.connect();
+  network.send('#1P900T0');
+  await clock.advance(100);
+  line.take();
+  engine.stop();
+  await clock.advance(1000);
+  expect(line.lines().slice(0, 3)).toEqual(['PL0', 'STOP5', 'STOP0']);
+});
+
+test('Stop starts a fresh line when what a stalled device had waiting was dropped', async () => {
+  const { engine, clock, line, place } = await startSimulatedApp();
+  await place({ 1: 1000 });
+  line.isStalled = true;
+  engine.stop();
+  await clock.advance(100);
+  expect(line.writes.map(({ text }) => text)).toEqual([ABANDON_LINE, '#STOP\r\n']);
+  expect(engine.control.row(1).positionKnown).toBe(false);
+});
+
+test('of the datagrams that waited while the app was suspended, only Stop is obeyed', async () => {
+  const { clock, line, network } = await startSimulatedApp();
+  for (const text of ['#1P900T100', '#STOP']) network.send(text, { ...SCRIPT, isStale: true });
+  await clock.advance(100);
+  expect(line.lines()).toEqual(['#STOP']);
+  expect(network.takeAnswers()).toEqual([expect.stringMatching(/^ERR .*suspended/), 'OK stopped']);
+});
+
+test("a sender that has said ALIVE is ended by anyone's Stop, until it has been silent for 3 s", async () => {
+  const { clock, line, network } = await startSimulatedApp();
+  network.send('ALIVE');
+  network.send('#STOP', { ...SCRIPT, port: 50_001 });
+  for (const text of ['#1P900T100', 'ALIVE']) network.send(text);
+  await clock.advance(3001);
+  network.send('ALIVE\n#2P900T100');
+  expect(network.takeAnswers()).toEqual([
+    'OK stopped',
+    ...new Array(2).fill('ERR ended by a Stop'),
+  ]);
+  expect(line.lines()).toEqual(['#STOP', '#2P900T100']);
 });

@@ -8,7 +8,7 @@ import { addressOf, HOST_HELP, portOption } from '../remote/address';
 import { trackDelivery } from '../remote/delivery';
 import { openLink, type Link } from '../remote/link';
 import { ADVICE } from '../remote/refusals';
-import { askStatus, type Status } from '../remote/status';
+import { askLimits, askStatus, type Status } from '../remote/status';
 import { planLines } from './planLines';
 import { playLines } from './playLines';
 
@@ -41,7 +41,10 @@ async function play(host: string, path: string, options: PlayOptions): Promise<v
   const setups = contents.rig?.channels ?? [];
 
   const status = await askReadyStatus(queries);
-  const planned = planLines({ sequences, setups }, options.repeat, status);
+  const planned = planLines({ sequences, setups }, options.repeat, {
+    ...status,
+    ...(await askLimits(queries)),
+  });
   if (!planned.ok) throw new Error(`${planned.reason} (on the board "${status.board}")`);
   const plan = planned.value;
   for (const notice of contents.notices) console.error(`note: ${notice}`);

@@ -9,6 +9,9 @@ function plan(steps, { passCount = 1, setups = [], ...status } = {}) {
     board: 'standard',
     baud: 115200,
     pose: {},
+    joints: [],
+    locked: [],
+    resting: {},
     ...status,
   });
   return { ...value, lines: [...value.lines] };
@@ -32,6 +35,19 @@ describe('planLines', () => {
     ];
     const { lines } = plan([step({ 1: 1000 }, 1000), step({ 1: 1800 }, 100)], { setups });
     expect(lines[1]).toMatchObject({ text: '#1P1800#2P1200T400', lastsMs: 400 });
+  });
+
+  test("the device's caps set the pace from where its servo rests, and its wheel ends at rest", () => {
+    const joints = [
+      { channel: 1, speedCapUsPerS: 1000 },
+      { channel: 6, continuous: true, homeUs: 1485 },
+    ];
+    const steps = [step({ 1: 1600, 6: 1850 }, 100), step({ 1: 1400 }, 100)];
+    expect(plan(steps, { joints, resting: { 1: 1000 } }).lines).toEqual([
+      { text: '#1P1600#6P1850T600', lastsMs: 600 },
+      { text: '#1P1400T200', lastsMs: 200 },
+      { text: '#6P1485T100', lastsMs: 0 },
+    ]);
   });
 
   test.each([

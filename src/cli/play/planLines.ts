@@ -6,10 +6,10 @@ import type { Move } from '../../model/commands/command';
 import { formatMove, LINE_END } from '../../model/commands/formatCommand';
 import type { Joint } from '../../model/joint';
 import { planSteps, type PlanStart, type TimedFrame } from '../../model/plan';
-import { mapPose } from '../../model/pose';
-import { buildWiring } from '../../model/wiring';
+import { mapPose, poseOf } from '../../model/pose';
 import { ok, refuse, type Result } from '../../support/result';
-import type { Status } from '../remote/status';
+import type { Limits, Status } from '../remote/status';
+import { deviceWiring } from './deviceWiring';
 
 /** A wire with no slack would fall behind, and the device would then skip moves. */
 const WIRE_SLACK_MS = 2;
@@ -32,19 +32,17 @@ export interface PlannedLines {
 export function planLines(
   file: { sequences: readonly FileSequence[]; setups: readonly Joint[] },
   passCount: number,
-  status: Pick<Status, 'board' | 'baud' | 'pose'>,
+  device: Pick<Status, 'board' | 'baud' | 'pose'> & Limits,
 ): Result<PlannedLines> {
-  const wiring = buildWiring(BOARD_PROFILES[status.board], file.setups);
+  const wiring = deviceWiring(BOARD_PROFILES[device.board], device, file.setups);
   const values = wiring.profile.unit.range;
-  const byteMs = byteTimeMs({ baud: status.baud, dataBits: 8, parity: 'none', stopBits: 1 });
+  const reported = mapPose(device.pose, (value) => toPulseUs(value, values));
+  const byteMs = byteTimeMs({ baud: device.baud, dataBits: 8, parity: 'none', stopBits: 1 });
   const wireMs = (move: Move): number =>
     (formatMove(move).length + LINE_END.length) * byteMs + WIRE_SLACK_MS;
 
   function* planPasses(count: number): Iterable<Result<TimedFrame> & { pass: number }> {
-    const start: PlanStart = {
-      reached: {},
-      reported: mapPose(status.pose, (value) => toPulseUs(value, values)),
-    };
+    const start: PlanStart = { reached: { ...device.resting }, reported };
     for (let pass = 1; pass <= count; pass++) {
       for (const { name, steps } of file.sequences) {
         const place = name ? `sequence ${quoteName(name)}, ` : '';
@@ -56,11 +54,18 @@ export function planLines(
   }
 
   function* lines(): Iterator<TimedLine> {
+    const told: Record<number, number> = {};
     for (const frame of planPasses(passCount)) {
       if (!frame.ok) return;
       const { targets, lastsMs } = frame.value;
+      Object.assign(told, poseOf(targets));
       yield { text: targets.length > 0 ? formatMove(frame.value, values) : null, lastsMs };
     }
+    const turning = wiring.neutrals.filter(
+      ({ channel, pulseUs }) => (told[channel] ?? pulseUs) !== pulseUs,
+    );
+    const neutral = { targets: turning, timeMs: wiring.profile.timeRangeMs.min };
+    if (turning.length > 0) yield { text: formatMove(neutral, values), lastsMs: 0 };
   }
 
   const planned: PlannedLines = { lines: lines(), totalMs: 0, slowedBy: null };

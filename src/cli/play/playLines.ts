@@ -11,6 +11,9 @@ import { explainRefusal } from '../remote/refusals';
 import type { PlannedLines } from './planLines';
 import { showProgress } from './progress';
 
+/** Well within the 500 ms of silence after which the device stops this sender's wheels. */
+const ALIVE_EVERY_MS = 150;
+
 type Interruption = { signal: NodeJS.Signals } | { fault: string };
 
 /** Sends Stop until it is answered, and says how that went. Returns whether the board was told. */
@@ -70,6 +73,8 @@ export async function playLines(
     last = { startMs: last.startMs + last.lastsMs, lastsMs };
     return lastsMs;
   });
+  moves.send('ALIVE');
+  const heartbeat = setInterval(moves.send, ALIVE_EVERY_MS, 'ALIVE');
   pacer.start();
   const endProgress = showProgress(totalMs, () => last.startMs + last.lastsMs * pacer.frameShare());
   const drained = sent.then(delivery.check).then(
@@ -78,6 +83,7 @@ export async function playLines(
   );
   const cause = await Promise.race([interrupted, drained]);
   pacer.stop();
+  clearInterval(heartbeat);
   endProgress();
 
   if (cause === null) {

@@ -1,35 +1,45 @@
 import * as v from 'valibot';
 import { BOARD_NAMES } from '../../model/board';
-
+import { JointSchema } from '../../model/joint';
+import { PoseSchema } from '../../model/pose';
 import { BaudSchema } from '../../model/preferences';
 import { check } from '../../support/check';
 import { isRefusal, type Link, type Patience } from './link';
 import { explainRefusal } from './refusals';
 
-const PREFIX = 'STATUS ';
-
-const StatusSchema = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.object({
-    device: v.string(),
-    baud: BaudSchema,
-    board: v.picklist(BOARD_NAMES),
-    paused: v.boolean(),
-    /** In the board's own unit. */
-    pose: v.record(v.string(), v.number()),
-    lagMs: v.number(),
-    forwarded: v.number(),
-    rejected: v.number(),
-    replaced: v.number(),
-  }),
-);
+const StatusSchema = v.object({
+  device: v.string(),
+  baud: BaudSchema,
+  board: v.picklist(BOARD_NAMES),
+  paused: v.boolean(),
+  /** In the board's own unit. */
+  pose: v.record(v.string(), v.number()),
+  lagMs: v.number(),
+  forwarded: v.number(),
+  rejected: v.number(),
+  replaced: v.number(),
+});
 export type Status = v.InferOutput<typeof StatusSchema>;
 
-export async function askStatus(link: Link, patience?: Patience): Promise<Status> {
-  const answer = await link.ask('STATUS', PREFIX, patience);
-  if (isRefusal(answer)) throw new Error(explainRefusal(link.name, answer));
-  const status = check(StatusSchema, answer.slice(PREFIX.length));
-  if (status.ok) return status.value;
-  throw new Error(`${link.name} sent an unknown kind of status. Update both ends to one version.`);
-}
+const LimitsSchema = v.object({
+  joints: v.array(v.partial(v.object(JointSchema.entries))),
+  locked: v.array(v.number()),
+  resting: PoseSchema,
+});
+export type Limits = v.InferOutput<typeof LimitsSchema>;
+
+const askFor =
+  <Value>(word: string, schema: v.GenericSchema<unknown, Value>) =>
+  async (link: Link, patience?: Patience): Promise<Value> => {
+    const answer = await link.ask(word, `${word} `, patience);
+    if (isRefusal(answer) && !answer.includes(word))
+      throw new Error(explainRefusal(link.name, answer));
+    const read = check(v.pipe(v.string(), v.parseJson(), schema), answer.slice(word.length));
+    if (read.ok) return read.value;
+    throw new Error(
+      `${link.name} gave an unknown answer to ${word}. Update both ends to one version.`,
+    );
+  };
+
+export const askStatus = askFor('STATUS', StatusSchema);
+export const askLimits = askFor('LIMITS', LimitsSchema);

@@ -21,7 +21,13 @@ export interface DeviceSession {
   openedAt: number | null;
 }
 
-type ConnectionEvents = { opened: void; closed: void; data: Uint8Array };
+type ConnectionEvents = {
+  opened: void;
+  /** The user is giving up the device, and this is the last chance to write to it. */
+  leaving: (lastWords: Promise<void>) => void;
+  closed: void;
+  data: Uint8Array;
+};
 
 export type Connection = ReturnType<typeof createConnection>;
 
@@ -69,6 +75,12 @@ export function createConnection({ clock, atoms, log, library }: Basics, serial:
     }
     atoms.set(signalsAtom, SIGNALS_AT_OPEN);
     atoms.set(sessionAtom, { ...NO_SESSION, ...next });
+  }
+
+  function letFinish(): Promise<void> | null {
+    let lastWords: Promise<void> | null = null;
+    if (link) events.emit('leaving', (written) => void (lastWords = written));
+    return lastWords;
   }
 
   function detach(): void {
@@ -186,10 +198,14 @@ export function createConnection({ clock, atoms, log, library }: Basics, serial:
       }
       const { state, device: current } = session();
       const underWay = current?.id === device.id && ['connecting', 'connected'].includes(state);
-      return underWay ? DONE : open(device);
+      if (underWay) return DONE;
+      const finishing = letFinish();
+      return finishing ? finishing.then(() => open(device)) : open(device);
     },
 
     async disconnect(): Promise<void> {
+      const finishing = letFinish();
+      if (finishing) await finishing;
       leave({});
       await portFree;
     },
@@ -209,6 +225,8 @@ export function createConnection({ clock, atoms, log, library }: Basics, serial:
       if (mine === generation) atoms.set(signalsAtom, signals);
       return DONE;
     },
+
+    dropStalled: (): boolean => link?.dropStalled?.() ?? false,
 
     /** For the motion path alone. A failure closes the connection, and `onWritten` is not called. */
     write(bytes: Uint8Array, onWritten: () => void): void {

@@ -47,6 +47,8 @@ export interface Driver {
   frameGapMs: number;
   /** Is told of each write. Without it, every raw write counts as an unfinished frame. */
   endsFrame?(bytes: Uint8Array): boolean;
+  /** Raw bytes or a stored program were written, so what it remembers may no longer hold. */
+  noteUnknown?(): void;
   /** The move that raw bytes are sure to make. */
   readMove?(bytes: Uint8Array): Move | null;
   /** Takes the board's bytes, split anywhere. */

@@ -1,5 +1,6 @@
 import type { BoardProfile } from '../../model/board';
 import type { GroupRun } from '../../model/commands/command';
+import type { Target } from '../../model/pose';
 import { ok, refuse, type Result } from '../../support/result';
 import type { Driver } from './driver';
 import { createTextDriver, lineFrame } from './textDriver';
@@ -18,13 +19,37 @@ export const standardDriver = (board: BoardProfile): Driver =>
       reply === '#CC' ? { soundsLike: 'torobot-16' } : { endsProgram: reply === '#AGF' },
   });
 
-export const torobotDriver = (board: BoardProfile): Driver =>
-  createTextDriver(board, {
+/**
+ * `#STOP` only freezes this firmware: with the next move, halted servos jump to their old targets.
+ * So that move also tells them to stay where they are.
+ */
+export function torobotDriver(board: BoardProfile): Driver {
+  const driver = createTextDriver(board, {
     stopLines: () => ['#STOP'],
     // It ignores the command without a count.
     programLine: ({ groups, count }) => groupLine({ groups, count: count ?? 1 }),
     meaningOf: (reply) => ({ endsProgram: reply === '#AGF' }),
   });
+  let halted: readonly Target[] = [];
+
+  function withHalted(targets: readonly Target[]): Target[] {
+    const others = halted.filter(({ channel }) => !targets.some((one) => one.channel === channel));
+    halted = [];
+    return [...targets, ...others];
+  }
+
+  return {
+    ...driver,
+    stop(order) {
+      halted = withHalted(order.halted);
+      const neutrals = order.neutrals.length > 0 ? withHalted(order.neutrals) : [];
+      return driver.stop({ ...order, neutrals });
+    },
+    prepare: ({ targets, timeMs }, frames) =>
+      halted.length > 0 ? driver.move({ targets: withHalted(targets), timeMs }) : frames,
+    noteUnknown: () => void (halted = []),
+  };
+}
 
 export const rtrobotDriver = (board: BoardProfile): Driver =>
   createTextDriver(board, {

@@ -50,7 +50,9 @@ export function createTextDriver(board: BoardProfile, dialect: Dialect): Driver 
     stop(order) {
       const lines = dialect.stopLines(order).map((line) => lineFrame(line));
       if (order.neutrals.length === 0) return lines;
-      return [...lines, ...move({ targets: order.neutrals, timeMs: board.timeRangeMs.min })];
+      const neutrals = move({ targets: order.neutrals, timeMs: board.timeRangeMs.min });
+      // Wheels do not wait for a line for each channel, but nothing may undo their neutral either.
+      return [...(lines.length > 1 ? neutrals : []), ...lines, ...neutrals];
     },
 
     program(run, ending) {

@@ -8,6 +8,8 @@ import { createPositions, type Positions } from './positions';
 
 /** About how long a servo takes over its whole range, for a move with no T. */
 const FULL_SPEED_MS = 500;
+/** What was written this long before the device was lost in mid-write may not have arrived. */
+const IN_FLIGHT_MS = 1000;
 
 /** What to bring to rest. */
 export interface Halt {
@@ -26,18 +28,21 @@ export function createBoardModel(wiring: () => Wiring) {
   let movesEndMs = -Infinity;
   let readyAtMs = -Infinity;
   let programOwner: Input | undefined;
-  /** Something may have moved channels that were never commanded. */
-  let unaccounted = false;
+  /** The board may be doing things that are not on record here, as it may when it is connected. */
+  let unaccounted = true;
+  /** Wheels that may be turning, whatever they were last told. */
+  const unsureWheels = new Set<number>();
 
   const restOf = (channel: number): Target => ({
     channel,
     pulseUs: travels.get(channel)?.to.pulseUs as number,
   });
 
-  /** The neutral of each wheel that is turning. */
+  /** The neutral of each wheel that may be turning. */
   const turningWheels = (): Target[] =>
     wiring().neutrals.filter(
-      ({ channel, pulseUs }) => travels.has(channel) && restOf(channel).pulseUs !== pulseUs,
+      ({ channel, pulseUs }) =>
+        unsureWheels.has(channel) || (travels.get(channel)?.to.pulseUs ?? pulseUs) !== pulseUs,
     );
 
   /** What is left of the moves of these channels. Those that end together share one. */
@@ -63,14 +68,17 @@ export function createBoardModel(wiring: () => Wiring) {
     /** When the board can start another move. */
     readyAtMs: (): number => readyAtMs,
     /** Whether anything that moves servos has been written since the device was connected. */
-    wasDriven: (): boolean => !!programOwner || commanded.size > 0,
+    wasDriven: (): boolean => !!programOwner || commanded.size > 0 || turningWheels().length > 0,
 
     noteMove(move: Move, landsAtMs: number): void {
       const startMs = Math.max(landsAtMs, readyAtMs);
       readyAtMs = startMs + boardTimeMs(wiring().profile, move.timeMs);
       movesEndMs = Math.max(movesEndMs, startMs + (move.timeMs ?? FULL_SPEED_MS));
       positions.begin(move, startMs);
-      for (const { channel } of move.targets) commanded.add(channel);
+      for (const { channel } of move.targets) {
+        commanded.add(channel);
+        unsureWheels.delete(channel);
+      }
     },
 
     /** With no input, the program has ended. */
@@ -80,13 +88,12 @@ export function createBoardModel(wiring: () => Wiring) {
     noteUnknown(channels?: number[]): void {
       unaccounted = true;
       positions.forget(channels);
+      for (const channel of channels ?? wiring().neutrals.map((wheel) => wheel.channel))
+        unsureWheels.add(channel);
     },
 
-    /** Gives what to tell the board, and the moves of other joints that this cuts short. */
-    noteHalt(
-      { channels, endsProgram }: Halt,
-      atMs: number,
-    ): { order: StopOrder; interrupted: Move[] } {
+    /** Gives what to tell the board, where its joints halt, and the other moves that it cuts short. */
+    noteHalt({ channels, endsProgram }: Halt, atMs: number) {
       const isHalted = (channel: number): boolean => channels.includes(channel);
       const moving = [...wiring().channels.keys()].filter((one) => positions.isMoving(one, atMs));
       const others = moving.filter((channel) => !isHalted(channel));
@@ -94,19 +101,29 @@ export function createBoardModel(wiring: () => Wiring) {
       const used = channels.filter((channel) => travels.has(channel));
       const suspects = unaccounted || used.length === 0 ? channels : used;
       positions.freeze(atMs, wiring().profile.unit.range);
-      const order = {
+      const order: StopOrder = {
         channels: [...new Set([...moving.filter(isHalted), ...suspects])],
         halted: moving.filter(positions.isKnown).map(restOf),
         neutrals: wiring().neutrals.filter(({ channel }) => isHalted(channel)),
-        endsProgram: endsProgram && !!programOwner,
+        endsProgram: endsProgram && (unaccounted || !!programOwner),
       };
       movesEndMs = readyAtMs = -Infinity;
       if (endsProgram) programOwner = undefined;
-      return { order, interrupted };
+      if (endsProgram && channels.length === wiring().channels.size) unaccounted = false;
+      const isWheel = (channel: number) => order.neutrals.some((one) => one.channel === channel);
+      const frozen = moving.filter((channel) => isHalted(channel) && !isWheel(channel)).map(restOf);
+      return { order, frozen, interrupted };
     },
 
-    noteDisconnected(): void {
+    /** `cutAtMs` is when, if it was in mid-write. */
+    noteDisconnected(cutAtMs: number | null): void {
+      for (const { channel } of wiring().neutrals) {
+        const toldAtMs = travels.get(channel)?.startMs ?? -Infinity;
+        if (cutAtMs !== null && toldAtMs > cutAtMs - IN_FLIGHT_MS) unsureWheels.add(channel);
+      }
+      unaccounted = true;
       readyAtMs = -Infinity;
+      if (cutAtMs !== null) positions.undoAfter(cutAtMs);
       positions.forget();
       commanded.clear();
     },

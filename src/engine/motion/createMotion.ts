@@ -16,6 +16,7 @@ import { BACKLOG_LIMIT_MS } from './overload';
 import { createQueue, type Entry, type Queue } from './queue';
 import { createRelease } from './release';
 import { createSender } from './sender';
+import { createStops } from './stops';
 import { createWire, type Wire } from './wire';
 import { createWireMeter } from './wireMeter';
 
@@ -37,6 +38,8 @@ type MotionEvents = {
   idle: void;
   /** Stop, a lost device or a new rig: whatever was waiting is gone. */
   halted: void;
+  /** These joints were brought to rest short of their targets. */
+  frozen: readonly Target[];
   released: (input: Input) => boolean;
 };
 
@@ -57,9 +60,9 @@ export interface MotionParts extends Basics {
 }
 
 export function createMotion(basics: Basics, connection: Connection) {
-  const { clock, atoms, log, joints } = basics;
+  const { clock, atoms, joints } = basics;
   const events = mitt<MotionEvents>();
-  /** Commands are waiting that will need the clock for a while yet. */
+  /** A wheel turns, or commands are waiting that will need the clock for a while yet. */
   const busyAtom = atom(false);
   let isBusy = false;
   // A plain copy, since reading an atom costs more than all else on the way to the wire.
@@ -78,29 +81,20 @@ export function createMotion(basics: Basics, connection: Connection) {
   const intake = createIntake(parts, meter.noteReplaced);
   const sender = createSender(parts, () => {
     const isBacklogged = queue.entries().length > 0 && (isBusy || lagMs() > BACKLOG_LIMIT_MS);
-    const isBusyNow = isBacklogged || longMoves.dueMs() < Infinity;
+    const isBusyNow =
+      isBacklogged ||
+      longMoves.dueMs() < Infinity ||
+      (connection.isConnected() && board.turningWheels().length > 0);
     if (isBusyNow !== isBusy) atoms.set(busyAtom, (isBusy = isBusyNow));
   });
   const releaser = createRelease(parts, intake, sender);
+  const stops = createStops(parts, connection, sender, releaser);
 
   function accept(queued: Result, input: Input, targets: readonly Target[] = []): Result {
     if (!queued.ok) return queued;
     events.emit('accepted', { input, targets });
     owners.take(input, targets);
     sender.pump();
-    return DONE;
-  }
-
-  function noteHalted(): void {
-    intake.endThinning();
-    events.emit('halted');
-  }
-
-  /** Ends everything and writes the board's stop command next. */
-  function stop(): Result {
-    noteHalted();
-    if (!connection.isConnected()) return NO_DEVICE;
-    sender.stop();
     return DONE;
   }
 
@@ -111,19 +105,10 @@ export function createMotion(basics: Basics, connection: Connection) {
     if (connection.isConnected()) releaser.everything(isGone);
   }
 
-  // A wheel that was left turning has had no owner since.
-  connection.events.on('opened', () => releaser.wheels(() => true));
-  connection.events.on('closed', () => {
-    board.noteDisconnected();
-    sender.clear();
-    noteHalted();
-  });
+  events.on('halted', intake.endThinning);
   atoms.sub(joints.wiringAtom, () => {
+    stops.beforeRewiring(joints.wiring());
     currentWiring = joints.wiring();
-    // What waits was checked against the old limits, or written for another board.
-    if (queue.entries().length === 0 && longMoves.dueMs() === Infinity) return;
-    log.note('error', 'Stopped: the board or its channels were changed while moves were waiting');
-    stop();
   });
 
   return {
@@ -134,7 +119,9 @@ export function createMotion(basics: Basics, connection: Connection) {
     wireStatusAtom: meter.statusAtom,
     wireStatus: meter.status,
     wireTimeMs: (move: Move): number => wire.timeMs(wire.driver().move(move)),
-    stop,
+    stop: stops.stop,
+    stopOwedAtom: stops.owedAtom,
+    drained: sender.drained,
     release,
     releaseScreens: (): void => release((input) => input === SCREENS),
     /** Gives the neutral to the wheels that the input owns. Returns those that were turning. */
@@ -145,7 +132,7 @@ export function createMotion(basics: Basics, connection: Connection) {
       const { input = SCREENS } = options;
       const targets = resolveTargets(currentWiring, named, options);
       if (!targets.ok) return targets;
-      if (!connection.isConnected()) return NO_DEVICE;
+      if (!stops.takesCommands()) return NO_DEVICE;
       return accept(
         intake.move({ targets: targets.value, timeMs }, input, options),
         input,
@@ -158,11 +145,11 @@ export function createMotion(basics: Basics, connection: Connection) {
       refuse(`${currentWiring.profile.label} stores no programs`),
     /** Starts programs stored in the board, which escape the limits. */
     program: (frames: Frames, input: Input): Result =>
-      connection.isConnected() ? accept(intake.program(frames, input), input) : NO_DEVICE,
+      stops.takesCommands() ? accept(intake.program(frames, input), input) : NO_DEVICE,
 
     /** Bytes as they are, never thinned. They escape the limits. */
     raw(bytes: Uint8Array): Result {
-      if (!connection.isConnected()) return NO_DEVICE;
+      if (!stops.takesCommands()) return NO_DEVICE;
       const move = wire.driver().readMove?.(bytes);
       return accept(intake.raw(bytes, move), SCREENS, move?.targets);
     },
@@ -184,15 +171,5 @@ export function createMotion(basics: Basics, connection: Connection) {
       // A board that queues moves spaces them itself, and a move in hand can be shared.
       return second !== undefined || first?.boardMs === 0;
     },
-
-    /** Resolves when all is written, or the device is gone. */
-    drained: (): Promise<void> =>
-      new Promise((resolve) => {
-        events.on('idle', function finish() {
-          events.off('idle', finish);
-          resolve();
-        });
-        sender.pump();
-      }),
   };
 }

@@ -1,7 +1,7 @@
 import { nearestStepUs } from '../../model/board';
 import type { Move } from '../../model/commands/command';
 import type { Pose } from '../../model/pose';
-import { isExact, type Position } from '../../model/travel';
+import { exactly, isExact, type Position } from '../../model/travel';
 import type { Range } from '../../support/check';
 
 interface Travel {
@@ -9,6 +9,8 @@ interface Travel {
   to: Position;
   startMs: number;
   endMs: number;
+  /** Where the servo was going before. */
+  formerTo?: Position;
 }
 
 /** Where each servo is estimated to be, going by what it was told. */
@@ -57,8 +59,17 @@ export function createPositions(
       for (const { channel, pulseUs } of targets) {
         // A board makes its first move at full speed, unless it kept its power while we were away.
         const from = at(channel, startMs) ?? anywhere(channel, pulseUs);
-        travels.set(channel, { from, to: { pulseUs, min: pulseUs, max: pulseUs }, startMs, endMs });
+        const formerTo = travels.get(channel)?.to;
+        travels.set(channel, { from, to: exactly(pulseUs), startMs, endMs, formerTo });
       }
+    },
+
+    /** Takes back the moves that had yet to reach the board. */
+    undoAfter(atMs: number): void {
+      travels.forEach((travel, channel) => {
+        if (travel.startMs > atMs)
+          travels.set(channel, { ...travel, to: travel.formerTo ?? travel.to });
+      });
     },
 
     /** On the nearest of the board's `values`. */

@@ -1,19 +1,26 @@
 import type { Target } from '../../model/pose';
 import { isExact, partWay } from '../../model/travel';
-import type { Input } from './inputs';
+import { SCREENS, type Input } from './inputs';
 import type { Intake } from './intake';
 import type { Sender } from './sender';
 import type { MotionParts } from './createMotion';
 
 type IsGone = (input: Input | undefined) => boolean;
 
+export type Release = ReturnType<typeof createRelease>;
+
 /** Brings to rest what lost inputs had set going, and leaves everyone else's motion alone. */
 export function createRelease(parts: MotionParts, intake: Intake, sender: Sender) {
   const { clock, wiring, owners, board, queue, longMoves } = parts;
   const { positions } = board;
 
+  /** A mirror goes with its leader. A joint that nobody commanded obeys programs and raw text. */
+  const ownerOf = (channel: number): Input =>
+    owners.of(wiring().channels.get(channel)?.leader?.channel ?? channel) ??
+    board.programOwner() ??
+    SCREENS;
   const ownedBy = (isGone: IsGone, targets: readonly Target[]): Target[] =>
-    targets.filter(({ channel }) => isGone(owners.of(channel)));
+    targets.filter(({ channel }) => isGone(ownerOf(channel)));
 
   function sendAtOnce(targets: Target[]): void {
     if (targets.length > 0) intake.force({ targets, timeMs: wiring().profile.timeRangeMs.min });
@@ -48,7 +55,7 @@ export function createRelease(parts: MotionParts, intake: Intake, sender: Sender
       const moving = all.filter(
         (channel) => positions.isMoving(channel, nowMs) && !isWheel(channel),
       );
-      const theirs = moving.filter((channel) => isGone(owners.of(channel)));
+      const theirs = moving.filter((channel) => isGone(ownerOf(channel)));
       // The stop command would make the others stumble. A move to where a joint is halts it alone.
       const canHold =
         wiring().profile.moves !== 'queued' &&
@@ -60,9 +67,7 @@ export function createRelease(parts: MotionParts, intake: Intake, sender: Sender
         const here = theirs.map((channel) => ({ channel, pulseUs: hereUs(channel) }));
         return sendAtOnce([...partWay(wiring(), here, hereUs, 0), ...neutrals]);
       }
-      const isHalted = (channel: number): boolean =>
-        owners.of(channel) ? isGone(owners.of(channel)) : endsProgram;
-      sender.halt({ channels: all.filter(isHalted), endsProgram });
+      sender.halt({ channels: all.filter((channel) => isGone(ownerOf(channel))), endsProgram });
     },
   };
 }

@@ -18,12 +18,12 @@ export type Sender = ReturnType<typeof createSender>;
 
 export function createSender(parts: MotionParts, onPumped: () => void) {
   const { clock, events, wire, queue, longMoves, board, wiring } = parts;
-  let halts: Halt[] = [];
-  let nothingFollowsStop = false;
+  let halts: Frames[] = [];
+  let latest: 'command' | 'halt' | 'stop' = 'command';
   let startUpAtMs = -Infinity;
   let wake: { atMs: number; cancel: Cancel } | null = null;
 
-  const isWireBusy = (): boolean => wire.isWriting() || clock.nowMs() < wire.freeAtMs();
+  const isHalting = (): boolean => latest !== 'command' && wire.isBusy();
 
   function wakeAt(atMs: number): void {
     if (wake?.atMs === atMs) return;
@@ -35,19 +35,26 @@ export function createSender(parts: MotionParts, onPumped: () => void) {
     wake = atMs < Infinity ? { atMs, cancel: clock.at(atMs, ring) } : null;
   }
 
-  function noteMove(move: Move, targets = move.targets): void {
+  function noteMove(move: Move, targets = move.targets, landsAtMs = wire.freeAtMs()): void {
     if (targets.length === 0) return;
     const atMs = Math.max(clock.nowMs(), board.readyAtMs());
-    board.noteMove(move, wire.freeAtMs());
+    board.noteMove(move, landsAtMs);
     events.emit('written', { move, targets, atMs });
   }
 
-  function writeHalt(halt: Halt): void {
-    const { order, interrupted } = board.noteHalt(halt, wire.landsAtMs(USUAL_STOP));
-    longMoves.drop(order.neutrals);
+  /** Writes the board's stop command next. Moves of other joints carry on after it. */
+  function halt(wanted: Halt): void {
+    const { order, frozen, interrupted } = board.noteHalt(wanted, wire.landsAtMs(USUAL_STOP));
+    const { neutrals: targets } = order;
+    const frames = wire.driver().stop(order);
+    const landsAtMs = wire.landsAtMs(frames);
+    longMoves.drop(targets);
     longMoves.resume(interrupted);
-    wire.send(wire.driver().stop(order));
-    noteMove({ targets: order.neutrals, timeMs: wiring().profile.timeRangeMs.min });
+    if (latest === 'command') latest = 'halt';
+    halts.push(frames);
+    writeNext();
+    events.emit('frozen', frozen);
+    noteMove({ targets, timeMs: wiring().profile.timeRangeMs.min }, targets, landsAtMs);
   }
 
   const writers: Record<Entry['kind'], (entry: Entry, frames: Frames) => void> = {
@@ -83,7 +90,7 @@ export function createSender(parts: MotionParts, onPumped: () => void) {
   function writeNext(): void {
     if (wire.isWriting()) return;
     // The port holds one frame at most, so a halt can go straight in behind it.
-    if (halts.length > 0) return writeHalt(halts.shift() as Halt);
+    if (halts.length > 0) return wire.send(halts.shift() as Frames);
     const nowMs = clock.nowMs();
     if (nowMs < wire.freeAtMs()) return wakeAt(wire.freeAtMs());
 
@@ -93,7 +100,7 @@ export function createSender(parts: MotionParts, onPumped: () => void) {
     const neutral = queue.peekAhead(board.turningWheels());
     if (neutral && readyMs > nowMs + NEUTRAL_PATIENCE_MS) {
       neutral.take();
-      return writeHalt({
+      return halt({
         channels: neutral.entry.targets.map(({ channel }) => channel),
         endsProgram: false,
       });
@@ -116,7 +123,8 @@ export function createSender(parts: MotionParts, onPumped: () => void) {
       if (nowMs < writeAtMs) return wakeAt(writeAtMs);
     }
     next.take();
-    nothingFollowsStop = false;
+    latest = 'command';
+    if (entry.kind !== 'move') wire.driver().noteUnknown?.();
     writers[entry.kind](entry, frames);
   }
 
@@ -130,13 +138,7 @@ export function createSender(parts: MotionParts, onPumped: () => void) {
   function pump(): void {
     writeNext();
     onPumped();
-    if (!isWireBusy() && queue.entries().length === 0) events.emit('idle');
-  }
-
-  /** Writes the board's stop command next. Moves of other joints carry on after it. */
-  function halt(wanted: Halt): void {
-    halts.push(wanted);
-    pump();
+    if (!wire.isBusy() && queue.entries().length === 0) events.emit('idle');
   }
 
   function dropWaiting(): void {
@@ -153,21 +155,32 @@ export function createSender(parts: MotionParts, onPumped: () => void) {
   return {
     pump,
     halt,
+    isHalting,
+    dropWaiting,
     /** Forgets all that waits, and halts everything. */
     stop(): void {
       dropWaiting();
       // A flood of Stops must not pile up behind the one that is on its way.
-      if (nothingFollowsStop && isWireBusy()) return;
-      nothingFollowsStop = true;
-      wire.cutShort();
-      halts = [];
+      if (latest === 'stop' && wire.isBusy()) return;
+      if (wire.dropStalled()) board.noteUnknown();
+      else if (latest === 'command') wire.cutShort();
+      latest = 'stop';
       halt({ channels: [...wiring().channels.keys()], endsProgram: true });
     },
     /** Forgets all that waits, a Stop included. */
-    clear(): void {
+    reset(): void {
       dropWaiting();
       halts = [];
       pump();
     },
+    /** Resolves when all is written, or the device is gone. */
+    drained: (): Promise<void> =>
+      new Promise((resolve) => {
+        events.on('idle', function finish() {
+          events.off('idle', finish);
+          resolve();
+        });
+        pump();
+      }),
   };
 }

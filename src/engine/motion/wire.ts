@@ -48,7 +48,7 @@ export function createWire(
   function writePieces(bytes: Uint8Array, maxLength: number): void {
     const rest = bytes.length > maxLength ? bytes.subarray(maxLength) : null;
     connection.write(rest ? bytes.subarray(0, maxLength) : bytes, () => {
-      if (!rest && unsent.length === 0) return writeFrame();
+      if (unfinished === 'cut' || (!rest && unsent.length === 0)) return writeFrame();
       const restMs = rest ? timeMs([rest]) : 0;
       cancelNextWrite = clock.at(crossedAtMs - restMs, () => {
         crossedAtMs = clock.nowMs() + restMs;
@@ -70,6 +70,9 @@ export function createWire(
     log.sent(frame);
   }
 
+  /** When all that was sent will have crossed. */
+  const freeAtMs = (): number => crossedAtMs + (unsent.length > 0 ? timeMs(unsent) : 0);
+  const isBusy = (): boolean => writing || clock.nowMs() < crossedAtMs;
   const pieceLength = (): number => Math.max(1, Math.floor(PIECE_MS / byteMs));
   const recovered = (frames: Frames): Frames =>
     unfinished ? [driver().recovery, ...frames] : frames;
@@ -83,24 +86,16 @@ export function createWire(
     onReplies(driver().decode(bytes));
   });
   connection.events.on('opened', () => (session = null));
-  connection.events.on('closed', () => {
-    // The board may have its own power, and so keep half a frame across a replug.
-    if (writing || clock.nowMs() < crossedAtMs) unfinished = ifCut;
-    unsent = [];
-    writing = false;
-    crossedAtMs = -Infinity;
-    cancelNextWrite?.();
-  });
 
   return {
     driver,
     timeMs,
     pieceLength,
-    /** When all that was sent will have crossed. */
-    freeAtMs: (): number => (unsent.length > 0 ? crossedAtMs + timeMs(unsent) : crossedAtMs),
+    freeAtMs,
+    isBusy,
     /** When the last byte of a command that is sent now will reach the board. */
     landsAtMs: (frames: Frames): number =>
-      Math.max(crossedAtMs, clock.nowMs()) + timeMs(recovered(frames)),
+      Math.max(freeAtMs(), clock.nowMs()) + timeMs(recovered(frames)),
     /** The port has yet to take a write, or a command is part-way out. */
     isWriting: (): boolean => writing,
     /** What was sent leaves the board with an unfinished frame. */
@@ -120,6 +115,23 @@ export function createWire(
     /** Drops the frames that have not been begun. */
     cutShort(): void {
       if (unsent.splice(0).length > 0) unfinished = null;
+    },
+
+    /** Drops all that a stalled device has yet to take, which may cut a frame. */
+    dropStalled(): boolean {
+      if (!connection.dropStalled()) return false;
+      unsent = [];
+      unfinished = 'cut';
+      return true;
+    },
+
+    /** The device has gone. With its own power, the board keeps half a frame across a replug. */
+    reset(): void {
+      if (isBusy()) unfinished = ifCut;
+      unsent = [];
+      writing = false;
+      crossedAtMs = -Infinity;
+      cancelNextWrite?.();
     },
   };
 }

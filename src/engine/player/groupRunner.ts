@@ -1,5 +1,5 @@
 import { atom } from 'jotai/vanilla';
-import { refuseLocked, resolveTargets } from '../../model/wiring';
+import { groupRunOf, refuseLocked, resolveTargets } from '../../model/wiring';
 import type { GroupRun, Move } from '../../model/commands/command';
 import { findRepeatedChannel } from '../../model/pose';
 import type { Context } from '../context';
@@ -68,7 +68,7 @@ export function createGroupRunner(context: Context) {
     run(run: GroupRun, ending?: string, starter: Input = SCREENS): Result {
       const count = check(RepeatSchema, run.count ?? 1);
       if (!count.ok) return count;
-      const mode = library.settings.get().groupRun ?? 'both';
+      const mode = groupRunOf(library.settings.get().groupRun, joints.wiring());
       if (mode === 'pose' || run.groups.length === 0) return playPose(run, starter);
 
       // A program in the board may move any channel.

@@ -1,5 +1,6 @@
 import { atom } from 'jotai/vanilla';
 import type { Move } from '../../model/commands/command';
+import type { Target } from '../../model/pose';
 import { DONE, ok, type Refusal, type Result } from '../../support/result';
 import type { Basics } from '../context';
 import type { Motion } from '../motion/createMotion';
@@ -16,6 +17,8 @@ export interface RunPlan {
   /** Each is asked for when it is due. */
   frames: Iterator<Result<Move & { lastsMs: number }> | 'pause'>;
   mayShare?: boolean;
+  /** It gives up a joint that is taken, and goes on with the rest. */
+  givesWay?: boolean;
   /** A frame was accepted, or the run was paused. */
   onChange(): void;
   onEnded(end: RunEnd): void;
@@ -25,7 +28,7 @@ export interface RunPlan {
 export interface Run {
   /** Also starts it. The result is that of the frame that is played inside the call. */
   resume(): Result;
-  /** The move already sent runs to its end. */
+  /** The move already sent runs to its end. Wheels rest until it is resumed. */
   pause(): void;
   end(): void;
   isPlaying(): boolean;
@@ -33,8 +36,7 @@ export interface Run {
   frameShare(): number;
 }
 
-interface MoveList {
-  starter: Input;
+interface MoveList extends Pick<RunPlan, 'starter' | 'givesWay'> {
   moves: readonly Move[];
   gapMs: number;
   /** Called with the number sent so far, and with null at the end, however it comes. */
@@ -43,15 +45,22 @@ interface MoveList {
 
 export type Runs = ReturnType<typeof createRuns>;
 
-export function createRuns({ clock, atoms, log }: Basics, motion: Motion) {
+export function createRuns({ clock, atoms, log, joints: { wiring } }: Basics, motion: Motion) {
   const enders = new Map<Input, (end: RunEnd) => void>();
   const playing = new Set<Input>();
   const playingAtom = atom(false);
 
-  function open({ starter, joints, frames, mayShare, onChange, onEnded }: RunPlan): Run {
-    const input: Input = { parent: starter, onTaken: () => end('taken') };
+  function open(plan: RunPlan): Run {
+    const { starter, joints, frames, mayShare, givesWay, onChange, onEnded } = plan;
+    const taken = new Set<number>();
+    const input: Input = {
+      parent: starter,
+      onTaken: (channel) => (givesWay ? taken.add(channel) : end('taken')),
+    };
     const pacer = createPacer(clock, playFrame, () => motion.isHoldingUp(input));
     let outcome = DONE;
+    /** How its wheels were turning when it was paused. */
+    let pausedWheels: Target[] = [];
 
     function rest(): void {
       pacer.stop();
@@ -61,6 +70,10 @@ export function createRuns({ clock, atoms, log }: Basics, motion: Motion) {
 
     function pause(): null {
       rest();
+      const pose = motion.board.commandedPose();
+      for (const { channel, pulseUs } of motion.releaseWheels(input)) {
+        pausedWheels.push({ channel, pulseUs: pose[channel] ?? pulseUs });
+      }
       onChange();
       return null;
     }
@@ -69,6 +82,8 @@ export function createRuns({ clock, atoms, log }: Basics, motion: Motion) {
       if (!enders.delete(input)) return null;
       if (typeof cause === 'object') outcome = cause;
       rest();
+      // Whoever halts or releases it sees to the wheels.
+      if (cause !== 'halted' && cause !== 'released') motion.releaseWheels(input);
       onEnded(cause);
       return null;
     }
@@ -78,12 +93,17 @@ export function createRuns({ clock, atoms, log }: Basics, motion: Motion) {
       if (next.done) return end('done');
       if (next.value === 'pause') return pause();
       if (!next.value.ok) return end(next.value);
-      const frame = next.value.value;
-      const sent = frame.targets.length > 0 ? motion.move(frame, { input, mayShare }) : DONE;
+      const { timeMs, lastsMs, ...frame } = next.value.value;
+      const targets = frame.targets.filter(({ channel }) => !taken.has(channel));
+      pausedWheels = pausedWheels.filter(
+        ({ channel }) => !targets.some((one) => one.channel === channel),
+      );
+      const sent =
+        targets.length > 0 ? motion.move({ targets, timeMs }, { input, mayShare }) : DONE;
       if (!sent.ok) return end(sent);
       onChange();
       // Time must pass, or a loop of empty waits would spin.
-      return frame.lastsMs || 1;
+      return lastsMs || 1;
     }
 
     enders.set(input, end);
@@ -91,7 +111,13 @@ export function createRuns({ clock, atoms, log }: Basics, motion: Motion) {
       resume() {
         playing.add(input);
         pacer.start();
-        if (enders.has(input)) motion.owners.take(input, joints);
+        if (!playing.has(input)) return outcome;
+        motion.owners.take(input, joints);
+        const restart = {
+          targets: pausedWheels.splice(0),
+          timeMs: wiring().profile.timeRangeMs.min,
+        };
+        if (restart.targets.length > 0) motion.move(restart, { input });
         atoms.set(playingAtom, playing.size > 0);
         return outcome;
       },
@@ -111,10 +137,11 @@ export function createRuns({ clock, atoms, log }: Basics, motion: Motion) {
     playingAtom,
     open,
     /** A run of moves that are evenly spaced. */
-    openList({ starter, moves, gapMs, onProgress }: MoveList): Run {
+    openList({ starter, givesWay, moves, gapMs, onProgress }: MoveList): Run {
       let sentCount = 0;
       return open({
         starter,
+        givesWay,
         joints: moves.flatMap(({ targets }) => targets),
         frames: moves.map((move) => ok({ ...move, lastsMs: gapMs })).values(),
         onChange: () => onProgress(++sentCount < moves.length ? sentCount : null),

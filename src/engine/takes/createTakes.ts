@@ -58,7 +58,7 @@ export function createTakes(context: Context, sequences: Sequences) {
     finish();
     log.note('error', `The recording ended at its limit of ${MAX_PERFORMED_MOVES} moves`);
   });
-  motion.events.on('halted', () => {
+  motion.events.on('frozen', () => {
     const last = take?.moves.at(-1);
     if (last && last.move !== 'stop')
       take?.moves.push({ atMs: Math.max(clock.nowMs(), last.atMs), move: 'stop' });

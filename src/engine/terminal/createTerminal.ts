@@ -3,6 +3,7 @@ import type { Ports } from '../../ports';
 import { ANY_BOARD } from '../../model/commands/anyBoard';
 import type { Command } from '../../model/commands/command';
 import { parseCommand, trimLine } from '../../model/commands/parseCommand';
+import { groupRunOf } from '../../model/wiring';
 import type { Context } from '../context';
 import type { Log } from '../log/createLog';
 import { parseHex } from '../log/hex';
@@ -69,7 +70,9 @@ export function createTerminal(
   function startsProgram(text: string): boolean {
     const command = parseCommand(text, joints.wiring().profile);
     return (
-      command.ok && command.value.kind === 'groups' && library.settings.get().groupRun !== 'pose'
+      command.ok &&
+      command.value.kind === 'groups' &&
+      groupRunOf(library.settings.get().groupRun, joints.wiring()) !== 'pose'
     );
   }
 

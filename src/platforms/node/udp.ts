@@ -1,6 +1,7 @@
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import type { Udp, UdpFault } from '../../ports/udp';
+import { watchForSuspension } from './watchForSuspension';
 
 export const ALL_ADDRESSES = '0.0.0.0';
 
@@ -26,8 +27,9 @@ export function createNodeUdp(listenHost = ALL_ADDRESSES): Udp {
         // `send` takes a tick to reach the system, and a last answer should still leave.
         (closed ??= new Promise((resolve) => setImmediate(() => socket.close(resolve))));
 
-      socket.on('message', (bytes, sender) => {
-        if (!closed) listener.onDatagram({ host: sender.address, port: sender.port, bytes });
+      const suspension = watchForSuspension();
+      socket.on('close', suspension.end).on('message', (bytes, { address: host, port }) => {
+        if (!closed) listener.onDatagram({ host, port, bytes, isStale: suspension.isStale() });
       });
       socket.on('error', (error) => {
         if (closed) return;

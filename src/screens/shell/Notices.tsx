@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Banner, report } from '../../ui';
 import { useApi, useTopic } from '../useApi';
+import { useWiring } from '../useWiring';
 
 const POWER_HINT = Platform.select({
   android: 'Device may lack power; enable USB power in phone settings if available.',
@@ -12,13 +13,37 @@ const POWER_HINT = Platform.select({
 export function Notices(): ReactElement {
   return (
     <>
+      <UndeliveredStop />
       <ConnectionFault />
       <FailedSave />
       <SetAside />
       <RemotePaused />
+      <StrayServos />
       <PowerHint />
       <BoardOffer />
     </>
+  );
+}
+
+function UndeliveredStop(): ReactElement | null {
+  if (!useTopic('app.stopOwed')) return null;
+  return (
+    <Banner
+      tone="danger"
+      message="Stop was not delivered: there is no device. It is sent on connecting. If anything still moves, cut the servo power."
+    />
+  );
+}
+
+function StrayServos(): ReactElement | null {
+  const { scale } = useWiring();
+  const sentences = useTopic('joints.strays').map(
+    ({ joint: { name, channel, minUs, maxUs }, pulseUs }) =>
+      `${name || `Channel ${channel}`} is at ${scale.label(pulseUs)}, outside its limits of ${scale.show(minUs)}-${scale.show(maxUs)}.`,
+  );
+  if (sentences.length === 0) return null;
+  return (
+    <Banner tone="warning" message={`${sentences.join(' ')} Its next move brings it inside.`} />
   );
 }
 

@@ -12,7 +12,7 @@ import type { Activity, BackgroundAction } from '../../../src/ports/background';
 import type { NetworkAddress } from '../../../src/ports/networkInfo';
 import type { SerialDevice } from '../../../src/ports/serial';
 import type { Storage } from '../../../src/ports/storage';
-import type { Peer, UdpListener } from '../../../src/ports/udp';
+import type { Datagram, Peer, UdpListener } from '../../../src/ports/udp';
 import { createFakeClock } from './fakeClock';
 import { createSimulatedSerial } from './simulatedSerial';
 
@@ -44,7 +44,7 @@ function createSimulatedNetwork(nowMs: () => number) {
     sent: [] as (Peer & { text: string; atMs: number })[],
     busyPorts: [] as number[],
     boundPort: null as number | null,
-    send: (text: string | Uint8Array, from = SCRIPT) =>
+    send: (text: string | Uint8Array, from: Omit<Datagram, 'bytes'> = SCRIPT) =>
       listener?.onDatagram({ ...from, bytes: Buffer.from(text) }),
     takeAnswers: () => network.sent.splice(0).map(({ text }) => text),
     setAddress(next: NetworkAddress | null) {

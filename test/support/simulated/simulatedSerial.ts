@@ -44,6 +44,8 @@ export function createSimulatedSerial(clock: Clock, startDevices = [CH340]) {
     openError: null as string | null,
     /** The driver holds each write this long before it says that it has it. */
     stallMs: 0,
+    /** The driver is holding bytes that the device will not take. */
+    isStalled: false,
 
     /** Everything written, without line endings. */
     lines: () => writes.map(({ text }) => text.replace(/\r\n$/, '')),
@@ -92,6 +94,7 @@ export function createSimulatedSerial(clock: Clock, startDevices = [CH340]) {
       listener = opened;
       return {
         configure,
+        dropStalled: () => line.isStalled,
         setSignals: async (levels) => void line.signals.push({ ...levels, atMs: clock.nowMs() }),
         close: async () => void (listener === opened && (listener = null)),
         async write(bytes) {

@@ -19,8 +19,8 @@ interface CreepOptions {
 export interface Calibration {
   /** Where the servo will come to rest, or null while that is unknown. */
   positionUs(channel: number): number | null;
-  /** Sends the home pulse, which an unknown servo may reach at full speed. */
-  wake(channel: number): Result<number>;
+  /** Goes as near to home as `withinUs` allows. An unknown servo may get there at full speed. */
+  wake(channel: number, withinUs?: Range): Result<number>;
   /** Stops at the stored limits, unless the user has asked to widen them. */
   creep(channel: number, deltaUs: number, options?: CreepOptions): Result<number>;
 }
@@ -33,6 +33,14 @@ export function createCalibration({ clock, joints, motion }: Context): Calibrati
     motion.wireStatus().lagMs === 0 && !motion.board.positions.isMoving(channel, clock.nowMs());
   const positionUs = (channel: number): number | null =>
     motion.board.positions.restingPose()[channel] ?? null;
+
+  /** Quick steps add up. During a longer move, a step starts from where the servo has got to. */
+  function creepStartUs(channel: number): number | null {
+    const restUs = positionUs(channel);
+    const hereUs = motion.board.positions.at(channel, clock.nowMs())?.pulseUs;
+    if (restUs === null || hereUs === undefined) return null;
+    return Math.abs(restUs - hereUs) > 2 * MAX_CREEP_US ? Math.round(hereUs) : restUs;
+  }
 
   function go(
     channel: number,
@@ -49,13 +57,15 @@ export function createCalibration({ clock, joints, motion }: Context): Calibrati
 
   return {
     positionUs,
-    wake(channel) {
+    wake(channel, withinUs = PULSE_RANGE_US) {
       const found = joints.wiring().channels.get(channel);
-      return found ? go(channel, found.joint.homeUs, WAKE_TIME_MS) : missing(channel);
+      return found
+        ? go(channel, clamp(found.joint.homeUs, withinUs), WAKE_TIME_MS)
+        : missing(channel);
     },
     creep(channel, deltaUs, options) {
       const found = joints.wiring().channels.get(channel);
-      const fromUs = positionUs(channel);
+      const fromUs = creepStartUs(channel);
       if (!found) return missing(channel);
       if (fromUs === null) return refuse('the position is unknown: wake the servo first');
       if (options?.isRepeat && wasStopped) return refuse('stopped');

@@ -1,5 +1,6 @@
 import { CENTRE_US } from '../../../model/pose';
 import type { ChannelState } from '../../../model/preferences';
+import { isContinuous, reflect } from '../../../model/wiring';
 import { clamp } from '../../../support/check';
 import type { Context } from '../../context';
 import { createThrottle } from '../../timing/throttle';
@@ -10,6 +11,7 @@ const SAVE_MS = 1000;
 /** Each row's switch and slider. */
 export interface ChannelStates {
   get(channel: number): ChannelState;
+  homeOf(channel: number): number;
   setEnabled(channel: number, enabled: boolean): void;
   /** Cheap enough for every move. */
   setPulse(channel: number, pulseUs: number): void;
@@ -17,44 +19,66 @@ export interface ChannelStates {
   saveNow(): void;
 }
 
-export function createChannelStates({ clock, atoms, library, joints }: Context): ChannelStates {
+export function createChannelStates({
+  clock,
+  atoms,
+  library,
+  joints,
+  motion,
+}: Context): ChannelStates {
   let states = new Map<number, ChannelState>();
   let savedJson = '[]';
+  let moved = new Set<number>();
+
+  const homeOf = (channel: number): number =>
+    joints.wiring().channels.get(channel)?.joint.homeUs ?? CENTRE_US;
 
   function get(channel: number): ChannelState {
     let state = states.get(channel);
-    if (!state) states.set(channel, (state = { channel, enabled: false, pulseUs: CENTRE_US }));
+    if (!state)
+      states.set(channel, (state = { channel, enabled: false, pulseUs: homeOf(channel) }));
     return state;
   }
 
   function saveNow(): void {
     const channels = [...states.values()]
-      .filter(({ enabled, pulseUs }) => enabled || pulseUs !== CENTRE_US)
+      .filter(({ channel, enabled, pulseUs }) => enabled || pulseUs !== homeOf(channel))
       .sort((a, b) => a.channel - b.channel);
     if (JSON.stringify(channels) === savedJson) return;
     savedJson = JSON.stringify(channels);
     library.control.update({ channels: channels.map((state) => ({ ...state })) });
   }
 
-  function keepWithinLimits(): void {
-    for (const [channel, { rangeUs }] of joints.wiring().channels) {
-      get(channel).pulseUs = clamp(get(channel).pulseUs, rangeUs);
+  /** A row that was never moved stays at its home, and a wheel's starts at its neutral. */
+  function fitToWiring(): void {
+    const commanded = motion.board.commandedPose();
+    const { channels } = joints.wiring();
+    for (const [channel, wired] of channels) {
+      const state = get(channel);
+      const isUntouched = !moved.has(channel) || isContinuous(wired);
+      if (isUntouched && !(channel in commanded)) state.pulseUs = wired.joint.homeUs;
+      state.pulseUs = clamp(state.pulseUs, wired.rangeUs);
+    }
+    for (const [channel, { joint, leader }] of channels) {
+      if (leader) get(channel).pulseUs = reflect(get(leader.channel).pulseUs, leader, joint);
     }
   }
 
   const save = createThrottle(clock, SAVE_MS, saveNow);
-  atoms.sub(joints.wiringAtom, keepWithinLimits);
+  atoms.sub(joints.wiringAtom, fitToWiring);
   // Takes on what was loaded or imported.
   atoms.sub(library.control.atom, () => {
     const { channels } = library.control.get();
     if (JSON.stringify(channels) === savedJson) return;
     savedJson = JSON.stringify(channels);
     states = new Map(channels.map((state) => [state.channel, { ...state }]));
-    keepWithinLimits();
+    moved = new Set(states.keys());
+    fitToWiring();
   });
 
   return {
     get,
+    homeOf,
     saveNow,
     setEnabled(channel, enabled) {
       get(channel).enabled = enabled;
@@ -62,6 +86,7 @@ export function createChannelStates({ clock, atoms, library, joints }: Context):
     },
     setPulse(channel, pulseUs) {
       get(channel).pulseUs = pulseUs;
+      moved.add(channel);
       save.request();
     },
   };

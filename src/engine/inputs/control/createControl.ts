@@ -1,8 +1,9 @@
 import { atom, type Atom } from 'jotai/vanilla';
 import { nearestStepUs } from '../../../model/board';
-import { reflect, steerableChannels } from '../../../model/wiring';
+import { cappedTimeMs, exactly } from '../../../model/travel';
+import { reflect, resolveTargets, steerableChannels } from '../../../model/wiring';
 import type { Context } from '../../context';
-import { CENTRE_US, type Target } from '../../../model/pose';
+import type { Target } from '../../../model/pose';
 import type { ChannelState } from '../../../model/preferences';
 import type { Cancel } from '../../../support/cancel';
 import { createListeners } from '../../../support/listeners';
@@ -35,7 +36,7 @@ export interface Control {
    */
   setPulse(channel: number, pulseUs: number, options?: { send: boolean }): Result;
   nudge(channel: number, deltaUs: number): Result;
-  /** To 1500, or as near as the limits allow. */
+  /** To the joint's home. */
   centre(channel: number): Result;
   setTimeMs(timeMs: number): Result;
   setLive(live: boolean): void;
@@ -53,7 +54,7 @@ export function createControl(context: Context): Control {
   const live = createLiveSliders(context, states);
   const homingAtom = atom(false);
   const changes = createListeners();
-  let lastChangeUs = 0;
+  let lastSpeed = { changeUs: 0, capMs: 0 };
   let lastSetChannel: number | null = null;
 
   atoms.sub(library.control.atom, changes.notify);
@@ -61,8 +62,25 @@ export function createControl(context: Context): Control {
   motion.events.on('progressed', changes.notify);
   motion.events.on('halted', changes.notify);
 
-  const changeUs = ({ channel, pulseUs }: Target): number =>
-    Math.abs(pulseUs - (motion.board.commandedPose()[channel] ?? CENTRE_US));
+  /** The largest change that these targets make, and the least time that the caps allow for it. */
+  function measure(targets: Target[]): typeof lastSpeed {
+    const commanded = motion.board.commandedPose();
+    const fromUs = (channel: number): number => commanded[channel] ?? states.homeOf(channel);
+    const withMirrors = resolveTargets(joints.wiring(), targets);
+    return {
+      changeUs: Math.max(
+        0,
+        ...targets.map(({ channel, pulseUs }) => Math.abs(pulseUs - fromUs(channel))),
+      ),
+      capMs: cappedTimeMs(
+        joints.wiring(),
+        withMirrors.ok ? withMirrors.value : targets,
+        (channel) => exactly(fromUs(channel)),
+      ),
+    };
+  }
+  const speedOf = ({ changeUs, capMs }: typeof lastSpeed): number =>
+    changeUs / Math.max(capMs, library.control.get().timeMs);
 
   function setPulse(channel: number, askedUs: number, options?: { send: boolean }): Result {
     const { profile, channels: wiredJoints } = joints.wiring();
@@ -73,7 +91,7 @@ export function createControl(context: Context): Control {
 
     const wantedUs = nearestStepUs(askedUs, profile.unit.range);
     const pulseUs = clamp(wantedUs, found.rangeUs);
-    lastChangeUs = changeUs({ channel, pulseUs });
+    lastSpeed = measure([{ channel, pulseUs }]);
     lastSetChannel = channel;
     const sends = pulseUs === wantedUs && options?.send !== false && library.control.get().live;
     if (sends && connection.isConnected()) live.send(channel, pulseUs);
@@ -104,14 +122,13 @@ export function createControl(context: Context): Control {
       wasSetLast: channel === lastSetChannel,
       positionKnown: motion.board.positions.isKnown(channel),
     }),
-    speedUsPerMs: () =>
-      Math.max(lastChangeUs, ...enabledTargets().map(changeUs)) / library.control.get().timeMs,
+    speedUsPerMs: () => Math.max(speedOf(lastSpeed), speedOf(measure(enabledTargets()))),
     onChange: changes.add,
     homingAtom,
     setEnabled: states.setEnabled,
     setPulse,
     nudge: (channel, deltaUs) => setNear(channel, states.get(channel).pulseUs + deltaUs),
-    centre: (channel) => setNear(channel, CENTRE_US),
+    centre: (channel) => setNear(channel, states.homeOf(channel)),
     setTimeMs: (timeMs) => library.control.update({ timeMs }),
     setLive(on) {
       if (!on) live.cancel();
@@ -123,12 +140,14 @@ export function createControl(context: Context): Control {
       const commanded = motion.board.commandedPose();
       return enabled.length > 0
         ? enabled
-        : targetsWhere(({ channel, pulseUs }) => channel in commanded || pulseUs !== CENTRE_US);
+        : targetsWhere(
+            ({ channel, pulseUs }) => channel in commanded || pulseUs !== states.homeOf(channel),
+          );
     },
     sendAll() {
       const targets = enabledTargets();
       if (targets.length === 0) return NONE_ENABLED;
-      lastChangeUs = Math.max(...targets.map(changeUs));
+      lastSpeed = measure(targets);
       return motion.move({ targets, timeMs: library.control.get().timeMs });
     },
     homeAll: () => homeAll(context, (homing) => atoms.set(homingAtom, homing)),

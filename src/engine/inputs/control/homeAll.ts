@@ -1,3 +1,4 @@
+import { poseOf } from '../../../model/pose';
 import { steerableChannels } from '../../../model/wiring';
 import type { Context } from '../../context';
 import { SCREENS } from '../../motion/inputs';
@@ -15,7 +16,8 @@ export function homeAll(context: Context, onProgress: (homing: boolean) => void)
     pulseUs: joint.homeUs,
   }));
   if (homes.length === 0) return refuse('every channel is hidden');
-  const known = motion.board.positions.restingPose();
+  // A wheel's neutral makes nothing jump.
+  const known = { ...motion.board.positions.restingPose(), ...poseOf(joints.wiring().neutrals) };
   const batches = [
     homes.filter(({ channel }) => channel in known),
     ...homes.filter(({ channel }) => !(channel in known)).map((home) => [home]),
@@ -23,6 +25,7 @@ export function homeAll(context: Context, onProgress: (homing: boolean) => void)
   const run = runs.openList({
     moves: batches.filter((targets) => targets.length > 0).map((targets) => ({ targets, timeMs })),
     starter: SCREENS,
+    givesWay: true,
     gapMs: Math.max(WAKE_GAP_MS, timeMs),
     onProgress: (sentCount) => onProgress(sentCount !== null),
   });

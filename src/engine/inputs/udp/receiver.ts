@@ -11,6 +11,9 @@ import { formatPeer, type Traffic } from './traffic';
 /** Another copy of the app answering us. To answer back would never end. */
 const IS_ERROR_ANSWER = /^ERR/i;
 
+const MOVES_NOTHING: Request['kind'][] = ['ping', 'status', 'limits', 'alive'];
+const STALE = 'it waited too long while the app was suspended';
+
 interface Outcome {
   accepted: Set<Request['kind']>;
   refused?: boolean;
@@ -65,9 +68,10 @@ export function createReceiver(
       if (datagramFault) return datagramFault;
       if (!request.ok) return request.reason;
       const { kind } = request.value;
+      if (datagram.isStale && kind !== 'stop' && !MOVES_NOTHING.includes(kind)) return STALE;
       log.note('udp-in', line, formatPeer(sender));
       // A monitor that polls must not take the device's replies from the script that it watches.
-      if (kind !== 'status') traffic.setLastPeer(sender);
+      if (kind !== 'status' && kind !== 'limits') traffic.setLastPeer(sender);
       const done = requests.carryOut(request.value, sender);
       if (!done.ok) return done.reason;
       outcome.accepted.add(kind);
@@ -110,7 +114,7 @@ export function createReceiver(
     if (isLocal(sender.host)) {
       const outcome = carryOutLines(datagram, sender);
       const { accepted } = outcome;
-      const queries = Number(accepted.has('ping')) + Number(accepted.has('status'));
+      const queries = MOVES_NOTHING.filter((kind) => accepted.has(kind)).length;
       if (accepted.size > queries) state.fwdCount++;
       if (outcome.refused) state.rejectCount++;
       budget.earn(datagram.bytes.length);

@@ -5,6 +5,7 @@ import { RepeatSchema } from '../../../model/group';
 import { mapPose } from '../../../model/pose';
 import { check } from '../../../support/check';
 import type { Peer } from '../../../ports/udp';
+import { NO_DEVICE } from '../../connection/createConnection';
 import type { Context } from '../../context';
 import type { Groups } from '../../library/createGroups';
 import type { Player } from '../../player/createPlayer';
@@ -12,9 +13,11 @@ import type { Sequences } from '../../library/sequences/createSequences';
 import { DONE, ok, refuse, type Result } from '../../../support/result';
 import type { Input } from '../../motion/inputs';
 import type { Traffic } from './traffic';
+import { describeLimits } from './limits';
 import { createSenders } from './senders';
 
 const PAUSED = refuse('stopped');
+const ENDED = refuse('ended by a Stop');
 const PLAY = /^PLAY(?:\s+|$)/i;
 const TRAILING_COUNT = /^(.*\S)\s+(-?\d+(?:\.\d*)?)$/;
 
@@ -30,6 +33,8 @@ export type Request =
   | Command
   | { kind: 'ping' }
   | { kind: 'status' }
+  | { kind: 'limits' }
+  | { kind: 'alive' }
   /** The name and count are told apart later, since a name may end in a number. */
   | { kind: 'play'; words: string };
 
@@ -39,6 +44,8 @@ export function parseRequest(line: string, grammar: Grammar): Result<Request> {
     const word = line.toUpperCase();
     if (word === 'PING') return ok({ kind: 'ping' });
     if (word === 'STATUS') return ok({ kind: 'status' });
+    if (word === 'LIMITS') return ok({ kind: 'limits' });
+    if (word === 'ALIVE') return ok({ kind: 'alive' });
     if (PLAY.test(line)) return ok({ kind: 'play', words: line.replace(PLAY, '') });
   }
   return parseCommand(line, grammar);
@@ -87,10 +94,14 @@ export function createRequests(context: Context, features: Features, traffic: Tr
 
   return {
     carryOut(request: Request, peer: Peer): Result {
-      if (request.kind === 'ping' || request.kind === 'status') return DONE;
+      if (request.kind === 'ping' || request.kind === 'status' || request.kind === 'limits')
+        return DONE;
       if (request.kind === 'stop') return motion.stop();
       if (library.remote.get().paused) return PAUSED;
       const sender = senderAt(peer);
+      if (request.kind === 'alive') sender.noteAlive();
+      if (sender.wasStopped()) return connection.isConnected() ? ENDED : NO_DEVICE;
+      if (request.kind === 'alive') return DONE;
       if (request.kind === 'groups') return features.groups.run(request, undefined, sender);
       if (request.kind === 'play') return playByName(features, request.words, sender);
       const sent = motion.move(request, { input: sender });
@@ -101,7 +112,8 @@ export function createRequests(context: Context, features: Features, traffic: Tr
     /** For a request that succeeded. Moves and group runs get none. */
     answerTo(kind: Request['kind']): string | null {
       if (kind === 'status') return `STATUS ${status()}`;
-      if (kind === 'move' || kind === 'groups') return null;
+      if (kind === 'limits') return `LIMITS ${describeLimits(context)}`;
+      if (kind === 'move' || kind === 'groups' || kind === 'alive') return null;
       return { ping: 'PONG', stop: 'OK stopped', play: 'OK playing' }[kind];
     },
   };

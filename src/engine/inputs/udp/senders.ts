@@ -2,50 +2,96 @@ import type { Target } from '../../../model/pose';
 import type { Peer } from '../../../ports/udp';
 import type { Context } from '../../context';
 import type { Input, Stream } from '../../motion/inputs';
-import { watchForSilence } from '../../timing/silence';
+import { LEAST_SILENCE_MS, watchForSilence } from '../../timing/silence';
 import { formatPeer } from './traffic';
 
 /** A script may use a new port for every datagram. The senders heard longest ago are forgotten. */
 const MAX_SENDERS = 256;
+/** This many datagrams in a row are a stream, even if only one of them named a wheel. */
+const STREAM_DATAGRAMS = 5;
+/** This many ports of one address in quick succession are one script. */
+const STREAM_PORTS = 3;
 
 /** One address and port. Once it streams, its wheels turn only until it falls silent. */
 export interface Sender extends Input {
   noteMove(datagramNumber: number, targets: readonly Target[]): void;
+  /** It has said that it is a stream, which any Stop is to end. */
+  noteAlive(): void;
+  wasStopped(): boolean;
 }
 
 export function createSenders({ clock, log, joints, motion }: Context): (peer: Peer) => Sender {
   const senders = new Map<string, Sender>();
+  const lastDrives = new Map<number, { peer: Peer; atMs: number; portCount: number }>();
   // They outrun the wire together, so they are thinned together.
   const stream: Stream = { isSteered: false };
+  let stopCount = 0;
+  motion.events.on('halted', () => stopCount++);
 
-  function open(): Sender {
-    /** The datagram in which it first drove each wheel. A second one makes it a stream. */
-    const drivenIn = new Map<number, number>();
+  function hopsPorts(peer: Peer, channel: number): boolean {
+    const last = lastDrives.get(channel);
+    const follows =
+      last?.peer.host === peer.host &&
+      last.peer.port !== peer.port &&
+      clock.nowMs() - last.atMs < LEAST_SILENCE_MS;
+    const portCount = follows ? last.portCount + 1 : 1;
+    lastDrives.set(channel, { peer, atMs: clock.nowMs(), portCount });
+    return portCount >= STREAM_PORTS;
+  }
+
+  function open(peer: Peer): Sender {
+    /** Its datagrams since the last silence. `drivenIn` is the one that last named each wheel. */
+    const newSpell = () => ({
+      startMs: clock.nowMs(),
+      datagrams: new Set<number>(),
+      drivenIn: new Map<number, number>(),
+    });
+    let spell: ReturnType<typeof newSpell> | null = null;
     let isStreaming = false;
-    const noteHeard = watchForSilence(clock, () => {
-      const stopped = isStreaming ? motion.releaseWheels(sender) : [];
-      const names = stopped.map(({ channel }) => channel).join(', ');
+    let stopCountAtStart = Infinity;
+
+    const watch = watchForSilence(clock, () => {
+      if (!isStreaming) return;
+      [spell, isStreaming] = [null, false];
+      const names = motion
+        .releaseWheels(sender)
+        .map(({ channel }) => channel)
+        .join(', ');
       if (names)
         log.note('error', `The UDP stream fell silent, so channel ${names} went to neutral`);
-      if (isStreaming) startAfresh();
     });
 
-    function startAfresh(): void {
-      isStreaming = false;
-      drivenIn.clear();
+    function noteHeard(): void {
+      if (watch.isOver()) [spell, isStreaming, stopCountAtStart] = [null, false, Infinity];
+      watch.noteHeard();
     }
 
     const sender: Sender = {
       stream,
+      wasStopped: () => stopCount > stopCountAtStart && !watch.isOver(),
+      noteAlive() {
+        noteHeard();
+        isStreaming = true;
+        stopCountAtStart = Math.min(stopCountAtStart, stopCount);
+      },
       noteMove(datagramNumber, targets) {
-        const wheels = joints.wiring().neutrals;
-        if (wheels.length === 0) return;
-        if (noteHeard() === 'alone') startAfresh();
-        for (const { channel } of wheels) {
-          if (!targets.some((target) => target.channel === channel)) continue;
-          isStreaming ||= (drivenIn.get(channel) ?? datagramNumber) !== datagramNumber;
-          drivenIn.set(channel, datagramNumber);
-        }
+        const { neutrals } = joints.wiring();
+        if (neutrals.length === 0) return;
+        noteHeard();
+        const wheels = neutrals.filter(({ channel }) =>
+          targets.some((one) => one.channel === channel),
+        );
+        const hops = wheels.filter(({ channel }) => hopsPorts(peer, channel)).length > 0;
+        if (isStreaming) return;
+        const { startMs, datagrams, drivenIn } = (spell ??= newSpell());
+        const drivesAgain = wheels.some(
+          ({ channel }) => (drivenIn.get(channel) ?? datagramNumber) !== datagramNumber,
+        );
+        for (const { channel } of wheels) drivenIn.set(channel, datagramNumber);
+        const keepsSending =
+          datagrams.add(datagramNumber).size >= STREAM_DATAGRAMS &&
+          clock.nowMs() - startMs >= LEAST_SILENCE_MS;
+        isStreaming = drivesAgain || keepsSending || hops;
       },
     };
     return sender;
@@ -53,7 +99,7 @@ export function createSenders({ clock, log, joints, motion }: Context): (peer: P
 
   return (peer) => {
     const key = formatPeer(peer);
-    const sender = senders.get(key) ?? open();
+    const sender = senders.get(key) ?? open(peer);
     senders.delete(key);
     senders.set(key, sender);
     if (senders.size > MAX_SENDERS) senders.delete(senders.keys().next().value as string);

@@ -7,6 +7,7 @@ import {
   type Signals,
 } from '../../../ports/serial';
 import { openPort, setSignals } from './openPort';
+import { watchOutflow } from './outflow';
 import { createTransfer, type Port } from './transfer';
 
 const framingOf = ({ dataBits, parity, stopBits }: LineSettings): string =>
@@ -21,13 +22,19 @@ export async function openLink(
   let signals: Signals = { dtr: false, rts: false, break: false };
   let port = await openPort(path, settings, signals);
   let transfer = createTransfer(port);
+  let outflow = watchOutflow(port);
+  /** The write that the device is keeping waiting. */
+  let blocked: { isWanted: boolean } | null = null;
   /** Changes of settings and signals. They run in turn, and writes wait for them. */
   let adjusting: Promise<void> | null = null;
   let closed: Promise<void> | null = null;
 
   function close(): Promise<void> {
-    // Closing rejects only where the port has gone already.
-    return (closed ??= (adjusting?.then(() => port.close()) ?? port.close()).catch(() => {}));
+    // These reject only where the port has gone already.
+    return (closed ??= Promise.resolve(adjusting)
+      .then(() => outflow.finish())
+      .finally(() => port.close())
+      .catch(() => {}));
   }
 
   function lose(cause: 'detached' | 'error', message: string): void {
@@ -49,19 +56,24 @@ export async function openLink(
   async function write(bytes: Uint8Array): Promise<void> {
     while (adjusting) await adjusting;
     if (closed) throw new Error('The port is closed');
-    let isLate = false;
-    const remainder = transfer.write(bytes, () => !isLate);
+    const mine = { isWanted: true };
+    const send = (): Promise<void> | null => {
+      outflow.noteWritten(bytes.length, settings.baud);
+      return mine.isWanted ? transfer.write(bytes, () => mine.isWanted) : null;
+    };
+    const remainder = outflow.stall()?.then(send) ?? send();
     if (!remainder) return;
 
+    blocked = mine;
     await new Promise<void>((resolve, reject) => {
       const timer = setTimeout(() => {
-        isLate = true;
+        mine.isWanted = false;
         // What the driver still holds would be stale motion by the time it left.
         port.flush().catch(() => {});
         reject(new Error(`The device took no data for ${WRITE_TIMEOUT_MS} ms`));
       }, WRITE_TIMEOUT_MS);
-      remainder.then(resolve, reject).finally(() => clearTimeout(timer));
-    });
+      remainder.then(() => resolve(), reject).finally(() => clearTimeout(timer));
+    }).finally(() => (blocked = null));
   }
 
   function adjust(change: () => Promise<void>): Promise<void> {
@@ -90,6 +102,7 @@ export async function openLink(
         });
       }
       transfer = createTransfer(port);
+      outflow = watchOutflow(port);
       void readUntilGone(port);
     }
   }
@@ -98,6 +111,12 @@ export async function openLink(
 
   return {
     write,
+    dropStalled() {
+      if (!blocked && !outflow.stall()) return false;
+      if (blocked) blocked.isWanted = false;
+      adjust(() => port.flush()).catch(() => {});
+      return true;
+    },
     configure: (next) =>
       adjust(async () => {
         // Either change discards what the driver holds, which would cut a line.

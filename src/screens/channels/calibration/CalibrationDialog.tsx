@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { isContinuous, type WiredJoint } from '../../../model/wiring';
-import { isWithin, type Range } from '../../../support/check';
+import { clamp, isWithin, type Range } from '../../../support/check';
 import type { Result } from '../../../support/result';
 import { Banner, Button, Column, Dialog, FieldError, Row, Switch, Text } from '../../../ui';
 import { useApi, useTopicFor } from '../../useApi';
@@ -45,7 +45,7 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement |
     setFault(result.ok ? null : result.reason);
     return result.ok;
   }
-  const goHome = (): void => void joints.wake(channel).then(show);
+  const goHome = (): void => void joints.wake(channel, foundUs).then(show);
 
   function onClose(): void {
     // A wheel would be left turning.
@@ -67,8 +67,9 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement |
 
   if (positionUs === undefined) return null;
   if (positionUs === null) {
+    const wakeUs = clamp(joint.homeUs, foundUs);
     const wake = (
-      <Button variant="primary" label={`Wake at ${scale.label(joint.homeUs)}`} onPress={goHome} />
+      <Button variant="primary" label={`Wake at ${scale.label(wakeUs)}`} onPress={goHome} />
     );
     return (
       <Dialog {...{ title, onClose }} actions={wake}>
@@ -77,8 +78,8 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement |
           message="The first move is at full speed, because the board does not know where the servo is."
         />
         <Text>
-          Keep hands clear. If the joint may not be able to reach {scale.label(joint.homeUs)}, take
-          the horn off first, or close this and type another home.
+          Keep hands clear. If the joint may not be able to reach {scale.label(wakeUs)}, take the
+          horn off first, or close this and type another home.
         </Text>
         {fault && <FieldError message={fault} />}
       </Dialog>
