@@ -27,18 +27,11 @@ jobs:
       - run: npm ci
 
       # Android refuses an update signed with another key, and uninstalling deletes the user's data.
-      # So a release is never signed with the runner's throwaway key.
-      - name: Unpack the signing key
-        if: github.ref_type == 'tag'
+      # So a build with the runner's throwaway key is a separate app, and is never released.
+      - name: Choose the signing key
         env:
           KEYSTORE_BASE64: ${{ secrets.SERVO_KEYSTORE_BASE64 }}
-        run: |
-          if [ -z "$KEYSTORE_BASE64" ]; then
-            echo '::error::A release needs the signing secrets that docs/android.md lists.'
-            exit 1
-          fi
-          base64 --decode <<< "$KEYSTORE_BASE64" > "$RUNNER_TEMP/release.keystore"
-          echo "SERVO_KEYSTORE_FILE=$RUNNER_TEMP/release.keystore" >> "$GITHUB_ENV"
+        run: bash .github/chooseKey.sh
 
       - name: Build
         working-directory: android

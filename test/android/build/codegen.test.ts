@@ -1,14 +1,11 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { createPhone } from '../phone';
-import { captures, filesIn, MAIN, read, runNode, SLOW_MS } from './project';
+import { codegenConfig, generateSpecs } from './generateSpecs';
+import { captures, filesIn, MAIN, read, SLOW_MS } from './project';
 
-const { codegenConfig } = JSON.parse(read('package.json'));
 const MODULES = `${MAIN}/java/app/servoterminal/modules`;
 const names = filesIn(codegenConfig.jsSrcsDir, /^Native.*\.ts$/).map((one) => basename(one, '.ts'));
-const folder = mkdtempSync(join(tmpdir(), 'servo-codegen-'));
-const schemaPath = join(folder, 'schema.json');
+let folder, schemaPath;
 
 const KOTLIN_TYPES = { double: 'Double', boolean: 'Boolean', void: 'Unit' };
 const kotlinType = (javaType: string) =>
@@ -45,21 +42,10 @@ function fieldsIn(node): string[] {
 
 const distinct = (items: string[]) => [...new Set(items)].sort();
 
-// The two commands that Gradle runs. `react-native codegen` ignores the Java package name.
 beforeAll(async () => {
-  await runNode(
-    '@react-native/codegen/lib/cli/combine/combine-js-to-schema-cli.js',
-    ...['--platform', 'android', schemaPath, codegenConfig.jsSrcsDir],
-  );
-  await runNode(
-    'react-native/scripts/generate-specs-cli.js',
-    ...['--platform', 'android', '--schemaPath', schemaPath, '--outputDir', folder],
-    ...['--libraryName', codegenConfig.name, '--libraryType', codegenConfig.type],
-    ...['--javaPackageName', codegenConfig.android.javaPackageName],
-  );
+  folder = await generateSpecs();
+  schemaPath = join(folder, 'schema.json');
 }, SLOW_MS);
-
-afterAll(() => rmSync(folder, { recursive: true }));
 
 describe.each(names)('%s', (name) => {
   const className = `${name.replace('Native', '')}Module`;

@@ -93,7 +93,7 @@ describe('the patches', () => {
   });
 
   it('leave the database where the check before opening looks for it', () => {
-    const check = read(`${MAIN}/java/app/servoterminal/modules/DatabaseCheckModule.kt`);
+    const check = read(`${MAIN}/java/app/servoterminal/system/Storage.kt`);
     expect(database).toContain('("" + name + ".db").getPath().replace("/databases", "")');
     expect(check).toContain('getDatabasePath("$dbName.db").path.replace("/databases", "")');
   });

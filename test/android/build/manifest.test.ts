@@ -76,22 +76,34 @@ it('opens the one activity for the chips that connect by themselves', () => {
 
 it("runs the service privately, in the JavaScript's process, and past a swipe away", () => {
   expect({ ...service.attributes }).toEqual({
-    'android:name': '.service.WorkService',
+    'android:name': '.system.WorkService',
     'android:exported': 'false',
     'android:foregroundServiceType': 'connectedDevice',
   });
 });
 
-it('keeps stored data out of backups and transfers', () => {
-  expect(application.attributes).toMatchObject({
-    'android:allowBackup': 'false',
-    'android:dataExtractionRules': '@xml/data_extraction_rules',
+describe('a backup', () => {
+  const [dbName] = captures(read('src/platforms/android/storage.ts'), /DB_NAME = '(.+)'/g);
+  // WatermelonDB keeps it at the root, and the last saves are in its write-ahead log.
+  const database = [`root ${dbName}.db`, `root ${dbName}.db-wal`];
+
+  it.each([
+    ['fullBackupContent', 'full-backup-content', database],
+    ['dataExtractionRules', 'cloud-backup', database],
+    ['dataExtractionRules', 'device-transfer', [...database, 'file recordings']],
+  ])('by %s, as %s, holds the whole database', (attribute, way, expected) => {
+    const resource = application.attributes[`android:${attribute}`].replace('@', 'res/');
+    const [rules] = named(elementsIn(`${resource}.xml`), way);
+    const listed = childrenOf(rules).map(
+      ({ name, attributes }) => `${name} ${attributes.domain} ${attributes.path}`,
+    );
+    expect(listed).toEqual(expected.map((place) => `include ${place}`));
   });
-  for (const way of ['cloud-backup', 'device-transfer']) {
-    const [rules] = named(elementsIn('res/xml/data_extraction_rules.xml'), way);
-    const excluded = named(childrenOf(rules), 'exclude').map((one) => one.attributes.domain);
-    expect(excluded).toEqual(expect.arrayContaining(['root', 'file']));
-  }
+
+  it('is allowed, but may not end the app while its service runs', () => {
+    expect(application.attributes['android:allowBackup']).toBe('true');
+    expect(application.attributes['android:backupInForeground']).toBeUndefined();
+  });
 });
 
 it('lets the share sheet reach the folders that files are written to', () => {

@@ -1,16 +1,13 @@
 <?xml version="1.0" encoding="utf-8"?>
-<!-- From Android 12, allowBackup alone no longer stops a copy to a new phone, UDP switch included. -->
+<!-- For Android 12 and later. Recordings stay out of the cloud: past 25 MB, nothing is backed up. -->
 <data-extraction-rules>
     <cloud-backup>
-        <exclude domain="root" path="." />
-        <exclude domain="file" path="." />
-        <exclude domain="database" path="." />
-        <exclude domain="sharedpref" path="." />
+        <include domain="root" path="servo-terminal.db" />
+        <include domain="root" path="servo-terminal.db-wal" />
     </cloud-backup>
     <device-transfer>
-        <exclude domain="root" path="." />
-        <exclude domain="file" path="." />
-        <exclude domain="database" path="." />
-        <exclude domain="sharedpref" path="." />
+        <include domain="root" path="servo-terminal.db" />
+        <include domain="root" path="servo-terminal.db-wal" />
+        <include domain="file" path="recordings" />
     </device-transfer>
 </data-extraction-rules>

@@ -1,0 +1,71 @@
+import { copyFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { inConda } from '../../../scripts/programs';
+import { cached, hashFiles, hashText } from './cache';
+import { generateSpecs } from './generateSpecs';
+import { filesIn, kotlinFiles, MAIN, read, run } from './project';
+
+export const JVM_TESTS = 'test/android/kotlin';
+const APP = `${MAIN}/java/app/servoterminal`;
+const REACT_NATIVE = 'node_modules/react-native/ReactAndroid/src/main/java';
+
+/** The Kotlin of libraries that the app's own calls. Their Java is found as it is needed. */
+const LIBRARY_SOURCES = [
+  ...['bridge', 'defaults', 'module/model', 'turbomodule/core/interfaces'],
+  ...['BaseReactPackage.kt', 'ReactApplication.kt', 'ReactHost.kt', 'ReactPackage.kt'],
+  ...['modules/core/DefaultHardwareBackBtnHandler.kt', 'modules/core/PermissionAwareActivity.kt'],
+]
+  .map((path) => `${REACT_NATIVE}/com/facebook/react/${path}`)
+  .concat(filesIn('node_modules/react-native-screens/android/src', /FragmentFactory\.kt$/));
+
+const keyOf = (paths: string[]) =>
+  hashFiles([...paths, 'android/build.gradle', 'scripts/programs.js', __filename]);
+
+function kotlinc(...args: string[]) {
+  const [, version] = read('android/build.gradle').match(/kotlinVersion = "(\d+\.\d+)/);
+  return run(...inConda('kotlinc'), '-language-version', version, '-api-version', version, ...args);
+}
+
+/** Compiles the Kotlin that needs only the JVM, and runs these classes of its tests. */
+export async function runJvmTests(classNames: string[]) {
+  const sources = [`${APP}/jvm`, JVM_TESTS].flatMap((folder) => filesIn(folder, /\.kt$/));
+  const classes = await cached('kotlin-tests', keyOf(sources), async (folder) => {
+    // The script runner knows where this installation keeps its jars.
+    const home = await run(...inConda('kotlin'), '-e', 'System.getProperty("kotlin.home")');
+    copyFileSync(join(home.trim(), 'lib/kotlin-test.jar'), `${folder}/test.jar`);
+    await kotlinc('-cp', `${folder}/test.jar`, '-d', folder, ...sources);
+  });
+  const classPath = ['-cp', classes, '-cp', `${classes}/test.jar`];
+  return run(...inConda('kotlin'), ...classPath, 'app.servoterminal.jvm.HarnessKt', ...classNames);
+}
+
+/**
+ * Has kotlinc check all of the app's Kotlin, and `extraSource`, against the generated specs and
+ * React Native's sources. It is given nothing of Android or the USB drivers, so their uses fail.
+ */
+export async function typeErrors(extraSource: string) {
+  const specs = await generateSpecs();
+  const sources = kotlinFiles().filter((path) => !path.includes('withoutVendorDriver'));
+  const key = hashText(keyOf(sources) + specs + extraSource);
+  const folder = await cached('kotlin-types', key, async (into) => {
+    writeFileSync(`${into}/Extra.kt`, extraSource);
+    const output = await kotlinc(
+      ...['-nowarn', '-d', into, `-Xjava-source-roots=${REACT_NATIVE},${specs}/java`],
+      ...[...sources, `${into}/Extra.kt`, ...LIBRARY_SOURCES],
+    ).catch((error) => {
+      if (!error.message.includes("unresolved reference 'android'")) throw error;
+      return error.message;
+    });
+    writeFileSync(`${into}/output`, output);
+  });
+  const reports = read(`${folder}/output`).matchAll(/^(\S+\.kt):(\d+):\d+: error: (.*)/gm);
+  return [...reports].map(([, path, line, message]) => ({ path, line: Number(line), message }));
+}
+
+/** Rejects with ktlint's findings, if it has any. */
+export function lintKotlin() {
+  const sources = [...kotlinFiles(), ...filesIn(JVM_TESTS, /\.kt$/)];
+  return cached('ktlint', keyOf([...sources, '.editorconfig']), () =>
+    run(...inConda('ktlint'), '--log-level=error', ...sources),
+  );
+}
