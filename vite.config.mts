@@ -2,7 +2,8 @@ import babel from '@rolldown/plugin-babel';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
-const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
+const PLAIN = ['.tsx', '.ts', '.mjs', '.js'];
+const extensions = [...PLAIN.map((extension) => `.web${extension}`), ...PLAIN, '.json'];
 
 export default defineConfig({
   root: 'src/entry',
@@ -17,7 +18,12 @@ export default defineConfig({
   ],
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
-    extensions: [...EXTENSIONS.map((extension) => `.web${extension}`), ...EXTENSIONS, '.json'],
+    extensions,
+  },
+  optimizeDeps: {
+    // Babel adds these imports, so Vite's scan misses them and would reload the first page.
+    include: ['react-native-unistyles/components/native/*'],
+    rolldownOptions: { resolve: { extensions } },
   },
   define: { __DEV__: false, global: 'globalThis' },
   build: {

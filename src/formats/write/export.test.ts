@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { execFileSync } from 'node:child_process';
 import { join, resolve } from 'node:path';
 import { step } from '../../../test/support/simulated/simulatedApp';
+import { describeWithProgram } from '../../../test/support/real/programs';
 import { temporaryFolder } from '../../../test/support/real/temporaryFolder';
 import { BOARD_PROFILES } from '../../model/board';
 import { buildWiring } from '../../model/wiring';
@@ -104,7 +105,7 @@ describe('command lines', () => {
   });
 });
 
-describe('the Arduino sketch', () => {
+describeWithProgram('c++', 'the Arduino sketch', () => {
   function run(sequences, rig, baud) {
     const program = join(temporaryFolder(), 'sketch');
     const include = resolve(__dirname, '../../../test/fixtures/arduino');

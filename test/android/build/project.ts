@@ -22,8 +22,14 @@ export const captures = (text: string, pattern: RegExp) =>
 
 /** Resolves with standard output. A failure carries all that the program printed. */
 export async function run(program: string, ...args: string[]) {
-  // Jest sets NODE_ENV to "test", which changes what Babel makes.
-  const options = { cwd: ROOT, env: { ...process.env, NODE_ENV: undefined }, maxBuffer: 2 ** 28 };
+  const env = {
+    ...process.env,
+    // Jest sets this to "test", which changes what Babel makes.
+    NODE_ENV: undefined,
+    // The Kotlin tools end before the JVM's optimising compiler has paid for itself.
+    JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
+  };
+  const options = { cwd: ROOT, env, maxBuffer: 2 ** 28 };
   try {
     return (await promisify(execFile)(program, args, options)).stdout;
   } catch (error) {
