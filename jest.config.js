@@ -1,4 +1,4 @@
-const ES_MODULES = ['jotai', 'uuid', '@exodus/bytes', 'birpc'];
+const ES_MODULES = ['d3-dsv', 'jotai', 'uuid', '@exodus/bytes', 'birpc'];
 
 const typescript = {
   testEnvironment: 'node',

@@ -11,7 +11,8 @@ type Undo = () => Result | void | Promise<Result>;
 export interface Caller {
   /** Swaps an undo for a number, which the client can give to `app.undo`. */
   undoable(done: Result<Undo>): Result<number>;
-  undo(number: number): ReturnType<Undo>;
+  /** One that is refused can be tried again. */
+  undo(number: number): Promise<Result | void>;
   /** To free what this client left half done. */
   onLeave(listener: () => void): Cancel;
   leave(): void;
@@ -28,10 +29,13 @@ export function createCaller(): Caller {
       undos.set(++undoCount, done.value).delete(undoCount - KEPT_UNDOS);
       return ok(undoCount);
     },
-    undo(number) {
+    async undo(number) {
       const undo = undos.get(number);
+      if (!undo) return refuse('that can no longer be undone');
       undos.delete(number);
-      return undo ? undo() : refuse('that can no longer be undone');
+      const undone = await undo();
+      if (undone?.ok === false) undos.set(number, undo);
+      return undone;
     },
     onLeave: leaving.add,
     leave: leaving.notify,

@@ -1,12 +1,13 @@
+import isSame from 'fast-deep-equal';
 import * as v from 'valibot';
 import type { Engine } from '../engine/createEngine';
 import type { ReadFile } from '../engine/files/additions';
 import { runInSlices } from '../engine/timing/slices';
-import { FORMAT_LABELS, MAX_FILE_BYTES, TOO_LARGE } from '../formats/contents';
+import { FORMAT_LABELS, isAsking, MAX_FILE_BYTES, TOO_LARGE } from '../formats/contents';
 import { fail } from '../formats/faults';
+import { POSITION_UNITS } from '../formats/read/positionUnits';
 import { readFile } from '../formats/read/readFile';
 import { ANY_CHANNEL } from '../model/pose';
-import { POSITION_UNITS } from '../model/positionUnits';
 import { MAX_PIECE_BYTES } from '../ports/files';
 import { ok } from '../support/result';
 import type { Work } from '../support/work';
@@ -14,18 +15,24 @@ import type { Caller } from './caller';
 import { command } from './define';
 
 export type { ExportRequest, ImportPreview } from '../engine/files/createFiles';
+export type { Question } from '../formats/contents';
 export type ImportChoice = v.InferOutput<typeof ChoiceSchema>;
 
 const NOT_OPEN = 'that file is no longer open. Choose it again';
+const MAX_CONFIG_BYTES = 10_000;
 
-const ChoiceSchema = v.object({
-  unit: v.nullable(v.picklist(POSITION_UNITS)),
-  withSetup: v.boolean(),
-});
 const PieceSchema = v.custom<Uint8Array>(
   (piece) => piece instanceof Uint8Array && piece.length <= MAX_PIECE_BYTES,
   `a piece is up to ${MAX_PIECE_BYTES} bytes`,
 );
+const ChoiceSchema = v.object({
+  unit: v.nullish(v.picklist(POSITION_UNITS)),
+  fps: v.nullish(v.number()),
+  config: v.nullish(
+    v.pipe(PieceSchema, v.maxLength(MAX_CONFIG_BYTES, 'that is not a servo set-up')),
+  ),
+  withSetup: v.nullish(v.boolean()),
+});
 const RequestSchema = v.variant('format', [
   v.object({ format: v.literal('rig') }),
   v.object({ format: v.picklist(['lines', 'arduino']), sequenceId: v.string() }),
@@ -35,11 +42,11 @@ interface Incoming {
   name: string;
   sizeBytes: number;
   pieces: Uint8Array[];
-  last?: { unit: ImportChoice['unit']; file: ReadFile };
+  last?: { options: object; file: ReadFile };
 }
 
 /** A client has one file on its way in, and one on its way out. Another of either replaces it. */
-export function filesApi({ clock, files }: Engine, caller: Caller) {
+export function filesApi({ clock, files, joints }: Engine, caller: Caller) {
   let incoming: Incoming | null = null;
   let incomingNumber = 0;
   let outgoing: Uint8Array[] = [];
@@ -52,12 +59,13 @@ export function filesApi({ clock, files }: Engine, caller: Caller) {
     return runInSlices(clock, { next });
   }
 
-  async function read({ unit }: ImportChoice): Promise<ReadFile> {
+  async function read({ unit, fps, config }: ImportChoice): Promise<ReadFile> {
     const open = incoming ?? fail(NOT_OPEN);
-    if (open.last?.unit === unit) return open.last.file;
-    const reading = readFile(open.pieces, { channels: ANY_CHANNEL, unit });
+    const options = { channels: ANY_CHANNEL, board: joints.wiring().profile, unit, fps, config };
+    if (open.last && isSame(open.last.options, options)) return open.last.file;
+    const reading = readFile(open.pieces, options);
     const contents = await runWhile(() => incoming === open, reading);
-    open.last = { unit, file: { ...contents, fileName: open.name } };
+    open.last = { options, file: { ...contents, fileName: open.name } };
     return open.last.file;
   }
 
@@ -76,13 +84,13 @@ export function filesApi({ clock, files }: Engine, caller: Caller) {
     }),
     preview: command([ChoiceSchema], async (choice) => {
       const file = await read(choice);
-      const { format, positions = null } = file;
-      const previewing = positions && !choice.unit ? null : files.preview(file, choice.withSetup);
-      const preview = previewing && (await runInSlices(clock, previewing));
-      return ok({ format: FORMAT_LABELS[format], positions, preview });
+      const preview = isAsking(file)
+        ? null
+        : await runInSlices(clock, files.preview(file, choice.withSetup));
+      return ok({ format: FORMAT_LABELS[file.format], questions: file.questions ?? [], preview });
     }),
     import: command([ChoiceSchema], async (choice) =>
-      files.import(await read(choice), choice.withSetup),
+      caller.undoable(await files.import(await read(choice), choice.withSetup)),
     ),
     close: command([], close),
 

@@ -12,20 +12,17 @@ import { writeLines } from '../formats/write/writeLines';
 import { writeSketch } from '../formats/write/writeSketch';
 import { BOARD_NAMES, BOARD_PROFILES, type BoardName, type BoardProfile } from '../model/board';
 import { ANY_CHANNEL } from '../model/pose';
-import type { PositionUnit } from '../model/positionUnits';
 import { BaudSchema } from '../model/preferences';
 import { STEP_TIME_RANGE_MS } from '../model/sequence';
 import { buildWiring } from '../model/wiring';
 import { runAtOnce } from '../support/work';
 import { numberParserFor } from './arguments';
-import { fileArgument, readSequenceFile, sequenceOption, unitOption } from './readSequenceFile';
+import { readSequenceFile, takingFile, type FileOptions } from './readSequenceFile';
 
 const OUTPUTS = ['lines', 'arduino', 'rig'] as const;
 
-interface ConvertOptions {
+interface ConvertOptions extends FileOptions {
   to: (typeof OUTPUTS)[number];
-  unit?: PositionUnit;
-  sequence?: string;
   board?: BoardName;
   baud?: number;
 }
@@ -37,23 +34,31 @@ const NO_BOARD: BoardProfile = {
   timeRangeMs: STEP_TIME_RANGE_MS,
 };
 
+const USUAL_BOARDS: Partial<Record<FileContents['format'], BoardName>> = {
+  rtrobot: 'rtrobot-32',
+  lynxmotion: 'ssc-32',
+};
+
 /** The rig that the file belongs to. Other programs' files say little about it. */
 function rigOf(contents: FileContents, { board, baud }: ConvertOptions): RigFile {
   const rig = contents.rig ?? emptyRigFile();
-  board ??= contents.format === 'rtrobot' ? 'rtrobot-32' : rig.settings.board;
+  board ??= USUAL_BOARDS[contents.format] ?? rig.settings.board;
   return { ...rig, settings: { ...rig.settings, board, baud: baud ?? rig.settings.baud } };
 }
 
 function toRigFile(path: string, contents: FileContents, rig: RigFile): Iterable<string> {
   const file = { ...contents, fileName: path === '-' ? '' : basename(path) };
   const { sequences } = runAtOnce(planAdditions(emptyRigFile(), file, Date.now()));
-  return writeRig({ ...rig, ...(contents.rig ? {} : mergeSetup(rig, contents)), sequences });
+  const { isConverted = true } = contents;
+  const setup = contents.rig ? rig : mergeSetup(rig, contents);
+  return writeRig({ ...rig, ...setup, sequences }, { isConverted });
 }
 
 function toCommands(contents: FileContents, options: ConvertOptions): Iterable<string> {
   const { settings, channels } = rigOf(contents, options);
   const isBound = options.to === 'arduino' || options.board !== undefined;
-  const wiring = buildWiring(isBound ? BOARD_PROFILES[settings.board] : NO_BOARD, channels);
+  const board = BOARD_PROFILES[settings.board];
+  const wiring = buildWiring(isBound ? board : { ...NO_BOARD, unit: board.unit }, channels);
   const advice = isBound ? ` (on the board "${settings.board}"; --board chooses another)` : '';
   // Lines are printed as they are made, so a fault must be found before the first.
   for (const { name, steps } of contents.sequences) {
@@ -62,13 +67,14 @@ function toCommands(contents: FileContents, options: ConvertOptions): Iterable<s
     if (first) fail(`${place}step ${first[0] + 1}: ${first[1]}${advice}`);
   }
   if (options.to === 'lines') return writeLines(contents.sequences, wiring);
-  const baud = options.baud ?? wiring.profile.pinBaud ?? settings.baud ?? wiring.profile.baud;
+  const baud = options.baud ?? board.pinBaud ?? settings.baud ?? board.baud;
   return writeSketch(contents.sequences, wiring, baud);
 }
 
 async function convert(path: string, options: ConvertOptions): Promise<void> {
   const channels = options.to === 'rig' ? ANY_CHANNEL : NO_BOARD.channels;
-  const contents = await readSequenceFile(path, { ...options, channels });
+  const board = options.board && BOARD_PROFILES[options.board];
+  const contents = await readSequenceFile(path, options, { channels, board });
   const rig = rigOf(contents, options);
   const text =
     options.to === 'rig' ? toRigFile(path, contents, rig) : toCommands(contents, options);
@@ -83,12 +89,9 @@ async function convert(path: string, options: ConvertOptions): Promise<void> {
   }
 }
 
-export default new Command('convert')
+export default takingFile(new Command('convert'))
   .description('print a sequence file as plain command lines, an Arduino sketch or a rig file')
-  .addArgument(fileArgument())
-  .addOption(unitOption())
   .addOption(new Option('--to <format>', 'what to print').choices(OUTPUTS).default('lines'))
-  .addOption(sequenceOption())
   .addOption(
     new Option('--board <name>', "keep to this board's channels and times").choices(BOARD_NAMES),
   )

@@ -1,13 +1,21 @@
 import { createReadStream } from 'node:fs';
-import { Argument, Option } from 'commander';
-import { MAX_FILE_BYTES, TOO_LARGE } from '../formats/contents';
-import type { FileContents, FileSequence, ReadOptions } from '../formats/contents';
+import { Option, type Command } from 'commander';
+import { isAsking, MAX_FILE_BYTES, TOO_LARGE } from '../formats/contents';
+import type {
+  Answers,
+  FileContents,
+  FileSequence,
+  Question,
+  ReadOptions,
+} from '../formats/contents';
 import { fail, quoteName } from '../formats/faults';
-import { POSITION_UNITS, unitLabel } from '../model/positionUnits';
+import { POSITION_UNITS } from '../formats/read/positionUnits';
 import { readFile } from '../formats/read/readFile';
 import { sequenceNameKey } from '../model/sequence';
+import { wholeNumber } from '../support/check';
 import { messageOf } from '../support/messageOf';
 import { runAtOnce } from '../support/work';
+import { numberParserFor } from './arguments';
 
 const STANDARD_INPUT = '-';
 const CAUSES: Record<string, string> = {
@@ -16,17 +24,38 @@ const CAUSES: Record<string, string> = {
   EACCES: 'you have no permission to read it',
 };
 
-export const unitOption = (): Option =>
-  new Option('--unit <unit>', 'unit of the positions in a Blender file').choices(POSITION_UNITS);
+export interface FileOptions extends Omit<Answers, 'config'> {
+  config?: string;
+  sequence?: string;
+}
 
-export const fileArgument = (): Argument =>
-  new Argument(
-    '<file>',
-    'rig file, command lines, RTrobot XML, Maestro settings or Blender JSON; - for standard input',
+export const takingFile = (command: Command): Command =>
+  command
+    .argument(
+      '<file>',
+      'a rig file, command lines, or a file from Blender, LeRobot, Lynxmotion, Maestro or RTrobot; - for standard input',
+    )
+    .addOption(
+      new Option('--unit <unit>', 'unit of the positions in a Blender file').choices(
+        POSITION_UNITS,
+      ),
+    )
+    .option(
+      '--fps <n>',
+      'frame rate of a Blender .bin file',
+      numberParserFor(wholeNumber('frame rate', { min: 1, max: 1000 })),
+    )
+    .option('--config <file>', 'the ConfigSSC32.cfg that belongs to a Lynxmotion CSV file')
+    .option('--sequence <name>', 'only this sequence (default: all, in file order)');
+
+function describeQuestion({ key, text, options, configName }: Question): string {
+  const flags = options.map(
+    ({ value, label, note }) => `--${key} ${`${value}`.padEnd(8)} ${label} (${note})`,
   );
-
-export const sequenceOption = (): Option =>
-  new Option('--sequence <name>', 'only this sequence (default: all, in file order)');
+  return [`${text} Add one:`, ...(configName ? [`--config ${configName}`] : []), ...flags].join(
+    '\n  ',
+  );
+}
 
 function choose(sequences: FileSequence[], name: string): FileSequence[] {
   const chosen = sequences.filter((one) => sequenceNameKey(one.name) === sequenceNameKey(name));
@@ -35,11 +64,8 @@ function choose(sequences: FileSequence[], name: string): FileSequence[] {
   return chosen;
 }
 
-/** Reads a file of any known format, or `-` for standard input. Throws what to tell the user. */
-export async function readSequenceFile(
-  path: string,
-  options: ReadOptions & { sequence?: string },
-): Promise<FileContents> {
+/** Gives a file's bytes to `read`, and puts the file's name before whatever goes wrong. */
+async function withFile<Value>(path: string, read: (pieces: Buffer[]) => Value): Promise<Value> {
   try {
     const pieces: Buffer[] = [];
     let sizeBytes = 0;
@@ -47,17 +73,29 @@ export async function readSequenceFile(
       if ((sizeBytes += piece.length) > MAX_FILE_BYTES) fail(TOO_LARGE);
       pieces.push(piece);
     }
-    const contents = runAtOnce(readFile(pieces, options));
-    if (contents.positions && !options.unit) throw new Error(askUnit(contents.positions));
-    if (options.sequence === undefined) return contents;
-    return { ...contents, sequences: choose(contents.sequences, options.sequence) };
+    return read(pieces);
   } catch (cause) {
     const reason = CAUSES[(cause as NodeJS.ErrnoException).code ?? ''] ?? messageOf(cause);
     throw new Error(`${path === STANDARD_INPUT ? 'standard input' : path}: ${reason}`, { cause });
   }
 }
 
-function askUnit({ min, max }: NonNullable<FileContents['positions']>): string {
-  const choices = POSITION_UNITS.map((unit) => `\n  --unit ${unit.padEnd(8)} ${unitLabel(unit)}`);
-  return `its positions run from ${min} to ${max}, but it names no unit. Add one:${choices.join('')}`;
+/** Reads a file of any known format, or `-` for standard input. Throws what to tell the user. */
+export async function readSequenceFile(
+  path: string,
+  { unit, fps, config, sequence }: FileOptions,
+  target: Pick<ReadOptions, 'channels' | 'board'>,
+): Promise<FileContents> {
+  const answers = { unit, fps, config: config ? await withFile(config, Buffer.concat) : null };
+  const isOpen = ({ key, options }: Question): boolean =>
+    options.every(({ value }) => value !== answers[key]);
+  return withFile(path, (pieces) => {
+    const contents = runAtOnce(readFile(pieces, { ...answers, ...target }));
+    const { questions = [], sequences } = contents;
+    if (isAsking(contents))
+      throw new Error(questions.filter(isOpen).map(describeQuestion).join('\n'));
+    return sequence === undefined
+      ? contents
+      : { ...contents, sequences: choose(sequences, sequence) };
+  });
 }

@@ -1,7 +1,8 @@
+import type { BoardName, BoardProfile } from '../model/board';
 import type { Joint } from '../model/joint';
-import type { PositionUnit } from '../model/positionUnits';
 import type { StepList } from '../model/stepList';
 import type { Range } from '../support/check';
+import type { PositionUnit } from './read/positionUnits';
 import type { RigFile } from './rigFile';
 
 const MAX_FILE_MB = 50;
@@ -14,6 +15,8 @@ export const FORMAT_LABELS = {
   rtrobot: 'RTrobot XML',
   maestro: 'Maestro settings',
   blender: 'Blender Servo Animation',
+  lynxmotion: 'Lynxmotion sequencer CSV',
+  lerobot: 'LeRobot calibration',
 } as const;
 
 export interface FileSequence {
@@ -36,11 +39,41 @@ export interface FileContents {
   notices: string[];
   /** All that a rig file holds. */
   rig?: RigFile;
-  /** The range of positions that have no unit. There are no sequences until the user names one. */
-  positions?: Range;
+  /** The rig file was made from another program's file, so most of its set-up is mere defaults. */
+  isConverted?: boolean;
+  /** The board that its channels' set-up is meant for, where only one fits. */
+  board?: BoardName;
+  /** What the file leaves open. It has no sequences until each is answered. */
+  questions?: Question[];
 }
 
-export interface ReadOptions {
-  channels: Range;
+/** What the user tells about a file. */
+export interface Answers {
   unit?: PositionUnit | null;
+  fps?: number | null;
+  /** A second file, with the set-up of the first one's servos. */
+  config?: Uint8Array | null;
 }
+
+export interface Question {
+  key: 'unit' | 'fps';
+  title: string;
+  text: string;
+  options: { value: PositionUnit | number; label: string; note: string }[];
+  /** The usual name of a file that answers it better than any option. */
+  configName?: string;
+}
+
+export interface ReadOptions extends Answers {
+  /** The channels that may be named. */
+  channels: Range;
+  /** What another program calls 0 becomes this board's first channel, and lines are in its unit. */
+  board?: BoardProfile;
+}
+
+export function asking(format: FileContents['format'], questions: Question[]): FileContents {
+  return { format, sequences: [], channels: [], notices: [], questions };
+}
+
+export const isAsking = ({ questions, sequences }: FileContents): boolean =>
+  questions !== undefined && sequences.length === 0;

@@ -83,15 +83,24 @@ export function* readRig(json: object): Work<FileContents> {
   for (const [index, sequence] of rig.sequences.entries()) {
     sequences.push({ ...sequence, steps: yield* readSteps(sequence.steps, index) });
   }
-  return { format: 'rig', rig: { ...rig, sequences }, sequences, channels: [], notices: [] };
+  const isConverted = 'converted' in json && json.converted === true;
+  return {
+    format: 'rig',
+    rig: { ...rig, sequences },
+    isConverted,
+    sequences,
+    channels: [],
+    notices: [],
+  };
 }
 
 /** One section a line: short enough to send, and a changed section shows in a diff. */
-export function* writeRig(rig: RigFile): Iterable<string> {
+export function* writeRig(rig: RigFile, { isConverted = false } = {}): Iterable<string> {
   const { sequences, ...setup } = tidyRig(rig, rig.sequences);
   const sections = Object.entries({ format: RIG_FORMAT, version: RIG_VERSION, ...setup });
   yield '{\n';
   for (const [key, value] of sections) yield `  "${key}": ${JSON.stringify(value)},\n`;
+  if (isConverted) yield '  "converted": true,\n';
   yield '  "sequences": [';
   for (const [index, { id, name, steps, createdAt }] of sequences.entries()) {
     yield `${index > 0 ? ',' : ''}${JSON.stringify({ id, name }).slice(0, -1)},"steps":[`;

@@ -27,6 +27,10 @@ interface Traits {
   hasFeedback: boolean;
   /** The numbers of the programs that the board can store. */
   programs: Range;
+  /** What they need that the board may lack. */
+  programsNote: string | null;
+  /** The board itself reads lines such as `#1P1500T500`. */
+  takesLines: boolean;
   /** The rate to start with over USB. */
   baud: number;
   /** The rate of its serial pins as it is sold, where that is not the USB rate. */
@@ -43,6 +47,8 @@ const STANDARD: Traits = {
   moves: 'timed',
   hasFeedback: false,
   programs: { min: 1, max: 3 },
+  programsNote: null,
+  takesLines: true,
   baud: 115200,
   pinBaud: null,
 };
@@ -82,6 +88,8 @@ const BOARDS = {
     channels: { min: 0, max: 31 },
     timeRangeMs: { min: 0, max: 65535 },
     programs: { min: 0, max: 127 },
+    programsNote: 'An SSC-32 plays stored programs only with its GP firmware.',
+    baud: 9600,
   },
 } satisfies Record<string, Traits>;
 

@@ -1,7 +1,12 @@
 import { bytesOf } from '../support/browser/chromium';
 import { button, confirmImport, openImport, pickFile } from '../support/browser/importScreen';
 import { launchApp } from '../support/browser/launchApp';
-import { blenderJson, maestroXml } from '../support/samples/sampleFiles';
+import {
+  blenderJson,
+  lynxmotionConfig,
+  lynxmotionCsv,
+  maestroXml,
+} from '../support/samples/sampleFiles';
 import { rigText, sampleRig } from '../support/samples/sampleRig';
 
 async function download(page, name) {
@@ -28,7 +33,7 @@ test('a rig file is previewed, imported, and exported unchanged after a crash', 
   await openImport(page);
   await pickFile(page, 'arm.json', rigText(rig));
 
-  await page.getByText('Replaces the settings: board profile Torobot USC-24').waitFor();
+  await page.getByText('Board: Standard → Torobot USC-24').waitFor();
   expect(await app.axeViolations()).toEqual([]);
   expect(JSON.parse((await download(page, 'Back up my rig first')).text).sequences).toEqual([]);
   await confirmImport(page);
@@ -72,6 +77,21 @@ test('a refused file names its fault, and the next can be taken without its set-
     channels: [],
     sequences: [{ name: 'Wave' }],
   });
+});
+
+test('a Lynxmotion file takes its angles from a second file, and can be undone', async () => {
+  const { page } = await launchApp();
+  await openImport(page);
+  await pickFile(page, 'Arm.csv', lynxmotionCsv([[1, { 0: 45 }, 500]]));
+  const config = lynxmotionConfig({ 0: 'true false 1000 1300 900 2200 -45 90' });
+  await pickFile(page, 'ConfigSSC32.cfg', config, 'Choose ConfigSSC32.cfg');
+  await page.getByText('Limits: 500-2500 µs → 900-2200 µs').waitFor();
+  await confirmImport(page);
+
+  await button(page, 'Play Arm 1').waitFor();
+  await button(page, 'Undo').click();
+  await button(page, 'Play Arm 1').waitFor({ state: 'detached' });
+  expect(JSON.parse(await exportRig(page))).toMatchObject({ channels: [], sequences: [] });
 });
 
 test('a sequence is exported as lines and as a sketch', async () => {

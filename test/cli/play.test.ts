@@ -50,6 +50,13 @@ test.each([
   expect([code, stderr, bridge.board.text()]).toEqual([1, expect.stringMatching(cause), '']);
 });
 
+test("a Blender file's servo 0 is the device's own first channel", async () => {
+  const bridge = await launchBridge({ args: ['--board', 'ssc-32'] });
+  const file = JSON.stringify({ fps: 10, positions: [{ 0: 900 }] });
+  expect((await runCli([...playOn(bridge, file), '--unit', 'us'])).code).toBe(0);
+  await bridge.board.waitForText('#0P900T100');
+});
+
 test('Ctrl-C sends Stop until it is answered', async () => {
   const bridge = await launchBridge();
   const network = await createLossyNetwork(bridge.udpPort);

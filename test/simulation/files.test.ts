@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { openSession } from '../../src/api/session';
 import { createClient } from '../../src/client/createClient';
 import { MAX_FILE_BYTES } from '../../src/formats/contents';
+import { emptyRigFile, writeRig } from '../../src/formats/rigFile';
 import { MAX_PIECE_BYTES } from '../../src/ports/files';
 import { exportFile, openFile } from '../support/fileTransfers';
 import { framesOf, LONG_FILES } from '../support/samples/longFiles';
@@ -84,13 +85,32 @@ test('a preview changes nothing, and says what would be replaced', async () => {
   app.saveGroup(2, { 5: 1500 });
   const before = await exportRig(app);
 
-  expect((await preview(app, RIG)).setupChanges).toEqual([
-    ...[1, 2, 3, 4].map((channel) => `Replaces the set-up of channel ${channel}.`),
-    'Replaces group 2, "Group 2", with "Rest".',
-    expect.stringContaining('Torobot USC-24, 57600 baud'),
-    expect.stringContaining('port 6123'),
-    expect.stringContaining('Control screen'),
-  ]);
+  const { setupChanges } = await preview(app, RIG);
+  expect(
+    Object.fromEntries(setupChanges.map(({ subject, details }) => [subject, details])),
+  ).toEqual({
+    Settings: [
+      'Board: Standard → Torobot USC-24',
+      'Baud rate: 115200 → 57600',
+      'The other settings are replaced.',
+    ],
+    'Channel 1': [
+      'Name: "Mine" → "Épaule "gauche" 🦾"',
+      'Limits: 500-2500 µs → 800-2200 µs',
+      'Home: 1500 µs → 1400 µs',
+      'Angles: none → -90.5° to 90°',
+    ],
+    'Channel 2': ['Mirrors: none → channel 1', 'Hidden: no → yes'],
+    'Channel 3': ['Continuous rotation: no → yes'],
+    'Channel 4': ['Speed cap: none → 400 µs/s'],
+    'Group 2': [
+      'Name: "Group 2" → "Rest"',
+      'Channels: 5 at 1500 → 1 at 900',
+      'Time: 1 × 100 ms → 2 × 300 ms',
+    ],
+    Remote: expect.arrayContaining(['Port: 6000 → 6123', 'Approved senders: none → 127.0.0.1']),
+    Control: ['Its sliders and switches are replaced.'],
+  });
   expect(await exportRig(app)).toBe(before);
 });
 
@@ -119,7 +139,7 @@ test('an import is one transaction, and a failed one leaves no trace', async () 
   const apply = jest.spyOn(storage, 'apply');
 
   storage.failure = 'disk full';
-  expect((await importFile(app, RIG)).reason).toMatch(/nothing was imported: disk full/);
+  expect((await importFile(app, RIG)).reason).toMatch(/nothing was changed: disk full/);
   expect(apply).toHaveBeenCalledTimes(1);
   expect(new Set(apply.mock.calls[0][0].map(({ key }) => key.split('/')[1])).size).toBe(8);
 
@@ -155,6 +175,69 @@ test('sequences keep file order, and get names that fit and are free', async () 
   valueOf(await importFile(app, '#1P900T100', { name: 'wave.v2.txt' }));
   expect(namesOf(app)).toEqual(['walk', 'Walk (2)', long.slice(0, 64), 'Walk (3)', 'wave.v2']);
 });
+
+describe('until the user chooses', () => {
+  const MAESTRO = maestroXml([{}], [[100, '6000']]);
+  const limitsOf = ({ engine }) => engine.joints.wiring().channels.get(1).rangeUs;
+
+  test("a new robot takes a file's set-up", async () => {
+    const app = await start();
+    valueOf(await importFile(app, MAESTRO, { withSetup: null }));
+    expect(limitsOf(app)).toEqual({ min: 992, max: 2000 });
+  });
+
+  test.each([
+    [MAESTRO, '992-2000'],
+    [RIG, '800-2200'],
+  ])('one that exists keeps its own, and is shown both: %#', async (text, limits) => {
+    const app = await start();
+    app.setUp(1, { minUs: 1200, maxUs: 1800 });
+    const file = await openFile(app.api, text);
+    expect((await file.preview({ withSetup: null })).setupChanges).toContainEqual({
+      subject: 'Channel 1',
+      details: expect.arrayContaining([`Limits: 1200-1800 µs → ${limits} µs`]),
+      isLooser: true,
+    });
+    valueOf(await file.import({ withSetup: null }));
+    expect(limitsOf(app)).toEqual({ min: 1200, max: 1800 });
+    expect(app.engine.library.settings.get().board).toBe('standard');
+  });
+});
+
+test('an import can be undone whole, once the servos are still', async () => {
+  const storage = createMemoryStorage();
+  const app = await start({ storage });
+  app.setUp(1, { minUs: 1200, maxUs: 1800 });
+  app.setUp(9, { continuous: true });
+  const before = await exportRig(app);
+  const rig = { ...sampleRig(), settings: { ...JSON.parse(before).settings, board: 'ssc-32' } };
+  const undo = valueOf(await importFile(app, rigText(rig)));
+
+  valueOf(app.engine.motion.move({ targets: [{ channel: 5, pulseUs: 900 }], timeMs: 500 }));
+  await app.clock.advance(100);
+  expect((await app.api.app.undo(undo)).reason).toMatch(/^Servos are moving/);
+  await app.clock.advance(5000);
+  valueOf(await app.api.app.undo(undo));
+
+  const withoutSliders = (text) => ({ ...JSON.parse(text), control: null });
+  for (const one of [app, await start({ storage })]) {
+    expect(withoutSliders(await exportRig(one))).toEqual(withoutSliders(before));
+  }
+});
+
+test.each([
+  ['marked as converted', { ...emptyRigFile().settings, board: 'rtrobot-32' }, true],
+  ['with no set-up in it', emptyRigFile().settings, false],
+])(
+  'a rig file %s erases nothing, even when its set-up is taken',
+  async (_, settings, isConverted) => {
+    const app = await start();
+    valueOf(await importFile(app, rigText({ ...sampleRig(), sequences: [] })));
+    const converted = { ...emptyRigFile(), settings, sequences: sampleRig().sequences };
+    valueOf(await importFile(app, [...writeRig(converted, { isConverted })].join('')));
+    expect(await exportRig(app)).toBe(RIG);
+  },
+);
 
 test('the set-up can be left behind', async () => {
   const app = await start();

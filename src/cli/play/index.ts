@@ -1,9 +1,9 @@
 import { Command } from 'commander';
-import type { PositionUnit } from '../../model/positionUnits';
+import { BOARD_PROFILES } from '../../model/board';
 import { RepeatSchema } from '../../model/group';
 import { ANY_CHANNEL } from '../../model/pose';
 import { numberParserFor } from '../arguments';
-import { fileArgument, readSequenceFile, sequenceOption, unitOption } from '../readSequenceFile';
+import { readSequenceFile, takingFile, type FileOptions } from '../readSequenceFile';
 import { addressOf, HOST_HELP, portOption } from '../remote/address';
 import { trackDelivery } from '../remote/delivery';
 import { openLink, type Link } from '../remote/link';
@@ -12,10 +12,8 @@ import { askLimits, askStatus, type Status } from '../remote/status';
 import { planLines } from './planLines';
 import { playLines } from './playLines';
 
-interface PlayOptions {
+interface PlayOptions extends FileOptions {
   port: number;
-  unit?: PositionUnit;
-  sequence?: string;
   repeat: number;
 }
 
@@ -35,12 +33,13 @@ async function askReadyStatus(link: Link): Promise<Status> {
 async function play(host: string, path: string, options: PlayOptions): Promise<void> {
   const address = addressOf(host, options.port);
   const queries = await openLink(address);
-  const contents = await readSequenceFile(path, { ...options, channels: ANY_CHANNEL });
+  const status = await askReadyStatus(queries);
+  const board = BOARD_PROFILES[status.board];
+  const contents = await readSequenceFile(path, options, { channels: ANY_CHANNEL, board });
   const sequences = contents.sequences.filter(({ steps }) => steps.length > 0);
   if (sequences.length === 0) throw new Error('the file has no steps to play');
   const setups = contents.rig?.channels ?? [];
 
-  const status = await askReadyStatus(queries);
   const planned = planLines({ sequences, setups }, options.repeat, {
     ...status,
     ...(await askLimits(queries)),
@@ -53,13 +52,9 @@ async function play(host: string, path: string, options: PlayOptions): Promise<v
   process.exit(await playLines(address, trackDelivery(queries, status), plan));
 }
 
-export default new Command('play')
+export default takingFile(new Command('play').argument('<host>', HOST_HELP))
   .description('play a sequence file on a device over UDP')
-  .argument('<host>', HOST_HELP)
-  .addArgument(fileArgument())
   .addOption(portOption())
-  .addOption(unitOption())
-  .addOption(sequenceOption())
   .option('--repeat <n>', 'how many times to play it', numberParserFor(RepeatSchema), 1)
   .addHelpText('after', '\nCtrl-C sends Stop until it is answered. An ERR ends it with a Stop too.')
   .action(play);

@@ -1,14 +1,15 @@
 import { MAX_FILE_BYTES, TOO_LARGE } from '../../formats/contents';
 import { fail } from '../../formats/faults';
 import { tidyRig, writeRig, type RigFile } from '../../formats/rigFile';
+import { linesFileName, sketchFileName } from '../../formats/write/fileNames';
 import { inLongPieces } from '../../formats/write/frames';
-import { linesFileName, writeLines } from '../../formats/write/writeLines';
-import { sketchFileName, writeSketch } from '../../formats/write/writeSketch';
+import { writeLines } from '../../formats/write/writeLines';
+import { writeSketch } from '../../formats/write/writeSketch';
 import { BOARD_PROFILES } from '../../model/board';
 import { sequenceNameKey, type Sequence } from '../../model/sequence';
 import { StepList } from '../../model/stepList';
 import { buildWiring, type Wiring } from '../../model/wiring';
-import { refuse, type Result } from '../../support/result';
+import { ok, refuse, type Result } from '../../support/result';
 import { encodeText } from '../../support/text';
 import type { Work } from '../../support/work';
 import { isAnythingMoving, type Context } from '../context';
@@ -16,9 +17,12 @@ import type { Control } from '../inputs/control/createControl';
 import { findStepFaults } from '../library/sequences/faults';
 import { runInSlices } from '../timing/slices';
 import { planAdditions, type ReadFile } from './additions';
-import { adoptSetup, describeSetupChange, mergeSetup } from './setup';
+import { describeSetupChange, type SetupChange } from './describeSetup';
+import { adoptSetup, isNewRobot, mergeSetup, type Setup } from './setup';
 
 export type ExportRequest = { format: 'rig' } | { format: 'lines' | 'arduino'; sequenceId: string };
+
+type Undo = () => Promise<Result>;
 
 interface Export {
   name: string;
@@ -37,17 +41,19 @@ interface SequencePreview {
 
 export interface ImportPreview {
   sequences: SequencePreview[];
-  /** What taking the file's set-up would do, in sentences. */
-  setupChanges: string[];
+  /** What taking the file's set-up would do. */
+  setupChanges: SetupChange[];
+  withSetup: boolean;
   notices: string[];
   changesAnything: boolean;
 }
 
 /** Import and export. None of it moves a servo. Without the set-up, a file only adds. */
 export interface FileService {
-  preview(file: ReadFile, withSetup: boolean): Work<ImportPreview>;
-  /** All or nothing. */
-  import(file: ReadFile, withSetup: boolean): Promise<Result>;
+  /** Until the user has chosen, only a new robot takes the set-up. */
+  preview(file: ReadFile, withSetup?: boolean | null): Work<ImportPreview>;
+  /** All or nothing. Gives its undo. */
+  import(file: ReadFile, withSetup?: boolean | null): Promise<Result<Undo>>;
   export(request: ExportRequest): Work<Export>;
 }
 
@@ -94,42 +100,62 @@ export function createFiles(context: Context, control: Control): FileService {
     return tidyRig(parts, library.sequences.all());
   }
 
-  function planSetup(file: ReadFile, withSetup: boolean) {
-    const present = presentRig();
-    const merged = mergeSetup(present, file);
-    const setupChanges = describeSetupChange(present, merged);
-    return { setupChanges, setup: withSetup && setupChanges.length > 0 ? merged : null };
+  function planSetup(file: ReadFile, chosen?: boolean | null) {
+    const before = presentRig();
+    const merged = mergeSetup(before, file);
+    const setupChanges = describeSetupChange(before, merged);
+    const withSetup = chosen ?? isNewRobot(before, merged);
+    const setup = withSetup && setupChanges.length > 0 ? merged : null;
+    return { before, setup, setupChanges, withSetup };
   }
 
-  async function store(file: ReadFile, withSetup: boolean): Promise<Result> {
+  async function save(setup: Setup | null, editRecords: () => void): Promise<Result> {
+    if (setup && isAnythingMoving(context)) {
+      return refuse('Servos are moving. Stop them before you change their set-up');
+    }
+    const saved = await library.saver.saveFirst(() => {
+      editRecords();
+      if (setup) adoptSetup(library, setup);
+    });
+    return saved.ok ? saved : refuse(`Could not save, so nothing was changed: ${saved.reason}`);
+  }
+
+  async function store(file: ReadFile, withSetup?: boolean | null): Promise<Result<Undo>> {
     const additions = await runInSlices(clock, planAdditions(presentRig(), file, clock.wallMs()));
     const takenNames = new Set(library.sequences.all().map(({ name }) => sequenceNameKey(name)));
     if (additions.sequences.some(({ name }) => takenNames.has(sequenceNameKey(name)))) {
       return refuse('a name that it needs has just been taken. Try again');
     }
-    const { setup } = planSetup(file, withSetup);
-    if (setup && isAnythingMoving(context)) {
-      return refuse('Servos are moving. Stop them before you change their set-up');
-    }
-    const saved = await library.saver.saveFirst(() => {
+    const { before, setup } = planSetup(file, withSetup);
+    const saved = await save(setup, () => {
       library.sequences.put(...additions.sequences);
       library.savedCommands.put(...additions.savedCommands);
-      if (setup) adoptSetup(library, setup);
     });
-    return saved.ok ? saved : refuse(`Could not save, so nothing was imported: ${saved.reason}`);
+    const undo: Undo = () =>
+      save(setup && before, () => {
+        library.sequences.remove(...additions.sequences);
+        library.savedCommands.remove(...additions.savedCommands);
+      });
+    return saved.ok ? ok(undo) : saved;
   }
 
   return {
-    *preview(file, withSetup) {
+    *preview(file, chosen) {
       const added = yield* planAdditions(presentRig(), file, clock.wallMs());
-      const { setup, setupChanges } = planSetup(file, withSetup);
+      const { setup, setupChanges, withSetup } = planSetup(file, chosen);
       const wiring = setup
         ? buildWiring(BOARD_PROFILES[setup.settings.board], setup.channels)
         : joints.wiring();
       const sequences = [];
       for (const one of added.sequences) sequences.push(yield* previewSequence(one, wiring));
       const changesAnything = setup !== null || sequences.length + added.savedCommands.length > 0;
-      return { sequences, setupChanges, notices: added.notices, changesAnything };
+      return {
+        sequences,
+        setupChanges,
+        withSetup,
+        notices: added.notices,
+        changesAnything,
+      };
     },
 
     async import(file, withSetup) {

@@ -1,15 +1,13 @@
 import isSame from 'fast-deep-equal';
-import { quoteName } from '../../formats/faults';
-import { BOARD_PROFILES } from '../../model/board';
 import { JOINT_NAME_LENGTH, defaultJoint, type Joint } from '../../model/joint';
 import type { FileChannel, FileContents } from '../../formats/contents';
-import type { RigFile } from '../../formats/rigFile';
+import { emptyRigFile, type RigFile } from '../../formats/rigFile';
 import type { Library } from '../library/createLibrary';
 
 /** What a file replaces, where sequences and saved commands are only ever added. */
 export type Setup = Omit<RigFile, 'sequences' | 'savedCommands'>;
 
-const jointOf = (joints: readonly Joint[], wanted: number): Joint =>
+export const jointOf = (joints: readonly Joint[], wanted: number): Joint =>
   joints.find(({ channel }) => channel === wanted) ?? defaultJoint(wanted);
 
 function mergeChannel(given: FileChannel, present: readonly Joint[]): Joint {
@@ -28,15 +26,42 @@ function mergeChannel(given: FileChannel, present: readonly Joint[]): Joint {
   };
 }
 
-export function mergeSetup(present: Setup, contents: FileContents): Setup {
-  if (!contents.rig) {
-    const given = contents.channels.map((channel) => mergeChannel(channel, present.channels));
-    const kept = present.channels.filter(
-      (old) => !given.some(({ channel }) => channel === old.channel),
-    );
-    return { ...present, channels: [...kept, ...given].sort((a, b) => a.channel - b.channel) };
+const isBlank = (setup: Setup): boolean =>
+  isSame({ ...setup, sequences: [], savedCommands: [] }, emptyRigFile());
+
+/** Nothing has been made yet that `next` could spoil. */
+export const isNewRobot = (
+  { settings, channels, groups, sequences }: RigFile,
+  next: Setup,
+): boolean =>
+  groups.length + sequences.length === 0 &&
+  channels.every((joint) => isSame(joint, defaultJoint(joint.channel))) &&
+  [next.settings.board, emptyRigFile().settings.board].includes(settings.board);
+
+function mergeChannels(
+  present: Setup,
+  given: readonly FileChannel[],
+  board = present.settings.board,
+): Setup {
+  const merged = given.map((channel) => mergeChannel(channel, present.channels));
+  const kept = present.channels.filter(
+    (old) => !given.some(({ channel }) => channel === old.channel),
+  );
+  const channels = [...kept, ...merged].sort((a, b) => a.channel - b.channel);
+  return { ...present, channels, settings: { ...present.settings, board } };
+}
+
+/** A file changes only what it knows of, and only a backup knows everything. */
+export function mergeSetup(
+  present: RigFile,
+  { rig, isConverted, ...contents }: FileContents,
+): Setup {
+  if (!rig) return mergeChannels(present, contents.channels, contents.board);
+  if (isConverted || isBlank(rig)) {
+    const { settings } = isNewRobot(present, rig) ? rig : present;
+    return mergeChannels(present, rig.channels, settings.board);
   }
-  const { settings, remote, control, channels, groups } = contents.rig;
+  const { settings, remote, control, channels, groups } = rig;
   const keptGroups = present.groups.filter((old) => !groups.some(({ slot }) => slot === old.slot));
   return {
     settings,
@@ -55,33 +80,10 @@ export function adoptSetup(library: Library, setup: Setup): void {
   library.remote.updateStored(setup.remote);
   library.channels.remove(...library.channels.all().filter(isDropped));
   library.channels.put(...setup.channels);
+  library.groups.remove(
+    ...library.groups.all().filter((old) => !setup.groups.some(({ slot }) => slot === old.slot)),
+  );
   library.groups.put(...setup.groups);
   // Last, or the old limits would clamp the new sliders.
   library.control.updateStored(setup.control);
-}
-
-/** One sentence for each thing that differs. */
-export function describeSetupChange(before: Setup, after: Setup): string[] {
-  const channels = [...new Set([...before.channels, ...after.channels].map((one) => one.channel))]
-    .filter((one) => !isSame(jointOf(before.channels, one), jointOf(after.channels, one)))
-    .sort((a, b) => a - b)
-    .map((channel) => `Replaces the set-up of channel ${channel}.`);
-  const groups = after.groups.flatMap((group) => {
-    const old = before.groups.find(({ slot }) => slot === group.slot);
-    const name = quoteName(group.name);
-    if (!old) return `Fills group ${group.slot} with ${name}.`;
-    return isSame(old, group)
-      ? []
-      : `Replaces group ${group.slot}, ${quoteName(old.name)}, with ${name}.`;
-  });
-  const { board, baud } = after.settings;
-  const sentences = {
-    settings: `Replaces the settings: board profile ${BOARD_PROFILES[board].label}, ${baud} baud.`,
-    remote: `Replaces the remote settings: port ${after.remote.port}, and the approved senders. The UDP switch stays as it is.`,
-    control: "Replaces the Control screen's sliders and switches.",
-  };
-  const parts = (['settings', 'remote', 'control'] as const)
-    .filter((part) => !isSame(before[part], after[part]))
-    .map((part) => sentences[part]);
-  return [...channels, ...groups, ...parts];
 }

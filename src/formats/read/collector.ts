@@ -1,8 +1,9 @@
+import type { BoardProfile } from '../../model/board';
 import { MAX_STEPS, STEP_TIME_RANGE_MS, type Step } from '../../model/sequence';
 import { StepList } from '../../model/stepList';
 import { PAGE_LENGTH } from '../../support/pagedList';
 import type { FileChannel, FileContents, FileSequence } from '../contents';
-import { fail } from '../faults';
+import { fail, oneLine } from '../faults';
 
 const MAX_SEQUENCES = 1000;
 
@@ -21,7 +22,7 @@ export class Collector {
   /** Later steps go to a new sequence, which is kept only if it gets one. */
   begin(name: string): void {
     this.pack();
-    this.current = { name: name.trim(), steps: StepList.of([]) };
+    this.current = { name: oneLine(name), steps: StepList.of([]) };
   }
 
   add(step: Step): void {
@@ -38,6 +39,13 @@ export class Collector {
     const last = this.unpacked.at(-1);
     if (last && last.holdMs + holdMs <= STEP_TIME_RANGE_MS.max) last.holdMs += holdMs;
     else this.add({ pose: {}, moveMs: 0, holdMs, easing: 'linear' });
+  }
+
+  /** For a program that counts its outputs from 0. */
+  noticeFirstChannel(program: string, output: string, { label, channels }: BoardProfile): void {
+    if (channels.min === 0) return;
+    const counts = `${program} counts from 0, and the board "${label}" from ${channels.min}`;
+    this.notices.add(`${counts}: ${output} 0 is channel ${channels.min} here.`);
   }
 
   finish(format: FileContents['format'], channels: FileChannel[] = []): FileContents {

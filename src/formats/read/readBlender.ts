@@ -1,22 +1,25 @@
 import * as v from 'valibot';
+import { BOARD_PROFILES } from '../../model/board';
 import { quote } from '../../model/commands/parseCommand';
 import { PULSE_RANGE_US } from '../../model/pose';
-import { toPulseUs, unitLabel } from '../../model/positionUnits';
 import { MAX_STEPS } from '../../model/sequence';
-import { isWithin, outside } from '../../support/check';
+import { isWithin, outside, type Range } from '../../support/check';
 import type { Work } from '../../support/work';
-import type { FileContents, ReadOptions } from '../contents';
+import { asking, type FileContents, type Question, type ReadOptions } from '../contents';
 import { checkJson, fail, failAt, longList, within } from '../faults';
 import { Collector } from './collector';
+import { POSITION_UNITS, toPulseUs, unitLabel } from './positionUnits';
 
 const FPS_RANGE = { min: 0.01, max: 1000 };
+const USUAL_FPS = [24, 25, 30, 50, 60];
+export const TOO_MANY_FRAMES = `a file holds at most ${MAX_STEPS} frames`;
 const NOT_A_FRAME = 'a frame must map servo IDs to positions';
 
 /** Positions by servo ID. A servo that is left out stays where it is. */
-type Frame = Record<string, unknown>;
+export type Frame = Record<string, unknown>;
 
-const FramesSchema = longList<Frame>(MAX_STEPS, `a file holds at most ${MAX_STEPS} frames`);
-const HeaderSchema = v.object({ fps: v.number() });
+const FramesSchema = longList<Frame>(MAX_STEPS, TOO_MANY_FRAMES);
+const HeaderSchema = v.object({ fps: v.optional(v.number()) });
 const PositionsSchema = v.object({ positions: FramesSchema });
 /** Older releases of the add-on list each servo's positions in turn. */
 const ByServoSchema = v.object({ servos: v.record(v.string(), PositionsSchema) });
@@ -33,9 +36,34 @@ function* framesOf(json: object): Work<Frame[]> {
   return frames;
 }
 
-export function* readBlender(json: object, { channels, unit }: ReadOptions): Work<FileContents> {
-  const fps = within('fps: frame rate', checkJson(HeaderSchema, json).fps, FPS_RANGE);
-  const ids = { min: 0, max: channels.max - 1 };
+const askUnit = ({ min, max }: Range): Question => ({
+  key: 'unit',
+  title: 'Unit',
+  text: `The positions run from ${min} to ${max}, but Blender names no unit. Which did you use?`,
+  options: POSITION_UNITS.map((value) => {
+    const ends = [toPulseUs(min, value), toPulseUs(max, value)];
+    const fault = ends.every((pulseUs) => isWithin(pulseUs, PULSE_RANGE_US))
+      ? ''
+      : ': out of range';
+    return { value, label: unitLabel(value), note: `${ends.join(' to ')} µs${fault}` };
+  }),
+});
+
+const askFps = (frameCount: number): Question => ({
+  key: 'fps',
+  title: 'Frame rate',
+  text: "The file names no frame rate, as Blender's JSON export does. Which does your scene have?",
+  options: USUAL_FPS.map((value) => {
+    const note = `${(frameCount / value).toFixed(1)} s in all`;
+    return { value, label: `${value} frames a second`, note };
+  }),
+});
+
+export function* readBlender(json: object, options: ReadOptions): Work<FileContents> {
+  const { unit, board = BOARD_PROFILES.standard } = options;
+  const { fps: ownFps } = checkJson(HeaderSchema, json);
+  const fps = within('fps: frame rate', ownFps ?? options.fps ?? 1, FPS_RANGE);
+  const ids = { min: 0, max: options.channels.max - board.channels.min };
   const positions = { min: Infinity, max: -Infinity };
   const collector = new Collector();
 
@@ -45,7 +73,7 @@ export function* readBlender(json: object, { channels, unit }: ReadOptions): Wor
     const pose: Record<number, number> = {};
     for (const [id, position] of Object.entries(frame)) {
       if (!/^(0|[1-9]\d*)$/.test(id)) fail(`${quote(id)} is not a servo ID`);
-      const channel = within('servo ID', Number(id), ids) + 1;
+      const channel = within('servo ID', Number(id), ids) + board.channels.min;
       if (typeof position !== 'number') fail(`servo ${id}'s position is not a number`);
       positions.min = Math.min(positions.min, position);
       positions.max = Math.max(positions.max, position);
@@ -60,7 +88,8 @@ export function* readBlender(json: object, { channels, unit }: ReadOptions): Wor
 
   // Rounding the start of each frame, not its length, keeps a long animation from drifting.
   const startMs = (index: number): number => Math.round((index * 1000) / fps);
-  for (const [index, frame] of (yield* framesOf(json)).entries()) {
+  const frames = yield* framesOf(json);
+  for (const [index, frame] of frames.entries()) {
     try {
       yield readFrame(frame, startMs(index + 1) - startMs(index));
     } catch (error) {
@@ -68,8 +97,9 @@ export function* readBlender(json: object, { channels, unit }: ReadOptions): Wor
     }
   }
   if (positions.min > positions.max) fail('the animation moves no servo');
-  if (!unit) return { format: 'blender', sequences: [], channels: [], notices: [], positions };
-  collector.notices.add('Blender counts servos from 0: its servo 0 is channel 1 here.');
+  const questions = ownFps ? [askUnit(positions)] : [askUnit(positions), askFps(frames.length)];
+  if (!unit || !(ownFps || options.fps)) return asking('blender', questions);
+  collector.noticeFirstChannel('Blender', 'servo', board);
   collector.notices.add(`Unit of the positions: ${unitLabel(unit)}.`);
-  return { ...collector.finish('blender'), positions };
+  return { ...collector.finish('blender'), questions };
 }

@@ -4,9 +4,16 @@ import type { FileContents, ReadOptions } from '../contents';
 import { fail } from '../faults';
 import { readRig, RIG_FORMAT } from '../rigFile';
 import { readBlender } from './readBlender';
+import { isBlenderBinary, parseBlenderBinary, parseBlenderHeader } from './readBlenderBytes';
+import { isLeRobot, readLeRobot } from './readLeRobot';
 import { readLines, readRtrobot } from './readLines';
+import { LYNXMOTION_HEADER, readLynxmotion } from './readLynxmotion';
 import { readMaestro } from './readMaestro';
-import { decode, parseJson, parseXml, type XmlElement } from './syntax';
+import { decode, firstBytesOf, parseJson, parseXml, type XmlElement } from './syntax';
+
+/** How much of a file's start tells its format. */
+const TELLING_BYTES = 32;
+const TELLING_LENGTH = 1000;
 
 function readXml(root: XmlElement, options: ReadOptions): Work<FileContents> {
   if (root.name === 'RTrobot') return readRtrobot(root, options);
@@ -14,22 +21,33 @@ function readXml(root: XmlElement, options: ReadOptions): Work<FileContents> {
   fail(`XML that starts with ${quote(root.name)} is neither RTrobot XML nor Maestro settings`);
 }
 
-function readJson(json: object, options: ReadOptions): Work<FileContents> {
-  if ('format' in json && json.format === RIG_FORMAT) return readRig(json);
-  if ('positions' in json || 'servos' in json) return readBlender(json, options);
-  fail('this JSON is neither a rig file nor a Blender Servo Animation export');
+function* readJson(json: object, options: ReadOptions): Work<FileContents> {
+  if ('format' in json && json.format === RIG_FORMAT) return yield* readRig(json);
+  if ('positions' in json || 'servos' in json) return yield* readBlender(json, options);
+  if (isLeRobot(json)) return readLeRobot(json, options);
+  if ('calib_mode' in json) fail('this calibration is from an old LeRobot, and holds no limits');
+  fail('this JSON is not a rig file, a Blender Servo Animation export or a LeRobot calibration');
 }
 
 /** Tells the format by content: names mislead, since Maestro saves XML as `.txt`. */
 export function* readFile(file: readonly Uint8Array[], options: ReadOptions): Work<FileContents> {
+  if (isBlenderBinary(firstBytesOf(file, TELLING_BYTES))) {
+    return yield* readBlender(yield* parseBlenderBinary(file), options);
+  }
   let start = '';
   for (const piece of decode(file)) {
-    start = piece.replace(/^[\s\0]+/, '');
-    if (start !== '') break;
+    start = (start + piece).replace(/^[\s\0]+/, '');
+    if (start.length >= TELLING_LENGTH) break;
     yield;
   }
   const text = decode(file);
   if (start.startsWith('<')) return yield* readXml(yield* parseXml(text), options);
   if (/^[{[]/.test(start)) return yield* readJson(yield* parseJson(text), options);
+  if (/^\s*const\b.*\bPROGMEM\b/m.test(start)) {
+    return yield* readBlender(yield* parseBlenderHeader(text), options);
+  }
+  if (LYNXMOTION_HEADER.test(start)) return yield* readLynxmotion(text, options);
+  if (/^((true|false)\s+){2}\d/i.test(start))
+    fail('this is the set-up of a Lynxmotion CSV file. Choose that file first');
   return yield* readLines(text, options);
 }

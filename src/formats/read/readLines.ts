@@ -1,44 +1,76 @@
 import { ANY_BOARD } from '../../model/commands/anyBoard';
 import { parseCommand, quote, trimLine, type Grammar } from '../../model/commands/parseCommand';
-import { poseOf } from '../../model/pose';
+import { poseOf, PULSE_RANGE_US, type Pose } from '../../model/pose';
 import { STEP_TIME_RANGE_MS } from '../../model/sequence';
 import { check, wholeNumber } from '../../support/check';
 import { valueOf } from '../../support/result';
 import type { Work } from '../../support/work';
 import type { FileContents, ReadOptions } from '../contents';
-import { fail, failAt, quoteName } from '../faults';
+import { fail, failAt, quoteName, within } from '../faults';
 import { Collector } from './collector';
 import { childrenOf, forEachLine, inPieces, type Text, type XmlElement } from './syntax';
 
 const HEADING = /^;\s*sequence\s*:(.*)$/i;
 const HOLD = /D[ \t]*(-?\d+(?:\.\d*)?)$/i;
 const HoldSchema = wholeNumber('hold', STEP_TIME_RANGE_MS);
-const UNTIMED = 'Moves with no T get a move time of 0, the fastest that the board allows.';
+/** The SSC-32's `S`, in microseconds a second, with the target that it follows. */
+const SPEED = /(#[ \t]*(\d+)[ \t]*P[ \t]*[\d.]+[ \t]*)S[ \t]*(-?[\d.]+)/gi;
+const SPEED_RANGE_US_PER_S = { min: 0, max: 65_535 };
+
+/** From an unknown place, a servo may have to come from the far end. `S0` sets no speed. */
+function timeAtSpeedMs([, , name, speed]: RegExpMatchArray, from: Pose, to: Pose): number {
+  const channel = Number(name);
+  const [fromUs, toUs] = [from[channel], to[channel] as number];
+  const farthestUs = Math.max(toUs - PULSE_RANGE_US.min, PULSE_RANGE_US.max - toUs);
+  const distanceUs = fromUs === undefined ? farthestUs : Math.abs(toUs - fromUs);
+  const usPerS = within(`channel ${channel} speed`, Number(speed), SPEED_RANGE_US_PER_S);
+  return usPerS && within('time', Math.ceil((1000 * distanceUs) / usPerS), STEP_TIME_RANGE_MS);
+}
 
 /** Reads move lines, each with an optional `D<ms>` hold and `;` comment. */
-function readMoves(text: Text, collector: Collector, { channels }: ReadOptions): Work<void> {
+function readMoves(text: Text, collector: Collector, { channels, board }: ReadOptions): Work<void> {
   const grammar: Grammar = {
     ...ANY_BOARD,
     channels,
+    unit: (board ?? ANY_BOARD).unit,
     timeRangeMs: STEP_TIME_RANGE_MS,
     programs: { min: 0, max: Infinity },
   };
+  let reached: Record<number, number> = {};
 
   function readStep(line: string): void {
     const hold = HOLD.exec(line);
     const holdMs = hold ? valueOf(check(HoldSchema, Number(hold[1]) + 0)) : 0;
     if (hold?.index === 0) return collector.wait(holdMs);
-    const command = valueOf(parseCommand(line.slice(0, hold?.index), grammar));
+    let move = line.slice(0, hold?.index);
+    const speeds = /s/i.test(move) ? [...move.matchAll(SPEED)] : [];
+    // Spaces take each speed's place, so that a fault's column stays true.
+    if (speeds.length > 0) move = move.replace(SPEED, (all, target) => target.padEnd(all.length));
+    const command = valueOf(parseCommand(move, grammar));
     if (command.kind !== 'move') fail(`${quote(line)} is not a move, so it cannot be a step`);
-    const { targets, timeMs } = command;
-    if (timeMs === null) collector.notices.add(UNTIMED);
-    collector.add({ pose: poseOf(targets), moveMs: timeMs ?? 0, holdMs, easing: 'linear' });
+    const pose = poseOf(command.targets);
+    const timesMs = speeds.map((speed) => timeAtSpeedMs(speed, reached, pose));
+    if (speeds.length > 0) {
+      collector.notices.add(
+        "Speeds (S) become move times. A servo's first allows for the longest way.",
+      );
+    } else if (command.timeMs === null) {
+      collector.notices.add(
+        'Moves with no T get a move time of 0, the fastest that the board allows.',
+      );
+    }
+    for (const { channel, pulseUs } of command.targets) reached[channel] = pulseUs;
+    const moveMs = Math.max(command.timeMs ?? 0, ...timesMs);
+    collector.add({ pose, moveMs, holdMs, easing: 'linear' });
   }
 
   return forEachLine(text, (line, number) => {
     const commentAt = line.indexOf(';');
     const heading = commentAt === 0 ? HEADING.exec(line) : null;
-    if (heading) collector.begin(heading[1] ?? '');
+    if (heading) {
+      collector.begin(heading[1] ?? '');
+      reached = {};
+    }
     try {
       if (commentAt !== 0) readStep(commentAt < 0 ? line : trimLine(line.slice(0, commentAt)));
     } catch (error) {
@@ -61,7 +93,7 @@ export function* readRtrobot(root: XmlElement, options: ReadOptions): Work<FileC
     collector.begin(name);
     try {
       for (const { text } of childrenOf(group, 'value')) {
-        yield* readMoves(inPieces(text.trimStart()), collector, options);
+        yield* readMoves(inPieces(text.trimStart()), collector, { channels: options.channels });
       }
     } catch (error) {
       failAt(`group ${quoteName(name)}, `, error);

@@ -1,8 +1,9 @@
+import { BOARD_PROFILES } from '../../model/board';
 import { quote } from '../../model/commands/parseCommand';
 import { SPEED_CAP_RANGE_US_PER_S } from '../../model/joint';
 import { CENTRE_US, PULSE_RANGE_US, type Pose } from '../../model/pose';
 import { SEQUENCE_NAME_LENGTH, STEP_TIME_RANGE_MS, type Step } from '../../model/sequence';
-import { clamp } from '../../support/check';
+import { clamp, type Range } from '../../support/check';
 import type { Work } from '../../support/work';
 import type { FileChannel, FileContents, ReadOptions } from '../contents';
 import { fail, failAt, quoteName, within } from '../faults';
@@ -61,11 +62,11 @@ function readServo(
   };
 }
 
-function readChannels(root: XmlElement, options: ReadOptions, notices: Set<string>): Channels {
+function readChannels(root: XmlElement, allowed: Range, notices: Set<string>): Channels {
   const [list] = childrenOf(root, 'Channels');
   const updateMs = readUpdateMs(list?.attributes.MiniMaestroServoPeriod);
   return childrenOf(list, 'Channel').map((element, index) => {
-    const channel = within('channel', index + 1, options.channels);
+    const channel = within('channel', allowed.min + index, allowed);
     if (/^(input|output)$/i.test(element.attributes.mode ?? '')) {
       notices.add(`Channel ${channel} is not a servo, and is left out.`);
       return null;
@@ -78,13 +79,17 @@ function readChannels(root: XmlElement, options: ReadOptions, notices: Set<strin
   });
 }
 
-/** The targets come first. A list of speeds follows an `s`, and one of accelerations an `a`. */
+/**
+ * The targets come first. A list of speeds follows an `s`, and one of accelerations an `a`.
+ * A frame made on another size of Maestro has fewer or more targets than there are channels.
+ */
 function readPose(text: string, channels: Channels, notices: Set<string>): Pose {
   const [targetList = ''] = text.split(/\s[sa]\s/i, 1);
-  const targets = targetList.trim().split(/\s+/, channels.length + 1);
-  if (targets.length !== channels.length) {
-    fail(`it needs one target for each of the ${channels.length} channels`);
-  }
+  const targets = targetList
+    .trim()
+    .split(/\s+/, channels.length + 1)
+    .filter(Boolean);
+  if (targets.length > channels.length) notices.add('Targets past the last channel are left out.');
   const pose: Record<number, number> = {};
   targets.forEach((target, index) => {
     const quarters = readWhole('target', target);
@@ -93,7 +98,7 @@ function readPose(text: string, channels: Channels, notices: Set<string>): Pose 
       return notices.add('Where a frame switches a servo off, the servo stays where it is.');
     }
     const { channel, minUs, maxUs } = channels[index];
-    const pulseUs = within(`channel ${channel} pulse`, quartersToUs(quarters), PULSE_RANGE_US);
+    const pulseUs = quartersToUs(quarters);
     pose[channel] = clamp(pulseUs, { min: minUs, max: maxUs });
     if (pose[channel] !== pulseUs) {
       notices.add(`Channel ${channel}: targets past its limits stop at them, as on the Maestro.`);
@@ -117,8 +122,9 @@ function readFrame(
 export function* readMaestro(root: XmlElement, options: ReadOptions): Work<FileContents> {
   const collector = new Collector();
   const { notices } = collector;
-  notices.add('The Maestro counts channels from 0: its channel 0 is channel 1 here.');
-  const channels = readChannels(root, options, notices);
+  const { board = BOARD_PROFILES.standard } = options;
+  collector.noticeFirstChannel('The Maestro', 'channel', board);
+  const channels = readChannels(root, { ...options.channels, min: board.channels.min }, notices);
 
   const sequences = childrenOf(childrenOf(root, 'Sequences')[0], 'Sequence');
   for (const [index, sequence] of sequences.entries()) {

@@ -24,9 +24,16 @@ export function* inPieces<Whole extends string | Uint8Array>(whole: Whole): Gene
   }
 }
 
+export const firstBytesOf = (file: readonly Uint8Array[], count: number): number[] =>
+  file
+    .slice(0, count)
+    .flatMap((part) => [...part.subarray(0, count)])
+    .slice(0, count);
+
 export function* decode(file: readonly Uint8Array[]): Text {
-  const firstBytes = Uint8Array.from(file.slice(0, 3).flatMap((part) => [...part.subarray(0, 3)]));
-  const decoder = new TextDecoder(getBOMEncoding(firstBytes) ?? 'utf-8');
+  const decoder = new TextDecoder(
+    getBOMEncoding(Uint8Array.from(firstBytesOf(file, 3))) ?? 'utf-8',
+  );
   for (const part of file) {
     for (const piece of inPieces(part)) yield decoder.decode(piece, { stream: true });
   }

@@ -11,8 +11,9 @@ import { ANY_CHANNEL } from '../../model/pose';
 import { StepList } from '../../model/stepList';
 import { runAtOnce } from '../../support/work';
 import { readFile } from '../read/readFile';
-import { linesFileName, writeLines } from './writeLines';
-import { sketchFileName, writeSketch } from './writeSketch';
+import { linesFileName, sketchFileName } from './fileNames';
+import { writeLines } from './writeLines';
+import { writeSketch } from './writeSketch';
 
 const rigOf = (board = 'standard', ...setups) =>
   buildWiring(
@@ -55,14 +56,19 @@ describe('command lines', () => {
     );
   });
 
-  test('a long move is cut, and a short one keeps its time', () => {
+  test("a long move is cut, and a short one gets the board's least time", () => {
     const steps = [step({ 1: 1000 }, 33), step({ 1: 1900 }, 3000, { holdMs: 40 })];
     expect(linesOf(steps)).toEqual([
-      '#1P1000T33',
+      '#1P1000T100',
       '#1P1300T1000',
       '#1P1600T1000',
       '#1P1900T1000D40',
     ]);
+  });
+
+  test("values are written in the board's own unit", () => {
+    const board = { ...BOARD_PROFILES.standard, unit: { range: { min: 0, max: 1000 } } };
+    expect(linesOf([step({ 1: 1000.4 }, 100)], buildWiring(board, []))).toEqual(['#1P250T100']);
   });
 
   test('easing becomes segments', () => {
@@ -116,6 +122,13 @@ describeWithProgram('c++', 'the Arduino sketch', () => {
     return execFileSync(program, { encoding: 'utf8' });
   }
 
+  test('is refused for a board that reads no lines', () => {
+    const wiring = buildWiring({ ...BOARD_PROFILES.standard, takesLines: false }, []);
+    expect(() => run([{ name: '', steps: [step({ 1: 900 }, 100)] }], wiring, 9600)).toThrow(
+      'does not read',
+    );
+  });
+
   test('sends each line on time, once, whatever the names hold', () => {
     const names = ['ends in \\', 'a\n#error b', '*/ "); é ??/'];
     const steps = [step({}, 10), step({ 1: 1000 }, 40), step({ 1: 2000 }, 2000, { holdMs: 50 })];
@@ -141,6 +154,9 @@ describeWithProgram('c++', 'the Arduino sketch', () => {
 test.each([
   ['Pick & place', 'Pick & place.txt', 'Pick_place.ino'],
   ['../a/b', '_a_b.txt', 'a_b.ino'],
+  ['CON', 'CON_.txt', 'CON_.ino'],
+  ['lpt1 .old', 'lpt1_.old.txt', 'lpt1_old.ino'],
+  ['Console', 'Console.txt', 'Console.ino'],
   ['歩く', '歩く.txt', 'sequence.ino'],
 ])('%s gets plain file names', (name, lines, sketch) => {
   expect([linesFileName(name), sketchFileName(name)]).toEqual([lines, sketch]);

@@ -6,16 +6,9 @@ import type { FileSequence } from '../contents';
 import { oneLine } from '../faults';
 import { withSteps, writeFrames } from './frames';
 
-export function linesFileName(sequenceName: string): string {
-  const title = oneLine(sequenceName).replace(/[\\/:*?"<>|%#]+/g, '_');
-  return `${title.replace(/^[. ]+/, '') || 'sequence'}.txt`;
-}
-
-function formatFrame({ targets, timeMs, lastsMs }: TimedFrame): string {
-  // A line cannot say "go on before T has passed", so a short move keeps its own time.
-  const moveMs = Math.min(timeMs, lastsMs);
-  let text = targets.length > 0 ? formatMove({ targets, timeMs: moveMs }) : '';
-  let holdMs = lastsMs - moveMs;
+function formatFrame(frame: TimedFrame, { profile }: Wiring): string {
+  let text = frame.targets.length > 0 ? formatMove(frame, profile.unit.range) : '';
+  let holdMs = frame.lastsMs - frame.timeMs;
   for (; holdMs > STEP_TIME_RANGE_MS.max; holdMs -= STEP_TIME_RANGE_MS.max) {
     text += `D${STEP_TIME_RANGE_MS.max}\n`;
   }
@@ -25,6 +18,8 @@ function formatFrame({ targets, timeMs, lastsMs }: TimedFrame): string {
 export function* writeLines(sequences: readonly FileSequence[], wiring: Wiring): Iterable<string> {
   for (const [index, sequence] of withSteps(sequences).entries()) {
     if (sequence.name || index > 0) yield `; Sequence: ${oneLine(sequence.name)}\n`;
-    yield* writeFrames(sequence, { wiring, wireMs: () => 0 }, formatFrame);
+    yield* writeFrames(sequence, { wiring, wireMs: () => 0 }, (frame) =>
+      formatFrame(frame, wiring),
+    );
   }
 }

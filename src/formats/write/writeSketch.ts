@@ -3,17 +3,11 @@ import type { Move } from '../../model/commands/command';
 import { formatMove, LINE_END } from '../../model/commands/formatCommand';
 import type { Wiring } from '../../model/wiring';
 import type { FileSequence } from '../contents';
-import { oneLine } from '../faults';
+import { fail, oneLine } from '../faults';
 import { withSteps, writeFrames } from './frames';
 
 /** A start bit, eight data bits and a stop bit. */
 const BITS_PER_BYTE = 10;
-
-/** The Arduino IDE takes only ASCII letters, digits and underscores, and no longer name. */
-export function sketchFileName(sequenceName: string): string {
-  const words = sequenceName.match(/[A-Za-z0-9]+/g) ?? ['sequence'];
-  return `${words.join('_').slice(0, 63)}.ino`;
-}
 
 const opening = (profile: BoardProfile, baud: number): string => `\
 // Made by Servo Controller Terminal for the board profile "${profile.label}".
@@ -71,10 +65,14 @@ export function* writeSketch(
   wiring: Wiring,
   baud: number,
 ): Iterable<string> {
+  const { profile } = wiring;
+  if (!profile.takesLines) {
+    fail(`a sketch sends lines such as #1P1500T500, which "${profile.label}" does not read`);
+  }
   const wireMs = (move: Move): number =>
     Math.ceil(((formatMove(move) + LINE_END).length * BITS_PER_BYTE * 1000) / baud);
   for (const [index, sequence] of withSteps(sequences).entries()) {
-    yield index === 0 ? opening(wiring.profile, baud) : '\n';
+    yield index === 0 ? opening(profile, baud) : '\n';
     // The closing quote keeps a backslash in the name from joining the next line to the comment.
     if (sequence.name) yield `  // "${oneLine(sequence.name)}"\n`;
     yield* writeFrames(sequence, { wiring, wireMs }, (frame) =>

@@ -1,24 +1,34 @@
 import FileInput from 'lucide-react-native/icons/file-input';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
-import { Banner, Button, EmptyState, ListRow, Section, showToast, Text } from '../../ui';
+import { Banner, Button, EmptyState, ListRow, Section, showError, showToast, Text } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
 import { StackScreen } from '../navigation/StackScreen';
+import { useApi } from '../useApi';
 import { countOf } from '../wording';
 import { PreviewSections } from './PreviewSections';
-import { UnitQuestion } from './UnitQuestion';
+import { QuestionSection } from './QuestionSection';
 import { useImport } from './useImport';
 
 export function ImportScreen(): ReactElement {
   const navigation = useAppNavigation();
+  const api = useApi();
   const flow = useImport();
-  const { fileName, format, preview, error, busy } = flow;
+  const { fileName, format, questions, preview, error, busy } = flow;
   const pick = (): void => void flow.pick();
+
+  // It is refused while servos move, so it stays on offer.
+  async function undo(number: number): Promise<void> {
+    const undone = await api.app.undo(number);
+    if (!undone.ok) showError(undone.reason, { label: 'Undo', onPress: () => undo(number) });
+  }
 
   async function confirm(): Promise<void> {
     const count = preview?.sequences.length ?? 0;
-    if (!(await flow.confirm())) return;
-    showToast(`Imported ${count > 0 ? countOf(count, 'sequence') : fileName}`);
+    const done = await flow.confirm();
+    if (!done.ok) return;
+    const imported = count > 0 ? countOf(count, 'sequence') : fileName;
+    showToast(`Imported ${imported}`, { label: 'Undo', onPress: () => undo(done.value) });
     if (!navigation.isFocused()) return;
     if (count > 0) navigation.popTo('Tabs', { screen: 'Groups' });
     else navigation.goBack();
@@ -67,7 +77,7 @@ export function ImportScreen(): ReactElement {
         <EmptyState
           icon={FileInput}
           title={error ? 'Nothing was imported' : 'Bring in sequences or a whole rig'}
-          message="Choose a rig file, command lines, RTrobot XML, Maestro settings or Blender Servo Animation JSON. You see what it holds before anything changes."
+          message="Choose a rig file, command lines, or a file from Blender, LeRobot, Lynxmotion, Maestro or RTrobot. You see what it holds before anything changes."
         >
           <Button
             label={busy && fileName ? 'Reading…' : 'Choose a file'}
@@ -77,7 +87,9 @@ export function ImportScreen(): ReactElement {
           />
         </EmptyState>
       )}
-      <UnitQuestion {...flow} />
+      {questions?.map((question) => (
+        <QuestionSection key={question.key} question={question} flow={flow} />
+      ))}
       <PreviewSections {...flow} />
     </StackScreen>
   );

@@ -9,30 +9,12 @@ import type { ImportFlow } from './useImport';
 /** A file may hold a thousand of either. */
 const MAX_ROWS = 50;
 
-export function PreviewSections({ preview, choice, busy, choose }: ImportFlow): ReactElement {
-  const { sequences = [], setupChanges = [], notices = [] } = preview ?? {};
+export function PreviewSections({ preview, busy, choose }: ImportFlow): ReactElement {
+  const { sequences = [], setupChanges = [], notices = [], withSetup = false } = preview ?? {};
   const exportFile = useExport();
   const unlisted = sequences.length - MAX_ROWS;
   return (
     <>
-      {setupChanges.length > 0 && (
-        <Section title="Set-up">
-          <Checkbox
-            label="Take the set-up from this file"
-            value={choice.withSetup}
-            disabled={busy}
-            onChange={(withSetup) => void choose({ withSetup })}
-          />
-          {choice.withSetup ? (
-            <>
-              <Sentences sentences={setupChanges} />
-              <Button label="Back up my rig first" onPress={() => exportFile({ format: 'rig' })} />
-            </>
-          ) : (
-            <Text color="muted">Your settings, channels and groups stay as they are.</Text>
-          )}
-        </Section>
-      )}
       {sequences.length > 0 && (
         <Section
           flush
@@ -50,6 +32,35 @@ export function PreviewSections({ preview, choice, busy, choose }: ImportFlow): 
       {notices.length > 0 && (
         <Section title="Notes">
           <Sentences sentences={notices} />
+        </Section>
+      )}
+      {setupChanges.length > 0 && (
+        <Section title="Set-up">
+          <Checkbox
+            label="Take the set-up from this file"
+            value={withSetup}
+            disabled={busy}
+            onChange={(withSetup) => void choose({ withSetup })}
+          />
+          <Text color="muted">
+            {withSetup
+              ? 'This changes:'
+              : 'Your set-up stays as it is. Taking this one would change:'}
+          </Text>
+          {setupChanges.map(({ subject, details, isLooser }) => (
+            <Column key={subject} gap="xs">
+              <Text variant="strong">{subject}</Text>
+              <Text variant="note">{details.join('\n')}</Text>
+              {isLooser && (
+                <Text variant="note" color="warning">
+                  This guards the servo less than your own set-up does.
+                </Text>
+              )}
+            </Column>
+          ))}
+          {withSetup && (
+            <Button label="Back up my rig first" onPress={() => exportFile({ format: 'rig' })} />
+          )}
         </Section>
       )}
     </>

@@ -1,63 +1,68 @@
 import { useEffect, useState } from 'react';
-import type { ImportChoice, ImportPreview } from '../../api/files';
-import type { Range } from '../../support/check';
-import { attempt, valueOf } from '../../support/result';
+import type { ImportChoice, ImportPreview, Question } from '../../api/files';
+import { attempt, valueOf, type Result } from '../../support/result';
 import { useApi } from '../useApi';
 import { useScreenPorts } from '../useScreenPorts';
-
-const FIRST_CHOICE: ImportChoice = { unit: null, withSetup: true };
 
 interface ImportState {
   choice: ImportChoice;
   fileName?: string;
   format?: string;
-  /** The range of the positions, for a file that names no unit. */
-  positions?: Range | null;
+  questions?: Question[];
   preview?: ImportPreview | null;
   error?: string;
   busy: boolean;
 }
 
-/** Each says whether it went well. */
 export interface ImportFlow extends ImportState {
-  pick(): Promise<boolean>;
-  choose(change: Partial<ImportChoice>): Promise<boolean>;
-  confirm(): Promise<boolean>;
+  pick(): Promise<Result>;
+  pickConfig(): Promise<Result>;
+  choose(change: ImportChoice): Promise<Result>;
+  /** Gives the number of its undo. */
+  confirm(): Promise<Result<number>>;
 }
 
 export function useImport(): ImportFlow {
   const api = useApi();
   const { files } = useScreenPorts();
-  const [state, setState] = useState<ImportState>({ choice: FIRST_CHOICE, busy: false });
+  const [state, setState] = useState<ImportState>({ choice: {}, busy: false });
   const update = (change: Partial<ImportState>): void => setState((now) => ({ ...now, ...change }));
   useEffect(() => () => void api.files.close(), [api]);
 
-  async function work(task: () => Promise<unknown>): Promise<boolean> {
+  async function work<Value>(task: () => Promise<Value>): Promise<Result<Value>> {
     update({ busy: true, error: undefined });
     const outcome = await attempt(task());
     update({ busy: false, error: outcome.ok ? undefined : outcome.reason });
-    return outcome.ok;
+    return outcome;
   }
 
   async function show(choice: ImportChoice): Promise<void> {
-    update(choice.unit === state.choice.unit ? { choice } : { choice, preview: null });
-    update(valueOf(await api.files.preview(choice)));
+    update({ choice });
+    const shown = await api.files.preview(choice);
+    if (!shown.ok) update({ preview: null });
+    update(valueOf(shown));
   }
 
   async function pick(): Promise<void> {
     const file = await files.pick();
     if (!file) return;
-    setState({ choice: FIRST_CHOICE, fileName: file.name, busy: true });
+    setState({ choice: {}, fileName: file.name, busy: true });
     const number = valueOf(await api.files.open(file.name, file.sizeBytes ?? 0));
     for (let piece; (piece = await file.nextPiece()).length > 0;) {
       valueOf(await api.files.addPiece(number, piece));
     }
-    await show(FIRST_CHOICE);
+    await show({});
+  }
+
+  async function pickConfig(): Promise<void> {
+    const config = await (await files.pick())?.nextPiece();
+    if (config) await show({ ...state.choice, unit: null, config });
   }
 
   return {
     ...state,
     pick: () => work(pick),
+    pickConfig: () => work(pickConfig),
     choose: (change) => work(() => show({ ...state.choice, ...change })),
     confirm: () => work(() => api.files.import(state.choice).then(valueOf)),
   };

@@ -3,6 +3,7 @@ import type { Commands } from '../../client/types';
 import type { GroupRunMode } from '../../model/preferences';
 import { Column, Dialog, Divider, ListRow, report, Text } from '../../ui';
 import { useApi, useTopic } from '../useApi';
+import { useWiring } from '../useWiring';
 import { GROUP_RUN_OPTIONS } from './groupRunOptions';
 
 export type RunGroups = Commands['groups']['run'];
@@ -10,6 +11,7 @@ export type RunGroups = Commands['groups']['run'];
 /** Runs groups, and the first time asks what a run should send. Render `question` anywhere. */
 export function useGroupRun(): { run: RunGroups; question: ReactElement } {
   const { app, groups } = useApi();
+  const { profile } = useWiring();
   const isChosen = useTopic('app.settings', ({ groupRun }) => groupRun !== null);
   const [waiting, setWaiting] = useState<Parameters<RunGroups> | null>(null);
 
@@ -31,7 +33,7 @@ export function useGroupRun(): { run: RunGroups; question: ReactElement } {
       <Column padded>
         <Text>
           A group command such as <Text mono>#1G</Text> starts a program stored in the board, which
-          need not be this pose and escapes your limits.
+          need not be this pose and escapes your limits. {profile.programsNote}
         </Text>
         <Text variant="note">Pick what Run sends from now on. You can change it in Settings.</Text>
       </Column>

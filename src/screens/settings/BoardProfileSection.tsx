@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { BoardProfile } from '../../model/board';
-import { Choice, Column, Dialog, Divider, ListRow, report, Section } from '../../ui';
+import { Choice, Column, Dialog, Divider, ListRow, report, Section, Text } from '../../ui';
 import { GROUP_RUN_OPTIONS } from '../groups/groupRunOptions';
 import { useApi, useTopic } from '../useApi';
 import { useWiring } from '../useWiring';
@@ -37,6 +37,7 @@ export function BoardProfileSection(): ReactElement {
           value={groupRun}
           onChange={(groupRun) => app.choose({ groupRun }).then(report)}
         />
+        {profile.programsNote ? <Text variant="note">{profile.programsNote}</Text> : null}
       </Column>
       <Dialog visible={picking} title="Board profile" onClose={() => setPicking(false)}>
         <Choice

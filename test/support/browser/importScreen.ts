@@ -9,9 +9,14 @@ export async function openImport(page: Page) {
 }
 
 /** Answers the picker with a path, or with a file's name and text. */
-export async function pickFile(page: Page, name: string, text?: string) {
+export async function pickFile(
+  page: Page,
+  name: string,
+  text?: string,
+  key: string | RegExp = /^(Choose a|Change) file$/,
+) {
   const choosing = page.waitForEvent('filechooser');
-  await button(page, /^(Choose a|Change) file$/).click();
+  await button(page, key).click();
   const file =
     text === undefined ? name : { name, mimeType: 'text/plain', buffer: Buffer.from(text) };
   await (await choosing).setFiles(file);

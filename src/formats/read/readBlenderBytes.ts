@@ -1,0 +1,79 @@
+import { quote } from '../../model/commands/parseCommand';
+import { MAX_STEPS } from '../../model/sequence';
+import type { Work } from '../../support/work';
+import { fail } from '../faults';
+import { TOO_MANY_FRAMES, type Frame } from './readBlender';
+import { forEachLine, inPieces, type Text } from './syntax';
+
+// The add-on's other two exports, each turned into what its JSON export would hold.
+
+/** A position is five bytes: START, the servo's ID, the high byte, the low byte and END. */
+const POSITION_LENGTH = 5;
+const [START, END, FRAME_END] = [0x3c, 0x3e, 0x0a];
+/** No position has a high byte this large, and no character of an XML name is smaller. */
+const HYPHEN = 0x2d;
+
+export function isBlenderBinary(firstBytes: readonly number[]): boolean {
+  const first = firstBytes.slice(firstBytes.findIndex((byte) => byte !== FRAME_END));
+  return first[0] === START && first[4] === END && first[2]! < HYPHEN;
+}
+
+/** A position's own bytes can equal any marker, so only their count tells them apart. */
+function createFrameReader(): { read(bytes: Iterable<number>): void; finish(): Frame[] } {
+  const frames: Frame[] = [];
+  let frame: Frame = {};
+  const position: number[] = [];
+  const failFrame = (fault: string): never => fail(`frame ${frames.length + 1}: ${fault}`);
+  return {
+    read(bytes) {
+      for (const byte of bytes) {
+        if (position.length === 0 && byte === FRAME_END) {
+          if (frames.push(frame) > MAX_STEPS) fail(TOO_MANY_FRAMES);
+          frame = {};
+        } else if (position.push(byte) === POSITION_LENGTH) {
+          const [start, id = 0, high = 0, low = 0, end] = position.splice(0);
+          if (start !== START || end !== END) failFrame('its bytes are not a servo position');
+          frame[id] = high * 256 + low;
+        }
+      }
+    },
+    finish: () =>
+      position.length + Object.keys(frame).length > 0 ? failFrame('the file is cut short') : frames,
+  };
+}
+
+export function* parseBlenderBinary(file: readonly Uint8Array[]): Work<object> {
+  const reader = createFrameReader();
+  for (const part of file) for (const piece of inPieces(part)) yield reader.read(piece);
+  return { positions: reader.finish() };
+}
+
+/** One array of the binary export's bytes or, from older releases, one array for each servo. */
+export function* parseBlenderHeader(text: Text): Work<object> {
+  const reader = createFrameReader();
+  const servos: Record<string, { positions: number[] }> = {};
+  let fps: number | undefined;
+  let servo: { positions: number[] } | undefined;
+  let take: ((numbers: number[]) => unknown) | null = null;
+
+  yield* forEachLine(text, (line, number) => {
+    if (!take) {
+      const [, rate] = /\bFPS\s*[:=]\s*([\d.]+)/.exec(line) ?? [];
+      const [, id] = /Servo ID:\s*(\d+)/.exec(line) ?? [];
+      if (rate) fps = Number(rate);
+      if (id) servo = servos[id] = { positions: [] };
+      if (!/PROGMEM.*\{/.test(line)) return;
+      const positions = servo?.positions;
+      if (!positions && !/\bbyte\b/.test(line)) fail(`line ${number}: this array has no servo ID`);
+      take = positions ? (numbers) => positions.push(...numbers) : reader.read;
+      servo = undefined;
+    }
+    const words = line.replace(/\/\/.*|^.*\{|\}.*/g, '').match(/[^\s,]+/g) ?? [];
+    const stray = words.find((word) => !/^(0x[\da-f]{1,2}|\d+)$/i.test(word));
+    if (stray) fail(`line ${number}: ${quote(stray)} is not a whole number`);
+    take(words.map(Number));
+    if (line.includes('}')) take = null;
+  });
+  if (take) fail('the file is cut short');
+  return Object.keys(servos).length > 0 ? { fps, servos } : { fps, positions: reader.finish() };
+}
