@@ -23,5 +23,11 @@ export async function exportFile({ files }: Commands, request: ExportRequest) {
   const { name } = valueOf(await files.export(request));
   const pieces = [];
   for (let piece; (piece = valueOf(await files.takePiece())).length > 0;) pieces.push(piece);
-  return { name, pieces, text: Buffer.concat(pieces).toString() };
+  return {
+    name,
+    pieces,
+    get text() {
+      return Buffer.concat(pieces).toString();
+    },
+  };
 }

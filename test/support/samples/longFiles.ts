@@ -38,7 +38,12 @@ export const LONG_FILES: Record<string, (frames: Frames) => string> = {
     rigText({
       ...emptyRigFile(),
       sequences: [
-        { id: 'long', name: 'Long', createdAt: 1, steps: StepList.of(frames.map(stepOf)) },
+        {
+          id: `long-${frames.length}`,
+          name: 'Long',
+          createdAt: 1,
+          steps: StepList.of(frames.map(stepOf)),
+        },
       ],
     }),
 };
