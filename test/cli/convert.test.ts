@@ -11,7 +11,7 @@ import {
   maestroXml,
   rtrobotXml,
 } from '../support/samples/sampleFiles';
-import { rigText } from '../support/samples/sampleRig';
+import { rigText, sampleRig } from '../support/samples/sampleRig';
 import { temporaryFile, temporaryFolder } from '../support/real/temporaryFolder';
 
 const GAIT = rtrobotXml([
