@@ -52,9 +52,11 @@ async function runApp(options: AppOptions): Promise<void> {
 
   const served = { pageFolder: PAGE_FOLDER, pathOfRecording: ports.recordings.pathOf };
   const host = await listen(options.httpPort, (httpPort) => startHost(httpPort, engine, served));
-  onShutdown(() => {
+  onShutdown(async () => {
     host.close();
-    return engine.shutDown().finally(unlock);
+    await engine.shutDown().finally(unlock);
+    const fault = engine.atoms.get(engine.library.saver.errorAtom);
+    if (fault !== null) console.error(`The last changes could not be saved: ${fault}`);
   }, engine.halt);
   // Data that will not open is explained on the page.
   await engine.start();

@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { statSync } from 'node:fs';
 import { createEngine, type Engine } from '../engine/createEngine';
 import { createNodePorts } from '../platforms/node/createNodePorts';
 import { createReadOnlyStorage } from '../platforms/node/storage';
@@ -33,7 +34,11 @@ function serverFault({ atoms, remote }: Engine): Promise<string> {
   });
 }
 
-async function runBridge(options: RunOptions): Promise<void> {
+async function runBridge(options: RunOptions, command: Command): Promise<void> {
+  const isNamed = command.getOptionValueSource('data') !== 'default';
+  if (isNamed && !statSync(options.data, { throwIfNoEntry: false })?.isDirectory()) {
+    throw new Error(`There is no data folder ${options.data}, so its limits cannot be read.`);
+  }
   const engine = createBridge(options);
   let stopNarrating: Cancel | undefined = undefined;
   function shutDown(): Promise<void> {

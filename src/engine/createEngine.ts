@@ -127,6 +127,8 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
     );
     reportActivity(context, ports.background, remote, recordingAtoms);
     if (unattended) connection.keepReconnecting();
+    // The bridge may be reading the folder of an app that is still recording.
+    else takes.recover();
     atoms.set(startupAtom, { phase: 'ready' });
     await connection.start();
     await remote.start();
@@ -161,6 +163,7 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
       if (atoms.get(startupAtom).phase !== 'ready') return;
       await Promise.all([halt(), remote.close()]);
       control.saveNow();
+      takes.finish();
       await Promise.all([connection.disconnect(), library.saver.flush(), terminal.recorder.stop()]);
     },
   };

@@ -119,6 +119,11 @@ export abstract class PagedList<Item, ItemPage extends Page> {
       : this.withPages([...this.pages, ...this.paginate(added, newIds(added.length))]);
   }
 
+  /** The two must have no item in common. */
+  concat(other: this): this {
+    return this.withPages([...this.pages, ...other.pages]);
+  }
+
   private paginate(items: readonly Item[], ids: readonly number[]): ItemPage[] {
     const pageLength = Math.ceil(items.length / Math.ceil(items.length / PAGE_LENGTH));
     const pages: ItemPage[] = [];

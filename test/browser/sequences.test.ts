@@ -42,6 +42,10 @@ describe('editing', () => {
     await app.see('Place 9 is outside 1-3');
     await app.expectAccessible();
     await app.press('Close', 'Keep editing');
+    const asked = app.page.waitForEvent('dialog');
+    await app.page.evaluate('setTimeout(() => location.reload())');
+    expect((await asked).type()).toBe('beforeunload');
+    await (await asked).dismiss();
     expect(await app.field('Move time, ms').inputValue()).toBe('slow');
     await app.press('Close', 'Discard');
     await expectPulses(app, [1000, 1400, 2000]);

@@ -103,6 +103,27 @@ it('refuses to run without the limits in a damaged database', async () => {
   });
 });
 
+it('refuses to run without the limits in a database that was cut to nothing', async () => {
+  const { flags, dataFolder } = await createBench({});
+  writeFileSync(join(dataFolder, DATABASE_NAME), '');
+  expect(await runCli(['bridge', ...flags])).toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/it is empty.*left untouched/),
+  });
+});
+
+it.each(['mistyped', DATABASE_NAME])(
+  'refuses the data folder "%s", which is none',
+  async (name) => {
+    const dataFolder = join(await seedDataFolder({}), name);
+    const { flags } = await createBench({ dataFolder });
+    expect(await runCli(['bridge', ...flags])).toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining(`There is no data folder ${dataFolder}`),
+    });
+  },
+);
+
 it('names a damaged set-up, and moves every channel but that one', async () => {
   const bridge = await launchBridge({ dataFolder: await seedDataFolder({ channels: { 3: {} } }) });
   expect(bridge.output.stdout).toContain('Set aside the set-up of channel 3');

@@ -1,7 +1,12 @@
 import { openSession } from '../../src/api/session';
 import { defaultJoint } from '../../src/model/joint';
 import { longSequence } from '../support/samples/longSequence';
-import { createMemoryStorage, startSimulatedApp, step } from '../support/simulated/simulatedApp';
+import {
+  createMemoryStorage,
+  startSimulatedApp,
+  step,
+  valueOf,
+} from '../support/simulated/simulatedApp';
 
 const JOINT = 'robot-1/joint/3';
 const GROUP = { version: 1, id: 'a', slot: 1, name: 'Up', timeMs: 100, repeat: 1, updatedAt: 0 };
@@ -120,6 +125,78 @@ describe('saving', () => {
     expect(stored('robot-1/sequence/s').beats).toEqual({ $pages: [2] });
     expect(engine.library.sequences.find('s').steps.at(0)).toMatchObject({ moveMs: 50, link: 'p' });
     expect(Object.fromEntries(storage.documents)).toMatchObject(others);
+  });
+});
+
+test('Undo after a double tap on Save as group brings the old pose back, but not after a later save', async () => {
+  const { engine, clock, saveGroup } = await start();
+  const save = () => valueOf(engine.groups.saveFromControl(1));
+  const members = () => engine.library.groups.all()[0].members;
+  saveGroup(1, { 5: 700 });
+  engine.control.setEnabled(1, true);
+  save();
+  await clock.advance(150);
+  save()();
+  expect(members()).toEqual([{ channel: 5, pulseUs: 700 }]);
+  save();
+  await clock.advance(60_000);
+  save()();
+  expect(members()).toEqual([{ channel: 1, pulseUs: 1500 }]);
+});
+
+describe('a recording', () => {
+  const FIRST = step({ 9: 900 }, 100);
+  const stepsOf = ({ engine }) =>
+    Object.fromEntries(engine.library.sequences.all().map(({ name, steps }) => [name, [...steps]]));
+
+  /** Each move ends as the next begins, so each is one step. */
+  async function record(moveCount: number) {
+    const app = await start();
+    await app.place({ 1: 1000 });
+    const id = app.addSequence('Dance', [FIRST]);
+    app.engine.takes.start(id);
+    const expected = [step({ 1: 1000 }, 1000)];
+    for (let pulseUs = 1001; pulseUs <= 1000 + moveCount; pulseUs++) {
+      valueOf(app.engine.motion.move({ targets: [{ channel: 1, pulseUs }], timeMs: 200 }));
+      expected.push(step({ 1: pulseUs }, 200));
+      await app.clock.advance(200);
+    }
+    return { ...app, id, expected };
+  }
+
+  test('survives a kill, is added only once, and can be undone', async () => {
+    const app = await record(450);
+    const next = await app.restart();
+    expect(stepsOf(next)).toEqual({ Dance: [FIRST, ...app.expected] });
+    expect(stepsOf(await next.restart())).toEqual(stepsOf(next));
+    next.engine.sequences.travel(next.engine.library.sequences.find(app.id), 'undo');
+    expect(stepsOf(next)).toEqual({ Dance: [FIRST] });
+  });
+
+  test('writes no more when it is long than when it is short', async () => {
+    const lengths = [];
+    for (const moveCount of [50, 1050]) {
+      const app = await record(moveCount);
+      const apply = jest.spyOn(app.storage, 'apply');
+      await app.send('#1P900T200');
+      lengths.push(JSON.stringify(apply.mock.calls[0]).length);
+    }
+    expect(lengths[1]).toBeLessThan(1.2 * lengths[0]);
+  });
+
+  test('does not come back once it is discarded', async () => {
+    const app = await record(3);
+    app.engine.takes.discard();
+    expect(stepsOf(await app.restart())).toEqual({ Dance: [FIRST] });
+  });
+
+  test('ends when its sequence is deleted, and is kept by itself', async () => {
+    const app = await record(3);
+    const { takes, sequences, library } = app.engine;
+    sequences.remove(library.sequences.find(app.id));
+    expect(app.read(takes.stateAtom)).toBeNull();
+    expect(stepsOf(await app.restart())).toEqual({ Recording: app.expected });
+    expect(takes.start(app.addSequence('Next', [])).ok).toBe(true);
   });
 });
 

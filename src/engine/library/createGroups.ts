@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { atom, type Atom } from 'jotai/vanilla';
 import { v4 as uuid } from 'uuid';
 import { resolveTargets } from '../../model/wiring';
@@ -13,6 +14,9 @@ import {
 import { check } from '../../support/check';
 import { DONE, ok, refuse, type Result } from '../../support/result';
 import { createGroupRunner, type GroupRunner } from '../player/groupRunner';
+
+/** As long as Undo is offered. */
+const SAME_SAVE_MS = 10_000;
 
 export type Undo = () => void;
 
@@ -36,6 +40,7 @@ export function createGroups(context: Context, control: Control): Groups {
   const { clock, library, joints } = context;
   const runner = createGroupRunner(context);
   const groupIn = (slot: GroupSlot) => library.groups.find(String(slot));
+  let lastSave: { group: ServoGroup; undo: Undo } | undefined;
 
   function replace(slot: GroupSlot, next: ServoGroup | undefined): Undo {
     const previous = groupIn(slot);
@@ -45,6 +50,11 @@ export function createGroups(context: Context, control: Control): Groups {
     else if (previous) library.groups.remove(previous);
     return () => void replace(slot, previous);
   }
+
+  const repeats = (saved: ServoGroup, next: ServoGroup): boolean =>
+    groupIn(next.slot) === saved &&
+    next.updatedAt - saved.updatedAt < SAME_SAVE_MS &&
+    isEqual(saved, { ...next, updatedAt: saved.updatedAt });
 
   function save(slot: GroupSlot, draft: GroupDraft): Result<Undo> {
     const { id, repeat } = groupIn(slot) ?? { id: uuid(), repeat: 1 };
@@ -59,7 +69,12 @@ export function createGroups(context: Context, control: Control): Groups {
     });
     if (!group.ok) return group;
     const allowed = resolveTargets(joints.wiring(), group.value.members);
-    return allowed.ok ? ok(replace(slot, group.value)) : allowed;
+    if (!allowed.ok) return allowed;
+    // A second tap must not take the place of the first one's Undo.
+    if (!lastSave || !repeats(lastSave.group, group.value)) {
+      lastSave = { group: group.value, undo: replace(slot, group.value) };
+    }
+    return ok(lastSave.undo);
   }
 
   return {

@@ -13,7 +13,7 @@ import type { Storage } from '../../ports/storage';
 import { attempt, refuse, type Result } from '../../support/result';
 import type { Atoms } from '../atoms';
 import { loadUpToDate } from './documents/format1';
-import { KINDS } from './documents/kinds';
+import { KINDS, type Take } from './documents/kinds';
 import { createPreference, type Preference } from './documents/preference';
 import { createRecords, type Records } from './documents/records';
 import { createSaver, type Saver } from './documents/saver';
@@ -36,6 +36,7 @@ export interface Library {
   groups: Records<ServoGroup>;
   savedCommands: Records<SavedCommand>;
   sequences: Records<Sequence>;
+  takes: Records<Take>;
   load(): Promise<Result>;
 }
 
@@ -67,6 +68,7 @@ export function createLibrary(storage: Storage, atoms: Atoms, overrides: Overrid
     groups: createRecords(saver, atoms, KINDS.group),
     savedCommands: createRecords(saver, atoms, KINDS.command),
     sequences: createRecords(saver, atoms, KINDS.sequence),
+    takes: createRecords(saver, atoms, KINDS.take),
     load: () => attempt(loadUpToDate(storage).then(saver.open)),
   };
 }

@@ -1,14 +1,16 @@
 import { atom } from 'jotai/vanilla';
 import type { Context } from '../context';
-import type { Pose } from '../../model/pose';
 import { MAX_STEPS } from '../../model/sequence';
-import { StepList } from '../../model/stepList';
+import type { StepList } from '../../model/stepList';
 import { DONE, ok, refuse, type Result } from '../../support/result';
 import type { Sequences } from '../library/sequences/createSequences';
-import { takeSteps, type PerformedMove } from './takeSteps';
+import { createDeferred } from '../timing/throttle';
+import { createTakeSteps, type TakeSteps } from './takeSteps';
 
 /** Each move makes two steps at most. At this many the recording ends and is kept. */
 const MAX_PERFORMED_MOVES = MAX_STEPS / 4;
+/** A kill loses no more of a take than this. */
+const SAVE_MS = 200;
 
 export interface TakeState {
   sequenceId: string;
@@ -21,29 +23,40 @@ export type Takes = ReturnType<typeof createTakes>;
 export function createTakes(context: Context, sequences: Sequences) {
   const { clock, atoms, log, library, joints, motion } = context;
   const stateAtom = atom<TakeState | null>(null);
-  let take: { sequenceId: string; startPose: Pose; moves: PerformedMove[] } | null = null;
+  let take: (TakeState & { steps: TakeSteps }) | null = null;
 
   const publish = (): void =>
-    atoms.set(stateAtom, take && { sequenceId: take.sequenceId, moveCount: take.moves.length });
+    atoms.set(stateAtom, take && { sequenceId: take.sequenceId, moveCount: take.moveCount });
+
+  const save = createDeferred(clock, SAVE_MS, () => {
+    if (take?.moveCount)
+      library.takes.put({ sequenceId: take.sequenceId, steps: take.steps.soFar() });
+  });
 
   function discard(): void {
     take = null;
+    library.takes.remove(...library.takes.all());
     publish();
+  }
+
+  /** A take is never lost because its sequence has since gone or filled up. */
+  function keep(sequenceId: string, steps: StepList): void {
+    discard();
+    const sequence = library.sequences.find(sequenceId);
+    const appended = sequence && sequences.edit(sequence, sequence.steps.concat(steps));
+    if (!appended?.ok) sequences.create('Recording', steps);
   }
 
   /** Appends the steps to the sequence, and returns how many. */
   function finish(): Result<number> {
     if (!take) return refuse('nothing is being recorded');
-    const { sequenceId, startPose, moves } = take;
-    const steps = takeSteps(startPose, moves, joints.wiring().profile.unit.range);
-    discard();
-    if (steps.length === 0) return refuse('nothing moved, so nothing was recorded');
-    // A take is never lost because its sequence has since gone or filled up.
-    const sequence = library.sequences.find(sequenceId);
-    const kept =
-      (sequence && sequences.edit(sequence, sequence.steps.append(steps)).ok) ||
-      sequences.create('Recording', StepList.of(steps)).ok;
-    return kept ? ok(steps.length) : refuse('the recording could not be kept');
+    if (take.moveCount === 0) {
+      discard();
+      return refuse('nothing moved, so nothing was recorded');
+    }
+    const steps = take.steps.soFar();
+    keep(take.sequenceId, steps);
+    return ok(steps.length);
   }
 
   motion.events.on('written', ({ move, atMs }) => {
@@ -52,16 +65,21 @@ export function createTakes(context: Context, sequences: Sequences) {
     const targets = move.targets.filter(
       ({ channel }) => !joints.wiring().channels.get(channel)?.leader,
     );
-    take.moves.push({ atMs, move: { ...move, targets } });
+    take.steps.move({ ...move, targets }, atMs);
+    take.moveCount++;
     publish();
-    if (take.moves.length < MAX_PERFORMED_MOVES) return;
+    save.request();
+    if (take.moveCount < MAX_PERFORMED_MOVES) return;
     finish();
     log.note('error', `The recording ended at its limit of ${MAX_PERFORMED_MOVES} moves`);
   });
   motion.events.on('frozen', () => {
-    const last = take?.moves.at(-1);
-    if (last && last.move !== 'stop')
-      take?.moves.push({ atMs: Math.max(clock.nowMs(), last.atMs), move: 'stop' });
+    if (!take) return;
+    take.steps.stop(clock.nowMs());
+    save.request();
+  });
+  atoms.sub(library.sequences.atom, () => {
+    if (take && !library.sequences.find(take.sequenceId)) finish();
   });
 
   return {
@@ -71,9 +89,18 @@ export function createTakes(context: Context, sequences: Sequences) {
     start(sequenceId: string): Result {
       if (take) return refuse('another recording is under way');
       if (!library.sequences.find(sequenceId)) return refuse('that sequence no longer exists');
-      take = { sequenceId, startPose: motion.board.positions.restingPose(), moves: [] };
+      const startPose = motion.board.positions.restingPose();
+      const steps = createTakeSteps(startPose, joints.wiring().profile.unit.range);
+      take = { sequenceId, steps, moveCount: 0 };
       publish();
       return DONE;
+    },
+    /** Finishes a take that was under way when the app was killed. */
+    recover(): void {
+      for (const { sequenceId, steps } of library.takes.all()) {
+        keep(sequenceId, steps);
+        log.note('error', `The app ended during a recording. Its ${steps.length} steps were kept`);
+      }
     },
   };
 }

@@ -1,7 +1,8 @@
 import { nearestStepUs } from '../../model/board';
 import type { Move } from '../../model/commands/command';
-import { PULSE_RANGE_US, targetsOf, type Pose } from '../../model/pose';
+import { PULSE_RANGE_US, type Pose } from '../../model/pose';
 import { STEP_TIME_RANGE_MS, type Step } from '../../model/sequence';
+import { StepList } from '../../model/stepList';
 import type { Range } from '../../support/check';
 import { createPositions } from '../motion/positions';
 
@@ -9,61 +10,94 @@ import { createPositions } from '../motion/positions';
 const RESOLUTION_MS = 20;
 /** The first step goes to where the take began. */
 const LEAD_IN_MS = 1000;
+/** Until this many have gathered, each save writes them again. */
+const PACKED_STEPS = 100;
 
-/** A move as it was written, or a Stop. */
-export interface PerformedMove {
-  atMs: number;
-  move: Move | 'stop';
+/** Where the steps so far end. */
+interface Path {
+  /** The lead-in, then those that are not packed yet. */
+  steps: Step[];
+  pose: Record<number, number>;
+  endMs?: number;
 }
 
-const endMsOf = ({ atMs, move }: PerformedMove): number =>
-  atMs + (move === 'stop' ? 0 : (move.timeMs ?? 0));
+export type TakeSteps = ReturnType<typeof createTakeSteps>;
 
 /**
- * The path that the servos took, as straight steps. Copying the lines would not do: a slow move
+ * The path that the servos take, as straight steps. Copying the lines would not do: a slow move
  * that the next line overlaps would play back as a fast one.
  */
-export function takeSteps(
-  startPose: Pose,
-  performed: readonly PerformedMove[],
-  values: Range,
-): Step[] {
+export function createTakeSteps(startPose: Pose, values: Range) {
   const positions = createPositions(() => PULSE_RANGE_US);
-  const pose: Record<number, number> = {};
-  for (const { move } of performed) {
-    if (move === 'stop') continue;
-    for (const { channel, pulseUs } of move.targets)
-      pose[channel] ??= startPose[channel] ?? pulseUs;
-  }
-  const start = targetsOf(pose);
-  if (start.length === 0) return [];
-  positions.begin({ targets: start, timeMs: 0 }, -Infinity);
+  const leadIn: Record<number, number> = {};
+  const path: Path = {
+    steps: [{ pose: leadIn, moveMs: LEAD_IN_MS, holdMs: 0, easing: 'linear' }],
+    pose: {},
+  };
+  let packed = StepList.of([]);
+  /** When the moves that are under way will end, soonest first. */
+  const endsMs: number[] = [];
+  let reachedMs = -Infinity;
 
-  const steps: Step[] = [{ pose: { ...pose }, moveMs: LEAD_IN_MS, holdMs: 0, easing: 'linear' }];
-  const cornersMs = performed.flatMap((one) => [one.atMs, endMsOf(one)]).sort((a, b) => a - b);
-  cornersMs.push((cornersMs.at(-1) as number) + RESOLUTION_MS);
-  let lastMs = Math.round(cornersMs[0] as number);
-  let appliedCount = 0;
-
-  cornersMs.forEach((cornerMs, index) => {
-    const isLast = index === cornersMs.length - 1;
-    const gapMs = Math.min(Math.round(cornerMs) - lastMs, STEP_TIME_RANGE_MS.max);
-    if (gapMs < RESOLUTION_MS && !isLast) return;
-    for (let next; (next = performed[appliedCount]) && next.atMs < cornerMs; appliedCount++) {
-      const { atMs, move } = next;
-      if (move === 'stop') positions.freeze(atMs, values);
-      else positions.begin(move, atMs);
-    }
+  function extend(line: Path, cornerMs: number, isLast = false): void {
+    const { steps, pose } = line;
+    line.endMs ??= Math.round(cornerMs);
+    const gapMs = Math.min(Math.round(cornerMs) - line.endMs, STEP_TIME_RANGE_MS.max);
+    if (gapMs < RESOLUTION_MS) return;
+    line.endMs = Math.round(cornerMs);
     const moved: Record<number, number> = {};
-    for (const { channel } of start) {
+    for (const channel of positions.travels.keys()) {
       const pulseUs = nearestStepUs(positions.at(channel, cornerMs)?.pulseUs as number, values);
       if (pulseUs !== pose[channel]) moved[channel] = pose[channel] = pulseUs;
     }
-    const previous = steps.at(-1) as Step;
-    if (Object.keys(moved).length > 0)
+    if (Object.keys(moved).length > 0) {
       steps.push({ pose: moved, moveMs: gapMs, holdMs: 0, easing: 'linear' });
-    else if (!isLast) previous.holdMs = Math.min(previous.holdMs + gapMs, STEP_TIME_RANGE_MS.max);
-    lastMs = Math.round(cornerMs);
-  });
-  return steps;
+    } else if (!isLast) {
+      const held = steps.pop() as Step;
+      steps.push({ ...held, holdMs: Math.min(held.holdMs + gapMs, STEP_TIME_RANGE_MS.max) });
+    }
+  }
+
+  /** What lies before this time can no longer change. */
+  function settle(atMs: number): void {
+    reachedMs = Math.max(reachedMs, atMs);
+    while ((endsMs[0] ?? Infinity) <= reachedMs) extend(path, endsMs.shift() as number);
+    extend(path, reachedMs);
+    if (path.steps.length > PACKED_STEPS + 1)
+      packed = packed.append(path.steps.splice(1, PACKED_STEPS));
+  }
+
+  return {
+    move(move: Move, atMs: number): void {
+      settle(atMs);
+      for (const target of move.targets) {
+        const { channel } = target;
+        if (channel in leadIn) continue;
+        const pulseUs =
+          (leadIn[channel] =
+          path.pose[channel] =
+            startPose[channel] ?? target.pulseUs);
+        positions.begin({ targets: [{ channel, pulseUs }], timeMs: 0 }, -Infinity);
+      }
+      positions.begin(move, reachedMs);
+      endsMs.push(reachedMs + (move.timeMs ?? 0));
+      endsMs.sort((a, b) => a - b);
+    },
+
+    stop(atMs: number): void {
+      if (endsMs.every((endMs) => endMs <= atMs)) return;
+      settle(atMs);
+      positions.freeze(reachedMs, values);
+    },
+
+    /** The steps as they would be if nothing more were sent. */
+    soFar(): StepList {
+      const ending = { ...path, steps: [...path.steps], pose: { ...path.pose } };
+      for (const endMs of endsMs) extend(ending, endMs);
+      extend(ending, (endsMs.at(-1) ?? reachedMs) + RESOLUTION_MS, true);
+      return StepList.of(ending.steps.slice(0, 1))
+        .concat(packed)
+        .concat(StepList.of(ending.steps.slice(1)));
+    },
+  };
 }

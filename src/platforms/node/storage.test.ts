@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { copyFileSync, readdirSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -90,6 +90,37 @@ it('keeps every finished save, and frees the folder, when killed in the middle o
   const [a, b] = (await createNodeStorage(folder).load()).map(({ json }) => Number(json));
   expect(a).toBeGreaterThanOrEqual(3);
   expect(b).toBe(a);
+});
+
+it('saves once a file that was read-only at the start has been made writable', async () => {
+  await createNodeStorage(folder).load();
+  const saveTwice = `
+    const [, folder, path] = process.argv;
+    const { createNodeStorage } = require('./src/platforms/node/storage');
+    createNodeStorage(folder, { readOnly: true }).load().then(async () => {
+      // Permissions do not hold for root.
+      if (process.getuid() === 0) {
+        for (const owned of [folder, path]) fs.chownSync(owned, 65534, 65534);
+        process.setuid(65534);
+      }
+      fs.chmodSync(path, 0o400);
+      const storage = createNodeStorage(folder);
+      await storage.load();
+      const save = () => storage.apply([${JSON.stringify(group)}]);
+      await save().catch(({ message }) => console.log(message));
+      fs.chmodSync(path, 0o600);
+      await save();
+    });`;
+  const output = execFileSync(process.execPath, [
+    '--require',
+    'tsx/cjs',
+    '-e',
+    saveTwice,
+    folder,
+    path,
+  ]);
+  expect(String(output)).toContain('readonly database');
+  expect(await createNodeStorage(folder).load()).toEqual([group]);
 });
 
 it('neither creates nor changes a database when read-only', async () => {

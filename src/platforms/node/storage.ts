@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import { accessSync, constants, existsSync } from 'node:fs';
+import { accessSync, constants, existsSync, lstatSync } from 'node:fs';
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import { resolve, sep, toNamespacedPath } from 'node:path';
 import type { Storage } from '../../ports/storage';
@@ -13,10 +13,14 @@ function inspect(path: string): FileFacts {
   const database = new Sqlite(path, { fileMustExist: true });
   const column = (sql: string) => database.prepare<[], string>(sql).pluck().all();
   try {
+    const tables = column("select name from sqlite_master where type = 'table'");
+    // To SQLite, a file that was cut to nothing is a new one, and the limits in it never were.
+    if (tables.length === 0)
+      throw new Error('it is empty: restore it, or delete it to start afresh');
     return {
       version: Number(column('pragma user_version')),
       integrity: String(column('pragma integrity_check(1)')),
-      tables: column("select name from sqlite_master where type = 'table'"),
+      tables,
     };
   } finally {
     database.close();
@@ -30,7 +34,7 @@ export function createNodeStorage(dataFolder: string, { readOnly = false } = {})
     // WatermelonDB takes only a leading slash as absolute, so Windows needs the //?/C:/ form.
     dbName: toNamespacedPath(path).replaceAll(sep, '/'),
     label: `The database ${path}`,
-    inspect: async () => (existsSync(path) ? inspect(path) : null),
+    inspect: async () => (lstatSync(path, { throwIfNoEntry: false }) ? inspect(path) : null),
     keepCopy: async () => writeFile(copyPath, await readFile(path), { flush: true }),
     dropCopy: () => rm(copyPath, { force: true }),
     isWritable() {

@@ -9,7 +9,12 @@ export function FormDialog(props: DialogProps & { edited: boolean }): ReactEleme
   return (
     <>
       <Dialog {...dialog} onClose={edited ? () => setAsking(true) : onClose} />
-      <DiscardDialog visible={asking} onClose={() => setAsking(false)} onConfirm={onClose} />
+      <DiscardDialog
+        edited={edited}
+        visible={asking}
+        onClose={() => setAsking(false)}
+        onConfirm={onClose}
+      />
     </>
   );
 }

@@ -2,7 +2,6 @@ import { usePreventRemove, type NavigationAction } from '@react-navigation/nativ
 import { useRef, useState, type ReactElement } from 'react';
 import { DiscardDialog } from '../forms/DiscardDialog';
 import { useAppNavigation } from './routes';
-import { useUnloadGuard } from './useUnloadGuard';
 
 interface LeaveGuard {
   /** Goes back with no question, as after Save. */
@@ -17,7 +16,6 @@ export function useLeaveGuard(edited: boolean): LeaveGuard {
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
   const leaving = useRef(false);
 
-  useUnloadGuard(edited);
   usePreventRemove(edited, ({ data: { action } }) =>
     leaving.current ? navigation.dispatch(action) : setHeldAction(action),
   );
@@ -29,6 +27,7 @@ export function useLeaveGuard(edited: boolean): LeaveGuard {
     },
     question: (
       <DiscardDialog
+        edited={edited}
         visible={heldAction !== null}
         onClose={() => setHeldAction(null)}
         onConfirm={() => heldAction && navigation.dispatch(heldAction)}

@@ -34,13 +34,14 @@ const kind = <Item>(
   schema: v.GenericSchema<unknown, Item>,
 ): Kind<Item> => ({ path, title, schema });
 
-const StoredSequenceSchema = v.object({
-  ...SequenceSchema.entries,
-  steps: v.pipe(
-    v.array(StepPageSchema),
-    v.transform((pages) => new StepList(pages)),
-  ),
-});
+const StepsSchema = v.pipe(
+  v.array(StepPageSchema),
+  v.transform((pages) => new StepList(pages)),
+);
+const StoredSequenceSchema = v.object({ ...SequenceSchema.entries, steps: StepsSchema });
+/** A recording that is under way. */
+const TakeSchema = v.object({ sequenceId: v.string(), steps: StepsSchema });
+export type Take = v.InferOutput<typeof TakeSchema>;
 
 export const KINDS = {
   settings: kind('device/settings/', 'the settings', DeviceSettingsSchema),
@@ -57,4 +58,5 @@ export const KINDS = {
   },
   group: kind('robot-1/group/', 'group', ServoGroupSchema),
   sequence: kind('robot-1/sequence/', 'sequence', StoredSequenceSchema),
+  take: kind('robot-1/take/', 'an unfinished recording', TakeSchema),
 };

@@ -27,10 +27,8 @@ export function CommandEditor({ command, onClose }: CommandEditorProps): ReactEl
     else setWasRefused(true);
   }
 
-  function leave(): void {
-    if (label === command.label && text === command.text) onClose();
-    else setAsking(true);
-  }
+  const edited = label !== command.label || text !== command.text;
+  const leave = edited ? () => setAsking(true) : onClose;
 
   return (
     <>
@@ -62,7 +60,12 @@ export function CommandEditor({ command, onClose }: CommandEditorProps): ReactEl
           onSubmitEditing={save}
         />
       </Dialog>
-      <DiscardDialog visible={isAsking} onConfirm={onClose} onClose={() => setAsking(false)} />
+      <DiscardDialog
+        edited={edited}
+        visible={isAsking}
+        onConfirm={onClose}
+        onClose={() => setAsking(false)}
+      />
     </>
   );
 }
