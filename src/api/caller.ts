@@ -1,4 +1,3 @@
-import type { Cancel } from '../support/cancel';
 import { createListeners } from '../support/listeners';
 import { ok, refuse, type Result } from '../support/result';
 
@@ -8,31 +7,26 @@ const KEPT_UNDOS = 4;
 type Undo = () => Result | void | Promise<Result>;
 
 /** What the engine keeps for one client. */
-export interface Caller {
-  /** Swaps an undo for a number, which the client can give to `app.undo`. */
-  undoable(done: Result<Undo>): Result<number>;
-  undo(number: number): ReturnType<Undo>;
-  /** To free what this client left half done. */
-  onLeave(listener: () => void): Cancel;
-  leave(): void;
-}
+export type Caller = ReturnType<typeof createCaller>;
 
-export function createCaller(): Caller {
+export function createCaller() {
   const undos = new Map<number, Undo>();
   const leaving = createListeners();
   let undoCount = 0;
 
   return {
-    undoable(done) {
+    /** Swaps an undo for a number, which the client can give to `app.undo`. */
+    undoable(done: Result<Undo>): Result<number> {
       if (!done.ok) return done;
       undos.set(++undoCount, done.value).delete(undoCount - KEPT_UNDOS);
       return ok(undoCount);
     },
-    undo(number) {
+    undo(number: number): ReturnType<Undo> {
       const undo = undos.get(number);
       undos.delete(number);
       return undo ? undo() : refuse('that can no longer be undone');
     },
+    /** To free what this client left half done. */
     onLeave: leaving.add,
     leave: leaving.notify,
   };

@@ -1,6 +1,6 @@
 import type { Atom } from 'jotai/vanilla';
 import * as v from 'valibot';
-import type { Atoms } from '../engine/atoms';
+import type { Atoms } from '../engine/context';
 import type { Cancel } from '../support/cancel';
 import type { Result } from '../support/result';
 

@@ -1,6 +1,6 @@
 import type { Context } from '../engine/context';
 import type { Cancel } from '../support/cancel';
-import { messageOf } from '../support/messageOf';
+import { messageOf } from '../support/result';
 import type { Source } from './define';
 
 const FRAME_MS = 16;

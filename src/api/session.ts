@@ -1,7 +1,6 @@
 import type { Engine } from '../engine/createEngine';
 import { check } from '../support/check';
-import { messageOf } from '../support/messageOf';
-import { DONE, ok, refuse, type Result } from '../support/result';
+import { DONE, messageOf, ok, refuse, type Result } from '../support/result';
 import { createCaller } from './caller';
 import { createApi } from './createApi';
 import type { Command, Topic } from './define';

@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { description, version } from '../../package.json';
-import { messageOf } from '../support/messageOf';
+import { messageOf } from '../support/result';
 
 /** Each module's default export is its command. A run loads only the one that it names. */
 const COMMANDS: Record<string, () => Promise<{ default: Command }>> = {

@@ -3,7 +3,7 @@ import { access, constants } from 'node:fs/promises';
 import { listSystemPorts, type FoundPort } from '../platforms/node/serial/findPorts';
 import { permissionAdvice } from '../platforms/node/serial/openPort';
 import { ch34xNameOf } from '../platforms/shared/ch34x';
-import { messageOf } from '../support/messageOf';
+import { messageOf } from '../support/result';
 
 const hex = (id: number | null): string => id?.toString(16).padStart(4, '0') ?? '----';
 

@@ -6,7 +6,7 @@ import { fail, quoteName } from '../formats/faults';
 import { POSITION_UNITS, unitLabel } from '../model/positionUnits';
 import { readFile } from '../formats/read/readFile';
 import { sequenceNameKey } from '../model/sequence';
-import { messageOf } from '../support/messageOf';
+import { messageOf } from '../support/result';
 import { runAtOnce } from '../support/work';
 
 const STANDARD_INPUT = '-';

@@ -5,7 +5,7 @@ import type { TrafficLog } from './log/trafficLog';
 import type { Runs } from './player/runs';
 import type { Motion } from './motion/createMotion';
 import type { Library } from './library/createLibrary';
-import type { Atoms } from './atoms';
+import type { createStore } from 'jotai/vanilla';
 
 /** What every feature that moves servos is built on. */
 export interface Context {
@@ -25,3 +25,5 @@ export type Basics = Pick<Context, 'clock' | 'atoms' | 'log' | 'library' | 'join
 /** A servo is on its way, or timed work is about to send it. */
 export const isAnythingMoving = ({ clock, atoms, connection, motion, runs }: Context): boolean =>
   connection.isConnected() && (atoms.get(runs.playingAtom) || motion.board.isMoving(clock.nowMs()));
+
+export type Atoms = ReturnType<typeof createStore>;

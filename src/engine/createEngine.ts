@@ -1,59 +1,30 @@
-import { atom, createStore, type Atom } from 'jotai/vanilla';
+import { atom, createStore } from 'jotai/vanilla';
 import type { Ports } from '../ports';
 import { channelsOf } from '../model/board';
 import { createJoints } from './library/createJoints';
 import type { Command } from '../model/commands/command';
 import { createConnection } from './connection/createConnection';
-import { createHints, type Hints } from './connection/createHints';
-import type { Context } from './context';
-import { createCalibration, type Calibration } from './inputs/control/calibration';
-import { createControl, type Control } from './inputs/control/createControl';
-import { createFiles, type FileService } from './files/createFiles';
-import { createGroups, type Groups } from './library/createGroups';
-import { createLog, type Log } from './log/createLog';
+import { createHints } from './connection/createHints';
+import { createCalibration } from './inputs/control/calibration';
+import { createControl } from './inputs/control/createControl';
+import { createFiles } from './files/createFiles';
+import { createGroups } from './library/createGroups';
+import { createLog } from './log/createLog';
 import { createRuns } from './player/runs';
 import { createMotion } from './motion/createMotion';
-import { createScreens, type Screens } from './inputs/screens';
-import { createRemote, type Remote } from './inputs/udp/createRemote';
+import { createScreens } from './inputs/screens';
+import { createRemote } from './inputs/udp/createRemote';
 import { reportActivity } from './reportActivity';
-import { createTakes, type Takes } from './takes/createTakes';
-import { createPlayer, type Player } from './player/createPlayer';
-import { createSequences, type Sequences } from './library/sequences/createSequences';
+import { createTakes } from './takes/createTakes';
+import { createPlayer } from './player/createPlayer';
+import { createSequences } from './library/sequences/createSequences';
 import { createLibrary, type Overrides } from './library/createLibrary';
 import { DONE, type Result } from '../support/result';
-import { createTerminal, type Terminal } from './terminal/createTerminal';
+import { createTerminal } from './terminal/createTerminal';
 
 export type Startup = { phase: 'loading' | 'ready' } | { phase: 'refused'; reason: string };
 
-export interface Engine extends Context {
-  ports: Ports;
-  log: Log;
-  hints: Hints;
-  screens: Screens;
-  control: Control;
-  calibration: Calibration;
-  groups: Groups;
-  sequences: Sequences;
-  player: Player;
-  takes: Takes;
-  remote: Remote;
-  terminal: Terminal;
-  files: FileService;
-  /** Until it is `ready`, nothing else may be used. `refused` means the stored data would not open. */
-  startupAtom: Atom<Startup>;
-  /** Resolves when the phase is no longer `loading`. */
-  loaded: Promise<void>;
-  /** Loads, connects if a device is there, and starts the UDP server if it is on. Writes nothing. */
-  start(): Promise<Result>;
-  /** The Stop of a person at this device, which also pauses remote control. */
-  stop(): Result;
-  /** Carries out a line typed at this device. */
-  execute(command: Command, ending?: string): Result;
-  /** Slider positions are saved after a pause, which an app that leaves the screen may not see out. */
-  saveBeforeLeaving(): void;
-  /** Stops whatever was set moving, saves, and lets go of the port and the socket. */
-  shutDown(): Promise<void>;
-}
+export type Engine = ReturnType<typeof createEngine>;
 
 export interface EngineOptions {
   ports: Ports;
@@ -62,7 +33,7 @@ export interface EngineOptions {
   unattended?: boolean;
 }
 
-export function createEngine({ ports, overrides = {}, unattended }: EngineOptions): Engine {
+export function createEngine({ ports, overrides = {}, unattended }: EngineOptions) {
   const { clock, serial } = ports;
   const atoms = createStore();
   const startupAtom = atom<Startup>({ phase: 'loading' });
@@ -100,9 +71,9 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
     return command.kind === 'move' ? motion.move(command, { ending }) : groups.run(command, ending);
   }
 
-  function follow<Value>(source: Atom<Value>, apply: (value: Value) => void): void {
-    atoms.sub(source, () => apply(atoms.get(source)));
-    apply(atoms.get(source));
+  function matchVirtualBoard(): void {
+    const { profile } = joints.wiring();
+    ports.virtualBoard.setFirmware(profile.firmware, channelsOf(profile).length);
   }
 
   async function start(): Promise<Result> {
@@ -111,10 +82,8 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
       atoms.set(startupAtom, { phase: 'refused', reason: loaded.reason });
       return loaded;
     }
-    follow(
-      atom((get) => get(joints.wiringAtom).profile),
-      (profile) => ports.virtualBoard.setFirmware(profile.firmware, channelsOf(profile).length),
-    );
+    atoms.sub(joints.wiringAtom, matchVirtualBoard);
+    matchVirtualBoard();
     ports.background.onAction((action) =>
       action === 'stop' ? stop() : remote.configure({ enabled: false }),
     );
@@ -128,6 +97,7 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
 
   return {
     ...context,
+    log,
     ports,
     hints,
     screens: createScreens(context),
@@ -140,15 +110,22 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
     remote,
     terminal,
     files: createFiles(context, control),
+    /** Until it is `ready`, nothing else may be used. `refused` means the stored data would not open. */
     startupAtom,
-    loaded: new Promise((resolve) => atoms.sub(startupAtom, resolve)),
+    /** Resolves when the phase is no longer `loading`. */
+    loaded: new Promise<void>((resolve) => atoms.sub(startupAtom, resolve)),
+    /** Loads, connects if a device is there, and starts the UDP server if it is on. Writes nothing. */
     start,
+    /** The Stop of a person at this device, which also pauses remote control. */
     stop,
+    /** Carries out a line typed at this device. */
     execute,
 
+    /** Slider positions are saved after a pause, which an app that leaves the screen may not see out. */
     saveBeforeLeaving() {
       if (atoms.get(startupAtom).phase === 'ready') control.saveNow();
     },
+    /** Stops whatever was set moving, saves, and lets go of the port and the socket. */
     async shutDown() {
       if (atoms.get(startupAtom).phase !== 'ready') return;
       const closing = remote.close();

@@ -1,13 +1,12 @@
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Button, EmptyState, Screen } from '../ui';
+import { Button, Column, EmptyState, Screen } from '../ui';
 
 /** Takes the place of the whole app, whose controls would look alive and do nothing. */
 export const HostLostNotice = (): ReactElement => (
-  <View role="main" style={{ flex: 1 }}>
+  <Column fill role="main">
     <Screen title="Servo Controller Terminal">
-      <View role="alert" style={{ flexGrow: 1 }}>
+      <Column fill role="alert">
         <EmptyState
           icon={Unplug}
           title="The host has gone"
@@ -15,7 +14,7 @@ export const HostLostNotice = (): ReactElement => (
         >
           <Button variant="primary" label="Reload" onPress={() => location.reload()} />
         </EmptyState>
-      </View>
+      </Column>
     </Screen>
-  </View>
+  </Column>
 );

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { isWithin, outside, type Range } from '../support/check';
-import { messageOf } from '../support/messageOf';
+import { messageOf } from '../support/result';
 
 /** Readers and writers throw what is wrong with a file, in words for the user. */
 export function fail(reason: string): never {

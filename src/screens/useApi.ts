@@ -1,10 +1,12 @@
 import isEqual from 'fast-deep-equal';
-import { createContext, use, useCallback, useState, useSyncExternalStore } from 'react';
+import { createContext, use, useCallback, useMemo, useState, useSyncExternalStore } from 'react';
 import { useSyncExternalStoreWithSelector } from 'use-sync-external-store/with-selector';
 import type { Client } from '../client/createClient';
 import type { ArgumentOf, Commands, PlainTopicName, TopicName, ValueOf } from '../client/types';
 import type { Cancel } from '../support/cancel';
-import { useIsShown } from '../ui';
+import { report, showToast, useIsShown } from '../ui';
+import { buildWiring, type Wiring } from '../model/wiring';
+import type { Result } from '../support/result';
 
 export const ClientContext = createContext<Client | null>(null);
 
@@ -45,4 +47,23 @@ export function useTopicFor<Name extends TopicName>(
   const [last, setLast] = useState(value);
   if (value !== undefined && value !== last) setLast(value);
   return (value === undefined ? last : value) as ValueOf<Name> | undefined;
+}
+
+export function useWiring(): Wiring {
+  const { board, joints, locked } = useTopic('joints.wiring');
+  return useMemo(() => buildWiring(board, joints, locked), [board, joints, locked]);
+}
+
+export const useConnected = (): boolean =>
+  useTopic('connection.session', ({ state }) => state === 'connected');
+
+/** Shows the outcome of a command that can be undone, and says whether it was done. */
+export function useUndoable(): (done: Result<number>, message: string) => boolean {
+  const api = useApi();
+  return (done, message) => {
+    if (done.ok) {
+      showToast(message, { label: 'Undo', onPress: () => api.app.undo(done.value).then(report) });
+    }
+    return report(done);
+  };
 }

@@ -1,5 +1,3 @@
-import { messageOf } from './messageOf';
-
 export interface Refusal {
   ok: false;
   /** Names the cause, in words for the user. */
@@ -23,3 +21,7 @@ export function valueOf<Value>(result: Result<Value>): Value {
   if (!result.ok) throw new Error(result.reason);
   return result.value;
 }
+
+/** The words for the user that a port's rejection carries. */
+export const messageOf = (error: unknown): string =>
+  error instanceof Error ? error.message : String(error);

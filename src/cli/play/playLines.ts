@@ -2,7 +2,7 @@ import { constants } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createPacer } from '../../engine/player/pacer';
 import { createNodeClock } from '../../platforms/node/clock';
-import { messageOf } from '../../support/messageOf';
+import { messageOf } from '../../support/result';
 import { ignoreOutputErrors, SIGNALS } from '../onShutdown';
 import type { Address } from '../remote/address';
 import type { Delivery } from '../remote/delivery';

@@ -1,6 +1,6 @@
 import { createSocket, type Socket } from 'node:dgram';
 import { once } from 'node:events';
-import { messageOf } from '../../support/messageOf';
+import { messageOf } from '../../support/result';
 import type { Address } from './address';
 
 export interface Patience {

@@ -1,9 +1,8 @@
 import { atom } from 'jotai/vanilla';
 import mitt from 'mitt';
-import { messageOf } from '../../support/messageOf';
+import { DONE, messageOf, refuse, type Result } from '../../support/result';
 import type { LineSettings, Serial, SerialDevice, SerialLink, Signals } from '../../ports/serial';
 import { WRITE_TIMEOUT_MS } from '../../ports/serial';
-import { DONE, refuse, type Result } from '../../support/result';
 import type { Basics } from '../context';
 import { createDeferred } from '../timing/throttle';
 import { changeLine, isSameLine, lineOf, recallLine } from './lineSettings';

@@ -6,10 +6,14 @@ import type { RigFile } from '../../formats/rigFile';
 import { nextCreatedAt } from '../../model/createdAt';
 import { JOINT_NAME_LENGTH } from '../../model/joint';
 import type { SavedCommand } from '../../model/savedCommand';
-import { SEQUENCE_NAME_LENGTH, sequenceNameKey, type Sequence } from '../../model/sequence';
+import {
+  freeSequenceName,
+  SEQUENCE_NAME_LENGTH,
+  sequenceNameKey,
+  type Sequence,
+} from '../../model/sequence';
 import type { StepList } from '../../model/stepList';
 import type { Work } from '../../support/work';
-import { freeSequenceName } from '../library/sequences/names';
 
 /** A file that has been read. Its name is given to a sequence that it leaves unnamed. */
 export type ReadFile = FileContents & { fileName: string };

@@ -8,20 +8,16 @@ const PING_MS = 1000;
 const MOST_MISSED_PINGS = 3;
 
 /** Ends what the screens started, once none is left on which to press Stop. */
-export interface Screens {
-  /**
-   * For a screen in another process. One that hangs keeps its socket open, so it counts as gone for
-   * as long as it leaves `ping` unanswered.
-   */
-  join(ping: () => Promise<unknown>): Cancel;
-}
-
-export function createScreens({ clock, motion }: Context): Screens {
+export function createScreens({ clock, motion }: Context) {
   const present = new Set<object>();
   const release = createDeferred(clock, GRACE_MS, motion.releaseScreens);
 
   return {
-    join(ping) {
+    /**
+     * For a screen in another process. One that hangs keeps its socket open, so it counts as gone for
+     * as long as it leaves `ping` unanswered.
+     */
+    join(ping: () => Promise<unknown>): Cancel {
       // Pings are counted, and not time, lest a stall here be blamed on the screen.
       const screen = { missedPings: 0, hasLeft: false };
       const nextPing = createDeferred(clock, PING_MS, () => {

@@ -1,4 +1,4 @@
-import { atom, type Atom } from 'jotai/vanilla';
+import { atom } from 'jotai/vanilla';
 import { v4 as uuid } from 'uuid';
 import { resolveTargets } from '../../model/wiring';
 import type { Context } from '../context';
@@ -12,27 +12,20 @@ import {
 } from '../../model/group';
 import { check } from '../../support/check';
 import { DONE, ok, refuse, type Result } from '../../support/result';
-import { createGroupRunner, type GroupRunner } from '../player/groupRunner';
+import { createGroupRunner } from '../player/groupRunner';
 
 export type Undo = () => void;
 
-export interface GroupCard {
+interface GroupCard {
   slot: GroupSlot;
   group: ServoGroup | null;
   /** Why the present limits or board exclude its pose. */
   fault: string | null;
 }
 
-export interface Groups extends GroupRunner {
-  cardsAtom: Atom<GroupCard[]>;
-  save(slot: GroupSlot, draft: GroupDraft): Result<Undo>;
-  /** Stores the enabled channels and the move time, and keeps the group's name. */
-  saveFromControl(slot: GroupSlot): Result<Undo>;
-  setRepeat(slot: GroupSlot, repeat: number): Result;
-  clear(slot: GroupSlot): Undo;
-}
+export type Groups = ReturnType<typeof createGroups>;
 
-export function createGroups(context: Context, control: Control): Groups {
+export function createGroups(context: Context, control: Control) {
   const { clock, library, joints } = context;
   const runner = createGroupRunner(context);
   const groupIn = (slot: GroupSlot) => library.groups.find(String(slot));
@@ -65,20 +58,21 @@ export function createGroups(context: Context, control: Control): Groups {
   return {
     ...runner,
     cardsAtom: atom((get) =>
-      GROUP_SLOTS.map((slot) => {
+      GROUP_SLOTS.map((slot): GroupCard => {
         const group = get(library.groups.atom).find((found) => found.slot === slot) ?? null;
         const allowed = resolveTargets(get(joints.wiringAtom), group?.members ?? []);
         return { slot, group, fault: allowed.ok ? null : allowed.reason };
       }),
     ),
     save,
-    saveFromControl(slot) {
+    /** Stores the enabled channels and the move time, and keeps the group's name. */
+    saveFromControl(slot: GroupSlot): Result<Undo> {
       const members = control.enabledTargets();
       if (members.length === 0) return NONE_ENABLED;
       const name = groupIn(slot)?.name ?? '';
       return save(slot, { name, members, timeMs: library.control.get().timeMs });
     },
-    setRepeat(slot, repeat) {
+    setRepeat(slot: GroupSlot, repeat: number): Result {
       const group = groupIn(slot);
       if (!group) return refuse(`group ${slot} is empty`);
       const changed = check(ServoGroupSchema, { ...group, repeat });
@@ -86,6 +80,6 @@ export function createGroups(context: Context, control: Control): Groups {
       library.groups.put(changed.value);
       return DONE;
     },
-    clear: (slot) => replace(slot, undefined),
+    clear: (slot: GroupSlot): Undo => replace(slot, undefined),
   };
 }

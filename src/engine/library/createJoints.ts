@@ -1,19 +1,15 @@
-import { atom, type Atom } from 'jotai/vanilla';
+import { atom } from 'jotai/vanilla';
 import { BOARD_PROFILES } from '../../model/board';
 import { JointsSchema, type Joint } from '../../model/joint';
 import type { Library } from './createLibrary';
 import { check } from '../../support/check';
 import { DONE, type Result } from '../../support/result';
-import type { Atoms } from '../atoms';
+import type { Atoms } from '../context';
 import { buildWiring, type Wiring } from '../../model/wiring';
 
-export interface Joints {
-  wiringAtom: Atom<Wiring>;
-  wiring(): Wiring;
-  save(...changed: Joint[]): Result;
-}
+export type Joints = ReturnType<typeof createJoints>;
 
-export function createJoints(library: Library, atoms: Atoms): Joints {
+export function createJoints(library: Library, atoms: Atoms) {
   const profileAtom = atom((get) => BOARD_PROFILES[get(library.settings.atom).board]);
   const wiringAtom = atom((get) =>
     buildWiring(get(profileAtom), get(library.channels.atom), get(library.setAside.locksAtom)),
@@ -21,8 +17,8 @@ export function createJoints(library: Library, atoms: Atoms): Joints {
 
   return {
     wiringAtom,
-    wiring: () => atoms.get(wiringAtom),
-    save(...changed) {
+    wiring: (): Wiring => atoms.get(wiringAtom),
+    save(...changed: Joint[]): Result {
       const others = library.channels
         .all()
         .filter(({ channel }) => !changed.some((joint) => joint.channel === channel));

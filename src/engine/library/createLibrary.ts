@@ -5,7 +5,7 @@ import type { SavedCommand } from '../../model/savedCommand';
 import type { Sequence } from '../../model/sequence';
 import type { Storage } from '../../ports/storage';
 import { attempt, refuse, type Result } from '../../support/result';
-import type { Atoms } from '../atoms';
+import type { Atoms } from '../context';
 import { loadUpToDate } from './documents/format1';
 import { KINDS } from './documents/kinds';
 import { createPreference, type Preference } from './documents/preference';

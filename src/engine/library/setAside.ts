@@ -1,18 +1,9 @@
-import { atom, type Atom } from 'jotai/vanilla';
+import { atom } from 'jotai/vanilla';
 import type { Locks } from '../../model/wiring';
-import type { Atoms } from '../atoms';
+import type { Atoms } from '../context';
 import { FROM_NEWER_RELEASE } from './documents/codec';
 import { KINDS } from './documents/kinds';
 import type { Saver, Unreadable } from './documents/saver';
-
-/** The documents that could not be read. */
-export interface SetAside {
-  /** A sentence for each. */
-  noticesAtom: Atom<string[]>;
-  locksAtom: Atom<Locks>;
-  /** Names no more those that neither guard anything nor await an update. They stay in the file. */
-  dismiss(): void;
-}
 
 const CONSEQUENCES = new Map<object, string>([
   [KINDS.robot, 'Nothing moves until you choose the board in Settings.'],
@@ -44,10 +35,14 @@ function locksOf(documents: Unreadable[]): Locks {
   );
 }
 
-export const createSetAside = ({ unreadableAtom, save }: Saver, atoms: Atoms): SetAside => ({
+export type SetAside = ReturnType<typeof createSetAside>;
+
+/** The documents that could not be read, with a sentence for each. */
+export const createSetAside = ({ unreadableAtom, save }: Saver, atoms: Atoms) => ({
   noticesAtom: atom((get) => get(unreadableAtom).map(describe)),
   locksAtom: atom((get) => locksOf(get(unreadableAtom))),
-  dismiss: () =>
+  /** Names no more those that neither guard anything nor await an update. They stay in the file. */
+  dismiss: (): void =>
     save(
       atoms
         .get(unreadableAtom)

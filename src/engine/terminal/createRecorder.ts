@@ -3,7 +3,7 @@ import type { Clock } from '../../ports/clock';
 import type { RecordingFile, RecordingInfo, Recordings } from '../../ports/recordings';
 import type { Log } from '../log/createLog';
 import { attempt, ok, refuse, type Result } from '../../support/result';
-import type { Atoms } from '../atoms';
+import type { Atoms } from '../context';
 import { createRecordingWriter } from './recordingWriter';
 
 export interface Recorder {

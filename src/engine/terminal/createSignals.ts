@@ -21,13 +21,9 @@ const RESET: readonly Step[] = [
 const BREAK: readonly Step[] = [{ break: true, holdMs: 250 }, { break: false }];
 
 /** The control lines. One change at a time, since each is made on top of the last. */
-export interface SignalControl {
-  set(levels: Partial<Signals>): Promise<Result>;
-  reset(): Promise<Result>;
-  sendBreak(): Promise<Result>;
-}
+export type SignalControl = ReturnType<typeof createSignals>;
 
-export function createSignals(context: Context): SignalControl {
+export function createSignals(context: Context) {
   const { clock, atoms, connection, motion } = context;
   let isBusy = false;
   let closures = 0;
@@ -54,9 +50,9 @@ export function createSignals(context: Context): SignalControl {
   }
 
   return {
-    set: (levels) => play([levels]),
+    set: (levels: Partial<Signals>) => play([levels]),
     sendBreak: () => interrupt(BREAK),
-    async reset() {
+    async reset(): Promise<Result> {
       const { dtr, rts } = atoms.get(connection.signalsAtom);
       const played = await interrupt([...RESET, { dtr, rts }]);
       // A restarted board has forgotten where its servos are.

@@ -1,5 +1,5 @@
 import type { Clock } from '../../ports/clock';
-import { messageOf } from '../../support/messageOf';
+import { messageOf } from '../../support/result';
 import { createDeferred } from '../timing/throttle';
 
 /** The most that a killed process can lose. */
@@ -9,18 +9,12 @@ export const MAX_BACKLOG_BYTES = 8 * 1024 * 1024;
 /** So that catching up after a stall holds up no servo. */
 const READS_PER_APPEND = 500;
 
-export interface RecordingWriter {
-  write(bytes: Uint8Array): void;
-  /** Resolves once everything so far is in the file, or has failed. */
-  flush(): Promise<void>;
-}
-
 /** Gathers reads into few appends, in order and one at a time. */
 export function createRecordingWriter(
   clock: Clock,
   append: (bytes: Uint8Array) => Promise<void>,
   onFailure: (message: string) => void,
-): RecordingWriter {
+) {
   const waiting: Uint8Array[] = [];
   let backlogBytes = 0;
   /** It stays rejected after a failure, so nothing is written after a gap. */
@@ -48,8 +42,9 @@ export function createRecordingWriter(
   }
 
   return {
+    /** Resolves once everything so far is in the file, or has failed. */
     flush,
-    write(bytes) {
+    write(bytes: Uint8Array): void {
       if ((backlogBytes += bytes.length) > MAX_BACKLOG_BYTES)
         return onFailure('the disk cannot keep up');
       waiting.push(bytes);

@@ -3,7 +3,7 @@ import { errorCodes, isErrorWithCode, pick } from '@react-native-documents/picke
 import Share from 'react-native-share';
 import type { FileInPieces, Files } from '../../ports/files';
 import type { Recordings } from '../../ports/recordings';
-import { messageOf } from '../../support/messageOf';
+import { messageOf } from '../../support/result';
 import NativeFiles from './specs/NativeFiles';
 
 /** As much base64 as a phone decodes in a few milliseconds. */

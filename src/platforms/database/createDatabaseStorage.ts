@@ -3,8 +3,7 @@ import SQLiteAdapter, { type SQLiteQuery } from '@nozbe/watermelondb/adapters/sq
 import { buildQueryDescription, unsafeSqlQuery } from '@nozbe/watermelondb/QueryDescription';
 import logger from '@nozbe/watermelondb/utils/common/logger';
 import { FORMAT_1, type DocumentChange, type Storage } from '../../ports/storage';
-import { messageOf } from '../../support/messageOf';
-import { attempt, ok } from '../../support/result';
+import { attempt, messageOf, ok } from '../../support/result';
 import { joinRows, splitText } from './documentRows';
 import { judgeFile, type FileFacts } from './judgeFile';
 import { INSERT, migrations, schema, SELECT_FORMAT_1 } from './schema';

@@ -2,7 +2,7 @@ import Sqlite from 'better-sqlite3';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Cancel } from '../../support/cancel';
-import { messageOf } from '../../support/messageOf';
+import { messageOf } from '../../support/result';
 
 /**
  * Two writers would overwrite each other's documents, so a folder has one. SQLite's file lock is

@@ -34,5 +34,5 @@ export function chooseAddress(
 export function createNodeNetworkInfo(listenHost = ALL_ADDRESSES): NetworkInfo {
   const getAddress = async (): Promise<NetworkAddress | null> =>
     chooseAddress(networkInterfaces(), listenHost);
-  return { getAddress, onChange: watchByPolling(POLL_MS, getAddress).subscribe };
+  return { getAddress, onChange: watchByPolling(POLL_MS, getAddress) };
 }

@@ -1,12 +1,11 @@
 import type { Cancel } from '../../support/cancel';
 import { createListeners } from '../../support/listeners';
 
-export interface Watch {
-  subscribe(listener: () => void): Cancel;
-}
-
 /** Tells listeners when `read` gives a new answer, and after its first. It rests while none listen. */
-export function watchByPolling(intervalMs: number, read: () => Promise<unknown>): Watch {
+export function watchByPolling(
+  intervalMs: number,
+  read: () => Promise<unknown>,
+): (listener: () => void) => Cancel {
   const listeners = createListeners();
   let isPolling = false;
   let lastAnswer: string | null = null;
@@ -25,13 +24,11 @@ export function watchByPolling(intervalMs: number, read: () => Promise<unknown>)
     if (isPolling) setTimeout(() => void poll(), intervalMs).unref();
   }
 
-  return {
-    subscribe(listener) {
-      const cancel = listeners.add(listener);
-      // What the newcomer has seen is unknown, so it is told to look again.
-      lastAnswer = null;
-      if (!isPolling) pollLater();
-      return cancel;
-    },
+  return (listener) => {
+    const cancel = listeners.add(listener);
+    // What the newcomer has seen is unknown, so it is told to look again.
+    lastAnswer = null;
+    if (!isPolling) pollLater();
+    return cancel;
   };
 }

@@ -6,8 +6,7 @@ import { useForm } from '../forms/useForm';
 import { useAppNavigation, type RouteProps } from '../navigation/routes';
 import { StackScreen } from '../navigation/StackScreen';
 import { useLeaveGuard } from '../navigation/useLeaveGuard';
-import { useApi, useTopic } from '../useApi';
-import { useWiring } from '../useWiring';
+import { useApi, useTopic, useWiring } from '../useApi';
 import { CalibrationDialog } from './calibration/CalibrationDialog';
 import { DisplaySection } from './DisplaySection';
 import { LimitsSection } from './LimitsSection';
@@ -77,13 +76,7 @@ function SetupForm(props: { wired: WiredJoint; hasNext: boolean }): ReactElement
   return (
     <StackScreen title={`Channel ${channel}`} footer={footer}>
       <Section>
-        <TextField
-          label="Name"
-          placeholder="Elbow, Left front hip…"
-          value={form.draft.name}
-          error={form.faults.name}
-          onChangeText={(name) => form.update({ name })}
-        />
+        <TextField label="Name" placeholder="Elbow, Left front hip…" {...form.field('name')} />
       </Section>
       {/* Calibration obeys what is stored, so what was typed is stored first. */}
       <LimitsSection {...{ form, wired }} onCalibrate={() => save().then(setCalibrating)} />

@@ -3,21 +3,14 @@ import type { ReactElement } from 'react';
 import { Button, report, Row, Section, showToast, Switch } from '../../ui';
 import { DraftNumber } from '../forms/DraftNumber';
 import type { Form } from '../forms/useForm';
-import { useApi } from '../useApi';
-import { useWiring } from '../useWiring';
+import { useApi, useWiring } from '../useApi';
 import { listChannels } from '../wording';
 import type { SetupDraft } from './setupDraft';
 
 export function DisplaySection({ form }: { form: Form<SetupDraft> }): ReactElement {
-  const { draft, faults } = form;
+  const { draft } = form;
   const angle = (key: 'degreesAt500Us' | 'degreesAt2500Us', label: string): ReactElement => (
-    <DraftNumber
-      label={label}
-      keyboardType="numeric"
-      value={draft[key]}
-      error={faults[`angleScale.${key}`]}
-      onChangeText={(text) => form.update({ [key]: text })}
-    />
+    <DraftNumber label={label} keyboardType="numeric" {...form.field(key, `angleScale.${key}`)} />
   );
   return (
     <Section title="Display">

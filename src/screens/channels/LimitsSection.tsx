@@ -2,7 +2,7 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
 import type { WiredJoint } from '../../model/wiring';
 import { Button, Row, Section, Text } from '../../ui';
-import { useConnected } from '../connection/useConnected';
+import { useConnected } from '../useApi';
 import { DraftNumber } from '../forms/DraftNumber';
 import type { Form } from '../forms/useForm';
 import { listChannels } from '../wording';
@@ -15,17 +15,9 @@ interface LimitsSectionProps {
 }
 
 export function LimitsSection({ form, wired, onCalibrate }: LimitsSectionProps): ReactElement {
-  const { draft, faults } = form;
+  const { draft } = form;
   const { followers, rangeUs } = wired;
   const connected = useConnected();
-  const field = (key: 'minUs' | 'homeUs' | 'maxUs', label: string): ReactElement => (
-    <DraftNumber
-      label={label}
-      value={draft[key]}
-      error={faults[key]}
-      onChangeText={(text) => form.update({ [key]: text })}
-    />
-  );
 
   let note = 'Creep the servo outward in small steps to find how far it can safely go.';
   if (draft.continuous) note = 'Creep in small steps to find the pulse at which it stands still.';
@@ -35,9 +27,9 @@ export function LimitsSection({ form, wired, onCalibrate }: LimitsSectionProps):
   return (
     <Section title="Limits, in microseconds">
       <Row wrap align="flex-start">
-        {field('minUs', 'Minimum')}
-        {field('homeUs', draft.continuous ? 'Neutral' : 'Home')}
-        {field('maxUs', 'Maximum')}
+        <DraftNumber label="Minimum" {...form.field('minUs')} />
+        <DraftNumber label={draft.continuous ? 'Neutral' : 'Home'} {...form.field('homeUs')} />
+        <DraftNumber label="Maximum" {...form.field('maxUs')} />
       </Row>
       {followers.length > 0 && (
         <Text variant="note">

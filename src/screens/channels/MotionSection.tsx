@@ -1,18 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import {
-  Choice,
-  Column,
-  Dialog,
-  Divider,
-  FieldError,
-  ListRow,
-  Row,
-  Section,
-  Switch,
-} from '../../ui';
+import { ChoiceDialog, Column, Divider, FieldError, ListRow, Row, Section, Switch } from '../../ui';
 import { DraftNumber } from '../forms/DraftNumber';
 import type { Form } from '../forms/useForm';
-import { useWiring } from '../useWiring';
+import { useWiring } from '../useApi';
 import type { SetupDraft } from './setupDraft';
 
 export function MotionSection({ form }: { form: Form<SetupDraft> }): ReactElement {
@@ -35,9 +25,7 @@ export function MotionSection({ form }: { form: Form<SetupDraft> }): ReactElemen
             label="Speed cap, in µs a second"
             placeholder="None"
             note="A move that would be faster is made longer."
-            value={draft.speedCapUsPerS}
-            error={faults.speedCapUsPerS}
-            onChangeText={(speedCapUsPerS) => form.update({ speedCapUsPerS })}
+            {...form.field('speedCapUsPerS')}
           />
         </Row>
         <Switch
@@ -59,19 +47,14 @@ export function MotionSection({ form }: { form: Form<SetupDraft> }): ReactElemen
           <FieldError message={faults.mirrors} />
         </Column>
       )}
-      <Dialog visible={picking} title="Mirrors" onClose={() => setPicking(false)}>
-        <Choice<number | null>
-          hideLabel
-          label="Mirrors"
-          layout="list"
-          options={[{ value: null, label: 'No channel' }, ...leaders]}
-          value={draft.mirrors}
-          onChange={(mirrors) => {
-            form.update({ mirrors });
-            setPicking(false);
-          }}
-        />
-      </Dialog>
+      <ChoiceDialog<number | null>
+        visible={picking}
+        label="Mirrors"
+        options={[{ value: null, label: 'No channel' }, ...leaders]}
+        value={draft.mirrors}
+        onChange={(mirrors) => form.update({ mirrors })}
+        onClose={() => setPicking(false)}
+      />
     </Section>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { ValueOf } from '../../client/types';
 import { Column, ListRow, Tag, Text } from '../../ui';
 import { useApi, useTopic } from '../useApi';
-import { NO_DEVICE_HINT } from './noDeviceHint';
+import { Platform } from 'react-native';
 
 type Device = ValueOf<'connection.devices'>[number];
 
@@ -58,3 +58,9 @@ export function DeviceList({ onPicked }: { onPicked?(): void }): ReactElement {
     </>
   );
 }
+
+export const NO_DEVICE_HINT = Platform.select({
+  android:
+    'Plug a board in with an OTG cable. If nothing happens, switch OTG on in phone settings.',
+  default: 'Plug a board into this computer.',
+});

@@ -2,7 +2,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { memo } from 'react';
 import { Column, ListRow, Section, Skippable, Text } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
-import { useWiring } from '../useWiring';
+import { useWiring } from '../useApi';
 import { ChannelRow } from './ChannelRow';
 
 export const ChannelList = memo(function ChannelList({ roomy }: { roomy: boolean }) {

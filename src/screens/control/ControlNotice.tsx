@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Banner } from '../../ui';
-import { NO_DEVICE_HINT } from '../connection/noDeviceHint';
+import { NO_DEVICE_HINT } from '../connection/DeviceList';
 import { useAppNavigation } from '../navigation/routes';
 import { useApi, useTopic } from '../useApi';
 

@@ -2,8 +2,7 @@ import Send from 'lucide-react-native/icons/send-horizontal';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button, Column, report, Row, Switch, Text } from '../../ui';
-import { useConnected } from '../connection/useConnected';
-import { useApi, useTopic } from '../useApi';
+import { useApi, useConnected, useTopic } from '../useApi';
 import { MAX_FONT_SCALE, TimeSlider } from './TimeSlider';
 
 export function MoveControls(): ReactElement {

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button, Row, Text } from '../../ui';
-import { useApi, useTopic } from '../useApi';
-import { useUndoable } from '../useUndoable';
+import { useApi, useTopic, useUndoable } from '../useApi';
 import { MAX_FONT_SCALE } from './TimeSlider';
 
 const KEYS = { maxWidth: 280 };

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Dialog, type DialogProps } from '../../ui';
-import { DiscardDialog } from './DiscardDialog';
+import { ConfirmDialog, Dialog, type DialogProps } from '../../ui';
 
 /** A dialog that asks before closing throws edits away. */
 export function FormDialog(props: DialogProps & { edited: boolean }): ReactElement {
@@ -13,3 +12,15 @@ export function FormDialog(props: DialogProps & { edited: boolean }): ReactEleme
     </>
   );
 }
+
+export const DiscardDialog = (
+  props: Pick<DialogProps, 'visible' | 'onClose'> & { onConfirm(): void },
+): ReactElement => (
+  <ConfirmDialog
+    title="Discard changes?"
+    message="What you changed here has not been saved."
+    confirmLabel="Discard"
+    cancelLabel="Keep editing"
+    {...props}
+  />
+);

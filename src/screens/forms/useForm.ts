@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import * as v from 'valibot';
-import { readNumber } from '../../ui';
+import { readNumber, type TextFieldProps } from '../../ui';
 
 /** By field, with dots between the parts of a nested name. */
 export type Faults = Readonly<Record<string, string | undefined>>;
@@ -22,6 +22,11 @@ export interface Form<Draft> {
   /** Empty until `validate` has failed, and from then on up to date with every key. */
   faults: Faults;
   update(patch: Partial<Draft> | ((draft: Draft) => Partial<Draft>)): void;
+  /** The props of a text field. */
+  field(
+    key: keyof Draft & string,
+    faultKey?: string,
+  ): Pick<TextFieldProps, 'value' | 'error' | 'onChangeText'>;
   /** Says whether the draft can be saved, and shows its faults if not. */
   validate(): boolean;
 }
@@ -33,10 +38,16 @@ export function useForm<Draft extends object>(
 ): Form<Draft> {
   const [draft, setDraft] = useState(saved);
   const [showsFaults, setShowsFaults] = useState(false);
+  const faults = showsFaults ? faultsOf(draft) : {};
   return {
     draft,
     edited: JSON.stringify(draft) !== JSON.stringify(saved),
-    faults: showsFaults ? faultsOf(draft) : {},
+    faults,
+    field: (key, faultKey = key) => ({
+      value: String(draft[key]),
+      error: faults[faultKey],
+      onChangeText: (text) => setDraft((before) => ({ ...before, [key]: text })),
+    }),
     update: (patch) =>
       setDraft((before) => ({
         ...before,

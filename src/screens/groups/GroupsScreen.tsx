@@ -1,9 +1,8 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import type { GroupSlot } from '../../model/group';
 import { Banner, Divider, Screen, Section } from '../../ui';
-import { useConnected } from '../connection/useConnected';
+import { useConnected, useTopic } from '../useApi';
 import { SequenceList } from '../sequences/list/SequenceList';
-import { useTopic } from '../useApi';
 import { BoardStrip } from '../virtualBoard/BoardStrip';
 import { Card } from './Card';
 import { RunTogether } from './RunTogether';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { resolveTargets } from '../../model/wiring';
 import { PULSE_RANGE_US, type Target } from '../../model/pose';
 import { Meter, Text } from '../../ui';
-import { useWiring } from '../useWiring';
+import { useWiring } from '../useApi';
 
 const { min, max } = PULSE_RANGE_US;
 

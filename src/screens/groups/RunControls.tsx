@@ -3,8 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import type { ServoGroup } from '../../model/group';
 import { Button, FieldError, NumberInput, report, Row, Text } from '../../ui';
-import { useConnected } from '../connection/useConnected';
-import { useApi } from '../useApi';
+import { useApi, useConnected } from '../useApi';
 import { EndRepeat } from './RepeatProgress';
 import type { RunGroups } from './useGroupRun';
 

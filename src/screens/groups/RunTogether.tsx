@@ -2,8 +2,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import { useState, type ReactElement } from 'react';
 import type { GroupSlot } from '../../model/group';
 import { Button, Column, FieldError } from '../../ui';
-import { useConnected } from '../connection/useConnected';
-import { useTopic } from '../useApi';
+import { useConnected, useTopic } from '../useApi';
 import type { RunGroups } from './useGroupRun';
 
 interface RunTogetherProps {

@@ -1,6 +1,6 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
-import { DiscardDialog } from '../forms/DiscardDialog';
+import { DiscardDialog } from '../forms/FormDialog';
 import { useAppNavigation } from './routes';
 import { useUnloadGuard } from './useUnloadGuard';
 

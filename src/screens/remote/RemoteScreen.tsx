@@ -6,8 +6,7 @@ import { BoardStrip } from '../virtualBoard/BoardStrip';
 import { SendersSection } from './SendersSection';
 import { ServerSection } from './ServerSection';
 import { SnippetsSection } from './SnippetsSection';
-import { TrafficSection } from './TrafficSection';
-import { WireSection } from './WireSection';
+import { TrafficSection, WireSection } from './TrafficSection';
 
 export function RemoteScreen(): ReactElement {
   const wide = useBreakpoint() === 'wide';

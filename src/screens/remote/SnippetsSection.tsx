@@ -4,11 +4,10 @@ import { StyleSheet } from 'react-native-unistyles';
 import { steerableChannels, type Wiring } from '../../model/wiring';
 import { formatMove } from '../../model/commands/formatCommand';
 import { SLIDER_TIME_RANGE_MS } from '../../model/pose';
-import { messageOf } from '../../support/messageOf';
+import { messageOf } from '../../support/result';
 import { Choice, Column, IconButton, Row, Section, showError, showToast, Text } from '../../ui';
-import { useTopic } from '../useApi';
+import { useTopic, useWiring } from '../useApi';
 import { useScreenPorts } from '../useScreenPorts';
-import { useWiring } from '../useWiring';
 import { snippetsFor, type Snippet } from './snippets';
 
 /** The move is a slow one to a channel's home, which is within its limits whatever they are. */

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import { Divider, Row, Section, Text } from '../../ui';
+import { Banner, Column, Divider, Meter, Row, Section, Text } from '../../ui';
 import { useTopic } from '../useApi';
-import { Figure } from './Figure';
+import { useAppNavigation } from '../navigation/routes';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 export function TrafficSection(): ReactElement {
   const { rxCount, fwdCount, rejectCount, lastPeer } = useTopic('remote.traffic');
@@ -22,3 +24,61 @@ export function TrafficSection(): ReactElement {
     </Section>
   );
 }
+
+export function WireSection(): ReactElement {
+  const navigation = useAppNavigation();
+  const { load, lagMs, replacedCount, outrunBaud, isSaturated, isBehind } = useTopic('remote.wire');
+  const { baud } = useTopic('app.settings');
+  return (
+    <Section
+      flush
+      title="Serial wire"
+      note="When moves come faster than the wire carries them, each channel's newest target replaces older ones."
+    >
+      <Column padded gap="sm">
+        <Row wrap align="flex-start">
+          <Figure label="Load" value={Math.round(load * 100)} unit="%" alarming={isSaturated} />
+          <Figure label="Lag" value={lagMs} unit="ms" alarming={isBehind} />
+          <Figure label="Replaced" value={replacedCount} />
+        </Row>
+        <Meter fraction={load} color={isSaturated ? 'warning' : 'trace'} />
+      </Column>
+      {outrunBaud === baud && (
+        <Banner
+          tone="warning"
+          message={`${baud} baud is too slow for this stream. Set a higher baud rate on the board and here, or send less often.`}
+          action={{
+            label: 'Change',
+            'aria-label': 'Change baud rate',
+            onPress: () => navigation.navigate('Settings'),
+          }}
+        />
+      )}
+    </Section>
+  );
+}
+
+interface FigureProps {
+  label: string;
+  value: number;
+  unit?: string;
+  /** Draws the eye to a number that should be low. */
+  alarming?: boolean;
+}
+
+/** One of a row of live numbers. They share the row evenly, so none moves as another grows. */
+export function Figure({ label, value, unit, alarming }: FigureProps): ReactElement {
+  const text = unit ? `${value} ${unit}` : String(value);
+  return (
+    <View accessible role="group" aria-label={`${label} ${text}`} style={styles.figure}>
+      <Text variant="note">{label}</Text>
+      <Text variant="title" mono color={alarming ? 'warning' : 'ink'}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((_, runtime) => ({
+  figure: { flexGrow: 1, flexBasis: 88 * runtime.fontScale, gap: 2 },
+}));

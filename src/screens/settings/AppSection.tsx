@@ -4,20 +4,16 @@ import { useApi, useTopic } from '../useApi';
 
 export function AppSection(): ReactElement {
   const { app, remote } = useApi();
-  const { autoConnect, keepAwake, maxLogLines } = useTopic('app.settings');
+  const settings = useTopic('app.settings');
   const { forwardReplies } = useTopic('remote.config');
+  const switchFor = (field: 'autoConnect' | 'keepAwake') => ({
+    value: settings[field],
+    onChange: (on: boolean) => app.choose({ [field]: on }).then(report),
+  });
   return (
     <Section title="App">
-      <Switch
-        label="Auto-connect on attach"
-        value={autoConnect}
-        onChange={(autoConnect) => app.choose({ autoConnect }).then(report)}
-      />
-      <Switch
-        label="Keep screen on"
-        value={keepAwake}
-        onChange={(keepAwake) => app.choose({ keepAwake }).then(report)}
-      />
+      <Switch label="Auto-connect on attach" {...switchFor('autoConnect')} />
+      <Switch label="Keep screen on" {...switchFor('keepAwake')} />
       <Switch
         label="Forward device replies over UDP"
         value={forwardReplies}
@@ -25,7 +21,7 @@ export function AppSection(): ReactElement {
       />
       <NumberField
         label="Maximum log lines"
-        value={maxLogLines}
+        value={settings.maxLogLines}
         onCommit={(maxLogLines) => app.choose({ maxLogLines })}
       />
     </Section>

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import type { BoardProfile } from '../../model/board';
-import { Choice, Column, Dialog, Divider, ListRow, report, Section } from '../../ui';
+import { Choice, ChoiceDialog, Column, Divider, ListRow, report, Section } from '../../ui';
 import { GROUP_RUN_OPTIONS } from '../groups/groupRunOptions';
-import { useApi, useTopic } from '../useApi';
-import { useWiring } from '../useWiring';
+import { useApi, useTopic, useWiring } from '../useApi';
 
 const describe = ({ channels, timeRangeMs, moves }: BoardProfile): string =>
   `Channels ${channels.min}-${channels.max}, ${timeRangeMs.min}-${timeRangeMs.max} ms` +
@@ -38,16 +37,14 @@ export function BoardProfileSection(): ReactElement {
           onChange={(groupRun) => app.choose({ groupRun }).then(report)}
         />
       </Column>
-      <Dialog visible={picking} title="Board profile" onClose={() => setPicking(false)}>
-        <Choice
-          hideLabel
-          label="Board profile"
-          layout="list"
-          options={options}
-          value={board}
-          onChange={async (board) => report(await app.choose({ board })) && setPicking(false)}
-        />
-      </Dialog>
+      <ChoiceDialog
+        visible={picking}
+        label="Board profile"
+        options={options}
+        value={board}
+        onChange={(board) => app.choose({ board }).then(report)}
+        onClose={() => setPicking(false)}
+      />
     </Section>
   );
 }

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type ReactNode } from 'react';
-import { messageOf } from '../../support/messageOf';
+import { messageOf } from '../../support/result';
 import { Button, EmptyState, Screen } from '../../ui';
 
 interface State {

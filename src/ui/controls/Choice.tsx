@@ -13,7 +13,7 @@ export interface ChoiceOption<Value> {
   note?: string;
 }
 
-interface ChoiceProps<Value> extends FieldProps {
+export interface ChoiceProps<Value> extends FieldProps {
   options: readonly ChoiceOption<Value>[];
   value: Value | null;
   onChange(value: Value): void;

@@ -6,3 +6,6 @@ export function useBreakpoint(): keyof typeof breakpoints {
   if (width >= breakpoints.wide) return 'wide';
   return width >= breakpoints.tablet ? 'tablet' : 'phone';
 }
+
+/** A phone on its side, where stacked bars would leave no room for content. */
+export const useIsShort = (): boolean => useWindowDimensions().height < 480;

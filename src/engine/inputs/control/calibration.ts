@@ -16,16 +16,7 @@ interface CreepOptions {
 }
 
 /** Finds a servo's limits by creeping outward from where it is. Each call returns the new pulse. */
-export interface Calibration {
-  /** Where the servo will come to rest, or null while that is unknown. */
-  positionUs(channel: number): number | null;
-  /** Sends the home pulse, which an unknown servo may reach at full speed. */
-  wake(channel: number): Result<number>;
-  /** Stops at the stored limits, unless the user has asked to widen them. */
-  creep(channel: number, deltaUs: number, options?: CreepOptions): Result<number>;
-}
-
-export function createCalibration({ clock, joints, motion }: Context): Calibration {
+export function createCalibration({ clock, joints, motion }: Context) {
   let wasStopped = false;
   motion.events.on('halted', () => (wasStopped = true));
 
@@ -48,12 +39,15 @@ export function createCalibration({ clock, joints, motion }: Context): Calibrati
     refuse(outside('channel', channel, joints.wiring().profile.channels));
 
   return {
+    /** Where the servo will come to rest, or null while that is unknown. */
     positionUs,
-    wake(channel) {
+    /** Sends the home pulse, which an unknown servo may reach at full speed. */
+    wake(channel: number): Result<number> {
       const found = joints.wiring().channels.get(channel);
       return found ? go(channel, found.joint.homeUs, WAKE_TIME_MS) : missing(channel);
     },
-    creep(channel, deltaUs, options) {
+    /** Stops at the stored limits, unless the user has asked to widen them. */
+    creep(channel: number, deltaUs: number, options?: CreepOptions): Result<number> {
       const found = joints.wiring().channels.get(channel);
       const fromUs = positionUs(channel);
       if (!found) return missing(channel);

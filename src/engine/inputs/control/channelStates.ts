@@ -8,16 +8,9 @@ import { createThrottle } from '../../timing/throttle';
 const SAVE_MS = 1000;
 
 /** Each row's switch and slider. */
-export interface ChannelStates {
-  get(channel: number): ChannelState;
-  setEnabled(channel: number, enabled: boolean): void;
-  /** Cheap enough for every move. */
-  setPulse(channel: number, pulseUs: number): void;
-  /** Saves what is still waiting to be. */
-  saveNow(): void;
-}
+export type ChannelStates = ReturnType<typeof createChannelStates>;
 
-export function createChannelStates({ clock, atoms, library, joints }: Context): ChannelStates {
+export function createChannelStates({ clock, atoms, library, joints }: Context) {
   let states = new Map<number, ChannelState>();
   let savedJson = '[]';
 
@@ -55,12 +48,14 @@ export function createChannelStates({ clock, atoms, library, joints }: Context):
 
   return {
     get,
+    /** Saves what is still waiting to be. */
     saveNow,
-    setEnabled(channel, enabled) {
+    setEnabled(channel: number, enabled: boolean): void {
       get(channel).enabled = enabled;
       saveNow();
     },
-    setPulse(channel, pulseUs) {
+    /** Cheap enough for every move. */
+    setPulse(channel: number, pulseUs: number): void {
       get(channel).pulseUs = pulseUs;
       save.request();
     },

@@ -1,9 +1,8 @@
-import { atom, type Atom } from 'jotai/vanilla';
+import { atom } from 'jotai/vanilla';
 import { reflect, steerableChannels } from '../../../model/wiring';
 import type { Context } from '../../context';
 import { CENTRE_US, type Target } from '../../../model/pose';
 import type { ChannelState } from '../../../model/preferences';
-import type { Cancel } from '../../../support/cancel';
 import { createListeners } from '../../../support/listeners';
 import { clamp, outside } from '../../../support/check';
 import { DONE, refuse, type Result } from '../../../support/result';
@@ -20,33 +19,9 @@ export interface ControlRow extends ChannelState {
   wasSetLast: boolean;
 }
 
-export interface Control {
-  row(channel: number): ControlRow;
-  /** The largest pulse change that Send all or the last slider move makes, over the move time. */
-  speedUsPerMs(): number;
-  /** Fires when a row or the speed may have changed. */
-  onChange(listener: () => void): Cancel;
-  homingAtom: Atom<boolean>;
-  setEnabled(channel: number, enabled: boolean): void;
-  /**
-   * Live sends it unless `send` is false, as for a field that lost focus. A value outside the
-   * limits is clamped and not sent, and the refusal is the field's error.
-   */
-  setPulse(channel: number, pulseUs: number, options?: { send: boolean }): Result;
-  nudge(channel: number, deltaUs: number): Result;
-  /** To 1500, or as near as the limits allow. */
-  centre(channel: number): Result;
-  setTimeMs(timeMs: number): Result;
-  setLive(live: boolean): void;
-  enabledTargets(): Target[];
-  /** The enabled channels or, with none enabled, those that have been moved. */
-  presentTargets(): Target[];
-  sendAll(): Result;
-  homeAll(): Result;
-  saveNow(): void;
-}
+export type Control = ReturnType<typeof createControl>;
 
-export function createControl(context: Context): Control {
+export function createControl(context: Context) {
   const { atoms, library, joints, connection, motion } = context;
   const states = createChannelStates(context);
   const live = createLiveSliders(context, states);
@@ -97,25 +72,34 @@ export function createControl(context: Context): Control {
   const enabledTargets = (): Target[] => targetsWhere(({ enabled }) => enabled);
 
   return {
-    row: (channel) => ({
+    row: (channel: number): ControlRow => ({
       ...states.get(channel),
       wasSetLast: channel === lastSetChannel,
       positionKnown: motion.board.positions.isKnown(channel),
     }),
+    /** The largest pulse change that Send all or the last slider move makes, over the move time. */
     speedUsPerMs: () =>
       Math.max(lastChangeUs, ...enabledTargets().map(changeUs)) / library.control.get().timeMs,
+    /** Fires when a row or the speed may have changed. */
     onChange: changes.add,
     homingAtom,
     setEnabled: states.setEnabled,
+    /**
+     * Live sends it unless `send` is false, as for a field that lost focus. A value outside the
+     * limits is clamped and not sent, and the refusal is the field's error.
+     */
     setPulse,
-    nudge: (channel, deltaUs) => setNear(channel, states.get(channel).pulseUs + deltaUs),
-    centre: (channel) => setNear(channel, CENTRE_US),
-    setTimeMs: (timeMs) => library.control.update({ timeMs }),
-    setLive(on) {
+    nudge: (channel: number, deltaUs: number) =>
+      setNear(channel, states.get(channel).pulseUs + deltaUs),
+    /** To 1500, or as near as the limits allow. */
+    centre: (channel: number) => setNear(channel, CENTRE_US),
+    setTimeMs: (timeMs: number) => library.control.update({ timeMs }),
+    setLive(on: boolean): void {
       if (!on) live.cancel();
       library.control.update({ live: on });
     },
     enabledTargets,
+    /** The enabled channels or, with none enabled, those that have been moved. */
     presentTargets() {
       const enabled = enabledTargets();
       const commanded = motion.board.commandedPose();

@@ -7,14 +7,8 @@ import type { ChannelStates } from './channelStates';
 const LIVE_THROTTLE_MS = 50;
 const SLIDERS: Input = { parent: SCREENS, stream: { isSteered: true } };
 
-export interface LiveSliders {
-  send(channel: number, pulseUs: number): void;
-  /** Forgets values that the throttles still hold. */
-  cancel(): void;
-}
-
 /** Sends slider moves, and has the sliders follow everyone else's. */
-export function createLiveSliders(context: Context, states: ChannelStates): LiveSliders {
+export function createLiveSliders(context: Context, states: ChannelStates) {
   const { clock, log, library, joints, motion } = context;
   const throttles = new Map<number, Throttle>();
   /** The user's latest values that have yet to be written. Until then, older lines are not followed. */
@@ -63,8 +57,9 @@ export function createLiveSliders(context: Context, states: ChannelStates): Live
   });
 
   return {
+    /** Forgets values that the throttles still hold. */
     cancel,
-    send(channel, pulseUs) {
+    send(channel: number, pulseUs: number): void {
       unwrittenUs.set(channel, pulseUs);
       held.add(channel);
       const throttle =

@@ -1,5 +1,5 @@
 import { atom } from 'jotai/vanilla';
-import { messageOf } from '../../../support/messageOf';
+import { messageOf } from '../../../support/result';
 import type { NetworkAddress, NetworkInfo } from '../../../ports/networkInfo';
 import type { Peer, Udp, UdpFault, UdpListener, UdpSocket } from '../../../ports/udp';
 import type { Context } from '../../context';

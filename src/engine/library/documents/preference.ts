@@ -2,7 +2,7 @@ import { atom, type Atom } from 'jotai/vanilla';
 import * as v from 'valibot';
 import { check } from '../../../support/check';
 import { DONE, type Result } from '../../../support/result';
-import type { Atoms } from '../../atoms';
+import type { Atoms } from '../../context';
 import type { Kind } from './kinds';
 import { createRecords } from './records';
 import type { Saver } from './saver';

@@ -1,6 +1,6 @@
 import { atom, type Atom } from 'jotai/vanilla';
 import * as v from 'valibot';
-import type { Atoms } from '../../atoms';
+import type { Atoms } from '../../context';
 import { ONLY, type Kind } from './kinds';
 import type { Saver } from './saver';
 

@@ -1,9 +1,8 @@
 import { atom, type Atom } from 'jotai/vanilla';
 import { v4 as uuid } from 'uuid';
 import type { DocumentChange, Storage, StoredDocument } from '../../../ports/storage';
-import { messageOf } from '../../../support/messageOf';
-import { attempt, DONE, refuse, type Result } from '../../../support/result';
-import type { Atoms } from '../../atoms';
+import { attempt, DONE, messageOf, refuse, type Result } from '../../../support/result';
+import type { Atoms } from '../../context';
 import { createCodec, headKeyOf, keepUnknown } from './codec';
 
 /** Pages go to the disk about this many characters at a time, so that moves get their turn. */

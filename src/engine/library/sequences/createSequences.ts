@@ -1,36 +1,26 @@
-import { atom, type PrimitiveAtom } from 'jotai/vanilla';
+import { atom } from 'jotai/vanilla';
 import { v4 as uuid } from 'uuid';
 import { nextCreatedAt } from '../../../model/createdAt';
-import { MAX_STEPS, SequenceNameSchema, sequenceNameKey } from '../../../model/sequence';
-import type { Sequence } from '../../../model/sequence';
+import {
+  freeSequenceName,
+  MAX_STEPS,
+  sequenceNameKey,
+  SequenceNameSchema,
+  type Sequence,
+} from '../../../model/sequence';
 import { StepList } from '../../../model/stepList';
 import { check } from '../../../support/check';
 import { DONE, ok, refuse, type Result } from '../../../support/result';
 import type { Context } from '../../context';
-import { freeSequenceName } from './names';
 
 const UNDO_DEPTH = 100;
 
 type History = Record<'undo' | 'redo', StepList[]>;
 
 /** The library of sequences. */
-export interface Sequences {
-  /** Loop and speed as last chosen, by sequence id. */
-  choicesAtom: PrimitiveAtom<Record<string, { passes?: number; speed?: number } | undefined>>;
-  findByName(name: string): Sequence | undefined;
-  /** A name that is taken gets a number. */
-  create(name: string, steps?: StepList): Result<{ id: string; name: string }>;
-  rename(sequence: Sequence, name: string): Result;
-  /** Returns its undo. */
-  remove(sequence: Sequence): () => void;
-  /** Can be undone until the app is closed. The caller has validated the steps. */
-  edit(sequence: Sequence, steps: StepList): Result;
-  /** Each change to the steps raises the revision. */
-  historyOf(id: string): History & { revision: number };
-  travel(sequence: Sequence, way: keyof History): void;
-}
+export type Sequences = ReturnType<typeof createSequences>;
 
-export function createSequences({ clock, library }: Context): Sequences {
+export function createSequences({ clock, library }: Context) {
   const { all, find, put, remove } = library.sequences;
   const histories = new Map<string, History & { revision: number }>();
   const historyOf = (id: string) => histories.get(id) ?? { undo: [], redo: [], revision: 0 };
@@ -49,11 +39,14 @@ export function createSequences({ clock, library }: Context): Sequences {
   }
 
   return {
-    choicesAtom: atom({}),
+    /** Loop and speed as last chosen, by sequence id. */
+    choicesAtom: atom<Record<string, { passes?: number; speed?: number } | undefined>>({}),
     findByName,
+    /** Each change to the steps raises the revision. */
     historyOf,
 
-    create(wantedName, steps = StepList.of([])) {
+    /** A name that is taken gets a number. */
+    create(wantedName: string, steps = StepList.of([])): Result<{ id: string; name: string }> {
       const name = check(SequenceNameSchema, freeName(wantedName));
       if (!name.ok) return name;
       const created = { id: uuid(), name: name.value };
@@ -61,7 +54,7 @@ export function createSequences({ clock, library }: Context): Sequences {
       return ok(created);
     },
 
-    rename(sequence, wantedName) {
+    rename(sequence: Sequence, wantedName: string): Result {
       const name = check(SequenceNameSchema, wantedName.trim());
       if (!name.ok) return name;
       const namesake = findByName(name.value) ?? sequence;
@@ -70,21 +63,23 @@ export function createSequences({ clock, library }: Context): Sequences {
       return DONE;
     },
 
-    remove(sequence) {
+    /** Returns its undo. */
+    remove(sequence: Sequence): () => void {
       remove(sequence);
       return () => {
         if (!find(sequence.id)) put({ ...sequence, name: freeName(sequence.name) });
       };
     },
 
-    edit(sequence, steps) {
+    /** Can be undone until the app is closed. The caller has validated the steps. */
+    edit(sequence: Sequence, steps: StepList): Result {
       if (steps.length > MAX_STEPS) return refuse(`a sequence holds at most ${MAX_STEPS} steps`);
       const undo = [sequence.steps, ...historyOf(sequence.id).undo].slice(0, UNDO_DEPTH);
       commit(sequence, steps, { undo, redo: [] });
       return DONE;
     },
 
-    travel(sequence, way) {
+    travel(sequence: Sequence, way: keyof History): void {
       const history = historyOf(sequence.id);
       const [steps, ...further] = history[way];
       const back = way === 'undo' ? 'redo' : 'undo';

@@ -1,5 +1,5 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
-import { messageOf } from '../../../support/messageOf';
+import { messageOf } from '../../../support/result';
 import type { Udp, UdpFault, UdpListener, UdpSocket } from '../../../ports/udp';
 import NativeUdp from '../specs/NativeUdp';
 import type { RouteWatch } from './watchRoute';

@@ -1,7 +1,7 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import type { Cancel } from '../../../support/cancel';
 import type { Clock } from '../../../ports/clock';
-import { messageOf } from '../../../support/messageOf';
+import { messageOf } from '../../../support/result';
 import {
   WRITE_TIMEOUT_MS,
   type LineSettings,

@@ -58,7 +58,7 @@ export function createNodeSerial(namedPath?: string | null): Serial {
 
   return {
     list,
-    onDevicesChanged: watchByPolling(POLL_MS, list).subscribe,
+    onDevicesChanged: watchByPolling(POLL_MS, list),
     requestPermission: async () => true,
 
     async open(deviceId, settings, listener) {

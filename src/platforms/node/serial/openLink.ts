@@ -1,4 +1,4 @@
-import { messageOf } from '../../../support/messageOf';
+import { messageOf } from '../../../support/result';
 import {
   WRITE_TIMEOUT_MS,
   type LineSettings,

@@ -1,5 +1,5 @@
 import { SerialPort } from 'serialport';
-import { messageOf } from '../../../support/messageOf';
+import { messageOf } from '../../../support/result';
 import type { LineSettings, Signals } from '../../../ports/serial';
 import type { Port } from './transfer';
 

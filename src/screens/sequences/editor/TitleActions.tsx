@@ -7,8 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { Dialog, IconButton, ListRow, report, Row, showError, showToast } from '../../../ui';
 import { ExportSequenceButton } from '../../files/ExportSequenceButton';
 import { useAppNavigation } from '../../navigation/routes';
-import { useApi } from '../../useApi';
-import { useUndoable } from '../../useUndoable';
+import { useApi, useUndoable } from '../../useApi';
 import { NameDialog } from '../NameDialog';
 import type { EditorProps } from './editorProps';
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Banner } from '../../../ui';
-import { useConnected } from '../../connection/useConnected';
-import { useApi } from '../../useApi';
+import { useApi, useConnected } from '../../useApi';
 import type { EditorProps } from '../editor/editorProps';
 import { describeExcluded } from '../sequenceWords';
 import { useTransport } from './useTransport';

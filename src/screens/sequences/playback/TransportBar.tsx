@@ -3,9 +3,8 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import StepForward from 'lucide-react-native/icons/step-forward';
 import { useState, type ReactElement } from 'react';
-import { Choice, Dialog, report, Row } from '../../../ui';
-import { useConnected } from '../../connection/useConnected';
-import { useApi } from '../../useApi';
+import { ChoiceDialog, report, Row } from '../../../ui';
+import { useApi, useConnected } from '../../useApi';
 import { Tool } from '../Tool';
 import { useTransport } from './useTransport';
 
@@ -39,21 +38,16 @@ export function TransportBar({ id }: { id: string }): ReactElement {
         onPress={() => step(id).then(report)}
       />
       <Tool primary {...playButton} disabled={offline} />
-      <Dialog visible={pickingSpeed} title="Speed" onClose={() => setPickingSpeed(false)}>
-        <Choice
-          hideLabel
-          mono
-          label="Speed"
-          layout="list"
-          note="Applies from the next step. Speed caps still hold."
-          options={SPEEDS}
-          value={speed}
-          onChange={(chosen) => {
-            void choose(id, { speed: chosen });
-            setPickingSpeed(false);
-          }}
-        />
-      </Dialog>
+      <ChoiceDialog
+        mono
+        visible={pickingSpeed}
+        label="Speed"
+        note="Applies from the next step. Speed caps still hold."
+        options={SPEEDS}
+        value={speed}
+        onChange={(chosen) => choose(id, { speed: chosen })}
+        onClose={() => setPickingSpeed(false)}
+      />
     </Row>
   );
 }

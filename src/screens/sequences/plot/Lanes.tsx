@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
 import { Text, useTheme } from '../../../ui';
-import { useWiring } from '../../useWiring';
+import { useWiring } from '../../useApi';
 
 interface LanesProps {
   traces: string[];

@@ -31,7 +31,6 @@ export function RecordingBar({ sequence, select }: EditorProps): ReactElement {
         <Button grow variant="primary" label="Finish recording" onPress={finish} />
       </Row>
       <ConfirmDialog
-        danger
         visible={asking}
         title="Discard the recording?"
         message="This cannot be undone."

@@ -6,8 +6,7 @@ import { Button, Checkbox, Choice, report, Row, Text, TextField } from '../../..
 import { DraftNumber } from '../../forms/DraftNumber';
 import { FormDialog } from '../../forms/FormDialog';
 import { numberIn, useForm } from '../../forms/useForm';
-import { useApi } from '../../useApi';
-import { useWiring } from '../../useWiring';
+import { useApi, useWiring } from '../../useApi';
 import type { EditorProps } from '../editor/editorProps';
 import { EASING_LABELS } from '../sequenceWords';
 import { draftOf, findDraftFaults, stepOf } from './stepDraft';
@@ -40,14 +39,6 @@ export function StepDialog({ selected, stepCount, onClose }: StepDialogProps): R
     if (report(await sequences.rewriteStep({ id, stepId }, stepOf(draft), options))) onClose();
   }
 
-  const number = (key: 'place' | 'moveMs' | 'holdMs', label: string): ReactElement => (
-    <DraftNumber
-      label={label}
-      value={draft[key]}
-      error={faults[key]}
-      onChangeText={(text) => form.update({ [key]: text })}
-    />
-  );
   const actions = (
     <Row fill>
       <Text variant="note" color="danger" style={NAME_WIDTH}>
@@ -63,16 +54,14 @@ export function StepDialog({ selected, stepCount, onClose }: StepDialogProps): R
         <TextField
           label="Step name"
           placeholder="Reach, Grip…"
-          value={draft.name}
-          error={faults.name}
-          onChangeText={(name) => form.update({ name })}
+          {...form.field('name')}
           style={NAME_WIDTH}
         />
-        {number('place', 'Place')}
+        <DraftNumber label="Place" {...form.field('place')} />
       </Row>
       <Row wrap align="flex-start">
-        {number('moveMs', 'Move time, ms')}
-        {number('holdMs', 'Then hold, ms')}
+        <DraftNumber label="Move time, ms" {...form.field('moveMs')} />
+        <DraftNumber label="Then hold, ms" {...form.field('holdMs')} />
       </Row>
       <Choice
         label="Easing"

@@ -1,8 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useTopicFor } from '../../useApi';
-import { useWiring } from '../../useWiring';
+import { useTopicFor, useWiring } from '../../useApi';
 import type { EditorProps } from '../editor/editorProps';
 import { useRun } from '../playback/useTransport';
 import { describeChange, describeTiming } from '../sequenceWords';

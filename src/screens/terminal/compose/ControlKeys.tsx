@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { report } from '../../../ui';
-import { useApi } from '../../useApi';
+import { useApi, useConnected } from '../../useApi';
 import { Chip } from '../Chip';
-import { useConnected } from '../../connection/useConnected';
 
 const CONTROL_KEYS = { 'Ctrl-C': 0x03, 'Ctrl-D': 0x04, Esc: 0x1b, Tab: 0x09 };
 

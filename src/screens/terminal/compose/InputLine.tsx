@@ -4,8 +4,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import type { TextInputKeyPressEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button, Dialog, EmptyState, IconButton, ListRow, Row, TextField } from '../../../ui';
-import { useTopic } from '../../useApi';
-import { useConnected } from '../../connection/useConnected';
+import { useConnected, useTopic } from '../../useApi';
 import { draftAtom, modeAtom } from '../viewAtoms';
 
 const PLACEHOLDERS = { servo: '#1P1500T500', raw: 'Any text', hex: '55 AA 01' };

@@ -4,11 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { titleOf } from '../../../model/savedCommand';
 import { Button, IconButton, Row } from '../../../ui';
-import { useTopic } from '../../useApi';
+import { useConnected, useTopic } from '../../useApi';
 import { modeAtom } from '../viewAtoms';
 import { Chip } from '../Chip';
 import { SavedCommandsDialog } from '../saved/SavedCommandsDialog';
-import { useConnected } from '../../connection/useConnected';
 import { ControlKeys } from './ControlKeys';
 
 /** What one tap sends: saved commands, and in raw mode the control keys. */

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { SavedCommandSchema, type CommandDraft } from '../../../model/savedCommand';
 import { check } from '../../../support/check';
 import { Button, Dialog, TextField } from '../../../ui';
-import { DiscardDialog } from '../../forms/DiscardDialog';
+import { DiscardDialog } from '../../forms/FormDialog';
 import { useApi } from '../../useApi';
 
 interface CommandEditorProps {

@@ -74,7 +74,6 @@ export function RecordingsDialog({ onClose }: { onClose(): void }): ReactElement
       </Dialog>
       {doomed !== null && (
         <ConfirmDialog
-          danger
           title="Delete this recording?"
           message={`${doomed} cannot be brought back.`}
           confirmLabel="Delete"

@@ -2,9 +2,8 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import type { Result } from '../../../support/result';
 import { Button, Column, report, Row, showToast, Switch, Text } from '../../../ui';
-import { useApi, useTopic } from '../../useApi';
+import { useApi, useConnected, useTopic } from '../../useApi';
 import { ControlKeys } from '../compose/ControlKeys';
-import { useConnected } from '../../connection/useConnected';
 
 /** `onDone` makes way for the log, where the device's answer will show. */
 export function SignalControls({ onDone }: { onDone(): void }): ReactElement {

@@ -1,3 +1,0 @@
-import type { createStore } from 'jotai/vanilla';
-
-export type Atoms = ReturnType<typeof createStore>;
