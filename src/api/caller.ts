@@ -1,4 +1,3 @@
-import type { Cancel } from '../support/cancel';
 import { createListeners } from '../support/listeners';
 import { ok, refuse, type Result } from '../support/result';
 
@@ -8,28 +7,22 @@ const KEPT_UNDOS = 4;
 type Undo = () => Result | void | Promise<Result>;
 
 /** What the engine keeps for one client. */
-export interface Caller {
-  /** Swaps an undo for a number, which the client can give to `app.undo`. */
-  undoable(done: Result<Undo>): Result<number>;
-  /** One that is refused can be tried again. */
-  undo(number: number): Promise<Result | void>;
-  /** To free what this client left half done. */
-  onLeave(listener: () => void): Cancel;
-  leave(): void;
-}
+export type Caller = ReturnType<typeof createCaller>;
 
-export function createCaller(): Caller {
+export function createCaller() {
   const undos = new Map<number, Undo>();
   const leaving = createListeners();
   let undoCount = 0;
 
   return {
-    undoable(done) {
+    /** Swaps an undo for a number, which the client can give to `app.undo`. */
+    undoable(done: Result<Undo>): Result<number> {
       if (!done.ok) return done;
       undos.set(++undoCount, done.value).delete(undoCount - KEPT_UNDOS);
       return ok(undoCount);
     },
-    async undo(number) {
+    /** One that is refused can be tried again. */
+    async undo(number: number): Promise<Result | void> {
       const undo = undos.get(number);
       if (!undo) return refuse('that can no longer be undone');
       undos.delete(number);
@@ -37,6 +30,7 @@ export function createCaller(): Caller {
       if (undone?.ok === false) undos.set(number, undo);
       return undone;
     },
+    /** To free what this client left half done. */
     onLeave: leaving.add,
     leave: leaving.notify,
   };

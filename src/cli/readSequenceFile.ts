@@ -13,7 +13,7 @@ import { POSITION_UNITS } from '../formats/read/positionUnits';
 import { readFile } from '../formats/read/readFile';
 import { sequenceNameKey } from '../model/sequence';
 import { wholeNumber } from '../support/check';
-import { messageOf } from '../support/messageOf';
+import { messageOf } from '../support/result';
 import { runAtOnce } from '../support/work';
 import { numberParserFor } from './arguments';
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { Dialog, type DialogProps } from '../../ui';
-import { DiscardDialog } from './DiscardDialog';
+import { ConfirmDialog, Dialog, type DialogProps } from '../../ui';
+import { useUnloadGuard } from '../navigation/useUnloadGuard';
 
 /** A dialog that asks before closing throws edits away. */
 export function FormDialog(props: DialogProps & { edited: boolean }): ReactElement {
@@ -16,5 +16,26 @@ export function FormDialog(props: DialogProps & { edited: boolean }): ReactEleme
         onConfirm={onClose}
       />
     </>
+  );
+}
+
+interface DiscardDialogProps {
+  /** While it is, closing or reloading the page asks first too. */
+  edited: boolean;
+  visible: boolean;
+  onClose(): void;
+  onConfirm(): void;
+}
+
+export function DiscardDialog({ edited, ...props }: DiscardDialogProps): ReactElement {
+  useUnloadGuard(edited);
+  return (
+    <ConfirmDialog
+      title="Discard changes?"
+      message="What you changed here has not been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      {...props}
+    />
   );
 }

@@ -2,8 +2,7 @@ import { useState, type ReactElement } from 'react';
 import type { Commands } from '../../client/types';
 import type { GroupRunMode } from '../../model/preferences';
 import { Column, Dialog, Divider, ListRow, report, Text } from '../../ui';
-import { useApi, useTopic } from '../useApi';
-import { useWiring } from '../useWiring';
+import { useApi, useTopic, useWiring } from '../useApi';
 import { GROUP_RUN_OPTIONS } from './groupRunOptions';
 
 export type RunGroups = Commands['groups']['run'];

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Banner, report } from '../../ui';
-import { useApi, useTopic } from '../useApi';
-import { useWiring } from '../useWiring';
+import { useApi, useTopic, useWiring } from '../useApi';
 
 const POWER_HINT = Platform.select({
   android: 'Device may lack power; enable USB power in phone settings if available.',

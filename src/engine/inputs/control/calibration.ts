@@ -16,16 +16,9 @@ interface CreepOptions {
 }
 
 /** Finds a servo's limits by creeping outward from where it is. Each call returns the new pulse. */
-export interface Calibration {
-  /** Where the servo will come to rest, or null while that is unknown. */
-  positionUs(channel: number): number | null;
-  /** Goes as near to home as `withinUs` allows. An unknown servo may get there at full speed. */
-  wake(channel: number, withinUs?: Range): Result<number>;
-  /** Stops at the stored limits, unless the user has asked to widen them. */
-  creep(channel: number, deltaUs: number, options?: CreepOptions): Result<number>;
-}
+export type Calibration = ReturnType<typeof createCalibration>;
 
-export function createCalibration({ clock, joints, motion }: Context): Calibration {
+export function createCalibration({ clock, joints, motion }: Context) {
   let wasStopped = false;
   motion.events.on('halted', () => (wasStopped = true));
 
@@ -56,14 +49,17 @@ export function createCalibration({ clock, joints, motion }: Context): Calibrati
     refuse(outside('channel', channel, joints.wiring().profile.channels));
 
   return {
+    /** Where the servo will come to rest, or null while that is unknown. */
     positionUs,
-    wake(channel, withinUs = PULSE_RANGE_US) {
+    /** Goes as near to home as `withinUs` allows. An unknown servo may get there at full speed. */
+    wake(channel: number, withinUs = PULSE_RANGE_US): Result<number> {
       const found = joints.wiring().channels.get(channel);
       return found
         ? go(channel, clamp(found.joint.homeUs, withinUs), WAKE_TIME_MS)
         : missing(channel);
     },
-    creep(channel, deltaUs, options) {
+    /** Stops at the stored limits, unless the user has asked to widen them. */
+    creep(channel: number, deltaUs: number, options?: CreepOptions): Result<number> {
       const found = joints.wiring().channels.get(channel);
       const fromUs = creepStartUs(channel);
       if (!found) return missing(channel);

@@ -1,11 +1,10 @@
-import { atom, type Atom } from 'jotai/vanilla';
+import { atom } from 'jotai/vanilla';
 import { nearestStepUs } from '../../../model/board';
 import { cappedTimeMs, exactly } from '../../../model/travel';
 import { reflect, resolveTargets, steerableChannels } from '../../../model/wiring';
 import type { Context } from '../../context';
 import type { Target } from '../../../model/pose';
 import type { ChannelState } from '../../../model/preferences';
-import type { Cancel } from '../../../support/cancel';
 import { createListeners } from '../../../support/listeners';
 import { clamp, outside } from '../../../support/check';
 import { DONE, refuse, type Result } from '../../../support/result';
@@ -22,33 +21,9 @@ export interface ControlRow extends ChannelState {
   wasSetLast: boolean;
 }
 
-export interface Control {
-  row(channel: number): ControlRow;
-  /** The largest pulse change that Send all or the last slider move makes, over the move time. */
-  speedUsPerMs(): number;
-  /** Fires when a row or the speed may have changed. */
-  onChange(listener: () => void): Cancel;
-  homingAtom: Atom<boolean>;
-  setEnabled(channel: number, enabled: boolean): void;
-  /**
-   * Live sends it unless `send` is false, as for a field that lost focus. A value outside the
-   * limits is clamped and not sent, and the refusal is the field's error.
-   */
-  setPulse(channel: number, pulseUs: number, options?: { send: boolean }): Result;
-  nudge(channel: number, deltaUs: number): Result;
-  /** To the joint's home. */
-  centre(channel: number): Result;
-  setTimeMs(timeMs: number): Result;
-  setLive(live: boolean): void;
-  enabledTargets(): Target[];
-  /** The enabled channels or, with none enabled, those that have been moved. */
-  presentTargets(): Target[];
-  sendAll(): Result;
-  homeAll(): Result;
-  saveNow(): void;
-}
+export type Control = ReturnType<typeof createControl>;
 
-export function createControl(context: Context): Control {
+export function createControl(context: Context) {
   const { atoms, library, joints, connection, motion } = context;
   const states = createChannelStates(context);
   const live = createLiveSliders(context, states);
@@ -117,24 +92,33 @@ export function createControl(context: Context): Control {
   const enabledTargets = (): Target[] => targetsWhere(({ enabled }) => enabled);
 
   return {
-    row: (channel) => ({
+    row: (channel: number): ControlRow => ({
       ...states.get(channel),
       wasSetLast: channel === lastSetChannel,
       positionKnown: motion.board.positions.isKnown(channel),
     }),
+    /** The largest pulse change that Send all or the last slider move makes, over the move time. */
     speedUsPerMs: () => Math.max(speedOf(lastSpeed), speedOf(measure(enabledTargets()))),
+    /** Fires when a row or the speed may have changed. */
     onChange: changes.add,
     homingAtom,
     setEnabled: states.setEnabled,
+    /**
+     * Live sends it unless `send` is false, as for a field that lost focus. A value outside the
+     * limits is clamped and not sent, and the refusal is the field's error.
+     */
     setPulse,
-    nudge: (channel, deltaUs) => setNear(channel, states.get(channel).pulseUs + deltaUs),
-    centre: (channel) => setNear(channel, states.homeOf(channel)),
-    setTimeMs: (timeMs) => library.control.update({ timeMs }),
-    setLive(on) {
+    nudge: (channel: number, deltaUs: number) =>
+      setNear(channel, states.get(channel).pulseUs + deltaUs),
+    /** To the joint's home. */
+    centre: (channel: number) => setNear(channel, states.homeOf(channel)),
+    setTimeMs: (timeMs: number) => library.control.update({ timeMs }),
+    setLive(on: boolean): void {
       if (!on) live.cancel();
       library.control.update({ live: on });
     },
     enabledTargets,
+    /** The enabled channels or, with none enabled, those that have been moved. */
     presentTargets() {
       const enabled = enabledTargets();
       const commanded = motion.board.commandedPose();

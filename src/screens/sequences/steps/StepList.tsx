@@ -9,8 +9,7 @@ import {
   type ReactElement,
 } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useTopicFor } from '../../useApi';
-import { useWiring } from '../../useWiring';
+import { useTopicFor, useWiring } from '../../useApi';
 import type { EditorProps } from '../editor/editorProps';
 import { useRun } from '../playback/useTransport';
 import { describeChange, describeTiming } from '../sequenceWords';
