@@ -8,6 +8,7 @@ import { fail } from '../formats/faults';
 import { POSITION_UNITS } from '../formats/read/positionUnits';
 import { readFile } from '../formats/read/readFile';
 import { ANY_CHANNEL } from '../model/pose';
+import { InputModeSchema } from '../model/savedCommand';
 import { MAX_PIECE_BYTES } from '../ports/files';
 import { ok } from '../support/result';
 import type { Work } from '../support/work';
@@ -46,7 +47,7 @@ interface Incoming {
 }
 
 /** A client has one file on its way in, and one on its way out. Another of either replaces it. */
-export function filesApi({ clock, files, joints }: Engine, caller: Caller) {
+export function filesApi({ clock, files, joints, terminal }: Engine, caller: Caller) {
   let incoming: Incoming | null = null;
   let incomingNumber = 0;
   let outgoing: Uint8Array[] = [];
@@ -91,6 +92,9 @@ export function filesApi({ clock, files, joints }: Engine, caller: Caller) {
     }),
     import: command([ChoiceSchema], async (choice) =>
       caller.undoable(await files.import(await read(choice), choice.withSetup)),
+    ),
+    sendToDevice: command([InputModeSchema], (mode) =>
+      terminal.sendFile(incoming ?? fail(NOT_OPEN), mode),
     ),
     close: command([], close),
 

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import type { Engine } from '../engine/createEngine';
 import { createLogView } from '../engine/log/createLogView';
-import { LogRequestSchema } from '../model/log';
+import { LogRequestSchema, PlaceSchema } from '../model/log';
+import { PaceSchema } from '../model/pace';
 import { LINE_ENDINGS } from '../model/preferences';
 import { CommandDraftSchema, InputModeSchema, SavedCommandSchema } from '../model/savedCommand';
 import { wholeNumber } from '../support/check';
@@ -15,13 +16,21 @@ export function logApi({ log, clock }: Engine) {
       read: view.shown,
       on: [(onChange) => view.watch(request, onChange)],
     })),
-    copy: command([], view.copy),
+    copy: command([v.nullable(v.object({ min: PlaceSchema, max: PlaceSchema }))], view.copy),
     clear: command([], log.clear),
   };
 }
 
 export const terminalApi = ({ terminal, connection, library, joints }: Engine) => ({
-  send: command([v.string(), InputModeSchema], terminal.send),
+  send: command([v.string(), InputModeSchema, v.nullable(v.picklist(LINE_ENDINGS))], terminal.send),
+  repeat: command([SavedCommandSchema], terminal.repeat),
+  setPace: command([v.partial(PaceSchema)], (change) =>
+    library.settings.update({ pace: { ...library.settings.get().pace, ...change } }),
+  ),
+  jobs: topic(terminal.jobs.statusesAtom),
+  cancel: command([v.string()], terminal.jobs.cancel),
+  outcome: topic(terminal.jobs.outcomeAtom),
+  dismissOutcome: command([], terminal.jobs.dismissOutcome),
   sendKey: command([wholeNumber('key', { min: 0, max: 31 })], terminal.sendKey),
   setLineEnding: command([v.picklist(LINE_ENDINGS)], (lineEnding) =>
     library.settings.update({ lineEnding }),
@@ -34,6 +43,7 @@ export const terminalApi = ({ terminal, connection, library, joints }: Engine) =
   saved: topic(terminal.saved.atom),
   save: command([CommandDraftSchema], terminal.saved.save),
   remove: command([SavedCommandSchema], terminal.saved.remove),
+  move: command([v.string(), v.picklist([-1, 1])], terminal.saved.move),
   signals: topic(connection.signalsAtom),
   setSignal: command([v.picklist(['dtr', 'rts']), v.boolean()], (line, isOn) =>
     terminal.signals.set({ [line]: isOn }),

@@ -13,6 +13,8 @@ import { createGroups } from './library/createGroups';
 import { createLog } from './log/createLog';
 import { createRuns } from './player/runs';
 import { createMotion } from './motion/createMotion';
+import type { Input } from './motion/inputs';
+import { resolveTargets } from '../model/wiring';
 import { createScreens } from './inputs/screens';
 import { createRemote } from './inputs/udp/createRemote';
 import { reportActivity } from './reportActivity';
@@ -55,7 +57,7 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
   const player = createPlayer(context);
   const takes = createTakes(context, sequences);
   const remote = createRemote(context, ports, { groups, sequences, player });
-  const terminal = createTerminal(context, ports, execute);
+  const terminal = createTerminal(context, ports, { check, execute });
   const recordingAtoms = [
     atom((get) => get(takes.stateAtom) !== null),
     terminal.recorder.isRecordingAtom,
@@ -69,12 +71,20 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
 
   function halt(): Promise<void> {
     if (motion.board.wasDriven() || isAnythingMoving(context)) motion.stop();
+    else motion.releaseScreens();
     return motion.drained();
   }
 
-  function execute(command: Command, ending?: string): Result {
+  function check(command: Command): Result<unknown> {
+    if (command.kind === 'move') return resolveTargets(joints.wiring(), command.targets);
+    return command.kind === 'groups' ? groups.checkRun(command) : DONE;
+  }
+
+  function execute(command: Command, ending?: string, input?: Input): Result {
     if (command.kind === 'stop') return stop();
-    return command.kind === 'move' ? motion.move(command, { ending }) : groups.run(command, ending);
+    return command.kind === 'move'
+      ? motion.move(command, { ending, input })
+      : groups.run(command, ending, input);
   }
 
   function matchVirtualBoard(): void {
@@ -93,7 +103,7 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
     ports.background.onAction((action) =>
       action === 'stop' ? stop() : remote.configure({ enabled: false }),
     );
-    reportActivity(context, ports.background, remote, recordingAtoms);
+    reportActivity(context, ports.background, remote, recordingAtoms, terminal.jobs.isBusyAtom);
     if (unattended) connection.keepReconnecting();
     // The bridge may be reading the folder of an app that is still recording.
     else takes.recover();
@@ -140,7 +150,8 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
       await Promise.all([halt(), remote.close()]);
       control.saveNow();
       takes.finish();
-      await Promise.all([connection.disconnect(), library.saver.flush(), terminal.recorder.stop()]);
+      const leaving = terminal.recorder.stopAfterLastWords().then(connection.disconnect);
+      await Promise.all([leaving, library.saver.flush()]);
     },
   };
 }

@@ -10,6 +10,7 @@ export function reportActivity(
   remote: Remote,
   /** Each is true while its kind of recording is under way. */
   recordingAtoms: Atom<boolean>[],
+  isSendingAtom: Atom<boolean>,
 ): void {
   const activityAtom = atom((get): Activity => {
     const { enabled, port } = get(library.remote.atom);
@@ -18,7 +19,7 @@ export function reportActivity(
       remoteEnabled: enabled,
       remoteAddress: status === 'listening' && address ? `${address.host}:${port}` : null,
       connected: get(connection.sessionAtom).state === 'connected',
-      playing: get(motion.busyAtom) || get(runs.playingAtom),
+      playing: get(motion.busyAtom) || get(runs.playingAtom) || get(isSendingAtom),
       recording: recordingAtoms.some((one) => get(one)),
     };
   });

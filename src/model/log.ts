@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 import { shortText, wholeNumber } from '../support/check';
-import { LOG_LINES_RANGE } from './preferences';
 
 export const LOG_DIRECTIONS = ['out', 'in', 'udp-in', 'udp-out', 'error'] as const;
 export type LogDirection = (typeof LOG_DIRECTIONS)[number];
 
 export const MAX_QUERY_LENGTH = 512;
+
+export const PlaceSchema = wholeNumber('row', { min: 0, max: 1_000_000 });
 
 /** What one screen wants to see of the log. */
 export const LogRequestSchema = v.object({
@@ -17,8 +18,11 @@ export const LogRequestSchema = v.object({
   /** Keeps the rows that were last shown, whatever comes or is trimmed meanwhile. */
   isPaused: v.boolean(),
   hasPlot: v.boolean(),
-  /** The window, counted back from the newest row. */
-  skip: wholeNumber('rows to skip', { min: 0, max: LOG_LINES_RANGE.max }),
+  hasRoutine: v.boolean(),
+  /** The match to show among its neighbours, counted from the oldest. Null lists only the matches. */
+  match: v.nullable(PlaceSchema),
+  /** The window, counted back from the newest row. Null puts it around that match. */
+  skip: v.nullable(PlaceSchema),
   take: wholeNumber('rows to read', { min: 0, max: 500 }),
 });
 export type LogRequest = v.InferOutput<typeof LogRequestSchema>;
@@ -39,6 +43,7 @@ export interface ShownRow {
   dir: LogDirection;
   peer: string | null;
   spans: Span[];
+  remark: string | null;
 }
 
 export interface Plot {
@@ -48,11 +53,15 @@ export interface Plot {
   max: number;
 }
 
-export interface ShownLog extends Pick<LogRequest, 'skip'> {
+export interface ShownLog {
   /** The window, newest first. */
   rows: ShownRow[];
-  /** All the rows that pass the search. */
+  skip: number;
+  /** All the rows that are listed. */
   count: number;
-  newestId: number;
+  matchCount: number;
+  /** Where the chosen match is in the list. */
+  matchPlace: number | null;
+  addedCount: number;
   plot: Plot | null;
 }

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { BOARD_NAMES, BOARD_PROFILES } from './board';
 import { shortText, wholeNumber } from '../support/check';
+import { PaceSchema } from './pace';
 import { ChannelSchema, PulseSchema, SliderTimeSchema } from './pose';
 
 export const BAUD_PRESETS = [9600, 19200, 38400, 57600, 115200] as const;
@@ -38,6 +39,7 @@ export const DeviceSettingsSchema = v.object({
   /** They were changed with no device connected, so the next device takes them. */
   lineUnclaimed: v.optional(v.boolean(), false),
   lineEnding: v.optional(v.picklist(LINE_ENDINGS), 'crlf'),
+  pace: v.optional(PaceSchema, {}),
   autoConnect: v.optional(v.boolean(), true),
   keepAwake: v.optional(v.boolean(), false),
   maxLogLines: v.optional(LogLinesSchema, 2000),

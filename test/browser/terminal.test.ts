@@ -2,11 +2,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { bytesOf } from '../support/browser/chromium';
 import { DESKTOP, PHONE, waitFor } from '../support/browser/launchApp';
-import { openTerminal } from '../support/browser/openTerminal';
+import { numbered, openTerminal } from '../support/browser/openTerminal';
 import { limitFileSize } from '../support/real/limitFileSize';
-
-const numbered = (from, to) =>
-  Array.from({ length: to - from + 1 }, (_, index) => `line ${from + index}\r\n`).join('');
 
 const expectRows = (app, rows) => waitFor(async () => expect(await app.rows()).toEqual(rows));
 
@@ -127,10 +124,8 @@ test('scrolling up holds the view through a flood, reaches the first line, and j
   await board.write(numbered(201, 3200));
   await button('Jump to end · 3000 new').waitFor();
   expect(await held.boundingBox()).toEqual(place);
-  await waitFor(async () => {
-    await log.press('Home');
-    expect(await app.rows()).toContain('in line 1');
-  });
+  await log.press('Home');
+  await waitFor(async () => expect(await app.rows()).toContain('in line 1'));
 
   await button(/^Jump to end/).click();
   const last = log.getByText('line 3200');
@@ -251,7 +246,7 @@ test.each([
   const colours = [30, 31, 32, 33, 34, 35, 36, 37, 90, 93, 97, 41, 47];
   await app.record();
   await board.write(
-    `${numbered(1, 80)}a:1 b:2\n${colours.map((code) => `\x1b[${code}mtext `).join('')}\n`,
+    `${numbered(1, 80)}a:1 b:2\na:2 b:1\n${colours.map((code) => `\x1b[${code}mtext `).join('')}\n`,
   );
   await app.log.getByText('text').first().waitFor();
   await app.send('AT');

@@ -78,7 +78,7 @@ describe('raw mode', () => {
     saveGroup(1, { 1: 1000 });
     valueOf(terminal.send('#1GC99'));
     await clock.advance(150);
-    valueOf(terminal.send('#stop', isRaw ? 'raw' : 'servo'));
+    valueOf(terminal.send('#STOP', isRaw ? 'raw' : 'servo'));
     expect(await written()).toBe('#1P1000T100\r\n#1P1000T100\r\n#STOP\r\n');
   });
 
@@ -167,7 +167,7 @@ describe('control lines', () => {
 });
 
 test('a recording keeps the app alive in the background, and shutting down completes it', async () => {
-  const { terminal, engine, line, background } = await start();
+  const { terminal, engine, line, clock, background } = await start();
   const appended = [];
   Object.assign(engine.ports.recordings, {
     listRecordings: async () => [],
@@ -178,8 +178,34 @@ test('a recording keeps the app alive in the background, and shutting down compl
   });
   await terminal.recorder.start();
   expect(background.reports.at(-1).recording).toBe(true);
-  line.say('last words');
-  await engine.shutDown();
+  line.say('last ');
+  const ended = engine.shutDown();
+  await clock.advance(30);
+  line.say('words');
+  await clock.advance(1000);
+  await ended;
   expect(String.fromCharCode(...appended)).toBe('last words');
   expect(background.reports.at(-1).recording).toBe(false);
+});
+
+test("a device's colour and unfinished line end with its connection", async () => {
+  const { engine, line, clock } = await start();
+  line.say('\x1b[31mred\nhalf');
+  line.unplug();
+  line.plug();
+  await clock.advance(10);
+  line.say('plain\n');
+  expect(engine.log.lines().at(-1).spans).toEqual([{ text: 'plain' }]);
+});
+
+test('the bytes that the app adds after an unfinished line are one row, which says why', async () => {
+  const { terminal, engine, written } = await start();
+  valueOf(terminal.send('AT', 'raw', 'none'));
+  valueOf(terminal.send('#1P1500'));
+  expect(await written()).toBe('AT\x1b\n\r\n#1P1500\r\n');
+  expect(engine.log.lines().map(({ remark }) => remark)).toEqual([
+    null,
+    expect.stringContaining('discards an unfinished'),
+    null,
+  ]);
 });

@@ -112,6 +112,7 @@ export function createConnection({ clock, atoms, log, library }: Basics, serial:
       }
       recallLine(settings, device);
       linkLine = lineOf(settings.get());
+      log.noteOpening();
       const opening = serial.open(device.id, linkLine, {
         onData(bytes) {
           if (mine !== generation) return;

@@ -15,7 +15,10 @@ function setUp(maxLines = 2000) {
   };
 }
 
-const bytesOf = (log) => Buffer.concat(log.lines().map((line) => line.bytes));
+const bytesOf = (log) =>
+  Buffer.concat(
+    [...log.lines(), ...log.lines('redrawn')].sort((a, b) => a.id - b.id).map((line) => line.bytes),
+  );
 
 describe('lines', () => {
   test.each([

@@ -1,13 +1,14 @@
 import mitt from 'mitt';
 import type { LogDirection } from '../../model/log';
-import type { Cancel } from '../../support/cancel';
 import type { Clock } from '../../ports/clock';
+import type { Cancel } from '../../support/cancel';
 import { createListeners } from '../../support/listeners';
 import { createDeferred, createThrottle } from '../timing/throttle';
 import { createLineBuffer } from './lineBuffer';
 import { LineSplitter, ROW_BYTES } from './lineSplitter';
 import { LogLine } from './logLine';
-import type { TrafficLog } from './trafficLog';
+import { watchRedraws } from './redraws';
+import type { TrafficLog, WriteKind } from './trafficLog';
 
 /** Faster than anyone reads, and slow enough to leave a phone most of its frames. */
 export const PUBLISH_INTERVAL_MS = 125;
@@ -15,11 +16,19 @@ export const PUBLISH_INTERVAL_MS = 125;
 export const PUBLISH_DELAY_MS = 10;
 /** An unfinished line this old, or this far up, goes on below the traffic that overtook it. */
 const OVERTAKEN = { ageMs: 1000, lines: 64 };
+/** A device that is heard this soon was perhaps in mid-line when its port was opened. */
+const JOINED_MID_LINE_MS = 250;
+const TEXT: WriteKind = {};
+
+/** Each has a limit of its own, so that neither of the last two pushes the first out. */
+type Shelf = 'usual' | 'redrawn' | 'routine';
 
 export interface Log extends TrafficLog {
   /** Oldest first. */
-  lines(): LogLine[];
-  totals(): { newestId: number; errorCount: number };
+  lines(shelf?: Shelf): LogLine[];
+  /** How many usual rows there have ever been. */
+  addedCount(): number;
+  totals(): { addedCount: number; errorCount: number; hasRoutine: boolean };
   /** Told in batches, and never inside the call that made the change. */
   onChange(listener: () => void): Cancel;
   clear(): void;
@@ -28,21 +37,28 @@ export interface Log extends TrafficLog {
 }
 
 export function createLog(clock: Clock, maxLines: () => number): Log {
-  const buffer = createLineBuffer(maxLines);
+  const shelves = {
+    usual: createLineBuffer(maxLines),
+    redrawn: createLineBuffer(maxLines),
+    routine: createLineBuffer(maxLines),
+  };
   const events = mitt<{ received: Uint8Array }>();
   const watchers = createListeners();
   const publishSoon = createDeferred(clock, PUBLISH_DELAY_MS, watchers.notify);
   const publish = createThrottle(clock, PUBLISH_INTERVAL_MS, publishSoon.request);
+  let redraws = watchRedraws();
+  let lastWrite = { kind: TEXT, length: 0, atMs: 0 };
+  let openedAtMs = -Infinity;
   let lastId = 0;
   let lastAtMs: number | null = null;
   /** The time of the call under way: one read makes many lines, and a phone's clock is a native call. */
   let callAtMs = 0;
 
-  function add(dir: LogDirection, note: string | null = null, peer: string | null = null): LogLine {
+  function add(dir: LogDirection, kind: WriteKind, note?: string, peer?: string): LogLine {
     const deltaMs = callAtMs - (lastAtMs ?? callAtMs);
-    const line = new LogLine(++lastId, callAtMs, deltaMs, dir, peer, note);
-    lastAtMs = callAtMs;
-    buffer.add(line);
+    const line = new LogLine(++lastId, callAtMs, deltaMs, dir, kind, peer, note);
+    if (!kind.isRoutine) lastAtMs = callAtMs;
+    (kind.isRoutine ? shelves.routine : shelves.usual).add(line);
     return line;
   }
 
@@ -51,37 +67,78 @@ export function createLog(clock: Clock, maxLines: () => number): Log {
     if (watchers.any()) publish.request();
   }
 
-  const incoming = new LineSplitter(() => add('in'));
-  const outgoing = new LineSplitter(() => add('out'));
+  function shelveRedrawn(line: LogLine | null): void {
+    if (line && shelves.usual.takeBack(line)) shelves.redrawn.add(line);
+  }
+
+  function endRedrawing(): void {
+    shelveRedrawn(redraws.covered());
+    redraws.startAfresh();
+  }
+
+  const incoming = new LineSplitter(
+    () => add('in', lastWrite.kind),
+    (line) => line.kind.isBinary || shelveRedrawn(redraws.noteGrowth(line)),
+  );
+  const outgoing = new LineSplitter(() => add('out', lastWrite.kind));
+
+  const addedCount = (): number => shelves.usual.addedCount() - (redraws.covered() ? 1 : 0);
 
   const isOvertaken = ({ id, atMs }: LogLine): boolean =>
     id !== lastId && (callAtMs - atMs > OVERTAKEN.ageMs || lastId - id > OVERTAKEN.lines);
 
   return {
     onChange: watchers.add,
-    lines: buffer.snapshot,
-    totals: () => ({ newestId: lastId, errorCount: buffer.errorCount() }),
+    lines(shelf = 'usual') {
+      const lines = shelves[shelf].snapshot();
+      const covered = redraws.covered();
+      if (covered && shelf === 'redrawn') lines.push(covered);
+      return covered && shelf === 'usual' ? lines.filter((line) => line !== covered) : lines;
+    },
+    addedCount,
+    totals: () => ({
+      addedCount: addedCount(),
+      errorCount: shelves.usual.errorCount(),
+      hasRoutine: shelves.routine.addedCount() > 0,
+    }),
     received(bytes) {
       beginCall();
+      if (callAtMs - openedAtMs < JOINED_MID_LINE_MS) incoming.restart({ isMidLine: true });
+      openedAtMs = -Infinity;
       if (incoming.openLine && isOvertaken(incoming.openLine)) incoming.cutSoon();
       incoming.push(bytes);
       events.emit('received', bytes);
     },
-    sent(bytes) {
+    sent(bytes, kind = TEXT) {
       beginCall();
-      // Long text is written in pieces, which may halve a character.
-      if (outgoing.openLine && isOvertaken(outgoing.openLine)) outgoing.close();
-      else outgoing.cut();
+      const { openLine } = outgoing;
+      const isSpeltOut =
+        bytes.length === 1 && lastWrite.length === 1 && callAtMs - lastWrite.atMs < OVERTAKEN.ageMs;
+      const startsExchange = [kind, lastWrite.kind].some((one) => one.isBinary || one.isRoutine);
+      if (startsExchange) incoming.close();
+      if (startsExchange || (openLine && isOvertaken(openLine))) outgoing.close();
+      else if (!isSpeltOut) outgoing.cut();
+      lastWrite = { kind, length: bytes.length, atMs: callAtMs };
+      endRedrawing();
       outgoing.push(bytes);
     },
     note(dir, text, peer) {
       beginCall();
-      add(dir, text.length > 2 * ROW_BYTES ? `${text.slice(0, 2 * ROW_BYTES)}…` : text, peer);
+      add(dir, TEXT, text.length > 2 * ROW_BYTES ? `${text.slice(0, 2 * ROW_BYTES)}…` : text, peer);
+    },
+    noteOpening() {
+      incoming.restart({ isMidLine: false });
+      outgoing.close();
+      endRedrawing();
+      redraws = watchRedraws();
+      lastWrite = { kind: TEXT, length: 0, atMs: 0 };
+      openedAtMs = clock.wallMs();
     },
     clear() {
       incoming.close();
       outgoing.close();
-      buffer.clear();
+      Object.values(shelves).forEach((shelf) => shelf.clear());
+      endRedrawing();
       lastAtMs = null;
       watchers.notify();
     },

@@ -1,6 +1,7 @@
 import type { LogRequest, ShownLog, ShownRow } from '../../model/log';
 import type { Clock } from '../../ports/clock';
 import type { Cancel } from '../../support/cancel';
+import type { Range } from '../../support/check';
 import { ok, refuse, type Result } from '../../support/result';
 import type { Work } from '../../support/work';
 import { runInSlices } from '../timing/slices';
@@ -19,43 +20,76 @@ type Copied = Result<{ text: string; count: number; isWhole: boolean }>;
 export interface LogView {
   watch(request: LogRequest, onChange: () => void): Cancel;
   shown(): ShownLog | null;
-  /** The newest rows that pass the search and fit a clipboard. */
-  copy(): Promise<Copied>;
+  /** The newest rows that fit a clipboard, of those listed at these places or of all that are. */
+  copy(places: Range | null): Promise<Copied>;
+}
+
+interface Look {
+  request: LogRequest;
+  /** The log as it was, which a paused view goes on reading. */
+  held: { usual: LogLine[]; redrawn: LogLine[]; routine: LogLine[]; addedCount: number };
+  listed: LogLine[];
+  shown: ShownLog;
+}
+
+function* merge(some: LogLine[], others: LogLine[]): Work<LogLine[]> {
+  const all: LogLine[] = [];
+  for (let at = 0, otherAt = 0; ;) {
+    const line = some[at];
+    const other = others[otherAt];
+    if (!line || !other) return all.concat(some.slice(at), others.slice(otherAt));
+    if (line.id < other.id) at++;
+    else otherAt++;
+    if (all.push(line.id < other.id ? line : other) % LINES_PER_STEP === 0) yield;
+  }
+}
+
+function* copy(lines: LogLine[], request: LogRequest): Work<Copied> {
+  const texts: string[] = [];
+  for (let length = 0; texts.length < lines.length;) {
+    const text = formatLine(lines.at(-1 - texts.length)!, request);
+    if ((length += text.length) > MAX_COPY_LENGTH) break;
+    if (texts.push(text) % LINES_PER_STEP === 0) yield;
+  }
+  const count = texts.length;
+  return ok({ text: texts.reverse().join(''), count, isWhole: count === lines.length });
 }
 
 export function createLogView(log: Log, clock: Clock): LogView {
-  let last:
-    { request: LogRequest; lines: LogLine[]; found: LogLine[]; shown: ShownLog } | undefined;
+  let last: Look | undefined;
   let watcher: { request: LogRequest; onChange(): void } | null = null;
   let isBusy = false;
   let isStale = false;
 
-  function* look(request: LogRequest): Work<typeof last> {
-    const { isPaused, skip, take } = request;
-    const lines = isPaused && last ? last.lines : log.lines();
+  const hold = (): Look['held'] => ({
+    usual: log.lines(),
+    redrawn: log.lines('redrawn'),
+    routine: log.lines('routine'),
+    addedCount: log.addedCount(),
+  });
+
+  function* look(request: LogRequest): Work<Look> {
+    const { isPaused, isHex, hasRoutine, hasPlot, match, take } = request;
+    const held = isPaused && last ? last.held : hold();
+    let lines = held.usual;
+    if (isHex) lines = yield* merge(lines, held.redrawn);
+    if (hasRoutine) lines = yield* merge(lines, held.routine);
     const { found, marked } = yield* search(lines, request);
+
+    const chosen = match === null ? undefined : found[match];
+    const matchPlace = chosen ? lines.indexOf(chosen) : null;
+    const listed = chosen ? lines : found;
+    const count = listed.length;
+    const skip = request.skip ?? Math.max(0, count - (matchPlace ?? count) - Math.ceil(take / 2));
     const rows: ShownRow[] = [];
-    for (let age = skip; age < Math.min(skip + take, found.length); age++) {
-      rows.push(toRow(found.at(-1 - age)!, request, marked));
+    for (let age = skip; age < Math.min(skip + take, count); age++) {
+      rows.push(toRow(listed.at(-1 - age)!, request, marked));
       if (rows.length % LINES_PER_STEP === 0) yield;
     }
-    const plot = request.hasPlot ? yield* plotLines(found) : null;
-    const newestId = lines.at(-1)?.id ?? 0;
-    const shown = { skip, rows, count: found.length, newestId, plot };
-    return { request, lines, found, shown };
-  }
-
-  function* copy(): Work<Copied> {
-    if (!last?.found.length) return refuse('there is nothing to copy');
-    const { found, request } = last;
-    const texts: string[] = [];
-    for (let length = 0; texts.length < found.length;) {
-      const text = formatLine(found.at(-1 - texts.length)!, request);
-      if ((length += text.length) > MAX_COPY_LENGTH) break;
-      if (texts.push(text) % LINES_PER_STEP === 0) yield;
-    }
-    const count = texts.length;
-    return ok({ text: texts.reverse().join(''), count, isWhole: count === found.length });
+    const plot = hasPlot ? yield* plotLines(found) : null;
+    const { addedCount } = held;
+    const shown = { skip, rows, count, matchCount: found.length, matchPlace, addedCount, plot };
+    return { request, held, listed, shown };
   }
 
   /** One look at a time, and always one after the last change. */
@@ -82,6 +116,10 @@ export function createLogView(log: Log, clock: Clock): LogView {
       };
     },
     shown: () => last?.shown ?? null,
-    copy: () => runInSlices(clock, copy()),
+    async copy(places) {
+      if (!last?.listed.length) return refuse('there is nothing to copy');
+      const lines = places ? last.listed.slice(places.min, places.max + 1) : last.listed;
+      return runInSlices(clock, copy(lines, last.request));
+    },
   };
 }

@@ -14,16 +14,26 @@ function formatStamp({ atMs, deltaMs }: LogLine, stamps: LogRequest['stamps']): 
 }
 
 /** An error is the app's own sentence and no traffic, so it is never shown as hex. */
-export const showsAsHex = (line: LogLine, isHex: boolean): boolean => isHex && line.dir !== 'error';
+export const showsAsHex = ({ kind, dir }: LogLine, isHex: boolean): boolean =>
+  kind.isBinary || (isHex && dir !== 'error');
 
-export function toRow(line: LogLine, { isHex, stamps }: LogRequest, marked: string): ShownRow {
-  const spans = showsAsHex(line, isHex) ? [{ text: formatHex(line.bytes) }] : line.spans;
-  const { dir, peer } = line;
-  return { stamp: formatStamp(line, stamps), dir, peer, spans: highlight(spans, marked) };
+/** A query as each kind of row would show it. */
+export interface Marked {
+  text: string;
+  hex: string;
+}
+
+export function toRow(line: LogLine, { isHex, stamps }: LogRequest, marked: Marked): ShownRow {
+  const { dir, peer, remark } = line;
+  const spans = showsAsHex(line, isHex)
+    ? highlight([{ text: formatHex(line.bytes) }], marked.hex)
+    : highlight(line.spans, marked.text);
+  return { stamp: formatStamp(line, stamps), dir, peer, spans, remark };
 }
 
 export function formatLine(line: LogLine, { isHex, stamps }: LogRequest): string {
   const body = showsAsHex(line, isHex) ? formatHex(line.bytes) : line.text;
   const peer = line.peer === null ? '' : `${line.peer} `;
-  return `${formatStamp(line, stamps)} ${line.dir} ${peer}${body}\n`;
+  const remark = line.remark === null ? '' : ` (${line.remark})`;
+  return `${formatStamp(line, stamps)} ${line.dir} ${peer}${body}${remark}\n`;
 }

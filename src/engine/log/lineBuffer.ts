@@ -9,6 +9,9 @@ export interface LineBuffer {
   add(line: LogLine): void;
   /** Oldest first, and at most `maxLines`. */
   snapshot(): LogLine[];
+  /** Removes a recent line. False if it has gone already. */
+  takeBack(line: LogLine): boolean;
+  addedCount(): number;
   errorCount(): number;
   clear(): void;
 }
@@ -18,6 +21,8 @@ export function createLineBuffer(maxLines: () => number): LineBuffer {
   let lines: LogLine[] = [];
   let oldErrors: LogLine[] = [];
   let trimAtLength = 0;
+  let addedCount = 0;
+  let newErrorCount = 0;
 
   function trim(): void {
     const limit = maxLines();
@@ -26,15 +31,25 @@ export function createLineBuffer(maxLines: () => number): LineBuffer {
     let dropped = 0;
     while (Math.min(oldErrors.length, errorLimit) + lines.length - dropped > limit) {
       const line = lines[dropped++] as LogLine;
-      if (line.dir === 'error') oldErrors.push(line);
+      if (line.dir !== 'error') continue;
+      oldErrors.push(line);
+      newErrorCount--;
     }
     if (dropped > 0) lines = lines.slice(dropped);
     if (oldErrors.length > errorLimit) oldErrors = oldErrors.slice(-errorLimit);
   }
 
   return {
+    addedCount: () => addedCount,
     add(line) {
+      addedCount++;
+      if (line.dir === 'error') newErrorCount++;
       if (lines.push(line) >= trimAtLength) trim();
+    },
+    takeBack(line) {
+      const at = lines.lastIndexOf(line);
+      if (at >= 0) addedCount -= lines.splice(at, 1).length;
+      return at >= 0;
     },
     snapshot() {
       trim();
@@ -42,11 +57,12 @@ export function createLineBuffer(maxLines: () => number): LineBuffer {
     },
     errorCount() {
       trim();
-      return oldErrors.length + lines.filter(({ dir }) => dir === 'error').length;
+      return oldErrors.length + newErrorCount;
     },
     clear() {
       lines = [];
       oldErrors = [];
+      newErrorCount = 0;
     },
   };
 }

@@ -26,16 +26,24 @@ export class LineSplitter {
   private cutAt = ROW_BYTES;
   private next = { openingStyle: '', isContinuation: false };
 
-  constructor(private readonly addLine: () => LogLine) {}
+  constructor(
+    private readonly addLine: () => LogLine,
+    private readonly onGrowth?: (line: LogLine) => void,
+  ) {}
 
   push(bytes: Uint8Array): void {
     const raw = (this.openLine?.raw ?? '') + latin1toString(bytes);
     for (let at = 0; at < raw.length;) {
-      const row = firstRow(raw.slice(at, at + ROW_BYTES + OVERRUN_BYTES), this.cutAt);
-      this.openLine ??= Object.assign(this.addLine(), this.next);
-      this.openLine.fill(row, true);
+      const line = (this.openLine ??= Object.assign(this.addLine(), this.next));
+      const isOneFrame = line.kind.isBinary || line.remark !== null;
+      const most = raw.slice(at, at + ROW_BYTES + OVERRUN_BYTES);
+      const row = isOneFrame ? most : firstRow(most, this.cutAt);
+      if (row !== line.raw) {
+        line.fill(row, true);
+        this.onGrowth?.(line);
+      }
       at += row.length;
-      if (at < raw.length || row.endsWith('\n')) this.close();
+      if (at < raw.length || (!isOneFrame && row.endsWith('\n'))) this.close();
     }
   }
 
@@ -47,6 +55,12 @@ export class LineSplitter {
   /** Ends the open row now, unless that would halve a character. */
   cut(): void {
     if (this.openLine && !HALF_CHARACTER.test(this.openLine.raw)) this.close();
+  }
+
+  /** Starts a new stream, with no colour in force. */
+  restart({ isMidLine }: { isMidLine: boolean }): void {
+    this.close();
+    this.next = { openingStyle: '', isContinuation: isMidLine };
   }
 
   /** Ends the open row, whatever it holds. */

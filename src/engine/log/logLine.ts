@@ -2,6 +2,7 @@ import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
 import type { LogDirection, Span } from '../../model/log';
 import { decodeText, encodeText } from '../../support/text';
 import { toPlainText, toSpans, toVisibleText, UNFINISHED } from './ansi';
+import type { WriteKind } from './trafficLog';
 
 /** A phone decodes about this many in a millisecond. */
 export const LINES_PER_STEP = 20;
@@ -23,9 +24,10 @@ export class LogLine {
     /** Since the line before it, in any direction. */
     readonly deltaMs: number,
     readonly dir: LogDirection,
-    readonly peer: string | null,
+    readonly kind: WriteKind,
+    readonly peer: string | null = null,
     /** The text of a row that did not cross the serial wire. */
-    private readonly note: string | null,
+    private readonly note: string | null = null,
   ) {}
 
   /** Its bytes, line ending included, as one character each. */
@@ -35,6 +37,10 @@ export class LogLine {
 
   get bytes(): Uint8Array {
     return latin1fromString(this.raw);
+  }
+
+  get remark(): string | null {
+    return (this.dir === 'out' && this.kind.remark) || null;
   }
 
   get isEnded(): boolean {

@@ -10,6 +10,8 @@ const MAX_LINES_READ = 2000;
 const NUMBER = /^[-+]?(?:\d+\.?\d*|\.\d+)(?:e[-+]?\d+)?$/i;
 // What Arduino's print() gives for a float that it cannot show.
 const NOT_A_NUMBER = /^-?(?:nan|inf|ovf)$/i;
+// An ESP's boot ROM and its system log, parts of which look like labelled numbers.
+const BOOT_TEXT = /^(?:(?:rst|load):0x|configsip:|mode:\w+, clock div:|[EWIDV] \(\d+\) )/;
 
 type Sample = ReadonlyMap<string, number>;
 
@@ -24,6 +26,7 @@ function splitFields(text: string): string[] {
 
 /** Reads `a:1 b:2` or `1,2`, as the Arduino Serial Plotter does. Null for a line of prose. */
 export function parseSample(text: string): Sample | null {
+  if (BOOT_TEXT.test(text)) return null;
   const sample = new Map<string, number>();
   for (const [column, field] of splitFields(text).entries()) {
     const colon = field.indexOf(':');
@@ -57,25 +60,30 @@ function* newestSamplesFirst(lines: readonly LogLine[]): Work<Sample[]> {
   return samples;
 }
 
-/** The newest numbers that the device printed, or null if there are none. */
-export function* plotLines(lines: readonly LogLine[]): Work<Plot | null> {
-  const samples = yield* newestSamplesFirst(lines);
-  const byLabel = new Map<string, Plot['series'][number]>();
-  let min = Infinity;
-  let max = -Infinity;
-  for (const [age, sample] of samples.entries()) {
-    for (const [label, value] of sample) {
-      if (!byLabel.has(label) && byLabel.size < MAX_SERIES) {
-        byLabel.set(label, { label, values: samples.map(() => null), latest: value });
-      }
-      const series = byLabel.get(label);
-      if (!series) continue;
-      series.values[samples.length - 1 - age] = value;
-      min = Math.min(min, value);
-      max = Math.max(max, value);
-    }
+/** The newest labels that have come twice. A stray or half-received line makes its own only once. */
+function* recurringLabels(samples: readonly Sample[]): Work<string[]> {
+  const seen = new Set<string>();
+  const recurring = new Set<string>();
+  for (const sample of samples) {
+    for (const label of sample.keys()) (seen.has(label) ? recurring : seen).add(label);
+    yield;
   }
   // Sorted, so that a series keeps its colour when labels take turns on separate lines.
-  const series = [...byLabel.values()].sort((a, b) => (a.label < b.label ? -1 : 1));
-  return series.length > 0 ? { series, min, max } : null;
+  return [...recurring].slice(0, MAX_SERIES).sort();
+}
+
+/** The newest numbers that the device printed, or null if there are none. */
+export function* plotLines(lines: readonly LogLine[]): Work<Plot | null> {
+  const all = yield* newestSamplesFirst(lines);
+  const labels = yield* recurringLabels(all);
+  const samples = all.filter((sample) => labels.some((label) => sample.has(label))).reverse();
+  const plot: Plot = { series: [], min: Infinity, max: -Infinity };
+  for (const label of labels) {
+    const values = samples.map((sample) => sample.get(label) ?? null);
+    const numbers = values.filter((value) => value !== null);
+    plot.series.push({ label, values, latest: numbers.at(-1)! });
+    plot.min = Math.min(plot.min, ...numbers);
+    plot.max = Math.max(plot.max, ...numbers);
+  }
+  return labels.length > 0 ? plot : null;
 }

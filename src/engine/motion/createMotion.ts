@@ -148,10 +148,10 @@ export function createMotion(basics: Basics, connection: Connection) {
       stops.takesCommands() ? accept(intake.program(frames, input), input) : NO_DEVICE,
 
     /** Bytes as they are, never thinned. They escape the limits. */
-    raw(bytes: Uint8Array): Result {
+    raw(bytes: Uint8Array, input: Input = SCREENS): Result {
       if (!stops.takesCommands()) return NO_DEVICE;
       const move = wire.driver().readMove?.(bytes);
-      return accept(intake.raw(bytes, move), SCREENS, move?.targets);
+      return accept(intake.raw(bytes, input, move), input, move?.targets);
     },
 
     /** The servos as a move that is queued now will find them or, with `atRest`, once all has ended. */
@@ -171,5 +171,11 @@ export function createMotion(basics: Basics, connection: Connection) {
       // A board that queues moves spaces them itself, and a move in hand can be shared.
       return second !== undefined || first?.boardMs === 0;
     },
+
+    /** When all that the input has sent will have crossed the wire. Infinity while any of it waits. */
+    crossesAtMs: (input: Input): number =>
+      queue.entries().some((entry) => entry.input === input)
+        ? Infinity
+        : Math.max(clock.nowMs(), wire.freeAtMs()),
   };
 }

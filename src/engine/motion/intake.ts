@@ -2,7 +2,7 @@ import { boardTimeMs } from '../../model/board';
 import type { Move } from '../../model/commands/command';
 import { DONE, refuse, type Result } from '../../support/result';
 import type { Frames } from '../drivers/driver';
-import { SCREENS, type Input, type Stream } from './inputs';
+import type { Input, Stream } from './inputs';
 import { watchStream } from './overload';
 import type { Entry } from './queue';
 import type { MotionParts } from './createMotion';
@@ -61,13 +61,13 @@ export function createIntake(parts: MotionParts, onReplaced: (count: number) => 
       return DONE;
     },
 
-    raw(bytes: Uint8Array, readsAs?: Move | null): Result {
+    raw(bytes: Uint8Array, input: Input, readsAs?: Move | null): Result {
       if (bytes.length > MAX_RAW_BYTES) return refuse(`text is over ${MAX_RAW_BYTES} bytes`);
       if (isFull(MAX_RAW_BACKLOG_MS - wire.timeMs([bytes]))) return QUEUE_FULL;
       const length = wire.pieceLength();
       for (let start = 0; start < bytes.length; start += length) {
         const move = (start + length >= bytes.length && readsAs) || NO_MOVE;
-        queue.push(entryOf('raw', SCREENS, [bytes.subarray(start, start + length)], move));
+        queue.push(entryOf('raw', input, [bytes.subarray(start, start + length)], move));
       }
       return DONE;
     },

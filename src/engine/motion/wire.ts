@@ -12,6 +12,7 @@ const PIECE_MS = 100;
 /** A frame stays one write if it can, as a write is likelier than two to arrive whole. */
 const WHOLE_FRAME_MS = 300;
 const REPLY_SILENCE_MS = 100;
+const RECOVERY = { remark: 'added so that the board discards an unfinished command' };
 
 /** The serial line with the board's driver on it. It takes a write when the last has crossed. */
 export type Wire = ReturnType<typeof createWire>;
@@ -67,7 +68,7 @@ export function createWire(
     crossedAtMs = Math.max(crossedAtMs, clock.nowMs()) + wireMs + gapMs;
     busyTotalMs += wireMs;
     writePieces(frame, wireMs > WHOLE_FRAME_MS ? pieceLength() : frame.length);
-    log.sent(frame);
+    log.sent(frame, frame === driver().recovery ? RECOVERY : undefined);
   }
 
   /** When all that was sent will have crossed. */

@@ -3,6 +3,7 @@ import { groupRunOf, refuseLocked, resolveTargets } from '../../model/wiring';
 import type { GroupRun, Move } from '../../model/commands/command';
 import { findRepeatedChannel } from '../../model/pose';
 import type { Context } from '../context';
+import type { Frames } from '../drivers/driver';
 import { RepeatSchema } from '../../model/group';
 import { SCREENS, type Input } from '../motion/inputs';
 import { check } from '../../support/check';
@@ -55,6 +56,31 @@ export function createGroupRunner(context: Context) {
     return run.resume();
   }
 
+  function planRun(
+    run: GroupRun,
+    ending?: string,
+  ): Result<{ playsPose: boolean; program: Frames | null }> {
+    const count = check(RepeatSchema, run.count ?? 1);
+    if (!count.ok) return count;
+    let mode =
+      run.groups.length === 0
+        ? 'pose'
+        : groupRunOf(library.settings.get().groupRun, joints.wiring());
+    // A program in the board may move any channel.
+    const [locked] = joints.wiring().locked;
+    if (locked !== undefined && mode !== 'pose') {
+      if (!run.groups.every(groupIn)) return refuseLocked(locked);
+      mode = 'pose';
+    }
+    const program = mode === 'pose' ? ok(null) : motion.encodeProgram(run, ending);
+    if (!program.ok) return program;
+    const hasPose = mode === 'pose' || run.groups.every(groupIn);
+    const allowed = hasPose ? poseOf(run.groups) : DONE;
+    return allowed.ok
+      ? ok({ playsPose: hasPose && mode !== 'board', program: program.value })
+      : allowed;
+  }
+
   return {
     progressAtom,
     /** Finds an overlap or a pose outside the limits, and sends nothing. */
@@ -64,25 +90,15 @@ export function createGroupRunner(context: Context) {
     },
     /** Ends the repeats and lets the move under way finish. */
     end: (slot: number): void => runBySlot.get(slot)?.end(),
+    /** Finds what `run` would refuse, and sends nothing. */
+    checkRun: (run: GroupRun): Result<unknown> => planRun(run),
     /** Follows the setting "Group run". `ending` applies to the board's command. */
     run(run: GroupRun, ending?: string, starter: Input = SCREENS): Result {
-      const count = check(RepeatSchema, run.count ?? 1);
-      if (!count.ok) return count;
-      const mode = groupRunOf(library.settings.get().groupRun, joints.wiring());
-      if (mode === 'pose' || run.groups.length === 0) return playPose(run, starter);
-
-      // A program in the board may move any channel.
-      const [locked] = joints.wiring().locked;
-      if (locked !== undefined) {
-        return run.groups.every(groupIn) ? playPose(run, starter) : refuseLocked(locked);
-      }
-      const program = motion.encodeProgram(run, ending);
-      if (!program.ok) return program;
-      if (run.groups.every(groupIn)) {
-        const allowed = mode === 'both' ? playPose(run, starter) : poseOf(run.groups);
-        if (!allowed.ok) return allowed;
-      }
-      return motion.program(program.value, starter);
+      const plan = planRun(run, ending);
+      if (!plan.ok) return plan;
+      const { playsPose, program } = plan.value;
+      const played = playsPose ? playPose(run, starter) : DONE;
+      return played.ok && program ? motion.program(program, starter) : played;
     },
   };
 }

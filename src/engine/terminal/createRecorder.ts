@@ -6,6 +6,9 @@ import { attempt, ok, refuse, type Result } from '../../support/result';
 import type { Atoms } from '../context';
 import { createRecordingWriter } from './recordingWriter';
 
+/** A USB chip holds bytes back for up to 16 ms, and the port's reader for a little longer. */
+export const LAST_WORDS_MS = 100;
+
 export interface Recorder {
   /** The recording under way. Its name is empty until its file exists. */
   currentAtom: Atom<RecordingInfo | null>;
@@ -16,6 +19,8 @@ export interface Recorder {
   start(): Promise<void>;
   /** Resolves once the file is whole and closed. */
   stop(): Promise<void>;
+  /** Stops once what the device has already sent has had time to arrive. */
+  stopAfterLastWords(): Promise<void>;
   /** Newest first. */
   list(): Promise<Result<RecordingInfo[]>>;
   /** Resolves once all that has come is in the file. */
@@ -96,6 +101,10 @@ export function createRecorder(clock: Clock, atoms: Atoms, log: Log, disk: Recor
     dismissFailure: () => atoms.set(failureAtom, null),
     start,
     stop: async () => session?.end(),
+    async stopAfterLastWords() {
+      if (session) await new Promise<void>((over) => clock.at(clock.nowMs() + LAST_WORDS_MS, over));
+      await session?.end();
+    },
     async list() {
       const listed = await attempt(disk.listRecordings());
       return listed.ok ? ok([...listed.value].sort((a, b) => (a.name < b.name ? 1 : -1))) : listed;

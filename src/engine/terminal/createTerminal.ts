@@ -1,34 +1,25 @@
 import { atom, type Atom } from 'jotai/vanilla';
-import type { Ports } from '../../ports';
-import { ANY_BOARD } from '../../model/commands/anyBoard';
-import type { Command } from '../../model/commands/command';
-import { parseCommand, trimLine } from '../../model/commands/parseCommand';
+import { parseCommand } from '../../model/commands/parseCommand';
+import type { InputMode } from '../../model/savedCommand';
 import { groupRunOf } from '../../model/wiring';
+import type { Ports } from '../../ports';
+import type { Result } from '../../support/result';
 import type { Context } from '../context';
 import type { Log } from '../log/createLog';
-import { parseHex } from '../log/hex';
-import type { InputMode } from '../../model/savedCommand';
-import type { LineEnding } from '../../model/preferences';
-import { refuse, type Refusal, type Result } from '../../support/result';
-import { encodeText } from '../../support/text';
 import { createRecorder, type Recorder } from './createRecorder';
 import { createSavedCommands, type SavedCommands } from './createSavedCommands';
+import { createSending, type Commander, type Sending } from './createSending';
 import { createSignals, type SignalControl } from './createSignals';
 import { findRawFault } from './findRawFault';
 
 export const MAX_RECENT = 50;
-const ENDINGS: Record<LineEnding, string> = { none: '', cr: '\r', lf: '\n', crlf: '\r\n' };
+const MAX_RECENT_LENGTH = 2000;
 const PROGRAM_HINT = 'This starts a program stored in the board, which escapes channel limits.';
+const NOT_STOP_HINT = 'This goes as it is, and ends nothing that the app is playing. Stop does.';
 
-export interface SendRefusal extends Refusal {
-  /** Only the grammar refused it. A line that a channel's limits refuse gets no such offer. */
-  canSendRaw?: boolean;
-}
-
-export interface Terminal {
+export interface Terminal extends Sending {
   /** What was sent, newest first, each text once. */
   recentAtom: Atom<readonly string[]>;
-  send(text: string, mode?: InputMode): Result | SendRefusal;
   sendKey(byte: number): Result;
   /** What to know before sending this line. It blocks nothing. */
   hintFor(text: string, mode: InputMode): string | null;
@@ -40,63 +31,47 @@ export interface Terminal {
 export function createTerminal(
   context: Context & { log: Log },
   { recordings }: Pick<Ports, 'recordings'>,
-  execute: (command: Command, ending: string) => Result,
+  commander: Commander,
 ): Terminal {
   const { clock, atoms, log, library, joints, motion } = context;
   const recentAtom = atom<readonly string[]>([]);
-  const ending = (): string => ENDINGS[library.settings.get().lineEnding];
+  const sending = createSending(context, commander);
 
-  function sendCommand(text: string): Result | SendRefusal {
-    if (trimLine(text) === '') return refuse('type a command, such as #1P1500T500');
-    const command = parseCommand(text, joints.wiring().profile);
-    return command.ok ? execute(command.value, ending()) : { ...command, canSendRaw: true };
+  function hintForLine(line: string, mode: InputMode): string | null {
+    const command = parseCommand(line, joints.wiring().profile);
+    const kind = command.ok && command.value.kind;
+    if (mode === 'servo') {
+      return kind === 'groups' &&
+        groupRunOf(library.settings.get().groupRun, joints.wiring()) !== 'pose'
+        ? PROGRAM_HINT
+        : null;
+    }
+    if (kind === 'stop' && line !== '#STOP') return NOT_STOP_HINT;
+    const fault = findRawFault(line, joints.wiring());
+    return fault && `As a servo command: ${fault}. It will be sent as it is.`;
   }
-
-  function sendRaw(text: string): Result {
-    // As text it would wait its turn, and leave the loops running.
-    const command = parseCommand(text, ANY_BOARD);
-    if (command.ok && command.value.kind === 'stop') return execute(command.value, ending());
-    const line = text + ending();
-    return line === ''
-      ? refuse('type something, or choose a line ending')
-      : motion.raw(encodeText(line));
-  }
-
-  function sendHex(text: string): Result {
-    const bytes = parseHex(text);
-    return bytes.ok ? motion.raw(bytes.value) : bytes;
-  }
-
-  function startsProgram(text: string): boolean {
-    const command = parseCommand(text, joints.wiring().profile);
-    return (
-      command.ok &&
-      command.value.kind === 'groups' &&
-      groupRunOf(library.settings.get().groupRun, joints.wiring()) !== 'pose'
-    );
-  }
-
-  const senders = { servo: sendCommand, raw: sendRaw, hex: sendHex };
 
   return {
+    ...sending,
     recentAtom,
 
-    send(text, mode = 'servo') {
-      const sent = senders[mode](text);
-      if (sent.ok && text.trim() !== '') {
+    send(text, mode, lineEnding) {
+      function remember(sent: Result): Result {
+        if (!sent.ok || text.trim() === '' || text.length > MAX_RECENT_LENGTH) return sent;
         const others = atoms.get(recentAtom).filter((other) => other !== text);
         atoms.set(recentAtom, [text, ...others].slice(0, MAX_RECENT));
+        return sent;
       }
-      return sent;
+      const sent = sending.send(text, mode, lineEnding);
+      return 'ok' in sent ? remember(sent) : sent.then(remember);
     },
 
     sendKey: (byte) => motion.raw(Uint8Array.of(byte)),
     hintFor(text, mode) {
-      const fault = mode === 'raw' && findRawFault(text, joints.wiring());
-      if (fault) return `As a servo command: ${fault}. It will be sent as it is.`;
-      return mode === 'servo' && startsProgram(text) ? PROGRAM_HINT : null;
+      const lines = mode === 'hex' ? [] : text.slice(0, MAX_RECENT_LENGTH).split('\n');
+      return lines.map((line) => hintForLine(line, mode)).find(Boolean) ?? null;
     },
-    saved: createSavedCommands(library.savedCommands, clock),
+    saved: createSavedCommands(library.savedCommands, clock, sending.jobs.cancel),
     signals: createSignals(context),
     recorder: createRecorder(clock, atoms, log, recordings),
   };

@@ -19,7 +19,11 @@ function explain(error: NodeJS.ErrnoException): never {
 
 export function createRecordings(dataFolder: string): NodeRecordings {
   const folder = join(dataFolder, 'recordings');
-  const makeFolder = (): Promise<unknown> => mkdir(folder, { recursive: true }).catch(explain);
+  const makeFolder = (): Promise<unknown> =>
+    mkdir(folder, { recursive: true }).catch((error: NodeJS.ErrnoException) => {
+      if (error.code !== 'EEXIST') explain(error);
+      throw new Error(`${folder} is a file, where a folder is needed. Move or rename it`);
+    });
 
   function pathOf(name: string): string {
     if (/^\.*$/.test(name) || name !== basename(name)) {

@@ -3,6 +3,7 @@ import type { ImportChoice, ImportPreview, Question } from '../../api/files';
 import { attempt, valueOf, type Result } from '../../support/result';
 import { useApi } from '../useApi';
 import { useScreenPorts } from '../useScreenPorts';
+import { uploadFile } from './uploadFile';
 
 interface ImportState {
   choice: ImportChoice;
@@ -47,10 +48,7 @@ export function useImport(): ImportFlow {
     const file = await files.pick();
     if (!file) return;
     setState({ choice: {}, fileName: file.name, busy: true });
-    const number = valueOf(await api.files.open(file.name, file.sizeBytes ?? 0));
-    for (let piece; (piece = await file.nextPiece()).length > 0;) {
-      valueOf(await api.files.addPiece(number, piece));
-    }
+    await uploadFile(api, file);
     await show({});
   }
 

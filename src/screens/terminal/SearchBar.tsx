@@ -1,12 +1,21 @@
 import { useAtom, useSetAtom } from 'jotai';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { LOG_DIRECTIONS, MAX_QUERY_LENGTH, type LogDirection } from '../../model/log';
-import { Row, Text, TextField } from '../../ui';
+import { IconButton, Row, Text, TextField } from '../../ui';
 import { countOf } from '../wording';
 import { Chip } from './Chip';
-import { FOLLOWING, isQueryFocusedAtom, requestAtom, useShownLog } from './viewAtoms';
+import {
+  aroundMatch,
+  FOLLOWING,
+  isFiltered,
+  isQueryFocusedAtom,
+  requestAtom,
+  useShownLog,
+} from './viewAtoms';
 
 export function SearchBar(): ReactElement {
   const [{ query, directions, isHex }, change] = useAtom(requestAtom);
@@ -31,7 +40,7 @@ export function SearchBar(): ReactElement {
           onBlur={() => setFocused(false)}
           style={styles.field}
         />
-        <MatchCount />
+        <Matches />
       </Row>
       <Row gap="none" wrap role="group" aria-label="Directions">
         {LOG_DIRECTIONS.map((dir) => (
@@ -48,11 +57,31 @@ export function SearchBar(): ReactElement {
   );
 }
 
-function MatchCount(): ReactElement {
+/** The arrows step through the matches, each among its neighbours, and wrap round. */
+function Matches(): ReactElement {
+  const [request, change] = useAtom(requestAtom);
+  const { match } = request;
+  const count = useShownLog()?.matchCount ?? 0;
+  const disabled = count === 0 || !isFiltered(request);
+  const show = (wanted: number): void => change(aroundMatch((wanted + count) % count));
   return (
-    <Text variant="note" mono>
-      {countOf(useShownLog()?.count ?? 0, 'line')}
-    </Text>
+    <Row gap="xs">
+      <Text variant="note" mono>
+        {match === null ? countOf(count, 'line') : `${match + 1} of ${count}`}
+      </Text>
+      <IconButton
+        icon={ChevronUp}
+        label="Earlier match"
+        disabled={disabled}
+        onPress={() => show((match ?? count) - 1)}
+      />
+      <IconButton
+        icon={ChevronDown}
+        label="Later match"
+        disabled={disabled}
+        onPress={() => show((match ?? -1) + 1)}
+      />
+    </Row>
   );
 }
 

@@ -9,29 +9,20 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { LogDirection } from '../../model/log';
-import { attempt } from '../../support/result';
-import { Button, IconButton, report, showError, showToast } from '../../ui';
+import { Button, IconButton } from '../../ui';
 import { useApi, useTopic } from '../useApi';
-import { useScreenPorts } from '../useScreenPorts';
 import { countOf } from '../wording';
 import { ToolsDialog } from './tools/ToolsDialog';
+import { useCopy } from './useCopy';
 import { FOLLOWING, isSearchingAtom, requestAtom } from './viewAtoms';
 
 export function Toolbar(): ReactElement {
   const { log } = useApi();
-  const { clipboard } = useScreenPorts();
+  const copy = useCopy();
   const errorCount = useTopic('log.totals', (totals) => totals.errorCount);
   const [{ hasPlot }, change] = useAtom(requestAtom);
   const [isSearching, setSearching] = useAtom(isSearchingAtom);
   const [areToolsOpen, setToolsOpen] = useState(false);
-
-  async function copy(): Promise<void> {
-    const copied = await log.copy();
-    if (!copied.ok) return showError(copied.reason);
-    const { text, count, isWhole } = copied.value;
-    if (!report(await attempt(clipboard.copy(text)))) return;
-    showToast(`Copied ${isWhole ? '' : 'the last '}${countOf(count, 'line')}`);
-  }
 
   function clear(): void {
     change(FOLLOWING);
@@ -69,7 +60,7 @@ export function Toolbar(): ReactElement {
           />
         )}
       </View>
-      <IconButton icon={Copy} label="Copy" onPress={() => void copy()} />
+      <IconButton icon={Copy} label="Copy" onPress={() => void copy(null)} />
       <IconButton icon={Eraser} label="Clear log" onPress={clear} />
       <IconButton icon={EllipsisVertical} label="Tools" onPress={() => setToolsOpen(true)} />
       {areToolsOpen && <ToolsDialog onClose={() => setToolsOpen(false)} />}

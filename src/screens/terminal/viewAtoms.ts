@@ -3,7 +3,16 @@ import type { LogRequest, ShownLog } from '../../model/log';
 import type { InputMode } from '../../model/savedCommand';
 import { useTopicFor } from '../useApi';
 
-export const FOLLOWING = { isPaused: false, skip: 0, take: 100 };
+export const FOLLOWING = { isPaused: false, match: null, skip: 0, take: 100 };
+/** A paused view reads at least this many rows beyond each edge. */
+export const MARGIN_ROWS = 100;
+export const PAUSED = { isPaused: true, take: 4 * MARGIN_ROWS };
+
+export const aroundMatch = (match: number): Partial<LogRequest> => ({
+  ...PAUSED,
+  match,
+  skip: null,
+});
 
 const wholeRequestAtom = atom<LogRequest>({
   ...FOLLOWING,
@@ -12,6 +21,7 @@ const wholeRequestAtom = atom<LogRequest>({
   isHex: false,
   stamps: 'clock',
   hasPlot: false,
+  hasRoutine: false,
 });
 
 /** Set with only the fields that change. */
@@ -28,5 +38,12 @@ export const useShownLog = (): ShownLog | null | undefined =>
 export const isSearchingAtom = atom(false);
 export const isQueryFocusedAtom = atom(false);
 
-export const modeAtom = atom<InputMode>('servo');
+export const isFiltered = ({ query, directions }: LogRequest): boolean =>
+  query !== '' || directions.length > 0;
+
+export const sendsRawAtom = atom(false);
+export const sendsHexAtom = atom(false);
+export const modeAtom = atom((get): InputMode =>
+  get(sendsHexAtom) ? 'hex' : get(sendsRawAtom) ? 'raw' : 'servo',
+);
 export const draftAtom = atom('');

@@ -1,5 +1,5 @@
 import { useLayoutEffect, useState, type ReactElement, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useTheme } from '../theme/useTheme';
 
@@ -11,6 +11,10 @@ export interface InputProps extends TextInputProps {
 }
 
 const VERBATIM: TextInputProps = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false };
+
+/** Android's field grows by itself. */
+const growWith = (text = ''): object | false =>
+  Platform.OS === 'web' && { rows: text.split('\n').length };
 
 export function Input(props: InputProps): ReactElement {
   const { mono, invalid, value, onChangeText, style, ...rest } = props;
@@ -28,13 +32,20 @@ export function Input(props: InputProps): ReactElement {
       cursorColor={colors.trace}
       aria-invalid={invalid}
       {...(mono && VERBATIM)}
+      {...(rest.multiline && growWith(value))}
       {...rest}
       value={justTyped ?? value}
       onChangeText={(text) => {
         if (value !== undefined) setJustTyped(text);
         onChangeText?.(text);
       }}
-      style={[styles.input, mono && styles.mono, invalid && styles.invalid, style]}
+      style={[
+        styles.input,
+        mono && styles.mono,
+        rest.multiline && styles.multiline,
+        invalid && styles.invalid,
+        style,
+      ]}
     />
   );
 }
@@ -55,5 +66,10 @@ const styles = StyleSheet.create((theme) => ({
     _web: { _focus: { outline: `2px solid ${theme.colors.trace}`, outlineOffset: -1 } },
   },
   mono: { fontFamily: theme.fonts.mono },
+  multiline: {
+    maxHeight: 3 * theme.target,
+    paddingVertical: 14,
+    _web: { whiteSpace: 'pre', scrollbarWidth: 'none' },
+  },
   invalid: { borderColor: theme.colors.danger },
 }));

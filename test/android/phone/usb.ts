@@ -37,6 +37,7 @@ export function scriptUsb(nowMs: () => number, setInFront: (inFront: boolean) =>
     readCount: 0,
     /** What the last open or configure asked for. */
     line: null,
+    signals: [] as { atMs: number; dtr: boolean; rts: boolean; lineBreak: boolean }[],
     writes: [] as { atMs: number; text: string }[],
     get written() {
       return usb.writes.map(({ text }) => text).join('');
@@ -99,7 +100,7 @@ export function scriptUsb(nowMs: () => number, setInFront: (inFront: boolean) =>
     },
     async setSignals(session, dtr, rts, lineBreak) {
       demandOpen(session);
-      Object.assign(usb.line, { dtr, rts, lineBreak });
+      usb.signals.push({ atMs: nowMs(), dtr, rts, lineBreak });
     },
     write(session, base64) {
       if (sessions.get(session)?.ended !== false) return false;

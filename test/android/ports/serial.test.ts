@@ -103,7 +103,7 @@ describe('a link', () => {
     });
     await link.setSignals({ dtr: true, rts: false, break: true });
     expect(usb.line).toMatchObject({ baud: 74880, dataBits: 7, parity: 2, stopBits: 2 });
-    expect(usb.line).toMatchObject({ dtr: true, rts: false, lineBreak: true });
+    expect(usb.signals).toMatchObject([{ dtr: true, rts: false, lineBreak: true }]);
   });
 
   it('says why an open failed, and leaves nothing open', async () => {

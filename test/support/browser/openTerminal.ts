@@ -3,6 +3,9 @@ import { join } from 'node:path';
 import { launchApp, type LaunchOptions } from './launchApp';
 import { locators } from './locators';
 
+export const numbered = (from: number, to: number) =>
+  Array.from({ length: to - from + 1 }, (_, index) => `line ${from + index}\r\n`).join('');
+
 /** The built app on its Terminal tab, with that screen's controls by name. */
 export async function openTerminal(options?: LaunchOptions) {
   const app = await launchApp(options);

@@ -90,6 +90,8 @@ export const step = (pose: Pose, moveMs: number, rest: Partial<Step> = {}): Step
 interface Options extends Partial<Settings>, Pick<EngineOptions, 'overrides' | 'unattended'> {
   storage?: Storage;
   devices?: SerialDevice[];
+  /** In place of the simulated one. */
+  serial?: Ports['serial'];
   /** Default true. */
   remote?: boolean;
 }
@@ -99,6 +101,7 @@ export async function startSimulatedApp(options: Options = {}) {
   const {
     storage = createMemoryStorage(),
     devices,
+    serial: givenSerial,
     remote,
     overrides,
     unattended,
@@ -113,7 +116,7 @@ export async function startSimulatedApp(options: Options = {}) {
   };
   const ports = {
     ...networkPorts,
-    ...withVirtualBoard(serial, clock, { pluggedIn: false }),
+    ...withVirtualBoard(givenSerial ?? serial, clock, { pluggedIn: false }),
     clock,
     storage,
     recordings: {} as Ports['recordings'],

@@ -14,9 +14,16 @@ export interface Records<Item> {
   remove(...items: Item[]): void;
 }
 
-type Identity = { id?: string; channel?: number; slot?: number; createdAt?: number };
+type Identity = {
+  id?: string;
+  channel?: number;
+  slot?: number;
+  order?: number | null;
+  createdAt?: number;
+};
 const idOf = ({ channel, slot, id }: Identity): string => String(channel ?? slot ?? id ?? ONLY);
-const orderOf = ({ channel, slot, createdAt }: Identity) => channel ?? slot ?? createdAt ?? 0;
+const orderOf = ({ channel, slot, order, createdAt }: Identity) =>
+  channel ?? slot ?? order ?? createdAt ?? 0;
 
 export function createRecords<Item extends object>(
   saver: Saver,

@@ -6,6 +6,7 @@ import {
   type SerialListener,
   type Signals,
 } from '../../../ports/serial';
+import { createGathering } from './gathering';
 import { openPort, setSignals } from './openPort';
 import { watchOutflow } from './outflow';
 import { createTransfer, type Port } from './transfer';
@@ -28,6 +29,7 @@ export async function openLink(
   /** Changes of settings and signals. They run in turn, and writes wait for them. */
   let adjusting: Promise<void> | null = null;
   let closed: Promise<void> | null = null;
+  const gathering = createGathering();
 
   function close(): Promise<void> {
     // These reject only where the port has gone already.
@@ -50,12 +52,14 @@ export async function openLink(
       if (closed || !from.isOpen) return;
       if (!bytes) return lose('detached', `${path} was unplugged`);
       listener.onData(bytes);
+      await gathering.restAfter(bytes.length, settings.baud);
     }
   }
 
   async function write(bytes: Uint8Array): Promise<void> {
     while (adjusting) await adjusting;
     if (closed) throw new Error('The port is closed');
+    gathering.noteWrite();
     const mine = { isWanted: true };
     const send = (): Promise<void> | null => {
       outflow.noteWritten(bytes.length, settings.baud);

@@ -2,7 +2,7 @@ import { useAtomValue, useSetAtom } from 'jotai';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { InputMode } from '../../../model/savedCommand';
+import type { InputMode, SavedCommand } from '../../../model/savedCommand';
 import {
   Button,
   Column,
@@ -15,22 +15,26 @@ import {
 } from '../../../ui';
 import { useApi, useTopicFor } from '../../useApi';
 import { useOptionsInTools } from '../useOptionsInTools';
-import { draftAtom, modeAtom } from '../viewAtoms';
+import { draftAtom, FOLLOWING, modeAtom, requestAtom } from '../viewAtoms';
 import { RAW_WARNING } from '../words';
 import { InputLine } from './InputLine';
 import { QuickRow } from './QuickRow';
 import { SendOptions } from './SendOptions';
 
+type Input = Pick<SavedCommand, 'text' | 'mode' | 'lineEnding'>;
+
 interface Refused {
   reason: string;
   canSendRaw?: boolean;
-  text: string;
+  input: Input;
+  /** The Terminal's at the time. A change of mode dismisses the refusal. */
   mode: InputMode;
 }
 
 export function Composer(): ReactElement {
   const { terminal } = useApi();
   const setDraft = useSetAtom(draftAtom);
+  const changeView = useSetAtom(requestAtom);
   const mode = useAtomValue(modeAtom);
   const isKeyboardOpen = useKeyboardOpen();
   const isShort = useIsShort();
@@ -39,15 +43,17 @@ export function Composer(): ReactElement {
   const [refused, setRefused] = useState<Refused | null>(null);
   const dismiss = (): void => setRefused(null);
 
-  async function send(text: string, as = mode): Promise<boolean> {
-    const sent = await terminal.send(text, as);
-    setRefused(sent.ok ? null : { ...sent, text, mode });
+  async function send(input: Input): Promise<boolean> {
+    const sent = await terminal.send(input.text, input.mode ?? mode, input.lineEnding);
+    setRefused(sent.ok ? null : { ...sent, input, mode });
+    if (sent.ok) changeView(FOLLOWING);
     return sent.ok;
   }
 
-  async function sendRaw(text: string): Promise<void> {
+  async function sendRaw(input: Input): Promise<void> {
     dismiss();
-    if (await send(text, 'raw')) setDraft((draft) => (draft === text ? '' : draft));
+    if (!(await send({ ...input, mode: 'raw' }))) return;
+    setDraft((draft) => (draft === input.text ? '' : draft));
   }
 
   return (
@@ -59,7 +65,7 @@ export function Composer(): ReactElement {
             {refused.canSendRaw && <Text variant="note">{RAW_WARNING}</Text>}
           </Column>
           {refused.canSendRaw && (
-            <Button variant="danger" label="Send raw" onPress={() => void sendRaw(refused.text)} />
+            <Button variant="danger" label="Send raw" onPress={() => void sendRaw(refused.input)} />
           )}
         </Row>
       )}
@@ -69,7 +75,7 @@ export function Composer(): ReactElement {
           {!isPhone && !isShort && <SendOptions />}
         </Row>
         <Column style={isShort && styles.wider}>
-          <InputLine onSend={send} onEdit={dismiss} />
+          <InputLine onSend={(text) => send({ text, mode, lineEnding: null })} onEdit={dismiss} />
         </Column>
       </View>
       <Hint mode={mode} />

@@ -5,15 +5,17 @@ import { Chip } from '../Chip';
 
 const CONTROL_KEYS = { 'Ctrl-C': 0x03, 'Ctrl-D': 0x04, Esc: 0x1b, Tab: 0x09 };
 
-export function ControlKeys(): ReactElement[] {
+type KeyName = keyof typeof CONTROL_KEYS;
+
+export function ControlKeys({ names }: { names: KeyName[] }): ReactElement[] {
   const { terminal } = useApi();
   const disabled = !useConnected();
-  return Object.entries(CONTROL_KEYS).map(([name, byte]) => (
+  return names.map((name) => (
     <Chip
       key={name}
       label={name}
       disabled={disabled}
-      onPress={() => void terminal.sendKey(byte).then(report)}
+      onPress={() => void terminal.sendKey(CONTROL_KEYS[name]).then(report)}
     />
   ));
 }

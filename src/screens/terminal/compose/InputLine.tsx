@@ -39,7 +39,8 @@ export function InputLine({ onSend, onEdit }: InputLineProps): ReactElement {
 
   function onKeyPress(event: TextInputKeyPressEvent): void {
     const step = RECALL_STEPS[event.nativeEvent.key];
-    if (step === undefined) return;
+    const movesCaret = !recall.current && draft.includes('\n');
+    if (step === undefined || movesCaret) return;
     event.preventDefault();
     const { typed, steps } = recall.current ?? { typed: draft, steps: 0 };
     const text = [typed, ...recent][steps + step];
@@ -54,12 +55,11 @@ export function InputLine({ onSend, onEdit }: InputLineProps): ReactElement {
       <TextField
         mono
         hideLabel
+        multiline
         label="Command"
         placeholder={PLACEHOLDERS[mode]}
         returnKeyType="send"
         submitBehavior="submit"
-        // React Native for Web knows only this older name.
-        blurOnSubmit={false}
         value={draft}
         onChangeText={edit}
         onKeyPress={onKeyPress}

@@ -1,17 +1,18 @@
 import { useAtomValue } from 'jotai';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
-import { titleOf } from '../../../model/savedCommand';
-import { Button, IconButton, Row } from '../../../ui';
-import { useConnected, useTopic } from '../../useApi';
+import { titleOf, type SavedCommand } from '../../../model/savedCommand';
+import { Button, IconButton, report, Row } from '../../../ui';
+import { useApi, useConnected, useTopic } from '../../useApi';
 import { modeAtom } from '../viewAtoms';
 import { Chip } from '../Chip';
 import { SavedCommandsDialog } from '../saved/SavedCommandsDialog';
 import { ControlKeys } from './ControlKeys';
 
-/** What one tap sends: saved commands, and in raw mode the control keys. */
-export function QuickRow({ onSend }: { onSend(text: string): void }): ReactElement {
+/** What one tap sends: saved commands, and in raw mode the control keys. Ctrl-C never scrolls away. */
+export function QuickRow({ onSend }: { onSend(command: SavedCommand): void }): ReactElement {
   const commands = useTopic('terminal.saved');
   const isRaw = useAtomValue(modeAtom) !== 'servo';
   const disabled = !useConnected();
@@ -25,6 +26,7 @@ export function QuickRow({ onSend }: { onSend(text: string): void }): ReactEleme
       ) : (
         <>
           <IconButton {...opener} />
+          {isRaw && <ControlKeys names={['Ctrl-C']} />}
           <FlatList
             horizontal
             keyboardShouldPersistTaps="always"
@@ -32,18 +34,22 @@ export function QuickRow({ onSend }: { onSend(text: string): void }): ReactEleme
             windowSize={5}
             removeClippedSubviews={false}
             data={commands}
-            renderItem={({ item: command }) => (
-              <Chip
-                label={titleOf(command)}
-                aria-label={`Send ${titleOf(command)}`}
-                disabled={disabled}
-                onPress={() => onSend(command.text)}
-              />
-            )}
+            renderItem={({ item: command }) =>
+              command.repeatMs === null ? (
+                <Chip
+                  label={titleOf(command)}
+                  aria-label={`Send ${titleOf(command)}`}
+                  disabled={disabled}
+                  onPress={() => onSend(command)}
+                />
+              ) : (
+                <RepeatChip command={command} />
+              )
+            }
             ListFooterComponent={
               isRaw ? (
                 <Row gap="none">
-                  <ControlKeys />
+                  <ControlKeys names={['Ctrl-D', 'Esc', 'Tab']} />
                 </Row>
               ) : null
             }
@@ -52,5 +58,22 @@ export function QuickRow({ onSend }: { onSend(text: string): void }): ReactEleme
       )}
       {isListOpen && <SavedCommandsDialog onClose={() => setListOpen(false)} />}
     </Row>
+  );
+}
+
+function RepeatChip({ command }: { command: SavedCommand }): ReactElement {
+  const { terminal } = useApi();
+  const isOn = useTopic('terminal.jobs', (jobs) => jobs.some(({ id }) => id === command.id));
+  return (
+    <Chip
+      icon={Repeat}
+      label={titleOf(command)}
+      aria-label={`Repeat ${titleOf(command)}`}
+      checked={isOn}
+      disabled={!useConnected()}
+      onPress={() =>
+        void (isOn ? terminal.cancel(command.id) : terminal.repeat(command)).then(report)
+      }
+    />
   );
 }

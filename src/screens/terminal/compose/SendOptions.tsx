@@ -1,25 +1,22 @@
-import { useAtom } from 'jotai';
+import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { LINE_ENDINGS } from '../../../model/preferences';
 import { Choice, Row, Switch } from '../../../ui';
 import { useApi, useTopic } from '../../useApi';
-import { modeAtom } from '../viewAtoms';
-
-const ENDINGS = LINE_ENDINGS.map((value) => ({
-  value,
-  label: value === 'none' ? 'None' : value.toUpperCase(),
-}));
+import { modeAtom, sendsHexAtom, sendsRawAtom } from '../viewAtoms';
+import { ENDINGS } from '../words';
 
 export function SendOptions(): ReactElement {
   const { terminal } = useApi();
-  const [mode, setMode] = useAtom(modeAtom);
+  const mode = useAtomValue(modeAtom);
+  const setRaw = useSetAtom(sendsRawAtom);
+  const setHex = useSetAtom(sendsHexAtom);
   const { lineEnding } = useTopic('app.settings');
 
   return (
     <Row wrap gap="xs" style={styles.row}>
       {mode === 'hex' ? (
-        <Switch label="Send as hex" value onChange={() => setMode('servo')} />
+        <Switch label="Send as hex" value onChange={setHex} />
       ) : (
         <Choice
           hideLabel
@@ -32,7 +29,10 @@ export function SendOptions(): ReactElement {
       <Switch
         label="Raw mode"
         value={mode !== 'servo'}
-        onChange={(isRaw) => setMode(isRaw ? 'raw' : 'servo')}
+        onChange={(isRaw) => {
+          setRaw(isRaw);
+          setHex(false);
+        }}
       />
     </Row>
   );

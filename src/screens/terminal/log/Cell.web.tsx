@@ -2,7 +2,7 @@ import { useLayoutEffect, type ReactElement, type RefObject } from 'react';
 import type { View, ViewProps } from 'react-native';
 import { PlainView } from '../../../ui';
 
-const placedAt = new WeakMap<Element, number>();
+export const placedAt = new WeakMap<Element, number>();
 
 interface CellProps extends ViewProps {
   index: number;
@@ -10,14 +10,16 @@ interface CellProps extends ViewProps {
 }
 
 /** FlashList reuses its cells in any order, but a mouse selects, and a reader reads, in the document's. */
-export function Cell({ index, ref, ...rest }: CellProps): ReactElement {
+export function Cell({ index, ref, onLayout, ...rest }: CellProps): ReactElement {
   useLayoutEffect(() => {
     const cell = ref.current;
     const list = cell.parentElement!;
     placedAt.set(cell, index);
     const next = [...list.children].find((other) => (placedAt.get(other) ?? -1) > index) ?? null;
-    if (cell.nextSibling !== next) list.insertBefore(cell, next);
+    list.insertBefore(cell, next);
     list.role = 'list';
   }, [index, ref]);
-  return <PlainView ref={ref} {...rest} />;
+  // A browser reports a layout late, and FlashList throws if the list has become shorter since.
+  const isCurrent = (): boolean => placedAt.get(ref.current) === index;
+  return <PlainView ref={ref} onLayout={(event) => isCurrent() && onLayout?.(event)} {...rest} />;
 }

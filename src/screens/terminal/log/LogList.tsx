@@ -1,19 +1,28 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useAtom } from 'jotai';
-import { useLayoutEffect, useMemo, useRef, type KeyboardEvent, type ReactElement } from 'react';
+import {
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  type KeyboardEvent,
+  type ReactElement,
+} from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { ShownLog } from '../../../model/log';
 import { PlainView, useTheme } from '../../../ui';
-import { FOLLOWING, requestAtom } from '../viewAtoms';
+import { useCopy } from '../useCopy';
+import { aroundMatch, FOLLOWING, isFiltered, MARGIN_ROWS, PAUSED, requestAtom } from '../viewAtoms';
 import { Cell } from './Cell';
 import { LogRow, ROW_HEIGHT_DP } from './LogRow';
+import { hasSelection, useSelection } from './useSelection';
 
 const AT_END_DP = 8;
-/** A paused view reads at least this many rows beyond each edge. */
-const MARGIN_ROWS = 100;
 
 /** Its items are places in the log. Only those in the engine's window have a row to draw. */
-export function LogList({ shown: { rows, skip, count } }: { shown: ShownLog }): ReactElement {
+export function LogList({ shown }: { shown: ShownLog }): ReactElement {
+  const { rows, skip, count, matchPlace } = shown;
+  const copy = useCopy();
   const theme = useTheme();
   const [request, change] = useAtom(requestAtom);
   const { isPaused } = request;
@@ -25,9 +34,30 @@ export function LogList({ shown: { rows, skip, count } }: { shown: ShownLog }): 
     if (!isPaused) list.current?.scrollToEnd({ animated: false });
   }, [isPaused, count]);
 
+  useLayoutEffect(() => {
+    if (matchPlace === null) return;
+    void list.current?.scrollToIndex({ index: matchPlace, viewPosition: 0.4, animated: false });
+  }, [matchPlace]);
+
+  const choose = useCallback(
+    (match: number) => hasSelection() || change(aroundMatch(match)),
+    [change],
+  );
+
+  useSelection({
+    onStart: () => isPaused || pauseAt(count),
+    onEnd: () => isAtEnd() && change(FOLLOWING),
+    onLongCopy: (selected) => void copy(selected),
+  });
+
+  function isAtEnd(): boolean {
+    const { offsetDp, endDp } = before.current;
+    return request.match === null && offsetDp >= endDp - AT_END_DP;
+  }
+
   function pauseAt(place: number): void {
     const skip = Math.max(0, Math.floor((count - place) / MARGIN_ROWS) - 1) * MARGIN_ROWS;
-    if (!isPaused || skip !== request.skip) change({ isPaused: true, skip, take: 4 * MARGIN_ROWS });
+    if (!isPaused || skip !== request.skip) change({ ...PAUSED, skip });
   }
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
@@ -36,7 +66,7 @@ export function LogList({ shown: { rows, skip, count } }: { shown: ShownLog }): 
     // The list also scrolls itself, whenever rows change in height.
     const movedDp = endDp === before.current.endDp ? offsetDp - before.current.offsetDp : 0;
     before.current = { offsetDp, endDp };
-    if (offsetDp >= endDp - AT_END_DP) {
+    if (isAtEnd()) {
       if (isPaused && movedDp > 0) change(FOLLOWING);
     } else if (list.current && (isPaused || movedDp < 0)) {
       pauseAt(list.current.computeVisibleIndices().endIndex);
@@ -52,6 +82,7 @@ export function LogList({ shown: { rows, skip, count } }: { shown: ShownLog }): 
     void list.current?.scrollToIndex({ index: 0, animated: false });
   }
 
+  const onChoose = isFiltered(request) && matchPlace === null ? choose : undefined;
   return (
     <FlashList
       ref={list}
@@ -65,7 +96,8 @@ export function LogList({ shown: { rows, skip, count } }: { shown: ShownLog }): 
       CellRendererComponent={Cell}
       renderItem={({ item: place }) => {
         const row = rows[count - 1 - place - skip];
-        if (row) return <LogRow row={row} theme={theme} />;
+        if (row)
+          return <LogRow {...{ row, theme, place, onChoose }} isChosen={place === matchPlace} />;
         const { height, isHeightMeasured } = list.current?.getLayout(place) ?? {};
         return <PlainView style={{ height: isHeightMeasured ? height : ROW_HEIGHT_DP }} />;
       }}

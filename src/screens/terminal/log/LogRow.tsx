@@ -29,8 +29,16 @@ function styleOf(span: Span, { colors }: Theme): TextStyle {
   };
 }
 
-export const LogRow = memo(function LogRow({ row, theme }: { row: ShownRow; theme: Theme }) {
-  const { stamp, dir, peer, spans } = row;
+interface LogRowProps {
+  row: ShownRow;
+  theme: Theme;
+  place: number;
+  isChosen: boolean;
+  onChoose?(place: number): void;
+}
+
+export const LogRow = memo(function LogRow({ row, theme, place, isChosen, onChoose }: LogRowProps) {
+  const { stamp, dir, peer, spans, remark } = row;
   const { colors, fonts, space } = theme;
   const aside = { color: colors.muted, fontSize: 11 };
   const style = {
@@ -40,9 +48,15 @@ export const LogRow = memo(function LogRow({ row, theme }: { row: ShownRow; them
     fontSize: 13,
     lineHeight: ROW_HEIGHT_DP,
     ...(dir === 'error' && { color: colors.danger, backgroundColor: colors.dangerWash }),
+    ...(isChosen && { backgroundColor: colors.warningWash }),
   };
   return (
-    <PlainText role="listitem" style={style}>
+    <PlainText
+      role="listitem"
+      aria-current={isChosen || undefined}
+      onPress={onChoose && (() => onChoose(place))}
+      style={style}
+    >
       <PlainText style={aside}>{`${stamp} `}</PlainText>
       <PlainText style={{ color: colors[TAG_COLORS[dir]], fontWeight: '700' }}>
         {`${dir.padEnd(3)} `}
@@ -53,6 +67,7 @@ export const LogRow = memo(function LogRow({ row, theme }: { row: ShownRow; them
           {span.text}
         </PlainText>
       ))}
+      {remark !== null && <PlainText style={aside}>{` (${remark})`}</PlainText>}
     </PlainText>
   );
 }, isEqual);

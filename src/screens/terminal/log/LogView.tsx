@@ -7,15 +7,16 @@ import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button, EmptyState } from '../../../ui';
 import { useTopic } from '../../useApi';
-import { FOLLOWING, requestAtom, useShownLog } from '../viewAtoms';
+import { FOLLOWING, isFiltered, requestAtom, useShownLog } from '../viewAtoms';
 import { LogList } from './LogList';
 
 export function LogView(): ReactElement {
-  const [{ isPaused }, change] = useAtom(requestAtom);
+  const [{ isPaused, match }, change] = useAtom(requestAtom);
   const shown = useShownLog();
-  const missed = useTopic('log.totals', ({ newestId }) =>
-    isPaused && shown ? newestId - shown.newestId : 0,
+  const missed = useTopic('log.totals', ({ addedCount }) =>
+    isPaused && match === null && shown ? addedCount - shown.addedCount : 0,
   );
+  const wayBack = match === null ? 'Jump to end' : 'All matches';
   return (
     <View style={styles.log}>
       {shown && (shown.count === 0 ? <Nothing /> : <LogList shown={shown} />)}
@@ -23,7 +24,7 @@ export function LogView(): ReactElement {
         <Button
           variant="primary"
           icon={ArrowDownToLine}
-          label={missed > 0 ? `Jump to end · ${missed} new` : 'Jump to end'}
+          label={missed > 0 ? `${wayBack} · ${missed} new` : wayBack}
           onPress={() => change(FOLLOWING)}
           style={styles.jump}
         />
@@ -33,10 +34,10 @@ export function LogView(): ReactElement {
 }
 
 function Nothing(): ReactElement {
-  const { query, directions } = useAtomValue(requestAtom);
+  const isSearch = isFiltered(useAtomValue(requestAtom));
   return (
     <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={FILL}>
-      {query !== '' || directions.length > 0 ? (
+      {isSearch ? (
         <EmptyState
           icon={SearchX}
           title="No lines match"

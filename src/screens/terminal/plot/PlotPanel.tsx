@@ -1,13 +1,14 @@
 import { useAtomValue } from 'jotai';
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
 import type { Plot } from '../../../model/log';
-import { Row, Text, useTheme } from '../../../ui';
+import { Row, Text, useIsShort, useTheme } from '../../../ui';
 import { readableColor } from '../log/ansiPalette';
 import { requestAtom, useShownLog } from '../viewAtoms';
-import { formatValue, tracePath } from './tracePath';
+import { axisLabels, formatValue } from './axisLabels';
+import { tracePath } from './tracePath';
 
 // Dashes tell traces apart where colours do not.
 const PENS = [
@@ -23,13 +24,17 @@ const PENS = [
 
 export function PlotPanel(): ReactElement | null {
   const plot = useShownLog()?.plot;
+  const isShort = useIsShort();
   if (!useAtomValue(requestAtom).hasPlot) return null;
-  if (plot) return <Chart plot={plot} />;
   return (
-    <View style={styles.panel}>
-      <Text variant="note">
-        No numbers to plot yet. Have the device print lines such as a:1 b:2, or plain columns.
-      </Text>
+    <View style={[styles.panel, plot && styles.filled, isShort && styles.beside]}>
+      {plot ? (
+        <Chart plot={plot} />
+      ) : (
+        <Text variant="note">
+          No numbers to plot yet. Have the device print lines such as a:1 b:2, or plain columns.
+        </Text>
+      )}
     </View>
   );
 }
@@ -49,12 +54,12 @@ function Chart({ plot }: { plot: Plot }): ReactElement {
   const { series, min, max } = plot;
 
   return (
-    <View style={[styles.panel, styles.filled]}>
+    <>
       <View style={styles.chart}>
         <View style={styles.axis}>
-          {[max, min / 2 + max / 2, min].map((value, index) => (
+          {axisLabels(min, max).map((label, index) => (
             <Text key={index} mono variant="note">
-              {formatValue(value)}
+              {label}
             </Text>
           ))}
         </View>
@@ -72,19 +77,21 @@ function Chart({ plot }: { plot: Plot }): ReactElement {
           </Svg>
         </View>
       </View>
-      <Row wrap gap="none">
-        {series.map(({ label, latest }, index) => (
-          <Row key={label} gap="xs" style={styles.entry}>
-            <Svg aria-hidden width={24} height={4}>
-              <Line x2={24} y1={2} y2={2} {...pens[index]} />
-            </Svg>
-            <Text mono variant="note" color="ink" numberOfLines={1} style={styles.label}>
-              {`${label} ${formatValue(latest)}`}
-            </Text>
-          </Row>
-        ))}
-      </Row>
-    </View>
+      <ScrollView tabIndex={0} style={styles.legend}>
+        <Row wrap gap="none">
+          {series.map(({ label, latest }, index) => (
+            <Row key={label} gap="xs" style={styles.entry}>
+              <Svg aria-hidden width={24} height={4}>
+                <Line x2={24} y1={2} y2={2} {...pens[index]} />
+              </Svg>
+              <Text mono variant="note" color="ink" numberOfLines={1} style={styles.label}>
+                {`${label} ${formatValue(latest)}`}
+              </Text>
+            </Row>
+          ))}
+        </Row>
+      </ScrollView>
+    </>
   );
 }
 
@@ -99,9 +106,11 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors.rule,
   },
   filled: { flex: 1.5, overflow: 'hidden' },
+  beside: { flex: 1, borderBottomWidth: 0, borderLeftWidth: 1 },
+  legend: { flexGrow: 0, maxHeight: '33%' },
   chart: { flex: 1, flexDirection: 'row', gap: theme.space.xs },
   axis: { minWidth: 56, alignItems: 'flex-end', justifyContent: 'space-between' },
   paper: { flex: 1, borderWidth: 1, borderColor: theme.colors.rule },
-  entry: { width: { phone: '50%', tablet: 200 } },
+  entry: { width: { phone: '50%', tablet: 180 } },
   label: { flexShrink: 1 },
 }));

@@ -3,14 +3,6 @@ import type { Plot } from '../../../model/log';
 /** Keeps a trace at its highest or lowest clear of the frame. */
 const INSET_DP = 6;
 
-/** Five figures: enough to read, and steady in width. */
-export function formatValue(value: number): string {
-  const isLarge = Math.abs(value) >= 1e5;
-  return isLarge && Math.abs(value) < 1e10
-    ? value.toFixed(0)
-    : String(Number(value.toPrecision(5)));
-}
-
 /** An SVG path through the values. It runs on across gaps, since labels may take turns on separate lines. */
 export function tracePath(
   values: readonly (number | null)[],

@@ -1,12 +1,18 @@
+import isEqual from 'fast-deep-equal';
 import { useState, type ReactElement } from 'react';
-import { SavedCommandSchema, type CommandDraft } from '../../../model/savedCommand';
+import { SavedCommandSchema, type CommandDraft, type InputMode } from '../../../model/savedCommand';
 import { check } from '../../../support/check';
-import { Button, Dialog, TextField } from '../../../ui';
+import type { Result } from '../../../support/result';
+import { Button, Choice, Dialog, NumberField, TextField } from '../../../ui';
 import { DiscardDialog } from '../../forms/FormDialog';
 import { useApi } from '../../useApi';
+import { ModeChoice } from '../ModeChoice';
+import { ENDINGS } from '../words';
+
+export type EditedCommand = CommandDraft & { mode: InputMode };
 
 interface CommandEditorProps {
-  command: CommandDraft;
+  command: EditedCommand;
   onClose(): void;
 }
 
@@ -17,17 +23,24 @@ function faultIn(field: 'label' | 'text', value: string): string | null {
 
 export function CommandEditor({ command, onClose }: CommandEditorProps): ReactElement {
   const { terminal } = useApi();
-  const [label, setLabel] = useState(command.label);
-  const [text, setText] = useState(command.text);
+  const [draft, setDraft] = useState(command);
+  const { label, text, mode, lineEnding, repeatMs } = draft;
+  const edit = (change: Partial<EditedCommand>): void => setDraft((now) => ({ ...now, ...change }));
   const [wasRefused, setWasRefused] = useState(false);
   const [isAsking, setAsking] = useState(false);
 
   async function save(): Promise<void> {
-    if ((await terminal.save({ ...command, label: label.trim(), text })).ok) onClose();
+    if ((await terminal.save({ ...draft, label: label.trim() })).ok) onClose();
     else setWasRefused(true);
   }
 
-  const edited = label !== command.label || text !== command.text;
+  function setRepeat(typed: number): Result<unknown> {
+    const checked = check(SavedCommandSchema.entries.repeatMs, typed);
+    if (checked.ok) edit({ repeatMs: typed });
+    return checked;
+  }
+
+  const edited = !isEqual(draft, command);
   const leave = edited ? () => setAsking(true) : onClose;
 
   return (
@@ -47,17 +60,33 @@ export function CommandEditor({ command, onClose }: CommandEditorProps): ReactEl
           note="Shown on its button. It may be left empty."
           value={label}
           error={faultIn('label', label.trim())}
-          onChangeText={setLabel}
+          onChangeText={(label) => edit({ label })}
           onSubmitEditing={save}
         />
         <TextField
           mono
           label="Text"
-          note="Sent as if you had typed it."
+          multiline
+          submitBehavior="submit"
           value={text}
           error={wasRefused || text !== '' ? faultIn('text', text) : null}
-          onChangeText={setText}
+          onChangeText={(text) => edit({ text })}
           onSubmitEditing={save}
+        />
+        <ModeChoice value={mode} onChange={(mode) => edit({ mode })} />
+        <Choice
+          label="Line ending"
+          options={ENDINGS}
+          value={mode === 'hex' ? 'none' : lineEnding}
+          disabled={mode === 'hex'}
+          onChange={(lineEnding) => edit({ lineEnding })}
+        />
+        <NumberField
+          label="Repeat every, ms"
+          placeholder="Send once"
+          value={repeatMs}
+          onCommit={setRepeat}
+          onClear={() => edit({ repeatMs: null })}
         />
       </Dialog>
       <DiscardDialog

@@ -1,4 +1,6 @@
 import { useStore } from 'jotai';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -7,14 +9,18 @@ import { useState, type ReactElement } from 'react';
 import { titleOf, type CommandDraft, type SavedCommand } from '../../../model/savedCommand';
 import { Button, Dialog, EmptyState, IconButton, ListRow, report, showToast } from '../../../ui';
 import { useApi, useTopic } from '../../useApi';
-import { draftAtom } from '../viewAtoms';
+import { draftAtom, modeAtom } from '../viewAtoms';
 import { CommandEditor } from './CommandEditor';
+
+const NEW_COMMAND = { label: '', mode: null, lineEnding: null, repeatMs: null, order: null };
 
 export function SavedCommandsDialog({ onClose }: { onClose(): void }): ReactElement {
   const { terminal } = useApi();
   const store = useStore();
   const commands = useTopic('terminal.saved');
   const [editing, setEditing] = useState<CommandDraft | null>(null);
+  const [isOrdering, setOrdering] = useState(false);
+  const settings = useTopic('app.settings');
 
   function remove(command: SavedCommand): void {
     void terminal.remove(command);
@@ -22,34 +28,68 @@ export function SavedCommandsDialog({ onClose }: { onClose(): void }): ReactElem
     showToast('Command deleted', { label: 'Undo', onPress });
   }
 
-  if (editing) return <CommandEditor command={editing} onClose={() => setEditing(null)} />;
-  const add = (): void => setEditing({ label: '', text: store.get(draftAtom) });
+  if (editing) {
+    const mode = editing.mode ?? store.get(modeAtom);
+    const lineEnding = editing.lineEnding ?? settings.lineEnding;
+    return (
+      <CommandEditor command={{ ...editing, mode, lineEnding }} onClose={() => setEditing(null)} />
+    );
+  }
+  const add = (): void => setEditing({ ...NEW_COMMAND, text: store.get(draftAtom) });
   return (
     <Dialog
       flush
       title="Saved commands"
       onClose={onClose}
-      actions={<Button variant="primary" icon={Plus} label="Add command" onPress={add} />}
+      actions={
+        <>
+          {commands.length > 1 && (
+            <Button
+              variant="quiet"
+              label={isOrdering ? 'Done' : 'Reorder'}
+              onPress={() => setOrdering(!isOrdering)}
+            />
+          )}
+          <Button variant="primary" icon={Plus} label="Add command" onPress={add} />
+        </>
+      }
     >
-      {commands.map((command) => (
+      {commands.map((command, index) => (
         <ListRow
           key={command.id}
           title={titleOf(command)}
           note={command.label ? command.text : undefined}
           monoNote
           trailing={
-            <>
-              <IconButton
-                icon={Pencil}
-                label={`Edit ${titleOf(command)}`}
-                onPress={() => setEditing(command)}
-              />
-              <IconButton
-                icon={Trash2}
-                label={`Delete ${titleOf(command)}`}
-                onPress={() => remove(command)}
-              />
-            </>
+            isOrdering ? (
+              <>
+                <IconButton
+                  icon={ArrowUp}
+                  label={`Move ${titleOf(command)} up`}
+                  disabled={index === 0}
+                  onPress={() => void terminal.move(command.id, -1)}
+                />
+                <IconButton
+                  icon={ArrowDown}
+                  label={`Move ${titleOf(command)} down`}
+                  disabled={index === commands.length - 1}
+                  onPress={() => void terminal.move(command.id, 1)}
+                />
+              </>
+            ) : (
+              <>
+                <IconButton
+                  icon={Pencil}
+                  label={`Edit ${titleOf(command)}`}
+                  onPress={() => setEditing(command)}
+                />
+                <IconButton
+                  icon={Trash2}
+                  label={`Delete ${titleOf(command)}`}
+                  onPress={() => remove(command)}
+                />
+              </>
+            )
           }
         />
       ))}

@@ -20,7 +20,7 @@ export function SignalControls({ onDone }: { onDone(): void }): ReactElement {
     <Column gap="xs">
       {disabled && <Text variant="note">Connect a device to use its keys and control lines.</Text>}
       <Row gap="none" wrap>
-        <ControlKeys />
+        <ControlKeys names={['Ctrl-C', 'Ctrl-D', 'Esc', 'Tab']} />
       </Row>
       <Row gap="xl">
         {(['dtr', 'rts'] as const).map((line) => (

@@ -1,13 +1,17 @@
 import { useAtom } from 'jotai';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
+import FileUp from 'lucide-react-native/icons/file-up';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
 import { Button, Choice, Column, Dialog, Divider, Row, Switch } from '../../../ui';
 import { useApi, useTopic } from '../../useApi';
 import { SendOptions } from '../compose/SendOptions';
 import { useOptionsInTools } from '../useOptionsInTools';
-import { modeAtom, requestAtom } from '../viewAtoms';
+import { requestAtom, sendsHexAtom } from '../viewAtoms';
+import { PaceFields } from './PaceFields';
 import { RecordingsDialog } from './RecordingsDialog';
+import { SendFileDialog } from './SendFileDialog';
 import { SignalControls } from './SignalControls';
 
 const VIEWS = [
@@ -21,13 +25,22 @@ const STAMPS = [
 
 export function ToolsDialog({ onClose }: { onClose(): void }): ReactElement {
   const { recorder } = useApi();
-  const [{ isHex, stamps }, change] = useAtom(requestAtom);
-  const [mode, setMode] = useAtom(modeAtom);
+  const [{ isHex, stamps, hasRoutine }, change] = useAtom(requestAtom);
+  const [sendsHex, setSendsHex] = useAtom(sendsHexAtom);
   const isRecording = useTopic('recorder.current', Boolean);
   const optionsInTools = useOptionsInTools();
-  const [isListOpen, setListOpen] = useState(false);
+  const isPolled = useTopic('log.totals', (totals) => totals.hasRoutine);
+  const [tool, setTool] = useState<'recordings' | 'file' | 'delays' | null>(null);
 
-  if (isListOpen) return <RecordingsDialog onClose={onClose} />;
+  if (tool === 'recordings') return <RecordingsDialog onClose={onClose} />;
+  if (tool === 'file') return <SendFileDialog onClose={onClose} />;
+  if (tool === 'delays') {
+    return (
+      <Dialog key={tool} title="Delays" onClose={onClose}>
+        <PaceFields />
+      </Dialog>
+    );
+  }
   return (
     <Dialog title="Tools" onClose={onClose}>
       <Row gap="md" wrap>
@@ -48,13 +61,24 @@ export function ToolsDialog({ onClose }: { onClose(): void }): ReactElement {
           />
         </Column>
       </Row>
-      {optionsInTools && mode !== 'hex' && <SendOptions />}
+      {isPolled && (
+        <Switch
+          label="Show feedback polling"
+          value={hasRoutine}
+          onChange={(hasRoutine) => change({ hasRoutine })}
+        />
+      )}
+      {optionsInTools && !sendsHex && <SendOptions />}
       <Switch
         label="Send as hex"
         note="Bytes such as 55 AA 01, with no line ending"
-        value={mode === 'hex'}
-        onChange={(isOn) => setMode(isOn ? 'hex' : 'servo')}
+        value={sendsHex}
+        onChange={setSendsHex}
       />
+      <Row wrap>
+        <Button grow icon={FileUp} label="Send a file" onPress={() => setTool('file')} />
+        <Button grow icon={Timer} label="Delays" onPress={() => setTool('delays')} />
+      </Row>
       <Divider />
       <SignalControls onDone={onClose} />
       <Divider />
@@ -69,7 +93,7 @@ export function ToolsDialog({ onClose }: { onClose(): void }): ReactElement {
             onClose();
           }}
         />
-        <Button grow icon={FolderOpen} label="Recordings" onPress={() => setListOpen(true)} />
+        <Button grow icon={FolderOpen} label="Recordings" onPress={() => setTool('recordings')} />
       </Row>
     </Dialog>
   );

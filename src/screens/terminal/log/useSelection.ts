@@ -1,0 +1,13 @@
+import type { Range } from '../../../support/check';
+
+export interface SelectionListener {
+  onStart(): void;
+  onEnd(): void;
+  /** The user copies a selection that reaches beyond the rows that are drawn. */
+  onLongCopy(places: Range): void;
+}
+
+/** Only a browser selects across rows. */
+export function useSelection(_listener: SelectionListener): void {}
+
+export const hasSelection = (): boolean => false;
