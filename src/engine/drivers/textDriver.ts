@@ -7,6 +7,7 @@ import { MAX_DATAGRAM_BYTES } from '../../ports/udp';
 import { ok, type Result } from '../../support/result';
 import { decodeText, encodeText } from '../../support/text';
 import type { Driver, Frames, Reply, StopOrder } from './driver';
+import { createReplyLines } from './replyLines';
 
 const CR = 0x0d;
 const LF = 0x0a;
@@ -26,23 +27,13 @@ export interface Dialect {
 export const lineFrame = (line: string, ending = LINE_END): Uint8Array => encodeText(line + ending);
 
 export function createTextDriver(board: BoardProfile, dialect: Dialect): Driver {
-  const heard = new Uint8Array(MAX_DATAGRAM_BYTES);
-  let heardLength = 0;
   let lastWritten: number | undefined;
 
   const move = (wanted: Move, ending?: string): Frames => [lineFrame(formatMove(wanted), ending)];
 
-  function flush(): Reply[] {
-    if (heardLength === 0) return [];
-    const bytes = heard.slice(0, heardLength);
-    const text = decodeText(bytes);
-    heardLength = 0;
-    return [{ bytes, text, ...dialect.meaningOf?.(text) }];
-  }
-
   return {
     move,
-    flush,
+    ...createReplyLines(dialect.meaningOf),
     recovery: encodeText(ABANDON_LINE),
     // Some firmware drops what arrives while it parses a finished line.
     frameGapMs: 5,
@@ -73,17 +64,6 @@ export function createTextDriver(board: BoardProfile, dialect: Dialect): Driver 
       if (!command.ok || command.value.kind !== 'move') return null;
       // Boards differ on anything but the canonical form.
       return formatMove(command.value) + LINE_END === text ? command.value : null;
-    },
-
-    decode(bytes) {
-      const replies: Reply[] = [];
-      for (let index = 0; index < bytes.length; index++) {
-        const byte = bytes[index] as number;
-        const endsLine = byte === CR || byte === LF;
-        if (endsLine || heardLength === heard.length) replies.push(...flush());
-        if (!endsLine) heard[heardLength++] = byte;
-      }
-      return replies;
     },
   };
 }

@@ -63,7 +63,9 @@ export function toSpans(source: string, openingStyle = ''): Span[] {
 
 /** Escapes that restore the colours in force at the end of a row. */
 export function styleAfter(openingStyle: string, raw: string): string {
-  if (!raw.includes('\x1b')) return openingStyle;
+  const lastEscapeAt = raw.lastIndexOf('\x1b');
+  if (lastEscapeAt < 0) return openingStyle;
+  if (raw.startsWith('\x1b[0m', lastEscapeAt)) return '';
   const escapes = (openingStyle + raw).replace(UP_TO_LAST_RESET, '').match(COLOUR_ESCAPES) ?? [];
   return [...new Set(escapes.reverse())].slice(0, MAX_STYLES).reverse().join('');
 }

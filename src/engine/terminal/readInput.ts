@@ -1,8 +1,7 @@
 import { fail } from '../../formats/faults';
 import { forEachLine, type Text } from '../../formats/read/syntax';
 import type { Command } from '../../model/commands/command';
-import { messageOf } from '../../support/messageOf';
-import { ok, refuse, type Refusal, type Result } from '../../support/result';
+import { messageOf, ok, refuse, type Refusal, type Result } from '../../support/result';
 import { encodeText } from '../../support/text';
 import type { Work } from '../../support/work';
 import { ROW_BYTES } from '../log/lineSplitter';

@@ -1,9 +1,7 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 /** A device streams once it has talked for this long, unasked and with no pause. */
 const STREAMING_AFTER_MS = 250;
 const PAUSE_MS = 50;
-const LONGEST_REST_MS = 10;
+const LONGEST_REST_MS = 20;
 /** Linux holds 4 kB for its reader. Over half of that stays free, for when this process is late. */
 const GATHERED_BYTES = 1800;
 /** Native USB, which ignores the baud rate, or a process that was late. */
@@ -16,7 +14,7 @@ const BITS_PER_BYTE = 10;
  */
 export interface Gathering {
   noteWrite(): void;
-  restAfter(readBytes: number, baud: number): Promise<void> | null;
+  restMsAfter(readBytes: number, baud: number): number;
 }
 
 export function createGathering(): Gathering {
@@ -24,12 +22,12 @@ export function createGathering(): Gathering {
   let readAtMs = -Infinity;
   return {
     noteWrite: () => void (startMs = performance.now()),
-    restAfter(readBytes, baud) {
+    restMsAfter(readBytes, baud) {
       const nowMs = performance.now();
       if (nowMs - readAtMs > PAUSE_MS || readBytes > NEARLY_FULL_BYTES) startMs = nowMs;
       readAtMs = nowMs;
-      if (nowMs - startMs < STREAMING_AFTER_MS) return null;
-      return sleep(Math.min(LONGEST_REST_MS, (1000 * GATHERED_BYTES * BITS_PER_BYTE) / baud));
+      if (nowMs - startMs < STREAMING_AFTER_MS) return 0;
+      return Math.min(LONGEST_REST_MS, (1000 * GATHERED_BYTES * BITS_PER_BYTE) / baud);
     },
   };
 }

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { messageOf } from '../../../support/result';
 import {
   WRITE_TIMEOUT_MS,
@@ -47,12 +48,13 @@ export async function openLink(
 
   async function readUntilGone(from: Port): Promise<void> {
     const { read } = transfer;
-    for (;;) {
-      const bytes = await read().catch(() => null);
+    for (let restMs = 0; ;) {
+      const bytes = await read(restMs > 0).catch(() => null);
       if (closed || !from.isOpen) return;
       if (!bytes) return lose('detached', `${path} was unplugged`);
       listener.onData(bytes);
-      await gathering.restAfter(bytes.length, settings.baud);
+      restMs = gathering.restMsAfter(bytes.length, settings.baud);
+      if (restMs > 0) await sleep(restMs);
     }
   }
 

@@ -7,8 +7,8 @@ type UnixPort = Extract<Port, { poller: unknown }>;
 
 /** Moves bytes through an open port. Both calls reject once it is closed or gone. */
 export interface Transfer {
-  /** Resolves with at least one byte. One call at a time. */
-  read(): Promise<Uint8Array>;
+  /** Resolves with at least one byte. One call at a time. `areDue` says that some should be there. */
+  read(areDue: boolean): Promise<Uint8Array>;
   /** Returns null when the driver took everything at once. */
   write(bytes: Uint8Array, isWanted: () => boolean): Promise<void> | null;
 }
@@ -65,9 +65,9 @@ function descriptorTransfer(port: UnixPort): Transfer {
   }
 
   return {
-    async read() {
-      for (;;) {
-        await readable();
+    async read(areDue) {
+      for (let waits = !areDue; ; waits = true) {
+        if (waits) await readable();
         const count = attempt((fd) => readSync(fd, buffer));
         if (count === 0) throw new Error('The device hung up');
         if (count !== null) return new Uint8Array(buffer.subarray(0, count));
