@@ -22,7 +22,7 @@ export const createApi = (engine: Engine, caller: Caller) => ({
   log: logApi(engine),
   recorder: recorderApi(engine),
   terminal: terminalApi(engine),
-  remote: remoteApi(engine),
+  remote: remoteApi(engine, caller),
   sequences: sequencesApi(engine, caller),
   virtualBoard: virtualBoardApi(engine),
 });

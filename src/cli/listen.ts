@@ -35,20 +35,18 @@ async function listenToAll(port: number, ownHost: string): Promise<void> {
     );
   }
   socket.on('message', (bytes) => print(bytes.toString()));
-  console.error(`Listening on port ${port}. Replies go to the computer that last sent a line.`);
+  console.error(`Listening on port ${port}. Replies go to the computer that last commanded.`);
 }
 
 async function listenTo(address: Address, ownHost: string): Promise<void> {
-  const usual = await bind(address.port, ownHost);
-  const socket = usual ?? createSocket('udp4').bind(0, ownHost);
+  const socket = (await bind(address.port, ownHost)) ?? createSocket('udp4').bind(0, ownHost);
   const link = await openLink(address, socket);
   socket.ref();
   link.onMessage((text) => text !== 'PONG' && print(text));
-  // A PING makes this computer the last sender, and moves nothing.
+  // A PING asks for the replies, takes them from no one, and moves nothing.
   const answer = await link.ask('PING', 'PONG');
   if (isRefusal(answer)) throw new Error(explainRefusal(link.name, answer));
-  const others = usual ? 'computer' : `program (port ${address.port} is in use here)`;
-  console.error(`Listening to ${link.name}, until another ${others} sends it a line.`);
+  console.error(`Listening to ${link.name}, until another program asks it with a PING.`);
 }
 
 export default new Command('listen')

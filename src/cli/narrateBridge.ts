@@ -1,19 +1,29 @@
 import type { Atom } from 'jotai/vanilla';
 import type { Engine } from '../engine/createEngine';
+import type { ListedSender } from '../engine/inputs/udp/access';
 import type { Cancel } from '../support/cancel';
 import type { RunOptions } from './runOptions';
 
-/** Prints each change of the device and the server. Traffic is left out: printing can block. */
+const STANDINGS: Record<ListedSender['standing'], (address: string) => string> = {
+  allowed: (address) => `${address} may command`,
+  approved: (address) => `${address} may command, as approved in the app`,
+  first: (address) => `${address} is in control, as the first sender`,
+  refused: (address) => `Refused ${address}. To let it command, pass --allow ${address}`,
+};
+
+/** Prints each change of the device, server and senders. Traffic is left out: printing can block. */
 export function narrateBridge(engine: Engine, { serial, listen }: RunOptions): Cancel {
   const { atoms, library } = engine;
 
-  function narrate<Value>(source: Atom<Value>, describe: (value: Value) => string | null): Cancel {
-    let last: string | null = null;
+  function narrate<Value>(
+    source: Atom<Value>,
+    describe: (value: Value) => string | string[] | null,
+  ): Cancel {
+    let last: string[] = [];
     function print(): void {
-      const line = describe(atoms.get(source));
-      if (line === null || line === last) return;
-      console.log(line);
-      last = line;
+      const lines = [describe(atoms.get(source)) ?? last].flat();
+      for (const line of lines) if (!last.includes(line)) console.log(line);
+      last = lines;
     }
     print();
     return atoms.sub(source, print);
@@ -41,6 +51,11 @@ export function narrateBridge(engine: Engine, { serial, listen }: RunOptions): C
         ? `Listening on UDP ${address?.host}:${library.remote.get().port}`
         : `Waiting for a network with the address ${listen}`;
     }),
+    narrate(engine.remote.access.stateAtom, ({ rule, senders }) =>
+      rule === 'anyone'
+        ? 'Anyone nearby may command'
+        : senders.map(({ address, standing }) => STANDINGS[standing](address)),
+    ),
   ];
   return () => cancels.forEach((cancel) => cancel());
 }

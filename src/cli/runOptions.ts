@@ -2,16 +2,28 @@ import { Option, type Command } from 'commander';
 import envPaths from 'env-paths';
 import * as v from 'valibot';
 import { BOARD_NAMES, type BoardName } from '../model/board';
-import { BaudSchema, HostSchema, UdpPortSchema } from '../model/preferences';
+import { BaudSchema, fieldsOfRule, HostSchema, UdpPortSchema } from '../model/preferences';
 import type { Overrides } from '../engine/library/createLibrary';
 import type { NodeOptions } from '../platforms/node/createNodePorts';
 import { ALL_ADDRESSES } from '../platforms/node/udp';
 import { numberParserFor, parserFor } from './arguments';
 
 const VIRTUAL = 'virtual';
+const ANYONE = 'anyone';
+const PREFIX_LENGTH = /\/([12]?\d|3[0-2])$/;
 
 // An unset shell variable gives an empty path.
 const parsePath = parserFor(v.pipe(v.string(), v.nonEmpty('the path must not be empty')));
+
+const parseSender = parserFor(
+  v.pipe(
+    v.string(),
+    v.check(
+      (text) => text === ANYONE || v.is(HostSchema, text.replace(PREFIX_LENGTH, '')),
+      `give an IPv4 address, a subnet such as 192.168.1.0/24, or "${ANYONE}"`,
+    ),
+  ),
+);
 
 export interface RunOptions {
   serial?: string;
@@ -19,6 +31,7 @@ export interface RunOptions {
   board?: BoardName;
   port?: number;
   listen: string;
+  allow?: string[];
   data: string;
 }
 
@@ -48,6 +61,11 @@ export function withRunOptions(command: Command, withoutSerial: string): Command
       ALL_ADDRESSES,
     )
     .option(
+      '--allow <who>',
+      `address, subnet or "${ANYONE}" to take commands from, in place of the first sender; repeatable`,
+      (text, before: string[] = []) => [...before, ...text.split(',').map(parseSender)],
+    )
+    .option(
       '--data <dir>',
       'data folder',
       parsePath,
@@ -62,7 +80,8 @@ export const nodeOptionsOf = ({ serial, listen, data }: RunOptions): NodeOptions
   dataFolder: data,
 });
 
-export const overridesOf = ({ baud, board, port }: RunOptions): Overrides => ({
+export const overridesOf = ({ baud, board, port, allow }: RunOptions): Overrides => ({
   settings: { baud, board },
-  remote: { port },
+  remote: { port, ...(allow && fieldsOfRule(allow.includes(ANYONE) ? 'anyone' : 'approved')) },
+  allowed: allow?.filter((who) => who !== ANYONE),
 });

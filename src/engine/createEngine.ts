@@ -56,7 +56,7 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
   const sequences = createSequences(context);
   const player = createPlayer(context);
   const takes = createTakes(context, sequences);
-  const remote = createRemote(context, ports, { groups, sequences, player });
+  const remote = createRemote(context, ports, { groups, sequences, player }, overrides.allowed);
   const terminal = createTerminal(context, ports, { check, execute });
   const recordingAtoms = [
     atom((get) => get(takes.stateAtom) !== null),

@@ -28,7 +28,7 @@ const allDiffer = (keys: readonly unknown[]): boolean => new Set(keys).size === 
 const RigFileSchema = v.object({
   settings: SettingsSchema,
   // Whether the server runs, and for whom, is this device's own affair: no file can change it.
-  remote: v.omit(RemoteConfigSchema, ['enabled', 'paused', 'lastPeer']),
+  remote: v.omit(RemoteConfigSchema, ['enabled', 'paused', 'lastPeer', 'anyoneNearby']),
   control: ControlStateSchema,
   channels: JointsSchema,
   groups: v.pipe(

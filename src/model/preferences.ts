@@ -21,6 +21,7 @@ export type GroupRunMode = (typeof GROUP_RUN_MODES)[number];
 export const BaudSchema = wholeNumber('baud rate', BAUD_RANGE);
 const LogLinesSchema = wholeNumber('log lines', LOG_LINES_RANGE);
 export const UdpPortSchema = wholeNumber('port', UDP_PORT_RANGE);
+export const THIS_DEVICE = '127.0.0.1';
 export const HostSchema = v.pipe(v.string(), v.ipv4('that is not an IPv4 address'));
 
 export const LineSettingsSchema = v.object({
@@ -75,10 +76,24 @@ export const RemoteConfigSchema = v.object({
   lastPeer: v.optional(v.nullable(v.object({ host: v.string(), port: v.number() })), null),
   /** Set by Stop on the phone, cleared by Resume. */
   paused: v.optional(v.boolean(), false),
+  /** With neither of these, the first sender may command too. `approvedOnly` wins over the other. */
   approvedOnly: v.optional(v.boolean(), false),
+  anyoneNearby: v.optional(v.boolean(), false),
   approvedHosts: v.optional(v.array(HostSchema), () => []),
 });
 export type RemoteConfig = v.InferOutput<typeof RemoteConfigSchema>;
+
+/** Who may command, besides this device and approved addresses. */
+export type SenderRule = 'first' | 'approved' | 'anyone';
+type RuleFields = Pick<RemoteConfig, 'approvedOnly' | 'anyoneNearby'>;
+
+export const senderRuleOf = ({ approvedOnly, anyoneNearby }: RuleFields): SenderRule =>
+  approvedOnly ? 'approved' : anyoneNearby ? 'anyone' : 'first';
+
+export const fieldsOfRule = (rule: SenderRule): RuleFields => ({
+  approvedOnly: rule === 'approved',
+  anyoneNearby: rule === 'anyone',
+});
 
 const ChannelStateSchema = v.object({
   channel: ChannelSchema,

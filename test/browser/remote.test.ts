@@ -86,19 +86,31 @@ test("Stop pauses remote control across a restart until Resume; a script's does 
   expect(app.board.text()).not.toMatch(/P700|P800/);
 });
 
-test('one tap approves the last refused sender, and only that one', async () => {
+test('the first sender is shown in control, and each refused one has its own Approve', async () => {
   const app = await launchListening();
-  const [friend, stranger] = [await app.createPeer(), await app.createPeer({ host: '127.0.0.3' })];
-  await app.toggle('Approved senders only').click();
-  expect(await friend.ask('#1P600T100')).toBe('ERR sender not approved');
+  const [first, friend, stranger, typed] = await Promise.all(
+    [2, 3, 4, 5].map((last) => app.createPeer({ host: `127.0.0.${last}` })),
+  );
+  await first.send('#1P500T100');
+  await named(app, 'group', `In control ${first.host}`).waitFor();
+  for (const peer of [friend, stranger]) {
+    expect(await peer.ask('#1P600T100')).toBe('ERR sender not approved');
+  }
 
   await press(app, `Approve ${friend.host}`);
-  expect(await stranger.ask('#1P700T100')).toBe('ERR sender not approved');
-  await friend.send('#1P800T100');
-  await expectLines(app, ['#1P800T100']);
-  await expectCounters(app, { Received: 3, Forwarded: 1, Rejected: 2 });
+  await shown(app, `Approved ${friend.host}`).waitFor();
+  await app.type('Address to approve', '127.0.0');
+  await shown(app, 'not an IPv4 address').waitFor();
+  await app.type('Address to approve', typed.host);
+  await app.button(`Remove ${typed.host}`).waitFor();
+  expect(await stranger.ask('#1P600T100')).toBe('ERR sender not approved');
+  await friend.send('#1P700T100');
+  await typed.send('#1P800T100');
+  await expectLines(app, ['#1P500T100', '#1P700T100', '#1P800T100']);
+  await expectCounters(app, { Received: 6, Forwarded: 3, Rejected: 3 });
 
   await press(app, `Remove ${friend.host}`);
+  await shown(app, `Removed ${friend.host}`).waitFor();
   expect(await friend.ask('#1P900T100')).toBe('ERR sender not approved');
 });
 
@@ -137,7 +149,8 @@ test('a stream that outruns the wire shows replaced moves and suggests a higher 
 });
 
 async function expectCopiedLineToRun(tool: string) {
-  const app = await launchListening();
+  // This board answers only as the move ends.
+  const app = await launchListening({ serial: 'virtual', args: ['--board', 'torobot-16'] });
   async function runCopied(request: string) {
     await press(app, `Copy ${tool} line`);
     const line = await waitFor(async () => {
@@ -148,8 +161,7 @@ async function expectCopiedLineToRun(tool: string) {
     return promisify(execFile)('sh', ['-c', line]);
   }
 
-  expect(await runCopied('#1P1500')).toEqual({ stdout: '', stderr: '' });
-  await expectLines(app, ['#1P1500T1000']);
+  expect(await runCopied('#1P1500')).toEqual({ stdout: expect.stringMatching(/^#CC/), stderr: '' });
   await named(app, 'radio', 'PING').click();
   await waitFor(async () => expect((await runCopied('PING')).stdout.trim()).toBe('PONG'));
 }
@@ -165,7 +177,8 @@ test.each([
   ['dark', DESKTOP],
 ] as const)('Remote passes axe in %s', async (colorScheme, viewport) => {
   const app = await launchListening({ browser: { colorScheme, viewport } });
-  await app.toggle('Approved senders only').click();
+  await named(app, 'radio', 'Approved only').click();
+  await named(app, 'group', 'In control Nobody').waitFor();
   await (await app.createPeer()).ask('PING');
   await press(app, 'Approve 127.0.0.2');
   await (await app.createPeer({ host: '127.0.0.3' })).ask('PING');

@@ -28,6 +28,33 @@ test('a refused number keeps its text and names the range', async () => {
   expect(await app.field('Maximum log lines').inputValue()).toBe('5');
 });
 
+test('a refusal is no longer shown once its cause has gone', async () => {
+  const app = await launchControl();
+  const alert = (text: string) => app.page.getByRole('alert').filter({ hasText: text });
+  async function expectCured(text: string, cure: () => Promise<void>) {
+    await alert(text).waitFor();
+    await cure();
+    await alert(text).waitFor({ state: 'hidden' });
+  }
+  const choose = (name: string) => app.page.getByRole('radio', { name, exact: true }).click();
+
+  await app.openTab('Terminal');
+  await app.button('Disconnect').click();
+  await app.waitForState('No device');
+  await app.type('Command', '#1P1500');
+  await expectCured('no device', async () => {
+    await app.board.unplug();
+    app.board.replug();
+  });
+
+  await app.openSettings();
+  await app.type('Other baud rate', 10);
+  await expectCured('Baud rate 10', () => choose('115200'));
+  await choose('Mark');
+  await expectCured('parity', () => choose('None'));
+  await app.waitUntilConnected();
+});
+
 test("a board profile sets Control's rows and their numbers", async () => {
   const app = await launchControl({ preferences: { control: { live: true } } });
   await app.openSettings();

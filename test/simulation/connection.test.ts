@@ -50,6 +50,22 @@ test('a write that hangs is an error at 500 ms, not a tick before', async () => 
   expect(stateOf(app)).toBe('error');
 });
 
+test('an error about the line settings goes as soon as others are chosen', async () => {
+  const app = await startSimulatedApp({ autoConnect: false, parity: 'mark' });
+  app.line.openError = 'no mark parity';
+  await app.engine.connection.connect();
+  app.line.openError = null;
+  app.engine.library.settings.update({ keepAwake: true });
+  await app.clock.advance(0);
+  expect(stateOf(app)).toBe('error');
+  app.engine.connection.setLine({ parity: 'none' });
+  await app.clock.advance(0);
+  expect(app.read(app.engine.connection.sessionAtom)).toMatchObject({
+    state: 'connected',
+    errorMessage: null,
+  });
+});
+
 test('unattended, it reconnects after an error by itself', async () => {
   const app = await startSimulatedApp({ unattended: true });
   app.line.openError = 'busy';

@@ -45,7 +45,9 @@ export function trackDelivery(queries: Link, known?: Status) {
       await sleep(Math.max(0, checkedAtMs + LEAST_GAP_MS - performance.now()));
       checkedAtMs = performance.now();
       uncheckedCount = 0;
-      last = { commandCount, status: await askStatus(queries) };
+      // Questions need only a sign of life, which is given even to a sender that may not command.
+      if (commandCount === 0) await queries.ask('STATUS', 'STATUS');
+      else last = { commandCount, status: await askStatus(queries) };
       first ??= last;
     }
     return { lagMs: last?.status.lagMs ?? 0 };

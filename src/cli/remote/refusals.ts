@@ -1,7 +1,7 @@
 export const ADVICE: Record<string, string> = {
   'ERR no device': 'Connect the board there first.',
   'ERR stopped': 'Someone pressed Stop there. Tap Resume in its Remote tab.',
-  'ERR sender not approved': 'Tap Approve in its Remote tab.',
+  'ERR sender not approved': 'Tap Approve in its Remote tab, or start it with --allow.',
 };
 
 /** A refusal, with what to do where the reason alone does not say. */

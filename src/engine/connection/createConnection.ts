@@ -169,7 +169,11 @@ export function createConnection({ clock, atoms, log, library }: Basics, serial:
   }
 
   function applyLine(): void {
-    if (!link || isSameLine(linkLine, settings.get())) return;
+    if (isSameLine(linkLine, settings.get())) return;
+    const { state, device } = session();
+    // The error may have been about the old settings.
+    if (state === 'error' && device) void open(device);
+    if (!link) return;
     const mine = generation;
     linkLine = lineOf(settings.get());
     link.configure(linkLine).catch((error) => {

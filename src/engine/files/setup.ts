@@ -2,6 +2,7 @@ import isSame from 'fast-deep-equal';
 import { JOINT_NAME_LENGTH, defaultJoint, type Joint } from '../../model/joint';
 import type { FileChannel, FileContents } from '../../formats/contents';
 import { emptyRigFile, type RigFile } from '../../formats/rigFile';
+import { THIS_DEVICE } from '../../model/preferences';
 import type { Library } from '../library/createLibrary';
 
 /** What a file replaces, where sequences and saved commands are only ever added. */
@@ -65,11 +66,20 @@ export function mergeSetup(
   const keptGroups = present.groups.filter((old) => !groups.some(({ slot }) => slot === old.slot));
   return {
     settings,
-    // A file must not open the machine to more of the network.
-    remote: { ...remote, approvedOnly: remote.approvedOnly || present.remote.approvedOnly },
+    remote: mergeRemote(present.remote, remote),
     control,
     channels,
     groups: [...keptGroups, ...groups].sort((a, b) => a.slot - b.slot),
+  };
+}
+
+/** A file must not open the machine to more of the network, so it approves no other computer. */
+function mergeRemote(present: Setup['remote'], given: Setup['remote']): Setup['remote'] {
+  const harmless = given.approvedHosts.filter((host) => host === THIS_DEVICE);
+  return {
+    ...given,
+    approvedOnly: given.approvedOnly || present.approvedOnly,
+    approvedHosts: [...new Set([...present.approvedHosts, ...harmless])],
   };
 }
 

@@ -23,6 +23,8 @@ import { createSetAside, type SetAside } from './setAside';
 export interface Overrides {
   settings?: Partial<Settings>;
   remote?: Partial<RemoteConfig>;
+  /** Addresses and subnets that count as approved. */
+  allowed?: readonly string[];
 }
 
 /** Everything that outlives the process. */

@@ -1,3 +1,5 @@
+import type { Peer } from '../../ports/udp';
+
 /** Moves that are samples of a gesture: when they outrun the wire, the newest target wins. */
 export interface Stream {
   /** It has no way-points, so on a board that finishes each move first it is always thinned. */
@@ -8,6 +10,8 @@ export interface Stream {
 export interface Input {
   /** It is lost when this one is. A run's parent is the input that started it. */
   parent?: Input;
+  /** Where it commands from, if it comes over the network. */
+  peer?: Peer;
   /** Without one, its moves are never thinned. Inputs may share a stream. */
   stream?: Stream;
   /** Another input has commanded a joint that this one owned. */

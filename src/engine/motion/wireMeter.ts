@@ -4,6 +4,8 @@ import { createDeferred } from '../timing/throttle';
 import type { MotionParts } from './createMotion';
 
 const WINDOW_MS = 500;
+/** The advice outlasts a pause in the stream, and the time it takes to tap it. */
+const ADVICE_MS = 5000;
 /** Below this, a backlog is the board's doing and a faster wire would not help. */
 export const SATURATED_LOAD = 0.8;
 
@@ -14,7 +16,7 @@ export interface WireStatus {
   lagMs: number;
   /** Moves that gave way to a newer target. */
   replacedCount: number;
-  /** The baud rate that was too slow for a stream. While it is in use, suggest a higher one. */
+  /** The baud rate that is too slow for a stream. While it is in use, suggest a higher one. */
   outrunBaud: number | null;
 }
 
@@ -23,6 +25,7 @@ export function createWireMeter(parts: MotionParts) {
   let load = 0;
   let replacedCount = 0;
   let outrunBaud: number | null = null;
+  let outrunAtMs = -Infinity;
   let atLastWindow = { busyMs: 0, replacedCount };
   const status = (): WireStatus => ({
     load,
@@ -36,10 +39,12 @@ export function createWireMeter(parts: MotionParts) {
     load = Math.min(1, (wire.busyTotalMs() - atLastWindow.busyMs) / WINDOW_MS);
     const { baud } = library.settings.get();
     const outrun = replacedCount > atLastWindow.replacedCount && load >= SATURATED_LOAD;
+    if (outrun) outrunAtMs = clock.nowMs();
+    if (clock.nowMs() - outrunAtMs >= ADVICE_MS) outrunBaud = null;
     if (outrun && BAUD_PRESETS.some((preset) => preset > baud)) outrunBaud = baud;
     atLastWindow = { busyMs: wire.busyTotalMs(), replacedCount };
     atoms.set(statusAtom, status());
-    if (load > 0 || lagMs() > 0) nextWindow.request();
+    if (load > 0 || lagMs() > 0 || outrunBaud !== null) nextWindow.request();
   });
 
   events.on('progressed', nextWindow.request);

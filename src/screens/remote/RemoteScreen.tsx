@@ -16,10 +16,10 @@ export function RemoteScreen(): ReactElement {
         <View style={wide && styles.column}>
           <ServerSection />
           <TrafficSection />
-          <WireSection />
+          <SendersSection />
         </View>
         <View style={wide && styles.column}>
-          <SendersSection />
+          <WireSection />
           <SnippetsSection />
         </View>
       </View>

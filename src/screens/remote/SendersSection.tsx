@@ -1,89 +1,48 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native-unistyles';
-import {
-  Banner,
-  Column,
-  Divider,
-  Icon,
-  IconButton,
-  report,
-  Row,
-  Section,
-  showToast,
-  Switch,
-  Text,
-} from '../../ui';
+import { fieldsOfRule, type SenderRule } from '../../model/preferences';
+import { Choice, Column, Divider, report, Row, Section, Text, type ChoiceOption } from '../../ui';
 import { useApi, useTopic } from '../useApi';
+import { ApproveField } from './ApproveField';
+import { SenderRow } from './SenderRow';
+
+const RULES: ChoiceOption<SenderRule>[] = [
+  {
+    value: 'first',
+    label: 'First sender',
+    note: 'The first computer to command, and those you approve. Others can only stop the robot.',
+  },
+  { value: 'approved', label: 'Approved only', note: 'Others cannot even stop it.' },
+  { value: 'anyone', label: 'Anyone nearby', note: 'Any machine on this network can move it.' },
+];
 
 export function SendersSection(): ReactElement {
   const { remote } = useApi();
-  const { approvedOnly, approvedHosts, forwardReplies } = useTopic('remote.config');
-  const refusedHost = useTopic('remote.unapprovedHost');
-
-  async function setApproved(host: string, approved: boolean): Promise<void> {
-    if (!report(await (approved ? remote.approve : remote.unapprove)(host))) return;
-    showToast(`${approved ? 'Approved' : 'Removed'} ${host}`, {
-      label: 'Undo',
-      onPress: () => setApproved(host, !approved),
-    });
-  }
+  const { rule, awaitsFirst, senders } = useTopic('remote.access');
+  const inControl = useTopic('remote.inControl');
+  const control = inControl ?? (awaitsFirst ? 'Whoever commands first' : 'Nobody');
 
   return (
     <Section flush title="Senders">
       <Column padded>
-        <Switch
-          label="Forward device replies"
-          note="To the last sender, a line at a time."
-          value={forwardReplies}
-          onChange={(forwardReplies) => remote.configure({ forwardReplies }).then(report)}
+        <Row wrap accessible role="group" aria-label={`In control ${control}`}>
+          <Text variant="note">In control</Text>
+          <Text variant="strong" mono={inControl !== null} selectable>
+            {control}
+          </Text>
+        </Row>
+        <Divider />
+        <Choice
+          label="Who may command"
+          layout="list"
+          options={RULES}
+          value={rule}
+          onChange={(next) => remote.configure(fieldsOfRule(next)).then(report)}
         />
-        <Switch
-          label="Approved senders only"
-          note={
-            approvedOnly
-              ? 'Send from a machine, then approve it.'
-              : 'Off: any machine on this network can move the servos.'
-          }
-          value={approvedOnly}
-          onChange={(approvedOnly) => remote.configure({ approvedOnly }).then(report)}
-        />
+        <ApproveField />
       </Column>
-      {refusedHost !== null && (
-        <Banner
-          tone="warning"
-          message={`${refusedHost} was refused.`}
-          action={{
-            label: 'Approve',
-            'aria-label': `Approve ${refusedHost}`,
-            onPress: () => setApproved(refusedHost, true),
-          }}
-        />
-      )}
-      {approvedOnly &&
-        approvedHosts.map((host) => (
-          <Column key={host} gap="none">
-            <Divider />
-            <Row style={styles.host}>
-              <Icon icon={ShieldCheck} color="trace" />
-              <Text mono style={styles.address}>
-                {host}
-              </Text>
-              <IconButton
-                icon={X}
-                color="muted"
-                label={`Remove ${host}`}
-                onPress={() => setApproved(host, false)}
-              />
-            </Row>
-          </Column>
-        ))}
+      {senders.map((sender) => (
+        <SenderRow key={sender.address} {...sender} />
+      ))}
     </Section>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  host: { gap: theme.space.md, paddingLeft: theme.space.lg, paddingRight: theme.space.sm },
-  address: { flex: 1 },
-}));

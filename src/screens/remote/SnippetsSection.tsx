@@ -4,27 +4,28 @@ import { StyleSheet } from 'react-native-unistyles';
 import { steerableChannels, type Wiring } from '../../model/wiring';
 import { formatMove } from '../../model/commands/formatCommand';
 import { SLIDER_TIME_RANGE_MS } from '../../model/pose';
+import { cappedTimeMs } from '../../model/travel';
 import { messageOf } from '../../support/result';
 import { Choice, Column, IconButton, Row, Section, showError, showToast, Text } from '../../ui';
 import { useTopic, useWiring } from '../useApi';
 import { useScreenPorts } from '../useScreenPorts';
-import { snippetsFor, type Snippet } from './snippets';
+import { snippetsFor, type Example, type Snippet } from './snippets';
+
+const FROM_ANYWHERE = (): undefined => undefined;
 
 /** The move is a slow one to a channel's home, which is within its limits whatever they are. */
-function examplesFor(wiring: Wiring): { label: string; request: string; note: string }[] {
+function examplesFor(wiring: Wiring): Example[] {
   const moves = steerableChannels(wiring)
     .slice(0, 1)
-    .map(({ joint: { channel, homeUs } }) => ({
-      label: 'Move',
-      request: formatMove(
-        {
-          targets: [{ channel, pulseUs: homeUs }],
-          timeMs: SLIDER_TIME_RANGE_MS.max,
-        },
-        wiring.profile.unit.range,
-      ),
-      note: `Moves channel ${channel} to its home.`,
-    }));
+    .map(({ joint: { channel, homeUs } }) => {
+      const move = { targets: [{ channel, pulseUs: homeUs }], timeMs: SLIDER_TIME_RANGE_MS.max };
+      return {
+        label: 'Move',
+        request: formatMove(move, wiring.profile.unit.range),
+        note: `Moves channel ${channel} to its home.`,
+        lastsMs: Math.max(move.timeMs, cappedTimeMs(wiring, move.targets, FROM_ANYWHERE)),
+      };
+    });
   return [
     ...moves,
     { label: 'PING', request: 'PING', note: 'Moves nothing, and is answered PONG.' },
@@ -50,7 +51,7 @@ export function SnippetsSection(): ReactElement | null {
         value={example.label}
         onChange={setChosen}
       />
-      {snippetsFor(example.request, { host: address.host, port }).map((snippet) => (
+      {snippetsFor(example, { host: address.host, port }).map((snippet) => (
         <SnippetBox key={snippet.tool} {...snippet} />
       ))}
     </Section>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { BAUD_PRESETS, DATA_BITS, PARITIES, STOP_BITS } from '../../model/preferences';
 import type { LineSettings } from '../../ports/serial';
 import { Choice, NumberField, report, Section } from '../../ui';
@@ -10,6 +10,8 @@ const capitalised = (word: unknown): string =>
 export function LineSection(): ReactElement {
   const { configure } = useApi().connection;
   const settings = useTopic('app.settings');
+  // Tapping a preset makes the other field afresh, without its refused text and error.
+  const [presetTaps, setPresetTaps] = useState(0);
   const isPreset = BAUD_PRESETS.some((preset) => preset === settings.baud);
   const choice = (field: keyof LineSettings, label: string, values: readonly unknown[]) => (
     <Choice
@@ -17,13 +19,17 @@ export function LineSection(): ReactElement {
       label={label}
       options={values.map((value) => ({ value, label: capitalised(value) }))}
       value={settings[field]}
-      onChange={(value) => configure({ [field]: value }).then(report)}
+      onChange={(value) => {
+        if (field === 'baud') setPresetTaps(presetTaps + 1);
+        void configure({ [field]: value }).then(report);
+      }}
     />
   );
   return (
     <Section title="Serial line" note="Applied at once, and remembered for each kind of device.">
       {choice('baud', 'Baud rate', BAUD_PRESETS)}
       <NumberField
+        key={presetTaps}
         label="Other baud rate"
         placeholder="74880, 921600…"
         value={isPreset ? null : settings.baud}

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Banner, report } from '../../ui';
+import { InterruptedNotice } from '../remote/InterruptedNotice';
 import { useApi, useTopic, useWiring } from '../useApi';
 
 const POWER_HINT = Platform.select({
@@ -16,6 +17,7 @@ export function Notices(): ReactElement {
       <ConnectionFault />
       <FailedSave />
       <SetAside />
+      <InterruptedNotice />
       <RemotePaused />
       <StrayServos />
       <PowerHint />

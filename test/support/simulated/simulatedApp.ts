@@ -94,6 +94,7 @@ interface Options extends Partial<Settings>, Pick<EngineOptions, 'overrides' | '
   serial?: Ports['serial'];
   /** Default true. */
   remote?: boolean;
+  busyPorts?: number[];
 }
 
 /** The whole engine on a fake clock, connected, with its UDP server on. */
@@ -105,11 +106,13 @@ export async function startSimulatedApp(options: Options = {}) {
     remote,
     overrides,
     unattended,
+    busyPorts = [],
     ...settings
   } = options;
   const clock = createFakeClock();
   const { serial, line } = createSimulatedSerial(clock, devices);
   const { network, ports: networkPorts } = createSimulatedNetwork(clock.nowMs);
+  network.busyPorts.push(...busyPorts);
   const background = {
     reports: [] as Activity[],
     tap: (action: BackgroundAction): unknown => action,

@@ -1,4 +1,5 @@
 import ipaddr from 'ipaddr.js';
+import { THIS_DEVICE } from '../../../model/preferences';
 import type { InterfaceAddress, NetworkAddress } from '../../../ports/networkInfo';
 
 const LOCAL_RANGES = ['loopback', 'private', 'linkLocal'];
@@ -16,6 +17,15 @@ export function isLocalSender(host: string, address: NetworkAddress | null): boo
   );
 }
 
+export const isOwnAddress = (host: string, address: NetworkAddress | null): boolean =>
+  host === THIS_DEVICE || interfacesOf(address).some((own) => own.host === host);
+
+/** `range` is one address, or a subnet such as 192.168.1.0/24. */
+export const isInRange = (host: string, range: string): boolean =>
+  range.includes('/')
+    ? ipaddr.IPv4.parse(host).match(ipaddr.IPv4.parseCIDR(range))
+    : host === range;
+
 /** Whether a datagram to `host` on the server's port would come straight back to the server. */
 export function reachesOwnSocket(
   host: string,
@@ -23,5 +33,5 @@ export function reachesOwnSocket(
   address: NetworkAddress | null,
 ): boolean {
   if (boundHost !== '0.0.0.0') return host === boundHost;
-  return host.startsWith('127.') || interfacesOf(address).some((own) => own.host === host);
+  return host.startsWith('127.') || isOwnAddress(host, address);
 }

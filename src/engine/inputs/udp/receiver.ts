@@ -2,6 +2,7 @@ import { MAX_DATAGRAM_BYTES, type Datagram, type Peer } from '../../../ports/udp
 import { quote, splitLines } from '../../../model/commands/parseCommand';
 import type { Context } from '../../context';
 import { decodeText, encodeText } from '../../../support/text';
+import type { Access } from './access';
 import { isLocalSender } from './addresses';
 import { createAnswerBudget } from './answerBudget';
 import { parseRequest, type Request, type Requests } from './requests';
@@ -11,11 +12,15 @@ import { formatPeer, type Traffic } from './traffic';
 /** Another copy of the app answering us. To answer back would never end. */
 const IS_ERROR_ANSWER = /^ERR/i;
 
-const MOVES_NOTHING: Request['kind'][] = ['ping', 'status', 'limits', 'alive'];
+type Kind = Request['kind'];
+
+const MOVES_NOTHING: Kind[] = ['ping', 'status', 'limits', 'alive'];
+/** Anyone nearby may find the robot, and stop it. */
+const OPEN_TO_ALL: Kind[] = ['ping', 'stop'];
 const STALE = 'it waited too long while the app was suspended';
 
 interface Outcome {
-  accepted: Set<Request['kind']>;
+  accepted: Set<Kind>;
   refused?: boolean;
   firstFault?: { line: string; reason: string };
   askedToStop?: boolean;
@@ -23,8 +28,9 @@ interface Outcome {
 
 /** Takes each datagram from its sender's check to its answer. */
 export function createReceiver(
-  { clock, log, library, joints }: Context,
+  { clock, log, joints }: Context,
   server: Server,
+  access: Access,
   traffic: Traffic,
   requests: Requests,
 ): (datagram: Datagram) => void {
@@ -45,32 +51,26 @@ export function createReceiver(
     if (server.send(peer, bytes)) log.note('udp-out', text, formatPeer(peer));
   }
 
-  /** Why no line of this datagram may pass. */
-  function findDatagramFault({ host, bytes }: Datagram): string | null {
-    const { approvedOnly, approvedHosts } = library.remote.get();
-    if (approvedOnly && !approvedHosts.includes(host)) {
-      traffic.state.refusedHost = host;
-      return 'sender not approved';
-    }
-    return bytes.length > MAX_DATAGRAM_BYTES
-      ? `datagram is over ${MAX_DATAGRAM_BYTES} bytes`
-      : null;
-  }
-
   function carryOutLines(datagram: Datagram, sender: Peer): Outcome {
     const outcome: Outcome = { accepted: new Set() };
-    const datagramFault = findDatagramFault(datagram);
+    const mayCommand = access.mayCommand(sender.host);
+    const isTooLong = datagram.bytes.length > MAX_DATAGRAM_BYTES;
     const { profile } = joints.wiring();
 
     function carryOut(line: string): string | null {
       const request = parseRequest(line, profile);
       outcome.askedToStop ||= request.ok && request.value.kind === 'stop';
-      if (datagramFault) return datagramFault;
+      const isOpenToAll = request.ok && OPEN_TO_ALL.includes(request.value.kind);
+      if (!(isOpenToAll ? access.mayPingOrStop(sender.host) : mayCommand)) {
+        access.noteRefused(sender.host);
+        return 'sender not approved';
+      }
+      if (isTooLong) return `datagram is over ${MAX_DATAGRAM_BYTES} bytes`;
       if (!request.ok) return request.reason;
       const { kind } = request.value;
       if (datagram.isStale && kind !== 'stop' && !MOVES_NOTHING.includes(kind)) return STALE;
       log.note('udp-in', line, formatPeer(sender));
-      // A monitor that polls must not take the device's replies from the script that it watches.
+      // A monitor that polls must not hide the script that it watches.
       if (kind !== 'status' && kind !== 'limits') traffic.setLastPeer(sender);
       const done = requests.carryOut(request.value, sender);
       if (!done.ok) return done.reason;
@@ -79,7 +79,7 @@ export function createReceiver(
     }
 
     const lines = splitLines(decodeText(datagram.bytes.subarray(0, MAX_DATAGRAM_BYTES)));
-    for (const line of datagramFault && lines.length === 0 ? [''] : lines) {
+    for (const line of (isTooLong || !mayCommand) && lines.length === 0 ? [''] : lines) {
       if (IS_ERROR_ANSWER.test(line)) {
         outcome.refused = true;
         continue;
@@ -90,6 +90,16 @@ export function createReceiver(
       outcome.firstFault ??= { line, reason };
     }
     return outcome;
+  }
+
+  function noteAccepted(sender: Peer, accepted: Set<Kind>): void {
+    const commands = [...accepted].filter((kind) => !MOVES_NOTHING.includes(kind));
+    if (commands.length > 0) traffic.state.fwdCount++;
+    // Stopping a script takes nothing from it, and a PING beside a command only confirms that.
+    if (commands.some((kind) => kind !== 'stop')) {
+      access.noteCommand(sender.host);
+      traffic.state.commander = sender;
+    } else if (accepted.has('ping')) traffic.state.listener = sender;
   }
 
   function answerAll(sender: Peer, { accepted, firstFault, askedToStop }: Outcome): void {
@@ -113,9 +123,7 @@ export function createReceiver(
     state.rxCount++;
     if (isLocal(sender.host)) {
       const outcome = carryOutLines(datagram, sender);
-      const { accepted } = outcome;
-      const queries = MOVES_NOTHING.filter((kind) => accepted.has(kind)).length;
-      if (accepted.size > queries) state.fwdCount++;
+      noteAccepted(sender, outcome.accepted);
       if (outcome.refused) state.rejectCount++;
       budget.earn(datagram.bytes.length);
       answerAll(sender, outcome);

@@ -2,7 +2,7 @@ import { toBoardValue } from '../../../model/board';
 import type { Command } from '../../../model/commands/command';
 import { parseCommand, quote, type Grammar } from '../../../model/commands/parseCommand';
 import { RepeatSchema } from '../../../model/group';
-import { mapPose } from '../../../model/pose';
+import { mapPose, poseOf, targetsOf } from '../../../model/pose';
 import { check } from '../../../support/check';
 import type { Peer } from '../../../ports/udp';
 import { NO_DEVICE } from '../../connection/createConnection';
@@ -67,22 +67,25 @@ function playByName({ sequences, player }: Features, words: string, starter: Inp
 }
 
 export function createRequests(context: Context, features: Features, traffic: Traffic) {
-  const { atoms, library, connection, motion } = context;
+  const { atoms, library, joints, connection, motion } = context;
   const senderAt = createSenders(context);
 
   function status(): string {
     const { state, device } = atoms.get(connection.sessionAtom);
     const { baud, board } = library.settings.get();
-    const { unit } = context.joints.wiring().profile;
+    const { profile, channels } = joints.wiring();
     const { lagMs, load, replacedCount } = motion.wireStatus();
     const { rxCount, fwdCount, rejectCount } = traffic.state;
+    const commanded = targetsOf(motion.board.commandedPose()).filter((one) =>
+      channels.has(one.channel),
+    );
     return JSON.stringify({
       device: state,
       virtual: device?.isVirtual ?? false,
       baud,
       board,
       paused: library.remote.get().paused,
-      pose: mapPose(motion.board.commandedPose(), (us) => toBoardValue(us, unit.range)),
+      pose: mapPose(poseOf(commanded), (us) => toBoardValue(us, profile.unit.range)),
       lagMs,
       load: Math.round(load * 100) / 100,
       received: rxCount,

@@ -67,6 +67,7 @@ export function createSenders({ clock, log, joints, motion }: Context): (peer: P
     }
 
     const sender: Sender = {
+      peer,
       stream,
       wasStopped: () => stopCount > stopCountAtStart && !watch.isOver(),
       noteAlive() {

@@ -12,8 +12,10 @@ export interface ServerState {
   /** `waiting` is on, but with no network yet. */
   status: 'off' | 'waiting' | 'listening';
   address: NetworkAddress | null;
-  /** Why the switch turned itself off, such as "Port in use". */
+  /** Why the switch turned itself off, such as "Port in use", for as long as that holds. */
   fault: string | null;
+  /** It was left on and has turned itself off, for this run only. */
+  isInterrupted: boolean;
 }
 
 /** Keeps a socket bound for as long as the switch is on and there is a network. */
@@ -24,11 +26,18 @@ export function createServer(
   { udp, networkInfo }: { udp: Udp; networkInfo: NetworkInfo },
   listener: Pick<UdpListener, 'onDatagram' | 'onDropped'>,
 ) {
-  const stateAtom = atom<ServerState>({ status: 'off', address: null, fault: null });
+  const stateAtom = atom<ServerState>({
+    status: 'off',
+    address: null,
+    fault: null,
+    isInterrupted: false,
+  });
   let bound: { socket: UdpSocket; port: number } | null = null;
   let address: NetworkAddress | null = null;
   let fault: string | null = null;
   let closed = false;
+  /** The switch was on before the change that is being made, if any. */
+  let wasLeftOn = true;
   /** Changes run one after another, so a quick on and off cannot leave a socket behind. */
   let settled = Promise.resolve();
   const rebind = createDeferred(clock, REBIND_MS, () => void reconcile());
@@ -42,11 +51,12 @@ export function createServer(
     if (code === 'ENETDOWN') return rebind.request();
     fault = code === 'EADDRINUSE' ? 'Port in use' : message;
     log.note('error', `UDP port ${library.remote.get().port}: ${fault}`);
-    library.remote.update({ enabled: false });
+    if (wasLeftOn) library.remote.override({ enabled: false });
+    else library.remote.update({ enabled: false });
   }
 
-  async function bind(port: number): Promise<void> {
-    const outcome = await udp.bind(port, {
+  const bind = (port: number): ReturnType<Udp['bind']> =>
+    udp.bind(port, {
       // A switch that is off means off, even while the socket is still closing.
       onDatagram: (datagram) => wantedPort() === port && listener.onDatagram(datagram),
       onDropped: listener.onDropped,
@@ -57,14 +67,26 @@ export function createServer(
         publish();
       },
     });
+
+  async function listen(port: number): Promise<void> {
+    const outcome = await bind(port);
     if ('socket' in outcome) bound = { socket: outcome.socket, port };
     else if (wantedPort() === port) handleFault(outcome.fault);
+  }
+
+  async function checkFaultHolds(): Promise<void> {
+    const outcome = await bind(library.remote.get().port);
+    if ('fault' in outcome) return rebind.request();
+    fault = null;
+    await outcome.socket.close();
   }
 
   function publish(): void {
     const status = wantedPort() === null ? 'off' : bound ? 'listening' : 'waiting';
     if (status !== 'off') fault = null;
-    const next: ServerState = { status, address, fault };
+    wasLeftOn = library.remote.getStored().enabled;
+    const isInterrupted = wasLeftOn && !library.remote.get().enabled;
+    const next: ServerState = { status, address, fault, isInterrupted };
     if (JSON.stringify(next) !== JSON.stringify(atoms.get(stateAtom))) atoms.set(stateAtom, next);
   }
 
@@ -76,7 +98,8 @@ export function createServer(
       bound = null;
       await socket.close();
     }
-    if (!bound && port !== null) await bind(port);
+    if (!bound && port !== null) await listen(port);
+    else if (fault !== null && !closed) await checkFaultHolds();
   }
 
   function reconcile(): Promise<void> {
@@ -101,7 +124,7 @@ export function createServer(
     },
     start(): Promise<void> {
       const switchAtom = atom(
-        (get) => get(library.remote.atom).enabled && get(library.remote.atom).port,
+        (get) => `${get(library.remote.atom).enabled} ${get(library.remote.atom).port}`,
       );
       atoms.sub(switchAtom, () => void reconcile());
       networkInfo.onChange(() => void reconcile());
@@ -109,6 +132,7 @@ export function createServer(
     },
     close(): Promise<void> {
       closed = true;
+      rebind.cancel();
       return reconcile();
     },
   };

@@ -13,8 +13,10 @@ export interface TrafficState {
   fwdCount: number;
   rejectCount: number;
   lastPeer: Peer | null;
-  /** The last sender turned away for not being approved. */
-  refusedHost: string | null;
+  /** The last sender to have a command carried out. */
+  commander: Peer | null;
+  /** The last to ask for the board's replies, with a PING. */
+  listener: Peer | null;
 }
 
 export type Traffic = ReturnType<typeof createTraffic>;
@@ -31,7 +33,8 @@ export function createTraffic({ clock, atoms, library }: Context) {
     fwdCount: 0,
     rejectCount: 0,
     lastPeer: null,
-    refusedHost: null,
+    commander: null,
+    listener: null,
   };
   const stateAtom = atom({ ...state });
   const publish = createDeferred(clock, PUBLISH_MS, () => atoms.set(stateAtom, { ...state }));

@@ -17,6 +17,8 @@ export interface Preference<Value, InForce = Value> {
   update(patch: Partial<Value>): Result;
   /** Leaves the overrides in force. */
   updateStored(patch: Partial<Value>): Result;
+  /** For this run only, like a flag. */
+  override(patch: Partial<Value>): void;
 }
 
 /** Each of `kinds` is a single document with some of the fields, all of which have defaults. */
@@ -37,8 +39,8 @@ export function createPreference<Value extends object, InForce extends Value = V
   const withOverrides = (): InForce => complete({ ...getStored(), ...Object.fromEntries(inForce) });
   let current = withOverrides();
   const valueAtom = atom(current);
-  for (const part of parts)
-    atoms.sub(part.atom, () => atoms.set(valueAtom, (current = withOverrides())));
+  const publish = (): void => atoms.set(valueAtom, (current = withOverrides()));
+  for (const part of parts) atoms.sub(part.atom, publish);
 
   function change(patch: Partial<Value>, ended: object): Result {
     const puts: (() => void)[] = [];
@@ -60,5 +62,9 @@ export function createPreference<Value extends object, InForce extends Value = V
     getStored,
     update: (patch) => change(patch, patch),
     updateStored: (patch) => change(patch, {}),
+    override(patch) {
+      inForce.push(...Object.entries(patch));
+      publish();
+    },
   };
 }

@@ -25,6 +25,14 @@ it('says that a port is busy', async () => {
   await expect(open(path)).rejects.toThrow(`${path} is in use by another program`);
 });
 
+it("leaves a busy port's settings as its other user set them", async () => {
+  const { path } = createPseudoTerminal();
+  const { link } = await open(path);
+  await link.configure({ ...LINE_SETTINGS, baud: 9600, stopBits: 2 });
+  await expect(open(path)).rejects.toThrow('in use');
+  expect(settingsOf(path)).toMatch(/speed 9600 baud[^]* cstopb/);
+});
+
 it('says that a file is no port', async () => {
   const path = join(temporaryFolder(), 'notes.txt');
   writeFileSync(path, '');

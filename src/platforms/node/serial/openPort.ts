@@ -1,18 +1,19 @@
 import { SerialPort } from 'serialport';
 import { messageOf } from '../../../support/result';
 import type { LineSettings, Signals } from '../../../ports/serial';
+import { isLocked } from './isLocked';
 import type { Port } from './transfer';
 
 export const permissionAdvice = (path: string): string =>
   `No permission to open ${path}. Join its group, usually with ` +
   '"sudo usermod -aG dialout $USER", then log in again.';
 
+const busyAdvice = (path: string): string =>
+  `${path} is in use by another program. Close that program and try again.`;
+
 // The binding reports failures as text only, with no code.
 const ADVICE: [RegExp, (path: string) => string][] = [
-  [
-    /cannot lock port|resource busy|access denied/i,
-    (path) => `${path} is in use by another program. Close that program and try again.`,
-  ],
+  [/cannot lock port|resource busy|access denied/i, busyAdvice],
   [/permission denied/i, permissionAdvice],
   [
     /no such (file|device)|file not found/i,
@@ -38,6 +39,8 @@ export async function openPort(
   { baud, ...framing }: LineSettings,
   signals: Signals,
 ): Promise<Port> {
+  // The binding sets the framing before it tries the lock, which would garble the other's line.
+  if (await isLocked(path)) throw new Error(busyAdvice(path));
   try {
     const port = await SerialPort.binding.open({ path, baudRate: baud, ...framing });
     // A pseudo-terminal has no such lines, and is usable all the same.

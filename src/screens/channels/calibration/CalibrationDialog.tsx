@@ -4,6 +4,7 @@ import { clamp, isWithin, type Range } from '../../../support/check';
 import type { Result } from '../../../support/result';
 import { Banner, Button, Column, Dialog, FieldError, Row, Switch, Text } from '../../../ui';
 import { useApi, useTopicFor } from '../../useApi';
+import { useFault } from '../../useFault';
 import { setupOf, type SetupDraft } from '../setupDraft';
 import { CreepKeys } from './CreepKeys';
 import { Gauge } from './Gauge';
@@ -29,7 +30,7 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement |
   const positionUs = useTopicFor('joints.positionUs', channel);
   const [stageIndex, setStageIndex] = useState(0);
   const [pastLimits, setPastLimits] = useState(false);
-  const [fault, setFault] = useState<string | null>(null);
+  const [fault, setFault] = useFault<string>();
 
   const isWheel = isContinuous(wired);
   const stages = isWheel ? WHEEL_STAGES : JOINT_STAGES;

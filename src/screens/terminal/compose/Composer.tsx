@@ -1,5 +1,5 @@
 import { useAtomValue, useSetAtom } from 'jotai';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { InputMode, SavedCommand } from '../../../model/savedCommand';
@@ -14,6 +14,7 @@ import {
   useKeyboardOpen,
 } from '../../../ui';
 import { useApi, useTopicFor } from '../../useApi';
+import { useFault } from '../../useFault';
 import { useOptionsInTools } from '../useOptionsInTools';
 import { draftAtom, FOLLOWING, modeAtom, requestAtom } from '../viewAtoms';
 import { RAW_WARNING } from '../words';
@@ -40,7 +41,7 @@ export function Composer(): ReactElement {
   const isShort = useIsShort();
   const optionsInTools = useOptionsInTools();
   const isPhone = useBreakpoint() === 'phone';
-  const [refused, setRefused] = useState<Refused | null>(null);
+  const [refused, setRefused] = useFault<Refused>();
   const dismiss = (): void => setRefused(null);
 
   async function send(input: Input): Promise<boolean> {
