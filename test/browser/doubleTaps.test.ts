@@ -50,7 +50,7 @@ test('in set-up, a second tap takes no next stage, next channel or control benea
   await expectNothingSent(app);
 });
 
-test('a second tap on Resume, Reconnect, Save or Delete does nothing more', async () => {
+test('a second tap on Resume, Reconnect, Save, Delete or Send does nothing more', async () => {
   const app = await launchRobot({
     serial: 'virtual',
     browser: { viewport: DESKTOP },
@@ -78,4 +78,8 @@ test('a second tap on Resume, Reconnect, Save or Delete does nothing more', asyn
   await tapTwice(app, 'Delete Two', gone('Delete Two'));
   await app.press('Close', 'Send One');
   await app.page.getByRole('log').getByText('#1P1500T500').waitFor();
+
+  await app.fill({ Command: '#2P900T100' });
+  await tapTwice(app, 'Send', () => app.page.getByRole('log').getByText('#2P900T100').waitFor());
+  expect(await app.page.evaluate('pressed.slice(-2)')).toEqual(['Send', undefined]);
 });

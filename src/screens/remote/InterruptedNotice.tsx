@@ -1,14 +1,19 @@
-import { useState, type ReactElement } from 'react';
+import { atom, useAtom } from 'jotai';
+import { useEffect, type ReactElement } from 'react';
 import { Banner, report } from '../../ui';
 import { useApi, useTopic } from '../useApi';
+
+const dismissedAtom = atom(false);
 
 /** The server was left on and could not stay so, which nobody would see from another tab. */
 export function InterruptedNotice(): ReactElement | null {
   const { remote } = useApi();
   const { isInterrupted, fault } = useTopic('remote.server');
   const { port } = useTopic('remote.config');
-  const [dismissed, setDismissed] = useState(false);
-  if (dismissed && !isInterrupted) setDismissed(false);
+  const [dismissed, setDismissed] = useAtom(dismissedAtom);
+  useEffect(() => {
+    if (!isInterrupted) setDismissed(false);
+  }, [isInterrupted, setDismissed]);
   if (dismissed || !isInterrupted) return null;
   return (
     <Banner

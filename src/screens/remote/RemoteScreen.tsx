@@ -6,12 +6,12 @@ import { BoardStrip } from '../virtualBoard/BoardStrip';
 import { SendersSection } from './SendersSection';
 import { ServerSection } from './ServerSection';
 import { SnippetsSection } from './SnippetsSection';
-import { TrafficSection, WireSection } from './TrafficSection';
+import { TooSlowNotice, TrafficSection, WireSection } from './TrafficSection';
 
 export function RemoteScreen(): ReactElement {
   const wide = useBreakpoint() === 'wide';
   return (
-    <Screen title="Remote" wide={wide} header={<BoardStrip />}>
+    <Screen title="Remote" wide={wide} header={<BoardStrip />} notices={<TooSlowNotice />}>
       <View style={wide && styles.columns}>
         <View style={wide && styles.column}>
           <ServerSection />

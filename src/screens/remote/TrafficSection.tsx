@@ -26,9 +26,7 @@ export function TrafficSection(): ReactElement {
 }
 
 export function WireSection(): ReactElement {
-  const navigation = useAppNavigation();
-  const { load, lagMs, replacedCount, outrunBaud, isSaturated, isBehind } = useTopic('remote.wire');
-  const { baud } = useTopic('app.settings');
+  const { load, lagMs, replacedCount, isSaturated, isBehind } = useTopic('remote.wire');
   return (
     <Section
       flush
@@ -43,18 +41,24 @@ export function WireSection(): ReactElement {
         </Row>
         <Meter fraction={load} color={isSaturated ? 'warning' : 'trace'} />
       </Column>
-      {outrunBaud === baud && (
-        <Banner
-          tone="warning"
-          message={`${baud} baud is too slow for this stream. Set a higher baud rate on the board and here, or send less often.`}
-          action={{
-            label: 'Change',
-            'aria-label': 'Change baud rate',
-            onPress: () => navigation.navigate('Settings'),
-          }}
-        />
-      )}
     </Section>
+  );
+}
+
+export function TooSlowNotice(): ReactElement | null {
+  const navigation = useAppNavigation();
+  const { baud } = useTopic('app.settings');
+  if (useTopic('remote.wire', (wire) => wire.outrunBaud) !== baud) return null;
+  return (
+    <Banner
+      tone="warning"
+      message={`${baud} baud is too slow for this stream. Set a higher baud rate on the board and here, or send less often.`}
+      action={{
+        label: 'Change',
+        'aria-label': 'Change baud rate',
+        onPress: () => navigation.navigate('Settings'),
+      }}
+    />
   );
 }
 

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { atom, useAtom } from 'jotai';
+import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Banner, report } from '../../ui';
 import { InterruptedNotice } from '../remote/InterruptedNotice';
@@ -18,10 +19,11 @@ export function Notices(): ReactElement {
       <FailedSave />
       <SetAside />
       <InterruptedNotice />
-      <RemotePaused />
       <StrayServos />
       <PowerHint />
       <BoardOffer />
+      {/* They stack upward, so no later one shifts Resume. */}
+      <RemotePaused />
     </>
   );
 }
@@ -67,10 +69,12 @@ function FailedSave(): ReactElement | null {
   );
 }
 
+const setAsideDismissedAtom = atom(false);
+
 function SetAside(): ReactElement | null {
   const { app } = useApi();
   const notices = useTopic('app.setAside');
-  const [dismissed, setDismissed] = useState(false);
+  const [dismissed, setDismissed] = useAtom(setAsideDismissedAtom);
   if (notices.length === 0 || dismissed) return null;
   const dismiss = () => app.dismissSetAside().then(() => setDismissed(true));
   return <Banner tone="danger" message={notices.join('\n')} onDismiss={dismiss} />;

@@ -18,11 +18,16 @@ export function TerminalScreen(): ReactElement {
   // Between the search bar and the keyboard there is room for the results or for the input line.
   const isCrowded = useKeyboardOpen() && isSearching && isQueryFocused;
   return (
-    <Screen title="Terminal" wide scroll={false} footer={!isCrowded && <Composer />}>
+    <Screen
+      title="Terminal"
+      wide
+      scroll={false}
+      notices={<RecordingBanner />}
+      footer={!isCrowded && <Composer />}
+    >
       <View style={SIDE_BY_SIDE}>
         <View style={FILL}>
           <Toolbar />
-          <RecordingBanner />
           {isSearching && <SearchBar />}
           {!isShort && <PlotPanel />}
           <LogView />

@@ -5,7 +5,7 @@ import { Column } from '../layout/Stack';
 import { ToastAnchor } from './ToastAnchor';
 import { useIsNewest } from './useIsNewest';
 
-/** The banners that belong on every screen. */
+/** The banners that belong on every screen. Each screen mounts them anew, so state goes in atoms. */
 export const AppNoticesContext = createContext<ReactNode>(null);
 
 const areasAtom = atom<string[]>([]);

@@ -66,7 +66,14 @@ export function InputLine({ onSend, onEdit }: InputLineProps): ReactElement {
         onSubmitEditing={send}
         style={styles.field}
       />
-      <Button variant="primary" label="Send" disabled={!isConnected} onPress={send} />
+      {/* With no text it sends a bare line ending, which a double tap must not. */}
+      <Button
+        key={String(draft === '')}
+        variant="primary"
+        label="Send"
+        disabled={!isConnected}
+        onPress={send}
+      />
       <Dialog
         flush
         title="Recent input"
