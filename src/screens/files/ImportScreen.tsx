@@ -1,6 +1,7 @@
 import FileInput from 'lucide-react-native/icons/file-input';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
+import type { ImportPreview } from '../../api/files';
 import { Banner, Button, EmptyState, ListRow, Section, showError, showToast, Text } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
 import { StackScreen } from '../navigation/StackScreen';
@@ -9,6 +10,15 @@ import { countOf } from '../wording';
 import { PreviewSections } from './PreviewSections';
 import { QuestionSection } from './QuestionSection';
 import { useImport } from './useImport';
+
+/** The set-up may be far down the page, so what happens to it is said beside the button. */
+function summarise({ changesAnything, setupChanges, withSetup }: ImportPreview): string {
+  const hasSetup = setupChanges.length > 0;
+  if (!changesAnything)
+    return hasSetup ? 'Tick the box to take its set-up.' : 'There is nothing new to import.';
+  if (!hasSetup) return 'Importing moves no servo.';
+  return `Importing moves no servo, and ${withSetup ? "takes the file's" : 'keeps your'} set-up.`;
+}
 
 export function ImportScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -36,9 +46,7 @@ export function ImportScreen(): ReactElement {
 
   const footer = preview && (
     <>
-      <Text variant="note">
-        {preview.changesAnything ? 'Importing moves no servo.' : 'There is nothing new to import.'}
-      </Text>
+      <Text variant="note">{summarise(preview)}</Text>
       <Button
         label={busy ? 'Working…' : 'Import'}
         variant="primary"
