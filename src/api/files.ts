@@ -6,7 +6,7 @@ import { runInSlices } from '../engine/timing/slices';
 import { FORMAT_LABELS, isAsking, MAX_FILE_BYTES, TOO_LARGE } from '../formats/contents';
 import { fail } from '../formats/faults';
 import { POSITION_UNITS } from '../formats/read/positionUnits';
-import { readFile } from '../formats/read/readFile';
+import { parseFile, type Reader } from '../formats/read/readFile';
 import { ANY_CHANNEL } from '../model/pose';
 import { InputModeSchema } from '../model/savedCommand';
 import { MAX_PIECE_BYTES } from '../ports/files';
@@ -43,6 +43,7 @@ interface Incoming {
   name: string;
   sizeBytes: number;
   pieces: Uint8Array[];
+  reader?: Reader;
   last?: { options: object; file: ReadFile };
 }
 
@@ -64,8 +65,9 @@ export function filesApi({ clock, files, joints, terminal }: Engine, caller: Cal
     const open = incoming ?? fail(NOT_OPEN);
     const options = { channels: ANY_CHANNEL, board: joints.wiring().profile, unit, fps, config };
     if (open.last && isSame(open.last.options, options)) return open.last.file;
-    const reading = readFile(open.pieces, options);
-    const contents = await runWhile(() => incoming === open, reading);
+    const isOpen = (): boolean => incoming === open;
+    open.reader ??= await runWhile(isOpen, parseFile(open.pieces));
+    const contents = await runWhile(isOpen, open.reader(options));
     open.last = { options, file: { ...contents, fileName: open.name } };
     return open.last.file;
   }

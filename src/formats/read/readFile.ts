@@ -29,10 +29,21 @@ function* readJson(json: object, options: ReadOptions): Work<FileContents> {
   fail('this JSON is not a rig file, a Blender Servo Animation export or a LeRobot calibration');
 }
 
+/** Reads a parsed file, and can do so again with other answers. */
+export type Reader = (options: ReadOptions) => Work<FileContents>;
+
+const readerOf =
+  <Parsed>(
+    parsed: Parsed,
+    read: (parsed: Parsed, options: ReadOptions) => Work<FileContents>,
+  ): Reader =>
+  (options) =>
+    read(parsed, options);
+
 /** Tells the format by content: names mislead, since Maestro saves XML as `.txt`. */
-export function* readFile(file: readonly Uint8Array[], options: ReadOptions): Work<FileContents> {
+export function* parseFile(file: readonly Uint8Array[]): Work<Reader> {
   if (isBlenderBinary(firstBytesOf(file, TELLING_BYTES))) {
-    return yield* readBlender(yield* parseBlenderBinary(file), options);
+    return readerOf(yield* parseBlenderBinary(file), readBlender);
   }
   let start = '';
   for (const piece of decode(file)) {
@@ -40,14 +51,19 @@ export function* readFile(file: readonly Uint8Array[], options: ReadOptions): Wo
     if (start.length >= TELLING_LENGTH) break;
     yield;
   }
-  const text = decode(file);
-  if (start.startsWith('<')) return yield* readXml(yield* parseXml(text), options);
-  if (/^[{[]/.test(start)) return yield* readJson(yield* parseJson(text), options);
+  const text = { [Symbol.iterator]: () => decode(file) };
+  if (start.startsWith('<')) return readerOf(yield* parseXml(text), readXml);
+  if (/^[{[]/.test(start)) return readerOf(yield* parseJson(text), readJson);
   if (/^\s*const\b.*\bPROGMEM\b/m.test(start)) {
-    return yield* readBlender(yield* parseBlenderHeader(text), options);
+    return readerOf(yield* parseBlenderHeader(text), readBlender);
   }
-  if (LYNXMOTION_HEADER.test(start)) return yield* readLynxmotion(text, options);
+  if (LYNXMOTION_HEADER.test(start)) return readerOf(text, readLynxmotion);
   if (/^((true|false)\s+){2}\d/i.test(start))
     fail('this is the set-up of a Lynxmotion CSV file. Choose that file first');
-  return yield* readLines(text, options);
+  return readerOf(text, readLines);
+}
+
+export function* readFile(file: readonly Uint8Array[], options: ReadOptions): Work<FileContents> {
+  const read = yield* parseFile(file);
+  return yield* read(options);
 }

@@ -30,7 +30,7 @@ export const firstBytesOf = (file: readonly Uint8Array[], count: number): number
     .flatMap((part) => [...part.subarray(0, count)])
     .slice(0, count);
 
-export function* decode(file: readonly Uint8Array[]): Text {
+export function* decode(file: readonly Uint8Array[]): Generator<string> {
   const decoder = new TextDecoder(
     getBOMEncoding(Uint8Array.from(firstBytesOf(file, 3))) ?? 'utf-8',
   );

@@ -69,7 +69,7 @@ export function ImportScreen(): ReactElement {
           <ListRow
             icon={FileText}
             title={fileName}
-            note={format}
+            note={busy && !preview ? 'Reading…' : format}
             trailing={
               <Button
                 label="Change"

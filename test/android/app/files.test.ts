@@ -9,7 +9,7 @@ import { describeOnHermes, launchConnected } from '../hermes';
 import { importFile } from './actions';
 
 describeOnHermes('files', () => {
-  test('a rig file comes back byte for byte', async () => {
+  test("a rig file's set-up and sequences come back byte for byte", async () => {
     const phone = await launchConnected();
     await phone.tap('Groups');
     await importFile(phone, 'arm.json', rigText());
@@ -17,9 +17,8 @@ describeOnHermes('files', () => {
     await phone.tap(/^Export rig file/);
     await phone.pass(1000);
 
-    // The connected device takes the line settings, and so changes those.
-    const pastSettings = (text) => text.slice(text.indexOf('"remote"'));
-    expect(pastSettings(phone.files.shared[0].text)).toBe(pastSettings(rigText()));
+    const fromChannels = (text) => text.slice(text.indexOf('"channels": '));
+    expect(fromChannels(phone.files.shared[0].text)).toBe(fromChannels(rigText()));
   });
 
   test('XML in UTF-16, bytes and CSV are read', async () => {

@@ -12,7 +12,6 @@ import { releaseBundle } from './releaseBundle';
 const UNREACHED = [
   // Each behind a test of its own kind.
   '@exodus/bytes: SharedArrayBuffer',
-  '@exodus/bytes: TextDecoder',
   '@exodus/bytes: TransformStream',
   'react-native-get-random-values: RN$Bridgeless',
   // It defines this itself.
@@ -85,8 +84,8 @@ it(
 
 it('the search for absent globals finds them', () => {
   const code = `
-    __d(function () { new TextDecoder(); new Intl.PluralRules(); window.location; new Map(); });
-    __d(function (Buffer) { Buffer.from(''); typeof TextDecoder && new TextDecoder(); });`;
+    __d(function () { new structuredClone(); new Intl.PluralRules(); window.location; new Map(); });
+    __d(function (Buffer) { Buffer.from(''); typeof structuredClone && new structuredClone(); });`;
   const names = absentGlobals(code).map(({ name }) => name);
-  expect(names).toEqual(['TextDecoder', 'Intl.PluralRules', 'location']);
+  expect(names).toEqual(['structuredClone', 'Intl.PluralRules', 'location']);
 });

@@ -24,11 +24,7 @@ export function scriptFiles() {
     return url;
   }
 
-  function append(folder, name, base64) {
-    const url = urlOf(folder, name);
-    write(url, files.stored.get(url), Buffer.from(base64, 'base64'));
-  }
-
+  let exported: Buffer[];
   let unread: Buffer;
   const module = {
     openDocument: async (uri) => void (unread = files.stored.get(uri)),
@@ -37,13 +33,19 @@ export function scriptFiles() {
       unread = unread.subarray(maxBytes);
       return piece.toString('base64');
     },
-    createExport: async (name) => write(urlOf('exports', name)),
-    appendToExport: async (name, base64) => append('exports', name, base64),
+    async createExport(name) {
+      exported = [];
+      return write(urlOf('exports', name));
+    },
+    appendToExport: async (_, base64) => void exported.push(Buffer.from(base64, 'base64')),
     async createRecording(name) {
       const url = urlOf('recordings', name);
       return !files.stored.has(url) && Boolean(write(url));
     },
-    appendToRecording: async (name, base64) => append('recordings', name, base64),
+    async appendToRecording(name, base64) {
+      const url = urlOf('recordings', name);
+      write(url, files.stored.get(url), Buffer.from(base64, 'base64'));
+    },
     listRecordings: async () =>
       [...files.stored]
         .filter(([url]) => url.includes('/recordings/'))
@@ -62,6 +64,7 @@ export function scriptFiles() {
   const share = {
     isBase64File: async () => false,
     async open({ url, type }) {
+      if (url.includes('/exports/')) write(url, Buffer.concat(exported));
       files.shared.push({ url, type, text: files.stored.get(url).toString() });
       return { success: false, dismissedAction: true };
     },
