@@ -1,15 +1,16 @@
 import Sqlite from 'better-sqlite3';
 import { copyFileSync, existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { loadUpToDate } from '../../../src/engine/library/documents/format1';
-import { createAndroidPorts } from '../../../src/platforms/android';
+import { createAndroidPorts, createAndroidScreenPorts } from '../../../src/platforms/android';
 import { releasedDataFolder } from '../../support/real/seedDataFolder';
 import { createPhone } from '../phone';
 
-let phone, files, storage, clipboard;
+let phone, files, recordings, storage, clipboard;
 
 beforeEach(() => {
   phone = createPhone();
-  ({ files, storage, clipboard } = createAndroidPorts());
+  ({ recordings, storage } = createAndroidPorts());
+  ({ files, clipboard } = createAndroidScreenPorts());
 });
 
 it('gives the picked file in pieces, or null when the picker is dismissed', async () => {
@@ -38,7 +39,7 @@ it('shares pieces as one file, and takes a dismissed sheet for no error', async 
 });
 
 it('reports a full disk, and can still share what was recorded', async () => {
-  const recording = await files.createRecording('a.log');
+  const recording = await recordings.createRecording('a.log');
   await recording.append(new Uint8Array([79, 75]));
   phone.files.isDiskFull = true;
   await expect(recording.append(new Uint8Array([33]))).rejects.toThrow('The disk is full');

@@ -46,7 +46,18 @@ export const sampleRig = (): RigFile => ({
       updatedAt: 11,
     },
   ],
-  savedCommands: [{ id: 'command-a', label: 'Version', text: 'VER', createdAt: 12 }],
+  savedCommands: [
+    {
+      id: 'command-a',
+      label: 'Version',
+      text: 'VER',
+      createdAt: 12,
+      mode: null,
+      lineEnding: null,
+      repeatMs: null,
+      order: null,
+    },
+  ],
   sequences: [
     {
       id: 'sequence-a',
