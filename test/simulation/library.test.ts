@@ -239,6 +239,8 @@ describe('a document that cannot be read', () => {
     const app = await start({ 'robot-1/robot/main': { version: 1, board: 'from-the-future' } });
     expect(app.engine.library.settings.update({ groupRun: 'board' }).ok).toBe(false);
     expect(app.engine.library.settings.update({ keepAwake: true }).ok).toBe(true);
+    // As the import of a file that names no board does.
+    app.engine.library.settings.updateStored(app.engine.library.settings.getStored());
     app.engine.control.homeAll();
     expect(await app.send('#9P1500T100', '#1G')).toEqual(
       Array(2).fill(expect.stringMatching(/^ERR/)),

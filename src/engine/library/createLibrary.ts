@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import type { ServoGroup } from '../../model/group';
 import type { Joint } from '../../model/joint';
 import {
@@ -53,16 +54,23 @@ export function createLibrary(storage: Storage, atoms: Atoms, overrides: Overrid
     overrides.settings,
     withBoardBaud,
   );
+  const isBoardUnknown = (): boolean => atoms.get(setAside.locksAtom) === 'all';
   return {
     saver,
     setAside,
     settings: {
       ...settings,
-      // It would store the default board in the place of one that is unknown.
+      // Neither may store the default board in the place of one that is unknown.
       update: (patch) =>
-        'groupRun' in patch && !patch.board && atoms.get(setAside.locksAtom) === 'all'
+        isBoardUnknown() && 'groupRun' in patch && !patch.board
           ? refuse('choose the board first')
           : settings.update(patch),
+      updateStored: (patch) =>
+        settings.updateStored(
+          isBoardUnknown() && patch.board === settings.getStored().board
+            ? v.parse(KINDS.settings.schema, patch)
+            : patch,
+        ),
     },
     remote: createPreference(saver, atoms, [KINDS.remote], overrides.remote),
     control: createPreference<ControlState>(saver, atoms, [KINDS.control]),
