@@ -22,7 +22,7 @@ export function SequenceScreen({ route }: RouteProps<'Sequence'>): ReactElement 
   const selection = useMemo(() => ({ id, stepId }), [id, stepId]);
   // A deferred render gives way to moves, which share its thread on a phone.
   const sequence = useDeferredValue(useTopicFor('sequences.opened', selection));
-  if (sequence) return <Editor key={sequence.id} {...{ sequence, selection, select }} />;
+  if (sequence) return <Editor {...{ sequence, selection, select }} />;
   return (
     <StackScreen title="Sequence">
       {sequence === null && (
