@@ -6,10 +6,12 @@ import { createClient } from '../client/createClient';
 import { createEngine } from '../engine/createEngine';
 import { createAndroidPorts, createAndroidScreenPorts } from '../platforms/android';
 import { isInFront, onFrontChange } from '../platforms/android/appFront';
+import { beforeCrash, LastErrorBoundary } from '../platforms/android/crashes';
 import { App } from '../screens/App';
 
 // At module level, since the engine runs on after a swipe away has unmounted the screens.
 const engine = createEngine({ ports: createAndroidPorts() });
+beforeCrash(engine.clock, engine.shutDown);
 void engine.start();
 
 const client = createClient((deliver) => openSession(engine, deliver));
@@ -22,4 +24,5 @@ onFrontChange(() => {
   if (!isInFront()) engine.saveBeforeLeaving();
 });
 
-export const Root = (): ReactElement => createElement(App, { client, ports });
+export const Root = (): ReactElement =>
+  createElement(LastErrorBoundary, null, createElement(App, { client, ports }));

@@ -52,8 +52,12 @@ export function createAndroidBackground(clock: Clock): AndroidBackground {
 
   function update({ again = false } = {}): void {
     if (!activity) return;
-    followPlaying(activity.playing);
-    if (!activity.remoteEnabled && !activity.recording && !isPlayingSteadily) {
+    const { connected, playing, recording, remoteEnabled } = activity;
+    followPlaying(playing);
+    const hasWork = remoteEnabled || recording || isPlayingSteadily;
+    // The dialog would cover Stop, so it comes with the board, before anything can move.
+    if ((connected || hasWork) && !playing && isInFront()) askToNotify();
+    if (!hasWork) {
       if (held !== null) NativeWorkService.release();
       held = null;
       return;
@@ -62,8 +66,6 @@ export function createAndroidBackground(clock: Clock): AndroidBackground {
     const previous = held;
     held = JSON.stringify(notice);
     if (again || held !== previous) NativeWorkService.hold(notice);
-    // The dialog would cover Stop, so it waits until nothing is playing.
-    if (isInFront() && !activity.playing) askToNotify();
   }
 
   NativeWorkService.onAction((action) => actions[action as BackgroundAction].notify());

@@ -80,6 +80,13 @@ it('starts a refused service on the return to the screen', async () => {
   expect(service.notice).not.toBeNull();
 });
 
+it('asks to show notifications as a board connects, and so before any playback', async () => {
+  await report({ connected: false }, 5000);
+  expect(phone.permissionRequests).toEqual([]);
+  await report();
+  expect(phone.permissionRequests).toEqual(['android.permission.POST_NOTIFICATIONS']);
+});
+
 it('asks once to show notifications, and never over moving servos', async () => {
   await report({ playing: true }, 5000);
   expect(phone.permissionRequests).toEqual([]);

@@ -19,7 +19,7 @@ const isShown = ({ props }) => props.activityState !== DETACHED_SCREEN && props.
 /** The native half of the renderer: the tree that React commits, and events sent into it. */
 export function createFabric() {
   let roots = [];
-  let dispatch;
+  let dispatch, beforeEachView;
   /** Views made since the last commit that want to know their frame. */
   const unmeasured = [];
   /** What React has told text fields to show in place of what was typed. */
@@ -46,6 +46,7 @@ export function createFabric() {
   return {
     emit,
     overwrites,
+    beforeEachView: (task: () => void) => void (beforeEachView = task),
     mounted: uncounted(() => flatten(roots, () => true)),
     shown: uncounted(() => flatten(roots, isShown)),
     dom: {
@@ -56,6 +57,7 @@ export function createFabric() {
     },
     manager: {
       createNode(tag, name, _, props, handle) {
+        beforeEachView?.();
         const view = { tag, name, handle, props: props ?? {}, children: [] };
         if (props?.onLayout || name === 'RNCSafeAreaProvider') unmeasured.push(view);
         return view;

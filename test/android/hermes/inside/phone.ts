@@ -11,6 +11,10 @@ import { createUnistyles } from './unistyles';
 
 const WARNING_LEVEL = 2;
 
+const thrower = (message: string) => () => {
+  throw new Error(message);
+};
+
 /** All that is C++ or Kotlin on a phone. React Native's own JavaScript runs as it is. */
 export function createPhone() {
   const callables = {};
@@ -38,7 +42,15 @@ export function createPhone() {
     logs: [] as string[],
     colorScheme: 'light',
     styledTags: () => [...unistyles.linkedTags],
-    reportException: ({ message }) => phone.faults.push(message),
+    /** With this set, errors fail no step, and `crash` tells of the one that ends the process. */
+    expectsCrash: false,
+    crash: null as { message: string; written: string } | null,
+    reportException({ message, isFatal }) {
+      if (isFatal) phone.crash ??= { message, written: phone.usb.written };
+      if (!phone.expectsCrash) phone.faults.push(message);
+    },
+    throwInTask: (message: string) => void thread.at(thread.nowMs(), thrower(message)),
+    throwInEveryRender: (message: string) => fabric.beforeEachView(thrower(message)),
 
     start(diskMethods) {
       globalThis.nativeModuleProxy = createNativeModules(phone, fabric, diskMethods);
@@ -88,6 +100,7 @@ export function createPhone() {
     __nativeComponentRegistry__hasComponent: () => true,
     nativeFabricUIManager: quiet(fabric.manager),
     nativeLoggingHook(text, level) {
+      if (phone.expectsCrash) return;
       if (level >= WARNING_LEVEL) phone.faults.push(text);
       else if (text !== `Running "${appName}"`) phone.logs.push(text);
     },
