@@ -43,8 +43,8 @@ describeOnHermes('a turning wheel', () => {
       expect(written).toMatch(STOPPED);
     });
 
-    it('is stopped when the screens cannot be drawn at all', async () => {
-      await phone.throwInEveryRender('no view');
+    it('is stopped when not even Stop can be drawn', async () => {
+      await phone.throwInEveryControl('no view');
       await phone.reopen();
       await phone.pass(1000);
       expect(await phone.crash.written).toMatch(STOPPED);

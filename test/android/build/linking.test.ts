@@ -86,6 +86,12 @@ describe('the patches', () => {
     );
   });
 
+  // On an ArrayList, Kotlin can bind this to a method that only Android 15 and later have.
+  it('leave the gesture handler no call of reversed()', () => {
+    const sources = filesIn('node_modules/react-native-gesture-handler/android/src', /\.kt$/);
+    expect(sources.filter((path) => read(path).includes('.reversed()'))).toEqual([]);
+  });
+
   it('leave WatermelonDB no way to open a file with the handler that deletes it', () => {
     expect(captures(database, /openDatabase\((.*)\);/g)).toEqual([
       'path, null, openFlags, damaged -> {}',

@@ -35,11 +35,11 @@ export function scriptNetwork() {
       host: '192.168.1.5',
       port: 40000,
       received: [] as string[],
-      send(data: string | Uint8Array) {
+      send(data: string | Uint8Array, { isStale = false } = {}) {
         const { host, port } = network.peer;
         const base64 = Buffer.from(data).toString('base64', 0, RECEIVE_BYTES);
         for (const [socket, { batch }] of sockets) {
-          const count = batch.datagrams.push({ host, port, base64 });
+          const count = batch.datagrams.push({ host, port, base64, isStale });
           if (count === 1) onReadable.emit(socket);
           if (count <= MAX_WAITING_DATAGRAMS) continue;
           batch.datagrams.shift();

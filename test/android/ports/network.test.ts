@@ -90,6 +90,12 @@ describe('a socket', () => {
     expect(Buffer.from(listener.onDatagram.mock.lastCall[0].bytes).toString()).toBe('300');
   });
 
+  it('says which datagrams are stale', async () => {
+    for (const isStale of [true, false]) network.peer.send('#1G', { isStale });
+    await phone.advance(0);
+    expect(listener.onDatagram.mock.calls.map(([one]) => one.isStale)).toEqual([true, false]);
+  });
+
   it('reports its loss once, and frees the port', async () => {
     network.loseSockets('recvfrom failed: ENETDOWN (Network is down)');
     await phone.advance(0);

@@ -26,8 +26,8 @@ async function openSocket(
   function receive(): void {
     const { datagrams, dropped } = NativeUdp.receive(socket);
     if (dropped > 0) listener.onDropped(dropped);
-    for (const { host, port: fromPort, base64 } of datagrams) {
-      if (!isClosed) listener.onDatagram({ host, port: fromPort, bytes: fromBase64(base64) });
+    for (const { base64, ...facts } of datagrams) {
+      if (!isClosed) listener.onDatagram({ ...facts, bytes: fromBase64(base64) });
     }
   }
 

@@ -1,7 +1,7 @@
 import { TurboModuleRegistry, type CodegenTypes, type TurboModule } from 'react-native';
 
 export type Batch = {
-  datagrams: { host: string; port: number; base64: string }[];
+  datagrams: { host: string; port: number; base64: string; isStale: boolean }[];
   dropped: number;
 };
 

@@ -19,7 +19,7 @@ const isShown = ({ props }) => props.activityState !== DETACHED_SCREEN && props.
 /** The native half of the renderer: the tree that React commits, and events sent into it. */
 export function createFabric() {
   let roots = [];
-  let dispatch, beforeEachView;
+  let dispatch, beforeEachControl;
   /** Views made since the last commit that want to know their frame. */
   const unmeasured = [];
   /** What React has told text fields to show in place of what was typed. */
@@ -46,7 +46,7 @@ export function createFabric() {
   return {
     emit,
     overwrites,
-    beforeEachView: (task: () => void) => void (beforeEachView = task),
+    beforeEachControl: (task: () => void) => void (beforeEachControl = task),
     mounted: uncounted(() => flatten(roots, () => true)),
     shown: uncounted(() => flatten(roots, isShown)),
     dom: {
@@ -57,7 +57,7 @@ export function createFabric() {
     },
     manager: {
       createNode(tag, name, _, props, handle) {
-        beforeEachView?.();
+        if (props?.accessible) beforeEachControl?.();
         const view = { tag, name, handle, props: props ?? {}, children: [] };
         if (props?.onLayout || name === 'RNCSafeAreaProvider') unmeasured.push(view);
         return view;

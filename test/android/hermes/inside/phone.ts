@@ -50,7 +50,7 @@ export function createPhone() {
       if (!phone.expectsCrash) phone.faults.push(message);
     },
     throwInTask: (message: string) => void thread.at(thread.nowMs(), thrower(message)),
-    throwInEveryRender: (message: string) => fabric.beforeEachView(thrower(message)),
+    throwInEveryControl: (message: string) => fabric.beforeEachControl(thrower(message)),
 
     start(diskMethods) {
       globalThis.nativeModuleProxy = createNativeModules(phone, fabric, diskMethods);
