@@ -1,4 +1,4 @@
-import { createAndroidPorts } from '../../../src/platforms/android';
+import { createAndroidPorts, createAndroidScreenPorts } from '../../../src/platforms/android';
 import { STEADY_MS } from '../../../src/platforms/android/background';
 import { createPhone } from '../phone';
 
@@ -97,11 +97,12 @@ it('asks once to show notifications, and never over moving servos', async () => 
 });
 
 it('keeps the screen on in a new window too', async () => {
-  ports.keepAwake.setScreenOn(true);
+  const { keepAwake } = createAndroidScreenPorts();
+  keepAwake.setScreenOn(true);
   phone.keepsScreenOn = false;
   phone.setInFront(true);
   await phone.advance(0);
   expect(phone.keepsScreenOn).toBe(true);
-  ports.keepAwake.setScreenOn(false);
+  keepAwake.setScreenOn(false);
   expect(phone.keepsScreenOn).toBe(false);
 });
