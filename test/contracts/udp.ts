@@ -56,7 +56,9 @@ export function describeUdpContract(name: string, setUp: () => UdpRig | Promise<
       const sent = [[35, 49, 71], [], [0, 255, 128, 10]];
       for (const bytes of sent) await rig.peer.send(new Uint8Array(bytes));
       const { host, port } = rig.peer;
-      await waitFor(() => expect(heard()).toEqual(sent.map((bytes) => ({ host, port, bytes }))));
+      await waitFor(() =>
+        expect(heard()).toEqual(sent.map((bytes) => ({ host, port, bytes, isStale: false }))),
+      );
     });
 
     it('lets an oversized datagram be seen as such', async () => {
