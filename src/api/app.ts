@@ -8,6 +8,8 @@ import { command, patchOf, topic } from './define';
 const ChoicesSchema = patchOf(SettingsSchema, [
   'board',
   'groupRun',
+  'chipClocksKHz',
+  'wasWarnedOfRelax',
   'autoConnect',
   'keepAwake',
   'maxLogLines',

@@ -8,6 +8,7 @@ const FramingSchema = patchOf(LineSettingsSchema, ['baud', 'dataBits', 'parity',
 export const connectionApi = ({ connection, hints }: Engine) => ({
   session: topic(connection.sessionAtom),
   devices: topic(connection.devicesAtom),
+  match: topic(connection.matchAtom),
   mayLackPower: topic(hints.mayLackPowerAtom),
   offeredBoard: topic(hints.offeredBoardAtom),
 
@@ -15,6 +16,7 @@ export const connectionApi = ({ connection, hints }: Engine) => ({
   connect: command([v.nullable(v.string())], (id) => connection.connect(id ?? undefined)),
   disconnect: command([], connection.disconnect),
   configure: command([FramingSchema], connection.setLine),
+  keepBoard: command([], connection.keepBoard),
   dismissPowerHint: command([], hints.dismissPowerHint),
   dismissOffer: command([], hints.dismissOffer),
 });

@@ -9,6 +9,7 @@ import { jointsApi } from './joints';
 import { logApi, recorderApi, terminalApi } from './terminal';
 import { remoteApi } from './remote';
 import { sequencesApi } from './sequences';
+import { servosApi } from './servos';
 import { virtualBoardApi } from './virtualBoard';
 
 /** All that a client can do and see, by area. It is made anew for each client. */
@@ -24,6 +25,7 @@ export const createApi = (engine: Engine, caller: Caller) => ({
   terminal: terminalApi(engine),
   remote: remoteApi(engine, caller),
   sequences: sequencesApi(engine, caller),
+  servos: servosApi(engine),
   virtualBoard: virtualBoardApi(engine),
 });
 

@@ -18,7 +18,7 @@ export function pacedRows({ control, joints }: Pick<Engine, 'control' | 'joints'
   let readCount = 0;
 
   function read(): Rows {
-    const rows = [...joints.wiring().channels.keys()].map(control.row);
+    const rows = joints.wiring().shown.map(control.row);
     const moved = rows.filter(({ channel, pulseUs }) => shown[channel]?.pulseUs !== pulseUs);
     // The numbers of a stream take turns. A single move, and the row in hand, show at once.
     const turns = Math.ceil(Math.min(movedCount, moved.length) / READABLE_NUMBERS) || 1;

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { Engine } from '../engine/createEngine';
-import { VIRTUAL_DEVICE_ID } from '../ports/virtualBoard';
+import { ChannelSchema, PulseSchema } from '../model/pose';
+import { SERVO_TROUBLES, VIRTUAL_DEVICE_ID } from '../ports/virtualBoard';
 import { command, topic } from './define';
 
 const HORN_FRAME_MS = 33;
@@ -21,4 +22,6 @@ export const virtualBoardApi = ({ connection, ports: { virtualBoard: board } }: 
   setPluggedIn: command([v.boolean()], board.setPluggedIn),
   setRefusesPermission: command([v.boolean()], board.setRefusesPermission),
   setFailsNextWrite: command([v.boolean()], board.setFailsNextWrite),
+  setServoTrouble: command([v.picklist(SERVO_TROUBLES)], board.setServoTrouble),
+  turnByHand: command([ChannelSchema, PulseSchema], board.turnByHand),
 });

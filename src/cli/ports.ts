@@ -1,8 +1,12 @@
 import { Command } from 'commander';
 import { access, constants } from 'node:fs/promises';
-import { listSystemPorts, type FoundPort } from '../platforms/node/serial/findPorts';
+import {
+  connectsByItself,
+  listSystemPorts,
+  type FoundPort,
+} from '../platforms/node/serial/findPorts';
 import { permissionAdvice } from '../platforms/node/serial/openPort';
-import { ch34xNameOf } from '../platforms/shared/ch34x';
+import { usbNameOf } from '../ports/usbIds';
 import { messageOf } from '../support/result';
 
 const hex = (id: number | null): string => id?.toString(16).padStart(4, '0') ?? '----';
@@ -14,8 +18,8 @@ const isForbidden = ({ path }: FoundPort): Promise<boolean> =>
   );
 
 function describe(port: FoundPort, pathWidth: number): string {
-  const chip = ch34xNameOf(port);
-  const name = chip ? `${chip}, connects by itself` : (port.manufacturer ?? '');
+  const maker = usbNameOf(port) ?? port.manufacturer ?? '';
+  const name = connectsByItself(port) ? `${maker}, connects by itself` : maker;
   return `${port.path.padEnd(pathWidth)}  ${hex(port.vendorId)}:${hex(port.productId)}  ${name}`;
 }
 

@@ -81,7 +81,7 @@ export const nodeOptionsOf = ({ serial, listen, data }: RunOptions): NodeOptions
 });
 
 export const overridesOf = ({ baud, board, port, allow }: RunOptions): Overrides => ({
-  settings: { baud, board },
+  settings: { baud, board, keptBoards: board && { any: board } },
   remote: { port, ...(allow && fieldsOfRule(allow.includes(ANYONE) ? 'anyone' : 'approved')) },
   allowed: allow?.filter((who) => who !== ANYONE),
 });

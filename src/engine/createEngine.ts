@@ -18,6 +18,7 @@ import { resolveTargets } from '../model/wiring';
 import { createScreens } from './inputs/screens';
 import { createRemote } from './inputs/udp/createRemote';
 import { reportActivity } from './reportActivity';
+import { createServos } from './servos/createServos';
 import { createTakes } from './takes/createTakes';
 import { createPlayer } from './player/createPlayer';
 import { createSequences } from './library/sequences/createSequences';
@@ -56,7 +57,13 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
   const sequences = createSequences(context);
   const player = createPlayer(context);
   const takes = createTakes(context, sequences);
-  const remote = createRemote(context, ports, { groups, sequences, player }, overrides.allowed);
+  const servos = createServos(context);
+  const remote = createRemote(
+    context,
+    ports,
+    { groups, sequences, player, servos },
+    overrides.allowed,
+  );
   const terminal = createTerminal(context, ports, { check, execute });
   const recordingAtoms = [
     atom((get) => get(takes.stateAtom) !== null),
@@ -124,6 +131,7 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
     sequences,
     player,
     takes,
+    servos,
     remote,
     terminal,
     files: createFiles(context, control),

@@ -1,6 +1,8 @@
+import type { UsbName } from '../ports/usbIds';
 import type { VirtualFirmware } from '../ports/virtualBoard';
 import type { Range } from '../support/check';
-import { PULSE_RANGE_US } from './pose';
+import { CHIP_CHANNELS, MOST_CHIPS } from './pca9685';
+import { ANY_CHANNEL, PULSE_RANGE_US } from './pose';
 
 /** What the value in `#1P1500` counts. Its range stands for 500 to 2500 µs. */
 export interface Unit {
@@ -14,9 +16,17 @@ export interface Unit {
 /** What a board can do, as plain data. How to tell it is its driver's business. */
 interface Traits {
   label: string;
+  /** A line on wiring and power. */
+  advice: string;
+  /** What it is usually seen as over USB. */
+  usbName: UsbName | null;
   /** Picks the driver, and the virtual board. */
   firmware: VirtualFirmware;
   channels: Range;
+  /** Those that are shown at first, where that is not all. The others are spare. */
+  usualChannels?: Range;
+  /** The pulses that it can make. */
+  reachUs: Range;
   unit: Unit;
   timeRangeMs: Range;
   /** A move with no T is refused, since the board would ignore it and keep its targets. */
@@ -25,6 +35,9 @@ interface Traits {
   moves: 'timed' | 'queued' | 'untimed';
   /** It can say where its servos are. */
   hasFeedback: boolean;
+  canRelax: boolean;
+  /** Without, a group is only ever the app's own pose. */
+  storesPrograms: boolean;
   /** The numbers of the programs that the board can store. */
   programs: Range;
   /** What they need that the board may lack. */
@@ -35,10 +48,17 @@ interface Traits {
   baud: number;
   /** The rate of its serial pins as it is sold, where that is not the USB rate. */
   pinBaud: number | null;
+  /** By chip, where the robot's own setting says how fast the pulse chips really run. */
+  chipClocksKHz?: readonly number[];
 }
+
+const OWN_SUPPLY = 'USB cannot power servos: give them 5-6 V of their own.';
 
 const STANDARD: Traits = {
   label: 'Standard',
+  advice: `The 16-channel board that reads #1P1500T100. ${OWN_SUPPLY}`,
+  usbName: 'CH340',
+  reachUs: PULSE_RANGE_US,
   firmware: 'standard',
   channels: { min: 1, max: 16 },
   unit: { symbol: 'µs', name: 'microseconds', noun: 'pulse', range: PULSE_RANGE_US },
@@ -46,6 +66,8 @@ const STANDARD: Traits = {
   requiresTime: false,
   moves: 'timed',
   hasFeedback: false,
+  canRelax: false,
+  storesPrograms: true,
   programs: { min: 1, max: 3 },
   programsNote: null,
   takesLines: true,
@@ -56,6 +78,7 @@ const STANDARD: Traits = {
 const torobot = (channelCount: number): Traits => ({
   ...STANDARD,
   label: `Torobot USC-${channelCount}`,
+  advice: `The servo supply goes to VS and GND. ${OWN_SUPPLY}`,
   firmware: 'torobot',
   channels: { min: 1, max: channelCount },
   timeRangeMs: { min: 100, max: 9999 },
@@ -68,13 +91,117 @@ const torobot = (channelCount: number): Traits => ({
 const rtrobot = (channelCount: number): Traits => ({
   ...torobot(channelCount),
   label: `RTrobot ${channelCount}`,
+  advice: `The servo supply goes to the screw terminal. ${OWN_SUPPLY}`,
+  usbName: null,
   firmware: 'rtrobot',
   timeRangeMs: { min: 0, max: 9999 },
   programs: { min: 0, max: 254 },
 });
 
+/** What the boards with a binary protocol start from. */
+const BINARY: Traits = {
+  ...STANDARD,
+  usbName: null,
+  timeRangeMs: { min: 0, max: 65535 },
+  moves: 'untimed',
+  canRelax: true,
+  storesPrograms: false,
+  takesLines: false,
+};
+
+const maestro = (channelCount: 6 | 12 | 18 | 24): Traits => ({
+  ...BINARY,
+  label: `Pololu ${channelCount === 6 ? 'Micro' : 'Mini'} Maestro ${channelCount}`,
+  advice:
+    'In Maestro Control Center, choose the serial mode USB Dual Port, and widen the factory limits ' +
+    `of 992-2000 µs if you need more. ${OWN_SUPPLY}`,
+  usbName: `Maestro ${channelCount}`,
+  firmware: 'maestro',
+  channels: { min: 0, max: channelCount - 1 },
+});
+
+const busServos = (lastStep: number): Traits => ({
+  ...BINARY,
+  channels: ANY_CHANNEL,
+  usualChannels: { min: 1, max: 6 },
+  unit: { symbol: 'steps', name: 'steps', noun: 'position', range: { min: 0, max: lastStep } },
+  hasFeedback: true,
+});
+
+const FEETECH = {
+  advice:
+    "Power the bus adapter at your servos' own voltage: too much destroys them. On Waveshare's " +
+    'adapter, put both jumpers on B.',
+  usbName: 'CH343',
+  baud: 1_000_000,
+} as const;
+
 const BOARDS = {
   standard: STANDARD,
+  firmata: {
+    ...BINARY,
+    label: 'Arduino with Firmata',
+    advice:
+      "Upload the Arduino IDE's StandardFirmata example. A channel is a pin; avoid 13, which blinks " +
+      "at start. Give the servos 5-6 V of their own, with its ground joined to the Arduino's.",
+    usbName: 'Arduino',
+    firmware: 'firmata',
+    channels: { min: 2, max: 69 },
+    usualChannels: { min: 2, max: 12 },
+    // The sketch reads a smaller value as degrees.
+    reachUs: { ...PULSE_RANGE_US, min: 544 },
+    baud: 57600,
+  },
+  'firmata-pca9685': {
+    ...BINARY,
+    label: 'PCA9685 on an Arduino with Firmata',
+    advice:
+      "Upload the Arduino IDE's StandardFirmata example. Join SDA, SCL, GND and VCC to the Arduino, " +
+      'and give V+ 5-6 V of its own.',
+    usbName: 'Arduino',
+    firmware: 'firmata-pca9685',
+    channels: { min: 0, max: MOST_CHIPS * CHIP_CHANNELS - 1 },
+    usualChannels: { min: 0, max: CHIP_CHANNELS - 1 },
+    chipClocksKHz: [],
+    baud: 57600,
+  },
+  'maestro-6': maestro(6),
+  'maestro-12': maestro(12),
+  'maestro-18': maestro(18),
+  'maestro-24': maestro(24),
+  'feetech-sts': {
+    ...busServos(4095),
+    ...FEETECH,
+    label: 'Feetech STS servos (SO-100, SO-101)',
+    firmware: 'feetech-sts',
+  },
+  'feetech-scs': {
+    ...busServos(1023),
+    ...FEETECH,
+    label: 'Feetech SCS servos',
+    firmware: 'feetech-scs',
+  },
+  'lx-16a': {
+    ...busServos(1000),
+    label: 'Hiwonder LX-16A servos (BusLinker)',
+    advice: 'Connect through the BusLinker debug board, and give it 6-8.4 V for LX-16A servos.',
+    usbName: 'CH340',
+    firmware: 'lx-16a',
+    timeRangeMs: { min: 0, max: 30_000 },
+    moves: 'timed',
+  },
+  'hiwonder-lsc': {
+    ...BINARY,
+    label: 'Hiwonder LSC controller (PWM servos)',
+    advice:
+      'Serial only: wire a USB serial adapter to its RX, TX and GND pins. USB HID controllers, ' +
+      `such as the xArm's and LeArm's USB sockets, are not served. ${OWN_SUPPLY}`,
+    firmware: 'hiwonder-lsc',
+    channels: { min: 0, max: 31 },
+    timeRangeMs: { min: 0, max: 30_000 },
+    moves: 'timed',
+    baud: 9600,
+  },
   'torobot-16': torobot(16),
   'torobot-24': torobot(24),
   'torobot-32': torobot(32),
@@ -84,6 +211,9 @@ const BOARDS = {
   'ssc-32': {
     ...STANDARD,
     label: 'Lynxmotion SSC-32',
+    advice: 'USB powers only its serial chip. Connect 6 V to VS1, and to VS2 for channels 16-31.',
+    usbName: 'FTDI',
+    canRelax: true,
     firmware: 'ssc-32',
     channels: { min: 0, max: 31 },
     timeRangeMs: { min: 0, max: 65535 },

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { BOARD_NAMES, BOARD_PROFILES } from './board';
 import { shortText, wholeNumber } from '../support/check';
 import { PaceSchema } from './pace';
+import { ChipClocksSchema } from './pca9685';
 import { ChannelSchema, PulseSchema, SliderTimeSchema } from './pose';
 
 export const BAUD_PRESETS = [9600, 19200, 38400, 57600, 115200] as const;
@@ -44,6 +45,9 @@ export const DeviceSettingsSchema = v.object({
   autoConnect: v.optional(v.boolean(), true),
   keepAwake: v.optional(v.boolean(), false),
   maxLogLines: v.optional(LogLinesSchema, 2000),
+  /** By USB name, or `any`: the board that the user says it is, whatever the USB id suggests. */
+  keptBoards: v.optional(v.record(v.string(), v.string()), () => ({})),
+  wasWarnedOfRelax: v.optional(v.boolean(), false),
 });
 
 export const RobotSchema = v.object({
@@ -52,6 +56,7 @@ export const RobotSchema = v.object({
     v.picklist(BOARD_NAMES, 'the board is not one that this release knows'),
     'standard',
   ),
+  chipClocksKHz: v.optional(ChipClocksSchema, () => []),
   /** Null until the user has been asked. */
   groupRun: v.optional(v.nullable(v.picklist(GROUP_RUN_MODES)), null),
 });

@@ -3,12 +3,14 @@ import { defaultJoint, type Joint } from './joint';
 import { PULSE_RANGE_US, type Target } from './pose';
 import type { GroupRunMode } from './preferences';
 import { scaleOf, type Scale } from './scale';
-import { isWithin, outside, type Range } from '../support/check';
+import { clamp, isWithin, outside, type Range } from '../support/check';
 import { ok, refuse, type Refusal, type Result } from '../support/result';
 
 export interface WiredJoint {
-  /** Its limits and home are on the board's steps. */
+  /** Its limits and home are on the board's steps, and within its reach. */
   joint: Joint;
+  /** It is neither usual on this board nor set up. It obeys commands, but no list shows it. */
+  isSpare: boolean;
   scale: Scale;
   /** Where it may go: its own limits, narrowed so that its mirrors keep theirs. */
   rangeUs: Range;
@@ -24,6 +26,8 @@ export interface Wiring {
   scale: Scale;
   /** In channel order. */
   channels: ReadonlyMap<number, WiredJoint>;
+  /** The channels that are not hidden. */
+  shown: readonly number[];
   /** What brings each wheel to rest. */
   neutrals: readonly Target[];
   /** The channels whose limits are unknown, since stored set-up could not be read. */
@@ -47,20 +51,31 @@ export function buildWiring(
 ): Wiring {
   const scale = scaleOf(profile.unit);
   const onStep = (pulseUs: number): number => nearestStepUs(pulseUs, profile.unit.range);
+  const reached = (pulseUs: number): number => onStep(clamp(pulseUs, profile.reachUs));
+  const storedAt = new Map(stored.map((joint) => [joint.channel, joint]));
+  const isSpare = (channel: number): boolean =>
+    !storedAt.has(channel) && !isWithin(channel, profile.usualChannels ?? profile.channels);
   const setups = channelsOf(profile).map((channel): Joint => {
-    const { minUs, maxUs, homeUs, ...rest } =
-      stored.find((joint) => joint.channel === channel) ?? defaultJoint(channel);
-    return { ...rest, minUs: onStep(minUs), maxUs: onStep(maxUs), homeUs: onStep(homeUs) };
+    const joint = storedAt.get(channel) ?? { ...defaultJoint(channel), hidden: isSpare(channel) };
+    return {
+      ...joint,
+      minUs: reached(joint.minUs),
+      maxUs: reached(joint.maxUs),
+      homeUs: reached(joint.homeUs),
+    };
   });
+  const mirroring = setups.filter(({ mirrors }) => mirrors !== null);
   const describe = (joint: Joint): WiredJoint => {
-    const followers = setups.filter(({ mirrors }) => mirrors === joint.channel);
+    const followers = mirroring.filter(({ mirrors }) => mirrors === joint.channel);
     const mirrored = (end: 'minUs' | 'maxUs'): number[] =>
       followers.map((other) => onStep(reflect(other[end], other, joint)));
     return {
       joint,
+      isSpare: isSpare(joint.channel),
       scale,
       followers,
-      leader: setups.find(({ channel }) => channel === joint.mirrors) ?? null,
+      leader:
+        joint.mirrors === null ? null : (setups[joint.mirrors - profile.channels.min] ?? null),
       rangeUs: {
         min: Math.max(joint.minUs, ...mirrored('maxUs')),
         max: Math.min(joint.maxUs, ...mirrored('minUs')),
@@ -72,7 +87,8 @@ export function buildWiring(
   const neutrals = [...channels.values()]
     .filter((one) => isContinuous(one) && !locked.includes(one.joint.channel))
     .map(({ joint }) => ({ channel: joint.channel, pulseUs: joint.homeUs }));
-  return { profile, scale, channels, neutrals, locked };
+  const shown = setups.filter(({ hidden }) => !hidden).map(({ channel }) => channel);
+  return { profile, scale, channels, shown, neutrals, locked };
 }
 
 /** A stored pose may name a channel that this board lacks. */
@@ -108,14 +124,14 @@ export function resolveTargets(
       if (led && onStep(reflect(onStep(led.pulseUs), leader, joint)) === pulseUs) continue;
       return refuse(`channel ${channel} mirrors channel ${leader.channel}: move that one instead`);
     }
-    const rangeUs = pastLimits ? PULSE_RANGE_US : limitsOf(joint);
+    const rangeUs = pastLimits ? wiring.profile.reachUs : limitsOf(joint);
     if (!isWithin(pulseUs, rangeUs)) {
       return refuse(describeOutside(wiring, channel, pulseUs, rangeUs));
     }
     resolved.push(pulseUs === target.pulseUs ? target : { ...target, pulseUs });
     for (const follower of followers) {
       const mirroredUs = onStep(reflect(pulseUs, joint, follower));
-      const followerRangeUs = pastLimits ? PULSE_RANGE_US : limitsOf(follower);
+      const followerRangeUs = pastLimits ? wiring.profile.reachUs : limitsOf(follower);
       if (!isWithin(mirroredUs, followerRangeUs)) {
         const fault = describeOutside(wiring, follower.channel, mirroredUs, followerRangeUs);
         return refuse(`${fault} (it mirrors channel ${channel})`);
@@ -127,12 +143,22 @@ export function resolveTargets(
   return locked === undefined ? ok(resolved) : refuseLocked(locked);
 }
 
+/** All the channels that move with this one. */
+export function servosOf({ channels }: Wiring, channel: number): number[] {
+  const wired = channels.get(channels.get(channel)?.leader?.channel ?? channel);
+  return wired ? [wired.joint, ...wired.followers].map((one) => one.channel) : [];
+}
+
 /** A joint turns without end if any of its servos does. */
 export const isContinuous = ({ joint, leader, followers }: WiredJoint): boolean =>
   joint.continuous || leader?.continuous === true || followers.some((other) => other.continuous);
 
 /** Until it is chosen, a robot with a limit, a cap or a wheel starts no program that escapes them. */
-export function groupRunOf(chosen: GroupRunMode | null, { channels }: Wiring): GroupRunMode {
+export function groupRunOf(
+  chosen: GroupRunMode | null,
+  { channels, profile }: Wiring,
+): GroupRunMode {
+  if (!profile.storesPrograms) return 'pose';
   const isGuarded = ({ joint }: WiredJoint): boolean =>
     joint.minUs > PULSE_RANGE_US.min ||
     joint.maxUs < PULSE_RANGE_US.max ||
@@ -140,6 +166,9 @@ export function groupRunOf(chosen: GroupRunMode | null, { channels }: Wiring): G
     joint.continuous;
   return chosen ?? ([...channels.values()].some(isGuarded) ? 'pose' : 'both');
 }
+
+export const listedChannels = (wiring: Wiring): WiredJoint[] =>
+  [...wiring.channels.values()].filter(({ isSpare }) => !isSpare);
 
 /** The channels that a person moves: neither hidden nor a mirror. */
 export const steerableChannels = (wiring: Wiring): WiredJoint[] =>

@@ -9,7 +9,7 @@ export interface SerialDevice {
   /** The driver that would open it, as Settings shows it. */
   driver: string;
   isVirtual: boolean;
-  /** A CH34x, or the device named at start-up. Any other is connected by hand only. */
+  /** It connects by itself, whichever board is chosen. */
   isPreferred: boolean;
   hasPermission: boolean;
 }

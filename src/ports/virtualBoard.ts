@@ -3,7 +3,22 @@ import type { Cancel } from '../support/cancel';
 /** Its id among the serial port's devices. */
 export const VIRTUAL_DEVICE_ID = 'virtual';
 
-export type VirtualFirmware = 'standard' | 'torobot' | 'rtrobot' | 'ssc-32';
+export type VirtualFirmware =
+  | 'standard'
+  | 'firmata'
+  | 'firmata-pca9685'
+  | 'maestro'
+  | 'feetech-sts'
+  | 'feetech-scs'
+  | 'lx-16a'
+  | 'hiwonder-lsc'
+  | 'torobot'
+  | 'rtrobot'
+  | 'ssc-32';
+
+/** What befalls the first bus servo. When it is `alone`, the others are unplugged. */
+export const SERVO_TROUBLES = ['none', 'heat', 'overload', 'unplugged', 'alone'] as const;
+export type ServoTrouble = (typeof SERVO_TROUBLES)[number];
 
 export interface VirtualBoardStatus {
   firmware: VirtualFirmware;
@@ -13,6 +28,9 @@ export interface VirtualBoardStatus {
   onBench: boolean;
   refusesPermission: boolean;
   failsNextWrite: boolean;
+  servoTrouble: ServoTrouble;
+  /** Its own baud rate, while it is being sent another and so hears noise. */
+  neededBaud: number | null;
   /** Some horn is turning, so a drawing should keep asking for `horns()`. */
   moving: boolean;
 }
@@ -34,4 +52,7 @@ export interface VirtualBoard {
   setPluggedIn(pluggedIn: boolean): void;
   setRefusesPermission(refuses: boolean): void;
   setFailsNextWrite(fails: boolean): void;
+  setServoTrouble(trouble: ServoTrouble): void;
+  /** Only a horn that is not driven gives way. */
+  turnByHand(channel: number, pulseUs: number): void;
 }

@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import { createContext, use, useCallback, useMemo, useState, useSyncExternalStore } from 'react';
+import { createContext, use, useCallback, useState, useSyncExternalStore } from 'react';
 import { useSyncExternalStoreWithSelector } from 'use-sync-external-store/with-selector';
 import type { Client } from '../client/createClient';
 import type { ArgumentOf, Commands, PlainTopicName, TopicName, ValueOf } from '../client/types';
@@ -49,9 +49,14 @@ export function useTopicFor<Name extends TopicName>(
   return (value === undefined ? last : value) as ValueOf<Name> | undefined;
 }
 
+/** A servo bus has 254 channels, which is too many to wire again for each component. */
+const wirings = new WeakMap<object, Wiring>();
+
 export function useWiring(): Wiring {
-  const { board, joints, locked } = useTopic('joints.wiring');
-  return useMemo(() => buildWiring(board, joints, locked), [board, joints, locked]);
+  const stored = useTopic('joints.wiring');
+  const wiring = wirings.get(stored) ?? buildWiring(stored.board, stored.joints, stored.locked);
+  wirings.set(stored, wiring);
+  return wiring;
 }
 
 export const useConnected = (): boolean =>

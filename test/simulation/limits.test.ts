@@ -250,6 +250,6 @@ test('LIMITS names what has been set, and the servos that are known to rest', as
   await place({ 1: 1000 });
   network.send('#2P900T100\nLIMITS');
   expect(network.takeAnswers()).toEqual([
-    'LIMITS {"joints":[{"channel":2,"maxUs":2000}],"locked":[],"resting":{"1":1000}}',
+    'LIMITS {"joints":[{"channel":2,"max":2000}],"locked":[],"resting":{"1":1000}}',
   ]);
 });

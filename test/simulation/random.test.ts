@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { ABANDON_LINE } from '../../src/engine/drivers/textDriver';
+import { action } from '../support/simulated/randomActions';
 import {
   startSimulatedApp,
   step,
@@ -15,25 +16,6 @@ const STOP = ['#STOP\r\n', expect.stringMatching(/^#6P1500(#.*)?T100\r\n$/)];
 const LIMITS_US = { min: 800, max: 2200 };
 const CAP_US_PER_S = 700;
 
-const channel = fc.integer({ min: 1, max: 8 });
-const pulseUs = fc.integer({ min: 700, max: 2300 });
-const timeMs = fc.constantFrom(100, 150, 1000);
-const kind = <Name extends string>(name: Name) => fc.constant(name);
-const action = fc.oneof(
-  { weight: 4, arbitrary: fc.tuple(kind('udp'), channel, pulseUs, timeMs) },
-  { weight: 4, arbitrary: fc.tuple(kind('slider'), channel, pulseUs) },
-  { weight: 6, arbitrary: fc.tuple(kind('wait'), fc.oneof(fc.nat(20), fc.nat(400))) },
-  fc.tuple(kind('stream'), fc.integer({ min: 5, max: 60 }), fc.integer({ min: 1, max: 30 })),
-  fc.tuple(kind('drag'), fc.integer({ min: 5, max: 30 }), fc.integer({ min: -40, max: 40 })),
-  fc.tuple(kind('group'), fc.integer({ min: 1, max: 2 }), fc.integer({ min: 1, max: 9 })),
-  fc.tuple(fc.constantFrom('play', 'home', 'raw', 'unended', 'stop', 'udp-stop')),
-  {
-    weight: 2,
-    arbitrary: fc.tuple(fc.constantFrom('drive', 'pause', 'resume', 'leave', 'disconnect')),
-  },
-  { weight: 2, arbitrary: fc.tuple(kind('quiet')) },
-  fc.tuple(fc.constantFrom('unplug', 'cut'), fc.nat(30)),
-);
 const scripts = fc.record({
   baud: fc.constantFrom(9600, 115200),
   board: fc.constantFrom('standard', 'torobot-16'),

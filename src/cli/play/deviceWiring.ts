@@ -1,5 +1,6 @@
 import { channelsOf, type BoardProfile } from '../../model/board';
 import { defaultJoint, type Joint } from '../../model/joint';
+import { jointOf } from '../../model/ruleValues';
 import { buildWiring, type Wiring } from '../../model/wiring';
 import type { Limits } from '../remote/status';
 
@@ -11,10 +12,10 @@ export function deviceWiring(
 ): Wiring {
   function stricter(channel: number): Joint {
     const file = inFile.find((joint) => joint.channel === channel) ?? defaultJoint(channel);
-    const own = {
-      ...defaultJoint(channel),
-      ...device.joints.find((one) => one.channel === channel),
-    };
+    const own = jointOf(
+      device.joints.find((one) => one.channel === channel) ?? { channel },
+      board.unit,
+    );
     const caps = [own, file].flatMap(({ speedCapUsPerS }) => speedCapUsPerS ?? []);
     // A home is a wheel's neutral, and the point that a mirror is reflected about.
     const needsOwnHome =

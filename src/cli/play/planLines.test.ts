@@ -39,8 +39,8 @@ describe('planLines', () => {
 
   test("the device's caps set the pace from where its servo rests, and its wheel ends at rest", () => {
     const joints = [
-      { channel: 1, speedCapUsPerS: 1000 },
-      { channel: 6, continuous: true, homeUs: 1485 },
+      { channel: 1, speedCap: 1000 },
+      { channel: 6, continuous: true, home: 1485 },
     ];
     const steps = [step({ 1: 1600, 6: 1850 }, 100), step({ 1: 1400 }, 100)];
     expect(plan(steps, { joints, resting: { 1: 1000 } }).lines).toEqual([

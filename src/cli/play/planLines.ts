@@ -1,12 +1,13 @@
 import { byteTimeMs } from '../../engine/connection/lineSettings';
+import { DRIVERS } from '../../engine/drivers';
 import type { FileSequence } from '../../formats/contents';
 import { quoteName } from '../../formats/faults';
 import { BOARD_PROFILES, toPulseUs } from '../../model/board';
 import type { Move } from '../../model/commands/command';
-import { formatMove, LINE_END } from '../../model/commands/formatCommand';
+import { formatMove } from '../../model/commands/formatCommand';
 import type { Joint } from '../../model/joint';
 import { planSteps, type PlanStart, type TimedFrame } from '../../model/plan';
-import { mapPose, poseOf } from '../../model/pose';
+import { mapPose, poseOf, type Pose } from '../../model/pose';
 import { ok, refuse, type Result } from '../../support/result';
 import type { Limits, Status } from '../remote/status';
 import { deviceWiring } from './deviceWiring';
@@ -36,13 +37,14 @@ export function planLines(
 ): Result<PlannedLines> {
   const wiring = deviceWiring(BOARD_PROFILES[device.board], device, file.setups);
   const values = wiring.profile.unit.range;
-  const reported = mapPose(device.pose, (value) => toPulseUs(value, values));
+  const inUs = (pose: Pose): Pose => mapPose(pose, (value) => toPulseUs(value, values));
+  const driver = DRIVERS[wiring.profile.firmware](wiring.profile);
   const byteMs = byteTimeMs({ baud: device.baud, dataBits: 8, parity: 'none', stopBits: 1 });
   const wireMs = (move: Move): number =>
-    (formatMove(move).length + LINE_END.length) * byteMs + WIRE_SLACK_MS;
+    driver.move(move).reduce((sumMs, { length }) => sumMs + length * byteMs, WIRE_SLACK_MS);
 
   function* planPasses(count: number): Iterable<Result<TimedFrame> & { pass: number }> {
-    const start: PlanStart = { reached: { ...device.resting }, reported };
+    const start: PlanStart = { reached: inUs(device.resting), reported: inUs(device.pose) };
     for (let pass = 1; pass <= count; pass++) {
       for (const { name, steps } of file.sequences) {
         const place = name ? `sequence ${quoteName(name)}, ` : '';

@@ -1,8 +1,7 @@
 import * as v from 'valibot';
 import { BOARD_NAMES } from '../../model/board';
-import { JointSchema } from '../../model/joint';
-import { PoseSchema } from '../../model/pose';
 import { BaudSchema } from '../../model/preferences';
+import { RuleValuesSchema } from '../../model/ruleValues';
 import { check } from '../../support/check';
 import { isRefusal, type Link, type Patience } from './link';
 import { explainRefusal } from './refusals';
@@ -22,9 +21,9 @@ const StatusSchema = v.object({
 export type Status = v.InferOutput<typeof StatusSchema>;
 
 const LimitsSchema = v.object({
-  joints: v.array(v.partial(v.object(JointSchema.entries))),
+  joints: v.array(RuleValuesSchema),
   locked: v.array(v.number()),
-  resting: PoseSchema,
+  resting: StatusSchema.entries.pose,
 });
 export type Limits = v.InferOutput<typeof LimitsSchema>;
 

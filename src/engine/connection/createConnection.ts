@@ -5,6 +5,7 @@ import type { Serial, SerialDevice, SerialLink, Signals } from '../../ports/seri
 import { WRITE_TIMEOUT_MS } from '../../ports/serial';
 import type { Basics } from '../context';
 import { createDeferred } from '../timing/throttle';
+import { matchAtomOf, preferredOf } from './deviceMatch';
 import { changeLine, isSameLine, lineOf, recallLine, type ChosenLine } from './lineSettings';
 
 export const NO_DEVICE = refuse('no device');
@@ -24,6 +25,8 @@ type ConnectionEvents = {
   opened: void;
   /** The user is giving up the device, and this is the last chance to write to it. */
   leaving: (lastWords: Promise<void>) => void;
+  /** The line's settings are about to change, which would garble what is on its way. */
+  retuning: (lastWords: Promise<void>) => void;
   closed: void;
   data: Uint8Array;
 };
@@ -50,11 +53,13 @@ export function createConnection({ clock, atoms, log, library }: Basics, serial:
   /** Everything that could be connected. */
   const devicesAtom = atom<SerialDevice[]>([]);
   const signalsAtom = atom(SIGNALS_AT_OPEN);
+  const matchAtom = matchAtomOf(sessionAtom, settings.atom);
   const events = mitt<ConnectionEvents>();
   const session = (): DeviceSession => atoms.get(sessionAtom);
 
   let link: SerialLink | null = null;
   let linkLine = lineOf(settings.get());
+  let linkBoard = settings.get().board;
   /** Rises whenever a link is given up, so that its late callbacks cannot touch the next one. */
   let generation = 0;
   /** The last open or close. A port must be free before it is opened again. */
@@ -76,9 +81,9 @@ export function createConnection({ clock, atoms, log, library }: Basics, serial:
     atoms.set(sessionAtom, { ...NO_SESSION, ...next });
   }
 
-  function letFinish(): Promise<void> | null {
+  function letFinish(before: 'leaving' | 'retuning' = 'leaving'): Promise<void> | null {
     let lastWords: Promise<void> | null = null;
-    if (link) events.emit('leaving', (written) => void (lastWords = written));
+    if (link) events.emit(before, (written) => void (lastWords = written));
     return lastWords;
   }
 
@@ -113,6 +118,7 @@ export function createConnection({ clock, atoms, log, library }: Basics, serial:
       recallLine(settings, device);
       linkLine = lineOf(settings.get());
       log.noteOpening();
+      linkBoard = settings.get().board;
       const opening = serial.open(device.id, linkLine, {
         onData(bytes) {
           if (mine !== generation) return;
@@ -148,7 +154,10 @@ export function createConnection({ clock, atoms, log, library }: Basics, serial:
     atoms.set(devicesAtom, devices);
     const present = devices.find(({ id }) => id === session().device?.id);
     if (session().device && !present) detach();
-    const arrived = devices.filter(({ id, isPreferred }) => isPreferred && !seenIds.has(id));
+    const arrived = preferredOf(
+      devices.filter(({ id }) => !seenIds.has(id)),
+      settings.get().board,
+    );
     seenIds = new Set(devices.map(({ id }) => id));
 
     const { state, device } = session();
@@ -181,11 +190,29 @@ export function createConnection({ clock, atoms, log, library }: Basics, serial:
     });
   }
 
+  /** A new board may bring its own rate, but the Stop that the change causes is for the old one. */
+  async function followSettings(): Promise<void> {
+    if (linkBoard !== settings.get().board) {
+      linkBoard = settings.get().board;
+      await Promise.resolve().then(() => letFinish('retuning'));
+    }
+    applyLine();
+  }
+
   return {
     sessionAtom,
     devicesAtom,
     signalsAtom,
+    matchAtom,
     events,
+    /** The chosen board is right, whatever this kind of device's USB id suggests. */
+    keepBoard(): Result {
+      const { keptBoards } = settings.getStored();
+      const usbName = atoms.get(matchAtom)?.usbName;
+      return usbName
+        ? settings.update({ keptBoards: { ...keptBoards, [usbName]: settings.get().board } })
+        : DONE;
+    },
     isConnected: (): boolean => link !== null,
 
     /** Also Retry and Reconnect. With no id: the device in the session, or the only candidate. */
@@ -194,8 +221,7 @@ export function createConnection({ clock, atoms, log, library }: Basics, serial:
       const devices = atoms.get(devicesAtom);
       const device =
         deviceId === undefined
-          ? (soleCandidate(devices.filter(({ isPreferred }) => isPreferred)) ??
-            soleCandidate(devices))
+          ? (soleCandidate(preferredOf(devices, settings.get().board)) ?? soleCandidate(devices))
           : devices.find(({ id }) => id === deviceId);
       if (!device) {
         return deviceId === undefined && devices.length > 1 ? refuse('choose a device') : NO_DEVICE;
@@ -257,7 +283,7 @@ export function createConnection({ clock, atoms, log, library }: Basics, serial:
 
     /** Resolves once a device that needs no permission has been tried. */
     async start(): Promise<void> {
-      atoms.sub(settings.atom, applyLine);
+      atoms.sub(settings.atom, followSettings);
       serial.onDevicesChanged(() => void scan());
       await scan();
       if (session().device?.hasPermission) await autoConnecting;

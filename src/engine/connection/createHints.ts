@@ -35,7 +35,8 @@ export function createHints({ clock, atoms, library, connection, motion }: Conte
   });
 
   return {
-    mayLackPowerAtom,
+    /** A board's own fault says more. */
+    mayLackPowerAtom: atom((get) => get(mayLackPowerAtom) && !get(motion.faultAtom)),
     /** A profile that fits the board's replies better than the one in use. */
     offeredBoardAtom: atom((get) => {
       const offer = get(offerAtom);

@@ -1,5 +1,7 @@
+import isEqual from 'fast-deep-equal';
 import { atom } from 'jotai/vanilla';
-import { BOARD_PROFILES } from '../../model/board';
+import { selectAtom } from 'jotai/vanilla/utils';
+import { BOARD_PROFILES, type BoardProfile } from '../../model/board';
 import { JointsSchema, type Joint } from '../../model/joint';
 import type { Library } from './createLibrary';
 import { check } from '../../support/check';
@@ -10,7 +12,15 @@ import { buildWiring, type Wiring } from '../../model/wiring';
 export type Joints = ReturnType<typeof createJoints>;
 
 export function createJoints(library: Library, atoms: Atoms) {
-  const profileAtom = atom((get) => BOARD_PROFILES[get(library.settings.atom).board]);
+  // A profile that is not the same object gets a new driver.
+  const profileAtom = selectAtom(
+    library.settings.atom,
+    ({ board, chipClocksKHz }): BoardProfile =>
+      BOARD_PROFILES[board].chipClocksKHz
+        ? { ...BOARD_PROFILES[board], chipClocksKHz }
+        : BOARD_PROFILES[board],
+    isEqual,
+  );
   const wiringAtom = atom((get) =>
     buildWiring(get(profileAtom), get(library.channels.atom), get(library.setAside.locksAtom)),
   );

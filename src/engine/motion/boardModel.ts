@@ -1,13 +1,16 @@
 import { boardTimeMs } from '../../model/board';
 import type { Move } from '../../model/commands/command';
 import { poseOf, PULSE_RANGE_US, type Pose, type Target } from '../../model/pose';
+import { cappedTimeMs, exactly } from '../../model/travel';
 import type { Wiring } from '../../model/wiring';
+import { clamp } from '../../support/check';
 import type { StopOrder } from '../drivers/driver';
 import type { Input } from './inputs';
 import { createPositions, type Positions } from './positions';
 
 /** About how long a servo takes over its whole range, for a move with no T. */
 const FULL_SPEED_MS = 500;
+const GENTLE_MS = 1000;
 /** What was written this long before the device was lost in mid-write may not have arrived. */
 const IN_FLIGHT_MS = 1000;
 
@@ -33,6 +36,9 @@ export function createBoardModel(wiring: () => Wiring) {
   /** Wheels that may be turning, whatever they were last told. */
   const unsureWheels = new Set<number>();
 
+  /** A joint with neither may be anywhere, and a hand may move it. */
+  const grips = new Map<number, 'held' | 'relaxed'>();
+
   const restOf = (channel: number): Target => ({
     channel,
     pulseUs: travels.get(channel)?.to.pulseUs as number,
@@ -57,6 +63,7 @@ export function createBoardModel(wiring: () => Wiring) {
 
   return {
     positions,
+    grips,
     copyPositions: (): Positions => createPositions(limitsOf, new Map(travels)),
     turningWheels,
     /** Where each channel that was commanded since the device was connected will come to rest. */
@@ -77,7 +84,18 @@ export function createBoardModel(wiring: () => Wiring) {
       positions.begin(move, startMs);
       for (const { channel } of move.targets) {
         commanded.add(channel);
+        grips.set(channel, 'held');
         unsureWheels.delete(channel);
+      }
+    },
+
+    noteRelaxed(channels: readonly number[], atMs: number): void {
+      for (const channel of channels) {
+        const neutral = wiring().neutrals.find((wheel) => wheel.channel === channel);
+        const here = neutral ? exactly(neutral.pulseUs) : positions.at(channel, atMs);
+        if (here) positions.place(channel, here, atMs);
+        unsureWheels.delete(channel);
+        grips.set(channel, 'relaxed');
       }
     },
 
@@ -88,6 +106,7 @@ export function createBoardModel(wiring: () => Wiring) {
     noteUnknown(channels?: number[]): void {
       unaccounted = true;
       positions.forget(channels);
+      for (const channel of channels ?? grips.keys()) grips.delete(channel);
       for (const channel of channels ?? wiring().neutrals.map((wheel) => wheel.channel))
         unsureWheels.add(channel);
     },
@@ -101,10 +120,23 @@ export function createBoardModel(wiring: () => Wiring) {
       const used = channels.filter((channel) => travels.has(channel));
       const suspects = unaccounted || used.length === 0 ? channels : used;
       positions.freeze(atMs, wiring().profile.unit.range);
+      const unknown = moving
+        .filter(
+          (one) =>
+            !positions.isKnown(one) && !wiring().neutrals.some(({ channel }) => channel === one),
+        )
+        .map(restOf);
+      const capMs = cappedTimeMs(wiring(), unknown, (channel) => positions.at(channel, atMs));
       const order: StopOrder = {
         channels: [...new Set([...moving.filter(isHalted), ...suspects])],
         halted: moving.filter(positions.isKnown).map(restOf),
-        neutrals: wiring().neutrals.filter(({ channel }) => isHalted(channel)),
+        guessed: {
+          targets: unknown,
+          timeMs: clamp(Math.max(GENTLE_MS, capMs), wiring().profile.timeRangeMs),
+        },
+        neutrals: wiring().neutrals.filter(
+          ({ channel }) => isHalted(channel) && grips.get(channel) !== 'relaxed',
+        ),
         endsProgram: endsProgram && (unaccounted || !!programOwner),
       };
       movesEndMs = readyAtMs = -Infinity;

@@ -3,17 +3,21 @@ import mitt, { type Emitter } from 'mitt';
 import type { GroupRun, Move } from '../../model/commands/command';
 import type { Target } from '../../model/pose';
 import type { Locate } from '../../model/travel';
-import { resolveTargets, type Wiring } from '../../model/wiring';
+import { resolveTargets, servosOf, type Wiring } from '../../model/wiring';
 import { DONE, refuse, type Result } from '../../support/result';
 import { NO_DEVICE, type Connection } from '../connection/createConnection';
 import type { Basics } from '../context';
-import type { Frames, Reply } from '../drivers/driver';
+import type { Frames, Reading, Reply } from '../drivers/driver';
 import { createBoardModel, type BoardModel } from './boardModel';
 import { comesFrom, createOwners, SCREENS, type Input, type Owners } from './inputs';
 import { createIntake } from './intake';
 import { createLongMoves, type LongMoves } from './longMoves';
+import { followMeasurements } from './measured';
 import { BACKLOG_LIMIT_MS } from './overload';
+import { createPoller, type Poller } from './poller';
 import { createQueue, type Entry, type Queue } from './queue';
+import { createRamps, type Ramps } from './ramps';
+import { createReadiness, type Readiness } from './readiness';
 import { createRelease } from './release';
 import { createSender } from './sender';
 import { createStops } from './stops';
@@ -41,6 +45,17 @@ type MotionEvents = {
   /** These joints were brought to rest short of their targets. */
   frozen: readonly Target[];
   released: (input: Input) => boolean;
+  /** A hand has moved a joint. `targets` are within its limits. */
+  posed: MotionEvents['written'];
+  /** A question was written. */
+  asked: void;
+  read: Reading;
+  /** The servo on this channel gives no answer. */
+  silent: number;
+  /** There may be something to write. */
+  due: void;
+  /** The device or its driver is another, or gone. */
+  reset: void;
 };
 
 /** The one way to the serial port: limits, owners, the queue, then pacing by wire time. */
@@ -54,6 +69,9 @@ export interface MotionParts extends Basics {
   wire: Wire;
   queue: Queue;
   longMoves: LongMoves;
+  ramps: Ramps;
+  poller: Poller;
+  readiness: Readiness;
   wiring(): Wiring;
   /** How long a command that is queued now would wait. */
   lagMs(): number;
@@ -76,18 +94,26 @@ export function createMotion(basics: Basics, connection: Connection) {
   const wire = createWire({ ...basics, events, wiring }, connection);
   const freeAtMs = (): number => Math.max(clock.nowMs(), wire.freeAtMs(), board.readyAtMs());
   const lagMs = (): number => Math.max(0, freeAtMs() - clock.nowMs()) + queue.backlogMs();
-  const parts = { ...basics, events, wiring, owners, queue, board, longMoves, wire, lagMs };
+  const poller = createPoller({ clock, events, wiring, wire }, connection);
+  const line = { ...basics, events, wiring, board, wire, poller };
+  const ramps = createRamps(line);
+  const readiness = createReadiness(line, connection);
+  const parts = { ...line, owners, queue, longMoves, ramps, readiness, lagMs };
   const meter = createWireMeter(parts);
   const intake = createIntake(parts, meter.noteReplaced);
   const sender = createSender(parts, () => {
     const isBacklogged = queue.entries().length > 0 && (isBusy || lagMs() > BACKLOG_LIMIT_MS);
     const isBusyNow =
       isBacklogged ||
-      longMoves.dueMs() < Infinity ||
+      Math.min(longMoves.dueMs(), ramps.dueMs()) < Infinity ||
       (connection.isConnected() && board.turningWheels().length > 0);
     if (isBusyNow !== isBusy) atoms.set(busyAtom, (isBusy = isBusyNow));
   });
   const releaser = createRelease(parts, intake, sender);
+  followMeasurements(parts, intake);
+  // Ahead of the stops, which may write as the device opens.
+  connection.events.on('opened', () => events.emit('reset'));
+  connection.events.on('closed', () => events.emit('reset'));
   const stops = createStops(parts, connection, sender, releaser);
 
   function accept(queued: Result, input: Input, targets: readonly Target[] = []): Result {
@@ -105,16 +131,30 @@ export function createMotion(basics: Basics, connection: Connection) {
     if (connection.isConnected()) releaser.everything(isGone);
   }
 
+  function changeDriver(): void {
+    events.emit('reset');
+    sender.pump();
+  }
+
   events.on('halted', intake.endThinning);
+  connection.events.on('opened', sender.pump);
+  atoms.sub(
+    atom((get) => get(connection.matchAtom)?.verdict === 'wrong'),
+    changeDriver,
+  );
   atoms.sub(joints.wiringAtom, () => {
+    const { profile } = currentWiring;
     stops.beforeRewiring(joints.wiring());
     currentWiring = joints.wiring();
+    if (currentWiring.profile !== profile) changeDriver();
   });
 
   return {
     events,
     board,
     owners,
+    poller,
+    faultAtom: readiness.faultAtom,
     busyAtom,
     wireStatusAtom: meter.statusAtom,
     wireStatus: meter.status,
@@ -133,12 +173,32 @@ export function createMotion(basics: Basics, connection: Connection) {
       const targets = resolveTargets(currentWiring, named, options);
       if (!targets.ok) return targets;
       if (!stops.takesCommands()) return NO_DEVICE;
+      const fault = readiness.findFault(targets.value);
+      if (fault) return refuse(fault);
       return accept(
         intake.move({ targets: targets.value, timeMs }, input, options),
         input,
         targets.value,
       );
     },
+
+    /** Ends the pulses or the torque of these joints, with their mirrors, until their next move. */
+    relax(named: readonly number[], input: Input = SCREENS): Result {
+      if (!stops.takesCommands()) return NO_DEVICE;
+      const fault = readiness.findFault([]);
+      if (fault || !wire.driver().relax)
+        return refuse(fault ?? `${currentWiring.profile.label} cannot relax a servo`);
+      const relaxed = [...new Set(named.flatMap((channel) => servosOf(currentWiring, channel)))];
+      const joints = relaxed.map((channel) => ({ channel, pulseUs: 0 }));
+      // First, so that the neutral of a run that this ends is dropped too.
+      owners.take(input, joints);
+      queue.dropTargets(joints);
+      longMoves.drop(joints);
+      intake.relax(relaxed, input);
+      return accept(DONE, input, joints);
+    },
+    encodeRenumbering: (from: number, to: number): Frames | undefined =>
+      wire.driver().renumber?.(from, to),
 
     encodeProgram: (run: GroupRun, ending?: string): Result<Frames> =>
       wire.driver().program?.(run, ending) ??

@@ -55,6 +55,9 @@ export function createIntake(parts: MotionParts, onReplaced: (count: number) => 
     /** For bringing joints to rest, which is never refused. */
     force: (move: Move): void => queue.push(entryOf('move', {}, wire.driver().move(move), move)),
 
+    relax: (relaxed: readonly number[], input: Input): void =>
+      queue.push({ ...entryOf('relax', input, [], NO_MOVE), relaxed }),
+
     program(frames: Frames, input: Input): Result {
       if (isFull()) return QUEUE_FULL;
       queue.push(entryOf('program', input, frames, NO_MOVE));

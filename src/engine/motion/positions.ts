@@ -72,6 +72,10 @@ export function createPositions(
       });
     },
 
+    place(channel: number, here: Position, atMs: number): void {
+      travels.set(channel, { from: here, to: here, startMs: atMs, endMs: atMs });
+    },
+
     /** On the nearest of the board's `values`. */
     freeze(atMs: number, values: Range): void {
       travels.forEach((travel, channel) => {

@@ -5,7 +5,7 @@ import type { Input, Stream } from './inputs';
 
 /** A command that waits for the wire. Raw bytes have targets where they read as a move. */
 export interface Entry extends Move {
-  kind: 'move' | 'program' | 'raw';
+  kind: 'move' | 'program' | 'raw' | 'relax';
   input: Input;
   /** Null for a move whose targets have changed since it was encoded. */
   frames: Frames | null;
@@ -13,6 +13,8 @@ export interface Entry extends Move {
   /** How long it keeps the board from starting the next move. */
   boardMs: number;
   ending?: string;
+  /** The channels that it relaxes. */
+  relaxed?: readonly number[];
   /** It may be written as one move with other inputs' entries that say the same. */
   mayShare?: boolean;
   /** It is that stream's newest target for one channel. */

@@ -8,22 +8,20 @@ import type { Entry } from './queue';
 import type { MotionParts } from './createMotion';
 
 /** As long as a usual stop command: where the servos halt has to be known before it is made. */
-const USUAL_STOP: Frames = [new Uint8Array(7)];
+const USUAL_STOP_LENGTH = 7;
 /** A wheel's neutral waits this long for the board to finish a move, and cuts a longer one short. */
 const NEUTRAL_PATIENCE_MS = 100;
-const START_UP_RETRY_MS = 1000;
 
 /** Decides what is written next, and when: a halt, a wheel's neutral, a long move, the queue. */
 export type Sender = ReturnType<typeof createSender>;
 
 export function createSender(parts: MotionParts, onPumped: () => void) {
-  const { clock, events, wire, queue, longMoves, board, wiring } = parts;
+  const { clock, events, wire, queue, longMoves, board, wiring, ramps, poller, readiness } = parts;
   let halts: Frames[] = [];
   let latest: 'command' | 'halt' | 'stop' = 'command';
-  let startUpAtMs = -Infinity;
   let wake: { atMs: number; cancel: Cancel } | null = null;
 
-  const isHalting = (): boolean => latest !== 'command' && wire.isBusy();
+  const isHalting = (): boolean => latest !== 'command' && (wire.isBusy() || halts.length > 0);
 
   function wakeAt(atMs: number): void {
     if (wake?.atMs === atMs) return;
@@ -44,7 +42,13 @@ export function createSender(parts: MotionParts, onPumped: () => void) {
 
   /** Writes the board's stop command next. Moves of other joints carry on after it. */
   function halt(wanted: Halt): void {
-    const { order, frozen, interrupted } = board.noteHalt(wanted, wire.landsAtMs(USUAL_STOP));
+    const ramped = ramps.halt(wanted.channels);
+    const moving = wanted.channels.filter((one) => board.positions.isMoving(one, clock.nowMs()));
+    const length = wire.driver().stopLength?.(moving.length) ?? USUAL_STOP_LENGTH;
+    const { order, frozen, interrupted } = board.noteHalt(
+      wanted,
+      wire.landsAtMs([new Uint8Array(length)]),
+    );
     const { neutrals: targets } = order;
     const frames = wire.driver().stop(order);
     const landsAtMs = wire.landsAtMs(frames);
@@ -53,19 +57,27 @@ export function createSender(parts: MotionParts, onPumped: () => void) {
     if (latest === 'command') latest = 'halt';
     halts.push(frames);
     writeNext();
-    events.emit('frozen', frozen);
+    events.emit('frozen', [...ramped, ...frozen]);
     noteMove({ targets, timeMs: wiring().profile.timeRangeMs.min }, targets, landsAtMs);
   }
 
   const writers: Record<Entry['kind'], (entry: Entry, frames: Frames) => void> = {
     move(entry, whole) {
       const driver = wire.driver();
-      const move = longMoves.fit(entry, Math.max(wire.landsAtMs(whole), board.readyAtMs()));
-      const frames = move === entry ? whole : driver.move(move, entry.ending);
-      wire.send(driver.prepare?.(move, frames) ?? frames);
-      noteMove(move, entry.targets);
+      const isRamped = wiring().profile.moves === 'untimed';
+      const startMs = isRamped ? clock.nowMs() : Math.max(wire.landsAtMs(whole), board.readyAtMs());
+      const move = longMoves.fit(entry, startMs);
+      const first = isRamped ? ramps.begin(move, wire.timeMs(whole)) : move;
+      const frames = first === entry ? whole : driver.move(first, entry.ending);
+      wire.send(driver.prepare?.(first, frames) ?? frames);
+      noteMove(move, entry.targets, isRamped ? startMs : wire.freeAtMs());
       // With the Terminal's other line endings, only some boards play it.
       if (wire.isMidFrame()) board.noteUnknown(entry.targets.map(({ channel }) => channel));
+    },
+    relax({ relaxed = [] }) {
+      ramps.halt(relaxed);
+      board.noteRelaxed(relaxed, clock.nowMs());
+      wire.send(wire.driver().relax?.(relaxed) ?? []);
     },
     program({ input }, frames) {
       wire.send(frames);
@@ -89,15 +101,17 @@ export function createSender(parts: MotionParts, onPumped: () => void) {
 
   function writeNext(): void {
     if (wire.isWriting()) return;
+    if (clock.nowMs() < poller.busFreeAtMs()) return wakeAt(poller.busFreeAtMs());
     // The port holds one frame at most, so a halt can go straight in behind it.
     if (halts.length > 0) return wire.send(halts.shift() as Frames);
     const nowMs = clock.nowMs();
     if (nowMs < wire.freeAtMs()) return wakeAt(wire.freeAtMs());
 
     const inTurn = longMoves.peek(nowMs) ?? queue.peek();
-    if (!inTurn) return wakeAt(longMoves.dueMs());
-    const readyMs = Math.max(nowMs, board.readyAtMs());
     const neutral = queue.peekAhead(board.turningWheels());
+    if (!neutral && ramps.writeAheadOf(inTurn?.entry)) return;
+    if (!inTurn) return wakeAt(readiness.fill(Math.min(longMoves.dueMs(), ramps.dueMs())));
+    const readyMs = Math.max(nowMs, board.readyAtMs());
     if (neutral && readyMs > nowMs + NEUTRAL_PATIENCE_MS) {
       neutral.take();
       return halt({
@@ -116,29 +130,29 @@ export function createSender(parts: MotionParts, onPumped: () => void) {
 
     const frames = entry.frames ?? wire.driver().move(entry, entry.ending);
     if (entry.kind !== 'raw') {
-      const startUp = wire.driver().startUp?.();
-      if (startUp) return writeStartUp(startUp, nowMs);
+      const heldUntilMs = readiness.holdUp(entry.targets);
+      if (heldUntilMs !== undefined) return wakeAt(heldUntilMs);
+      const fault = readiness.findFault(entry.targets);
+      if (fault) {
+        next.take();
+        readiness.report(fault);
+        return wakeAt(nowMs);
+      }
       // Timed so that the last byte lands as the board finishes its last move.
       const writeAtMs = readyMs - wire.timeMs(frames);
       if (nowMs < writeAtMs) return wakeAt(writeAtMs);
     }
     next.take();
     latest = 'command';
-    if (entry.kind !== 'move') wire.driver().noteUnknown?.();
+    if (entry.kind === 'raw' || entry.kind === 'program') wire.driver().noteUnknown?.();
     writers[entry.kind](entry, frames);
-  }
-
-  function writeStartUp(frames: Frames, nowMs: number): void {
-    if (nowMs < startUpAtMs) return wakeAt(startUpAtMs);
-    startUpAtMs = nowMs + START_UP_RETRY_MS;
-    wire.send(frames);
   }
 
   /** Writes what is due. Call it whenever something may have become so. */
   function pump(): void {
     writeNext();
     onPumped();
-    if (!wire.isBusy() && queue.entries().length === 0) events.emit('idle');
+    if (!wire.isBusy() && queue.entries().length + halts.length === 0) events.emit('idle');
   }
 
   function dropWaiting(): void {
@@ -147,6 +161,7 @@ export function createSender(parts: MotionParts, onPumped: () => void) {
   }
 
   events.on('progressed', pump);
+  events.on('due', pump);
   events.on('reply', ({ endsProgram }) => {
     if (endsProgram) board.noteProgram();
     pump();

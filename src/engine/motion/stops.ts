@@ -46,6 +46,7 @@ export function createStops(
     release.wheels(() => true);
     waitFor(sender.drained());
   });
+  connection.events.on('retuning', (waitFor) => sender.isHalting() && waitFor(sender.drained()));
   connection.events.on('closed', () => {
     isLeaving = false;
     if (sender.isHalting()) atoms.set(owedAtom, true);
@@ -70,6 +71,7 @@ export function createStops(
       const isChanged = ({ channel }: Target): boolean =>
         next.profile !== wiring().profile || rulesOf(next, channel) !== rulesOf(wiring(), channel);
       const isDisowned = ({ channel }: Target): boolean =>
+        next.profile.firmware !== wiring().profile.firmware ||
         !next.neutrals.some((wheel) => wheel.channel === channel);
       const headsOutOfBounds = [...board.positions.travels].some(([channel, { to, endMs }]) => {
         const rangeUs = next.channels.get(channel)?.rangeUs;

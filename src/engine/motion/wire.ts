@@ -1,10 +1,12 @@
 import type { BoardProfile } from '../../model/board';
 import type { Cancel } from '../../support/cancel';
 import type { Connection } from '../connection/createConnection';
+import { findMismatch } from '../connection/deviceMatch';
 import { byteTimeMs } from '../connection/lineSettings';
 import type { Basics } from '../context';
 import { DRIVERS } from '../drivers';
 import type { Driver, Frames, Reply } from '../drivers/driver';
+import { withheld } from '../drivers/withheld';
 import type { MotionParts } from './createMotion';
 
 /** Long text goes out in pieces, since each write has a timeout and Stop must be able to cut in. */
@@ -12,7 +14,13 @@ const PIECE_MS = 100;
 /** A frame stays one write if it can, as a write is likelier than two to arrive whole. */
 const WHOLE_FRAME_MS = 300;
 const REPLY_SILENCE_MS = 100;
-const RECOVERY = { remark: 'added so that the board discards an unfinished command' };
+const RECOVERY_REMARK = 'added so that the board discards an unfinished command';
+
+interface SendKind {
+  isRaw?: boolean;
+  /** It is polling. */
+  isRoutine?: boolean;
+}
 
 /** The serial line with the board's driver on it. It takes a write when the last has crossed. */
 export type Wire = ReturnType<typeof createWire>;
@@ -35,9 +43,18 @@ export function createWire(
   /** What the board is left with if the command in flight never arrives whole. */
   let ifCut: 'open' | 'cut' = 'cut';
 
+  /** The app's own frames that may still be on the wire, or were when it was cut. */
+  let inFlight: Uint8Array[] = [];
+  let kind: SendKind = {};
+  let lastRecovery: Uint8Array | undefined;
+
   function driver(): Driver {
     const board = wiring().profile;
-    if (session?.board !== board) session = { board, driver: DRIVERS[board.firmware](board) };
+    if (session?.board !== board) {
+      const own = DRIVERS[board.firmware](board);
+      const mismatch = findMismatch(atoms.get(connection.matchAtom));
+      session = { board, driver: mismatch ? withheld(own, mismatch) : own };
+    }
     return session.driver;
   }
 
@@ -63,12 +80,14 @@ export function createWire(
     const frame = unsent.shift();
     writing = frame !== undefined;
     if (!frame) return events.emit('progressed');
+    inFlight = kind.isRaw ? [] : [...(clock.nowMs() < crossedAtMs ? inFlight : []), frame];
     const wireMs = frame.length * byteMs;
     const gapMs = unsent.length > 0 ? driver().frameGapMs : 0;
     crossedAtMs = Math.max(crossedAtMs, clock.nowMs()) + wireMs + gapMs;
     busyTotalMs += wireMs;
     writePieces(frame, wireMs > WHOLE_FRAME_MS ? pieceLength() : frame.length);
-    log.sent(frame, frame === driver().recovery ? RECOVERY : undefined);
+    const remark = frame === lastRecovery ? RECOVERY_REMARK : undefined;
+    log.sent(frame, { isBinary: driver().isBinary, isRoutine: kind.isRoutine, remark });
   }
 
   /** When all that was sent will have crossed. */
@@ -76,7 +95,12 @@ export function createWire(
   const isBusy = (): boolean => writing || clock.nowMs() < crossedAtMs;
   const pieceLength = (): number => Math.max(1, Math.floor(PIECE_MS / byteMs));
   const recovered = (frames: Frames): Frames =>
-    unfinished ? [driver().recovery, ...frames] : frames;
+    unfinished ? [(lastRecovery = recovery()), ...frames] : frames;
+
+  function recovery(): Uint8Array {
+    const cut = new Uint8Array(inFlight.flatMap((frame) => [...frame]));
+    return (cut.length > 0 && driver().recoveryAfter?.(cut)) || driver().recovery;
+  }
 
   const onReplies = (replies: Reply[]): void => replies.forEach((one) => events.emit('reply', one));
 
@@ -86,11 +110,12 @@ export function createWire(
     cancelSilence = clock.at(clock.nowMs() + REPLY_SILENCE_MS, () => onReplies(driver().flush()));
     onReplies(driver().decode(bytes));
   });
-  connection.events.on('opened', () => (session = null));
+  events.on('reset', () => (session = null));
 
   return {
     driver,
     timeMs,
+    byteMs: (): number => byteMs,
     pieceLength,
     freeAtMs,
     isBusy,
@@ -104,7 +129,8 @@ export function createWire(
     busyTotalMs: (): number => busyTotalMs,
 
     /** Raw bytes may continue raw bytes. Nothing else joins an unfinished frame. */
-    send(frames: Frames, { isRaw }: { isRaw: boolean } = { isRaw: false }): void {
+    send(frames: Frames, sendKind: SendKind = {}): void {
+      const { isRaw } = (kind = sendKind);
       const last = frames[frames.length - 1];
       const continues = isRaw && unfinished !== 'cut';
       unsent = (continues ? frames : recovered(frames)).slice();
@@ -115,7 +141,9 @@ export function createWire(
 
     /** Drops the frames that have not been begun. */
     cutShort(): void {
-      if (unsent.splice(0).length > 0) unfinished = null;
+      if (unsent.splice(0).length === 0) return;
+      unfinished = null;
+      driver().noteUnknown?.();
     },
 
     /** Drops all that a stalled device has yet to take, which may cut a frame. */

@@ -1,5 +1,6 @@
 import { atom } from 'jotai/vanilla';
 import type { Context } from '../context';
+import type { Move } from '../../model/commands/command';
 import { MAX_STEPS } from '../../model/sequence';
 import type { StepList } from '../../model/stepList';
 import { DONE, ok, refuse, type Result } from '../../support/result';
@@ -59,7 +60,7 @@ export function createTakes(context: Context, sequences: Sequences) {
     return ok(steps.length);
   }
 
-  motion.events.on('written', ({ move, atMs }) => {
+  function record({ move, atMs }: { move: Move; atMs: number }): void {
     if (!take) return;
     // Mirrors follow by themselves on playback.
     const targets = move.targets.filter(
@@ -72,7 +73,10 @@ export function createTakes(context: Context, sequences: Sequences) {
     if (take.moveCount < MAX_PERFORMED_MOVES) return;
     finish();
     log.note('error', `The recording ended at its limit of ${MAX_PERFORMED_MOVES} moves`);
-  });
+  }
+
+  motion.events.on('written', record);
+  motion.events.on('posed', record);
   motion.events.on('frozen', () => {
     if (!take) return;
     take.steps.stop(clock.nowMs());

@@ -1,5 +1,6 @@
 import type { Clock } from '../../ports/clock';
 import type { LineSettings, SerialLink, SerialListener } from '../../ports/serial';
+import { mishear } from './noise';
 import { createWire } from './wire';
 
 const LINE_ENDS = [0x0d, 0x0a];
@@ -15,6 +16,8 @@ export interface Cable {
 }
 
 interface BoardEnd {
+  /** The rate that the board listens and answers at. */
+  baudFor(sentBaud: number): number;
   receive(bytes: Uint8Array): void;
   /** Asked once for each write. */
   takeWriteFault(): boolean;
@@ -22,11 +25,17 @@ interface BoardEnd {
 
 export function createCable(clock: Clock, board: BoardEnd): Cable {
   let session: { settings: LineSettings; listener: SerialListener } | null = null;
-  const toBoard = createWire(clock, board.receive);
-  const toHost = createWire(clock, (bytes) => session?.listener.onData(bytes));
+  let baud = { host: 0, board: 0 };
+  const toBoard = createWire(clock, (bytes) =>
+    board.receive(mishear(bytes, baud.host, baud.board)),
+  );
+  const toHost = createWire(clock, (bytes) =>
+    session?.listener.onData(mishear(bytes, baud.board, baud.host)),
+  );
 
   /** In pieces that end where firmware may act, so that each line runs at its own time. */
   function transmit(bytes: Uint8Array, settings: LineSettings): void {
+    baud = { host: settings.baud, board: board.baudFor(settings.baud) };
     let start = 0;
     bytes.forEach((byte, index) => {
       if (!LINE_ENDS.includes(byte) && index < bytes.length - 1) return;

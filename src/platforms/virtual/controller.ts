@@ -1,17 +1,35 @@
 import type { Clock } from '../../ports/clock';
-import type { VirtualFirmware } from '../../ports/virtualBoard';
+import type { ServoTrouble, VirtualFirmware } from '../../ports/virtualBoard';
+import { scsFirmware, stsFirmware } from './firmware/feetech';
+import { firmataFirmware, firmataPca9685Firmware } from './firmware/firmata';
 import type { Firmware, Hardware } from './firmware/firmware';
+import { hiwonderLscFirmware } from './firmware/hiwonderLsc';
+import { lx16aFirmware } from './firmware/lx16a';
+import { maestroFirmware } from './firmware/maestro';
 import { rtrobotFirmware } from './firmware/rtrobot';
 import { ssc32Firmware } from './firmware/ssc32';
 import { standardFirmware } from './firmware/standard';
 import { torobotFirmware } from './firmware/torobot';
 import { createHorns, type Horns } from './horns';
 
-const MODELS: Record<
-  VirtualFirmware,
-  { firstChannel: number; boot: (hardware: Hardware) => Firmware }
-> = {
+interface Model {
+  firstChannel: number;
+  /** Where it has fewer horns than its protocol has channels. */
+  hornCount?: number;
+  /** USB itself has no rate, so `any` will do. With none, it keeps to the first rate that it hears. */
+  baud?: number | 'any';
+  boot(hardware: Hardware): Firmware;
+}
+
+const MODELS: Record<VirtualFirmware, Model> = {
   standard: { firstChannel: 1, boot: standardFirmware },
+  firmata: { firstChannel: 2, hornCount: 18, baud: 57600, boot: firmataFirmware },
+  'firmata-pca9685': { firstChannel: 0, hornCount: 32, baud: 57600, boot: firmataPca9685Firmware },
+  maestro: { firstChannel: 0, baud: 'any', boot: maestroFirmware },
+  'feetech-sts': { firstChannel: 1, hornCount: 6, baud: 1_000_000, boot: stsFirmware },
+  'feetech-scs': { firstChannel: 1, hornCount: 6, baud: 1_000_000, boot: scsFirmware },
+  'lx-16a': { firstChannel: 1, hornCount: 6, baud: 115200, boot: lx16aFirmware },
+  'hiwonder-lsc': { firstChannel: 0, baud: 9600, boot: hiwonderLscFirmware },
   torobot: { firstChannel: 1, boot: torobotFirmware },
   rtrobot: { firstChannel: 1, boot: rtrobotFirmware },
   'ssc-32': { firstChannel: 0, boot: ssc32Firmware },
@@ -20,6 +38,7 @@ const MODELS: Record<
 /** The board less its cable: firmware and the horns that it turns. */
 export interface Controller {
   horns: Horns;
+  baud: Model['baud'];
   receive(bytes: Uint8Array): void;
   powerOff(): void;
 }
@@ -27,14 +46,15 @@ export interface Controller {
 export function createController(
   clock: Clock,
   model: { firmware: VirtualFirmware; channelCount: number },
-  events: { onReply(text: string): void; onHornsChanged(): void },
+  events: { onReply(text: string): void; onHornsChanged(): void; trouble(): ServoTrouble },
 ): Controller {
-  const { firstChannel, boot } = MODELS[model.firmware];
-  const channels = Array.from({ length: model.channelCount }, (_, index) => firstChannel + index);
+  const { firstChannel, hornCount = model.channelCount, baud, boot } = MODELS[model.firmware];
+  const channels = Array.from({ length: hornCount }, (_, index) => firstChannel + index);
   const horns = createHorns(clock, channels, events.onHornsChanged);
-  const firmware = boot({ clock, horns, reply: events.onReply });
+  const firmware = boot({ clock, horns, reply: events.onReply, trouble: events.trouble });
   return {
     horns,
+    baud,
     receive: (bytes) => bytes.forEach((byte) => firmware.receive(String.fromCharCode(byte))),
     powerOff() {
       firmware.halt();

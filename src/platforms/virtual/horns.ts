@@ -13,6 +13,10 @@ export interface Horns {
   drive(pulses: Pulses, timeMs: number, stepMs?: number): void;
   freeze(channel?: number): void;
   release(): void;
+  /** Where it stands, driven or not. */
+  angleUs(channel: number): number;
+  turnByHand(channel: number, toUs: number): void;
+  renumber(from: number, to: number): void;
 }
 
 interface Travel {
@@ -31,12 +35,9 @@ function pulseAt({ fromUs, toUs, startMs, endMs, stepMs }: Travel, nowMs: number
 }
 
 /** `onChange` fires when motion starts or ends, and when a horn jumps while all are at rest. */
-export function createHorns(
-  clock: Clock,
-  channels: readonly number[],
-  onChange: () => void,
-): Horns {
+export function createHorns(clock: Clock, channels: number[], onChange: () => void): Horns {
   const travels = new Map<number, Travel>();
+  const limpAtUs = new Map<number, number>();
   let moving = false;
   let cancelRest: Cancel | undefined;
 
@@ -44,6 +45,8 @@ export function createHorns(
     const travel = travels.get(channel);
     return travel ? pulseAt(travel, clock.nowMs()) : null;
   }
+
+  const angleUs = (channel: number): number => pulseUs(channel) ?? limpAtUs.get(channel) ?? 1500;
 
   function watchForRest(): void {
     cancelRest?.();
@@ -59,6 +62,7 @@ export function createHorns(
     for (const [channel, toUs] of pulses) {
       if (!channels.includes(channel)) continue;
       if (toUs === null) {
+        limpAtUs.set(channel, angleUs(channel));
         travels.delete(channel);
         continue;
       }
@@ -73,6 +77,14 @@ export function createHorns(
   return {
     read: () => channels.map((channel) => ({ channel, pulseUs: pulseUs(channel) })),
     pulseUs,
+    angleUs,
+    turnByHand: (channel, toUs) => void limpAtUs.set(channel, toUs),
+    renumber(from, to) {
+      drive(new Map([[from, null]]), 0);
+      limpAtUs.set(to, angleUs(from));
+      channels[channels.indexOf(from)] = to;
+      onChange();
+    },
     isMoving: () => moving,
     drive,
     freeze(channel) {

@@ -38,9 +38,20 @@ export function withVirtualBoard(
     onBench: pluggedIn,
     refusesPermission: false,
     failsNextWrite: false,
+    servoTrouble: 'none',
+    neededBaud: null,
     moving: false,
   };
+  /** It is detected afresh after each plugging in. */
+  let firstBaud: number | undefined;
   const cable = createCable(clock, {
+    baudFor(sentBaud) {
+      const baud =
+        controller.baud === 'any' ? sentBaud : (controller.baud ?? (firstBaud ??= sentBaud));
+      const neededBaud = baud === sentBaud ? null : baud;
+      if (neededBaud !== status.neededBaud) update({ neededBaud });
+      return baud;
+    },
     receive: (bytes) => controller.receive(bytes),
     takeWriteFault() {
       if (!status.failsNextWrite) return false;
@@ -49,10 +60,12 @@ export function withVirtualBoard(
     },
   });
   let controller = boot(status);
+  let askedCount = status.channelCount;
 
   function boot(model: Pick<VirtualBoardStatus, 'firmware' | 'channelCount'>): Controller {
     return createController(clock, model, {
       onReply: cable.reply,
+      trouble: () => status.servoTrouble,
       onHornsChanged: () => update({ moving: controller.horns.isMoving() }),
     });
   }
@@ -92,19 +105,24 @@ export function withVirtualBoard(
     onChange: statusChanges.add,
     horns: () => controller.horns.read(),
     setFirmware(firmware, channelCount) {
-      if (firmware === status.firmware && channelCount === status.channelCount) return;
+      if (firmware === status.firmware && channelCount === askedCount) return;
+      askedCount = channelCount;
+      firstBaud = undefined;
       controller.powerOff();
       controller = boot({ firmware, channelCount });
-      update({ firmware, channelCount });
+      update({ firmware, channelCount: controller.horns.read().length, neededBaud: null });
     },
     setPluggedIn(isPluggedIn) {
       if (isPluggedIn === status.pluggedIn) return;
-      update({ pluggedIn: isPluggedIn, onBench: true });
+      firstBaud = undefined;
+      update({ pluggedIn: isPluggedIn, onBench: true, neededBaud: null });
       if (!isPluggedIn) cable.pull();
       deviceChanges.notify();
     },
     setRefusesPermission: (refusesPermission) => update({ refusesPermission }),
     setFailsNextWrite: (failsNextWrite) => update({ failsNextWrite }),
+    setServoTrouble: (servoTrouble) => update({ servoTrouble }),
+    turnByHand: (channel, pulseUs) => controller.horns.turnByHand(channel, pulseUs),
   };
 
   return { serial, virtualBoard };

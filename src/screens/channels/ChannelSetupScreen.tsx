@@ -19,7 +19,13 @@ export function ChannelSetupScreen({ route }: RouteProps<'ChannelSetup'>): React
   const { channels } = useWiring();
   const wired = channels.get(channel);
   if (wired) {
-    return <SetupForm key={channel} wired={wired} hasNext={channels.has(channel + 1)} />;
+    return (
+      <SetupForm
+        key={channel}
+        wired={wired}
+        hasNext={channels.get(channel + 1)?.isSpare === false}
+      />
+    );
   }
   return (
     <StackScreen title={`Channel ${channel}`}>

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { listedChannels } from '../../model/wiring';
 import { ChoiceDialog, Column, Divider, FieldError, ListRow, Row, Section, Switch } from '../../ui';
 import { DraftNumber } from '../forms/DraftNumber';
 import type { Form } from '../forms/useForm';
@@ -9,7 +10,7 @@ export function MotionSection({ form }: { form: Form<SetupDraft> }): ReactElemen
   const { draft, faults } = form;
   const wiring = useWiring();
   const [picking, setPicking] = useState(false);
-  const leaders = [...wiring.channels.values()]
+  const leaders = listedChannels(wiring)
     .filter(({ joint }) => joint.channel !== draft.channel)
     .map(({ joint: { channel, name } }) => ({
       value: channel,

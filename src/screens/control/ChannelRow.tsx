@@ -8,6 +8,8 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { WiredJoint } from '../../model/wiring';
 import { Button, FieldError, Icon, IconButton, Text, Touchable } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
+import { RelaxJoint } from '../servos/RelaxButton';
+import { ServoLine } from '../servos/ServoLine';
 import { useApi } from '../useApi';
 import { Caption } from './Caption';
 import { EnableSwitch, MirrorReadout, PulseInput, PulseSlider } from './channelControls';
@@ -89,8 +91,10 @@ export const ChannelRow = memo(function ChannelRow({ wired, roomy }: ChannelRowP
             />
           </>
         )}
+        {roomy && <RelaxJoint iconOnly channel={channel} />}
         {roomy && <IconButton icon={Settings2} color="muted" label="Set up" {...setUp} />}
       </View>
+      <ServoLine wired={wired} />
       {fault !== null && (
         <View style={styles.below}>
           <FieldError message={fault} />
@@ -106,6 +110,7 @@ export const ChannelRow = memo(function ChannelRow({ wired, roomy }: ChannelRowP
               {nudge(10)}
             </>
           )}
+          <RelaxJoint channel={channel} />
           <Button variant="quiet" icon={Settings2} label="Set up" {...setUp} />
         </View>
       )}

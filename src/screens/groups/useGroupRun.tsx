@@ -12,10 +12,11 @@ export function useGroupRun(): { run: RunGroups; question: ReactElement } {
   const { app, groups } = useApi();
   const { profile } = useWiring();
   const isChosen = useTopic('app.settings', ({ groupRun }) => groupRun !== null);
+  const storesPrograms = useTopic('joints.wiring', ({ board }) => board.storesPrograms);
   const [waiting, setWaiting] = useState<Parameters<RunGroups> | null>(null);
 
   const run: RunGroups = async (slots, count) => {
-    if (isChosen) return groups.run(slots, count);
+    if (isChosen || !storesPrograms) return groups.run(slots, count);
     const allowed = await groups.check(slots);
     if (allowed.ok) setWaiting([slots, count]);
     return allowed;

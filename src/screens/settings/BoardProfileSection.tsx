@@ -1,51 +1,62 @@
 import { useState, type ReactElement } from 'react';
 import type { BoardProfile } from '../../model/board';
-import { Choice, ChoiceDialog, Column, Divider, ListRow, report, Section, Text } from '../../ui';
-import { GROUP_RUN_OPTIONS } from '../groups/groupRunOptions';
-import { useApi, useTopic, useWiring } from '../useApi';
+import { Choice, Dialog, Divider, ListRow, report, Section } from '../../ui';
+import { useApi, useTopic } from '../useApi';
+import { ChipClocks } from './ChipClocks';
 
-const describe = ({ channels, timeRangeMs, moves }: BoardProfile): string =>
-  `Channels ${channels.min}-${channels.max}, ${timeRangeMs.min}-${timeRangeMs.max} ms` +
-  (moves === 'queued' ? ', queues moves' : '');
+const describe = ({ channels, unit, reachUs, moves }: BoardProfile): string =>
+  unit.noun === 'position'
+    ? `Bus servos with feedback, positions ${unit.range.min}-${unit.range.max}`
+    : `Channels ${channels.min}-${channels.max}, ${reachUs.min}-${reachUs.max} µs${moves === 'queued' ? ', queues moves' : ''}`;
 
 export function BoardProfileSection(): ReactElement {
-  const { app } = useApi();
-  const { board, groupRun } = useTopic('app.settings');
-  const { profile } = useWiring();
-  const options = useTopic('app.boards').map((one) => ({
-    value: one.name,
-    label: one.label,
-    note: describe(one),
-  }));
+  const { app, connection } = useApi();
+  const { board } = useTopic('app.settings');
+  const profile = useTopic('joints.wiring').board;
+  const match = useTopic('connection.match');
+  const boards = useTopic('app.boards');
   const [picking, setPicking] = useState(false);
+  const isSuggested = ({ name }: BoardProfile): boolean => match?.boards.includes(name) ?? false;
+
+  const list = (label: string, listed: BoardProfile[]): ReactElement | false =>
+    listed.length > 0 && (
+      <Choice
+        label={label}
+        hideLabel={listed.length === boards.length}
+        layout="list"
+        options={listed.map((one) => ({ value: one.name, label: one.label, note: describe(one) }))}
+        value={board}
+        onChange={async (board) => report(await app.choose({ board })) && setPicking(false)}
+      />
+    );
+
   return (
     <Section title="Board" flush>
       <ListRow
         leadsOn
         title={`Board profile: ${profile.label}`}
-        note={describe(profile)}
+        note={profile.advice}
         onPress={() => setPicking(true)}
       />
-      <Divider />
-      <Column padded>
-        <Choice
-          label="Group run"
-          layout="list"
-          note={groupRun === null ? 'Not chosen yet: the first Run will ask.' : undefined}
-          options={GROUP_RUN_OPTIONS}
-          value={groupRun}
-          onChange={(groupRun) => app.choose({ groupRun }).then(report)}
-        />
-        {profile.programsNote ? <Text variant="note">{profile.programsNote}</Text> : null}
-      </Column>
-      <ChoiceDialog
-        visible={picking}
-        label="Board profile"
-        options={options}
-        value={board}
-        onChange={(board) => app.choose({ board }).then(report)}
-        onClose={() => setPicking(false)}
-      />
+      {match?.verdict === 'wrong' && (
+        <>
+          <Divider />
+          <ListRow
+            danger
+            title={`Drive it as ${profile.label} anyway`}
+            note={`Its USB id says ${match.usbName}, so no move is sent.`}
+            onPress={() => connection.keepBoard().then(report)}
+          />
+        </>
+      )}
+      <ChipClocks />
+      <Dialog visible={picking} title="Board profile" onClose={() => setPicking(false)}>
+        {list(`Suggested for this ${match?.usbName}`, boards.filter(isSuggested))}
+        {list(
+          match?.boards.length ? 'Other boards' : 'Board profile',
+          boards.filter((one) => !isSuggested(one)),
+        )}
+      </Dialog>
     </Section>
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { BAUD_PRESETS, DATA_BITS, PARITIES, STOP_BITS } from '../../model/preferences';
 import type { LineSettings } from '../../ports/serial';
-import { Choice, NumberField, report, Section } from '../../ui';
+import { Button, Choice, NumberField, report, Section } from '../../ui';
 import { useApi, useTopic } from '../useApi';
 
 const capitalised = (word: unknown): string =>
@@ -12,6 +12,7 @@ export function LineSection(): ReactElement {
   const settings = useTopic('app.settings');
   // Tapping a preset makes the other field afresh, without its refused text and error.
   const [presetTaps, setPresetTaps] = useState(0);
+  const usualBaud = useTopic('joints.wiring', ({ board }) => board.baud);
   const isPreset = BAUD_PRESETS.some((preset) => preset === settings.baud);
   const choice = (field: keyof LineSettings, label: string, values: readonly unknown[]) => (
     <Choice
@@ -35,6 +36,11 @@ export function LineSection(): ReactElement {
         value={isPreset ? null : settings.baud}
         onCommit={(baud) => configure({ baud })}
         onClear={() => undefined}
+      />
+      <Button
+        label={`Use the board's rate, ${usualBaud}`}
+        disabled={settings.baud === usualBaud}
+        onPress={() => configure({ baud: null }).then(report)}
       />
       {choice('dataBits', 'Data bits', DATA_BITS)}
       {choice('parity', 'Parity', PARITIES)}

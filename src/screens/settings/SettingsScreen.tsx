@@ -5,16 +5,18 @@ import { RigFileSection } from '../files/RigFileSection';
 import { StackScreen } from '../navigation/StackScreen';
 import { AppSection } from './AppSection';
 import { BoardProfileSection } from './BoardProfileSection';
+import { GroupRunSection } from './GroupRunSection';
 import { LineSection } from './LineSection';
 
 export function SettingsScreen(): ReactElement {
   return (
     <StackScreen title="Settings">
+      <BoardProfileSection />
       <Section title="Device" flush>
         <DeviceList />
       </Section>
       <LineSection />
-      <BoardProfileSection />
+      <GroupRunSection />
       <AppSection />
       <RigFileSection />
     </StackScreen>

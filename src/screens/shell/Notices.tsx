@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Banner, report } from '../../ui';
 import { InterruptedNotice } from '../remote/InterruptedNotice';
+import { ServoNotices } from '../servos/ServoNotices';
 import { useApi, useTopic, useWiring } from '../useApi';
 
 const POWER_HINT = Platform.select({
@@ -16,6 +17,7 @@ export function Notices(): ReactElement {
     <>
       <UndeliveredStop />
       <ConnectionFault />
+      <ServoNotices />
       <FailedSave />
       <SetAside />
       <InterruptedNotice />

@@ -3,6 +3,7 @@ import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactElement } from 'react';
 import { Button, Column, Switch } from '../../ui';
 import { useApi, useTopic } from '../useApi';
+import { BusControls } from './BusControls';
 
 /** What can go wrong with a real board, on demand. */
 export function BenchControls(): ReactElement {
@@ -10,6 +11,7 @@ export function BenchControls(): ReactElement {
   const { pluggedIn, refusesPermission, failsNextWrite } = useTopic('virtualBoard.status');
   return (
     <Column gap="xs">
+      <BusControls />
       <Switch
         label="Refuse permission"
         note="From the next time it connects"

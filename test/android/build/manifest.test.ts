@@ -1,6 +1,6 @@
 import { parseXml, XmlElement } from '@rgrove/parse-xml';
 import { basename, dirname } from 'node:path';
-import { CH34X_CHIPS, WCH_VENDOR_ID } from '../../../src/platforms/shared/ch34x';
+import { USB_IDS } from '../../../src/ports/usbIds';
 import { captures, filesIn, kotlinFiles, MAIN, read } from './project';
 
 const ATTACHED = 'android.hardware.usb.action.USB_DEVICE_ATTACHED';
@@ -71,7 +71,7 @@ it('opens the one activity for the chips that connect by themselves', () => {
   const filter = named(elementsIn('res/xml/device_filter.xml'), 'usb-device');
   expect(
     filter.map(({ attributes }) => [attributes['vendor-id'], attributes['product-id']]),
-  ).toEqual([...CH34X_CHIPS.keys()].map((productId) => [`${WCH_VENDOR_ID}`, `${productId}`]));
+  ).toEqual(USB_IDS.map(([, vendorId, productId]) => [`${vendorId}`, productId?.toString()]));
 });
 
 it("runs the service privately, in the JavaScript's process, and past a swipe away", () => {

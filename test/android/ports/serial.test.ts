@@ -23,7 +23,7 @@ const open = (device = usb.attach(), settings = LINE_SETTINGS) =>
   });
 
 describe('devices', () => {
-  it('prefers the three CH34x chips, offers other serial chips, and hides the rest', async () => {
+  it('prefers the chips that open the app, offers other serial chips, and hides the rest', async () => {
     for (const productId of [0x7523, 0x7522, 0x5523]) usb.attach({ productId });
     usb.attach({ productId: 0x55d4, driverClass: 'CdcAcmSerialDriver', productName: 'USB Single' });
     usb.attach(FTDI);
@@ -33,7 +33,7 @@ describe('devices', () => {
       ['CH340K', true],
       ['CH341', true],
       ['USB Single', false],
-      ['FTDI', false],
+      ['FTDI', true],
     ]);
   });
 

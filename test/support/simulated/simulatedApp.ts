@@ -10,7 +10,7 @@ import { withVirtualBoard } from '../../../src/platforms/virtual';
 import type { Ports } from '../../../src/ports';
 import type { Activity, BackgroundAction } from '../../../src/ports/background';
 import type { NetworkAddress } from '../../../src/ports/networkInfo';
-import type { SerialDevice } from '../../../src/ports/serial';
+import type { Serial, SerialDevice } from '../../../src/ports/serial';
 import type { Storage } from '../../../src/ports/storage';
 import type { Datagram, Peer, UdpListener } from '../../../src/ports/udp';
 import { createFakeClock } from './fakeClock';
@@ -90,8 +90,9 @@ export const step = (pose: Pose, moveMs: number, rest: Partial<Step> = {}): Step
 interface Options extends Partial<Settings>, Pick<EngineOptions, 'overrides' | 'unattended'> {
   storage?: Storage;
   devices?: SerialDevice[];
+  clock?: ReturnType<typeof createFakeClock>;
   /** In place of the simulated one. */
-  serial?: Ports['serial'];
+  serial?: Serial;
   /** Default true. */
   remote?: boolean;
   busyPorts?: number[];
@@ -102,6 +103,7 @@ export async function startSimulatedApp(options: Options = {}) {
   const {
     storage = createMemoryStorage(),
     devices,
+    clock = createFakeClock(),
     serial: givenSerial,
     remote,
     overrides,
@@ -109,7 +111,6 @@ export async function startSimulatedApp(options: Options = {}) {
     busyPorts = [],
     ...settings
   } = options;
-  const clock = createFakeClock();
   const { serial, line } = createSimulatedSerial(clock, devices);
   const { network, ports: networkPorts } = createSimulatedNetwork(clock.nowMs);
   network.busyPorts.push(...busyPorts);

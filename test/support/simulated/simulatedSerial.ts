@@ -50,7 +50,7 @@ export function createSimulatedSerial(clock: Clock, startDevices = [CH340]) {
     /** Everything written, without line endings. */
     lines: () => writes.map(({ text }) => text.replace(/\r\n$/, '')),
     take: () => line.lines().filter(() => writes.shift()),
-    say: (text: string) => listener?.onData(Buffer.from(text)),
+    say: (text: string | Uint8Array) => listener?.onData(Buffer.from(text)),
     failNextWrite: (fault: typeof nextFault) => (nextFault = fault),
     breakRead: () => listener?.onLost('error', 'read failed'),
 

@@ -32,7 +32,7 @@ export function createCalibration({ clock, joints, motion }: Context) {
     const restUs = positionUs(channel);
     const hereUs = motion.board.positions.at(channel, clock.nowMs())?.pulseUs;
     if (restUs === null || hereUs === undefined) return null;
-    return Math.abs(restUs - hereUs) > 2 * MAX_CREEP_US ? Math.round(hereUs) : restUs;
+    return Math.abs(restUs - hereUs) > 2 * MAX_CREEP_US ? hereUs : restUs;
   }
 
   function go(

@@ -47,6 +47,10 @@ export function createLiveSliders(context: Context, states: ChannelStates) {
   motion.events.on('frozen', (targets) => {
     for (const { channel, pulseUs } of targets) states.setPulse(channel, pulseUs);
   });
+  motion.events.on('posed', ({ targets }) => {
+    for (const { channel, pulseUs } of targets)
+      if (!isAwaited(channel)) states.setPulse(channel, pulseUs);
+  });
   motion.events.on('accepted', ({ input, targets }) => {
     // A newer command wins over a value that the throttle is still holding.
     if (input === SLIDERS || unwrittenUs.size === 0) return;

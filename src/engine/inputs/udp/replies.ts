@@ -26,7 +26,8 @@ export function forwardReplies(
     return new Map(peers.map((peer) => [formatPeer(peer), peer]));
   }
 
-  motion.events.on('reply', ({ bytes, text }) => {
+  motion.events.on('reply', ({ bytes, text, isRoutine }) => {
+    if (isRoutine) return;
     const { enabled, forwardReplies } = library.remote.get();
     // An echo would be obeyed by a second bridge, whose device would echo it back.
     if (!enabled || !forwardReplies || parseRequest(trimLine(text), ANY_BOARD).ok) return;

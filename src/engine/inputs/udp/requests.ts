@@ -12,6 +12,8 @@ import type { Player } from '../../player/createPlayer';
 import type { Sequences } from '../../library/sequences/createSequences';
 import { DONE, ok, refuse, type Result } from '../../../support/result';
 import type { Input } from '../../motion/inputs';
+import type { Servos } from '../../servos/createServos';
+import { servoStatus } from './servoStatus';
 import type { Traffic } from './traffic';
 import { describeLimits } from './limits';
 import { createSenders } from './senders';
@@ -25,6 +27,7 @@ export interface Features {
   groups: Groups;
   sequences: Sequences;
   player: Player;
+  servos: Servos;
 }
 
 export type Requests = ReturnType<typeof createRequests>;
@@ -92,6 +95,7 @@ export function createRequests(context: Context, features: Features, traffic: Tr
       forwarded: fwdCount,
       rejected: rejectCount,
       replaced: replacedCount,
+      ...servoStatus(context, features.servos),
     });
   }
 

@@ -1,5 +1,5 @@
 import type { SerialDevice } from '../../../ports/serial';
-import { ch34xNameOf } from '../../shared/ch34x';
+import { isCh34x, usbNameOf } from '../../../ports/usbIds';
 import type { UsbDevice } from '../specs/NativeUsbSerial';
 
 const OTHER_CHIPS = new Map([
@@ -16,7 +16,8 @@ const LIBRARY_DRIVER = 'usb-serial-for-android';
 export function describeDevice(device: UsbDevice, hasVendorDriver: boolean): SerialDevice | null {
   const { id, vendorId, productId, productName, driverClass, hasPermission } = device;
   if (driverClass === null) return null;
-  const ch34x = ch34xNameOf(device);
+  const usbName = usbNameOf(device);
+  const ch34x = isCh34x(device) ? usbName : undefined;
   return {
     id,
     // A CH34x calls itself "USB Serial", or nothing at all.
@@ -25,7 +26,7 @@ export function describeDevice(device: UsbDevice, hasVendorDriver: boolean): Ser
     productId,
     driver: ch34x && hasVendorDriver ? VENDOR_DRIVER : LIBRARY_DRIVER,
     isVirtual: false,
-    isPreferred: ch34x !== null,
+    isPreferred: usbName !== undefined,
     hasPermission,
   };
 }

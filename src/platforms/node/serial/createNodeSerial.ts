@@ -1,7 +1,7 @@
 import type { Serial, SerialDevice } from '../../../ports/serial';
-import { ch34xNameOf } from '../../shared/ch34x';
+import { usbNameOf } from '../../../ports/usbIds';
 import { watchByPolling } from '../watchByPolling';
-import { createPortFinder, type FoundPort } from './findPorts';
+import { connectsByItself, createPortFinder, type FoundPort } from './findPorts';
 import { openLink } from './openLink';
 
 const POLL_MS = 250;
@@ -33,7 +33,7 @@ export function createNodeSerial(namedPath?: string | null): Serial {
   }
 
   function describe({ id, port }: Plug): SerialDevice {
-    const maker = ch34xNameOf(port) ?? port.manufacturer;
+    const maker = usbNameOf(port) ?? port.manufacturer;
     return {
       id,
       name: maker ? `${maker} (${port.path})` : port.path,
@@ -41,7 +41,7 @@ export function createNodeSerial(namedPath?: string | null): Serial {
       productId: port.productId,
       driver: 'System serial driver',
       isVirtual: false,
-      isPreferred: namedPath !== undefined || ch34xNameOf(port) !== null,
+      isPreferred: namedPath !== undefined || connectsByItself(port),
       // No prompt could grant it here, so a refusal comes from `open`, with what to do about it.
       hasPermission: true,
     };

@@ -1,5 +1,6 @@
 import { readdir, realpath, stat } from 'node:fs/promises';
 import { SerialPort } from 'serialport';
+import { isCh34x, isMaestro } from '../../../ports/usbIds';
 
 export interface FoundPort {
   path: string;
@@ -8,10 +9,14 @@ export interface FoundPort {
   manufacturer: string | null;
   vendorId: number | null;
   productId: number | null;
+  /** It is the second of a device's two ports. */
+  isSecond: boolean;
 }
 
 const IS_WINDOWS = process.platform === 'win32';
 const USB_NODE = /^(tty(USB|ACM|WCH|XRUSB)|tty\.)/;
+/** USB interface 2, as Linux and Windows name it, or the data interface after it on macOS. */
+const SECOND_PORT = /-if02|MI_02|usbmodem\w*3$/;
 /** udev describes a device a moment after its node appears. */
 const SETTLE_MS = 3000;
 
@@ -21,17 +26,22 @@ async function identityOf(path: string): Promise<string | null> {
   return stats && `${stats.rdev}:${stats.ino}:${stats.ctimeMs}`;
 }
 
+/** A computer has other serial devices, which opening would disturb or reset. */
+export const connectsByItself = (port: FoundPort): boolean =>
+  isCh34x(port) || (isMaestro(port) && !port.isSecond);
+
 const hexNumber = (text: string | undefined): number | null => (text ? parseInt(text, 16) : null);
 
 /** Every port that the system lists. Rejects where it cannot, as on a Linux without udev. */
 export async function listSystemPorts(): Promise<FoundPort[]> {
   return Promise.all(
-    (await SerialPort.list()).map(async ({ path, manufacturer, vendorId, productId }) => ({
+    (await SerialPort.list()).map(async ({ path, manufacturer, vendorId, productId, pnpId }) => ({
       path,
       identity: (await identityOf(path)) ?? '',
       manufacturer: manufacturer ?? null,
       vendorId: hexNumber(vendorId),
       productId: hexNumber(productId),
+      isSecond: SECOND_PORT.test(pnpId ?? path),
     })),
   );
 }
@@ -60,7 +70,11 @@ function createCachedLister(): () => Promise<FoundPort[]> {
 export function createPortFinder(namedPath?: string): () => Promise<FoundPort[]> {
   const list = createCachedLister();
   if (namedPath === undefined) {
-    return async () => (await list()).filter(({ vendorId }) => vendorId !== null);
+    // A Maestro's second port only leads to its TTL pins.
+    return async () =>
+      (await list()).filter(
+        (port) => port.vendorId !== null && !(isMaestro(port) && port.isSecond),
+      );
   }
 
   return async () => {
@@ -70,7 +84,7 @@ export function createPortFinder(namedPath?: string): () => Promise<FoundPort[]>
     // No pseudo-terminal is ever listed, but Windows has only its list to go by.
     const listed = (await list()).find(({ path }) => path.toUpperCase() === target.toUpperCase());
     if (IS_WINDOWS && !listed) return [];
-    const unlisted = { manufacturer: null, vendorId: null, productId: null };
+    const unlisted = { manufacturer: null, vendorId: null, productId: null, isSecond: false };
     return [{ ...(listed ?? unlisted), path: namedPath, identity }];
   };
 }

@@ -1,4 +1,5 @@
 import type { Clock } from '../../../ports/clock';
+import type { ServoTrouble } from '../../../ports/virtualBoard';
 import type { Horns } from '../horns';
 
 /** What firmware runs on. */
@@ -6,6 +7,7 @@ export interface Hardware {
   clock: Clock;
   horns: Horns;
   reply(text: string): void;
+  trouble(): ServoTrouble;
 }
 
 export interface Firmware {

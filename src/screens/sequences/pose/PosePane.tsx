@@ -4,6 +4,7 @@ import { steerableChannels } from '../../../model/wiring';
 import { Column, Skippable, Text } from '../../../ui';
 import { ChannelRow } from '../../control/ChannelRow';
 import { MoveButtons, MoveTime } from '../../control/MoveControls';
+import { ServoTools } from '../../servos/ServoTools';
 import { useTopic, useWiring } from '../../useApi';
 import { BoardStrip } from '../../virtualBoard/BoardStrip';
 import { Pane } from '../editor/Pane';
@@ -28,6 +29,7 @@ const Sliders = memo(function Sliders() {
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
       <Skippable label="Skip the channels">
+        <ServoTools />
         {channels.map((channel) => (
           <ChannelRow key={channel.joint.channel} wired={channel} roomy={false} />
         ))}

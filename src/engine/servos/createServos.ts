@@ -1,0 +1,112 @@
+import { clamp, outside } from '../../support/check';
+import { createListeners } from '../../support/listeners';
+import { DONE, refuse, type Result } from '../../support/result';
+import type { Context } from '../context';
+import type { Reading } from '../drivers/driver';
+import { createScan } from './scan';
+
+/** Long enough to come back gently from just outside a limit. */
+const WAKE_MS = 500;
+/** Feetech's servos shut down at 70 °C. */
+const HOT_CELSIUS = 65;
+const TOO_HOT = 'is too hot';
+
+export type ServoState = Omit<Reading, 'channel' | 'isRelaxed'> & { isSilent: boolean };
+export type Servos = ReturnType<typeof createServos>;
+
+/** The servos themselves: relaxing and waking them, and what they say. */
+export function createServos(context: Context) {
+  const { log, joints, motion } = context;
+  const { board, poller, events } = motion;
+  const changes = createListeners();
+  const logged = new Map<number, string>();
+
+  const relaxed = (): number[] =>
+    [...board.grips]
+      .flatMap(([channel, grip]) => (grip === 'relaxed' ? channel : []))
+      .sort((a, b) => a - b);
+
+  function alarmOf(channel: number): string | null {
+    const { alarms = [], celsius = 0 } = poller.servos.get(channel)?.reading ?? {};
+    let troubles =
+      celsius >= HOT_CELSIUS && !alarms.includes(TOO_HOT) ? [...alarms, TOO_HOT] : alarms;
+    if (poller.isLost(channel)) troubles = ['has stopped answering'];
+    if (troubles.length === 0 || !joints.wiring().profile.hasFeedback) return null;
+    const name = joints.wiring().channels.get(channel)?.joint.name;
+    const words = troubles.map((one) =>
+      one === TOO_HOT && celsius ? `${one} (${celsius} °C)` : one,
+    );
+    return `Servo ${channel}${name ? ` (${name})` : ''} ${words.join(' and ')}`;
+  }
+
+  function noteChange(channel: number): void {
+    const alarm = alarmOf(channel);
+    // Each degree is not another alarm.
+    const kind = alarm?.replace(/ \(\d+ °C\)/, '') ?? '';
+    if (alarm && kind !== logged.get(channel)) log.note('error', alarm);
+    logged.set(channel, kind);
+    changes.notify();
+  }
+
+  events.on('read', ({ channel }) => noteChange(channel));
+  events.on('silent', noteChange);
+  events.on('progressed', changes.notify);
+  events.on('reset', changes.notify);
+
+  return {
+    ...createScan(context),
+    onChange: changes.add,
+    relaxed,
+    alarms: (): string[] => [...poller.servos.keys()].flatMap((channel) => alarmOf(channel) ?? []),
+
+    /** By channel, for those that have answered or should have. */
+    states(): Record<number, ServoState> {
+      const { profile, shown } = joints.wiring();
+      const states: Record<number, ServoState> = {};
+      for (const servo of profile.hasFeedback ? poller.servos.values() : []) {
+        const { pulseUs, loadPercent, celsius, volts } = servo.reading ?? {};
+        if (!servo.reading && !shown.includes(servo.channel)) continue;
+        states[servo.channel] = {
+          pulseUs,
+          loadPercent,
+          celsius,
+          volts,
+          isSilent: poller.isSilent(servo),
+        };
+      }
+      return states;
+    },
+
+    /** For servos that were unplugged on purpose. */
+    forgetLost(): void {
+      [...poller.servos.keys()]
+        .filter(poller.isLost)
+        .forEach((channel) => poller.servos.delete(channel));
+      changes.notify();
+    },
+
+    /** Null means all. */
+    relax(channel: number | null): Result {
+      const { channels, profile } = joints.wiring();
+      if (channel !== null && !channels.has(channel))
+        return refuse(outside('channel', channel, profile.channels));
+      const inUse = [...channels].filter(([one, { isSpare }]) => !isSpare || board.grips.has(one));
+      return motion.relax(channel === null ? inUse.map(([one]) => one) : [channel]);
+    },
+
+    /** Each holds where it was measured or, with no feedback, where it was last told to be. */
+    wake(channel: number | null): Result {
+      const waking = relaxed().filter((one) => channel === null || one === channel);
+      const targets = waking.flatMap((one) => {
+        const wired = joints.wiring().channels.get(one);
+        const hereUs = board.positions.at(one, Infinity)?.pulseUs;
+        // One that was never driven has nowhere to hold, and stays without pulses.
+        if (hereUs === undefined) board.grips.delete(one);
+        if (hereUs === undefined || !wired || wired.leader) return [];
+        return { channel: one, pulseUs: clamp(hereUs, wired.rangeUs) };
+      });
+      changes.notify();
+      return targets.length > 0 ? motion.move({ targets, timeMs: WAKE_MS }) : DONE;
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import { useState, type ReactElement } from 'react';
+import { defaultJoint } from '../../model/joint';
+import type { Wiring } from '../../model/wiring';
+import { check, wholeNumber } from '../../support/check';
+import { Button, report, Row, Section } from '../../ui';
+import { DraftNumber } from '../forms/DraftNumber';
+import { numberIn } from '../forms/useForm';
+import { useApi } from '../useApi';
+
+/** For boards with far more pins or IDs than any one robot uses. */
+export function AddChannel({
+  wiring: { channels, shown, profile },
+}: {
+  wiring: Wiring;
+}): ReactElement | null {
+  const { joints } = useApi();
+  const [typed, setTyped] = useState<string | null>(null);
+  const [fault, setFault] = useState<string>();
+  if (!profile.usualChannels) return null;
+  const text = typed ?? String(Math.min(profile.channels.max, (shown.at(-1) ?? 0) + 1));
+
+  async function add(): Promise<void> {
+    const channel = check(wholeNumber('channel', profile.channels), numberIn(text));
+    setFault(channel.ok ? undefined : channel.reason);
+    if (!channel.ok) return;
+    const joint = channels.get(channel.value)?.joint ?? defaultJoint(channel.value);
+    if (report(await joints.save([{ ...joint, hidden: false }]))) setTyped(null);
+  }
+
+  return (
+    <Section>
+      <Row align="flex-end">
+        <DraftNumber label="Another channel" value={text} error={fault} onChangeText={setTyped} />
+        <Button label="Add" aria-label="Add channel" onPress={add} />
+      </Row>
+    </Section>
+  );
+}

@@ -1,0 +1,23 @@
+import fc from 'fast-check';
+
+const channel = fc.integer({ min: 1, max: 8 });
+const pulseUs = fc.integer({ min: 700, max: 2300 });
+const timeMs = fc.constantFrom(100, 150, 1000);
+const kind = <Name extends string>(name: Name) => fc.constant(name);
+
+/** What scripts, people and cables do to a robot. */
+export const action = fc.oneof(
+  { weight: 4, arbitrary: fc.tuple(kind('udp'), channel, pulseUs, timeMs) },
+  { weight: 4, arbitrary: fc.tuple(kind('slider'), channel, pulseUs) },
+  { weight: 6, arbitrary: fc.tuple(kind('wait'), fc.oneof(fc.nat(20), fc.nat(400))) },
+  fc.tuple(kind('stream'), fc.integer({ min: 5, max: 60 }), fc.integer({ min: 1, max: 30 })),
+  fc.tuple(kind('drag'), fc.integer({ min: 5, max: 30 }), fc.integer({ min: -40, max: 40 })),
+  fc.tuple(kind('group'), fc.integer({ min: 1, max: 2 }), fc.integer({ min: 1, max: 9 })),
+  fc.tuple(fc.constantFrom('play', 'home', 'raw', 'unended', 'stop', 'udp-stop')),
+  {
+    weight: 2,
+    arbitrary: fc.tuple(fc.constantFrom('drive', 'pause', 'resume', 'leave', 'disconnect')),
+  },
+  { weight: 2, arbitrary: fc.tuple(kind('quiet')) },
+  fc.tuple(fc.constantFrom('unplug', 'cut'), fc.nat(30)),
+);
