@@ -1,3 +1,7 @@
+import { defaultJoint } from '../../src/model/joint';
+import { connectPage } from '../support/real/connectPage';
+import { waitFor } from '../support/waitFor';
+import { launchControl } from '../support/browser/launchControl';
 import { launchWithFingers, middleOf } from '../support/browser/fingers';
 import { expectLines, shown } from '../support/browser/screenActions';
 
@@ -47,4 +51,26 @@ test('Stop commits nothing that is half typed, and Resume is far from it', async
   await app.button('Stop').click();
   await app.button('Resume').waitFor();
   expect(await app.field('Port').getAttribute('aria-invalid')).not.toBe('true');
+});
+
+test('a servo outside new limits, and a Stop that was not delivered, are shown until put right', async () => {
+  const app = await launchControl({ preferences: { control: { live: true } } });
+  const { api } = await connectPage(app.page.url());
+  await api.control.setPulse(1, 2400, { send: true });
+  await app.board.waitForText('T500\r\n');
+  await app.page.waitForTimeout(600);
+  await api.joints.save([{ ...defaultJoint(1), name: 'Elbow', maxUs: 2000 }]);
+  await app.page
+    .getByText('Elbow is at 2400 µs, outside its limits of 500-2000.')
+    .first()
+    .waitFor();
+
+  await app.board.unplug();
+  await app.page.getByText('No device').first().waitFor();
+  await app.button('Stop').click();
+  const notice = app.page.getByText('Stop was not delivered').first();
+  await notice.waitFor();
+  app.board.replug();
+  await notice.waitFor({ state: 'detached' });
+  await waitFor(() => expect(app.board.lines()).toEqual(['#1P2400T500', '#STOP']));
 });

@@ -1,5 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { DATABASE_NAME } from '../../src/platforms/node/storage';
 import { createBench } from '../support/real/createBench';
 import { launchBridge } from '../support/real/launchBridge';
@@ -44,7 +45,7 @@ it('says that the serial port is busy, and takes it once it is free', async () =
   await second.waitForOutput(/^Connected/m);
 });
 
-it.each(['SIGINT', 'SIGTERM', 'SIGHUP'] as const)(
+it.each(['SIGINT', 'SIGTERM', 'SIGHUP', 'SIGUSR2', 'SIGABRT'] as const)(
   'drops its backlog, stops the board and ends cleanly on %s',
   async (signal) => {
     const { board, createPeer, stop } = await launchBridge({ args: ['--baud', '300'] });
@@ -55,6 +56,35 @@ it.each(['SIGINT', 'SIGTERM', 'SIGHUP'] as const)(
     expect(board.lines().length).toBeLessThan(30);
   },
 );
+
+it('stops the board on a crash', async () => {
+  const { flags, board, createPeer } = await createBench({});
+  const crash = "process.on('SIGWINCH', () => { throw new Error('planted') })";
+  const cli = startCli(['bridge', ...flags], {
+    nodeArgs: ['--import', `data:text/javascript,${crash}`],
+  });
+  await cli.waitForOutput(/^Listening on UDP/m);
+  await (await createPeer()).ask('#1P1000T1000\nPING');
+  expect(await cli.stop('SIGWINCH')).toMatchObject({ code: 1 });
+  await board.waitForText('#STOP\r\n');
+});
+
+it('stops the board on Ctrl-Z, and obeys no move that waited for it to wake', async () => {
+  const { board, child, createPeer } = await launchBridge();
+  const peer = await createPeer();
+  await peer.ask('#1P1000T1000\nPING');
+  child.kill('SIGTSTP');
+  await board.waitForText('#STOP\r\n');
+  await sleep(1500);
+  for (let count = 0; count < 100; count++) await peer.send('#1P2000T100');
+  child.kill('SIGCONT');
+  await waitFor(async () => {
+    await peer.send('#2P900T100');
+    expect(board.lines()).toContain('#2P900T100');
+  });
+  expect(board.lines()).not.toContain('#1P2000T100');
+  expect(peer.received[1]).toMatch(/^ERR .*suspended/);
+});
 
 it('writes nothing from start to end when nobody asked for a move', async () => {
   const first = await launchBridge();

@@ -1,3 +1,5 @@
+import { defaultJoint } from '../../src/model/joint';
+import { seedDataFolder } from '../support/real/seedDataFolder';
 import { launchBridge } from '../support/real/launchBridge';
 import { createLossyNetwork } from '../support/real/lossyNetwork';
 import { runCli, startCli } from '../support/real/runCli';
@@ -103,4 +105,33 @@ test('a device that falls silent ends it', async () => {
   const { code, stderr } = await runCli(['play', network.address, temporaryFile(ENDLESS)]);
   expect([code, stderr]).toEqual([1, expect.stringMatching(/No answer from .*\nStopped/)]);
   await bridge.board.waitForText('#STOP\r\n');
+});
+
+test("it keeps to the device's limits, and a wheel turns through a long hold and no longer", async () => {
+  const channels = {
+    1: { ...defaultJoint(1), maxUs: 2000 },
+    6: { ...defaultJoint(6), continuous: true, homeUs: 1485 },
+  };
+  const bridge = await launchBridge({ dataFolder: await seedDataFolder({ channels }) });
+  expect(await runCli(playOn(bridge, '#1P1500T100\n#1P2400T100'))).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('step 2: channel 1 pulse 2400 is outside 500-2000'),
+  });
+  const lines = ['#6P1800T100', '#6P1850T100', '#1P900T100'];
+  expect((await runCli(playOn(bridge, lines.join('\n').replace('1850T100', '$&D1500')))).code).toBe(
+    0,
+  );
+  await waitFor(() => expect(bridge.board.lines()).toEqual([...lines, '#6P1485T100']));
+});
+
+test("another sender's Stop ends it", async () => {
+  const bridge = await launchBridge();
+  const player = startCli(playOn(bridge, '#1P1000T100\n#1P2000T100', '--repeat', '99'));
+  await bridge.board.waitForText('#1P1000T100\r\n');
+  await (await bridge.createPeer()).ask('#STOP');
+  expect(await player.exited).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('ended by a Stop'),
+  });
+  expect(bridge.board.text()).toMatch(/^[^S]*(#STOP\r\n)+$/);
 });

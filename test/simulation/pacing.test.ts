@@ -260,3 +260,33 @@ test('a faster wire is not suggested when the board is the bottleneck, and the l
   expect(status).toMatchObject({ outrunBaud: null, load: 0, lagMs: 0 });
   expect(status.replacedCount).toBeGreaterThan(90);
 });
+
+test('a burst right after a Stop is whole, though the stream before it was thinned', async () => {
+  const app = await startSimulatedApp({ baud: 9600 });
+  await stream(app, 100, 20, (index) => wideLine(12, 1000 + index));
+  app.network.send('#STOP');
+  app.line.take();
+  await stream(app, 10, 0, (index) => wideLine(12, 2000 + index));
+  await app.clock.advance(5000);
+  expect(app.line.lines()).toHaveLength(10);
+});
+
+test.each([
+  ['standard', 9600, 97],
+  ['torobot-16', 115200, 500],
+])('on %s at %i baud a thinned stream adds one move to the lag', async (board, baud, moveMs) => {
+  const app = await startSimulatedApp({ board, baud });
+  await stream(app, 100, 20, (index) => wideLine(12, 1000 + index, 500));
+  app.network.send(wideLine(12, 2000, 500));
+  const { lagMs } = app.engine.motion.wireStatus();
+  expect(lagMs).toBeGreaterThanOrEqual(moveMs);
+  expect(lagMs).toBeLessThanOrEqual(2 * moveMs + 10);
+});
+
+test('lines are paced for a new baud rate at once', async () => {
+  const app = await startSimulatedApp();
+  app.engine.connection.setLine({ baud: 10_000 });
+  await stream(app, 2, 0, () => '#1P1500T100');
+  await app.clock.advance(100);
+  expect(app.line.writes.map(({ atMs }) => atMs)).toEqual([0, 13]);
+});

@@ -109,3 +109,13 @@ test('STATUS has no pose from before a replug', async () => {
   network.send('STATUS');
   expect(network.takeAnswers()[0]).toContain('"pose":{}');
 });
+
+test('a raw move ends the capped move of its joint', async () => {
+  const { engine, clock, line, network, setUp, place } = await startSimulatedApp();
+  await place({ 1: 1000 });
+  setUp(1, { speedCapUsPerS: 100 });
+  network.send('#1P2000T100');
+  engine.motion.raw(Buffer.from('#1P900T1000\r\n'));
+  await clock.advance(20_000);
+  expect(line.lines()).toEqual(['#1P1100T1000', '#1P900T1000']);
+});

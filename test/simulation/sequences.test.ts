@@ -231,3 +231,23 @@ test('the waiting step of an ended sequence shares no line with the next one on 
   await clock.advance(5000);
   expect(line.lines()).toEqual(['#16P1500T3000', '#1P900T500', '#1P2000T500']);
 });
+
+test('Resume tapped twice plays nothing twice', async () => {
+  const { engine, clock, line, addSequence } = await startSimulatedApp();
+  const id = addSequence('a', [step({ 1: 900 }, 200)]);
+  engine.player.play(id, { passes: 3 });
+  engine.player.resume(id);
+  await clock.advance(5000);
+  expect(line.writes.map(({ atMs }) => atMs)).toEqual([0, 200, 400]);
+});
+
+test('a line that two sequences share takes the longer of their times', async () => {
+  const { engine, clock, line, network, addSequence } = await startSimulatedApp({
+    board: 'torobot-16',
+  });
+  network.send('#16P1500T1000');
+  engine.player.play(addSequence('quick', [step({ 1: 900 }, 200)]));
+  engine.player.play(addSequence('slow', [step({ 2: 900 }, 800)]));
+  await clock.advance(5000);
+  expect(line.lines().slice(1)).toEqual(['#1P900#2P900T800']);
+});

@@ -246,3 +246,11 @@ test("Centre, an untouched row and a row after a restart are at the wheel's neut
   const { control } = (await startSimulatedApp({ storage })).engine;
   expect([control.row(1).pulseUs, control.row(6).pulseUs]).toEqual([1500, 1485]);
 });
+
+test('a wheel that is still gathering speed under its own cap stays at its neutral', async () => {
+  const app = await startRover();
+  app.setUp(6, { continuous: true, homeUs: 1485, speedCapUsPerS: 50 });
+  await app.place({ 6: 1485 });
+  await app.stream(2, 100);
+  expect(await app.writtenBy(nothing)).toEqual([NEUTRAL]);
+});

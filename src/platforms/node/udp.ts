@@ -29,7 +29,13 @@ export function createNodeUdp(listenHost = ALL_ADDRESSES): Udp {
 
       const suspension = watchForSuspension();
       socket.on('close', suspension.end).on('message', (bytes, { address: host, port }) => {
-        if (!closed) listener.onDatagram({ host, port, bytes, isStale: suspension.isStale() });
+        if (!closed)
+          listener.onDatagram({
+            host,
+            port,
+            bytes,
+            ...(suspension.isStale() && { isStale: true }),
+          });
       });
       socket.on('error', (error) => {
         if (closed) return;

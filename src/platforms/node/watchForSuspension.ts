@@ -29,7 +29,8 @@ export function watchForSuspension(): { isStale(): boolean; end(): void } {
   return {
     isStale() {
       noteRunning();
-      return staleCount !== null && ++staleCount > 0;
+      if (staleCount !== null) staleCount++;
+      return staleCount !== null;
     },
     end: () => clearInterval(timer),
   };

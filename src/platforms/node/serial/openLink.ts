@@ -62,12 +62,13 @@ export async function openLink(
     while (adjusting) await adjusting;
     if (closed) throw new Error('The port is closed');
     gathering.noteWrite();
+    const backlog = outflow.backlog();
     const mine = { isWanted: true };
     const send = (): Promise<void> | null => {
       outflow.noteWritten(bytes.length, settings.baud);
       return mine.isWanted ? transfer.write(bytes, () => mine.isWanted) : null;
     };
-    const remainder = outflow.stall()?.then(send) ?? send();
+    const remainder = backlog?.then(send) ?? send();
     if (!remainder) return;
 
     blocked = mine;
@@ -118,7 +119,7 @@ export async function openLink(
   return {
     write,
     dropStalled() {
-      if (!blocked && !outflow.stall()) return false;
+      if (!outflow.isStalled() && !transfer.isFull()) return false;
       if (blocked) blocked.isWanted = false;
       adjust(() => port.flush()).catch(() => {});
       return true;

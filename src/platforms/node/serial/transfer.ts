@@ -11,6 +11,8 @@ export interface Transfer {
   read(areDue: boolean): Promise<Uint8Array>;
   /** Returns null when the driver took everything at once. */
   write(bytes: Uint8Array, isWanted: () => boolean): Promise<void> | null;
+  /** A write is waiting because the system has no room for it. */
+  isFull(): boolean;
 }
 
 const READ_BYTES = 16 * 1024;
@@ -25,6 +27,7 @@ function bindingTransfer(port: Port): Transfer {
       return new Uint8Array(buffer.subarray(0, bytesRead));
     },
     write: (bytes) => port.write(Buffer.from(bytes)),
+    isFull: () => false,
   };
 }
 
@@ -35,6 +38,7 @@ function bindingTransfer(port: Port): Transfer {
  */
 function descriptorTransfer(port: UnixPort): Transfer {
   const buffer = Buffer.alloc(READ_BYTES);
+  let isFull = false;
 
   /** Null where the call would have had to wait. */
   function attempt(call: (fd: number) => number): number | null {
@@ -75,8 +79,10 @@ function descriptorTransfer(port: UnixPort): Transfer {
     },
     write(bytes, isWanted) {
       const written = writeFrom(bytes, 0);
-      return written === bytes.length ? null : finish(bytes, written, isWanted);
+      isFull = written < bytes.length;
+      return isFull ? finish(bytes, written, isWanted).finally(() => (isFull = false)) : null;
     },
+    isFull: () => isFull,
   };
 }
 
