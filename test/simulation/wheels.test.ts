@@ -121,6 +121,15 @@ describe('a wheel that one command set turning', () => {
     expect(read(engine.motion.stopOwedAtom)).toBe(false);
   });
 
+  test('is still owed its Stop after the virtual board has been used', async () => {
+    const { engine, line, writtenBy } = await drive();
+    await writtenBy(line.unplug);
+    engine.ports.virtualBoard.setPluggedIn(true);
+    await writtenBy(() => engine.connection.connect('virtual'));
+    await writtenBy(engine.connection.disconnect);
+    expect(await writtenBy(line.plug)).toEqual(['#STOP', NEUTRAL]);
+  });
+
   test('gets the whole of a Stop that Disconnect follows at once', async () => {
     const { engine, writtenBy } = await drive();
     const tapBoth = () => (engine.stop(), engine.connection.disconnect());

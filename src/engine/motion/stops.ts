@@ -27,13 +27,16 @@ export function createStops(
   /** A Stop has not reached the board, and is written as soon as a device is connected. */
   const owedAtom = atom(false);
   let isLeaving = false;
+  let wasReal = false;
+  /** The virtual board cannot take a Stop or a neutral in a real one's place. */
+  let isOwedElsewhere = false;
 
   /** Ends everything and writes the board's stop command next. */
   function stop(): Result {
     const isConnected = connection.isConnected();
     if (isConnected) sender.stop();
     events.emit('halted');
-    atoms.set(owedAtom, !isConnected);
+    atoms.set(owedAtom, !isConnected || isOwedElsewhere);
     return isConnected ? DONE : NO_DEVICE;
   }
 
@@ -56,7 +59,12 @@ export function createStops(
     events.emit('halted');
   });
   connection.events.on('opened', () => {
-    if (atoms.get(owedAtom)) stop();
+    const isReal = !atoms.get(connection.sessionAtom).device?.isVirtual;
+    const isOwed = atoms.get(owedAtom);
+    const wasLeftGoing = wasReal && (isOwed || board.turningWheels().length > 0);
+    isOwedElsewhere = !isReal && (isOwedElsewhere || wasLeftGoing);
+    wasReal = isReal;
+    if (isOwed || isOwedElsewhere) stop();
     // A wheel that was left turning has had no owner since.
     else release.wheels(() => true);
   });

@@ -1,5 +1,5 @@
 import { atom, useAtom } from 'jotai';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Banner, report } from '../../ui';
 import { InterruptedNotice } from '../remote/InterruptedNotice';
@@ -15,7 +15,7 @@ const POWER_HINT = Platform.select({
 export function Notices(): ReactElement {
   return (
     <>
-      <UndeliveredStop />
+      {useTopic('app.stopOwed') && <UndeliveredStop />}
       <ConnectionFault />
       <ServoNotices />
       <FailedSave />
@@ -31,11 +31,13 @@ export function Notices(): ReactElement {
 }
 
 function UndeliveredStop(): ReactElement | null {
-  if (!useTopic('app.stopOwed')) return null;
+  const [dismissed, setDismissed] = useState(false);
+  if (dismissed) return null;
   return (
     <Banner
       tone="danger"
-      message="Stop was not delivered: there is no device. It is sent on connecting. If anything still moves, cut the servo power."
+      message="Stop was not delivered, and will be sent when the board is connected. If anything still moves, cut the servo power."
+      onDismiss={() => setDismissed(true)}
     />
   );
 }
