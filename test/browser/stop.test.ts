@@ -41,6 +41,7 @@ test('Stop commits nothing that is half typed, and Resume is far from it', async
   const resume = await app.button('Resume').boundingBox();
   expect(resume.y).toBeGreaterThan((await middleOf(app.button('Stop'))).y + 200);
   expect(await app.bar.innerText()).toContain('115200');
+  await app.page.keyboard.press('End');
   await app.page.keyboard.type('00\n');
   await shown(app, '230400 baud').waitFor();
 
