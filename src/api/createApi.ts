@@ -1,5 +1,6 @@
 import type { Engine } from '../engine/createEngine';
 import { appApi } from './app';
+import { boardMemoryApi } from './boardMemory';
 import type { Caller } from './caller';
 import { connectionApi } from './connection';
 import { controlApi } from './control';
@@ -15,6 +16,7 @@ import { virtualBoardApi } from './virtualBoard';
 /** All that a client can do and see, by area. It is made anew for each client. */
 export const createApi = (engine: Engine, caller: Caller) => ({
   app: appApi(engine, caller),
+  boardMemory: boardMemoryApi(engine),
   connection: connectionApi(engine),
   control: controlApi(engine),
   files: filesApi(engine, caller),

@@ -13,8 +13,9 @@ import { createGroups } from './library/createGroups';
 import { createLog } from './log/createLog';
 import { createRuns } from './player/runs';
 import { createMotion } from './motion/createMotion';
-import type { Input } from './motion/inputs';
-import { resolveTargets } from '../model/wiring';
+import { SCREENS } from './motion/inputs';
+import { createLines } from './inputs/lines/createLines';
+import { createBoardMemory } from './boardMemory/createBoardMemory';
 import { createScreens } from './inputs/screens';
 import { createRemote } from './inputs/udp/createRemote';
 import { reportActivity } from './reportActivity';
@@ -58,13 +59,14 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
   const player = createPlayer(context);
   const takes = createTakes(context, sequences);
   const servos = createServos(context);
+  const lines = createLines(context, groups, servos);
   const remote = createRemote(
     context,
     ports,
-    { groups, sequences, player, servos },
+    { lines, sequences, player, servos },
     overrides.allowed,
   );
-  const terminal = createTerminal(context, ports, { check, execute });
+  const terminal = createTerminal(context, ports, { check: lines.check, execute });
   const recordingAtoms = [
     atom((get) => get(takes.stateAtom) !== null),
     terminal.recorder.isRecordingAtom,
@@ -82,16 +84,8 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
     return motion.drained();
   }
 
-  function check(command: Command): Result<unknown> {
-    if (command.kind === 'move') return resolveTargets(joints.wiring(), command.targets);
-    return command.kind === 'groups' ? groups.checkRun(command) : DONE;
-  }
-
-  function execute(command: Command, ending?: string, input?: Input): Result {
-    if (command.kind === 'stop') return stop();
-    return command.kind === 'move'
-      ? motion.move(command, { ending, input })
-      : groups.run(command, ending, input);
+  function execute(command: Command, ending?: string, input = SCREENS): Result {
+    return command.kind === 'stop' ? stop() : lines.execute(command, input, ending);
   }
 
   function matchVirtualBoard(): void {
@@ -126,6 +120,7 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
     hints,
     screens: createScreens(context),
     control,
+    boardMemory: createBoardMemory(context),
     calibration: createCalibration(context),
     groups,
     sequences,

@@ -13,6 +13,13 @@ export interface Unit {
   range: Range;
 }
 
+/** How a board keeps sequences. */
+export interface MemoryTraits {
+  leastStepMs: number;
+  /** It erases this many numbered poses at a time. Null where it finds a free place itself. */
+  posesPerBlock: number | null;
+}
+
 /** What a board can do, as plain data. How to tell it is its driver's business. */
 interface Traits {
   label: string;
@@ -42,6 +49,8 @@ interface Traits {
   programs: Range;
   /** What they need that the board may lack. */
   programsNote: string | null;
+  /** Null where the app cannot store a sequence in it. */
+  memory: MemoryTraits | null;
   /** The board itself reads lines such as `#1P1500T500`. */
   takesLines: boolean;
   /** The rate to start with over USB. */
@@ -70,6 +79,7 @@ const STANDARD: Traits = {
   storesPrograms: true,
   programs: { min: 1, max: 3 },
   programsNote: null,
+  memory: null,
   takesLines: true,
   baud: 115200,
   pinBaud: null,
@@ -84,7 +94,9 @@ const torobot = (channelCount: number): Traits => ({
   timeRangeMs: { min: 100, max: 9999 },
   requiresTime: true,
   moves: 'queued',
-  programs: { min: 1, max: 255 },
+  programs: { min: 0, max: 255 },
+  // Kit firmware makes a step of 100 ms at once, in place of storing it.
+  memory: { leastStepMs: 101, posesPerBlock: null },
   pinBaud: 9600,
 });
 
@@ -96,6 +108,7 @@ const rtrobot = (channelCount: number): Traits => ({
   firmware: 'rtrobot',
   timeRangeMs: { min: 0, max: 9999 },
   programs: { min: 0, max: 254 },
+  memory: null,
 });
 
 /** What the boards with a binary protocol start from. */
@@ -201,6 +214,21 @@ const BOARDS = {
     timeRangeMs: { min: 0, max: 30_000 },
     moves: 'timed',
     baud: 9600,
+  },
+  zhongling: {
+    ...STANDARD,
+    label: 'Zhongling controller or bus servos',
+    advice:
+      'Any board that reads #000P1500T1000!. Give the servos a supply of their own. Only bus servos can relax or say where they are.',
+    firmware: 'zhongling',
+    channels: ANY_CHANNEL,
+    usualChannels: { min: 0, max: 5 },
+    timeRangeMs: { min: 0, max: 9999 },
+    hasFeedback: true,
+    canRelax: true,
+    programs: { min: 0, max: 9999 },
+    memory: { leastStepMs: 20, posesPerBlock: 16 },
+    takesLines: false,
   },
   'torobot-16': torobot(16),
   'torobot-24': torobot(24),

@@ -1,5 +1,6 @@
 import type { Range } from '../support/check';
 import { nearestStepUs } from './board';
+import type { Move } from './commands/command';
 import type { Target } from './pose';
 import { isContinuous, reflect, type Wiring } from './wiring';
 
@@ -16,6 +17,9 @@ export const exactly = (pulseUs: number): Position => ({ pulseUs, min: pulseUs, 
 export const isExact = (position?: Position): boolean =>
   position !== undefined && position.max - position.min < 1;
 
+const travelMs = ({ min, max }: Range, toUs: number, usPerS: number): number =>
+  Math.ceil((1000 * Math.max(toUs - min, max - toUs)) / usPerS);
+
 /** The least time within every joint's speed cap, wherever it may start. A neutral has no cap. */
 export function cappedTimeMs(wiring: Wiring, targets: readonly Target[], locate: Locate): number {
   let timeMs = 0;
@@ -23,11 +27,20 @@ export function cappedTimeMs(wiring: Wiring, targets: readonly Target[], locate:
     const wired = wiring.channels.get(channel);
     if (!wired?.joint.speedCapUsPerS) continue;
     if (pulseUs === wired.joint.homeUs && isContinuous(wired)) continue;
-    const { min, max } = locate(channel) ?? wired.rangeUs;
-    const distanceUs = Math.max(pulseUs - min, max - pulseUs);
-    timeMs = Math.max(timeMs, Math.ceil((1000 * distanceUs) / wired.joint.speedCapUsPerS));
+    const from = locate(channel) ?? wired.rangeUs;
+    timeMs = Math.max(timeMs, travelMs(from, pulseUs, wired.joint.speedCapUsPerS));
   }
   return timeMs;
+}
+
+/** The move with the time that the board gives it, to keep to the speeds that it names. */
+export function atOwnSpeeds(move: Move, locate: Locate): Move {
+  let timeMs = 0;
+  for (const { channel, pulseUs, speedUsPerS } of move.targets) {
+    const from = speedUsPerS && locate(channel);
+    if (from) timeMs = Math.max(timeMs, travelMs(from, pulseUs, speedUsPerS));
+  }
+  return timeMs > (move.timeMs ?? 0) ? { ...move, timeMs } : move;
 }
 
 /** The way-point at that share of a move. A joint with no known start goes the whole way. */

@@ -136,7 +136,7 @@ export function resolveTargets(
         const fault = describeOutside(wiring, follower.channel, mirroredUs, followerRangeUs);
         return refuse(`${fault} (it mirrors channel ${channel})`);
       }
-      resolved.push({ channel: follower.channel, pulseUs: mirroredUs });
+      resolved.push({ ...target, channel: follower.channel, pulseUs: mirroredUs });
     }
   }
   const locked = wiring.locked.find((one) => resolved.some(({ channel }) => channel === one));
@@ -153,17 +153,18 @@ export function servosOf({ channels }: Wiring, channel: number): number[] {
 export const isContinuous = ({ joint, leader, followers }: WiredJoint): boolean =>
   joint.continuous || leader?.continuous === true || followers.some((other) => other.continuous);
 
+export const isGuarded = ({ joint }: WiredJoint): boolean =>
+  joint.minUs > PULSE_RANGE_US.min ||
+  joint.maxUs < PULSE_RANGE_US.max ||
+  joint.speedCapUsPerS !== null ||
+  joint.continuous;
+
 /** Until it is chosen, a robot with a limit, a cap or a wheel starts no program that escapes them. */
 export function groupRunOf(
   chosen: GroupRunMode | null,
   { channels, profile }: Wiring,
 ): GroupRunMode {
   if (!profile.storesPrograms) return 'pose';
-  const isGuarded = ({ joint }: WiredJoint): boolean =>
-    joint.minUs > PULSE_RANGE_US.min ||
-    joint.maxUs < PULSE_RANGE_US.max ||
-    joint.speedCapUsPerS !== null ||
-    joint.continuous;
   return chosen ?? ([...channels.values()].some(isGuarded) ? 'pose' : 'both');
 }
 

@@ -14,7 +14,8 @@ export type VirtualFirmware =
   | 'hiwonder-lsc'
   | 'torobot'
   | 'rtrobot'
-  | 'ssc-32';
+  | 'ssc-32'
+  | 'zhongling';
 
 /** What befalls the first bus servo. When it is `alone`, the others are unplugged. */
 export const SERVO_TROUBLES = ['none', 'heat', 'overload', 'unplugged', 'alone'] as const;

@@ -2,6 +2,7 @@ import type { BoardName } from '../../model/board';
 import type { GroupRun, Move } from '../../model/commands/command';
 import type { Target } from '../../model/pose';
 import type { Result } from '../../support/result';
+import type { Memory } from './memory/memory';
 
 /** Each is one write. Stop may cut in between two of them, but never inside one. */
 export type Frames = readonly Uint8Array[];
@@ -79,6 +80,9 @@ export interface Driver {
   renumber?(from: number, to: number): Frames;
   /** Starts programs stored in the board. */
   program?(run: GroupRun, ending?: string): Result<Frames>;
+  /** A command in a text board's own words. */
+  line?(text: string): Frames;
+  memory?: Memory;
   /** Makes the board discard an unfinished frame, and is harmless after a whole one. */
   recovery: Uint8Array;
   /** Takes the place of `recovery` where it matters which frame may have been cut. */

@@ -7,6 +7,7 @@ import { hiwonderLscDriver } from './hiwonderLsc';
 import { lx16aDriver } from './lx16a';
 import { maestroDriver } from './maestro';
 import { rtrobotDriver, ssc32Driver, standardDriver, torobotDriver } from './textBoards';
+import { zhonglingDriver } from './zhongling';
 
 export const DRIVERS: Record<BoardProfile['firmware'], (board: BoardProfile) => Driver> = {
   standard: standardDriver,
@@ -20,4 +21,5 @@ export const DRIVERS: Record<BoardProfile['firmware'], (board: BoardProfile) => 
   torobot: torobotDriver,
   rtrobot: rtrobotDriver,
   'ssc-32': ssc32Driver,
+  zhongling: zhonglingDriver,
 };

@@ -3,7 +3,7 @@ import { MAX_DATAGRAM_BYTES } from '../../ports/udp';
 import { decodeText } from '../../support/text';
 import type { Driver, Reply } from './driver';
 
-const LINES = new RegExp(`[^\\r\\n]{1,${MAX_DATAGRAM_BYTES}}`, 'g');
+const LINE = `[^\\r\\n]{1,${MAX_DATAGRAM_BYTES}}`;
 const NOT_ASCII = /[\x80-\xff]/;
 
 /** A device may print thousands of lines a second, so only one that is forwarded gets an array. */
@@ -19,10 +19,15 @@ class ReplyLine implements Reply {
   }
 }
 
-/** Gathers a board's bytes until a line ending or a full datagram. Blank lines are skipped. */
+/**
+ * Gathers a board's bytes until a line ending or a full datagram. Blank lines are skipped. A `bare`
+ * reply is whole with no line ending, so nobody waits for the silence after it.
+ */
 export function createReplyLines(
   meaningOf?: (text: string) => Partial<Reply>,
+  bare?: RegExp,
 ): Pick<Driver, 'decode' | 'flush'> {
+  const replies = new RegExp(bare ? `${bare.source}|${LINE}` : LINE, 'g');
   let unfinished = '';
 
   function replyOf(raw: string): Reply {
@@ -32,8 +37,10 @@ export function createReplyLines(
 
   function take(more: string): Reply[] {
     const heard = unfinished + more;
-    const lines = heard.match(LINES) ?? [];
-    unfinished = '\r\n'.includes(heard.slice(-1)) ? '' : lines.pop()!;
+    const lines = heard.match(replies) ?? [];
+    const last = lines[lines.length - 1] ?? '';
+    const isFinished = '\r\n'.includes(heard.slice(-1)) || bare?.exec(last)?.[0] === last;
+    unfinished = isFinished ? '' : lines.pop()!;
     return lines.map(replyOf);
   }
 

@@ -3,6 +3,7 @@ import type { GroupRun } from '../../model/commands/command';
 import type { Target } from '../../model/pose';
 import { ok, refuse, type Result } from '../../support/result';
 import type { Driver } from './driver';
+import { TOROBOT_MEMORY } from './memory/torobot';
 import { createTextDriver, lineFrame } from './textDriver';
 
 const groupLine = ({ groups, count }: GroupRun): Result<string> =>
@@ -29,6 +30,7 @@ export function torobotDriver(board: BoardProfile): Driver {
     // It ignores the command without a count.
     programLine: ({ groups, count }) => groupLine({ groups, count: count ?? 1 }),
     meaningOf: (reply) => ({ endsProgram: reply === '#AGF' }),
+    bareReply: /A/,
   });
   let halted: readonly Target[] = [];
 
@@ -40,6 +42,7 @@ export function torobotDriver(board: BoardProfile): Driver {
 
   return {
     ...driver,
+    memory: TOROBOT_MEMORY,
     stop(order) {
       halted = withHalted(order.halted);
       const neutrals = order.neutrals.length > 0 ? withHalted(order.neutrals) : [];
@@ -54,6 +57,7 @@ export function torobotDriver(board: BoardProfile): Driver {
 export const rtrobotDriver = (board: BoardProfile): Driver =>
   createTextDriver(board, {
     stopLines: () => ['~ST'],
+    bareReply: /OK/,
     programLine: (run) => oneProgram(board, run, `G${run.groups[0]}F${run.count ?? 1}`),
   });
 

@@ -22,6 +22,7 @@ export interface Dialect {
   stopLines(order: StopOrder): string[];
   programLine(run: GroupRun): Result<string>;
   meaningOf?(reply: string): Partial<Reply>;
+  bareReply?: RegExp;
 }
 
 export const lineFrame = (line: string, ending = LINE_END): Uint8Array => encodeText(line + ending);
@@ -33,7 +34,8 @@ export function createTextDriver(board: BoardProfile, dialect: Dialect): Driver 
 
   return {
     move,
-    ...createReplyLines(dialect.meaningOf),
+    line: (text) => [lineFrame(text)],
+    ...createReplyLines(dialect.meaningOf, dialect.bareReply),
     recovery: encodeText(ABANDON_LINE),
     // Some firmware drops what arrives while it parses a finished line.
     frameGapMs: 5,

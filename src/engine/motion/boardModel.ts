@@ -79,10 +79,11 @@ export function createBoardModel(wiring: () => Wiring) {
 
     noteMove(move: Move, landsAtMs: number): void {
       const startMs = Math.max(landsAtMs, readyAtMs);
-      readyAtMs = startMs + boardTimeMs(wiring().profile, move.timeMs);
+      readyAtMs = startMs + boardTimeMs(wiring().profile, move.timeMs) + (move.pauseMs ?? 0);
       movesEndMs = Math.max(movesEndMs, startMs + (move.timeMs ?? FULL_SPEED_MS));
       positions.begin(move, startMs);
-      for (const { channel } of move.targets) {
+      for (const { channel, ownTimeMs = 0 } of move.targets) {
+        movesEndMs = Math.max(movesEndMs, startMs + ownTimeMs);
         commanded.add(channel);
         grips.set(channel, 'held');
         unsureWheels.delete(channel);

@@ -3,17 +3,20 @@ import mitt, { type Emitter } from 'mitt';
 import type { GroupRun, Move } from '../../model/commands/command';
 import type { Target } from '../../model/pose';
 import type { Locate } from '../../model/travel';
-import { resolveTargets, servosOf, type Wiring } from '../../model/wiring';
-import { DONE, refuse, type Result } from '../../support/result';
+import { resolveTargets, type Wiring } from '../../model/wiring';
+import type { Cancel } from '../../support/cancel';
+import { DONE, refuse, type Refusal, type Result } from '../../support/result';
 import { NO_DEVICE, type Connection } from '../connection/createConnection';
 import type { Basics } from '../context';
-import type { Frames, Reading, Reply } from '../drivers/driver';
+import type { Frames, Reading } from '../drivers/driver';
 import { createBoardModel, type BoardModel } from './boardModel';
 import { comesFrom, createOwners, SCREENS, type Input, type Owners } from './inputs';
 import { createIntake } from './intake';
 import { createLongMoves, type LongMoves } from './longMoves';
 import { followMeasurements } from './measured';
 import { BACKLOG_LIMIT_MS } from './overload';
+import { createOrders } from './orders';
+import type { Answer } from './queries';
 import { createPoller, type Poller } from './poller';
 import { createQueue, type Entry, type Queue } from './queue';
 import { createRamps, type Ramps } from './ramps';
@@ -37,7 +40,7 @@ type MotionEvents = {
   written: { move: Move; targets: readonly Target[]; atMs: number };
   /** The port took a command. */
   progressed: void;
-  reply: Reply;
+  reply: Answer;
   /** All that waited has crossed the wire. */
   idle: void;
   /** Stop, a lost device or a new rig: whatever was waiting is gone. */
@@ -83,6 +86,7 @@ export function createMotion(basics: Basics, connection: Connection) {
   /** A wheel turns, or commands are waiting that will need the clock for a while yet. */
   const busyAtom = atom(false);
   let isBusy = false;
+  let reserved: { input: Input; refusal: Refusal } | null = null;
   // A plain copy, since reading an atom costs more than all else on the way to the wire.
   let currentWiring = joints.wiring();
   const wiring = (): Wiring => currentWiring;
@@ -105,6 +109,7 @@ export function createMotion(basics: Basics, connection: Connection) {
     const isBacklogged = queue.entries().length > 0 && (isBusy || lagMs() > BACKLOG_LIMIT_MS);
     const isBusyNow =
       isBacklogged ||
+      reserved !== null ||
       Math.min(longMoves.dueMs(), ramps.dueMs()) < Infinity ||
       (connection.isConnected() && board.turningWheels().length > 0);
     if (isBusyNow !== isBusy) atoms.set(busyAtom, (isBusy = isBusyNow));
@@ -115,6 +120,12 @@ export function createMotion(basics: Basics, connection: Connection) {
   connection.events.on('opened', () => events.emit('reset'));
   connection.events.on('closed', () => events.emit('reset'));
   const stops = createStops(parts, connection, sender, releaser);
+
+  /** Why this input can have nothing written now. */
+  function findBar(input: Input): Refusal | null {
+    if (!stops.takesCommands()) return NO_DEVICE;
+    return reserved && reserved.input !== input ? reserved.refusal : null;
+  }
 
   function accept(queued: Result, input: Input, targets: readonly Target[] = []): Result {
     if (!queued.ok) return queued;
@@ -168,35 +179,22 @@ export function createMotion(basics: Basics, connection: Connection) {
     releaseWheels: (input: Input): Target[] =>
       connection.isConnected() ? releaser.wheels((owner) => owner === input) : [],
 
-    move({ targets: named, timeMs }: Move, options: MoveOptions = {}): Result {
+    move({ targets: named, timeMs, pauseMs }: Move, options: MoveOptions = {}): Result {
       const { input = SCREENS } = options;
       const targets = resolveTargets(currentWiring, named, options);
       if (!targets.ok) return targets;
-      if (!stops.takesCommands()) return NO_DEVICE;
+      const bar = findBar(input);
+      if (bar) return bar;
       const fault = readiness.findFault(targets.value);
       if (fault) return refuse(fault);
       return accept(
-        intake.move({ targets: targets.value, timeMs }, input, options),
+        intake.move({ targets: targets.value, timeMs, pauseMs }, input, options),
         input,
         targets.value,
       );
     },
 
-    /** Ends the pulses or the torque of these joints, with their mirrors, until their next move. */
-    relax(named: readonly number[], input: Input = SCREENS): Result {
-      if (!stops.takesCommands()) return NO_DEVICE;
-      const fault = readiness.findFault([]);
-      if (fault || !wire.driver().relax)
-        return refuse(fault ?? `${currentWiring.profile.label} cannot relax a servo`);
-      const relaxed = [...new Set(named.flatMap((channel) => servosOf(currentWiring, channel)))];
-      const joints = relaxed.map((channel) => ({ channel, pulseUs: 0 }));
-      // First, so that the neutral of a run that this ends is dropped too.
-      owners.take(input, joints);
-      queue.dropTargets(joints);
-      longMoves.drop(joints);
-      intake.relax(relaxed, input);
-      return accept(DONE, input, joints);
-    },
+    ...createOrders(parts, { intake, sender, findBar, accept }),
     encodeRenumbering: (from: number, to: number): Frames | undefined =>
       wire.driver().renumber?.(from, to),
 
@@ -205,13 +203,23 @@ export function createMotion(basics: Basics, connection: Connection) {
       refuse(`${currentWiring.profile.label} stores no programs`),
     /** Starts programs stored in the board, which escape the limits. */
     program: (frames: Frames, input: Input): Result =>
-      stops.takesCommands() ? accept(intake.program(frames, input), input) : NO_DEVICE,
+      findBar(input) ?? accept(intake.program(frames, input), input),
+
+    /** Until it is ended, the board hears only this input, and Stop. */
+    reserve(input: Input, refusal: Refusal): Cancel {
+      reserved = { input, refusal };
+      poller.keepQuiet(Infinity);
+      return () => {
+        reserved = null;
+        poller.keepQuiet(-Infinity);
+        sender.pump();
+      };
+    },
 
     /** Bytes as they are, never thinned. They escape the limits. */
     raw(bytes: Uint8Array, input: Input = SCREENS): Result {
-      if (!stops.takesCommands()) return NO_DEVICE;
       const move = wire.driver().readMove?.(bytes);
-      return accept(intake.raw(bytes, input, move), input, move?.targets);
+      return findBar(input) ?? accept(intake.raw(bytes, input, move), input, move?.targets);
     },
 
     /** The servos as a move that is queued now will find them or, with `atRest`, once all has ended. */

@@ -27,9 +27,9 @@ export function createIntake(parts: MotionParts, onReplaced: (count: number) => 
     queue.entries().length >= MAX_QUEUED || queue.backlogMs() > limitMs;
 
   function entryOf(kind: Entry['kind'], input: Input, frames: Frames, move: Move): Entry {
-    const { targets, timeMs } = move;
-    const boardMs = boardTimeMs(wiring().profile, timeMs);
-    return { kind, input, targets, timeMs, frames, wireMs: wire.timeMs(frames), boardMs };
+    const { targets, timeMs, pauseMs } = move;
+    const boardMs = boardTimeMs(wiring().profile, timeMs) + (pauseMs ?? 0);
+    return { kind, input, targets, timeMs, pauseMs, frames, wireMs: wire.timeMs(frames), boardMs };
   }
 
   function isThinned(entry: Entry, stream: Stream): boolean {
@@ -55,8 +55,18 @@ export function createIntake(parts: MotionParts, onReplaced: (count: number) => 
     /** For bringing joints to rest, which is never refused. */
     force: (move: Move): void => queue.push(entryOf('move', {}, wire.driver().move(move), move)),
 
-    relax: (relaxed: readonly number[], input: Input): void =>
-      queue.push({ ...entryOf('relax', input, [], NO_MOVE), relaxed }),
+    /** A queue that is full of moves still takes it. */
+    relax(relaxed: readonly number[], input: Input, frames: Frames): Result {
+      if (queue.entries().length >= 2 * MAX_QUEUED) return QUEUE_FULL;
+      queue.push({ ...entryOf('relax', input, frames, NO_MOVE), relaxed });
+      return DONE;
+    },
+
+    line(frames: Frames, input: Input, answer?: Entry['answer']): Result {
+      if (isFull()) return QUEUE_FULL;
+      queue.push({ ...entryOf('line', input, frames, NO_MOVE), answer });
+      return DONE;
+    },
 
     program(frames: Frames, input: Input): Result {
       if (isFull()) return QUEUE_FULL;

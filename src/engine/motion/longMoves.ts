@@ -32,7 +32,7 @@ export function createLongMoves(wiring: () => Wiring, positions: Positions) {
 
     /** The part to write now: the entry itself, if it needs no change. The rest is kept for later. */
     fit(entry: Entry, startMs: number): Move {
-      const { targets } = entry;
+      const { targets, pauseMs } = entry;
       const { timeRangeMs } = wiring().profile;
       const isRest = entry.input === input;
       const locate: Locate = (channel) => positions.at(channel, isRest ? Infinity : startMs);
@@ -43,7 +43,7 @@ export function createLongMoves(wiring: () => Wiring, positions: Positions) {
       );
       if (timeMs <= timeRangeMs.max || !targets.some(({ channel }) => locate(channel))) {
         const fittedMs = timeMs === 0 && entry.timeMs === null ? null : clamp(timeMs, timeRangeMs);
-        return fittedMs === entry.timeMs ? entry : { targets, timeMs: fittedMs };
+        return fittedMs === entry.timeMs ? entry : { targets, timeMs: fittedMs, pauseMs };
       }
       const partMs = Math.round(timeMs / Math.ceil(timeMs / timeRangeMs.max));
       rests.push({ ...entry, input, timeMs: timeMs - partMs, frames: null, newestOf: undefined });

@@ -185,6 +185,7 @@ export function createPoller(
     isLost,
     /** Nothing may be written while servos are answering on the same wire. */
     busFreeAtMs: (): number => open?.busFreeAtMs ?? -Infinity,
+    keepQuiet: (untilMs: number): void => void (quietUntilMs = untilMs),
     /** Something is moving, so positions are asked for more often. */
     hurry: (): void => void (hurriesUntilMs = clock.nowMs() + EVERY_MS.health),
     /** These resolve once the answers have come, or had their time. */

@@ -55,8 +55,8 @@ export function createPositions(
       ),
 
     begin({ targets, timeMs }: Move, startMs: number): void {
-      const endMs = startMs + (timeMs ?? 0);
-      for (const { channel, pulseUs } of targets) {
+      for (const { channel, pulseUs, ownTimeMs = 0 } of targets) {
+        const endMs = startMs + Math.max(timeMs ?? 0, ownTimeMs);
         // A board makes its first move at full speed, unless it kept its power while we were away.
         const from = at(channel, startMs) ?? anywhere(channel, pulseUs);
         const formerTo = travels.get(channel)?.to;

@@ -1,11 +1,11 @@
-import type { Move } from '../../model/commands/command';
+import type { Move, Query } from '../../model/commands/command';
 import type { Target } from '../../model/pose';
 import type { Frames } from '../drivers/driver';
 import type { Input, Stream } from './inputs';
 
 /** A command that waits for the wire. Raw bytes have targets where they read as a move. */
 export interface Entry extends Move {
-  kind: 'move' | 'program' | 'raw' | 'relax';
+  kind: 'move' | 'line' | 'program' | 'raw' | 'relax';
   input: Input;
   /** Null for a move whose targets have changed since it was encoded. */
   frames: Frames | null;
@@ -13,6 +13,8 @@ export interface Entry extends Move {
   /** How long it keeps the board from starting the next move. */
   boardMs: number;
   ending?: string;
+  /** What the board will say to a `line`. */
+  answer?: Query['answer'];
   /** The channels that it relaxes. */
   relaxed?: readonly number[];
   /** It may be written as one move with other inputs' entries that say the same. */

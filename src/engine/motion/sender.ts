@@ -1,5 +1,5 @@
 import type { Move } from '../../model/commands/command';
-import { cappedTimeMs } from '../../model/travel';
+import { atOwnSpeeds, cappedTimeMs } from '../../model/travel';
 import type { Cancel } from '../../support/cancel';
 import type { Frames } from '../drivers/driver';
 import type { Halt } from './boardModel';
@@ -11,6 +11,8 @@ import type { MotionParts } from './createMotion';
 const USUAL_STOP_LENGTH = 7;
 /** A wheel's neutral waits this long for the board to finish a move, and cuts a longer one short. */
 const NEUTRAL_PATIENCE_MS = 100;
+/** A bus is left free for this long after a script's query. */
+const ANSWER_MS = 20;
 
 /** Decides what is written next, and when: a halt, a wheel's neutral, a long move, the queue. */
 export type Sender = ReturnType<typeof createSender>;
@@ -33,9 +35,10 @@ export function createSender(parts: MotionParts, onPumped: () => void) {
     wake = atMs < Infinity ? { atMs, cancel: clock.at(atMs, ring) } : null;
   }
 
-  function noteMove(move: Move, targets = move.targets, landsAtMs = wire.freeAtMs()): void {
+  function noteMove(written: Move, targets = written.targets, landsAtMs = wire.freeAtMs()): void {
     if (targets.length === 0) return;
     const atMs = Math.max(clock.nowMs(), board.readyAtMs());
+    const move = atOwnSpeeds(written, (channel) => board.positions.at(channel, landsAtMs));
     board.noteMove(move, landsAtMs);
     events.emit('written', { move, targets, atMs });
   }
@@ -74,10 +77,16 @@ export function createSender(parts: MotionParts, onPumped: () => void) {
       // With the Terminal's other line endings, only some boards play it.
       if (wire.isMidFrame()) board.noteUnknown(entry.targets.map(({ channel }) => channel));
     },
-    relax({ relaxed = [] }) {
+    relax({ relaxed = [] }, frames) {
       ramps.halt(relaxed);
       board.noteRelaxed(relaxed, clock.nowMs());
-      wire.send(wire.driver().relax?.(relaxed) ?? []);
+      wire.send(frames.length > 0 ? frames : (wire.driver().relax?.(relaxed) ?? []));
+    },
+    line({ input, answer }, frames) {
+      wire.send(frames);
+      if (answer === undefined) return;
+      wire.noteAsked(answer, input, wire.freeAtMs());
+      poller.keepQuiet(wire.freeAtMs() + ANSWER_MS);
     },
     program({ input }, frames) {
       wire.send(frames);

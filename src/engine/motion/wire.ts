@@ -5,9 +5,10 @@ import { findMismatch } from '../connection/deviceMatch';
 import { byteTimeMs } from '../connection/lineSettings';
 import type { Basics } from '../context';
 import { DRIVERS } from '../drivers';
-import type { Driver, Frames, Reply } from '../drivers/driver';
+import type { Driver, Frames } from '../drivers/driver';
 import { withheld } from '../drivers/withheld';
 import type { MotionParts } from './createMotion';
+import { createQueries, type Answer } from './queries';
 
 /** Long text goes out in pieces, since each write has a timeout and Stop must be able to cut in. */
 const PIECE_MS = 100;
@@ -102,18 +103,21 @@ export function createWire(
     return (cut.length > 0 && driver().recoveryAfter?.(cut)) || driver().recovery;
   }
 
-  const onReplies = (replies: Reply[]): void => replies.forEach((one) => events.emit('reply', one));
+  const queries = createQueries(clock, driver);
+  const onReplies = (replies: Answer[]): void =>
+    replies.forEach((one) => events.emit('reply', one));
 
   atoms.sub(library.settings.atom, () => (byteMs = byteTimeMs(library.settings.get())));
   connection.events.on('data', (bytes) => {
     cancelSilence?.();
-    cancelSilence = clock.at(clock.nowMs() + REPLY_SILENCE_MS, () => onReplies(driver().flush()));
-    onReplies(driver().decode(bytes));
+    cancelSilence = clock.at(clock.nowMs() + REPLY_SILENCE_MS, () => onReplies(queries.flush()));
+    onReplies(queries.decode(bytes));
   });
   events.on('reset', () => (session = null));
 
   return {
     driver,
+    noteAsked: queries.noteAsked,
     timeMs,
     byteMs: (): number => byteMs,
     pieceLength,

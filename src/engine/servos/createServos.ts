@@ -3,6 +3,7 @@ import { createListeners } from '../../support/listeners';
 import { DONE, refuse, type Result } from '../../support/result';
 import type { Context } from '../context';
 import type { Reading } from '../drivers/driver';
+import type { Input } from '../motion/inputs';
 import { createScan } from './scan';
 
 /** Long enough to come back gently from just outside a limit. */
@@ -95,7 +96,7 @@ export function createServos(context: Context) {
     },
 
     /** Each holds where it was measured or, with no feedback, where it was last told to be. */
-    wake(channel: number | null): Result {
+    wake(channel: number | null, input?: Input): Result {
       const waking = relaxed().filter((one) => channel === null || one === channel);
       const targets = waking.flatMap((one) => {
         const wired = joints.wiring().channels.get(one);
@@ -106,7 +107,7 @@ export function createServos(context: Context) {
         return { channel: one, pulseUs: clamp(hereUs, wired.rangeUs) };
       });
       changes.notify();
-      return targets.length > 0 ? motion.move({ targets, timeMs: WAKE_MS }) : DONE;
+      return targets.length > 0 ? motion.move({ targets, timeMs: WAKE_MS }, { input }) : DONE;
     },
   };
 }

@@ -7,5 +7,5 @@ export const ANY_BOARD: Grammar = {
   ...BOARD_PROFILES.standard,
   channels: ANY_CHANNEL,
   timeRangeMs: { min: 0, max: 65_535 },
-  programs: { min: 0, max: 255 },
+  programs: { min: 0, max: 9999 },
 };

@@ -64,7 +64,9 @@ test.each([
   ['#0P1500', 'channel 0 is outside 1-16'],
   ['#1P499', 'channel 1 pulse 499 is outside 500-2500'],
   ['#1P-1500', 'channel 1 pulse -1500 is outside 500-2500'],
-  ['#1P1500.5', 'channel 1 pulse 1500.5 is not a whole number'],
+  ['#1P2500.5', 'channel 1 pulse 2500.5 is outside 500-2500'],
+  ['#1.5P1500', 'channel 1.5 is not a whole number'],
+  ['#1GC1.5', 'repeat count 1.5 is not a whole number'],
   ['#1P1500T99', 'time 99 is outside 100-1000'],
   ['#1P1500T1001', 'time 1001 is outside 100-1000'],
   ['#1P1500#1P1600', 'channel 1 is named twice'],
@@ -91,6 +93,12 @@ test("a board's own unit is mapped onto microseconds", () => {
   expect(parseCommand('#1P1500', board)).toMatchObject({
     reason: 'channel 1 pulse 1500 is outside 0-1000',
   });
+});
+
+test.each(Object.values(BOARD_PROFILES))('on $name, fractions are rounded to the step', (board) => {
+  const whole = parseCommand('#2P889T200', board);
+  expect(whole.ok).toBe(true);
+  expect(parseCommand('#2P888.67T200.4', board)).toEqual(whole);
 });
 
 test('lines split on any ending, and blank ones are dropped', () => {

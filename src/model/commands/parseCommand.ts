@@ -1,18 +1,18 @@
 import * as v from 'valibot';
-import { toPulseUs, type BoardProfile } from '../board';
+import type { BoardProfile } from '../board';
 import { REPEAT_RANGE } from '../group';
-import { findRepeatedChannel, type Target } from '../pose';
-import { check, isWithin, outside, type Range } from '../../support/check';
-import { ok, refuse, type Refusal, type Result } from '../../support/result';
+import type { Target } from '../pose';
+import { check } from '../../support/check';
+import { ok, refuse, type Result } from '../../support/result';
 import type { Command } from './command';
+import { readDialect } from './dialects';
+import { findRepeat, NUMBER, readRounded, readTarget, readWhole } from './fields';
 
 export type Grammar = Pick<
   BoardProfile,
-  'channels' | 'unit' | 'timeRangeMs' | 'requiresTime' | 'programs'
+  'firmware' | 'channels' | 'unit' | 'timeRangeMs' | 'requiresTime' | 'programs'
 >;
 
-// Signs and fractions are matched so that they are refused by name.
-const NUMBER = String.raw`(-?\d+(?:\.\d*)?)`;
 const field = (pattern: string): RegExp => new RegExp(`${pattern}[ \\t]*`, 'iy');
 const PAIR = field(`#[ \\t]*${NUMBER}[ \\t]*P[ \\t]*${NUMBER}`);
 const GROUP = field(`#[ \\t]*${NUMBER}[ \\t]*G`);
@@ -48,44 +48,30 @@ function matchAt(pattern: RegExp, line: string, index: number): RegExpExecArray 
   return pattern.exec(line);
 }
 
-function findNumberFault(subject: string, value: number, range: Range): Refusal | null {
-  if (!isWithin(value, range)) return refuse(outside(subject, value, range));
-  return Number.isInteger(value) ? null : refuse(`${subject} ${value} is not a whole number`);
-}
-
 /** Reads the optional last field, which must end the line. */
 function readLastField(
   line: string,
   index: number,
   pattern: RegExp,
-  subject: string,
-  range: Range,
+  read: (text?: string) => Result<number>,
 ): Result<number | null> {
   const match = matchAt(pattern, line, index);
   const end = match ? pattern.lastIndex : index;
   if (end < line.length) return refuse(`unexpected ${quote(line.slice(end))} at column ${end + 1}`);
-  if (!match) return ok(null);
-  const value = Number(match[1]);
-  return findNumberFault(subject, value, range) ?? ok(value);
+  return match ? read(match[1]) : ok(null);
 }
 
 function readMove(line: string, grammar: Grammar): Result<Command> | null {
   const targets: Target[] = [];
   let index = 0;
   for (let pair; (pair = matchAt(PAIR, line, index)); index = PAIR.lastIndex) {
-    const channel = Number(pair[1]);
-    const value = Number(pair[2]);
-    const fault =
-      findNumberFault('channel', channel, grammar.channels) ??
-      findNumberFault(`channel ${channel} pulse`, value, grammar.unit.range);
-    if (fault) return fault;
-    // Adding 0 turns -0 into 0.
-    targets.push({ channel: channel + 0, pulseUs: toPulseUs(value, grammar.unit.range) });
+    const target = readTarget(pair, grammar);
+    if (!target.ok) return target;
+    targets.push(target.value);
   }
   if (targets.length === 0) return null;
-  const repeated = findRepeatedChannel(targets);
-  if (repeated !== undefined) return refuse(`channel ${repeated} is named twice`);
-  const time = readLastField(line, index, TIME, 'time', grammar.timeRangeMs);
+  const readTime = (text?: string) => readRounded('time', text, grammar.timeRangeMs);
+  const time = findRepeat(targets) ?? readLastField(line, index, TIME, readTime);
   if (!time.ok) return time;
   if (time.value === null && grammar.requiresTime) {
     return refuse('this board needs a time, such as T500');
@@ -97,21 +83,24 @@ function readGroupRun(line: string, grammar: Grammar): Result<Command> | null {
   const groups: number[] = [];
   let index = 0;
   for (let match; (match = matchAt(GROUP, line, index)); index = GROUP.lastIndex) {
-    const group = Number(match[1]);
-    const fault = findNumberFault('group', group, grammar.programs);
-    if (fault) return fault;
-    groups.push(group);
+    const group = readWhole('group', match[1], grammar.programs);
+    if (!group.ok) return group;
+    groups.push(group.value);
   }
   if (groups.length === 0) return null;
-  const count = readLastField(line, index, COUNT, 'repeat count', REPEAT_RANGE);
+  const count = readLastField(line, index, COUNT, (text) =>
+    readWhole('repeat count', text, REPEAT_RANGE),
+  );
   return count.ok ? ok({ kind: 'groups', groups, count: count.value }) : count;
 }
 
 function readCommand(line: string, grammar: Grammar): Result<Command> {
   if (STOP.test(line)) return ok({ kind: 'stop' });
+  const common = readMove(line, grammar) ?? readGroupRun(line, grammar);
+  if (common?.ok) return common;
   return (
-    readMove(line, grammar) ??
-    readGroupRun(line, grammar) ??
+    readDialect(line, grammar) ??
+    common ??
     refuse(`${quote(line)} is not a command like #1P1500T500`)
   );
 }

@@ -10,6 +10,7 @@ import { rtrobotFirmware } from './firmware/rtrobot';
 import { ssc32Firmware } from './firmware/ssc32';
 import { standardFirmware } from './firmware/standard';
 import { torobotFirmware } from './firmware/torobot';
+import { zhonglingFirmware } from './firmware/zhongling';
 import { createHorns, type Horns } from './horns';
 
 interface Model {
@@ -33,6 +34,7 @@ const MODELS: Record<VirtualFirmware, Model> = {
   torobot: { firstChannel: 1, boot: torobotFirmware },
   rtrobot: { firstChannel: 1, boot: rtrobotFirmware },
   'ssc-32': { firstChannel: 0, boot: ssc32Firmware },
+  zhongling: { firstChannel: 0, hornCount: 6, baud: 115200, boot: zhonglingFirmware },
 };
 
 /** The board less its cable: firmware and the horns that it turns. */

@@ -4,7 +4,7 @@ import { startOnVirtualBoard } from '../../support/simulated/onVirtualBoard';
 import { action } from '../../support/simulated/randomActions';
 import { step } from '../../support/simulated/simulatedApp';
 
-// The boards with a binary protocol, judged by nothing but what the virtual board's horns do.
+// The boards that read no lines, judged by nothing but what the virtual board's horns do.
 const BOARDS = [
   'firmata',
   'firmata-pca9685',
@@ -13,6 +13,7 @@ const BOARDS = [
   'feetech-scs',
   'lx-16a',
   'hiwonder-lsc',
+  'zhongling',
 ] as const;
 const [CAPPED, LEADER, FREE, MIRROR, WHEEL] = [2, 3, 4, 5, 6];
 const STEERED = [CAPPED, LEADER, FREE, WHEEL];

@@ -41,7 +41,7 @@ function createSimulatedNetwork(nowMs: () => number) {
   let address: NetworkAddress | null = PHONE;
   let onChange = () => {};
   const network = {
-    sent: [] as (Peer & { text: string; atMs: number })[],
+    sent: [] as (Peer & { bytes: Buffer; text: string; atMs: number })[],
     busyPorts: [] as number[],
     boundPort: null as number | null,
     send: (text: string | Uint8Array, from: Omit<Datagram, 'bytes'> = SCRIPT) =>
@@ -65,7 +65,12 @@ function createSimulatedNetwork(nowMs: () => number) {
         listener = bound;
         network.boundPort = port;
         const send = (peer: Peer, bytes: Uint8Array) =>
-          network.sent.push({ ...peer, text: Buffer.from(bytes).toString(), atMs: nowMs() });
+          network.sent.push({
+            ...peer,
+            bytes: Buffer.from(bytes),
+            text: Buffer.from(bytes).toString(),
+            atMs: nowMs(),
+          });
         const close = async () => void (listener = network.boundPort = null);
         return { socket: { boundHost: '0.0.0.0', send, close } };
       },

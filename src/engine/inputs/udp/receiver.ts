@@ -95,8 +95,8 @@ export function createReceiver(
   function noteAccepted(sender: Peer, accepted: Set<Kind>): void {
     const commands = [...accepted].filter((kind) => !MOVES_NOTHING.includes(kind));
     if (commands.length > 0) traffic.state.fwdCount++;
-    // Stopping a script takes nothing from it, and a PING beside a command only confirms that.
-    if (commands.some((kind) => kind !== 'stop')) {
+    // A Stop or a query takes nothing from a script, and a PING beside a command only confirms that.
+    if (commands.some((kind) => kind !== 'stop' && kind !== 'query')) {
       access.noteCommand(sender.host);
       traffic.state.commander = sender;
     } else if (accepted.has('ping')) traffic.state.listener = sender;

@@ -2,23 +2,24 @@ import { ANY_BOARD } from '../../../model/commands/anyBoard';
 import { trimLine } from '../../../model/commands/parseCommand';
 import type { Peer } from '../../../ports/udp';
 import type { Context } from '../../context';
+import type { Input } from '../../motion/inputs';
 import type { Access } from './access';
 import { parseRequest } from './requests';
 import type { Server } from './server';
 import { formatPeer, type Traffic } from './traffic';
 
-/** Sends what the board says to the last sender that commanded, and the last that sent PING. */
+/** Sends what the board says to whoever asked or else last commanded, and to the last PING. */
 export function forwardReplies(
-  { log, library, motion }: Context,
+  { log, library, joints, motion }: Context,
   server: Server,
   access: Access,
   { state }: Traffic,
 ): void {
   const peerOfLastRun = library.remote.get().lastPeer;
 
-  function destinations(): Map<string, Peer> {
+  function destinations(askedBy?: Input): Map<string, Peer> {
     const { listener } = state;
-    const commander = state.commander ?? peerOfLastRun;
+    const commander = askedBy ? askedBy.peer : (state.commander ?? peerOfLastRun);
     const peers = [
       ...(commander && access.mayCommand(commander.host) ? [commander] : []),
       ...(listener && access.mayPingOrStop(listener.host) ? [listener] : []),
@@ -26,12 +27,14 @@ export function forwardReplies(
     return new Map(peers.map((peer) => [formatPeer(peer), peer]));
   }
 
-  motion.events.on('reply', ({ bytes, text, isRoutine }) => {
-    if (isRoutine) return;
+  /** It would be obeyed by a second bridge, whose device would echo it back. */
+  const isEcho = (text: string): boolean =>
+    parseRequest(trimLine(text), { ...ANY_BOARD, firmware: joints.wiring().profile.firmware }).ok;
+
+  motion.events.on('reply', ({ bytes, text, isRoutine, askedBy }) => {
     const { enabled, forwardReplies } = library.remote.get();
-    // An echo would be obeyed by a second bridge, whose device would echo it back.
-    if (!enabled || !forwardReplies || parseRequest(trimLine(text), ANY_BOARD).ok) return;
-    for (const [name, peer] of destinations()) {
+    if (!enabled || !forwardReplies || (!askedBy && (isRoutine || isEcho(text)))) return;
+    for (const [name, peer] of destinations(askedBy)) {
       if (server.send(peer, bytes)) log.note('udp-out', text, name);
     }
   });

@@ -1,5 +1,5 @@
 import { toBoardValue } from '../../../model/board';
-import type { Command } from '../../../model/commands/command';
+import { targetsNamedBy, type Command } from '../../../model/commands/command';
 import { parseCommand, quote, type Grammar } from '../../../model/commands/parseCommand';
 import { RepeatSchema } from '../../../model/group';
 import { mapPose, poseOf, targetsOf } from '../../../model/pose';
@@ -7,7 +7,7 @@ import { check } from '../../../support/check';
 import type { Peer } from '../../../ports/udp';
 import { NO_DEVICE } from '../../connection/createConnection';
 import type { Context } from '../../context';
-import type { Groups } from '../../library/createGroups';
+import type { Lines } from '../lines/createLines';
 import type { Player } from '../../player/createPlayer';
 import type { Sequences } from '../../library/sequences/createSequences';
 import { DONE, ok, refuse, type Result } from '../../../support/result';
@@ -20,11 +20,16 @@ import { createSenders } from './senders';
 
 const PAUSED = refuse('stopped');
 const ENDED = refuse('ended by a Stop');
+const ANSWERS: Partial<Record<Request['kind'], string>> = {
+  ping: 'PONG',
+  stop: 'OK stopped',
+  play: 'OK playing',
+};
 const PLAY = /^PLAY(?:\s+|$)/i;
 const TRAILING_COUNT = /^(.*\S)\s+(-?\d+(?:\.\d*)?)$/;
 
 export interface Features {
-  groups: Groups;
+  lines: Lines;
   sequences: Sequences;
   player: Player;
   servos: Servos;
@@ -104,24 +109,25 @@ export function createRequests(context: Context, features: Features, traffic: Tr
       if (request.kind === 'ping' || request.kind === 'status' || request.kind === 'limits')
         return DONE;
       if (request.kind === 'stop') return motion.stop();
+      if (request.kind === 'query') return features.lines.execute(request, { peer });
       if (library.remote.get().paused) return PAUSED;
       const sender = senderAt(peer);
       if (request.kind === 'alive') sender.noteAlive();
       if (sender.wasStopped()) return connection.isConnected() ? ENDED : NO_DEVICE;
       if (request.kind === 'alive') return DONE;
-      if (request.kind === 'groups') return features.groups.run(request, undefined, sender);
+
       if (request.kind === 'play') return playByName(features, request.words, sender);
-      const sent = motion.move(request, { input: sender });
-      if (sent.ok) sender.noteMove(traffic.state.rxCount, request.targets);
+      const sent = features.lines.execute(request, sender);
+      const targets = targetsNamedBy(request);
+      if (sent.ok && targets.length > 0) sender.noteMove(traffic.state.rxCount, targets);
       return sent;
     },
 
-    /** For a request that succeeded. Moves and group runs get none. */
+    /** For a request that succeeded. What goes to the board gets none. */
     answerTo(kind: Request['kind']): string | null {
       if (kind === 'status') return `STATUS ${status()}`;
       if (kind === 'limits') return `LIMITS ${describeLimits(context)}`;
-      if (kind === 'move' || kind === 'groups' || kind === 'alive') return null;
-      return { ping: 'PONG', stop: 'OK stopped', play: 'OK playing' }[kind];
+      return ANSWERS[kind] ?? null;
     },
   };
 }

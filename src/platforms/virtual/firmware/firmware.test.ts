@@ -151,13 +151,36 @@ describe('torobot', () => {
     expect(board.pulse(2)).toBe(2000);
   });
 
+  test('a servo frozen by a stop jumps to its old target with the next move of another', async () => {
+    const board = await awake('torobot');
+    await board.send('#1P2000T1000\r\n#STOP\r\n');
+    expect(board.pulse(1)).toBe(1000);
+    await board.send('#2P1500T100\r\n');
+    expect(board.pulse(1)).toBe(2000);
+  });
+
+  test('in an upload, a step of 100 ms moves at once, unstored and unanswered', async () => {
+    const board = await awake('torobot');
+    await board.send('#Down\r\n#1P1200T100\r\n#1P1400T101\r\n#Stop\r\n#Flist\r\n');
+    expect([await board.replies(), board.pulse(1)]).toEqual([
+      'AA#Down+OK+0\r\n#Name:0.txt--Size:1--\r\n',
+      1200,
+    ]);
+  });
+
+  test.each(['#STOP', '#Flist', '#Veri+1'])('%s abandons an upload', async (line) => {
+    const board = await awake('torobot');
+    await board.send(`#Down\r\n#1P1200T200\r\n${line}\r\n#Stop\r\n#Read\r\n`);
+    expect(await board.replies()).toMatch(/#R\+OK\+0\r\n$/);
+  });
+
   test('it stores programs, and runs only the first named, given a count', async () => {
     const board = await awake('torobot');
-    await board.send('#Down\r\n#1P1200T200\r\n#1P1400T200\r\n#Stop\r\n#1G\r\n#Read\r\n');
-    expect([await board.replies(), board.pulse(1)]).toEqual(['AA#Down+OK+1\r\n#R+OK+1\r\n', 1000]);
-    await board.send('#1G#3GC2\r\n');
+    await board.send('#Down\r\n#1P1200T200\r\n#1P1400T200\r\n#Stop\r\n#0G\r\n#Read\r\n');
+    expect([await board.replies(), board.pulse(1)]).toEqual(['AAA#Down+OK+0\r\n#R+OK+1\r\n', 1000]);
+    await board.send('#0G#3GC2\r\n');
     expect(await board.replies()).toBe(
-      `#OK\r\n#1G#3GC2\r\n#LP=0\r\n${'#CC\r\n'.repeat(4)}#AGF\r\n`,
+      `#OK\r\n#0G#3GC2\r\n#LP=0\r\n${'#CC\r\n'.repeat(4)}#AGF\r\n`,
     );
     expect(board.pulse(1)).toBe(1400);
     await board.send('#Clear\r\n#Read\r\n');
@@ -191,6 +214,9 @@ describe('ssc-32', () => {
     ['#1P499', 500],
     ['#1P3000', 2500],
     ['#1P0', null],
+    ['#2H#1L', null],
+    ['#1 PO-50 ', 950],
+    ['#1PO40\r#1P1500', 1540],
   ])('%s puts channel 1 at %p at once, in silence', async (line, pulseUs) => {
     const board = await awake('ssc-32');
     await board.send(`${line}\r`);
@@ -206,6 +232,20 @@ describe('ssc-32', () => {
     expect(await board.replies()).toBe('+');
     await board.send('Q\r');
     expect(await board.replies()).toBe('.');
+  });
+
+  test('after STOP, Q answers + until the move would have ended', async () => {
+    const board = await awake('ssc-32');
+    await board.send('#1P2000T1000\rSTOP 1\rQ\r');
+    await board.clock.advance(1000);
+    await board.send('Q\r');
+    expect(await board.replies()).toBe('+.');
+  });
+
+  test('QP answers a byte for each channel, and takes no move along', async () => {
+    const board = await awake('ssc-32');
+    await board.send('#0P1500\rQP0 QP1 #1P2000\r');
+    expect([await board.replies(), board.pulse(1)]).toEqual(['\x96\x64', 1000]);
   });
 
   test('STOP halts one channel only', async () => {

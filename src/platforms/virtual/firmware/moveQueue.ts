@@ -12,8 +12,8 @@ export interface QueuedMove {
 export interface MoveQueue {
   /** A full queue drops the move without a word. Either way, a frozen queue runs again. */
   add(move: QueuedMove): void;
-  /** Abandons the running move where it is. Waiting moves stay. */
-  freeze(): void;
+  /** Abandons the running move where it is, and returns its targets. Waiting moves stay. */
+  freeze(): Pulses | undefined;
   clear(): void;
 }
 
@@ -23,23 +23,26 @@ export function createMoveQueue(
   { capacity, stepMs }: { capacity: number; stepMs?: number },
 ): MoveQueue {
   const waiting: QueuedMove[] = [];
-  let cancelRunning: Cancel | null = null;
+  let running: { pulses: Pulses; cancel: Cancel } | null = null;
 
   function runNext(): void {
-    const move = cancelRunning ? undefined : waiting.shift();
+    const move = running ? undefined : waiting.shift();
     if (!move) return;
     horns.drive(move.pulses, move.timeMs, stepMs);
-    cancelRunning = clock.at(clock.nowMs() + move.timeMs + (move.pauseMs ?? 0), () => {
-      cancelRunning = null;
+    const cancel = clock.at(clock.nowMs() + move.timeMs + (move.pauseMs ?? 0), () => {
+      running = null;
       move.onDone();
       runNext();
     });
+    running = { pulses: move.pulses, cancel };
   }
 
-  function freeze(): void {
-    cancelRunning?.();
-    cancelRunning = null;
+  function freeze(): Pulses | undefined {
+    const abandoned = running;
+    running = null;
+    abandoned?.cancel();
     horns.freeze();
+    return abandoned?.pulses;
   }
 
   return {

@@ -1,13 +1,15 @@
 import Copy from 'lucide-react-native/icons/copy';
+import Cpu from 'lucide-react-native/icons/cpu';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { Dialog, IconButton, ListRow, report, Row, showError, showToast } from '../../../ui';
+import { StoreDialog } from '../../boardMemory/StoreDialog';
 import { ExportSequenceButton } from '../../files/ExportSequenceButton';
 import { useAppNavigation } from '../../navigation/routes';
-import { useApi, useUndoable } from '../../useApi';
+import { useApi, useUndoable, useWiring } from '../../useApi';
 import { NameDialog } from '../NameDialog';
 import type { EditorProps } from './editorProps';
 
@@ -15,8 +17,9 @@ export function TitleActions({ sequence, selection }: EditorProps): ReactElement
   const { id, name, selected } = sequence;
   const { sequences } = useApi();
   const showUndoable = useUndoable();
+  const canStore = useWiring().profile.memory !== null;
   const navigation = useAppNavigation();
-  const [open, setOpen] = useState<'menu' | 'rename' | null>(null);
+  const [open, setOpen] = useState<'menu' | 'rename' | 'store' | null>(null);
   const close = (): void => setOpen(null);
 
   async function playFrom(): Promise<void> {
@@ -47,8 +50,17 @@ export function TitleActions({ sequence, selection }: EditorProps): ReactElement
         )}
         <ListRow icon={Pencil} title="Rename" onPress={() => setOpen('rename')} />
         <ListRow icon={Copy} title="Duplicate sequence" onPress={duplicate} />
+        {canStore && (
+          <ListRow
+            icon={Cpu}
+            title="Store in the board"
+            note="The robot can then play it with no phone."
+            onPress={() => setOpen('store')}
+          />
+        )}
         <ListRow danger icon={Trash} title="Delete sequence" onPress={remove} />
       </Dialog>
+      {open === 'store' && <StoreDialog sequenceId={id} onClose={close} />}
       {open === 'rename' && (
         <NameDialog
           title="Rename"

@@ -1,0 +1,75 @@
+import type { Move } from '../../model/commands/command';
+import { addressed, formatServoMoves } from '../../model/commands/formatCommand';
+import { PULSE_RANGE_US } from '../../model/pose';
+import { clamp } from '../../support/check';
+import { ok, refuse } from '../../support/result';
+import { encodeText } from '../../support/text';
+import type { Driver, Frames, Reply } from './driver';
+import { ZHONGLING_MEMORY } from './memory/zhongling';
+import { createReplyLines } from './replyLines';
+
+const BROADCAST = 255;
+/** The smallest firmware's buffer holds 168 bytes. */
+const SERVOS_PER_FRAME = 11;
+/** A joint and its mirror. More are stopped with one broadcast. */
+const MOST_STOPPED_SINGLY = 2;
+const BARE_REPLY = /A|\{[^\r\n}]{0,510}\}|[^\r\n{!][^\r\n!]{0,510}!/;
+const POSITION = /#(\d{3})P(\d{4})!$/;
+/**
+ * A frame cannot be abandoned, only closed, and a T1000 cut to T1 would then be a jump. Sixteen
+ * nines make any number 65535 in 16 bits, whatever came before them, and such a move is ignored.
+ */
+const SPOIL_AND_CLOSE = `${'9'.repeat(16)}!}>`;
+
+const framesOf = (texts: string[]): Frames => texts.map(encodeText);
+
+function moveTexts({ targets, timeMs }: Move): string[] {
+  return Array.from({ length: Math.ceil(targets.length / SERVOS_PER_FRAME) }, (_, index) => {
+    const some = targets.slice(index * SERVOS_PER_FRAME, (index + 1) * SERVOS_PER_FRAME);
+    const text = formatServoMoves({ targets: some, timeMs });
+    return some.length > 1 ? `{${text}}` : text;
+  });
+}
+
+function meaningOf(reply: string): Partial<Reply> {
+  const [, id, pulse] = POSITION.exec(reply) ?? [];
+  if (id === undefined)
+    return { endsProgram: reply === '@GroupDone!', isRoutine: reply.endsWith('PRAD!') };
+  return {
+    isRoutine: true,
+    reading: { channel: Number(id), pulseUs: clamp(Number(pulse), PULSE_RANGE_US) },
+  };
+}
+
+/** Controllers and bus servos that read `#000P1500T1000!`. A frame needs no line ending. */
+export const zhonglingDriver = (): Driver => ({
+  ...createReplyLines(meaningOf, BARE_REPLY),
+  memory: ZHONGLING_MEMORY,
+  recovery: encodeText(SPOIL_AND_CLOSE),
+  // A controller drops what arrives while it parses a finished frame.
+  frameGapMs: 5,
+  line: (text) => framesOf([text]),
+  move: (move) => framesOf(moveTexts(move)),
+  relax: (ids) => framesOf(ids.map((id) => addressed(id, 'ULK'))),
+
+  // Only a controller knows $DST, and only a bus servo the broadcast.
+  stop: ({ channels, neutrals, endsProgram }) =>
+    framesOf([
+      ...(endsProgram || channels.length > MOST_STOPPED_SINGLY
+        ? ['$DST!', addressed(BROADCAST, 'DST')]
+        : channels.map((id) => addressed(id, 'DST'))),
+      ...moveTexts({ targets: neutrals, timeMs: 0 }),
+    ]),
+
+  askPositions: (ids) =>
+    ids.map((id) => ({
+      frame: encodeText(addressed(id, 'RAD')),
+      channels: [id],
+      answerLength: addressed(id, '1500').length,
+    })),
+
+  program: ({ groups: [pose, ...others] }) =>
+    others.length > 0
+      ? refuse('this board runs one stored pose at a time')
+      : ok(framesOf([`$DGS:${pose}!`])),
+});

@@ -1,0 +1,43 @@
+import { isWithin, outside, type Range } from '../../support/check';
+import { ok, refuse, type Refusal, type Result } from '../../support/result';
+import { toPulseUs } from '../board';
+import { findRepeatedChannel, type Target } from '../pose';
+import type { Grammar } from './parseCommand';
+
+// A sign is matched so that it is refused by name.
+export const NUMBER = String.raw`(-?\d+(?:\.\d*)?)`;
+
+/** For a number that names or counts something, where a fraction has no certain meaning. */
+export function readWhole(subject: string, text: string | undefined, range: Range): Result<number> {
+  // Adding 0 turns -0 into 0.
+  const value = Number(text) + 0;
+  if (!isWithin(value, range)) return refuse(outside(subject, value, range));
+  return Number.isInteger(value) ? ok(value) : refuse(`${subject} ${value} is not a whole number`);
+}
+
+/** For a quantity, which a script's arithmetic may have left with a fraction. */
+export function readRounded(
+  subject: string,
+  text: string | undefined,
+  range: Range,
+): Result<number> {
+  const value = Math.round(Number(text)) + 0;
+  return isWithin(value, range) ? ok(value) : refuse(outside(subject, Number(text), range));
+}
+
+export function readTarget(
+  [, name, text]: readonly string[],
+  { channels, unit }: Grammar,
+): Result<Target> {
+  const channel = readWhole('channel', name, channels);
+  if (!channel.ok) return channel;
+  const value = readRounded(`channel ${channel.value} pulse`, text, unit.range);
+  return value.ok
+    ? ok({ channel: channel.value, pulseUs: toPulseUs(value.value, unit.range) })
+    : value;
+}
+
+export function findRepeat(targets: readonly { channel: number }[]): Refusal | null {
+  const repeated = findRepeatedChannel(targets);
+  return repeated === undefined ? null : refuse(`channel ${repeated} is named twice`);
+}
