@@ -8,6 +8,7 @@ import { command, patchOf, topic } from './define';
 const ChoicesSchema = patchOf(SettingsSchema, [
   'board',
   'groupRun',
+  'unit',
   'chipClocksKHz',
   'wasWarnedOfRelax',
   'autoConnect',

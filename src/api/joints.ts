@@ -12,12 +12,13 @@ const CreepSchema = v.object({
   isRepeat: v.boolean(),
 });
 
-export const jointsApi = ({ joints, calibration, control, library }: Engine) => ({
+export const jointsApi = ({ atoms, joints, calibration, control, library }: Engine) => ({
   wiring: topic({
     read: () => ({
       board: joints.wiring().profile,
-      joints: library.channels.all(),
-      locked: joints.wiring().locked,
+      joints: library.joints.all(),
+      locks: atoms.get(library.setAside.locksAtom),
+      unit: joints.wiring().unit,
     }),
     on: [joints.wiringAtom],
   }),

@@ -8,7 +8,7 @@ import {
 import { drawPlot, PlotViewSchema, type Plot } from '../engine/library/sequences/plot';
 import { goToStep } from '../engine/player/goToStep';
 import { runInSlices } from '../engine/timing/slices';
-import { poseOf } from '../model/pose';
+import { channelsOfJoints, poseOf } from '../model/wiring';
 import {
   MAX_STEPS,
   sequenceNameKey,
@@ -52,7 +52,8 @@ export function sequencesApi(engine: Engine, caller: Caller) {
       name,
       stepCount: steps.length,
       durationMs: steps.durationMs,
-      channels: steps.channels,
+      jointIds: steps.jointIds,
+      channels: channelsOfJoints(joints.wiring(), steps.jointIds),
       /** The first step that the set-up excludes, and how many it does. */
       excluded: first && {
         ...first,
@@ -77,7 +78,7 @@ export function sequencesApi(engine: Engine, caller: Caller) {
     const targets = control.presentTargets();
     if (targets.length === 0) throw new Error('Move a slider or switch on a channel first');
     const moveMs = library.control.get().timeMs;
-    return { pose: poseOf(targets), moveMs, holdMs: 0, easing: 'linear' };
+    return { pose: poseOf(targets, joints.wiring()), moveMs, holdMs: 0, easing: 'linear' };
   }
 
   function insert(id: string, index: number, step: Step) {

@@ -10,6 +10,7 @@ import { createCalibration } from './inputs/control/calibration';
 import { createControl } from './inputs/control/createControl';
 import { createFiles } from './files/createFiles';
 import { createGroups } from './library/createGroups';
+import { createRobots } from './library/createRobots';
 import { createLog } from './log/createLog';
 import { createRuns } from './player/runs';
 import { createMotion } from './motion/createMotion';
@@ -52,6 +53,7 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
   const runs = createRuns(basics, motion);
   const context = { ...basics, connection, motion, runs };
 
+  const robots = createRobots(library);
   const hints = createHints(context);
   const control = createControl(context);
   const groups = createGroups(context, control);
@@ -84,6 +86,14 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
     return motion.drained();
   }
 
+  function leaveRobot(): void {
+    if (isAnythingMoving(context) || atoms.get(motion.busyAtom)) stop();
+    else motion.release(() => true);
+    takes.finish();
+    control.saveNow();
+    motion.board.noteOtherServos();
+  }
+
   function execute(command: Command, ending?: string, input = SCREENS): Result {
     return command.kind === 'stop' ? stop() : lines.execute(command, input, ending);
   }
@@ -99,6 +109,7 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
       atoms.set(startupAtom, { phase: 'refused', reason: loaded.reason });
       return loaded;
     }
+    library.robots.onLeaving(leaveRobot);
     atoms.sub(joints.wiringAtom, matchVirtualBoard);
     matchVirtualBoard();
     ports.background.onAction((action) =>
@@ -107,7 +118,10 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
     reportActivity(context, ports.background, remote, recordingAtoms, terminal.jobs.isBusyAtom);
     if (unattended) connection.keepReconnecting();
     // The bridge may be reading the folder of an app that is still recording.
-    else takes.recover();
+    else {
+      takes.recover();
+      atoms.sub(library.robots.openIdAtom, takes.recover);
+    }
     atoms.set(startupAtom, { phase: 'ready' });
     await connection.start();
     await remote.start();
@@ -117,6 +131,7 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
   return {
     ...context,
     ports,
+    robots,
     hints,
     screens: createScreens(context),
     control,

@@ -1,10 +1,43 @@
-import type { Joint } from './joint';
+import * as v from 'valibot';
 import { PULSE_RANGE_US } from './pose';
 
-/** Null for a channel with no angle scale. */
-export function degreesOf({ angleScale }: Joint, pulseUs: number): number | null {
-  if (!angleScale) return null;
-  const fraction = (pulseUs - PULSE_RANGE_US.min) / (PULSE_RANGE_US.max - PULSE_RANGE_US.min);
-  const { degreesAt500Us, degreesAt2500Us } = angleScale;
-  return degreesAt500Us + fraction * (degreesAt2500Us - degreesAt500Us);
+const SPAN_US = PULSE_RANGE_US.max - PULSE_RANGE_US.min;
+const DegreesSchema = v.pipe(v.number('angle must be a number'), v.finite());
+
+/** Tied to the full range, before trim and direction, so that no other set-up makes it untrue. */
+export const AngleScaleSchema = v.object({
+  degreesAt500Us: DegreesSchema,
+  degreesAt2500Us: DegreesSchema,
+});
+export type AngleScale = v.InferOutput<typeof AngleScaleSchema>;
+
+/** With 0° at the centre. */
+export const anglesOver = (spanDegrees: number): AngleScale => ({
+  degreesAt500Us: -spanDegrees / 2,
+  degreesAt2500Us: spanDegrees / 2,
+});
+
+export const spanDegreesOf = (angles: AngleScale): number =>
+  angles.degreesAt2500Us - angles.degreesAt500Us;
+
+export const degreesOf = (angles: AngleScale, pulseUs: number): number =>
+  angles.degreesAt500Us + ((pulseUs - PULSE_RANGE_US.min) * spanDegreesOf(angles)) / SPAN_US;
+
+export const pulseAtDegrees = (angles: AngleScale, degrees: number): number =>
+  PULSE_RANGE_US.min + ((degrees - angles.degreesAt500Us) * SPAN_US) / spanDegreesOf(angles);
+
+export interface MeasuredAngle {
+  pulseUs: number;
+  degrees: number;
+}
+
+/** The straight line through two angles that were measured at different pulses. */
+export function anglesThrough(first: MeasuredAngle, second: MeasuredAngle): AngleScale {
+  const degreesPerUs = (second.degrees - first.degrees) / (second.pulseUs - first.pulseUs);
+  const degreesAt = (pulseUs: number): number =>
+    Math.round(100 * (first.degrees + (pulseUs - first.pulseUs) * degreesPerUs)) / 100;
+  return {
+    degreesAt500Us: degreesAt(PULSE_RANGE_US.min),
+    degreesAt2500Us: degreesAt(PULSE_RANGE_US.max),
+  };
 }

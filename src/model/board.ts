@@ -11,6 +11,8 @@ export interface Unit {
   /** What such a value is called. */
   noun: 'pulse' | 'position';
   range: Range;
+  /** How far this board's usual servo turns over that range. */
+  spanDegrees: number;
 }
 
 /** How a board keeps sequences. */
@@ -70,7 +72,13 @@ const STANDARD: Traits = {
   reachUs: PULSE_RANGE_US,
   firmware: 'standard',
   channels: { min: 1, max: 16 },
-  unit: { symbol: 'µs', name: 'microseconds', noun: 'pulse', range: PULSE_RANGE_US },
+  unit: {
+    symbol: 'µs',
+    name: 'microseconds',
+    noun: 'pulse',
+    range: PULSE_RANGE_US,
+    spanDegrees: 180,
+  },
   timeRangeMs: { min: 100, max: 1000 },
   requiresTime: false,
   moves: 'timed',
@@ -133,11 +141,17 @@ const maestro = (channelCount: 6 | 12 | 18 | 24): Traits => ({
   channels: { min: 0, max: channelCount - 1 },
 });
 
-const busServos = (lastStep: number): Traits => ({
+const busServos = (lastStep: number, spanDegrees: number): Traits => ({
   ...BINARY,
   channels: ANY_CHANNEL,
   usualChannels: { min: 1, max: 6 },
-  unit: { symbol: 'steps', name: 'steps', noun: 'position', range: { min: 0, max: lastStep } },
+  unit: {
+    symbol: 'steps',
+    name: 'steps',
+    noun: 'position',
+    range: { min: 0, max: lastStep },
+    spanDegrees,
+  },
   hasFeedback: true,
 });
 
@@ -183,19 +197,19 @@ const BOARDS = {
   'maestro-18': maestro(18),
   'maestro-24': maestro(24),
   'feetech-sts': {
-    ...busServos(4095),
+    ...busServos(4095, 360),
     ...FEETECH,
     label: 'Feetech STS servos (SO-100, SO-101)',
     firmware: 'feetech-sts',
   },
   'feetech-scs': {
-    ...busServos(1023),
+    ...busServos(1023, 300),
     ...FEETECH,
     label: 'Feetech SCS servos',
     firmware: 'feetech-scs',
   },
   'lx-16a': {
-    ...busServos(1000),
+    ...busServos(1000, 240),
     label: 'Hiwonder LX-16A servos (BusLinker)',
     advice: 'Connect through the BusLinker debug board, and give it 6-8.4 V for LX-16A servos.',
     usbName: 'CH340',

@@ -2,10 +2,10 @@ import { clamp, isWithin } from '../support/check';
 import { ok, refuse, type Result } from '../support/result';
 import { boardTimeMs } from './board';
 import type { Move } from './commands/command';
-import { PULSE_RANGE_US, targetsOf, type Pose, type Target } from './pose';
+import { PULSE_RANGE_US, type Pulses, type Target } from './pose';
 import type { Easing, Step } from './sequence';
 import { cappedTimeMs, exactly, isExact, partWay, type Locate } from './travel';
-import { resolveTargets, type Wiring } from './wiring';
+import { resolvePose, type Wiring } from './wiring';
 
 /** Shorter eased frames look no smoother: servos get a pulse only every 20 ms. */
 const MIN_EASED_MS = 50;
@@ -112,7 +112,7 @@ function* cutStep(step: Step, targets: Target[], locate: Locate, pace: Pace): It
 
 /** One step's frames. A step that cannot be kept up with is lengthened, never skipped. */
 export function planStep(step: Step, locate: Locate, pace: Pace): Result<Iterable<TimedFrame>> {
-  const targets = resolveTargets(pace.wiring, targetsOf(step.pose));
+  const targets = resolvePose(pace.wiring, step.pose);
   if (!targets.ok) return targets;
   if (targets.value.length > 0) return ok(cutStep(step, targets.value, locate, pace));
   const lastsMs = (step.moveMs + step.holdMs) / (pace.speed ?? 1);
@@ -123,7 +123,7 @@ export interface PlanStart {
   /** Where earlier steps left the servos. The plan keeps it up to date. */
   reached: Record<number, number>;
   /** Where the others probably are. */
-  reported: Pose;
+  reported: Pulses;
 }
 
 /** The frames of one step after another, made as they are asked for. A refusal is the last item. */

@@ -9,15 +9,21 @@ export const SLIDER_TIME_RANGE_MS = { min: 100, max: 1000 };
 export const ANY_CHANNEL = { min: 0, max: 253 };
 
 export const ChannelSchema = wholeNumber('channel', ANY_CHANNEL);
+/** A joint keeps its id on any channel. Until it is moved, the two are the same number. */
+export const JointIdSchema = wholeNumber('joint', ANY_CHANNEL);
 /** It has a fraction where a board's steps are not microseconds. */
 export const PulseSchema = numberWithin('pulse', PULSE_RANGE_US);
 export const SliderTimeSchema = wholeNumber('time', SLIDER_TIME_RANGE_MS);
 
+/** What goes on the wire. */
 export const TargetSchema = v.object({ channel: ChannelSchema, pulseUs: PulseSchema });
 export type Target = v.InferOutput<typeof TargetSchema>;
 
-/** Pulses in microseconds by channel: a third the size of targets, for long sequences. */
+/** By joint id, in microseconds before trim and direction. `targetsOf` takes it to the wire. */
 export type Pose = Readonly<Record<number, number>>;
+
+/** By channel, in microseconds as they are on the wire. */
+export type Pulses = Readonly<Record<number, number>>;
 
 const CHANNEL_KEYS = new Set(Array.from({ length: ANY_CHANNEL.max + 1 }, (_, key) => String(key)));
 
@@ -48,16 +54,16 @@ export const PoseSchema = v.custom<Pose>(
 );
 
 /** In channel order. */
-export function targetsOf(pose: Pose): Target[] {
+export function targetsIn(pulses: Pulses): Target[] {
   const targets: Target[] = [];
-  for (const key in pose) targets.push({ channel: Number(key), pulseUs: pose[key] as number });
+  for (const key in pulses) targets.push({ channel: Number(key), pulseUs: pulses[key] as number });
   return targets;
 }
 
-export function poseOf(targets: readonly Target[]): Pose {
-  const pose: Record<number, number> = {};
-  for (const { channel, pulseUs } of targets) pose[channel] = pulseUs;
-  return pose;
+export function pulsesByChannel(targets: readonly Target[]): Pulses {
+  const pulses: Record<number, number> = {};
+  for (const { channel, pulseUs } of targets) pulses[channel] = pulseUs;
+  return pulses;
 }
 
 export const mapPose = (pose: Pose, convert: (value: number) => number): Pose =>

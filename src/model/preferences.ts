@@ -4,6 +4,7 @@ import { shortText, wholeNumber } from '../support/check';
 import { PaceSchema } from './pace';
 import { ChipClocksSchema } from './pca9685';
 import { ChannelSchema, PulseSchema, SliderTimeSchema } from './pose';
+import { SHOWN_UNITS } from './scale';
 
 export const BAUD_PRESETS = [9600, 19200, 38400, 57600, 115200] as const;
 const BAUD_RANGE = { min: 50, max: 4_000_000 };
@@ -50,13 +51,20 @@ export const DeviceSettingsSchema = v.object({
   wasWarnedOfRelax: v.optional(v.boolean(), false),
 });
 
+export const RobotNameSchema = v.pipe(
+  shortText('name', ROBOT_NAME_LENGTH),
+  v.trim(),
+  v.nonEmpty('a robot needs a name'),
+);
+
 export const RobotSchema = v.object({
-  name: v.optional(shortText('name', ROBOT_NAME_LENGTH), 'My robot'),
+  name: v.optional(RobotNameSchema, 'My robot'),
   board: v.optional(
     v.picklist(BOARD_NAMES, 'the board is not one that this release knows'),
     'standard',
   ),
   chipClocksKHz: v.optional(ChipClocksSchema, () => []),
+  unit: v.optional(v.picklist(SHOWN_UNITS), 'board'),
   /** Null until the user has been asked. */
   groupRun: v.optional(v.nullable(v.picklist(GROUP_RUN_MODES)), null),
 });
@@ -100,6 +108,7 @@ export const fieldsOfRule = (rule: SenderRule): RuleFields => ({
   anyoneNearby: rule === 'anyone',
 });
 
+/** A slider stands for where its servo is, so it keeps the wire's own value. */
 const ChannelStateSchema = v.object({
   channel: ChannelSchema,
   enabled: v.boolean(),

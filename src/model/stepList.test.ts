@@ -78,7 +78,7 @@ test('times, poses and extents are those of walking through every step', () => {
   });
   expect([list.durationMs, list.startMsOf(1000)]).toEqual([startMs, startMs]);
   expect([list.indexAt(-5), list.indexAt(Infinity)]).toEqual([0, 999]);
-  expect(list.channels).toEqual([0, 1, 2, 20]);
+  expect(list.jointIds).toEqual([0, 1, 2, 20]);
   expect(list.extents.get(1)).toEqual({ minUs: 501, maxUs: 1498 });
 });
 

@@ -1,4 +1,4 @@
-import { PagedList, runningTotals, spanAt } from '../support/pagedList';
+import { PagedList, pagedListOf, runningTotals, spanAt } from '../support/pagedList';
 import type { Pose } from './pose';
 import type { Step } from './sequence';
 import {
@@ -6,6 +6,7 @@ import {
   packSteps,
   startsMsOf,
   STAYS,
+  StepPageSchema,
   unpackStep,
   type Extent,
   type StepPage,
@@ -29,7 +30,7 @@ export class StepList extends PagedList<Step, StepPage> {
     return new StepList(pages) as this;
   }
 
-  /** The least and greatest pulse of each channel, in channel order. */
+  /** The least and greatest pulse of each joint, in the order of their ids. */
   get extents(): ReadonlyMap<number, Extent> {
     if (this.knownExtents) return this.knownExtents;
     const found: Extent[] = [];
@@ -44,7 +45,7 @@ export class StepList extends PagedList<Step, StepPage> {
   }
 
   /** In order. */
-  get channels(): number[] {
+  get jointIds(): number[] {
     return [...this.extents.keys()];
   }
 
@@ -65,7 +66,7 @@ export class StepList extends PagedList<Step, StepPage> {
     return (this.pageStarts[pageIndex] as number) + spanAt(startsMs, intoPageMs);
   }
 
-  /** Where a step leaves every channel that it, or a step before it, moves. */
+  /** Where a step leaves every joint that it, or a step before it, moves. */
   poseAfter(index: number): Pose {
     const { page, pageIndex, offset } = this.locate(index);
     const pulses: number[] = [];
@@ -91,3 +92,5 @@ export class StepList extends PagedList<Step, StepPage> {
     );
   }
 }
+
+export const StepListSchema = pagedListOf(StepPageSchema, (pages) => new StepList(pages));

@@ -1,31 +1,41 @@
+import { anglesOver, spanDegreesOf, type AngleScale } from './angle';
 import { channelsOf, nearestStepUs, type BoardProfile } from './board';
-import { defaultJoint, type Joint } from './joint';
-import { PULSE_RANGE_US, type Target } from './pose';
+import { fromWireUs, placingOf, toWireUs, type Joint, type Placing } from './joint';
+import { PULSE_RANGE_US, type Pose, type Target } from './pose';
 import type { GroupRunMode } from './preferences';
-import { scaleOf, type Scale } from './scale';
+import { mapRange, ownScaleOf, scaleOf, wireScaleOf, type Scale, type ShownUnit } from './scale';
 import { clamp, isWithin, outside, type Range } from '../support/check';
 import { ok, refuse, type Refusal, type Result } from '../support/result';
 
+/** A joint as the wire sees it, with trim and direction applied. */
 export interface WiredJoint {
-  /** Its limits and home are on the board's steps, and within its reach. */
+  /** Its limits and home are on the board's steps, and within its reach. `mirrors` is a channel. */
   joint: Joint;
   /** It is neither usual on this board nor set up. It obeys commands, but no list shows it. */
   isSpare: boolean;
+  /** Shows a target's pulse in the robot's unit. */
   scale: Scale;
   /** Where it may go: its own limits, narrowed so that its mirrors keep theirs. */
   rangeUs: Range;
+  /** The same three before trim and direction, for all that is stored. */
+  own: { joint: Joint; scale: Scale; rangeUs: Range };
+  /** Its own angle scale, or that of the board's usual servo. */
+  angles: AngleScale;
   /** The channel that it mirrors, if the board has that one. */
   leader: Joint | null;
   followers: Joint[];
 }
 
 /** The board's channels with their set-up: what every move is checked against. */
-export interface Wiring {
+export interface Wiring extends Placing {
   profile: BoardProfile;
-  /** For what concerns no one joint. */
+  unit: ShownUnit;
+  /** The wire's own values, whatever the robot's unit. */
   scale: Scale;
   /** In channel order. */
   channels: ReadonlyMap<number, WiredJoint>;
+  /** The same, by joint id. */
+  joints: ReadonlyMap<number, WiredJoint>;
   /** The channels that are not hidden. */
   shown: readonly number[];
   /** What brings each wheel to rest. */
@@ -34,6 +44,7 @@ export interface Wiring {
   locked: readonly number[];
 }
 
+/** Channels and joint ids, since a damaged document may give only one of the two. */
 export type Locks = readonly number[] | 'all';
 
 export const refuseLocked = (channel: number): Refusal =>
@@ -48,70 +59,134 @@ export function buildWiring(
   profile: BoardProfile,
   stored: readonly Joint[],
   locks: Locks = [],
+  unit: ShownUnit = 'board',
 ): Wiring {
   const scale = scaleOf(profile.unit);
+  const placing = placingOf(stored);
   const onStep = (pulseUs: number): number => nearestStepUs(pulseUs, profile.unit.range);
-  const reached = (pulseUs: number): number => onStep(clamp(pulseUs, profile.reachUs));
-  const storedAt = new Map(stored.map((joint) => [joint.channel, joint]));
   const isSpare = (channel: number): boolean =>
-    !storedAt.has(channel) && !isWithin(channel, profile.usualChannels ?? profile.channels);
+    !isWithin(channel, profile.usualChannels ?? profile.channels) &&
+    !stored.some((joint) => joint.channel === channel);
+
   const setups = channelsOf(profile).map((channel): Joint => {
-    const joint = storedAt.get(channel) ?? { ...defaultJoint(channel), hidden: isSpare(channel) };
+    const own = placing.jointAt(channel);
+    const reached = (ownUs: number): number => onStep(clamp(toWireUs(own, ownUs), profile.reachUs));
+    const { min, max } = mapRange(limitsOf(own), reached);
     return {
-      ...joint,
-      minUs: reached(joint.minUs),
-      maxUs: reached(joint.maxUs),
-      homeUs: reached(joint.homeUs),
+      ...own,
+      minUs: min,
+      maxUs: max,
+      homeUs: reached(own.homeUs),
+      hidden: own.hidden || isSpare(channel),
+      mirrors: own.mirrors === null ? null : placing.jointOf(own.mirrors).channel,
     };
   });
   const mirroring = setups.filter(({ mirrors }) => mirrors !== null);
-  const describe = (joint: Joint): WiredJoint => {
+
+  function describe(joint: Joint): WiredJoint {
     const followers = mirroring.filter(({ mirrors }) => mirrors === joint.channel);
+    const leader =
+      joint.mirrors === null ? null : (setups[joint.mirrors - profile.channels.min] ?? null);
     const mirrored = (end: 'minUs' | 'maxUs'): number[] =>
       followers.map((other) => onStep(reflect(other[end], other, joint)));
+    const rangeUs = {
+      min: Math.max(joint.minUs, ...mirrored('maxUs')),
+      max: Math.min(joint.maxUs, ...mirrored('minUs')),
+    };
+    const { angleScale } = joint;
+    const travel = {
+      angles:
+        angleScale && spanDegreesOf(angleScale) !== 0
+          ? angleScale
+          : anglesOver(profile.unit.spanDegrees),
+      rangeUs: mapRange(rangeUs, (pulseUs) => storableUs(joint, pulseUs)),
+      homeUs: storableUs(joint, joint.homeUs),
+      isWheel: isContinuous({ joint, leader, followers }),
+    };
+    const ownScale = ownScaleOf(unit, scale, travel);
     return {
       joint,
       isSpare: isSpare(joint.channel),
-      scale,
+      scale: wireScaleOf(ownScale, joint),
+      rangeUs,
+      own: { joint: placing.jointAt(joint.channel), scale: ownScale, rangeUs: travel.rangeUs },
+      angles: travel.angles,
+      leader,
       followers,
-      leader:
-        joint.mirrors === null ? null : (setups[joint.mirrors - profile.channels.min] ?? null),
-      rangeUs: {
-        min: Math.max(joint.minUs, ...mirrored('maxUs')),
-        max: Math.min(joint.maxUs, ...mirrored('minUs')),
-      },
     };
+  }
+
+  const all = setups.map(describe);
+  const channelsWhere = (test: (joint: Joint) => boolean): number[] =>
+    setups.filter(test).map(({ channel }) => channel);
+  const locked = channelsWhere(
+    ({ id, channel }) => locks === 'all' || locks.includes(id) || locks.includes(channel),
+  );
+  return {
+    ...placing,
+    profile,
+    unit,
+    scale,
+    locked,
+    channels: new Map(all.map((one) => [one.joint.channel, one])),
+    joints: new Map(all.map((one) => [one.joint.id, one])),
+    shown: channelsWhere(({ hidden }) => !hidden),
+    neutrals: all
+      .filter((one) => isContinuous(one) && !locked.includes(one.joint.channel))
+      .map(({ joint }) => ({ channel: joint.channel, pulseUs: joint.homeUs })),
   };
-  const channels = new Map(setups.map((joint) => [joint.channel, describe(joint)]));
-  const locked = channelsOf(profile).filter((one) => locks === 'all' || locks.includes(one));
-  const neutrals = [...channels.values()]
-    .filter((one) => isContinuous(one) && !locked.includes(one.joint.channel))
-    .map(({ joint }) => ({ channel: joint.channel, pulseUs: joint.homeUs }));
-  const shown = setups.filter(({ hidden }) => !hidden).map(({ channel }) => channel);
-  return { profile, scale, channels, shown, neutrals, locked };
 }
+
+/** A hand can push a trimmed joint past what a pose can hold, and a board's step can round past it. */
+const storableUs = (joint: Joint, wireUs: number): number =>
+  clamp(fromWireUs(joint, wireUs), PULSE_RANGE_US);
+
+/** From what is stored to the wire, in channel order. */
+export function targetsOf(pose: Pose, wiring: Wiring): Target[] {
+  const targets: Target[] = [];
+  for (const id in pose) {
+    const joint = wiring.joints.get(Number(id))?.joint ?? wiring.jointOf(Number(id));
+    targets.push({ channel: joint.channel, pulseUs: toWireUs(joint, pose[id] as number) });
+  }
+  return targets.sort((a, b) => a.channel - b.channel);
+}
+
+/** From the wire to what is stored. */
+export function poseOf(targets: readonly Target[], wiring: Wiring): Pose {
+  const pose: Record<number, number> = {};
+  for (const { channel, pulseUs } of targets) {
+    const joint = wiring.channels.get(channel)?.joint ?? wiring.jointAt(channel);
+    pose[joint.id] = storableUs(joint, pulseUs);
+  }
+  return pose;
+}
+
+/** In order. */
+export const channelsOfJoints = (wiring: Wiring, ids: readonly number[]): number[] =>
+  ids.map((id) => wiring.jointOf(id).channel).sort((a, b) => a - b);
 
 /** A stored pose may name a channel that this board lacks. */
 export const scaleAt = (wiring: Wiring, channel: number): Scale =>
   (wiring.channels.get(channel) ?? wiring).scale;
 
-const describeOutside = (
-  wiring: Wiring,
-  channel: number,
-  pulseUs: number,
-  rangeUs: Range,
-): string => `channel ${channel} ${scaleAt(wiring, channel).outside(pulseUs, rangeUs)}`;
+/** For `resolveTargets`: a refusal speaks in the robot's unit, and not in the wire's. */
+export const AS_SHOWN = { asShown: true };
+
+export const resolvePose = (wiring: Wiring, pose: Pose): Result<Target[]> =>
+  resolveTargets(wiring, targetsOf(pose, wiring), AS_SHOWN);
 
 /** Puts targets on the board's steps, checks the limits, and adds each mirror after its leader. */
 export function resolveTargets(
   wiring: Wiring,
   targets: readonly Target[],
-  { pastLimits = false } = {},
+  { pastLimits, asShown }: { pastLimits?: boolean; asShown?: boolean } = {},
 ): Result<Target[]> {
   const resolved: Target[] = [];
   const onStep = (pulseUs: number): number => nearestStepUs(pulseUs, wiring.profile.unit.range);
   const named = (wanted: number): Target | undefined =>
     targets.find(({ channel }) => channel === wanted);
+  const describeOutside = (channel: number, pulseUs: number, rangeUs: Range): string =>
+    `channel ${channel} ${(asShown ? scaleAt(wiring, channel) : wiring.scale).outside(pulseUs, rangeUs)}`;
 
   for (const target of targets) {
     const { channel } = target;
@@ -126,14 +201,14 @@ export function resolveTargets(
     }
     const rangeUs = pastLimits ? wiring.profile.reachUs : limitsOf(joint);
     if (!isWithin(pulseUs, rangeUs)) {
-      return refuse(describeOutside(wiring, channel, pulseUs, rangeUs));
+      return refuse(describeOutside(channel, pulseUs, rangeUs));
     }
     resolved.push(pulseUs === target.pulseUs ? target : { ...target, pulseUs });
     for (const follower of followers) {
       const mirroredUs = onStep(reflect(pulseUs, joint, follower));
       const followerRangeUs = pastLimits ? wiring.profile.reachUs : limitsOf(follower);
       if (!isWithin(mirroredUs, followerRangeUs)) {
-        const fault = describeOutside(wiring, follower.channel, mirroredUs, followerRangeUs);
+        const fault = describeOutside(follower.channel, mirroredUs, followerRangeUs);
         return refuse(`${fault} (it mirrors channel ${channel})`);
       }
       resolved.push({ ...target, channel: follower.channel, pulseUs: mirroredUs });
@@ -150,7 +225,11 @@ export function servosOf({ channels }: Wiring, channel: number): number[] {
 }
 
 /** A joint turns without end if any of its servos does. */
-export const isContinuous = ({ joint, leader, followers }: WiredJoint): boolean =>
+export const isContinuous = ({
+  joint,
+  leader,
+  followers,
+}: Pick<WiredJoint, 'joint' | 'leader' | 'followers'>): boolean =>
   joint.continuous || leader?.continuous === true || followers.some((other) => other.continuous);
 
 export const isGuarded = ({ joint }: WiredJoint): boolean =>

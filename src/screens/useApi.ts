@@ -54,7 +54,8 @@ const wirings = new WeakMap<object, Wiring>();
 
 export function useWiring(): Wiring {
   const stored = useTopic('joints.wiring');
-  const wiring = wirings.get(stored) ?? buildWiring(stored.board, stored.joints, stored.locked);
+  const wiring =
+    wirings.get(stored) ?? buildWiring(stored.board, stored.joints, stored.locks, stored.unit);
   wirings.set(stored, wiring);
   return wiring;
 }

@@ -22,7 +22,7 @@ export const clamp = (value: number, range: Range): number =>
   Math.min(range.max, Math.max(range.min, value));
 
 export const outside = (subject: string, value: unknown, range: Range): string =>
-  `${subject} ${String(value)} is outside ${range.min}-${range.max}`;
+  `${subject} ${String(value)} is outside ${range.min}${range.min < 0 ? ' to ' : '-'}${range.max}`;
 
 export function wholeNumber(subject: string, range: Range): v.GenericSchema<number> {
   return v.custom<number>(

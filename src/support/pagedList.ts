@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 /** Small enough that an interpreter unpacks and packs a page in a few milliseconds. */
 export const PAGE_LENGTH = 256;
 
@@ -133,4 +135,19 @@ export abstract class PagedList<Item, ItemPage extends Page> {
     }
     return pages;
   }
+}
+
+/** Takes a list as it is, or its pages' columns. `page` and `join` let a file be read in slices. */
+export type PagedListSchema<List = unknown, ItemPage = unknown> = v.GenericSchema<unknown, List> & {
+  page: v.GenericSchema<unknown, ItemPage>;
+  join(pages: ItemPage[]): List;
+};
+
+export function pagedListOf<List, ItemPage>(
+  page: v.GenericSchema<unknown, ItemPage>,
+  join: (pages: ItemPage[]) => List,
+): PagedListSchema<List, ItemPage> {
+  const fromColumns = v.pipe(v.array(page), v.transform(join));
+  const asItIs = v.custom<List>(() => true);
+  return { ...v.lazy((input) => (input instanceof PagedList ? asItIs : fromColumns)), page, join };
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { DRIVERS } from '../../src/engine/drivers';
 import type { Frames } from '../../src/engine/drivers/driver';
 import { channelsOf, type BoardProfile } from '../../src/model/board';
-import { targetsOf, type Pose } from '../../src/model/pose';
+import { targetsIn, type Pose } from '../../src/model/pose';
 import { openVirtualBoard } from '../support/simulated/virtualBench';
 
 /** A board with coarser steps than a microsecond gets as near as it can. */
@@ -21,7 +21,7 @@ async function connect(board: BoardProfile) {
   }
 
   function move(pose: Pose, timeMs = board.timeRangeMs.min) {
-    const wanted = { targets: targetsOf(pose), timeMs };
+    const wanted = { targets: targetsIn(pose), timeMs };
     const frames = driver.move(wanted);
     return send(driver.prepare?.(wanted, frames) ?? frames);
   }
@@ -52,7 +52,7 @@ export function driverContract(board: BoardProfile) {
 
   test('a move that was encoded but never written changes nothing', async () => {
     const { driver, move, settle, pulse } = await connect(board);
-    driver.move({ targets: targetsOf({ [first]: 900 }), timeMs: board.timeRangeMs.min });
+    driver.move({ targets: targetsIn({ [first]: 900 }), timeMs: board.timeRangeMs.min });
     await move({ [first]: 900 });
     await settle();
     expect(pulse(first)).toEqual(near(900));
@@ -65,14 +65,14 @@ export function driverContract(board: BoardProfile) {
     // With no timed move, the app itself has taken the servo only so far.
     await move({ [first]: board.moves === 'untimed' ? 1500 : 2000 }, 1000);
     await clock.advance(500);
-    const [halted, neutrals] = [targetsOf({ [first]: 1500 }), targetsOf({ [second]: 1486 })];
+    const [halted, neutrals] = [targetsIn({ [first]: 1500 }), targetsIn({ [second]: 1486 })];
     await send(driver.stop({ channels: [first, second], halted, neutrals, endsProgram: true }));
     await settle();
     expect([pulse(first), pulse(second)]).toEqual([expect.closeTo(1500, -2.2), near(1486)]);
   });
 
   test('after a frame cut at any byte, recovery moves nothing astray and the next move arrives', async () => {
-    const cutMove = { targets: targetsOf({ [first]: 2000 }), timeMs: 1000 };
+    const cutMove = { targets: targetsIn({ [first]: 2000 }), timeMs: 1000 };
     const [frame] = DRIVERS[board.firmware](board).move(cutMove);
     for (let length = 0; length <= frame.length; length++) {
       const { driver, send, move, settle, pulse } = await connect(board);

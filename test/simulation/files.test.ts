@@ -58,7 +58,7 @@ test("release 1.0.0's rig file opens whole, and is whole after a restart", async
     settings: library.settings.get(),
     remote: library.remote.get(),
     control: library.control.get(),
-    channels: library.channels.all(),
+    channels: library.joints.all(),
     groups: library.groups.all(),
     savedCommands: library.savedCommands.all(),
     sequences: library.sequences.all().map((one) => ({ ...one, steps: [...one.steps] })),
@@ -243,7 +243,7 @@ test('the set-up can be left behind', async () => {
   const app = await start();
   valueOf(await importFile(app, RIG, { withSetup: false }));
   expect(namesOf(app)).toEqual(['Pick']);
-  expect(app.engine.library.channels.all()).toEqual([]);
+  expect(app.engine.library.joints.all()).toEqual([]);
   expect(app.engine.library.settings.get().board).toBe('standard');
 });
 
@@ -253,7 +253,7 @@ test('Maestro settings keep what they know nothing of, such as a neutral pulse',
   const channel = { homemode: 'Goto', home: 4400 };
   const file = maestroXml([channel, { ...channel, name: 'n'.repeat(40) }], []);
   valueOf(await importFile(app, file));
-  expect(app.engine.library.channels.all()).toMatchObject([
+  expect(app.engine.library.joints.all()).toMatchObject([
     { name: 'Wheel', continuous: true, homeUs: 1480, minUs: 992, speedCapUsPerS: 900 },
     { name: 'n'.repeat(32), homeUs: 1100 },
   ]);

@@ -94,7 +94,7 @@ describe('saving', () => {
     const others = { 'robot-1/show/a': '?', 'robot-2/joint/3': '?', 'robot-1/sequence/s#2': '[7]' };
     const app = await start({
       ...others,
-      [JOINT]: { version: 1, ...defaultJoint(3), trimUs: 12 },
+      [JOINT]: { version: 1, ...defaultJoint(3), backlashUs: 12 },
       'robot-1/group/1': { ...GROUP, members: [{ channel: 2, pulseUs: 900, note: 'x' }] },
       'robot-1/sequence/s': {
         version: 1,
@@ -117,7 +117,7 @@ describe('saving', () => {
     const edit = [ref, step({ 1: 800 }, 50), { toIndex: 0, retimesAll: false }];
     await openSession(app.engine, () => {}).call('sequences.rewriteStep', edit);
     const { engine, stored, storage } = await app.restart();
-    expect(stored(JOINT)).toMatchObject({ name: 'Wrist', trimUs: 12 });
+    expect(stored(JOINT)).toMatchObject({ name: 'Wrist', backlashUs: 12 });
     expect(stored('robot-1/group/1').members).toEqual([
       { channel: 1, pulseUs: 600 },
       { channel: 2, pulseUs: 700, note: 'x' },

@@ -7,7 +7,7 @@ import type { Move } from '../../model/commands/command';
 import { formatMove } from '../../model/commands/formatCommand';
 import type { Joint } from '../../model/joint';
 import { planSteps, type PlanStart, type TimedFrame } from '../../model/plan';
-import { mapPose, poseOf, type Pose } from '../../model/pose';
+import { mapPose, pulsesByChannel, type Pose } from '../../model/pose';
 import { ok, refuse, type Result } from '../../support/result';
 import type { Limits, Status } from '../remote/status';
 import { deviceWiring } from './deviceWiring';
@@ -60,7 +60,7 @@ export function planLines(
     for (const frame of planPasses(passCount)) {
       if (!frame.ok) return;
       const { targets, lastsMs } = frame.value;
-      Object.assign(told, poseOf(targets));
+      Object.assign(told, pulsesByChannel(targets));
       yield { text: targets.length > 0 ? formatMove(frame.value, values) : null, lastsMs };
     }
     const turning = wiring.neutrals.filter(

@@ -8,7 +8,7 @@ import { writeSketch } from '../../formats/write/writeSketch';
 import { BOARD_PROFILES } from '../../model/board';
 import { sequenceNameKey, type Sequence } from '../../model/sequence';
 import { StepList } from '../../model/stepList';
-import { buildWiring, type Wiring } from '../../model/wiring';
+import { buildWiring, channelsOfJoints, type Wiring } from '../../model/wiring';
 import { ok, refuse, type Result } from '../../support/result';
 import { encodeText } from '../../support/text';
 import type { Work } from '../../support/work';
@@ -65,7 +65,8 @@ function* previewSequence({ name, steps }: Sequence, wiring: Wiring): Work<Seque
     yield;
     if (fault) break;
   }
-  const { length: stepCount, durationMs, channels } = steps;
+  const { length: stepCount, durationMs } = steps;
+  const channels = channelsOfJoints(wiring, steps.jointIds);
   return { name, stepCount, durationMs, channels, fault };
 }
 
@@ -93,7 +94,7 @@ export function createFiles(context: Context, control: Control): FileService {
       settings: library.settings.getStored(),
       remote: library.remote.getStored(),
       control: library.control.getStored(),
-      channels: library.channels.all(),
+      channels: library.joints.all(),
       groups: library.groups.all(),
       savedCommands: library.savedCommands.all(),
     };

@@ -88,8 +88,8 @@ export function adoptSetup(library: Library, setup: Setup): void {
     !setup.channels.some(({ channel }) => channel === old.channel);
   library.settings.updateStored(setup.settings);
   library.remote.updateStored(setup.remote);
-  library.channels.remove(...library.channels.all().filter(isDropped));
-  library.channels.put(...setup.channels);
+  library.joints.remove(...library.joints.all().filter(isDropped));
+  library.joints.put(...setup.channels);
   library.groups.remove(
     ...library.groups.all().filter((old) => !setup.groups.some(({ slot }) => slot === old.slot)),
   );

@@ -1,12 +1,14 @@
 import isEqual from 'fast-deep-equal';
 import { atom } from 'jotai/vanilla';
 import { v4 as uuid } from 'uuid';
-import { resolveTargets } from '../../model/wiring';
+import { targetsIn } from '../../model/pose';
+import { AS_SHOWN, poseOf, resolveTargets } from '../../model/wiring';
 import type { Context } from '../context';
 import { NONE_ENABLED, type Control } from '../inputs/control/createControl';
 import {
   GROUP_SLOTS,
   ServoGroupSchema,
+  targetsOfGroup,
   type GroupDraft,
   type GroupSlot,
   type ServoGroup,
@@ -22,6 +24,7 @@ export type Undo = () => void;
 
 interface GroupCard {
   slot: GroupSlot;
+  /** With its targets for members. */
   group: ServoGroup | null;
   /** Why the present limits or board exclude its pose. */
   fault: string | null;
@@ -51,21 +54,22 @@ export function createGroups(context: Context, control: Control) {
 
   function save(slot: GroupSlot, draft: GroupDraft): Result<Undo> {
     const { id, repeat } = groupIn(slot) ?? { id: uuid(), repeat: 1 };
-    const group = check(ServoGroupSchema, {
+    const checked = check(ServoGroupSchema, {
       id,
       slot,
       repeat,
       name: draft.name.trim() || `Group ${slot}`,
-      members: [...draft.members].sort((a, b) => a.channel - b.channel),
+      members: draft.members,
       timeMs: draft.timeMs,
       updatedAt: clock.wallMs(),
     });
-    if (!group.ok) return group;
-    const allowed = resolveTargets(joints.wiring(), group.value.members);
+    if (!checked.ok) return checked;
+    const allowed = resolveTargets(joints.wiring(), draft.members, AS_SHOWN);
     if (!allowed.ok) return allowed;
+    const group = { ...checked.value, members: targetsIn(poseOf(draft.members, joints.wiring())) };
     // A second tap must not take the place of the first one's Undo.
-    if (!lastSave || !repeats(lastSave.group, group.value)) {
-      lastSave = { group: group.value, undo: replace(slot, group.value) };
+    if (!lastSave || !repeats(lastSave.group, group)) {
+      lastSave = { group, undo: replace(slot, group) };
     }
     return ok(lastSave.undo);
   }
@@ -74,8 +78,10 @@ export function createGroups(context: Context, control: Control) {
     ...runner,
     cardsAtom: atom((get) =>
       GROUP_SLOTS.map((slot): GroupCard => {
-        const group = get(library.groups.atom).find((found) => found.slot === slot) ?? null;
-        const allowed = resolveTargets(get(joints.wiringAtom), group?.members ?? []);
+        const wiring = get(joints.wiringAtom);
+        const stored = get(library.groups.atom).find((found) => found.slot === slot);
+        const group = stored ? { ...stored, members: targetsOfGroup(stored, wiring) } : null;
+        const allowed = resolveTargets(wiring, group?.members ?? [], AS_SHOWN);
         return { slot, group, fault: allowed.ok ? null : allowed.reason };
       }),
     ),

@@ -3,6 +3,7 @@ import { atom } from 'jotai/vanilla';
 import { selectAtom } from 'jotai/vanilla/utils';
 import { BOARD_PROFILES, type BoardProfile } from '../../model/board';
 import { JointsSchema, type Joint } from '../../model/joint';
+import { withConsequences } from '../../model/refit';
 import type { Library } from './createLibrary';
 import { check } from '../../support/check';
 import { DONE, type Result } from '../../support/result';
@@ -21,20 +22,28 @@ export function createJoints(library: Library, atoms: Atoms) {
         : BOARD_PROFILES[board],
     isEqual,
   );
+  const unitAtom = atom((get) => get(library.settings.atom).unit);
   const wiringAtom = atom((get) =>
-    buildWiring(get(profileAtom), get(library.channels.atom), get(library.setAside.locksAtom)),
+    buildWiring(
+      get(profileAtom),
+      get(library.joints.atom),
+      get(library.setAside.locksAtom),
+      get(unitAtom),
+    ),
   );
 
   return {
     wiringAtom,
     wiring: (): Wiring => atoms.get(wiringAtom),
-    save(...changed: Joint[]): Result {
-      const others = library.channels
+    /** A joint that is given another's channel changes places with it. Nothing is moved. */
+    save(...given: Joint[]): Result {
+      const changed = withConsequences(atoms.get(wiringAtom), given);
+      const others = library.joints
         .all()
-        .filter(({ channel }) => !changed.some((joint) => joint.channel === channel));
+        .filter(({ id }) => !changed.some((joint) => joint.id === id));
       const checked = check(JointsSchema, [...others, ...changed]);
       if (!checked.ok) return checked;
-      library.channels.put(...changed);
+      library.joints.put(...changed);
       return DONE;
     },
   };

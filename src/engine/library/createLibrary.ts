@@ -1,24 +1,30 @@
+import { atom } from 'jotai/vanilla';
 import * as v from 'valibot';
-import type { ServoGroup } from '../../model/group';
-import type { Joint } from '../../model/joint';
 import {
+  RobotSchema,
   withBoardBaud,
   type ControlState,
   type RemoteConfig,
   type Settings,
   type StoredSettings,
 } from '../../model/preferences';
-import type { SavedCommand } from '../../model/savedCommand';
-import type { Sequence } from '../../model/sequence';
+import {
+  byPart,
+  ROBOT_PARTS,
+  type ItemOf,
+  type PartName,
+  type RobotDraft,
+} from '../../model/robot';
 import type { Storage } from '../../ports/storage';
 import { attempt, refuse, type Result } from '../../support/result';
 import type { Atoms } from '../context';
+import { createShelf } from './createShelf';
 import { loadUpToDate } from './documents/format1';
-import { KINDS, type Take } from './documents/kinds';
-import { createPreference, type Preference } from './documents/preference';
+import { FIRST_ROBOT, KINDS } from './documents/kinds';
+import { createPreference } from './documents/preference';
 import { createRecords, type Records } from './documents/records';
-import { createSaver, type Saver } from './documents/saver';
-import { createSetAside, type SetAside } from './setAside';
+import { createSaver } from './documents/saver';
+import { createSetAside } from './setAside';
 
 /** Settings for this run only. */
 export interface Overrides {
@@ -26,59 +32,66 @@ export interface Overrides {
   remote?: Partial<RemoteConfig>;
   /** Addresses and subnets that count as approved. */
   allowed?: readonly string[];
+  /** The name of the robot to open, or one to make unless a robot has its name. */
+  robot?: string | RobotDraft;
 }
 
-/** Everything that outlives the process. */
-export interface Library {
-  saver: Saver;
-  setAside: SetAside;
-  settings: Preference<StoredSettings, Settings>;
-  remote: Preference<RemoteConfig>;
-  control: Preference<ControlState>;
-  channels: Records<Joint>;
-  groups: Records<ServoGroup>;
-  savedCommands: Records<SavedCommand>;
-  sequences: Records<Sequence>;
-  takes: Records<Take>;
-  load(): Promise<Result>;
-}
+/** Everything that outlives the process: the device's, and the open robot's. */
+export type Library = ReturnType<typeof createLibrary>;
 
-export function createLibrary(storage: Storage, atoms: Atoms, overrides: Overrides): Library {
+export function createLibrary(storage: Storage, atoms: Atoms, overrides: Overrides) {
   const saver = createSaver(storage, atoms);
-  const setAside = createSetAside(saver, atoms);
-  const settingsKinds = [KINDS.settings, KINDS.robot];
+  const keeping = { saver, atoms, openIdAtom: atom(FIRST_ROBOT) };
+  const setAside = createSetAside(keeping);
+  const heads = createRecords(keeping, KINDS.robot);
+  const controls = createRecords(keeping, KINDS.control);
+  const parts = byPart((name) => createRecords<object>(keeping, ROBOT_PARTS[name]));
+  const robots = createShelf(keeping, { parts, heads, controls });
+  const remote = createPreference<RemoteConfig>(keeping, [createRecords(keeping, KINDS.remote)]);
   const settings = createPreference<StoredSettings, Settings>(
-    saver,
-    atoms,
-    settingsKinds,
-    overrides.settings,
+    keeping,
+    [createRecords(keeping, KINDS.settings), heads],
     withBoardBaud,
   );
+
+  async function load(): Promise<void> {
+    const documents = await loadUpToDate(storage);
+    saver.open(documents);
+    robots.start(
+      documents.map(({ key }) => key),
+      overrides.robot,
+    );
+    settings.override(overrides.settings ?? {});
+    remote.override(overrides.remote ?? {});
+  }
+
   const isBoardUnknown = (): boolean => atoms.get(setAside.locksAtom) === 'all';
+
   return {
+    ...(parts as { [Name in PartName]: Records<ItemOf<Name>> }),
     saver,
     setAside,
+    robots,
+    remote,
     settings: {
       ...settings,
       // Neither may store the default board in the place of one that is unknown.
-      update: (patch) =>
-        isBoardUnknown() && 'groupRun' in patch && !patch.board
+      update: (patch: Partial<StoredSettings>): Result =>
+        isBoardUnknown() &&
+        !patch.board &&
+        Object.keys(patch).some((field) => field in RobotSchema.entries)
           ? refuse('choose the board first')
           : settings.update(patch),
-      updateStored: (patch) =>
+      updateStored: (patch: Partial<StoredSettings>): Result =>
         settings.updateStored(
           isBoardUnknown() && patch.board === settings.getStored().board
-            ? v.parse(KINDS.settings.schema, patch)
+            ? v.parse(KINDS.settings.schema, { ...settings.getStored(), ...patch })
             : patch,
         ),
     },
-    remote: createPreference(saver, atoms, [KINDS.remote], overrides.remote),
-    control: createPreference<ControlState>(saver, atoms, [KINDS.control]),
-    channels: createRecords(saver, atoms, KINDS.joint),
-    groups: createRecords(saver, atoms, KINDS.group),
-    savedCommands: createRecords(saver, atoms, KINDS.command),
-    sequences: createRecords(saver, atoms, KINDS.sequence),
-    takes: createRecords(saver, atoms, KINDS.take),
-    load: () => attempt(loadUpToDate(storage).then(saver.open)),
+    control: createPreference<ControlState>(keeping, [controls]),
+    savedCommands: createRecords(keeping, KINDS.command),
+    takes: createRecords(keeping, KINDS.take),
+    load: (): Promise<Result> => attempt(load()),
   };
 }

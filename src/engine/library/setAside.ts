@@ -1,18 +1,17 @@
 import { atom } from 'jotai/vanilla';
 import type { Locks } from '../../model/wiring';
-import type { Atoms } from '../context';
 import { FROM_NEWER_RELEASE } from './documents/codec';
-import { KINDS } from './documents/kinds';
-import type { Saver, Unreadable } from './documents/saver';
+import { DEVICE, isOfKind, KINDS, placeOf } from './documents/kinds';
+import type { Keeping } from './documents/records';
+import type { Unreadable } from './documents/saver';
 
 const CONSEQUENCES = new Map<object, string>([
   [KINDS.robot, 'Nothing moves until you choose the board in Settings.'],
-  [KINDS.joint, 'It does not move until you save its set-up again.'],
+  [KINDS.joints, 'It does not move until you save its set-up again.'],
   [KINDS.remote, 'Only approved senders may command.'],
 ]);
 
-const kindOf = ({ key }: Unreadable) =>
-  Object.values(KINDS).find(({ path }) => key.startsWith(path))!;
+const kindOf = ({ key }: Unreadable) => Object.values(KINDS).find((kind) => isOfKind(key, kind))!;
 
 function describe(document: Unreadable): string {
   const kind = kindOf(document);
@@ -22,31 +21,39 @@ function describe(document: Unreadable): string {
   return `Set aside ${subject}: ${document.reason}. ${CONSEQUENCES.get(kind) ?? ''}`.trim();
 }
 
-function locksOf(documents: Unreadable[]): Locks {
+export function locksOf(documents: Unreadable[]): Locks {
   if (documents.some((one) => kindOf(one) === KINDS.robot)) return 'all';
   return (
     documents
-      .filter((one) => kindOf(one) === KINDS.joint)
+      .filter((one) => kindOf(one) === KINDS.joints)
       // A joint that it mirrored would strain against it.
-      .flatMap(({ key, json }) =>
-        [key.slice(KINDS.joint.path.length), /"mirrors":(\d+)/.exec(json)?.[1] ?? []].flat(),
-      )
+      .flatMap(({ key, json }) => [
+        placeOf(key).id,
+        ...[...json.matchAll(/"(?:channel|mirrors)":(\d+)/g)].map((found) => found[1]),
+      ])
       .map(Number)
   );
 }
 
 export type SetAside = ReturnType<typeof createSetAside>;
 
-/** The documents that could not be read, with a sentence for each. */
-export const createSetAside = ({ unreadableAtom, save }: Saver, atoms: Atoms) => ({
-  noticesAtom: atom((get) => get(unreadableAtom).map(describe)),
-  locksAtom: atom((get) => locksOf(get(unreadableAtom))),
-  /** Names no more those that neither guard anything nor await an update. They stay in the file. */
-  dismiss: (): void =>
-    save(
-      atoms
-        .get(unreadableAtom)
-        .filter((one) => !CONSEQUENCES.has(kindOf(one)) && one.reason !== FROM_NEWER_RELEASE)
-        .map(({ key }) => [key, null]),
+/** The device's and the open robot's documents that could not be read, with a sentence for each. */
+export function createSetAside({ saver, atoms, openIdAtom }: Keeping) {
+  const documentsAtom = atom((get) =>
+    get(saver.unreadableAtom).filter(({ key }) =>
+      [DEVICE, get(openIdAtom)].includes(placeOf(key).owner),
     ),
-});
+  );
+  return {
+    noticesAtom: atom((get) => get(documentsAtom).map(describe)),
+    locksAtom: atom((get) => locksOf(get(documentsAtom))),
+    /** Names no more those that neither guard anything nor await an update. They stay in the file. */
+    dismiss: (): void =>
+      saver.save(
+        atoms
+          .get(documentsAtom)
+          .filter((one) => !CONSEQUENCES.has(kindOf(one)) && one.reason !== FROM_NEWER_RELEASE)
+          .map(({ key }) => [key, null]),
+      ),
+  };
+}

@@ -1,6 +1,6 @@
 import { boardTimeMs } from '../../model/board';
 import type { Move } from '../../model/commands/command';
-import { poseOf, PULSE_RANGE_US, type Pose, type Target } from '../../model/pose';
+import { pulsesByChannel, PULSE_RANGE_US, type Pulses, type Target } from '../../model/pose';
 import { cappedTimeMs, exactly } from '../../model/travel';
 import type { Wiring } from '../../model/wiring';
 import { clamp } from '../../support/check';
@@ -67,7 +67,7 @@ export function createBoardModel(wiring: () => Wiring) {
     copyPositions: (): Positions => createPositions(limitsOf, new Map(travels)),
     turningWheels,
     /** Where each channel that was commanded since the device was connected will come to rest. */
-    commandedPose: (): Pose => poseOf([...commanded].map(restOf)),
+    commandedPose: (): Pulses => pulsesByChannel([...commanded].map(restOf)),
     /** The input whose stored program may be running. */
     programOwner: (): Input | undefined => programOwner,
     isMoving: (atMs: number): boolean =>
@@ -97,6 +97,13 @@ export function createBoardModel(wiring: () => Wiring) {
         if (here) positions.place(channel, here, atMs);
         unsureWheels.delete(channel);
         grips.set(channel, 'relaxed');
+      }
+    },
+
+    /** Other servos are on these channels now, so nothing that was told to them counts. */
+    noteOtherServos(channels: Iterable<number> = wiring().channels.keys()): void {
+      for (const channel of channels) {
+        for (const record of [travels, commanded, unsureWheels, grips]) record.delete(channel);
       }
     },
 

@@ -1,6 +1,6 @@
 import { nearestStepUs } from '../../model/board';
 import type { Move } from '../../model/commands/command';
-import type { Pose } from '../../model/pose';
+import type { Pulses } from '../../model/pose';
 import { exactly, isExact, type Position } from '../../model/travel';
 import type { Range } from '../../support/check';
 
@@ -49,7 +49,7 @@ export function createPositions(
     isMoving: (channel: number, atMs: number): boolean =>
       atMs < (travels.get(channel)?.endMs ?? -Infinity),
     /** Where each known channel will come to rest. */
-    restingPose: (): Pose =>
+    restingPose: (): Pulses =>
       Object.fromEntries(
         [...travels].flatMap(([channel, { to }]) => (isExact(to) ? [[channel, to.pulseUs]] : [])),
       ),

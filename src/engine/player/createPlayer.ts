@@ -61,10 +61,11 @@ export function createPlayer(context: Context) {
     if (firstFault) return refuse(`step ${firstFault[0] + 1}: ${firstFault[1]}`);
 
     const others = [...runs.values()].filter((run) => run.sequence.id !== id);
-    const shared = sequence.steps.channels.find((channel) =>
-      others.some((run) => run.sequence.steps.channels.includes(channel)),
+    const shared = sequence.steps.jointIds.find((jointId) =>
+      others.some((run) => run.sequence.steps.jointIds.includes(jointId)),
     );
-    if (shared !== undefined) return refuse(`Channel ${shared} is in two sequences`);
+    if (shared !== undefined)
+      return refuse(`Channel ${joints.wiring().jointOf(shared).channel} is in two sequences`);
     if (!connection.isConnected()) return NO_DEVICE;
 
     runs.get(id)?.end();

@@ -1,7 +1,7 @@
-import { isContinuous, resolveTargets } from '../../model/wiring';
+import { AS_SHOWN, isContinuous, resolveTargets, targetsOf } from '../../model/wiring';
 import type { Context } from '../context';
 import type { Control } from '../inputs/control/createControl';
-import { SLIDER_TIME_RANGE_MS, targetsOf, type Target } from '../../model/pose';
+import { SLIDER_TIME_RANGE_MS, type Target } from '../../model/pose';
 import type { StepList } from '../../model/stepList';
 import { DONE, refuse, type Result } from '../../support/result';
 
@@ -15,9 +15,9 @@ export function goToStep(
   index: number,
 ): Result {
   const wiring = joints.wiring();
-  const targets = targetsOf(steps.poseAfter(index));
+  const targets = targetsOf(steps.poseAfter(index), wiring);
   if (targets.length === 0) return refuse('no channel has moved by that step');
-  const resolved = resolveTargets(wiring, targets);
+  const resolved = resolveTargets(wiring, targets, AS_SHOWN);
   if (!resolved.ok) return resolved;
 
   // A wheel's pulse is a speed, not a place: sending it would set the robot rolling for good.

@@ -1,10 +1,10 @@
 import { atom } from 'jotai/vanilla';
-import { groupRunOf, refuseLocked, resolveTargets } from '../../model/wiring';
+import { AS_SHOWN, groupRunOf, refuseLocked, resolveTargets } from '../../model/wiring';
 import type { GroupRun, Move } from '../../model/commands/command';
 import { findRepeatedChannel } from '../../model/pose';
 import type { Context } from '../context';
 import type { Frames } from '../drivers/driver';
-import { RepeatSchema } from '../../model/group';
+import { RepeatSchema, targetsOfGroup } from '../../model/group';
 import { SCREENS, type Input } from '../motion/inputs';
 import { check } from '../../support/check';
 import { DONE, ok, refuse, type Result } from '../../support/result';
@@ -30,10 +30,12 @@ export function createGroupRunner(context: Context) {
     const empty = slots.find((slot) => !groupIn(slot));
     if (empty !== undefined) return refuse(`group ${empty} is empty`);
     const groups = slots.flatMap((slot) => groupIn(slot) ?? []);
-    const members = groups.flatMap((group) => group.members).sort((a, b) => a.channel - b.channel);
+    const members = groups
+      .flatMap((group) => targetsOfGroup(group, joints.wiring()))
+      .sort((a, b) => a.channel - b.channel);
     const shared = findRepeatedChannel(members);
     if (shared !== undefined) return refuse(`Channel ${shared} is in two groups`);
-    const targets = resolveTargets(joints.wiring(), members);
+    const targets = resolveTargets(joints.wiring(), members, AS_SHOWN);
     const timeMs = Math.max(...groups.map((group) => group.timeMs));
     return targets.ok ? ok({ targets: targets.value, timeMs }) : targets;
   }

@@ -74,7 +74,7 @@ export function createPlayback({ joints, motion, runs }: Context, setup: Setup) 
 
   const run = runs.open({
     ...setup,
-    joints: steps.channels.map((channel) => ({ channel })),
+    joints: steps.jointIds.map(joints.wiring().jointOf),
     frames: frames(),
     mayShare: takesTurns,
   });

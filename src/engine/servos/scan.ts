@@ -1,6 +1,5 @@
 import { atom } from 'jotai/vanilla';
 import { channelsOf } from '../../model/board';
-import { defaultJoint } from '../../model/joint';
 import { outside } from '../../support/check';
 import { DONE, ok, refuse, type Result } from '../../support/result';
 import { NO_DEVICE } from '../connection/createConnection';
@@ -28,7 +27,7 @@ export function createScan({ clock, atoms, joints, connection, motion }: Context
 
   function show(ids: number[]): void {
     const spare = ids.filter((id) => joints.wiring().channels.get(id)?.isSpare);
-    if (spare.length > 0) joints.save(...spare.map(defaultJoint));
+    if (spare.length > 0) joints.save(...spare.map(joints.wiring().jointAt));
   }
 
   async function search(): Promise<Result<number[]>> {

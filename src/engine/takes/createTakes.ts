@@ -1,6 +1,8 @@
 import { atom } from 'jotai/vanilla';
 import type { Context } from '../context';
 import type { Move } from '../../model/commands/command';
+import { targetsIn } from '../../model/pose';
+import { poseOf } from '../../model/wiring';
 import { MAX_STEPS } from '../../model/sequence';
 import type { StepList } from '../../model/stepList';
 import { DONE, ok, refuse, type Result } from '../../support/result';
@@ -66,7 +68,7 @@ export function createTakes(context: Context, sequences: Sequences) {
     const targets = move.targets.filter(
       ({ channel }) => !joints.wiring().channels.get(channel)?.leader,
     );
-    take.steps.move({ ...move, targets }, atMs);
+    take.steps.move({ ...move, targets: targetsIn(poseOf(targets, joints.wiring())) }, atMs);
     take.moveCount++;
     publish();
     save.request();
@@ -93,7 +95,7 @@ export function createTakes(context: Context, sequences: Sequences) {
     start(sequenceId: string): Result {
       if (take) return refuse('another recording is under way');
       if (!library.sequences.find(sequenceId)) return refuse('that sequence no longer exists');
-      const startPose = motion.board.positions.restingPose();
+      const startPose = poseOf(targetsIn(motion.board.positions.restingPose()), joints.wiring());
       const steps = createTakeSteps(startPose, joints.wiring().profile.unit.range);
       take = { sequenceId, steps, moveCount: 0 };
       publish();

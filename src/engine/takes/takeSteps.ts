@@ -68,6 +68,7 @@ export function createTakeSteps(startPose: Pose, values: Range) {
   }
 
   return {
+    /** The move is in stored terms: by joint id, before trim and direction. */
     move(move: Move, atMs: number): void {
       settle(atMs);
       for (const target of move.targets) {

@@ -329,7 +329,7 @@ describe('Lynxmotion CSV', () => {
       [1, { 20: 9 }, 100],
     ]);
     const { sequences } = contentsOf(moving, { unit: 'deg', board: BOARD_PROFILES.standard });
-    expect(sequences[0].steps.channels.slice(-2)).toEqual([16, 21]);
+    expect(sequences[0].steps.jointIds.slice(-2)).toEqual([16, 21]);
   });
 
   test.each([

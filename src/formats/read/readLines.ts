@@ -1,6 +1,6 @@
 import { ANY_BOARD } from '../../model/commands/anyBoard';
 import { parseCommand, quote, trimLine, type Grammar } from '../../model/commands/parseCommand';
-import { poseOf, PULSE_RANGE_US, type Pose } from '../../model/pose';
+import { pulsesByChannel, PULSE_RANGE_US, type Pose } from '../../model/pose';
 import { STEP_TIME_RANGE_MS } from '../../model/sequence';
 import { check, wholeNumber } from '../../support/check';
 import { valueOf } from '../../support/result';
@@ -48,7 +48,7 @@ function readMoves(text: Text, collector: Collector, { channels, board }: ReadOp
     if (speeds.length > 0) move = move.replace(SPEED, (all, target) => target.padEnd(all.length));
     const command = valueOf(parseCommand(move, grammar));
     if (command.kind !== 'move') fail(`${quote(line)} is not a move, so it cannot be a step`);
-    const pose = poseOf(command.targets);
+    const pose = pulsesByChannel(command.targets);
     const timesMs = speeds.map((speed) => timeAtSpeedMs(speed, reached, pose));
     if (speeds.length > 0) {
       collector.notices.add(

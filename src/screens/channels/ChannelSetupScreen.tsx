@@ -42,9 +42,10 @@ function SetupForm(props: { wired: WiredJoint; hasNext: boolean }): ReactElement
   const { wired, hasNext } = props;
   const { channel } = wired.joint;
   const api = useApi();
-  const { joints, locked } = useTopic('joints.wiring');
+  const { joints } = useTopic('joints.wiring');
+  const { locked } = useWiring();
   const navigation = useAppNavigation();
-  const form = useForm(draftOf(wired.joint, wired.scale), (draft) =>
+  const form = useForm(draftOf(wired.own.joint, wired.own.scale), (draft) =>
     findSetupFaults(draft, joints),
   );
   const guard = useLeaveGuard(form.edited);
@@ -54,7 +55,7 @@ function SetupForm(props: { wired: WiredJoint; hasNext: boolean }): ReactElement
     const joint = setupOf(draft);
     const mirrors = wasCalibrated ? calibratedMirrors(wired, joint) : [];
     const saved = report(await api.joints.save([joint, ...mirrors]));
-    if (saved) form.update(draftOf(joint, wired.scale));
+    if (saved) form.update(draftOf(joint, wired.own.scale));
     return saved;
   }
   const isStored = !form.edited && !locked.includes(channel);

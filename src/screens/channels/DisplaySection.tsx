@@ -41,7 +41,7 @@ export function DisplaySection({ form }: { form: Form<SetupDraft> }): ReactEleme
 function HideTheRest({ channel }: { channel: number }): ReactElement | null {
   const { joints } = useApi();
   const rest = [...useWiring().channels.values()]
-    .map(({ joint }) => joint)
+    .map(({ own }) => own.joint)
     .filter((joint) => joint.channel > channel && !joint.hidden);
   if (rest.length === 0) return null;
   const named = listChannels(rest.map((joint) => joint.channel));

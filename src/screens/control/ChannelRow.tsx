@@ -34,7 +34,7 @@ export const ChannelRow = memo(function ChannelRow({ wired, roomy }: ChannelRowP
       aria-label={`Channel ${channel} ${delta < 0 ? 'down' : 'up'} ${Math.abs(delta)} ${scale.symbol}`}
       onPress={() => {
         setFault(null);
-        void control.nudge(channel, delta * scale.usPerUnit);
+        void control.nudge(channel, delta * scale.slopeUs);
       }}
       style={[styles.centred, !roomy && styles.key]}
     >

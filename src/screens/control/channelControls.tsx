@@ -6,8 +6,6 @@ import { Icon, NumberInput, Row, Slider, Switch, Text } from '../../ui';
 import { useApi } from '../useApi';
 import { useRow } from './useRow';
 
-const SLIDER_STEP = 10;
-
 interface Faulting {
   onFault(message: string | null): void;
 }
@@ -34,8 +32,8 @@ export function PulseSlider(props: Faulting & { wired: WiredJoint }): ReactEleme
       value={scale.show(useRow(joint.channel, 'pulseUs'))}
       spokenUnit={positionKnown ? scale.name : `${scale.name}, position unknown`}
       {...scale.range(rangeUs)}
-      step={SLIDER_STEP}
-      fineStep={1}
+      step={scale.step}
+      fineStep={scale.fineStep}
       origin={scale.show(joint.homeUs)}
       uncertain={!positionKnown}
       onChange={(next) => {

@@ -1,5 +1,4 @@
-import { scaleAt, type Wiring } from '../../model/wiring';
-import { targetsOf } from '../../model/pose';
+import { scaleAt, targetsOf, type Wiring } from '../../model/wiring';
 import type { Easing, Step } from '../../model/sequence';
 import { countOf, listChannels } from '../wording';
 import type { Summary } from './editor/editorProps';
@@ -38,9 +37,10 @@ const MOST_CHANGES_SHOWN = 6;
 
 /** What tells a step from its neighbours: the channels that differ from the step before. */
 export function describeChange(wiring: Wiring, { pose }: Step, previous?: Step): string {
-  const changes = targetsOf(pose).filter(
-    ({ channel, pulseUs }) => previous?.pose[channel] !== pulseUs,
+  const changed = Object.entries(pose).filter(
+    ([id, ownUs]) => previous?.pose[Number(id)] !== ownUs,
   );
+  const changes = targetsOf(Object.fromEntries(changed), wiring);
   const shown = changes.slice(0, MOST_CHANGES_SHOWN).map(({ channel, pulseUs }) => {
     const name = wiring.channels.get(channel)?.joint.name || `#${channel}`;
     return `${name} ${scaleAt(wiring, channel).show(pulseUs)}`;

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { defaultJoint } from '../../model/joint';
 import type { Wiring } from '../../model/wiring';
 import { check, wholeNumber } from '../../support/check';
 import { Button, report, Row, Section } from '../../ui';
@@ -9,7 +8,7 @@ import { useApi } from '../useApi';
 
 /** For boards with far more pins or IDs than any one robot uses. */
 export function AddChannel({
-  wiring: { channels, shown, profile },
+  wiring: { jointAt, shown, profile },
 }: {
   wiring: Wiring;
 }): ReactElement | null {
@@ -23,7 +22,7 @@ export function AddChannel({
     const channel = check(wholeNumber('channel', profile.channels), numberIn(text));
     setFault(channel.ok ? undefined : channel.reason);
     if (!channel.ok) return;
-    const joint = channels.get(channel.value)?.joint ?? defaultJoint(channel.value);
+    const joint = jointAt(channel.value);
     if (report(await joints.save([{ ...joint, hidden: false }]))) setTyped(null);
   }
 

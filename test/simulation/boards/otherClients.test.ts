@@ -1,7 +1,7 @@
 import { DRIVERS } from '../../../src/engine/drivers';
 import type { Driver, Frames } from '../../../src/engine/drivers/driver';
 import { BOARD_PROFILES, channelsOf, toPulseUs, type BoardName } from '../../../src/model/board';
-import { mapPose, targetsOf, type Pose } from '../../../src/model/pose';
+import { mapPose, targetsIn, type Pose } from '../../../src/model/pose';
 import { withVirtualBoard } from '../../../src/platforms/virtual';
 import { openFeetechServoTs, openFirmataIo } from '../../support/peers/clients';
 import { createFakeClock } from '../../support/simulated/fakeClock';
@@ -18,7 +18,7 @@ function setUp(name: BoardName) {
   const driver = DRIVERS[board.firmware](board);
   const move = (pose: Pose, timeMs = 0) =>
     driver.move({
-      targets: targetsOf(mapPose(pose, (value) => toPulseUs(value, board.unit.range))),
+      targets: targetsIn(mapPose(pose, (value) => toPulseUs(value, board.unit.range))),
       timeMs,
     });
   const driven = () => virtualBoard.horns().filter(({ pulseUs }) => pulseUs !== null);
@@ -34,7 +34,7 @@ test('firmata-io drives the virtual Arduino, with the bytes that our driver writ
 
   writes.length = 0;
   const pose = { 9: 1234, 16: 2345 };
-  const targets = targetsOf(pose);
+  const targets = targetsIn(pose);
   for (const { channel, pulseUs } of targets) {
     io.servoConfig(channel, 500, 2500);
     io.servoWrite(channel, pulseUs);

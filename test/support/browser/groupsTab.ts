@@ -1,4 +1,4 @@
-import { targetsOf } from '../../../src/model/pose';
+import { targetsIn } from '../../../src/model/pose';
 import { launchControl, type App, type Options } from './launchControl';
 import { named, press } from './screenActions';
 import { waitFor } from '../waitFor';
@@ -17,7 +17,7 @@ export async function launchOnGroups({ groups = {}, settings = {}, ...options }:
       id: slot,
       slot: Number(slot),
       name: `Group ${slot}`,
-      members: targetsOf(pose),
+      members: targetsIn(pose),
       timeMs: 100,
       repeat: 1,
       updatedAt: 0,

@@ -1,7 +1,7 @@
 import type { Atom } from 'jotai/vanilla';
 import { createEngine, type EngineOptions } from '../../../src/engine/createEngine';
 import { defaultJoint, type Joint } from '../../../src/model/joint';
-import { targetsOf, type Pose } from '../../../src/model/pose';
+import { targetsIn, type Pose } from '../../../src/model/pose';
 import type { Settings } from '../../../src/model/preferences';
 import type { Step } from '../../../src/model/sequence';
 import { StepList } from '../../../src/model/stepList';
@@ -155,7 +155,7 @@ export async function startSimulatedApp(options: Options = {}) {
     setUp: (channel: number, joint: Partial<Joint>) =>
       valueOf(engine.joints.save({ ...defaultJoint(channel), ...joint })),
     saveGroup: (slot: 1 | 2 | 3, pose: Pose, timeMs = 100) =>
-      valueOf(engine.groups.save(slot, { name: '', members: targetsOf(pose), timeMs })),
+      valueOf(engine.groups.save(slot, { name: '', members: targetsIn(pose), timeMs })),
     addSequence: (name: string, steps: Step[]) =>
       valueOf(engine.sequences.create(name, StepList.of(steps))).id,
     editSteps(id: string, change: (steps: StepList) => StepList) {
@@ -164,7 +164,7 @@ export async function startSimulatedApp(options: Options = {}) {
     },
     /** Puts servos at a known position, and forgets that it did. */
     async place(pose: Pose) {
-      valueOf(engine.motion.move({ targets: targetsOf(pose), timeMs: 100 }));
+      valueOf(engine.motion.move({ targets: targetsIn(pose), timeMs: 100 }));
       await clock.advance(70_000);
       line.take();
     },

@@ -28,6 +28,7 @@ export function createChannelStates({ clock, atoms, library, joints, motion }: C
 
   function saveNow(): void {
     const channels = [...states.values()]
+      .filter(({ channel }) => !joints.wiring().channels.get(channel)?.leader)
       .filter(({ channel, enabled, pulseUs }) => enabled || pulseUs !== homeOf(channel))
       .sort((a, b) => a.channel - b.channel);
     if (JSON.stringify(channels) === savedJson) return;
@@ -50,16 +51,20 @@ export function createChannelStates({ clock, atoms, library, joints, motion }: C
     }
   }
 
-  const save = createThrottle(clock, SAVE_MS, saveNow);
-  atoms.sub(joints.wiringAtom, fitToWiring);
-  // Takes on what was loaded or imported.
-  atoms.sub(library.control.atom, () => {
+  /** Takes on what was loaded or imported, or belongs to the robot that was opened. */
+  function adoptStored(): void {
     const { channels } = library.control.get();
-    if (JSON.stringify(channels) === savedJson) return;
     savedJson = JSON.stringify(channels);
     states = new Map(channels.map((state) => [state.channel, { ...state }]));
     moved = new Set(states.keys());
     fitToWiring();
+  }
+
+  const save = createThrottle(clock, SAVE_MS, saveNow);
+  atoms.sub(joints.wiringAtom, fitToWiring);
+  atoms.sub(library.robots.openIdAtom, adoptStored);
+  atoms.sub(library.control.atom, () => {
+    if (JSON.stringify(library.control.get().channels) !== savedJson) adoptStored();
   });
 
   return {

@@ -1,4 +1,4 @@
-import { poseOf } from '../../../model/pose';
+import { pulsesByChannel } from '../../../model/pose';
 import { steerableChannels } from '../../../model/wiring';
 import type { Context } from '../../context';
 import { SCREENS } from '../../motion/inputs';
@@ -17,7 +17,10 @@ export function homeAll(context: Context, onProgress: (homing: boolean) => void)
   }));
   if (homes.length === 0) return refuse('every channel is hidden');
   // A wheel's neutral makes nothing jump.
-  const known = { ...motion.board.positions.restingPose(), ...poseOf(joints.wiring().neutrals) };
+  const known = {
+    ...motion.board.positions.restingPose(),
+    ...pulsesByChannel(joints.wiring().neutrals),
+  };
   const batches = [
     homes.filter(({ channel }) => channel in known),
     ...homes.filter(({ channel }) => !(channel in known)).map((home) => [home]),

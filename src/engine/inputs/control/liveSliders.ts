@@ -1,5 +1,5 @@
 import type { Context } from '../../context';
-import { targetsOf } from '../../../model/pose';
+import { targetsIn } from '../../../model/pose';
 import { SCREENS, type Input } from '../../motion/inputs';
 import { createThrottle, type Throttle } from '../../timing/throttle';
 import type { ChannelStates } from './channelStates';
@@ -39,7 +39,7 @@ export function createLiveSliders(context: Context, states: ChannelStates) {
 
   motion.events.on('halted', () => {
     // A slider goes back from a value that was never sent, or the next nudge would jump there.
-    for (const { channel, pulseUs } of targetsOf(motion.board.commandedPose())) {
+    for (const { channel, pulseUs } of targetsIn(motion.board.commandedPose())) {
       if (isAwaited(channel)) states.setPulse(channel, pulseUs);
     }
     cancel();

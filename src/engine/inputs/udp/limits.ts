@@ -1,21 +1,23 @@
 import { toBoardValue } from '../../../model/board';
 import { ruleValuesOf } from '../../../model/ruleValues';
-import { mapPose, poseOf, targetsOf } from '../../../model/pose';
+import { mapPose, pulsesByChannel, targetsIn } from '../../../model/pose';
 import type { Context } from '../../context';
 
 /** The answer to `LIMITS`: what a script needs to plan moves that are neither refused nor slowed. */
 export function describeLimits({ clock, library, joints, motion }: Context): string {
   const { channels, locked, profile } = joints.wiring();
   const { positions } = motion.board;
-  const resting = targetsOf(positions.restingPose()).filter(
+  const resting = targetsIn(positions.restingPose()).filter(
     ({ channel }) => !positions.isMoving(channel, clock.nowMs()),
   );
-  const setUp = library.channels.all().filter(({ channel }) => channels.has(channel));
+  const setUp = library.joints.all().flatMap(({ channel }) => channels.get(channel)?.joint ?? []);
   return JSON.stringify({
     joints: setUp
       .map((joint) => ruleValuesOf(joint, profile.unit))
       .filter((rules) => Object.keys(rules).length > 1),
     locked,
-    resting: mapPose(poseOf(resting), (pulseUs) => toBoardValue(pulseUs, profile.unit.range)),
+    resting: mapPose(pulsesByChannel(resting), (pulseUs) =>
+      toBoardValue(pulseUs, profile.unit.range),
+    ),
   });
 }

@@ -2,7 +2,7 @@ import { toBoardValue } from '../../../model/board';
 import { targetsNamedBy, type Command } from '../../../model/commands/command';
 import { parseCommand, quote, type Grammar } from '../../../model/commands/parseCommand';
 import { RepeatSchema } from '../../../model/group';
-import { mapPose, poseOf, targetsOf } from '../../../model/pose';
+import { mapPose, pulsesByChannel, targetsIn } from '../../../model/pose';
 import { check } from '../../../support/check';
 import type { Peer } from '../../../ports/udp';
 import { NO_DEVICE } from '../../connection/createConnection';
@@ -84,7 +84,7 @@ export function createRequests(context: Context, features: Features, traffic: Tr
     const { profile, channels } = joints.wiring();
     const { lagMs, load, replacedCount } = motion.wireStatus();
     const { rxCount, fwdCount, rejectCount } = traffic.state;
-    const commanded = targetsOf(motion.board.commandedPose()).filter((one) =>
+    const commanded = targetsIn(motion.board.commandedPose()).filter((one) =>
       channels.has(one.channel),
     );
     return JSON.stringify({
@@ -93,7 +93,7 @@ export function createRequests(context: Context, features: Features, traffic: Tr
       baud,
       board,
       paused: library.remote.get().paused,
-      pose: mapPose(poseOf(commanded), (us) => toBoardValue(us, profile.unit.range)),
+      pose: mapPose(pulsesByChannel(commanded), (us) => toBoardValue(us, profile.unit.range)),
       lagMs,
       load: Math.round(load * 100) / 100,
       received: rxCount,

@@ -48,7 +48,7 @@ async function expectWhole(storage) {
     paused: true,
     lastPeer: { host: '192.168.1.20', port: 50_000 },
   });
-  expect(library.channels.all()).toMatchObject(RIG.channels);
+  expect(library.joints.all()).toMatchObject(RIG.channels);
   expect(library.groups.all()).toMatchObject(RIG.groups);
   expect(library.savedCommands.all()).toMatchObject(RIG.savedCommands);
   const sequences = library.sequences.all().map((one) => ({ ...one, steps: [...one.steps] }));

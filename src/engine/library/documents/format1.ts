@@ -3,18 +3,19 @@ import { StepSchema } from '../../../model/sequence';
 import { StepList } from '../../../model/stepList';
 import { FORMAT_1, type Storage, type StoredDocument } from '../../../ports/storage';
 import { createCodec, type Codec } from './codec';
-import { KINDS, ONLY } from './kinds';
+import { DEVICE, FIRST_ROBOT, keyOf, KINDS } from './kinds';
 
-const SETTINGS = KINDS.settings.path + ONLY;
-const ROBOT = KINDS.robot.path + ONLY;
+const SETTINGS = keyOf(DEVICE, KINDS.settings);
+const ROBOT = keyOf(FIRST_ROBOT, KINDS.robot);
+const SEQUENCES = keyOf(FIRST_ROBOT, KINDS.sequences, '');
 const NEW_KEYS = Object.entries({
   'preferences/settings': SETTINGS,
-  'preferences/remote': KINDS.remote.path + ONLY,
-  'preferences/control': KINDS.control.path + ONLY,
-  'channels/': KINDS.joint.path,
-  'groups/': KINDS.group.path,
-  'saved_commands/': KINDS.command.path,
-  'sequences/': KINDS.sequence.path,
+  'preferences/remote': keyOf(DEVICE, KINDS.remote),
+  'preferences/control': keyOf(FIRST_ROBOT, KINDS.control),
+  'channels/': keyOf(FIRST_ROBOT, KINDS.joints, ''),
+  'groups/': keyOf(FIRST_ROBOT, KINDS.groups, ''),
+  'saved_commands/': keyOf(DEVICE, KINDS.command, ''),
+  'sequences/': SEQUENCES,
 });
 
 function convert(codec: Codec, { key: oldKey, json }: StoredDocument): StoredDocument[] {
@@ -34,7 +35,7 @@ function convert(codec: Codec, { key: oldKey, json }: StoredDocument): StoredDoc
     const fields = v.parse(v.looseObject({}), JSON.parse(json));
     const { board, groupRun, ...settings } = fields;
     if (key === SETTINGS) return [...encode(key, settings), ...encode(ROBOT, { board, groupRun })];
-    if (to !== KINDS.sequence.path) return encode(key, fields);
+    if (to !== SEQUENCES) return encode(key, fields);
     const steps = v.parse(v.array(v.looseObject(StepSchema.entries)), fields.steps);
     return encode(key, { ...fields, steps: StepList.of(steps) });
   } catch {

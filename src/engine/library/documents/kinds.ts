@@ -1,62 +1,60 @@
 import * as v from 'valibot';
-import { ServoGroupSchema } from '../../../model/group';
-import { JointSchema, JointsSchema } from '../../../model/joint';
 import {
   ControlStateSchema,
   DeviceSettingsSchema,
   RemoteConfigSchema,
   RobotSchema,
 } from '../../../model/preferences';
+import { ONLY, part, ROBOT_PARTS, type Part } from '../../../model/robot';
 import { SavedCommandSchema } from '../../../model/savedCommand';
-import { SequenceSchema } from '../../../model/sequence';
-import { StepList } from '../../../model/stepList';
-import { StepPageSchema } from '../../../model/stepPage';
+import { StepListSchema } from '../../../model/stepList';
 
-/** A document's key is `<owner>/<kind>/<id>`, and its owner is the device or a robot. */
-export interface Kind<Item> {
-  /** The key, up to the id. */
-  path: string;
-  /** What the user calls it. */
-  title: string;
-  schema: v.GenericSchema<unknown, Item>;
-  /** The rules that span documents. */
-  together?: v.GenericSchema;
+export const DEVICE = 'device';
+export const ROBOT_ID_START = 'robot-';
+export const FIRST_ROBOT = `${ROBOT_ID_START}1`;
+
+export interface Kind<Item> extends Part<Item> {
+  /** Without one, each robot has its own. */
+  owner?: typeof DEVICE;
   /** What it is safer to assume than the defaults. */
   whenUnreadable?: object;
 }
 
-/** The id of a document that is the only one of its kind. */
-export const ONLY = 'main';
+/** A document's owner is the device or a robot. */
+export const keyOf = (owner: string, { name }: { name: string }, id = ONLY): string =>
+  `${owner}/${name}/${id}`;
 
-const kind = <Item>(
-  path: string,
-  title: string,
-  schema: v.GenericSchema<unknown, Item>,
-): Kind<Item> => ({ path, title, schema });
+export function placeOf(key: string): { owner: string; kindName: string; id: string } {
+  const [owner = '', kindName = '', ...rest] = key.split('/');
+  return { owner, kindName, id: rest.join('/') };
+}
 
-const StepsSchema = v.pipe(
-  v.array(StepPageSchema),
-  v.transform((pages) => new StepList(pages)),
-);
-const StoredSequenceSchema = v.object({ ...SequenceSchema.entries, steps: StepsSchema });
+export function isOfKind(key: string, kind: Kind<unknown>): boolean {
+  const { owner, kindName } = placeOf(key);
+  return kindName === kind.name && owner.startsWith(kind.owner ?? ROBOT_ID_START);
+}
+
+const ofDevice = <Item>(kind: Part<Item>): Kind<Item> => ({ ...kind, owner: DEVICE });
+
 /** A recording that is under way. */
-const TakeSchema = v.object({ sequenceId: v.string(), steps: StepsSchema });
-export type Take = v.InferOutput<typeof TakeSchema>;
+const TakeSchema = v.object({ sequenceId: v.string(), steps: StepListSchema });
+
+const ShelfSchema = v.object({
+  openId: v.optional(v.string(), FIRST_ROBOT),
+  /** Their documents stay until the next start, for Undo. */
+  deletedIds: v.optional(v.array(v.pipe(v.string(), v.startsWith(ROBOT_ID_START))), () => []),
+});
 
 export const KINDS = {
-  settings: kind('device/settings/', 'the settings', DeviceSettingsSchema),
+  settings: ofDevice(part('settings', 'the settings', DeviceSettingsSchema)),
   remote: {
-    ...kind('device/remote/', 'the remote settings', RemoteConfigSchema),
+    ...ofDevice(part('remote', 'the remote settings', RemoteConfigSchema)),
     whenUnreadable: { approvedOnly: true },
   },
-  command: kind('device/command/', 'saved command', SavedCommandSchema),
-  robot: kind('robot-1/robot/', "the robot's board", RobotSchema),
-  control: kind('robot-1/control/', 'the slider positions', ControlStateSchema),
-  joint: {
-    ...kind('robot-1/joint/', 'the set-up of channel', JointSchema),
-    together: JointsSchema,
-  },
-  group: kind('robot-1/group/', 'group', ServoGroupSchema),
-  sequence: kind('robot-1/sequence/', 'sequence', StoredSequenceSchema),
-  take: kind('robot-1/take/', 'an unfinished recording', TakeSchema),
+  command: ofDevice(part('command', 'saved command', SavedCommandSchema)),
+  shelf: ofDevice(part('robots', 'the choice of robot', ShelfSchema)),
+  robot: part('robot', "the robot's board", RobotSchema),
+  control: part('control', 'the slider positions', ControlStateSchema),
+  take: part('take', 'an unfinished recording', TakeSchema),
+  ...ROBOT_PARTS,
 };

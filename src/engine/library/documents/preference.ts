@@ -1,11 +1,9 @@
-import { atom, type Atom } from 'jotai/vanilla';
+import { atom, type Atom, type Getter } from 'jotai/vanilla';
 import * as v from 'valibot';
 import { check } from '../../../support/check';
 import { DONE, type Result } from '../../../support/result';
-import type { Atoms } from '../../context';
-import type { Kind } from './kinds';
-import { createRecords } from './records';
-import type { Saver } from './saver';
+import { keyOf } from './kinds';
+import type { Keeping, Records } from './records';
 
 /** Stored settings, under the command line's overrides for this run. */
 export interface Preference<Value, InForce = Value> {
@@ -17,41 +15,55 @@ export interface Preference<Value, InForce = Value> {
   update(patch: Partial<Value>): Result;
   /** Leaves the overrides in force. */
   updateStored(patch: Partial<Value>): Result;
-  /** For this run only, like a flag. */
+  /** For this run only, like a flag. A robot's fields are overridden only on the one that is open. */
   override(patch: Partial<Value>): void;
 }
 
-/** Each of `kinds` is a single document with some of the fields, all of which have defaults. */
+/** A single document with some of the fields, all of which have defaults. */
+type Document<Value> = Records<Partial<Value>>;
+
+type Override = { owner: string; field: string; value: unknown };
+
 export function createPreference<Value extends object, InForce extends Value = Value>(
-  saver: Saver,
-  atoms: Atoms,
-  kinds: Kind<Partial<Value>>[],
-  overrides: Partial<Value> = {},
+  { saver, atoms, openIdAtom }: Keeping,
+  documents: Document<Value>[],
   complete = (value: Value) => value as InForce,
 ): Preference<Value, InForce> {
-  const parts = kinds.map((kind) => ({ ...kind, ...createRecords(saver, atoms, kind) }));
-  function valueOf({ path, schema, whenUnreadable, all }: (typeof parts)[number]): Partial<Value> {
-    const isUnreadable = atoms.get(saver.unreadableAtom).some(({ key }) => key.startsWith(path));
-    return all()[0] ?? v.parse(schema, { ...(isUnreadable && whenUnreadable) });
-  }
-  const getStored = (): Value => Object.assign({}, ...parts.map(valueOf));
-  let inForce = Object.entries(overrides).filter(([, value]) => value !== undefined);
-  const withOverrides = (): InForce => complete({ ...getStored(), ...Object.fromEntries(inForce) });
-  let current = withOverrides();
-  const valueAtom = atom(current);
-  const publish = (): void => atoms.set(valueAtom, (current = withOverrides()));
-  for (const part of parts) atoms.sub(part.atom, publish);
+  const overridesAtom = atom<Override[]>([]);
+  const ownerOf = ({ kind }: Document<Value>, get: Getter = atoms.get): string =>
+    kind.owner ?? get(openIdAtom);
 
-  function change(patch: Partial<Value>, ended: object): Result {
+  function valueOf(document: Document<Value>, get: Getter = atoms.get): Partial<Value> {
+    const { kind } = document;
+    const ownKey = keyOf(ownerOf(document, get), kind);
+    const isUnreadable = get(saver.unreadableAtom).some(({ key }) => key === ownKey);
+    return (
+      get(document.atom)[0] ?? v.parse(kind.schema, { ...(isUnreadable && kind.whenUnreadable) })
+    );
+  }
+  const storedBy = (get: Getter): Value =>
+    Object.assign({}, ...documents.map((document) => valueOf(document, get)));
+  const isInForce = ({ owner }: Override, get?: Getter): boolean =>
+    documents.some((document) => ownerOf(document, get) === owner);
+
+  // A plain copy, since it is read for every move. It is new before any listener is called.
+  let current: InForce;
+  const valueAtom = atom((get) => {
+    const inForce = get(overridesAtom).filter((one) => isInForce(one, get));
+    const overridden = Object.fromEntries(inForce.map(({ field, value }) => [field, value]));
+    return (current = complete({ ...storedBy(get), ...overridden }));
+  });
+  atoms.sub(valueAtom, () => {});
+
+  function updateStored(patch: Partial<Value>): Result {
     const puts: (() => void)[] = [];
-    for (const part of parts) {
-      const stored = valueOf(part);
+    for (const document of documents) {
+      const stored = valueOf(document);
       if (!Object.keys(patch).some((field) => field in stored)) continue;
-      const checked = check(part.schema, { ...stored, ...patch });
+      const checked = check(document.kind.schema, { ...stored, ...patch });
       if (!checked.ok) return checked;
-      puts.push(() => part.put(checked.value));
+      puts.push(() => document.put(checked.value));
     }
-    inForce = inForce.filter(([field]) => !(field in ended));
     for (const put of puts) put();
     return DONE;
   }
@@ -59,12 +71,22 @@ export function createPreference<Value extends object, InForce extends Value = V
   return {
     atom: valueAtom,
     get: () => current,
-    getStored,
-    update: (patch) => change(patch, patch),
-    updateStored: (patch) => change(patch, {}),
+    getStored: () => storedBy(atoms.get),
+    updateStored,
+    update(patch) {
+      const updated = updateStored(patch);
+      const overrides = atoms.get(overridesAtom);
+      const kept = overrides.filter((one) => !(one.field in patch && isInForce(one)));
+      if (updated.ok && kept.length < overrides.length) atoms.set(overridesAtom, kept);
+      return updated;
+    },
     override(patch) {
-      inForce.push(...Object.entries(patch));
-      publish();
+      const added = documents.flatMap((document) =>
+        Object.entries(patch)
+          .filter(([field, value]) => value !== undefined && field in valueOf(document))
+          .map(([field, value]) => ({ owner: ownerOf(document), field, value })),
+      );
+      atoms.set(overridesAtom, (others) => [...others, ...added]);
     },
   };
 }

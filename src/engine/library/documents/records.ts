@@ -1,12 +1,20 @@
 import { atom, type Atom } from 'jotai/vanilla';
 import * as v from 'valibot';
+import { idOf } from '../../../model/robot';
 import type { Atoms } from '../../context';
-import { ONLY, type Kind } from './kinds';
+import { isOfKind, keyOf, placeOf, type Kind } from './kinds';
 import type { Saver } from './saver';
 
-/** The documents of one kind, held whole in memory so that nothing waits for the database. */
-export interface Records<Item> {
-  atom: Atom<readonly Item[]>;
+/** What every kind of document is kept with. */
+export interface Keeping {
+  saver: Saver;
+  atoms: Atoms;
+  /** The id of the robot that is open. */
+  openIdAtom: Atom<string>;
+}
+
+/** One owner's documents of one kind. */
+export interface Holding<Item> {
   all(): readonly Item[];
   find(id: string): Item | undefined;
   /** Adds or replaces. The caller has validated the items. */
@@ -14,57 +22,73 @@ export interface Records<Item> {
   remove(...items: Item[]): void;
 }
 
-type Identity = {
-  id?: string;
-  channel?: number;
-  slot?: number;
-  order?: number | null;
-  createdAt?: number;
-};
-const idOf = ({ channel, slot, id }: Identity): string => String(channel ?? slot ?? id ?? ONLY);
-const orderOf = ({ channel, slot, order, createdAt }: Identity) =>
+/** The device's or the open robot's, held whole in memory so that nothing waits for the database. */
+export interface Records<Item> extends Holding<Item> {
+  kind: Kind<Item>;
+  atom: Atom<readonly Item[]>;
+  /** By owner. */
+  everyonesAtom: Atom<Record<string, readonly Item[] | undefined>>;
+  of(robotId: string): Holding<Item>;
+}
+
+type Ordered = { channel?: number; slot?: number; order?: number | null; createdAt?: number };
+const orderOf = ({ channel, slot, order, createdAt }: Ordered) =>
   channel ?? slot ?? order ?? createdAt ?? 0;
 
-export function createRecords<Item extends object>(
-  saver: Saver,
-  atoms: Atoms,
-  { path, schema, together }: Kind<Item>,
-): Records<Item> {
-  const byId = new Map<string, Item>();
-  let sorted: readonly Item[] = [];
-  const itemsAtom = atom(sorted);
+const NONE = [] as const;
 
-  function publish(): void {
-    sorted = [...byId.values()].sort((a, b) => orderOf(a) - orderOf(b));
-    atoms.set(itemsAtom, sorted);
+export function createRecords<Item extends object>(
+  { saver, atoms, openIdAtom }: Keeping,
+  kind: Kind<Item>,
+): Records<Item> {
+  const byOwner: Record<string, Map<string, Item>> = {};
+  const everyonesAtom = atom<Record<string, readonly Item[] | undefined>>({});
+  const itemsOf = (owner: string) => (byOwner[owner] ??= new Map());
+
+  function publish(owner: string): void {
+    const sorted = [...itemsOf(owner).values()].sort((a, b) => orderOf(a) - orderOf(b));
+    atoms.set(everyonesAtom, (others) => ({ ...others, [owner]: sorted }));
   }
 
-  const change = (items: Item[], keeps: boolean): void =>
+  const change = (owner: string, items: Item[], keeps: boolean): void =>
     saver.save(
-      items.map((item) => [path + idOf(item), keeps ? item : null]),
+      items.map((item) => [keyOf(owner, kind, idOf(item)), keeps ? item : null]),
       () => {
+        const byId = itemsOf(owner);
         items.forEach((item) => (keeps ? byId.set(idOf(item), item) : byId.delete(idOf(item))));
-        publish();
+        publish(owner);
       },
     );
 
   function read(key: string, fields: unknown): Item {
-    const item = v.parse(schema, fields, {
+    const { owner, id } = placeOf(key);
+    const item = v.parse(kind.schema, fields, {
       abortEarly: true,
       message: 'a field is missing or wrong',
     });
-    if (path + idOf(item) !== key) throw new Error('it is stored in the wrong place');
-    if (together) v.parse(together, [...byId.values(), item]);
-    byId.set(idOf(item), item);
+    if (idOf(item) !== id) throw new Error('it is stored in the wrong place');
+    if (kind.together) v.parse(kind.together, [...itemsOf(owner).values(), item]);
+    itemsOf(owner).set(id, item);
     return item;
   }
 
-  saver.readers.push({ path, read, onRead: publish });
+  const heldBy = (owner: () => string): Holding<Item> => ({
+    all: () => atoms.get(everyonesAtom)[owner()] ?? NONE,
+    find: (id) => itemsOf(owner()).get(id),
+    put: (...items) => change(owner(), items, true),
+    remove: (...items) => change(owner(), items, false),
+  });
+
+  saver.readers.push({
+    takes: (key) => isOfKind(key, kind),
+    read,
+    onRead: () => Object.keys(byOwner).forEach(publish),
+  });
   return {
-    atom: itemsAtom,
-    all: () => sorted,
-    find: (id) => byId.get(id),
-    put: (...items) => change(items, true),
-    remove: (...items) => change(items, false),
+    ...heldBy(() => kind.owner ?? atoms.get(openIdAtom)),
+    atom: atom((get) => get(everyonesAtom)[kind.owner ?? get(openIdAtom)] ?? NONE),
+    kind,
+    everyonesAtom,
+    of: (robotId) => heldBy(() => robotId),
   };
 }

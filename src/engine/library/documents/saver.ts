@@ -24,6 +24,8 @@ export interface Saver {
   save(changes: Change[], adopt?: () => void): void;
   /** All or nothing: `edit` runs once to learn what to write and, once that is on disk, for real. */
   saveFirst(edit: () => void): Promise<Result>;
+  /** They go from the disk with the next change. Nothing may use them any more. */
+  discard(keys: string[]): void;
   /** Resolves once every change so far is on disk. */
   flush(): Promise<Result>;
 }
@@ -31,7 +33,7 @@ export interface Saver {
 export type Unreadable = StoredDocument & { reason: string };
 
 interface Reader {
-  path: string;
+  takes(key: string): boolean;
   /** Throws for a damaged document, and gives what it understood of any other. */
   read(key: string, fields: unknown): object;
   onRead(): void;
@@ -61,7 +63,7 @@ export function createSaver(storage: Storage, atoms: Atoms): Saver {
   let next: Promise<Result> | null = null;
 
   function open(key: string, texts: Map<string, string>): void {
-    const reader = readers.find(({ path }) => key.startsWith(path));
+    const reader = readers.find(({ takes }) => takes(key));
     if (!reader) return;
     const found: OnDisk = { json: texts.get(key), pageKeys: new Set() };
     onDisk.set(key, found);
@@ -133,6 +135,7 @@ export function createSaver(storage: Storage, atoms: Atoms): Saver {
     unreadableAtom,
     flush,
     readers,
+    discard: (keys) => void (leftovers = leftovers.concat(keys)),
     open(documents) {
       codec = createCodec(documents.map(({ key }) => key));
       const textsByHead = new Map(documents.map(({ key }) => [headKeyOf(key), new Map()]));

@@ -38,6 +38,9 @@ export function createSequences({ clock, library }: Context) {
     put({ ...sequence, steps });
   }
 
+  // A copy of a robot has sequences with the same ids.
+  library.robots.onLeaving(() => histories.clear());
+
   return {
     /** Loop and speed as last chosen, by sequence id. */
     choicesAtom: atom<Record<string, { passes?: number; speed?: number } | undefined>>({}),

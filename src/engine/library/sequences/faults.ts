@@ -1,8 +1,8 @@
-import { targetsOf } from '../../../model/pose';
+import { toWireUs } from '../../../model/joint';
 import type { Step } from '../../../model/sequence';
 import type { StepList } from '../../../model/stepList';
 import { STAYS, type Lane, type StepPage } from '../../../model/stepPage';
-import { reflect, resolveTargets, type Wiring } from '../../../model/wiring';
+import { reflect, resolvePose, type Wiring } from '../../../model/wiring';
 import { isWithin } from '../../../support/check';
 
 /** Finding them all in a long sequence would hold up whatever is playing. */
@@ -11,19 +11,22 @@ export const MOST_FAULTS_FOUND = 100;
 const soundPages = new WeakMap<StepPage, Wiring>();
 
 export function findStepFault({ pose }: Step, wiring: Wiring): string | null {
-  const resolved = resolveTargets(wiring, targetsOf(pose));
+  const resolved = resolvePose(wiring, pose);
   return resolved.ok ? null : resolved.reason;
 }
 
 /** The offsets of the steps that are worth a closer look for this joint's sake. */
 function suspectsIn(page: StepPage, lane: Lane, wiring: Wiring): number[] {
-  const wired = wiring.locked.includes(lane.channel) ? null : wiring.channels.get(lane.channel);
-  let fits = (pulseUs: number, _offset = 0): boolean => !!wired && isWithin(pulseUs, wired.rangeUs);
+  const found = wiring.joints.get(lane.channel);
+  const wired = found && !wiring.locked.includes(found.joint.channel) ? found : null;
+  let fits = (pulseUs: number, _offset = 0): boolean =>
+    !!wired && isWithin(pulseUs, wired.own.rangeUs);
   if (wired?.leader) {
     const { leader, joint } = wired;
-    const ledUs = page.columns.pulsesUs[leader.channel] ?? [];
+    const ledUs = page.columns.pulsesUs[leader.id] ?? [];
     const sumUs = reflect(0, leader, joint);
-    fits = (pulseUs, offset = 0) => pulseUs + (ledUs[offset] || NaN) === sumUs;
+    fits = (pulseUs, offset = 0) =>
+      toWireUs(joint, pulseUs) + toWireUs(leader, ledUs[offset] || NaN) === sumUs;
   } else if (fits(lane.minUs) && fits(lane.maxUs)) return [];
 
   const offsets: number[] = [];

@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { GROUP_NAME_LENGTH, type GroupDraft } from '../../../model/group';
-import { resolveTargets } from '../../../model/wiring';
+import { AS_SHOWN, resolveTargets } from '../../../model/wiring';
 import { refuse } from '../../../support/result';
 import { Button, report, Row, Section, TextField } from '../../../ui';
 import { useApi, useConnected, useTopic, useUndoable, useWiring } from '../../useApi';
@@ -42,7 +42,7 @@ export function GroupEditorScreen({ route }: RouteProps<'GroupEditor'>): ReactEl
   }
 
   const isSound = (): boolean =>
-    report(validate() ? resolveTargets(wiring, draft.members) : UNREAD);
+    report(validate() ? resolveTargets(wiring, draft.members, AS_SHOWN) : UNREAD);
 
   async function save(): Promise<void> {
     if (isSound() && offerUndo(await groups.save(slot, draft), `Saved group ${slot}`)) leave();

@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { resolveTargets, scaleAt, type Wiring } from '../../../model/wiring';
+import { AS_SHOWN, resolveTargets, scaleAt, type Wiring } from '../../../model/wiring';
 import { PULSE_RANGE_US, type Target } from '../../../model/pose';
 import { FieldError, IconButton, NumberInput, Row, Slider, Text } from '../../../ui';
 
@@ -22,7 +22,7 @@ export function MemberRow({ member, wiring, onChange }: MemberRowProps): ReactEl
   const { channel, pulseUs, fieldFault } = member;
   const found = wiring.channels.get(channel);
   const scale = scaleAt(wiring, channel);
-  const allowed = resolveTargets(wiring, [member]);
+  const allowed = resolveTargets(wiring, [member], AS_SHOWN);
   const fault = fieldFault ?? (allowed.ok ? undefined : allowed.reason);
   // A typed pulse is kept even outside the limits, so that Save refuses it instead of guessing.
   const setPulse = (shown: number): void =>
@@ -44,8 +44,8 @@ export function MemberRow({ member, wiring, onChange }: MemberRowProps): ReactEl
           value={scale.show(pulseUs)}
           spokenUnit={scale.name}
           {...scale.range(found?.rangeUs ?? PULSE_RANGE_US)}
-          step={10}
-          fineStep={1}
+          step={scale.step}
+          fineStep={scale.fineStep}
           origin={found && scale.show(found.joint.homeUs)}
           disabled={!found || found.leader !== null}
           onChange={setPulse}

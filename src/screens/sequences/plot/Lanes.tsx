@@ -29,11 +29,11 @@ export const Lanes = memo(function Lanes({ traces, rulesX, width, laneDp }: Lane
   );
 });
 
-export const LaneLabels = memo(function LaneLabels(props: { channels: number[]; laneDp: number }) {
+export const LaneLabels = memo(function LaneLabels(props: { jointIds: number[]; laneDp: number }) {
   const wiring = useWiring();
   return (
     <View style={styles.labels}>
-      {props.channels.map((channel) => (
+      {props.jointIds.map(wiring.jointOf).map(({ name, channel }) => (
         <Text
           key={channel}
           color="muted"
@@ -41,7 +41,7 @@ export const LaneLabels = memo(function LaneLabels(props: { channels: number[]; 
           allowFontScaling={false}
           style={styles.label(props.laneDp)}
         >
-          {wiring.channels.get(channel)?.joint.name || channel}
+          {name || channel}
         </Text>
       ))}
     </View>

@@ -20,13 +20,13 @@ const PLAYHEAD_EVERY_MS = { min: 33, max: 1000 };
 
 /** A lane for each channel, as on a logic analyser: a gait's phases line up, and need no legend. */
 export function SequencePlot({ sequence, select }: EditorProps): ReactElement {
-  const { id, revision, stepCount, channels, selected } = sequence;
+  const { id, revision, stepCount, jointIds, selected } = sequence;
   const { sequences } = useApi();
   const { status, loops } = useTransport(id);
   const { traceWash } = useTheme().colors;
   const [width, setWidth] = useState(0);
   const roomDp = useWindowDimensions().height * SHARE_OF_WINDOW;
-  const laneDp = Math.floor(clamp(roomDp / (channels.length || 1), LANE_HEIGHT_DP));
+  const laneDp = Math.floor(clamp(roomDp / (jointIds.length || 1), LANE_HEIGHT_DP));
 
   // Zoomed in, it shows the steps around the one that is playing, or else the selected one.
   const [wantsZoom, setWantsZoom] = useState(false);
@@ -60,7 +60,7 @@ export function SequencePlot({ sequence, select }: EditorProps): ReactElement {
     <View style={styles.plot}>
       <ScrollView tabIndex={0} style={{ flexGrow: 0, maxHeight: roomDp * 1.25 }}>
         <View role="img" aria-label="Plot of each channel over time" style={styles.lanes}>
-          <LaneLabels {...{ channels, laneDp }} />
+          <LaneLabels {...{ jointIds, laneDp }} />
           <View
             testID="plot"
             onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width) || width)}

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { steerableChannels } from '../../../model/wiring';
-import { targetsOf } from '../../../model/pose';
+import { steerableChannels, targetsOf } from '../../../model/wiring';
 import { EASINGS } from '../../../model/sequence';
 import { Button, Checkbox, Choice, report, Row, Text, TextField } from '../../../ui';
 import { DraftNumber } from '../../forms/DraftNumber';
@@ -31,7 +30,9 @@ export function StepDialog({ selected, stepCount, onClose }: StepDialogProps): R
   );
   const { draft, faults } = form;
   const steerable = steerableChannels(wiring).map(({ joint }) => joint);
-  const shown = new Set([...steerable, ...targetsOf(step.pose)].map(({ channel }) => channel));
+  const shown = new Set(
+    [...steerable, ...targetsOf(step.pose, wiring)].map(({ channel }) => channel),
+  );
 
   async function save(): Promise<void> {
     if (!form.edited) return onClose();
@@ -78,7 +79,8 @@ export function StepDialog({ selected, stepCount, onClose }: StepDialogProps): R
         onChange={(retimesAll) => form.update({ retimesAll })}
       />
       <Text variant="note">
-        Positions, in {wiring.scale.symbol}. A channel left empty stays where it is.
+        Positions, in {wiring.unit === 'board' ? wiring.scale.symbol : wiring.unit}. A channel left
+        empty stays where it is.
       </Text>
       <Row wrap align="flex-end">
         {[...shown]

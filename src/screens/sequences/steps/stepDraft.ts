@@ -1,6 +1,13 @@
 import * as v from 'valibot';
-import { resolveTargets, scaleAt, type Wiring } from '../../../model/wiring';
-import { poseOf, targetsOf, type Target } from '../../../model/pose';
+import {
+  AS_SHOWN,
+  poseOf,
+  resolveTargets,
+  scaleAt,
+  targetsOf,
+  type Wiring,
+} from '../../../model/wiring';
+import type { Target } from '../../../model/pose';
 import { StepSchema, type Easing, type Step } from '../../../model/sequence';
 import { check, wholeNumber } from '../../../support/check';
 import { findFaults, numberIn, type Faults } from '../../forms/useForm';
@@ -30,7 +37,7 @@ export const draftOf = (
   easing,
   retimesAll: false,
   pulses: Object.fromEntries(
-    targetsOf(pose).map(({ channel, pulseUs }) => [
+    targetsOf(pose, wiring).map(({ channel, pulseUs }) => [
       channel,
       String(scaleAt(wiring, channel).show(pulseUs)),
     ]),
@@ -47,7 +54,7 @@ const typedTargets = ({ pulses }: StepDraft, wiring: Wiring): Target[] =>
 
 export const stepOf = (draft: StepDraft, wiring: Wiring): Step => ({
   ...(draft.name.trim() !== '' && { name: draft.name.trim() }),
-  pose: poseOf(typedTargets(draft, wiring)),
+  pose: poseOf(typedTargets(draft, wiring), wiring),
   moveMs: numberIn(draft.moveMs),
   holdMs: draft.holdMs.trim() === '' ? 0 : numberIn(draft.holdMs),
   easing: draft.easing,
@@ -66,7 +73,7 @@ function findPulseFault(
   const leader = all.filter(
     ({ channel }) => channel === wiring.channels.get(target.channel)?.leader?.channel,
   );
-  const resolved = resolveTargets(wiring, [target, ...leader]);
+  const resolved = resolveTargets(wiring, [target, ...leader], AS_SHOWN);
   return resolved.ok ? undefined : resolved.reason;
 }
 

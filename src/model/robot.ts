@@ -1,0 +1,90 @@
+import * as v from 'valibot';
+import { ServoGroupSchema } from './group';
+import { JointSchema, JointsSchema } from './joint';
+import { ControlStateSchema, RobotSchema } from './preferences';
+import { sequenceNameKey, SequenceSchema } from './sequence';
+import { StepListSchema } from './stepList';
+
+/** A kind of stored document. */
+export interface Part<Item> {
+  /** In its key. */
+  name: string;
+  /** What the user calls it. */
+  title: string;
+  schema: v.GenericSchema<unknown, Item>;
+  /** The rules that span documents. */
+  together?: v.GenericSchema;
+}
+
+export const part = <Item>(
+  name: string,
+  title: string,
+  schema: v.GenericSchema<unknown, Item>,
+  together?: v.GenericSchema,
+): Part<Item> => ({ name, title, schema, together });
+
+const StoredSequenceSchema = v.object({ ...SequenceSchema.entries, steps: StepListSchema });
+
+/**
+ * The lists that a robot holds. One that is named here is in the library under that name, and is
+ * switched, duplicated, deleted, exported and imported with its robot.
+ */
+export const ROBOT_PARTS = {
+  joints: part('joint', 'the set-up of channel', JointSchema, JointsSchema),
+  groups: part('group', 'group', ServoGroupSchema),
+  sequences: part('sequence', 'sequence', StoredSequenceSchema),
+};
+
+export type PartName = keyof typeof ROBOT_PARTS;
+export type ItemOf<Name extends PartName> = v.InferOutput<(typeof ROBOT_PARTS)[Name]['schema']>;
+export const PART_NAMES = Object.keys(ROBOT_PARTS) as PartName[];
+
+export const byPart = <Value>(make: (name: PartName) => Value): Record<PartName, Value> =>
+  Object.fromEntries(PART_NAMES.map((name) => [name, make(name)])) as Record<PartName, Value>;
+
+/** The id of a document that is the only one of its kind. */
+export const ONLY = 'main';
+
+export const idOf = ({ slot, id }: { id?: string | number; slot?: number }): string =>
+  String(slot ?? id ?? ONLY);
+
+export type RobotParts = { [Name in PartName]: readonly ItemOf<Name>[] };
+
+const HeadSchema = v.object({
+  ...RobotSchema.entries,
+  control: v.optional(ControlStateSchema, {}),
+});
+
+/** All that belongs to one machine. */
+export type Robot = v.InferOutput<typeof HeadSchema> & RobotParts;
+/** Whatever is left out is as on an untouched robot. */
+export type RobotDraft = v.InferInput<typeof HeadSchema> & Partial<RobotParts>;
+
+const allDiffer = (keys: readonly unknown[]): boolean => new Set(keys).size === keys.length;
+
+function listSchemaOf(name: PartName): v.GenericSchema {
+  const { schema, together }: Part<object> = ROBOT_PARTS[name];
+  const list = (together ?? v.array(schema)) as v.GenericSchema<object[]>;
+  const fault = `two ${name} share ${name === 'groups' ? 'a slot' : 'an id'}`;
+  return v.optional(
+    v.pipe(
+      list,
+      v.check((items) => allDiffer(items.map(idOf)), fault),
+    ),
+    [],
+  );
+}
+
+export const WholeRobotSchema = v.pipe(
+  v.object({ ...HeadSchema.entries, ...byPart(listSchemaOf) }) as v.GenericSchema<unknown, Robot>,
+  v.forward(
+    v.check(
+      ({ sequences }) => allDiffer(sequences.map(({ name }) => sequenceNameKey(name))),
+      'two sequences share a name',
+    ),
+    ['sequences'],
+  ),
+);
+
+/** The schemas fix the order of the keys, so equal robots give equal files. */
+export const robotOf = (draft: RobotDraft = {}): Robot => v.parse(WholeRobotSchema, draft);
