@@ -8,6 +8,7 @@ import { filesApi } from './files';
 import { groupsApi } from './groups';
 import { jointsApi } from './joints';
 import { logApi, recorderApi, terminalApi } from './terminal';
+import { posesApi } from './poses';
 import { remoteApi } from './remote';
 import { sequencesApi } from './sequences';
 import { servosApi } from './servos';
@@ -25,6 +26,7 @@ export const createApi = (engine: Engine, caller: Caller) => ({
   log: logApi(engine),
   recorder: recorderApi(engine),
   terminal: terminalApi(engine),
+  poses: posesApi(engine, caller),
   remote: remoteApi(engine, caller),
   sequences: sequencesApi(engine, caller),
   servos: servosApi(engine),

@@ -6,7 +6,7 @@ import {
   MOST_FAULTS_FOUND,
 } from '../engine/library/sequences/faults';
 import { drawPlot, PlotViewSchema, type Plot } from '../engine/library/sequences/plot';
-import { goToStep } from '../engine/player/goToStep';
+import { goToPose } from '../engine/player/goToPose';
 import { runInSlices } from '../engine/timing/slices';
 import { channelsOfJoints, poseOf } from '../model/wiring';
 import {
@@ -189,7 +189,7 @@ export function sequencesApi(engine: Engine, caller: Caller) {
     undo: command([Id], (id) => sequences.travel(open(id), 'undo')),
     redo: command([Id], (id) => sequences.travel(open(id), 'redo')),
 
-    goTo: command([StepRef], (ref) => goToStep(engine, open(ref.id).steps, indexOf(ref))),
+    goTo: command([StepRef], (ref) => goToPose(engine, open(ref.id).steps.poseAfter(indexOf(ref)))),
     play: command([Id], (id) => player.play(id, choiceOf(id))),
     playFrom: command([StepRef], (ref) =>
       player.play(ref.id, { ...choiceOf(ref.id), fromStep: indexOf(ref) }),

@@ -10,6 +10,7 @@ import { createCalibration } from './inputs/control/calibration';
 import { createControl } from './inputs/control/createControl';
 import { createFiles } from './files/createFiles';
 import { createGroups } from './library/createGroups';
+import { createPoses } from './library/poses/createPoses';
 import { createRobots } from './library/createRobots';
 import { createLog } from './log/createLog';
 import { createRuns } from './player/runs';
@@ -58,6 +59,7 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
   const control = createControl(context);
   const groups = createGroups(context, control);
   const sequences = createSequences(context);
+  const poses = createPoses(context, control, sequences);
   const player = createPlayer(context);
   const takes = createTakes(context, sequences);
   const servos = createServos(context);
@@ -138,6 +140,7 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
     boardMemory: createBoardMemory(context),
     calibration: createCalibration(context),
     groups,
+    poses,
     sequences,
     player,
     takes,

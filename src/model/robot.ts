@@ -1,9 +1,11 @@
 import * as v from 'valibot';
 import { ServoGroupSchema } from './group';
 import { JointSchema, JointsSchema } from './joint';
+import { NamedPoseSchema } from './namedPose';
 import { ControlStateSchema, RobotSchema } from './preferences';
 import { sequenceNameKey, SequenceSchema } from './sequence';
 import { StepListSchema } from './stepList';
+import { PairingSchema, PairingsSchema } from './symmetry';
 
 /** A kind of stored document. */
 export interface Part<Item> {
@@ -32,6 +34,8 @@ const StoredSequenceSchema = v.object({ ...SequenceSchema.entries, steps: StepLi
 export const ROBOT_PARTS = {
   joints: part('joint', 'the set-up of channel', JointSchema, JointsSchema),
   groups: part('group', 'group', ServoGroupSchema),
+  poses: part('pose', 'pose', NamedPoseSchema),
+  pairings: part('pairing', 'the left and right of joint', PairingSchema, PairingsSchema),
   sequences: part('sequence', 'sequence', StoredSequenceSchema),
 };
 

@@ -1,11 +1,13 @@
+import isEqual from 'fast-deep-equal';
 import * as v from 'valibot';
-import { shortText, wholeNumber } from '../support/check';
-import { PoseSchema } from './pose';
+import { numberWithin, shortText, wholeNumber } from '../support/check';
+import { PoseSchema, type Pose } from './pose';
 import type { StepList } from './stepList';
 
 export const SEQUENCE_NAME_LENGTH = 64;
 export const MAX_STEPS = 200_000;
 export const STEP_TIME_RANGE_MS = { min: 0, max: 3_600_000 };
+export const SPEED_RANGE = { min: 0.1, max: 4 };
 export const EASINGS = ['linear', 'ease-in', 'ease-out', 'ease-in-out'] as const;
 export type Easing = (typeof EASINGS)[number];
 
@@ -13,11 +15,19 @@ export type Easing = (typeof EASINGS)[number];
 export const StepSchema = v.object({
   name: v.exactOptional(shortText('step name', SEQUENCE_NAME_LENGTH)),
   pose: PoseSchema,
+  /** Links it to a pose in the library, whose values it then has for as long as that exists. */
+  poseId: v.exactOptional(v.string()),
   moveMs: wholeNumber('move time', STEP_TIME_RANGE_MS),
   holdMs: wholeNumber('hold', STEP_TIME_RANGE_MS),
   easing: v.picklist(EASINGS),
 });
 export type Step = v.InferOutput<typeof StepSchema>;
+
+/** With other values it is no longer its library pose. */
+export function withPose(step: Step, pose: Pose): Step {
+  const { poseId, ...unlinked } = step;
+  return { ...(poseId !== undefined && isEqual(pose, step.pose) ? step : unlinked), pose };
+}
 
 export const SequenceNameSchema = v.pipe(
   shortText('name', SEQUENCE_NAME_LENGTH),
@@ -32,6 +42,9 @@ export const SequenceSchema = v.object({
     v.maxLength(MAX_STEPS, `a sequence holds at most ${MAX_STEPS} steps`),
   ),
   createdAt: v.number(),
+  /** As Play on a screen plays it. */
+  loops: v.exactOptional(v.boolean()),
+  speed: v.exactOptional(numberWithin('speed', SPEED_RANGE)),
 });
 /** As a file holds it. */
 export type PlainSequence = v.InferOutput<typeof SequenceSchema>;

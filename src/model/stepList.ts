@@ -12,12 +12,18 @@ import {
   type StepPage,
 } from './stepPage';
 
+interface PoseUse {
+  stepCount: number;
+  firstStepId: number;
+}
+
 /** A sequence's steps. Whatever it is asked costs a page of them, and a glance at each other page. */
 export class StepList extends PagedList<Step, StepPage> {
   /** At normal speed. */
   readonly pageStartsMs = runningTotals(this.pages.map(({ durationMs }) => durationMs));
   readonly durationMs = this.pageStartsMs.at(-1) as number;
   private knownExtents?: Map<number, Extent>;
+  private knownLinks?: Map<string, PoseUse>;
 
   /** The caller has validated the steps. */
   static of(steps: readonly Step[]): StepList {
@@ -42,6 +48,19 @@ export class StepList extends PagedList<Step, StepPage> {
       }
     }
     return (this.knownExtents = new Map(found.flatMap((extent, channel) => [[channel, extent]])));
+  }
+
+  /** The steps that are linked to each pose, by its id. */
+  get linkedPoses(): ReadonlyMap<string, PoseUse> {
+    if (this.knownLinks) return this.knownLinks;
+    const found = new Map<string, PoseUse>();
+    for (const { ids, columns } of this.pages) {
+      for (const { poseId, offsets } of columns.links ?? []) {
+        if (!found.has(poseId)) found.set(poseId, { stepCount: 0, firstStepId: ids[offsets[0]!]! });
+        found.get(poseId)!.stepCount += offsets.length;
+      }
+    }
+    return (this.knownLinks = found);
   }
 
   /** In order. */

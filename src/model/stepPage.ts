@@ -1,7 +1,8 @@
+import isEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 import { isWithin, wholeNumber } from '../support/check';
 import { newIds, PAGE_LENGTH, runningTotals, type Page } from '../support/pagedList';
-import { ChannelSchema, PULSE_RANGE_US } from './pose';
+import { ChannelSchema, PULSE_RANGE_US, type Pose } from './pose';
 import { StepSchema, type Step } from './sequence';
 
 /** In a joint's column: this step does not move it. */
@@ -18,6 +19,10 @@ const ColumnsSchema = v.object({
   easing: v.pipe(v.array(easing), v.nonEmpty()),
   /** By joint. */
   pulsesUs: v.record(v.string(), v.custom<number[]>(isNumbers, 'pulses must be numbers')),
+  /** The steps that are linked to each pose. */
+  links: v.exactOptional(
+    v.array(v.object({ poseId: v.string(), offsets: v.custom<number[]>(isNumbers) })),
+  ),
   /** By offset: whatever else a step has. */
   extras: v.record(v.string(), v.looseObject({ name })),
 });
@@ -76,10 +81,12 @@ function pageOf(columns: Columns, ids: readonly number[] = newIds(columns.length
 export function packSteps(steps: readonly Step[], ids: readonly number[]): StepPage {
   const { length } = steps;
   const columns: Columns = { length, moveMs: [], holdMs: [], easing: [], pulsesUs: {}, extras: {} };
-  steps.forEach(({ pose, moveMs, holdMs, easing, ...extras }, offset) => {
+  const links = new Map<string, number[]>();
+  steps.forEach(({ pose, poseId, moveMs, holdMs, easing, ...extras }, offset) => {
     columns.moveMs.push(moveMs);
     columns.holdMs.push(holdMs);
     columns.easing.push(easing);
+    if (poseId !== undefined && !links.get(poseId)?.push(offset)) links.set(poseId, [offset]);
     if (Object.keys(extras).length > 0) columns.extras[offset] = extras;
     for (const joint in pose) {
       (columns.pulsesUs[joint] ??= Array(length).fill(STAYS))[offset] = pose[joint] as number;
@@ -88,6 +95,7 @@ export function packSteps(steps: readonly Step[], ids: readonly number[]): StepP
   for (const column of [columns.moveMs, columns.holdMs, columns.easing]) {
     while (column.length > 1 && column.at(-1) === column.at(-2)) column.pop();
   }
+  if (links.size > 0) columns.links = [...links].map(([poseId, offsets]) => ({ poseId, offsets }));
   return pageOf(columns, ids);
 }
 
@@ -96,14 +104,41 @@ export function unpackStep({ columns, lanes }: StepPage, offset: number): Step {
   for (const { channel, pulsesUs } of lanes) {
     if (pulsesUs[offset] !== STAYS) pose[channel] = pulsesUs[offset] as number;
   }
+  const link = columns.links?.find(({ offsets }) => offsets.includes(offset));
   return {
     ...columns.extras[offset],
+    ...(link && { poseId: link.poseId }),
     pose,
     moveMs: valueAt(columns.moveMs, offset),
     holdMs: valueAt(columns.holdMs, offset),
     easing: valueAt(columns.easing, offset),
   };
 }
+
+/** The page with each linked step at its pose's values. It is the same page if they all are. */
+export function relinked(page: StepPage, valuesOf: (poseId: string) => Pose | undefined): StepPage {
+  const stale = (page.columns.links ?? []).flatMap(({ poseId, offsets }) => {
+    const values = valuesOf(poseId);
+    return values && !isEqual(values, unpackStep(page, offsets[0]!).pose)
+      ? { offsets, values }
+      : [];
+  });
+  if (stale.length === 0) return page;
+  const pulsesUs: Columns['pulsesUs'] = {};
+  for (const joint in Object.assign({}, page.columns.pulsesUs, ...stale.map((one) => one.values))) {
+    const column: number[] =
+      page.columns.pulsesUs[joint]?.slice() ?? Array(page.ids.length).fill(STAYS);
+    for (const { offsets, values } of stale) {
+      const pulseUs = values[Number(joint)] ?? STAYS;
+      for (const offset of offsets) column[offset] = pulseUs;
+    }
+    if (column.some((pulseUs) => pulseUs !== STAYS)) pulsesUs[joint] = column;
+  }
+  return pageOf({ ...page.columns, pulsesUs }, page.ids);
+}
+
+const hasSoundLinks = ({ ids, columns: { links = [] } }: StepPage): boolean =>
+  links.every(({ offsets }) => offsets.length > 0 && offsets.every((offset) => offset in ids));
 
 const isSound = ({ ids, lanes }: StepPage): boolean =>
   lanes.every(
@@ -118,5 +153,6 @@ const isSound = ({ ids, lanes }: StepPage): boolean =>
 export const StepPageSchema = v.pipe(
   v.custom<Columns>((input) => v.is(ColumnsSchema, input), 'some steps are damaged'),
   v.transform((columns) => pageOf(columns)),
+  v.check(hasSoundLinks, 'some links to poses are damaged'),
   v.check(isSound, 'some pulses are missing or out of range'),
 );

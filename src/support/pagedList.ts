@@ -106,6 +106,31 @@ export abstract class PagedList<Item, ItemPage extends Page> {
     ]);
   }
 
+  /** The items from one index up to another, with their ids. */
+  part(from: number, to = this.length): this {
+    return this.withPages(
+      this.pages.flatMap((page, pageIndex) => {
+        const start = this.pageStarts[pageIndex] as number;
+        const [first, end] = [Math.max(from, start), Math.min(to, start + page.ids.length)];
+        if (end - first === page.ids.length) return [page];
+        if (first >= end) return [];
+        return [this.pack(this.slice(first, end), page.ids.slice(first - start, end - start))];
+      }),
+    );
+  }
+
+  /** As `splice`, for a list of any length. Its items keep their ids. */
+  spliceList(index: number, count: number, added: this): this {
+    // Pages of their own for a few items would leave the list in crumbs after many edits.
+    if (added.length > PAGE_LENGTH) {
+      return this.part(0, index)
+        .concat(added)
+        .concat(this.part(index + count));
+    }
+    const ids = added.pages.flatMap((page) => page.ids);
+    return this.splice(index, count, [...added], ids);
+  }
+
   /** The item keeps its id, so that whoever has selected it follows it. */
   replace(index: number, item: Item, toIndex = index): this {
     const ids = [this.idAt(index) as number];

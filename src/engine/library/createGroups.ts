@@ -18,7 +18,7 @@ import { DONE, ok, refuse, type Result } from '../../support/result';
 import { createGroupRunner } from '../player/groupRunner';
 
 /** As long as Undo is offered. */
-const SAME_SAVE_MS = 10_000;
+export const SAME_SAVE_MS = 10_000;
 
 export type Undo = () => void;
 

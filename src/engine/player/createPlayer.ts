@@ -1,7 +1,7 @@
 import { atom } from 'jotai/vanilla';
 import { NO_DEVICE } from '../connection/createConnection';
 import type { Context } from '../context';
-import type { Sequence } from '../../model/sequence';
+import { SPEED_RANGE, type Sequence } from '../../model/sequence';
 import { SCREENS, type Input } from '../motion/inputs';
 import { clamp } from '../../support/check';
 import { refuse, type Result } from '../../support/result';
@@ -13,8 +13,6 @@ import {
   type PlaybackState,
 } from './playback';
 import type { RunEnd } from './runs';
-
-const SPEED_RANGE = { min: 0.1, max: 4 };
 
 export interface StartOptions extends Partial<PlaybackOptions> {
   fromStep?: number;

@@ -1,7 +1,7 @@
 import { atom } from 'jotai/vanilla';
 import { nearestStepUs } from '../../../model/board';
 import { cappedTimeMs, exactly } from '../../../model/travel';
-import { reflect, resolveTargets, steerableChannels } from '../../../model/wiring';
+import { isContinuous, reflect, resolveTargets, steerableChannels } from '../../../model/wiring';
 import type { Context } from '../../context';
 import type { Target } from '../../../model/pose';
 import type { ChannelState } from '../../../model/preferences';
@@ -13,6 +13,7 @@ import { homeAll } from './homeAll';
 import { createLiveSliders } from './liveSliders';
 
 export const NONE_ENABLED = refuse('Switch on at least one channel first');
+export const NONE_MOVED = refuse('Move a slider or switch on a channel first');
 
 export interface ControlRow extends ChannelState {
   /** False until the servo has been commanded, and again after anything that may have moved it. */
@@ -119,14 +120,15 @@ export function createControl(context: Context) {
     },
     enabledTargets,
     /** The enabled channels or, with none enabled, those that have been moved. */
-    presentTargets() {
+    presentTargets({ withNamed = false } = {}) {
       const enabled = enabledTargets();
+      if (enabled.length > 0) return enabled;
       const commanded = motion.board.commandedPose();
-      return enabled.length > 0
-        ? enabled
-        : targetsWhere(
-            ({ channel, pulseUs }) => channel in commanded || pulseUs !== states.homeOf(channel),
-          );
+      return targetsWhere(({ channel, pulseUs }) => {
+        const wired = joints.wiring().channels.get(channel)!;
+        if (withNamed && wired.joint.name !== '' && !isContinuous(wired)) return true;
+        return channel in commanded || pulseUs !== wired.joint.homeUs;
+      });
     },
     sendAll() {
       const targets = enabledTargets();

@@ -82,6 +82,10 @@ export function createSequences({ clock, library }: Context) {
       return DONE;
     },
 
+    /** For what follows from a change elsewhere, and is undone there. */
+    amend: (sequence: Sequence, steps: StepList): void =>
+      commit(sequence, steps, historyOf(sequence.id)),
+
     travel(sequence: Sequence, way: keyof History): void {
       const history = historyOf(sequence.id);
       const [steps, ...further] = history[way];
