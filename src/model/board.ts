@@ -236,7 +236,7 @@ const BOARDS = {
       'Any board that reads #000P1500T1000!. Give the servos a supply of their own. Only bus servos can relax or say where they are.',
     firmware: 'zhongling',
     channels: ANY_CHANNEL,
-    usualChannels: { min: 0, max: 5 },
+    usualChannels: { min: 0, max: 7 },
     timeRangeMs: { min: 0, max: 9999 },
     hasFeedback: true,
     canRelax: true,

@@ -3,7 +3,7 @@ import { addressed, formatServoMoves } from '../../model/commands/formatCommand'
 import { PULSE_RANGE_US } from '../../model/pose';
 import { clamp } from '../../support/check';
 import { ok, refuse } from '../../support/result';
-import { encodeText } from '../../support/text';
+import { decodeText, encodeText } from '../../support/text';
 import type { Driver, Frames, Reply } from './driver';
 import { ZHONGLING_MEMORY } from './memory/zhongling';
 import { createReplyLines } from './replyLines';
@@ -20,6 +20,11 @@ const POSITION = /#(\d{3})P(\d{4})!$/;
  * nines make any number 65535 in 16 bits, whatever came before them, and such a move is ignored.
  */
 const SPOIL_AND_CLOSE = `${'9'.repeat(16)}!}>`;
+
+// Only a controller knows $DST, and only a bus servo the broadcast.
+const STOP_ALL = ['$DST!', addressed(BROADCAST, 'DST')];
+/** Bytes between frames are skipped. These last as long as the frame gap, at the usual rate. */
+const FILLER = ' '.repeat(60);
 
 const framesOf = (texts: string[]): Frames => texts.map(encodeText);
 
@@ -46,17 +51,19 @@ export const zhonglingDriver = (): Driver => ({
   ...createReplyLines(meaningOf, BARE_REPLY),
   memory: ZHONGLING_MEMORY,
   recovery: encodeText(SPOIL_AND_CLOSE),
+  // Closing a group starts those of its moves that were whole, and closing a $DGT some program.
+  recoveryAfter: (cut) =>
+    encodeText([SPOIL_AND_CLOSE, ...(/[{$]/.test(decodeText(cut)) ? STOP_ALL : [])].join(FILLER)),
   // A controller drops what arrives while it parses a finished frame.
   frameGapMs: 5,
   line: (text) => framesOf([text]),
   move: (move) => framesOf(moveTexts(move)),
   relax: (ids) => framesOf(ids.map((id) => addressed(id, 'ULK'))),
 
-  // Only a controller knows $DST, and only a bus servo the broadcast.
   stop: ({ channels, neutrals, endsProgram }) =>
     framesOf([
       ...(endsProgram || channels.length > MOST_STOPPED_SINGLY
-        ? ['$DST!', addressed(BROADCAST, 'DST')]
+        ? STOP_ALL
         : channels.map((id) => addressed(id, 'DST'))),
       ...moveTexts({ targets: neutrals, timeMs: 0 }),
     ]),

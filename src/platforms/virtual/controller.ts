@@ -34,7 +34,7 @@ const MODELS: Record<VirtualFirmware, Model> = {
   torobot: { firstChannel: 1, boot: torobotFirmware },
   rtrobot: { firstChannel: 1, boot: rtrobotFirmware },
   'ssc-32': { firstChannel: 0, boot: ssc32Firmware },
-  zhongling: { firstChannel: 0, hornCount: 6, baud: 115200, boot: zhonglingFirmware },
+  zhongling: { firstChannel: 0, hornCount: 8, baud: 115200, boot: zhonglingFirmware },
 };
 
 /** The board less its cable: firmware and the horns that it turns. */
