@@ -1,10 +1,12 @@
 import type { Cancel } from '../../../support/cancel';
-import { clampPulse, type Firmware, type Hardware } from './firmware';
+import { addressed, createBusServos, type BusServo } from './busServo';
+import { clampPulse, MAX_PULSE_US, type Firmware, type Hardware } from './firmware';
 
 const CLOSERS: Record<string, string> = { '#': '!', $: '!', '{': '}', '<': '>' };
 const BUFFER_LENGTH = 512;
 const POSES_PER_SECTOR = 8;
 const BROADCAST = 255;
+const MIN_PULSE_US = 500;
 const MAX_TIME_MS = 10_000;
 const SERVO_MOVE = /#([^P]*)P([^T]*)T([^!]*)/g;
 
@@ -13,17 +15,17 @@ const readNumber = (text = ''): number =>
   [...text].reduce((sum, digit) => (sum * 10 + digit.charCodeAt(0) - 0x30) & 0xffff, 0);
 
 /** A controller of the `#000P1500T1000!` dialect, with bus servos behind it. */
-export function zhonglingFirmware({ clock, horns, reply }: Hardware): Firmware {
-  const fitted = horns.read().map(({ channel }) => channel);
+export function zhonglingFirmware(hardware: Hardware): Firmware {
+  const { clock, horns, reply } = hardware;
+  const servos = createBusServos(hardware, MAX_PULSE_US - MIN_PULSE_US);
   const poses = new Map<number, string>();
-  /** Where each servo was left when its torque went off. */
-  const limpAtUs = new Map<number, number>();
   let frame = '';
   let cancelPlay: Cancel | undefined;
 
-  const servosAt = (id?: string): number[] =>
-    fitted.filter((one) => [one, BROADCAST].includes(readNumber(id)));
-  const positionOf = (id: number): number => horns.pulseUs(id) ?? limpAtUs.get(id) ?? 1500;
+  const servosAt = (id: number): BusServo[] =>
+    id === BROADCAST
+      ? servos.flatMap((servo) => addressed(servos, servo.id()))
+      : addressed(servos, id);
 
   /** Returns the longest of its times. */
   function move(text: string): number {
@@ -31,7 +33,7 @@ export function zhonglingFirmware({ clock, horns, reply }: Hardware): Firmware {
     for (const [, id, pulse, time] of text.matchAll(SERVO_MOVE)) {
       const [pulseUs, timeMs] = [readNumber(pulse), readNumber(time)];
       if (id?.length !== 3 || clampPulse(pulseUs) !== pulseUs || timeMs > MAX_TIME_MS) continue;
-      horns.drive(new Map(servosAt(id).map((servo) => [servo, pulseUs])), timeMs);
+      for (const servo of servosAt(readNumber(id))) servo.drive(pulseUs - MIN_PULSE_US, timeMs);
       longestMs = Math.max(longestMs, timeMs);
     }
     return longestMs;
@@ -55,26 +57,18 @@ export function zhonglingFirmware({ clock, horns, reply }: Hardware): Firmware {
     reply('A');
   }
 
-  function obey(servo: number, order?: string): void {
-    limpAtUs.set(servo, positionOf(servo));
-    if (order === 'DST') horns.freeze(servo);
-    else horns.drive(new Map([[servo, order === 'ULK' ? null : positionOf(servo)]]), 0);
+  function obey([, id, order]: string[]): void {
+    for (const servo of servosAt(Number(id))) {
+      if (order === 'ULK') servo.relax();
+      if (order === 'ULR' || (order === 'DST' && servo.hasTorque()))
+        servo.drive(servo.position(), 0);
+      const pulse = String(MIN_PULSE_US + servo.position()).padStart(4, '0');
+      if (Number(id) !== BROADCAST) reply(order === 'RAD' ? `#${id}P${pulse}!` : '#OK!');
+    }
   }
 
   const COMMANDS: [RegExp, (match: string[]) => void][] = [
-    [
-      /^#(\d{3})P(DST|ULK|ULR)!$/,
-      ([, id, order]) => {
-        for (const servo of servosAt(id)) obey(servo, order);
-        if (fitted.includes(Number(id))) reply('#OK!');
-      },
-    ],
-    [
-      /^#(\d{3})PRAD!$/,
-      ([, id]) =>
-        fitted.includes(Number(id)) &&
-        reply(`#${id}P${String(positionOf(Number(id))).padStart(4, '0')}!`),
-    ],
+    [/^#(\d{3})P(DST|ULK|ULR|RAD)!$/, obey],
     [/^[#{].*/s, ([text]) => move(text!)],
     [/^<G(\d{4})#.*/, ([text, number]) => store(Number(number), text!)],
     // It is never switched on again, so it need not remember what to play then.
