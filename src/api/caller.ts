@@ -1,3 +1,4 @@
+import { SCREENS, type Input } from '../engine/motion/inputs';
 import { createListeners } from '../support/listeners';
 import { ok, refuse, type Result } from '../support/result';
 
@@ -13,8 +14,11 @@ export function createCaller() {
   const undos = new Map<number, Undo>();
   const leaving = createListeners();
   let undoCount = 0;
+  const input: Input = { parent: SCREENS };
 
   return {
+    /** For what this client holds. It is released as soon as the client leaves or falls silent. */
+    input,
     /** Swaps an undo for a number, which the client can give to `app.undo`. */
     undoable(done: Result<Undo>): Result<number> {
       if (!done.ok) return done;

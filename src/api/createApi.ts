@@ -4,6 +4,7 @@ import { boardMemoryApi } from './boardMemory';
 import type { Caller } from './caller';
 import { connectionApi } from './connection';
 import { controlApi } from './control';
+import { driveApi } from './drive';
 import { filesApi } from './files';
 import { groupsApi } from './groups';
 import { jointsApi } from './joints';
@@ -20,6 +21,7 @@ export const createApi = (engine: Engine, caller: Caller) => ({
   boardMemory: boardMemoryApi(engine),
   connection: connectionApi(engine),
   control: controlApi(engine),
+  drive: driveApi(engine, caller),
   files: filesApi(engine, caller),
   groups: groupsApi(engine, caller),
   joints: jointsApi(engine),

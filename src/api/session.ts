@@ -14,6 +14,8 @@ export interface Session {
   call(name: string, args: unknown): Promise<Result<unknown>>;
   follow(key: string, name: string, argument: unknown): Result;
   unfollow(key: string): void;
+  /** Lets go of all that the client holds. */
+  release(): void;
   close(): void;
 }
 
@@ -28,6 +30,8 @@ export function openSession(engine: Engine, deliver: Deliver): Session {
       else topics.set(`${area}.${name}`, member);
     }
   }
+
+  const release = (): void => engine.motion.release((input) => input === caller.input);
 
   async function run(name: string, given: unknown): Promise<Result<unknown>> {
     const command = commands.get(name);
@@ -61,7 +65,9 @@ export function openSession(engine: Engine, deliver: Deliver): Session {
       return argument.ok ? DONE : argument;
     },
     unfollow: feed.unfollow,
+    release,
     close() {
+      release();
       feed.close();
       caller.leave();
     },

@@ -6,6 +6,7 @@ import type { Command } from '../model/commands/command';
 import { createConnection } from './connection/createConnection';
 import { createHints } from './connection/createHints';
 import { isAnythingMoving } from './context';
+import { createDrive } from './drive/createDrive';
 import { createCalibration } from './inputs/control/calibration';
 import { createControl } from './inputs/control/createControl';
 import { createFiles } from './files/createFiles';
@@ -63,6 +64,7 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
   const player = createPlayer(context);
   const takes = createTakes(context, sequences);
   const servos = createServos(context);
+  const drive = createDrive(context, { player, poses, servos, stop });
   const lines = createLines(context, groups, servos);
   const remote = createRemote(
     context,
@@ -145,6 +147,7 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
     player,
     takes,
     servos,
+    drive,
     remote,
     terminal,
     files: createFiles(context, control),

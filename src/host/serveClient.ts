@@ -31,7 +31,7 @@ export function serveClient(socket: WebSocket, engine: Engine): void {
       socket.on('message', (data) => void hear(data).catch(() => socket.close(PROTOCOL_ERROR)));
     },
   });
-  const leave = engine.screens.join(() => client.ping());
+  const leave = engine.screens.join(() => client.ping(), session.release);
 
   // An error is followed by `close`.
   socket.on('error', () => {});

@@ -1,7 +1,9 @@
 import * as v from 'valibot';
+import { ControlSchema } from './controls';
 import { ServoGroupSchema } from './group';
 import { JointSchema, JointsSchema } from './joint';
 import { NamedPoseSchema } from './namedPose';
+import { MixSchema } from './mix';
 import { ControlStateSchema, RobotSchema } from './preferences';
 import { sequenceNameKey, SequenceSchema } from './sequence';
 import { StepListSchema } from './stepList';
@@ -37,6 +39,8 @@ export const ROBOT_PARTS = {
   poses: part('pose', 'pose', NamedPoseSchema),
   pairings: part('pairing', 'the left and right of joint', PairingSchema, PairingsSchema),
   sequences: part('sequence', 'sequence', StoredSequenceSchema),
+  mixes: part('mix', 'mix', MixSchema),
+  controls: part('drive-control', 'Drive control', ControlSchema),
 };
 
 export type PartName = keyof typeof ROBOT_PARTS;

@@ -21,6 +21,9 @@ export const isWithin = (value: number, range: Range): boolean =>
 export const clamp = (value: number, range: Range): number =>
   Math.min(range.max, Math.max(range.min, value));
 
+export const toward = (from: number, to: number, mostStep: number): number =>
+  Math.abs(to - from) <= mostStep ? to : from + Math.sign(to - from) * mostStep;
+
 export const outside = (subject: string, value: unknown, range: Range): string =>
   `${subject} ${String(value)} is outside ${range.min}${range.min < 0 ? ' to ' : '-'}${range.max}`;
 

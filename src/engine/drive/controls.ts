@@ -1,0 +1,44 @@
+import { atom } from 'jotai/vanilla';
+import {
+  CONTROL_IDS,
+  controlOf,
+  ControlSchema,
+  type Control,
+  type ControlId,
+} from '../../model/controls';
+import { check } from '../../support/check';
+import { ok, type Result } from '../../support/result';
+import type { Context } from '../context';
+
+const UNTOUCHED = CONTROL_IDS.map((id) => controlOf(id));
+
+export type ControlChange = Partial<Control> & Pick<Control, 'id'>;
+
+/** How the open robot's controls are set up. */
+export type Controls = ReturnType<typeof createControls>;
+
+export function createControls({ atoms, library }: Context) {
+  const allAtom = atom((get) => {
+    const entries = [...UNTOUCHED, ...get(library.controls.atom)].map((one) => [one.id, one]);
+    return Object.fromEntries(entries) as Record<ControlId, Control>;
+  });
+  const all = () => atoms.get(allAtom);
+
+  return {
+    atom: allAtom,
+    all,
+    /** Returns its undo. */
+    change(changes: readonly ControlChange[]): Result<() => void> {
+      const robotId = library.robots.openId();
+      const before = changes.map(({ id }) => all()[id]);
+      const after: Control[] = [];
+      for (const change of changes) {
+        const checked = check(ControlSchema, { ...all()[change.id], ...change });
+        if (!checked.ok) return checked;
+        after.push(checked.value);
+      }
+      library.controls.put(...after);
+      return ok(() => library.controls.of(robotId).put(...before));
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import { EASE } from '../../model/plan';
+import type { Step } from '../../model/sequence';
+import type { StepList } from '../../model/stepList';
+
+/** Adds its pose at a phase from 0 to 1, times `weight`, to `sumsUs`. */
+export type Cycle = (phase: number, weight: number, sumsUs: number[]) => void;
+
+/** A sequence as an endless loop. A joint that it never names keeps its place in `othersUs`. */
+export function cycleOf(
+  steps: StepList,
+  jointIds: readonly number[],
+  othersUs: readonly number[],
+): Cycle {
+  const lastPose = steps.poseAfter(steps.length - 1);
+  const endsUs = jointIds.map((id, index) => lastPose[id] ?? othersUs[index]!);
+
+  function pulsesAfter(stepIndex: number): number[] {
+    if (stepIndex < 0) return endsUs;
+    const pose = steps.poseAfter(stepIndex);
+    return jointIds.map((id, index) => pose[id] ?? endsUs[index]!);
+  }
+
+  function spanAt(atMs: number) {
+    const index = steps.indexAt(atMs);
+    const { moveMs, holdMs, easing } = steps.at(index) as Step;
+    const startMs = steps.startMsOf(index);
+    const [fromUs, toUs] = [pulsesAfter(index - 1), pulsesAfter(index)];
+    return { startMs, endMs: startMs + moveMs + holdMs, moveMs, ease: EASE[easing], fromUs, toUs };
+  }
+
+  let span = spanAt(0);
+  return (phase, weight, sumsUs) => {
+    const atMs = phase * steps.durationMs;
+    if (atMs < span.startMs || atMs >= span.endMs) span = spanAt(atMs);
+    const { startMs, moveMs, ease, fromUs, toUs } = span;
+    const done = atMs - startMs < moveMs ? ease((atMs - startMs) / moveMs) : 1;
+    for (let index = 0; index < sumsUs.length; index++) {
+      sumsUs[index]! += weight * (fromUs[index]! + (toUs[index]! - fromUs[index]!) * done);
+    }
+  };
+}

@@ -1,0 +1,65 @@
+import type { Pose } from '../../model/pose';
+import type { StepList } from '../../model/stepList';
+import { isContinuous, type WiredJoint } from '../../model/wiring';
+import { cycleOf, type Cycle } from './cycle';
+import type { Layer } from './mixer';
+
+const BLEND_MS = 200;
+
+/** Legs that go through gaits, all at one phase. */
+export type Walk = ReturnType<typeof createWalk>;
+
+export function createWalk(legs: readonly WiredJoint[], standPose: Pose, onLost: () => void) {
+  const jointIds = legs.map(({ joint }) => joint.id);
+  const homesUs = legs.map(({ own }) => own.joint.homeUs);
+  const standUs = jointIds.map((id, index) => standPose[id] ?? homesUs[index]!);
+  const wheelIndices = legs.flatMap((leg, index) => (isContinuous(leg) ? index : []));
+  const offsetsUs = jointIds.map(() => 0);
+  const cycles = new Map<StepList, Cycle>();
+  const stand: Cycle = (_, weight, sumsUs) =>
+    standUs.forEach((pulseUs, index) => (sumsUs[index]! += weight * pulseUs));
+
+  /** They add up to 1, so a change in the middle of a blend is as smooth as any other. */
+  const weights = new Map([[stand, 1]]);
+  let chosen = stand;
+  let phase = 0;
+  let cyclesPerMs = 0;
+
+  function blend(elapsedMs: number): void {
+    const before = weights.get(chosen) ?? 0;
+    const after = Math.min(1, before + elapsedMs / BLEND_MS);
+    if (after === 1) weights.clear();
+    weights.forEach((weight, cycle) => weights.set(cycle, (weight * (1 - after)) / (1 - before)));
+    weights.set(chosen, after);
+  }
+
+  const isStanding = (): boolean => chosen === stand && weights.get(stand) === 1;
+
+  const layer: Layer = {
+    jointIds,
+    offsetsUs,
+    onLost,
+    advance(elapsedMs) {
+      if (isStanding()) return false;
+      phase = (phase + cyclesPerMs * elapsedMs) % 1;
+      blend(elapsedMs);
+      homesUs.forEach((homeUs, index) => (offsetsUs[index] = -homeUs));
+      weights.forEach((weight, cycle) => cycle(phase, weight, offsetsUs));
+      if (chosen === stand) for (const index of wheelIndices) offsetsUs[index] = 0;
+      return true;
+    },
+  };
+
+  return {
+    layer,
+    isStanding,
+    hasWheels: wheelIndices.length > 0,
+    stand: (): void => void (chosen = stand),
+    /** At a speed of 2 it goes twice as fast as it was written. */
+    go(steps: StepList, speed: number): void {
+      chosen = cycles.get(steps) ?? cycleOf(steps, jointIds, standUs);
+      cycles.set(steps, chosen);
+      cyclesPerMs = speed / steps.durationMs;
+    },
+  };
+}

@@ -1,0 +1,100 @@
+import { PADS, shape, type Control, type ControlId, type GaitsJob } from '../../model/controls';
+import type { StepList } from '../../model/stepList';
+import { DONE, refuse, type Result } from '../../support/result';
+import type { Context } from '../context';
+import { findStepFaults } from '../library/sequences/faults';
+import type { Worker } from './holds';
+import type { Mixer } from './mixer';
+import { createWalk, type Walk } from './walk';
+
+const SPEEDS = { min: 0.25, max: 2 };
+/** The gait in use is kept until another is pushed this much harder, so a diagonal does not dither. */
+const LOYALTY = 1.25;
+
+interface Push {
+  control: Control;
+  job: GaitsJob;
+  value: number;
+  onLost(): void;
+}
+
+/** Picks one gait, and its speed, from all the axes that hold gaits. */
+export function createWalker({ atoms, library, joints }: Context, mixer: Mixer) {
+  const pushes = new Map<ControlId, Push>();
+  let walk: Walk | null = null;
+  let gait: { controlId: ControlId; id: string; steps: StepList; speed: number } | null = null;
+
+  function speedOf({ control, value }: Push): number {
+    const pad = Object.values(PADS).find((ids) => ids.some((id) => id === control.id));
+    const reach = Math.hypot(...(pad?.map((id) => pushes.get(id)?.value ?? 0) ?? [value]));
+    return SPEEDS.min + (SPEEDS.max - SPEEDS.min) * Math.abs(shape(control, Math.min(1, reach)));
+  }
+
+  function walkFor({ jointIds }: StepList, { stand }: GaitsJob): Walk {
+    const last = walk;
+    const walkingIds = last && !last.isStanding() ? last.layer.jointIds : [];
+    if (last && jointIds.every((id) => walkingIds.includes(id))) return last;
+    const legs = [...joints.wiring().joints.values()].filter(
+      ({ joint, leader }) => !leader && [...jointIds, ...walkingIds].includes(joint.id),
+    );
+    const standing = library.sequences.find(stand ?? '')?.steps;
+    const standPose = standing?.length ? standing.poseAfter(standing.length - 1) : {};
+    const next = createWalk(legs, standPose, () => {
+      if (walk !== next) return;
+      walk = gait = null;
+      pushes.forEach(({ onLost }) => onLost());
+      pushes.clear();
+    });
+    walk = next;
+    if (last) mixer.drop(last.layer);
+    mixer.add(next.layer);
+    return next;
+  }
+
+  function stand(outcome: Result = DONE): Result {
+    gait = null;
+    walk?.stand();
+    if (walk?.hasWheels) mixer.hurry();
+    return outcome;
+  }
+
+  function steer(): Result {
+    const idOf = ({ control, job, value }: Push) =>
+      shape(control, value) < 0 ? job.low : job.high;
+    const strengthOf = ({ control, value }: Push): number =>
+      Math.abs(value) * (control.id === gait?.controlId ? LOYALTY : 1);
+    const [push] = [...pushes.values()].filter(idOf).sort((a, b) => strengthOf(b) - strengthOf(a));
+    if (!push) return stand();
+    const sequence = library.sequences.find(idOf(push)!);
+    if (!sequence) return stand(refuse('that gait no longer exists'));
+    const { id, name, steps } = sequence;
+    if (steps !== gait?.steps) {
+      const [fault] = findStepFaults(steps, joints.wiring());
+      if (fault) return stand(refuse(`"${name}", step ${fault[0] + 1}: ${fault[1]}`));
+      if (steps.durationMs === 0) return stand(refuse(`"${name}" has no steps`));
+      walkFor(steps, push.job);
+      mixer.wake();
+    }
+    gait = { controlId: push.control.id, id, steps, speed: speedOf(push) };
+    walk!.go(steps, gait.speed);
+    return DONE;
+  }
+
+  atoms.sub(library.sequences.atom, () => gait && steer());
+
+  return {
+    /** The sequence that is being walked. */
+    gait: () => gait && { id: gait.id, controlId: gait.controlId, speed: gait.speed },
+
+    axis(control: Control, job: GaitsJob, onLost: () => void): Worker {
+      return {
+        read: () => pushes.get(control.id)?.value ?? 0,
+        work(value) {
+          pushes.set(control.id, { control, job, value, onLost });
+          return steer();
+        },
+        letGo: () => void (pushes.delete(control.id) && steer()),
+      };
+    },
+  };
+}

@@ -1,0 +1,82 @@
+import * as v from 'valibot';
+import { clamp, shortText } from '../support/check';
+import { PoseSchema, type Pose } from './pose';
+import { isContinuous, type Wiring } from './wiring';
+
+export const MIX_NAME_LENGTH = 32;
+/** The value of a mix or a control, from one extreme to the other. */
+export const SWING = { min: -1, max: 1 };
+
+export const MixSchema = v.object({
+  id: v.string(),
+  name: v.pipe(shortText('name', MIX_NAME_LENGTH), v.trim(), v.nonEmpty('a mix needs a name')),
+  /** At -1 and at 1. It moves the joints that are in both. */
+  low: PoseSchema,
+  high: PoseSchema,
+  createdAt: v.number(),
+});
+export type Mix = v.InferOutput<typeof MixSchema>;
+export type Extremes = Pick<Mix, 'low' | 'high'>;
+
+/** What a mix adds to one joint at -1, 0 and 1. */
+export interface Share {
+  jointId: number;
+  isWheel: boolean;
+  lowUs: number;
+  middleUs: number;
+  highUs: number;
+}
+
+/** Leaves out the joints that this board lacks, and mirrors, which follow their leaders. */
+export function sharesOf({ low, high }: Extremes, wiring: Wiring): Share[] {
+  return Object.keys(low).flatMap((key) => {
+    const jointId = Number(key);
+    const wired = wiring.joints.get(jointId);
+    if (!wired || wired.leader || !(jointId in high)) return [];
+    const lowUs = low[jointId]! - wired.own.joint.homeUs;
+    const highUs = high[jointId]! - wired.own.joint.homeUs;
+    const isWheel = isContinuous(wired);
+    // A wheel stands still in the middle, even if it was captured faster one way than the other.
+    const middleUs = isWheel && lowUs * highUs < 0 ? 0 : (lowUs + highUs) / 2;
+    return { jointId, isWheel, lowUs, middleUs, highUs };
+  });
+}
+
+export const offsetUs = ({ lowUs, middleUs, highUs }: Share, value: number): number =>
+  middleUs + value * (value < 0 ? middleUs - lowUs : highUs - middleUs);
+
+/** The value that comes nearest to these offsets or, with none, to the joints' homes. */
+export function nearestValue(
+  shares: readonly Share[],
+  wantedUs: (jointId: number) => number = () => 0,
+): number {
+  let along = 0;
+  let squares = 0;
+  for (const { jointId, lowUs, middleUs, highUs } of shares) {
+    const awayUs = wantedUs(jointId) - middleUs;
+    const reachUs = awayUs * (highUs - middleUs) < 0 ? middleUs - lowUs : highUs - middleUs;
+    along += awayUs * reachUs;
+    squares += reachUs * reachUs;
+  }
+  return squares > 0 ? clamp(along / squares, SWING) : 0;
+}
+
+/** Adds mixes to a pose, or to home where it lacks a joint. The sum stops at the joint's limits. */
+export function mixedPose(
+  wiring: Wiring,
+  base: Pose,
+  mixes: readonly { shares: readonly Share[]; value: number }[],
+): Pose {
+  const pose: Record<number, number> = { ...base };
+  const ownOf = (jointId: number) => wiring.joints.get(jointId)!.own;
+  for (const { shares, value } of mixes) {
+    for (const share of shares) {
+      const fromUs = pose[share.jointId] ?? ownOf(share.jointId).joint.homeUs;
+      pose[share.jointId] = fromUs + offsetUs(share, value);
+    }
+  }
+  for (const { shares } of mixes) {
+    for (const { jointId } of shares) pose[jointId] = clamp(pose[jointId]!, ownOf(jointId).rangeUs);
+  }
+  return pose;
+}
