@@ -17,6 +17,8 @@ import {
   type Step,
 } from '../model/sequence';
 import type { StepList } from '../model/stepList';
+import { durationMsOf, jointIdsOf } from '../model/timeline/curve';
+import { keyCountOf } from '../model/timeline/track';
 import { clamp, wholeNumber } from '../support/check';
 import { ok, refuse, valueOf } from '../support/result';
 import type { Work } from '../support/work';
@@ -44,16 +46,19 @@ export function sequencesApi(engine: Engine, caller: Caller) {
   const on = [library.sequences.atom, joints.wiringAtom];
   let plotting: Work<Plot | null> | undefined;
 
-  function summarise({ id, name, steps }: Sequence) {
+  function summarise(sequence: Sequence) {
+    const { id, name, steps } = sequence;
+    const jointIds = jointIdsOf(sequence);
     const faults = findStepFaults(steps, joints.wiring());
     const [first] = [...faults].map(([index, reason]) => ({ index, reason }));
     return {
       id,
       name,
       stepCount: steps.length,
-      durationMs: steps.durationMs,
-      jointIds: steps.jointIds,
-      channels: channelsOfJoints(joints.wiring(), steps.jointIds),
+      keyCount: keyCountOf(sequence.tracks),
+      durationMs: durationMsOf(sequence),
+      jointIds,
+      channels: channelsOfJoints(joints.wiring(), jointIds),
       /** The first step that the set-up excludes, and how many it does. */
       excluded: first && {
         ...first,

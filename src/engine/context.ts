@@ -1,3 +1,4 @@
+import type { Stage } from '../model/timeline/curve';
 import type { Clock } from '../ports/clock';
 import type { Joints } from './library/createJoints';
 import type { Connection } from './connection/createConnection';
@@ -25,5 +26,7 @@ export type Basics = Pick<Context, 'clock' | 'atoms' | 'log' | 'library' | 'join
 /** A servo is on its way, or timed work is about to send it. */
 export const isAnythingMoving = ({ clock, atoms, connection, motion, runs }: Context): boolean =>
   connection.isConnected() && (atoms.get(runs.playingAtom) || motion.board.isMoving(clock.nowMs()));
+
+export const stageOf = ({ joints }: Basics): Stage => ({ wiring: joints.wiring() });
 
 export type Atoms = ReturnType<typeof createStore>;

@@ -24,6 +24,7 @@ import { createRemote } from './inputs/udp/createRemote';
 import { reportActivity } from './reportActivity';
 import { createServos } from './servos/createServos';
 import { createTakes } from './takes/createTakes';
+import { createTimeline } from './timeline/createTimeline';
 import { createPlayer } from './player/createPlayer';
 import { createSequences } from './library/sequences/createSequences';
 import { createLibrary, type Overrides } from './library/createLibrary';
@@ -145,6 +146,7 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
     poses,
     sequences,
     player,
+    timeline: createTimeline(context, sequences),
     takes,
     servos,
     drive,

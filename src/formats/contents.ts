@@ -1,6 +1,6 @@
 import type { BoardName, BoardProfile } from '../model/board';
 import type { Joint } from '../model/joint';
-import type { StepList } from '../model/stepList';
+import type { Score } from '../model/timeline/curve';
 import type { Range } from '../support/check';
 import type { PositionUnit } from './read/positionUnits';
 import type { RigFile } from './rigFile';
@@ -19,10 +19,9 @@ export const FORMAT_LABELS = {
   lerobot: 'LeRobot calibration',
 } as const;
 
-export interface FileSequence {
+export interface FileSequence extends Score {
   /** Empty when the file gives none. */
   name: string;
-  steps: StepList;
 }
 
 /** The part of a channel's set-up that other programs' files know. */

@@ -38,6 +38,8 @@ interface Traits {
   reachUs: Range;
   unit: Unit;
   timeRangeMs: Range;
+  /** Where a move of the least time is a jump: the least that is sure to be a glide. */
+  shortestGlideMs?: number;
   /** A move with no T is refused, since the board would ignore it and keep its targets. */
   requiresTime: boolean;
   /** A `timed` move replaces the last, a `queued` one waits for it, and an `untimed` one jumps. */
@@ -100,6 +102,7 @@ const torobot = (channelCount: number): Traits => ({
   firmware: 'torobot',
   channels: { min: 1, max: channelCount },
   timeRangeMs: { min: 100, max: 9999 },
+  shortestGlideMs: 120,
   requiresTime: true,
   moves: 'queued',
   programs: { min: 0, max: 255 },
@@ -114,6 +117,7 @@ const rtrobot = (channelCount: number): Traits => ({
   advice: `The servo supply goes to the screw terminal. ${OWN_SUPPLY}`,
   usbName: null,
   firmware: 'rtrobot',
+  shortestGlideMs: 0,
   timeRangeMs: { min: 0, max: 9999 },
   programs: { min: 0, max: 254 },
   memory: null,

@@ -12,7 +12,7 @@ const MIN_EASED_MS = 50;
 /** More would not be smoother either, and would crowd the wire. */
 const MAX_EASED_FRAMES = 32;
 /** The frames of one step leave half of the wire to everyone else. */
-const WIRE_SHARE = 0.5;
+export const WIRE_SHARE = 0.5;
 
 export const EASE: Record<Easing, (fraction: number) => number> = {
   linear: (t) => t,
@@ -126,18 +126,22 @@ export interface PlanStart {
   reported: Pulses;
 }
 
+export function locateBy({ reached, reported }: PlanStart, wiring: Wiring): Locate {
+  return (channel) => {
+    const pulseUs = reached[channel] ?? reported[channel];
+    if (pulseUs === undefined) return undefined;
+    if (channel in reached) return exactly(pulseUs);
+    return { pulseUs, ...(wiring.channels.get(channel)?.rangeUs ?? PULSE_RANGE_US) };
+  };
+}
+
 /** The frames of one step after another, made as they are asked for. A refusal is the last item. */
 export function* planSteps(
   steps: Iterable<Step>,
   pace: Pace,
   { reached, reported }: PlanStart = { reached: {}, reported: {} },
 ): Iterable<Result<TimedFrame>> {
-  const locate: Locate = (channel) => {
-    const pulseUs = reached[channel] ?? reported[channel];
-    if (pulseUs === undefined) return undefined;
-    if (channel in reached) return exactly(pulseUs);
-    return { pulseUs, ...(pace.wiring.channels.get(channel)?.rangeUs ?? PULSE_RANGE_US) };
-  };
+  const locate = locateBy({ reached, reported }, pace.wiring);
   let number = 0;
   for (const step of steps) {
     const frames = planStep(step, locate, pace);

@@ -8,6 +8,7 @@ import { ControlStateSchema, RobotSchema } from './preferences';
 import { sequenceNameKey, SequenceSchema } from './sequence';
 import { StepListSchema } from './stepList';
 import { PairingSchema, PairingsSchema } from './symmetry';
+import { TracksSchema } from './timeline/track';
 
 /** A kind of stored document. */
 export interface Part<Item> {
@@ -27,7 +28,11 @@ export const part = <Item>(
   together?: v.GenericSchema,
 ): Part<Item> => ({ name, title, schema, together });
 
-const StoredSequenceSchema = v.object({ ...SequenceSchema.entries, steps: StepListSchema });
+const StoredSequenceSchema = v.object({
+  ...SequenceSchema.entries,
+  steps: StepListSchema,
+  tracks: v.optional(TracksSchema),
+});
 
 /**
  * The lists that a robot holds. One that is named here is in the library under that name, and is

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { numberWithin, shortText, wholeNumber } from '../support/check';
 import { PoseSchema, type Pose } from './pose';
 import type { StepList } from './stepList';
+import type { Track } from './timeline/track';
 
 export const SEQUENCE_NAME_LENGTH = 64;
 export const MAX_STEPS = 200_000;
@@ -45,10 +46,12 @@ export const SequenceSchema = v.object({
   /** As Play on a screen plays it. */
   loops: v.exactOptional(v.boolean()),
   speed: v.exactOptional(numberWithin('speed', SPEED_RANGE)),
+  /** Its steps are frames of a curve, not way-points. */
+  isAnimation: v.exactOptional(v.literal(true)),
 });
 /** As a file holds it. */
 export type PlainSequence = v.InferOutput<typeof SequenceSchema>;
-export type Sequence = Omit<PlainSequence, 'steps'> & { steps: StepList };
+export type Sequence = Omit<PlainSequence, 'steps'> & { steps: StepList; tracks?: Track[] };
 
 /** Two names with the same key are the same name to `PLAY`. */
 export const sequenceNameKey = (name: string): string =>

@@ -1,9 +1,9 @@
 import { ok, refuse, type Refusal, type Result } from '../support/result';
 import type { Work } from '../support/work';
 import type { MemoryTraits } from './board';
-import { planSteps } from './plan';
 import type { Target } from './pose';
-import type { Step } from './sequence';
+import type { Score } from './timeline/curve';
+import { planSequence } from './timeline/planCurve';
 import type { Wiring } from './wiring';
 
 /** What the board plays when it is switched on. */
@@ -37,7 +37,7 @@ export function findPlaceFault(
 
 /** A board knows only moves, so a hold is a move to where the servos already are. */
 export function* planStoredSteps(
-  steps: Iterable<Step>,
+  score: Score,
   wiring: Wiring,
   { leastStepMs }: MemoryTraits,
 ): Work<Result<StoredStep[]>> {
@@ -66,7 +66,7 @@ export function* planStoredSteps(
     holdMs = 0;
   }
 
-  for (const frame of planSteps(steps, pace, { reached, reported: {} })) {
+  for (const frame of planSequence(score, pace, { reached, reported: {} })) {
     if (!frame.ok) return frame;
     const { targets, timeMs, lastsMs } = frame.value;
     if (targets.length > MAX_SERVOS_PER_STEP)

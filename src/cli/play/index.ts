@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { BOARD_PROFILES } from '../../model/board';
 import { RepeatSchema } from '../../model/group';
 import { ANY_CHANNEL } from '../../model/pose';
+import { isEmpty } from '../../model/timeline/curve';
 import { numberParserFor } from '../arguments';
 import { readSequenceFile, takingFile, type FileOptions } from '../readSequenceFile';
 import { addressOf, HOST_HELP, portOption } from '../remote/address';
@@ -36,7 +37,7 @@ async function play(host: string, path: string, options: PlayOptions): Promise<v
   const status = await askReadyStatus(queries);
   const board = BOARD_PROFILES[status.board];
   const contents = await readSequenceFile(path, options, { channels: ANY_CHANNEL, board });
-  const sequences = contents.sequences.filter(({ steps }) => steps.length > 0);
+  const sequences = contents.sequences.filter((sequence) => !isEmpty(sequence));
   if (sequences.length === 0) throw new Error('the file has no steps to play');
   const setups = contents.rig?.channels ?? [];
 

@@ -6,8 +6,9 @@ import { BOARD_PROFILES, toPulseUs } from '../../model/board';
 import type { Move } from '../../model/commands/command';
 import { formatMove } from '../../model/commands/formatCommand';
 import type { Joint } from '../../model/joint';
-import { planSteps, type PlanStart, type TimedFrame } from '../../model/plan';
+import type { PlanStart, TimedFrame } from '../../model/plan';
 import { mapPose, pulsesByChannel, type Pose } from '../../model/pose';
+import { planSequence } from '../../model/timeline/planCurve';
 import { ok, refuse, type Result } from '../../support/result';
 import type { Limits, Status } from '../remote/status';
 import { deviceWiring } from './deviceWiring';
@@ -46,9 +47,14 @@ export function planLines(
   function* planPasses(count: number): Iterable<Result<TimedFrame> & { pass: number }> {
     const start: PlanStart = { reached: inUs(device.resting), reported: inUs(device.pose) };
     for (let pass = 1; pass <= count; pass++) {
-      for (const { name, steps } of file.sequences) {
+      for (const { name, ...score } of file.sequences) {
         const place = name ? `sequence ${quoteName(name)}, ` : '';
-        for (const frame of planSteps(steps, { wiring, wireMs }, start)) {
+        for (const frame of planSequence(
+          score,
+          { wiring, wireMs },
+          start,
+          pass > 1 && file.sequences.length === 1,
+        )) {
           yield { pass, ...(frame.ok ? frame : refuse(place + frame.reason)) };
         }
       }

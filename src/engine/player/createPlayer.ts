@@ -2,10 +2,18 @@ import { atom } from 'jotai/vanilla';
 import { NO_DEVICE } from '../connection/createConnection';
 import type { Context } from '../context';
 import { SPEED_RANGE, type Sequence } from '../../model/sequence';
+import {
+  durationMsOf,
+  findTrackFault,
+  isEmpty,
+  jointIdsOf,
+  playsAsCurve,
+} from '../../model/timeline/curve';
 import { SCREENS, type Input } from '../motion/inputs';
 import { clamp } from '../../support/check';
 import { refuse, type Result } from '../../support/result';
 import { findStepFaults } from '../library/sequences/faults';
+import { createCurvePlayback, type Backing, type Conductor } from './curvePlayback';
 import {
   createPlayback,
   type Playback,
@@ -16,6 +24,9 @@ import type { RunEnd } from './runs';
 
 export interface StartOptions extends Partial<PlaybackOptions> {
   fromStep?: number;
+  /** In place of a step. Steps that are not played as a curve start with the one under way then. */
+  fromMs?: number;
+  backing?: Backing;
   /** The screens, unless it says otherwise. */
   starter?: Input;
 }
@@ -29,6 +40,7 @@ export function createPlayer(context: Context) {
   /** By sequence id: why its last run ended early. */
   const faultsAtom = atom<Record<string, string | undefined>>({});
   const runs = new Map<string, Playback>();
+  let conductorOf = (_: Sequence): Conductor | null => null;
   const find = (wanted: string): Sequence | undefined =>
     library.sequences.all().find(({ id }) => id === wanted);
 
@@ -41,7 +53,9 @@ export function createPlayer(context: Context) {
     atoms.set(faultsAtom, (all) => ({ ...all, [id]: fault }));
 
   function explain(playback: Playback, end: RunEnd): string | undefined {
-    const step = `step ${playback.state().stepIndex + 1}`;
+    const step = playback.sequence.tracks
+      ? `${(playback.playheadMs() / 1000).toFixed(1)} s`
+      : `step ${playback.state().stepIndex + 1}`;
     if (end === 'taken') return `${step}: another command took a channel`;
     // Whoever pressed Stop needs no telling.
     if (end === 'halted' && !connection.isConnected()) return `${step}: the device was lost`;
@@ -51,16 +65,18 @@ export function createPlayer(context: Context) {
   }
 
   function start(id: string, options: StartOptions, oneStep: boolean): Result {
-    const { passes = 1, speed = 1, fromStep = 0, starter = SCREENS } = options;
+    const { passes = 1, speed = 1, fromMs, backing, starter = SCREENS } = options;
     const sequence = find(id);
     if (!sequence) return refuse('that sequence no longer exists');
-    if (sequence.steps.length === 0) return refuse('the sequence has no steps');
+    if (isEmpty(sequence) && !backing) return refuse('the sequence has no steps');
     const [firstFault] = findStepFaults(sequence.steps, joints.wiring());
     if (firstFault) return refuse(`step ${firstFault[0] + 1}: ${firstFault[1]}`);
+    const trackFault = findTrackFault(sequence, joints.wiring());
+    if (trackFault) return refuse(trackFault);
 
     const others = [...runs.values()].filter((run) => run.sequence.id !== id);
-    const shared = sequence.steps.jointIds.find((jointId) =>
-      others.some((run) => run.sequence.steps.jointIds.includes(jointId)),
+    const shared = jointIdsOf(sequence).find((jointId) =>
+      others.some((run) => jointIdsOf(run.sequence).includes(jointId)),
     );
     if (shared !== undefined)
       return refuse(`Channel ${joints.wiring().jointOf(shared).channel} is in two sequences`);
@@ -68,19 +84,36 @@ export function createPlayer(context: Context) {
 
     runs.get(id)?.end();
     setFault(id, undefined);
-    const playback: Playback = createPlayback(context, {
+    const { steps } = sequence;
+    const fromStep = Math.max(
+      0,
+      Math.min(options.fromStep ?? steps.indexAt(fromMs || -1), steps.length - 1),
+    );
+    const setup = {
       sequence,
       starter,
-      fromStep: clamp(fromStep, { min: 0, max: sequence.steps.length - 1 }),
+      fromStep,
       options: { passes, speed: clamp(speed, SPEED_RANGE) },
       sharesBoard: () => runs.size > 1,
       onChange: publish,
-      onEnded(end) {
+      onEnded(end: RunEnd) {
         runs.delete(id);
         publish();
         setFault(id, explain(playback, end));
       },
-    });
+    };
+    const playback: Playback =
+      backing || playsAsCurve(sequence)
+        ? createCurvePlayback(context, {
+            ...setup,
+            backing,
+            conductor: conductorOf(sequence),
+            fromMs: Math.min(
+              fromMs ?? steps.startMsOf(fromStep),
+              backing?.curve.durationMs ?? durationMsOf(sequence),
+            ),
+          })
+        : createPlayback(context, setup);
     runs.set(id, playback);
     return playback.resume(oneStep);
   }
@@ -88,13 +121,16 @@ export function createPlayer(context: Context) {
   // A run must not go on playing steps that the screen no longer shows.
   atoms.sub(library.sequences.atom, () => {
     for (const [id, playback] of runs) {
-      if (find(id)?.steps !== playback.sequence.steps) playback.end();
+      const { steps, tracks } = find(id) ?? {};
+      if (steps !== playback.sequence.steps || tracks !== playback.sequence.tracks) playback.end();
     }
   });
 
   return {
     statesAtom,
     faultsAtom,
+    /** It is asked as each run of a curve is opened. */
+    conductWith: (find: typeof conductorOf): void => void (conductorOf = find),
     dismissFault: (id: string): void => setFault(id, undefined),
     /** Starts afresh, even if it is already playing. */
     play: (id: string, options: StartOptions = {}): Result => start(id, options, false),

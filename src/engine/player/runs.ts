@@ -10,12 +10,14 @@ import { createPacer } from './pacer';
 /** `halted` is Stop or a lost device; `released`, the loss of the input that started it. */
 export type RunEnd = 'done' | 'taken' | 'halted' | 'released' | Refusal;
 
+export type RunFrame = Result<Move & { lastsMs: number }> | 'pause';
+
 export interface RunPlan {
   starter: Input;
   /** It owns them from its first frame on, also while paused, and ends when one is taken. */
   joints: readonly { channel: number }[];
   /** Each is asked for when it is due. */
-  frames: Iterator<Result<Move & { lastsMs: number }> | 'pause'>;
+  frames: Iterator<RunFrame>;
   mayShare?: boolean;
   /** It gives up a joint that is taken, and goes on with the rest. */
   givesWay?: boolean;

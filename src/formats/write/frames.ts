@@ -1,4 +1,6 @@
-import { planSteps, type Pace, type TimedFrame } from '../../model/plan';
+import type { Pace, TimedFrame } from '../../model/plan';
+import { isEmpty } from '../../model/timeline/curve';
+import { planSequence } from '../../model/timeline/planCurve';
 import type { FileSequence } from '../contents';
 import { fail, quoteName } from '../faults';
 
@@ -6,18 +8,19 @@ import { fail, quoteName } from '../faults';
 const PIECE_LENGTH = 16_384;
 
 export function withSteps(sequences: readonly FileSequence[]): FileSequence[] {
-  const filled = sequences.filter(({ steps }) => steps.length > 0);
+  const filled = sequences.filter((sequence) => !isEmpty(sequence));
   return filled.length > 0 ? filled : fail('there are no steps to write');
 }
 
 /** The moves that the app would send. Waits join the move before them, where there is one. */
 export function* writeFrames(
-  { name, steps }: FileSequence,
+  sequence: FileSequence,
   pace: Pace,
   format: (frame: TimedFrame) => string,
 ): Iterable<string> {
+  const { name } = sequence;
   let last: TimedFrame | undefined;
-  for (const frame of planSteps(steps, pace)) {
+  for (const frame of planSequence(sequence, pace)) {
     if (!frame.ok) fail(name ? `sequence ${quoteName(name)}, ${frame.reason}` : frame.reason);
     const { targets, lastsMs } = frame.value;
     yield last && targets.length > 0 ? format(last) : '';

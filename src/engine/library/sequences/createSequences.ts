@@ -9,13 +9,20 @@ import {
   type Sequence,
 } from '../../../model/sequence';
 import { StepList } from '../../../model/stepList';
+import { keyCountOf, MAX_KEYS, TOO_MANY_KEYS } from '../../../model/timeline/track';
 import { check } from '../../../support/check';
 import { DONE, ok, refuse, type Result } from '../../../support/result';
 import type { Context } from '../../context';
 
 const UNDO_DEPTH = 100;
 
-type History = Record<'undo' | 'redo', StepList[]>;
+type Version = Pick<Sequence, 'steps' | 'tracks'>;
+type History = Record<'undo' | 'redo', Version[]>;
+
+const versionOf = ({ steps, tracks }: Version): Version => ({
+  steps,
+  tracks: tracks?.length ? tracks : undefined,
+});
 
 /** The library of sequences. */
 export type Sequences = ReturnType<typeof createSequences>;
@@ -32,10 +39,10 @@ export function createSequences({ clock, library }: Context) {
     return all().find((sequence) => sequenceNameKey(sequence.name) === key);
   }
 
-  function commit(sequence: Sequence, steps: StepList | undefined, history: History): void {
-    if (!steps) return;
+  function commit(sequence: Sequence, version: Version | undefined, history: History): void {
+    if (!version) return;
     histories.set(sequence.id, { ...history, revision: historyOf(sequence.id).revision + 1 });
-    put({ ...sequence, steps });
+    put({ ...sequence, ...version });
   }
 
   // A copy of a robot has sequences with the same ids.
@@ -45,7 +52,7 @@ export function createSequences({ clock, library }: Context) {
     /** Loop and speed as last chosen, by sequence id. */
     choicesAtom: atom<Record<string, { passes?: number; speed?: number } | undefined>>({}),
     findByName,
-    /** Each change to the steps raises the revision. */
+    /** Each change to the steps or keys raises the revision. */
     historyOf,
 
     /** A name that is taken gets a number. */
@@ -75,23 +82,24 @@ export function createSequences({ clock, library }: Context) {
     },
 
     /** Can be undone until the app is closed. The caller has validated the steps. */
-    edit(sequence: Sequence, steps: StepList): Result {
+    edit(sequence: Sequence, steps: StepList, tracks = sequence.tracks): Result {
+      if (keyCountOf(tracks) > MAX_KEYS) return refuse(TOO_MANY_KEYS);
       if (steps.length > MAX_STEPS) return refuse(`a sequence holds at most ${MAX_STEPS} steps`);
-      const undo = [sequence.steps, ...historyOf(sequence.id).undo].slice(0, UNDO_DEPTH);
-      commit(sequence, steps, { undo, redo: [] });
+      const undo = [versionOf(sequence), ...historyOf(sequence.id).undo].slice(0, UNDO_DEPTH);
+      commit(sequence, versionOf({ steps, tracks }), { undo, redo: [] });
       return DONE;
     },
 
     /** For what follows from a change elsewhere, and is undone there. */
     amend: (sequence: Sequence, steps: StepList): void =>
-      commit(sequence, steps, historyOf(sequence.id)),
+      commit(sequence, { steps }, historyOf(sequence.id)),
 
     travel(sequence: Sequence, way: keyof History): void {
       const history = historyOf(sequence.id);
-      const [steps, ...further] = history[way];
+      const [version, ...further] = history[way];
       const back = way === 'undo' ? 'redo' : 'undo';
-      const behind = [sequence.steps, ...history[back]];
-      commit(sequence, steps, { ...history, [way]: further, [back]: behind });
+      const behind = [versionOf(sequence), ...history[back]];
+      commit(sequence, version, { ...history, [way]: further, [back]: behind });
     },
   };
 }
