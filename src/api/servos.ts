@@ -9,7 +9,7 @@ const STATES_EVERY_MS = 200;
 export const servosApi = ({ servos, motion, atoms }: Engine) => ({
   states: topic({ read: servos.states, on: [servos.onChange], everyMs: STATES_EVERY_MS }),
   relaxed: topic({ read: servos.relaxed, on: [servos.onChange], everyMs: STATES_EVERY_MS }),
-  alarms: topic({ read: servos.alarms, on: [servos.onChange], everyMs: STATES_EVERY_MS }),
+  alarms: topic(servos.alarmsAtom),
   scanning: topic({
     read: () => atoms.get(servos.scanAtom),
     on: [servos.scanAtom],

@@ -1,4 +1,5 @@
 import type { Atom } from 'jotai/vanilla';
+import { findMismatch } from '../engine/connection/deviceMatch';
 import type { Engine } from '../engine/createEngine';
 import type { ListedSender } from '../engine/inputs/udp/access';
 import type { Cancel } from '../support/cancel';
@@ -11,9 +12,12 @@ const STANDINGS: Record<ListedSender['standing'], (address: string) => string> =
   refused: (address) => `Refused ${address}. To let it command, pass --allow ${address}`,
 };
 
+const faultLines = (fault: string | null): string[] => (fault ? [`Board: ${fault}`] : []);
+
 /** Prints each change of the device, server and senders. Traffic is left out: printing can block. */
 export function narrateBridge(engine: Engine, { serial, listen }: RunOptions): Cancel {
   const { atoms, library } = engine;
+  const usbName = engine.joints.wiring().profile.usbName ?? 'CH340';
 
   function narrate<Value>(
     source: Atom<Value>,
@@ -43,8 +47,11 @@ export function narrateBridge(engine: Engine, { serial, listen }: RunOptions): C
       if (state !== 'none') return null;
       return serial
         ? `Waiting for ${serial}`
-        : 'Waiting for a CH340. For another chip, or one of several, pass --serial.';
+        : `Waiting for ${/^[AF]/.test(usbName) ? 'an' : 'a'} ${usbName}. For another chip, or one of several, pass --serial.`;
     }),
+    narrate(engine.connection.matchAtom, (match) => faultLines(findMismatch(match))),
+    narrate(engine.motion.faultAtom, faultLines),
+    narrate(engine.servos.alarmsAtom, (alarms) => alarms),
     narrate(engine.remote.serverAtom, ({ status, address }) => {
       if (status === 'off') return null;
       return status === 'listening'

@@ -155,6 +155,11 @@ export function createBoardModel(wiring: () => Wiring) {
       return { order, frozen, interrupted };
     },
 
+    /** What one kind of board was told says nothing of another's servos. */
+    noteOtherBoard(): void {
+      for (const state of [travels, commanded, unsureWheels]) state.clear();
+    },
+
     /** `cutAtMs` is when, if it was in mid-write. */
     noteDisconnected(cutAtMs: number | null): void {
       for (const { channel } of wiring().neutrals) {

@@ -157,7 +157,11 @@ export function createMotion(basics: Basics, connection: Connection) {
     const { profile } = currentWiring;
     stops.beforeRewiring(joints.wiring());
     currentWiring = joints.wiring();
-    if (currentWiring.profile !== profile) changeDriver();
+    if (currentWiring.profile === profile) return;
+    const isOtherBoard = currentWiring.profile.firmware !== profile.firmware;
+    if (isOtherBoard) sender.dropWaiting();
+    changeDriver();
+    if (isOtherBoard) board.noteOtherBoard();
   });
 
   return {

@@ -26,6 +26,7 @@ export function createReadiness(
   let contact: 'unasked' | 'asked' | 'silent' | 'answered' = 'unasked';
   let cancelSilence: Cancel | undefined;
   let greeted: { frames: Frames; againAtMs: number } | null = null;
+  let passingFault: string | null = null;
   let locatingSinceMs: number | null = null;
 
   function report(fault: string): void {
@@ -70,6 +71,10 @@ export function createReadiness(
     board.noteUnknown();
     report(fault);
   });
+  events.on('written', () => {
+    if (passingFault) atoms.set(faultAtom, (fault) => (fault === passingFault ? null : fault));
+    passingFault = null;
+  });
   events.on('asked', noteAsked);
   events.on('halted', () => (locatingSinceMs = null));
   events.on('reset', () => {
@@ -81,7 +86,9 @@ export function createReadiness(
 
   return {
     faultAtom,
-    report,
+
+    /** It is shown until a move is written again. */
+    noteDropped: (fault: string): void => report((passingFault = fault)),
 
     /** Why these targets are refused. None waits to be played whenever a silent board wakes. */
     findFault(targets: readonly Target[]): string | null {

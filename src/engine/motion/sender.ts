@@ -45,6 +45,8 @@ export function createSender(parts: MotionParts, onPumped: () => void) {
 
   /** Writes the board's stop command next. Moves of other joints carry on after it. */
   function halt(wanted: Halt): void {
+    // A board that has yet to answer may be starting up, so its wheels are told again when it has.
+    const unheard = wire.driver().startUp?.() ? board.turningWheels() : [];
     const ramped = ramps.halt(wanted.channels);
     const moving = wanted.channels.filter((one) => board.positions.isMoving(one, clock.nowMs()));
     const length = wire.driver().stopLength?.(moving.length) ?? USUAL_STOP_LENGTH;
@@ -62,6 +64,9 @@ export function createSender(parts: MotionParts, onPumped: () => void) {
     writeNext();
     events.emit('frozen', [...ramped, ...frozen]);
     noteMove({ targets, timeMs: wiring().profile.timeRangeMs.min }, targets, landsAtMs);
+    if (unheard.length === 0) return;
+    board.noteUnknown(unheard.map(({ channel }) => channel));
+    longMoves.resume([{ targets: unheard, timeMs: 0 }]);
   }
 
   const writers: Record<Entry['kind'], (entry: Entry, frames: Frames) => void> = {
@@ -144,7 +149,7 @@ export function createSender(parts: MotionParts, onPumped: () => void) {
       const fault = readiness.findFault(entry.targets);
       if (fault) {
         next.take();
-        readiness.report(fault);
+        readiness.noteDropped(fault);
         return wakeAt(nowMs);
       }
       // Timed so that the last byte lands as the board finishes its last move.

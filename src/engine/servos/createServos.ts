@@ -1,3 +1,4 @@
+import { atom } from 'jotai/vanilla';
 import { clamp, outside } from '../../support/check';
 import { createListeners } from '../../support/listeners';
 import { DONE, refuse, type Result } from '../../support/result';
@@ -17,10 +18,11 @@ export type Servos = ReturnType<typeof createServos>;
 
 /** The servos themselves: relaxing and waking them, and what they say. */
 export function createServos(context: Context) {
-  const { log, joints, motion } = context;
+  const { atoms, log, joints, motion } = context;
   const { board, poller, events } = motion;
   const changes = createListeners();
-  const logged = new Map<number, string>();
+  const logged = new Map<number, string | null>();
+  const alarmsAtom = atom<string[]>([]);
 
   const relaxed = (): number[] =>
     [...board.grips]
@@ -40,25 +42,49 @@ export function createServos(context: Context) {
     return `Servo ${channel}${name ? ` (${name})` : ''} ${words.join(' and ')}`;
   }
 
+  function alarms(): string[] {
+    const channels = [...poller.servos.keys()].sort((a, b) => a - b);
+    const lost = channels.filter(poller.isLost);
+    const each = (some: number[]): string[] => some.flatMap((channel) => alarmOf(channel) ?? []);
+    if (lost.length < 2 || !joints.wiring().profile.hasFeedback) return each(channels);
+    const others = each(channels.filter((channel) => !lost.includes(channel)));
+    return [
+      `Servos ${lost.join(', ')} have stopped answering: check their power and cables`,
+      ...others,
+    ];
+  }
+
+  function publishAlarms(): void {
+    atoms.set(alarmsAtom, alarms());
+    changes.notify();
+  }
+
   function noteChange(channel: number): void {
     const alarm = alarmOf(channel);
-    // Each degree is not another alarm.
-    const kind = alarm?.replace(/ \(\d+ °C\)/, '') ?? '';
-    if (alarm && kind !== logged.get(channel)) log.note('error', alarm);
-    logged.set(channel, kind);
+    const last = logged.get(channel) ?? null;
     changes.notify();
+    if (alarm === last) return;
+    // Each degree is not another line in the log.
+    const kindOf = (text: string | null) => text?.replace(/ \(\d+ °C\)/, '');
+    if (alarm && kindOf(alarm) !== kindOf(last)) log.note('error', alarm);
+    logged.set(channel, alarm);
+    publishAlarms();
   }
 
   events.on('read', ({ channel }) => noteChange(channel));
   events.on('silent', noteChange);
   events.on('progressed', changes.notify);
-  events.on('reset', changes.notify);
+  events.on('reset', () => {
+    logged.clear();
+    publishAlarms();
+  });
 
   return {
     ...createScan(context),
     onChange: changes.add,
     relaxed,
-    alarms: (): string[] => [...poller.servos.keys()].flatMap((channel) => alarmOf(channel) ?? []),
+    alarms,
+    alarmsAtom,
 
     /** By channel, for those that have answered or should have. */
     states(): Record<number, ServoState> {
@@ -83,7 +109,7 @@ export function createServos(context: Context) {
       [...poller.servos.keys()]
         .filter(poller.isLost)
         .forEach((channel) => poller.servos.delete(channel));
-      changes.notify();
+      publishAlarms();
     },
 
     /** Null means all. */

@@ -29,12 +29,16 @@ export function MotionSection({ form }: { form: Form<SetupDraft> }): ReactElemen
             {...form.field('speedCapUsPerS')}
           />
         </Row>
-        <Switch
-          label="Continuous rotation"
-          note="The pulse sets its speed. Stop sends it to neutral."
-          value={draft.continuous}
-          onChange={(continuous) => form.update({ continuous })}
-        />
+        {/* Bus servos are driven only to positions. */}
+        {(wiring.profile.unit.noun === 'pulse' ||
+          wiring.channels.get(draft.channel)?.joint.continuous) && (
+          <Switch
+            label="Continuous rotation"
+            note="The pulse sets its speed. Stop sends it to neutral."
+            value={draft.continuous}
+            onChange={(continuous) => form.update({ continuous })}
+          />
+        )}
       </Column>
       <Divider />
       <ListRow

@@ -6,7 +6,7 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { WiredJoint } from '../../model/wiring';
-import { Button, FieldError, Icon, IconButton, Text, Touchable } from '../../ui';
+import { Button, FieldError, Icon, IconButton, Row, Text, Touchable } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
 import { RelaxJoint } from '../servos/RelaxButton';
 import { ServoLine } from '../servos/ServoLine';
@@ -110,8 +110,11 @@ export const ChannelRow = memo(function ChannelRow({ wired, roomy }: ChannelRowP
               {nudge(10)}
             </>
           )}
-          <RelaxJoint channel={channel} />
-          <Button variant="quiet" icon={Settings2} label="Set up" {...setUp} />
+          {/* They wrap together, which keeps Relax away from the nudge keys. */}
+          <Row gap="xs">
+            <RelaxJoint channel={channel} />
+            <Button variant="quiet" icon={Settings2} label="Set up" {...setUp} />
+          </Row>
         </View>
       )}
     </View>

@@ -110,3 +110,26 @@ test.each([
 test("noise is what a UART would hear: at half its rate, an LX-16A's question is Firmata's reset", () => {
   expect(hexOf(mishear(bytesOf('55 55 01 03 1C DF'), 115200, 57600))).toMatch(/FF$/);
 });
+
+test("a PCA9685's wheel is told again, if its Stop may have met an Arduino that was starting", async () => {
+  const { engine, line, clock, network, setUp } = await startSimulatedApp({
+    board: 'firmata-pca9685',
+  });
+  const answer = () => clock.advance(2500).then(() => line.say(bytesOf('F9 02 05')));
+  setUp(0, { continuous: true });
+  network.send('#0P1900');
+  await answer();
+  await clock.advance(100);
+  line.unplug();
+  engine.stop();
+  line.plug();
+  await clock.advance(500);
+  engine.stop();
+  await clock.advance(100);
+  line.take();
+  await answer();
+  await clock.advance(100);
+  expect(hexOf(Buffer.from(line.lines().at(-1)!, 'latin1'))).toMatch(
+    /F0 76 40 00 06 00 00 00 00 00 33 00 01 00 F7$/,
+  );
+});
