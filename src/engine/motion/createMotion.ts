@@ -158,7 +158,9 @@ export function createMotion(basics: Basics, connection: Connection) {
     stops.beforeRewiring(joints.wiring());
     currentWiring = joints.wiring();
     if (currentWiring.profile === profile) return;
-    const isOtherBoard = currentWiring.profile.firmware !== profile.firmware;
+    // A board that reads lines may only have been given a profile that fits it better.
+    const { firmware, takesLines } = currentWiring.profile;
+    const isOtherBoard = firmware !== profile.firmware && !(takesLines && profile.takesLines);
     if (isOtherBoard) sender.dropWaiting();
     changeDriver();
     if (isOtherBoard) board.noteOtherBoard();
