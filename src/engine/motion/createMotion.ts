@@ -41,6 +41,8 @@ type MotionEvents = {
   /** The port took a command. */
   progressed: void;
   reply: Answer;
+  /** Once after all the replies in a read, of which there may be hundreds. */
+  heard: void;
   /** All that waited has crossed the wire. */
   idle: void;
   /** Stop, a lost device or a new rig: whatever was waiting is gone. */

@@ -178,8 +178,8 @@ export function createSender(parts: MotionParts, onPumped: () => void) {
   events.on('due', pump);
   events.on('reply', ({ endsProgram }) => {
     if (endsProgram) board.noteProgram();
-    pump();
   });
+  events.on('heard', pump);
 
   return {
     pump,

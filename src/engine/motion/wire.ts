@@ -104,8 +104,11 @@ export function createWire(
   }
 
   const queries = createQueries(clock, driver);
-  const onReplies = (replies: Answer[]): void =>
-    replies.forEach((one) => events.emit('reply', one));
+
+  function onReplies(replies: Answer[]): void {
+    for (const reply of replies) events.emit('reply', reply);
+    if (replies.length > 0) events.emit('heard');
+  }
 
   atoms.sub(library.settings.atom, () => (byteMs = byteTimeMs(library.settings.get())));
   connection.events.on('data', (bytes) => {

@@ -15,7 +15,7 @@ export function watchAnswers({ connection, motion }: Context): Answers {
   let prompt = '';
   let heard = '';
 
-  motion.events.on('reply', () => {
+  motion.events.on('heard', () => {
     if (awaited === 'reply') awaited = 'nothing';
   });
   connection.events.on('data', (bytes) => {

@@ -98,7 +98,7 @@ export function createJobs({ clock, atoms, log, connection, motion }: Context): 
     jobs.forEach((job) => end(job, outcome));
   });
   motion.events.on('released', (isGone) => jobs.forEach((job) => isGone(job.input) && end(job)));
-  motion.events.on('reply', wakeAll);
+  motion.events.on('heard', wakeAll);
   connection.events.on('data', wakeAll);
 
   return {

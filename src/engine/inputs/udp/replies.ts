@@ -31,11 +31,14 @@ export function forwardReplies(
   const isEcho = (text: string): boolean =>
     parseRequest(trimLine(text), { ...ANY_BOARD, firmware: joints.wiring().profile.firmware }).ok;
 
-  motion.events.on('reply', ({ bytes, text, isRoutine, askedBy }) => {
+  motion.events.on('reply', (reply) => {
+    const { text, isRoutine, askedBy } = reply;
     const { enabled, forwardReplies } = library.remote.get();
-    if (!enabled || !forwardReplies || (!askedBy && (isRoutine || isEcho(text)))) return;
-    for (const [name, peer] of destinations(askedBy)) {
-      if (server.send(peer, bytes)) log.note('udp-out', text, name);
+    if (!enabled || !forwardReplies || (!askedBy && isRoutine)) return;
+    const peers = destinations(askedBy);
+    if (peers.size === 0 || (!askedBy && isEcho(text))) return;
+    for (const [name, peer] of peers) {
+      if (server.send(peer, reply.bytes)) log.note('udp-out', text, name);
     }
   });
 }
