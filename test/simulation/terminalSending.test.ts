@@ -41,7 +41,7 @@ async function start({ pace = {}, ...options } = {}) {
 describe('pasted lines', () => {
   test.each([
     ['#1P1000\n#2P2000T500', 'servo', 'crlf', '#1P1000\r\n#2P2000T500\r\n'],
-    ['; wave\r\n#1p1000\r\n\r\n#2P2000\r\n', 'servo', 'crlf', '#1P1000\r\n#2P2000\r\n'],
+    ['; wave\r\n#1p1000 ; left\r\n\r\n#2P2000\r\n', 'servo', 'crlf', '#1P1000\r\n#2P2000\r\n'],
     ['if a:\n  b()\n\n', 'raw', 'cr', 'if a:\r  b()\r\r'],
     ['a\nb', 'raw', 'none', 'a\nb'],
     ['41 4\n2', 'hex', 'crlf', 'A\x04\x02'],

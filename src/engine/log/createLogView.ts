@@ -84,7 +84,7 @@ export function createLogView(log: Log, clock: Clock): LogView {
     const rows: ShownRow[] = [];
     for (let age = skip; age < Math.min(skip + take, count); age++) {
       rows.push(toRow(listed.at(-1 - age)!, request, marked));
-      if (rows.length % LINES_PER_STEP === 0) yield;
+      yield;
     }
     const plot = hasPlot ? yield* plotLines(found) : null;
     const { addedCount } = held;

@@ -81,7 +81,9 @@ export function createSending(context: Context, commander: Commander): Sending {
       : commander.execute(message, ending, input);
 
   function* check(text: Text, mode: InputMode, raw: () => Iterable<Part>): Checking {
-    return mode === 'raw' ? ok(raw()) : yield* checkLines(text, readers[mode]);
+    if (mode === 'raw') return ok(raw());
+    const readCommented: ReadLine = (line) => readCommand(line.replace(/;.*/, ''));
+    return yield* checkLines(text, mode === 'hex' ? parseHex : readCommented);
   }
 
   const checkTyped = (text: string, mode: InputMode, ending: string): Checking =>

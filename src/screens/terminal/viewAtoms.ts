@@ -3,18 +3,20 @@ import type { LogRequest, ShownLog } from '../../model/log';
 import type { InputMode } from '../../model/savedCommand';
 import { useTopicFor } from '../useApi';
 
-export const FOLLOWING = { isPaused: false, match: null, skip: 0, take: 100 };
+export const FOLLOWING = { isPaused: false, match: null, skip: 0 };
 /** A paused view reads at least this many rows beyond each edge. */
 export const MARGIN_ROWS = 100;
-export const PAUSED = { isPaused: true, take: 4 * MARGIN_ROWS };
 
 export const aroundMatch = (match: number): Partial<LogRequest> => ({
-  ...PAUSED,
+  isPaused: true,
   match,
   skip: null,
 });
 
-const wholeRequestAtom = atom<LogRequest>({
+/** How many rows fill the view, with a few to scroll up to. */
+export const tailRowsAtom = atom(30);
+
+const choicesAtom = atom<Omit<LogRequest, 'take'>>({
   ...FOLLOWING,
   query: '',
   directions: [],
@@ -26,9 +28,11 @@ const wholeRequestAtom = atom<LogRequest>({
 
 /** Set with only the fields that change. */
 export const requestAtom = atom(
-  (get) => get(wholeRequestAtom),
-  (get, set, change: Partial<LogRequest>) =>
-    set(wholeRequestAtom, { ...get(wholeRequestAtom), ...change }),
+  (get): LogRequest => {
+    const choices = get(choicesAtom);
+    return { ...choices, take: choices.isPaused ? 4 * MARGIN_ROWS : get(tailRowsAtom) };
+  },
+  (get, set, change: Partial<LogRequest>) => set(choicesAtom, { ...get(choicesAtom), ...change }),
 );
 
 export const useShownLog = (): ShownLog | null | undefined =>

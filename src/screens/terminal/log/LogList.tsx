@@ -1,26 +1,22 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useAtom } from 'jotai';
-import {
-  useCallback,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  type KeyboardEvent,
-  type ReactElement,
-} from 'react';
+import { memo, useCallback, useLayoutEffect, useMemo, useRef, type KeyboardEvent } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { ShownLog } from '../../../model/log';
 import { PlainView, useTheme } from '../../../ui';
 import { useCopy } from '../useCopy';
-import { aroundMatch, FOLLOWING, isFiltered, MARGIN_ROWS, PAUSED, requestAtom } from '../viewAtoms';
+import { aroundMatch, FOLLOWING, isFiltered, MARGIN_ROWS, requestAtom } from '../viewAtoms';
 import { Cell } from './Cell';
 import { LogRow, ROW_HEIGHT_DP } from './LogRow';
 import { hasSelection, useSelection } from './useSelection';
 
 const AT_END_DP = 8;
+/** While following, every row that is drawn is drawn again at each change. */
+const DRAW_DISTANCE_DP = { following: 20, paused: 400 };
+const SPARE_CELLS = 8;
 
 /** Its items are places in the log. Only those in the engine's window have a row to draw. */
-export function LogList({ shown }: { shown: ShownLog }): ReactElement {
+export const LogList = memo(function LogList({ shown }: { shown: ShownLog }) {
   const { rows, skip, count, matchPlace } = shown;
   const copy = useCopy();
   const theme = useTheme();
@@ -57,7 +53,7 @@ export function LogList({ shown }: { shown: ShownLog }): ReactElement {
 
   function pauseAt(place: number): void {
     const skip = Math.max(0, Math.floor((count - place) / MARGIN_ROWS) - 1) * MARGIN_ROWS;
-    if (!isPaused || skip !== request.skip) change({ ...PAUSED, skip });
+    if (!isPaused || skip !== request.skip) change({ isPaused: true, skip });
   }
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
@@ -92,6 +88,8 @@ export function LogList({ shown }: { shown: ShownLog }): ReactElement {
       tabIndex={0}
       {...{ onKeyDown }}
       data={places}
+      drawDistance={isPaused ? DRAW_DISTANCE_DP.paused : DRAW_DISTANCE_DP.following}
+      maxItemsInRecyclePool={SPARE_CELLS}
       keyExtractor={String}
       CellRendererComponent={Cell}
       renderItem={({ item: place }) => {
@@ -109,4 +107,4 @@ export function LogList({ shown }: { shown: ShownLog }): ReactElement {
       keyboardShouldPersistTaps="handled"
     />
   );
-}
+});

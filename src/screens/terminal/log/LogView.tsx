@@ -1,24 +1,35 @@
-import { useAtom, useAtomValue } from 'jotai';
+import { useAtom, useAtomValue, useSetAtom } from 'jotai';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import SearchX from 'lucide-react-native/icons/search-x';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
-import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useDeferredValue, type ReactElement } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button, EmptyState } from '../../../ui';
 import { useTopic } from '../../useApi';
-import { FOLLOWING, isFiltered, requestAtom, useShownLog } from '../viewAtoms';
+import { FOLLOWING, isFiltered, requestAtom, tailRowsAtom, useShownLog } from '../viewAtoms';
 import { LogList } from './LogList';
+import { ROW_HEIGHT_DP } from './LogRow';
+
+const SPARE_ROWS = 5;
 
 export function LogView(): ReactElement {
   const [{ isPaused, match }, change] = useAtom(requestAtom);
-  const shown = useShownLog();
+  const setTailRows = useSetAtom(tailRowsAtom);
+  // Drawn a little at a time, since on a phone the servos share the thread.
+  const shown = useDeferredValue(useShownLog());
   const missed = useTopic('log.totals', ({ addedCount }) =>
     isPaused && match === null && shown ? addedCount - shown.addedCount : 0,
   );
+
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A hidden tab measures nothing.
+    if (layout.height > 0) setTailRows(Math.ceil(layout.height / ROW_HEIGHT_DP) + SPARE_ROWS);
+  }
+
   const wayBack = match === null ? 'Jump to end' : 'All matches';
   return (
-    <View style={styles.log}>
+    <View style={styles.log} onLayout={measure}>
       {shown && (shown.count === 0 ? <Nothing /> : <LogList shown={shown} />)}
       {isPaused && (
         <Button

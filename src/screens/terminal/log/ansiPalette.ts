@@ -24,11 +24,23 @@ const NAMED: Record<string, string> = {
 
 export const ansiColor = (color: string): string => NAMED[color] ?? color;
 
-/** The device's colour, moved towards black or white only as far as it takes to be read. */
-export function readableColor(color: string, background: string): string {
+function makeReadable(color: string, background: string): string {
   const ground = colord(ansiColor(background));
   const step = ground.contrast('#fff') > ground.contrast('#000') ? 0.05 : -0.05;
   let ink = colord(ansiColor(color));
   while (!ink.isReadable(ground)) ink = colord(ink.lighten(step).toRgb());
   return ink.toRgbString();
+}
+
+/** A device can name sixteen million colours. */
+const MOST_REMEMBERED = 256;
+const remembered = new Map<string, string>();
+
+/** The device's colour, moved towards black or white only as far as it takes to be read. */
+export function readableColor(color: string, background: string): string {
+  const key = `${color} ${background}`;
+  const readable = remembered.get(key) ?? makeReadable(color, background);
+  if (remembered.size === MOST_REMEMBERED) remembered.clear();
+  remembered.set(key, readable);
+  return readable;
 }
