@@ -11,7 +11,7 @@ import { watchRedraws } from './redraws';
 import type { TrafficLog, WriteKind } from './trafficLog';
 
 /** Faster than anyone reads, and slow enough to leave a phone most of its frames. */
-export const PUBLISH_INTERVAL_MS = 125;
+export const PUBLISH_INTERVAL_MS = 150;
 /** Lets the write that caused a line leave before any screen redraws. */
 export const PUBLISH_DELAY_MS = 10;
 /** An unfinished line this old, or this far up, goes on below the traffic that overtook it. */

@@ -26,8 +26,9 @@ export const LogList = memo(function LogList({ shown }: { shown: ShownLog }) {
   const before = useRef({ offsetDp: 0, endDp: 0 });
   const places = useMemo(() => [...Array(count).keys()], [count]);
 
+  // FlashList's `scrollToEnd` scrolls once more later, by when the user may have left the end.
   useLayoutEffect(() => {
-    if (!isPaused) list.current?.scrollToEnd({ animated: false });
+    if (!isPaused) void list.current?.scrollToIndex({ index: count - 1, viewPosition: 1 });
   }, [isPaused, count]);
 
   useLayoutEffect(() => {
