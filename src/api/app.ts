@@ -11,6 +11,7 @@ const ChoicesSchema = patchOf(SettingsSchema, [
   'unit',
   'chipClocksKHz',
   'wasWarnedOfRelax',
+  'foldsDrawing',
   'autoConnect',
   'keepAwake',
   'maxLogLines',

@@ -10,6 +10,7 @@ export const controlApi = ({ control, joints, library }: Engine) => ({
     read: () => ({
       timeMs: library.control.get().timeMs,
       live: library.control.get().live,
+      liveTimeMs: library.control.get().liveTimeMs,
       speedUsPerMs: control.speedUsPerMs(),
     }),
     on: [control.onChange],
@@ -28,6 +29,7 @@ export const controlApi = ({ control, joints, library }: Engine) => ({
   nudge: command([ChannelSchema, v.number()], control.nudge),
   centre: command([ChannelSchema], control.centre),
   setTimeMs: command([v.number()], control.setTimeMs),
+  setLiveTimeMs: command([v.nullable(v.number())], control.setLiveTimeMs),
   setLive: command([v.boolean()], control.setLive),
   sendAll: command([], control.sendAll),
   homeAll: command([], control.homeAll),

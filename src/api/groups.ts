@@ -23,8 +23,6 @@ export const groupsApi = ({ groups, motion }: Engine, caller: Caller) => ({
     motion.move({ targets: members, timeMs }),
   ),
   check: command([SlotsSchema], groups.check),
-  run: command([SlotsSchema, v.nullable(v.number())], (slots, count) =>
-    groups.run({ groups: slots, count }),
-  ),
+  run: command([SlotsSchema], groups.runWithRepeat),
   endRepeat: command([SlotSchema], groups.end),
 });

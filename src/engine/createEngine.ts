@@ -27,6 +27,7 @@ import { createTakes } from './takes/createTakes';
 import { createTimeline } from './timeline/createTimeline';
 import { createPlayer } from './player/createPlayer';
 import { createSequences } from './library/sequences/createSequences';
+import { createStepEdits } from './library/sequences/createStepEdits';
 import { createLibrary, type Overrides } from './library/createLibrary';
 import { DONE, type Result } from '../support/result';
 import { createTerminal } from './terminal/createTerminal';
@@ -63,7 +64,7 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
   const sequences = createSequences(context);
   const poses = createPoses(context, control, sequences);
   const player = createPlayer(context);
-  const takes = createTakes(context, sequences);
+  const takes = createTakes(context, sequences, control);
   const servos = createServos(context);
   const drive = createDrive(context, { player, poses, servos, stop });
   const lines = createLines(context, groups, servos);
@@ -145,6 +146,7 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
     groups,
     poses,
     sequences,
+    stepEdits: createStepEdits(context, { control, sequences, poses }),
     player,
     timeline: createTimeline(context, sequences),
     takes,

@@ -5,6 +5,8 @@ export const PULSE_RANGE_US = { min: 500, max: 2500 };
 export const CENTRE_US = 1500;
 /** The time sliders' range. Each board profile has its own for lines. */
 export const SLIDER_TIME_RANGE_MS = { min: 100, max: 1000 };
+/** A board's own least time applies too. */
+export const LIVE_TIME_RANGE_MS = { min: 20, max: 1000 };
 /** Every number that some board gives to a channel. The app never renumbers one. */
 export const ANY_CHANNEL = { min: 0, max: 253 };
 

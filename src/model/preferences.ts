@@ -3,7 +3,7 @@ import { BOARD_NAMES, BOARD_PROFILES } from './board';
 import { shortText, wholeNumber } from '../support/check';
 import { PaceSchema } from './pace';
 import { ChipClocksSchema } from './pca9685';
-import { ChannelSchema, PulseSchema, SliderTimeSchema } from './pose';
+import { ChannelSchema, LIVE_TIME_RANGE_MS, PulseSchema, SliderTimeSchema } from './pose';
 import { SHOWN_UNITS } from './scale';
 
 export const BAUD_PRESETS = [9600, 19200, 38400, 57600, 115200] as const;
@@ -49,6 +49,7 @@ export const DeviceSettingsSchema = v.object({
   /** By USB name, or `any`: the board that the user says it is, whatever the USB id suggests. */
   keptBoards: v.optional(v.record(v.string(), v.string()), () => ({})),
   wasWarnedOfRelax: v.optional(v.boolean(), false),
+  foldsDrawing: v.optional(v.boolean(), false),
 });
 
 export const RobotNameSchema = v.pipe(
@@ -119,6 +120,8 @@ export type ChannelState = v.InferOutput<typeof ChannelStateSchema>;
 export const ControlStateSchema = v.object({
   timeMs: v.optional(SliderTimeSchema, 500),
   live: v.optional(v.boolean(), false),
+  /** Null follows `timeMs`. */
+  liveTimeMs: v.optional(v.nullable(wholeNumber('Live time', LIVE_TIME_RANGE_MS)), null),
   channels: v.optional(v.array(ChannelStateSchema), () => []),
 });
 export type ControlState = v.InferOutput<typeof ControlStateSchema>;

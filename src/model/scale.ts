@@ -14,9 +14,11 @@ interface Measure {
   name: string;
   /** What such a value is called. */
   noun: string;
-  /** A slider's usual step, and its finest. */
+  /** A slider's usual step, and the least that is shown. */
   step: number;
   fineStep: number;
+  /** The finest drag's, which passes over none of the board's own steps. */
+  dragStep: number;
   /** What one more on the screen adds to the pulse. It can be negative. */
   slopeUs: number;
   show(pulseUs: number): number;
@@ -69,6 +71,7 @@ export const scaleOf = ({ range: values, symbol, name, noun }: Unit): Scale =>
     noun,
     step: 10,
     fineStep: 1,
+    dragStep: 1,
     slopeUs: (PULSE_RANGE_US.max - PULSE_RANGE_US.min) / (values.max - values.min),
     show: (pulseUs) => toBoardValue(pulseUs, values),
     read: (shown) => toPulseUs(shown, values),
@@ -83,6 +86,7 @@ function inTenths(words: typeof DEGREES, zeroUs: number, slopeUs: number, board:
     slopeUs,
     step: 1,
     fineStep: 0.1,
+    dragStep: board.usPerUnit / Math.abs(2 * slopeUs),
     show(pulseUs) {
       const exact = (pulseUs - zeroUs) / slopeUs;
       // A whole number that was typed stays whole on the nearest of the board's steps.

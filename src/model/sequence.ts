@@ -24,6 +24,9 @@ export const StepSchema = v.object({
 });
 export type Step = v.InferOutput<typeof StepSchema>;
 
+/** How long a range of steps is to take in all. */
+export const StretchSchema = wholeNumber('length', { min: 1, max: 100 * STEP_TIME_RANGE_MS.max });
+
 /** With other values it is no longer its library pose. */
 export function withPose(step: Step, pose: Pose): Step {
   const { poseId, ...unlinked } = step;

@@ -3,6 +3,7 @@ import { outside } from '../support/check';
 import { newIds } from '../support/pagedList';
 import type { Work } from '../support/work';
 import type { NamedPose } from './namedPose';
+import type { Pose } from './pose';
 import {
   SEQUENCE_NAME_LENGTH,
   STEP_TIME_RANGE_MS,
@@ -69,10 +70,9 @@ export function* stretched(steps: StepList, durationMs: number): Work<StepList> 
 
 /**
  * The same path the other way: each pose keeps its hold, and each move between two its time.
- * `before` are the steps that lead up to these.
+ * `start` is where the steps before these leave the joints.
  */
-export function reversed(steps: StepList, before: StepList): Work<StepList> {
-  const start = before.poseAfter(before.length - 1);
+export function reversed(steps: StepList, start: Pose): Work<StepList> {
   const reached = { ...start };
 
   function turnRound(step: Step, index: number): Step {
@@ -93,14 +93,14 @@ export function reversed(steps: StepList, before: StepList): Work<StepList> {
 /** A linked step is then linked to the pose that is its image, if there is one. */
 export function mirrored(
   steps: StepList,
-  before: StepList,
+  firstIndex: number,
   mirror: Mirror,
   poses: readonly NamedPose[],
 ): Work<StepList> {
   const imageIds = new Map<string, string | undefined>();
   return rewrite(steps, (step, index) => {
     const pose = mirror(step.pose);
-    if (!pose.ok) throw new Error(`step ${before.length + index + 1}, mirrored: ${pose.reason}`);
+    if (!pose.ok) throw new Error(`step ${firstIndex + index + 1}, mirrored: ${pose.reason}`);
     const image = withPose(step, pose.value);
     if (step.name) image.name = swapSides(step.name).slice(0, SEQUENCE_NAME_LENGTH);
     if (step.poseId === image.poseId) return image;

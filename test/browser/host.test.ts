@@ -24,6 +24,7 @@ async function launchMidMotion() {
     sequences: { Slow: [step({ 1: 1000 }, 100), step({ 1: 2000 }, 60_000)] },
   });
   await app.page.getByRole('tab', { name: 'Groups' }).click();
+  await app.page.getByRole('radio', { name: 'Sequences' }).click();
   await app.page.getByRole('button', { name: 'Play Slow' }).click();
   await app.board.waitForText('#1P2000T60000\r\n');
   app.board.clear();
@@ -36,6 +37,7 @@ it('keeps a run and the log through a reload, stops once the tab is closed, and 
   const app = await launchMidMotion();
   await app.page.reload();
   await app.page.getByRole('tab', { name: 'Groups' }).click();
+  await app.page.getByRole('radio', { name: 'Sequences' }).click();
   await app.page.getByRole('button', { name: 'Pause Slow' }).waitFor();
   await app.page.getByRole('tab', { name: 'Terminal' }).click();
   await app.page.getByText('#1P2000T60000').waitFor();

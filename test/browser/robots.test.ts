@@ -56,7 +56,7 @@ test(
     await waitUntilStored(app, '1860');
     await app.restart();
     await app.takeLines('#STOP');
-    await app.tab('Groups');
+    await app.openShelf('Sequences');
     await app.see('8 steps · 3.9 s · channels 1-6');
     await app.press('Play Pick and place');
     await app.takeLines(...job);

@@ -34,6 +34,12 @@ async function startRig(baud: number, board: string) {
     step({ 4: 2000 }, 2500),
   ]);
   const driveId = app.addSequence('drive', [step({ 6: 1850, 7: 900 }, 100, { holdMs: 400 })]);
+  app.engine.library.poses.put({
+    id: 'p',
+    name: 'Off',
+    values: { 1: 800, 4: 2100, 6: 1850 },
+    createdAt: 0,
+  });
   app.engine.control.setLive(true);
   // `heldUs` is what the last deliberate command told the wheel, if nothing has undone it.
   return { ...app, driveId, heldUs: 1500 };
@@ -83,6 +89,7 @@ async function perform(app: Rig, [name, a, b, c]) {
   if (name === 'wait') await clock.advance(a);
   if (name === 'group') network.send(`#${a}GC${b}`);
   if (name === 'play') network.send('PLAY wave 9');
+  if (name === 'pose') engine.poses.goTo('p');
   if (name === 'home') engine.control.homeAll();
   if (name === 'raw') engine.motion.raw(Buffer.from('note\r\n'));
   if (name === 'unended') engine.motion.raw(Buffer.from('#1P25'));

@@ -1,5 +1,4 @@
-import { openSession } from '../../src/api/session';
-import { createClient } from '../../src/client/createClient';
+import { openPage } from '../support/simulated/openPage';
 import { startSimulatedApp, step, valueOf } from '../support/simulated/simulatedApp';
 
 async function openWave(length = 4) {
@@ -8,16 +7,8 @@ async function openWave(length = 4) {
     'Wave',
     Array.from({ length }, (_, at) => step({ 1: 1001 + at }, 100)),
   );
-  const [page, otherPage] = [1, 2].map(() =>
-    createClient((deliver) => openSession(app.engine, deliver)),
-  );
-  async function read(name, argument) {
-    const cancel = page.follow(`sequences.${name}`, argument, () => {});
-    await app.clock.advance(20);
-    const value = page.read(`sequences.${name}`, argument);
-    cancel();
-    return value;
-  }
+  const [page, otherPage] = [openPage(app), openPage(app)];
+  const read = (name, argument) => page.look(`sequences.${name}`, argument);
   const rows = async () => (await read('steps', { id, from: 0, count: 10 })).rows;
   return {
     ...app,
@@ -34,7 +25,7 @@ test('edits can be undone and redone', async () => {
   const { id, here, refs, pulses } = await openWave(3);
   const toEnd = { toIndex: 2, retimesAll: false };
   await here.rewriteStep(refs[0], step({ 1: 900 }, 100), toEnd);
-  await here.copyStep(refs[1]);
+  await here.copySteps(refs[1]);
   expect((await here.rewriteStep(refs[1], step({ 1: 900 }, -1), toEnd)).ok).toBe(false);
   expect(await pulses()).toEqual([1002, 1002, 1003, 900]);
   await here.undo(id);
@@ -46,16 +37,16 @@ test('edits can be undone and redone', async () => {
 
 test('a second tap acts on the same step, or on none', async () => {
   const { here, refs, pulses } = await openWave();
-  await Promise.all([here.moveStep(refs[0], 1), here.moveStep(refs[0], 1)]);
+  await Promise.all([here.moveSteps(refs[0], 1), here.moveSteps(refs[0], 1)]);
   expect(await pulses()).toEqual([1002, 1003, 1001, 1004]);
-  await Promise.all([here.removeStep(refs[1]), here.removeStep(refs[1])]);
+  await Promise.all([here.removeSteps(refs[1]), here.removeSteps(refs[1])]);
   expect(await pulses()).toEqual([1003, 1001, 1004]);
 });
 
 test("a page's selection and edits follow their step through another page's edits and undo", async () => {
   const { id, here, there, refs, pulses, read } = await openWave();
-  await there.removeStep(refs[0]);
-  await there.moveStep(refs[2], -1);
+  await there.removeSteps(refs[0]);
+  await there.moveSteps(refs[2], -1);
   expect((await read('opened', refs[2])).selected).toMatchObject({ index: 0, startMs: 0 });
   const inPlace = { toIndex: null, retimesAll: false };
   expect((await here.rewriteStep(refs[0], step({ 1: 800 }, 100), inPlace)).reason).toBe(

@@ -93,6 +93,11 @@ export function createGroups(context: Context, control: Control) {
       const name = groupIn(slot)?.name ?? '';
       return save(slot, { name, members, timeMs: library.control.get().timeMs });
     },
+    /** Together they make one line, which is sent as often as the highest Repeat among them says. */
+    runWithRepeat(slots: GroupSlot[]): Result {
+      const count = Math.max(1, ...slots.map((slot) => groupIn(slot)?.repeat ?? 1));
+      return runner.run({ groups: slots, count: count > 1 ? count : null });
+    },
     setRepeat(slot: GroupSlot, repeat: number): Result {
       const group = groupIn(slot);
       if (!group) return refuse(`group ${slot} is empty`);

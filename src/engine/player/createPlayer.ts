@@ -11,7 +11,7 @@ import {
 } from '../../model/timeline/curve';
 import { SCREENS, type Input } from '../motion/inputs';
 import { clamp } from '../../support/check';
-import { refuse, type Result } from '../../support/result';
+import { ok, refuse, type Result } from '../../support/result';
 import { findStepFaults } from '../library/sequences/faults';
 import { createCurvePlayback, type Backing, type Conductor } from './curvePlayback';
 import {
@@ -64,7 +64,8 @@ export function createPlayer(context: Context) {
     return `${step}: ${end.reason}`;
   }
 
-  function start(id: string, options: StartOptions, oneStep: boolean): Result {
+  /** It is paused, and owns no joint until it is resumed. */
+  function open(id: string, options: StartOptions): Result<Playback> {
     const { passes = 1, speed = 1, fromMs, backing, starter = SCREENS } = options;
     const sequence = find(id);
     if (!sequence) return refuse('that sequence no longer exists');
@@ -115,7 +116,12 @@ export function createPlayer(context: Context) {
           })
         : createPlayback(context, setup);
     runs.set(id, playback);
-    return playback.resume(oneStep);
+    return ok(playback);
+  }
+
+  function start(id: string, options: StartOptions, oneStep: boolean): Result {
+    const playback = open(id, options);
+    return playback.ok ? playback.value.resume(oneStep) : playback;
   }
 
   // A run must not go on playing steps that the screen no longer shows.
@@ -135,6 +141,15 @@ export function createPlayer(context: Context) {
     /** Starts afresh, even if it is already playing. */
     play: (id: string, options: StartOptions = {}): Result => start(id, options, false),
     pause: (id: string): void => runs.get(id)?.pause(),
+    /** If it is playing or paused, it lets go of its joints and waits to go on from the next step. */
+    pauseAfter(id: string, stepIndex: number): void {
+      const run = runs.get(id);
+      if (!run) return;
+      run.end();
+      const fromStep = stepIndex + 1;
+      if (fromStep < run.sequence.steps.length) open(id, { ...run.options, fromStep });
+      publish();
+    },
     resume: (id: string): Result => runs.get(id)?.resume(false) ?? refuse('it is not paused'),
     /** Plays one step and pauses. The options apply if this starts the run. */
     step: (id: string, options: StartOptions = {}): Result =>

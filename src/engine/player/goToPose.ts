@@ -1,15 +1,17 @@
 import { planStep } from '../../model/plan';
 import { SLIDER_TIME_RANGE_MS, type Pose, type Target } from '../../model/pose';
+import type { Sequence } from '../../model/sequence';
 import { isContinuous, poseOf, resolvePose } from '../../model/wiring';
-import { DONE, ok, type Result } from '../../support/result';
+import { DONE, ok, refuse, type Result } from '../../support/result';
 import { NO_DEVICE } from '../connection/createConnection';
 import type { Context } from '../context';
 import type { Control } from '../inputs/control/createControl';
 import { SCREENS, type Input } from '../motion/inputs';
+import type { Player } from './createPlayer';
 import type { RunEnd } from './runs';
 
 /** For a move that may start anywhere. A step's own time suits only its own distance. */
-export const UNHURRIED_MS = SLIDER_TIME_RANGE_MS.max;
+const UNHURRIED_MS = SLIDER_TIME_RANGE_MS.max;
 
 export interface GoToOptions {
   /** Without one it is a person who is editing, and whose sliders go even with no device. */
@@ -47,4 +49,16 @@ export function goToPose(
   if (!frames.ok) return frames;
   const plan = { joints: sent, frames: [...frames.value].map(ok).values(), onChange() {}, onEnded };
   return runs.open({ ...plan, starter: starter ?? SCREENS }).resume();
+}
+
+/** To where a step leaves the servos. A run of that sequence is then paused there. */
+export function goToStep(
+  context: Context & { control: Control; player: Player },
+  { id, steps }: Sequence,
+  index: number,
+): Result {
+  const pose = steps.poseAfter(index);
+  if (Object.keys(pose).length === 0) return refuse('no channel has moved by that step');
+  context.player.pauseAfter(id, index);
+  return goToPose(context, pose);
 }

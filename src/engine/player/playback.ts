@@ -1,5 +1,7 @@
 import { planStep, type TimedFrame } from '../../model/plan';
 import type { Sequence, Step } from '../../model/sequence';
+import { unhurriedMs } from '../../model/timeline/planCurve';
+import type { Locate } from '../../model/travel';
 import { ok, type Result } from '../../support/result';
 import type { Context } from '../context';
 import type { RunPlan } from './runs';
@@ -42,13 +44,28 @@ export function createPlayback({ joints, motion, runs }: Context, setup: Setup) 
   let slowedBy: PlaybackState['slowedBy'] = null;
   /** How much of the step is over at the start and at the end of the last frame. */
   let stepShare = { from: 0, to: 0 };
-  /** A single step is `begun` once one of its frames has been played. */
-  let singleStep: 'asked' | 'begun' | null = null;
+  let hasBegun = false;
+  /** How many more steps begin before it pauses. */
+  let stepsAsked = Infinity;
+
+  /** From part-way in, the first step also stands for all that were left out. */
+  function entryStep(locate: Locate): Step {
+    const step = steps.at(stepIndex) as Step;
+    if (stepIndex === 0) return step;
+    const pose = steps.poseAfter(stepIndex);
+    const isAtItsStart = unhurriedMs(steps.poseAfter(stepIndex - 1), locate, joints.wiring()) === 0;
+    const leastMs = isAtItsStart ? 0 : unhurriedMs(pose, locate, joints.wiring());
+    return { ...step, pose, moveMs: Math.max(step.moveMs, leastMs * options.speed) };
+  }
 
   function* frames(): RunPlan['frames'] {
-    // The first step takes over from whatever is under way. The others follow one that has ended.
-    for (let atRest = false; ; atRest = true) {
-      const planned = planStep(steps.at(stepIndex) as Step, motion.forecast({ atRest }), {
+    for (;;) {
+      // The first step takes over from whatever is under way. The others follow one that has ended.
+      const locate = motion.forecast({ atRest: hasBegun });
+      const step = hasBegun ? (steps.at(stepIndex) as Step) : entryStep(locate);
+      hasBegun = true;
+      stepsAsked--;
+      const planned = planStep(step, locate, {
         wiring: joints.wiring(),
         wireMs: motion.wireTimeMs,
         speed: options.speed,
@@ -59,13 +76,12 @@ export function createPlayback({ joints, motion, runs }: Context, setup: Setup) 
       for (const frame of planned.value) {
         stepShare = { from: stepShare.to, to: frame.stepShare };
         slowedBy = frame.slowedBy ?? slowedBy;
-        singleStep &&= 'begun';
         yield ok(frame);
       }
 
       const isLast = stepIndex === steps.length - 1;
       const isOver = (): boolean => isLast && pass >= options.passes;
-      if (singleStep === 'begun' && !isOver()) yield 'pause';
+      if (stepsAsked === 0 && !isOver()) yield 'pause';
       if (isOver()) return;
       if (isLast) pass++;
       stepIndex = isLast ? 0 : stepIndex + 1;
@@ -87,7 +103,8 @@ export function createPlayback({ joints, motion, runs }: Context, setup: Setup) 
     end: run.end,
     state(): PlaybackState {
       const status = run.isPlaying() ? 'playing' : 'paused';
-      return { ...options, status, stepIndex, pass, slowedBy };
+      const shownIndex = hasBegun ? stepIndex : Math.max(0, stepIndex - 1);
+      return { ...options, status, stepIndex: shownIndex, pass, slowedBy };
     },
     /** In the sequence's own time, at normal speed. */
     playheadMs(): number {
@@ -95,9 +112,12 @@ export function createPlayback({ joints, motion, runs }: Context, setup: Setup) 
       const share = stepShare.from + (stepShare.to - stepShare.from) * run.frameShare();
       return startMs + (steps.startMsOf(stepIndex + 1) - startMs) * share;
     },
-    /** With `oneStep`, pauses again at the end of the step. */
+    /** With `oneStep`, plays one more step than it was going to, and pauses. */
     resume(oneStep: boolean): Result {
-      singleStep = oneStep ? 'asked' : null;
+      const isMidStep = hasBegun && stepShare.to < 1;
+      if (!oneStep) stepsAsked = Infinity;
+      else if (!run.isPlaying()) stepsAsked = isMidStep ? 0 : 1;
+      else stepsAsked = stepsAsked === Infinity ? 1 : stepsAsked + 1;
       const resumed = run.resume();
       setup.onChange();
       return resumed;

@@ -1,11 +1,12 @@
 import { atom } from 'jotai/vanilla';
 import type { Context } from '../context';
 import type { Move } from '../../model/commands/command';
-import { targetsIn } from '../../model/pose';
+import { targetsIn, type Pose } from '../../model/pose';
 import { poseOf } from '../../model/wiring';
 import { MAX_STEPS } from '../../model/sequence';
 import type { StepList } from '../../model/stepList';
 import { DONE, ok, refuse, type Result } from '../../support/result';
+import type { Control } from '../inputs/control/createControl';
 import type { Sequences } from '../library/sequences/createSequences';
 import { createDeferred } from '../timing/throttle';
 import { createTakeSteps, type TakeSteps } from './takeSteps';
@@ -23,7 +24,7 @@ export interface TakeState {
 /** Records every move that reaches the board, from the sliders, UDP or anywhere else. */
 export type Takes = ReturnType<typeof createTakes>;
 
-export function createTakes(context: Context, sequences: Sequences) {
+export function createTakes(context: Context, sequences: Sequences, control: Control) {
   const { clock, atoms, log, library, joints, motion } = context;
   const stateAtom = atom<TakeState | null>(null);
   let take: (TakeState & { steps: TakeSteps }) | null = null;
@@ -62,6 +63,14 @@ export function createTakes(context: Context, sequences: Sequences) {
     return ok(steps.length);
   }
 
+  /** A servo that has yet to be driven counts as being where its slider is, or its first move is lost. */
+  function presentPose(): Pose {
+    const wiring = joints.wiring();
+    const sliders = [...wiring.channels.keys()].map(control.row);
+    const known = targetsIn(motion.board.positions.restingPose());
+    return poseOf([...sliders, ...wiring.neutrals, ...known], wiring);
+  }
+
   function record({ move, atMs }: { move: Move; atMs: number }): void {
     if (!take) return;
     // Mirrors follow by themselves on playback.
@@ -95,9 +104,10 @@ export function createTakes(context: Context, sequences: Sequences) {
     start(sequenceId: string): Result {
       if (take) return refuse('another recording is under way');
       if (!library.sequences.find(sequenceId)) return refuse('that sequence no longer exists');
-      const startPose = poseOf(targetsIn(motion.board.positions.restingPose()), joints.wiring());
-      const steps = createTakeSteps(startPose, joints.wiring().profile.unit.range);
+      const steps = createTakeSteps(presentPose(), joints.wiring().profile.unit.range);
       take = { sequenceId, steps, moveCount: 0 };
+      // Only what reaches the board is recorded.
+      control.setLive(true);
       publish();
       return DONE;
     },

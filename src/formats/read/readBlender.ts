@@ -101,5 +101,7 @@ export function* readBlender(json: object, options: ReadOptions): Work<FileConte
   if (!unit || !(ownFps || options.fps)) return asking('blender', questions);
   collector.noticeFirstChannel('Blender', 'servo', board);
   collector.notices.add(`Unit of the positions: ${unitLabel(unit)}.`);
-  return { ...collector.finish('blender'), questions };
+  const contents = collector.finish('blender');
+  for (const sequence of contents.sequences) sequence.isAnimation = true;
+  return { ...contents, questions };
 }

@@ -1,15 +1,13 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import { memo } from 'react';
 import { listedChannels } from '../../model/wiring';
-import { Column, ListRow, Section, Skippable, Text } from '../../ui';
-import { useAppNavigation } from '../navigation/routes';
+import { Column, Skippable, Text } from '../../ui';
 import { AddChannel } from '../servos/AddChannel';
 import { ServoTools } from '../servos/ServoTools';
 import { useWiring } from '../useApi';
 import { ChannelRow } from './ChannelRow';
+import { HiddenChannels } from './HiddenChannels';
 
 export const ChannelList = memo(function ChannelList({ roomy }: { roomy: boolean }) {
-  const navigation = useAppNavigation();
   const wiring = useWiring();
   const channels = listedChannels(wiring);
   const shown = channels.filter(({ joint }) => !joint.hidden);
@@ -27,21 +25,7 @@ export const ChannelList = memo(function ChannelList({ roomy }: { roomy: boolean
         </Text>
       </Column>
       <AddChannel wiring={wiring} />
-      {hidden.length > 0 && (
-        <Section title="Hidden channels" flush>
-          {hidden.map(({ joint: { channel, name } }) => (
-            <ListRow
-              key={channel}
-              leadsOn
-              icon={EyeOff}
-              title={`Channel ${channel}`}
-              note={name}
-              aria-label={`Set up channel ${channel}`}
-              onPress={() => navigation.navigate('ChannelSetup', { channel })}
-            />
-          ))}
-        </Section>
-      )}
+      {hidden.length > 0 && <HiddenChannels joints={hidden.map(({ joint }) => joint)} />}
     </Skippable>
   );
 });

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Screen, Section, useBreakpoint, useKeyboardOpen } from '../../ui';
+import { Column, Row, Screen, Section, useBreakpoint, useKeyboardOpen } from '../../ui';
 import { BoardSection } from '../virtualBoard/BoardSection';
-import { BoardStrip } from '../virtualBoard/BoardStrip';
 import { ChannelList } from './ChannelList';
+import { DrawingToggle, FoldingStrip } from './FoldingStrip';
 import { MoveControls } from './MoveControls';
 import { ControlNotice } from './ControlNotice';
 import { SaveAsGroup } from './SaveAsGroup';
@@ -22,12 +22,15 @@ function Stacked(): ReactElement {
       wide
       title="Control"
       notices={<ControlNotice />}
-      header={<BoardStrip />}
+      header={<FoldingStrip />}
       footer={!keyboardOpen && <MoveControls />}
     >
-      <View style={styles.save}>
-        <SaveAsGroup />
-      </View>
+      <Row style={styles.save}>
+        <Column fill>
+          <SaveAsGroup />
+        </Column>
+        <DrawingToggle />
+      </Row>
       <ChannelList roomy={roomy} />
     </Screen>
   );
@@ -55,7 +58,8 @@ function SideBySide(): ReactElement {
 
 const styles = StyleSheet.create((theme) => ({
   save: {
-    paddingHorizontal: theme.space.md,
+    paddingLeft: theme.space.md,
+    paddingRight: theme.space.xs,
     paddingVertical: theme.space.xs,
     borderBottomWidth: 1,
     borderColor: theme.colors.rule,

@@ -1,15 +1,20 @@
 import Send from 'lucide-react-native/icons/send-horizontal';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button, Column, report, Row, Switch, Text } from '../../ui';
 import { useApi, useConnected, useTopic, useWiring } from '../useApi';
+import { LiveTime } from './LiveTime';
 import { MAX_FONT_SCALE, TimeSlider } from './TimeSlider';
+
+/** On a narrower phone, the icon would push the buttons to a line of their own. */
+const ICON_FROM_WIDTH_DP = 360;
 
 export function MoveControls(): ReactElement {
   return (
     <Column gap="xs">
       <MoveTime />
-      <Row wrap>
+      <Row wrap gap="none">
         <LiveSwitch />
         <MoveButtons />
       </Row>
@@ -20,6 +25,7 @@ export function MoveControls(): ReactElement {
 export function MoveButtons(): ReactElement {
   const { control } = useApi();
   const connected = useConnected();
+  const { width } = useWindowDimensions();
   const homing = useTopic('control.homing');
   return (
     <Row style={styles.buttons}>
@@ -31,7 +37,7 @@ export function MoveButtons(): ReactElement {
       />
       <Button
         variant="primary"
-        icon={Send}
+        icon={width < ICON_FROM_WIDTH_DP ? undefined : Send}
         label="Send all"
         disabled={!connected}
         onPress={() => control.sendAll().then(report)}
@@ -43,7 +49,12 @@ export function MoveButtons(): ReactElement {
 
 export function LiveSwitch(): ReactElement {
   const live = useTopic('control.moves', (moves) => moves.live);
-  return <Switch label="Live" value={live} onChange={useApi().control.setLive} />;
+  return (
+    <Row gap="none">
+      <Switch label="Live" value={live} onChange={useApi().control.setLive} />
+      <LiveTime />
+    </Row>
+  );
 }
 
 export function MoveTime(): ReactElement {

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { SLIDER_TIME_RANGE_MS } from '../../model/pose';
+import type { Range } from '../../support/check';
 import { Column, Row, Slider, Text } from '../../ui';
 
 const TIME_STEP_MS = 10;
@@ -8,23 +9,26 @@ const TIME_STEP_MS = 10;
 export const MAX_FONT_SCALE = 1.3;
 
 interface TimeSliderProps {
+  label?: string;
+  rangeMs?: Range;
   timeMs: number;
   onChange(timeMs: number): void | Promise<unknown>;
   /** Shown under the time. */
   children?: ReactNode;
 }
 
-export function TimeSlider({ timeMs, onChange, children }: TimeSliderProps): ReactElement {
+export function TimeSlider(props: TimeSliderProps): ReactElement {
+  const { label = 'Move time', rangeMs = SLIDER_TIME_RANGE_MS, timeMs, onChange, children } = props;
   return (
     <Row gap="xs">
       <Text variant="note" color="ink" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        Move time
+        {label}
       </Text>
       <Slider
-        label="Move time"
+        label={label}
         value={timeMs}
         spokenUnit="milliseconds"
-        {...SLIDER_TIME_RANGE_MS}
+        {...rangeMs}
         step={TIME_STEP_MS}
         onChange={onChange}
       />

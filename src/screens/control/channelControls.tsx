@@ -33,7 +33,7 @@ export function PulseSlider(props: Faulting & { wired: WiredJoint }): ReactEleme
       spokenUnit={positionKnown ? scale.name : `${scale.name}, position unknown`}
       {...scale.range(rangeUs)}
       step={scale.step}
-      fineStep={scale.fineStep}
+      fineStep={scale.dragStep}
       origin={scale.show(joint.homeUs)}
       uncertain={!positionKnown}
       onChange={(next) => {

@@ -1,54 +1,39 @@
-import { Fragment, useState, type ReactElement } from 'react';
-import type { GroupSlot } from '../../model/group';
-import { Banner, Divider, Screen, Section } from '../../ui';
-import { useConnected, useTopic } from '../useApi';
-import { SequenceList } from '../sequences/list/SequenceList';
-import { BoardStrip } from '../virtualBoard/BoardStrip';
-import { Card } from './Card';
-import { RunTogether } from './RunTogether';
-import { useGroupRun } from './useGroupRun';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useState, type ReactElement } from 'react';
+import { Banner, Screen, Segments } from '../../ui';
+import { DrawingToggle, FoldingStrip } from '../control/FoldingStrip';
+import type { TabParams } from '../navigation/routes';
+import { useConnected } from '../useApi';
+import { SHELVES, type ShelfName } from './shelves';
 
-const NOTES = {
-  both: 'Run also starts the program of that number stored in the board, which escapes your limits.',
-  board: 'Run sends no pose. It starts the program stored in the board, which escapes your limits.',
-  pose: undefined,
-};
+const OPTIONS = (Object.keys(SHELVES) as ShelfName[]).map((name) => ({ value: name, label: name }));
 
 const OFFLINE = (
   <Banner tone="warning" message="Connect a device to run anything. You can still edit." />
 );
 
-export function GroupsScreen(): ReactElement {
-  const cards = useTopic('groups.cards');
-  const { groupRun } = useTopic('app.settings');
-  const connected = useConnected();
-  const [ticked, setTicked] = useState<GroupSlot[]>([]);
-  const { run, question } = useGroupRun();
-  const filled = cards.filter(({ group }) => group).map(({ slot }) => slot);
-  const selected = filled.filter((slot) => ticked.includes(slot));
-
-  const select = (slot: GroupSlot, on: boolean): void =>
-    setTicked(on ? [...selected, slot] : selected.filter((other) => other !== slot));
-
+export function GroupsScreen(props: BottomTabScreenProps<TabParams, 'Groups'>): ReactElement {
+  // A tap on the tab names no shelf, and returns to the last one.
+  const [lastShelf, setLastShelf] = useState<ShelfName>('Groups');
+  const shelf = props.route.params?.shelf ?? lastShelf;
+  if (shelf !== lastShelf) setLastShelf(shelf);
+  const Shelf = SHELVES[shelf];
+  const header = (
+    <>
+      <FoldingStrip />
+      <Segments
+        role="radio"
+        label="Show"
+        options={OPTIONS}
+        value={shelf}
+        trailing={<DrawingToggle />}
+        onChange={(next) => props.navigation.setParams({ shelf: next })}
+      />
+    </>
+  );
   return (
-    <Screen title="Groups" header={<BoardStrip />} notices={!connected && OFFLINE}>
-      <Section flush title="Groups" note={groupRun ? NOTES[groupRun] : undefined}>
-        {cards.map((card) => (
-          <Fragment key={card.slot}>
-            {card.slot > 1 && <Divider />}
-            <Card
-              {...card}
-              selected={selected.includes(card.slot)}
-              onSelect={(on) => select(card.slot, on)}
-              onRun={run}
-            />
-          </Fragment>
-        ))}
-        <Divider />
-        <RunTogether slots={selected} onRun={run} />
-      </Section>
-      <SequenceList />
-      {question}
+    <Screen title="Groups" header={header} notices={!useConnected() && OFFLINE}>
+      <Shelf />
     </Screen>
   );
 }

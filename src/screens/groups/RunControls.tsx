@@ -21,7 +21,7 @@ export function RunControls({ group, excluded, onRun }: RunControlsProps): React
   const { slot, repeat } = group;
 
   async function run(): Promise<void> {
-    if (fault === null) report(await onRun([slot], repeat > 1 ? repeat : null));
+    if (fault === null) report(await onRun([slot]));
   }
 
   return (

@@ -18,14 +18,20 @@ export function RunTogether({ slots, onRun }: RunTogetherProps): ReactElement {
   const about = JSON.stringify(cards.filter(({ slot }) => slots.includes(slot)));
 
   async function run(): Promise<void> {
-    const started = await onRun(slots, null);
+    const started = await onRun(slots);
     setRefusal(started.ok ? null : { reason: started.reason, about });
   }
 
   return (
     <Column padded gap="sm">
       {refusal?.about === about && <FieldError message={refusal.reason} />}
-      <Button icon={Layers} label="Run selected together" disabled={!connected} onPress={run} />
+      <Button
+        needsValidFields
+        icon={Layers}
+        label="Run selected together"
+        disabled={!connected}
+        onPress={run}
+      />
     </Column>
   );
 }

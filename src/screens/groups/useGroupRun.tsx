@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { Commands } from '../../client/types';
+import type { GroupSlot } from '../../model/group';
 import type { GroupRunMode } from '../../model/preferences';
 import { Column, Dialog, Divider, ListRow, report, Text } from '../../ui';
 import { useApi, useTopic, useWiring } from '../useApi';
@@ -13,19 +14,19 @@ export function useGroupRun(): { run: RunGroups; question: ReactElement } {
   const { profile } = useWiring();
   const isChosen = useTopic('app.settings', ({ groupRun }) => groupRun !== null);
   const storesPrograms = useTopic('joints.wiring', ({ board }) => board.storesPrograms);
-  const [waiting, setWaiting] = useState<Parameters<RunGroups> | null>(null);
+  const [waiting, setWaiting] = useState<GroupSlot[] | null>(null);
 
-  const run: RunGroups = async (slots, count) => {
-    if (isChosen || !storesPrograms) return groups.run(slots, count);
+  const run: RunGroups = async (slots) => {
+    if (isChosen || !storesPrograms) return groups.run(slots);
     const allowed = await groups.check(slots);
-    if (allowed.ok) setWaiting([slots, count]);
+    if (allowed.ok) setWaiting(slots);
     return allowed;
   };
 
   async function choose(groupRun: GroupRunMode): Promise<void> {
     setWaiting(null);
     void app.choose({ groupRun });
-    if (waiting) report(await groups.run(...waiting));
+    if (waiting) report(await groups.run(waiting));
   }
 
   const question = (

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { ChannelSetupScreen } from '../channels/ChannelSetupScreen';
 import { ImportScreen } from '../files/ImportScreen';
 import { GroupEditorScreen } from '../groups/editor/GroupEditorScreen';
+import { NewPoseScreen } from '../poses/NewPoseScreen';
+import { PoseScreen } from '../poses/PoseScreen';
 import { SequenceScreen } from '../sequences/editor/SequenceScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import type { StackParams } from './routes';
@@ -17,6 +19,8 @@ export function Navigator(): ReactElement {
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="GroupEditor" component={GroupEditorScreen} />
+      <Stack.Screen name="NewPose" component={NewPoseScreen} />
+      <Stack.Screen name="Pose" component={PoseScreen} />
       <Stack.Screen name="Sequence" component={SequenceScreen} />
       <Stack.Screen name="ChannelSetup" component={ChannelSetupScreen} />
     </Stack.Navigator>

@@ -5,10 +5,11 @@ import {
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { GroupSlot } from '../../model/group';
+import type { ShelfName } from '../groups/shelves';
 
 export type TabParams = {
   Control: undefined;
-  Groups: undefined;
+  Groups: { shelf: ShelfName } | undefined;
   Terminal: undefined;
   Remote: undefined;
 };
@@ -19,7 +20,9 @@ export type StackParams = {
   Settings: undefined;
   Import: undefined;
   GroupEditor: { slot: GroupSlot };
-  Sequence: { id: string };
+  NewPose: undefined;
+  Pose: { id: string };
+  Sequence: { id: string; stepId?: number; addsPoses?: boolean };
   ChannelSetup: { channel: number };
 };
 

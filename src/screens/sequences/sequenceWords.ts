@@ -1,7 +1,13 @@
 import { scaleAt, targetsOf, type Wiring } from '../../model/wiring';
 import type { Easing, Step } from '../../model/sequence';
 import { countOf, listChannels } from '../wording';
-import type { Summary } from './editor/editorProps';
+import type { EditorProps, Selected, Summary } from './editor/editorProps';
+
+export const NAME_FIELD = {
+  label: 'Sequence name',
+  placeholder: 'Pick and place, Walk…',
+  note: 'Over UDP, PLAY and this name start it.',
+};
 
 export const EASING_LABELS: Record<Easing, string> = {
   linear: 'Linear',
@@ -23,6 +29,13 @@ export function describeSteps({ stepCount, durationMs, channels }: Summary): str
   const parts = [countOf(stepCount, 'step'), formatTime(durationMs)];
   return (channels.length > 0 ? [...parts, listChannels(channels)] : parts).join(' · ');
 }
+
+export const describeRange = ({ index, count }: Selected): string =>
+  count === 1 ? `Step ${index + 1}` : `Steps ${index + 1}-${index + count}`;
+
+/** A new step goes after the selected ones, or at the end. */
+export const nextStepNumber = ({ selected, stepCount }: EditorProps['sequence']): number =>
+  (selected ? selected.index + selected.count : stepCount) + 1;
 
 export const describeExcluded = ({ count, orMore }: NonNullable<Summary['excluded']>): string =>
   `Cannot play: the set-up excludes ${countOf(count, 'step')}${orMore ? ' or more' : ''}`;

@@ -9,16 +9,20 @@ import { useBoardInView } from './useBoardInView';
 
 const BESIDE_DRAWING_DP = 56;
 
+export function useStripShown(): boolean {
+  const keyboardOpen = useKeyboardOpen();
+  const isShort = useIsShort();
+  return useBoardInView() && !keyboardOpen && !isShort;
+}
+
 /** The virtual board across the top of a narrow screen, with its controls a tap away. */
 export function BoardStrip(): ReactElement {
   const [benchOpen, setBenchOpen] = useState(false);
   const widthDp = useWindowDimensions().width - BESIDE_DRAWING_DP;
-  const inView = useBoardInView();
-  const keyboardOpen = useKeyboardOpen();
-  const isShort = useIsShort();
+  const isShown = useStripShown();
   return (
     <>
-      {inView && !keyboardOpen && !isShort && (
+      {isShown && (
         <View style={styles.strip}>
           <View style={styles.drawing}>
             <BoardDrawing widthDp={widthDp} />

@@ -7,7 +7,7 @@ import { Text } from '../basics/Text';
 import { Touchable, type TouchableProps } from '../controls/Touchable';
 
 interface ListRowProps extends Partial<
-  Pick<TouchableProps, 'onPress' | 'disabled' | 'aria-label'>
+  Pick<TouchableProps, 'onPress' | 'disabled' | 'aria-label' | 'aria-expanded'>
 > {
   title: string;
   note?: string;

@@ -31,6 +31,7 @@ export async function switchRemoteOn(phone) {
 /** From the Groups tab, and back to it. */
 export async function importFile(phone, name: string, text: string) {
   phone.files.offer(name, text);
+  await phone.tap('Sequences');
   await phone.tap('Import');
   await phone.tap('Choose a file');
   await phone.see('Importing moves no servo');

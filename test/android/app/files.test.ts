@@ -29,6 +29,7 @@ describeOnHermes('files', () => {
       await phone.see(words);
     }
     await phone.tap('Groups');
+    await phone.tap('Sequences');
     await phone.tap('Import');
 
     const xml = `\uFEFF${maestroXml([{ name: 'Épaule 🦾' }], [[100, '6000']])}`;

@@ -18,6 +18,9 @@ describeOnHermes('the screens', () => {
     await visit('Set up channel 1', 'Minimum');
     await phone.tap('Groups');
     await visit('Edit group 1', 'Try pose');
+    await phone.tap('Poses');
+    await visit('New pose', 'Capture pose');
+    await phone.tap('Sequences');
     await visit('Import', 'Choose');
     await phone.tap('New sequence');
     await phone.type('Sequence name', 'Wave');
@@ -40,6 +43,7 @@ describeOnHermes('the screens', () => {
 
   it('never take back a keystroke in a dialog, which would move the cursor', async () => {
     await phone.tap('Groups');
+    await phone.tap('Sequences');
     await phone.tap('New sequence');
     await phone.type('Sequence name', 'Wave');
     expect((await phone.screen.find('Sequence name')).props.text).toBe('Wave');

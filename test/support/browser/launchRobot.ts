@@ -25,7 +25,7 @@ export async function launchRobot(options?: Options) {
       }
     },
     async openSequence(name: string) {
-      await screens.tab('Groups');
+      await screens.openShelf('Sequences');
       await screens.press(new RegExp(`^${name}`));
     },
   });

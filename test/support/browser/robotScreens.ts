@@ -20,7 +20,13 @@ export function robotScreens(page: Page) {
     if ((await step(number).getAttribute('aria-pressed')) !== 'true') await step(number).click();
   }
 
+  async function openShelf(name: string) {
+    await role('tab', 'Groups').click();
+    await role('radio', name).click();
+  }
+
   return {
+    openShelf,
     role,
     button,
     field,
@@ -36,7 +42,7 @@ export function robotScreens(page: Page) {
       press(`Channel ${channel} nudge and set-up`, `Set up channel ${channel}`),
 
     async newSequence(name: string) {
-      await role('tab', 'Groups').click();
+      await openShelf('Sequences');
       await press('New sequence');
       await fill({ 'Sequence name': name });
       await press('Create');

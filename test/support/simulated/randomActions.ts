@@ -13,7 +13,7 @@ export const action = fc.oneof(
   fc.tuple(kind('stream'), fc.integer({ min: 5, max: 60 }), fc.integer({ min: 1, max: 30 })),
   fc.tuple(kind('drag'), fc.integer({ min: 5, max: 30 }), fc.integer({ min: -40, max: 40 })),
   fc.tuple(kind('group'), fc.integer({ min: 1, max: 2 }), fc.integer({ min: 1, max: 9 })),
-  fc.tuple(fc.constantFrom('play', 'home', 'raw', 'unended', 'stop', 'udp-stop')),
+  fc.tuple(fc.constantFrom('play', 'pose', 'home', 'raw', 'unended', 'stop', 'udp-stop')),
   {
     weight: 2,
     arbitrary: fc.tuple(fc.constantFrom('drive', 'pause', 'resume', 'leave', 'disconnect')),

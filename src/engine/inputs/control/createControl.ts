@@ -30,7 +30,7 @@ export function createControl(context: Context) {
   const live = createLiveSliders(context, states);
   const homingAtom = atom(false);
   const changes = createListeners();
-  let lastSpeed = { changeUs: 0, capMs: 0 };
+  let lastSpeed: { changeUs: number; capMs: number; isLive?: boolean } = { changeUs: 0, capMs: 0 };
   let lastSetChannel: number | null = null;
 
   atoms.sub(library.control.atom, changes.notify);
@@ -55,8 +55,8 @@ export function createControl(context: Context) {
       ),
     };
   }
-  const speedOf = ({ changeUs, capMs }: typeof lastSpeed): number =>
-    changeUs / Math.max(capMs, library.control.get().timeMs);
+  const speedOf = ({ changeUs, capMs, isLive }: typeof lastSpeed): number =>
+    changeUs / Math.max(capMs, isLive ? live.timeMs() : library.control.get().timeMs);
 
   function setPulse(channel: number, askedUs: number, options?: { send: boolean }): Result {
     const { profile, channels: wiredJoints } = joints.wiring();
@@ -67,9 +67,9 @@ export function createControl(context: Context) {
 
     const wantedUs = nearestStepUs(askedUs, profile.unit.range);
     const pulseUs = clamp(wantedUs, found.rangeUs);
-    lastSpeed = measure([{ channel, pulseUs }]);
     lastSetChannel = channel;
     const sends = pulseUs === wantedUs && options?.send !== false && library.control.get().live;
+    lastSpeed = { ...measure([{ channel, pulseUs }]), isLive: sends };
     if (sends && connection.isConnected()) live.send(channel, pulseUs);
     states.setPulse(channel, pulseUs);
     for (const follower of found.followers) {
@@ -114,6 +114,8 @@ export function createControl(context: Context) {
     /** To the joint's home. */
     centre: (channel: number) => setNear(channel, states.homeOf(channel)),
     setTimeMs: (timeMs: number) => library.control.update({ timeMs }),
+    /** Null follows the move time. */
+    setLiveTimeMs: (liveTimeMs: number | null) => library.control.update({ liveTimeMs }),
     setLive(on: boolean): void {
       if (!on) live.cancel();
       library.control.update({ live: on });

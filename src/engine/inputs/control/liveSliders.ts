@@ -20,11 +20,16 @@ export function createLiveSliders(context: Context, states: ChannelStates) {
     unwrittenUs.size > 0 &&
     unwrittenUs.has(joints.wiring().channels.get(channel)?.leader?.channel ?? channel);
 
+  function timeMs(): number {
+    const { liveTimeMs, timeMs: moveTimeMs } = library.control.get();
+    return Math.max(liveTimeMs ?? moveTimeMs, joints.wiring().profile.timeRangeMs.min);
+  }
+
   function sendLatest(channel: number): void {
     held.delete(channel);
     const pulseUs = unwrittenUs.get(channel);
     if (pulseUs === undefined) return;
-    const move = { targets: [{ channel, pulseUs }], timeMs: library.control.get().timeMs };
+    const move = { targets: [{ channel, pulseUs }], timeMs: timeMs() };
     const sent = motion.move(move, { input: SLIDERS });
     if (sent.ok) return;
     unwrittenUs.delete(channel);
@@ -64,6 +69,7 @@ export function createLiveSliders(context: Context, states: ChannelStates) {
   });
 
   return {
+    timeMs,
     /** Forgets values that the throttles still hold. */
     cancel,
     send(channel: number, pulseUs: number): void {

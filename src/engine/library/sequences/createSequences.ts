@@ -6,13 +6,15 @@ import {
   MAX_STEPS,
   sequenceNameKey,
   SequenceNameSchema,
+  SPEED_RANGE,
   type Sequence,
 } from '../../../model/sequence';
 import { StepList } from '../../../model/stepList';
 import { keyCountOf, MAX_KEYS, TOO_MANY_KEYS } from '../../../model/timeline/track';
-import { check } from '../../../support/check';
+import { check, clamp } from '../../../support/check';
 import { DONE, ok, refuse, type Result } from '../../../support/result';
 import type { Context } from '../../context';
+import type { PlaybackOptions } from '../../player/playback';
 
 const UNDO_DEPTH = 100;
 
@@ -22,6 +24,12 @@ type History = Record<'undo' | 'redo', Version[]>;
 const versionOf = ({ steps, tracks }: Version): Version => ({
   steps,
   tracks: tracks?.length ? tracks : undefined,
+});
+
+/** Its saved Loop and speed. */
+export const choiceOf = ({ loops, speed = 1 }: Sequence): PlaybackOptions => ({
+  passes: loops ? Infinity : 1,
+  speed,
 });
 
 /** The library of sequences. */
@@ -49,8 +57,15 @@ export function createSequences({ clock, library }: Context) {
   library.robots.onLeaving(() => histories.clear());
 
   return {
-    /** Loop and speed as last chosen, by sequence id. */
-    choicesAtom: atom<Record<string, { passes?: number; speed?: number } | undefined>>({}),
+    /** By id, for the sequences that have a Loop or speed of their own. */
+    choicesAtom: atom((get): Record<string, PlaybackOptions | undefined> => {
+      const chosen = get(library.sequences.atom).filter(({ loops, speed }) => loops || speed);
+      return Object.fromEntries(chosen.map((one) => [one.id, choiceOf(one)]));
+    }),
+    choose(sequence: Sequence, choice: Partial<PlaybackOptions>): void {
+      const { passes, speed } = { ...choiceOf(sequence), ...choice };
+      put({ ...sequence, loops: passes === Infinity, speed: clamp(speed, SPEED_RANGE) });
+    },
     findByName,
     /** Each change to the steps or keys raises the revision. */
     historyOf,
@@ -62,6 +77,12 @@ export function createSequences({ clock, library }: Context) {
       const created = { id: uuid(), name: name.value };
       put({ ...created, steps, createdAt: nextCreatedAt(all(), clock.wallMs()) });
       return ok(created);
+    },
+
+    duplicate(sequence: Sequence): { id: string; name: string } {
+      const created = { id: uuid(), name: freeName(sequence.name) };
+      put({ ...sequence, ...created, createdAt: nextCreatedAt(all(), clock.wallMs()) });
+      return created;
     },
 
     rename(sequence: Sequence, wantedName: string): Result {

@@ -45,7 +45,7 @@ export function MemberRow({ member, wiring, onChange }: MemberRowProps): ReactEl
           spokenUnit={scale.name}
           {...scale.range(found?.rangeUs ?? PULSE_RANGE_US)}
           step={scale.step}
-          fineStep={scale.fineStep}
+          fineStep={scale.dragStep}
           origin={found && scale.show(found.joint.homeUs)}
           disabled={!found || found.leader !== null}
           onChange={setPulse}

@@ -1,47 +1,76 @@
 import Redo from 'lucide-react-native/icons/redo-2';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { EmptyState, IconButton, Row } from '../../../ui';
+import type { StepRef } from '../../../api/sequences';
+import { EmptyState, IconButton, Row, Segments } from '../../../ui';
+import { FoldingStrip } from '../../control/FoldingStrip';
 import { useSideBySide } from '../../control/useSideBySide';
 import type { RouteProps } from '../../navigation/routes';
 import { StackScreen } from '../../navigation/StackScreen';
 import { useApi, useTopic, useTopicFor } from '../../useApi';
-import { BoardStrip } from '../../virtualBoard/BoardStrip';
 import { PosePane } from '../pose/PosePane';
+import { SelectionForm, type FormName } from '../steps/SelectionForm';
 import { StepsPane } from '../steps/StepsPane';
 import type { EditorProps } from './editorProps';
-import { PaneTabs, type PaneName } from './PaneTabs';
 import { TitleActions } from './TitleActions';
 
+type PaneName = 'steps' | 'pose';
+
 export function SequenceScreen({ route }: RouteProps<'Sequence'>): ReactElement {
-  const [stepId, select] = useState<number | null>(null);
-  const { id } = route.params;
-  const selection = useMemo(() => ({ id, stepId }), [id, stepId]);
+  const { id, stepId = null, addsPoses = false } = route.params;
+  const [ends, setEnds] = useState<Omit<StepRef, 'id'>>({ stepId, throughId: null });
+  const [form, setForm] = useState<FormName | null>(null);
+  const selection = useMemo(() => ({ id, ...ends }), [id, ends]);
+  const select = useCallback<EditorProps['select']>(
+    (stepId, throughId = null) => setEnds({ stepId, throughId }),
+    [],
+  );
   // A deferred render gives way to moves, which share its thread on a phone.
   const sequence = useDeferredValue(useTopicFor('sequences.opened', selection));
-  if (sequence) return <Editor {...{ sequence, selection, select }} />;
   return (
-    <StackScreen title="Sequence">
-      {sequence === null && (
-        <EmptyState
-          icon={SearchX}
-          title="This sequence is gone"
-          message="Go back for the others."
-        />
+    <>
+      {sequence ? (
+        <Editor {...{ sequence, selection, select, addsPoses }} onOpenForm={setForm} />
+      ) : (
+        <StackScreen title="Sequence">
+          {sequence === null && (
+            <EmptyState
+              icon={SearchX}
+              title="This sequence is gone"
+              message="Go back for the others."
+            />
+          )}
+        </StackScreen>
       )}
-    </StackScreen>
+      {form && (
+        <SelectionForm name={form} {...{ sequence, selection }} onClose={() => setForm(null)} />
+      )}
+    </>
   );
 }
 
-const Editor = memo(function Editor(editor: EditorProps) {
+interface OpenedProps extends EditorProps {
+  /** It opens with the poses laid out. */
+  addsPoses: boolean;
+  onOpenForm(name: FormName): void;
+}
+
+const Editor = memo(function Editor({ addsPoses, onOpenForm, ...editor }: OpenedProps) {
   const { id, name, stepCount, canUndo, canRedo } = editor.sequence;
   const { undo, redo } = useApi().sequences;
   const sideBySide = useSideBySide();
   const recording = useTopic('sequences.take', (take) => take?.sequenceId === id);
-  const [pane, setPane] = useState<PaneName>(stepCount === 0 || recording ? 'pose' : 'steps');
+  const [pane, setPane] = useState<PaneName>(
+    (stepCount === 0 && !addsPoses) || recording ? 'pose' : 'steps',
+  );
+  const [isAdding, setAdding] = useState(addsPoses);
+  const panes = [
+    { value: 'pose', label: 'Pose' },
+    { value: 'steps', label: `Steps (${stepCount})` },
+  ] as const;
   const undoRedo = (
     <Row gap="none">
       <IconButton icon={Undo} label="Undo edit" disabled={!canUndo} onPress={() => undo(id)} />
@@ -49,6 +78,11 @@ const Editor = memo(function Editor(editor: EditorProps) {
     </Row>
   );
   const openPose = sideBySide ? undefined : () => setPane('pose');
+
+  function addPoses(): void {
+    setPane('steps');
+    setAdding(true);
+  }
 
   return (
     <StackScreen
@@ -59,20 +93,29 @@ const Editor = memo(function Editor(editor: EditorProps) {
       actions={
         <>
           {sideBySide && undoRedo}
-          <TitleActions {...editor} />
+          <TitleActions {...editor} onAddPoses={addPoses} />
         </>
       }
       header={
         !sideBySide && (
           <>
-            <BoardStrip />
-            <PaneTabs {...{ pane, stepCount }} onChange={setPane} trailing={undoRedo} />
+            <FoldingStrip />
+            <Segments
+              role="tab"
+              label="Pane"
+              options={panes}
+              value={pane}
+              onChange={setPane}
+              trailing={undoRedo}
+            />
           </>
         )
       }
     >
       <View style={styles.panes}>
-        {(sideBySide || pane === 'steps') && <StepsPane {...editor} onAddSteps={openPose} />}
+        {(sideBySide || pane === 'steps') && (
+          <StepsPane {...editor} {...{ isAdding, setAdding, onOpenForm }} onAddSteps={openPose} />
+        )}
         {sideBySide && <View style={styles.rule} />}
         {(sideBySide || pane === 'pose') && <PosePane {...editor} showsBoard={sideBySide} />}
       </View>

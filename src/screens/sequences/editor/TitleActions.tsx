@@ -1,6 +1,8 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Cpu from 'lucide-react-native/icons/cpu';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -8,18 +10,30 @@ import { useState, type ReactElement } from 'react';
 import { Dialog, IconButton, ListRow, report, Row, showError, showToast } from '../../../ui';
 import { StoreDialog } from '../../boardMemory/StoreDialog';
 import { ExportSequenceButton } from '../../files/ExportSequenceButton';
+import { NameDialog } from '../../forms/NameDialog';
 import { useAppNavigation } from '../../navigation/routes';
-import { useApi, useUndoable, useWiring } from '../../useApi';
-import { NameDialog } from '../NameDialog';
+import { PairingsRow } from '../../poses/mirroring';
+import { PairingsDialog } from '../../poses/PairingsDialog';
+import { useApi, useTopic, useUndoable, useWiring } from '../../useApi';
+import { NAME_FIELD } from '../sequenceWords';
+import { SelectDialog } from '../steps/rangeDialogs';
 import type { EditorProps } from './editorProps';
 
-export function TitleActions({ sequence, selection }: EditorProps): ReactElement {
+export function TitleActions({
+  onAddPoses,
+  ...editor
+}: EditorProps & { onAddPoses(): void }): ReactElement {
+  const { sequence, selection } = editor;
   const { id, name, selected } = sequence;
   const { sequences } = useApi();
   const showUndoable = useUndoable();
   const canStore = useWiring().profile.memory !== null;
+  const hasPoses = useTopic('poses.all', (poses) => poses.length > 0);
+  const isPaired = useTopic('poses.pairings', (pairings) => pairings.length > 0);
   const navigation = useAppNavigation();
-  const [open, setOpen] = useState<'menu' | 'rename' | 'store' | null>(null);
+  const [open, setOpen] = useState<'menu' | 'rename' | 'store' | 'select' | 'pairings' | null>(
+    null,
+  );
   const close = (): void => setOpen(null);
 
   async function playFrom(): Promise<void> {
@@ -42,12 +56,22 @@ export function TitleActions({ sequence, selection }: EditorProps): ReactElement
 
   return (
     <Row gap="none">
+      {hasPoses && <IconButton icon={ListPlus} label="Add poses" onPress={onAddPoses} />}
       <ExportSequenceButton sequenceId={id} />
       <IconButton icon={EllipsisVertical} label="More" onPress={() => setOpen('menu')} />
       <Dialog flush visible={open === 'menu'} title={name} onClose={close}>
         {selected && (
           <ListRow icon={Play} title={`Play from step ${selected.index + 1}`} onPress={playFrom} />
         )}
+        {sequence.stepCount > 0 && (
+          <ListRow
+            icon={ListChecks}
+            title="Select steps"
+            note="To copy, move, retime, reverse or mirror them."
+            onPress={() => setOpen('select')}
+          />
+        )}
+        {isPaired && <PairingsRow onPress={() => setOpen('pairings')} />}
         <ListRow icon={Pencil} title="Rename" onPress={() => setOpen('rename')} />
         <ListRow icon={Copy} title="Duplicate sequence" onPress={duplicate} />
         {canStore && (
@@ -61,8 +85,11 @@ export function TitleActions({ sequence, selection }: EditorProps): ReactElement
         <ListRow danger icon={Trash} title="Delete sequence" onPress={remove} />
       </Dialog>
       {open === 'store' && <StoreDialog sequenceId={id} onClose={close} />}
+      {open === 'select' && <SelectDialog {...editor} onClose={close} />}
+      {open === 'pairings' && <PairingsDialog confirmLabel="Save" onClose={close} />}
       {open === 'rename' && (
         <NameDialog
+          field={NAME_FIELD}
           title="Rename"
           name={name}
           confirmLabel="Save"

@@ -7,5 +7,8 @@ export interface EditorProps {
   sequence: NonNullable<ValueOf<'sequences.opened'>>;
   /** The step last tapped, of which `sequence.selected` tells a frame later. */
   selection: StepRef;
-  select(stepId: number | null): void;
+  /** With `throughId`, a range. */
+  select(stepId: number | null, throughId?: number | null): void;
 }
+
+export type Selected = NonNullable<EditorProps['sequence']['selected']>;

@@ -2,22 +2,22 @@ import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import FileInput from 'lucide-react-native/icons/file-input';
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, useState, type ReactElement } from 'react';
-import { Button, Column, Divider, EmptyState, Section, Text, TextField } from '../../../ui';
+import { Button, Divider, EmptyState, Section } from '../../../ui';
+import { NameDialog } from '../../forms/NameDialog';
+import { Found, useFinder } from '../../groups/finding';
 import { useAppNavigation } from '../../navigation/routes';
 import { useApi, useTopicFor } from '../../useApi';
-import { NameDialog } from '../NameDialog';
+import { NAME_FIELD } from '../sequenceWords';
 import { SequenceRow } from './SequenceRow';
 
-/** An import can bring a thousand, and this list shares its scrolling with the groups. */
 const PAGE_LENGTH = 10;
 
 export function SequenceList(): ReactElement {
   const { sequences } = useApi();
   const navigation = useAppNavigation();
   const [naming, setNaming] = useState(false);
-  const [query, setQuery] = useState('');
-  const [shownCount, setShownCount] = useState(PAGE_LENGTH);
-  const list = useTopicFor('sequences.list', { query, count: shownCount });
+  const finder = useFinder(PAGE_LENGTH);
+  const list = useTopicFor('sequences.list', { query: finder.query, count: finder.count });
   const { total = 0, foundCount = 0, shown = [] } = list ?? {};
 
   const actions = (
@@ -47,27 +47,17 @@ export function SequenceList(): ReactElement {
           message="A sequence plays poses in order: a pick-and-place, a gait, a wave. Make a new one, or import a file."
         />
       )}
-      {(total > PAGE_LENGTH || query !== '') && (
-        <Column padded>
-          <TextField label="Find a sequence" value={query} onChangeText={setQuery} />
-          {foundCount === 0 && <Text variant="note">No name contains that.</Text>}
-        </Column>
-      )}
-      {shown.map((sequence, index) => (
-        <Fragment key={sequence.id}>
-          {index > 0 && <Divider />}
-          <SequenceRow sequence={sequence} />
-        </Fragment>
-      ))}
-      {foundCount > shownCount && (
-        <Button
-          variant="quiet"
-          label={`Show more (${foundCount - shownCount} left)`}
-          onPress={() => setShownCount(shownCount + PAGE_LENGTH)}
-        />
-      )}
+      <Found noun="sequence" {...{ finder, total, foundCount }}>
+        {shown.map((sequence, index) => (
+          <Fragment key={sequence.id}>
+            {index > 0 && <Divider />}
+            <SequenceRow sequence={sequence} />
+          </Fragment>
+        ))}
+      </Found>
       {naming && (
         <NameDialog
+          field={NAME_FIELD}
           title="New sequence"
           name=""
           confirmLabel="Create"

@@ -53,7 +53,7 @@ export function SequencePlot({ sequence, select }: EditorProps): ReactElement {
 
   const band = selected && {
     left: (selected.startMs - fromMs) / msPerDp,
-    width: Math.max(2, (selected.step.moveMs + selected.step.holdMs) / msPerDp),
+    width: Math.max(2, selected.durationMs / msPerDp),
   };
 
   return (

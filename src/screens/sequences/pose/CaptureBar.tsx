@@ -2,56 +2,53 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
-import { report, Row, showError, showToast, Text } from '../../../ui';
-import { useApi, useConnected, useTopic } from '../../useApi';
-import { LiveSwitch } from '../../control/MoveControls';
-import { listChannels } from '../../wording';
+import { report, Row, showError, showToast } from '../../../ui';
+import { useApi, useConnected, useTopic, useUndoable } from '../../useApi';
+import { CapturedChannels } from '../../control/posing';
 import type { EditorProps } from '../editor/editorProps';
+import { nextStepNumber } from '../sequenceWords';
 import { Tool } from '../Tool';
 
-const FILL = { flex: 1 };
-const INSET = { paddingHorizontal: 8 };
-
 export function CaptureBar({ sequence, selection, select }: EditorProps): ReactElement {
-  const { id, stepCount, selected } = sequence;
-  const { sequences } = useApi();
+  const { id, selected } = sequence;
+  const { poses, sequences } = useApi();
   const connected = useConnected();
   const captured = useTopic('control.captured');
-  const number = selected && selected.index + 1;
+  const showUndoable = useUndoable();
+  const number = selected?.count === 1 ? selected.index + 1 : undefined;
+  const poseName = number && selected?.poseName;
   const record = () => sequences.record(id).then(report);
 
   async function capture(): Promise<void> {
     const added = await sequences.capture(selection);
-    if (added.ok) select(added.value);
+    if (added.ok) select(added.value.stepId);
     else showError(added.reason);
   }
 
   async function update(): Promise<void> {
-    if (report(await sequences.teach(selection))) showToast(`Step ${number} now has this pose`);
+    if (poseName) {
+      const message = `Updated "${poseName}", and every step that uses it`;
+      showUndoable(await poses.update(selected.step.poseId!), message);
+    } else if (report(await sequences.teach(selection))) {
+      showToast(`Step ${number} now has this pose`);
+    }
   }
 
   return (
     <>
-      <Row gap="lg" style={INSET}>
-        <Text variant="note" style={FILL}>
-          {captured.length > 0
-            ? `Captures ${listChannels(captured)}`
-            : 'Move a slider or switch on a channel'}
-        </Text>
-        <LiveSwitch />
-      </Row>
+      <CapturedChannels channels={captured} />
       <Row gap="xs">
         <Tool icon={CircleDot} label="Record" disabled={!connected} onPress={record} />
         <Tool
           icon={RefreshCw}
-          label={number ? `Update ${number}` : 'Update'}
+          label={number ? `Update ${poseName || number}` : 'Update'}
           disabled={!number}
           onPress={update}
         />
         <Tool
           primary
           icon={Plus}
-          label={`Capture step ${(number ?? stepCount) + 1}`}
+          label={`Capture step ${nextStepNumber(sequence)}`}
           onPress={capture}
         />
       </Row>

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
+  useCallback,
   useDeferredValue,
   useEffect,
   useEffectEvent,
@@ -9,11 +10,13 @@ import {
   type ReactElement,
 } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { isWithin, type Range } from '../../../support/check';
 import { useTopicFor, useWiring } from '../../useApi';
 import type { EditorProps } from '../editor/editorProps';
 import { useRun } from '../playback/useTransport';
 import { describeChange, describeTiming } from '../sequenceWords';
 import { StepRow } from './StepRow';
+import { useSelectIndexes } from './useSelectIndexes';
 
 /** Each item of the list is a window of this many steps, which it asks the engine for. */
 const WINDOW_STEPS = 10;
@@ -22,7 +25,8 @@ const ROW_DP = 52;
 const FOLLOWED_FROM_MS = 200;
 const NO_ANCHOR = { disabled: true };
 
-export function StepList({ sequence, selection, select }: EditorProps): ReactElement {
+export function StepList(props: EditorProps & { offersRange: boolean }): ReactElement {
+  const { sequence, selection, select, offersRange } = props;
   const { id, stepCount, durationMs, selected } = sequence;
   const list = useRef<FlashListRef<number>>(null);
   const [loaded, setLoaded] = useState(false);
@@ -58,6 +62,22 @@ export function StepList({ sequence, selection, select }: EditorProps): ReactEle
     if (loaded) reveal(selected?.index);
   }, [loaded, selected?.index]);
 
+  const first = selected?.index ?? -1;
+  const last = first + (selected?.count ?? 1) - 1;
+  const range = offersRange && selected ? { min: first, max: last } : null;
+  const selectIndexes = useSelectIndexes(id, select);
+  /** A tick takes the range as far as that step. Unticking ends it just short of there. */
+  const onTick = useCallback(
+    (index: number) => {
+      if (index < first || index > last)
+        void selectIndexes(Math.min(first, index), Math.max(last, index));
+      else if (first === last) select(null);
+      else
+        void (index === first ? selectIndexes(first + 1, last) : selectIndexes(first, index - 1));
+    },
+    [first, last, select, selectIndexes],
+  );
+
   const isFollowed = durationMs >= stepCount * FOLLOWED_FROM_MS;
   const playing = useRun(id, ({ stepIndex }) => (isFollowed ? stepIndex : undefined));
   const lastPlaying = useRef(playing);
@@ -75,15 +95,22 @@ export function StepList({ sequence, selection, select }: EditorProps): ReactEle
       onLoad={() => setLoaded(true)}
       renderItem={({ item: from }) => (
         <View style={{ height: Math.min(WINDOW_STEPS, stepCount - from) * rowDp }}>
-          <Rows {...{ from, rowDp, selection, select }} />
+          <Rows {...{ from, rowDp, selection, select, range, onTick }} />
         </View>
       )}
     />
   );
 }
 
-function Rows(props: Omit<EditorProps, 'sequence'> & { from: number; rowDp: number }) {
-  const { from, rowDp, selection, select } = props;
+interface RowsProps extends Omit<EditorProps, 'sequence'> {
+  from: number;
+  rowDp: number;
+  /** The indexes that are ticked. With null there are no boxes. */
+  range: Range | null;
+  onTick(index: number): void;
+}
+
+function Rows({ from, rowDp, selection, select, range, onTick }: RowsProps) {
   const { id } = selection;
   const wiring = useWiring();
   const window = useDeferredValue(
@@ -94,16 +121,17 @@ function Rows(props: Omit<EditorProps, 'sequence'> & { from: number; rowDp: numb
   );
   // A recycled item still holds the steps of its last place.
   if (window?.from !== from) return null;
-  return window.rows.map(({ stepId, step, fault }, offset) => (
+  return window.rows.map(({ stepId, step, poseName, fault }, offset) => (
     <StepRow
       key={stepId}
-      {...{ stepId, fault, rowDp }}
+      {...{ stepId, poseName, fault, rowDp, onTick }}
       number={from + offset + 1}
       name={step.name}
       change={describeChange(wiring, step, window.rows[offset - 1]?.step ?? window.before)}
       timing={describeTiming(step)}
       playing={playing === from + offset}
-      selected={stepId === selection.stepId}
+      ticked={range && isWithin(from + offset, range)}
+      selected={stepId === selection.stepId && !selection.throughId}
       onSelect={select}
     />
   ));

@@ -1,12 +1,15 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Button, Divider, EmptyState } from '../../../ui';
+import { useTopic } from '../../useApi';
 import { Pane } from '../editor/Pane';
 import type { EditorProps } from '../editor/editorProps';
 import { PlaybackNotices } from '../playback/PlaybackNotices';
 import { TransportBar } from '../playback/TransportBar';
 import { SequencePlot } from '../plot/SequencePlot';
+import { PosePalette } from './PosePalette';
+import type { FormName } from './SelectionForm';
 import { StepList } from './StepList';
 import { StepTools } from './StepTools';
 
@@ -15,45 +18,68 @@ const PLOT_FROM_HEIGHT_DP = 480;
 /** A list that grows past this measures its rows afresh. */
 const LONG_FROM_STEPS = 2000;
 const LIST = { flexGrow: 1, flexShrink: 1, flexBasis: 130 };
+const FILL = { flexGrow: 1 };
+const FROM_SLIDERS = 'Pose the robot with the sliders and capture a step, or record it moving.';
+const FROM_POSES = 'Tap the poses in the order in which they should play.';
 
 interface StepsPaneProps extends EditorProps {
+  /** The poses are laid out in the place of the tools. */
+  isAdding: boolean;
+  setAdding(isAdding: boolean): void;
+  onOpenForm(name: FormName): void;
   /** Not given when the sliders are already in view. */
   onAddSteps?(): void;
 }
 
-export function StepsPane({ onAddSteps, ...editor }: StepsPaneProps): ReactElement {
-  const { sequence } = editor;
+export function StepsPane(props: StepsPaneProps): ReactElement {
+  const { isAdding, setAdding, onAddSteps, onOpenForm, ...editor } = props;
+  const { id, stepCount, selected } = editor.sequence;
   const isLow = useWindowDimensions().height < PLOT_FROM_HEIGHT_DP;
-  if (sequence.stepCount === 0) {
+  const hasPoses = useTopic('poses.all', (poses) => poses.length > 0);
+
+  function finishAdding(): void {
+    setAdding(false);
+    editor.select(null);
+  }
+  const palette = isAdding && hasPoses && <PosePalette {...editor} onDone={finishAdding} />;
+
+  if (stepCount === 0) {
     return (
-      <Pane tools={null}>
-        <EmptyState
-          icon={ListPlus}
-          title="No steps yet"
-          message="Pose the robot with the sliders and capture a step, or record it moving."
-        >
-          {onAddSteps && <Button variant="primary" label="Pose the robot" onPress={onAddSteps} />}
-        </EmptyState>
+      <Pane tools={palette}>
+        <ScrollView contentContainerStyle={FILL}>
+          <EmptyState
+            icon={ListPlus}
+            title="No steps yet"
+            message={palette ? FROM_POSES : FROM_SLIDERS}
+          >
+            {!palette && hasPoses && (
+              <Button label="Pick from poses" onPress={() => setAdding(true)} />
+            )}
+            {!palette && onAddSteps && (
+              <Button variant="primary" label="Pose the robot" onPress={onAddSteps} />
+            )}
+          </EmptyState>
+        </ScrollView>
       </Pane>
     );
   }
 
-  const tools = (
+  const tools = palette || (
     <>
-      {sequence.selected && (
+      {selected && (
         <>
-          <StepTools {...editor} />
+          <StepTools {...editor} {...{ selected, onOpenForm }} />
           <Divider />
         </>
       )}
-      <TransportBar id={sequence.id} />
+      <TransportBar id={id} />
     </>
   );
   return (
-    <Pane tools={tools} notices={<PlaybackNotices {...editor} />}>
-      {!isLow && <SequencePlot {...editor} />}
+    <Pane tools={tools} notices={!palette && <PlaybackNotices {...editor} />}>
+      {!isLow && !palette && <SequencePlot {...editor} />}
       <View style={LIST}>
-        <StepList key={String(sequence.stepCount > LONG_FROM_STEPS)} {...editor} />
+        <StepList key={String(stepCount > LONG_FROM_STEPS)} {...editor} offersRange={!palette} />
       </View>
     </Pane>
   );

@@ -7,57 +7,75 @@ import {
   targetsOf,
   type Wiring,
 } from '../../../model/wiring';
-import type { Target } from '../../../model/pose';
+import { pulsesByChannel, type Target } from '../../../model/pose';
 import { StepSchema, type Easing, type Step } from '../../../model/sequence';
 import { check, wholeNumber } from '../../../support/check';
 import { findFaults, numberIn, type Faults } from '../../forms/useForm';
+import type { Selected } from '../editor/editorProps';
 
-export interface StepDraft {
-  name: string;
-  /** Its number in the sequence, from 1. */
-  place: string;
+export interface TimingDraft {
   moveMs: string;
   holdMs: string;
   easing: Easing;
+}
+
+export interface StepDraft extends TimingDraft {
+  name: string;
+  /** Its number in the sequence, from 1. */
+  place: string;
   /** Whether every other step takes this one's times and easing too. */
   retimesAll: boolean;
+  /** Whether it stays linked to its pose. */
+  isLinked: boolean;
   /** By channel. An empty one is left out of the pose. */
   pulses: Record<number, string>;
 }
 
-export const draftOf = (
-  { name = '', moveMs, holdMs, easing, pose }: Step,
-  index: number,
-  wiring: Wiring,
-): StepDraft => ({
-  name,
-  place: String(index + 1),
+export const timingDraftOf = ({ moveMs, holdMs, easing }: Step): TimingDraft => ({
   moveMs: String(moveMs),
   holdMs: String(holdMs),
   easing,
+});
+
+export const timingOf = (draft: TimingDraft): Omit<Step, 'pose'> => ({
+  moveMs: numberIn(draft.moveMs),
+  holdMs: draft.holdMs.trim() === '' ? 0 : numberIn(draft.holdMs),
+  easing: draft.easing,
+});
+
+export const draftOf = ({ step, index, poseName }: Selected, wiring: Wiring): StepDraft => ({
+  ...timingDraftOf(step),
+  name: step.name ?? '',
+  place: String(index + 1),
   retimesAll: false,
+  isLinked: !!poseName,
   pulses: Object.fromEntries(
-    targetsOf(pose, wiring).map(({ channel, pulseUs }) => [
+    targetsOf(step.pose, wiring).map(({ channel, pulseUs }) => [
       channel,
       String(scaleAt(wiring, channel).show(pulseUs)),
     ]),
   ),
 });
 
-const typedTargets = ({ pulses }: StepDraft, wiring: Wiring): Target[] =>
-  Object.entries(pulses)
+/** What is shown is rounded, so a number that was left alone keeps the pulse that it had. */
+function typedTargets({ pulses }: StepDraft, before: Step, wiring: Wiring): Target[] {
+  const pulsesBefore = pulsesByChannel(targetsOf(before.pose, wiring));
+  return Object.entries(pulses)
     .filter(([, text]) => text.trim() !== '')
-    .map(([channel, text]) => ({
-      channel: Number(channel),
-      pulseUs: scaleAt(wiring, Number(channel)).read(numberIn(text)),
-    }));
+    .map(([key, text]) => {
+      const channel = Number(key);
+      const scale = scaleAt(wiring, channel);
+      const oldUs = pulsesBefore[channel];
+      const isSame = oldUs !== undefined && scale.show(oldUs) === numberIn(text);
+      return { channel, pulseUs: isSame ? oldUs : scale.read(numberIn(text)) };
+    });
+}
 
-export const stepOf = (draft: StepDraft, wiring: Wiring): Step => ({
+export const stepOf = (draft: StepDraft, before: Step, wiring: Wiring): Step => ({
   ...(draft.name.trim() !== '' && { name: draft.name.trim() }),
-  pose: poseOf(typedTargets(draft, wiring), wiring),
-  moveMs: numberIn(draft.moveMs),
-  holdMs: draft.holdMs.trim() === '' ? 0 : numberIn(draft.holdMs),
-  easing: draft.easing,
+  ...(draft.isLinked && { poseId: before.poseId }),
+  ...timingOf(draft),
+  pose: draft.isLinked ? before.pose : poseOf(typedTargets(draft, before, wiring), wiring),
 });
 
 function findPulseFault(
@@ -78,14 +96,19 @@ function findPulseFault(
 }
 
 /** A pulse's fault is under its channel's number. */
-export function findDraftFaults(draft: StepDraft, wiring: Wiring, stepCount: number): Faults {
+export function findDraftFaults(
+  draft: StepDraft,
+  before: Step,
+  wiring: Wiring,
+  stepCount: number,
+): Faults {
   const schema = v.object({
     ...StepSchema.entries,
     place: wholeNumber('place', { min: 1, max: stepCount }),
   });
-  const targets = typedTargets(draft, wiring);
+  const targets = draft.isLinked ? [] : typedTargets(draft, before, wiring);
   return {
-    ...findFaults(schema, { ...stepOf(draft, wiring), place: numberIn(draft.place) }),
+    ...findFaults(schema, { ...stepOf(draft, before, wiring), place: numberIn(draft.place) }),
     ...Object.fromEntries(
       targets.map((one) => [
         one.channel,

@@ -1,9 +1,10 @@
 import { useRef, useState, type ReactElement } from 'react';
 import type { Result } from '../../support/result';
-import { Button, TextField } from '../../ui';
-import { FormDialog } from '../forms/FormDialog';
+import { Button, TextField, type TextFieldProps } from '../../ui';
+import { FormDialog } from './FormDialog';
 
-interface NameDialogProps {
+export interface NameDialogProps {
+  field: Pick<TextFieldProps, 'label' | 'placeholder' | 'note'>;
   title: string;
   name: string;
   confirmLabel: string;
@@ -36,9 +37,7 @@ export function NameDialog(props: NameDialogProps): ReactElement {
       <TextField
         autoFocus
         selectTextOnFocus
-        label="Sequence name"
-        placeholder="Pick and place, Walk…"
-        note="Over UDP, PLAY and this name start it."
+        {...props.field}
         value={typed}
         error={fault}
         onChangeText={(text) => {

@@ -1,0 +1,44 @@
+import { memo, type ReactElement } from 'react';
+import { steerableChannels } from '../../model/wiring';
+import { Column, Row, Skippable, Text } from '../../ui';
+import { ServoTools } from '../servos/ServoTools';
+import { useWiring } from '../useApi';
+import { listChannels } from '../wording';
+import { ChannelRow } from './ChannelRow';
+import { DrawingToggle } from './FoldingStrip';
+import { LiveSwitch, MoveButtons, MoveTime } from './MoveControls';
+
+const NOTE = { flex: 1, paddingLeft: 4 };
+
+/** Control's own sliders, so that posing and capturing need no trip between tabs. */
+export const PosingSliders = memo(function PosingSliders({ note }: { note: string }) {
+  const channels = steerableChannels(useWiring());
+  return (
+    <>
+      <Skippable label="Skip the channels">
+        <ServoTools />
+        {channels.map((channel) => (
+          <ChannelRow key={channel.joint.channel} wired={channel} roomy={false} />
+        ))}
+      </Skippable>
+      <Column padded gap="sm">
+        <MoveTime />
+        <MoveButtons />
+        <Text variant="note">{note}</Text>
+      </Column>
+    </>
+  );
+});
+
+/** The line above a Capture button. */
+export const CapturedChannels = ({ channels }: { channels: readonly number[] }): ReactElement => (
+  <Row gap="xs">
+    <Text variant="note" style={NOTE}>
+      {channels.length > 0
+        ? `Captures ${listChannels(channels)}`
+        : 'Move a slider or switch on a channel'}
+    </Text>
+    <LiveSwitch />
+    <DrawingToggle />
+  </Row>
+);

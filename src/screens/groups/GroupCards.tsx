@@ -1,0 +1,46 @@
+import { Fragment, useState, type ReactElement } from 'react';
+import type { GroupSlot } from '../../model/group';
+import { Divider, Section } from '../../ui';
+import { useTopic } from '../useApi';
+import { Card } from './Card';
+import { RunTogether } from './RunTogether';
+import { useGroupRun } from './useGroupRun';
+
+const NOTES = {
+  both: 'Run also starts the program of that number stored in the board, which escapes your limits.',
+  board: 'Run sends no pose. It starts the program stored in the board, which escapes your limits.',
+  pose: undefined,
+};
+
+export function GroupCards(): ReactElement {
+  const cards = useTopic('groups.cards');
+  const { groupRun } = useTopic('app.settings');
+  const [ticked, setTicked] = useState<GroupSlot[]>([]);
+  const { run, question } = useGroupRun();
+  const filled = cards.filter(({ group }) => group).map(({ slot }) => slot);
+  const selected = filled.filter((slot) => ticked.includes(slot));
+
+  const select = (slot: GroupSlot, on: boolean): void =>
+    setTicked(on ? [...selected, slot] : selected.filter((other) => other !== slot));
+
+  return (
+    <>
+      <Section flush title="Groups" note={groupRun ? NOTES[groupRun] : undefined}>
+        {cards.map((card) => (
+          <Fragment key={card.slot}>
+            {card.slot > 1 && <Divider />}
+            <Card
+              {...card}
+              selected={selected.includes(card.slot)}
+              onSelect={(on) => select(card.slot, on)}
+              onRun={run}
+            />
+          </Fragment>
+        ))}
+        <Divider />
+        <RunTogether slots={selected} onRun={run} />
+      </Section>
+      {question}
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import type { ComponentType } from 'react';
+import { PoseList } from '../poses/PoseList';
+import { SequenceList } from '../sequences/list/SequenceList';
+import { GroupCards } from './GroupCards';
+
+/** What the Groups tab holds, each one tap away. */
+export const SHELVES = {
+  Groups: GroupCards,
+  Poses: PoseList,
+  Sequences: SequenceList,
+} satisfies Record<string, ComponentType>;
+
+export type ShelfName = keyof typeof SHELVES;

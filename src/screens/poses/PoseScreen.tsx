@@ -1,0 +1,100 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import type { NamedPose } from '../../model/namedPose';
+import { targetsOf } from '../../model/wiring';
+import { Button, EmptyState, ListRow, report, Row, Section } from '../../ui';
+import { ChannelRow } from '../control/ChannelRow';
+import { FoldingStrip } from '../control/FoldingStrip';
+import { LiveSwitch } from '../control/MoveControls';
+import { PosePins } from '../groups/PosePins';
+import { useAppNavigation, type RouteProps } from '../navigation/routes';
+import { StackScreen } from '../navigation/StackScreen';
+import { ServoTools } from '../servos/ServoTools';
+import { useApi, useTopic, useTopicFor, useUndoable, useWiring } from '../useApi';
+import { countOf } from '../wording';
+import { PoseActions } from './PoseActions';
+import { describeUses } from './poseWords';
+
+const TIGHT = { paddingHorizontal: 8 };
+
+export function PoseScreen({ route }: RouteProps<'Pose'>): ReactElement {
+  const pose = useTopic('poses.all', (all) => all.find(({ id }) => id === route.params.id));
+  if (pose) return <Opened pose={pose} />;
+  return (
+    <StackScreen title="Pose">
+      <EmptyState icon={SearchX} title="This pose is gone" message="Go back for the others." />
+    </StackScreen>
+  );
+}
+
+function Opened({ pose }: { pose: NamedPose }): ReactElement {
+  const { id, name, values } = pose;
+  const { poses } = useApi();
+  const navigation = useAppNavigation();
+  const showUndoable = useUndoable();
+  const wiring = useWiring();
+  const targets = targetsOf(values, wiring);
+  const uses = useTopicFor('poses.uses', [id])?.[0]?.sequences ?? [];
+
+  async function update(): Promise<void> {
+    const followers = uses.length > 0 ? `, and ${describeUses(uses)}` : '';
+    showUndoable(await poses.update(id), `Updated "${name}"${followers}`);
+  }
+
+  const footer = (
+    <Row wrap gap="xs">
+      <LiveSwitch />
+      <Button
+        grow
+        icon={LocateFixed}
+        label="Go to"
+        onPress={() => poses.goTo(id).then(report)}
+        style={TIGHT}
+      />
+      <Button
+        grow
+        variant="primary"
+        icon={RefreshCw}
+        label="Update"
+        onPress={update}
+        style={TIGHT}
+      />
+    </Row>
+  );
+  return (
+    <StackScreen
+      title={name}
+      actions={<PoseActions pose={pose} />}
+      header={<FoldingStrip />}
+      footer={footer}
+    >
+      <Section title="As it is saved">
+        <PosePins members={targets} />
+      </Section>
+      <Section flush title="Used in">
+        {uses.length === 0 && (
+          <ListRow title="No sequence yet" note="In a sequence, tap Add poses." />
+        )}
+        {uses.map((use) => (
+          <ListRow
+            key={use.id}
+            leadsOn
+            title={use.name}
+            note={countOf(use.stepCount, 'step')}
+            onPress={() => navigation.navigate('Sequence', { id: use.id, stepId: use.firstStepId })}
+          />
+        ))}
+      </Section>
+      <Section flush title="To teach it again: go to it, adjust, update">
+        <ServoTools />
+        {targets
+          .flatMap(({ channel }) => wiring.channels.get(channel) ?? [])
+          .map((wired) => (
+            <ChannelRow key={wired.joint.channel} wired={wired} roomy={false} />
+          ))}
+      </Section>
+    </StackScreen>
+  );
+}
