@@ -51,7 +51,7 @@ describe('the form', () => {
   test('hidden channels can be brought back', async () => {
     const app = await launchRobot();
     await app.openSetup(14);
-    await app.press('Hide channels 15-16', 'Save', 'Set up channel 16');
+    await app.press('Hide channels 15-16', 'Save', /^2 hidden channels/, 'Set up channel 16');
     await app.toggle('Hidden').click();
     await app.press('Save');
     await app.slider('Channel 16 pulse').waitFor();

@@ -98,7 +98,9 @@ test('Home all wakes unknown servos one at a time, and leaves hidden ones alone'
   const spoken = () => app.slider('Channel 1 pulse').getAttribute('aria-valuetext');
   expect(await spoken()).toBe('1500 microseconds, position unknown');
   expect(await app.slider('Channel 3 pulse').count()).toBe(0);
-  expect(await app.button('Set up channel 3').count()).toBe(1);
+  expect(await app.button('Set up channel 3').count()).toBe(0);
+  await app.button(/^14 hidden channels/).click();
+  await app.button('Set up channel 3').waitFor();
 
   await app.button('Home all').click();
 
