@@ -59,7 +59,8 @@ test('a Blender file waits for its unit, then plays on the board', async () => {
   expect(app.board.text()).toBe('');
 
   await button(page, 'Play nod').click();
-  await app.board.waitForText('#1P1500T200\r\n#1P1000#2P2500T200\r\n');
+  await app.board.waitForText('#1P1000T200\r\n');
+  expect(app.board.lines()[0]).toBe('#1P1500#2P2500T1000');
 });
 
 test('a refused file names its fault, and the next can be taken without its set-up', async () => {

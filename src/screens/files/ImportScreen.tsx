@@ -40,7 +40,7 @@ export function ImportScreen(): ReactElement {
     const imported = count > 0 ? countOf(count, 'sequence') : fileName;
     showToast(`Imported ${imported}`, { label: 'Undo', onPress: () => undo(done.value) });
     if (!navigation.isFocused()) return;
-    if (count > 0) navigation.popTo('Tabs', { screen: 'Groups' });
+    if (count > 0) navigation.popTo('Tabs', { screen: 'Groups', params: { shelf: 'Sequences' } });
     else navigation.goBack();
   }
 
