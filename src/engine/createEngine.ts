@@ -23,6 +23,7 @@ import { createScreens } from './inputs/screens';
 import { createRemote } from './inputs/udp/createRemote';
 import { reportActivity } from './reportActivity';
 import { createServos } from './servos/createServos';
+import { createShows } from './shows/createShows';
 import { createTakes } from './takes/createTakes';
 import { createTimeline } from './timeline/createTimeline';
 import { createPlayer } from './player/createPlayer';
@@ -66,7 +67,8 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
   const player = createPlayer(context);
   const takes = createTakes(context, sequences, control);
   const servos = createServos(context);
-  const drive = createDrive(context, { player, poses, servos, stop });
+  const shows = createShows(context, { player, poses, servos });
+  const drive = createDrive(context, { player, poses, servos, shows, stop });
   const lines = createLines(context, groups, servos);
   const remote = createRemote(
     context,
@@ -151,6 +153,7 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
     timeline: createTimeline(context, sequences),
     takes,
     servos,
+    shows,
     drive,
     remote,
     terminal,

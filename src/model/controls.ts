@@ -47,6 +47,7 @@ const JobSchema = v.variant('kind', [
   v.object({ kind: v.literal('gaits'), low: GaitSchema, high: GaitSchema, stand: GaitSchema }),
   v.object({ kind: v.literal('pose'), id: v.string() }),
   v.object({ kind: v.literal('sequence'), id: v.string(), whileHeld: v.boolean() }),
+  v.object({ kind: v.literal('show'), id: v.string() }),
   v.object({ kind: v.literal('relax') }),
 ]);
 /** What a control does. */

@@ -6,6 +6,7 @@ import { NamedPoseSchema } from './namedPose';
 import { MixSchema } from './mix';
 import { ControlStateSchema, RobotSchema } from './preferences';
 import { sequenceNameKey, SequenceSchema } from './sequence';
+import { ShowSchema } from './show';
 import { StepListSchema } from './stepList';
 import { PairingSchema, PairingsSchema } from './symmetry';
 import { TracksSchema } from './timeline/track';
@@ -46,6 +47,7 @@ export const ROBOT_PARTS = {
   sequences: part('sequence', 'sequence', StoredSequenceSchema),
   mixes: part('mix', 'mix', MixSchema),
   controls: part('drive-control', 'Drive control', ControlSchema),
+  shows: part('show', 'show', ShowSchema),
 };
 
 export type PartName = keyof typeof ROBOT_PARTS;

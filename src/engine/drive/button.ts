@@ -5,6 +5,7 @@ import type { Motion } from '../motion/createMotion';
 import type { Input } from '../motion/inputs';
 import type { Player } from '../player/createPlayer';
 import type { Servos } from '../servos/createServos';
+import type { Shows } from '../shows/createShows';
 import type { Worker } from './holds';
 
 /** What buttons can set going. */
@@ -12,6 +13,7 @@ export interface Actions {
   player: Player;
   poses: Poses;
   servos: Servos;
+  shows: Shows;
   /** The Stop of a person at this device. */
   stop(): Result;
 }
@@ -36,6 +38,8 @@ export function createButton(motion: Motion, actions: Actions, job: Job | 'stop'
         });
       case 'pose':
         return actions.poses.goTo(job.id, { starter });
+      case 'show':
+        return actions.shows.start(job.id, { starter });
       case 'relax':
         return actions.servos.relax(null);
       default:

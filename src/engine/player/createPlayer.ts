@@ -20,9 +20,11 @@ import {
   type PlaybackOptions,
   type PlaybackState,
 } from './playback';
-import type { RunEnd } from './runs';
+import type { RunEnd, RunPlan } from './runs';
 
-export interface StartOptions extends Partial<PlaybackOptions> {
+export interface StartOptions extends Partial<
+  PlaybackOptions & Pick<RunPlan, 'dueMs' | 'onEnded'>
+> {
   fromStep?: number;
   /** In place of a step. Steps that are not played as a curve start with the one under way then. */
   fromMs?: number;
@@ -64,19 +66,26 @@ export function createPlayer(context: Context) {
     return `${step}: ${end.reason}`;
   }
 
-  /** It is paused, and owns no joint until it is resumed. */
-  function open(id: string, options: StartOptions): Result<Playback> {
-    const { passes = 1, speed = 1, fromMs, backing, starter = SCREENS } = options;
-    const sequence = find(id);
-    if (!sequence) return refuse('that sequence no longer exists');
+  /** Gives the joints that it would move. */
+  function check(sequence: Sequence, backing?: Backing): Result<number[]> {
     if (isEmpty(sequence) && !backing) return refuse('the sequence has no steps');
     const [firstFault] = findStepFaults(sequence.steps, joints.wiring());
     if (firstFault) return refuse(`step ${firstFault[0] + 1}: ${firstFault[1]}`);
     const trackFault = findTrackFault(sequence, joints.wiring());
     if (trackFault) return refuse(trackFault);
+    return ok(jointIdsOf(sequence));
+  }
+
+  /** It is paused, and owns no joint until it is resumed. */
+  function open(id: string, options: StartOptions): Result<Playback> {
+    const { passes = 1, speed = 1, fromMs, backing, starter = SCREENS } = options;
+    const sequence = find(id);
+    if (!sequence) return refuse('that sequence no longer exists');
+    const jointIds = check(sequence, backing);
+    if (!jointIds.ok) return jointIds;
 
     const others = [...runs.values()].filter((run) => run.sequence.id !== id);
-    const shared = jointIdsOf(sequence).find((jointId) =>
+    const shared = jointIds.value.find((jointId) =>
       others.some((run) => jointIdsOf(run.sequence).includes(jointId)),
     );
     if (shared !== undefined)
@@ -93,14 +102,16 @@ export function createPlayer(context: Context) {
     const setup = {
       sequence,
       starter,
+      dueMs: options.dueMs,
       fromStep,
       options: { passes, speed: clamp(speed, SPEED_RANGE) },
       sharesBoard: () => runs.size > 1,
       onChange: publish,
-      onEnded(end: RunEnd) {
+      onEnded(end: RunEnd, dueMs: number) {
         runs.delete(id);
         publish();
         setFault(id, explain(playback, end));
+        options.onEnded?.(end, dueMs);
       },
     };
     const playback: Playback =
@@ -135,6 +146,7 @@ export function createPlayer(context: Context) {
   return {
     statesAtom,
     faultsAtom,
+    check,
     /** It is asked as each run of a curve is opened. */
     conductWith: (find: typeof conductorOf): void => void (conductorOf = find),
     dismissFault: (id: string): void => setFault(id, undefined),

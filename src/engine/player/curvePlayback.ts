@@ -29,7 +29,7 @@ export interface Backing {
   onStart(): void;
 }
 
-interface Setup extends Pick<RunPlan, 'starter' | 'onChange' | 'onEnded'> {
+interface Setup extends Pick<RunPlan, 'starter' | 'dueMs' | 'onChange' | 'onEnded'> {
   sequence: Sequence;
   options: PlaybackOptions;
   fromMs: number;
@@ -130,14 +130,15 @@ export function createCurvePlayback(context: Context, setup: Setup): Playback {
 
   const run = runs.open({
     starter: setup.starter,
+    dueMs: setup.dueMs,
     joints: curve.jointIds.map(joints.wiring().jointOf),
     frames: frames(),
     mayShare: joints.wiring().profile.moves === 'queued',
     givesWay: backing !== undefined,
     onChange,
-    onEnded(end) {
+    onEnded(end, dueMs) {
       stopConductor();
-      setup.onEnded(end);
+      setup.onEnded(end, dueMs);
     },
   });
 

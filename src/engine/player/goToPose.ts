@@ -8,7 +8,7 @@ import type { Context } from '../context';
 import type { Control } from '../inputs/control/createControl';
 import { SCREENS, type Input } from '../motion/inputs';
 import type { Player } from './createPlayer';
-import type { RunEnd } from './runs';
+import type { RunPlan } from './runs';
 
 /** For a move that may start anywhere. A step's own time suits only its own distance. */
 const UNHURRIED_MS = SLIDER_TIME_RANGE_MS.max;
@@ -17,7 +17,7 @@ export interface GoToOptions {
   /** Without one it is a person who is editing, and whose sliders go even with no device. */
   starter?: Input;
   timeMs?: number;
-  onEnded?(end: RunEnd): void;
+  onEnded?: RunPlan['onEnded'];
 }
 
 /** Takes the servos to a pose, as a run that ends when they are there. */

@@ -41,17 +41,18 @@ export function createPacer(
 
   return {
     /** Plays the next frame inside the call, unless the last has yet to last its time. */
-    start(): void {
+    start(dueMs = clock.nowMs()): void {
       cancelTimer?.();
       isRunning = true;
       const nextMs = frame.dueMs + frame.lastsMs;
       if (nextMs > clock.nowMs()) playAt(nextMs);
-      else play(clock.nowMs());
+      else play(keptOrNow(dueMs));
     },
     stop(): void {
       cancelTimer?.();
       isRunning = false;
     },
+    frameEndMs: (): number => frame.dueMs + frame.lastsMs,
     /** How much of the last frame is over, from 0 to 1. */
     frameShare: (): number =>
       clamp((clock.nowMs() - frame.dueMs) / (frame.lastsMs || 1), { min: 0, max: 1 }),

@@ -28,7 +28,7 @@ export interface PlaybackState extends PlaybackOptions {
 /** One run of one sequence. */
 export type Playback = ReturnType<typeof createPlayback>;
 
-interface Setup extends Pick<RunPlan, 'starter' | 'onChange' | 'onEnded'> {
+interface Setup extends Pick<RunPlan, 'starter' | 'dueMs' | 'onChange' | 'onEnded'> {
   sequence: Sequence;
   fromStep: number;
   options: PlaybackOptions;

@@ -4,11 +4,14 @@ import type { Target } from '../../model/pose';
 import { DONE, ok, type Refusal, type Result } from '../../support/result';
 import type { Basics } from '../context';
 import type { Motion } from '../motion/createMotion';
-import type { Input } from '../motion/inputs';
+import { comesFrom, type Input } from '../motion/inputs';
 import { createPacer } from './pacer';
 
-/** `halted` is Stop or a lost device; `released`, the loss of the input that started it. */
-export type RunEnd = 'done' | 'taken' | 'halted' | 'released' | Refusal;
+/**
+ * `ended` is before its time, on request. `halted` is Stop or a lost device, and `released` the loss of
+ * the input that started it.
+ */
+export type RunEnd = 'done' | 'ended' | 'taken' | 'halted' | 'released' | Refusal;
 
 export type RunFrame = Result<Move & { lastsMs: number }> | 'pause';
 
@@ -21,9 +24,12 @@ export interface RunPlan {
   mayShare?: boolean;
   /** It gives up a joint that is taken, and goes on with the rest. */
   givesWay?: boolean;
+  /** When it should have begun, for one that follows another with no lateness adding up. */
+  dueMs?: number;
   /** A frame was accepted, or the run was paused. */
   onChange(): void;
-  onEnded(end: RunEnd): void;
+  /** `dueMs` is when its last frame was to end. */
+  onEnded(end: RunEnd, dueMs: number): void;
 }
 
 /** An input that plays timed frames: a sequence, a group's repeats or Home all. */
@@ -57,7 +63,11 @@ export function createRuns({ clock, atoms, log, joints: { wiring } }: Basics, mo
     const taken = new Set<number>();
     const input: Input = {
       parent: starter,
-      onTaken: (channel) => (givesWay ? taken.add(channel) : end('taken')),
+      onTaken(channel) {
+        if (givesWay) taken.add(channel);
+        else end('taken');
+        if (enders.has(starter)) starter.onTaken?.(channel);
+      },
     };
     const pacer = createPacer(clock, playFrame, () => motion.isHoldingUp(input));
     let outcome = DONE;
@@ -86,7 +96,7 @@ export function createRuns({ clock, atoms, log, joints: { wiring } }: Basics, mo
       rest();
       // Whoever halts or releases it sees to the wheels.
       if (cause !== 'halted' && cause !== 'released') motion.releaseWheels(input);
-      onEnded(cause);
+      onEnded(cause, pacer.frameEndMs());
       return null;
     }
 
@@ -112,7 +122,7 @@ export function createRuns({ clock, atoms, log, joints: { wiring } }: Basics, mo
     return {
       resume() {
         playing.add(input);
-        pacer.start();
+        pacer.start(plan.dueMs);
         if (!playing.has(input)) return outcome;
         motion.owners.take(input, joints);
         const restart = {
@@ -124,10 +134,40 @@ export function createRuns({ clock, atoms, log, joints: { wiring } }: Basics, mo
         return outcome;
       },
       pause: () => void pause(),
-      end: () => void end('done'),
+      end: () => void end('ended'),
       isPlaying: () => playing.has(input),
       frameShare: pacer.frameShare,
     };
+  }
+
+  /** A run that moves nothing itself, but starts others, and owns its joints in between. */
+  function openParent(plan: Pick<RunPlan, 'starter' | 'joints'> & { onEnded(end: RunEnd): void }) {
+    const input: Input = {
+      parent: plan.starter,
+      onTaken(channel) {
+        const isKept = comesFrom(motion.owners.of(channel), (owner) => owner === input);
+        if (!isKept && plan.joints.some((joint) => joint.channel === channel)) end('taken');
+      },
+    };
+    const endChildren = (cause: RunEnd = 'ended'): void =>
+      enders.forEach((endChild, child) => child.parent === input && endChild(cause));
+
+    function end(cause: RunEnd): void {
+      if (!enders.delete(input)) return;
+
+      endChildren(typeof cause === 'string' ? cause : undefined);
+      playing.delete(input);
+      atoms.set(playingAtom, playing.size > 0);
+      plan.onEnded(cause);
+    }
+
+    motion.owners.take(input, plan.joints);
+    motion.releaseWheels(input);
+
+    enders.set(input, end);
+    playing.add(input);
+    atoms.set(playingAtom, true);
+    return { input, end, endChildren };
   }
 
   motion.events.on('halted', () => enders.forEach((end) => end('halted')));
@@ -138,6 +178,7 @@ export function createRuns({ clock, atoms, log, joints: { wiring } }: Basics, mo
   return {
     playingAtom,
     open,
+    openParent,
     /** A run of moves that are evenly spaced. */
     openList({ starter, givesWay, moves, gapMs, onProgress }: MoveList): Run {
       let sentCount = 0;

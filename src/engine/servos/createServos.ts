@@ -113,12 +113,12 @@ export function createServos(context: Context) {
     },
 
     /** Null means all. */
-    relax(channel: number | null): Result {
+    relax(channel: number | null, input?: Input): Result {
       const { channels, profile } = joints.wiring();
       if (channel !== null && !channels.has(channel))
         return refuse(outside('channel', channel, profile.channels));
       const inUse = [...channels].filter(([one, { isSpare }]) => !isSpare || board.grips.has(one));
-      return motion.relax(channel === null ? inUse.map(([one]) => one) : [channel]);
+      return motion.relax(channel === null ? inUse.map(([one]) => one) : [channel], input);
     },
 
     /** Each holds where it was measured or, with no feedback, where it was last told to be. */

@@ -1,0 +1,46 @@
+import { v4 as uuid } from 'uuid';
+import { nextCreatedAt } from '../../model/createdAt';
+import { sequenceNameKey } from '../../model/sequence';
+import { ShowSchema, type Show } from '../../model/show';
+import { check } from '../../support/check';
+import { DONE, ok, refuse, type Result } from '../../support/result';
+import type { Context } from '../context';
+
+export const SHOW_GONE = refuse('that show no longer exists');
+
+export function createShowEditing({ clock, library }: Context) {
+  const { all, find, put, remove } = library.shows;
+  const findByName = (name: string): Show | undefined =>
+    all().find((show) => sequenceNameKey(show.name) === sequenceNameKey(name));
+
+  function store(wanted: Partial<Show>): Result {
+    const show = check(ShowSchema, wanted);
+    if (!show.ok) return show;
+    if ((findByName(show.value.name) ?? wanted).id !== wanted.id)
+      return refuse('another show has that name');
+    put(show.value);
+    return DONE;
+  }
+
+  return {
+    findByName,
+    create(name: string): Result<string> {
+      const id = uuid();
+      const stored = store({ id, name, createdAt: nextCreatedAt(all(), clock.wallMs()) });
+      return stored.ok ? ok(id) : stored;
+    },
+    /** Returns its undo, as `remove` does. */
+    update(id: string, patch: Partial<Show>): Result<() => Result> {
+      const show = find(id);
+      if (!show) return SHOW_GONE;
+      const stored = store({ ...show, ...patch });
+      return stored.ok ? ok(() => store(show)) : stored;
+    },
+    remove(id: string): Result<() => Result> {
+      const show = find(id);
+      if (!show) return SHOW_GONE;
+      remove(show);
+      return ok(() => store(show));
+    },
+  };
+}
