@@ -34,6 +34,8 @@ interface Traits {
   channels: Range;
   /** Those that are shown at first, where that is not all. The others are spare. */
   usualChannels?: Range;
+  /** The board pulses it by itself, so no servo is suggested for it. */
+  noisyChannel?: number;
   /** The pulses that it can make. */
   reachUs: Range;
   unit: Unit;
@@ -179,6 +181,7 @@ const BOARDS = {
     firmware: 'firmata',
     channels: { min: 2, max: 69 },
     usualChannels: { min: 2, max: 12 },
+    noisyChannel: 13,
     // The sketch reads a smaller value as degrees.
     reachUs: { ...PULSE_RANGE_US, min: 544 },
     baud: 57600,

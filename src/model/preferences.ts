@@ -66,6 +66,8 @@ export const RobotSchema = v.object({
   ),
   chipClocksKHz: v.optional(ChipClocksSchema, () => []),
   unit: v.optional(v.picklist(SHOWN_UNITS), 'board'),
+  /** The one that it was made from, which gives it its drawing. */
+  template: v.optional(v.nullable(shortText('template', ROBOT_NAME_LENGTH)), null),
   /** Null until the user has been asked. */
   groupRun: v.optional(v.nullable(v.picklist(GROUP_RUN_MODES)), null),
 });

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 import { numberWithin, shortText, wholeNumber } from '../support/check';
+import { GaitSchema } from './gaits/gait';
 import { PoseSchema, type Pose } from './pose';
 import type { StepList } from './stepList';
 import type { Track } from './timeline/track';
@@ -51,6 +52,7 @@ export const SequenceSchema = v.object({
   speed: v.exactOptional(numberWithin('speed', SPEED_RANGE)),
   /** Its steps are frames of a curve, not way-points. */
   isAnimation: v.exactOptional(v.literal(true)),
+  gait: v.exactOptional(GaitSchema),
 });
 /** As a file holds it. */
 export type PlainSequence = v.InferOutput<typeof SequenceSchema>;
