@@ -5,6 +5,7 @@ import type { Caller } from './caller';
 import { connectionApi } from './connection';
 import { controlApi } from './control';
 import { driveApi } from './drive';
+import { drawingApi } from './drawing';
 import { filesApi } from './files';
 import { groupsApi } from './groups';
 import { jointsApi } from './joints';
@@ -13,6 +14,7 @@ import { posesApi } from './poses';
 import { remoteApi } from './remote';
 import { sequencesApi } from './sequences';
 import { servosApi } from './servos';
+import { templatesApi } from './templates';
 import { virtualBoardApi } from './virtualBoard';
 
 /** All that a client can do and see, by area. It is made anew for each client. */
@@ -22,6 +24,7 @@ export const createApi = (engine: Engine, caller: Caller) => ({
   connection: connectionApi(engine),
   control: controlApi(engine),
   drive: driveApi(engine, caller),
+  drawing: drawingApi(engine, caller),
   files: filesApi(engine, caller),
   groups: groupsApi(engine, caller),
   joints: jointsApi(engine),
@@ -32,6 +35,7 @@ export const createApi = (engine: Engine, caller: Caller) => ({
   remote: remoteApi(engine, caller),
   sequences: sequencesApi(engine, caller),
   servos: servosApi(engine),
+  templates: templatesApi(engine, caller),
   virtualBoard: virtualBoardApi(engine),
 });
 

@@ -31,6 +31,7 @@ import { createSequences } from './library/sequences/createSequences';
 import { createStepEdits } from './library/sequences/createStepEdits';
 import { createLibrary, type Overrides } from './library/createLibrary';
 import { DONE, type Result } from '../support/result';
+import { createTemplates } from './templates/createTemplates';
 import { createTerminal } from './terminal/createTerminal';
 
 export type Startup = { phase: 'loading' | 'ready' } | { phase: 'refused'; reason: string };
@@ -157,6 +158,7 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
     drive,
     remote,
     terminal,
+    templates: createTemplates(context, robots, sequences),
     files: createFiles(context, control),
     /** Until it is `ready`, nothing else may be used. `refused` means the stored data would not open. */
     startupAtom,

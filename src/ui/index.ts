@@ -25,6 +25,7 @@ export { EmptyState } from './layout/EmptyState';
 export { Frame } from './layout/Frame';
 export { ListRow } from './layout/ListRow';
 export { Screen, type ScreenProps } from './layout/Screen';
+export { Scroller, useReveal } from './layout/Scroller';
 export { Section } from './layout/Section';
 export { Skippable } from './layout/Skippable';
 export { Column, Divider, Row } from './layout/Stack';

@@ -90,6 +90,7 @@ async function perform(app: Rig, [name, a, b, c]) {
   if (name === 'group') network.send(`#${a}GC${b}`);
   if (name === 'play') network.send('PLAY wave 9');
   if (name === 'pose') engine.poses.goTo('p');
+  if (name === 'twitch') engine.templates.twitch(a);
   if (name === 'home') engine.control.homeAll();
   if (name === 'raw') engine.motion.raw(Buffer.from('note\r\n'));
   if (name === 'unended') engine.motion.raw(Buffer.from('#1P25'));

@@ -11,7 +11,7 @@ import type { Player } from './createPlayer';
 import type { RunPlan } from './runs';
 
 /** For a move that may start anywhere. A step's own time suits only its own distance. */
-const UNHURRIED_MS = SLIDER_TIME_RANGE_MS.max;
+export const UNHURRIED_MS = SLIDER_TIME_RANGE_MS.max;
 
 export interface GoToOptions {
   /** Without one it is a person who is editing, and whose sliders go even with no device. */

@@ -33,12 +33,12 @@ const leastFramesOf = (pattern: PatternName): number =>
 export const leastPeriodMsOf = (pattern: PatternName): number =>
   leastFramesOf(pattern) * LEAST_MOVE_MS;
 
-/** The pose at the end of each of a cycle's even moves, none of which is shorter than `wireMs`. */
+/** The pose at the end of each of a cycle's even moves, none of which is shorter than `leastMs`. */
 export function* cycleOf(
   legs: readonly Leg[],
   settings: GaitSettings,
   move: GaitMove,
-  wireMs = 0,
+  leastMs = 0,
 ): Generator<Angles> {
   const { pattern, strideMm, liftMm, heightMm, periodMs, size } = settings;
   const rests = legs.map((leg) => alongLeg(leg, size, size.hipMm + size.thighMm, -heightMm));
@@ -50,7 +50,7 @@ export function* cycleOf(
   const lifts = liftsFor?.[move] ?? PATTERNS[pattern].lifts;
   const { ahead = 0, left = 0, turn = 0 } = TRAVELS[move];
   const turnRadians = (turn * strideMm) / Math.max(...rests.map(([x, y]) => Math.hypot(x, y)));
-  const fitting = Math.min(MOST_FRAMES, periodMs / Math.max(LEAST_MOVE_MS, wireMs));
+  const fitting = Math.min(MOST_FRAMES, periodMs / Math.max(LEAST_MOVE_MS, leastMs));
   const frameCount = leastFramesOf(pattern) * (Math.floor(fitting / leastFramesOf(pattern)) || 1);
   const swingFrames = (frameCount * swingBeats) / beatCount;
 

@@ -26,7 +26,7 @@ function findStrain(
   moves = movesOf(legs),
 ): string | null {
   for (const move of moves) {
-    for (const angles of cycleOf(legs, settings, move, wireMsOf(legs, wiring))) {
+    for (const angles of cycleOf(legs, settings, move, leastMoveMsOf(legs, wiring))) {
       for (const leg of legs) {
         for (const id of jointsOf(leg)) {
           const wired = wiring.joints.get(id)!;
@@ -37,7 +37,7 @@ function findStrain(
             return `The ${leg.name.toLowerCase()} leg cannot reach that far`;
           const limit = scale.label(clamp(pulseUs, rangeUs));
           const name = joint.name || `Channel ${joint.channel}`;
-          return `${name} would go to ${scale.label(pulseUs)}, past its limit of ${limit}`;
+          return `${name} would pass its limit of ${limit}`;
         }
       }
     }
@@ -81,11 +81,12 @@ function adviseOn(legs: readonly Leg[], settings: GaitSettings, wiring: Wiring):
   );
 }
 
-/** How long a board that reads lines needs for one of these poses, at the rate that it is sold with. */
-function wireMsOf(legs: readonly Leg[], { profile }: Wiring): number {
+/** The board must glide through each move, and read the next meanwhile at its usual baud rate. */
+function leastMoveMsOf(legs: readonly Leg[], { profile }: Wiring): number {
   const targets = legs.flatMap(jointsOf).map((channel) => ({ channel, pulseUs: CENTRE_US }));
   const line = formatMove({ targets, timeMs: STAND_MS }) + LINE_END;
-  return profile.takesLines ? (1000 * BITS_PER_BYTE * line.length) / profile.baud : 0;
+  const wireMs = profile.takesLines ? (1000 * BITS_PER_BYTE * line.length) / profile.baud : 0;
+  return Math.max(wireMs, profile.shortestGlideMs ?? 0);
 }
 
 /** Why this robot cannot walk so, and what to change. */
@@ -115,7 +116,7 @@ export function makeGaits(
   if (fault) return refuse(fault);
 
   function stepsOf(move: GaitMove): Step[] {
-    const cycle = [...cycleOf(legs, settings, move, wireMsOf(legs, wiring))];
+    const cycle = [...cycleOf(legs, settings, move, leastMoveMsOf(legs, wiring))];
     const wholeMs = move === 'stand' ? STAND_MS : settings.periodMs;
     const startMs = (index: number): number => Math.round((wholeMs * index) / cycle.length);
     return cycle.map((angles, index) => ({

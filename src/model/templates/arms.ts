@@ -13,7 +13,8 @@ import {
   solid,
   spots,
 } from '../linkage/shapes';
-import { inOrder, type Template, type TemplateJoint, type TemplateStep } from './template';
+import { byRate, inOrder, toJoint, toPose, toSequence } from './template';
+import type { Template, TemplateJoint } from './template';
 
 const [BASE, SHOULDER, ELBOW, WRIST, ROLL, GRIPPER] = [1, 2, 3, 4, 5, 6] as const;
 
@@ -85,7 +86,7 @@ const OPEN = { [GRIPPER]: 30 };
 const CLOSED = { [GRIPPER]: 6 };
 
 /** The poses leave the gripper alone, so that going to one drops nothing. */
-const MOTION = {
+const MOTION: Omit<Template, 'title' | 'summary' | 'joints' | 'figure'> = {
   reference:
     'The upper arm is upright, the forearm and hand point straight ahead, and the gripper is just closed.',
   poses: {
@@ -119,7 +120,22 @@ const MOTION = {
       [{ [WRIST]: -25 }, 400],
       ['Ready', 1000],
     ],
-  } satisfies Record<string, TemplateStep[]>,
+  },
+  mixes: {},
+  controls: {
+    'left-x': byRate(BASE),
+    'left-y': byRate(SHOULDER),
+    'right-x': byRate(ROLL),
+    'right-y': { ...byRate(ELBOW), inverted: true },
+    'fader-1': { ...toJoint(WRIST), inverted: true },
+    'fader-2': toJoint(GRIPPER),
+    'button-1': toPose('Ready'),
+    'button-2': toPose('Open'),
+    'button-3': toPose('Grip'),
+    'button-4': toSequence('Pick and place'),
+    'button-5': toSequence('Wave'),
+    'button-6': toPose('Rest'),
+  },
 };
 
 export const ARM: Template = {

@@ -15,6 +15,7 @@ import {
   spots,
   UP,
 } from '../linkage/shapes';
+import { eitherWay, toJoint, toMix, toPose, toSequence } from './template';
 import type { Template, TemplateStep } from './template';
 
 const [TURN, NOD, LEAN, JAW, EYES_ACROSS, EYES_UP, LIDS] = [1, 2, 3, 4, 5, 6, 7] as const;
@@ -149,6 +150,7 @@ export const HEAD: Template = {
     Sad: face(-12, 18, -26, 0),
     Angry: face(-10, -18, -12, 4),
     Surprised: face(10, 14, -14, 24),
+    Rest: { ...gaze(0, -12), ...face(-45, 0, 0, 0) },
   },
   sequences: {
     Talk: [
@@ -167,6 +169,31 @@ export const HEAD: Template = {
       [gaze(0, 0), 900],
     ],
     Blink: BLINK,
+    Glance: [
+      [{ [EYES_ACROSS]: 18 }, 200, 700],
+      [{ [EYES_ACROSS]: -12 }, 250, 500],
+      [{ [EYES_ACROSS]: 0 }, 200],
+    ],
+  },
+  mixes: {
+    Look: eitherWay({ [TURN]: 35, [EYES_ACROSS]: 22 }),
+    'Look up': eitherWay({ [NOD]: 16, [EYES_UP]: 16, [LIDS]: 8 }),
+    Lean: eitherWay({ [LEAN]: 14, [LEFT_BROW]: -12, [RIGHT_BROW]: 12 }),
+    Smile: eitherWay({ [LEFT_LIP]: 28, [RIGHT_LIP]: 28 }),
+  },
+  controls: {
+    'left-x': toMix('Look'),
+    'left-y': toMix('Look up'),
+    'right-x': toMix('Lean'),
+    'right-y': toMix('Smile'),
+    'fader-1': toJoint(JAW),
+    'fader-2': toJoint(LIDS),
+    'button-1': toSequence('Talk'),
+    'button-2': toSequence('Blink'),
+    'button-3': toPose('Happy'),
+    'button-4': toPose('Sad'),
+    'button-5': toPose('Angry'),
+    'button-6': toPose('Neutral'),
   },
   figure,
 };

@@ -10,7 +10,7 @@ import {
   spots,
   UP,
 } from '../linkage/shapes';
-import { inOrder, type Template } from './template';
+import { byRate, inOrder, toJoint, toPose, toSequence, type Template } from './template';
 
 const [PAN, TILT] = [1, 2] as const;
 
@@ -39,6 +39,19 @@ export const PAN_TILT: Template = {
       [{ [TILT]: -20 }, 400],
       ['Ahead', 300],
     ],
+  },
+  mixes: {},
+  controls: {
+    'left-x': { ...byRate(PAN), inverted: true },
+    'left-y': byRate(TILT),
+    'fader-1': { ...toJoint(PAN), inverted: true },
+    'fader-2': toJoint(TILT),
+    'button-1': toPose('Left'),
+    'button-2': toPose('Ahead'),
+    'button-3': toPose('Right'),
+    'button-4': toPose('Up'),
+    'button-5': toSequence('Sweep'),
+    'button-6': toSequence('Nod'),
   },
   figure: {
     camera: { azimuthDegrees: 20, elevationDegrees: 14 },

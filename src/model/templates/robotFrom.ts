@@ -1,5 +1,6 @@
 import { ok, refuse, type Result } from '../../support/result';
 import { BOARD_PROFILES, channelsOf, type BoardName, type BoardProfile } from '../board';
+import { controlOf, type ControlId } from '../controls';
 import { makeGaits } from '../gaits/makeGaits';
 import { defaultJoint, type Joint } from '../joint';
 import { poseOfAngles, pulseAtAngle } from '../linkage/angles';
@@ -111,6 +112,13 @@ export function robotFrom(name: TemplateName, board?: BoardName): Result<RobotDr
     pairings: pairingsOf(template),
     poses: listOf(template.poses, (angles) => ({ values: poseOfAngles(angles, wiring) })),
     sequences: [...gaits.value, ...sequences].map((one, createdAt) => ({ ...one, createdAt })),
+    mixes: listOf(template.mixes, ([low, high]) => ({
+      low: poseOfAngles(low, wiring),
+      high: poseOfAngles(high, wiring),
+    })),
+    controls: Object.entries(template.controls).map(([id, binding]) =>
+      controlOf(id as ControlId, binding),
+    ),
     control: {
       channels: joints
         .filter(({ hidden }) => !hidden)

@@ -1,6 +1,6 @@
 import type { Bone, Layer } from '../linkage/figure';
 import { bars, bone, circle, flat, LEFT, patches, plate, solid, spots } from '../linkage/shapes';
-import { inOrder, type Template } from './template';
+import { eitherWay, inOrder, toMix, toSequence, type Template } from './template';
 
 const [LEFT_WHEEL, RIGHT_WHEEL] = [1, 2] as const;
 const RADIUS_MM = 36;
@@ -49,6 +49,13 @@ export const ROVER: Template = {
       [inOrder(40, -40), 200, 2000],
       ['Still', 200],
     ],
+  },
+  mixes: { Throttle: eitherWay(inOrder(60, 60)), Steering: eitherWay(inOrder(35, -35)) },
+  controls: {
+    'left-y': toMix('Throttle'),
+    'right-x': toMix('Steering'),
+    'button-1': toSequence('There and back'),
+    'button-2': toSequence('Spin'),
   },
   figure: {
     camera: { azimuthDegrees: 58, elevationDegrees: 24 },

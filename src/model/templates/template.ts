@@ -1,7 +1,9 @@
 import type { BoardName } from '../board';
+import type { Control, ControlId } from '../controls';
 import type { GaitSettings } from '../gaits/gait';
 import type { Leg } from '../gaits/legs';
 import type { Angles, Figure } from '../linkage/figure';
+import { mapPose } from '../pose';
 
 /** Its id is its place in the list, from 1. A "Left" and a "Right" of one name are a pair. */
 export interface TemplateJoint {
@@ -19,6 +21,8 @@ export interface TemplateJoint {
 /** Goes to one of the template's poses, by name, or to these angles. */
 export type TemplateStep = [to: string | Angles, moveMs: number, holdMs?: number];
 
+type Binding = Partial<Control>;
+
 /** A kind of robot, as data. */
 export interface Template {
   title: string;
@@ -31,6 +35,10 @@ export interface Template {
   poses: Record<string, Angles>;
   /** The first shows it off, unless it walks. */
   sequences: Record<string, TemplateStep[]>;
+  /** The two extremes of each. */
+  mixes: Record<string, [low: Angles, high: Angles]>;
+  /** What the Drive tab holds. A job names a pose, sequence or mix by its name here. */
+  controls: Partial<Record<ControlId, Binding>>;
   figure: Figure;
   walker?: { legs: Leg[]; gait: GaitSettings };
 }
@@ -38,3 +46,22 @@ export interface Template {
 /** Angles for the first joints, in order. */
 export const inOrder = (...degrees: number[]): Angles =>
   Object.fromEntries(degrees.map((value, index) => [index + 1, value]));
+
+/** A mix that goes as far one way as the other. */
+export const eitherWay = (high: Angles): [Angles, Angles] => [
+  mapPose(high, (degrees) => -degrees),
+  high,
+];
+
+export const toJoint = (jointId: number): Binding => ({ job: { kind: 'joint', jointId } });
+export const toMix = (id: string): Binding => ({ job: { kind: 'mix', id } });
+export const toPose = (id: string): Binding => ({ job: { kind: 'pose', id } });
+export const toSequence = (id: string): Binding => ({
+  job: { kind: 'sequence', id, whileHeld: false },
+});
+/** It stays where it is let go. */
+export const byRate = (jointId: number): Binding => ({
+  ...toJoint(jointId),
+  mode: 'rate',
+  sweepMs: 3000,
+});

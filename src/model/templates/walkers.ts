@@ -1,6 +1,9 @@
-import type { GaitSettings } from '../gaits/gait';
+import type { Control } from '../controls';
+import { movesOf } from '../gaits/cycle';
+import { gaitIdOf, type GaitMove, type GaitSettings } from '../gaits/gait';
 import type { Leg } from '../gaits/legs';
 import type { Angles } from '../linkage/figure';
+import { eitherWay, toMix, toPose, toSequence } from './template';
 import type { Template, TemplateJoint } from './template';
 import { walkerFigure } from './walkerFigure';
 
@@ -28,6 +31,10 @@ function jointsOf({ name, knee, headingDegrees }: Leg): TemplateJoint[] {
   ];
   return joints.slice(0, knee ? 3 : 2);
 }
+
+const toGaits = (low: GaitMove, high: GaitMove): Partial<Control> => ({
+  job: { kind: 'gaits', low: gaitIdOf(low), high: gaitIdOf(high), stand: gaitIdOf('stand') },
+});
 
 function walker(
   legs: Leg[],
@@ -59,6 +66,30 @@ function walker(
         ['Bow', 700, 600],
         ['Level', 700],
       ],
+    },
+    mixes: {
+      Height: eitherWay(stance(-20)),
+      Pitch: eitherWay(stance(0, 12)),
+      Twist: eitherWay(
+        Object.fromEntries(
+          legs.map(({ hip, headingDegrees }) => [hip, -10 * Math.sign(headingDegrees)]),
+        ),
+      ),
+    },
+    controls: {
+      'left-x': toGaits('turn-left', 'turn-right'),
+      'left-y': toGaits('back', 'forward'),
+      ...(movesOf(legs).includes('step-left')
+        ? { 'right-x': toGaits('step-left', 'step-right'), 'fader-2': toMix('Twist') }
+        : { 'right-x': toMix('Twist') }),
+      'right-y': toMix('Pitch'),
+      'fader-1': toMix('Height'),
+      'button-1': toSequence(gaitIdOf('stand')),
+      'button-2': toPose('Crouch'),
+      'button-3': toPose('Tall'),
+      'button-4': toPose('Level'),
+      'button-5': toSequence('Push-ups'),
+      'button-6': toSequence('Take a bow'),
     },
     figure: walkerFigure(legs, gait.size),
     walker: { legs, gait },

@@ -3,6 +3,7 @@ import { listedChannels } from '../../model/wiring';
 import { Column, Skippable, Text } from '../../ui';
 import { AddChannel } from '../servos/AddChannel';
 import { ServoTools } from '../servos/ServoTools';
+import { TemplateOffer } from '../templates/TemplateOffer';
 import { useWiring } from '../useApi';
 import { ChannelRow } from './ChannelRow';
 import { HiddenChannels } from './HiddenChannels';
@@ -25,6 +26,7 @@ export const ChannelList = memo(function ChannelList({ roomy }: { roomy: boolean
         </Text>
       </Column>
       <AddChannel wiring={wiring} />
+      <TemplateOffer />
       {hidden.length > 0 && <HiddenChannels joints={hidden.map(({ joint }) => joint)} />}
     </Skippable>
   );

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { WiredJoint } from '../../model/wiring';
 import { Button, FieldError, Icon, IconButton, Row, Text, Touchable } from '../../ui';
+import { SelectionMark } from '../drawing/SelectionMark';
 import { useAppNavigation } from '../navigation/routes';
 import { RelaxJoint } from '../servos/RelaxButton';
 import { ServoLine } from '../servos/ServoLine';
@@ -55,6 +56,7 @@ export const ChannelRow = memo(function ChannelRow({ wired, roomy }: ChannelRowP
 
   return (
     <View testID={`channel-${channel}`} style={styles.row}>
+      <SelectionMark jointId={wired.joint.id} />
       <Caption wired={wired} />
       <View style={styles.line}>
         {roomy ? (

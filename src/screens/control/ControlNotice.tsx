@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../ui';
 import { NO_DEVICE_HINT } from '../connection/DeviceList';
 import { useAppNavigation } from '../navigation/routes';
+import { useTemplateOffer } from '../templates/TemplateOffer';
 import { useApi, useTopic } from '../useApi';
 
 /** Says why a slider would move nothing. */
@@ -11,9 +12,10 @@ export function ControlNotice(): ReactElement | null {
   const hasMoved = useTopic('control.rows', (rows) =>
     Object.values(rows).some(({ positionKnown }) => positionKnown),
   );
+  const offer = useTemplateOffer();
   if (state !== 'connected') return <Offline />;
   if (!device?.isVirtual || live || hasMoved) return null;
-  return <Banner message="Switch on Live, then drag a slider." />;
+  return <Banner message="Switch on Live, then drag a slider." action={offer} />;
 }
 
 function Offline(): ReactElement {

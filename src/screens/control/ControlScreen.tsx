@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Column, Row, Screen, Section, useBreakpoint, useKeyboardOpen } from '../../ui';
+import { Column, Row, Screen, Scroller, Section, useBreakpoint, useKeyboardOpen } from '../../ui';
 import { BoardSection } from '../virtualBoard/BoardSection';
 import { ChannelList } from './ChannelList';
 import { DrawingToggle, FoldingStrip } from './FoldingStrip';
@@ -41,9 +41,9 @@ function SideBySide(): ReactElement {
   return (
     <Screen wide scroll={false} title="Control" notices={<ControlNotice />}>
       <View style={styles.columns}>
-        <ScrollView keyboardShouldPersistTaps="handled" style={styles.channels}>
+        <Scroller style={styles.channels}>
           <ChannelList roomy={roomy} />
-        </ScrollView>
+        </Scroller>
         <ScrollView keyboardShouldPersistTaps="handled" style={styles.side}>
           <Section title="Move">
             <MoveControls />

@@ -7,6 +7,9 @@ import { NewPoseScreen } from '../poses/NewPoseScreen';
 import { PoseScreen } from '../poses/PoseScreen';
 import { SequenceScreen } from '../sequences/editor/SequenceScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
+import { GaitsScreen } from '../templates/GaitsScreen';
+import { TemplatesScreen } from '../templates/TemplatesScreen';
+import { WiringScreen } from '../templates/WiringScreen';
 import type { StackParams } from './routes';
 import { Tabs } from './Tabs';
 
@@ -18,6 +21,9 @@ export function Navigator(): ReactElement {
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="Templates" component={TemplatesScreen} />
+      <Stack.Screen name="Wiring" component={WiringScreen} />
+      <Stack.Screen name="Gaits" component={GaitsScreen} />
       <Stack.Screen name="GroupEditor" component={GroupEditorScreen} />
       <Stack.Screen name="NewPose" component={NewPoseScreen} />
       <Stack.Screen name="Pose" component={PoseScreen} />

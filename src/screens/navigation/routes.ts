@@ -19,6 +19,9 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Settings: undefined;
   Import: undefined;
+  Templates: undefined;
+  Wiring: undefined;
+  Gaits: undefined;
   GroupEditor: { slot: GroupSlot };
   NewPose: undefined;
   Pose: { id: string };

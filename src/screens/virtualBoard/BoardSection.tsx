@@ -2,23 +2,34 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Column, Section } from '../../ui';
+import { RobotPanel } from '../drawing/RobotPanel';
+import { useTemplate } from '../drawing/useFigure';
 import { BenchControls } from './BenchControls';
 import { BoardDrawing } from './BoardDrawing';
 import { useBoardInView } from './useBoardInView';
 
 const USUAL_WIDTH_DP = 316;
+const ROBOT_HEIGHT_DP = 240;
 
-/** The virtual board with its controls, for a side column. */
+/** The robot's drawing or the virtual board's horns, and that board's controls, for a side column. */
 export function BoardSection(): ReactElement | null {
-  if (!useBoardInView()) return null;
+  const isVirtual = useBoardInView();
+  const isDrawn = useTemplate() !== null;
+  if (!isVirtual && !isDrawn) return null;
   return (
-    <Section title="Virtual board" flush>
-      <View style={styles.board}>
-        <BoardDrawing widthDp={USUAL_WIDTH_DP} />
-      </View>
-      <Column padded>
-        <BenchControls />
-      </Column>
+    <Section title={isVirtual ? 'Virtual board' : 'Robot'} flush>
+      {isDrawn ? (
+        <RobotPanel heightDp={ROBOT_HEIGHT_DP} />
+      ) : (
+        <View style={styles.board}>
+          <BoardDrawing widthDp={USUAL_WIDTH_DP} />
+        </View>
+      )}
+      {isVirtual && (
+        <Column padded>
+          <BenchControls />
+        </Column>
+      )}
     </Section>
   );
 }

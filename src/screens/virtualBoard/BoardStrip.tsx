@@ -3,36 +3,51 @@ import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Dialog, IconButton, Text, useIsShort, useKeyboardOpen } from '../../ui';
+import { RobotPanel } from '../drawing/RobotPanel';
+import { useTemplate } from '../drawing/useFigure';
 import { BenchControls } from './BenchControls';
 import { BoardDrawing } from './BoardDrawing';
 import { useBoardInView } from './useBoardInView';
 
 const BESIDE_DRAWING_DP = 56;
+/** Of the screen's height. */
+const ROBOT_SHARE = 0.19;
 
 export function useStripShown(): boolean {
   const keyboardOpen = useKeyboardOpen();
   const isShort = useIsShort();
-  return useBoardInView() && !keyboardOpen && !isShort;
+  const isDrawn = useTemplate() !== null;
+  return (useBoardInView() || isDrawn) && !keyboardOpen && !isShort;
 }
 
-/** The virtual board across the top of a narrow screen, with its controls a tap away. */
+/**
+ * The robot's drawing, or else the virtual board's horns, across the top of a narrow screen. The
+ * virtual board's controls are a tap away.
+ */
 export function BoardStrip(): ReactElement {
   const [benchOpen, setBenchOpen] = useState(false);
-  const widthDp = useWindowDimensions().width - BESIDE_DRAWING_DP;
+  const { width, height } = useWindowDimensions();
+  const isDrawn = useTemplate() !== null;
   const isShown = useStripShown();
+  const benchButton = useBoardInView() && (
+    <IconButton
+      icon={Wrench}
+      label="Virtual board controls"
+      color={isDrawn ? 'silkMuted' : 'silk'}
+      onPress={() => setBenchOpen(true)}
+    />
+  );
   return (
     <>
-      {isShown && (
+      {isShown && isDrawn && (
+        <RobotPanel heightDp={Math.round(height * ROBOT_SHARE)} corner={benchButton} />
+      )}
+      {isShown && !isDrawn && (
         <View style={styles.strip}>
           <View style={styles.drawing}>
-            <BoardDrawing widthDp={widthDp} />
+            <BoardDrawing widthDp={width - BESIDE_DRAWING_DP} />
           </View>
-          <IconButton
-            icon={Wrench}
-            label="Virtual board controls"
-            color="silk"
-            onPress={() => setBenchOpen(true)}
-          />
+          {benchButton}
         </View>
       )}
       <Dialog visible={benchOpen} title="Virtual board" onClose={() => setBenchOpen(false)}>

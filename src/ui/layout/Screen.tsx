@@ -1,11 +1,12 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '../basics/Text';
 import { IconButton } from '../controls/Button';
 import { NoticeArea } from '../overlays/NoticeArea';
 import { useCover } from '../touch/doubleTaps';
+import { Scroller } from './Scroller';
 import { Row } from './Stack';
 import { useIsShown } from './useIsShown';
 
@@ -35,9 +36,9 @@ export function Screen(props: ScreenProps): ReactElement {
   const { title, onBack, actions, header, footer, scroll = true, wide, children } = props;
   const width = !wide && styles.column;
   const content = scroll ? (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrolled}>
+    <Scroller>
       <View style={[styles.scrolled, styles.endSpace, width]}>{children}</View>
-    </ScrollView>
+    </Scroller>
   ) : (
     <View style={[styles.fill, width]}>{children}</View>
   );

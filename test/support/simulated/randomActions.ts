@@ -12,6 +12,7 @@ export const action = fc.oneof(
   { weight: 6, arbitrary: fc.tuple(kind('wait'), fc.oneof(fc.nat(20), fc.nat(400))) },
   fc.tuple(kind('stream'), fc.integer({ min: 5, max: 60 }), fc.integer({ min: 1, max: 30 })),
   fc.tuple(kind('drag'), fc.integer({ min: 5, max: 30 }), fc.integer({ min: -40, max: 40 })),
+  fc.tuple(kind('twitch'), channel),
   fc.tuple(kind('group'), fc.integer({ min: 1, max: 2 }), fc.integer({ min: 1, max: 9 })),
   fc.tuple(fc.constantFrom('play', 'pose', 'home', 'raw', 'unended', 'stop', 'udp-stop')),
   {

@@ -2,7 +2,7 @@ import SkipBack from 'lucide-react-native/icons/skip-back';
 import type { ReactElement } from 'react';
 import { IconButton, Tag, Text } from '../../../ui';
 import { ShelfRow } from '../../groups/ShelfRow';
-import { useConnected, useTopic } from '../../useApi';
+import { useTopic } from '../../useApi';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Summary } from '../editor/editorProps';
 import { useTransport } from '../playback/useTransport';
@@ -12,7 +12,6 @@ export function SequenceRow({ sequence }: { sequence: Summary }): ReactElement {
   const { id, name, stepCount, excluded } = sequence;
   const navigation = useAppNavigation();
   const { status, loops, speed, slowedBy, endedAt, playButton, end } = useTransport(id);
-  const connected = useConnected();
   const recording = useTopic('sequences.take', (take) => take?.sequenceId === id);
 
   const tags = (
@@ -31,7 +30,7 @@ export function SequenceRow({ sequence }: { sequence: Summary }): ReactElement {
         {...playButton}
         label={`${playButton.label} ${name}`}
         variant={status ? 'primary' : 'secondary'}
-        disabled={!connected || stepCount === 0 || !!excluded}
+        disabled={playButton.disabled || stepCount === 0 || !!excluded}
       />
     </>
   );

@@ -37,7 +37,7 @@ export const TransportBar = memo(function TransportBar({ id }: { id: string }) {
         disabled={offline}
         onPress={() => step(id).then(report)}
       />
-      <Tool primary {...playButton} disabled={offline} />
+      <Tool primary {...playButton} />
       <ChoiceDialog
         mono
         visible={pickingSpeed}

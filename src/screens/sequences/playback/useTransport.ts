@@ -2,7 +2,8 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ValueOf } from '../../../client/types';
 import { report, type Glyph } from '../../../ui';
-import { useApi, useTopic } from '../../useApi';
+import { usePreviewButton } from '../../drawing/usePreviewButton';
+import { useApi, useConnected, useTopic } from '../../useApi';
 
 type Run = NonNullable<ValueOf<'sequences.playback'>['runs'][string]>;
 
@@ -22,7 +23,7 @@ interface Transport extends Partial<Pick<Run, 'status' | 'slowedBy'>> {
   speed: number;
   /** Why its last run ended early. */
   endedAt?: string;
-  playButton: { icon: Glyph; label: string; onPress(): void };
+  playButton: { icon: Glyph; label: string; disabled?: boolean; onPress(): void };
   end(): void;
 }
 
@@ -33,10 +34,17 @@ export function useTransport(id: string): Transport {
     const { status, slowedBy, passes, speed = 1 } = { ...choices[id], ...runs[id] };
     return { status, slowedBy, speed, loops: passes === Infinity, endedAt: endings[id] };
   });
+  const disabled = !useConnected();
+  const previewButton = usePreviewButton(id);
   const { icon, label, command } = PLAY_BUTTONS[state.status ?? 'idle'];
   return {
     ...state,
-    playButton: { icon, label, onPress: () => sequences[command](id).then(report) },
+    playButton: previewButton ?? {
+      icon,
+      label,
+      disabled,
+      onPress: () => sequences[command](id).then(report),
+    },
     end: () => sequences.end(id),
   };
 }

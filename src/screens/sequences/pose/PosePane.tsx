@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { Scroller } from '../../../ui';
 import { FoldingStrip } from '../../control/FoldingStrip';
 import { PosingSliders } from '../../control/posing';
 import { useTopic } from '../../useApi';
@@ -17,9 +17,9 @@ export function PosePane(props: EditorProps & { showsBoard: boolean }): ReactEle
   return (
     <Pane tools={recording ? <RecordingBar {...props} /> : <CaptureBar {...props} />}>
       {showsBoard && <FoldingStrip />}
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <Scroller>
         <PosingSliders note={NOTE} />
-      </ScrollView>
+      </Scroller>
     </Pane>
   );
 }

@@ -1,0 +1,51 @@
+import { nextCreatedAt } from '../../model/createdAt';
+import { GAIT_MOVES, gaitIdOf, type GaitSettings } from '../../model/gaits/gait';
+import { makeGaits, type GaitSequence } from '../../model/gaits/makeGaits';
+import { freeSequenceName, sequenceNameKey } from '../../model/sequence';
+import type { Template } from '../../model/templates/template';
+import { ok, refuse, type Result } from '../../support/result';
+import type { Context } from '../context';
+import type { Sequences } from '../library/sequences/createSequences';
+
+/** Keeps a legged robot's gaits among its sequences. */
+export function createGaits(
+  { clock, library, joints }: Context,
+  sequences: Sequences,
+  template: () => Template | null,
+) {
+  const { all, find, put, remove } = library.sequences;
+
+  /** One that exists keeps its name, Loop and speed. Returns its undo. */
+  function store(made: GaitSequence): () => void {
+    const old = find(made.id);
+    if (old) sequences.amend({ ...old, gait: made.gait }, made.steps);
+    else {
+      const takenKeys = new Set(all().map(({ name }) => sequenceNameKey(name)));
+      const createdAt = nextCreatedAt(all(), clock.wallMs());
+      put({ ...made, name: freeSequenceName(made.name, takenKeys), createdAt });
+    }
+    return () => {
+      const now = find(made.id);
+      if (now && old) sequences.amend({ ...now, gait: old.gait ?? made.gait }, old.steps);
+      else if (now) remove(now);
+    };
+  }
+
+  return {
+    /** As the gaits were last made. Null for a robot with no legs. */
+    settings(): GaitSettings | null {
+      const usual = template()?.walker?.gait;
+      const stored = GAIT_MOVES.map((move) => find(gaitIdOf(move))?.gait).find(Boolean);
+      return usual ? (stored ?? usual) : null;
+    },
+    /** Makes them all, or none. */
+    make(settings: GaitSettings): Result<() => void> {
+      const legs = template()?.walker?.legs;
+      if (!legs) return refuse('this robot has no legs');
+      const made = makeGaits(legs, settings, joints.wiring());
+      if (!made.ok) return made;
+      const undos = made.value.map(store);
+      return ok(() => undos.forEach((undo) => undo()));
+    },
+  };
+}

@@ -1,0 +1,181 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+import type { Joint } from '../../model/joint';
+import type { Template } from '../../model/templates/template';
+import {
+  Banner,
+  Button,
+  Column,
+  Icon,
+  IconButton,
+  Row,
+  Section,
+  Tag,
+  Text,
+  Touchable,
+} from '../../ui';
+import { DrawingScreen } from '../drawing/DrawingScreen';
+import { Linkage } from '../drawing/Linkage';
+import { useFigure, useTemplate } from '../drawing/useFigure';
+import { useAppNavigation } from '../navigation/routes';
+import { StackScreen } from '../navigation/StackScreen';
+import { useConnected } from '../useApi';
+import { useWiringSearch } from './useWiringSearch';
+
+export function WiringScreen(): ReactElement {
+  const template = useTemplate();
+  return template ? (
+    <Search template={template} />
+  ) : (
+    <StackScreen title="Wiring">{null}</StackScreen>
+  );
+}
+
+function Search({ template }: { template: Template }): ReactElement {
+  const navigation = useAppNavigation();
+  const connected = useConnected();
+  const search = useWiringSearch(template);
+  const { channel, joints, foundIds, moved, hasTwitched } = search;
+  const isComplete = foundIds.length === joints.length;
+
+  function question(): [words: string, answers: [label: string, onPress: () => void][]] {
+    const leave = (): void => navigation.goBack();
+    if (moved) {
+      const [positive, negative] = template.joints[moved.id - 1]!.ways;
+      const asSeen = positive === 'Left' || positive === 'Right' ? ', as the robot sees it' : '';
+      return [
+        `Which way did ${moved.name} go first${asSeen}?`,
+        [
+          [positive, () => search.answer({ reversed: false })],
+          [negative, () => search.answer({ reversed: true })],
+        ],
+      ];
+    }
+    if (hasTwitched)
+      return [
+        'Tap the joint that moved, on the drawing or in the list.',
+        [['Nothing moved', () => search.step(1)]],
+      ];
+    if (foundIds.length > 0)
+      return [`Found ${foundIds.length} of ${joints.length} joints.`, [['Done', leave]]];
+    return [
+      'Not sure? Twitch each channel. A servo first jumps to its centre, so give the robot room.',
+      [['It is wired as listed', leave]],
+    ];
+  }
+  const [words, answers] = question();
+
+  return (
+    <DrawingScreen
+      title="Wiring"
+      // It stands still, or it would give away the joint that the app only assumes.
+      drawing={
+        <Linkage
+          figure={useFigure()!}
+          label="Drawing of the robot"
+          selectedId={moved?.id}
+          onSelect={search.pick}
+        />
+      }
+      notices={
+        !connected && <Banner tone="warning" message="Connect the board to twitch its servos." />
+      }
+      tools={
+        <Column gap="sm">
+          <Text aria-live="polite" style={styles.question}>
+            {words}
+          </Text>
+          <Row>
+            {answers.map(([label, onPress]) => (
+              <Button
+                key={label}
+                grow
+                {...{ label, onPress }}
+                variant={isComplete && !hasTwitched ? 'primary' : 'secondary'}
+              />
+            ))}
+          </Row>
+          <Row>
+            <IconButton
+              icon={ChevronLeft}
+              label="Previous channel"
+              onPress={() => search.step(-1)}
+            />
+            <Button
+              grow
+              variant={hasTwitched || isComplete ? 'secondary' : 'primary'}
+              label={`Twitch channel ${channel}`}
+              disabled={!connected}
+              onPress={search.twitch}
+              style={styles.shrinks}
+            />
+            <IconButton icon={ChevronRight} label="Next channel" onPress={() => search.step(1)} />
+          </Row>
+        </Column>
+      }
+    >
+      <Section
+        flush
+        title="Channels"
+        note={`With every joint at its centre: ${template.reference}`}
+      >
+        {joints.map((joint) => (
+          <JointLine
+            key={joint.id}
+            joint={joint}
+            isFound={foundIds.includes(joint.id)}
+            selected={joint.id === moved?.id}
+            onPress={() => search.pick(joint.id)}
+          />
+        ))}
+      </Section>
+      <Column padded />
+    </DrawingScreen>
+  );
+}
+
+interface JointLineProps {
+  joint: Joint;
+  isFound: boolean;
+  selected: boolean;
+  onPress(): void;
+}
+
+function JointLine({
+  joint: { channel, name, reversed },
+  isFound,
+  ...press
+}: JointLineProps): ReactElement {
+  const facts = [`Channel ${channel}`, name, reversed && 'reversed', isFound && 'found'];
+  return (
+    <Touchable
+      {...press}
+      aria-label={facts.filter(Boolean).join(', ')}
+      style={[styles.line, press.selected && styles.selected]}
+    >
+      <Text variant="strong" mono style={styles.channel}>
+        {channel}
+      </Text>
+      <Text style={styles.name}>{name}</Text>
+      {reversed && <Tag label="Reversed" />}
+      {isFound && <Icon icon={Check} color="trace" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  question: { paddingHorizontal: theme.space.sm, paddingTop: theme.space.xs },
+  shrinks: { flexShrink: 1 },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.space.md,
+    paddingHorizontal: theme.space.lg,
+  },
+  selected: { backgroundColor: theme.colors.traceWash },
+  channel: { minWidth: 28 },
+  name: { flex: 1 },
+}));

@@ -1,0 +1,37 @@
+import { createContext, use, useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+
+const RevealContext = createContext<(view: View) => void>(() => {});
+
+/** Gives a function that scrolls a view to the top of the `Scroller` that it is in. */
+export const useReveal = (): ((view: View) => void) => use(RevealContext);
+
+const GROW = { flexGrow: 1 };
+
+export function Scroller({
+  style,
+  children,
+}: {
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const reveal = useCallback(
+    (view: View) =>
+      view.measureLayout(content.current!, (_, y) => scroller.current?.scrollTo({ y })),
+    [],
+  );
+  return (
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      style={style}
+      contentContainerStyle={GROW}
+    >
+      <View ref={content} collapsable={false} style={GROW}>
+        <RevealContext value={reveal}>{children}</RevealContext>
+      </View>
+    </ScrollView>
+  );
+}
