@@ -1,6 +1,14 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useAtom } from 'jotai';
-import { memo, useCallback, useLayoutEffect, useMemo, useRef, type KeyboardEvent } from 'react';
+import {
+  memo,
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  type KeyboardEvent,
+  type WheelEvent,
+} from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { ShownLog } from '../../../model/log';
 import { PlainView, useTheme } from '../../../ui';
@@ -70,6 +78,12 @@ export const LogList = memo(function LogList({ shown }: { shown: ShownLog }) {
     }
   }
 
+  // In a flood the list could jump back to its end before a scroll has been reported.
+  function takeHold(): void {
+    if (!isPaused && before.current.endDp > AT_END_DP) pauseAt(count);
+  }
+  const onWheel = ({ deltaY }: WheelEvent): unknown => deltaY < 0 && takeHold();
+
   // A browser's own glide to either end is cut short as rows are measured on the way.
   function onKeyDown(event: KeyboardEvent): void {
     if (event.key !== 'Home' && event.key !== 'End') return;
@@ -87,7 +101,9 @@ export const LogList = memo(function LogList({ shown }: { shown: ShownLog }) {
       aria-label="Traffic"
       aria-live="off"
       tabIndex={0}
-      {...{ onKeyDown }}
+      {...{ onKeyDown, onWheel }}
+      onScrollBeginDrag={takeHold}
+      onScrollEndDrag={() => isAtEnd() && change(FOLLOWING)}
       data={places}
       drawDistance={isPaused ? DRAW_DISTANCE_DP.paused : DRAW_DISTANCE_DP.following}
       maxItemsInRecyclePool={SPARE_CELLS}
