@@ -7,10 +7,13 @@ const KEPT_UNDOS = 4;
 
 type Undo = () => Result | void | Promise<Result>;
 
+/** For an undo that knows which robot it is about. */
+export const ON_ANY_ROBOT = { onAnyRobot: true };
+
 /** What the engine keeps for one client. */
 export type Caller = ReturnType<typeof createCaller>;
 
-export function createCaller() {
+export function createCaller(openRobotId: () => string) {
   const undos = new Map<number, Undo>();
   const leaving = createListeners();
   let undoCount = 0;
@@ -20,9 +23,14 @@ export function createCaller() {
     /** For what this client holds. It is released as soon as the client leaves or falls silent. */
     input,
     /** Swaps an undo for a number, which the client can give to `app.undo`. */
-    undoable(done: Result<Undo>): Result<number> {
+    undoable(done: Result<Undo>, { onAnyRobot = false } = {}): Result<number> {
       if (!done.ok) return done;
-      undos.set(++undoCount, done.value).delete(undoCount - KEPT_UNDOS);
+      const robotId = openRobotId();
+      const undo: Undo = () =>
+        onAnyRobot || robotId === openRobotId()
+          ? done.value()
+          : refuse('that was done on another robot');
+      undos.set(++undoCount, undo).delete(undoCount - KEPT_UNDOS);
       return ok(undoCount);
     },
     /** One that is refused can be tried again. */

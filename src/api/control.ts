@@ -11,7 +11,7 @@ export const controlApi = ({ control, joints, library }: Engine) => ({
       timeMs: library.control.get().timeMs,
       live: library.control.get().live,
       liveTimeMs: library.control.get().liveTimeMs,
-      speedUsPerMs: control.speedUsPerMs(),
+      speedPerMs: control.speedPerMs(),
     }),
     on: [control.onChange],
     everyMs: ROWS_EVERY_MS,

@@ -12,6 +12,7 @@ import { jointsApi } from './joints';
 import { logApi, recorderApi, terminalApi } from './terminal';
 import { posesApi } from './poses';
 import { remoteApi } from './remote';
+import { robotsApi } from './robots';
 import { sequencesApi } from './sequences';
 import { servosApi } from './servos';
 import { templatesApi } from './templates';
@@ -27,12 +28,13 @@ export const createApi = (engine: Engine, caller: Caller) => ({
   drawing: drawingApi(engine, caller),
   files: filesApi(engine, caller),
   groups: groupsApi(engine, caller),
-  joints: jointsApi(engine),
+  joints: jointsApi(engine, caller),
   log: logApi(engine),
   recorder: recorderApi(engine),
   terminal: terminalApi(engine),
   poses: posesApi(engine, caller),
   remote: remoteApi(engine, caller),
+  robots: robotsApi(engine, caller),
   sequences: sequencesApi(engine, caller),
   servos: servosApi(engine),
   templates: templatesApi(engine, caller),

@@ -12,10 +12,11 @@ import { InputModeSchema } from '../model/savedCommand';
 import { MAX_PIECE_BYTES } from '../ports/files';
 import { ok } from '../support/result';
 import type { Work } from '../support/work';
-import type { Caller } from './caller';
+import { ON_ANY_ROBOT, type Caller } from './caller';
 import { command } from './define';
 
-export type { ExportRequest, ImportPreview } from '../engine/files/createFiles';
+export type { ExportRequest } from '../engine/files/exportFile';
+export type { ImportPreview } from '../engine/files/planImport';
 export type { Question } from '../formats/contents';
 export type ImportChoice = v.InferOutput<typeof ChoiceSchema>;
 
@@ -32,10 +33,12 @@ const ChoiceSchema = v.object({
   config: v.nullish(
     v.pipe(PieceSchema, v.maxLength(MAX_CONFIG_BYTES, 'that is not a servo set-up')),
   ),
+  asNewRobot: v.nullish(v.boolean()),
   withSetup: v.nullish(v.boolean()),
+  withDevice: v.nullish(v.boolean()),
 });
 const RequestSchema = v.variant('format', [
-  v.object({ format: v.literal('rig') }),
+  v.object({ format: v.literal('rig'), robotId: v.optional(v.string()) }),
   v.object({ format: v.picklist(['lines', 'arduino']), sequenceId: v.string() }),
 ]);
 
@@ -87,13 +90,11 @@ export function filesApi({ clock, files, joints, terminal }: Engine, caller: Cal
     }),
     preview: command([ChoiceSchema], async (choice) => {
       const file = await read(choice);
-      const preview = isAsking(file)
-        ? null
-        : await runInSlices(clock, files.preview(file, choice.withSetup));
+      const preview = isAsking(file) ? null : await runInSlices(clock, files.preview(file, choice));
       return ok({ format: FORMAT_LABELS[file.format], questions: file.questions ?? [], preview });
     }),
     import: command([ChoiceSchema], async (choice) =>
-      caller.undoable(await files.import(await read(choice), choice.withSetup)),
+      caller.undoable(await files.import(await read(choice), choice), ON_ANY_ROBOT),
     ),
     sendToDevice: command([InputModeSchema], (mode) =>
       terminal.sendFile(incoming ?? fail(NOT_OPEN), mode),

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import type { Engine } from '../engine/createEngine';
 import { JointSchema } from '../model/joint';
 import { ChannelSchema } from '../model/pose';
+import type { Caller } from './caller';
 import { command, topic, topicFor } from './define';
 
 const FiniteSchema = v.pipe(v.number(), v.finite());
@@ -12,7 +13,10 @@ const CreepSchema = v.object({
   isRepeat: v.boolean(),
 });
 
-export const jointsApi = ({ atoms, joints, calibration, control, library }: Engine) => ({
+export const jointsApi = (
+  { atoms, joints, calibration, control, library, refits }: Engine,
+  caller: Caller,
+) => ({
   wiring: topic({
     read: () => ({
       board: joints.wiring().profile,
@@ -39,8 +43,17 @@ export const jointsApi = ({ atoms, joints, calibration, control, library }: Engi
     on: [control.onChange],
     everyMs: 500,
   }),
+  /** The joints that are in use, on channels that this board lacks. */
+  stranded: topic({
+    read: refits.stranded,
+    on: [joints.wiringAtom, library.groups.atom, library.poses.atom, library.sequences.atom],
+  }),
 
   save: command([v.array(JointSchema)], (changed) => joints.save(...changed)),
+  change: command([v.array(JointSchema)], (changed) => caller.undoable(refits.change(changed))),
+  holdForTrim: command([], refits.hold),
+  setTrim: command([ChannelSchema, FiniteSchema, v.boolean()], refits.setTrim),
+  nudgeTrim: command([ChannelSchema, FiniteSchema, v.boolean()], refits.nudgeTrim),
   wake: command([ChannelSchema, RangeSchema], calibration.wake),
   creep: command([ChannelSchema, FiniteSchema, CreepSchema], calibration.creep),
 });

@@ -20,7 +20,7 @@ export interface Session {
 }
 
 export function openSession(engine: Engine, deliver: Deliver): Session {
-  const caller = createCaller();
+  const caller = createCaller(engine.library.robots.openId);
   const feed = createFeed(engine, deliver);
   const commands = new Map<string, Command>();
   const topics = new Map<string, Topic<unknown, unknown>>();

@@ -58,8 +58,9 @@ async function runApp(options: AppOptions): Promise<void> {
     const fault = engine.atoms.get(engine.library.saver.errorAtom);
     if (fault !== null) console.error(`The last changes could not be saved: ${fault}`);
   }, engine.halt);
-  // Data that will not open is explained on the page.
-  await engine.start();
+  const started = await engine.start();
+  // Data that will not open is explained on the page, but a mistyped name is put right here.
+  if (!started.ok && options.robot !== undefined) throw new Error(started.reason);
 
   console.log(host.url);
   console.error('Open that address in a browser on this computer. Ctrl-C stops the app.');

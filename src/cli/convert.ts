@@ -1,18 +1,20 @@
 import { Command, Option } from 'commander';
 import { once } from 'node:events';
 import { basename } from 'node:path';
+import * as v from 'valibot';
 import { planAdditions } from '../engine/files/additions';
-import { mergeSetup } from '../engine/files/setup';
+import { mergeSetup, wiringOf } from '../engine/files/setup';
 import { findStepFaults } from '../engine/library/sequences/faults';
 import type { FileContents } from '../formats/contents';
 import { fail, quoteName } from '../formats/faults';
-import { emptyRigFile, writeRig, type RigFile } from '../formats/rigFile';
+import { DeviceSchema, writeRig, type RigFile } from '../formats/rigFile';
 import { inLongPieces } from '../formats/write/frames';
 import { writeLines } from '../formats/write/writeLines';
 import { writeSketch } from '../formats/write/writeSketch';
 import { BOARD_NAMES, BOARD_PROFILES, type BoardName, type BoardProfile } from '../model/board';
 import { ANY_CHANNEL } from '../model/pose';
 import { BaudSchema } from '../model/preferences';
+import { robotOf } from '../model/robot';
 import { STEP_TIME_RANGE_MS } from '../model/sequence';
 import { buildWiring } from '../model/wiring';
 import { runAtOnce } from '../support/work';
@@ -40,26 +42,38 @@ const USUAL_BOARDS: Partial<Record<FileContents['format'], BoardName>> = {
 };
 
 /** The rig that the file belongs to. Other programs' files say little about it. */
-function rigOf(contents: FileContents, { board, baud }: ConvertOptions): RigFile {
-  const rig = contents.rig ?? emptyRigFile();
-  board ??= USUAL_BOARDS[contents.format] ?? rig.settings.board;
-  return { ...rig, settings: { ...rig.settings, board, baud: baud ?? rig.settings.baud } };
+function rigOf(contents: FileContents, { board }: ConvertOptions): RigFile {
+  const rig = contents.rig ?? robotOf();
+  return { ...rig, board: board ?? USUAL_BOARDS[contents.format] ?? rig.board };
 }
 
-function toRigFile(path: string, contents: FileContents, rig: RigFile): Iterable<string> {
+function toRigFile(
+  path: string,
+  contents: FileContents,
+  options: ConvertOptions,
+): Iterable<string> {
+  const given = rigOf(contents, options);
+  const rig: RigFile = contents.rig ? given : { ...mergeSetup(given, contents), converted: true };
   const file = { ...contents, fileName: path === '-' ? '' : basename(path) };
-  const { sequences } = runAtOnce(planAdditions(emptyRigFile(), file, Date.now()));
-  const { isConverted = true } = contents;
-  const setup = contents.rig ? rig : mergeSetup(rig, contents);
-  return writeRig({ ...rig, ...setup, sequences }, { isConverted });
+  const { sequences } = runAtOnce(planAdditions(robotOf(), file, wiringOf(rig), Date.now()));
+  const { baud } = options;
+  const device = baud
+    ? v.parse(DeviceSchema, {
+        remote: {},
+        savedCommands: [],
+        ...rig.device,
+        settings: { ...rig.device?.settings, baud },
+      })
+    : rig.device;
+  return writeRig({ ...rig, sequences, device });
 }
 
 function toCommands(contents: FileContents, options: ConvertOptions): Iterable<string> {
-  const { settings, channels } = rigOf(contents, options);
+  const rig = rigOf(contents, options);
   const isBound = options.to === 'arduino' || options.board !== undefined;
-  const board = BOARD_PROFILES[settings.board];
-  const wiring = buildWiring(isBound ? board : { ...NO_BOARD, unit: board.unit }, channels);
-  const advice = isBound ? ` (on the board "${settings.board}"; --board chooses another)` : '';
+  const board = BOARD_PROFILES[rig.board];
+  const wiring = buildWiring(isBound ? board : { ...NO_BOARD, unit: board.unit }, rig.joints);
+  const advice = isBound ? ` (on the board "${rig.board}"; --board chooses another)` : '';
   // Lines are printed as they are made, so a fault must be found before the first.
   for (const { name, steps } of contents.sequences) {
     const [first] = findStepFaults(steps, wiring);
@@ -67,7 +81,7 @@ function toCommands(contents: FileContents, options: ConvertOptions): Iterable<s
     if (first) fail(`${place}step ${first[0] + 1}: ${first[1]}${advice}`);
   }
   if (options.to === 'lines') return writeLines(contents.sequences, wiring);
-  const baud = options.baud ?? board.pinBaud ?? settings.baud ?? board.baud;
+  const baud = options.baud ?? board.pinBaud ?? rig.device?.settings.baud ?? board.baud;
   return writeSketch(contents.sequences, wiring, baud);
 }
 
@@ -75,9 +89,8 @@ async function convert(path: string, options: ConvertOptions): Promise<void> {
   const channels = options.to === 'rig' ? ANY_CHANNEL : NO_BOARD.channels;
   const board = options.board && BOARD_PROFILES[options.board];
   const contents = await readSequenceFile(path, options, { channels, board });
-  const rig = rigOf(contents, options);
   const text =
-    options.to === 'rig' ? toRigFile(path, contents, rig) : toCommands(contents, options);
+    options.to === 'rig' ? toRigFile(path, contents, options) : toCommands(contents, options);
   for (const notice of contents.notices) console.error(`note: ${notice}`);
   process.stdout.on('error', ({ code, message }: NodeJS.ErrnoException) => {
     // A reader such as `head` may leave early.

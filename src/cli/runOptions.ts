@@ -28,6 +28,7 @@ const parseSender = parserFor(
 export interface RunOptions {
   serial?: string;
   baud?: number;
+  robot?: string;
   board?: BoardName;
   port?: number;
   listen: string;
@@ -48,6 +49,7 @@ export function withRunOptions(command: Command, withoutSerial: string): Command
       "baud rate (default: as chosen in Settings, or else the board's)",
       numberParserFor(BaudSchema),
     )
+    .option('--robot <name>', 'the robot to open (default: the one last opened in the app)')
     .addOption(new Option('--board <name>', 'board profile').choices(BOARD_NAMES))
     .option(
       '--port <n>',
@@ -80,7 +82,8 @@ export const nodeOptionsOf = ({ serial, listen, data }: RunOptions): NodeOptions
   dataFolder: data,
 });
 
-export const overridesOf = ({ baud, board, port, allow }: RunOptions): Overrides => ({
+export const overridesOf = ({ robot, baud, board, port, allow }: RunOptions): Overrides => ({
+  robot,
   settings: { baud, board, keptBoards: board && { any: board } },
   remote: { port, ...(allow && fieldsOfRule(allow.includes(ANYONE) ? 'anyone' : 'approved')) },
   allowed: allow?.filter((who) => who !== ANYONE),

@@ -9,6 +9,7 @@ import { isAnythingMoving } from './context';
 import { createDrive } from './drive/createDrive';
 import { createCalibration } from './inputs/control/calibration';
 import { createControl } from './inputs/control/createControl';
+import { createRefits } from './inputs/control/refits';
 import { createFiles } from './files/createFiles';
 import { createGroups } from './library/createGroups';
 import { createPoses } from './library/poses/createPoses';
@@ -146,6 +147,7 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
     control,
     boardMemory: createBoardMemory(context),
     calibration: createCalibration(context),
+    refits: createRefits(context),
     groups,
     poses,
     sequences,
@@ -159,7 +161,7 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
     remote,
     terminal,
     templates: createTemplates(context, robots, sequences),
-    files: createFiles(context, control),
+    files: createFiles(context, control, robots),
     /** Until it is `ready`, nothing else may be used. `refused` means the stored data would not open. */
     startupAtom,
     /** Resolves when the phase is no longer `loading`. */

@@ -38,8 +38,6 @@ export interface FileContents {
   notices: string[];
   /** All that a rig file holds. */
   rig?: RigFile;
-  /** The rig file was made from another program's file, so most of its set-up is mere defaults. */
-  isConverted?: boolean;
   /** The board that its channels' set-up is meant for, where only one fits. */
   board?: BoardName;
   /** What the file leaves open. It has no sequences until each is answered. */

@@ -11,6 +11,9 @@ export const AngleScaleSchema = v.object({
 });
 export type AngleScale = v.InferOutput<typeof AngleScaleSchema>;
 
+/** What hobby servos are sold as. */
+export const PRESET_SPANS_DEGREES = [180, 270];
+
 /** With 0° at the centre. */
 export const anglesOver = (spanDegrees: number): AngleScale => ({
   degreesAt500Us: -spanDegrees / 2,

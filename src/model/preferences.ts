@@ -15,6 +15,7 @@ export const LINE_ENDINGS = ['none', 'cr', 'lf', 'crlf'] as const;
 const GROUP_RUN_MODES = ['both', 'pose', 'board'] as const;
 export const LOG_LINES_RANGE = { min: 100, max: 20_000 };
 const ROBOT_NAME_LENGTH = 64;
+export const FIRST_ROBOT_NAME = 'My robot';
 const UDP_PORT_RANGE = { min: 1024, max: 65535 };
 
 export type LineEnding = (typeof LINE_ENDINGS)[number];
@@ -59,7 +60,7 @@ export const RobotNameSchema = v.pipe(
 );
 
 export const RobotSchema = v.object({
-  name: v.optional(RobotNameSchema, 'My robot'),
+  name: v.optional(RobotNameSchema, FIRST_ROBOT_NAME),
   board: v.optional(
     v.picklist(BOARD_NAMES, 'the board is not one that this release knows'),
     'standard',
@@ -111,7 +112,7 @@ export const fieldsOfRule = (rule: SenderRule): RuleFields => ({
   anyoneNearby: rule === 'anyone',
 });
 
-/** A slider stands for where its servo is, so it keeps the wire's own value. */
+/** A slider stands for where its servo is, so it keeps the wire's value. When stored, `channel` is the joint's id. */
 const ChannelStateSchema = v.object({
   channel: ChannelSchema,
   enabled: v.boolean(),

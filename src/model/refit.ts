@@ -1,5 +1,6 @@
 import { toWireUs, type Joint } from './joint';
-import { isContinuous, type Wiring } from './wiring';
+import type { Scale } from './scale';
+import { isContinuous, type WiredJoint, type Wiring } from './wiring';
 
 /** What turning a joint about the centre does to its home on the wire. */
 const homeShiftUs = (joint: Joint): number =>
@@ -38,4 +39,23 @@ export function withConsequences(wiring: Wiring, changed: readonly Joint[]): Joi
     byId.set(id, { ...(byId.get(id) ?? wiring.jointOf(id)), channel: freed });
   }
   return [...byId.values()];
+}
+
+/** In the unit of a joint's scale on the wire, so that more trim moves it the way that its numbers rise. */
+export function showTrim(trimUs: number, { slopeUs, fineStep }: Scale): number {
+  const perUnit = 1 / fineStep;
+  return Math.round((trimUs / slopeUs) * perUnit) / perUnit || 0;
+}
+
+export const readTrim = (shown: number, { slopeUs }: Scale): number =>
+  Math.round(16 * shown * slopeUs) / 16 || 0;
+
+/** What suits any servo of the same kind in the same kind of place. */
+export function withSetupOf(model: Joint, { own, leader, followers }: WiredJoint): Joint {
+  const { minUs, maxUs, speedCapUsPerS, angleScale } = model;
+  // Another home would set a wheel turning at Stop, or a mirrored pair against each other.
+  const keepsHome = own.joint.continuous || leader !== null || followers.length > 0;
+  const { homeUs } = keepsHome ? own.joint : model;
+  const continuous = own.joint.continuous || model.continuous;
+  return { ...own.joint, minUs, maxUs, homeUs, speedCapUsPerS, angleScale, continuous };
 }

@@ -63,6 +63,9 @@ export const ONLY = 'main';
 export const idOf = ({ slot, id }: { id?: string | number; slot?: number }): string =>
   String(slot ?? id ?? ONLY);
 
+/** It goes into a document's key. */
+export const isStorableId = (id: string): boolean => /^[\w.:-]{1,64}$/.test(id);
+
 export type RobotParts = { [Name in PartName]: readonly ItemOf<Name>[] };
 
 const HeadSchema = v.object({
@@ -85,6 +88,10 @@ function listSchemaOf(name: PartName): v.GenericSchema {
     v.pipe(
       list,
       v.check((items) => allDiffer(items.map(idOf)), fault),
+      v.check(
+        (items) => items.map(idOf).every(isStorableId),
+        'an id is up to 64 letters, digits, - and _',
+      ),
     ),
     [],
   );

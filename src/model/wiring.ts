@@ -55,6 +55,9 @@ export const reflect = (pulseUs: number, from: Joint, to: Joint): number =>
 
 const limitsOf = ({ minUs, maxUs }: Joint): Range => ({ min: minUs, max: maxUs });
 
+export const anglesOf = ({ angleScale }: Joint, { unit }: BoardProfile): AngleScale =>
+  angleScale && spanDegreesOf(angleScale) !== 0 ? angleScale : anglesOver(unit.spanDegrees);
+
 export function buildWiring(
   profile: BoardProfile,
   stored: readonly Joint[],
@@ -93,12 +96,8 @@ export function buildWiring(
       min: Math.max(joint.minUs, ...mirrored('maxUs')),
       max: Math.min(joint.maxUs, ...mirrored('minUs')),
     };
-    const { angleScale } = joint;
     const travel = {
-      angles:
-        angleScale && spanDegreesOf(angleScale) !== 0
-          ? angleScale
-          : anglesOver(profile.unit.spanDegrees),
+      angles: anglesOf(joint, profile),
       rangeUs: mapRange(rangeUs, (pulseUs) => storableUs(joint, pulseUs)),
       homeUs: storableUs(joint, joint.homeUs),
       isWheel: isContinuous({ joint, leader, followers }),
@@ -138,7 +137,7 @@ export function buildWiring(
 }
 
 /** A hand can push a trimmed joint past what a pose can hold, and a board's step can round past it. */
-const storableUs = (joint: Joint, wireUs: number): number =>
+export const storableUs = (joint: Joint, wireUs: number): number =>
   clamp(fromWireUs(joint, wireUs), PULSE_RANGE_US);
 
 /** From what is stored to the wire, in channel order. */
@@ -168,6 +167,10 @@ export const channelsOfJoints = (wiring: Wiring, ids: readonly number[]): number
 /** A stored pose may name a channel that this board lacks. */
 export const scaleAt = (wiring: Wiring, channel: number): Scale =>
   (wiring.channels.get(channel) ?? wiring).scale;
+
+/** A key moves a servo by at least one of the board's steps, however fine the unit. */
+export const nudgeUs = ({ scale }: Wiring, wantedUs: number): number =>
+  Math.sign(wantedUs) * Math.max(scale.usPerUnit, Math.abs(wantedUs));
 
 /** For `resolveTargets`: a refusal speaks in the robot's unit, and not in the wire's. */
 export const AS_SHOWN = { asShown: true };

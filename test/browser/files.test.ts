@@ -23,7 +23,7 @@ test('a rig file is previewed, imported, and exported unchanged after a crash', 
   const rig = sampleRig();
   // A pseudo-terminal takes no parity, and the app has to connect again by itself.
   const line = { baud: 57600, dataBits: 8, parity: 'none', stopBits: 1 };
-  Object.assign(rig.settings, line, {
+  Object.assign(rig.device.settings, line, {
     autoConnect: true,
     lineUnclaimed: false,
     lineByDeviceKind: { other: line },
@@ -33,9 +33,12 @@ test('a rig file is previewed, imported, and exported unchanged after a crash', 
   await openImport(page);
   await pickFile(page, 'arm.json', rigText(rig));
 
+  await page.getByRole('radio', { name: 'Part of My robot' }).click();
   await page.getByText('Board: Standard → Torobot USC-24').waitFor();
   expect(await app.axeViolations()).toEqual([]);
   expect(JSON.parse((await download(page, 'Back up my rig first')).text).sequences).toEqual([]);
+  await page.getByRole('radio', { name: 'A new robot' }).click();
+  await page.getByRole('checkbox', { name: 'Take the device settings from this file' }).click();
   await confirmImport(page);
   await app.restart('SIGKILL');
 
@@ -75,7 +78,7 @@ test('a refused file names its fault, and the next can be taken without its set-
   await confirmImport(page);
 
   expect(JSON.parse(await exportRig(page))).toMatchObject({
-    channels: [],
+    joints: [],
     sequences: [{ name: 'Wave' }],
   });
 });
@@ -92,7 +95,7 @@ test('a Lynxmotion file takes its angles from a second file, and can be undone',
   await button(page, 'Play Arm 1').waitFor();
   await button(page, 'Undo').click();
   await button(page, 'Play Arm 1').waitFor({ state: 'detached' });
-  expect(JSON.parse(await exportRig(page))).toMatchObject({ channels: [], sequences: [] });
+  expect(JSON.parse(await exportRig(page))).toMatchObject({ joints: [], sequences: [] });
 });
 
 test('a sequence is exported as lines and as a sketch', async () => {

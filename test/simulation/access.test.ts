@@ -162,7 +162,7 @@ test.each([true, false])(
   async (approvedOnly) => {
     const app = await start({ overrides: {} });
     const rig = JSON.parse(rigText());
-    Object.assign(rig.remote, { approvedOnly, anyoneNearby: true, approvedHosts: [SECOND] });
+    Object.assign(rig.device.remote, { approvedOnly, anyoneNearby: true, approvedHosts: [SECOND] });
     app.remote.access.approve(THIRD);
     const { api } = createClient(() => openSession(app.engine, () => {}));
     valueOf(await (await openFile(api, JSON.stringify(rig))).import({}));

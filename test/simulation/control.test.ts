@@ -50,7 +50,7 @@ test('the speed label is the largest change over the time', async () => {
     engine.control.setEnabled(channel, true);
     engine.control.setPulse(channel, pulseUs);
   }
-  expect(engine.control.speedUsPerMs()).toBe(2);
+  expect(engine.control.speedPerMs()).toBe(2);
 });
 
 test('a first run stores nothing; the state survives a restart, which writes nothing', async () => {

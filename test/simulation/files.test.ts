@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { openSession } from '../../src/api/session';
 import { createClient } from '../../src/client/createClient';
 import { MAX_FILE_BYTES } from '../../src/formats/contents';
-import { emptyRigFile, writeRig } from '../../src/formats/rigFile';
+import { robotOf } from '../../src/model/robot';
 import { MAX_PIECE_BYTES } from '../../src/ports/files';
 import { exportFile, openFile } from '../support/fileTransfers';
 import { framesOf, LONG_FILES } from '../support/samples/longFiles';
@@ -23,7 +23,7 @@ function join({ engine }) {
 }
 
 async function start(options = {}) {
-  const app = await startSimulatedApp({ overrides: {}, ...options });
+  const app = await startSimulatedApp({ overrides: { robot: { name: 'Arm' } }, ...options });
   return { ...app, ...join(app) };
 }
 
@@ -50,8 +50,8 @@ const namesOf = ({ engine }) => engine.library.sequences.all().map(({ name }) =>
 test("release 1.0.0's rig file opens whole, and is whole after a restart", async () => {
   const text = readFileSync('test/fixtures/release-1.0.0/rig.json', 'utf8');
   const storage = createMemoryStorage();
-  valueOf(await importFile(await start({ storage }), text));
-  const { library } = (await start({ storage, devices: [] })).engine;
+  valueOf(await importFile(await start({ storage }), text, { asNewRobot: null }));
+  const { library } = (await start({ storage, devices: [], overrides: {} })).engine;
   expect({
     format: 'servo-terminal-rig',
     version: 1,
@@ -85,15 +85,14 @@ test('a preview changes nothing, and says what would be replaced', async () => {
   app.saveGroup(2, { 5: 1500 });
   const before = await exportRig(app);
 
-  const { setupChanges } = await preview(app, RIG);
+  const { setupChanges, deviceChanges } = await preview(app, RIG);
   expect(
-    Object.fromEntries(setupChanges.map(({ subject, details }) => [subject, details])),
+    Object.fromEntries(
+      [...setupChanges, ...deviceChanges].map(({ subject, details }) => [subject, details]),
+    ),
   ).toEqual({
-    Settings: [
-      'Board: Standard → Torobot USC-24',
-      'Baud rate: 115200 → 57600',
-      'The other settings are replaced.',
-    ],
+    Robot: ['Board: Standard → Torobot USC-24', 'Group run: not chosen → pose'],
+    Settings: ["Baud rate: the board's → 57600", 'The other settings are replaced.'],
     'Channel 1': [
       'Name: "Mine" → "Épaule "gauche" 🦾"',
       'Limits: 500-2500 µs → 800-2200 µs',
@@ -102,7 +101,12 @@ test('a preview changes nothing, and says what would be replaced', async () => {
     ],
     'Channel 2': ['Mirrors: none → channel 1', 'Hidden: no → yes'],
     'Channel 3': ['Continuous rotation: no → yes'],
-    'Channel 4': ['Speed cap: none → 400 µs/s'],
+    'Channel 4': [
+      'Channel: 4 → 7',
+      'Trim: 0 µs → -12 µs',
+      'Reversed: no → yes',
+      'Speed cap: none → 400 µs/s',
+    ],
     'Group 2': [
       'Name: "Group 2" → "Rest"',
       'Channels: 5 at 1500 → 1 at 900',
@@ -116,7 +120,7 @@ test('a preview changes nothing, and says what would be replaced', async () => {
 
 test('a rig file neither starts, resumes nor opens up remote control', async () => {
   const json = JSON.parse(RIG);
-  Object.assign(json.remote, { enabled: true, paused: false, approvedOnly: false });
+  Object.assign(json.device.remote, { enabled: true, paused: false, approvedOnly: false });
 
   const off = await start({ remote: false });
   valueOf(await importFile(off, JSON.stringify(json)));
@@ -153,7 +157,7 @@ test('no sequence, saved command or other group is lost to an import', async () 
   const app = await start();
   valueOf(await importFile(app, RIG));
   app.editSteps('sequence-a', (steps) => steps.replace(0, { ...steps.at(0), holdMs: 7 }));
-  app.engine.library.savedCommands.put({ ...sampleRig().savedCommands[0], text: 'Q' });
+  app.engine.library.savedCommands.put({ ...sampleRig().device.savedCommands[0], text: 'Q' });
   app.saveGroup(1, { 5: 1500 });
   valueOf(await importFile(app, RIG));
 
@@ -210,7 +214,8 @@ test('an import can be undone whole, once the servos are still', async () => {
   app.setUp(1, { minUs: 1200, maxUs: 1800 });
   app.setUp(9, { continuous: true });
   const before = await exportRig(app);
-  const rig = { ...sampleRig(), settings: { ...JSON.parse(before).settings, board: 'ssc-32' } };
+  const rig = { ...sampleRig(), board: 'ssc-32' };
+  rig.device.settings = JSON.parse(before).device.settings;
   const undo = valueOf(await importFile(app, rigText(rig)));
 
   valueOf(app.engine.motion.move({ targets: [{ channel: 5, pulseUs: 900 }], timeMs: 500 }));
@@ -226,18 +231,15 @@ test('an import can be undone whole, once the servos are still', async () => {
 });
 
 test.each([
-  ['marked as converted', { ...emptyRigFile().settings, board: 'rtrobot-32' }, true],
-  ['with no set-up in it', emptyRigFile().settings, false],
-])(
-  'a rig file %s erases nothing, even when its set-up is taken',
-  async (_, settings, isConverted) => {
-    const app = await start();
-    valueOf(await importFile(app, rigText({ ...sampleRig(), sequences: [] })));
-    const converted = { ...emptyRigFile(), settings, sequences: sampleRig().sequences };
-    valueOf(await importFile(app, [...writeRig(converted, { isConverted })].join('')));
-    expect(await exportRig(app)).toBe(RIG);
-  },
-);
+  ['marked as converted', { board: 'rtrobot-32', converted: true }],
+  ['with no set-up in it', {}],
+])('a rig file %s erases nothing, even when its set-up is taken', async (_, fields) => {
+  const app = await start();
+  valueOf(await importFile(app, rigText({ ...sampleRig(), sequences: [] })));
+  const converted = { ...robotOf(), ...fields, sequences: sampleRig().sequences };
+  valueOf(await importFile(app, rigText(converted)));
+  expect(await exportRig(app)).toBe(RIG);
+});
 
 test('the set-up can be left behind', async () => {
   const app = await start();
@@ -265,6 +267,7 @@ test('the preview flags a sequence that the board cannot play', async () => {
     {
       name: 'walk',
       stepCount: 2,
+      keyCount: 0,
       durationMs: 250,
       channels: [1, 24],
       fault: 'step 2: channel 24 is outside 1-16',
@@ -278,7 +281,7 @@ test('while servos move, only the set-up is refused', async () => {
   valueOf(app.engine.player.play(id, { passes: Infinity }));
 
   expect((await importFile(app, RIG)).reason).toMatch(/^Servos are moving/);
-  valueOf(await importFile(app, RIG, { withSetup: false }));
+  valueOf(await importFile(app, RIG, { withSetup: false, withDevice: false }));
   app.engine.stop();
   await app.clock.advance(100);
   valueOf(await importFile(app, RIG));

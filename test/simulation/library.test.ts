@@ -240,7 +240,9 @@ describe('a document that cannot be read', () => {
     expect(app.engine.library.settings.update({ groupRun: 'board' }).ok).toBe(false);
     expect(app.engine.library.settings.update({ keepAwake: true }).ok).toBe(true);
     // As the import of a file that names no board does.
-    app.engine.library.settings.updateStored(app.engine.library.settings.getStored());
+    const { robots } = app.engine.library;
+    const robot = robots.read(robots.openId());
+    robots.rewrite(robots.openId(), robot, { ...robot, unit: 'degrees' });
     app.engine.control.homeAll();
     expect(await app.send('#9P1500T100', '#1G')).toEqual(
       Array(2).fill(expect.stringMatching(/^ERR/)),

@@ -241,7 +241,7 @@ test('the speed readout keeps to the caps', async () => {
   const { engine, setUp } = await startSimulatedApp();
   setUp(1, { speedCapUsPerS: 200 });
   engine.control.setPulse(1, 2500);
-  expect(engine.control.speedUsPerMs()).toBe(0.2);
+  expect(engine.control.speedPerMs()).toBe(0.2);
 });
 
 test('LIMITS names what has been set, and the servos that are known to rest', async () => {

@@ -3,7 +3,7 @@ import type { Commands } from '../../src/client/types';
 import { MAX_PIECE_BYTES } from '../../src/ports/files';
 import { valueOf } from '../../src/support/result';
 
-/** Sends a file to the engine as a screen does. */
+/** Sends a file to the engine as a screen does. Unless told otherwise, all of it goes into the open robot. */
 export async function openFile({ files }: Commands, text: string | Buffer, name = 'walk.txt') {
   const bytes = typeof text === 'string' ? Buffer.from(text) : text;
   const number = valueOf(await files.open(name, bytes.length));
@@ -11,7 +11,13 @@ export async function openFile({ files }: Commands, text: string | Buffer, name 
     const piece = new Uint8Array(bytes.subarray(start, start + MAX_PIECE_BYTES));
     valueOf(await files.addPiece(number, piece));
   }
-  const choose = (choice?: Partial<ImportChoice>) => ({ unit: null, withSetup: true, ...choice });
+  const choose = (choice?: Partial<ImportChoice>) => ({
+    unit: null,
+    asNewRobot: false,
+    withSetup: true,
+    withDevice: true,
+    ...choice,
+  });
   return {
     preview: async (choice?: Partial<ImportChoice>) =>
       valueOf(await files.preview(choose(choice))).preview,

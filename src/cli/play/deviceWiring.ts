@@ -1,17 +1,21 @@
-import { channelsOf, type BoardProfile } from '../../model/board';
-import { defaultJoint, type Joint } from '../../model/joint';
+import type { BoardProfile } from '../../model/board';
+import { fromWireUs, type Joint } from '../../model/joint';
 import { jointOf } from '../../model/ruleValues';
-import { buildWiring, type Wiring } from '../../model/wiring';
+import { mapRange } from '../../model/scale';
+import { buildWiring, type WiredJoint, type Wiring } from '../../model/wiring';
 import type { Limits } from '../remote/status';
 
-/** The stricter of the device's set-up and the one that a rig file brings. */
+/** The stricter of the device's limits and a rig file's, with the file's channels, trims and directions. */
 export function deviceWiring(
   board: BoardProfile,
   device: Limits,
   inFile: readonly Joint[],
 ): Wiring {
-  function stricter(channel: number): Joint {
-    const file = inFile.find((joint) => joint.channel === channel) ?? defaultJoint(channel);
+  const fileWiring = buildWiring(board, inFile);
+
+  /** The two are compared on the wire, which is all that a device tells of. */
+  function stricter({ joint: file }: WiredJoint): Joint {
+    const { channel } = file;
     const own = jointOf(
       device.joints.find((one) => one.channel === channel) ?? { channel },
       board.unit,
@@ -22,15 +26,23 @@ export function deviceWiring(
       own.continuous ||
       own.mirrors !== null ||
       device.joints.some(({ mirrors }) => mirrors === channel);
+    const ownUs = (wireUs: number): number => fromWireUs(file, wireUs);
+    const sharedUs = { min: Math.max(own.minUs, file.minUs), max: Math.min(own.maxUs, file.maxUs) };
+    // With nothing in common, the device's limits are the ones that count.
+    const { min, max } = mapRange(
+      sharedUs.min <= sharedUs.max ? sharedUs : { min: own.minUs, max: own.maxUs },
+      ownUs,
+    );
+    const leader = own.mirrors ?? file.mirrors;
     return {
-      ...own,
-      minUs: Math.max(own.minUs, file.minUs),
-      maxUs: Math.min(own.maxUs, file.maxUs),
-      homeUs: needsOwnHome ? own.homeUs : file.homeUs,
+      ...file,
+      minUs: min,
+      maxUs: max,
+      homeUs: ownUs(needsOwnHome ? own.homeUs : file.homeUs),
       speedCapUsPerS: caps.length > 0 ? Math.min(...caps) : null,
       continuous: own.continuous || file.continuous,
-      mirrors: own.mirrors ?? file.mirrors,
+      mirrors: leader === null ? null : fileWiring.jointAt(leader).id,
     };
   }
-  return buildWiring(board, channelsOf(board).map(stricter), device.locked);
+  return buildWiring(board, [...fileWiring.channels.values()].map(stricter), device.locked);
 }

@@ -39,7 +39,7 @@ async function play(host: string, path: string, options: PlayOptions): Promise<v
   const contents = await readSequenceFile(path, options, { channels: ANY_CHANNEL, board });
   const sequences = contents.sequences.filter((sequence) => !isEmpty(sequence));
   if (sequences.length === 0) throw new Error('the file has no steps to play');
-  const setups = contents.rig?.channels ?? [];
+  const setups = contents.rig?.joints ?? [];
 
   const planned = planLines({ sequences, setups }, options.repeat, {
     ...status,

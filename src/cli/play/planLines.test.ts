@@ -37,6 +37,14 @@ describe('planLines', () => {
     expect(lines[1]).toMatchObject({ text: '#1P1800#2P1200T400', lastsMs: 400 });
   });
 
+  test("a rig file's joints go to their channels with their trims, within the device's limits", () => {
+    const setups = [{ ...defaultJoint(1), channel: 4, trimUs: 30, reversed: true }];
+    const joints = [{ channel: 4, min: 1500, max: 2030 }];
+    expect(texts(plan([step({ 1: 1000, 4: 900 }, 100)], { setups, joints }).lines)).toEqual([
+      '#1P900#4P2030T100',
+    ]);
+  });
+
   test("the device's caps set the pace from where its servo rests, and its wheel ends at rest", () => {
     const joints = [
       { channel: 1, speedCap: 1000 },

@@ -1,10 +1,19 @@
-import isSame from 'fast-deep-equal';
 import { v4 as uuid } from 'uuid';
+import * as v from 'valibot';
 import type { FileContents } from '../../formats/contents';
-import { quoteName } from '../../formats/faults';
-import type { RigFile } from '../../formats/rigFile';
+import { fail, quoteName } from '../../formats/faults';
+import { writeJson } from '../../formats/longJson';
 import { nextCreatedAt } from '../../model/createdAt';
-import { JOINT_NAME_LENGTH } from '../../model/joint';
+import { fromWireUs, JOINT_NAME_LENGTH } from '../../model/joint';
+import { PULSE_RANGE_US, targetsIn } from '../../model/pose';
+import {
+  byPart,
+  idOf,
+  isStorableId,
+  ROBOT_PARTS,
+  type Robot,
+  type RobotParts,
+} from '../../model/robot';
 import type { SavedCommand } from '../../model/savedCommand';
 import {
   freeSequenceName,
@@ -12,39 +21,70 @@ import {
   sequenceNameKey,
   type Sequence,
 } from '../../model/sequence';
-import type { StepList } from '../../model/stepList';
+import { StepList } from '../../model/stepList';
+import { poseOf, type Wiring } from '../../model/wiring';
+import { isWithin } from '../../support/check';
+import { PAGE_LENGTH } from '../../support/pagedList';
 import type { Work } from '../../support/work';
+import { SETUP_PARTS } from './setup';
 
 /** A file that has been read. Its name is given to a sequence that it leaves unnamed. */
 export type ReadFile = FileContents & { fileName: string };
 
-/** What a file adds. Nothing that is there is replaced. */
-export interface Additions {
-  sequences: Sequence[];
-  savedCommands: SavedCommand[];
-  notices: string[];
-}
+/** What a file adds to a robot. Nothing that is there is replaced. */
+export type Additions = RobotParts & { notices: string[] };
+
+export const titleOf = ({ fileName }: ReadFile): string => fileName.replace(/\.[^.]*$/, '').trim();
 
 /** A rig file's ids are kept, so that it round-trips, unless one is taken. */
 function createIdClaimer(present: readonly { id: string }[]): (wanted: string) => string {
   const taken = new Set(present.map(({ id }) => id));
   return (wanted) => {
-    const id = /^[\w-]{1,64}$/.test(wanted) && !taken.has(wanted) ? wanted : uuid();
+    const id = isStorableId(wanted) && !taken.has(wanted) ? wanted : uuid();
     taken.add(id);
     return id;
   };
 }
 
-function* areSame(some: StepList, others: StepList | undefined): Work<boolean> {
-  if (some.length !== others?.length) return false;
-  for (let index = 0; index < some.length; index++) {
-    if (!isSame(some.at(index), others.at(index))) return false;
+function* movesAlike(one: Sequence, other: Sequence | undefined): Work<boolean> {
+  if (one.steps.length !== other?.steps.length) return false;
+  const { id, name, createdAt } = other;
+  const otherTexts = writeJson(other);
+  for (const text of writeJson(
+    v.parse(ROBOT_PARTS.sequences.schema, { ...one, id, name, createdAt }),
+  )) {
+    if (text !== otherTexts.next().value) return false;
     yield;
   }
   return true;
 }
 
-function newCommands(present: SavedCommand[], given: SavedCommand[] = []): SavedCommand[] {
+/** Other programs' files hold the wire's values, which must come out on the wire as they went in. */
+function* fromWire(steps: StepList, wiring: Wiring): Work<StepList> {
+  const joints = steps.jointIds.map(wiring.jointAt);
+  if (joints.every((one) => one.id === one.channel && one.trimUs === 0 && !one.reversed))
+    return steps;
+  for (const [channel, { minUs, maxUs }] of steps.extents) {
+    const strayUs = [minUs, maxUs].find(
+      (us) => !isWithin(fromWireUs(wiring.jointAt(channel), us), PULSE_RANGE_US),
+    );
+    if (strayUs)
+      fail(`channel ${channel} cannot reach ${wiring.scale.label(strayUs)} with its trim`);
+  }
+  let stored = StepList.of([]);
+  const unpacked = [];
+  for (const step of steps) {
+    unpacked.push({ ...step, pose: poseOf(targetsIn(step.pose), wiring) });
+    if (unpacked.length === PAGE_LENGTH) stored = stored.append(unpacked.splice(0));
+    yield;
+  }
+  return stored.append(unpacked);
+}
+
+export function newCommands(
+  present: readonly SavedCommand[],
+  given: SavedCommand[] = [],
+): SavedCommand[] {
   const keyOf = ({ label, text }: SavedCommand): string => JSON.stringify([label, text]);
   const presentKeys = new Set(present.map(keyOf));
   const claimId = createIdClaimer(present);
@@ -53,21 +93,47 @@ function newCommands(present: SavedCommand[], given: SavedCommand[] = []): Saved
     .map((command) => ({ ...command, id: claimId(command.id) }));
 }
 
+/** Those whose ids are new, under names that are free. */
+function newItems(present: readonly object[], given: readonly object[] = []): object[] {
+  const presentIds = new Set(present.map(idOf));
+  const takenNames = new Set(
+    present.map((one) => sequenceNameKey('name' in one ? String(one.name) : '')),
+  );
+  return given
+    .filter((one) => !presentIds.has(idOf(one)))
+    .map((one) => {
+      if (!('name' in one)) return one;
+      const name = freeSequenceName(String(one.name), takenNames);
+      takenNames.add(sequenceNameKey(name));
+      return { ...one, name };
+    });
+}
+
 /** A sequence that is here already is skipped, and a taken name gets a number. */
-export function* planAdditions(present: RigFile, file: ReadFile, nowMs: number): Work<Additions> {
+export function* planAdditions(
+  present: Robot,
+  file: ReadFile,
+  wiring: Wiring,
+  nowMs: number,
+): Work<Additions> {
   const presentByName = new Map(present.sequences.map((one) => [sequenceNameKey(one.name), one]));
   const takenNames = new Set(presentByName.keys());
   const claimId = createIdClaimer(present.sequences);
   const firstAtMs = nextCreatedAt(present.sequences, nowMs);
-  const fileTitle = file.fileName.replace(/\.[^.]*$/, '').trim() || 'Imported';
   const sequences: Sequence[] = [];
   const notices: string[] = [];
 
   for (const [index, one] of file.sequences.entries()) {
     yield;
-    const given = { id: '', createdAt: firstAtMs + index, ...one, name: one.name || fileTitle };
+    const given = {
+      id: '',
+      createdAt: firstAtMs + index,
+      ...one,
+      name: one.name || titleOf(file) || 'Imported',
+      steps: file.rig && !file.rig.converted ? one.steps : yield* fromWire(one.steps, wiring),
+    };
     const wanted = quoteName(given.name);
-    if (yield* areSame(given.steps, presentByName.get(sequenceNameKey(given.name))?.steps)) {
+    if (yield* movesAlike(given, presentByName.get(sequenceNameKey(given.name)))) {
       notices.push(`${wanted} is here already, and is skipped.`);
       continue;
     }
@@ -83,7 +149,13 @@ export function* planAdditions(present: RigFile, file: ReadFile, nowMs: number):
   for (const { channel } of file.channels.filter(({ name }) => name.length > JOINT_NAME_LENGTH)) {
     notices.push(`Channel ${channel}: the name is cut to ${JOINT_NAME_LENGTH} characters.`);
   }
-  const savedCommands = newCommands(present.savedCommands, file.rig?.savedCommands);
-  if (savedCommands.length > 0) notices.push(`New saved commands: ${savedCommands.length}.`);
-  return { sequences, savedCommands, notices };
+  const parts = byPart((name) =>
+    SETUP_PARTS.includes(name) ? [] : newItems(present[name], file.rig?.[name]),
+  );
+  return { ...(parts as RobotParts), sequences, notices };
 }
+
+export const withAdditions = (robot: Robot, added: Additions): Robot => ({
+  ...robot,
+  ...(byPart((name): readonly object[] => [...robot[name], ...added[name]]) as RobotParts),
+});

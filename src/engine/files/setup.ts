@@ -1,99 +1,84 @@
 import isSame from 'fast-deep-equal';
-import { JOINT_NAME_LENGTH, defaultJoint, type Joint } from '../../model/joint';
 import type { FileChannel, FileContents } from '../../formats/contents';
-import { emptyRigFile, type RigFile } from '../../formats/rigFile';
+import type { Device } from '../../formats/rigFile';
+import { BOARD_PROFILES } from '../../model/board';
+import { JOINT_NAME_LENGTH, defaultJoint, placingOf, type Joint } from '../../model/joint';
 import { THIS_DEVICE } from '../../model/preferences';
-import type { Library } from '../library/createLibrary';
+import { byPart, robotOf, type PartName, type Robot, type RobotParts } from '../../model/robot';
+import { mapRange } from '../../model/scale';
+import { buildWiring, storableUs, type Wiring } from '../../model/wiring';
 
-/** What a file replaces, where sequences and saved commands are only ever added. */
-export type Setup = Omit<RigFile, 'sequences' | 'savedCommands'>;
+/** What a file may replace, along with the board. The other parts are only ever added to. */
+export const SETUP_PARTS: readonly PartName[] = ['joints', 'groups', 'pairings', 'controls'];
 
-export const jointOf = (joints: readonly Joint[], wanted: number): Joint =>
-  joints.find(({ channel }) => channel === wanted) ?? defaultJoint(wanted);
+export const wiringOf = ({ board, joints, unit }: Robot): Wiring =>
+  buildWiring(BOARD_PROFILES[board], joints, [], unit);
 
 function mergeChannel(given: FileChannel, present: readonly Joint[]): Joint {
-  const { channel, minUs, maxUs } = given;
-  const old = jointOf(present, channel);
+  const old = placingOf(present).jointAt(given.channel);
+  const ownUs = (wireUs: number): number => storableUs(old, wireUs);
+  const { min, max } = mapRange({ min: given.minUs, max: given.maxUs }, ownUs);
   // Another home would set a wheel turning at Stop, or a mirrored pair against each other.
   const keepsHome =
-    old.continuous || old.mirrors !== null || present.some(({ mirrors }) => mirrors === channel);
+    old.continuous || old.mirrors !== null || present.some(({ mirrors }) => mirrors === old.id);
   return {
     ...old,
     name: given.name.slice(0, JOINT_NAME_LENGTH) || old.name,
-    minUs: keepsHome ? Math.min(minUs, old.homeUs) : minUs,
-    maxUs: keepsHome ? Math.max(maxUs, old.homeUs) : maxUs,
-    homeUs: keepsHome ? old.homeUs : given.homeUs,
+    minUs: keepsHome ? Math.min(min, old.homeUs) : min,
+    maxUs: keepsHome ? Math.max(max, old.homeUs) : max,
+    homeUs: keepsHome ? old.homeUs : ownUs(given.homeUs),
     speedCapUsPerS: given.speedCapUsPerS ?? old.speedCapUsPerS,
   };
 }
 
-const isBlank = (setup: Setup): boolean =>
-  isSame({ ...setup, sequences: [], savedCommands: [] }, emptyRigFile());
+const hasNoSetup = ({ joints, groups }: Robot): boolean =>
+  groups.length === 0 && joints.every((joint) => isSame(joint, defaultJoint(joint.channel)));
 
-/** Nothing has been made yet that `next` could spoil. */
-export const isNewRobot = (
-  { settings, channels, groups, sequences }: RigFile,
-  next: Setup,
-): boolean =>
-  groups.length + sequences.length === 0 &&
-  channels.every((joint) => isSame(joint, defaultJoint(joint.channel))) &&
-  [next.settings.board, emptyRigFile().settings.board].includes(settings.board);
+/** Nothing has been made yet that a set-up for this board could spoil. */
+export const isBare = (robot: Robot, { board }: Pick<Robot, 'board'>): boolean =>
+  hasNoSetup(robot) &&
+  robot.sequences.length === 0 &&
+  [board, robotOf().board].includes(robot.board);
 
 function mergeChannels(
-  present: Setup,
+  present: Robot,
   given: readonly FileChannel[],
-  board = present.settings.board,
-): Setup {
-  const merged = given.map((channel) => mergeChannel(channel, present.channels));
-  const kept = present.channels.filter(
-    (old) => !given.some(({ channel }) => channel === old.channel),
-  );
-  const channels = [...kept, ...merged].sort((a, b) => a.channel - b.channel);
-  return { ...present, channels, settings: { ...present.settings, board } };
+  board = present.board,
+): Robot {
+  const merged = given.map((channel) => mergeChannel(channel, present.joints));
+  const kept = present.joints.filter((old) => !merged.some(({ id }) => id === old.id));
+  return { ...present, board, joints: [...kept, ...merged].sort((a, b) => a.channel - b.channel) };
 }
 
 /** A file changes only what it knows of, and only a backup knows everything. */
-export function mergeSetup(
-  present: RigFile,
-  { rig, isConverted, ...contents }: FileContents,
-): Setup {
-  if (!rig) return mergeChannels(present, contents.channels, contents.board);
-  if (isConverted || isBlank(rig)) {
-    const { settings } = isNewRobot(present, rig) ? rig : present;
-    return mergeChannels(present, rig.channels, settings.board);
+export function mergeSetup(present: Robot, { rig, channels, board }: FileContents): Robot {
+  if (!rig) return mergeChannels(present, channels, board);
+  if (rig.converted || (hasNoSetup(rig) && rig.board === robotOf().board)) {
+    return mergeChannels(present, rig.joints, (isBare(present, rig) ? rig : present).board);
   }
-  const { settings, remote, control, channels, groups } = rig;
-  const keptGroups = present.groups.filter((old) => !groups.some(({ slot }) => slot === old.slot));
+  const keptGroups = present.groups.filter(
+    (old) => !rig.groups.some(({ slot }) => slot === old.slot),
+  );
   return {
-    settings,
-    remote: mergeRemote(present.remote, remote),
-    control,
-    channels,
-    groups: [...keptGroups, ...groups].sort((a, b) => a.slot - b.slot),
+    ...robotOf(rig),
+    ...(byPart(
+      (name): readonly object[] => (SETUP_PARTS.includes(name) ? rig : present)[name],
+    ) as RobotParts),
+    name: present.name,
+    groups: [...keptGroups, ...rig.groups].sort((a, b) => a.slot - b.slot),
   };
 }
 
 /** A file must not open the machine to more of the network, so it approves no other computer. */
-function mergeRemote(present: Setup['remote'], given: Setup['remote']): Setup['remote'] {
-  const harmless = given.approvedHosts.filter((host) => host === THIS_DEVICE);
+export function mergeDevice(present: Device, { settings, remote }: Device = present): Device {
+  const harmless = remote.approvedHosts.filter((host) => host === THIS_DEVICE);
   return {
-    ...given,
-    approvedOnly: given.approvedOnly || present.approvedOnly,
-    approvedHosts: [...new Set([...present.approvedHosts, ...harmless])],
+    ...present,
+    settings,
+    remote: {
+      ...remote,
+      approvedOnly: remote.approvedOnly || present.remote.approvedOnly,
+      approvedHosts: [...new Set([...present.remote.approvedHosts, ...harmless])],
+    },
   };
-}
-
-export function adoptSetup(library: Library, setup: Setup): void {
-  const isDropped = (old: Joint): boolean =>
-    !setup.channels.some(({ channel }) => channel === old.channel);
-  library.settings.updateStored(setup.settings);
-  library.remote.updateStored(setup.remote);
-  library.joints.remove(...library.joints.all().filter(isDropped));
-  library.joints.put(...setup.channels);
-  library.groups.remove(
-    ...library.groups.all().filter((old) => !setup.groups.some(({ slot }) => slot === old.slot)),
-  );
-  library.groups.put(...setup.groups);
-  // Last, or the old limits would clamp the new sliders.
-  library.control.updateStored(setup.control);
 }

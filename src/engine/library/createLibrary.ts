@@ -1,5 +1,4 @@
 import { atom } from 'jotai/vanilla';
-import * as v from 'valibot';
 import {
   RobotSchema,
   withBoardBaud,
@@ -75,19 +74,13 @@ export function createLibrary(storage: Storage, atoms: Atoms, overrides: Overrid
     remote,
     settings: {
       ...settings,
-      // Neither may store the default board in the place of one that is unknown.
+      // It would store the default board in the place of one that is unknown.
       update: (patch: Partial<StoredSettings>): Result =>
         isBoardUnknown() &&
         !patch.board &&
         Object.keys(patch).some((field) => field in RobotSchema.entries)
           ? refuse('choose the board first')
           : settings.update(patch),
-      updateStored: (patch: Partial<StoredSettings>): Result =>
-        settings.updateStored(
-          isBoardUnknown() && patch.board === settings.getStored().board
-            ? v.parse(KINDS.settings.schema, { ...settings.getStored(), ...patch })
-            : patch,
-        ),
     },
     control: createPreference<ControlState>(keeping, [controls]),
     savedCommands: createRecords(keeping, KINDS.command),

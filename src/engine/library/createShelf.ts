@@ -5,6 +5,7 @@ import * as v from 'valibot';
 import { RobotSchema, type ControlState } from '../../model/preferences';
 import {
   byPart,
+  idOf,
   PART_NAMES,
   robotOf,
   type PartName,
@@ -73,6 +74,23 @@ export function createShelf(
     for (const name of PART_NAMES) parts[name].of(id).put(...robot[name]);
   }
 
+  /** Stores only what differs, so that the way back loses nothing that was made since. */
+  function rewrite(id: string, before: Robot, after: Robot): void {
+    const head = { ...v.parse(RobotSchema, after), name: headOf(id).name };
+    const isHeadChanged = !isEqual(v.parse(RobotSchema, before), v.parse(RobotSchema, after));
+    if (isHeadChanged && (canStoreHead(id) || after.board !== before.board)) heads.of(id).put(head);
+    for (const name of PART_NAMES) {
+      const [old, next] = [new Set<object>(before[name]), after[name] as readonly object[]];
+      const keptIds = new Set(next.map(idOf));
+      const dropped = [...old].filter((item) => !keptIds.has(idOf(item)));
+      const changed = next.filter((item) => !old.has(item));
+      if (dropped.length > 0) parts[name].of(id).remove(...dropped);
+      if (changed.length > 0) parts[name].of(id).put(...changed);
+    }
+    // Last, or the old limits would clamp the new sliders.
+    if (after.control !== before.control) controls.of(id).put(after.control);
+  }
+
   /** A default must not take the place of a board that could not be read. */
   const canStoreHead = (id: string): boolean =>
     !unreadableOf(id).some(({ key }) => key === keyOf(id, KINDS.robot));
@@ -104,6 +122,7 @@ export function createShelf(
     read,
     /** Stores a new robot under an id from `newId`. The caller has validated it. */
     write,
+    rewrite,
     /** Fires while the robot that is being left is still the open one. */
     onLeaving: leaving.add,
     /** None of its joints is held still because its set-up could not be read. */

@@ -22,6 +22,7 @@ import { createQueue, type Entry, type Queue } from './queue';
 import { createRamps, type Ramps } from './ramps';
 import { createReadiness, type Readiness } from './readiness';
 import { createRelease } from './release';
+import { rewire } from './rewiring';
 import { createSender } from './sender';
 import { createStops } from './stops';
 import { createWire, type Wire } from './wire';
@@ -144,6 +145,9 @@ export function createMotion(basics: Basics, connection: Connection) {
     if (connection.isConnected()) releaser.everything(isGone);
   }
 
+  const releaseWheels = (input: Input): Target[] =>
+    connection.isConnected() ? releaser.wheels((owner) => owner === input) : [];
+
   function changeDriver(): void {
     events.emit('reset');
     sender.pump();
@@ -157,15 +161,17 @@ export function createMotion(basics: Basics, connection: Connection) {
   );
   atoms.sub(joints.wiringAtom, () => {
     const { profile } = currentWiring;
-    stops.beforeRewiring(joints.wiring());
-    currentWiring = joints.wiring();
-    if (currentWiring.profile === profile) return;
-    // A board that reads lines may only have been given a profile that fits it better.
-    const { firmware, takesLines } = currentWiring.profile;
-    const isOtherBoard = firmware !== profile.firmware && !(takesLines && profile.takesLines);
-    if (isOtherBoard) sender.dropWaiting();
-    changeDriver();
-    if (isOtherBoard) board.noteOtherBoard();
+    function adopt(): void {
+      currentWiring = joints.wiring();
+      if (currentWiring.profile === profile) return;
+      // A board that reads lines may only have been given a profile that fits it better.
+      const { firmware, takesLines } = currentWiring.profile;
+      const isOtherBoard = firmware !== profile.firmware && !(takesLines && profile.takesLines);
+      if (isOtherBoard) sender.dropWaiting();
+      changeDriver();
+      if (isOtherBoard) board.noteOtherBoard();
+    }
+    rewire(parts, joints.wiring(), { stop: stops.stop, adopt, releaseWheels });
   });
 
   return {
@@ -184,8 +190,10 @@ export function createMotion(basics: Basics, connection: Connection) {
     release,
     releaseScreens: (): void => release((input) => input === SCREENS),
     /** Gives the neutral to the wheels that the input owns. Returns those that were turning. */
-    releaseWheels: (input: Input): Target[] =>
-      connection.isConnected() ? releaser.wheels((owner) => owner === input) : [],
+    releaseWheels,
+    /** A move of this channel is in the queue. */
+    isWaiting: (wanted: number): boolean =>
+      queue.entries().some(({ targets }) => targets.some(({ channel }) => channel === wanted)),
 
     move({ targets: named, timeMs, pauseMs }: Move, options: MoveOptions = {}): Result {
       const { input = SCREENS } = options;

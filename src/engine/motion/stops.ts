@@ -1,29 +1,18 @@
 import { atom } from 'jotai/vanilla';
-import type { Target } from '../../model/pose';
-import type { Wiring } from '../../model/wiring';
-import { isWithin } from '../../support/check';
 import { DONE, type Result } from '../../support/result';
 import { NO_DEVICE, type Connection } from '../connection/createConnection';
 import type { MotionParts } from './createMotion';
 import type { Release } from './release';
 import type { Sender } from './sender';
 
-/** All of a joint's set-up that bears on a move, which its name and display do not. */
-function rulesOf({ channels, locked }: Wiring, channel: number): string {
-  const { joint, rangeUs, leader, followers } = channels.get(channel) ?? {};
-  const mirrors = [leader, ...(followers ?? [])].map((one) => one && [one.channel, one.homeUs]);
-  const own = [joint?.homeUs, joint?.speedCapUsPerS, joint?.continuous];
-  return JSON.stringify([rangeUs, own, mirrors, locked.includes(channel)]);
-}
-
-/** Stop, and what keeps a machine from running on when its cable, its port or its set-up changes. */
+/** Stop, and what keeps a machine from running on when its cable or its port changes. */
 export function createStops(
   parts: MotionParts,
   connection: Connection,
   sender: Sender,
   release: Release,
 ) {
-  const { clock, atoms, log, events, board, queue, longMoves, wire, wiring } = parts;
+  const { clock, atoms, events, board, wire, wiring } = parts;
   /** A Stop has not reached the board, and is written as soon as a device is connected. */
   const owedAtom = atom(false);
   let isLeaving = false;
@@ -73,27 +62,5 @@ export function createStops(
     stop,
     owedAtom,
     takesCommands: (): boolean => connection.isConnected() && !isLeaving,
-
-    /** Stops in the old board's own words, if the new set-up cannot answer for what is going on. */
-    beforeRewiring(next: Wiring): void {
-      const isChanged = ({ channel }: Target): boolean =>
-        next.profile !== wiring().profile || rulesOf(next, channel) !== rulesOf(wiring(), channel);
-      const isDisowned = ({ channel }: Target): boolean =>
-        next.profile.firmware !== wiring().profile.firmware ||
-        !next.neutrals.some((wheel) => wheel.channel === channel);
-      const headsOutOfBounds = [...board.positions.travels].some(([channel, { to, endMs }]) => {
-        const rangeUs = next.channels.get(channel)?.rangeUs;
-        const isAllowed = rangeUs !== undefined && isWithin(to.pulseUs, rangeUs);
-        return clock.nowMs() < endMs && !isAllowed;
-      });
-      const waiting = [
-        ...queue.entries().flatMap(({ targets }) => targets),
-        ...longMoves.targets(),
-      ];
-      if (!headsOutOfBounds && !waiting.some(isChanged) && !board.turningWheels().some(isDisowned))
-        return;
-      log.note('error', 'Stopped: the board or a channel was changed while it was being moved');
-      stop();
-    },
   };
 }

@@ -393,15 +393,19 @@ describe('the rig file', () => {
   });
 
   test('cannot carry the state of the UDP server', () => {
-    const file = edited(({ remote }) => Object.assign(remote, { enabled: true, paused: false }));
-    expect(contentsOf(file).rig.remote).toEqual(sampleRig().remote);
+    const file = edited(({ device }) =>
+      Object.assign(device.remote, { enabled: true, paused: false }),
+    );
+    expect(contentsOf(file).rig.device.remote).toEqual(sampleRig().device.remote);
   });
 
   test.each([
-    [(rig) => (rig.version = 2), /^this rig file is version 2.*Update the app/],
-    [(rig) => delete rig.groups, /^groups: it is missing$/],
+    [(rig) => (rig.version = 3), /^this rig file is version 3.*Update the app/],
+    [(rig) => delete rig.groups[0].name, /^groups\[0\].name: it is missing$/],
+    [(rig) => (rig.sequences[0].id = 'a#1'), /^sequences: an id is up to 64/],
+    [(rig) => (rig.joints[3].id = 3), /^joints: two joints share an id$/],
     [(rig) => rig.groups.push({ ...rig.groups[0], id: 'b' }), /^groups: two groups share a slot$/],
-    [(rig) => (rig.channels[0].mirrors = 2), /^channels: channel 1 cannot mirror channel 2/],
+    [(rig) => (rig.joints[0].mirrors = 2), /^joints: channel 1 cannot mirror channel 2/],
     [
       (rig) => (rig.sequences[0].steps[1].pose[1] = 90),
       /^sequences\[0\]\.steps\[1\]\.pose: channel 1 pulse 90 is outside 500-2500$/,

@@ -1,68 +1,59 @@
-import Unplug from 'lucide-react-native/icons/unplug';
+import Copy from 'lucide-react-native/icons/copy';
 import { useState, type ReactElement } from 'react';
-import type { WiredJoint } from '../../model/wiring';
-import { Button, EmptyState, FieldError, report, Row, Section, TextField } from '../../ui';
-import { useForm } from '../forms/useForm';
+import type { Joint } from '../../model/joint';
+import { listedChannels } from '../../model/wiring';
+import { Button, FieldError, report, Row, Section, TextField } from '../../ui';
 import { useAppNavigation, type RouteProps } from '../navigation/routes';
 import { StackScreen } from '../navigation/StackScreen';
 import { useLeaveGuard } from '../navigation/useLeaveGuard';
-import { useApi, useTopic, useWiring } from '../useApi';
+import { useApi, useWiring } from '../useApi';
+import { AnglesSection } from './AnglesSection';
 import { calibratedMirrors } from './calibration/calibratedMirrors';
 import { CalibrationDialog } from './calibration/CalibrationDialog';
+import { CopySetupDialog } from './CopySetupDialog';
 import { DisplaySection } from './DisplaySection';
 import { LimitsSection } from './LimitsSection';
+import { MeasureDialog } from './MeasureDialog';
 import { MotionSection } from './MotionSection';
-import { draftOf, findSetupFaults, setupOf, type SetupDraft } from './setupDraft';
+import { SeatingSection } from './SeatingSection';
+import { useSetupForm } from './useSetupForm';
+
+type Tool = 'calibrate' | 'measure' | 'copy';
 
 export function ChannelSetupScreen({ route }: RouteProps<'ChannelSetup'>): ReactElement {
-  const { channel } = route.params;
-  const { channels } = useWiring();
-  const wired = channels.get(channel);
-  if (wired) {
-    return (
-      <SetupForm
-        key={channel}
-        wired={wired}
-        hasNext={channels.get(channel + 1)?.isSpare === false}
-      />
-    );
-  }
-  return (
-    <StackScreen title={`Channel ${channel}`}>
-      <EmptyState
-        icon={Unplug}
-        title={`This board has no channel ${channel}`}
-        message="Its set-up is kept for a board profile that has one."
-      />
-    </StackScreen>
-  );
+  return <SetupForm key={route.params.channel} firstChannel={route.params.channel} />;
 }
 
-function SetupForm(props: { wired: WiredJoint; hasNext: boolean }): ReactElement {
-  const { wired, hasNext } = props;
-  const { channel } = wired.joint;
+function SetupForm({ firstChannel }: { firstChannel: number }): ReactElement {
   const api = useApi();
-  const { joints } = useTopic('joints.wiring');
-  const { locked } = useWiring();
   const navigation = useAppNavigation();
-  const form = useForm(draftOf(wired.own.joint, wired.own.scale), (draft) =>
-    findSetupFaults(draft, joints),
-  );
+  const wiring = useWiring();
+  // The form stays with its joint when that goes to another channel.
+  const [id] = useState(wiring.jointAt(firstChannel).id);
+  const stored = wiring.jointOf(id);
+  const wired = wiring.joints.get(id);
+  const form = useSetupForm(stored);
   const guard = useLeaveGuard(form.edited);
-  const [calibrating, setCalibrating] = useState(false);
+  const [tool, setTool] = useState<Tool | null>(null);
+  const closeTool = (): void => setTool(null);
+  const next = listedChannels(wiring).find(({ joint }) => joint.channel > firstChannel)?.joint;
 
-  async function store(draft: SetupDraft, { wasCalibrated = false } = {}): Promise<boolean> {
-    const joint = setupOf(draft);
-    const mirrors = wasCalibrated ? calibratedMirrors(wired, joint) : [];
-    const saved = report(await api.joints.save([joint, ...mirrors]));
-    if (saved) form.update(draftOf(joint, wired.own.scale));
+  async function store(joint: Joint, mirrors: Joint[] = []): Promise<boolean> {
+    const saved = report(
+      await api.joints.change([{ ...joint, name: joint.name.trim() }, ...mirrors]),
+    );
+    if (saved) form.reset();
     return saved;
   }
-  const isStored = !form.edited && !locked.includes(channel);
-  const save = async (): Promise<boolean> => isStored || (form.validate() && store(form.draft));
+  const isStored = !form.edited && !wiring.locked.includes(stored.channel);
+  const save = async (): Promise<boolean> => isStored || (form.validate() && store(form.joint));
+  // A tool goes by what is stored, so what was typed is stored first.
+  const saveAndOpen = (wanted: Tool) => async (): Promise<void> =>
+    setTool((await save()) ? wanted : null);
 
-  async function finishCalibration(homeUs: string): Promise<void> {
-    if (await store({ ...form.draft, homeUs }, { wasCalibrated: true })) setCalibrating(false);
+  async function finishCalibration(homeUs: number): Promise<void> {
+    const found = { ...form.joint, homeUs };
+    if (await store(found, wired && calibratedMirrors(wiring, wired, found))) closeTool();
   }
 
   const footer = (
@@ -71,11 +62,11 @@ function SetupForm(props: { wired: WiredJoint; hasNext: boolean }): ReactElement
         <FieldError message="Not saved. Correct the fields that are marked." />
       )}
       <Row wrap>
-        {hasNext && (
+        {next && (
           <Button
             grow
             label="Save and next"
-            onPress={async () => (await save()) && navigation.setParams({ channel: channel + 1 })}
+            onPress={async () => (await save()) && navigation.setParams({ channel: next.channel })}
           />
         )}
         <Button
@@ -89,23 +80,38 @@ function SetupForm(props: { wired: WiredJoint; hasNext: boolean }): ReactElement
   );
 
   return (
-    <StackScreen title={`Channel ${channel}`} footer={footer}>
+    <StackScreen
+      title={`Channel ${stored.channel}`}
+      actions={
+        <Button variant="quiet" icon={Copy} label="Copy to…" onPress={saveAndOpen('copy')} />
+      }
+      footer={footer}
+    >
       <Section>
-        <TextField label="Name" placeholder="Elbow, Left front hip…" {...form.field('name')} />
+        <TextField
+          label="Name"
+          placeholder="Elbow, Left front hip…"
+          value={form.joint.name}
+          error={form.faults.name}
+          onChangeText={(name) => form.set({ name })}
+        />
       </Section>
-      {/* Calibration obeys what is stored, so what was typed is stored first. */}
-      <LimitsSection {...{ form, wired }} onCalibrate={() => save().then(setCalibrating)} />
+      <SeatingSection {...{ form, stored }} />
+      <LimitsSection {...{ form, wired }} onCalibrate={saveAndOpen('calibrate')} />
       <MotionSection form={form} />
-      <DisplaySection form={form} />
-      {calibrating && (
-        <CalibrationDialog
-          wired={wired}
-          draft={form.draft}
-          onMark={form.update}
-          onFinish={finishCalibration}
-          onClose={() => setCalibrating(false)}
+      {!form.joint.continuous && <AnglesSection form={form} onMeasure={saveAndOpen('measure')} />}
+      <DisplaySection form={form} channel={stored.channel} />
+      {tool === 'calibrate' && wired && (
+        <CalibrationDialog {...{ wired, form }} onFinish={finishCalibration} onClose={closeTool} />
+      )}
+      {tool === 'measure' && (
+        <MeasureDialog
+          joint={stored}
+          onFound={(angleScale) => store({ ...stored, angleScale })}
+          onClose={closeTool}
         />
       )}
+      {tool === 'copy' && <CopySetupDialog from={stored} onClose={closeTool} />}
       {guard.question}
     </StackScreen>
   );

@@ -2,18 +2,17 @@ import { useState, type ReactElement } from 'react';
 import { listedChannels } from '../../model/wiring';
 import { ChoiceDialog, Column, Divider, FieldError, ListRow, Row, Section, Switch } from '../../ui';
 import { DraftNumber } from '../forms/DraftNumber';
-import type { Form } from '../forms/useForm';
 import { useWiring } from '../useApi';
-import type { SetupDraft } from './setupDraft';
+import type { SetupForm } from './useSetupForm';
 
-export function MotionSection({ form }: { form: Form<SetupDraft> }): ReactElement {
-  const { draft, faults } = form;
+export function MotionSection({ form }: { form: SetupForm }): ReactElement {
+  const { joint, scale, faults } = form;
   const wiring = useWiring();
   const [picking, setPicking] = useState(false);
   const leaders = listedChannels(wiring)
-    .filter(({ joint }) => joint.channel !== draft.channel)
-    .map(({ joint: { channel, name } }) => ({
-      value: channel,
+    .filter((other) => other.joint.id !== joint.id)
+    .map(({ joint: { id, channel, name } }) => ({
+      value: id,
       label: `Channel ${channel}`,
       note: name,
     }));
@@ -23,27 +22,30 @@ export function MotionSection({ form }: { form: Form<SetupDraft> }): ReactElemen
       <Column padded>
         <Row>
           <DraftNumber
-            label={`Speed cap, in ${draft.scale.symbol} a second`}
+            label={`Speed cap, in ${scale.symbol} a second`}
             placeholder="None"
             note="A move that would be faster is made longer."
             {...form.field('speedCapUsPerS')}
           />
         </Row>
         {/* Bus servos are driven only to positions. */}
-        {(wiring.profile.unit.noun === 'pulse' ||
-          wiring.channels.get(draft.channel)?.joint.continuous) && (
+        {(wiring.profile.unit.noun === 'pulse' || wiring.jointOf(joint.id).continuous) && (
           <Switch
             label="Continuous rotation"
             note="The pulse sets its speed. Stop sends it to neutral."
-            value={draft.continuous}
-            onChange={(continuous) => form.update({ continuous })}
+            value={joint.continuous}
+            onChange={(continuous) => form.set({ continuous })}
           />
         )}
       </Column>
       <Divider />
       <ListRow
         leadsOn
-        title={draft.mirrors === null ? 'Mirrors no channel' : `Mirrors channel ${draft.mirrors}`}
+        title={
+          joint.mirrors === null
+            ? 'Mirrors no channel'
+            : `Mirrors channel ${wiring.jointOf(joint.mirrors).channel}`
+        }
         note="For a joint with two servos. This one turns the other way about its home."
         onPress={() => setPicking(true)}
       />
@@ -56,8 +58,8 @@ export function MotionSection({ form }: { form: Form<SetupDraft> }): ReactElemen
         visible={picking}
         label="Mirrors"
         options={[{ value: null, label: 'No channel' }, ...leaders]}
-        value={draft.mirrors}
-        onChange={(mirrors) => form.update({ mirrors })}
+        value={joint.mirrors}
+        onChange={(mirrors) => form.set({ mirrors })}
         onClose={() => setPicking(false)}
       />
     </Section>

@@ -1,72 +1,112 @@
 import * as v from 'valibot';
-import { JointSchema, JointsSchema, SPEED_CAP_RANGE_US_PER_S, type Joint } from '../../model/joint';
-import type { Scale } from '../../model/scale';
-import { wholeNumber } from '../../support/check';
+import {
+  JointSchema,
+  JointsSchema,
+  SPEED_CAP_RANGE_US_PER_S,
+  TRIM_RANGE_US,
+  type Joint,
+} from '../../model/joint';
+import { CENTRE_US, PULSE_RANGE_US } from '../../model/pose';
+import { readTrim, showTrim, withConsequences } from '../../model/refit';
+import { mapRange, ownScaleOf, wireScaleOf, type Scale } from '../../model/scale';
+import { anglesOf, type Wiring } from '../../model/wiring';
+import { check, numberWithin, wholeNumber } from '../../support/check';
 import { findFaults, numberIn, type Faults } from '../forms/useForm';
 
-type Typed = 'minUs' | 'maxUs' | 'homeUs' | 'speedCapUsPerS' | 'degreesAt500Us' | 'degreesAt2500Us';
+export type Typed = 'minUs' | 'maxUs' | 'homeUs' | 'trimUs' | 'speedCapUsPerS' | 'channel';
 
-/** Its positions and speed are typed in the unit of `scale`. */
-export type SetupDraft = Omit<Joint, Typed | 'angleScale'> &
-  Record<Typed, string> & { showsAngle: boolean; scale: Scale };
-
-/** What most hobby servos turn through. */
-const USUAL_SCALE = { degreesAt500Us: -90, degreesAt2500Us: 90 };
-
-export function draftOf({ angleScale, ...joint }: Joint, scale: Scale): SetupDraft {
-  const { degreesAt500Us, degreesAt2500Us } = angleScale ?? USUAL_SCALE;
-  return {
-    ...joint,
-    scale,
-    minUs: String(scale.show(joint.minUs)),
-    maxUs: String(scale.show(joint.maxUs)),
-    homeUs: String(scale.show(joint.homeUs)),
-    speedCapUsPerS: joint.speedCapUsPerS
-      ? String(Math.round(joint.speedCapUsPerS / scale.usPerUnit))
-      : '',
-    showsAngle: angleScale !== null,
-    degreesAt500Us: String(degreesAt500Us),
-    degreesAt2500Us: String(degreesAt2500Us),
-  };
+/** Only what was changed, so that a value which is only shown rounded stays exact. */
+export interface SetupDraft {
+  set: Partial<Joint>;
+  typed: Partial<Record<Typed, string>>;
 }
 
-export function setupOf(draft: SetupDraft): Joint {
-  const { scale, showsAngle, degreesAt500Us, degreesAt2500Us, ...rest } = draft;
-  return {
-    ...rest,
-    name: draft.name.trim(),
-    minUs: scale.read(numberIn(draft.minUs)),
-    maxUs: scale.read(numberIn(draft.maxUs)),
-    homeUs: scale.read(numberIn(draft.homeUs)),
-    speedCapUsPerS:
-      draft.speedCapUsPerS.trim() === '' ? null : numberIn(draft.speedCapUsPerS) * scale.usPerUnit,
-    angleScale: showsAngle
-      ? { degreesAt500Us: numberIn(degreesAt500Us), degreesAt2500Us: numberIn(degreesAt2500Us) }
-      : null,
-  };
-}
+export const NO_CHANGE: SetupDraft = { set: {}, typed: {} };
 
-/** These speak of the numbers as they were typed. */
-function findTypedFaults({ scale, ...draft }: SetupDraft): Faults {
-  const { min, max } = SPEED_CAP_RANGE_US_PER_S;
-  const speeds = { min: Math.ceil(min / scale.usPerUnit), max: Math.floor(max / scale.usPerUnit) };
-  const typed = (schema: v.GenericSchema<number>) =>
-    v.pipe(v.string(), v.transform(numberIn), schema);
-  const schema = v.object({
-    minUs: typed(scale.schemaOf('minimum')),
-    maxUs: typed(scale.schemaOf('maximum')),
-    homeUs: typed(scale.schemaOf('home')),
-    speedCapUsPerS: draft.speedCapUsPerS.trim()
-      ? typed(wholeNumber('speed cap', speeds))
-      : v.string(),
+/** Percent is measured between the limits, so those are set in the board's unit. */
+export function setupScaleOf(wiring: Wiring, joint: Joint): Scale {
+  if (wiring.unit !== 'degrees' || joint.continuous) return wiring.scale;
+  const angles = anglesOf(joint, wiring.profile);
+  return ownScaleOf('degrees', wiring.scale, {
+    angles,
+    rangeUs: PULSE_RANGE_US,
+    homeUs: CENTRE_US,
+    isWheel: false,
   });
-  return findFaults(schema, draft);
 }
 
-export function findSetupFaults(draft: SetupDraft, stored: readonly Joint[]): Faults {
-  const joint = setupOf(draft);
-  const others = stored.filter(({ channel }) => channel !== joint.channel);
-  // Mirroring is the only rule that spans channels.
-  const mirrors = findFaults(JointsSchema, [...others, joint])[''];
-  return { ...findFaults(JointSchema, joint), ...findTypedFaults(draft), mirrors };
+interface TypedField {
+  shown: number | null;
+  /** Speaks of the number as it was typed. */
+  schema: v.GenericSchema<number>;
+  read(typed: number): number;
+}
+
+function typedFieldsOf(wiring: Wiring, joint: Joint): Record<Typed, TypedField> {
+  const scale = setupScaleOf(wiring, joint);
+  const wireScale = wireScaleOf(scale, joint);
+  const trimOf = (trimUs: number): number => showTrim(trimUs, wireScale);
+  const speeds = mapRange(SPEED_CAP_RANGE_US_PER_S, (usPerS) => usPerS / scale.usPerUnit);
+  const position = (subject: string, pulseUs: number): TypedField => ({
+    shown: scale.show(pulseUs),
+    schema: scale.schemaOf(subject),
+    read: scale.read,
+  });
+  return {
+    minUs: position('minimum', joint.minUs),
+    maxUs: position('maximum', joint.maxUs),
+    homeUs: position('home', joint.homeUs),
+    trimUs: {
+      shown: trimOf(joint.trimUs),
+      schema: numberWithin('trim', mapRange(TRIM_RANGE_US, trimOf)),
+      read: (typed) => readTrim(typed, wireScale),
+    },
+    speedCapUsPerS: {
+      shown: joint.speedCapUsPerS && Math.round(joint.speedCapUsPerS / scale.usPerUnit),
+      schema: wholeNumber('speed cap', { min: Math.ceil(speeds.min), max: Math.floor(speeds.max) }),
+      read: (typed) => Math.round(16 * typed * scale.usPerUnit) / 16,
+    },
+    channel: {
+      shown: joint.channel,
+      schema: wholeNumber('channel', wiring.profile.channels),
+      read: (typed) => typed,
+    },
+  };
+}
+
+export interface Setup {
+  /** As it would be saved. A number that cannot be read leaves its old value. */
+  joint: Joint;
+  texts: Record<Typed, string>;
+  faults: Faults;
+}
+
+export function setupOf(wiring: Wiring, stored: Joint, { set, typed }: SetupDraft): Setup {
+  const joint = { ...stored, ...set };
+  const texts = {} as Setup['texts'];
+  const faults: Record<string, string> = {};
+  for (const [key, field] of Object.entries(typedFieldsOf(wiring, joint)) as [
+    Typed,
+    TypedField,
+  ][]) {
+    const shown = String(field.shown ?? '');
+    const text = (texts[key] = typed[key] ?? shown);
+    if (text === shown) continue;
+    const number = check(field.schema, numberIn(text));
+    if (key === 'speedCapUsPerS' && text.trim() === '') joint[key] = null;
+    else if (number.ok) joint[key] = field.read(number.value);
+    else faults[key] = number.reason;
+  }
+  return { joint, texts, faults: { ...findFaults(JointSchema, joint), ...faults } };
+}
+
+/** Mirroring is the only rule that spans joints and can be broken here. */
+export function findMirrorFault(
+  wiring: Wiring,
+  stored: readonly Joint[],
+  joint: Joint,
+): string | undefined {
+  const changed = withConsequences(wiring, [joint]);
+  const others = stored.filter(({ id }) => !changed.some((one) => one.id === id));
+  return findFaults(JointsSchema, [...others, ...changed])[''];
 }

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { ValueOf } from '../../client/types';
+import { FIRST_ROBOT_NAME } from '../../model/preferences';
 import {
   Dialog,
   endDrags,
@@ -16,6 +17,7 @@ import {
   type ColorName,
 } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
+import { RobotButton } from '../robots/RobotButton';
 import { useApi, useTopic } from '../useApi';
 import { DeviceList } from './DeviceList';
 import { StopButton } from './StopButton';
@@ -39,6 +41,9 @@ export function ConnectionBar(): ReactElement {
   const { state, device, openedAt } = useTopic('connection.session');
   const devices = useTopic('connection.devices');
   const { baud } = useTopic('app.settings');
+  const namesRobot = useTopic('robots.all', (all) =>
+    all.some(({ name }) => name !== FIRST_ROBOT_NAME),
+  );
   const navigation = useAppNavigation();
   const dialogOpen = useDialogOpen();
   const hasRoom = useBreakpoint() !== 'phone';
@@ -61,14 +66,15 @@ export function ConnectionBar(): ReactElement {
 
   return (
     <View role="banner" style={styles.bar}>
+      {namesRobot && <RobotButton />}
       <Row fill wrap align="stretch" gap={hasRoom ? 'lg' : 'none'}>
         <Touchable
           aria-label={['Settings:', name, rate, tag, deviceName].filter(Boolean).join(' ')}
           // A dialog belongs to the screen under it, which must not change.
           onPress={() => dialogOpen || navigation.navigate('Settings', undefined, { pop: true })}
-          style={[styles.status, !hasRoom && styles.wholeWords]}
+          style={[styles.status, namesRobot && styles.besideRobot, !hasRoom && styles.wholeWords]}
         >
-          {(hasRoom || !largeText) && <Icon icon={Settings} color="silkMuted" />}
+          {(hasRoom || !(largeText || namesRobot)) && <Icon icon={Settings} color="silkMuted" />}
           <View style={styles.shrinking}>
             <Row gap="xs" aria-live="polite">
               <View style={styles.led(led)} />
@@ -118,6 +124,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingLeft: { phone: theme.space.sm, wide: 31 },
     borderRadius: theme.radius,
   },
+  besideRobot: { paddingLeft: 0, gap: theme.space.sm },
   // Where a browser enlarges text without limit, the button drops below the state.
   wholeWords: { _web: { minWidth: 'min-content' } },
   details: { rowGap: 0 },

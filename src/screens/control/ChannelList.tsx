@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { listedChannels } from '../../model/wiring';
 import { Column, Skippable, Text } from '../../ui';
+import { JointLinks } from '../channels/JointLinks';
 import { AddChannel } from '../servos/AddChannel';
 import { ServoTools } from '../servos/ServoTools';
 import { TemplateOffer } from '../templates/TemplateOffer';
@@ -28,6 +29,7 @@ export const ChannelList = memo(function ChannelList({ roomy }: { roomy: boolean
       <AddChannel wiring={wiring} />
       <TemplateOffer />
       {hidden.length > 0 && <HiddenChannels joints={hidden.map(({ joint }) => joint)} />}
+      <JointLinks />
     </Skippable>
   );
 });

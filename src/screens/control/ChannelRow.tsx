@@ -32,10 +32,10 @@ export const ChannelRow = memo(function ChannelRow({ wired, roomy }: ChannelRowP
 
   const nudge = (delta: number) => (
     <Touchable
-      aria-label={`Channel ${channel} ${delta < 0 ? 'down' : 'up'} ${Math.abs(delta)} ${scale.symbol}`}
+      aria-label={`Channel ${channel} ${delta < 0 ? 'down' : 'up'} ${scale.withSymbol(Math.abs(delta))}`}
       onPress={() => {
         setFault(null);
-        void control.nudge(channel, delta * scale.slopeUs);
+        void control.nudge(channel, delta);
       }}
       style={[styles.centred, !roomy && styles.key]}
     >
@@ -78,10 +78,10 @@ export const ChannelRow = memo(function ChannelRow({ wired, roomy }: ChannelRowP
           <>
             <EnableSwitch channel={channel} />
             <PulseSlider wired={wired} onFault={setFault} />
-            {roomy && nudge(-1)}
+            {roomy && nudge(-scale.fineStep)}
 
             <PulseInput wired={wired} invalid={fault !== null} onFault={setFault} />
-            {roomy && nudge(1)}
+            {roomy && nudge(scale.fineStep)}
             <IconButton
               icon={Crosshair}
               color="muted"
@@ -106,10 +106,10 @@ export const ChannelRow = memo(function ChannelRow({ wired, roomy }: ChannelRowP
         <View style={styles.below}>
           {!leader && (
             <>
-              {nudge(-10)}
-              {nudge(-1)}
-              {nudge(1)}
-              {nudge(10)}
+              {nudge(-scale.step)}
+              {nudge(-scale.fineStep)}
+              {nudge(scale.fineStep)}
+              {nudge(scale.step)}
             </>
           )}
           {/* They wrap together, which keeps Relax away from the nudge keys. */}

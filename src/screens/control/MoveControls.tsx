@@ -67,11 +67,13 @@ export function MoveTime(): ReactElement {
 }
 
 function Speed(): ReactElement {
-  const { usPerUnit, symbol } = useWiring().scale;
-  const perMs = useTopic('control.moves', (moves) => moves.speedUsPerMs) / usPerUnit;
+  const { unit, scale } = useWiring();
+  const perMs = useTopic('control.moves', (moves) => moves.speedPerMs);
   return (
     <Text variant="note" mono maxFontSizeMultiplier={MAX_FONT_SCALE}>
-      {`${perMs.toFixed(perMs < 10 ? 2 : 1)} ${symbol}/ms`}
+      {unit === 'board'
+        ? `${perMs.toFixed(perMs < 10 ? 2 : 1)} ${scale.symbol}/ms`
+        : `${Math.round(1000 * perMs)} ${unit === 'degrees' ? '°' : '%'}/s`}
     </Text>
   );
 }

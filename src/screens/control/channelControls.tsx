@@ -58,10 +58,11 @@ export function PulseInput(
       invalid={invalid}
       onFault={onFault}
       clamps
+      decimal={scale.fineStep < 1}
       onCommit={(typed, cause) =>
         control.setPulse(channel, scale.read(typed), { send: cause === 'enter' })
       }
-      style={[styles.input, !invalid && styles.quiet]}
+      style={[styles.input(scale.fineStep < 1), !invalid && styles.quiet]}
     />
   );
 }
@@ -87,13 +88,13 @@ export function MirrorReadout(props: {
 
 const styles = StyleSheet.create((theme, runtime) => ({
   leader: { flex: 1, marginHorizontal: theme.space.xs },
-  input: {
-    width: 22 + 37 * runtime.fontScale,
+  input: (isDecimal: boolean) => ({
+    width: 22 + (isDecimal ? 44 : 37) * runtime.fontScale,
     paddingLeft: 10,
     paddingRight: 0,
     // On Android a list cannot be scrolled from a field whose text is centred.
     _web: { paddingLeft: 0, textAlign: 'center' },
-  },
+  }),
   quiet: { borderColor: theme.colors.rule, backgroundColor: theme.colors.ground },
   // Its value lines up with the fields above and below.
   mirror: (roomy: boolean) => ({

@@ -12,7 +12,10 @@ import { QuestionSection } from './QuestionSection';
 import { useImport } from './useImport';
 
 /** The set-up may be far down the page, so what happens to it is said beside the button. */
-function summarise({ changesAnything, setupChanges, withSetup }: ImportPreview): string {
+function summarise(preview: ImportPreview): string {
+  const { asNewRobot, changesAnything, setupChanges, withSetup } = preview;
+  if (asNewRobot)
+    return 'Importing moves no servo. It opens the new robot, which stops whatever is moving.';
   const hasSetup = setupChanges.length > 0;
   if (!changesAnything)
     return hasSetup ? 'Tick the box to take its set-up.' : 'There is nothing new to import.';
@@ -35,12 +38,14 @@ export function ImportScreen(): ReactElement {
 
   async function confirm(): Promise<void> {
     const count = preview?.sequences.length ?? 0;
+    const robotName = preview?.asNewRobot ? preview.newRobotName : null;
     const done = await flow.confirm();
     if (!done.ok) return;
-    const imported = count > 0 ? countOf(count, 'sequence') : fileName;
+    const imported = robotName ?? (count > 0 ? countOf(count, 'sequence') : fileName);
     showToast(`Imported ${imported}`, { label: 'Undo', onPress: () => undo(done.value) });
     if (!navigation.isFocused()) return;
     if (count > 0) navigation.popTo('Tabs', { screen: 'Groups', params: { shelf: 'Sequences' } });
+    else if (robotName) navigation.popToTop();
     else navigation.goBack();
   }
 
@@ -84,7 +89,7 @@ export function ImportScreen(): ReactElement {
       ) : (
         <EmptyState
           icon={FileInput}
-          title={error ? 'Nothing was imported' : 'Bring in sequences or a whole rig'}
+          title={error ? 'Nothing was imported' : 'Bring in sequences or a whole robot'}
           message="Choose a rig file, command lines, or a file from Blender, LeRobot, Lynxmotion, Maestro or RTrobot. You see what it holds before anything changes."
         >
           <Button

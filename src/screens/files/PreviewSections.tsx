@@ -1,6 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import type { ImportPreview } from '../../api/files';
-import { Button, Checkbox, Column, Divider, Row, Section, Text } from '../../ui';
+import { Button, Checkbox, Choice, Column, Divider, Row, Section, Text } from '../../ui';
+import { useOpenRobot } from '../robots/useRobots';
 import { formatTime } from '../sequences/sequenceWords';
 import { countOf, formatChannels } from '../wording';
 import { useExport } from './useExport';
@@ -9,12 +10,35 @@ import type { ImportFlow } from './useImport';
 /** A file may hold a thousand of either. */
 const MAX_ROWS = 50;
 
-export function PreviewSections({ preview, busy, choose }: ImportFlow): ReactElement {
-  const { sequences = [], setupChanges = [], notices = [], withSetup = false } = preview ?? {};
+export function PreviewSections({ preview, busy, choose }: ImportFlow): ReactElement | null {
   const exportFile = useExport();
+  const openName = useOpenRobot('name');
+  if (!preview) return null;
+  const { sequences, setupChanges, deviceChanges, notices, newRobotName, withSetup, withDevice } =
+    preview;
   const unlisted = sequences.length - MAX_ROWS;
   return (
     <>
+      {newRobotName !== null && (
+        <Section title="Import as">
+          <Choice
+            hideLabel
+            layout="list"
+            label="Import as"
+            disabled={busy}
+            value={preview.asNewRobot}
+            options={[
+              {
+                value: true,
+                label: 'A new robot',
+                note: `Named ${newRobotName}. Your other robots stay as they are.`,
+              },
+              { value: false, label: `Part of ${openName}` },
+            ]}
+            onChange={(asNewRobot) => void choose({ asNewRobot })}
+          />
+        </Section>
+      )}
       {sequences.length > 0 && (
         <Section
           flush
@@ -47,33 +71,49 @@ export function PreviewSections({ preview, busy, choose }: ImportFlow): ReactEle
               ? 'This changes:'
               : 'Your set-up stays as it is. Taking this one would change:'}
           </Text>
-          {setupChanges.map(({ subject, details, isLooser }) => (
-            <Column key={subject} gap="xs">
-              <Text variant="strong">{subject}</Text>
-              <Text variant="note">{details.join('\n')}</Text>
-              {isLooser && (
-                <Text variant="note" color="warning">
-                  This guards the servo less than your own set-up does.
-                </Text>
-              )}
-            </Column>
-          ))}
+          <Changes changes={setupChanges} />
           {withSetup && (
             <Button label="Back up my rig first" onPress={() => exportFile({ format: 'rig' })} />
           )}
+        </Section>
+      )}
+      {deviceChanges.length > 0 && (
+        <Section title="This device">
+          <Checkbox
+            label="Take the device settings from this file"
+            note={withDevice ? undefined : 'Yours stay as they are.'}
+            value={withDevice}
+            disabled={busy}
+            onChange={(withDevice) => void choose({ withDevice })}
+          />
+          <Changes changes={deviceChanges} />
         </Section>
       )}
     </>
   );
 }
 
+const Changes = ({ changes }: { changes: ImportPreview['setupChanges'] }): ReactElement[] =>
+  changes.map(({ subject, details, isLooser }) => (
+    <Column key={subject} gap="xs">
+      <Text variant="strong">{subject}</Text>
+      <Text variant="note">{details.join('\n')}</Text>
+      {isLooser && (
+        <Text variant="note" color="warning">
+          This guards the servo less than your own set-up does.
+        </Text>
+      )}
+    </Column>
+  ));
+
 function SequenceRow(sequence: ImportPreview['sequences'][number]): ReactElement {
-  const { name, stepCount, durationMs, channels, fault } = sequence;
+  const { name, stepCount, keyCount, durationMs, channels, fault } = sequence;
   return (
     <Column padded gap="xs">
       <Text variant="strong">{name}</Text>
       <Text variant="note" mono>
-        {countOf(stepCount, 'step')} · {formatTime(durationMs)} · {formatChannels(channels)}
+        {keyCount > stepCount ? countOf(keyCount, 'key') : countOf(stepCount, 'step')} ·{' '}
+        {formatTime(durationMs)} · {formatChannels(channels)}
       </Text>
       {fault ? (
         <Text variant="note" color="warning">

@@ -13,7 +13,7 @@ export function RigFileSection(): ReactElement {
       <ListRow
         icon={Share2}
         title="Export rig file"
-        note="Settings, channels, groups, sequences and saved commands in one file: a backup, or the way to another device."
+        note="The open robot, the settings and the saved commands in one file: a backup, or the way to another device."
         onPress={() => exportFile({ format: 'rig' })}
       />
       <Divider />

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { fromWireUs } from '../../model/joint';
 import { resolveTargets, scaleAt } from '../../model/wiring';
 import { PULSE_RANGE_US, type Target } from '../../model/pose';
 import { Meter, Text } from '../../ui';
@@ -31,7 +32,7 @@ export const PosePins = memo(function PosePins({ members }: { members: readonly 
               </Text>
             </Text>
             <Meter
-              fraction={(pulseUs - min) / (max - min)}
+              fraction={(fromWireUs(wiring.jointAt(channel), pulseUs) - min) / (max - min)}
               color={excluded ? 'danger' : 'trace'}
               heightDp={2}
             />
@@ -49,6 +50,6 @@ const styles = StyleSheet.create((theme, runtime) => ({
     columnGap: theme.space.lg,
     rowGap: theme.space.sm,
   },
-  pin: { width: 68 * runtime.fontScale, justifyContent: 'flex-end', gap: 2 },
+  pin: { width: 72 * runtime.fontScale, justifyContent: 'flex-end', gap: 2 },
   pulse: { fontWeight: '700' },
 }));

@@ -1,10 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ChannelSetupScreen } from '../channels/ChannelSetupScreen';
+import { JointsScreen } from '../channels/JointsScreen';
+import { TrimScreen } from '../channels/TrimScreen';
 import { ImportScreen } from '../files/ImportScreen';
 import { GroupEditorScreen } from '../groups/editor/GroupEditorScreen';
 import { NewPoseScreen } from '../poses/NewPoseScreen';
 import { PoseScreen } from '../poses/PoseScreen';
+import { RobotsScreen } from '../robots/RobotsScreen';
+import { useOpenRobot } from '../robots/useRobots';
 import { SequenceScreen } from '../sequences/editor/SequenceScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { GaitsScreen } from '../templates/GaitsScreen';
@@ -16,6 +20,7 @@ import { Tabs } from './Tabs';
 const Stack = createNativeStackNavigator<StackParams>();
 
 export function Navigator(): ReactElement {
+  const robotId = useOpenRobot('id');
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
       <Stack.Screen name="Tabs" component={Tabs} />
@@ -23,12 +28,18 @@ export function Navigator(): ReactElement {
       <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="Templates" component={TemplatesScreen} />
       <Stack.Screen name="Wiring" component={WiringScreen} />
-      <Stack.Screen name="Gaits" component={GaitsScreen} />
-      <Stack.Screen name="GroupEditor" component={GroupEditorScreen} />
-      <Stack.Screen name="NewPose" component={NewPoseScreen} />
-      <Stack.Screen name="Pose" component={PoseScreen} />
-      <Stack.Screen name="Sequence" component={SequenceScreen} />
-      <Stack.Screen name="ChannelSetup" component={ChannelSetupScreen} />
+      <Stack.Screen name="Robots" component={RobotsScreen} />
+      {/* These close when another robot is opened, here or on another page. */}
+      <Stack.Group navigationKey={robotId}>
+        <Stack.Screen name="Gaits" component={GaitsScreen} />
+        <Stack.Screen name="GroupEditor" component={GroupEditorScreen} />
+        <Stack.Screen name="NewPose" component={NewPoseScreen} />
+        <Stack.Screen name="Pose" component={PoseScreen} />
+        <Stack.Screen name="Sequence" component={SequenceScreen} />
+        <Stack.Screen name="ChannelSetup" component={ChannelSetupScreen} />
+        <Stack.Screen name="Joints" component={JointsScreen} />
+        <Stack.Screen name="Trim" component={TrimScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

@@ -27,6 +27,9 @@ export type StackParams = {
   Pose: { id: string };
   Sequence: { id: string; stepId?: number; addsPoses?: boolean };
   ChannelSetup: { channel: number };
+  Joints: undefined;
+  Trim: undefined;
+  Robots: undefined;
 };
 
 export interface RouteProps<Name extends keyof StackParams> {

@@ -18,6 +18,8 @@ export interface NumberEntry {
   onCommit(value: number, cause: CommitCause): Outcome | Promise<Outcome>;
   /** Lets the field be left empty. */
   onClear?(): void;
+  /** Takes a sign and a fraction. */
+  decimal?: boolean;
   placeholder?: string;
   disabled?: boolean;
 }
@@ -34,7 +36,7 @@ const textOf = (value: number | null): string => (value === null ? '' : String(v
 
 /** The bare box of a `NumberField`, for rows that show the error elsewhere. */
 export function NumberInput(props: NumberInputProps): ReactElement {
-  const { label, value, onCommit, onClear, onFault } = props;
+  const { label, value, onCommit, onClear, onFault, decimal = false } = props;
   const [draft, setDraft] = useState<string | null>(null);
   // A value that moved on under the cursor would lose its selection, and mix with what is typed.
   const [textOnFocus, setTextOnFocus] = useState<string | null>(null);
@@ -47,7 +49,7 @@ export function NumberInput(props: NumberInputProps): ReactElement {
     if (cause === 'blur' && !edited.current) return awaited.current ?? true;
     edited.current = false;
     onFault(null);
-    const typed = readNumber(text, false);
+    const typed = readNumber(text, decimal);
 
     const settle = (outcome: Outcome): boolean => {
       const fault = outcome && !outcome.ok ? outcome.reason : undefined;
@@ -59,7 +61,8 @@ export function NumberInput(props: NumberInputProps): ReactElement {
     };
 
     if (onClear && text.trim() === '') return settle(onClear());
-    if (typed === null) return settle(refuse(ambiguityOf(text) ?? 'Enter a whole number'));
+    if (typed === null)
+      return settle(refuse(ambiguityOf(text) ?? `Enter a ${decimal ? '' : 'whole '}number`));
     const outcome = onCommit(typed, cause);
     return outcome instanceof Promise ? (awaited.current = outcome.then(settle)) : settle(outcome);
   };
@@ -83,7 +86,7 @@ export function NumberInput(props: NumberInputProps): ReactElement {
       mono
       selectTextOnFocus
       aria-label={label}
-      keyboardType="number-pad"
+      keyboardType={decimal ? 'numeric' : 'number-pad'}
       returnKeyType="done"
       value={text}
       placeholder={props.placeholder}

@@ -17,8 +17,8 @@ describeOnHermes('files', () => {
     await phone.tap(/^Export rig file/);
     await phone.pass(1000);
 
-    const fromChannels = (text) => text.slice(text.indexOf('"channels": '));
-    expect(fromChannels(phone.files.shared[0].text)).toBe(fromChannels(rigText()));
+    const robotIn = (text) => text.slice(text.indexOf('"name": '));
+    expect(robotIn(phone.files.shared[0].text)).toBe(robotIn(rigText()));
   });
 
   test('XML in UTF-16, bytes and CSV are read', async () => {

@@ -1,4 +1,4 @@
-import { emptyRigFile } from '../../../src/formats/rigFile';
+import { robotOf } from '../../../src/model/robot';
 import type { Step } from '../../../src/model/sequence';
 import { StepList } from '../../../src/model/stepList';
 import { step } from '../simulated/simulatedApp';
@@ -36,7 +36,7 @@ export const LONG_FILES: Record<string, (frames: Frames) => string> = {
   'Blender JSON': (frames) => blenderJson(frames.map((frame) => ({ ...frame }))),
   'rig file': (frames) =>
     rigText({
-      ...emptyRigFile(),
+      ...robotOf(),
       sequences: [
         {
           id: `long-${frames.length}`,

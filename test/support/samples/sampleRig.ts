@@ -1,11 +1,12 @@
-import { writeRig, type RigFile } from '../../../src/formats/rigFile';
+import * as v from 'valibot';
+import { DeviceSchema, writeRig, type RigFile } from '../../../src/formats/rigFile';
 import { defaultJoint } from '../../../src/model/joint';
+import { robotOf } from '../../../src/model/robot';
 import { StepList } from '../../../src/model/stepList';
 
 export const rigText = (rig = sampleRig()): string => [...writeRig(rig)].join('');
 
-/** A rig in which nothing is left at its default. */
-export const sampleRig = (): RigFile => ({
+const DEVICE = {
   settings: {
     baud: 57600,
     dataBits: 7,
@@ -13,39 +14,12 @@ export const sampleRig = (): RigFile => ({
     stopBits: 2,
     lineByDeviceKind: { '1a86:7523': { baud: 9600, dataBits: 8, parity: 'none', stopBits: 1 } },
     lineUnclaimed: true,
-    board: 'torobot-24',
-    groupRun: 'pose',
     lineEnding: 'lf',
     autoConnect: false,
     keepAwake: true,
     maxLogLines: 500,
   },
   remote: { port: 6123, forwardReplies: false, approvedOnly: true, approvedHosts: ['127.0.0.1'] },
-  control: { timeMs: 250, live: true, channels: [{ channel: 1, enabled: true, pulseUs: 1234 }] },
-  channels: [
-    {
-      ...defaultJoint(1),
-      name: 'Épaule "gauche" 🦾',
-      minUs: 800,
-      maxUs: 2200,
-      homeUs: 1400,
-      angleScale: { degreesAt500Us: -90.5, degreesAt2500Us: 90 },
-    },
-    { ...defaultJoint(2), mirrors: 1, hidden: true },
-    { ...defaultJoint(3), continuous: true },
-    { ...defaultJoint(4), speedCapUsPerS: 400 },
-  ],
-  groups: [
-    {
-      id: 'group-a',
-      slot: 2,
-      name: 'Rest',
-      members: [{ channel: 1, pulseUs: 900 }],
-      timeMs: 300,
-      repeat: 2,
-      updatedAt: 11,
-    },
-  ],
   savedCommands: [
     {
       id: 'command-a',
@@ -58,15 +32,53 @@ export const sampleRig = (): RigFile => ({
       order: null,
     },
   ],
-  sequences: [
-    {
-      id: 'sequence-a',
-      name: 'Pick',
-      createdAt: 13,
-      steps: StepList.of([
-        { name: 'Reach', pose: { 1: 1000 }, moveMs: 500, holdMs: 100, easing: 'linear' },
-        { pose: { 1: 2000 }, moveMs: 2000, holdMs: 0, easing: 'ease-in-out' },
-      ]),
-    },
-  ],
+};
+
+/** A rig in which little is left at its default. */
+export const sampleRig = (): RigFile => ({
+  ...sampleRobot(),
+  device: v.parse(DeviceSchema, DEVICE),
 });
+
+const sampleRobot = () =>
+  robotOf({
+    name: 'Arm',
+    board: 'torobot-24',
+    groupRun: 'pose',
+    control: { timeMs: 250, live: true, channels: [{ channel: 1, enabled: true, pulseUs: 1234 }] },
+    joints: [
+      {
+        ...defaultJoint(1),
+        name: 'Épaule "gauche" 🦾',
+        minUs: 800,
+        maxUs: 2200,
+        homeUs: 1400,
+        angleScale: { degreesAt500Us: -90.5, degreesAt2500Us: 90 },
+      },
+      { ...defaultJoint(2), mirrors: 1, hidden: true },
+      { ...defaultJoint(3), continuous: true },
+      { ...defaultJoint(4), speedCapUsPerS: 400, channel: 7, trimUs: -12, reversed: true },
+    ],
+    groups: [
+      {
+        id: 'group-a',
+        slot: 2,
+        name: 'Rest',
+        members: [{ channel: 1, pulseUs: 900 }],
+        timeMs: 300,
+        repeat: 2,
+        updatedAt: 11,
+      },
+    ],
+    sequences: [
+      {
+        id: 'sequence-a',
+        name: 'Pick',
+        createdAt: 13,
+        steps: StepList.of([
+          { name: 'Reach', pose: { 1: 1000 }, moveMs: 500, holdMs: 100, easing: 'linear' },
+          { pose: { 1: 2000 }, moveMs: 2000, holdMs: 0, easing: 'ease-in-out' },
+        ]),
+      },
+    ],
+  });

@@ -12,37 +12,46 @@ const SAVE_MS = 1000;
 export type ChannelStates = ReturnType<typeof createChannelStates>;
 
 export function createChannelStates({ clock, atoms, library, joints, motion }: Context) {
+  /** By joint id, so that a row goes with its joint to another channel. */
   let states = new Map<number, ChannelState>();
+  // A plain copy, since it is read for every move.
+  let wiring = joints.wiring();
   let savedJson = '[]';
   let moved = new Set<number>();
 
   const homeOf = (channel: number): number =>
     joints.wiring().channels.get(channel)?.joint.homeUs ?? CENTRE_US;
 
+  const idAt = (channel: number): number => wiring.channels.get(channel)?.joint.id ?? channel;
+
   function get(channel: number): ChannelState {
-    let state = states.get(channel);
+    let state = states.get(idAt(channel));
     if (!state)
-      states.set(channel, (state = { channel, enabled: false, pulseUs: homeOf(channel) }));
+      states.set(idAt(channel), (state = { channel, enabled: false, pulseUs: homeOf(channel) }));
+    state.channel = channel;
     return state;
   }
 
   function saveNow(): void {
-    const channels = [...states.values()]
-      .filter(({ channel }) => !joints.wiring().channels.get(channel)?.leader)
-      .filter(({ channel, enabled, pulseUs }) => enabled || pulseUs !== homeOf(channel))
+    const channels = [...states]
+      .filter(([id, { enabled, pulseUs }]) => {
+        const wired = wiring.joints.get(id);
+        return !wired?.leader && (enabled || pulseUs !== (wired?.joint.homeUs ?? CENTRE_US));
+      })
+      .map(([id, state]) => ({ ...state, channel: id }))
       .sort((a, b) => a.channel - b.channel);
     if (JSON.stringify(channels) === savedJson) return;
     savedJson = JSON.stringify(channels);
-    library.control.update({ channels: channels.map((state) => ({ ...state })) });
+    library.control.update({ channels });
   }
 
   /** A row that was never moved stays at its home, and a wheel's starts at its neutral. */
   function fitToWiring(): void {
     const commanded = motion.board.commandedPose();
-    const { channels } = joints.wiring();
+    const { channels } = (wiring = joints.wiring());
     for (const [channel, wired] of channels) {
       const state = get(channel);
-      const isUntouched = !moved.has(channel) || isContinuous(wired);
+      const isUntouched = !moved.has(wired.joint.id) || isContinuous(wired);
       if (isUntouched && !(channel in commanded)) state.pulseUs = wired.joint.homeUs;
       state.pulseUs = clamp(state.pulseUs, wired.rangeUs);
     }
@@ -79,7 +88,7 @@ export function createChannelStates({ clock, atoms, library, joints, motion }: C
     /** Cheap enough for every move. */
     setPulse(channel: number, pulseUs: number): void {
       get(channel).pulseUs = pulseUs;
-      moved.add(channel);
+      moved.add(idAt(channel));
       save.request();
     },
   };

@@ -1,7 +1,14 @@
 import { atom } from 'jotai/vanilla';
 import { nearestStepUs } from '../../../model/board';
 import { cappedTimeMs, exactly } from '../../../model/travel';
-import { isContinuous, reflect, resolveTargets, steerableChannels } from '../../../model/wiring';
+import {
+  isContinuous,
+  nudgeUs,
+  reflect,
+  resolveTargets,
+  scaleAt,
+  steerableChannels,
+} from '../../../model/wiring';
 import type { Context } from '../../context';
 import type { Target } from '../../../model/pose';
 import type { ChannelState } from '../../../model/preferences';
@@ -30,7 +37,7 @@ export function createControl(context: Context) {
   const live = createLiveSliders(context, states);
   const homingAtom = atom(false);
   const changes = createListeners();
-  let lastSpeed: { changeUs: number; capMs: number; isLive?: boolean } = { changeUs: 0, capMs: 0 };
+  let lastSpeed: { change: number; capMs: number; isLive?: boolean } = { change: 0, capMs: 0 };
   let lastSetChannel: number | null = null;
 
   atoms.sub(library.control.atom, changes.notify);
@@ -44,9 +51,12 @@ export function createControl(context: Context) {
     const fromUs = (channel: number): number => commanded[channel] ?? states.homeOf(channel);
     const withMirrors = resolveTargets(joints.wiring(), targets);
     return {
-      changeUs: Math.max(
+      change: Math.max(
         0,
-        ...targets.map(({ channel, pulseUs }) => Math.abs(pulseUs - fromUs(channel))),
+        ...targets.map(
+          ({ channel, pulseUs }) =>
+            Math.abs(pulseUs - fromUs(channel)) / scaleAt(joints.wiring(), channel).usPerUnit,
+        ),
       ),
       capMs: cappedTimeMs(
         joints.wiring(),
@@ -55,8 +65,8 @@ export function createControl(context: Context) {
       ),
     };
   }
-  const speedOf = ({ changeUs, capMs, isLive }: typeof lastSpeed): number =>
-    changeUs / Math.max(capMs, isLive ? live.timeMs() : library.control.get().timeMs);
+  const speedOf = ({ change, capMs, isLive }: typeof lastSpeed): number =>
+    change / Math.max(capMs, isLive ? live.timeMs() : library.control.get().timeMs);
 
   function setPulse(channel: number, askedUs: number, options?: { send: boolean }): Result {
     const { profile, channels: wiredJoints } = joints.wiring();
@@ -98,8 +108,8 @@ export function createControl(context: Context) {
       wasSetLast: channel === lastSetChannel,
       positionKnown: motion.board.positions.isKnown(channel),
     }),
-    /** The largest pulse change that Send all or the last slider move makes, over the move time. */
-    speedUsPerMs: () => Math.max(speedOf(lastSpeed), speedOf(measure(enabledTargets()))),
+    /** The largest change that Send all or the last slider move makes, in the robot's unit, over the move time. */
+    speedPerMs: () => Math.max(speedOf(lastSpeed), speedOf(measure(enabledTargets()))),
     /** Fires when a row or the speed may have changed. */
     onChange: changes.add,
     homingAtom,
@@ -109,8 +119,15 @@ export function createControl(context: Context) {
      * limits is clamped and not sent, and the refusal is the field's error.
      */
     setPulse,
-    nudge: (channel: number, deltaUs: number) =>
-      setNear(channel, states.get(channel).pulseUs + deltaUs),
+    /** In the robot's unit. */
+    nudge(channel: number, by: number): Result {
+      const { pulseUs } = states.get(channel);
+      const { show, read } = scaleAt(joints.wiring(), channel);
+      return setNear(
+        channel,
+        pulseUs + nudgeUs(joints.wiring(), read(show(pulseUs) + by) - pulseUs),
+      );
+    },
     /** To the joint's home. */
     centre: (channel: number) => setNear(channel, states.homeOf(channel)),
     setTimeMs: (timeMs: number) => library.control.update({ timeMs }),

@@ -1,5 +1,5 @@
 import { pulsesByChannel } from '../../../model/pose';
-import { steerableChannels } from '../../../model/wiring';
+import { steerableChannels, type WiredJoint } from '../../../model/wiring';
 import type { Context } from '../../context';
 import { SCREENS } from '../../motion/inputs';
 import { refuse, type Result } from '../../../support/result';
@@ -8,12 +8,16 @@ import { refuse, type Result } from '../../../support/result';
 const WAKE_GAP_MS = 500;
 
 /** Known channels go together. Unknown ones jump at full speed, so they wake one at a time. */
-export function homeAll(context: Context, onProgress: (homing: boolean) => void): Result {
+export function homeAll(
+  context: Context,
+  onProgress: (homing: boolean) => void,
+  restUs = ({ joint }: WiredJoint): number => joint.homeUs,
+): Result {
   const { library, joints, motion, runs } = context;
   const { timeMs } = library.control.get();
-  const homes = steerableChannels(joints.wiring()).map(({ joint }) => ({
-    channel: joint.channel,
-    pulseUs: joint.homeUs,
+  const homes = steerableChannels(joints.wiring()).map((wired) => ({
+    channel: wired.joint.channel,
+    pulseUs: restUs(wired),
   }));
   if (homes.length === 0) return refuse('every channel is hidden');
   // A wheel's neutral makes nothing jump.

@@ -22,8 +22,11 @@ export interface Saver {
   open(documents: StoredDocument[]): void;
   /** Calls `adopt` to put the changes in memory. Those of one tick reach the disk together. */
   save(changes: Change[], adopt?: () => void): void;
-  /** All or nothing: `edit` runs once to learn what to write and, once that is on disk, for real. */
-  saveFirst(edit: () => void): Promise<Result>;
+  /**
+   * All or nothing: `edit` runs once to learn what to write and, once that is on disk, for real.
+   * `isWanted` can call it off until the last write.
+   */
+  saveFirst(edit: () => void, isWanted?: () => boolean): Promise<Result>;
   /** They go from the disk with the next change. Nothing may use them any more. */
   discard(keys: string[]): void;
   /** Resolves once every change so far is on disk. */
@@ -82,7 +85,7 @@ export function createSaver(storage: Storage, atoms: Atoms): Saver {
   }
 
   /** New pages count for nothing until a document names them, so only the last batch is atomic. */
-  async function write(changes: Iterable<Change>): Promise<void> {
+  async function write(changes: Iterable<Change>, beforeLast?: () => void): Promise<void> {
     const last: DocumentChange[] = leftovers.map((key) => ({ key, json: null }));
     const written = new Map<string, OnDisk>();
     let batch: DocumentChange[] = [];
@@ -113,9 +116,10 @@ export function createSaver(storage: Storage, atoms: Atoms): Saver {
       last.push({ key, json: json ?? null });
       written.set(key, { json, head, known, pageKeys: new Set(pages.keys()) });
     }
+    beforeLast?.();
     if (written.size > 0) await storage.apply([...batch, ...last]);
     written.forEach((now, key) => onDisk.set(key, now));
-    leftovers = [];
+    if (written.size > 0) leftovers = [];
   }
 
   async function writeUnsaved(): Promise<Result> {
@@ -151,15 +155,19 @@ export function createSaver(storage: Storage, atoms: Atoms): Saver {
       if (left.length < atoms.get(unreadableAtom).length) atoms.set(unreadableAtom, left);
       void flush();
     },
-    saveFirst(edit) {
+    saveFirst(edit, isWanted = () => true) {
+      function checkWanted(): void {
+        if (!isWanted()) throw new Error('it was called off');
+      }
       async function rehearseAndWrite(): Promise<void> {
+        checkWanted();
         const changes = (rehearsed = []);
         try {
           edit();
         } finally {
           rehearsed = null;
         }
-        await write(new Map(changes));
+        await write(new Map(changes), checkWanted);
         edit();
       }
       return (running = running.then(() => attempt(rehearseAndWrite())));

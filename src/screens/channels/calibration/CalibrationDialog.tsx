@@ -1,11 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { isContinuous, type WiredJoint } from '../../../model/wiring';
+import { fromWireUs, toWireUs } from '../../../model/joint';
+import { mapRange, wireScaleOf } from '../../../model/scale';
+import { isContinuous, nudgeUs, type WiredJoint } from '../../../model/wiring';
 import { clamp, isWithin, type Range } from '../../../support/check';
 import type { Result } from '../../../support/result';
 import { Banner, Button, Column, Dialog, FieldError, Row, Switch, Text } from '../../../ui';
-import { useApi, useTopicFor } from '../../useApi';
+import { useApi, useTopicFor, useWiring } from '../../useApi';
 import { useFault } from '../../useFault';
-import { setupOf, type SetupDraft } from '../setupDraft';
+import type { SetupForm } from '../useSetupForm';
 import { CreepKeys } from './CreepKeys';
 import { Gauge } from './Gauge';
 import { JOINT_STAGES, WHEEL_STAGES, type Stage } from './stages';
@@ -15,19 +17,23 @@ const HALF = { flexGrow: 1, flexShrink: 1, flexBasis: 288 };
 
 interface CalibrationDialogProps {
   wired: WiredJoint;
-  draft: SetupDraft;
-  /** A limit that was found goes into the form at once, so closing loses nothing. */
-  onMark(patch: Partial<SetupDraft>): void;
-  onFinish(homeUs: string): void;
+  /** A limit that was found goes into it at once, so closing loses nothing. */
+  form: SetupForm;
+  onFinish(homeUs: number): void;
   onClose(): void;
 }
 
 export function CalibrationDialog(props: CalibrationDialogProps): ReactElement | null {
-  const { wired, draft, onMark, onFinish } = props;
-  const { joint, scale } = wired;
+  const { wired, form, onFinish } = props;
+  const { joint, rangeUs } = wired.own;
+  const { scale } = form;
+  const wiring = useWiring();
   const { channel } = joint;
   const { joints } = useApi();
-  const positionUs = useTopicFor('joints.positionUs', channel);
+  // All here is before trim and direction, but the engine creeps on the wire.
+  const onWire = (ownUs: Range): Range => mapRange(ownUs, (us) => toWireUs(joint, us));
+  const wireUs = useTopicFor('joints.positionUs', channel);
+  const positionUs = wireUs && fromWireUs(joint, wireUs);
   const [stageIndex, setStageIndex] = useState(0);
   const [pastLimits, setPastLimits] = useState(false);
   const [fault, setFault] = useFault<string>();
@@ -35,22 +41,29 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement |
   const isWheel = isContinuous(wired);
   const stages = isWheel ? WHEEL_STAGES : JOINT_STAGES;
   const stage = stages[stageIndex] as Stage;
-  const { minUs, maxUs } = setupOf(draft);
+  const { minUs, maxUs } = form.joint;
   const foundUs: Range = { min: minUs, max: maxUs };
   const allowedUs = stage.allowedUs(foundUs);
-  const lowestUs = Math.max(wired.rangeUs.min, allowedUs.min);
-  const highestUs = Math.min(wired.rangeUs.max, allowedUs.max);
+  const lowestUs = Math.max(rangeUs.min, allowedUs.min);
+  const highestUs = Math.min(rangeUs.max, allowedUs.max);
   const title = `Calibrate ${joint.name || `channel ${channel}`}`;
 
   function show(result: Result<number>): boolean {
     setFault(result.ok ? null : result.reason);
     return result.ok;
   }
-  const goHome = (): void => void joints.wake(channel, foundUs).then(show);
+  const goHome = (): void => void joints.wake(channel, onWire(foundUs)).then(show);
+
+  function creep(by: number, isRepeat: boolean): Promise<boolean> {
+    const deltaUs = nudgeUs(wiring, by * wireScaleOf(scale, joint).slopeUs);
+    return joints
+      .creep(channel, deltaUs, { pastLimits, withinUs: onWire(allowedUs), isRepeat })
+      .then(show);
+  }
 
   function onClose(): void {
     // A wheel would be left turning.
-    if (isWheel && positionUs !== null && positionUs !== joint.homeUs) goHome();
+    if (isWheel && wireUs !== null && wireUs !== wired.joint.homeUs) goHome();
     props.onClose();
   }
 
@@ -61,8 +74,8 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement |
       );
     }
     setFault(null);
-    if (stage.field === 'homeUs') return onFinish(String(scale.show(pulseUs)));
-    onMark({ [stage.field]: String(scale.show(pulseUs)) });
+    if (stage.field === 'homeUs') return onFinish(pulseUs);
+    form.set({ [stage.field]: pulseUs });
     setStageIndex(stageIndex + 1);
   }
 
@@ -107,14 +120,7 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement |
           <Gauge {...{ joint, scale, positionUs, foundUs }} />
         </Column>
         <Column gap="sm" style={HALF}>
-          <CreepKeys
-            {...{ scale, fault }}
-            creep={(deltaUs, isRepeat) =>
-              joints
-                .creep(channel, deltaUs, { pastLimits, withinUs: allowedUs, isRepeat })
-                .then(show)
-            }
-          />
+          <CreepKeys {...{ scale, fault, creep }} />
           <Button
             label={`Return to ${scale.label(joint.homeUs)}`}
             disabled={!isWithin(joint.homeUs, foundUs)}

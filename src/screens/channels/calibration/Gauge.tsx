@@ -26,7 +26,8 @@ interface GaugeProps {
 /** Where the servo is, against the limits found so far. */
 export function Gauge({ joint, scale, positionUs, foundUs }: GaugeProps): ReactElement {
   const { colors } = useTheme();
-  const degrees = joint.angleScale && degreesOf(joint.angleScale, positionUs);
+  const degrees =
+    joint.angleScale && scale.name !== 'degrees' ? degreesOf(joint.angleScale, positionUs) : null;
   const band = ({ min, max }: Range) => ({ x1: across(min), x2: across(max), ...MIDDLE });
   return (
     <Column gap="xs">

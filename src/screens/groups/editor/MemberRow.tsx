@@ -53,6 +53,7 @@ export function MemberRow({ member, wiring, onChange }: MemberRowProps): ReactEl
         <NumberInput
           label={`Channel ${channel} value`}
           value={scale.show(pulseUs)}
+          decimal={scale.fineStep < 1}
           invalid={fault !== undefined}
           // A promise, so that a press that commits it waits for the new draft.
           onCommit={async (typed) => setPulse(typed)}

@@ -90,6 +90,7 @@ export function StepDialog(props: SelectionFormProps & { isGone: boolean }): Rea
                   label={nameOfJoint(wiring.jointAt(channel))}
                   value={draft.pulses[channel] ?? ''}
                   error={faults[channel]}
+                  keyboardType={wiring.unit === 'board' ? 'number-pad' : 'numeric'}
                   onChangeText={(text) =>
                     form.update({ pulses: { ...draft.pulses, [channel]: text } })
                   }

@@ -1,0 +1,58 @@
+import { MAX_FILE_BYTES, TOO_LARGE } from '../../formats/contents';
+import { fail } from '../../formats/faults';
+import { writeRig } from '../../formats/rigFile';
+import { linesFileName, rigFileName, sketchFileName } from '../../formats/write/fileNames';
+import { inLongPieces } from '../../formats/write/frames';
+import { writeLines } from '../../formats/write/writeLines';
+import { writeSketch } from '../../formats/write/writeSketch';
+import { MAX_PIECE_BYTES } from '../../ports/files';
+import { encodeText } from '../../support/text';
+import type { Work } from '../../support/work';
+import type { Context } from '../context';
+import { deviceOf } from './planImport';
+
+/** With no robot named, a rig file is a backup of the open one and of the device's settings. */
+export type ExportRequest =
+  { format: 'rig'; robotId?: string } | { format: 'lines' | 'arduino'; sequenceId: string };
+
+interface Export {
+  name: string;
+  mimeType: string;
+  pieces: Uint8Array[];
+}
+
+function* encode(name: string, mimeType: string, texts: Iterable<string>): Work<Export> {
+  const pieces: Uint8Array[] = [];
+  let sizeBytes = 0;
+  for (const text of inLongPieces(texts)) {
+    yield;
+    if (text === '') continue;
+    const bytes = encodeText(text);
+    for (let start = 0; start < bytes.length; start += MAX_PIECE_BYTES) {
+      pieces.push(bytes.subarray(start, start + MAX_PIECE_BYTES));
+    }
+    sizeBytes += bytes.length;
+    // A backup that cannot be opened again is worse than none.
+    if (sizeBytes > MAX_FILE_BYTES) fail(`${TOO_LARGE}. Export long sequences apart, or in parts`);
+  }
+  return { name, mimeType, pieces };
+}
+
+export function exportFile({ library, joints }: Context, request: ExportRequest): Work<Export> {
+  if (request.format === 'rig') {
+    const { robotId = library.robots.openId() } = request;
+    if (!library.robots.list().some(({ id }) => id === robotId))
+      fail('that robot no longer exists');
+    const robot = library.robots.read(robotId);
+    const device = request.robotId ? undefined : deviceOf(library);
+    return encode(rigFileName(robot.name), 'application/json', writeRig({ ...robot, device }));
+  }
+  const sequence = library.sequences.find(request.sequenceId);
+  if (!sequence) fail('that sequence no longer exists');
+  const wiring = joints.wiring();
+  const baud = wiring.profile.pinBaud ?? library.settings.get().baud;
+  const { name } = sequence;
+  return request.format === 'lines'
+    ? encode(linesFileName(name), 'text/plain', writeLines([sequence], wiring))
+    : encode(sketchFileName(name), 'text/x-arduino', writeSketch([sequence], wiring, baud));
+}

@@ -1,0 +1,178 @@
+import * as v from 'valibot';
+import { DeviceSchema, type Device } from '../../formats/rigFile';
+import { USUAL_RIG_TITLE } from '../../formats/write/fileNames';
+import { FIRST_ROBOT_NAME } from '../../model/preferences';
+import { PART_NAMES, robotOf, type Robot } from '../../model/robot';
+import type { SavedCommand } from '../../model/savedCommand';
+import { freeSequenceName, type Sequence } from '../../model/sequence';
+import { StepList } from '../../model/stepList';
+import { durationMsOf, findTrackFault, jointIdsOf } from '../../model/timeline/curve';
+import { keyCountOf } from '../../model/timeline/track';
+import { channelsOfJoints, type Wiring } from '../../model/wiring';
+import type { Work } from '../../support/work';
+import type { Library } from '../library/createLibrary';
+import { findStepFaults } from '../library/sequences/faults';
+import {
+  newCommands,
+  planAdditions,
+  titleOf,
+  withAdditions,
+  type Additions,
+  type ReadFile,
+} from './additions';
+import { describeDeviceChange, describeSetupChange, type SetupChange } from './describeSetup';
+import { isBare, mergeDevice, mergeSetup, wiringOf } from './setup';
+
+/** What is null has not been chosen yet. */
+export interface ImportChoices {
+  /** At first only a rig file becomes a new robot. */
+  asNewRobot?: boolean | null;
+  /** Into the open robot. At first only a bare one takes the file's set-up. */
+  withSetup?: boolean | null;
+  /** At first the device keeps its own settings. */
+  withDevice?: boolean | null;
+}
+
+interface SequencePreview {
+  name: string;
+  stepCount: number;
+  keyCount: number;
+  durationMs: number;
+  channels: number[];
+  /** Why it will not play on the robot as the import leaves it. */
+  fault: string | null;
+}
+
+export interface ImportPreview extends Record<keyof ImportChoices, boolean> {
+  /** The robot that the file can become. Null for a file that holds only motion. */
+  newRobotName: string | null;
+  sequences: SequencePreview[];
+  /** What taking the file's set-up would do to the open robot. */
+  setupChanges: SetupChange[];
+  deviceChanges: SetupChange[];
+  notices: string[];
+  changesAnything: boolean;
+}
+
+export interface ImportPlan extends Omit<
+  ImportPreview,
+  'sequences' | 'notices' | 'changesAnything'
+> {
+  /** The open robot. */
+  before: Robot;
+  /** What it becomes, or the new robot. */
+  after: Robot;
+  added: Additions;
+  changesSetup: boolean;
+  commands: SavedCommand[];
+  /** Null leaves it as it is. */
+  device: Device | null;
+}
+
+export const deviceOf = ({ settings, remote, savedCommands }: Library): Device =>
+  v.parse(DeviceSchema, {
+    settings: settings.getStored(),
+    remote: remote.getStored(),
+    savedCommands: savedCommands.all(),
+  });
+
+function robotNameOf(file: ReadFile): string {
+  const { name } = file.rig ?? robotOf();
+  const title = titleOf(file);
+  const saysMore = name === FIRST_ROBOT_NAME && title !== '' && !title.startsWith(USUAL_RIG_TITLE);
+  return saysMore ? freeSequenceName(title, new Set()) : name;
+}
+
+export function* planImport(
+  library: Library,
+  file: ReadFile,
+  chosen: ImportChoices,
+  nowMs: number,
+): Work<ImportPlan> {
+  const before = library.robots.read(library.robots.openId());
+  const wholeRobot = file.rig && !file.rig.converted ? file.rig : null;
+  const asNewRobot = chosen.asNewRobot ?? wholeRobot !== null;
+  const name = robotNameOf(file);
+
+  const base = asNewRobot ? robotOf({ name, board: file.rig?.board ?? before.board }) : before;
+  const merged = mergeSetup(base, file);
+  const setupChanges = asNewRobot ? [] : describeSetupChange(before, merged);
+  const withSetup = asNewRobot || (chosen.withSetup ?? isBare(before, merged));
+  const changesSetup = withSetup && setupChanges.length > 0;
+  const setUp = asNewRobot || changesSetup ? merged : before;
+  const added = yield* planAdditions(base, file, wiringOf(setUp), nowMs);
+  const after =
+    asNewRobot && wholeRobot ? robotOf({ ...wholeRobot, name }) : withAdditions(setUp, added);
+
+  const present = deviceOf(library);
+  const offered = mergeDevice(present, file.rig?.device);
+  const deviceChanges = describeDeviceChange(present, offered);
+  const withDevice = chosen.withDevice ?? false;
+  return {
+    asNewRobot,
+    withSetup,
+    withDevice,
+    before,
+    after,
+    added,
+    changesSetup,
+    setupChanges,
+    deviceChanges,
+    newRobotName: file.rig || file.channels.length > 0 ? name : null,
+    commands: newCommands(present.savedCommands, file.rig?.device?.savedCommands),
+    device: withDevice && deviceChanges.length > 0 ? offered : null,
+  };
+}
+
+function* previewSequence(sequence: Sequence, wiring: Wiring): Work<SequencePreview> {
+  const { name, steps } = sequence;
+  let fault = findTrackFault(sequence, wiring);
+  for (const [pageIndex, page] of steps.pages.entries()) {
+    const [first] = findStepFaults(new StepList([page]), wiring);
+    if (first) fault = `step ${steps.pageStarts[pageIndex]! + first[0] + 1}: ${first[1]}`;
+    yield;
+    if (fault) break;
+  }
+  const channels = channelsOfJoints(wiring, jointIdsOf(sequence));
+  const counts = { stepCount: steps.length, keyCount: keyCountOf(sequence.tracks) };
+  return { name, ...counts, durationMs: durationMsOf(sequence), channels, fault };
+}
+
+export function* previewImport(plan: ImportPlan): Work<ImportPreview> {
+  const {
+    asNewRobot,
+    withSetup,
+    withDevice,
+    newRobotName,
+    setupChanges,
+    deviceChanges,
+    added,
+    after,
+  } = plan;
+  const wiring = wiringOf(after);
+  const sequences = [];
+  for (const one of added.sequences) sequences.push(yield* previewSequence(one, wiring));
+  const counts = [
+    ...PART_NAMES.filter((name) => name !== 'sequences').map((name) => ({
+      name,
+      count: (asNewRobot ? after : added)[name].length,
+    })),
+    { name: 'saved commands', count: plan.commands.length },
+  ].filter(({ count }) => count > 0);
+  return {
+    asNewRobot,
+    withSetup,
+    withDevice,
+    newRobotName,
+    setupChanges,
+    deviceChanges,
+    sequences,
+    notices: [
+      ...(asNewRobot ? [`Board: ${wiring.profile.label}.`] : []),
+      ...added.notices,
+      ...counts.map(({ name, count }) => `New ${name}: ${count}.`),
+    ],
+    changesAnything:
+      asNewRobot || plan.changesSetup || !!plan.device || sequences.length + counts.length > 0,
+  };
+}

@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+import type { Joint } from '../../model/joint';
+import { withSetupOf } from '../../model/refit';
+import { listedChannels } from '../../model/wiring';
+import { Button, Checkbox, Dialog, Row, Text } from '../../ui';
+import { useApi, useUndoable, useWiring } from '../useApi';
+import { countOf, nameOfJoint } from '../wording';
+
+export function CopySetupDialog({ from, onClose }: { from: Joint; onClose(): void }): ReactElement {
+  const api = useApi();
+  const offerUndo = useUndoable();
+  const others = listedChannels(useWiring()).filter(
+    ({ joint }) => joint.id !== from.id && !joint.hidden,
+  );
+  const [ids, setIds] = useState<number[]>([]);
+  const chosen = others.filter(({ joint }) => ids.includes(joint.id));
+
+  async function copy(): Promise<void> {
+    const copied = await api.joints.change(chosen.map((wired) => withSetupOf(from, wired)));
+    if (offerUndo(copied, `Copied to ${countOf(chosen.length, 'joint')}`)) onClose();
+  }
+
+  const actions = (
+    <>
+      <Button
+        variant="quiet"
+        label="Select all"
+        onPress={() => setIds(others.map(({ joint }) => joint.id))}
+      />
+      <Button variant="primary" label="Copy" disabled={chosen.length === 0} onPress={copy} />
+    </>
+  );
+  return (
+    <Dialog title={`Copy from ${nameOfJoint(from)}`} {...{ actions, onClose }}>
+      <Text variant="note">
+        They take its limits, home, speed cap and angles{from.continuous && ', and become wheels'}.
+        Each keeps its name, trim and direction, and a wheel or a mirrored joint keeps its home.
+      </Text>
+      <Row wrap gap="none" align="stretch">
+        {others.map(({ joint }) => (
+          <Checkbox
+            key={joint.id}
+            label={nameOfJoint(joint)}
+            value={ids.includes(joint.id)}
+            onChange={(on) => setIds(on ? [...ids, joint.id] : ids.filter((id) => id !== joint.id))}
+            style={styles.option}
+          />
+        ))}
+      </Row>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  option: { width: '50%', paddingRight: theme.space.sm },
+}));

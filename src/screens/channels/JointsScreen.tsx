@@ -1,0 +1,117 @@
+import { Fragment, useState, type ReactElement } from 'react';
+import type { Joint } from '../../model/joint';
+import { SHOWN_UNITS, type ShownUnit } from '../../model/scale';
+import { listedChannels, type Wiring } from '../../model/wiring';
+import { Button, Checkbox, Choice, Column, Divider, ListRow, report, Row, Section } from '../../ui';
+import { useAppNavigation } from '../navigation/routes';
+import { StackScreen } from '../navigation/StackScreen';
+import { useApi, useTopic, useWiring } from '../useApi';
+import { countOf, nameOfJoint } from '../wording';
+import { setupScaleOf } from './setupDraft';
+import { SeveralDialog } from './SeveralDialog';
+
+const UNIT_NOTES: Record<ShownUnit, string> = {
+  board: 'Before trim and direction.',
+  degrees: "By each joint's angles. A wheel shows percent of its speed.",
+  percent: "From each joint's minimum to its maximum.",
+};
+
+function describe(wiring: Wiring, joint: Joint): string {
+  const { show, label } = setupScaleOf(wiring, joint);
+  const parts = [
+    joint.name && `Channel ${joint.channel}`,
+    `${show(joint.minUs)} to ${label(joint.maxUs)}`,
+    joint.trimUs !== 0 && 'trimmed',
+    joint.reversed && 'reversed',
+    joint.continuous && 'wheel',
+    joint.mirrors !== null && 'mirror',
+    joint.hidden && 'hidden',
+  ];
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function JointsScreen(): ReactElement {
+  const api = useApi();
+  const navigation = useAppNavigation();
+  const wiring = useWiring();
+  const stranded = useTopic('joints.stranded');
+  const onBoard = listedChannels(wiring).map(({ own }) => own.joint);
+  const [ids, setIds] = useState<number[]>([]);
+  const [isSettingUp, setSettingUp] = useState(false);
+  const all = [...onBoard, ...stranded].sort((a, b) => a.channel - b.channel);
+  const selected = all.filter(({ id }) => ids.includes(id));
+  const isAnySelected = selected.length > 0;
+
+  const rowOf = (joint: Joint, index: number): ReactElement => (
+    <Fragment key={joint.id}>
+      {index > 0 && <Divider />}
+      <Row gap="none">
+        <Checkbox
+          hideLabel
+          label={`Select ${nameOfJoint(joint)}`}
+          value={ids.includes(joint.id)}
+          onChange={(on) => setIds(on ? [...ids, joint.id] : ids.filter((id) => id !== joint.id))}
+        />
+        <Column fill>
+          <ListRow
+            leadsOn
+            title={nameOfJoint(joint)}
+            note={describe(wiring, joint)}
+            onPress={() => navigation.navigate('ChannelSetup', { channel: joint.channel })}
+          />
+        </Column>
+      </Row>
+    </Fragment>
+  );
+
+  const footer = (
+    <Row wrap>
+      <Button
+        grow
+        label={isAnySelected ? 'Select none' : 'Select all'}
+        onPress={() =>
+          setIds(isAnySelected ? [] : all.filter(({ hidden }) => !hidden).map(({ id }) => id))
+        }
+      />
+      <Button
+        grow
+        variant="primary"
+        label={isAnySelected ? `Set up ${countOf(selected.length, 'joint')}` : 'Set up several'}
+        disabled={!isAnySelected}
+        onPress={() => setSettingUp(true)}
+      />
+    </Row>
+  );
+
+  return (
+    <StackScreen title="Joints" footer={footer}>
+      <Section>
+        <Choice
+          label="Show positions in"
+          note={`${UNIT_NOTES[wiring.unit]} Lines keep the wire's own values.`}
+          options={SHOWN_UNITS.map((value) => ({
+            value,
+            label: (value === 'board' ? wiring.scale.name : value).replace(/^./, (first) =>
+              first.toUpperCase(),
+            ),
+          }))}
+          value={wiring.unit}
+          onChange={(unit) => api.app.choose({ unit }).then(report)}
+        />
+      </Section>
+      {stranded.length > 0 && (
+        <Section
+          flush
+          title="Not on this board"
+          note="Give each a channel that the board has, and its motion goes with it."
+        >
+          {stranded.map(rowOf)}
+        </Section>
+      )}
+      <Section flush title="On this board">
+        {onBoard.map(rowOf)}
+      </Section>
+      {isSettingUp && <SeveralDialog joints={selected} onClose={() => setSettingUp(false)} />}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,19 @@
+import Bot from 'lucide-react-native/icons/bot';
+import type { ReactElement } from 'react';
+import { ListRow, Section } from '../../ui';
+import { useOpenRobot, useShowRobots } from './useRobots';
+
+export function RobotSection(): ReactElement {
+  const name = useOpenRobot('name');
+  return (
+    <Section flush>
+      <ListRow
+        leadsOn
+        icon={Bot}
+        title="Robots"
+        note={`${name} is open.`}
+        onPress={useShowRobots()}
+      />
+    </Section>
+  );
+}
