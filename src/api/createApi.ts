@@ -16,6 +16,7 @@ import { robotsApi } from './robots';
 import { sequencesApi } from './sequences';
 import { servosApi } from './servos';
 import { templatesApi } from './templates';
+import { showsApi } from './shows';
 import { virtualBoardApi } from './virtualBoard';
 
 /** All that a client can do and see, by area. It is made anew for each client. */
@@ -38,6 +39,7 @@ export const createApi = (engine: Engine, caller: Caller) => ({
   sequences: sequencesApi(engine, caller),
   servos: servosApi(engine),
   templates: templatesApi(engine, caller),
+  shows: showsApi(engine, caller),
   virtualBoard: virtualBoardApi(engine),
 });
 

@@ -28,8 +28,8 @@ export function createShows(context: Context, crew: Crew) {
   const faultAtom = atom<string | null>(null);
   let running: { show: Show; performance: Performance } | null = null;
 
-  /** What would end the show hours from now refuses it at once. */
-  function jointIdsOf({ acts, idles, parkPoseId }: Show): Result<number[]> {
+  /** Gives the joints that it moves. What would end it hours from now refuses it at once. */
+  function check({ acts, idles, parkPoseId }: Show): Result<number[]> {
     if (acts.length === 0) return refuse('the show has no sequences');
     const jointIds = new Set<number>();
     for (const id of new Set([...acts, ...idles].map(({ sequenceId }) => sequenceId))) {
@@ -58,7 +58,7 @@ export function createShows(context: Context, crew: Crew) {
     // A sensor that fires twice must not cut into what it has just started.
     if (running?.show.id === id && atoms.get(stateAtom)?.cue.kind !== 'interval')
       return refuse(`"${show.name}" is already running`);
-    const jointIds = jointIdsOf(show);
+    const jointIds = check(show);
     if (!jointIds.ok) return jointIds;
     if (!connection.isConnected()) return NO_DEVICE;
 
@@ -94,6 +94,7 @@ export function createShows(context: Context, crew: Crew) {
     stateAtom,
     faultAtom,
     dismissFault: (): void => atoms.set(faultAtom, null),
+    check,
     start,
     /** Moves nothing more. */
     end: (): void => running?.performance.end(),

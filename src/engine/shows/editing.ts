@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit/object';
 import { v4 as uuid } from 'uuid';
 import { nextCreatedAt } from '../../model/createdAt';
 import { sequenceNameKey } from '../../model/sequence';
@@ -33,8 +34,9 @@ export function createShowEditing({ clock, library }: Context) {
     update(id: string, patch: Partial<Show>): Result<() => Result> {
       const show = find(id);
       if (!show) return SHOW_GONE;
+      const before = pick(show, Object.keys(patch) as (keyof Show)[]);
       const stored = store({ ...show, ...patch });
-      return stored.ok ? ok(() => store(show)) : stored;
+      return stored.ok ? ok(() => store({ ...find(id), ...before })) : stored;
     },
     remove(id: string): Result<() => Result> {
       const show = find(id);

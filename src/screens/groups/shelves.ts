@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import { PoseList } from '../poses/PoseList';
 import { SequenceList } from '../sequences/list/SequenceList';
+import { ShowList } from '../shows/ShowList';
 import { GroupCards } from './GroupCards';
 
 /** What the Groups tab holds, each one tap away. */
@@ -8,6 +9,7 @@ export const SHELVES = {
   Groups: GroupCards,
   Poses: PoseList,
   Sequences: SequenceList,
+  Shows: ShowList,
 } satisfies Record<string, ComponentType>;
 
 export type ShelfName = keyof typeof SHELVES;

@@ -14,6 +14,7 @@ import { SettingsScreen } from '../settings/SettingsScreen';
 import { GaitsScreen } from '../templates/GaitsScreen';
 import { TemplatesScreen } from '../templates/TemplatesScreen';
 import { WiringScreen } from '../templates/WiringScreen';
+import { ShowScreen } from '../shows/ShowScreen';
 import type { StackParams } from './routes';
 import { Tabs } from './Tabs';
 
@@ -40,6 +41,13 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Joints" component={JointsScreen} />
         <Stack.Screen name="Trim" component={TrimScreen} />
       </Stack.Group>
+      <Stack.Screen name="Gaits" component={GaitsScreen} />
+      <Stack.Screen name="GroupEditor" component={GroupEditorScreen} />
+      <Stack.Screen name="NewPose" component={NewPoseScreen} />
+      <Stack.Screen name="Pose" component={PoseScreen} />
+      <Stack.Screen name="Sequence" component={SequenceScreen} />
+      <Stack.Screen name="Show" component={ShowScreen} />
+      <Stack.Screen name="ChannelSetup" component={ChannelSetupScreen} />
     </Stack.Navigator>
   );
 }

@@ -26,6 +26,7 @@ export type StackParams = {
   NewPose: undefined;
   Pose: { id: string };
   Sequence: { id: string; stepId?: number; addsPoses?: boolean };
+  Show: { id: string };
   ChannelSetup: { channel: number };
   Joints: undefined;
   Trim: undefined;

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { Banner, report } from '../../ui';
 import { InterruptedNotice } from '../remote/InterruptedNotice';
 import { ServoNotices } from '../servos/ServoNotices';
+import { ShowNotices } from '../shows/ShowNotices';
 import { useApi, useTopic, useWiring } from '../useApi';
 
 const POWER_HINT = Platform.select({
@@ -21,6 +22,7 @@ export function Notices(): ReactElement {
       <FailedSave />
       <SetAside />
       <InterruptedNotice />
+      <ShowNotices />
       <StrayServos />
       <PowerHint />
       <BoardOffer />
