@@ -11,10 +11,10 @@ import { RobotsScreen } from '../robots/RobotsScreen';
 import { useOpenRobot } from '../robots/useRobots';
 import { SequenceScreen } from '../sequences/editor/SequenceScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
+import { ShowScreen } from '../shows/ShowScreen';
 import { GaitsScreen } from '../templates/GaitsScreen';
 import { TemplatesScreen } from '../templates/TemplatesScreen';
 import { WiringScreen } from '../templates/WiringScreen';
-import { ShowScreen } from '../shows/ShowScreen';
 import type { StackParams } from './routes';
 import { Tabs } from './Tabs';
 
@@ -40,14 +40,8 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="ChannelSetup" component={ChannelSetupScreen} />
         <Stack.Screen name="Joints" component={JointsScreen} />
         <Stack.Screen name="Trim" component={TrimScreen} />
+        <Stack.Screen name="Show" component={ShowScreen} />
       </Stack.Group>
-      <Stack.Screen name="Gaits" component={GaitsScreen} />
-      <Stack.Screen name="GroupEditor" component={GroupEditorScreen} />
-      <Stack.Screen name="NewPose" component={NewPoseScreen} />
-      <Stack.Screen name="Pose" component={PoseScreen} />
-      <Stack.Screen name="Sequence" component={SequenceScreen} />
-      <Stack.Screen name="Show" component={ShowScreen} />
-      <Stack.Screen name="ChannelSetup" component={ChannelSetupScreen} />
     </Stack.Navigator>
   );
 }
