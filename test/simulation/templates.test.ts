@@ -101,6 +101,19 @@ describe('gaits', () => {
     expect(engine.templates.gaits.settings()).toMatchObject(changes);
   });
 
+  test('start unhurried from afar, keep their period, and take over from one another', async () => {
+    const { network, clock, line, place, player, read } = await open('hexapod-12');
+    await place({ 2: 1300 });
+    network.send('PLAY Forward 3');
+    await clock.advance(3000);
+    const [firstMs, ...othersMs] = line.take().map((text) => Number(text.split('T')[1]));
+    expect(firstMs).toBeGreaterThan(700);
+    expect(new Set(othersMs)).toEqual(new Set([100]));
+    network.send('PLAY Turn left');
+    await clock.advance(100);
+    expect(Object.keys(read(player.statesAtom))).toEqual(['gait-turn-left']);
+  });
+
   test('are made all or not at all, and can be undone', async () => {
     const { templates, library } = await open('quadruped');
     const { make, settings } = templates.gaits;

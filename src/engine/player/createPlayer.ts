@@ -84,7 +84,10 @@ export function createPlayer(context: Context) {
     const jointIds = check(sequence, backing);
     if (!jointIds.ok) return jointIds;
 
-    const others = [...runs.values()].filter((run) => run.sequence.id !== id);
+    // One gait takes over from another.
+    const isReplaced = ({ sequence: one }: Playback): boolean =>
+      one.id === id || (!!one.gait && !!sequence.gait);
+    const others = [...runs.values()].filter((run) => !isReplaced(run));
     const shared = jointIds.value.find((jointId) =>
       others.some((run) => jointIdsOf(run.sequence).includes(jointId)),
     );
@@ -92,7 +95,7 @@ export function createPlayer(context: Context) {
       return refuse(`Channel ${joints.wiring().jointOf(shared).channel} is in two sequences`);
     if (!connection.isConnected()) return NO_DEVICE;
 
-    runs.get(id)?.end();
+    for (const run of [...runs.values()].filter(isReplaced)) run.end();
     setFault(id, undefined);
     const { steps } = sequence;
     const fromStep = Math.max(

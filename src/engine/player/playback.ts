@@ -51,9 +51,11 @@ export function createPlayback({ joints, motion, runs }: Context, setup: Setup) 
   /** From part-way in, the first step also stands for all that were left out. */
   function entryStep(locate: Locate): Step {
     const step = steps.at(stepIndex) as Step;
-    if (stepIndex === 0) return step;
+    if (stepIndex === 0 && !sequence.gait) return step;
+    // A gait is a cycle, so its first step is timed from its last.
+    const before = steps.poseAfter((stepIndex || steps.length) - 1);
     const pose = steps.poseAfter(stepIndex);
-    const isAtItsStart = unhurriedMs(steps.poseAfter(stepIndex - 1), locate, joints.wiring()) === 0;
+    const isAtItsStart = unhurriedMs(before, locate, joints.wiring()) === 0;
     const leastMs = isAtItsStart ? 0 : unhurriedMs(pose, locate, joints.wiring());
     return { ...step, pose, moveMs: Math.max(step.moveMs, leastMs * options.speed) };
   }

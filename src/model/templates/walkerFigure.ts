@@ -71,7 +71,10 @@ export function walkerFigure(legs: readonly Leg[], size: WalkerSize): Figure {
       bars('light', 1.15 * barMm, ...limbs.map(({ thigh }) => thigh)),
     ],
     pads: padsAtPivots(...limbs.flatMap(({ bones }) => bones)),
-    room: legs.map((leg) => alongLeg(leg, size, 1.35 * (hipMm + thighMm), 0)),
+    room: legs.flatMap((leg) => [
+      alongLeg(leg, size, 1.42 * (hipMm + thighMm), 0),
+      alongLeg(leg, size, hipMm + thighMm, shinMm + thighMm / 5),
+    ]),
     feet: limbs.map(({ foot }) => foot),
   };
 }

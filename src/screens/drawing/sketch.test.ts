@@ -1,4 +1,4 @@
-import { cycleOf } from '../../model/gaits/cycle';
+import { cycleOf, movesOf } from '../../model/gaits/cycle';
 import { locate } from '../../model/linkage/figure';
 import { TEMPLATES } from '../../model/templates';
 import { pushByFeet, rollWheels } from './floor';
@@ -46,3 +46,15 @@ test('a rover whose left wheel is faster turns right', () => {
   expect(floor.x).toBeLessThan(0);
   expect(floor.radians).toBeGreaterThan(0);
 });
+
+test.each(['quadruped', 'hexapod-12', 'hexapod-18'])(
+  'a walking %s does not zoom its drawing',
+  (name) => {
+    const { figure, walker } = TEMPLATES[name];
+    const draw = createSketcher(figure);
+    const poses = movesOf(walker.legs).flatMap((move) => [
+      ...cycleOf(walker.legs, walker.gait, move),
+    ]);
+    for (const angles of poses) expect(draw(angles).box).toEqual(draw({}).box);
+  },
+);

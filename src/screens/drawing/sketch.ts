@@ -114,10 +114,12 @@ export function createSketcher(figure: Figure): (angles: Angles, atMs?: number) 
     };
   }
 
+  // The view has a margin at rest, and widens only when a part comes within half of that.
   Object.assign(stage, draw({}).box);
-  margin = Math.round(MARGIN_SHARE * (stage.bottom - stage.top));
-  Object.assign(stage, draw({}).box);
-  for (const point of room) widen(stage, project(point), margin);
+  for (const point of room) widen(stage, project(point), 0);
+  margin = Math.round((MARGIN_SHARE * (stage.bottom - stage.top)) / 2);
+  widen(stage, { x: stage.left, y: stage.top }, 2 * margin);
+  widen(stage, { x: stage.right, y: stage.bottom }, 2 * margin);
   return draw;
 }
 

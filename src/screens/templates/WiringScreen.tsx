@@ -19,10 +19,12 @@ import {
 } from '../../ui';
 import { DrawingScreen } from '../drawing/DrawingScreen';
 import { Linkage } from '../drawing/Linkage';
+import { RobotDrawing } from '../drawing/RobotDrawing';
 import { useFigure, useTemplate } from '../drawing/useFigure';
 import { useAppNavigation } from '../navigation/routes';
 import { StackScreen } from '../navigation/StackScreen';
 import { useConnected } from '../useApi';
+import { useBoardInView } from '../virtualBoard/useBoardInView';
 import { useWiringSearch } from './useWiringSearch';
 
 export function WiringScreen(): ReactElement {
@@ -37,6 +39,8 @@ export function WiringScreen(): ReactElement {
 function Search({ template }: { template: Template }): ReactElement {
   const navigation = useAppNavigation();
   const connected = useConnected();
+  const isVirtual = useBoardInView();
+  const figure = useFigure()!;
   const search = useWiringSearch(template);
   const { channel, joints, foundIds, moved, hasTwitched } = search;
   const isComplete = foundIds.length === joints.length;
@@ -47,7 +51,7 @@ function Search({ template }: { template: Template }): ReactElement {
       const [positive, negative] = template.joints[moved.id - 1]!.ways;
       const asSeen = positive === 'Left' || positive === 'Right' ? ', as the robot sees it' : '';
       return [
-        `Which way did ${moved.name} go first${asSeen}?`,
+        `Which way did ${moved.name} twitch${asSeen}, before it crept back?`,
         [
           [positive, () => search.answer({ reversed: false })],
           [negative, () => search.answer({ reversed: true })],
@@ -67,18 +71,18 @@ function Search({ template }: { template: Template }): ReactElement {
     ];
   }
   const [words, answers] = question();
+  const selection = { selectedId: moved?.id, onSelect: search.pick };
 
   return (
     <DrawingScreen
       title="Wiring"
-      // It stands still, or it would give away the joint that the app only assumes.
+      // Beside a real robot it stands still, or it would show a joint that the app only assumes.
       drawing={
-        <Linkage
-          figure={useFigure()!}
-          label="Drawing of the robot"
-          selectedId={moved?.id}
-          onSelect={search.pick}
-        />
+        isVirtual ? (
+          <RobotDrawing {...selection} />
+        ) : (
+          <Linkage {...selection} figure={figure} label="Drawing of the robot" />
+        )
       }
       notices={
         !connected && <Banner tone="warning" message="Connect the board to twitch its servos." />
