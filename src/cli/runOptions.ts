@@ -3,9 +3,12 @@ import envPaths from 'env-paths';
 import * as v from 'valibot';
 import { BOARD_NAMES, type BoardName } from '../model/board';
 import { BaudSchema, fieldsOfRule, HostSchema, UdpPortSchema } from '../model/preferences';
+import { TEMPLATE_NAMES, type TemplateName } from '../model/templates';
+import { robotFrom } from '../model/templates/robotFrom';
 import type { Overrides } from '../engine/library/createLibrary';
 import type { NodeOptions } from '../platforms/node/createNodePorts';
 import { ALL_ADDRESSES } from '../platforms/node/udp';
+import { valueOf } from '../support/result';
 import { numberParserFor, parserFor } from './arguments';
 
 const VIRTUAL = 'virtual';
@@ -29,6 +32,7 @@ export interface RunOptions {
   serial?: string;
   baud?: number;
   robot?: string;
+  template?: TemplateName;
   board?: BoardName;
   port?: number;
   listen: string;
@@ -50,6 +54,11 @@ export function withRunOptions(command: Command, withoutSerial: string): Command
       numberParserFor(BaudSchema),
     )
     .option('--robot <name>', 'the robot to open (default: the one last opened in the app)')
+    .addOption(
+      new Option('--template <name>', 'open a robot made from this template').choices(
+        TEMPLATE_NAMES,
+      ),
+    )
     .addOption(new Option('--board <name>', 'board profile').choices(BOARD_NAMES))
     .option(
       '--port <n>',
@@ -82,8 +91,17 @@ export const nodeOptionsOf = ({ serial, listen, data }: RunOptions): NodeOptions
   dataFolder: data,
 });
 
-export const overridesOf = ({ robot, baud, board, port, allow }: RunOptions): Overrides => ({
+export const overridesOf = ({
   robot,
+  template,
+  baud,
+  board,
+  port,
+  allow,
+}: RunOptions): Overrides => ({
+  robot: template
+    ? { ...valueOf(robotFrom(template, board)), ...(robot && { name: robot }) }
+    : robot,
   settings: { baud, board, keptBoards: board && { any: board } },
   remote: { port, ...(allow && fieldsOfRule(allow.includes(ANYONE) ? 'anyone' : 'approved')) },
   allowed: allow?.filter((who) => who !== ANYONE),

@@ -1,6 +1,7 @@
 import { openSession } from '../../src/api/session';
 import { createClient } from '../../src/client/createClient';
 import { TEMPLATE_NAMES, TEMPLATES } from '../../src/model/templates';
+import { robotFrom } from '../../src/model/templates/robotFrom';
 import { startDriving } from '../support/simulated/driving';
 import { startOnVirtualBoard } from '../support/simulated/onVirtualBoard';
 import { createMemoryStorage, startSimulatedApp, valueOf } from '../support/simulated/simulatedApp';
@@ -41,6 +42,21 @@ test.each(TEMPLATE_NAMES)(
     expect(motion.board.turningWheels()).toEqual([]);
   },
 );
+
+test('a template that is asked for at launch is made once, beside a namesake of the user’s own', async () => {
+  const storage = createMemoryStorage();
+  for (const robot of [{ name: 'Arm' }, robotFrom('arm').value, robotFrom('arm').value]) {
+    const { engine } = await startSimulatedApp({ storage, overrides: { robot } });
+    expect(engine.library.settings.get().template).toBe(robot.template ?? null);
+    await engine.library.saver.flush();
+  }
+  const { engine } = await startSimulatedApp({ storage });
+  expect(engine.library.robots.list().map(({ name }) => name)).toEqual([
+    'Arm',
+    'Arm (2)',
+    'My robot',
+  ]);
+});
 
 describe('a twitch', () => {
   test('centres one servo, moves it quickly towards longer pulses, and brings it back slowly', async () => {

@@ -95,18 +95,26 @@ export function createShelf(
   const canStoreHead = (id: string): boolean =>
     !unreadableOf(id).some(({ key }) => key === keyOf(id, KINDS.robot));
 
-  function idForThisRun(wanted: string | RobotDraft): string {
-    const isName = typeof wanted === 'string';
-    const found = findByName(isName ? wanted : robotOf({ name: wanted.name }).name);
+  function idOfNamed(wanted: string): string {
+    const found = findByName(wanted);
     if (found) return found.id;
-    if (isName) {
-      const names = list().map(({ name }) => JSON.stringify(name));
-      throw new Error(
-        `No robot is named ${JSON.stringify(wanted)}. The robots are ${names.join(', ')}.`,
-      );
-    }
-    const id = newId();
-    write(id, robotOf(wanted));
+    const names = list().map(({ name }) => JSON.stringify(name));
+    throw new Error(
+      `No robot is named ${JSON.stringify(wanted)}. The robots are ${names.join(', ')}.`,
+    );
+  }
+
+  /** It is made only once. A namesake from no template, or from another, is some other machine. */
+  function idOfDrafted(draft: RobotDraft): string {
+    const robot = robotOf(draft);
+    const strangers = list().filter(({ template }) => template !== robot.template);
+    const name = freeSequenceName(
+      robot.name,
+      new Set(strangers.map((one) => sequenceNameKey(one.name))),
+    );
+    const found = findByName(name);
+    const id = found?.id ?? newId();
+    if (!found) write(id, { ...robot, name });
     return id;
   }
 
@@ -160,7 +168,8 @@ export function createShelf(
       atoms.set(foundIdsAtom, found);
       const lastId = found.find((id) => id === choice.get().openId) ?? found[0]!;
       atoms.set(openIdAtom, lastId);
-      if (wanted !== undefined) atoms.set(openIdAtom, idForThisRun(wanted));
+      if (wanted !== undefined)
+        atoms.set(openIdAtom, typeof wanted === 'string' ? idOfNamed(wanted) : idOfDrafted(wanted));
     },
   };
 }

@@ -1,16 +1,13 @@
 import { useAtom } from 'jotai';
-import Cable from 'lucide-react-native/icons/cable';
-import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { IconButton, Text } from '../../ui';
-import { useAppNavigation } from '../navigation/routes';
+import { useTemplateScreens } from '../templates/useTemplateScreens';
 import { useWiring } from '../useApi';
 import { Backdrop } from './Backdrop';
 import { RobotDrawing } from './RobotDrawing';
 import { selectionAtom } from './SelectionMark';
-import { useTemplate } from './useFigure';
 
 /** The drawing, with the ways to its wiring and gaits. `corner` goes at its top right. */
 export function RobotPanel({
@@ -20,7 +17,6 @@ export function RobotPanel({
   heightDp: number;
   corner?: ReactNode;
 }): ReactElement {
-  const navigation = useAppNavigation();
   const { jointOf } = useWiring();
   const [selection, select] = useAtom(selectionAtom);
   return (
@@ -30,20 +26,9 @@ export function RobotPanel({
         onSelect={(jointId) => select(jointId === null ? null : { jointId })}
       />
       <View style={styles.left}>
-        <IconButton
-          icon={Cable}
-          label="Wiring"
-          color="silkMuted"
-          onPress={() => navigation.navigate('Wiring')}
-        />
-        {useTemplate()?.walker && (
-          <IconButton
-            icon={Footprints}
-            label="Gaits"
-            color="silkMuted"
-            onPress={() => navigation.navigate('Gaits')}
-          />
-        )}
+        {useTemplateScreens().map((way) => (
+          <IconButton key={way.label} {...way} color="silkMuted" />
+        ))}
       </View>
       <View style={styles.right}>{corner}</View>
       {selection && (

@@ -1,6 +1,7 @@
 import Bot from 'lucide-react-native/icons/bot';
 import type { ReactElement } from 'react';
 import { ListRow, Section } from '../../ui';
+import { useTemplateScreens } from '../templates/useTemplateScreens';
 import { useOpenRobot, useShowRobots } from './useRobots';
 
 export function RobotSection(): ReactElement {
@@ -14,6 +15,9 @@ export function RobotSection(): ReactElement {
         note={`${name} is open.`}
         onPress={useShowRobots()}
       />
+      {useTemplateScreens().map(({ label, ...way }) => (
+        <ListRow key={label} leadsOn title={label} {...way} />
+      ))}
     </Section>
   );
 }

@@ -23,14 +23,16 @@ import { RobotDrawing } from '../drawing/RobotDrawing';
 import { useFigure, useTemplate } from '../drawing/useFigure';
 import { useAppNavigation } from '../navigation/routes';
 import { StackScreen } from '../navigation/StackScreen';
+import { useOpenRobot } from '../robots/useRobots';
 import { useConnected } from '../useApi';
 import { useBoardInView } from '../virtualBoard/useBoardInView';
 import { useWiringSearch } from './useWiringSearch';
 
 export function WiringScreen(): ReactElement {
   const template = useTemplate();
+  const robotId = useOpenRobot('id');
   return template ? (
-    <Search template={template} />
+    <Search key={robotId} template={template} />
   ) : (
     <StackScreen title="Wiring">{null}</StackScreen>
   );

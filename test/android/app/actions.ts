@@ -38,3 +38,10 @@ export async function importFile(phone, name: string, text: string) {
   await phone.tap('Import');
   await phone.see(/^Imported /m);
 }
+
+export async function createFromTemplate(phone, tile: RegExp) {
+  await phone.tap('Start from a template');
+  await phone.tap(tile);
+  await phone.tap('Create robot');
+  await phone.tap('It is wired as listed');
+}
