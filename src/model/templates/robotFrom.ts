@@ -10,7 +10,7 @@ import { StepList } from '../stepList';
 import { swapSides, type Pairing } from '../symmetry';
 import { buildWiring, listedChannels, type Wiring } from '../wiring';
 import { TEMPLATES, type TemplateName } from '.';
-import type { Template, TemplateStep } from './template';
+import { idOfName, type Template, type TemplateStep } from './template';
 
 /** The default board, and the nearest thing to it that has more channels. */
 const USUAL_BOARDS: BoardName[] = ['standard', 'torobot-24'];
@@ -72,17 +72,16 @@ function stepOf([to, moveMs, holdMs = 0]: TemplateStep, { poses }: Template, wir
   const isLinked = typeof to === 'string';
   return {
     pose: poseOfAngles(isLinked ? poses[to]! : to, wiring),
-    ...(isLinked && { poseId: to }),
+    ...(isLinked && { poseId: idOfName(to) }),
     moveMs,
     holdMs,
     easing: 'ease-in-out',
   };
 }
 
-/** What a template names has that name as its id too, for the sake of whatever links to it. */
 const listOf = <Value, Fields>(named: Record<string, Value>, fieldsOf: (value: Value) => Fields) =>
   Object.entries(named).map(([name, value], createdAt) => ({
-    id: name,
+    id: idOfName(name),
     name,
     createdAt,
     ...fieldsOf(value),

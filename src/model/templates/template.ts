@@ -37,7 +37,7 @@ export interface Template {
   sequences: Record<string, TemplateStep[]>;
   /** The two extremes of each. */
   mixes: Record<string, [low: Angles, high: Angles]>;
-  /** What the Drive tab holds. A job names a pose, sequence or mix by its name here. */
+  /** What the Drive tab holds. */
   controls: Partial<Record<ControlId, Binding>>;
   figure: Figure;
   walker?: { legs: Leg[]; gait: GaitSettings };
@@ -53,11 +53,14 @@ export const eitherWay = (high: Angles): [Angles, Angles] => [
   high,
 ];
 
+/** The id that a robot gives to the template's pose, sequence or mix of that name. */
+export const idOfName = (name: string): string => name.replace(/ /g, '-');
+
 export const toJoint = (jointId: number): Binding => ({ job: { kind: 'joint', jointId } });
-export const toMix = (id: string): Binding => ({ job: { kind: 'mix', id } });
-export const toPose = (id: string): Binding => ({ job: { kind: 'pose', id } });
-export const toSequence = (id: string): Binding => ({
-  job: { kind: 'sequence', id, whileHeld: false },
+export const toMix = (name: string): Binding => ({ job: { kind: 'mix', id: idOfName(name) } });
+export const toPose = (name: string): Binding => ({ job: { kind: 'pose', id: idOfName(name) } });
+export const toSequence = (name: string): Binding => ({
+  job: { kind: 'sequence', id: idOfName(name), whileHeld: false },
 });
 /** It stays where it is let go. */
 export const byRate = (jointId: number): Binding => ({
