@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { createClient } from '../client/createClient';
 import { linkBySocket } from '../client/linkBySocket';
 import { RECORDINGS_PATH, SOCKET_PATH } from '../client/protocol';
+import { createWebControllers } from '../platforms/web/controllers';
 import { createWebKeepAwake } from '../platforms/web/keepAwake';
 import { createPageFiles } from '../platforms/web/pageFiles';
 import type { ScreenPorts } from '../ports/screen';
@@ -12,6 +13,7 @@ const socket = new WebSocket(`ws://${location.host}${SOCKET_PATH}`);
 const client = createClient((deliver) => linkBySocket(socket, deliver));
 const ports: ScreenPorts = {
   clipboard: { copy: (text) => navigator.clipboard.writeText(text) },
+  controllers: createWebControllers(),
   files: createPageFiles(RECORDINGS_PATH),
   keepAwake: createWebKeepAwake(),
 };

@@ -18,6 +18,12 @@ export const MixSchema = v.object({
 export type Mix = v.InferOutput<typeof MixSchema>;
 export type Extremes = Pick<Mix, 'low' | 'high'>;
 
+/** Those that differ between the two. */
+export const movedJointIds = ({ low, high }: Extremes): number[] =>
+  Object.keys(low)
+    .map(Number)
+    .filter((jointId) => (high[jointId] ?? low[jointId]) !== low[jointId]);
+
 /** What a mix adds to one joint at -1, 0 and 1. */
 export interface Share {
   jointId: number;

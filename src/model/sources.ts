@@ -1,5 +1,7 @@
 import type { Control, ControlId, Source } from './controls';
 
+export { KEYBOARD } from '../ports/controllers';
+
 /** What pushes each control its positive way and, after that, its negative way. */
 const USUAL: Record<ControlId, [string[], string[]?]> = {
   'left-x': [['Left stick X', 'Key D'], ['Key A']],
@@ -22,6 +24,10 @@ const USUAL: Record<ControlId, [string[], string[]?]> = {
   'button-6': [['Gamepad R1', 'Key 6']],
   stop: [['Gamepad Start', 'Key Space']],
 };
+
+/** Of the same stick. Any other source gives itself. */
+export const otherAxisOf = (name: string): string =>
+  name.replace(/stick [XY]$/, (axis) => (axis === 'stick X' ? 'stick Y' : 'stick X'));
 
 export function sourcesOf({ id, sources }: Control): Source[] {
   const [positive, negative = []] = USUAL[id];

@@ -7,6 +7,7 @@ import type { ScreenPorts } from '../ports/screen';
 import { ClientContext, useTopic, useTopicFor } from './useApi';
 import { ScreenPortsContext, useScreenPorts } from './useScreenPorts';
 import { ConnectionBar } from './connection/ConnectionBar';
+import { HearControllers } from './drive/controllers';
 import { Container } from './navigation/Container';
 import { Navigator } from './navigation/Navigator';
 import { CrashGuard } from './shell/CrashGuard';
@@ -37,6 +38,7 @@ function Screens(): ReactElement {
     <Container>
       <Frame bar={<ConnectionBar />}>
         <KeepAwake />
+        <HearControllers />
         <AppNoticesContext value={<Notices />}>
           <CrashGuard>
             <Navigator />

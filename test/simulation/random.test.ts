@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { ABANDON_LINE } from '../../src/engine/drivers/textDriver';
+import { SCREENS } from '../../src/engine/motion/inputs';
 import { action } from '../support/simulated/randomActions';
 import {
   startSimulatedApp,
@@ -15,6 +16,7 @@ const NEUTRAL = '#6P1500T100\r\n';
 const STOP = ['#STOP\r\n', expect.stringMatching(/^#6P1500(#.*)?T100\r\n$/)];
 const LIMITS_US = { min: 800, max: 2200 };
 const CAP_US_PER_S = 700;
+const HAND = { parent: SCREENS };
 
 const scripts = fc.record({
   baud: fc.constantFrom(9600, 115200),
@@ -40,6 +42,16 @@ async function startRig(baud: number, board: string) {
     values: { 1: 800, 4: 2100, 6: 1850 },
     createdAt: 0,
   });
+  const [low, high] = [
+    { 1: 600, 2: 1000, 6: 1400 },
+    { 1: 2400, 2: 2000, 6: 1700 },
+  ];
+  app.engine.library.mixes.put({ id: 'm', name: 'Lean', low, high, createdAt: 0 });
+  app.engine.drive.controls.change([
+    { id: 'left-x', job: { kind: 'mix', id: 'm' } },
+    { id: 'left-y', job: { kind: 'gaits', low: null, high: driveId, stand: null } },
+    { id: 'button-1', job: { kind: 'sequence', id: driveId, whileHeld: true } },
+  ]);
   app.engine.control.setLive(true);
   // `heldUs` is what the last deliberate command told the wheel, if nothing has undone it.
   return { ...app, driveId, heldUs: 1500 };
@@ -75,6 +87,8 @@ async function perform(app: Rig, [name, a, b, c]) {
   if (name === 'drag') app.heldUs = 1500 + b * Math.min(a - 1, Math.floor(1000 / Math.abs(b)));
   if (name === 'drive') engine.player.play(app.driveId);
   if (name === 'pause' || name === 'resume') engine.player[name](app.driveId);
+  if (name === 'hold') engine.drive.work({ 'left-x': a, 'left-y': b, 'button-1': c }, HAND);
+  if (name === 'lift' || name === 'quiet') engine.drive.letGo(HAND);
   if (name === 'quiet') await expectNoOwnerlessWheel(app);
   if (name === 'leave') {
     await clock.advance(50);
@@ -182,6 +196,7 @@ test('at random: only whole valid lines leave, caps hold, no wheel lacks an owne
     fc.asyncProperty(scripts, async ({ baud, board, actions }) => {
       const app = await startRig(baud, board);
       for (const one of actions) await perform(app, one);
+      await perform(app, ['lift']);
       app.network.takeAnswers();
       await app.clock.advance(1000);
       app.network.send('#1P2100#2P1234#3P1234#4P1234T100');

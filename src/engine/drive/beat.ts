@@ -7,8 +7,8 @@ import type { Input } from '../motion/inputs';
 
 /** Servos take a pulse this often. */
 const TICK_MS = 20;
-/** A hand need not wait for the next tick, so long as screens draw no faster than this. */
-const LEAST_GAP_MS = 15;
+/** A hand does not wait for the next tick, but lines come no closer than this. */
+const LEAST_GAP_MS = 8;
 /** After a longer stall, motion carries on from where it was: catching up would be a jump. */
 const MAX_LATE_MS = 60;
 const RECHECK_MS = 5;
@@ -62,7 +62,8 @@ export function createBeat({ clock, joints, motion }: Context, performer: Perfor
     // Timers that ring a little late do not slow the beat.
     tickBy((nowMs - dueMs < TICK_MS / 2 ? dueMs : nowMs) + lastsMs);
     if (targets.length === 0) return;
-    const sent = motion.move({ targets, timeMs: clamp(lastsMs, profile.timeRangeMs) }, { input });
+    const timeMs = clamp(Math.max(lastsMs, profile.shortestGlideMs ?? 0), profile.timeRangeMs);
+    const sent = motion.move({ targets, timeMs }, { input });
     if (!sent.ok) performer.onRefused(sent);
   }
 

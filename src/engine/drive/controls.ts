@@ -24,9 +24,18 @@ export function createControls({ atoms, library }: Context) {
   });
   const all = () => atoms.get(allAtom);
 
+  function jointsOf({ job }: Control): number[] {
+    if (job?.kind === 'joint') return [job.jointId];
+    if (job?.kind === 'mix') return Object.keys(library.mixes.find(job.id)?.low ?? {}).map(Number);
+    if (job?.kind !== 'gaits') return [];
+    return library.sequences.find(job.high ?? job.low ?? '')?.steps.jointIds ?? [];
+  }
+
   return {
     atom: allAtom,
     all,
+    /** The joints that the axes move. */
+    jointIds: (): number[] => [...new Set(Object.values(all()).flatMap(jointsOf))],
     /** Returns its undo. */
     change(changes: readonly ControlChange[]): Result<() => void> {
       const robotId = library.robots.openId();

@@ -1,6 +1,6 @@
 import { v4 as uuid } from 'uuid';
 import { nextCreatedAt } from '../../model/createdAt';
-import { MixSchema, SWING, type Mix } from '../../model/mix';
+import { MixSchema, movedJointIds, SWING, type Mix } from '../../model/mix';
 import { sequenceNameKey } from '../../model/sequence';
 import { check, isWithin, outside, toward } from '../../support/check';
 import { DONE, ok, refuse, type Result } from '../../support/result';
@@ -21,9 +21,7 @@ export function createMixes({ clock, library, connection }: Context, dials: Dial
 
     /** With no id it makes a new one. A joint that is the same in both extremes is left out. */
     save(id: string | null, { name, low, high }: MixDraft): Result<string> {
-      const movedIds = Object.keys(low)
-        .map(Number)
-        .filter((jointId) => (high[jointId] ?? low[jointId]) !== low[jointId]);
+      const movedIds = movedJointIds({ low, high });
       const mix = check(MixSchema, {
         id: id ?? uuid(),
         name,

@@ -1,7 +1,7 @@
 import { atom } from 'jotai/vanilla';
 import type { ControlId, Source } from '../../model/controls';
 import { SWING } from '../../model/mix';
-import { sourcesOf } from '../../model/sources';
+import { otherAxisOf, sourcesOf } from '../../model/sources';
 import { clamp } from '../../support/check';
 import { DONE, type Result } from '../../support/result';
 import type { Context } from '../context';
@@ -43,14 +43,15 @@ export function createSources({ atoms, library }: Context, controls: Controls, h
     return changed.ok ? DONE : changed;
   }
 
+  const isStop = (name: string): boolean => atoms.get(boundAtom).get(name)?.id === 'stop';
   /** Stop stays Stop, even while a source is awaited. */
-  const awaited = (name: string): Binding | null =>
-    atoms.get(boundAtom).get(name)?.id === 'stop' ? null : atoms.get(bindingAtom);
+  const awaited = (name: string): Binding | null => (isStop(name) ? null : atoms.get(bindingAtom));
 
   library.robots.onLeaving(() => atoms.set(bindingAtom, null));
 
   return {
     bindingAtom,
+    isStop,
     bindNext: (binding: Binding | null): void => atoms.set(bindingAtom, binding),
 
     /** For a source that stays where it is put, from -1 to 1. Null if it is bound to nothing. */
@@ -70,13 +71,18 @@ export function createSources({ atoms, library }: Context, controls: Controls, h
       for (const [name, value] of Object.entries(changed)) {
         const binding = awaited(name);
         const id = atoms.get(boundAtom).get(name)?.id;
-        if (id) values[id] = 0;
-        if (binding && Math.abs(value) >= CLEAR_PUSH && pushed.get(name) !== null) {
+        // Every control has its usual sources, so one with no job is no fault here.
+        if (id && (id === 'stop' || controls.all()[id].job)) values[id] = 0;
+        if (value === 0) pushed.delete(name);
+        else
+          pushed.set(
+            name,
+            binding || [name, otherAxisOf(name)].some((one) => pushed.get(one) === null)
+              ? null
+              : value,
+          );
+        if (binding && Math.abs(value) >= CLEAR_PUSH)
           outcome = bind(name, { ...binding, sign: value * binding.sign > 0 ? 1 : -1 });
-          pushed.set(name, null);
-        } else if (value !== 0 && pushed.get(name) === null) continue;
-        else if (value === 0 || binding || !id) pushed.delete(name);
-        else pushed.set(name, value);
       }
       for (const [name, value] of pushed) {
         const { id, sign = 0 } = atoms.get(boundAtom).get(name) ?? {};

@@ -14,7 +14,7 @@ export function createWalk(legs: readonly WiredJoint[], standPose: Pose, onLost:
   const homesUs = legs.map(({ own }) => own.joint.homeUs);
   const standUs = jointIds.map((id, index) => standPose[id] ?? homesUs[index]!);
   const wheelIndices = legs.flatMap((leg, index) => (isContinuous(leg) ? index : []));
-  const offsetsUs = jointIds.map(() => 0);
+  const offsetsUs = standUs.map((pulseUs, index) => pulseUs - homesUs[index]!);
   const cycles = new Map<StepList, Cycle>();
   const stand: Cycle = (_, weight, sumsUs) =>
     standUs.forEach((pulseUs, index) => (sumsUs[index]! += weight * pulseUs));

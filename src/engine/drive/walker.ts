@@ -22,7 +22,7 @@ interface Push {
 export function createWalker({ atoms, library, joints }: Context, mixer: Mixer) {
   const pushes = new Map<ControlId, Push>();
   let walk: Walk | null = null;
-  let gait: { controlId: ControlId; id: string; steps: StepList; speed: number } | null = null;
+  let gait: { controlId: ControlId; name: string; steps: StepList; speed: number } | null = null;
 
   function speedOf({ control, value }: Push): number {
     const pad = Object.values(PADS).find((ids) => ids.some((id) => id === control.id));
@@ -67,7 +67,7 @@ export function createWalker({ atoms, library, joints }: Context, mixer: Mixer) 
     if (!push) return stand();
     const sequence = library.sequences.find(idOf(push)!);
     if (!sequence) return stand(refuse('that gait no longer exists'));
-    const { id, name, steps } = sequence;
+    const { name, steps } = sequence;
     if (steps !== gait?.steps) {
       const [fault] = findStepFaults(steps, joints.wiring());
       if (fault) return stand(refuse(`"${name}", step ${fault[0] + 1}: ${fault[1]}`));
@@ -75,7 +75,7 @@ export function createWalker({ atoms, library, joints }: Context, mixer: Mixer) 
       walkFor(steps, push.job);
       mixer.wake();
     }
-    gait = { controlId: push.control.id, id, steps, speed: speedOf(push) };
+    gait = { controlId: push.control.id, name, steps, speed: speedOf(push) };
     walk!.go(steps, gait.speed);
     return DONE;
   }
@@ -84,7 +84,7 @@ export function createWalker({ atoms, library, joints }: Context, mixer: Mixer) 
 
   return {
     /** The sequence that is being walked. */
-    gait: () => gait && { id: gait.id, controlId: gait.controlId, speed: gait.speed },
+    gait: () => gait && { name: gait.name, controlId: gait.controlId, speed: gait.speed },
 
     axis(control: Control, job: GaitsJob, onLost: () => void): Worker {
       return {

@@ -4,6 +4,7 @@ import type { ScreenPorts } from '../../ports/screen';
 import { withVirtualBoard } from '../virtual';
 import { createAndroidBackground } from './background';
 import { createAndroidClock } from './clock';
+import { createAndroidControllers } from './controllers';
 import { androidFiles, androidRecordings } from './files';
 import { createAndroidKeepAwake } from './keepAwake';
 import { createAndroidUdp } from './network/createAndroidUdp';
@@ -29,6 +30,7 @@ export function createAndroidPorts(): Ports {
 
 export const createAndroidScreenPorts = (): ScreenPorts => ({
   clipboard: { copy: async (text) => Clipboard.setString(text) },
+  controllers: createAndroidControllers(),
   files: androidFiles,
   keepAwake: createAndroidKeepAwake(),
 });

@@ -3,6 +3,9 @@ import type { ReactElement } from 'react';
 import { ChannelSetupScreen } from '../channels/ChannelSetupScreen';
 import { JointsScreen } from '../channels/JointsScreen';
 import { TrimScreen } from '../channels/TrimScreen';
+import { ControlSetupScreen } from '../drive/setup/ControlSetupScreen';
+import { DriveSetupScreen } from '../drive/setup/DriveSetupScreen';
+import { MixScreen } from '../drive/setup/MixScreen';
 import { ImportScreen } from '../files/ImportScreen';
 import { GroupEditorScreen } from '../groups/editor/GroupEditorScreen';
 import { NewPoseScreen } from '../poses/NewPoseScreen';
@@ -41,6 +44,9 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Joints" component={JointsScreen} />
         <Stack.Screen name="Trim" component={TrimScreen} />
         <Stack.Screen name="Show" component={ShowScreen} />
+        <Stack.Screen name="DriveSetup" component={DriveSetupScreen} />
+        <Stack.Screen name="ControlSetup" component={ControlSetupScreen} />
+        <Stack.Screen name="Mix" component={MixScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
 import Layers from 'lucide-react-native/icons/layers';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
@@ -12,6 +13,7 @@ import type { TabParams } from './routes';
 const ICONS: Record<keyof TabParams, Glyph> = {
   Control: SlidersHorizontal,
   Groups: Layers,
+  Drive: Gamepad2,
   Terminal: SquareTerminal,
   Remote: Wifi,
 };

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { ShownContext, useBreakpoint } from '../../ui';
 import { ControlScreen } from '../control/ControlScreen';
+import { DriveScreen } from '../drive/DriveScreen';
 import { GroupsScreen } from '../groups/GroupsScreen';
 import { RemoteScreen } from '../remote/RemoteScreen';
 import { TerminalScreen } from '../terminal/TerminalScreen';
@@ -23,6 +24,7 @@ export function Tabs(): ReactElement {
     >
       <Tab.Screen name="Control" component={ControlScreen} />
       <Tab.Screen name="Groups" component={GroupsScreen} />
+      <Tab.Screen name="Drive" component={DriveScreen} />
       <Tab.Screen name="Terminal" component={TerminalScreen} />
       <Tab.Screen name="Remote" component={RemoteScreen} />
     </Tab.Navigator>

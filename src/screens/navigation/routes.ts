@@ -4,12 +4,14 @@ import {
   type RouteProp,
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { ControlId } from '../../model/controls';
 import type { GroupSlot } from '../../model/group';
 import type { ShelfName } from '../groups/shelves';
 
 export type TabParams = {
   Control: undefined;
   Groups: { shelf: ShelfName } | undefined;
+  Drive: undefined;
   Terminal: undefined;
   Remote: undefined;
 };
@@ -22,6 +24,10 @@ export type StackParams = {
   Templates: undefined;
   Wiring: undefined;
   Gaits: undefined;
+  DriveSetup: undefined;
+  ControlSetup: { id: ControlId };
+  /** With no id, a new one. */
+  Mix: { id: string | null; forControl?: ControlId };
   GroupEditor: { slot: GroupSlot };
   NewPose: undefined;
   Pose: { id: string };

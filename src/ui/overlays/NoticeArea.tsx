@@ -9,22 +9,29 @@ import { useIsNewest } from './useIsNewest';
 export const AppNoticesContext = createContext<ReactNode>(null);
 
 const areasAtom = atom<string[]>([]);
-const AT_MOST_HALF = { flexGrow: 0, flexShrink: 0, maxHeight: '50%' } as const;
+
+interface NoticeAreaProps {
+  notices?: ReactNode;
+  /** Banners may take all of the room, and not just half. */
+  mayFill?: boolean;
+  children: ReactNode;
+}
 
 /**
  * Content that scrolls, with banners and toasts at its foot. There they shift no control, and are
  * far from a finger that has just pressed Stop.
  */
-export function NoticeArea(props: { notices?: ReactNode; children: ReactNode }): ReactElement {
+export function NoticeArea(props: NoticeAreaProps): ReactElement {
   const appNotices = use(AppNoticesContext);
   const isOnTop = useIsNewest(areasAtom);
+  const size = { flexGrow: 0, flexShrink: 0, maxHeight: props.mayFill ? '100%' : '50%' } as const;
   return (
     <Column fill gap="none">
       <Column fill gap="none">
         {props.children}
         <ToastAnchor />
       </Column>
-      <ScrollView keyboardShouldPersistTaps="handled" style={AT_MOST_HALF}>
+      <ScrollView keyboardShouldPersistTaps="handled" style={size}>
         {isOnTop && appNotices}
         {props.notices}
       </ScrollView>

@@ -15,6 +15,7 @@ jest.mock('react-native/Libraries/BatchedBridge/NativeModules', () => {
   const modules = { ...preset };
   for (const name of [
     'NativeAlarm',
+    'NativeControllers',
     'NativeDatabaseCheck',
     'NativeFiles',
     'NativeNetworks',

@@ -1,4 +1,5 @@
 import type { Clock } from '../../../src/ports/clock';
+import { scriptControllers } from './controllers';
 import { nativeEvent } from './nativeEvent';
 import { scriptNetwork } from './network';
 import { scriptService } from './service';
@@ -17,6 +18,7 @@ export function scriptSystem(clock: Pick<Clock, 'nowMs' | 'at'>, onFrontChange: 
   const usb = scriptUsb(clock.nowMs, setInFront);
   const service = scriptService(() => system.appState === 'active');
   const { network, udp, networks } = scriptNetwork();
+  const { gamepad, keyboard, module: controllers } = scriptControllers();
 
   const system = {
     appState: 'active',
@@ -24,6 +26,8 @@ export function scriptSystem(clock: Pick<Clock, 'nowMs' | 'at'>, onFrontChange: 
     nowMs: clock.nowMs,
     usb: usb.usb,
     network,
+    gamepad,
+    keyboard,
     service: service.service,
     clipboard: '',
     keepsScreenOn: false,
@@ -38,6 +42,7 @@ export function scriptSystem(clock: Pick<Clock, 'nowMs' | 'at'>, onFrontChange: 
           return true;
         },
       },
+      NativeControllers: controllers,
       NativeNetworks: networks,
       NativeUdp: udp,
       NativeUsbSerial: usb.module,

@@ -45,3 +45,9 @@ export async function startDriving(options?: Parameters<typeof startSimulatedApp
 
 export const largestStep = (values: number[]) =>
   Math.max(0, ...values.slice(1).map((value, index) => Math.abs(value - values[index])));
+
+/** By channel, where these lines leave it. */
+export const pulsesIn = (lines: string) =>
+  Object.fromEntries(
+    [...lines.matchAll(/#(\d+)P(\d+)/g)].map(([, channel, pulse]) => [channel, Number(pulse)]),
+  );

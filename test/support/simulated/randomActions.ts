@@ -3,6 +3,7 @@ import fc from 'fast-check';
 const channel = fc.integer({ min: 1, max: 8 });
 const pulseUs = fc.integer({ min: 700, max: 2300 });
 const timeMs = fc.constantFrom(100, 150, 1000);
+const deflection = fc.constantFrom(-1, -0.4, 0, 0.7, 1);
 const kind = <Name extends string>(name: Name) => fc.constant(name);
 
 /** What scripts, people and cables do to a robot. */
@@ -19,6 +20,8 @@ export const action = fc.oneof(
     weight: 2,
     arbitrary: fc.tuple(fc.constantFrom('drive', 'pause', 'resume', 'leave', 'disconnect')),
   },
+  { weight: 3, arbitrary: fc.tuple(kind('hold'), deflection, deflection, deflection) },
+  fc.tuple(kind('lift')),
   { weight: 2, arbitrary: fc.tuple(kind('quiet')) },
   fc.tuple(fc.constantFrom('unplug', 'cut'), fc.nat(30)),
 );

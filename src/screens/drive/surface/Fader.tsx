@@ -1,0 +1,116 @@
+import { memo, type KeyboardEvent, type ReactElement } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { controlName, type AxisId } from '../../../model/controls';
+import { FingerArea, PlainView, Text, valueAfterKey } from '../../../ui';
+import { useApi, useTopic } from '../../useApi';
+import { useJobs } from '../jobs';
+import { reportOnce } from '../reportOnce';
+import { useSize } from '../useSize';
+import { Knob } from './Knob';
+import { useGrip, useShownValues, type Grip } from './useGrip';
+
+const KNOB_DP = 36;
+const PERCENT = { min: -100, max: 100, step: 5 };
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const CENTRED: ViewStyle = { flex: 1, alignItems: 'center', justifyContent: 'center' };
+
+export const Fader = memo(function Fader({ id, widthDp }: { id: AxisId; widthDp: number }) {
+  const words = useJobs().nameOf(useTopic('drive.controls')[id]);
+  const [{ height }, onLayout] = useSize();
+  const reachDp = Math.max(1, (height - KNOB_DP) / 2);
+  const grip = useGrip([id], reachDp);
+  return (
+    <PlainView style={{ width: widthDp }}>
+      <Text
+        variant="note"
+        color="ink"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={styles.words}
+      >
+        {words}
+      </Text>
+      <FingerArea {...grip}>
+        <View collapsable={false} onLayout={onLayout} style={styles.travel}>
+          <View style={[styles.slot, words !== null && styles.bound]} />
+          <Thumb {...{ id, grip, reachDp, words }} />
+        </View>
+      </FingerArea>
+    </PlainView>
+  );
+});
+
+interface ThumbProps {
+  id: AxisId;
+  grip: Grip;
+  reachDp: number;
+  words: string | null;
+}
+
+function Thumb({ id, grip, reachDp, words }: ThumbProps): ReactElement {
+  const { drive } = useApi();
+  const { values, isHeld } = useShownValues(grip);
+  const percent = Math.round(100 * values[0]!);
+  const letGo = (): void => void drive.letGo([id]);
+
+  function press(key: string): boolean {
+    const next = valueAfterKey(key, percent, PERCENT);
+    if (next !== null) void drive.work({ [id]: next / 100 }).then(reportOnce);
+    return next !== null;
+  }
+
+  const keys = {
+    onKeyDown: (event: KeyboardEvent) => press(event.key) && event.preventDefault(),
+    ...(!isHeld && { onKeyUp: letGo, onBlur: letGo }),
+  };
+  return (
+    <PlainView
+      accessible
+      role="slider"
+      aria-label={controlName(id)}
+      aria-valuemin={PERCENT.min}
+      aria-valuemax={PERCENT.max}
+      aria-valuenow={percent}
+      aria-valuetext={words ? `${words} ${percent}%` : 'Not set up'}
+      aria-disabled={!words}
+      accessibilityActions={ACTIONS}
+      onAccessibilityAction={({ nativeEvent: { actionName } }) => {
+        press(actionName === 'increment' ? 'ArrowUp' : 'ArrowDown');
+        letGo();
+      }}
+      tabIndex={words ? 0 : -1}
+      {...keys}
+      style={CENTRED}
+    >
+      <PlainView
+        style={{ transform: [{ translateY: -values[0]! * reachDp }], pointerEvents: 'none' }}
+      >
+        {words && <Knob sizeDp={KNOB_DP} isHeld={isHeld} />}
+      </PlainView>
+    </PlainView>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  words: {
+    minHeight: 16,
+    marginTop: theme.space.sm,
+    paddingHorizontal: 2,
+    fontWeight: '600',
+    textAlign: 'center',
+  },
+  travel: { flex: 1, marginTop: theme.space.xs, marginBottom: theme.space.sm },
+  slot: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: '50%',
+    width: 14,
+    marginLeft: -7,
+    borderRadius: 7,
+    borderWidth: 1,
+    borderColor: theme.colors.rule,
+  },
+  bound: { borderColor: theme.colors.outline, backgroundColor: theme.colors.mask },
+}));

@@ -1,0 +1,90 @@
+import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
+import MoveVertical from 'lucide-react-native/icons/move-vertical';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { PADS, type AxisId, type PadName } from '../../../model/controls';
+import { FingerArea, Icon, PlainView, Row, Text } from '../../../ui';
+import { useTopic } from '../../useApi';
+import { useJobs } from '../jobs';
+import { Knob } from './Knob';
+import { PadFace } from './PadFace';
+import { useGrip, useShownValues, type Grip } from './useGrip';
+
+/** Above the pad, where no thumb hides it. */
+export const CAPTION_DP = 44;
+const KNOB_DP = 56;
+/** Of the pad's width. */
+const RADIUS_SHARE = 0.465;
+
+export const Pad = memo(function Pad({ name, sizeDp }: { name: PadName; sizeDp: number }) {
+  const ids = PADS[name];
+  const controls = useTopic('drive.controls');
+  const { nameOf } = useJobs();
+  const [across, up] = ids.map((id) => nameOf(controls[id]));
+  const reachDp = RADIUS_SHARE * sizeDp - KNOB_DP / 2;
+  const grip = useGrip(ids, reachDp);
+  return (
+    <PlainView style={{ width: sizeDp, alignSelf: 'center' }}>
+      <View style={styles.captions}>
+        {up && <Caption id={ids[1]} words={up} />}
+        {across && <Caption id={ids[0]} words={across} />}
+      </View>
+      <FingerArea {...grip}>
+        <PlainView
+          accessible
+          collapsable={false}
+          role="group"
+          aria-label={name}
+          style={{ height: sizeDp, alignItems: 'center', justifyContent: 'center' }}
+        >
+          <PadFace sizeDp={sizeDp} goesAcross={!!across} goesUp={!!up} />
+          {(across || up) && <Stick grip={grip} reachDp={reachDp} />}
+        </PlainView>
+      </FingerArea>
+    </PlainView>
+  );
+});
+
+function Stick({ grip, reachDp }: { grip: Grip; reachDp: number }): ReactElement {
+  const { values, isHeld } = useShownValues(grip);
+  const [x = 0, y = 0] = values;
+  // Both axes can be at their ends at once, and are then drawn on the rim.
+  const scaleDp = reachDp / Math.max(1, Math.hypot(x, y));
+  const transform = [{ translateX: x * scaleDp }, { translateY: -y * scaleDp }];
+  return (
+    <PlainView style={{ transform, pointerEvents: 'none' }}>
+      <Knob sizeDp={KNOB_DP} isHeld={isHeld} />
+    </PlainView>
+  );
+}
+
+function Caption({ id, words }: { id: AxisId; words: string }): ReactElement {
+  const walked = useTopic('drive.state', ({ gait }) =>
+    gait?.controlId === id ? `${gait.name} ${gait.speed.toFixed(1)}×` : null,
+  );
+  return (
+    <Row gap="xs">
+      <Icon icon={id.endsWith('x') ? MoveHorizontal : MoveVertical} size={14} color="muted" />
+      <Text
+        variant="note"
+        color={walked ? 'trace' : 'ink'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={styles.words}
+      >
+        {walked ?? words}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  captions: {
+    height: CAPTION_DP,
+    justifyContent: 'flex-end',
+    gap: 2,
+    paddingHorizontal: theme.space.md,
+  },
+  words: { flex: 1, fontWeight: '600' },
+}));

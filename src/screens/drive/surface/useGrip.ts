@@ -1,0 +1,63 @@
+import { atom, getDefaultStore, useAtomValue, type Atom } from 'jotai';
+import { use, useState } from 'react';
+import type { ValueOf } from '../../../client/types';
+import type { AxisId } from '../../../model/controls';
+import { SWING } from '../../../model/mix';
+import { clamp } from '../../../support/check';
+import { useLatest, type FingerListener, type Point } from '../../../ui';
+import { ClientContext, useTopic } from '../../useApi';
+import { reportOnce } from '../reportOnce';
+
+export interface Grip extends FingerListener {
+  ids: readonly AxisId[];
+  /** Where the finger has put each axis. Null when the engine knows best. */
+  ownAtom: Atom<number[] | null>;
+}
+
+/** Moves axes by as much as a finger moves, wherever it lands. `reachDp` is from 0 to 1. */
+export function useGrip(ids: readonly AxisId[], reachDp: number): Grip {
+  const { api, read } = use(ClientContext)!;
+  const latest = useLatest({ reachDp, controls: useTopic('drive.controls') });
+  const [grip] = useState((): Grip => {
+    const store = getDefaultStore();
+    const ownAtom = atom<number[] | null>(null);
+    let start: { at: Point; values: number[] } | null = null;
+
+    return {
+      ids,
+      ownAtom,
+      onTake(at) {
+        const { values: shown } = read('drive.state') as ValueOf<'drive.state'>;
+        const values = ids.map((id, index) =>
+          latest.current.controls[id].springs ? 0 : (store.get(ownAtom)?.[index] ?? shown[id]),
+        );
+        start = { at, values };
+        store.set(ownAtom, values);
+      },
+      onMove({ x, y }) {
+        const { at, values: from } = start!;
+        const { reachDp, controls } = latest.current;
+        const values = ids.map((id, index) => {
+          const movedDp = id.endsWith('x') ? x - at.x : at.y - y;
+          return controls[id].job ? clamp(from[index]! + movedDp / reachDp, SWING) : 0;
+        });
+        if (values.every((value, index) => value === store.get(ownAtom)![index])) return;
+        const byId = Object.fromEntries(ids.map((id, index) => [id, values[index]!]));
+        void api.drive.work(byId).then(reportOnce);
+        store.set(ownAtom, values);
+      },
+      onRelease() {
+        start = null;
+        void api.drive.letGo([...ids]).then(() => start || store.set(ownAtom, null));
+      },
+    };
+  });
+  return grip;
+}
+
+/** What to draw: the finger's own values or, with no finger, what a gamepad or a script has done. */
+export function useShownValues({ ids, ownAtom }: Grip): { values: number[]; isHeld: boolean } {
+  const own = useAtomValue(ownAtom);
+  const told = useTopic('drive.state', ({ values }) => (own ? [] : ids.map((id) => values[id])));
+  return { values: own ?? told, isHeld: own !== null };
+}

@@ -1,0 +1,37 @@
+import { nativeEvent } from './nativeEvent';
+
+const [KEYBOARD_ID, GAMEPAD_ID] = [3, 7];
+
+export function scriptControllers() {
+  const [onKey, onAxes, onRemoved] = [nativeEvent(), nativeEvent(), nativeEvent()];
+  let taken = { gamepadKeys: [], keyboardKeys: [] };
+
+  const device = (deviceId: number, isGamepad: boolean) => ({
+    /** Says whether the app took it. */
+    key(key: string, isDown: boolean) {
+      const isTaken =
+        taken.keyboardKeys.includes(key) || (isGamepad && taken.gamepadKeys.includes(key));
+      if (isTaken) onKey.emit({ deviceId, key, isDown, isGamepad });
+      return isTaken;
+    },
+    remove: () => onRemoved.emit({ deviceId }),
+  });
+
+  /** The axes that are not given are at rest. */
+  function move(given: Record<string, number>) {
+    const all = { AXIS_X: 0, AXIS_Y: 0, AXIS_Z: 0, AXIS_RZ: 0, AXIS_HAT_Y: 0, ...given };
+    const axes = Object.entries(all).map(([name, value]) => ({ name, value }));
+    onAxes.emit({ deviceId: GAMEPAD_ID, axes });
+  }
+
+  return {
+    keyboard: device(KEYBOARD_ID, false),
+    gamepad: { ...device(GAMEPAD_ID, true), move },
+    module: {
+      onKey,
+      onAxes,
+      onRemoved,
+      take: (gamepadKeys, keyboardKeys) => void (taken = { gamepadKeys, keyboardKeys }),
+    },
+  };
+}
