@@ -61,9 +61,9 @@ export function useTapWatch(
     return () => shieldIf((tap) => tap.control === control);
   }, [name]);
 
-  function onPress({ nativeEvent }: GestureResponderEvent, onShielded?: () => void): void {
-    const { pageX: x, pageY: y } = nativeEvent;
-    // A press by a keyboard or a screen reader has no place.
+  function onPress({ nativeEvent }: Partial<GestureResponderEvent>, onShielded?: () => void): void {
+    // A press by a keyboard or a screen reader has no place, and a browser hands a key's on bare.
+    const { pageX: x = NaN, pageY: y = NaN } = nativeEvent ?? {};
     if (ref.current && isUnder(ref.current, { x, y })) noteTap(ref.current, x, y, onShielded);
   }
   return [ref, onPress];
