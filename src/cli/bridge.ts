@@ -12,12 +12,12 @@ const HOUR_MS = 3_600_000;
 
 /** The engine with no screens, and so with nobody to press Connect, Reconnect or Resume. */
 function createBridge(options: RunOptions): Engine {
-  const { settings, remote, allowed } = overridesOf(options);
+  const { settings, remote, ...others } = overridesOf(options);
   return createEngine({
     ports: createNodePorts(nodeOptionsOf(options), createReadOnlyStorage(options.data)),
     unattended: true,
     overrides: {
-      allowed,
+      ...others,
       settings: { ...settings, autoConnect: true },
       remote: { ...remote, enabled: true, forwardReplies: true, paused: false },
     },

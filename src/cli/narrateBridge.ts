@@ -2,6 +2,7 @@ import type { Atom } from 'jotai/vanilla';
 import { findMismatch } from '../engine/connection/deviceMatch';
 import type { Engine } from '../engine/createEngine';
 import type { ListedSender } from '../engine/inputs/udp/access';
+import { quoteName } from '../formats/faults';
 import type { Cancel } from '../support/cancel';
 import type { RunOptions } from './runOptions';
 
@@ -33,6 +34,10 @@ export function narrateBridge(engine: Engine, { serial, listen }: RunOptions): C
     return atoms.sub(source, print);
   }
 
+  const robots = library.robots.list();
+  const robot = robots.find(({ id }) => id === library.robots.openId());
+  if (robots.length > 1)
+    console.log(`The robot is ${quoteName(robot!.name)}. --robot chooses another.`);
   for (const notice of atoms.get(library.setAside.noticesAtom)) console.log(notice);
   if (library.remote.getStored().paused) {
     console.log('Remote control is paused in the app. That does not hold for the bridge.');

@@ -17,7 +17,8 @@ import { createRobots } from './library/createRobots';
 import { createLog } from './log/createLog';
 import { createRuns } from './player/runs';
 import { createMotion } from './motion/createMotion';
-import { SCREENS } from './motion/inputs';
+import { targetsIn } from '../model/pose';
+import { comesFrom, SCREENS } from './motion/inputs';
 import { createLines } from './inputs/lines/createLines';
 import { createBoardMemory } from './boardMemory/createBoardMemory';
 import { createScreens } from './inputs/screens';
@@ -97,6 +98,11 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
   }
 
   function leaveRobot(): void {
+    // A script that is between two moves would go on, with the next robot's joints.
+    const isScripted = targetsIn(motion.board.commandedPose()).some(({ channel }) =>
+      comesFrom(motion.owners.of(channel), ({ peer }) => peer !== undefined),
+    );
+    if (isScripted) remote.pause();
     if (isAnythingMoving(context) || atoms.get(motion.busyAtom)) stop();
     else motion.release(() => true);
     takes.finish();

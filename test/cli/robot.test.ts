@@ -13,6 +13,7 @@ test('--robot opens the robot of that name', async () => {
     { key: 'robot-2/robot/main', json: '{"version":1,"name":"Big Hex","board":"ssc-32"}' },
   ]);
   const bridge = await launchBridge({ dataFolder, args: ['--robot', 'big hex'] });
+  await bridge.waitForOutput(/The robot is "Big Hex"/);
   expect(await (await bridge.createPeer()).ask('STATUS')).toContain('"board":"ssc-32"');
 });
 

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { anglesOver } from '../../src/model/angle';
 import { exportFile, openFile } from '../support/fileTransfers';
 import { maestroXml } from '../support/samples/sampleFiles';
+import { DIRECT, joint as jointJob, startDriving } from '../support/simulated/driving';
 import { startOnVirtualBoard } from '../support/simulated/onVirtualBoard';
 import { createMemoryStorage, step, valueOf } from '../support/simulated/simulatedApp';
 import { startWithApi } from '../support/simulated/withApi';
@@ -99,6 +100,15 @@ test('after a reversal, a nudge goes on from where the servo is', async () => {
   await api.control.setLive(true);
   await change(1, { reversed: true });
   expect(await linesOf(() => api.control.nudge(1, 10))).toEqual(['#1P1990T500']);
+});
+
+test('a joint that is reversed under a finger on Drive stays where it is', async () => {
+  const app = await startDriving();
+  app.bind('left-x', jointJob(1), DIRECT);
+  await app.hold({ 'left-x': 0.5 });
+  app.setUp(1, { reversed: true });
+  await app.clock.advance(300);
+  expect(app.pulses()).toEqual({ 1: 2000 });
 });
 
 test('a reversed wheel keeps its neutral, and turns the other way', async () => {

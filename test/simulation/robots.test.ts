@@ -72,6 +72,14 @@ test("switching stops what moves in the old board's words, pauses scripts, and k
   expect(library.sequences.of(arm).find(id).steps.length).toBeGreaterThan(0);
 });
 
+test('a script that is between two moves does not go on with the next robot', async () => {
+  const { api, network, linesOf, rover } = await startTwo();
+  await linesOf(() => network.send('#1P1000T100'));
+  await api.robots.open(rover);
+  expect(await linesOf(() => network.send('#1P2000T100'))).toEqual([]);
+  expect(network.takeAnswers()).toEqual(['ERR stopped']);
+});
+
 test('an Undo that outlives a switch does not touch the other robot', async () => {
   const { api, library, arm, rover } = await startTwo();
   const undo = valueOf(await api.groups.clear(1));

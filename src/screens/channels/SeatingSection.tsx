@@ -21,7 +21,7 @@ export function SeatingSection({ form, stored }: { form: SetupForm; stored: Join
     <Section title="Servo">
       <Row wrap align="flex-start">
         <DraftNumber label="Channel" {...form.field('channel')} keyboardType="number-pad" />
-        <DraftNumber label={`Trim, in ${scale.symbol}`} {...form.field('trimUs')} />
+        <DraftNumber label={`Trim, in ${scale.name}`} {...form.field('trimUs')} />
       </Row>
       {/* A mirror turns against its leader, whichever way that goes. */}
       {joint.mirrors === null && (

@@ -115,7 +115,7 @@ export function SeveralDialog({
         {number('maxUs', 'Maximum')}
       </Row>
       <Row wrap align="flex-start">
-        {number('speedCapUsPerS', 'Speed cap', 'A second. 0 for none.')}
+        {number('speedCapUsPerS', 'Speed cap, a second', '0 removes it.')}
         {number('channel', 'First channel', 'The rest follow in order.')}
       </Row>
       {choice('spanDegrees', 'Full travel', SPAN_OPTIONS)}

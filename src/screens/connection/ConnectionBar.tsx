@@ -36,6 +36,8 @@ const STATES: Record<State, { name: string; action: string; led: ColorName }> = 
 const WORDS = { maxFontSizeMultiplier: 1.3 };
 const DETAIL = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
 
+const GEAR_AND_ROBOT_DP = 384;
+
 export function ConnectionBar(): ReactElement {
   const { connection } = useApi();
   const { state, device, openedAt } = useTopic('connection.session');
@@ -47,7 +49,8 @@ export function ConnectionBar(): ReactElement {
   const navigation = useAppNavigation();
   const dialogOpen = useDialogOpen();
   const hasRoom = useBreakpoint() !== 'phone';
-  const largeText = useWindowDimensions().fontScale > 1.1;
+  const { fontScale, width } = useWindowDimensions();
+  const showsGear = hasRoom || (fontScale <= 1.1 && (!namesRobot || width >= GEAR_AND_ROBOT_DP));
   const [picking, setPicking] = useState(false);
   const { name, action, led } = STATES[state];
   const isOpen = state === 'connected' || state === 'connecting';
@@ -74,7 +77,7 @@ export function ConnectionBar(): ReactElement {
           onPress={() => dialogOpen || navigation.navigate('Settings', undefined, { pop: true })}
           style={[styles.status, namesRobot && styles.besideRobot, !hasRoom && styles.wholeWords]}
         >
-          {(hasRoom || !(largeText || namesRobot)) && <Icon icon={Settings} color="silkMuted" />}
+          {showsGear && <Icon icon={Settings} color="silkMuted" />}
           <View style={styles.shrinking}>
             <Row gap="xs" aria-live="polite">
               <View style={styles.led(led)} />
@@ -95,7 +98,11 @@ export function ConnectionBar(): ReactElement {
             </Row>
           </View>
         </Touchable>
-        <Touchable aria-label={action} onPress={act} style={styles.action}>
+        <Touchable
+          aria-label={action}
+          onPress={act}
+          style={[styles.action, !hasRoom && namesRobot && styles.tight]}
+        >
           <Text variant="strong" color={isOpen ? 'silkMuted' : 'pad'} {...WORDS}>
             {action}
           </Text>
@@ -124,7 +131,11 @@ const styles = StyleSheet.create((theme) => ({
     paddingLeft: { phone: theme.space.sm, wide: 31 },
     borderRadius: theme.radius,
   },
-  besideRobot: { paddingLeft: 0, gap: theme.space.sm },
+  besideRobot: {
+    paddingLeft: theme.space.xs,
+    gap: { phone: theme.space.xs, tablet: theme.space.sm },
+  },
+  tight: { paddingLeft: 0, paddingRight: theme.space.xs },
   // Where a browser enlarges text without limit, the button drops below the state.
   wholeWords: { _web: { minWidth: 'min-content' } },
   details: { rowGap: 0 },

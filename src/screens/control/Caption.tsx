@@ -16,7 +16,7 @@ export function Caption({ wired }: { wired: WiredJoint }): ReactElement | null {
       <Text variant="note" color="ink" numberOfLines={1} style={styles.name}>
         {joint.name}
       </Text>
-      {joint.continuous && <Tag label={scale.noun === 'speed' ? 'Speed, in %' : 'Continuous'} />}
+      {joint.continuous && <Tag label="Continuous" />}
       {showsAngle && <Angle wired={wired} />}
     </Row>
   );

@@ -51,19 +51,29 @@ export function PulseInput(
   const { scale } = props.wired;
   const { channel } = props.wired.joint;
   const { control } = useApi();
-  return (
+  const isDecimal = scale.fineStep < 1;
+  const input = (
     <NumberInput
       label={`Channel ${channel} value`}
       value={scale.show(useRow(channel, 'numberUs'))}
       invalid={invalid}
       onFault={onFault}
       clamps
-      decimal={scale.fineStep < 1}
+      decimal={isDecimal}
       onCommit={(typed, cause) =>
         control.setPulse(channel, scale.read(typed), { send: cause === 'enter' })
       }
-      style={[styles.input(scale.fineStep < 1), !invalid && styles.quiet]}
+      style={[styles.input(isDecimal), !invalid && styles.quiet]}
     />
+  );
+  if (!isDecimal) return input;
+  return (
+    <Row gap="none">
+      {input}
+      <Text aria-hidden variant="note" style={styles.symbol}>
+        {scale.symbol}
+      </Text>
+    </Row>
   );
 }
 
@@ -90,11 +100,12 @@ const styles = StyleSheet.create((theme, runtime) => ({
   leader: { flex: 1, marginHorizontal: theme.space.xs },
   input: (isDecimal: boolean) => ({
     width: 22 + (isDecimal ? 44 : 37) * runtime.fontScale,
-    paddingLeft: 10,
-    paddingRight: 0,
+    paddingLeft: isDecimal ? theme.space.xs : 10,
+    paddingRight: isDecimal ? 14 : 0,
     // On Android a list cannot be scrolled from a field whose text is centred.
-    _web: { paddingLeft: 0, textAlign: 'center' },
+    _web: { paddingLeft: 0, textAlign: isDecimal ? 'right' : 'center' },
   }),
+  symbol: { position: 'absolute', right: 2, width: 12, pointerEvents: 'none' },
   quiet: { borderColor: theme.colors.rule, backgroundColor: theme.colors.ground },
   // Its value lines up with the fields above and below.
   mirror: (roomy: boolean) => ({

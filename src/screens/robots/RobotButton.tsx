@@ -30,7 +30,7 @@ const styles = StyleSheet.create((theme, { screen }) => ({
     justifyContent: 'center',
     columnGap: theme.space.sm,
     // What the state, the connect button and Stop leave over.
-    maxWidth: Math.min(200, Math.max(theme.target, screen.width - 316)),
+    maxWidth: Math.min(200, Math.max(theme.target, screen.width - 330)),
     paddingHorizontal: { phone: 2, tablet: theme.space.md },
     borderRadius: theme.radius,
   },

@@ -1,5 +1,4 @@
-import { openSession } from '../../../src/api/session';
-import { createClient } from '../../../src/client/createClient';
+import { openPage } from './openPage';
 import { startSimulatedApp } from './simulatedApp';
 
 /** The simulated app, with the commands of one page. */
@@ -7,7 +6,7 @@ export async function startWithApi(options?: Parameters<typeof startSimulatedApp
   const app = await startSimulatedApp(options);
   return {
     ...app,
-    api: createClient(() => openSession(app.engine, () => {})).api,
+    ...openPage(app),
     /** The lines that are written in the ten seconds from `act` on. */
     async linesOf(act: () => unknown) {
       app.line.take();
