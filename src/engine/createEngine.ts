@@ -76,7 +76,7 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
   const remote = createRemote(
     context,
     ports,
-    { lines, sequences, player, servos },
+    { lines, control, poses, player, shows, drive, servos },
     overrides.allowed,
   );
   const terminal = createTerminal(context, ports, { check: lines.check, execute });

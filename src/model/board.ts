@@ -286,6 +286,10 @@ export const channelsOf = ({ channels }: BoardProfile): number[] =>
 export const boardTimeMs = ({ moves }: BoardProfile, timeMs: number | null): number =>
   moves === 'queued' ? (timeMs ?? 0) : 0;
 
+/** The least time for a move that is not a jump. */
+export const leastGlideMs = ({ timeRangeMs, shortestGlideMs = 0 }: BoardProfile): number =>
+  Math.max(timeRangeMs.min, shortestGlideMs);
+
 const SPAN_US = PULSE_RANGE_US.max - PULSE_RANGE_US.min;
 
 /** In sixteenths, which are far finer than any board's step, and stay short when they are stored. */

@@ -15,6 +15,8 @@ export interface WiredJoint {
   isSpare: boolean;
   /** Shows a target's pulse in the robot's unit. */
   scale: Scale;
+  /** The same in any unit. */
+  scaleIn(unit: ShownUnit): Scale;
   /** Where it may go: its own limits, narrowed so that its mirrors keep theirs. */
   rangeUs: Range;
   /** The same three before trim and direction, for all that is stored. */
@@ -103,10 +105,12 @@ export function buildWiring(
       isWheel: isContinuous({ joint, leader, followers }),
     };
     const ownScale = ownScaleOf(unit, scale, travel);
+    const scales: Partial<Record<ShownUnit, Scale>> = {};
     return {
       joint,
       isSpare: isSpare(joint.channel),
       scale: wireScaleOf(ownScale, joint),
+      scaleIn: (other) => (scales[other] ??= wireScaleOf(ownScaleOf(other, scale, travel), joint)),
       rangeUs,
       own: { joint: placing.jointAt(joint.channel), scale: ownScale, rangeUs: travel.rangeUs },
       angles: travel.angles,

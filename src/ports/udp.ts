@@ -1,4 +1,7 @@
+/** For a datagram of lines. */
 export const MAX_DATAGRAM_BYTES = 512;
+/** A bundle spends some 40 bytes on each joint. */
+export const MAX_OSC_BYTES = 4096;
 
 export interface Peer {
   /** An IPv4 address. */
@@ -7,7 +10,7 @@ export interface Peer {
 }
 
 export interface Datagram extends Peer {
-  /** A platform may cut an oversized datagram, but to no less than MAX_DATAGRAM_BYTES + 1. */
+  /** A platform may cut an oversized datagram, but to no less than MAX_OSC_BYTES + 1. */
   bytes: Uint8Array;
   /** It waited while the process was suspended, so its sender may have thought better of it. */
   isStale?: boolean;

@@ -1,4 +1,4 @@
-import { MAX_DATAGRAM_BYTES, type Udp, type UdpSocket } from '../../src/ports/udp';
+import { MAX_OSC_BYTES, type Udp, type UdpSocket } from '../../src/ports/udp';
 import { createUdpPeer, freeUdpPort, APP_HOST } from '../support/real/udpPeer';
 import { waitFor } from '../support/waitFor';
 
@@ -63,8 +63,8 @@ export function describeUdpContract(name: string, setUp: () => UdpRig | Promise<
 
     it('lets an oversized datagram be seen as such', async () => {
       await bind();
-      await rig.peer.send(new Uint8Array(4000));
-      await waitFor(() => expect(heard()[0].bytes.length).toBeGreaterThan(MAX_DATAGRAM_BYTES));
+      await rig.peer.send(new Uint8Array(9000));
+      await waitFor(() => expect(heard()[0].bytes.length).toBeGreaterThan(MAX_OSC_BYTES));
     });
 
     it('sends', async () => {

@@ -117,8 +117,10 @@ test('sequences play together on different channels, and an overlap is refused',
     'OK playing',
     'OK playing',
     'ERR Channel 2 is in two sequences',
-    'ERR no sequence is named "none"',
+    'ERR no sequence is named "none": did you mean "both"?',
     'ERR repeat count 100 is outside 1-99',
+    'DONE right',
+    'DONE "Left leg"',
   ]);
 });
 
@@ -128,7 +130,7 @@ test('PLAY does not guess whether a number is part of the name', async () => {
   addSequence('gait 2', [step({ 2: 1000 }, 100)]);
   for (const text of ['PLAY gait 2', 'PLAY "gait 2"', 'PLAY "gait" 2']) network.send(text);
   await clock.advance(1000);
-  expect(network.takeAnswers()[0]).toMatch(/^ERR .* fits two sequences/);
+  expect(network.takeAnswers()[0]).toMatch(/^ERR .* fits two names/);
   expect(line.lines()).toEqual(['#2P1000T100', '#1P1000T100', '#1P1000T100']);
 });
 

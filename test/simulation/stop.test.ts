@@ -51,7 +51,8 @@ test('Stop on the phone pauses remote control, across a restart, until Resume', 
   const first = await startSimulatedApp({ storage });
   first.background.tap('stop');
   await first.clock.advance(10);
-  const { engine, clock, line, network } = await startSimulatedApp({ storage });
+  const { engine, clock, line, network, addSequence } = await startSimulatedApp({ storage });
+  addSequence('x', [step({ 1: 1000 }, 100)]);
   for (const text of ['#1P1500T100', '#1G', 'PLAY x', '#STOP', '#1P1500T100']) network.send(text);
   expect(network.takeAnswers()).toEqual([
     'ERR stopped',

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Link } from './link';
 import { askStatus, type Status } from './status';
 
-const QUESTION = /^\s*(PING|STATUS|LIMITS|ALIVE)\s*$/i;
+const QUESTION = /^\s*(PING|STATUS|LIMITS|ALIVE|(LIST|WATCH)(\s+[\d.]+)?)\s*$/i;
 const CHECK_EVERY_MS = 500;
 /** The device answers 50 times a second, and these checks must leave room for an ERR. */
 const LEAST_GAP_MS = 25;

@@ -16,6 +16,8 @@ export interface Hand {
   /** The dial's value after that much more time. Null while the hand is at rest. */
   turn(value: number, elapsedMs: number): number | null;
   onLost?(): void;
+  /** Its input has gone. */
+  onReleased?(): void;
 }
 
 /** A mix with its value. A single joint is a mix of one, between its limits. */
@@ -62,7 +64,7 @@ function createDial(mixer: Mixer, shares: Share[], diversion?: (value: number) =
     rest: nearestValue(shares),
     hasWheels,
     read,
-    isTurnedBy: (test: (input: Input) => boolean): boolean => !!hand && test(hand.input),
+    hand: (): Hand | null => hand,
     drop: (): void => mixer.drop(layer),
     take(next: Hand): void {
       value = read();
@@ -107,7 +109,12 @@ export function createDials({ atoms, library, joints, motion }: Context, mixer: 
     }
   });
   motion.events.on('released', (isGone) =>
-    dials.forEach(({ dial }) => dial.isTurnedBy(isGone) && dial.stillWheels()),
+    dials.forEach(({ dial }) => {
+      const hand = dial.hand();
+      if (!hand || !isGone(hand.input)) return;
+      dial.stillWheels();
+      hand.onReleased?.();
+    }),
   );
 
   return {

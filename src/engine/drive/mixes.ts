@@ -17,8 +17,6 @@ export function createMixes({ clock, library, connection }: Context, dials: Dial
     all().find((mix) => sequenceNameKey(mix.name) === sequenceNameKey(name));
 
   return {
-    findByName,
-
     /** With no id it makes a new one. A joint that is the same in both extremes is left out. */
     save(id: string | null, { name, low, high }: MixDraft): Result<string> {
       const movedIds = movedJointIds({ low, high });
@@ -57,6 +55,7 @@ export function createMixes({ clock, library, connection }: Context, dials: Dial
       const perMs = timeMs > 0 ? Math.abs(value - dial.value.read()) / timeMs : Infinity;
       dial.value.take({
         input,
+        onReleased: timeMs > 0 ? dial.value.drop : undefined,
         turn: (from, elapsedMs) => (from === value ? null : toward(from, value, perMs * elapsedMs)),
       });
       return DONE;

@@ -24,7 +24,6 @@ export function createShowEditing({ clock, library }: Context) {
   }
 
   return {
-    findByName,
     create(name: string): Result<string> {
       const id = uuid();
       const stored = store({ id, name, createdAt: nextCreatedAt(all(), clock.wallMs()) });

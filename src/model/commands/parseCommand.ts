@@ -43,7 +43,7 @@ export const splitLines = (text: string): string[] =>
 export const quote = (text: string): string =>
   `"${text.slice(0, QUOTED_LENGTH).replace(/[^ -~]/g, '?')}"`;
 
-function matchAt(pattern: RegExp, line: string, index: number): RegExpExecArray | null {
+export function matchAt(pattern: RegExp, line: string, index: number): RegExpExecArray | null {
   pattern.lastIndex = index;
   return pattern.exec(line);
 }

@@ -1,7 +1,7 @@
 import { nativeEvent } from './nativeEvent';
 
 const MAX_WAITING_DATAGRAMS = 256;
-const RECEIVE_BYTES = 513;
+const RECEIVE_BYTES = 4097;
 
 /** As the native side lists one address: for its network, if it has one, and for its interface. */
 export function addressOn(interfaceName: string, host: string, facts?: object) {

@@ -16,6 +16,7 @@ import { createListeners } from '../../../support/listeners';
 import { clamp, outside } from '../../../support/check';
 import { DONE, refuse, type Result } from '../../../support/result';
 import { createChannelStates } from './channelStates';
+import { SCREENS } from '../../motion/inputs';
 import { homeAll } from './homeAll';
 import { createLiveSliders } from './liveSliders';
 
@@ -155,7 +156,8 @@ export function createControl(context: Context) {
       lastSpeed = measure(targets);
       return motion.move({ targets, timeMs: library.control.get().timeMs });
     },
-    homeAll: () => homeAll(context, (homing) => atoms.set(homingAtom, homing)),
+    homeAll: (starter = SCREENS) =>
+      homeAll(context, starter, (homing) => atoms.set(homingAtom, homing)),
     saveNow: states.saveNow,
   };
 }

@@ -1,7 +1,7 @@
 import { pulsesByChannel } from '../../../model/pose';
 import { steerableChannels, type WiredJoint } from '../../../model/wiring';
 import type { Context } from '../../context';
-import { SCREENS } from '../../motion/inputs';
+import type { Input } from '../../motion/inputs';
 import { refuse, type Result } from '../../../support/result';
 
 /** Long enough for a servo to cross its whole range at full speed. */
@@ -10,6 +10,7 @@ const WAKE_GAP_MS = 500;
 /** Known channels go together. Unknown ones jump at full speed, so they wake one at a time. */
 export function homeAll(
   context: Context,
+  starter: Input,
   onProgress: (homing: boolean) => void,
   restUs = ({ joint }: WiredJoint): number => joint.homeUs,
 ): Result {
@@ -31,7 +32,7 @@ export function homeAll(
   ];
   const run = runs.openList({
     moves: batches.filter((targets) => targets.length > 0).map((targets) => ({ targets, timeMs })),
-    starter: SCREENS,
+    starter,
     givesWay: true,
     gapMs: Math.max(WAKE_GAP_MS, timeMs),
     onProgress: (sentCount) => onProgress(sentCount !== null),

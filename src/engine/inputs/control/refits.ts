@@ -8,6 +8,7 @@ import { isContinuous, refuseLocked, type WiredJoint } from '../../../model/wiri
 import { clamp, isWithin, outside } from '../../../support/check';
 import { DONE, ok, refuse, type Result } from '../../../support/result';
 import type { Context } from '../../context';
+import { SCREENS } from '../../motion/inputs';
 import { homeAll } from './homeAll';
 
 /** A trim that is typed can be large, and the servo follows it this slowly. */
@@ -92,7 +93,7 @@ export function createRefits(context: Context) {
       const saved = joints.save(...given);
       return saved.ok ? ok(() => joints.save(...before)) : saved;
     },
-    hold: (): Result => homeAll(context, () => {}, referenceUs),
+    hold: (): Result => homeAll(context, SCREENS, () => {}, referenceUs),
     /** A field that only lost the focus `moves` nothing. */
     setTrim: (channel: number, trimUs: number, moves: boolean): Promise<Result> =>
       trim(channel, () => trimUs, { moves }),

@@ -1,12 +1,21 @@
 import type { NetworkInfo } from '../../../ports/networkInfo';
 import type { Udp } from '../../../ports/udp';
 import type { Context } from '../../context';
-import { createAccess } from './access';
+import { createAccess, type Access } from './access';
+import { createNames, type Names } from './read/names';
 import { createReceiver } from './receiver';
 import { forwardReplies } from './replies';
 import { createRequests, type Features } from './requests';
-import { createServer } from './server';
-import { createTraffic } from './traffic';
+import { createServer, type Server } from './server';
+import { createTraffic, type Traffic } from './traffic';
+
+/** What the UDP input's own files share. */
+export interface RemoteParts {
+  server: Server;
+  access: Access;
+  traffic: Traffic;
+  names: Names;
+}
 
 export type Remote = ReturnType<typeof createRemote>;
 
@@ -27,8 +36,8 @@ export function createRemote(
     },
   });
   const access = createAccess(context, server, allowed);
-  const requests = createRequests(context, features, traffic);
-  const receive = createReceiver(context, server, access, traffic, requests);
+  const parts: RemoteParts = { server, access, traffic, names: createNames(context) };
+  const receive = createReceiver(context, parts, createRequests(context, parts, features));
 
   return {
     configAtom: config.atom,
@@ -43,7 +52,7 @@ export function createRemote(
     resume: (): void => void config.update({ paused: false }),
 
     start(): Promise<void> {
-      forwardReplies(context, server, access, traffic);
+      forwardReplies(context, parts);
       return server.start();
     },
     close(): Promise<void> {

@@ -1,20 +1,22 @@
-import { MAX_DATAGRAM_BYTES, type Datagram, type Peer } from '../../../ports/udp';
+import { MAX_DATAGRAM_BYTES, MAX_OSC_BYTES, type Datagram, type Peer } from '../../../ports/udp';
 import { quote, splitLines } from '../../../model/commands/parseCommand';
 import type { Context } from '../../context';
-import { decodeText, encodeText } from '../../../support/text';
-import type { Access } from './access';
+import { decodeText } from '../../../support/text';
 import { isLocalSender } from './addresses';
-import { createAnswerBudget } from './answerBudget';
-import { parseRequest, type Request, type Requests } from './requests';
-import type { Server } from './server';
-import { formatPeer, type Traffic } from './traffic';
+import { createOutbox } from './answers/outbox';
+import type { RemoteParts } from './createRemote';
+import { readOsc } from './read/osc';
+import { isOsc } from './read/oscPacket';
+import { readWords } from './read/words';
+import { parseRequest, type Heard, type Kind } from './request';
+import type { Requests } from './requests';
+import { formatPeer } from './traffic';
 
 /** Another copy of the app answering us. To answer back would never end. */
 const IS_ERROR_ANSWER = /^ERR/i;
 
-type Kind = Request['kind'];
-
-const MOVES_NOTHING: Kind[] = ['ping', 'status', 'limits', 'alive'];
+const QUESTIONS: Kind[] = ['status', 'limits', 'list', 'watch'];
+const MOVES_NOTHING: Kind[] = [...QUESTIONS, 'ping', 'alive'];
 /** Anyone nearby may find the robot, and stop it. */
 const OPEN_TO_ALL: Kind[] = ['ping', 'stop'];
 const STALE = 'it waited too long while the app was suspended';
@@ -28,13 +30,12 @@ interface Outcome {
 
 /** Takes each datagram from its sender's check to its answer. */
 export function createReceiver(
-  { clock, log, joints }: Context,
-  server: Server,
-  access: Access,
-  traffic: Traffic,
+  context: Context,
+  { server, access, traffic, names }: RemoteParts,
   requests: Requests,
 ): (datagram: Datagram) => void {
-  const budget = createAnswerBudget(clock);
+  const { log, joints } = context;
+  const outbox = createOutbox(context, server);
   let lastCheck = { host: '', address: server.address(), isLocal: false };
 
   function isLocal(host: string): boolean {
@@ -45,49 +46,52 @@ export function createReceiver(
     return lastCheck.isLocal;
   }
 
-  function answer(peer: Peer, text: string, { free = false } = {}): void {
-    const bytes = encodeText(text);
-    if (!free) budget.spend(bytes.length);
-    if (server.send(peer, bytes)) log.note('udp-out', text, formatPeer(peer));
+  /** One that is not heeded has no name looked up, and is refused even if it is blank. */
+  function read(bytes: Uint8Array, isHeeded: boolean): Heard[] {
+    if (isOsc(bytes)) return readOsc(bytes, isHeeded ? names : null);
+    const wiring = joints.wiring();
+    const lines = splitLines(decodeText(bytes));
+    return (isHeeded || lines.length > 0 ? lines : ['']).map((text) => ({
+      text,
+      request: (isHeeded && readWords(text, names, wiring)) || parseRequest(text, wiring.profile),
+    }));
   }
 
-  function carryOutLines(datagram: Datagram, sender: Peer): Outcome {
+  function carryOutAll(datagram: Datagram, sender: Peer): Outcome {
     const outcome: Outcome = { accepted: new Set() };
     const mayCommand = access.mayCommand(sender.host);
-    const isTooLong = datagram.bytes.length > MAX_DATAGRAM_BYTES;
-    const { profile } = joints.wiring();
+    const maxBytes = isOsc(datagram.bytes) ? MAX_OSC_BYTES : MAX_DATAGRAM_BYTES;
+    const isTooLong = datagram.bytes.length > maxBytes;
 
-    function carryOut(line: string): string | null {
-      const request = parseRequest(line, profile);
+    function carryOut({ text, request }: Heard): string | null {
       outcome.askedToStop ||= request.ok && request.value.kind === 'stop';
       const isOpenToAll = request.ok && OPEN_TO_ALL.includes(request.value.kind);
       if (!(isOpenToAll ? access.mayPingOrStop(sender.host) : mayCommand)) {
         access.noteRefused(sender.host);
         return 'sender not approved';
       }
-      if (isTooLong) return `datagram is over ${MAX_DATAGRAM_BYTES} bytes`;
+      if (isTooLong) return `datagram is over ${maxBytes} bytes`;
       if (!request.ok) return request.reason;
       const { kind } = request.value;
       if (datagram.isStale && kind !== 'stop' && !MOVES_NOTHING.includes(kind)) return STALE;
-      log.note('udp-in', line, formatPeer(sender));
+      log.note('udp-in', text, formatPeer(sender));
       // A monitor that polls must not hide the script that it watches.
-      if (kind !== 'status' && kind !== 'limits') traffic.setLastPeer(sender);
+      if (!QUESTIONS.includes(kind)) traffic.setLastPeer(sender);
       const done = requests.carryOut(request.value, sender);
       if (!done.ok) return done.reason;
       outcome.accepted.add(kind);
       return null;
     }
 
-    const lines = splitLines(decodeText(datagram.bytes.subarray(0, MAX_DATAGRAM_BYTES)));
-    for (const line of (isTooLong || !mayCommand) && lines.length === 0 ? [''] : lines) {
-      if (IS_ERROR_ANSWER.test(line)) {
+    for (const heard of read(datagram.bytes.subarray(0, maxBytes), mayCommand && !isTooLong)) {
+      if (IS_ERROR_ANSWER.test(heard.text)) {
         outcome.refused = true;
         continue;
       }
-      const reason = carryOut(line);
+      const reason = carryOut(heard);
       if (reason === null) continue;
       outcome.refused = true;
-      outcome.firstFault ??= { line, reason };
+      outcome.firstFault ??= { line: heard.text, reason };
     }
     return outcome;
   }
@@ -103,17 +107,17 @@ export function createReceiver(
   }
 
   function answerAll(sender: Peer, { accepted, firstFault, askedToStop }: Outcome): void {
-    // A Stop is always answered, whatever else has used up the budget.
+    // A Stop is always answered, whatever else has used up the outbox.
     const stopFailed = askedToStop && !accepted.has('stop');
-    if (firstFault && (stopFailed || budget.hasRoom())) {
+    if (firstFault && (stopFailed || outbox.hasRoom())) {
       const { line, reason } = firstFault;
       log.note('error', `Refused ${quote(line)}: ${reason}`, formatPeer(sender));
-      answer(sender, `ERR ${reason}`, { free: stopFailed });
+      outbox.send(sender, `ERR ${reason}`, { free: stopFailed });
     }
     for (const kind of accepted) {
-      if (kind === 'move' || (kind !== 'stop' && !budget.hasRoom())) continue;
-      const text = requests.answerTo(kind);
-      if (text !== null) answer(sender, text, { free: kind === 'stop' });
+      if (kind === 'move' || kind === 'set' || (kind !== 'stop' && !outbox.hasRoom())) continue;
+      const text = requests.answerTo(kind, sender);
+      if (text !== null) outbox.send(sender, text, { free: kind === 'stop' });
     }
   }
 
@@ -122,10 +126,10 @@ export function createReceiver(
     const sender = { host: datagram.host, port: datagram.port };
     state.rxCount++;
     if (isLocal(sender.host)) {
-      const outcome = carryOutLines(datagram, sender);
+      const outcome = carryOutAll(datagram, sender);
       noteAccepted(sender, outcome.accepted);
       if (outcome.refused) state.rejectCount++;
-      budget.earn(datagram.bytes.length);
+      outbox.earn(datagram.bytes.length);
       answerAll(sender, outcome);
     } else {
       state.rejectCount++;

@@ -3,17 +3,15 @@ import { trimLine } from '../../../model/commands/parseCommand';
 import type { Peer } from '../../../ports/udp';
 import type { Context } from '../../context';
 import type { Input } from '../../motion/inputs';
-import type { Access } from './access';
-import { parseRequest } from './requests';
-import type { Server } from './server';
-import { formatPeer, type Traffic } from './traffic';
+import type { RemoteParts } from './createRemote';
+import { readWords, startsWithRequestWord } from './read/words';
+import { parseRequest } from './request';
+import { formatPeer } from './traffic';
 
 /** Sends what the board says to whoever asked or else last commanded, and to the last PING. */
 export function forwardReplies(
   { log, library, joints, motion }: Context,
-  server: Server,
-  access: Access,
-  { state }: Traffic,
+  { server, access, names, traffic: { state } }: RemoteParts,
 ): void {
   const peerOfLastRun = library.remote.get().lastPeer;
 
@@ -28,15 +26,17 @@ export function forwardReplies(
   }
 
   /** It would be obeyed by a second bridge, whose device would echo it back. */
-  const isEcho = (text: string): boolean =>
-    parseRequest(trimLine(text), { ...ANY_BOARD, firmware: joints.wiring().profile.firmware }).ok;
+  const isEcho = (line: string): boolean =>
+    startsWithRequestWord(line) ||
+    readWords(line, names, joints.wiring())?.ok ||
+    parseRequest(line, { ...ANY_BOARD, firmware: joints.wiring().profile.firmware }).ok;
 
   motion.events.on('reply', (reply) => {
     const { text, isRoutine, askedBy } = reply;
     const { enabled, forwardReplies } = library.remote.get();
     if (!enabled || !forwardReplies || (!askedBy && isRoutine)) return;
     const peers = destinations(askedBy);
-    if (peers.size === 0 || (!askedBy && isEcho(text))) return;
+    if (peers.size === 0 || (!askedBy && isEcho(trimLine(text)))) return;
     for (const [name, peer] of peers) {
       if (server.send(peer, reply.bytes)) log.note('udp-out', text, name);
     }

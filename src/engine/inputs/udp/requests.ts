@@ -1,133 +1,154 @@
-import { toBoardValue } from '../../../model/board';
+import { leastGlideMs } from '../../../model/board';
 import { targetsNamedBy, type Command } from '../../../model/commands/command';
-import { parseCommand, quote, type Grammar } from '../../../model/commands/parseCommand';
-import { RepeatSchema } from '../../../model/group';
-import { mapPose, pulsesByChannel, targetsIn } from '../../../model/pose';
-import { check } from '../../../support/check';
 import type { Peer } from '../../../ports/udp';
+import { DONE, refuse, type Result } from '../../../support/result';
 import { NO_DEVICE } from '../../connection/createConnection';
 import type { Context } from '../../context';
-import type { Lines } from '../lines/createLines';
+import type { Drive } from '../../drive/createDrive';
+import type { Poses } from '../../library/poses/createPoses';
 import type { Player } from '../../player/createPlayer';
-import type { Sequences } from '../../library/sequences/createSequences';
-import { DONE, ok, refuse, type Result } from '../../../support/result';
-import type { Input } from '../../motion/inputs';
 import type { Servos } from '../../servos/createServos';
-import { servoStatus } from './servoStatus';
-import type { Traffic } from './traffic';
-import { describeLimits } from './limits';
-import { createSenders } from './senders';
+import type { Shows } from '../../shows/createShows';
+import type { Control } from '../control/createControl';
+import type { Lines } from '../lines/createLines';
+import { describeLimits } from './answers/limits';
+import { createLister } from './answers/list';
+import { describeStatus } from './answers/status';
+import { createWatcher } from './answers/watch';
+import type { RemoteParts } from './createRemote';
+import { createOscSources } from './oscSources';
+import { createRemoteRuns } from './remoteRuns';
+import type { Kind, Request, SetRequest } from './request';
+import { createSenders, type Sender } from './senders';
 
 const PAUSED = refuse('stopped');
 const ENDED = refuse('ended by a Stop');
-const ANSWERS: Partial<Record<Request['kind'], string>> = {
+const ANSWERS: Partial<Record<Kind, string>> = {
   ping: 'PONG',
   stop: 'OK stopped',
   play: 'OK playing',
+  show: 'OK playing',
+  pose: 'OK moving',
+  home: 'OK moving',
+  'relax-joint': 'OK relaxed',
+  speed: 'OK changed',
+  end: 'OK ended',
 };
-const PLAY = /^PLAY(?:\s+|$)/i;
-const TRAILING_COUNT = /^(.*\S)\s+(-?\d+(?:\.\d*)?)$/;
 
 export interface Features {
   lines: Lines;
-  sequences: Sequences;
+  control: Control;
+  poses: Poses;
   player: Player;
+  shows: Shows;
+  drive: Drive;
   servos: Servos;
 }
 
 export type Requests = ReturnType<typeof createRequests>;
 
-export type Request =
-  | Command
-  | { kind: 'ping' }
-  | { kind: 'status' }
-  | { kind: 'limits' }
-  | { kind: 'alive' }
-  /** The name and count are told apart later, since a name may end in a number. */
-  | { kind: 'play'; words: string };
+export function createRequests(context: Context, parts: RemoteParts, features: Features) {
+  const { library, joints, connection, motion } = context;
+  const { lines, control, poses, player, shows, drive, servos } = features;
+  const { traffic } = parts;
+  const senders = createSenders(context, drive);
+  const runs = createRemoteRuns(context, parts, features);
+  const list = createLister(context, parts);
+  const watch = createWatcher(context, parts, servos);
+  const hearSource = createOscSources(context, drive);
 
-/** Reads one trimmed line of a datagram. No other board command passes: some erase the board. */
-export function parseRequest(line: string, grammar: Grammar): Result<Request> {
-  if (!line.startsWith('#')) {
-    const word = line.toUpperCase();
-    if (word === 'PING') return ok({ kind: 'ping' });
-    if (word === 'STATUS') return ok({ kind: 'status' });
-    if (word === 'LIMITS') return ok({ kind: 'limits' });
-    if (word === 'ALIVE') return ok({ kind: 'alive' });
-    if (PLAY.test(line)) return ok({ kind: 'play', words: line.replace(PLAY, '') });
+  function execute(command: Command, sender: Sender): Result {
+    const sent = lines.execute(command, sender);
+    const targets = targetsNamedBy(command);
+    if (sent.ok && targets.length > 0) sender.noteMove(traffic.state.rxCount, targets);
+    return sent;
   }
-  return parseCommand(line, grammar);
-}
 
-/** `PLAY <name> [count]`. Quotes round the name settle whether a last number is part of it. */
-function playByName({ sequences, player }: Features, words: string, starter: Input): Result {
-  if (words === '') return refuse('PLAY needs the name of a sequence');
-  const find = (name: string) =>
-    sequences.findByName(name) ?? sequences.findByName(name.replace(/^"(.*)"$/, '$1'));
-  const [, name, countText] = TRAILING_COUNT.exec(words) ?? [];
-  const whole = find(words);
-  const counted = name === undefined ? undefined : find(name);
-  if (whole && counted) return refuse(`${quote(words)} fits two sequences: put the name in quotes`);
-  if (whole) return player.play(whole.id, { starter });
-  if (!counted) return refuse(`no sequence is named ${quote(words)}`);
-  const passes = check(RepeatSchema, Number(countText));
-  return passes.ok ? player.play(counted.id, { passes: passes.value, starter }) : passes;
-}
-
-export function createRequests(context: Context, features: Features, traffic: Traffic) {
-  const { atoms, library, joints, connection, motion } = context;
-  const senderAt = createSenders(context);
-
-  function status(): string {
-    const { state, device } = atoms.get(connection.sessionAtom);
-    const { baud, board } = library.settings.get();
-    const { profile, channels } = joints.wiring();
-    const { lagMs, load, replacedCount } = motion.wireStatus();
-    const { rxCount, fwdCount, rejectCount } = traffic.state;
-    const commanded = targetsIn(motion.board.commandedPose()).filter((one) =>
-      channels.has(one.channel),
-    );
-    return JSON.stringify({
-      device: state,
-      virtual: device?.isVirtual ?? false,
-      baud,
-      board,
-      paused: library.remote.get().paused,
-      pose: mapPose(pulsesByChannel(commanded), (us) => toBoardValue(us, profile.unit.range)),
-      lagMs,
-      load: Math.round(load * 100) / 100,
-      received: rxCount,
-      forwarded: fwdCount,
-      rejected: rejectCount,
-      replaced: replacedCount,
-      ...servoStatus(context, features.servos),
-    });
+  function set({ targets, mixes, timeMs }: SetRequest, sender: Sender): Result {
+    const { profile, jointOf, neutrals } = joints.wiring();
+    if (targets.length > 0) {
+      const move = { targets, timeMs: Math.max(timeMs ?? 0, leastGlideMs(profile)) };
+      const sent = motion.move(move, { input: sender });
+      if (!sent.ok) return sent;
+      sender.noteMove(traffic.state.rxCount, targets);
+    }
+    for (const { mix, value } of mixes) {
+      const moved = Object.keys(mix.low).map(Number).map(jointOf);
+      const hasWheel = neutrals.some(({ channel }) => moved.some((one) => one.channel === channel));
+      const input = hasWheel ? sender.mixHand() : sender;
+      const sent = drive.mixes.set(mix.id, value, { input, timeMs: timeMs ?? 0 });
+      if (!sent.ok) return sent;
+      sender.noteMove(traffic.state.rxCount, moved);
+    }
+    return DONE;
   }
 
   return {
     carryOut(request: Request, peer: Peer): Result {
-      if (request.kind === 'ping' || request.kind === 'status' || request.kind === 'limits')
-        return DONE;
-      if (request.kind === 'stop') return motion.stop();
-      if (request.kind === 'query') return features.lines.execute(request, { peer });
+      switch (request.kind) {
+        case 'ping':
+        case 'status':
+        case 'limits':
+          return DONE;
+        case 'list':
+          return list(peer, request.page);
+        case 'watch':
+          return watch(peer, request.hz);
+        case 'stop':
+          return motion.stop();
+        case 'query':
+          return lines.execute(request, { peer });
+      }
+
       if (library.remote.get().paused) return PAUSED;
-      const sender = senderAt(peer);
+      const sender = senders.at(peer);
       if (request.kind === 'alive') sender.noteAlive();
       if (sender.wasStopped()) return connection.isConnected() ? ENDED : NO_DEVICE;
-      if (request.kind === 'alive') return DONE;
 
-      if (request.kind === 'play') return playByName(features, request.words, sender);
-      const sent = features.lines.execute(request, sender);
-      const targets = targetsNamedBy(request);
-      if (sent.ok && targets.length > 0) sender.noteMove(traffic.state.rxCount, targets);
-      return sent;
+      switch (request.kind) {
+        case 'alive':
+          return DONE;
+        case 'set':
+          return set(request, sender);
+        case 'home':
+          return control.homeAll(sender);
+        case 'relax-joint':
+          return servos.relax(request.channel, sender);
+        case 'drive':
+          return drive.work(request.values, sender.driveHand());
+        case 'source':
+          return hearSource(request.address, request.values, sender);
+        case 'pose':
+          return runs.start(sender, request.pose, (options) =>
+            poses.goTo(request.pose.id, { ...options, timeMs: request.timeMs }),
+          );
+        case 'play':
+          return runs.start(sender, request.sequence, (options) =>
+            player.play(request.sequence.id, { ...options, passes: request.passes }),
+          );
+        case 'show':
+          return runs.start(sender, request.show, (options) =>
+            shows.start(request.show.id, options),
+          );
+        case 'speed':
+          return runs.setSpeed(request.speed, request.sequence);
+        case 'end':
+          return runs.end(request.name);
+        default:
+          return execute(request, sender);
+      }
     },
 
     /** For a request that succeeded. What goes to the board gets none. */
-    answerTo(kind: Request['kind']): string | null {
-      if (kind === 'status') return `STATUS ${status()}`;
+    answerTo(kind: Kind, peer: Peer): string | null {
       if (kind === 'limits') return `LIMITS ${describeLimits(context)}`;
-      return ANSWERS[kind] ?? null;
+      if (kind !== 'status') return ANSWERS[kind] ?? null;
+      const started = senders.find(peer)?.started;
+      return `STATUS ${JSON.stringify({
+        ...describeStatus(context, servos, traffic),
+        running: runs.describe(),
+        started: started?.size ? Object.fromEntries(started) : undefined,
+      })}`;
     },
   };
 }

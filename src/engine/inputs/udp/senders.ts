@@ -1,6 +1,7 @@
-import type { Target } from '../../../model/pose';
 import type { Peer } from '../../../ports/udp';
+import type { Cancel } from '../../../support/cancel';
 import type { Context } from '../../context';
+import type { Drive } from '../../drive/createDrive';
 import type { Input, Stream } from '../../motion/inputs';
 import { LEAST_SILENCE_MS, watchForSilence } from '../../timing/silence';
 import { formatPeer } from './traffic';
@@ -14,13 +15,20 @@ const STREAM_PORTS = 3;
 
 /** One address and port. Once it streams, its wheels turn only until it falls silent. */
 export interface Sender extends Input {
-  noteMove(datagramNumber: number, targets: readonly Target[]): void;
+  peer: Peer;
+  /** By name: how its latest runs stand, since the word that one has ended can be lost. */
+  started: Map<string, string>;
+  noteMove(datagramNumber: number, targets: readonly { channel: number }[]): void;
+  /** What it sets a mix of wheels with, which is released when its stream falls silent. */
+  mixHand(): Input;
+  /** What it works controls with, which lets go unless it is asked for again soon. */
+  driveHand(): Input;
   /** It has said that it is a stream, which any Stop is to end. */
   noteAlive(): void;
   wasStopped(): boolean;
 }
 
-export function createSenders({ clock, log, joints, motion }: Context): (peer: Peer) => Sender {
+export function createSenders({ clock, log, joints, motion }: Context, drive: Drive) {
   const senders = new Map<string, Sender>();
   const lastDrives = new Map<number, { peer: Peer; atMs: number; portCount: number }>();
   // They outrun the wire together, so they are thinned together.
@@ -49,10 +57,22 @@ export function createSenders({ clock, log, joints, motion }: Context): (peer: P
     let spell: ReturnType<typeof newSpell> | null = null;
     let isStreaming = false;
     let stopCountAtStart = Infinity;
+    let mixHand: Input | null = null;
+    let driveHand: Input | null = null;
+    let cancelLetGo: Cancel | undefined;
+
+    function letGo(): void {
+      const hand = driveHand!;
+      driveHand = null;
+      drive.letGo(hand);
+      // A fader stays where it is, but must not keep a wheel turning.
+      motion.release((input) => input === hand);
+    }
 
     const watch = watchForSilence(clock, () => {
       if (!isStreaming) return;
       [spell, isStreaming] = [null, false];
+      if (mixHand) motion.release((input) => input === mixHand);
       const names = motion
         .releaseWheels(sender)
         .map(({ channel }) => channel)
@@ -69,9 +89,17 @@ export function createSenders({ clock, log, joints, motion }: Context): (peer: P
     const sender: Sender = {
       peer,
       stream,
+      started: new Map(),
+      mixHand: () => (mixHand ??= { parent: sender }),
+      driveHand() {
+        cancelLetGo?.();
+        cancelLetGo = clock.at(clock.nowMs() + LEAST_SILENCE_MS, letGo);
+        return (driveHand ??= { parent: sender });
+      },
       wasStopped: () => stopCount > stopCountAtStart && !watch.isOver(),
       noteAlive() {
         noteHeard();
+        if (driveHand) sender.driveHand();
         isStreaming = true;
         stopCountAtStart = Math.min(stopCountAtStart, stopCount);
       },
@@ -98,12 +126,15 @@ export function createSenders({ clock, log, joints, motion }: Context): (peer: P
     return sender;
   }
 
-  return (peer) => {
-    const key = formatPeer(peer);
-    const sender = senders.get(key) ?? open(peer);
-    senders.delete(key);
-    senders.set(key, sender);
-    if (senders.size > MAX_SENDERS) senders.delete(senders.keys().next().value as string);
-    return sender;
+  return {
+    find: (peer: Peer): Sender | undefined => senders.get(formatPeer(peer)),
+    at(peer: Peer): Sender {
+      const key = formatPeer(peer);
+      const sender = senders.get(key) ?? open(peer);
+      senders.delete(key);
+      senders.set(key, sender);
+      if (senders.size > MAX_SENDERS) senders.delete(senders.keys().next().value as string);
+      return sender;
+    },
   };
 }

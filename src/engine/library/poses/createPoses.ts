@@ -84,7 +84,6 @@ export function createPoses(context: Context, control: Control, sequences: Seque
       : refuse('say which joints are left and right first');
 
   return {
-    findByName,
     robotsMirror,
     /** Resolves once every linked step has its pose's values. */
     caughtUp: links.caughtUp,

@@ -66,7 +66,6 @@ export function createSequences({ clock, library }: Context) {
       const { passes, speed } = { ...choiceOf(sequence), ...choice };
       put({ ...sequence, loops: passes === Infinity, speed: clamp(speed, SPEED_RANGE) });
     },
-    findByName,
     /** Each change to the steps or keys raises the revision. */
     historyOf,
 

@@ -1,7 +1,7 @@
-import { toBoardValue } from '../../../model/board';
-import { ruleValuesOf } from '../../../model/ruleValues';
-import { mapPose, pulsesByChannel, targetsIn } from '../../../model/pose';
-import type { Context } from '../../context';
+import { toBoardValue } from '../../../../model/board';
+import { ruleValuesOf } from '../../../../model/ruleValues';
+import { mapPose, pulsesByChannel, targetsIn } from '../../../../model/pose';
+import type { Context } from '../../../context';
 
 /** The answer to `LIMITS`: what a script needs to plan moves that are neither refused nor slowed. */
 export function describeLimits({ clock, library, joints, motion }: Context): string {

@@ -1,0 +1,44 @@
+import { closest } from 'fastest-levenshtein';
+import { SEQUENCE_NAME_LENGTH, sequenceNameKey } from '../../../../model/sequence';
+import { ok, refuse, type Result } from '../../../../support/result';
+
+/** An OSC address, a ROS joint and a Python argument cannot hold a space. */
+const withoutGaps = (name: string): string => sequenceNameKey(name).replace(/[ _-]/g, '');
+
+/** From the strictest to the most forgiving. */
+const SPELLINGS = [(name: string): string => name, sequenceNameKey, withoutGaps];
+
+export const quoteName = (name: string): string =>
+  JSON.stringify(name.slice(0, SEQUENCE_NAME_LENGTH));
+
+/** As a request would give it. */
+export const spellName = (name: string): string => (/[\s"=]/.test(name) ? quoteName(name) : name);
+
+/** Those that fit by the strictest spelling by which any does. */
+export function fitting<Item extends { name: string }>(
+  items: readonly Item[],
+  typed: string,
+): Item[] {
+  for (const spell of SPELLINGS) {
+    const wanted = spell(typed);
+    const found = items.filter(({ name }) => spell(name) === wanted);
+    if (found.length > 0) return found;
+  }
+  return [];
+}
+
+/** A name that fits two things is refused. One that fits none is refused with the nearest. */
+export function findNamed<Item extends { name: string }>(
+  noun: string,
+  items: readonly Item[],
+  typed: string,
+): Result<Item> {
+  const [found, other] = fitting(items, typed);
+  if (other) return refuse(`${quoteName(typed)} fits more than one ${noun}: rename one`);
+  if (found) return ok(found);
+  const unknown = `no ${noun} is named ${quoteName(typed)}`;
+  if (items.length === 0) return refuse(unknown);
+  const spellings = items.map(({ name }) => withoutGaps(name));
+  const nearest = closest(withoutGaps(typed.slice(0, SEQUENCE_NAME_LENGTH)), spellings);
+  return refuse(`${unknown}: did you mean ${quoteName(items[spellings.indexOf(nearest)]!.name)}?`);
+}

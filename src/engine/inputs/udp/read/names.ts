@@ -1,0 +1,83 @@
+import {
+  AXIS_IDS,
+  BUTTON_IDS,
+  controlName,
+  PADS,
+  type ControlId,
+} from '../../../../model/controls';
+import type { Mix } from '../../../../model/mix';
+import type { WiredJoint } from '../../../../model/wiring';
+import { outside } from '../../../../support/check';
+import { ok, refuse, type Result } from '../../../../support/result';
+import type { Context } from '../../../context';
+import { findNamed, fitting, quoteName } from './findNamed';
+
+const MOST_REMEMBERED = 1024;
+const CHANNEL = /^(#?)(\d+)$/;
+
+const CONTROLS: { name: string; ids: readonly ControlId[] }[] = [
+  ...[...AXIS_IDS, ...BUTTON_IDS].map((id) => ({ name: id, ids: [id] })),
+  ...Object.entries(PADS).flatMap(([name, ids]) => [
+    { name, ids },
+    ...ids.map((id) => ({ name: controlName(id), ids: [id] })),
+  ]),
+];
+
+export type Names = ReturnType<typeof createNames>;
+
+/** Looks up the open robot's things by what a request calls them. */
+export function createNames({ atoms, library, joints }: Context) {
+  /** A stream names the same few things many times a second. */
+  function remembering<Item>(find: (typed: string) => Result<Item>): typeof find {
+    const known = new Map<string, Result<Item>>();
+    atoms.sub(joints.wiringAtom, () => known.clear());
+    atoms.sub(library.mixes.atom, () => known.clear());
+    return (typed) => {
+      const remembered = known.get(typed);
+      if (remembered) return remembered;
+      if (known.size >= MOST_REMEMBERED) known.clear();
+      return known.set(typed, find(typed)).get(typed)!;
+    };
+  }
+
+  function findJointOr<Other extends { name: string }>(
+    noun: string,
+    others: readonly Other[],
+    typed: string,
+  ): Result<WiredJoint | Other> {
+    const { channels, profile } = joints.wiring();
+    const items = [
+      ...[...channels.values()].map((item) => ({ name: item.joint.name, item })),
+      ...others.map((item) => ({ name: item.name, item })),
+    ].filter(({ name }) => name.trim() !== '');
+    const [, hash, digits] = CHANNEL.exec(typed) ?? [];
+    const numbered = channels.get(Number(digits));
+    if (digits && (hash || fitting(items, typed).length === 0))
+      return numbered ? ok(numbered) : refuse(outside('channel', Number(digits), profile.channels));
+    const found = findNamed(noun, items, typed);
+    if (!found.ok) return found;
+    return numbered && numbered !== found.value.item
+      ? refuse(`${quoteName(typed)} is both a name and a channel: put # before a channel`)
+      : ok(found.value.item);
+  }
+
+  return {
+    /** A channel's number serves as its joint's name. */
+    joint: remembering((typed) => findJointOr<never>('joint', [], typed)),
+    jointOrMix: remembering((typed): Result<WiredJoint | Mix> => {
+      const mixes = library.mixes.all();
+      return findJointOr(mixes.length > 0 ? 'joint or mix' : 'joint', mixes, typed);
+    }),
+    mix: remembering((typed) => findNamed('mix', library.mixes.all(), typed)),
+    /** A pad is two controls. */
+    control: remembering((typed) => findNamed('control', CONTROLS, typed)),
+    pose: (typed: string) => findNamed('pose', library.poses.all(), typed),
+    sequence: (typed: string) => findNamed('sequence', library.sequences.all(), typed),
+    show: (typed: string) => findNamed('show', library.shows.all(), typed),
+    /** The two may share a name. */
+    sequenceOrShow(typed: string): Result<unknown> {
+      const all = [...library.sequences.all(), ...library.shows.all()];
+      return fitting(all, typed).length > 0 ? ok(null) : findNamed('sequence or show', all, typed);
+    },
+  };
+}

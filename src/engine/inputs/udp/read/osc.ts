@@ -1,0 +1,128 @@
+import { isContinuous, type WiredJoint } from '../../../../model/wiring';
+import { outside } from '../../../../support/check';
+import { ok, refuse, type Refusal, type Result } from '../../../../support/result';
+import type { Heard, Request, SetRequest } from '../request';
+import type { Names } from './names';
+import { readOscPacket, type OscMessage } from './oscPacket';
+import { readPush } from './words';
+
+const FADER = { min: 0, max: 1 };
+const ONE_NUMBER = refuse('it takes one number, from 0 to 1');
+
+const toSwing = (share: number): number => 2 * share - 1;
+
+/** A float's last digits are noise. */
+const describe = ({ address, values }: OscMessage): string =>
+  [
+    address,
+    ...values.map((one) => (typeof one === 'number' ? Math.round(one * 1e4) / 1e4 : one)),
+  ].join(' ');
+
+function findStray(values: OscMessage['values']): Refusal | null {
+  for (const value of values) {
+    if (typeof value !== 'number') return refuse('it takes numbers, from 0 to 1');
+    if (!(value >= FADER.min && value <= FADER.max)) return refuse(outside('value', value, FADER));
+  }
+  return null;
+}
+
+/** A wheel stands still in the middle, wherever its neutral is. */
+function pulseAt(wired: WiredJoint, share: number): number {
+  const { joint, rangeUs } = wired;
+  const along = joint.reversed ? 1 - share : share;
+  if (!isContinuous(wired)) return rangeUs.min + along * (rangeUs.max - rangeUs.min);
+  const endUs = along < 0.5 ? rangeUs.min : rangeUs.max;
+  return joint.homeUs + Math.abs(toSwing(along)) * (endUs - joint.homeUs);
+}
+
+function readStart(verb: string, name: string, names: Names): Result<Request> {
+  if (verb === 'pose') {
+    const pose = names.pose(name);
+    return pose.ok ? ok({ kind: 'pose', pose: pose.value }) : pose;
+  }
+  if (verb === 'show') {
+    const show = names.show(name);
+    return show.ok ? ok({ kind: 'show', show: show.value }) : show;
+  }
+  const sequence = names.sequence(name);
+  return sequence.ok ? ok({ kind: 'play', sequence: sequence.value }) : sequence;
+}
+
+function readFaders(
+  verb: string,
+  name: string,
+  message: OscMessage,
+  names: Names,
+): Result<Request> {
+  const stray = findStray(message.values);
+  if (stray) return stray;
+  const swings = (message.values as number[]).map(toSwing);
+  if (verb === 'mix' && name) {
+    const mix = swings.length === 1 ? names.mix(name) : ONE_NUMBER;
+    if (!mix.ok) return mix;
+    const mixes = [{ mix: mix.value, value: swings[0]! }];
+    return ok({ kind: 'set', targets: [], mixes, timeMs: null });
+  }
+  // A cue with no value presses a button.
+  const values = swings.length > 0 ? swings : [1];
+  if (verb !== 'control' || !name) return ok({ kind: 'source', address: message.address, values });
+  const push = readPush(name, values, names);
+  return push.ok ? ok({ kind: 'drive', values: push.value }) : push;
+}
+
+/** `/joint/Elbow` has the verb "joint" and the name "Elbow". */
+function routeOf(address: string): { verb: string; name: string } {
+  const slash = address.indexOf('/', 1);
+  return slash < 0
+    ? { verb: address.slice(1).toLowerCase(), name: '' }
+    : { verb: address.slice(1, slash).toLowerCase(), name: address.slice(slash + 1) };
+}
+
+/**
+ * Joints that follow one another in a bundle become one move. With no `names`, for a sender that may
+ * not command, only a Stop is read.
+ */
+export function readOsc(bytes: Uint8Array, names: Names | null): Heard[] {
+  const packet = readOscPacket(bytes);
+  if (!packet.ok) return [{ text: 'OSC', request: packet }];
+  const heard: Heard[] = [];
+  let move: { heard: Heard; request: SetRequest; channels: Set<number> } | null = null;
+
+  function addJoint(message: OscMessage, wired: WiredJoint): void {
+    const { channel } = wired.joint;
+    if (!move || move.channels.has(channel)) {
+      const request: SetRequest = { kind: 'set', targets: [], mixes: [], timeMs: null };
+      move = {
+        request,
+        heard: { text: describe(message), request: ok(request) },
+        channels: new Set(),
+      };
+      heard.push(move.heard);
+    } else if (move.channels.size === 1) move.heard.text += ' …';
+    move.channels.add(channel);
+    move.request.targets.push({ channel, pulseUs: pulseAt(wired, message.values[0] as number) });
+  }
+
+  /** Null for a joint that has joined the move, and for a button's release. */
+  function read(message: OscMessage): Result<Request> | null {
+    const { verb, name } = routeOf(message.address);
+    const { values } = message;
+    if (verb === 'stop' && !name) return values[0] === 0 ? null : ok({ kind: 'stop' });
+    if (!names) return refuse('it is not a Stop');
+    const started = name || values[0];
+    if ((verb === 'pose' || verb === 'play' || verb === 'show') && typeof started === 'string')
+      return values.includes(0) ? null : readStart(verb, started, names);
+    if (verb !== 'joint' || !name) return readFaders(verb, name, message, names);
+    const wired = values.length === 1 ? (findStray(values) ?? names.joint(name)) : ONE_NUMBER;
+    if (!wired.ok) return wired;
+    addJoint(message, wired.value);
+    return null;
+  }
+
+  for (const message of packet.value) {
+    const request = read(message);
+    if (request) heard.push({ text: describe(message), request });
+    if (request?.ok) move = null;
+  }
+  return heard;
+}
