@@ -1,5 +1,6 @@
 import type { Engine } from '../engine/createEngine';
 import { appApi } from './app';
+import { blenderApi } from './blender';
 import { boardMemoryApi } from './boardMemory';
 import type { Caller } from './caller';
 import { connectionApi } from './connection';
@@ -22,6 +23,7 @@ import { virtualBoardApi } from './virtualBoard';
 /** All that a client can do and see, by area. It is made anew for each client. */
 export const createApi = (engine: Engine, caller: Caller) => ({
   app: appApi(engine, caller),
+  blender: blenderApi(engine, caller),
   boardMemory: boardMemoryApi(engine),
   connection: connectionApi(engine),
   control: controlApi(engine),

@@ -2,11 +2,13 @@ import { Command } from 'commander';
 import { fileURLToPath } from 'node:url';
 import { wholeNumber } from '../support/check';
 import { createEngine } from '../engine/createEngine';
+import { createBlenderLink } from '../engine/inputs/blender';
 import { startHost, type Host } from '../host/startHost';
 import { createNodePorts } from '../platforms/node/createNodePorts';
 import { lockDataFolder } from '../platforms/node/lockDataFolder';
 import { startStorageThread } from '../platforms/node/storageThread';
 import { numberParserFor } from './arguments';
+import { listenForBlender } from './blenderLive';
 import { onShutdown } from './onShutdown';
 import { nodeOptionsOf, overridesOf, withRunOptions, type RunOptions } from './runOptions';
 
@@ -52,7 +54,9 @@ async function runApp(options: AppOptions): Promise<void> {
 
   const served = { pageFolder: PAGE_FOLDER, pathOfRecording: ports.recordings.pathOf };
   const host = await listen(options.httpPort, (httpPort) => startHost(httpPort, engine, served));
+  const closeBlender = await listenForBlender(options, createBlenderLink(engine));
   onShutdown(async () => {
+    closeBlender();
     host.close();
     await engine.shutDown().finally(unlock);
     const fault = engine.atoms.get(engine.library.saver.errorAtom);

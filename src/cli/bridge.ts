@@ -1,9 +1,11 @@
 import { Command } from 'commander';
 import { statSync } from 'node:fs';
 import { createEngine, type Engine } from '../engine/createEngine';
+import { createBlenderLink } from '../engine/inputs/blender';
 import { createNodePorts } from '../platforms/node/createNodePorts';
 import { createReadOnlyStorage } from '../platforms/node/storage';
 import type { Cancel } from '../support/cancel';
+import { listenForBlender } from './blenderLive';
 import { narrateBridge } from './narrateBridge';
 import { onShutdown } from './onShutdown';
 import { nodeOptionsOf, overridesOf, withRunOptions, type RunOptions } from './runOptions';
@@ -41,8 +43,10 @@ async function runBridge(options: RunOptions, command: Command): Promise<void> {
     throw new Error(`There is no data folder ${options.data}, so its limits cannot be read.`);
   }
   const engine = createBridge(options);
+  const closeBlender = await listenForBlender(options, createBlenderLink(engine));
   let stopNarrating: Cancel | undefined = undefined;
   function shutDown(): Promise<void> {
+    closeBlender();
     stopNarrating?.();
     return engine.shutDown();
   }

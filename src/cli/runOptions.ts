@@ -6,13 +6,16 @@ import { BaudSchema, fieldsOfRule, HostSchema, UdpPortSchema } from '../model/pr
 import { TEMPLATE_NAMES, type TemplateName } from '../model/templates';
 import { robotFrom } from '../model/templates/robotFrom';
 import type { Overrides } from '../engine/library/createLibrary';
+import { POSITION_UNITS, type PositionUnit } from '../formats/read/positionUnits';
 import type { NodeOptions } from '../platforms/node/createNodePorts';
 import { ALL_ADDRESSES } from '../platforms/node/udp';
 import { valueOf } from '../support/result';
+import { wholeNumber } from '../support/check';
 import { numberParserFor, parserFor } from './arguments';
 
 const VIRTUAL = 'virtual';
 const ANYONE = 'anyone';
+const USUAL_BLENDER_PORT = 6680;
 const PREFIX_LENGTH = /\/([12]?\d|3[0-2])$/;
 
 // An unset shell variable gives an empty path.
@@ -37,6 +40,8 @@ export interface RunOptions {
   port?: number;
   listen: string;
   allow?: string[];
+  blender?: PositionUnit;
+  blenderPort: number;
   data: string;
 }
 
@@ -75,6 +80,18 @@ export function withRunOptions(command: Command, withoutSerial: string): Command
       '--allow <who>',
       `address, subnet or "${ANYONE}" to take commands from, in place of the first sender; repeatable`,
       (text, before: string[] = []) => [...before, ...text.split(',').map(parseSender)],
+    )
+    .addOption(
+      new Option(
+        '--blender <unit>',
+        "take Blender's live mode, with positions in this unit",
+      ).choices(POSITION_UNITS),
+    )
+    .option(
+      '--blender-port <n>',
+      'port for Blender, 0 for any',
+      numberParserFor(wholeNumber('port', { min: 0, max: 65535 })),
+      USUAL_BLENDER_PORT,
     )
     .option(
       '--data <dir>',

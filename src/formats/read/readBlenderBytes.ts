@@ -2,20 +2,19 @@ import { quote } from '../../model/commands/parseCommand';
 import { MAX_STEPS } from '../../model/sequence';
 import type { Work } from '../../support/work';
 import { fail } from '../faults';
+import { POSITION_LENGTH, readBlenderPosition } from './blenderPosition';
 import { TOO_MANY_FRAMES, type Frame } from './readBlender';
 import { forEachLine, inPieces, type Text } from './syntax';
 
 // The add-on's other two exports, each turned into what its JSON export would hold.
 
-/** A position is five bytes: START, the servo's ID, the high byte, the low byte and END. */
-const POSITION_LENGTH = 5;
-const [START, END, FRAME_END] = [0x3c, 0x3e, 0x0a];
+const FRAME_END = 0x0a;
 /** No position has a high byte this large, and no character of an XML name is smaller. */
 const HYPHEN = 0x2d;
 
 export function isBlenderBinary(firstBytes: readonly number[]): boolean {
   const first = firstBytes.slice(firstBytes.findIndex((byte) => byte !== FRAME_END));
-  return first[0] === START && first[4] === END && first[2]! < HYPHEN;
+  return readBlenderPosition(first.slice(0, POSITION_LENGTH)) !== null && first[2]! < HYPHEN;
 }
 
 /** A position's own bytes can equal any marker, so only their count tells them apart. */
@@ -31,9 +30,10 @@ function createFrameReader(): { read(bytes: Iterable<number>): void; finish(): F
           if (frames.push(frame) > MAX_STEPS) fail(TOO_MANY_FRAMES);
           frame = {};
         } else if (position.push(byte) === POSITION_LENGTH) {
-          const [start, id = 0, high = 0, low = 0, end] = position.splice(0);
-          if (start !== START || end !== END) failFrame('its bytes are not a servo position');
-          frame[id] = high * 256 + low;
+          const read =
+            readBlenderPosition(position.splice(0)) ??
+            failFrame('its bytes are not a servo position');
+          frame[read.id] = read.position;
         }
       }
     },
