@@ -11,6 +11,7 @@ const SYSTEM_PROGRAMS = {
   'c++': { apt: 'g++', dnf: 'gcc-c++', pacman: 'gcc' },
   chromium: {},
   nc: { apt: 'netcat-openbsd', dnf: 'netcat', pacman: 'openbsd-netcat' },
+  oscsend: { apt: 'liblo-tools', dnf: 'liblo', pacman: 'liblo' },
 };
 
 /** From conda-forge, since Debian has these too old or not at all. */

@@ -25,3 +25,13 @@ export const action = fc.oneof(
   { weight: 2, arbitrary: fc.tuple(kind('quiet')) },
   fc.tuple(fc.constantFrom('unplug', 'cut'), fc.nat(30)),
 );
+
+/** What programs do in the robot's own words, in OSC and from Blender. */
+export const namedAction = fc.oneof(
+  {
+    weight: 3,
+    arbitrary: fc.tuple(fc.constantFrom('set', 'osc', 'blender'), channel, pulseUs, timeMs),
+  },
+  fc.tuple(fc.constantFrom('push', 'set-mix'), fc.constantFrom(-1, -0.3, 0.6, 1)),
+  fc.tuple(kind('request'), fc.constantFrom('HOME', 'POSE Off T300', 'SPEED 4', 'END', 'WATCH')),
+);
