@@ -87,7 +87,7 @@ export function createRemoteRuns(
           const { status, speed, pass } = states[id]!;
           return { kind: 'sequence', name, speed, pass, paused: status === 'paused' };
         }),
-        ...(gait ? [{ kind: 'gait', name: library.sequences.find(gait.id)?.name }] : []),
+        ...(gait ? [{ kind: 'gait', name: gait.name }] : []),
       ];
     },
   };
