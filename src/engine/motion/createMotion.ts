@@ -44,6 +44,10 @@ type MotionEvents = {
   reply: Answer;
   /** Once after all the replies in a read, of which there may be hundreds. */
   heard: void;
+  /** The device has replied to something other than polling. */
+  answered: void;
+  /** A board that was too silent to be sent anything has answered. */
+  woke: void;
   /** All that waited has crossed the wire. */
   idle: void;
   /** Stop, a lost device or a new rig: whatever was waiting is gone. */

@@ -85,8 +85,10 @@ export function createRamps(
     });
   }
 
+  const haltAll = (): void => events.emit('frozen', halt(framedAtMs.keys()));
+
   events.on('reset', () => {
-    events.emit('frozen', halt(framedAtMs.keys()));
+    haltAll();
     writtenUs.clear();
     whole = { channelCount: 0, wireMs: 0 };
   });
@@ -94,6 +96,7 @@ export function createRamps(
   return {
     dueMs,
     halt,
+    haltAll,
 
     /** What to write of a move that starts now: where it will be when that has crossed the wire. */
     begin(move: Move, wireMs: number): Move {

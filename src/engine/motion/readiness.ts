@@ -62,9 +62,11 @@ export function createReadiness(
     !wiring().neutrals.some((one) => one.channel === channel && one.pulseUs === pulseUs);
 
   events.on('reply', ({ fault, reading }) => {
+    const wasRefusing = contact === 'silent' && wire.driver().startUp !== undefined;
     if (contact === 'silent') atoms.set(faultAtom, null);
     if (contact !== 'answered') cancelSilence?.();
     contact = 'answered';
+    if (wasRefusing) events.emit('woke');
     // What a board says while it is being greeted was not asked by the poller.
     if (reading && !wire.driver().askPositions) events.emit('read', reading);
     if (!fault) return;

@@ -11,7 +11,7 @@ export type Release = ReturnType<typeof createRelease>;
 
 /** Brings to rest what lost inputs had set going, and leaves everyone else's motion alone. */
 export function createRelease(parts: MotionParts, intake: Intake, sender: Sender) {
-  const { clock, wiring, owners, board, queue, longMoves } = parts;
+  const { clock, wiring, owners, board, queue, longMoves, wire } = parts;
   const { positions } = board;
 
   /** A mirror goes with its leader. A joint that nobody commanded obeys programs and raw text. */
@@ -22,7 +22,9 @@ export function createRelease(parts: MotionParts, intake: Intake, sender: Sender
   const ownedBy = (isGone: IsGone, targets: readonly Target[]): Target[] =>
     targets.filter(({ channel }) => isGone(ownerOf(channel)));
 
-  function sendAtOnce(targets: Target[]): void {
+  function sendAtOnce(wanted: Target[]): void {
+    // One that the board cannot take would have the whole move dropped.
+    const targets = wanted.filter((target) => !wire.driver().findFault?.([target]));
     if (targets.length > 0) intake.force({ targets, timeMs: wiring().profile.timeRangeMs.min });
     sender.pump();
   }

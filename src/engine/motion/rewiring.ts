@@ -31,7 +31,7 @@ export function rewire(
   next: Wiring,
   { stop, adopt, releaseWheels }: Steps,
 ): void {
-  const { clock, log, board, owners } = parts;
+  const { clock, log, board, owners, ramps } = parts;
   const old = parts.wiring();
   const channelsWithOther = (...fields: (keyof Joint)[]): number[] =>
     [...old.channels].flatMap(([channel, { joint }]) => {
@@ -52,9 +52,11 @@ export function rewire(
     const isAllowed = rangeUs !== undefined && isWithin(to.pulseUs, rangeUs);
     return clock.nowMs() < endMs && (!isAllowed || replaced.includes(channel));
   });
+  const losesRamps = next.profile !== old.profile && ramps.dueMs() < Infinity;
   // In the old board's own words, and with the old neutrals.
   if (
     headsAstray ||
+    losesRamps ||
     waitingTargets(parts).some(isChanged) ||
     board.turningWheels().some(isDisowned)
   ) {

@@ -12,7 +12,7 @@ export function createStops(
   sender: Sender,
   release: Release,
 ) {
-  const { clock, atoms, events, board, wire, wiring } = parts;
+  const { clock, atoms, events, board, wire, wiring, ramps } = parts;
   /** A Stop has not reached the board, and is written as soon as a device is connected. */
   const owedAtom = atom(false);
   let isLeaving = false;
@@ -30,6 +30,8 @@ export function createStops(
   }
 
   connection.events.on('leaving', (waitFor) => {
+    // First, since a wheel whose ramp is cut short never reaches its neutral.
+    ramps.haltAll();
     const mayBeSendingNeutral = wiring().neutrals.length > 0 && wire.isBusy();
     if (board.turningWheels().length === 0 && !mayBeSendingNeutral && !sender.isHalting()) return;
     isLeaving = true;
@@ -57,6 +59,7 @@ export function createStops(
     // A wheel that was left turning has had no owner since.
     else release.wheels(() => true);
   });
+  events.on('woke', () => release.wheels(() => true));
 
   return {
     stop,
