@@ -149,3 +149,14 @@ test('a stall of the app is not taken for a write that timed out', async () => {
   await clock.advance(1000);
   expect(read(engine.connection.sessionAtom).state).toBe('connected');
 });
+
+test('Disconnect drops the moves and the text that were waiting, so that none is sent later', async () => {
+  const { engine, network, clock, line } = await startSimulatedApp({ baud: 9600 });
+  network.send('#1P1000T100\n#1P1100T100\n#1P1200T100');
+  engine.motion.raw(new Uint8Array(500));
+  await engine.connection.disconnect();
+  await engine.connection.connect();
+  network.send('#2P1500T100');
+  await clock.advance(5000);
+  expect(line.lines().filter((text) => /[#\0]/.test(text))).toEqual(['#1P1000T100', '#2P1500T100']);
+});

@@ -26,6 +26,22 @@ it('offers USB ports, prefers a CH34x, and asks udev only when /dev changes', as
   expect(list).toHaveBeenCalledTimes(1);
 });
 
+it.each([
+  ['Linux', 'ttyACM1', 'ttyACM0', 'usb-Pololu_Maestro_00123453-if0'],
+  ['macOS', 'tty.usbmodem001234531', 'tty.usbmodem001234533', undefined],
+])("on %s, offers only a Maestro's Command Port", async (_, command, ttl, pnpId) => {
+  const maestro = { vendorId: '1ffb', productId: '008a' };
+  jest.spyOn(files, 'readdir').mockResolvedValue([ttl, command] as never);
+  jest.spyOn(files, 'stat').mockResolvedValue({ rdev: 1, ino: 1, ctimeMs: 1 } as never);
+  jest.spyOn(SerialPort, 'list').mockResolvedValue([
+    { ...maestro, path: `/dev/${ttl}`, pnpId: pnpId && `${pnpId}2` },
+    { ...maestro, path: `/dev/${command}`, pnpId: pnpId && `${pnpId}0` },
+  ] as never);
+  expect(await createNodeSerial().list()).toMatchObject([
+    { name: `Maestro 12 (/dev/${command})`, isPreferred: true },
+  ]);
+});
+
 it('recovers from a failed look', async () => {
   jest.spyOn(files, 'readdir').mockRejectedValueOnce(new Error('EMFILE')).mockResolvedValue([]);
   const serial = createNodeSerial();
