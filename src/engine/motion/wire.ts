@@ -105,15 +105,23 @@ export function createWire(
 
   const queries = createQueries(clock, driver);
 
-  function onReplies(replies: Answer[]): void {
+  function onReplies(replies: Answer[], endsUnpolledBytes = false): void {
     for (const reply of replies) events.emit('reply', reply);
-    if (replies.length > 0) events.emit('heard');
+    // A binary driver reads only what it asks for itself, so any other answer ends with a silence.
+    const isAnswer = driver().isBinary
+      ? endsUnpolledBytes
+      : replies.some(({ isRoutine }) => !(isRoutine && kind.isRoutine));
+    if (isAnswer) events.emit('answered');
+    if (isAnswer || replies.length > 0) events.emit('heard');
   }
 
   atoms.sub(library.settings.atom, () => (byteMs = byteTimeMs(library.settings.get())));
   connection.events.on('data', (bytes) => {
     cancelSilence?.();
-    cancelSilence = clock.at(clock.nowMs() + REPLY_SILENCE_MS, () => onReplies(queries.flush()));
+    const isUnpolled = !kind.isRoutine;
+    cancelSilence = clock.at(clock.nowMs() + REPLY_SILENCE_MS, () =>
+      onReplies(queries.flush(), isUnpolled),
+    );
     onReplies(queries.decode(bytes));
   });
   events.on('reset', () => (session = null));

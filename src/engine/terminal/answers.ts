@@ -15,7 +15,7 @@ export function watchAnswers({ connection, motion }: Context): Answers {
   let prompt = '';
   let heard = '';
 
-  motion.events.on('heard', () => {
+  motion.events.on('answered', () => {
     if (awaited === 'reply') awaited = 'nothing';
   });
   connection.events.on('data', (bytes) => {
