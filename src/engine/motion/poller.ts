@@ -10,6 +10,9 @@ const EVERY_MS = { moving: 20, still: 100, health: 500, silent: 1000 };
 const RETRY_MS = [0, 0, 250];
 /** After raw bytes, the bus and its answers are the Terminal's for this long. */
 const TERMINAL_MS = 1000;
+/** Once moves have filled the wire for this long, this share of it goes to watching for alarms. */
+const STARVED_MS = 250;
+const STARVED_SHARE = 0.05;
 
 export interface PolledServo {
   channel: number;
@@ -30,9 +33,14 @@ interface Ask extends Question {
   onEnded?(): void;
 }
 
+const longestDue = (servos: PolledServo[], byMs: number): PolledServo | undefined =>
+  servos
+    .filter(({ checkAtMs }) => checkAtMs <= byMs)
+    .sort((a, b) => a.checkAtMs - b.checkAtMs || 0)[0];
+
 export type Poller = ReturnType<typeof createPoller>;
 
-/** Asks servos how they are, one question at a time, while the wire has nothing else to carry. */
+/** Asks servos how they are, one question at a time, in the gaps between moves. */
 export function createPoller(
   { clock, events, wiring, wire }: Pick<MotionParts, 'clock' | 'events' | 'wiring' | 'wire'>,
   connection: Connection,
@@ -44,6 +52,8 @@ export function createPoller(
   let positionsAtMs = -Infinity;
   let hurriesUntilMs = -Infinity;
   let quietUntilMs = -Infinity;
+  /** When a question may next go ahead of the moves. */
+  let cutsInAtMs = Infinity;
 
   function servoOf(channel: number): PolledServo {
     const unasked = {
@@ -105,6 +115,7 @@ export function createPoller(
     const crossedAtMs = wire.landsAtMs([ask.frame]) + answersMs;
     if (crossedAtMs > untilMs) return untilMs;
     round.shift();
+    cutsInAtMs = nowMs + STARVED_MS;
     for (const channel of ask.channels) servoOf(channel).wasAsked = true;
     const busFreeAtMs = answersMs > 0 ? crossedAtMs : -Infinity;
     open = {
@@ -135,10 +146,15 @@ export function createPoller(
       positionsAtMs = nowMs + (nowMs < hurriesUntilMs ? EVERY_MS.moving : EVERY_MS.still);
       asks.push(...positionsOf(all.filter(isAnswering).map(({ channel }) => channel)));
     }
-    const [due] = all
-      .filter(({ checkAtMs }) => checkAtMs <= nowMs)
-      .sort((a, b) => a.checkAtMs - b.checkAtMs || 0);
+    const due = longestDue(all, nowMs);
     return due ? [...asks, ...checkOf(due)] : asks;
+  }
+
+  /** Only what an alarm needs. It is a missed position that shows silence. */
+  function planWatch(): Ask[] {
+    const found = wiring().profile.hasFeedback ? polled().filter(({ reading }) => reading) : [];
+    const due = longestDue(found, clock.nowMs() - STARVED_MS);
+    return due ? [...positionsOf(isAnswering(due) ? [due.channel] : []), ...checkOf(due)] : [];
   }
 
   const nextRoundMs = (): number =>
@@ -175,6 +191,7 @@ export function createPoller(
   events.on('reset', () => {
     for (const ask of [open?.ask, ...round.splice(0), ...errands.splice(0)]) ask?.onEnded?.();
     open = null;
+    cutsInAtMs = Infinity;
     servos.clear();
   });
 
@@ -199,6 +216,16 @@ export function createPoller(
       if (clock.nowMs() < quietUntilMs && errands.length === 0)
         return Math.min(untilMs, quietUntilMs);
       return Math.min(untilMs, askNext(planRound, untilMs) ?? nextRoundMs());
+    },
+
+    /** Writes a question ahead of the moves, if they have long left no gap. Says whether it did. */
+    cutIn(): boolean {
+      const nowMs = clock.nowMs();
+      if (nowMs < Math.max(cutsInAtMs, quietUntilMs, open?.endsAtMs ?? 0)) return false;
+      askNext(planWatch);
+      const takesMs = open && open.endsAtMs - PATIENCE_MS - nowMs;
+      cutsInAtMs = nowMs + (takesMs ? takesMs / STARVED_SHARE : STARVED_MS);
+      return open !== null;
     },
 
     /** For a move that must know where these are. Returns until when it waits, if it has to. */

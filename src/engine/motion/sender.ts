@@ -123,7 +123,7 @@ export function createSender(parts: MotionParts, onPumped: () => void) {
 
     const inTurn = longMoves.peek(nowMs) ?? queue.peek();
     const neutral = queue.peekAhead(board.turningWheels());
-    if (!neutral && ramps.writeAheadOf(inTurn?.entry)) return;
+    if (!neutral && (poller.cutIn() || ramps.writeAheadOf(inTurn?.entry))) return;
     if (!inTurn) return wakeAt(readiness.fill(Math.min(longMoves.dueMs(), ramps.dueMs())));
     const readyMs = Math.max(nowMs, board.readyAtMs());
     if (neutral && readyMs > nowMs + NEUTRAL_PATIENCE_MS) {
@@ -176,6 +176,8 @@ export function createSender(parts: MotionParts, onPumped: () => void) {
 
   events.on('progressed', pump);
   events.on('due', pump);
+  // Or a poll would pass for a Stop that is still on its way.
+  events.on('asked', () => (latest = 'command'));
   events.on('reply', ({ endsProgram }) => {
     if (endsProgram) board.noteProgram();
   });

@@ -160,6 +160,26 @@ describe.each(['feetech-sts', 'feetech-scs', 'lx-16a'] as const)('%s', (board) =
   });
 });
 
+test.each(['heat', 'unplugged'] as const)(
+  'trouble (%s) raises its alarm while a stream fills the wire, and the stream keeps nearly all of it',
+  async (trouble) => {
+    const { engine, bench, clock, send } = await startOnVirtualBoard('lx-16a');
+    let count = 0;
+    async function stream(forMs: number) {
+      for (const endMs = clock.nowMs() + forMs; clock.nowMs() < endMs; count++) {
+        await send([1, 2, 3, 4, 5, 6].map((id) => `#${id}P${400 + (count % 99)}`).join(''), 5);
+      }
+    }
+    await stream(500);
+    let movingMs = 0;
+    engine.motion.events.on('written', ({ move }) => (movingMs += engine.motion.wireTimeMs(move)));
+    bench.setServoTrouble(trouble);
+    await stream(4000);
+    expect(engine.servos.alarms()).toEqual([expect.stringMatching(/^Servo 1 /)]);
+    expect(movingMs / 4000).toBeGreaterThan(0.94);
+  },
+);
+
 test('an overloaded STS servo raises an alarm, and shows its load', async () => {
   const { engine, bench, clock } = await startOnVirtualBoard('feetech-sts');
   bench.setServoTrouble('overload');
