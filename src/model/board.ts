@@ -1,5 +1,4 @@
 import type { UsbName } from '../ports/usbIds';
-import type { VirtualFirmware } from '../ports/virtualBoard';
 import type { Range } from '../support/check';
 import { CHIP_CHANNELS, MOST_CHIPS } from './pca9685';
 import { ANY_CHANNEL, PULSE_RANGE_US } from './pose';
@@ -23,14 +22,14 @@ export interface MemoryTraits {
 }
 
 /** What a board can do, as plain data. How to tell it is its driver's business. */
-interface Traits {
+interface Traits<Firmware extends string = string> {
   label: string;
   /** A line on wiring and power. */
   advice: string;
   /** What it is usually seen as over USB. */
   usbName: UsbName | null;
   /** Picks the driver, and the virtual board. */
-  firmware: VirtualFirmware;
+  firmware: Firmware;
   channels: Range;
   /** Those that are shown at first, where that is not all. The others are spare. */
   usualChannels?: Range;
@@ -69,7 +68,7 @@ interface Traits {
 
 const OWN_SUPPLY = 'USB cannot power servos: give them 5-6 V of their own.';
 
-const STANDARD: Traits = {
+const STANDARD: Traits<'standard'> = {
   label: 'Standard',
   advice: `The 16-channel board that reads #1P1500T100. ${OWN_SUPPLY}`,
   usbName: 'CH340',
@@ -97,7 +96,7 @@ const STANDARD: Traits = {
   pinBaud: null,
 };
 
-const torobot = (channelCount: number): Traits => ({
+const torobot = (channelCount: number): Traits<'torobot'> => ({
   ...STANDARD,
   label: `Torobot USC-${channelCount}`,
   advice: `The servo supply goes to VS and GND. ${OWN_SUPPLY}`,
@@ -113,7 +112,7 @@ const torobot = (channelCount: number): Traits => ({
   pinBaud: 9600,
 });
 
-const rtrobot = (channelCount: number): Traits => ({
+const rtrobot = (channelCount: number): Traits<'rtrobot'> => ({
   ...torobot(channelCount),
   label: `RTrobot ${channelCount}`,
   advice: `The servo supply goes to the screw terminal. ${OWN_SUPPLY}`,
@@ -136,7 +135,7 @@ const BINARY: Traits = {
   takesLines: false,
 };
 
-const maestro = (channelCount: 6 | 12 | 18 | 24): Traits => ({
+const maestro = (channelCount: 6 | 12 | 18 | 24): Traits<'maestro'> => ({
   ...BINARY,
   label: `Pololu ${channelCount === 6 ? 'Micro' : 'Mini'} Maestro ${channelCount}`,
   advice:
@@ -270,10 +269,10 @@ const BOARDS = {
     programsNote: 'An SSC-32 plays stored programs only with its GP firmware.',
     baud: 9600,
   },
-} satisfies Record<string, Traits>;
+} as const satisfies Record<string, Traits>;
 
 export type BoardName = keyof typeof BOARDS;
-export type BoardProfile = Traits & { name: BoardName };
+export type BoardProfile = Traits<(typeof BOARDS)[BoardName]['firmware']> & { name: BoardName };
 export const BOARD_NAMES = Object.keys(BOARDS) as BoardName[];
 export const BOARD_PROFILES = Object.fromEntries(
   BOARD_NAMES.map((name) => [name, { ...BOARDS[name], name }]),

@@ -3,26 +3,12 @@ import type { Cancel } from '../support/cancel';
 /** Its id among the serial port's devices. */
 export const VIRTUAL_DEVICE_ID = 'virtual';
 
-export type VirtualFirmware =
-  | 'standard'
-  | 'firmata'
-  | 'firmata-pca9685'
-  | 'maestro'
-  | 'feetech-sts'
-  | 'feetech-scs'
-  | 'lx-16a'
-  | 'hiwonder-lsc'
-  | 'torobot'
-  | 'rtrobot'
-  | 'ssc-32'
-  | 'zhongling';
-
 /** What befalls the first bus servo. When it is `alone`, the others are unplugged. */
 export const SERVO_TROUBLES = ['none', 'heat', 'overload', 'unplugged', 'alone'] as const;
 export type ServoTrouble = (typeof SERVO_TROUBLES)[number];
 
 export interface VirtualBoardStatus {
-  firmware: VirtualFirmware;
+  firmware: string;
   channelCount: number;
   pluggedIn: boolean;
   /** Plugged in, or unplugged with no real device opened since. */
@@ -48,7 +34,7 @@ export interface VirtualBoard {
   status(): VirtualBoardStatus;
   onChange(listener: () => void): Cancel;
   horns(): Horn[];
-  setFirmware(firmware: VirtualFirmware, channelCount: number): void;
+  setFirmware(firmware: string, channelCount: number): void;
   /** Plugging it in is also how a user asks for it on a phone. */
   setPluggedIn(pluggedIn: boolean): void;
   setRefusesPermission(refuses: boolean): void;

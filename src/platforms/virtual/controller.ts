@@ -1,5 +1,5 @@
 import type { Clock } from '../../ports/clock';
-import type { ServoTrouble, VirtualFirmware } from '../../ports/virtualBoard';
+import type { ServoTrouble } from '../../ports/virtualBoard';
 import { scsFirmware, stsFirmware } from './firmware/feetech';
 import { firmataFirmware, firmataPca9685Firmware } from './firmware/firmata';
 import type { Firmware, Hardware } from './firmware/firmware';
@@ -22,7 +22,7 @@ interface Model {
   boot(hardware: Hardware): Firmware;
 }
 
-const MODELS: Record<VirtualFirmware, Model> = {
+const MODELS: Record<string, Model> = {
   standard: { firstChannel: 1, boot: standardFirmware },
   firmata: { firstChannel: 2, hornCount: 18, baud: 57600, boot: firmataFirmware },
   'firmata-pca9685': { firstChannel: 0, hornCount: 32, baud: 57600, boot: firmataPca9685Firmware },
@@ -47,10 +47,12 @@ export interface Controller {
 
 export function createController(
   clock: Clock,
-  model: { firmware: VirtualFirmware; channelCount: number },
+  model: { firmware: string; channelCount: number },
   events: { onReply(text: string): void; onHornsChanged(): void; trouble(): ServoTrouble },
 ): Controller {
-  const { firstChannel, hornCount = model.channelCount, baud, boot } = MODELS[model.firmware];
+  const known = MODELS[model.firmware];
+  if (!known) throw new Error(`No virtual board has the firmware ${model.firmware}`);
+  const { firstChannel, hornCount = model.channelCount, baud, boot } = known;
   const channels = Array.from({ length: hornCount }, (_, index) => firstChannel + index);
   const horns = createHorns(clock, channels, events.onHornsChanged);
   const firmware = boot({ clock, horns, reply: events.onReply, trouble: events.trouble });
