@@ -54,12 +54,13 @@ export const offsetUs = ({ lowUs, middleUs, highUs }: Share, value: number): num
 /** The value that comes nearest to these offsets or, with none, to the joints' homes. */
 export function nearestValue(
   shares: readonly Share[],
-  wantedUs: (jointId: number) => number = () => 0,
+  wantedUs: (share: Share) => number = () => 0,
 ): number {
   let along = 0;
   let squares = 0;
-  for (const { jointId, lowUs, middleUs, highUs } of shares) {
-    const awayUs = wantedUs(jointId) - middleUs;
+  for (const share of shares) {
+    const { lowUs, middleUs, highUs } = share;
+    const awayUs = wantedUs(share) - middleUs;
     const reachUs = awayUs * (highUs - middleUs) < 0 ? middleUs - lowUs : highUs - middleUs;
     along += awayUs * reachUs;
     squares += reachUs * reachUs;

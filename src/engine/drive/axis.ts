@@ -32,7 +32,7 @@ export function createAxis(
   let gap = 0;
   let isHeld = false;
 
-  function wanted({ rest }: Dial): number {
+  function wanted(rest: number): number {
     const shaped = shape(control, deflection);
     return springs ? rest + shaped * (1 - Math.sign(shaped) * rest) : shaped;
   }
@@ -45,7 +45,7 @@ export function createAxis(
       deflection = clamp(deflection + push * sweep, SWING);
       if (mode === 'rate') aim = clamp(aim + shape(control, deflection) * sweep, SWING);
       else {
-        const goal = wanted(dial!);
+        const goal = wanted(dial!.rest());
         gap = toward(clamp(gap, between(0, aim - goal)), 0, CATCH_UP_PER_MS * elapsedMs);
         aim = goal + gap;
       }
@@ -75,7 +75,7 @@ export function createAxis(
       if (!isHeld || hand.input !== input) {
         if (!dial || dial.hasWheels) aim = found.value.read();
         [dial, isHeld, hand.input] = [found.value, true, input];
-        gap = aim - wanted(dial);
+        gap = aim - wanted(dial.rest());
         dial.take(hand);
       }
       mixer.wake();

@@ -8,7 +8,7 @@ import type { Input } from '../motion/inputs';
 /** Servos take a pulse this often. */
 const TICK_MS = 20;
 /** A hand does not wait for the next tick, but lines come no closer than this. */
-const LEAST_GAP_MS = 8;
+const LEAST_GAP_MS = 3;
 /** After a longer stall, motion carries on from where it was: catching up would be a jump. */
 const MAX_LATE_MS = 60;
 const RECHECK_MS = 5;

@@ -6,6 +6,7 @@ import {
   type Control,
   type ControlId,
 } from '../../model/controls';
+import type { Pose } from '../../model/pose';
 import { check } from '../../support/check';
 import { ok, type Result } from '../../support/result';
 import type { Context } from '../context';
@@ -36,6 +37,12 @@ export function createControls({ atoms, library }: Context) {
     all,
     /** The joints that the axes move. */
     jointIds: (): number[] => [...new Set(Object.values(all()).flatMap(jointsOf))],
+    /** What a walk ends in. Empty for a robot with no gaits. */
+    standPose(wantedId: string | null = null): Pose {
+      const ids = Object.values(all()).map(({ job }) => (job?.kind === 'gaits' ? job.stand : null));
+      const steps = library.sequences.find(wantedId ?? ids.find(Boolean) ?? '')?.steps;
+      return steps?.length ? steps.poseAfter(steps.length - 1) : {};
+    },
     /** Returns its undo. */
     change(changes: readonly ControlChange[]): Result<() => void> {
       const robotId = library.robots.openId();

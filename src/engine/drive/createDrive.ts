@@ -16,8 +16,8 @@ export type Drive = ReturnType<typeof createDrive>;
 export function createDrive(context: Context, actions: Actions) {
   const controls = createControls(context);
   const mixer = createMixer(context);
-  const dials = createDials(context, mixer);
-  const walker = createWalker(context, mixer);
+  const dials = createDials(context, mixer, controls);
+  const walker = createWalker(context, mixer, controls);
   const holds = createHolds(context, controls, hire);
 
   function hire(control: Control, onLost: () => void): Worker | null {

@@ -5,6 +5,7 @@ import type { Cancel } from '../../support/cancel';
 import { ok, refuse, type Result } from '../../support/result';
 import type { Context } from '../context';
 import type { Input } from '../motion/inputs';
+import type { Controls } from './controls';
 import type { Layer, Mixer } from './mixer';
 
 export type DialJob = Extract<Job, { kind: 'joint' | 'mix' }>;
@@ -23,11 +24,19 @@ export interface Hand {
 /** A mix with its value. A single joint is a mix of one, between its limits. */
 export type Dial = ReturnType<typeof createDial>;
 
-function createDial(mixer: Mixer, shares: Share[], diversion?: (value: number) => void) {
+function createDial(
+  mixer: Mixer,
+  shares: Share[],
+  restValue: () => number,
+  diversion?: (value: number) => void,
+) {
   const hasWheels = shares.some(({ isWheel }) => isWheel);
   let hand: Hand | null = null;
   let value = 0;
+  let rest = restValue();
   let areWheelsStill = false;
+
+  const restUs = (share: Share): number => (share.isWheel ? 0 : offsetUs(share, rest));
 
   function setOffsets(): void {
     shares.forEach((share, index) => {
@@ -44,6 +53,7 @@ function createDial(mixer: Mixer, shares: Share[], diversion?: (value: number) =
   const layer: Layer = {
     jointIds: diversion ? [] : shares.map(({ jointId }) => jointId),
     offsetsUs: [],
+    restsUs: [],
     advance(elapsedMs) {
       const turned = hand!.turn(value, elapsedMs);
       if (turned === null) return false;
@@ -55,13 +65,13 @@ function createDial(mixer: Mixer, shares: Share[], diversion?: (value: number) =
     onLost: () => passTo(null),
   };
 
+  const presentUs = (share: Share): number =>
+    mixer.unexplainedUs(share.jointId, layer) + (mixer.isWalked(share.jointId) ? restUs(share) : 0);
   /** With no hand on it, the value that best fits where its joints are. */
-  const read = (): number =>
-    hand && !areWheelsStill ? value : nearestValue(shares, (id) => mixer.unexplainedUs(id, layer));
+  const read = (): number => (hand && !areWheelsStill ? value : nearestValue(shares, presentUs));
 
   return {
-    /** Where its joints are nearest to home. */
-    rest: nearestValue(shares),
+    rest: (): number => rest,
     hasWheels,
     read,
     hand: (): Hand | null => hand,
@@ -70,7 +80,11 @@ function createDial(mixer: Mixer, shares: Share[], diversion?: (value: number) =
       value = read();
       areWheelsStill = false;
       setOffsets();
-      if (!hand) mixer.add(layer);
+      if (!hand) {
+        rest = restValue();
+        layer.restsUs = shares.map(restUs);
+        mixer.add(layer);
+      }
       passTo(next);
       mixer.wake();
     },
@@ -86,7 +100,11 @@ function createDial(mixer: Mixer, shares: Share[], diversion?: (value: number) =
 
 export type Dials = ReturnType<typeof createDials>;
 
-export function createDials({ atoms, library, joints, motion }: Context, mixer: Mixer) {
+export function createDials(
+  { atoms, library, joints, motion }: Context,
+  mixer: Mixer,
+  controls: Controls,
+) {
   /** By the id of a mix or a joint. */
   const dials = new Map<string | number, { dial: Dial; extremes: Extremes }>();
   const diversions = new Map<string | number, (value: number) => void>();
@@ -100,6 +118,15 @@ export function createDials({ atoms, library, joints, motion }: Context, mixer: 
     if (typeof id === 'string') return library.mixes.find(id);
     const rangeUs = joints.wiring().joints.get(id)?.own.rangeUs;
     return rangeUs && { low: { [id]: rangeUs.min }, high: { [id]: rangeUs.max } };
+  }
+
+  /** Where its joints are nearest to home or, on a robot that walks, to Stand. */
+  function restOf(shares: Share[]): number {
+    const stand = controls.standPose();
+    return nearestValue(shares, ({ jointId, isWheel }) => {
+      const { homeUs } = joints.wiring().jointOf(jointId);
+      return isWheel ? 0 : (stand[jointId] ?? homeUs) - homeUs;
+    });
   }
 
   atoms.sub(joints.wiringAtom, () => dials.clear());
@@ -138,7 +165,7 @@ export function createDials({ atoms, library, joints, motion }: Context, mixer: 
         shares.some(({ jointId }) => wiring.jointOf(jointId).channel === channel),
       );
       if (locked !== undefined) return refuseLocked(locked);
-      const dial = createDial(mixer, shares, diversions.get(id));
+      const dial = createDial(mixer, shares, () => restOf(shares), diversions.get(id));
       dials.set(id, { dial, extremes });
       return ok(dial);
     },

@@ -15,6 +15,8 @@ export interface Layer {
   jointIds: readonly number[];
   /** From each of those joints' homes. */
   offsetsUs: number[];
+  /** The same at rest, which a walk already includes. Null for the walk itself. */
+  restsUs: number[] | null;
   /** Moves on by that long, and says whether that changed anything. */
   advance(elapsedMs: number): boolean;
   /** It is out of the pose, since one of its joints was taken or everything was stopped. */
@@ -25,6 +27,7 @@ export interface Layer {
 interface Driven {
   wired: WiredJoint;
   isWheel: boolean;
+  isWalked: boolean;
   sumUs: number;
   atUs: number;
   /** What is left of the way from where it was found. */
@@ -32,6 +35,9 @@ interface Driven {
   /** On the wire. */
   sentUs: number | null;
 }
+
+const addedUs = ({ offsetsUs, restsUs }: Layer, index: number, isWalked: boolean): number =>
+  offsetsUs[index]! - (isWalked && restsUs ? restsUs[index]! : 0);
 
 /** Adds up the layers, and sends the sum as one input, so that all fingers share each line. */
 export type Mixer = ReturnType<typeof createMixer>;
@@ -41,6 +47,7 @@ export function createMixer(context: Context) {
   const layers = new Set<Layer>();
   const driven = new Map<number, Driven>();
   let wiring = joints.wiring();
+  let walk: Layer | null = null;
 
   const input: Input = {
     stream: { isSteered: true },
@@ -70,12 +77,16 @@ export function createMixer(context: Context) {
     return driven.get(joint.id)?.atUs ?? clamp(foundUs, own.rangeUs);
   }
 
+  const isWalked = (id: number): boolean =>
+    !!walk && layers.has(walk) && walk.jointIds.includes(id);
+
   /** How far a joint is from where the layers, but for one, would put it. */
   function unexplainedUs(id: number, without?: Layer): number {
     const wired = wiring.joints.get(id)!;
     let wantedUs = wired.own.joint.homeUs;
     for (const layer of layers) {
-      if (layer !== without) wantedUs += layer.offsetsUs[layer.jointIds.indexOf(id)] ?? 0;
+      const index = layer === without ? -1 : layer.jointIds.indexOf(id);
+      if (index >= 0) wantedUs += addedUs(layer, index, isWalked(id));
     }
     return whereIs(wired) - clamp(wantedUs, wired.own.rangeUs);
   }
@@ -84,7 +95,15 @@ export function createMixer(context: Context) {
     const wired = wiring.joints.get(id)!;
     const isWheel = isContinuous(wired);
     const gapUs = isWheel ? 0 : unexplainedUs(id);
-    driven.set(id, { wired, isWheel, sumUs: 0, atUs: whereIs(wired), gapUs, sentUs: null });
+    driven.set(id, {
+      wired,
+      isWheel,
+      isWalked: isWalked(id),
+      sumUs: 0,
+      atUs: whereIs(wired),
+      gapUs,
+      sentUs: null,
+    });
   }
 
   /** Says whether it has further to go. */
@@ -106,10 +125,11 @@ export function createMixer(context: Context) {
       isMoving = true;
       layer.jointIds.forEach((id) => driven.has(id) || pickUp(id));
     });
-    layers.forEach(({ jointIds, offsetsUs }) => {
+    layers.forEach((layer) => {
+      const { jointIds } = layer;
       for (let index = 0; index < jointIds.length; index++) {
         const one = driven.get(jointIds[index]!);
-        if (one) one.sumUs += offsetsUs[index]!;
+        if (one) one.sumUs += addedUs(layer, index, one.isWalked);
       }
     });
     const targets: Target[] = [];
@@ -160,9 +180,11 @@ export function createMixer(context: Context) {
     /** Its joints are eased from where they are, whatever it wants of them. */
     add(layer: Layer): void {
       layers.add(layer);
+      if (!layer.restsUs) walk = layer;
       layer.jointIds.forEach(pickUp);
       beat.wake();
     },
+    isWalked,
     unexplainedUs,
   };
 }

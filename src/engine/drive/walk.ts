@@ -38,6 +38,7 @@ export function createWalk(legs: readonly WiredJoint[], standPose: Pose, onLost:
   const layer: Layer = {
     jointIds,
     offsetsUs,
+    restsUs: null,
     onLost,
     advance(elapsedMs) {
       if (isStanding()) return false;

@@ -3,6 +3,7 @@ import type { StepList } from '../../model/stepList';
 import { DONE, refuse, type Result } from '../../support/result';
 import type { Context } from '../context';
 import { findStepFaults } from '../library/sequences/faults';
+import type { Controls } from './controls';
 import type { Worker } from './holds';
 import type { Mixer } from './mixer';
 import { createWalk, type Walk } from './walk';
@@ -19,7 +20,11 @@ interface Push {
 }
 
 /** Picks one gait, and its speed, from all the axes that hold gaits. */
-export function createWalker({ atoms, library, joints }: Context, mixer: Mixer) {
+export function createWalker(
+  { atoms, library, joints }: Context,
+  mixer: Mixer,
+  controls: Controls,
+) {
   const pushes = new Map<ControlId, Push>();
   let walk: Walk | null = null;
   let gait: { controlId: ControlId; name: string; steps: StepList; speed: number } | null = null;
@@ -37,9 +42,7 @@ export function createWalker({ atoms, library, joints }: Context, mixer: Mixer) 
     const legs = [...joints.wiring().joints.values()].filter(
       ({ joint, leader }) => !leader && [...jointIds, ...walkingIds].includes(joint.id),
     );
-    const standing = library.sequences.find(stand ?? '')?.steps;
-    const standPose = standing?.length ? standing.poseAfter(standing.length - 1) : {};
-    const next = createWalk(legs, standPose, () => {
+    const next = createWalk(legs, controls.standPose(stand), () => {
       if (walk !== next) return;
       walk = gait = null;
       pushes.forEach(({ onLost }) => onLost());

@@ -3,7 +3,8 @@ import { BOARD_PROFILES, channelsOf, type BoardName, type BoardProfile } from '.
 import { controlOf, type ControlId } from '../controls';
 import { makeGaits } from '../gaits/makeGaits';
 import { defaultJoint, type Joint } from '../joint';
-import { poseOfAngles, pulseAtAngle } from '../linkage/angles';
+import { anglesOfPose, poseOfAngles, pulseAtAngle } from '../linkage/angles';
+import type { Angles } from '../linkage/figure';
 import type { RobotDraft } from '../robot';
 import type { Step } from '../sequence';
 import { StepList } from '../stepList';
@@ -101,6 +102,14 @@ export function robotFrom(name: TemplateName, board?: BoardName): Result<RobotDr
   const sequences = listOf(template.sequences, (steps) => ({
     steps: StepList.of(steps.map((step) => stepOf(step, template, wiring))),
   }));
+  const standing = anglesOfPose(
+    gaits.value.find(({ gait }) => gait?.move === 'stand')?.steps.poseAfter(0) ?? {},
+    wiring,
+  );
+  const fromStand = (angles: Angles): Angles =>
+    Object.fromEntries(
+      Object.entries(angles).map(([id, degrees]) => [id, degrees + (standing[Number(id)] ?? 0)]),
+    );
 
   return ok({
     name: template.title,
@@ -112,8 +121,8 @@ export function robotFrom(name: TemplateName, board?: BoardName): Result<RobotDr
     poses: listOf(template.poses, (angles) => ({ values: poseOfAngles(angles, wiring) })),
     sequences: [...gaits.value, ...sequences].map((one, createdAt) => ({ ...one, createdAt })),
     mixes: listOf(template.mixes, ([low, high]) => ({
-      low: poseOfAngles(low, wiring),
-      high: poseOfAngles(high, wiring),
+      low: poseOfAngles(fromStand(low), wiring),
+      high: poseOfAngles(fromStand(high), wiring),
     })),
     controls: Object.entries(template.controls).map(([id, binding]) =>
       controlOf(id as ControlId, binding),

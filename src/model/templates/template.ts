@@ -35,7 +35,7 @@ export interface Template {
   poses: Record<string, Angles>;
   /** The first shows it off, unless it walks. */
   sequences: Record<string, TemplateStep[]>;
-  /** The two extremes of each. */
+  /** The two extremes of each. A walker's count from Stand. */
   mixes: Record<string, [low: Angles, high: Angles]>;
   /** What the Drive tab holds. */
   controls: Partial<Record<ControlId, Binding>>;

@@ -75,9 +75,11 @@ test('legs that lie far from Stand are eased into the walk', async () => {
   expect(largestStep([600, ...app.takePulses(2)])).toBeLessThanOrEqual(45);
 });
 
-test('a mix adds to the walk', async () => {
+test('a mix that was captured around Stand adds only its own movement to the walk', async () => {
   const app = await startWalker();
-  app.bind('fader-1', app.addMix('Lean', { 2: 1400 }, { 2: 1600 }), DIRECT);
+  app.bind('fader-1', app.addMix('Lean', { 2: 1450 }, { 2: 1650 }), DIRECT);
+  await app.push(0, 1);
+  expect(app.drive.read('fader-1')).toBeCloseTo(0);
   await app.hold({ 'left-y': 1, 'fader-1': 1 });
   expect(app.pulses()[2]).toBe(1900);
   await app.lift();

@@ -1,9 +1,10 @@
 import { version } from 'react-native-nitro-modules/package.json';
+import { WINDOW } from './fabric';
 
 /** Its C++ half, reduced to light styles and the list of views that it holds raw pointers to. */
 export function createUnistyles() {
   const linkedTags = new Set<number>();
-  const runtime = { fontScale: 1 };
+  const runtime = { fontScale: 1, screen: WINDOW };
   let theme;
 
   const objects = {
