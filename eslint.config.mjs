@@ -27,7 +27,7 @@ const LAYERS = {
   engine: { folders: ['formats', 'model', 'ports'], without: PLAIN },
   api: { folders: ['engine', 'formats', 'model', 'ports'], without: PLAIN },
   client: { folders: [], typesFrom: ['api'], without: PLAIN },
-  host: { folders: ['api', 'client', 'ports'], typesFrom: ['engine'], without: REACT },
+  host: { folders: ['client', 'ports'], without: REACT },
   ui: { folders: [], without: NODE },
   screens: { folders: ['ui', 'model'], typesFrom: ['api', 'client', 'ports'], without: NODE },
   'platforms/shared': { folders: ['ports'], without: PLAIN },
@@ -41,7 +41,7 @@ const LAYERS = {
     without: [],
   },
   cli: {
-    folders: ['host', 'engine', 'formats', 'model', 'ports', 'platforms'],
+    folders: ['host', 'client', 'api', 'engine', 'formats', 'model', 'ports', 'platforms'],
     without: REACT,
   },
 };
@@ -96,7 +96,7 @@ export default defineConfig(
   },
   // A factory's type is inferred from the object that it returns, so each member is declared once.
   {
-    files: ['src/{api,engine,cli/remote}/**'],
+    files: ['src/{api,engine,cli/remote,cli/connect}/**'],
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' },
   },
   Object.entries(LAYERS).map(direction),

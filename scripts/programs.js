@@ -12,6 +12,7 @@ const SYSTEM_PROGRAMS = {
   chromium: {},
   nc: { apt: 'netcat-openbsd', dnf: 'netcat', pacman: 'openbsd-netcat' },
   oscsend: { apt: 'liblo-tools', dnf: 'liblo', pacman: 'liblo' },
+  ip: { apt: 'iproute2', dnf: 'iproute', pacman: 'iproute2' },
 };
 
 /** From conda-forge, since Debian has these too old or not at all. */

@@ -1,4 +1,5 @@
 import { SCREENS, type Input } from '../engine/motion/inputs';
+import type { Guest } from '../engine/sharing/createSharing';
 import { createListeners } from '../support/listeners';
 import { ok, refuse, type Result } from '../support/result';
 
@@ -13,13 +14,15 @@ export const ON_ANY_ROBOT = { onAnyRobot: true };
 /** What the engine keeps for one client. */
 export type Caller = ReturnType<typeof createCaller>;
 
-export function createCaller(openRobotId: () => string) {
+export function createCaller(openRobotId: () => string, guest?: Guest) {
   const undos = new Map<number, Undo>();
   const leaving = createListeners();
   let undoCount = 0;
   const input: Input = { parent: SCREENS };
 
   return {
+    /** Undefined for a screen of this device. */
+    guest,
     /** For what this client holds. It is released as soon as the client leaves or falls silent. */
     input,
     /** Swaps an undo for a number, which the client can give to `app.undo`. */

@@ -18,6 +18,7 @@ import { sequencesApi } from './sequences';
 import { servosApi } from './servos';
 import { templatesApi } from './templates';
 import { showsApi } from './shows';
+import { sharingApi } from './sharing';
 import { virtualBoardApi } from './virtualBoard';
 
 /** All that a client can do and see, by area. It is made anew for each client. */
@@ -42,6 +43,7 @@ export const createApi = (engine: Engine, caller: Caller) => ({
   servos: servosApi(engine),
   templates: templatesApi(engine, caller),
   shows: showsApi(engine, caller),
+  sharing: sharingApi(engine, caller),
   virtualBoard: virtualBoardApi(engine),
 });
 

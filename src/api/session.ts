@@ -1,4 +1,5 @@
 import type { Engine } from '../engine/createEngine';
+import type { Guest } from '../engine/sharing/createSharing';
 import { check } from '../support/check';
 import { DONE, messageOf, ok, refuse, type Result } from '../support/result';
 import { createCaller } from './caller';
@@ -19,8 +20,9 @@ export interface Session {
   close(): void;
 }
 
-export function openSession(engine: Engine, deliver: Deliver): Session {
-  const caller = createCaller(engine.library.robots.openId);
+export function openSession(engine: Engine, deliver: Deliver, guest?: Guest): Session {
+  const caller = createCaller(engine.library.robots.openId, guest);
+  if (guest?.isScreen !== false) caller.onLeave(engine.screens.add(caller));
   const feed = createFeed(engine, deliver);
   const commands = new Map<string, Command>();
   const topics = new Map<string, Topic<unknown, unknown>>();
@@ -31,13 +33,17 @@ export function openSession(engine: Engine, deliver: Deliver): Session {
     }
   }
 
-  const release = (): void => engine.motion.release((input) => input === caller.input);
+  function release(): void {
+    engine.motion.release((input) => input === caller.input);
+    engine.screens.noteSilent(caller);
+  }
 
   async function run(name: string, given: unknown): Promise<Result<unknown>> {
     const command = commands.get(name);
     if (!command) return refuse('there is no such command');
     if (engine.atoms.get(engine.startupAtom).phase !== 'ready') return refuse('it has not started');
     const args = check(command.args, given);
+    engine.screens.noteUse(caller);
     try {
       return args.ok ? (((await command.run(...args.value)) as Result | undefined) ?? DONE) : args;
     } catch (error) {

@@ -6,6 +6,7 @@ import { PaceSchema } from '../model/pace';
 import { LINE_ENDINGS } from '../model/preferences';
 import { CommandDraftSchema, InputModeSchema, SavedCommandSchema } from '../model/savedCommand';
 import { wholeNumber } from '../support/check';
+import { attempt } from '../support/result';
 import { command, topic, topicFor } from './define';
 
 export function logApi({ log, clock }: Engine) {
@@ -52,7 +53,10 @@ export const terminalApi = ({ terminal, connection, library, joints }: Engine) =
   sendBreak: command([], terminal.signals.sendBreak),
 });
 
-export const recorderApi = ({ terminal: { recorder } }: Engine) => ({
+/** As much as a phone passes on in a few milliseconds. */
+const RECORDING_PIECE_BYTES = 32_768;
+
+export const recorderApi = ({ ports, terminal: { recorder } }: Engine) => ({
   current: topic(recorder.currentAtom),
   failure: topic(recorder.failureAtom),
   dismissFailure: command([], recorder.dismissFailure),
@@ -60,5 +64,9 @@ export const recorderApi = ({ terminal: { recorder } }: Engine) => ({
   stop: command([], recorder.stop),
   flush: command([], recorder.flush),
   list: command([], recorder.list),
+  /** The piece that starts at this offset. An empty one is the last. */
+  read: command([v.string(), v.pipe(v.number(), v.safeInteger(), v.minValue(0))], (name, offset) =>
+    attempt(ports.recordings.readRecording(name, offset, RECORDING_PIECE_BYTES)),
+  ),
   remove: command([v.string()], recorder.remove),
 });

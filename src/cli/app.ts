@@ -1,50 +1,29 @@
-import { Command } from 'commander';
-import { fileURLToPath } from 'node:url';
+import { Command, Option } from 'commander';
+import { serveClient, serveGuests } from '../api/serveClient';
 import { wholeNumber } from '../support/check';
 import { createEngine } from '../engine/createEngine';
 import { createBlenderLink } from '../engine/inputs/blender';
-import { startHost, type Host } from '../host/startHost';
+import { TypedCodeSchema } from '../model/sharing';
 import { createNodePorts } from '../platforms/node/createNodePorts';
-import { lockDataFolder } from '../platforms/node/lockDataFolder';
-import { startStorageThread } from '../platforms/node/storageThread';
-import { numberParserFor } from './arguments';
+import { MAX_PIECE_BYTES } from '../ports/files';
+import { numberParserFor, parserFor } from './arguments';
 import { listenForBlender } from './blenderLive';
+import { narrateSharing } from './narrate';
 import { onShutdown } from './onShutdown';
+import { ownData } from './ownData';
+import { announce, servePage, USUAL_HTTP_PORT, type PageOptions } from './page';
 import { nodeOptionsOf, overridesOf, withRunOptions, type RunOptions } from './runOptions';
 
-interface AppOptions extends RunOptions {
-  httpPort?: number;
-  open: boolean;
+export interface AppOptions extends RunOptions, PageOptions {
+  connect?: string;
+  code?: string;
 }
 
-const USUAL_HTTP_PORT = 6600;
-// The build puts both beside this module.
-const PAGE_FOLDER = fileURLToPath(new URL('web', import.meta.url));
-const STORAGE_SCRIPT = new URL('storageThread.js', import.meta.url);
-
-async function listen(
-  httpPort: number | undefined,
-  start: (port: number) => Promise<Host>,
-): Promise<Host> {
-  try {
-    return await start(httpPort ?? USUAL_HTTP_PORT);
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
-    if (httpPort === undefined) return start(0);
-    throw new Error(`HTTP port ${httpPort} is in use. Pass --http-port 0 to pick a free one.`, {
-      cause: error,
-    });
-  }
-}
-
-async function openBrowser(url: string): Promise<void> {
-  const { default: open } = await import('open');
-  await open(url);
-}
+/** With `--connect`, these are for the robot's own device to choose. */
+const ENGINE_FLAGS = ['serial', 'baud', 'board', 'robot', 'template', 'allow', 'share'];
 
 async function runApp(options: AppOptions): Promise<void> {
-  const unlock = lockDataFolder(options.data);
-  const storage = startStorageThread(STORAGE_SCRIPT, options.data);
+  const { storage, shutDown } = ownData(options.data);
   const ports = createNodePorts(nodeOptionsOf(options), storage);
   if (options.serial === undefined) {
     const devices = await ports.serial.list();
@@ -52,24 +31,24 @@ async function runApp(options: AppOptions): Promise<void> {
   }
   const engine = createEngine({ ports, overrides: overridesOf(options) });
 
-  const served = { pageFolder: PAGE_FOLDER, pathOfRecording: ports.recordings.pathOf };
-  const host = await listen(options.httpPort, (httpPort) => startHost(httpPort, engine, served));
+  serveGuests(engine);
+  const host = await servePage(
+    options,
+    (name, offset) => ports.recordings.readRecording(name, offset, MAX_PIECE_BYTES),
+    (page) => serveClient(engine, page),
+  );
   const closeBlender = await listenForBlender(options, createBlenderLink(engine));
-  onShutdown(async () => {
+  onShutdown(() => {
     closeBlender();
     host.close();
-    await engine.shutDown().finally(unlock);
-    const fault = engine.atoms.get(engine.library.saver.errorAtom);
-    if (fault !== null) console.error(`The last changes could not be saved: ${fault}`);
+    return shutDown(engine);
   }, engine.halt);
   const started = await engine.start();
   // Data that will not open is explained on the page, but a mistyped name is put right here.
   if (!started.ok && options.robot !== undefined) throw new Error(started.reason);
 
-  console.log(host.url);
-  console.error('Open that address in a browser on this computer. Ctrl-C stops the app.');
-  // The address is on the screen, so a computer with no browser to start loses nothing.
-  if (options.open) await openBrowser(host.url).catch(() => {});
+  await announce(host, options);
+  if (options.share) narrateSharing(engine, console.error);
 }
 
 export default withRunOptions(new Command('app'), 'an attached CH340, else virtual')
@@ -80,4 +59,20 @@ export default withRunOptions(new Command('app'), 'an attached CH340, else virtu
     numberParserFor(wholeNumber('port', { min: 0, max: 65535 })),
   )
   .option('--no-open', 'only print the address')
-  .action(runApp);
+  .addOption(
+    new Option(
+      '--connect <host>',
+      'show the screens of a robot that is sharing: its name, or its address',
+    ).conflicts(ENGINE_FLAGS),
+  )
+  .option(
+    '--code <code>',
+    'pairing code, for the first --connect (default: ask)',
+    parserFor(TypedCodeSchema),
+  )
+  .action(async (options: AppOptions) => {
+    if (options.connect !== undefined)
+      return (await import('./connect')).runConnected(options.connect, options);
+    if (options.code !== undefined) throw new Error('--code goes with --connect.');
+    return runApp(options);
+  });

@@ -8,20 +8,27 @@ import type { Cancel } from '../support/cancel';
 import { listenForBlender } from './blenderLive';
 import { narrateBridge } from './narrateBridge';
 import { onShutdown } from './onShutdown';
+import { ownData, type Keeper } from './ownData';
 import { nodeOptionsOf, overridesOf, withRunOptions, type RunOptions } from './runOptions';
 
 const HOUR_MS = 3_600_000;
 
 /** The engine with no screens, and so with nobody to press Connect, Reconnect or Resume. */
-function createBridge(options: RunOptions): Engine {
+function createBridge(options: RunOptions, { storage }: Keeper): Engine {
   const { settings, remote, ...others } = overridesOf(options);
   return createEngine({
-    ports: createNodePorts(nodeOptionsOf(options), createReadOnlyStorage(options.data)),
+    ports: createNodePorts(nodeOptionsOf(options), storage),
     unattended: true,
     overrides: {
       ...others,
       settings: { ...settings, autoConnect: true },
-      remote: { ...remote, enabled: true, forwardReplies: true, paused: false },
+      remote: {
+        ...remote,
+        enabled: true,
+        shares: options.share ?? false,
+        forwardReplies: true,
+        paused: false,
+      },
     },
   });
 }
@@ -42,13 +49,18 @@ async function runBridge(options: RunOptions, command: Command): Promise<void> {
   if (isNamed && !statSync(options.data, { throwIfNoEntry: false })?.isDirectory()) {
     throw new Error(`There is no data folder ${options.data}, so its limits cannot be read.`);
   }
-  const engine = createBridge(options);
+  // What a paired computer edits has to be saved.
+  const keeper: Keeper = options.share
+    ? ownData(options.data)
+    : { storage: createReadOnlyStorage(options.data), shutDown: (engine) => engine.shutDown() };
+  const engine = createBridge(options, keeper);
+  if (options.share) (await import('../api/serveClient')).serveGuests(engine);
   const closeBlender = await listenForBlender(options, createBlenderLink(engine));
   let stopNarrating: Cancel | undefined = undefined;
   function shutDown(): Promise<void> {
     closeBlender();
     stopNarrating?.();
-    return engine.shutDown();
+    return keeper.shutDown(engine);
   }
   onShutdown(shutDown, engine.halt);
   // With no device and no network yet, nothing else keeps the process running.

@@ -8,9 +8,11 @@ const COMMANDS: Record<string, () => Promise<{ default: Command }>> = {
   app: () => import('./app'),
   convert: () => import('./convert'),
   bridge: () => import('./bridge'),
+  find: () => import('./find'),
   send: () => import('./send'),
   listen: () => import('./listen'),
   play: () => import('./play'),
+  paired: () => import('./paired'),
   ports: () => import('./ports'),
 };
 

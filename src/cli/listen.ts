@@ -5,7 +5,7 @@ import { HostSchema } from '../model/preferences';
 import { ALL_ADDRESSES } from '../platforms/node/udp';
 import { parserFor } from './arguments';
 import { onShutdown } from './onShutdown';
-import { addressOf, HOST_HELP, portOption, type Address } from './remote/address';
+import { HOST_HELP, locate, portOption, type Address } from './remote/address';
 import { isRefusal, openLink } from './remote/link';
 import { explainRefusal, printable } from './remote/refusals';
 
@@ -58,5 +58,5 @@ export default new Command('listen')
     onShutdown(async () => {});
     // As in `listen | head -1`.
     process.stdout.on('error', () => process.exit());
-    await (host ? listenTo(addressOf(host, port), listen) : listenToAll(port, listen));
+    await (host ? listenTo(await locate(host, port), listen) : listenToAll(port, listen));
   });

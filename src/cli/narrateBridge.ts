@@ -1,9 +1,9 @@
-import type { Atom } from 'jotai/vanilla';
 import { findMismatch } from '../engine/connection/deviceMatch';
 import type { Engine } from '../engine/createEngine';
 import type { ListedSender } from '../engine/inputs/udp/access';
 import { quoteName } from '../formats/faults';
 import type { Cancel } from '../support/cancel';
+import { narrateSharing, narratorOf } from './narrate';
 import type { RunOptions } from './runOptions';
 
 const STANDINGS: Record<ListedSender['standing'], (address: string) => string> = {
@@ -20,19 +20,7 @@ export function narrateBridge(engine: Engine, { serial, listen }: RunOptions): C
   const { atoms, library } = engine;
   const usbName = engine.joints.wiring().profile.usbName ?? 'CH340';
 
-  function narrate<Value>(
-    source: Atom<Value>,
-    describe: (value: Value) => string | string[] | null,
-  ): Cancel {
-    let last: string[] = [];
-    function print(): void {
-      const lines = [describe(atoms.get(source)) ?? last].flat();
-      for (const line of lines) if (!last.includes(line)) console.log(line);
-      last = lines;
-    }
-    print();
-    return atoms.sub(source, print);
-  }
+  const narrate = narratorOf(engine, console.log);
 
   const robots = library.robots.list();
   const robot = robots.find(({ id }) => id === library.robots.openId());
@@ -68,6 +56,7 @@ export function narrateBridge(engine: Engine, { serial, listen }: RunOptions): C
         ? 'Anyone nearby may command'
         : senders.map(({ address, standing }) => STANDINGS[standing](address)),
     ),
+    narrateSharing(engine, console.log),
   ];
   return () => cancels.forEach((cancel) => cancel());
 }

@@ -42,8 +42,14 @@ export interface RunOptions {
   allow?: string[];
   blender?: PositionUnit;
   blenderPort: number;
+  share?: boolean;
   data: string;
 }
+
+export const dataOption = (): Option =>
+  new Option('--data <dir>', 'data folder')
+    .argParser(parsePath)
+    .default(envPaths('servo-terminal', { suffix: '' }).data);
 
 /** The flags that `app` and `bridge` share. */
 export function withRunOptions(command: Command, withoutSerial: string): Command {
@@ -93,12 +99,8 @@ export function withRunOptions(command: Command, withoutSerial: string): Command
       numberParserFor(wholeNumber('port', { min: 0, max: 65535 })),
       USUAL_BLENDER_PORT,
     )
-    .option(
-      '--data <dir>',
-      'data folder',
-      parsePath,
-      envPaths('servo-terminal', { suffix: '' }).data,
-    )
+    .option('--share', 'let paired computers connect with "app --connect"')
+    .addOption(dataOption())
     .addHelpText('after', '\nA flag overrides a stored setting for this run only.');
 }
 
@@ -114,12 +116,17 @@ export const overridesOf = ({
   baud,
   board,
   port,
+  share,
   allow,
 }: RunOptions): Overrides => ({
   robot: template
     ? { ...valueOf(robotFrom(template, board)), ...(robot && { name: robot }) }
     : robot,
   settings: { baud, board, keptBoards: board && { any: board } },
-  remote: { port, ...(allow && fieldsOfRule(allow.includes(ANYONE) ? 'anyone' : 'approved')) },
+  remote: {
+    port,
+    shares: share,
+    ...(allow && fieldsOfRule(allow.includes(ANYONE) ? 'anyone' : 'approved')),
+  },
   allowed: allow?.filter((who) => who !== ANYONE),
 });

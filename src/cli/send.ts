@@ -6,7 +6,7 @@ import { parseCommand, quote, splitLines } from '../model/commands/parseCommand'
 import { wholeNumber } from '../support/check';
 import { MAX_DATAGRAM_BYTES } from '../ports/udp';
 import { numberParserFor } from './arguments';
-import { addressOf, HOST_HELP, portOption } from './remote/address';
+import { HOST_HELP, locate, portOption } from './remote/address';
 import { trackDelivery, type Delivery } from './remote/delivery';
 import { askToStop, isRefusal, openLink, type Link } from './remote/link';
 import { printable } from './remote/refusals';
@@ -40,7 +40,7 @@ async function runSend(
   texts: string[],
   { port, wait }: { port: number; wait: number },
 ): Promise<void> {
-  const address = addressOf(host, port);
+  const address = await locate(host, port);
   const link = await openLink(address);
   const delivery = trackDelivery(await openLink(address));
   link.onMessage((text) => {

@@ -16,6 +16,8 @@ export interface Client {
   follow(name: string, argument: unknown, listener: () => void): Cancel;
   /** While the app is out of sight, the engine sends it nothing. */
   setPaused(paused: boolean): void;
+  /** For a link that has been made anew. */
+  followAgain(): void;
 }
 
 const keyOf = (name: string, argument: unknown): string =>
@@ -68,6 +70,8 @@ export function createClient(connect: (deliver: Deliver) => EngineLink): Client 
         link.unfollow(key);
       };
     },
+
+    followAgain: () => followed.forEach(({ ask }) => isPaused || ask()),
 
     setPaused(paused) {
       if (paused === isPaused) return;

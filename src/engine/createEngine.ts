@@ -26,6 +26,8 @@ import { createRemote } from './inputs/udp/createRemote';
 import { reportActivity } from './reportActivity';
 import { createServos } from './servos/createServos';
 import { createShows } from './shows/createShows';
+import { createBeacon } from './sharing/beacon';
+import { createSharing } from './sharing/createSharing';
 import { createTakes } from './takes/createTakes';
 import { createTimeline } from './timeline/createTimeline';
 import { createPlayer } from './player/createPlayer';
@@ -45,9 +47,11 @@ export interface EngineOptions {
   overrides?: Overrides;
   /** Nobody is there to press Reconnect. */
   unattended?: boolean;
+  /** It is a phone, whose screens or notification always offer Stop. */
+  hasOwnScreen?: boolean;
 }
 
-export function createEngine({ ports, overrides = {}, unattended }: EngineOptions) {
+export function createEngine({ ports, overrides = {}, unattended, hasOwnScreen }: EngineOptions) {
   const { clock, serial } = ports;
   const atoms = createStore();
   const startupAtom = atom<Startup>({ phase: 'loading' });
@@ -79,6 +83,9 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
     { lines, control, poses, player, shows, drive, servos },
     overrides.allowed,
   );
+  const screens = createScreens(context, hasOwnScreen);
+  const sharing = createSharing(context, ports.sharing, remote);
+  const beacon = createBeacon(context, ports.beacon, remote);
   const terminal = createTerminal(context, ports, { check: lines.check, execute });
   const recordingAtoms = [
     atom((get) => get(takes.stateAtom) !== null),
@@ -129,9 +136,15 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
     atoms.sub(joints.wiringAtom, matchVirtualBoard);
     matchVirtualBoard();
     ports.background.onAction((action) =>
-      action === 'stop' ? stop() : remote.configure({ enabled: false }),
+      action === 'stop' ? stop() : remote.configure({ enabled: false, shares: false }),
     );
-    reportActivity(context, ports.background, remote, recordingAtoms, terminal.jobs.isBusyAtom);
+    reportActivity(
+      context,
+      ports.background,
+      { remote, screens },
+      recordingAtoms,
+      terminal.jobs.isBusyAtom,
+    );
     if (unattended) connection.keepReconnecting();
     // The bridge may be reading the folder of an app that is still recording.
     else {
@@ -141,6 +154,7 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
     atoms.set(startupAtom, { phase: 'ready' });
     await connection.start();
     await remote.start();
+    await Promise.all([sharing.start(), beacon.start()]);
     return DONE;
   }
 
@@ -149,7 +163,8 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
     ports,
     robots,
     hints,
-    screens: createScreens(context),
+    screens,
+    sharing,
     control,
     boardMemory: createBoardMemory(context),
     calibration: createCalibration(context),
@@ -188,7 +203,7 @@ export function createEngine({ ports, overrides = {}, unattended }: EngineOption
     /** Stops whatever was set moving, saves, and lets go of the port and the socket. */
     async shutDown() {
       if (atoms.get(startupAtom).phase !== 'ready') return;
-      await Promise.all([halt(), remote.close()]);
+      await Promise.all([halt(), remote.close(), sharing.close(), beacon.close()]);
       control.saveNow();
       takes.finish();
       const leaving = terminal.recorder.stopAfterLastWords().then(connection.disconnect);

@@ -1,6 +1,7 @@
 // Metro loads named imports only on first use, and the themes must come before any style.
 import '../ui/theme/configure';
 import { createElement, type ReactElement } from 'react';
+import { serveGuests } from '../api/serveClient';
 import { openSession } from '../api/session';
 import { createClient } from '../client/createClient';
 import { createEngine } from '../engine/createEngine';
@@ -10,7 +11,8 @@ import { beforeCrash, LastErrorBoundary } from '../platforms/android/crashes';
 import { App } from '../screens/App';
 
 // At module level, since the engine runs on after a swipe away has unmounted the screens.
-const engine = createEngine({ ports: createAndroidPorts() });
+const engine = createEngine({ ports: createAndroidPorts(), hasOwnScreen: true });
+serveGuests(engine);
 beforeCrash(engine.clock, engine.shutDown);
 void engine.start();
 

@@ -17,7 +17,7 @@ const VersionSchema = v.object({ version: v.pipe(v.number(), v.integer(), v.minV
 export const DeviceSchema = v.object({
   settings: DeviceSettingsSchema,
   // Whether the server runs, and for whom, is this device's own affair: no file can change it.
-  remote: v.omit(RemoteConfigSchema, ['enabled', 'paused', 'lastPeer', 'anyoneNearby']),
+  remote: v.omit(RemoteConfigSchema, ['enabled', 'shares', 'paused', 'lastPeer', 'anyoneNearby']),
   savedCommands: v.array(SavedCommandSchema),
 });
 export type Device = v.InferOutput<typeof DeviceSchema>;

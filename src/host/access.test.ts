@@ -8,19 +8,26 @@ import { onCleanUp } from '../../test/support/cleanUp';
 import { connectPage } from '../../test/support/real/connectPage';
 import { temporaryFolder } from '../../test/support/real/temporaryFolder';
 import { startSimulatedApp } from '../../test/support/simulated/simulatedApp';
-import { RECORDINGS_PATH, RPC_OPTIONS, SOCKET_PATH } from '../client/protocol';
+import { serveClient } from '../api/serveClient';
+import { RECORDINGS_PATH, SOCKET_PATH } from '../client/protocol';
 import { createRecordings } from '../platforms/node/recordings';
+import { RPC_OPTIONS } from '../support/rpc';
 import { startHost } from './startHost';
 
 let origin: string;
 let port: string;
 
 beforeEach(async () => {
-  const recordings = createRecordings(temporaryFolder());
+  const dataFolder = temporaryFolder();
+  const recordings = createRecordings(dataFolder);
   await (await recordings.createRecording('a.log')).close();
-  writeFileSync(join(recordings.pathOf('a.log'), '../../servo-terminal.db'), '');
-  const served = { pageFolder: temporaryFolder(), pathOfRecording: recordings.pathOf };
-  const host = await startHost(0, (await startSimulatedApp()).engine, served);
+  writeFileSync(join(dataFolder, 'servo-terminal.db'), '');
+  const served = {
+    pageFolder: temporaryFolder(),
+    readRecording: (name, offset) => recordings.readRecording(name, offset, 100),
+  };
+  const { engine } = await startSimulatedApp();
+  const host = await startHost(0, served, (page) => serveClient(engine, page));
   onCleanUp(host.close);
   ({ origin, port } = new URL(host.url));
 });

@@ -1,4 +1,3 @@
-import { open } from 'node:fs/promises';
 import type { RequestListener, ServerResponse } from 'node:http';
 import { pipeline } from 'node:stream/promises';
 import sirv from 'sirv';
@@ -7,7 +6,8 @@ import { isOwnRequest } from './isOwnRequest';
 
 export interface Served {
   pageFolder: string;
-  pathOfRecording(name: string): string;
+  /** The piece that starts there. An empty one is the last. */
+  readRecording(name: string, offset: number): Promise<Uint8Array>;
 }
 
 const HEADERS = new Map([
@@ -22,14 +22,23 @@ function refuse(response: ServerResponse, status: number, message: string): void
 }
 
 /** Serves the built page, and recordings as downloads. */
-export function serveHttp({ pageFolder, pathOfRecording }: Served): RequestListener {
+export function serveHttp({ pageFolder, readRecording }: Served): RequestListener {
   const servePage = sirv(pageFolder, { etag: true });
 
   async function download(encodedName: string, response: ServerResponse): Promise<void> {
-    const file = await open(pathOfRecording(decodeURIComponent(encodedName)));
+    const name = decodeURIComponent(encodedName);
+    let piece = await readRecording(name, 0);
+    async function* pieces(): AsyncGenerator<Uint8Array> {
+      for (
+        let offset = 0;
+        piece.length > 0;
+        piece = await readRecording(name, (offset += piece.length))
+      )
+        yield piece;
+    }
     response.setHeader('Content-Type', 'application/octet-stream');
     response.setHeader('Content-Disposition', 'attachment');
-    await pipeline(file.createReadStream(), response);
+    await pipeline(pieces, response);
   }
 
   return (request, response) => {

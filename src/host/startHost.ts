@@ -1,12 +1,12 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { WebSocketServer } from 'ws';
-import { SOCKET_PATH } from '../client/protocol';
-import type { Engine } from '../engine/createEngine';
+import { WebSocketServer, type WebSocket } from 'ws';
+import { CUT_OFF, SOCKET_PATH } from '../client/protocol';
 import { MAX_PIECE_BYTES } from '../ports/files';
+import { MAX_UNSENT_BYTES } from '../ports/sharing';
+import type { Pipe } from '../support/rpc';
 import { isOwnRequest } from './isOwnRequest';
-import { serveClient } from './serveClient';
 import { serveHttp, type Served } from './serveHttp';
 
 export interface Host {
@@ -14,10 +14,32 @@ export interface Host {
   close(): void;
 }
 
-const LOOPBACK = '127.0.0.1';
+export interface Page extends Pipe {
+  /** Tells it that the robot cannot be reached. It then connects again. */
+  cutOff(reason: string): void;
+}
 
-/** Serves the page on loopback, and the engine's api to every copy of it. */
-export async function startHost(httpPort: number, engine: Engine, served: Served): Promise<Host> {
+const LOOPBACK = '127.0.0.1';
+const PROTOCOL_ERROR = 1002;
+/** As much as a closing frame holds. */
+const MAX_REASON_BYTES = 123;
+
+const pageOn = (socket: WebSocket): Page => ({
+  send: (message) =>
+    socket.bufferedAmount > MAX_UNSENT_BYTES ? socket.terminate() : socket.send(message),
+  onMessage: (listener) => socket.on('message', listener),
+  onClosed: (listener) =>
+    socket.readyState === socket.CLOSED ? listener() : socket.on('close', () => listener()),
+  close: () => socket.close(PROTOCOL_ERROR),
+  cutOff: (reason) => socket.close(CUT_OFF, Buffer.from(reason).subarray(0, MAX_REASON_BYTES)),
+});
+
+/** Serves the page on loopback, and hands the socket of every copy of it to `onPage`. */
+export async function startHost(
+  httpPort: number,
+  served: Served,
+  onPage: (page: Page) => void,
+): Promise<Host> {
   const server = createServer(serveHttp(served));
   await once(server.listen(httpPort, LOOPBACK), 'listening');
 
@@ -29,7 +51,8 @@ export async function startHost(httpPort: number, engine: Engine, served: Served
     allowSynchronousEvents: false,
     verifyClient: ({ req }: { req: IncomingMessage }) => isOwnRequest(req),
   });
-  sockets.on('connection', (socket) => serveClient(socket, engine));
+  // An error is followed by `close`.
+  sockets.on('connection', (socket) => onPage(pageOn(socket.on('error', () => {}))));
 
   return {
     url: `http://${LOOPBACK}:${(server.address() as AddressInfo).port}/`,

@@ -88,6 +88,8 @@ export const withBoardBaud = (settings: StoredSettings): Settings => ({
 
 export const RemoteConfigSchema = v.object({
   enabled: v.optional(v.boolean(), false),
+  /** Paired computers may connect, to the TCP port of the same number. */
+  shares: v.optional(v.boolean(), false),
   port: v.optional(UdpPortSchema, 6000),
   forwardReplies: v.optional(v.boolean(), true),
   lastPeer: v.optional(v.nullable(v.object({ host: v.string(), port: v.number() })), null),

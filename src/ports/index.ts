@@ -3,6 +3,7 @@ import type { Clock } from './clock';
 import type { NetworkInfo } from './networkInfo';
 import type { Recordings } from './recordings';
 import type { Serial } from './serial';
+import type { Sharing } from './sharing';
 import type { Storage } from './storage';
 import type { Udp } from './udp';
 import type { VirtualBoard } from './virtualBoard';
@@ -10,10 +11,13 @@ import type { VirtualBoard } from './virtualBoard';
 /** Everything that a platform supplies to the engine. */
 export interface Ports {
   background: Background;
+  /** Its sockets hear broadcasts, and share their port with other copies of the app. */
+  beacon: Udp;
   clock: Clock;
   networkInfo: NetworkInfo;
   recordings: Recordings;
   serial: Serial;
+  sharing: Sharing;
   storage: Storage;
   udp: Udp;
   virtualBoard: VirtualBoard;

@@ -14,5 +14,7 @@ export interface Recordings {
   /** Rejects a name that exists: a recording is never overwritten. */
   createRecording(name: string): Promise<RecordingFile>;
   listRecordings(): Promise<RecordingInfo[]>;
+  /** Up to `maxBytes` from `offset` on. Empty at the end. */
+  readRecording(name: string, offset: number, maxBytes: number): Promise<Uint8Array>;
   deleteRecording(name: string): Promise<void>;
 }

@@ -10,6 +10,11 @@ export function check<Schema extends v.GenericSchema>(
   return parsed.success ? ok(parsed.output) : refuse(parsed.issues[0].message);
 }
 
+export const readJson = <Value>(
+  schema: v.GenericSchema<unknown, Value>,
+  text: unknown,
+): Result<Value> => check(v.pipe(v.string(), v.parseJson(), schema), text);
+
 export interface Range {
   min: number;
   max: number;

@@ -3,11 +3,17 @@ import { WebSocket } from 'ws';
 import { onCleanUp } from '../support/cleanUp';
 import { createBench } from '../support/real/createBench';
 import { startCli } from '../support/real/runCli';
+import { codeOf, connectFlags } from '../support/real/sharedRobot';
 import { waitFor } from '../support/waitFor';
 
+const BLENDER = ['--blender', 'ticks', '--blender-port', '0'];
+
 async function launch(command: string[]) {
-  const bench = await createBench({ args: ['--blender', 'ticks', '--blender-port', '0'] });
-  const cli = startCli([...command, ...bench.flags]);
+  const bench = await createBench({ args: BLENDER });
+  return { ...bench, ...(await follow(startCli([...command, ...bench.flags]))) };
+}
+
+async function follow(cli) {
   const [, port] = await cli.waitForOutput(/connect to host 127\.0\.0\.1, port (\d+)/);
   await cli.waitForOutput(/^(Listening on UDP|http:)/m);
 
@@ -19,13 +25,21 @@ async function launch(command: string[]) {
     await once(socket, 'open');
     return { socket, send: (hex: string) => socket.send(Buffer.from(hex, 'hex')) };
   }
-  return { ...bench, ...cli, port, connect };
+  return { ...cli, port, connect };
 }
 
 test('app follows Blender', async () => {
   const { board, connect } = await launch(['app', '--no-open', '--http-port', '0']);
   (await connect()).send('3c0001773e');
   await waitFor(() => expect(board.lines()).toEqual(['#1P1526T1000']));
+});
+
+test('app --connect passes Blender on to the robot', async () => {
+  const robot = await launch(['bridge', '--share']);
+  const flags = [...connectFlags(`127.0.0.1:${robot.udpPort}`), '--code', await codeOf(robot)];
+  const computer = await follow(startCli([...flags, ...BLENDER]));
+  (await computer.connect()).send('3c0001773e');
+  await waitFor(() => expect(robot.board.lines()).toEqual(['#1P1526T1000']));
 });
 
 test('bridge follows Blender until a Stop', async () => {

@@ -29,6 +29,12 @@ export function describeRecordingsContract(
       expect(await rig.files.listRecordings()).toEqual([{ name: 'a.log', sizeBytes: 5 }]);
     });
 
+    it('gives it back in pieces', async () => {
+      await record([1, 2, 3]);
+      const pieceAt = async (offset) => [...(await rig.files.readRecording('a.log', offset, 2))];
+      expect([await pieceAt(0), await pieceAt(2), await pieceAt(3)]).toEqual([[1, 2], [3], []]);
+    });
+
     it('never overwrites a recording', async () => {
       await record([1]);
       await expect(record([2])).rejects.toThrow(/\w/);
@@ -43,6 +49,7 @@ export function describeRecordingsContract(
 
     it.each(['../a.log', 'folder/a.log', '..', ''])('refuses the name "%s"', async (bad) => {
       await expect(rig.files.createRecording(bad)).rejects.toThrow(/\w/);
+      await expect(rig.files.readRecording(bad, 0, 1)).rejects.toThrow(/\w/);
       await expect(rig.files.deleteRecording(bad)).rejects.toThrow(/\w/);
     });
   });

@@ -5,7 +5,7 @@ import { ANY_CHANNEL } from '../../model/pose';
 import { isEmpty } from '../../model/timeline/curve';
 import { numberParserFor } from '../arguments';
 import { readSequenceFile, takingFile, type FileOptions } from '../readSequenceFile';
-import { addressOf, HOST_HELP, portOption } from '../remote/address';
+import { HOST_HELP, locate, portOption } from '../remote/address';
 import { trackDelivery } from '../remote/delivery';
 import { openLink, type Link } from '../remote/link';
 import { ADVICE } from '../remote/refusals';
@@ -32,7 +32,7 @@ async function askReadyStatus(link: Link): Promise<Status> {
 }
 
 async function play(host: string, path: string, options: PlayOptions): Promise<void> {
-  const address = addressOf(host, options.port);
+  const address = await locate(host, options.port);
   const queries = await openLink(address);
   const status = await askReadyStatus(queries);
   const board = BOARD_PROFILES[status.board];

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { BOARD_NAMES } from '../../model/board';
 import { BaudSchema } from '../../model/preferences';
 import { RuleValuesSchema } from '../../model/ruleValues';
-import { check } from '../../support/check';
+import { readJson } from '../../support/check';
 import { isRefusal, type Link, type Patience } from './link';
 import { explainRefusal } from './refusals';
 
@@ -33,7 +33,7 @@ const askFor =
     const answer = await link.ask(word, `${word} `, patience);
     if (isRefusal(answer) && !answer.includes(word))
       throw new Error(explainRefusal(link.name, answer));
-    const read = check(v.pipe(v.string(), v.parseJson(), schema), answer.slice(word.length));
+    const read = readJson(schema, answer.slice(word.length));
     if (read.ok) return read.value;
     throw new Error(
       `${link.name} gave an unknown answer to ${word}. Update both ends to one version.`,

@@ -1,7 +1,12 @@
+import { atom } from 'jotai/vanilla';
 import type { Cancel } from '../../support/cancel';
 import type { Context } from '../context';
+import { SCREENS } from '../motion/inputs';
+import type { Guest } from '../sharing/createSharing';
 import { LEAST_SILENCE_MS } from '../timing/silence';
 import { createDeferred } from '../timing/throttle';
+
+import { SLIDERS } from './control/liveSliders';
 
 /** Long enough for a reload. */
 const GRACE_MS = 3000;
@@ -9,12 +14,35 @@ const PING_MS = 125;
 const SILENT_PINGS = LEAST_SILENCE_MS / PING_MS;
 const MOST_MISSED_PINGS = 3000 / PING_MS;
 
+/** A client that shows the screens: this device's own, or a paired computer's. */
+interface Viewer {
+  guest?: Guest;
+}
+
+export type Screens = ReturnType<typeof createScreens>;
+
 /** Ends what the screens started, once none is left on which to press Stop. */
-export function createScreens({ clock, motion }: Context) {
+export function createScreens({ clock, atoms, motion }: Context, hasOwnScreen = false) {
+  const viewersAtom = atom<Viewer[]>([]);
   const present = new Set<object>();
-  const release = createDeferred(clock, GRACE_MS, motion.releaseScreens);
+  let lastUsed: Viewer | undefined;
+  const release = createDeferred(clock, GRACE_MS, () => {
+    // A phone's own screen never goes. But one that is worked from a computer is out of reach.
+    if (!hasOwnScreen || lastUsed?.guest) motion.releaseScreens();
+  });
 
   return {
+    viewersAtom,
+    add(viewer: Viewer): Cancel {
+      atoms.set(viewersAtom, (all) => [...all, viewer]);
+      return () => atoms.set(viewersAtom, (all) => all.filter((one) => one !== viewer));
+    },
+    noteUse: (viewer: Viewer): void => void (lastUsed = viewer),
+    /** A robot that has left a computer's range must not roll on, even if a slider set it going. */
+    noteSilent(viewer: Viewer): void {
+      if (viewer.guest && viewer === lastUsed) [SCREENS, SLIDERS].forEach(motion.releaseWheels);
+    },
+
     /**
      * For a screen in another process. One that hangs keeps its socket open, so it counts as gone for
      * as long as it leaves `ping` unanswered. What it holds cannot wait that long: `onSilent` comes first.

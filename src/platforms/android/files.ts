@@ -56,5 +56,7 @@ export const androidRecordings: Recordings = {
     };
   },
   listRecordings: () => NativeFiles.listRecordings(),
+  readRecording: (name, offset, maxBytes) =>
+    NativeFiles.readRecording(name, offset, maxBytes).then((base64) => fromBase64(base64)),
   deleteRecording: (name) => NativeFiles.deleteRecording(name),
 };

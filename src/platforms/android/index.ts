@@ -7,9 +7,11 @@ import { createAndroidClock } from './clock';
 import { createAndroidControllers } from './controllers';
 import { androidFiles, androidRecordings } from './files';
 import { createAndroidKeepAwake } from './keepAwake';
+import { createAndroidSharing } from './network/createAndroidSharing';
 import { createAndroidUdp } from './network/createAndroidUdp';
 import { watchRoute } from './network/watchRoute';
 import { createAndroidSerial } from './serial/createAndroidSerial';
+import NativeSharing from './specs/NativeSharing';
 import { createAndroidStorage } from './storage';
 
 /** Call it once for a process: the native modules have one alarm and one service. */
@@ -17,14 +19,17 @@ export function createAndroidPorts(): Ports {
   const clock = createAndroidClock();
   const background = createAndroidBackground(clock);
   const route = watchRoute(clock, background.isServing);
+  const udp = createAndroidUdp(route);
   return {
     ...withVirtualBoard(createAndroidSerial(clock), clock, { pluggedIn: false }),
     background,
+    beacon: udp,
     clock,
     networkInfo: { getAddress: async () => (await route.read()).address, onChange: route.onChange },
     recordings: androidRecordings,
+    sharing: createAndroidSharing(NativeSharing),
     storage: createAndroidStorage(),
-    udp: createAndroidUdp(route),
+    udp,
   };
 }
 

@@ -29,8 +29,11 @@ describeNetworkInfoContract('Node', () => ({
 }));
 
 describeRecordingsContract('Node', () => {
-  const files = createRecordings(temporaryFolder());
-  return { files, read: (name) => readFileSync(files.pathOf(name)) };
+  const folder = temporaryFolder();
+  return {
+    files: createRecordings(folder),
+    read: (name) => readFileSync(`${folder}/recordings/${name}`),
+  };
 });
 
 describeSerialContract('Node', () => pseudoTerminalRig(createNodeSerial));

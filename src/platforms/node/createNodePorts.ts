@@ -3,9 +3,10 @@ import type { Storage } from '../../ports/storage';
 import { withVirtualBoard } from '../virtual';
 import { createNodeClock } from './clock';
 import { createNodeNetworkInfo } from './networkInfo';
-import { createRecordings, type NodeRecordings } from './recordings';
+import { createRecordings } from './recordings';
 import { createNodeSerial } from './serial/createNodeSerial';
-import { createNodeUdp } from './udp';
+import { createNodeSharing } from './sharing';
+import { createNodeBeacon, createNodeUdp } from './udp';
 
 export interface NodeOptions {
   /** Null for the virtual board. Left out, any USB serial port is offered. */
@@ -17,15 +18,17 @@ export interface NodeOptions {
 export function createNodePorts(
   { serialPath, listenHost, dataFolder }: NodeOptions,
   storage: Storage,
-): Ports & { recordings: NodeRecordings } {
+): Ports {
   const clock = createNodeClock();
   return {
     ...withVirtualBoard(createNodeSerial(serialPath), clock, { pluggedIn: serialPath === null }),
     // Nothing has to keep this process alive, and it has no notification.
     background: { report() {}, onAction: () => () => {} },
+    beacon: createNodeBeacon(listenHost),
     clock,
     networkInfo: createNodeNetworkInfo(listenHost),
     recordings: createRecordings(dataFolder),
+    sharing: createNodeSharing(dataFolder, listenHost),
     storage,
     udp: createNodeUdp(listenHost),
   };

@@ -2,11 +2,6 @@ import { mkdir, open, readdir, rm, stat } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import type { Recordings } from '../../ports/recordings';
 
-export interface NodeRecordings extends Recordings {
-  /** Throws unless `name` is a plain file name. */
-  pathOf(name: string): string;
-}
-
 const EXPLANATIONS: Record<string, string> = {
   EEXIST: 'A recording with that name exists already',
   ENOSPC: 'The disk is full',
@@ -17,7 +12,7 @@ function explain(error: NodeJS.ErrnoException): never {
   throw new Error(EXPLANATIONS[error.code ?? ''] ?? error.message, { cause: error });
 }
 
-export function createRecordings(dataFolder: string): NodeRecordings {
+export function createRecordings(dataFolder: string): Recordings {
   const folder = join(dataFolder, 'recordings');
   const makeFolder = (): Promise<unknown> =>
     mkdir(folder, { recursive: true }).catch((error: NodeJS.ErrnoException) => {
@@ -33,7 +28,6 @@ export function createRecordings(dataFolder: string): NodeRecordings {
   }
 
   return {
-    pathOf,
     async createRecording(name) {
       await makeFolder();
       const file = await open(pathOf(name), 'ax').catch(explain);
@@ -48,6 +42,12 @@ export function createRecordings(dataFolder: string): NodeRecordings {
       return Promise.all(
         files.map(async ({ name }) => ({ name, sizeBytes: (await stat(pathOf(name))).size })),
       );
+    },
+    async readRecording(name, position, maxBytes) {
+      const file = await open(pathOf(name));
+      const read = file.read({ buffer: Buffer.alloc(maxBytes), position });
+      const { buffer, bytesRead } = await read.finally(() => file.close());
+      return buffer.subarray(0, bytesRead);
     },
     deleteRecording: async (name) => rm(pathOf(name), { force: true }),
   };

@@ -1,6 +1,7 @@
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import type { Udp, UdpFault } from '../../ports/udp';
+import { broadcastAddresses } from './broadcast';
 import { watchForSuspension } from './watchForSuspension';
 
 export const ALL_ADDRESSES = '0.0.0.0';
@@ -11,10 +12,10 @@ function faultOf({ code, message }: NodeJS.ErrnoException): UdpFault {
   return { code: lacksNetwork ? 'ENETDOWN' : 'EOTHER', message };
 }
 
-export function createNodeUdp(listenHost = ALL_ADDRESSES): Udp {
+export function createNodeUdp(listenHost = ALL_ADDRESSES, { reuseAddr = false } = {}): Udp {
   return {
     async bind(port, listener) {
-      const socket = createSocket('udp4');
+      const socket = createSocket({ type: 'udp4', reuseAddr });
       try {
         await once(socket.bind(port, listenHost), 'listening');
       } catch (error) {
@@ -65,3 +66,11 @@ export function createNodeUdp(listenHost = ALL_ADDRESSES): Udp {
     },
   };
 }
+
+export const createNodeBeacon = (listenHost: string): Udp => ({
+  bind(port, listener) {
+    // Except on Windows, a socket on one address hears no broadcast.
+    const [host = listenHost] = process.platform === 'win32' ? [] : broadcastAddresses(listenHost);
+    return createNodeUdp(host, { reuseAddr: true }).bind(port, listener);
+  },
+});

@@ -5,6 +5,7 @@ import { Screen, useBreakpoint } from '../../ui';
 import { BoardStrip } from '../virtualBoard/BoardStrip';
 import { SendersSection } from './SendersSection';
 import { ServerSection } from './ServerSection';
+import { SharingSection } from './SharingSection';
 import { SnippetsSection } from './SnippetsSection';
 import { TooSlowNotice, TrafficSection, WireSection } from './TrafficSection';
 
@@ -19,6 +20,7 @@ export function RemoteScreen(): ReactElement {
           <SendersSection />
         </View>
         <View style={wide && styles.column}>
+          <SharingSection />
           <WireSection />
           <SnippetsSection />
         </View>

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Banner, report } from '../../ui';
 import { InterruptedNotice } from '../remote/InterruptedNotice';
+import { OthersConnected } from '../remote/SharingSection';
 import { ServoNotices } from '../servos/ServoNotices';
 import { ShowNotices } from '../shows/ShowNotices';
 import { useApi, useTopic, useWiring } from '../useApi';
@@ -16,6 +17,7 @@ const POWER_HINT = Platform.select({
 export function Notices(): ReactElement {
   return (
     <>
+      <OthersConnected />
       {useTopic('app.stopOwed') && <UndeliveredStop />}
       <ConnectionFault />
       <ServoNotices />

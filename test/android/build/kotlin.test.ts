@@ -1,5 +1,17 @@
 import { basename } from 'node:path';
+import { serveGuests } from '../../../src/api/serveClient';
+import { createEngine } from '../../../src/engine/createEngine';
+import { createAndroidSharing } from '../../../src/platforms/android/network/createAndroidSharing';
+import { createNodePorts } from '../../../src/platforms/node/createNodePorts';
+import { onCleanUp } from '../../support/cleanUp';
 import { describeWithProgram } from '../../support/real/programs';
+import { createPseudoTerminal } from '../../support/real/pseudoTerminal';
+import { connectComputer } from '../../support/real/sharedRobot';
+import { temporaryFolder } from '../../support/real/temporaryFolder';
+import { APP_HOST, freeUdpPort } from '../../support/real/udpPeer';
+import { createMemoryStorage } from '../../support/simulated/simulatedApp';
+import { waitFor } from '../../support/waitFor';
+import { createJvmSharing } from './jvmSharing';
 import { JVM_TESTS, lintKotlin, runJvmTests, typeErrors } from './kotlinTools';
 import { captures, filesIn, MAIN, read, SLOW_MS } from './project';
 
@@ -19,6 +31,44 @@ describeWithProgram('kotlinc', 'the Kotlin that needs only the JVM', () => {
   it.each(tests)('%s: %s', (className, name) => {
     const prefix = `${className}\t${name}\t`;
     expect(outcomes.find((line) => line.startsWith(prefix))).toBe(`${prefix}passed`);
+  });
+
+  it('carries the api to the real `app --connect`, with the engine behind it', async () => {
+    const [board, dataFolder, port] = [
+      createPseudoTerminal(),
+      temporaryFolder(),
+      await freeUdpPort(),
+    ];
+    const engine = createEngine({
+      ports: {
+        ...createNodePorts(
+          { serialPath: board.path, listenHost: APP_HOST, dataFolder },
+          createMemoryStorage(),
+        ),
+        sharing: createAndroidSharing((await createJvmSharing(dataFolder)) as never),
+      },
+      overrides: { remote: { shares: true, port } },
+    });
+    serveGuests(engine);
+    await engine.start();
+    onCleanUp(engine.shutDown);
+    const { codeAtom, allAtom, revoke } = engine.sharing.pairings;
+
+    const { page } = await connectComputer(`${APP_HOST}:${port}`, engine.atoms.get(codeAtom));
+    const file = Buffer.from('#1P1500T100\n'.repeat(5000));
+    await waitFor(async () => {
+      const opened = await page.api.files.open('long.txt', file.length);
+      expect(await page.api.files.addPiece(opened.ok && opened.value, file)).toEqual({ ok: true });
+      expect(await page.api.app.stop()).toEqual({ ok: true });
+    });
+    await board.waitForText('#STOP');
+
+    await revoke(engine.atoms.get(allAtom)[0].id);
+    await waitFor(() =>
+      expect(page.states.at(-1)).toMatchObject({
+        reason: expect.stringContaining('no longer paired'),
+      }),
+    );
   });
 });
 

@@ -26,8 +26,8 @@ function kotlinc(...args: string[]) {
   return run(...inConda('kotlinc'), '-language-version', version, '-api-version', version, ...args);
 }
 
-/** Compiles the Kotlin that needs only the JVM, and runs these classes of its tests. */
-export async function runJvmTests(classNames: string[]) {
+/** Compiles the Kotlin that needs only the JVM, and gives the words that run one class of its tests. */
+export async function jvmCommand(mainClass: string) {
   const sources = [`${APP}/jvm`, JVM_TESTS].flatMap((folder) => filesIn(folder, /\.kt$/));
   const classes = await cached('kotlin-tests', keyOf(sources), async (folder) => {
     // The script runner knows where this installation keeps its jars.
@@ -36,8 +36,11 @@ export async function runJvmTests(classNames: string[]) {
     await kotlinc('-cp', `${folder}/test.jar`, '-d', folder, ...sources);
   });
   const classPath = ['-cp', classes, '-cp', `${classes}/test.jar`];
-  return run(...inConda('kotlin'), ...classPath, 'app.servoterminal.jvm.HarnessKt', ...classNames);
+  return [...inConda('kotlin'), ...classPath, `app.servoterminal.jvm.${mainClass}`];
 }
+
+export const runJvmTests = async (classNames: string[]) =>
+  run(...(await jvmCommand('HarnessKt')), ...classNames);
 
 /**
  * Has kotlinc check all of the app's Kotlin, and `extraSource`, against the generated specs and

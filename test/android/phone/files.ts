@@ -50,6 +50,8 @@ export function scriptFiles() {
       [...files.stored]
         .filter(([url]) => url.includes('/recordings/'))
         .map(([url, bytes]) => ({ name: url.split('/').pop(), sizeBytes: bytes.length })),
+    readRecording: async (name, offset, maxBytes) =>
+      files.stored.get(urlOf('recordings', name)).toString('base64', offset, offset + maxBytes),
     recordingUrl: async (name) => urlOf('recordings', name),
     deleteRecording: async (name) => void files.stored.delete(urlOf('recordings', name)),
   };

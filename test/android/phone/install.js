@@ -19,6 +19,7 @@ jest.mock('react-native/Libraries/BatchedBridge/NativeModules', () => {
     'NativeDatabaseCheck',
     'NativeFiles',
     'NativeNetworks',
+    'NativeSharing',
     'NativeUdp',
     'NativeUsbSerial',
     'NativeWorkService',

@@ -1,3 +1,4 @@
+import { FIND } from '../../../src/model/sharing';
 import { nativeEvent } from './nativeEvent';
 
 const MAX_WAITING_DATAGRAMS = 256;
@@ -55,6 +56,8 @@ export function scriptNetwork() {
     onSendFailed,
     onLost,
     async bind(socket, port, networkHandle) {
+      // Nobody looks for this phone, so only the server's socket is followed.
+      if (port === FIND.port) return;
       if (network.portsInUse.has(port)) {
         throw new Error('bind failed: EADDRINUSE (Address already in use)');
       }

@@ -3,6 +3,7 @@ import { scriptControllers } from './controllers';
 import { nativeEvent } from './nativeEvent';
 import { scriptNetwork } from './network';
 import { scriptService } from './service';
+import { scriptSharing } from './sharing';
 import { scriptUsb } from './usb';
 
 /** The native modules that need no disk. They use nothing of Node, so they run on Hermes too. */
@@ -17,6 +18,7 @@ export function scriptSystem(clock: Pick<Clock, 'nowMs' | 'at'>, onFrontChange: 
 
   const usb = scriptUsb(clock.nowMs, setInFront);
   const service = scriptService(() => system.appState === 'active');
+  const sharing = scriptSharing();
   const { network, udp, networks } = scriptNetwork();
   const { gamepad, keyboard, module: controllers } = scriptControllers();
 
@@ -29,6 +31,7 @@ export function scriptSystem(clock: Pick<Clock, 'nowMs' | 'at'>, onFrontChange: 
     gamepad,
     keyboard,
     service: service.service,
+    sharing: sharing.sharing,
     clipboard: '',
     keepsScreenOn: false,
     permissionRequests: [],
@@ -44,6 +47,7 @@ export function scriptSystem(clock: Pick<Clock, 'nowMs' | 'at'>, onFrontChange: 
       },
       NativeControllers: controllers,
       NativeNetworks: networks,
+      NativeSharing: sharing.module,
       NativeUdp: udp,
       NativeUsbSerial: usb.module,
       NativeWorkService: service.module,

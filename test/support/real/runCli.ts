@@ -9,9 +9,10 @@ export const CLI_PATH = resolve(__dirname, '../../../dist/cli.js');
 /** Starts the built `servo-terminal`. It is killed at clean-up if it still runs. */
 export function startCli(
   args: string[],
-  { path = CLI_PATH, nodeArgs = [] as string[], env = {} } = {},
+  { path = CLI_PATH, nodeArgs = [] as string[], env = {}, within = [] as string[] } = {},
 ) {
-  const child = spawn(process.execPath, [...nodeArgs, path, ...args], {
+  const [program, ...words] = [...within, process.execPath, ...nodeArgs, path, ...args];
+  const child = spawn(program, words, {
     env: { ...process.env, ...env },
   });
   const output = { stdout: '', stderr: '' };

@@ -15,6 +15,7 @@ import type { Storage } from '../../../src/ports/storage';
 import type { Datagram, Peer, UdpListener } from '../../../src/ports/udp';
 import { createFakeClock } from './fakeClock';
 import { createSimulatedSerial } from './simulatedSerial';
+import { createSimulatedSharing } from './simulatedSharing';
 
 export const SCRIPT: Peer = { host: '192.168.1.20', port: 50_000 };
 export const PHONE: NetworkAddress = { host: '192.168.1.5', prefixLength: 24, others: [] };
@@ -92,7 +93,8 @@ export const step = (pose: Pose, moveMs: number, rest: Partial<Step> = {}): Step
   ...rest,
 });
 
-interface Options extends Partial<Settings>, Pick<EngineOptions, 'overrides' | 'unattended'> {
+interface Options
+  extends Partial<Settings>, Pick<EngineOptions, 'overrides' | 'unattended' | 'hasOwnScreen'> {
   storage?: Storage;
   devices?: SerialDevice[];
   clock?: ReturnType<typeof createFakeClock>;
@@ -113,18 +115,23 @@ export async function startSimulatedApp(options: Options = {}) {
     remote,
     overrides,
     unattended,
+    hasOwnScreen,
     busyPorts = [],
     ...settings
   } = options;
   const { serial, line } = createSimulatedSerial(clock, devices);
   const { network, ports: networkPorts } = createSimulatedNetwork(clock.nowMs);
   network.busyPorts.push(...busyPorts);
+  const { network: beacon, ports: beaconPorts } = createSimulatedNetwork(clock.nowMs);
+  const { sharing, listener } = createSimulatedSharing(clock);
   const background = {
     reports: [] as Activity[],
     tap: (action: BackgroundAction): unknown => action,
   };
   const ports = {
     ...networkPorts,
+    beacon: beaconPorts.udp,
+    sharing,
     ...withVirtualBoard(givenSerial ?? serial, clock, { pluggedIn: false }),
     clock,
     storage,
@@ -134,7 +141,12 @@ export async function startSimulatedApp(options: Options = {}) {
       onAction: (listener) => ((background.tap = listener), () => {}),
     },
   } satisfies Partial<Ports> as Ports;
-  const engine = createEngine({ ports, unattended, overrides: overrides ?? { settings } });
+  const engine = createEngine({
+    ports,
+    unattended,
+    hasOwnScreen,
+    overrides: overrides ?? { settings },
+  });
   const started = await engine.start();
   if (started.ok && remote !== false) engine.remote.configure({ enabled: true });
   await clock.advance(0);
@@ -144,6 +156,8 @@ export async function startSimulatedApp(options: Options = {}) {
     clock,
     line,
     network,
+    beacon,
+    listener,
     background,
     started,
     read: <Value>(atom: Atom<Value>) => engine.atoms.get(atom),

@@ -5,7 +5,7 @@ import { createThrottle, type Throttle } from '../../timing/throttle';
 import type { ChannelStates } from './channelStates';
 
 const LIVE_THROTTLE_MS = 50;
-const SLIDERS: Input = { parent: SCREENS, stream: { isSteered: true } };
+export const SLIDERS: Input = { parent: SCREENS, stream: { isSteered: true } };
 
 /** Sends slider moves, and has the sliders follow everyone else's. */
 export function createLiveSliders(context: Context, states: ChannelStates) {

@@ -15,6 +15,8 @@ export interface Spec extends TurboModule {
   createRecording(name: string): Promise<boolean>;
   appendToRecording(name: string, base64: string): Promise<void>;
   listRecordings(): Promise<Recording[]>;
+  /** As base64, which is empty at its end. */
+  readRecording(name: string, offset: number, maxBytes: number): Promise<string>;
   recordingUrl(name: string): Promise<string>;
   deleteRecording(name: string): Promise<void>;
 }

@@ -7,7 +7,11 @@ import { formatPeer } from '../traffic';
 const MAX_ANSWERS_PER_SECOND = 50;
 
 /** Answers may weigh only so much more than what was received, so that the server is no amplifier. */
-export function createOutbox({ clock, log }: Context, server: Server, spareBytesPerSecond = 4096) {
+export function createOutbox(
+  { clock, log }: Context,
+  server: Pick<Server, 'send'>,
+  spareBytesPerSecond = 4096,
+) {
   const sentAtMs = new Array<number>(MAX_ANSWERS_PER_SECOND).fill(-Infinity);
   let oldest = 0;
   let creditBytes = spareBytesPerSecond;
@@ -26,9 +30,9 @@ export function createOutbox({ clock, log }: Context, server: Server, spareBytes
       creditedAtMs = nowMs;
       return creditBytes > 0 && nowMs - (sentAtMs[oldest] as number) >= 1000;
     },
-    send(peer: Peer, text: string, { free = false } = {}): void {
+    send(peer: Peer, text: string, { free = false, isLogged = true } = {}): void {
       const bytes = encodeText(text);
-      if (server.send(peer, bytes)) log.note('udp-out', text, formatPeer(peer));
+      if (server.send(peer, bytes) && isLogged) log.note('udp-out', text, formatPeer(peer));
       if (free) return;
       creditBytes -= bytes.length;
       sentAtMs[oldest] = clock.nowMs();

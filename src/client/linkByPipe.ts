@@ -1,22 +1,20 @@
 import { createBirpc } from 'birpc';
 import type { Deliver } from '../api/feed';
+import type { ClientFunctions } from '../api/serveClient';
 import { refuse } from '../support/result';
+import { RPC_OPTIONS, type Pipe } from '../support/rpc';
 import type { EngineLink } from './createClient';
-import { RPC_OPTIONS, type ClientFunctions } from './protocol';
+
+export const UNREACHABLE = refuse('the host cannot be reached');
 
 /** Nothing is kept for later: a command that cannot go now would be stale motion by then. */
-export function linkBySocket(socket: WebSocket, deliver: Deliver): EngineLink {
-  socket.binaryType = 'arraybuffer';
+export function linkByPipe(pipe: Omit<Pipe, 'close'>, deliver: Deliver): EngineLink {
   const engine = createBirpc<EngineLink, ClientFunctions>(
     { deliver, ping() {} },
-    {
-      ...RPC_OPTIONS,
-      post: (data) => socket.send(data),
-      on: (listener) => socket.addEventListener('message', ({ data }) => listener(data)),
-    },
+    { ...RPC_OPTIONS, post: pipe.send, on: pipe.onMessage },
   );
-  socket.addEventListener('close', () => engine.$close());
-  const unreachable = () => refuse('the host cannot be reached');
+  pipe.onClosed(() => engine.$close());
+  const unreachable = () => UNREACHABLE;
 
   return {
     call: (...request) => engine.call(...request).catch(unreachable),

@@ -1,0 +1,121 @@
+import { atom } from 'jotai/vanilla';
+import { HelloSchema, type Welcome } from '../../model/sharing';
+import { MAX_PIECE_BYTES } from '../../ports/files';
+import type { SecureServer, SecureSocket, Sharing, SocketListener } from '../../ports/sharing';
+import type { Cancel } from '../../support/cancel';
+import { readJson } from '../../support/check';
+import { attempt, messageOf } from '../../support/result';
+import type { Pipe } from '../../support/rpc';
+import { decodeText, encodeJson } from '../../support/text';
+import type { Context } from '../context';
+import { isLocalSender } from '../inputs/udp/addresses';
+import type { Remote } from '../inputs/udp/createRemote';
+import { createDeferred } from '../timing/throttle';
+import { openChannel, type Channel } from './channel';
+import { createPairings } from './pairings';
+
+const RETRY_MS = 1000;
+
+/** One connection from a paired computer. */
+export interface Guest {
+  /** Its pairing's. */
+  id: string;
+  name: string;
+  isScreen: boolean;
+}
+
+/** Listens for paired computers, on the TCP port with the UDP port's number, while the switch is on. */
+export function createSharing(context: Context, sharing: Sharing, remote: Remote) {
+  const { clock, atoms, library } = context;
+  const pairings = createPairings(context, sharing.pairings);
+  const faultAtom = atom<string | null>(null);
+  const wantedPortAtom = atom((get) => {
+    const { shares, port } = get(library.remote.atom);
+    return shares ? port : null;
+  });
+  const guests = new Map<Channel, Guest>();
+  const retry = createDeferred(clock, RETRY_MS, () => void reconcile());
+  let serve: (pipe: Pipe, guest: Guest) => void = (pipe) => pipe.close();
+  let bound: { server: SecureServer; port: number; unwatch: Cancel } | null = null;
+  let isClosed = false;
+  let settled = Promise.resolve();
+
+  async function greet(channel: Channel, message: Uint8Array): Promise<void> {
+    // One try for each connection.
+    channel.onMessage(channel.close);
+    const hello = readJson(HelloSchema, decodeText(message));
+    if (!hello.ok) return channel.close();
+    const admitted = await pairings.admit(hello.value);
+    if ('refusal' in admitted) return channel.send(encodeJson(admitted));
+
+    const { id, name, key } = admitted;
+    const guest = { id, name, isScreen: hello.value.isScreen };
+
+    channel.send(encodeJson({ key } satisfies Welcome));
+    channel.establish(2 * MAX_PIECE_BYTES);
+    guests.set(channel, guest);
+    channel.onClosed(() => guests.delete(channel));
+    serve(channel, guest);
+  }
+
+  function accept(socket: SecureSocket): SocketListener {
+    const channel = openChannel(clock, socket);
+    if (!isLocalSender(socket.host, atoms.get(remote.serverAtom).address)) channel.close();
+    channel.onMessage((message) => void greet(channel, message));
+    return channel.listener;
+  }
+
+  function dropRevoked(): void {
+    const paired = atoms.get(pairings.allAtom);
+    for (const [channel, { id }] of guests)
+      if (!paired.some((one) => one.id === id)) channel.close();
+  }
+
+  async function matchSwitch(): Promise<void> {
+    const port = isClosed ? null : atoms.get(wantedPortAtom);
+    if (bound && bound.port !== port) {
+      const { server, unwatch } = bound;
+      bound = null;
+      unwatch();
+      pairings.setCertificate(null);
+      for (const channel of guests.keys()) channel.close();
+      await server.close();
+    }
+    if (bound || port === null) return;
+    await pairings.refresh();
+    const server = await sharing.listen(port, accept);
+    const unwatch = sharing.pairings.onChange(() => void attempt(pairings.refresh()));
+    bound = { server, port, unwatch };
+    pairings.setCertificate(server.fingerprint);
+  }
+
+  function reconcile(): Promise<void> {
+    return (settled = settled.then(matchSwitch).then(
+      () => atoms.set(faultAtom, null),
+      (error) => {
+        const message = messageOf(error);
+        atoms.set(faultAtom, /EADDRINUSE|already in use/.test(message) ? 'Port in use' : message);
+        if (!isClosed) retry.request();
+      },
+    ));
+  }
+
+  return {
+    pairings,
+    /** Why it is not listening, though it is switched on. It keeps trying. */
+    faultAtom,
+    /** What to do with each computer that has been let in. */
+    onGuest: (listener: typeof serve): void => void (serve = listener),
+    start(): Promise<void> {
+      atoms.sub(pairings.allAtom, dropRevoked);
+      atoms.sub(wantedPortAtom, () => void reconcile());
+      return reconcile();
+    },
+    close(): Promise<void> {
+      isClosed = true;
+      retry.cancel();
+      for (const channel of guests.keys()) channel.close();
+      return reconcile();
+    },
+  };
+}
