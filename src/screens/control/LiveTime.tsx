@@ -7,6 +7,8 @@ import { Button, Checkbox, Dialog, Icon, Text, Touchable } from '../../ui';
 import { useApi, useTopic, useWiring } from '../useApi';
 import { MAX_FONT_SCALE, TimeSlider } from './TimeSlider';
 
+const KEY_NAME = 'Time of each slider move';
+
 /** Beside the Live switch. It shows a number only when Live has a time of its own. */
 export function LiveTime(): ReactElement {
   const ownMs = useTopic('control.moves', ({ liveTimeMs }) => liveTimeMs);
@@ -15,7 +17,7 @@ export function LiveTime(): ReactElement {
   return (
     <>
       <Touchable
-        aria-label="Time of a slider's moves"
+        aria-label={ownMs === null ? KEY_NAME : `${KEY_NAME}, ${ownMs} ms`}
         onPress={() => setOpen(true)}
         style={styles.key}
       >

@@ -5,7 +5,6 @@ import { ServoTools } from '../servos/ServoTools';
 import { useWiring } from '../useApi';
 import { listChannels } from '../wording';
 import { ChannelRow } from './ChannelRow';
-import { DrawingToggle } from './FoldingStrip';
 import { LiveSwitch, MoveButtons, MoveTime } from './MoveControls';
 
 const NOTE = { flex: 1, paddingLeft: 4 };
@@ -39,6 +38,5 @@ export const CapturedChannels = ({ channels }: { channels: readonly number[] }):
         : 'Move a slider or switch on a channel'}
     </Text>
     <LiveSwitch />
-    <DrawingToggle />
   </Row>
 );

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ok } from '../../support/result';
 import { Button } from '../../ui';
 import { CapturedChannels, PosingSliders } from '../control/posing';
-import { FoldingStrip } from '../control/FoldingStrip';
+import { DrawingToggle, FoldingStrip } from '../control/FoldingStrip';
 import { StackScreen } from '../navigation/StackScreen';
 import { useApi, useTopic, useUndoable } from '../useApi';
 import { PoseNameDialog } from './PoseNameDialog';
@@ -29,13 +29,18 @@ export function NewPoseScreen(): ReactElement {
         variant="primary"
         icon={Plus}
         label="Capture pose"
-        disabled={captured.length === 0}
+
         onPress={() => setNaming(true)}
       />
     </>
   );
   return (
-    <StackScreen title="New pose" header={<FoldingStrip />} footer={footer}>
+    <StackScreen
+      title="New pose"
+      actions={<DrawingToggle />}
+      header={<FoldingStrip />}
+      footer={footer}
+    >
       <PosingSliders note="A pose takes the channels that are switched on or, with none on, all that have a name or have been moved." />
       {naming && (
         <PoseNameDialog

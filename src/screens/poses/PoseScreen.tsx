@@ -1,5 +1,3 @@
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import type { NamedPose } from '../../model/namedPose';
@@ -44,11 +42,11 @@ function Opened({ pose }: { pose: NamedPose }): ReactElement {
   }
 
   const footer = (
-    <Row wrap gap="xs">
+    <Row wrap>
       <LiveSwitch />
       <Button
         grow
-        icon={LocateFixed}
+
         label="Go to"
         onPress={() => poses.goTo(id).then(report)}
         style={TIGHT}
@@ -56,7 +54,7 @@ function Opened({ pose }: { pose: NamedPose }): ReactElement {
       <Button
         grow
         variant="primary"
-        icon={RefreshCw}
+
         label="Update"
         onPress={update}
         style={TIGHT}
@@ -87,7 +85,7 @@ function Opened({ pose }: { pose: NamedPose }): ReactElement {
           />
         ))}
       </Section>
-      <Section flush title="To teach it again: go to it, adjust, update">
+      <Section flush title="Teach it again" note="Tap Go to, adjust the sliders, then tap Update.">
         <ServoTools />
         {targets
           .flatMap(({ channel }) => wiring.channels.get(channel) ?? [])

@@ -41,6 +41,25 @@ describeOnHermes('the screens', () => {
     expect(await phone.usb.written).toMatch(/^#1P1000T\d+\r\n#1P2000T100\r\n$/);
   });
 
+  it('build a sequence from poses, and reverse it', async () => {
+    const tap = async (...names) => {
+      for (const name of names) {
+        await phone.tap(name);
+        await phone.pass(600);
+      }
+    };
+    await tap('Groups', 'Poses', 'New pose');
+    for (const pulse of ['1000', '2000']) {
+      await phone.type('Channel 1 value', pulse);
+      await phone.submit('Channel 1 value');
+      await phone.pass(600);
+      await tap('Capture pose', 'Save');
+    }
+    await tap('Back', 'Make a sequence', 'Add Pose 1', 'Add Pose 2', 'Done');
+    await tap('More', /^Select steps/, 'Select', 'Reverse', 'Play');
+    expect(await phone.usb.written).toBe('#1P2000T500\r\n#1P1000T500\r\n');
+  });
+
   it('never take back a keystroke in a dialog, which would move the cursor', async () => {
     await phone.tap('Groups');
     await phone.tap('Sequences');

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { StepRef } from '../../../api/sequences';
 import { EmptyState, IconButton, Row, Segments } from '../../../ui';
-import { FoldingStrip } from '../../control/FoldingStrip';
+import { DrawingToggle, FoldingStrip } from '../../control/FoldingStrip';
 import { useSideBySide } from '../../control/useSideBySide';
 import type { RouteProps } from '../../navigation/routes';
 import { StackScreen } from '../../navigation/StackScreen';
@@ -71,10 +71,11 @@ const Editor = memo(function Editor({ addsPoses, onOpenForm, ...editor }: Opened
     { value: 'pose', label: 'Pose' },
     { value: 'steps', label: `Steps (${stepCount})` },
   ] as const;
-  const undoRedo = (
+  const keys = (
     <Row gap="none">
       <IconButton icon={Undo} label="Undo edit" disabled={!canUndo} onPress={() => undo(id)} />
       <IconButton icon={Redo} label="Redo edit" disabled={!canRedo} onPress={() => redo(id)} />
+      <DrawingToggle />
     </Row>
   );
   const openPose = sideBySide ? undefined : () => setPane('pose');
@@ -92,7 +93,7 @@ const Editor = memo(function Editor({ addsPoses, onOpenForm, ...editor }: Opened
       title={name}
       actions={
         <>
-          {sideBySide && undoRedo}
+          {sideBySide && keys}
           <TitleActions {...editor} onAddPoses={addPoses} />
         </>
       }
@@ -106,7 +107,7 @@ const Editor = memo(function Editor({ addsPoses, onOpenForm, ...editor }: Opened
               options={panes}
               value={pane}
               onChange={setPane}
-              trailing={undoRedo}
+              trailing={keys}
             />
           </>
         )

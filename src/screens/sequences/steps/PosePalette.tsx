@@ -61,5 +61,5 @@ export function PosePalette(props: EditorProps & { onDone(): void }): ReactEleme
 
 const styles = StyleSheet.create((theme) => ({
   hint: { flex: 1, paddingLeft: theme.space.xs },
-  key: { flexGrow: 1, paddingHorizontal: theme.space.md },
+  key: { minWidth: 64, paddingHorizontal: theme.space.md },
 }));

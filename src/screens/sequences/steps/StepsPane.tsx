@@ -17,7 +17,7 @@ import { StepTools } from './StepTools';
 const PLOT_FROM_HEIGHT_DP = 480;
 /** A list that grows past this measures its rows afresh. */
 const LONG_FROM_STEPS = 2000;
-const LIST = { flexGrow: 1, flexShrink: 1, flexBasis: 130 };
+const LIST = { flexGrow: 1, flexShrink: 1, flexBasis: 180 };
 const FILL = { flexGrow: 1 };
 const FROM_SLIDERS = 'Pose the robot with the sliders and capture a step, or record it moving.';
 const FROM_POSES = 'Tap the poses in the order in which they should play.';
