@@ -73,19 +73,22 @@ export function* stretched(steps: StepList, durationMs: number): Work<StepList> 
  * `start` is where the steps before these leave the joints.
  */
 export function reversed(steps: StepList, start: Pose): Work<StepList> {
-  const reached = { ...start };
+  const reached: Record<number, number | undefined> = { ...start };
+  const { jointIds } = steps;
 
   function turnRound(step: Step, index: number): Step {
-    Object.assign(reached, step.pose);
     const next = steps.at(index + 1);
-    // A step that names only some joints must now also take back what the one after it did.
-    const pose = { ...step.pose };
-    for (const id in next?.pose ?? reached) {
-      const pulseUs = reached[Number(id)];
-      if (pulseUs && pulseUs !== (next?.pose ?? start)[Number(id)]) pose[Number(id)] = pulseUs;
+    let { pose } = step;
+    for (const id of jointIds) {
+      const pulseUs = (reached[id] = step.pose[id] ?? reached[id]);
+      // A step that names only some joints must now also take back what the one after it did.
+      if (pulseUs && !pose[id] && pulseUs !== (next ? (next.pose[id] ?? pulseUs) : start[id])) {
+        pose = { ...pose, [id]: pulseUs };
+      }
     }
     const { moveMs, easing } = next ?? (steps.at(0) as Step);
-    return { ...withPose(step, pose), moveMs, easing: (next && BACKWARDS[easing]) ?? easing };
+    const timed = { ...step, moveMs, easing: (next && BACKWARDS[easing]) ?? easing };
+    return pose === step.pose ? timed : withPose(timed, pose);
   }
   return rewrite(steps, turnRound, (items) => items.reverse());
 }
