@@ -20,7 +20,7 @@ const JOB = [0, 1, 2, 3, 4, 5, 6, 7, 8, 0, 1, 2, 3, 4, 5, 6, 7, 8, 0, 9, 9, 1, 0
 test('23 steps from ten poses take 25 taps, and one Update corrects all that use a pose', async () => {
   const app = await launchRobot({ preferences: { control: { timeMs: 100 } } });
   const { api } = await connectPage(app.url);
-  const pulses = NAMES.map((_, index) => 1000 + 100 * index);
+  const pulses = NAMES.map((_, index) => 1010 + 100 * index);
   for (const [index, name] of NAMES.entries()) {
     await api.control.setPulse(1, pulses[index], { send: false });
     valueOf(await api.poses.capture(name));
