@@ -80,6 +80,8 @@ function toCommands(contents: FileContents, options: ConvertOptions): Iterable<s
     const place = name && `sequence ${quoteName(name)}, `;
     if (first) fail(`${place}step ${first[0] + 1}: ${first[1]}${advice}`);
   }
+  // With no board to fit, an animation keeps every frame.
+  if (!isBound) for (const sequence of contents.sequences) delete sequence.isAnimation;
   if (options.to === 'lines') return writeLines(contents.sequences, wiring);
   const baud = options.baud ?? board.pinBaud ?? rig.device?.settings.baud ?? board.baud;
   return writeSketch(contents.sequences, wiring, baud);

@@ -100,6 +100,18 @@ export class StepList extends PagedList<Step, StepPage> {
     return { ...pulses };
   }
 
+  /** The steps that were linked to these poses keep their values. */
+  unlink(poseIds: ReadonlySet<string>): StepList {
+    return new StepList(
+      this.pages.map((page) => {
+        const { links = [], ...columns } = page.columns;
+        const kept = links.filter(({ poseId }) => !poseIds.has(poseId));
+        if (kept.length === links.length) return page;
+        return { ...page, columns: kept.length > 0 ? { ...columns, links: kept } : columns };
+      }),
+    );
+  }
+
   /** Gives every step these times and this easing. */
   retime({ moveMs, holdMs, easing }: Omit<Step, 'pose'>): StepList {
     return new StepList(

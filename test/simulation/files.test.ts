@@ -301,9 +301,13 @@ describe('a long file', () => {
       const choice = { unit: 'us', withSetup: false };
       valueOf(await whenDone(app, importFile(app, LONG_FILES[format](frames), choice)));
       const { id: sequenceId } = app.engine.library.sequences.all().find((one) => one.id !== id);
+      const isResampled = format === 'Blender JSON';
       for (const format of ['lines', 'arduino', 'rig']) {
         const { text, pieces } = await whenDone(app, exportFile(app.api, { format, sequenceId }));
-        expect(text.match(/#16P|"16":/g)).toHaveLength(frames.length);
+        // A line of 100 ms stands for three frames of an animation.
+        if (isResampled && format !== 'rig')
+          expect(text.match(/T100\b/g)).toHaveLength(frames.length / 3);
+        else expect(text.match(/#16P|"16":/g)).toHaveLength(frames.length);
         expect(Math.max(...pieces.map(({ length }) => length))).toBeLessThan(MAX_PIECE_BYTES);
       }
 

@@ -1,4 +1,5 @@
 import { StepList } from '../../src/model/stepList';
+import { exportFile, openFile } from '../support/fileTransfers';
 import { openPage } from '../support/simulated/openPage';
 import {
   createMemoryStorage,
@@ -224,4 +225,17 @@ test("teaching a robot's copy leaves the first one alone", async () => {
   expect(posesIn(id)[0]).toEqual(TAUGHT);
   engine.robots.open(firstId);
   expect(posesIn(id)[0]).toEqual(REACH);
+});
+
+test('links travel in a rig file, but never change what an import brings', async () => {
+  const { api, engine, id, teach, posesIn } = await startWithJob();
+  const { text } = await exportFile(api, { format: 'rig' });
+  await teach();
+  valueOf(await (await openFile(api, text)).import({ asNewRobot: false, withSetup: false }));
+  expect(posesIn(engine.sequences.findByName('Job (2)').id)).toEqual([REACH, REST, REACH]);
+
+  valueOf(await (await openFile(api, text)).import({ asNewRobot: true }));
+  expect(posesIn(id)).toEqual([REACH, REST, REACH]);
+  await teach();
+  expect(posesIn(id)).toEqual([TAUGHT, REST, TAUGHT]);
 });

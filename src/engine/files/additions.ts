@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { v4 as uuid } from 'uuid';
 import * as v from 'valibot';
 import type { FileContents } from '../../formats/contents';
@@ -109,6 +110,12 @@ function newItems(present: readonly object[], given: readonly object[] = []): ob
     });
 }
 
+/** The file's poses that this robot has with other values. A step linked to one would take those. */
+function findClashingPoses({ poses }: Robot, file: ReadFile): Set<string> {
+  const given = new Map(file.rig?.poses.map(({ id, values }) => [id, values]));
+  return new Set(poses.filter(({ id, values }) => !isEqual(values, given.get(id))).map(idOf));
+}
+
 /** A sequence that is here already is skipped, and a taken name gets a number. */
 export function* planAdditions(
   present: Robot,
@@ -120,6 +127,7 @@ export function* planAdditions(
   const takenNames = new Set(presentByName.keys());
   const claimId = createIdClaimer(present.sequences);
   const firstAtMs = nextCreatedAt(present.sequences, nowMs);
+  const clashingIds = findClashingPoses(present, file);
   const sequences: Sequence[] = [];
   const notices: string[] = [];
 
@@ -130,7 +138,10 @@ export function* planAdditions(
       createdAt: firstAtMs + index,
       ...one,
       name: one.name || titleOf(file) || 'Imported',
-      steps: file.rig && !file.rig.converted ? one.steps : yield* fromWire(one.steps, wiring),
+      steps:
+        file.rig && !file.rig.converted
+          ? one.steps.unlink(clashingIds)
+          : yield* fromWire(one.steps, wiring),
     };
     const wanted = quoteName(given.name);
     if (yield* movesAlike(given, presentByName.get(sequenceNameKey(given.name)))) {
