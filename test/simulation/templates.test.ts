@@ -188,13 +188,13 @@ describe('the drawing', () => {
     await clock.advance(100);
     expect(drawn().angles[4]).toBeCloseTo(24, 0);
 
-    void api.drawing.preview('Look around');
+    void api.drawing.preview('Look-around');
     await clock.advance(1200);
     expect(drawn().angles[1]).toBeCloseTo(35, 0);
     await clock.advance(10_000);
     expect(Math.min(...frames.map(({ angles }) => angles[1]))).toBeCloseTo(-35, 0);
 
-    void api.drawing.preview('Look around');
+    void api.drawing.preview('Look-around');
     await clock.advance(1000);
     line.plug();
     await clock.advance(100);

@@ -44,7 +44,7 @@ export function TemplateDialog({
   async function create(): Promise<void> {
     setStage('creating');
     if (!report(await templates.createRobot(name, board))) return setStage('looking');
-    navigation.popTo('Tabs', { screen: 'Control' });
+    navigation.popTo('Tabs', { screen: 'Drive' });
     if (isReal) navigation.navigate('Wiring');
   }
 
