@@ -106,11 +106,12 @@ export function findGaitFault(
   return strain && `${strain}. ${adviseOn(legs, settings, wiring)}.`;
 }
 
-/** Stand, and one cycle of each way of walking. */
+/** Stand, and one cycle of each way of walking. It is refused if any of them does not fit. */
 export function makeGaits(
   legs: readonly Leg[],
   settings: GaitSettings,
   wiring: Wiring,
+  moves = movesOf(legs),
 ): Result<GaitSequence[]> {
   const fault = findGaitFault(legs, settings, wiring);
   if (fault) return refuse(fault);
@@ -127,7 +128,7 @@ export function makeGaits(
     }));
   }
   return ok(
-    movesOf(legs).map((move) => ({
+    moves.map((move) => ({
       id: gaitIdOf(move),
       name: GAIT_NAMES[move],
       steps: StepList.of(stepsOf(move)),

@@ -15,8 +15,12 @@ const slopeUsOf = ({ joint, angles }: WiredJoint): number =>
     ? WHEEL_US_PER_PERCENT
     : (PULSE_RANGE_US.max - PULSE_RANGE_US.min) / Math.abs(spanDegreesOf(angles));
 
-export const pulseAtAngle = (wired: WiredJoint, degrees: number): number =>
-  Math.round(zeroUsOf(wired) + degrees * slopeUsOf(wired));
+export function pulseAtAngle(wired: WiredJoint, degrees: number): number {
+  const slopeUs = slopeUsOf(wired);
+  // Whole microseconds, unless one is more than a tenth of a degree.
+  const partsPerUs = slopeUs >= 10 ? 1 : 16;
+  return Math.round(partsPerUs * (zeroUsOf(wired) + degrees * slopeUs)) / partsPerUs;
+}
 
 const angleAtPulse = (wired: WiredJoint, pulseUs: number): number =>
   (pulseUs - zeroUsOf(wired)) / slopeUsOf(wired);

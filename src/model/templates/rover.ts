@@ -73,7 +73,7 @@ export const ROVER: Template = {
     ],
     pads: {
       [LEFT_WHEEL]: { on: null, at: [0, 69, RADIUS_MM] },
-      [RIGHT_WHEEL]: { on: null, at: [0, -62, RADIUS_MM + 8] },
+      [RIGHT_WHEEL]: { on: null, at: [0, -58, 2 * RADIUS_MM - 4] },
     },
     room: [
       [-100, 70, 0],

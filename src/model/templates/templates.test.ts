@@ -72,7 +72,7 @@ test('a pose has the same angles on a board whose servos turn further', () => {
     const { wiring, poses } = open('so-101', board);
     const { values } = poses.find(({ name }) => name === 'Rest');
     expect(anglesOfPose(values, wiring)[2]).toBeCloseTo(-50, 0);
-    expect(values[2]).toBe(board === 'standard' ? 944 : 1222);
+    expect(values[2]).toBe(board === 'standard' ? 944 : 1222.25);
   }
 });
 

@@ -61,13 +61,16 @@ export function Linkage(props: LinkageProps): ReactElement {
     () => [createSketcher(figure), createSketcher(figure)],
     [figure],
   );
-  const sketch = useMemo(() => draw(angles, wheelClockMs), [draw, angles, wheelClockMs]);
+  const ghostSketch = useMemo(() => ghost && drawGhost(ghost), [drawGhost, ghost]);
+  const sketch = useMemo(
+    () => draw(angles, wheelClockMs, ghostSketch?.box),
+    [draw, angles, wheelClockMs, ghostSketch],
+  );
   const { left, top, right, bottom } = sketch.box;
   const padWidth = Math.round((bottom - top) * PAD_SHARE);
   const pads = dotsPath(sketch.pads);
   const selected = dotsPath(sketch.pads.filter(({ joint }) => joint === selectedId));
-  const outline =
-    ghost && drawGhost(ghost).paths.filter((_, index) => isOutlined(figure.layers[index]!));
+  const outline = ghostSketch?.paths.filter((_, index) => isOutlined(figure.layers[index]!));
 
   const select = ({ nativeEvent }: GestureResponderEvent): void =>
     onSelect?.(

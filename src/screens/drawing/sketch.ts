@@ -61,7 +61,9 @@ export const dotsPath = (dots: readonly Dot[]): string =>
   dots.map(({ x, y }) => `M${x} ${y}h1`).join('');
 
 /** Draws a figure frame after frame, and keeps track of the floor that it travels over. */
-export function createSketcher(figure: Figure): (angles: Angles, atMs?: number) => Sketch {
+export function createSketcher(
+  figure: Figure,
+): (angles: Angles, atMs?: number, leastBox?: Box) => Sketch {
   const { layers, feet = [], wheels, room } = figure;
   const project = projectorOf(figure.camera);
   const pads = Object.entries(figure.pads);
@@ -71,7 +73,7 @@ export function createSketcher(figure: Figure): (angles: Angles, atMs?: number) 
   let travel = { floor: { x: 0, y: 0, radians: 0 } as Floor, spins: {} as Angles };
   let last = { feet: [] as Point[], atMs: Infinity };
 
-  function draw(given: Angles, atMs = 0): Sketch {
+  function draw(given: Angles, atMs = 0, leastBox = stage): Sketch {
     const elapsedMs = Math.max(0, Math.min(LONGEST_FRAME_MS, atMs - last.atMs));
     if (wheels) travel = rollWheels(travel, wheels, given, elapsedMs / 1000);
     const angles = wheels ? travel.spins : given;
@@ -82,7 +84,7 @@ export function createSketcher(figure: Figure): (angles: Angles, atMs?: number) 
     travel.floor = pushByFeet(travel.floor, last.feet, standing);
     last = { feet: standing, atMs };
 
-    const box = { ...stage };
+    const box = { ...leastBox };
     const known = new Map<Spot, Dot>();
     function dotOf(spot: Spot): Dot {
       let dot = known.get(spot);

@@ -47,8 +47,8 @@ function Form({ legs, stored }: { legs: Leg[]; stored: GaitSettings }): ReactEle
 
   const shown = useDeferredValue(settings);
   const figure = useFigure(shown.size)!;
-  const made = useMemo(() => makeGaits(legs, shown, wiring), [legs, shown, wiring]);
-  const forward = made.ok && made.value.find(({ gait }) => gait.move === 'forward');
+  const made = useMemo(() => makeGaits(legs, shown, wiring, ['forward']), [legs, shown, wiring]);
+  const forward = made.ok && made.value[0];
 
   async function save(): Promise<void> {
     if (showUndoable(await templates.makeGaits(settings), 'Saved the gaits')) leave();

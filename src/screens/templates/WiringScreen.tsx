@@ -2,21 +2,11 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { Joint } from '../../model/joint';
 import type { Template } from '../../model/templates/template';
-import {
-  Banner,
-  Button,
-  Column,
-  Icon,
-  IconButton,
-  Row,
-  Section,
-  Tag,
-  Text,
-  Touchable,
-} from '../../ui';
+import { Banner, Button, Column, Icon, IconButton, Row, Tag, Text, Touchable } from '../../ui';
 import { DrawingScreen } from '../drawing/DrawingScreen';
 import { Linkage } from '../drawing/Linkage';
 import { RobotDrawing } from '../drawing/RobotDrawing';
@@ -27,6 +17,8 @@ import { useOpenRobot } from '../robots/useRobots';
 import { useConnected } from '../useApi';
 import { useBoardInView } from '../virtualBoard/useBoardInView';
 import { useWiringSearch } from './useWiringSearch';
+
+const ROOMY_DP = 640;
 
 export function WiringScreen(): ReactElement {
   const template = useTemplate();
@@ -41,6 +33,7 @@ export function WiringScreen(): ReactElement {
 function Search({ template }: { template: Template }): ReactElement {
   const navigation = useAppNavigation();
   const connected = useConnected();
+  const isCramped = useWindowDimensions().height < ROOMY_DP;
   const isVirtual = useBoardInView();
   const figure = useFigure()!;
   const search = useWiringSearch(template);
@@ -68,7 +61,7 @@ function Search({ template }: { template: Template }): ReactElement {
     if (foundIds.length > 0)
       return [`Found ${foundIds.length} of ${joints.length} joints.`, [['Done', leave]]];
     return [
-      'Not sure? Twitch each channel. A servo first jumps to its centre, so give the robot room.',
+      'Are the servos on these channels? A twitch shows which is where, but first jumps it to its centre.',
       [['It is wired as listed', leave]],
     ];
   }
@@ -91,7 +84,12 @@ function Search({ template }: { template: Template }): ReactElement {
       }
       tools={
         <Column gap="sm">
-          <Text aria-live="polite" style={styles.question}>
+          <Text
+            variant={isCramped ? 'note' : 'body'}
+            color="ink"
+            aria-live="polite"
+            style={styles.question}
+          >
             {words}
           </Text>
           <Row>
@@ -123,22 +121,18 @@ function Search({ template }: { template: Template }): ReactElement {
         </Column>
       }
     >
-      <Section
-        flush
-        title="Channels"
-        note={`With every joint at its centre: ${template.reference}`}
-      >
-        {joints.map((joint) => (
-          <JointLine
-            key={joint.id}
-            joint={joint}
-            isFound={foundIds.includes(joint.id)}
-            selected={joint.id === moved?.id}
-            onPress={() => search.pick(joint.id)}
-          />
-        ))}
-      </Section>
-      <Column padded />
+      {joints.map((joint) => (
+        <JointLine
+          key={joint.id}
+          joint={joint}
+          isFound={foundIds.includes(joint.id)}
+          selected={joint.id === moved?.id}
+          onPress={() => search.pick(joint.id)}
+        />
+      ))}
+      <Column padded>
+        <Text variant="note">With every servo at its centre: {template.reference}</Text>
+      </Column>
     </DrawingScreen>
   );
 }
