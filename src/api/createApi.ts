@@ -19,6 +19,7 @@ import { servosApi } from './servos';
 import { templatesApi } from './templates';
 import { showsApi } from './shows';
 import { sharingApi } from './sharing';
+import { timelineApi } from './timeline';
 import { virtualBoardApi } from './virtualBoard';
 
 /** All that a client can do and see, by area. It is made anew for each client. */
@@ -44,6 +45,7 @@ export const createApi = (engine: Engine, caller: Caller) => ({
   templates: templatesApi(engine, caller),
   shows: showsApi(engine, caller),
   sharing: sharingApi(engine, caller),
+  timeline: timelineApi(engine),
   virtualBoard: virtualBoardApi(engine),
 });
 

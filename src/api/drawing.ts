@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 import type { Engine } from '../engine/createEngine';
-import { createPreview } from '../engine/templates/preview';
 import { anglesOfPose } from '../model/linkage/angles';
 import type { Angles } from '../model/linkage/figure';
 import { poseOf, type WiredJoint } from '../model/wiring';
@@ -18,9 +17,9 @@ export interface Ghost {
 }
 
 export function drawingApi(engine: Engine, caller: Caller) {
-  const { clock, connection, control, joints, library, motion, servos, templates } = engine;
+  const { clock, connection, control, joints, library, motion, preview, servos, templates } =
+    engine;
   const { positions } = motion.board;
-  const preview = createPreview(engine);
   let isMoving = false;
   caller.onLeave(preview.end);
 

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { stageOf } from '../engine/context';
 import type { Engine } from '../engine/createEngine';
 import { choiceOf } from '../engine/library/sequences/createSequences';
 import { findSpan, StepRefSchema, type StepRef } from '../engine/library/sequences/createStepEdits';
@@ -50,7 +51,7 @@ export function sequencesApi(engine: Engine, caller: Caller) {
 
   function summarise(sequence: Sequence) {
     const { id, name, steps } = sequence;
-    const jointIds = jointIdsOf(sequence);
+    const jointIds = jointIdsOf(sequence, stageOf(engine));
     const faults = findStepFaults(steps, joints.wiring());
     const [first] = [...faults].map(([index, reason]) => ({ index, reason }));
     return {

@@ -5,7 +5,7 @@ import * as v from 'valibot';
 import { planAdditions } from '../engine/files/additions';
 import { mergeSetup, wiringOf } from '../engine/files/setup';
 import { findStepFaults } from '../engine/library/sequences/faults';
-import type { FileContents } from '../formats/contents';
+import { withMixes, type FileContents } from '../formats/contents';
 import { fail, quoteName } from '../formats/faults';
 import { DeviceSchema, writeRig, type RigFile } from '../formats/rigFile';
 import { inLongPieces } from '../formats/write/frames';
@@ -16,6 +16,7 @@ import { ANY_CHANNEL } from '../model/pose';
 import { BaudSchema } from '../model/preferences';
 import { robotOf } from '../model/robot';
 import { STEP_TIME_RANGE_MS } from '../model/sequence';
+import { findTrackFault } from '../model/timeline/curve';
 import { buildWiring } from '../model/wiring';
 import { runAtOnce } from '../support/work';
 import { numberParserFor } from './arguments';
@@ -72,19 +73,26 @@ function toCommands(contents: FileContents, options: ConvertOptions): Iterable<s
   const rig = rigOf(contents, options);
   const isBound = options.to === 'arduino' || options.board !== undefined;
   const board = BOARD_PROFILES[rig.board];
-  const wiring = buildWiring(isBound ? board : { ...NO_BOARD, unit: board.unit }, rig.joints);
+  const { unit, shortestGlideMs = board.timeRangeMs.min } = board;
+  const wiring = buildWiring(
+    isBound ? board : { ...NO_BOARD, unit, shortestGlideMs: contents.rig && shortestGlideMs },
+    rig.joints,
+  );
+  const sequences = withMixes(contents);
   const advice = isBound ? ` (on the board "${rig.board}"; --board chooses another)` : '';
   // Lines are printed as they are made, so a fault must be found before the first.
-  for (const { name, steps } of contents.sequences) {
+  for (const { name, steps, tracks, mixes } of sequences) {
     const [first] = findStepFaults(steps, wiring);
     const place = name && `sequence ${quoteName(name)}, `;
     if (first) fail(`${place}step ${first[0] + 1}: ${first[1]}${advice}`);
+    const trackFault = findTrackFault({ steps, tracks }, { wiring, mixes });
+    if (trackFault) fail(place + trackFault + advice);
   }
   // With no board to fit, an animation keeps every frame.
-  if (!isBound) for (const sequence of contents.sequences) delete sequence.isAnimation;
-  if (options.to === 'lines') return writeLines(contents.sequences, wiring);
+  if (!isBound) for (const sequence of sequences) delete sequence.isAnimation;
+  if (options.to === 'lines') return writeLines(sequences, wiring);
   const baud = options.baud ?? board.pinBaud ?? rig.device?.settings.baud ?? board.baud;
-  return writeSketch(contents.sequences, wiring, baud);
+  return writeSketch(sequences, wiring, baud);
 }
 
 async function convert(path: string, options: ConvertOptions): Promise<void> {

@@ -1,4 +1,4 @@
-import type { Stage } from '../model/timeline/curve';
+import type { Stage } from '../model/timeline/lanes';
 import type { Clock } from '../ports/clock';
 import type { Joints } from './library/createJoints';
 import type { Connection } from './connection/createConnection';
@@ -27,6 +27,9 @@ export type Basics = Pick<Context, 'clock' | 'atoms' | 'log' | 'library' | 'join
 export const isAnythingMoving = ({ clock, atoms, connection, motion, runs }: Context): boolean =>
   connection.isConnected() && (atoms.get(runs.playingAtom) || motion.board.isMoving(clock.nowMs()));
 
-export const stageOf = ({ joints }: Basics): Stage => ({ wiring: joints.wiring() });
+export const stageOf = ({ joints, library }: Basics): Stage => ({
+  wiring: joints.wiring(),
+  mixes: library.mixes.all(),
+});
 
 export type Atoms = ReturnType<typeof createStore>;

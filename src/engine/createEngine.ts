@@ -28,8 +28,11 @@ import { createServos } from './servos/createServos';
 import { createShows } from './shows/createShows';
 import { createBeacon } from './sharing/beacon';
 import { createSharing } from './sharing/createSharing';
+import { createLayers } from './takes/createLayers';
 import { createTakes } from './takes/createTakes';
+import { createPreview } from './templates/preview';
 import { createTimeline } from './timeline/createTimeline';
+import { createPlayheads } from './timeline/playheads';
 import { createPlayer } from './player/createPlayer';
 import { createSequences } from './library/sequences/createSequences';
 import { createStepEdits } from './library/sequences/createStepEdits';
@@ -72,10 +75,12 @@ export function createEngine({ ports, overrides = {}, unattended, hasOwnScreen }
   const sequences = createSequences(context);
   const poses = createPoses(context, control, sequences);
   const player = createPlayer(context);
+  const preview = createPreview(context);
   const takes = createTakes(context, sequences, control);
   const servos = createServos(context);
   const shows = createShows(context, { player, poses, servos });
   const drive = createDrive(context, { player, poses, servos, shows, stop });
+  const layers = createLayers(context, { sequences, player, drive });
   const lines = createLines(context, groups, servos);
   const remote = createRemote(
     context,
@@ -88,7 +93,7 @@ export function createEngine({ ports, overrides = {}, unattended, hasOwnScreen }
   const beacon = createBeacon(context, ports.beacon, remote);
   const terminal = createTerminal(context, ports, { check: lines.check, execute });
   const recordingAtoms = [
-    atom((get) => get(takes.stateAtom) !== null),
+    atom((get) => get(takes.stateAtom) !== null || get(layers.stateAtom) !== null),
     terminal.recorder.isRecordingAtom,
   ];
 
@@ -113,6 +118,7 @@ export function createEngine({ ports, overrides = {}, unattended, hasOwnScreen }
     if (isAnythingMoving(context) || atoms.get(motion.busyAtom)) stop();
     else motion.release(() => true);
     takes.finish();
+    layers.finish();
     control.saveNow();
     motion.board.noteOtherServos();
   }
@@ -148,8 +154,10 @@ export function createEngine({ ports, overrides = {}, unattended, hasOwnScreen }
     if (unattended) connection.keepReconnecting();
     // The bridge may be reading the folder of an app that is still recording.
     else {
-      takes.recover();
-      atoms.sub(library.robots.openIdAtom, takes.recover);
+      for (const { recover } of [takes, layers]) {
+        recover();
+        atoms.sub(library.robots.openIdAtom, recover);
+      }
     }
     atoms.set(startupAtom, { phase: 'ready' });
     await connection.start();
@@ -175,6 +183,9 @@ export function createEngine({ ports, overrides = {}, unattended, hasOwnScreen }
     stepEdits: createStepEdits(context, { control, sequences, poses }),
     player,
     timeline: createTimeline(context, sequences),
+    preview,
+    playheads: createPlayheads(context, player, preview),
+    layers,
     takes,
     servos,
     shows,
@@ -206,6 +217,7 @@ export function createEngine({ ports, overrides = {}, unattended, hasOwnScreen }
       await Promise.all([halt(), remote.close(), sharing.close(), beacon.close()]);
       control.saveNow();
       takes.finish();
+      layers.finish();
       const leaving = terminal.recorder.stopAfterLastWords().then(connection.disconnect);
       await Promise.all([leaving, library.saver.flush()]);
     },

@@ -1,6 +1,7 @@
 import type { BoardName, BoardProfile } from '../model/board';
 import type { Joint } from '../model/joint';
 import type { Score } from '../model/timeline/curve';
+import type { Stage } from '../model/timeline/lanes';
 import type { Range } from '../support/check';
 import type { PositionUnit } from './read/positionUnits';
 import type { RigFile } from './rigFile';
@@ -19,7 +20,7 @@ export const FORMAT_LABELS = {
   lerobot: 'LeRobot calibration',
 } as const;
 
-export interface FileSequence extends Score {
+export interface FileSequence extends Score, Pick<Stage, 'mixes'> {
   /** Empty when the file gives none. */
   name: string;
 }
@@ -43,6 +44,10 @@ export interface FileContents {
   /** What the file leaves open. It has no sequences until each is answered. */
   questions?: Question[];
 }
+
+/** A lane for a mix cannot be played without it. */
+export const withMixes = ({ sequences, rig }: FileContents): FileSequence[] =>
+  sequences.map((sequence) => ({ ...sequence, mixes: rig?.mixes }));
 
 /** What the user tells about a file. */
 export interface Answers {

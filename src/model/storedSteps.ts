@@ -3,8 +3,8 @@ import type { Work } from '../support/work';
 import type { MemoryTraits } from './board';
 import type { Target } from './pose';
 import type { Score } from './timeline/curve';
+import type { Stage } from './timeline/lanes';
 import { planSequence } from './timeline/planCurve';
-import type { Wiring } from './wiring';
 
 /** What the board plays when it is switched on. */
 export const POWER_UPS = ['keep', 'once', 'loop'] as const;
@@ -38,12 +38,13 @@ export function findPlaceFault(
 /** A board knows only moves, so a hold is a move to where the servos already are. */
 export function* planStoredSteps(
   score: Score,
-  wiring: Wiring,
+  { wiring, mixes }: Stage,
   { leastStepMs }: MemoryTraits,
 ): Work<Result<StoredStep[]>> {
   const timeRangeMs = { min: leastStepMs, max: wiring.profile.timeRangeMs.max };
   const pace = {
     wiring: { ...wiring, profile: { ...wiring.profile, timeRangeMs } },
+    mixes,
     wireMs: () => 0,
   };
   const reached: Record<number, number> = {};

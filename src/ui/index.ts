@@ -46,4 +46,6 @@ export { useTheme } from './theme/useTheme';
 export { useCover } from './touch/doubleTaps';
 export { FingerArea } from './touch/FingerArea';
 export type { FingerListener, Point } from './touch/followFinger';
+export type { Grip, PanZoomListener } from './touch/followFingers';
+export { PanZoomArea } from './touch/PanZoomArea';
 export { cancelTouches, endDrags } from './touch/touches';

@@ -4,6 +4,7 @@ import { SCREENS } from '../../src/engine/motion/inputs';
 import { createBlenderLink } from '../../src/engine/inputs/blender';
 import { oscBundle, oscMessage } from '../support/osc';
 import { action, namedAction } from '../support/simulated/randomActions';
+import { addKeyed } from '../support/simulated/keys';
 import {
   startSimulatedApp,
   step,
@@ -58,6 +59,17 @@ async function startRig(baud: number, board: string) {
     { id: 'left-y', job: { kind: 'gaits', low: null, high: driveId, stand: null } },
     { id: 'button-1', job: { kind: 'sequence', id: driveId, whileHeld: true } },
   ]);
+  const keyedId = addKeyed(app, {
+    1: [
+      [0, 800],
+      [300, 2200, 'ease-in'],
+    ],
+    2: [
+      [200, 900],
+      [1500, 2000],
+    ],
+    6: [[0, 1850]],
+  });
   app.engine.control.setLive(true);
   app.engine.library.poses.put({
     id: 'rest',
@@ -75,7 +87,7 @@ async function startRig(baud: number, board: string) {
     { id: 'left-y', job: { kind: 'joint', jointId: 6 } },
   ]);
   // `heldUs` is what the last deliberate command told the wheel, if nothing has undone it.
-  return { ...app, driveId, heldUs: 1500 };
+  return { ...app, driveId, keyedId, heldUs: 1500 };
 }
 type Rig = Awaited<ReturnType<typeof startRig>>;
 
@@ -140,6 +152,12 @@ async function perform(app: Rig, [name, a, b, c]) {
   if (name === 'play') network.send('PLAY wave 9');
   if (name === 'pose') engine.poses.goTo('p');
   if (name === 'twitch') engine.templates.twitch(a);
+  if (name === 'keys') engine.player.play(app.keyedId, { fromMs: a });
+  if (name === 'take') engine.layers.start(app.keyedId, [8], { fromMs: a, toMs: a + 500 });
+  if (name === 'scrub') {
+    engine.playheads.cue(app.keyedId, a);
+    engine.playheads.follow(app.keyedId);
+  }
   if (name === 'home') engine.control.homeAll();
   if (name === 'raw') engine.motion.raw(Buffer.from('note\r\n'));
   if (name === 'unended') engine.motion.raw(Buffer.from('#1P25'));

@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { withMixes } from '../../formats/contents';
 import { BOARD_PROFILES } from '../../model/board';
 import { RepeatSchema } from '../../model/group';
 import { ANY_CHANNEL } from '../../model/pose';
@@ -37,7 +38,7 @@ async function play(host: string, path: string, options: PlayOptions): Promise<v
   const status = await askReadyStatus(queries);
   const board = BOARD_PROFILES[status.board];
   const contents = await readSequenceFile(path, options, { channels: ANY_CHANNEL, board });
-  const sequences = contents.sequences.filter((sequence) => !isEmpty(sequence));
+  const sequences = withMixes(contents).filter((sequence) => !isEmpty(sequence));
   if (sequences.length === 0) throw new Error('the file has no steps to play');
   const setups = contents.rig?.joints ?? [];
 

@@ -47,14 +47,10 @@ export function planLines(
   function* planPasses(count: number): Iterable<Result<TimedFrame> & { pass: number }> {
     const start: PlanStart = { reached: inUs(device.resting), reported: inUs(device.pose) };
     for (let pass = 1; pass <= count; pass++) {
-      for (const { name, ...score } of file.sequences) {
+      for (const { name, mixes, ...score } of file.sequences) {
         const place = name ? `sequence ${quoteName(name)}, ` : '';
-        for (const frame of planSequence(
-          score,
-          { wiring, wireMs },
-          start,
-          pass > 1 && file.sequences.length === 1,
-        )) {
+        const isRepeat = pass > 1 && file.sequences.length === 1;
+        for (const frame of planSequence(score, { wiring, mixes, wireMs }, start, isRepeat)) {
           yield { pass, ...(frame.ok ? frame : refuse(place + frame.reason)) };
         }
       }

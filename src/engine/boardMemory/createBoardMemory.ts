@@ -51,7 +51,7 @@ export function createBoardMemory(context: Context) {
     if (!wiring.profile.memory) return NO_MEMORY;
     const steps = await runInSlices(
       clock,
-      planStoredSteps(sequence, wiring, wiring.profile.memory),
+      planStoredSteps(sequence, { wiring, mixes: library.mixes.all() }, wiring.profile.memory),
     );
     return wiring === joints.wiring() ? steps : plan(sequenceId);
   }

@@ -30,7 +30,8 @@ function createDial(
   restValue: () => number,
   diversion?: (value: number) => void,
 ) {
-  const hasWheels = shares.some(({ isWheel }) => isWheel);
+  const wheels = shares.filter(({ isWheel }) => isWheel);
+  const hasWheels = wheels.length > 0;
   let hand: Hand | null = null;
   let value = 0;
   let rest = restValue();
@@ -59,7 +60,7 @@ function createDial(
       if (turned === null) return false;
       value = turned;
       setOffsets();
-      diversion?.(value);
+      diversion?.(areWheelsStill ? nearestValue(wheels) : value);
       return true;
     },
     onLost: () => passTo(null),
@@ -93,6 +94,7 @@ function createDial(
       if (!hasWheels) return;
       areWheelsStill = true;
       setOffsets();
+      diversion?.(nearestValue(wheels));
       mixer.hurry();
     },
   };

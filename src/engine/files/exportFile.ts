@@ -52,7 +52,8 @@ export function exportFile({ library, joints }: Context, request: ExportRequest)
   const wiring = joints.wiring();
   const baud = wiring.profile.pinBaud ?? library.settings.get().baud;
   const { name } = sequence;
+  const written = [{ ...sequence, mixes: library.mixes.all() }];
   return request.format === 'lines'
-    ? encode(linesFileName(name), 'text/plain', writeLines([sequence], wiring))
-    : encode(sketchFileName(name), 'text/x-arduino', writeSketch([sequence], wiring, baud));
+    ? encode(linesFileName(name), 'text/plain', writeLines(written, wiring))
+    : encode(sketchFileName(name), 'text/x-arduino', writeSketch(written, wiring, baud));
 }

@@ -7,8 +7,9 @@ import type { SavedCommand } from '../../model/savedCommand';
 import { freeSequenceName, type Sequence } from '../../model/sequence';
 import { StepList } from '../../model/stepList';
 import { durationMsOf, findTrackFault, jointIdsOf } from '../../model/timeline/curve';
+import type { Stage } from '../../model/timeline/lanes';
 import { keyCountOf } from '../../model/timeline/track';
-import { channelsOfJoints, type Wiring } from '../../model/wiring';
+import { channelsOfJoints } from '../../model/wiring';
 import type { Work } from '../../support/work';
 import type { Library } from '../library/createLibrary';
 import { findStepFaults } from '../library/sequences/faults';
@@ -124,16 +125,17 @@ export function* planImport(
   };
 }
 
-function* previewSequence(sequence: Sequence, wiring: Wiring): Work<SequencePreview> {
+function* previewSequence(sequence: Sequence, stage: Stage): Work<SequencePreview> {
   const { name, steps } = sequence;
-  let fault = findTrackFault(sequence, wiring);
+  const { wiring } = stage;
+  let fault = findTrackFault(sequence, stage);
   for (const [pageIndex, page] of steps.pages.entries()) {
     const [first] = findStepFaults(new StepList([page]), wiring);
     if (first) fault = `step ${steps.pageStarts[pageIndex]! + first[0] + 1}: ${first[1]}`;
     yield;
     if (fault) break;
   }
-  const channels = channelsOfJoints(wiring, jointIdsOf(sequence));
+  const channels = channelsOfJoints(wiring, jointIdsOf(sequence, stage));
   const counts = { stepCount: steps.length, keyCount: keyCountOf(sequence.tracks) };
   return { name, ...counts, durationMs: durationMsOf(sequence), channels, fault };
 }
@@ -151,7 +153,8 @@ export function* previewImport(plan: ImportPlan): Work<ImportPreview> {
   } = plan;
   const wiring = wiringOf(after);
   const sequences = [];
-  for (const one of added.sequences) sequences.push(yield* previewSequence(one, wiring));
+  for (const one of added.sequences)
+    sequences.push(yield* previewSequence(one, { wiring, mixes: after.mixes }));
   const counts = [
     ...PART_NAMES.filter((name) => name !== 'sequences').map((name) => ({
       name,

@@ -85,6 +85,7 @@ export function createLibrary(storage: Storage, atoms: Atoms, overrides: Overrid
     control: createPreference<ControlState>(keeping, [controls]),
     savedCommands: createRecords(keeping, KINDS.command),
     takes: createRecords(keeping, KINDS.take),
+    layers: createRecords(keeping, KINDS.layer),
     load: (): Promise<Result> => attempt(load()),
   };
 }

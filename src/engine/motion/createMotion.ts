@@ -93,6 +93,7 @@ export function createMotion(basics: Basics, connection: Connection) {
   /** A wheel turns, or commands are waiting that will need the clock for a while yet. */
   const busyAtom = atom(false);
   let isBusy = false;
+  let diversion: ((move: Move, input: Input) => readonly Target[]) | null = null;
   let reserved: { input: Input; refusal: Refusal } | null = null;
   // A plain copy, since reading an atom costs more than all else on the way to the wire.
   let currentWiring = joints.wiring();
@@ -207,12 +208,12 @@ export function createMotion(basics: Basics, connection: Connection) {
       if (bar) return bar;
       const fault = readiness.findFault(targets.value);
       if (fault) return refuse(fault);
-      return accept(
-        intake.move({ targets: targets.value, timeMs, pauseMs }, input, options),
-        input,
-        targets.value,
-      );
+      const left = diversion?.({ targets: targets.value, timeMs }, input) ?? targets.value;
+      if (diversion && left.length === 0) return DONE;
+      return accept(intake.move({ targets: left, timeMs, pauseMs }, input, options), input, left);
     },
+    /** It is shown each move that is allowed, and returns the targets that it will not see to itself. */
+    divert: (next: typeof diversion): void => void (diversion = next),
 
     ...createOrders(parts, { intake, sender, findBar, accept }),
     encodeRenumbering: (from: number, to: number): Frames | undefined =>

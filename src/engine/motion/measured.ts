@@ -9,7 +9,7 @@ const JITTER_US = 2.5;
 const UNDER_WAY_US = 25;
 const STILL_AFTER_MS = 300;
 /** A joint that starts to move has been at rest until the last reading but one. */
-const LONGEST_SAMPLE_MS = 100;
+export const LONGEST_SAMPLE_MS = 100;
 
 /** Has the board model follow what servos measure, wherever the app is not the one to know. */
 export function followMeasurements(parts: MotionParts, intake: Intake): void {

@@ -1,6 +1,6 @@
 import { atom } from 'jotai/vanilla';
 import { NO_DEVICE } from '../connection/createConnection';
-import type { Context } from '../context';
+import { stageOf, type Context } from '../context';
 import { SPEED_RANGE, type Sequence } from '../../model/sequence';
 import {
   durationMsOf,
@@ -71,9 +71,10 @@ export function createPlayer(context: Context) {
     if (isEmpty(sequence) && !backing) return refuse('the sequence has no steps');
     const [firstFault] = findStepFaults(sequence.steps, joints.wiring());
     if (firstFault) return refuse(`step ${firstFault[0] + 1}: ${firstFault[1]}`);
-    const trackFault = findTrackFault(sequence, joints.wiring());
+    const stage = stageOf(context);
+    const trackFault = findTrackFault(sequence, stage);
     if (trackFault) return refuse(trackFault);
-    return ok(jointIdsOf(sequence));
+    return ok(jointIdsOf(sequence, stage));
   }
 
   /** It is paused, and owns no joint until it is resumed. */
@@ -89,7 +90,7 @@ export function createPlayer(context: Context) {
       one.id === id || (!!one.gait && !!sequence.gait);
     const others = [...runs.values()].filter((run) => !isReplaced(run));
     const shared = jointIds.value.find((jointId) =>
-      others.some((run) => jointIdsOf(run.sequence).includes(jointId)),
+      others.some((run) => jointIdsOf(run.sequence, stageOf(context)).includes(jointId)),
     );
     if (shared !== undefined)
       return refuse(`Channel ${joints.wiring().jointOf(shared).channel} is in two sequences`);

@@ -14,7 +14,7 @@ import { createTakeSteps, type TakeSteps } from './takeSteps';
 /** Each move makes two steps at most. At this many the recording ends and is kept. */
 const MAX_PERFORMED_MOVES = MAX_STEPS / 4;
 /** A kill loses no more of a take than this. */
-const SAVE_MS = 200;
+export const SAVE_MS = 200;
 
 export interface TakeState {
   sequenceId: string;

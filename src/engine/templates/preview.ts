@@ -1,18 +1,22 @@
 import type { Pose } from '../../model/pose';
-import { curveOf } from '../../model/timeline/curve';
+import { curveOf, type Curve } from '../../model/timeline/curve';
 import type { Cancel } from '../../support/cancel';
 import { createListeners } from '../../support/listeners';
 import { DONE, refuse, type Result } from '../../support/result';
-import type { Context } from '../context';
+import { stageOf, type Context } from '../context';
 
 interface Showing {
   id: string;
-  pose(): Pose;
+  atMs(): number;
+  curve: Curve;
   cancels: Cancel[];
 }
 
 /** Plays a sequence for the drawing alone, while there is no device to play it on. */
-export function createPreview({ clock, atoms, library, joints, connection, motion }: Context) {
+export type Preview = ReturnType<typeof createPreview>;
+
+export function createPreview(context: Context) {
+  const { clock, atoms, library, connection, motion } = context;
   const changes = createListeners();
   let showing: Showing | null = null;
 
@@ -22,20 +26,21 @@ export function createPreview({ clock, atoms, library, joints, connection, motio
     changes.notify();
   }
 
-  function start(id: string): Result {
+  function start(id: string, fromMs = 0): Result {
     const sequence = library.sequences.find(id);
     if (!sequence) return refuse('that sequence no longer exists');
     if (connection.isConnected()) return refuse('the drawing is following the device');
     end();
     const { loops = false, speed = 1 } = sequence;
-    const curve = curveOf(sequence, { wiring: joints.wiring() }, loops);
-    const startMs = clock.nowMs();
+    const curve = curveOf(sequence, stageOf(context), loops);
+    const startMs = clock.nowMs() - fromMs / speed;
     motion.events.on('halted', end);
     showing = {
       id,
-      pose() {
+      curve,
+      atMs() {
         const playedMs = (clock.nowMs() - startMs) * speed;
-        return curve.poseAt(loops ? playedMs % (curve.durationMs || 1) : playedMs);
+        return loops ? playedMs % (curve.durationMs || 1) : playedMs;
       },
       cancels: [
         () => motion.events.off('halted', end),
@@ -53,6 +58,7 @@ export function createPreview({ clock, atoms, library, joints, connection, motio
     end,
     onChange: changes.add,
     id: (): string | null => showing?.id ?? null,
-    pose: (): Pose => showing?.pose() ?? {},
+    pose: (): Pose => showing?.curve.poseAt(showing.atMs()) ?? {},
+    playheadMs: (id: string): number | null => (showing?.id === id ? showing.atMs() : null),
   };
 }

@@ -18,9 +18,9 @@ export function* writeFrames(
   pace: Pace,
   format: (frame: TimedFrame) => string,
 ): Iterable<string> {
-  const { name } = sequence;
+  const { name, mixes } = sequence;
   let last: TimedFrame | undefined;
-  for (const frame of planSequence(sequence, pace)) {
+  for (const frame of planSequence(sequence, { ...pace, mixes })) {
     if (!frame.ok) fail(name ? `sequence ${quoteName(name)}, ${frame.reason}` : frame.reason);
     const { targets, lastsMs } = frame.value;
     yield last && targets.length > 0 ? format(last) : '';

@@ -1,16 +1,15 @@
+import { check, numberWithin } from '../../support/check';
+import { mixedPose, SWING } from '../mix';
 import type { Pose } from '../pose';
 import type { Sequence } from '../sequence';
 import { poseOf, resolvePose, type Wiring } from '../wiring';
 import { valueBetween, type KeyList } from './keyList';
+import { findMix, sharesOfLane, type Stage } from './lanes';
 import { firstPoseOf, stepCurveOf } from './stepCurve';
+import { withTracks } from './track';
 
 /** The part of a sequence that says how it moves. A track overrides the steps for its joint. */
 export type Score = Pick<Sequence, 'steps' | 'tracks' | 'isAnimation'>;
-
-/** What a score is played on. */
-export interface Stage {
-  wiring: Wiring;
-}
 
 /** Where the joints are at every moment of one pass. */
 export interface Curve {
@@ -31,17 +30,24 @@ export const durationMsOf = ({ steps, tracks = [] }: Score): number =>
   Math.max(steps.durationMs, ...tracks.map(({ keys }) => keys.endMs));
 
 /** In order. */
-export function jointIdsOf({ steps, tracks = [] }: Score): number[] {
-  const tracked = tracks.flatMap(({ lane }) => (typeof lane === 'number' ? lane : []));
+export function jointIdsOf({ steps, tracks = [] }: Score, stage: Stage): number[] {
+  const tracked = tracks.flatMap(({ lane }) =>
+    typeof lane === 'number' ? lane : sharesOfLane(lane, stage).map(({ jointId }) => jointId),
+  );
   return [...new Set([...steps.jointIds, ...tracked])].sort((a, b) => a - b);
 }
 
 /** Why the set-up excludes one of the tracks, if it does. */
-export function findTrackFault({ tracks = [] }: Score, wiring: Wiring): string | null {
+export function findTrackFault({ tracks = [] }: Score, stage: Stage): string | null {
   for (const { lane, keys } of tracks) {
-    for (const pulseUs of typeof lane === 'number' ? [keys.extent.min, keys.extent.max] : []) {
-      const resolved = resolvePose(wiring, { [lane]: pulseUs });
-      if (!resolved.ok) return `a key on the timeline: ${resolved.reason}`;
+    if (typeof lane === 'string' && !findMix(lane, stage))
+      return 'a lane on the timeline: its mix no longer exists';
+    for (const value of keys.length > 0 ? [keys.extent.min, keys.extent.max] : []) {
+      const checked =
+        typeof lane === 'number'
+          ? resolvePose(stage.wiring, { [lane]: value })
+          : check(numberWithin('mix value', SWING), value);
+      if (!checked.ok) return `a key on the timeline: ${checked.reason}`;
     }
   }
   return null;
@@ -55,8 +61,13 @@ function valueOn(keys: KeyList, atMs: number, isRepeat: boolean): number {
 }
 
 /** On a repeat, each joint makes for its first key from where the last pass left it. */
-export function curveOf(score: Score, { wiring }: Stage, isRepeat = false): Curve {
-  const { steps, tracks = [] } = score;
+export function curveOf(score: Score, stage: Stage, isRepeat = false): Curve {
+  const { wiring } = stage;
+  const { steps } = score;
+  const tracks = withTracks(score.tracks);
+  const mixes = tracks.flatMap(({ lane, keys }) =>
+    typeof lane === 'string' ? { keys, shares: sharesOfLane(lane, stage) } : [],
+  );
   const startPose = isRepeat
     ? steps.poseAfter(steps.length - 1)
     : withWheelsAtRest(firstPoseOf(steps), wiring);
@@ -64,13 +75,18 @@ export function curveOf(score: Score, { wiring }: Stage, isRepeat = false): Curv
 
   return {
     durationMs: durationMsOf(score),
-    jointIds: jointIdsOf(score),
+    jointIds: jointIdsOf(score, stage),
     poseAt(atMs) {
       const pose = stepCurve?.poseAt(atMs) ?? {};
       for (const { lane, keys } of tracks) {
         if (typeof lane === 'number') pose[lane] = valueOn(keys, atMs, isRepeat);
       }
-      return pose;
+      if (mixes.length === 0) return pose;
+      const values = mixes.map(({ keys, shares }) => ({
+        shares,
+        value: valueOn(keys, atMs, isRepeat),
+      }));
+      return mixedPose(wiring, pose, values);
     },
     cornerFrom: (atMs) =>
       Math.min(

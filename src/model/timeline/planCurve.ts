@@ -11,7 +11,7 @@ import {
 } from '../plan';
 import { pulsesByChannel, type Pose, type Pulses, type Target } from '../pose';
 import type { Locate } from '../travel';
-import { isContinuous, resolvePose, targetsOf, type WiredJoint, type Wiring } from '../wiring';
+import { isContinuous, resolvePose, targetsOf, type Wiring } from '../wiring';
 import {
   curveOf,
   findTrackFault,
@@ -19,9 +19,9 @@ import {
   withWheelsAtRest,
   type Curve,
   type Score,
-  type Stage,
 } from './curve';
 import type { Span } from './keyList';
+import { speedCapOf, type Stage } from './lanes';
 
 /** Two servo pulses. The board, or its ramp, fills in between. */
 const LEAST_BEAT_MS = 40;
@@ -65,17 +65,14 @@ function withinCaps(from: Pose, wanted: Pose, timeMs: number, wiring: Wiring): P
   let capped = wanted;
   for (const id in wanted) {
     const wired = wiring.joints.get(Number(id));
-    if (!wired || (isContinuous(wired) && wanted[id] === wired.own.joint.homeUs)) continue;
+    if (!wired || !(id in from) || (isContinuous(wired) && wanted[id] === wired.own.joint.homeUs))
+      continue;
     const reachUs = (speedCapOf(wired) * timeMs) / 1000;
     const pulseUs = clamp(wanted[id]!, { min: from[id]! - reachUs, max: from[id]! + reachUs });
     if (pulseUs !== wanted[id]) capped = { ...capped, [id]: pulseUs };
   }
   return capped;
 }
-
-/** In microseconds a second: the lowest of the joint's own and its mirrors'. */
-export const speedCapOf = ({ joint, followers }: WiredJoint): number =>
-  Math.min(...[joint, ...followers].map((one) => one.speedCapUsPerS ?? Infinity));
 
 /** The shortest frame that the board and the wire can keep up, with these joints moving. */
 export function leastBeatMs(targets: readonly Target[], { wiring, wireMs }: Pace): number {
@@ -154,7 +151,7 @@ export function* planSequence(
   isRepeat = false,
 ): Iterable<Result<TimedFrame>> {
   if (!playsAsCurve(score)) return yield* planSteps(score.steps, pace, start);
-  const fault = findTrackFault(score, pace.wiring);
+  const fault = findTrackFault(score, pace);
   if (fault) return yield refuse(fault);
   const curve = curveOf(score, pace, isRepeat);
   const leadIn = planLeadIn(curve.poseAt(0), locateBy(start, pace.wiring), pace);

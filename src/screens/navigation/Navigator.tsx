@@ -18,6 +18,7 @@ import { ShowScreen } from '../shows/ShowScreen';
 import { GaitsScreen } from '../templates/GaitsScreen';
 import { TemplatesScreen } from '../templates/TemplatesScreen';
 import { WiringScreen } from '../templates/WiringScreen';
+import { TimelineScreen } from '../timeline/TimelineScreen';
 import type { StackParams } from './routes';
 import { Tabs } from './Tabs';
 
@@ -40,6 +41,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="NewPose" component={NewPoseScreen} />
         <Stack.Screen name="Pose" component={PoseScreen} />
         <Stack.Screen name="Sequence" component={SequenceScreen} />
+        <Stack.Screen name="Timeline" component={TimelineScreen} />
         <Stack.Screen name="ChannelSetup" component={ChannelSetupScreen} />
         <Stack.Screen name="Joints" component={JointsScreen} />
         <Stack.Screen name="Trim" component={TrimScreen} />

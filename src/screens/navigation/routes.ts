@@ -33,6 +33,7 @@ export type StackParams = {
   Pose: { id: string };
   Sequence: { id: string; stepId?: number; addsPoses?: boolean };
   Show: { id: string };
+  Timeline: { id: string };
   ChannelSetup: { channel: number };
   Joints: undefined;
   Trim: undefined;

@@ -6,6 +6,7 @@ import { InterruptedNotice } from '../remote/InterruptedNotice';
 import { OthersConnected } from '../remote/SharingSection';
 import { ServoNotices } from '../servos/ServoNotices';
 import { ShowNotices } from '../shows/ShowNotices';
+import { TakeNotice } from '../timeline/take/TakeNotice';
 import { useApi, useTopic, useWiring } from '../useApi';
 
 const POWER_HINT = Platform.select({
@@ -26,6 +27,7 @@ export function Notices(): ReactElement {
       <InterruptedNotice />
       <ShowNotices />
       <StrayServos />
+      <TakeNotice />
       <PowerHint />
       <BoardOffer />
       {/* They stack upward, so no later one shifts Resume. */}

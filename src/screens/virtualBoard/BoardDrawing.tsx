@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
+import type { Horn } from '../../ports/virtualBoard';
 import { PlainView, useTheme } from '../../ui';
 import { useTopic } from '../useApi';
 import { armsPath, CELL, dotsPath, hubOf, sweepPath } from './hornGeometry';
@@ -7,9 +8,14 @@ import { armsPath, CELL, dotsPath, hubOf, sweepPath } from './hornGeometry';
 const LEAST_CELL_DP = 24;
 const LABEL_DP = 11;
 
-function Arms({ columns }: { columns: number }): ReactElement {
+export function Arms({
+  horns,
+  columns,
+}: {
+  horns: readonly Horn[];
+  columns: number;
+}): ReactElement {
   const { colors } = useTheme();
-  const horns = useTopic('virtualBoard.horns');
   const arm = { strokeWidth: 5.5, strokeLinecap: 'round' } as const;
   return (
     <>
@@ -24,10 +30,33 @@ function Arms({ columns }: { columns: number }): ReactElement {
   );
 }
 
-/** The virtual board's horns, laid out for about `widthDp`. It wants the `mask` colour behind it. */
+const VirtualArms = ({ columns }: { columns: number }): ReactElement => (
+  <Arms horns={useTopic('virtualBoard.horns')} columns={columns} />
+);
+
 export const BoardDrawing = memo(function BoardDrawing({ widthDp }: { widthDp: number }) {
-  const { colors, fonts } = useTheme();
   const channels = useTopic('virtualBoard.horns', (horns) => horns.map(({ channel }) => channel));
+  return (
+    <HornRows
+      {...{ channels, widthDp }}
+      label={`The virtual board's ${channels.length} servo horns`}
+    >
+      {(columns) => <VirtualArms columns={columns} />}
+    </HornRows>
+  );
+});
+
+interface HornRowsProps {
+  channels: readonly number[];
+  widthDp: number;
+  label: string;
+  /** The arms, which alone change at every frame. */
+  children(columns: number): ReactElement;
+}
+
+/** Servo horns, laid out for about `widthDp`. It wants the `mask` colour behind it. */
+export function HornRows({ channels, widthDp, label, children }: HornRowsProps): ReactElement {
+  const { colors, fonts } = useTheme();
   const count = channels.length;
   const rows = Math.ceil(count / Math.floor(widthDp / LEAST_CELL_DP));
   const columns = Math.ceil(count / rows);
@@ -39,7 +68,7 @@ export const BoardDrawing = memo(function BoardDrawing({ widthDp }: { widthDp: n
     <PlainView
       accessible
       role="img"
-      aria-label={`The virtual board's ${count} servo horns`}
+      aria-label={label}
       style={{ width: '100%', aspectRatio: width / height }}
     >
       <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`} style={COVER}>
@@ -51,12 +80,12 @@ export const BoardDrawing = memo(function BoardDrawing({ widthDp }: { widthDp: n
             </SvgText>
           ))}
         </G>
-        <Arms columns={columns} />
+        {children(columns)}
         <Path {...dots} stroke={colors.pad} strokeWidth={10} />
         <Path {...dots} stroke={colors.mask} strokeWidth={3.5} />
       </Svg>
     </PlainView>
   );
-});
+}
 
 const COVER = { position: 'absolute' } as const;

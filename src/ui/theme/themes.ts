@@ -2,6 +2,8 @@ import { Platform } from 'react-native';
 
 const lightColors = {
   mask: '#0B4A33',
+  maskRule: 'rgba(180, 211, 195, 0.16)',
+  maskWash: 'rgba(180, 211, 195, 0.1)',
   silk: '#F4FAF5',
   silkMuted: '#B4D3C3',
   silkDeep: '#62957D',

@@ -19,7 +19,7 @@ export interface FingerListener {
   onRelease?(): void;
 }
 
-type Callbacks = Record<
+export type Callbacks = Record<
   `onTouches${'Down' | 'Move' | 'Up' | 'Cancel'}`,
   (event: GestureTouchEvent) => void
 >;

@@ -1,4 +1,5 @@
 import type { Easing } from '../../../src/model/sequence';
+import { StepList } from '../../../src/model/stepList';
 import { EASES } from '../../../src/model/timeline/ease';
 import { KeyList } from '../../../src/model/timeline/keyList';
 import { valueOf, type SimulatedApp } from './simulatedApp';
@@ -16,6 +17,14 @@ export const tracksOf = (lanes: Record<string, PlainKey[]>) =>
     lane: /^\d+$/.test(lane) ? Number(lane) : lane,
     keys: keysOf(keys),
   }));
+
+export const keyedSequence = (lanes: Record<string, PlainKey[]>) => ({
+  id: 'keyed',
+  name: 'Keyed',
+  steps: StepList.of([]),
+  tracks: tracksOf(lanes),
+  createdAt: 0,
+});
 
 export function addKeyed(
   { engine, addSequence }: Pick<SimulatedApp, 'engine' | 'addSequence'>,

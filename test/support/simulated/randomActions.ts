@@ -23,6 +23,7 @@ export const action = fc.oneof(
   { weight: 3, arbitrary: fc.tuple(kind('hold'), deflection, deflection, deflection) },
   fc.tuple(kind('lift')),
   { weight: 2, arbitrary: fc.tuple(kind('quiet')) },
+  { weight: 2, arbitrary: fc.tuple(fc.constantFrom('keys', 'scrub', 'take'), fc.nat(1500)) },
   fc.tuple(fc.constantFrom('unplug', 'cut'), fc.nat(30)),
 );
 

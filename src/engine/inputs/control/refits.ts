@@ -7,8 +7,8 @@ import { jointIdsOf } from '../../../model/timeline/curve';
 import { isContinuous, refuseLocked, type WiredJoint } from '../../../model/wiring';
 import { clamp, isWithin, outside } from '../../../support/check';
 import { DONE, ok, refuse, type Result } from '../../../support/result';
-import type { Context } from '../../context';
 import { SCREENS } from '../../motion/inputs';
+import { stageOf, type Context } from '../../context';
 import { homeAll } from './homeAll';
 
 /** A trim that is typed can be large, and the servo follows it this slowly. */
@@ -113,7 +113,7 @@ export function createRefits(context: Context) {
           .filter(isSetUp)
           .map(({ id }) => id),
         ...library.groups.all().flatMap(({ members }) => members.map(({ channel }) => channel)),
-        ...library.sequences.all().flatMap((sequence) => jointIdsOf(sequence)),
+        ...library.sequences.all().flatMap((sequence) => jointIdsOf(sequence, stageOf(context))),
         ...library.poses.all().flatMap(({ values }) => Object.keys(values).map(Number)),
       ]);
       return [...usedIds]

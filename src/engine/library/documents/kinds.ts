@@ -8,6 +8,7 @@ import {
 import { ONLY, part, ROBOT_PARTS, type Part } from '../../../model/robot';
 import { SavedCommandSchema } from '../../../model/savedCommand';
 import { StepListSchema } from '../../../model/stepList';
+import { TracksSchema } from '../../../model/timeline/track';
 
 export const DEVICE = 'device';
 export const ROBOT_ID_START = 'robot-';
@@ -38,6 +39,7 @@ const ofDevice = <Item>(kind: Part<Item>): Kind<Item> => ({ ...kind, owner: DEVI
 
 /** A recording that is under way. */
 const TakeSchema = v.object({ sequenceId: v.string(), steps: StepListSchema });
+const LayerSchema = v.object({ sequenceId: v.string(), tracks: TracksSchema });
 
 const ShelfSchema = v.object({
   openId: v.optional(v.string(), FIRST_ROBOT),
@@ -56,5 +58,6 @@ export const KINDS = {
   robot: part('robot', "the robot's board", RobotSchema),
   control: part('control', 'the slider positions', ControlStateSchema),
   take: part('take', 'an unfinished recording', TakeSchema),
+  layer: part('layer', 'an unfinished take', LayerSchema),
   ...ROBOT_PARTS,
 };

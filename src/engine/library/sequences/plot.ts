@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 import { MAX_STEPS } from '../../../model/sequence';
 import { StepList } from '../../../model/stepList';
-import { STAYS, startsMsOf, valueAt, type Extent } from '../../../model/stepPage';
+import { STAYS, startsMsOf, valueAt } from '../../../model/stepPage';
 import { wholeNumber } from '../../../support/check';
 import { PAGE_LENGTH } from '../../../support/pagedList';
 import type { Work } from '../../../support/work';
 import { EASE } from '../../../model/plan';
+import { createPen } from './pen';
 
 const MAX_CURVE_POINTS = 12;
 /** Each lane is scaled to its own travel, but a twitch must not look like a full swing. */
@@ -36,48 +37,6 @@ export interface Plot {
   rulesX: number[];
 }
 
-const tenths = (dp: number): number => Math.round(dp * 10) / 10;
-
-/** Keeps the first, least, greatest and last point of each column, so that no spike is lost. */
-function createPen({ minUs, maxUs }: Extent, middleY: number, laneDp: number) {
-  const perUs = (laneDp * 0.7) / Math.max(LEAST_SPAN_US, maxUs - minUs);
-  const points: string[] = [];
-  let column: Record<'x' | 'firstUs' | 'leastUs' | 'greatestUs' | 'lastX' | 'lastUs', number>;
-
-  function keep(x: number, pulseUs: number): void {
-    const point = `${tenths(x)} ${tenths(middleY - (pulseUs - (minUs + maxUs) / 2) * perUs)}`;
-    if (point !== points[points.length - 1]) points.push(point);
-  }
-
-  function closeColumn(): void {
-    if (!column) return;
-    const { x, firstUs, leastUs, greatestUs, lastX, lastUs } = column;
-    keep(x, firstUs);
-    if (leastUs < Math.min(firstUs, lastUs)) keep(x, leastUs);
-    if (greatestUs > Math.max(firstUs, lastUs)) keep(lastX, greatestUs);
-    keep(lastX, lastUs);
-  }
-
-  return {
-    atUs: (): number | undefined => column?.lastUs,
-    add(x: number, us: number): void {
-      if (!column || Math.floor(x) > column.x) {
-        closeColumn();
-        column = { x, firstUs: us, leastUs: us, greatestUs: us, lastX: x, lastUs: us };
-      } else if (us < column.leastUs) column.leastUs = us;
-      else if (us > column.greatestUs) column.greatestUs = us;
-      column.lastX = x;
-      column.lastUs = us;
-    },
-    finish(x: number): string {
-      if (!column) return '';
-      closeColumn();
-      keep(x, column.lastUs);
-      return `M${points.join('L')}`;
-    },
-  };
-}
-
 /** Each channel's path through the steps, in at most four points for each unit of width. */
 export function* drawPlot(all: StepList, view: v.InferOutput<typeof PlotViewSchema>): Work<Plot> {
   const { width, laneDp, loops, window } = view;
@@ -87,8 +46,9 @@ export function* drawPlot(all: StepList, view: v.InferOutput<typeof PlotViewSche
   const spanMs = steps.durationMs || 1;
   const perMs = width / spanMs;
   const pens = new Map(
-    [...all.extents].map(([channel, extent], lane) => {
-      const pen = createPen(extent, (lane + 0.5) * laneDp, laneDp);
+    [...all.extents].map(([channel, { minUs, maxUs }], lane) => {
+      const perUs = (laneDp * 0.7) / Math.max(LEAST_SPAN_US, maxUs - minUs);
+      const pen = createPen((us) => (lane + 0.5) * laneDp - (us - (minUs + maxUs) / 2) * perUs);
       if (channel in startPose) pen.add(0, startPose[channel] as number);
       return [channel, pen];
     }),

@@ -59,12 +59,12 @@ interface OpenedProps extends EditorProps {
 }
 
 const Editor = memo(function Editor({ addsPoses, onOpenForm, ...editor }: OpenedProps) {
-  const { id, name, stepCount, canUndo, canRedo } = editor.sequence;
+  const { id, name, stepCount, keyCount, canUndo, canRedo } = editor.sequence;
   const { undo, redo } = useApi().sequences;
   const sideBySide = useSideBySide();
   const recording = useTopic('sequences.take', (take) => take?.sequenceId === id);
   const [pane, setPane] = useState<PaneName>(
-    (stepCount === 0 && !addsPoses) || recording ? 'pose' : 'steps',
+    (stepCount + keyCount === 0 && !addsPoses) || recording ? 'pose' : 'steps',
   );
   const [isAdding, setAdding] = useState(addsPoses);
   const panes = [

@@ -14,6 +14,7 @@ import { NameDialog } from '../../forms/NameDialog';
 import { useAppNavigation } from '../../navigation/routes';
 import { PairingsRow } from '../../poses/mirroring';
 import { PairingsDialog } from '../../poses/PairingsDialog';
+import { TimelineButton } from '../../timeline/fromSteps';
 import { useApi, useTopic, useUndoable, useWiring } from '../../useApi';
 import { NAME_FIELD } from '../sequenceWords';
 import { SelectDialog } from '../steps/rangeDialogs';
@@ -57,6 +58,7 @@ export function TitleActions({
   return (
     <Row gap="none">
       {hasPoses && <IconButton icon={ListPlus} label="Add poses" onPress={onAddPoses} />}
+      <TimelineButton id={id} />
       <ExportSequenceButton sequenceId={id} />
       <IconButton icon={EllipsisVertical} label="More" onPress={() => setOpen('menu')} />
       <Dialog flush visible={open === 'menu'} title={name} onClose={close}>

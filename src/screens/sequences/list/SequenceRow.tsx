@@ -9,7 +9,7 @@ import { useTransport } from '../playback/useTransport';
 import { describeExcluded, describeSteps } from '../sequenceWords';
 
 export function SequenceRow({ sequence }: { sequence: Summary }): ReactElement {
-  const { id, name, stepCount, excluded } = sequence;
+  const { id, name, stepCount, keyCount, excluded } = sequence;
   const navigation = useAppNavigation();
   const { status, loops, speed, slowedBy, endedAt, playButton, end } = useTransport(id);
   const recording = useTopic('sequences.take', (take) => take?.sequenceId === id);
@@ -30,12 +30,15 @@ export function SequenceRow({ sequence }: { sequence: Summary }): ReactElement {
         {...playButton}
         label={`${playButton.label} ${name}`}
         variant={status ? 'primary' : 'secondary'}
-        disabled={playButton.disabled || stepCount === 0 || !!excluded}
+        disabled={playButton.disabled || stepCount + keyCount === 0 || !!excluded}
       />
     </>
   );
   return (
-    <ShelfRow {...{ name, tags, trailing }} onPress={() => navigation.navigate('Sequence', { id })}>
+    <ShelfRow
+      {...{ name, tags, trailing }}
+      onPress={() => navigation.navigate(keyCount > 0 ? 'Timeline' : 'Sequence', { id })}
+    >
       <Text variant="note">{describeSteps(sequence)}</Text>
       {excluded && (
         <Text variant="note" color="danger">

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Banner } from '../../../ui';
+import { KeysBanner } from '../../timeline/fromSteps';
 import { useApi, useConnected } from '../../useApi';
 import type { EditorProps } from '../editor/editorProps';
 import { describeExcluded } from '../sequenceWords';
@@ -13,7 +14,7 @@ const SLOWED_BY = {
 
 /** The one thing that most needs saying about a run. */
 export function PlaybackNotices({ sequence, select }: EditorProps): ReactElement | null {
-  const { id, excluded } = sequence;
+  const { id, excluded, keyCount } = sequence;
   const { sequences } = useApi();
   const { endedAt, slowedBy } = useTransport(id);
   const connected = useConnected();
@@ -31,6 +32,7 @@ export function PlaybackNotices({ sequence, select }: EditorProps): ReactElement
     const dismiss = () => sequences.dismissEnding(id);
     return <Banner tone="warning" message={`Ended early at ${endedAt}.`} onDismiss={dismiss} />;
   }
+  if (keyCount > 0) return <KeysBanner {...{ id, keyCount }} />;
   if (slowedBy) return <Banner tone="warning" message={SLOWED_BY[slowedBy]} />;
   return connected ? null : (
     <Banner message="Connect a device to play. Editing works without one." />

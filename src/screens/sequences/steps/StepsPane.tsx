@@ -2,6 +2,7 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Button, Divider, EmptyState } from '../../../ui';
+import { OnlyKeys } from '../../timeline/fromSteps';
 import { useTopic } from '../../useApi';
 import { Pane } from '../editor/Pane';
 import type { EditorProps } from '../editor/editorProps';
@@ -33,7 +34,7 @@ interface StepsPaneProps extends EditorProps {
 
 export function StepsPane(props: StepsPaneProps): ReactElement {
   const { isAdding, setAdding, onAddSteps, onOpenForm, ...editor } = props;
-  const { id, stepCount, selected } = editor.sequence;
+  const { id, stepCount, keyCount, selected } = editor.sequence;
   const isLow = useWindowDimensions().height < PLOT_FROM_HEIGHT_DP;
   const hasPoses = useTopic('poses.all', (poses) => poses.length > 0);
 
@@ -43,6 +44,15 @@ export function StepsPane(props: StepsPaneProps): ReactElement {
   }
   const palette = isAdding && hasPoses && <PosePalette {...editor} onDone={finishAdding} />;
 
+  if (stepCount === 0 && keyCount > 0 && !palette) {
+    return (
+      <Pane tools={<TransportBar id={id} />}>
+        <ScrollView contentContainerStyle={FILL}>
+          <OnlyKeys {...{ id, keyCount }} />
+        </ScrollView>
+      </Pane>
+    );
+  }
   if (stepCount === 0) {
     return (
       <Pane tools={palette}>

@@ -50,6 +50,13 @@ export function createScreen(fabric) {
     overwrites: fabric.overwrites,
     ...fingers,
     land: (name: Name, x?: number, y?: number) => fingers.land(find(name), x, y),
+    /** For a drawing, which has no name. */
+    landOn: (testID: string, x: number, y: number) =>
+      fingers.land(
+        fabric.shown().find(({ props }) => props.testID === testID),
+        x,
+        y,
+      ),
     tap: (name: Name) => fingers.lift(fingers.land(find(name))),
     type: (name: Name, typed: string) =>
       emit(name, 'topChange', { text: typed, eventCount: ++keystrokes }),

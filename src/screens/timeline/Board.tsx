@@ -1,0 +1,102 @@
+import { useAtomValue } from 'jotai';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { xOf } from '../../model/timeline/view';
+import { PlainView, Text } from '../../ui';
+import { useTopicFor } from '../useApi';
+import { get, type Desk, type DeskProps } from './desk';
+import { frameStyles } from './LaneFrame';
+import { Lanes } from './lanes/Lanes';
+import { Ruler } from './Ruler';
+import { useTake } from './take/useTake';
+import { usePlayheadMs } from './usePlayhead';
+import { isInView } from './views';
+
+/** The ruler and the lanes, drawn as traces and pads, with the playhead over them all. */
+export function Board(props: DeskProps): ReactElement {
+  const take = useTake(props.desk.id);
+  return (
+    <View style={styles.board}>
+      <FixedRows {...props} isRecording={take !== null} />
+      <Lanes {...props} recorded={take?.lanes} />
+      <View style={styles.over}>
+        <View style={frameStyles.heads} />
+        <View style={frameStyles.content}>
+          <Playhead desk={props.desk} isRecording={take !== null} />
+        </View>
+      </View>
+      {take && take.count > 0 && (
+        <View style={[styles.over, styles.countIn]}>
+          <Text mono color="pad" role="timer" aria-live="assertive" style={styles.count}>
+            {take.count}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** They stay in place while the lanes scroll. */
+function FixedRows({ isRecording, ...props }: DeskProps & { isRecording: boolean }): ReactElement {
+  const view = useAtomValue(props.desk.view);
+  return (
+    <View style={styles.fixed}>
+      <Ruler {...props} view={view} disabled={isRecording} />
+    </View>
+  );
+}
+
+function Playhead({
+  desk,
+  isRecording,
+}: {
+  desk: Desk;
+  isRecording: boolean;
+}): ReactElement | null {
+  const atMs = usePlayheadMs(desk);
+  const view = useAtomValue(desk.view);
+  const isPlaying = useTopicFor('timeline.playhead', desk.id)?.isPlaying;
+  const last = useRef({ atMs, isPlaying });
+  useEffect(() => {
+    // Someone who has looked away from a running playhead is left to look.
+    const shown = get(desk.view);
+    if (!last.current.isPlaying || (shown && isInView(shown, last.current.atMs))) desk.reveal(atMs);
+    last.current = { atMs, isPlaying };
+  }, [desk, isPlaying, atMs]);
+  return (
+    view && (
+      <PlainView
+        style={{
+          height: '100%',
+          width: 0,
+          alignItems: 'center',
+          transform: [{ translateX: xOf(view, atMs) }],
+        }}
+      >
+        <View style={styles.head(isRecording)} />
+        <View style={styles.line(isRecording)} />
+      </PlainView>
+    )
+  );
+}
+
+const styles = StyleSheet.create(({ colors }) => ({
+  board: { flex: 1, backgroundColor: colors.mask, userSelect: 'none' },
+  fixed: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.maskRule },
+  over: { position: 'absolute', inset: 0, flexDirection: 'row', pointerEvents: 'none' },
+  countIn: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
+  count: { fontSize: 72, fontWeight: '700' },
+  head: (isRecording: boolean) => ({
+    width: 14,
+    height: 14,
+    marginTop: 4,
+    borderRadius: 7,
+    backgroundColor: isRecording ? colors.ledFault : colors.silk,
+  }),
+  line: (isRecording: boolean) => ({
+    flex: 1,
+    width: 2,
+    backgroundColor: isRecording ? colors.ledFault : colors.silk,
+  }),
+}));
