@@ -38,7 +38,7 @@ describe.each([
     const storage = createMemoryStorage();
     const { id, waveLines } = await startChanged({ storage });
     const { api, linesOf } = await start({ storage });
-    expect(await linesOf(() => api.groups.run([1], null))).toEqual([`${at(1000)}T1000`]);
+    expect(await linesOf(() => api.groups.run([1]))).toEqual([`${at(1000)}T1000`]);
     expect(await linesOf(() => api.sequences.play(id))).toEqual(waveLines);
     expect(await linesOf(api.control.homeAll)).toContain(`${at(1400)}T500`);
     const { text } = await exportFile(api, { format: 'lines', sequenceId: id });
@@ -72,7 +72,7 @@ describe.each([
     const [, take, imported] = engine.library.sequences
       .all()
       .map(({ steps }) => [...steps].map(({ pose }) => pose));
-    expect(take).toEqual([{ 1: 1200 }, { 1: 1300 }, { 1: 1300 }]);
+    expect(take).toEqual([{ 1: 1400 }, { 1: 1200 }, { 1: 1300 }, { 1: 1300 }]);
     expect(imported).toEqual([{ 1: 1000 }]);
   });
 
@@ -126,7 +126,7 @@ test("a mirror never pulls against its leader, whatever is done to the leader's 
   setUp(1, { homeUs: 1400 });
   setUp(2, { mirrors: 1, homeUs: 1550 });
   saveGroup(1, { 1: 1700 });
-  const run = () => linesOf(() => api.groups.run([1], null));
+  const run = () => linesOf(() => api.groups.run([1]));
   expect(await run()).toEqual(['#1P1700#2P1250T100']);
   await change(1, { reversed: true });
   expect(await run()).toEqual(['#1P1300#2P1650T100']);
