@@ -41,13 +41,13 @@ export class StepList extends PagedList<Step, StepPage> {
     if (this.knownExtents) return this.knownExtents;
     const found: Extent[] = [];
     for (const { lanes } of this.pages) {
-      for (const { channel, minUs, maxUs } of lanes) {
-        const extent = (found[channel] ??= { minUs, maxUs });
+      for (const { jointId, minUs, maxUs } of lanes) {
+        const extent = (found[jointId] ??= { minUs, maxUs });
         if (minUs < extent.minUs) extent.minUs = minUs;
         if (maxUs > extent.maxUs) extent.maxUs = maxUs;
       }
     }
-    return (this.knownExtents = new Map(found.flatMap((extent, channel) => [[channel, extent]])));
+    return (this.knownExtents = new Map(found.flatMap((extent, jointId) => [[jointId, extent]])));
   }
 
   /** The steps that are linked to each pose, by its id. */
@@ -90,12 +90,12 @@ export class StepList extends PagedList<Step, StepPage> {
     const { page, pageIndex, offset } = this.locate(index);
     const pulses: number[] = [];
     for (const { lanes } of this.pages.slice(0, pageIndex)) {
-      for (const { channel, lastUs } of lanes) pulses[channel] = lastUs;
+      for (const { jointId, lastUs } of lanes) pulses[jointId] = lastUs;
     }
-    for (const { channel, pulsesUs } of page?.lanes ?? []) {
+    for (const { jointId, pulsesUs } of page?.lanes ?? []) {
       let at = Math.min(offset, pulsesUs.length - 1);
       while (pulsesUs[at] === STAYS) at--;
-      if (at >= 0) pulses[channel] = pulsesUs[at] as number;
+      if (at >= 0) pulses[jointId] = pulsesUs[at] as number;
     }
     return { ...pulses };
   }

@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 import { isWithin, wholeNumber } from '../support/check';
 import { newIds, PAGE_LENGTH, runningTotals, type Page } from '../support/pagedList';
-import { ChannelSchema, PULSE_RANGE_US, type Pose } from './pose';
+import { JointIdSchema, PULSE_RANGE_US, type Pose } from './pose';
 import { StepSchema, type Step } from './sequence';
 
 /** In a joint's column: this step does not move it. */
@@ -34,7 +34,7 @@ export interface Extent {
 }
 
 export interface Lane extends Extent {
-  channel: number;
+  jointId: number;
   pulsesUs: readonly number[];
   /** Where the page leaves the joint. */
   lastUs: number;
@@ -56,7 +56,7 @@ export const lastsMs = (columns: Columns, offset: number): number =>
 export const startsMsOf = ({ ids, columns }: Pick<StepPage, 'ids' | 'columns'>): number[] =>
   runningTotals(ids.map((_, offset) => lastsMs(columns, offset)));
 
-function laneOf(channel: number, pulsesUs: readonly number[]): Lane {
+function laneOf(jointId: number, pulsesUs: readonly number[]): Lane {
   let minUs = Infinity;
   let maxUs = -Infinity;
   let lastUs = STAYS;
@@ -66,7 +66,7 @@ function laneOf(channel: number, pulsesUs: readonly number[]): Lane {
     if (lastUs < minUs) minUs = lastUs;
     if (lastUs > maxUs) maxUs = lastUs;
   }
-  return { channel, pulsesUs, minUs, maxUs, lastUs };
+  return { jointId, pulsesUs, minUs, maxUs, lastUs };
 }
 
 function pageOf(columns: Columns, ids: readonly number[] = newIds(columns.length)): StepPage {
@@ -101,8 +101,8 @@ export function packSteps(steps: readonly Step[], ids: readonly number[]): StepP
 
 export function unpackStep({ columns, lanes }: StepPage, offset: number): Step {
   const pose: Record<number, number> = {};
-  for (const { channel, pulsesUs } of lanes) {
-    if (pulsesUs[offset] !== STAYS) pose[channel] = pulsesUs[offset] as number;
+  for (const { jointId, pulsesUs } of lanes) {
+    if (pulsesUs[offset] !== STAYS) pose[jointId] = pulsesUs[offset] as number;
   }
   const link = columns.links?.find(({ offsets }) => offsets.includes(offset));
   return {
@@ -142,8 +142,8 @@ const hasSoundLinks = ({ ids, columns: { links = [] } }: StepPage): boolean =>
 
 const isSound = ({ ids, lanes }: StepPage): boolean =>
   lanes.every(
-    ({ channel, pulsesUs, minUs, maxUs }) =>
-      v.is(ChannelSchema, channel) &&
+    ({ jointId, pulsesUs, minUs, maxUs }) =>
+      v.is(JointIdSchema, jointId) &&
       pulsesUs.length === ids.length &&
       isWithin(minUs, PULSE_RANGE_US) &&
       isWithin(maxUs, PULSE_RANGE_US),

@@ -16,8 +16,8 @@ interface StepCurve {
 export function firstPoseOf(steps: StepList): Pose {
   const pose: Record<number, number> = {};
   for (const { lanes } of steps.pages) {
-    for (const { channel, pulsesUs } of lanes) {
-      pose[channel] ??= pulsesUs.find((pulseUs) => pulseUs !== STAYS)!;
+    for (const { jointId, pulsesUs } of lanes) {
+      pose[jointId] ??= pulsesUs.find((pulseUs) => pulseUs !== STAYS)!;
     }
   }
   return pose;

@@ -17,7 +17,7 @@ export function findStepFault({ pose }: Step, wiring: Wiring): string | null {
 
 /** The offsets of the steps that are worth a closer look for this joint's sake. */
 function suspectsIn(page: StepPage, lane: Lane, wiring: Wiring): number[] {
-  const found = wiring.joints.get(lane.channel);
+  const found = wiring.joints.get(lane.jointId);
   const wired = found && !wiring.locked.includes(found.joint.channel) ? found : null;
   let fits = (pulseUs: number, _offset = 0): boolean =>
     !!wired && isWithin(pulseUs, wired.own.rangeUs);

@@ -46,11 +46,11 @@ export function* drawPlot(all: StepList, view: v.InferOutput<typeof PlotViewSche
   const spanMs = steps.durationMs || 1;
   const perMs = width / spanMs;
   const pens = new Map(
-    [...all.extents].map(([channel, { minUs, maxUs }], lane) => {
+    [...all.extents].map(([jointId, { minUs, maxUs }], lane) => {
       const perUs = (laneDp * 0.7) / Math.max(LEAST_SPAN_US, maxUs - minUs);
       const pen = createPen((us) => (lane + 0.5) * laneDp - (us - (minUs + maxUs) / 2) * perUs);
-      if (channel in startPose) pen.add(0, startPose[channel] as number);
-      return [channel, pen];
+      if (jointId in startPose) pen.add(0, startPose[jointId] as number);
+      return [jointId, pen];
     }),
   );
 
@@ -58,9 +58,9 @@ export function* drawPlot(all: StepList, view: v.InferOutput<typeof PlotViewSche
     const pageX = (steps.pageStartsMs[pageIndex] as number) * perMs;
     const isSliver = page.durationMs * perMs < 1;
     const startsMs = isSliver ? [] : startsMsOf(page);
-    for (const { channel, pulsesUs, minUs, maxUs, lastUs } of page.lanes) {
+    for (const { jointId, pulsesUs, minUs, maxUs, lastUs } of page.lanes) {
       yield;
-      const pen = pens.get(channel)!;
+      const pen = pens.get(jointId)!;
       if (isSliver) {
         for (const pulseUs of [pen.atUs() ?? minUs, minUs, maxUs, lastUs]) pen.add(pageX, pulseUs);
         continue;
