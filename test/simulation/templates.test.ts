@@ -2,9 +2,11 @@ import { openSession } from '../../src/api/session';
 import { createClient } from '../../src/client/createClient';
 import { TEMPLATE_NAMES, TEMPLATES } from '../../src/model/templates';
 import { robotFrom } from '../../src/model/templates/robotFrom';
+import { exportFile, openFile } from '../support/fileTransfers';
 import { startDriving } from '../support/simulated/driving';
 import { startOnVirtualBoard } from '../support/simulated/onVirtualBoard';
 import { createMemoryStorage, startSimulatedApp, valueOf } from '../support/simulated/simulatedApp';
+import { startWithApi } from '../support/simulated/withApi';
 
 async function open(name, starting = startDriving()) {
   const app = await starting;
@@ -56,6 +58,17 @@ test('a template that is asked for at launch is made once, beside a namesake of 
     'Arm (2)',
     'My robot',
   ]);
+});
+
+test('a rig file keeps a walker’s drawing and the settings of its gaits', async () => {
+  const [here, there] = [await startWithApi(), await startWithApi()];
+  const { createRobot, gaits } = here.engine.templates;
+  valueOf(createRobot('quadruped'));
+  valueOf(gaits.make({ ...gaits.settings(), strideMm: 25 }));
+  const { text } = await exportFile(here.api, { format: 'rig' });
+  valueOf(await (await openFile(there.api, text)).import({ asNewRobot: null }));
+  expect(there.engine.templates.current()).toBe(TEMPLATES.quadruped);
+  expect(there.engine.templates.gaits.settings().strideMm).toBe(25);
 });
 
 describe('a twitch', () => {
