@@ -123,10 +123,10 @@ function measureOf(unit: ShownUnit, board: Scale, travel: Travel): Measure {
 export function ownScaleOf(unit: ShownUnit, board: Scale, travel: Travel): Scale {
   const measure = measureOf(unit, board, travel);
   const marksUs = [travel.homeUs, travel.rangeUs.min, travel.rangeUs.max];
+  const marks = marksUs.map((markUs) => measure.show(markUs));
   return scaleBy({
     ...measure,
-    read: (shown) =>
-      marksUs.find((markUs) => measure.show(markUs) === shown) ?? measure.read(shown),
+    read: (shown) => (marks.includes(shown) ? marksUs[marks.indexOf(shown)]! : measure.read(shown)),
   });
 }
 

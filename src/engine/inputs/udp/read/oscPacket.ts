@@ -21,8 +21,10 @@ const isBundleAt = (bytes: Uint8Array, start: number): boolean =>
 export const isOsc = (bytes: Uint8Array): boolean => bytes[0] === SLASH || isBundleAt(bytes, 0);
 
 /** The messages of an OSC 1.0 packet, in order. A fault anywhere refuses them all. */
-export function readOscPacket(bytes: Uint8Array): Result<OscMessage[]> {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+export function readOscPacket({ buffer, byteOffset, length }: Uint8Array): Result<OscMessage[]> {
+  // Not Node's Buffer, whose methods are far slower.
+  const bytes = new Uint8Array(buffer, byteOffset, length);
+  const view = new DataView(buffer, byteOffset, length);
   const messages: OscMessage[] = [];
   let at = 0;
 
