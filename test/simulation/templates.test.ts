@@ -4,6 +4,7 @@ import { TEMPLATE_NAMES, TEMPLATES } from '../../src/model/templates';
 import { robotFrom } from '../../src/model/templates/robotFrom';
 import { exportFile, openFile } from '../support/fileTransfers';
 import { startDriving } from '../support/simulated/driving';
+import { addKeyed } from '../support/simulated/keys';
 import { startOnVirtualBoard } from '../support/simulated/onVirtualBoard';
 import { createMemoryStorage, startSimulatedApp, valueOf } from '../support/simulated/simulatedApp';
 import { startWithApi } from '../support/simulated/withApi';
@@ -141,6 +142,24 @@ describe('gaits', () => {
     network.send('PLAY Turn left');
     await clock.advance(100);
     expect(Object.keys(read(player.statesAtom))).toEqual(['gait-turn-left']);
+  });
+
+  test('replace keys from the timeline, which Undo brings back', async () => {
+    const app = await open('hexapod-12');
+    const { find } = app.library.sequences;
+    const { steps, tracks } = find(
+      addKeyed(app, {
+        1: [
+          [0, 1500],
+          [500, 1600],
+        ],
+      }),
+    );
+    app.sequences.edit(find('gait-forward'), steps, tracks);
+    const undo = valueOf(app.templates.gaits.make(app.templates.gaits.settings()));
+    expect(find('gait-forward')).toMatchObject({ tracks: undefined, steps: { length: 12 } });
+    undo();
+    expect(find('gait-forward').tracks).toBe(tracks);
   });
 
   test('are made all or not at all, and can be undone', async () => {

@@ -15,10 +15,10 @@ export function createGaits(
 ) {
   const { all, find, put, remove } = library.sequences;
 
-  /** One that exists keeps its name, Loop and speed. Returns its undo. */
+  /** One that exists keeps its name, Loop and speed, but not its keys. Returns its undo. */
   function store(made: GaitSequence): () => void {
     const old = find(made.id);
-    if (old) sequences.amend({ ...old, gait: made.gait }, made.steps);
+    if (old) sequences.amend({ ...old, gait: made.gait, tracks: undefined }, made.steps);
     else {
       const takenKeys = new Set(all().map(({ name }) => sequenceNameKey(name)));
       const createdAt = nextCreatedAt(all(), clock.wallMs());
@@ -26,7 +26,8 @@ export function createGaits(
     }
     return () => {
       const now = find(made.id);
-      if (now && old) sequences.amend({ ...now, gait: old.gait ?? made.gait }, old.steps);
+      if (now && old)
+        sequences.amend({ ...now, gait: old.gait ?? made.gait, tracks: old.tracks }, old.steps);
       else if (now) remove(now);
     };
   }
