@@ -45,6 +45,8 @@ test('four fingers work at once, upright and on its side', async () => {
     for (const finger of [right, fader, button]) await finger.lift();
     await app.expectPulses({ 3: 1500, 5: 1500 + way * 500 });
   }
+  for (const key of ['End', 'ArrowDown', 'ArrowDown']) await app.slider('Fader 2').press(key);
+  await app.expectPulses({ 7: 1950 });
   expect(await app.axeViolations()).toEqual([]);
 });
 

@@ -20,20 +20,21 @@ export function cycleOf(
     return jointIds.map((id, index) => pose[id] ?? endsUs[index]!);
   }
 
-  function spanAt(atMs: number) {
+  function spanAt(atMs: number, last?: { index: number; toUs: number[] }) {
     const index = steps.indexAt(atMs);
-    const { moveMs, holdMs, easing } = steps.at(index) as Step;
+    const { pose, moveMs, holdMs, easing } = steps.at(index) as Step;
     const startMs = steps.startMsOf(index);
-    const [fromUs, toUs] = [pulsesAfter(index - 1), pulsesAfter(index)];
-    return { startMs, endMs: startMs + moveMs + holdMs, moveMs, ease: EASE[easing], fromUs, toUs };
+    const fromUs = last?.index === index - 1 ? last.toUs : pulsesAfter(index - 1);
+    const toUs = jointIds.map((id, place) => pose[id] ?? fromUs[place]!);
+    return { index, startMs, endMs: startMs + moveMs + holdMs, moveMs, easing, fromUs, toUs };
   }
 
   let span = spanAt(0);
   return (phase, weight, sumsUs) => {
     const atMs = phase * steps.durationMs;
-    if (atMs < span.startMs || atMs >= span.endMs) span = spanAt(atMs);
-    const { startMs, moveMs, ease, fromUs, toUs } = span;
-    const done = atMs - startMs < moveMs ? ease((atMs - startMs) / moveMs) : 1;
+    if (atMs < span.startMs || atMs >= span.endMs) span = spanAt(atMs, span);
+    const { startMs, moveMs, easing, fromUs, toUs } = span;
+    const done = atMs - startMs < moveMs ? EASE[easing]((atMs - startMs) / moveMs) : 1;
     for (let index = 0; index < sumsUs.length; index++) {
       sumsUs[index]! += weight * (fromUs[index]! + (toUs[index]! - fromUs[index]!) * done);
     }

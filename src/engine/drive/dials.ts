@@ -40,9 +40,11 @@ function createDial(
   const restUs = (share: Share): number => (share.isWheel ? 0 : offsetUs(share, rest));
 
   function setOffsets(): void {
-    shares.forEach((share, index) => {
-      layer.offsetsUs[index] = share.isWheel && areWheelsStill ? 0 : offsetUs(share, value);
-    });
+    const { offsetsUs } = layer;
+    for (let index = 0; index < shares.length; index++) {
+      const share = shares[index]!;
+      offsetsUs[index] = share.isWheel && areWheelsStill ? 0 : offsetUs(share, value);
+    }
   }
 
   function passTo(next: Hand | null): void {

@@ -46,6 +46,8 @@ export function createMixer(context: Context) {
   const { clock, atoms, log, joints, motion } = context;
   const layers = new Set<Layer>();
   const driven = new Map<number, Driven>();
+  /** Joints that a lost layer left where they were, until another layer of theirs moves. */
+  const loose = new Set<number>();
   let wiring = joints.wiring();
   let walk: Layer | null = null;
 
@@ -95,6 +97,7 @@ export function createMixer(context: Context) {
     const wired = wiring.joints.get(id)!;
     const isWheel = isContinuous(wired);
     const gapUs = isWheel ? 0 : unexplainedUs(id);
+    loose.delete(id);
     driven.set(id, {
       wired,
       isWheel,
@@ -123,7 +126,7 @@ export function createMixer(context: Context) {
     layers.forEach((layer) => {
       if (!layer.advance(elapsedMs)) return;
       isMoving = true;
-      layer.jointIds.forEach((id) => driven.has(id) || pickUp(id));
+      if (loose.size > 0) layer.jointIds.forEach((id) => loose.has(id) && pickUp(id));
     });
     layers.forEach((layer) => {
       const { jointIds } = layer;
@@ -150,7 +153,10 @@ export function createMixer(context: Context) {
     if (!layers.delete(layer)) return;
     for (const id of layer.jointIds) {
       if (driven.get(id)?.isWheel) beat.hurry();
-      else driven.delete(id);
+      else {
+        driven.delete(id);
+        loose.add(id);
+      }
     }
     layer.onLost();
   }
@@ -158,6 +164,7 @@ export function createMixer(context: Context) {
   function dropAll(): void {
     driven.clear();
     layers.forEach(drop);
+    loose.clear();
   }
 
   function abandon(): void {

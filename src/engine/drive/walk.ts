@@ -44,7 +44,7 @@ export function createWalk(legs: readonly WiredJoint[], standPose: Pose, onLost:
       if (isStanding()) return false;
       phase = (phase + cyclesPerMs * elapsedMs) % 1;
       blend(elapsedMs);
-      homesUs.forEach((homeUs, index) => (offsetsUs[index] = -homeUs));
+      for (let index = 0; index < legs.length; index++) offsetsUs[index] = -homesUs[index]!;
       weights.forEach((weight, cycle) => cycle(phase, weight, offsetsUs));
       if (chosen === stand) for (const index of wheelIndices) offsetsUs[index] = 0;
       return true;

@@ -11,7 +11,7 @@ export async function seedRobot(robot: RobotDraft, baud = 115_200) {
   const loaded = await library.load();
   if (!loaded.ok) throw new Error(loaded.reason);
   library.robots.open(library.robots.openId());
-  library.settings.update({ baud });
+  library.settings.update({ baud, lineUnclaimed: true });
   await library.saver.flush();
   return folder;
 }

@@ -1,14 +1,15 @@
+import { useAtomValue } from 'jotai';
 import { memo, type KeyboardEvent, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { controlName, type AxisId } from '../../../model/controls';
-import { FingerArea, PlainView, Text, valueAfterKey } from '../../../ui';
+import { FingerArea, PlainView, Text, useOwnValue, valueAfterKey } from '../../../ui';
 import { useApi, useTopic } from '../../useApi';
 import { useJobs } from '../jobs';
 import { reportOnce } from '../reportOnce';
 import { useSize } from '../useSize';
 import { Knob } from './Knob';
-import { useGrip, useShownValues, type Grip } from './useGrip';
+import { useGrip, type Grip } from './useGrip';
 
 const KNOB_DP = 36;
 const PERCENT = { min: -100, max: 100, step: 5 };
@@ -50,13 +51,16 @@ interface ThumbProps {
 
 function Thumb({ id, grip, reachDp, words }: ThumbProps): ReactElement {
   const { drive } = useApi();
-  const { values, isHeld } = useShownValues(grip);
-  const percent = Math.round(100 * values[0]!);
+  const isHeld = useAtomValue(grip.isHeldAtom);
+  const [percent, own] = useOwnValue({
+    value: useTopic('drive.state', ({ values }) => Math.round(100 * values[id])),
+    onChange: (next) => drive.work({ [id]: next / 100 }).then(reportOnce),
+  });
   const letGo = (): void => void drive.letGo([id]);
 
   function press(key: string): boolean {
-    const next = valueAfterKey(key, percent, PERCENT);
-    if (next !== null) void drive.work({ [id]: next / 100 }).then(reportOnce);
+    const next = valueAfterKey(key, own.read(), PERCENT);
+    if (next !== null) own.change(next);
     return next !== null;
   }
 
@@ -83,11 +87,7 @@ function Thumb({ id, grip, reachDp, words }: ThumbProps): ReactElement {
       {...keys}
       style={CENTRED}
     >
-      <PlainView
-        style={{ transform: [{ translateY: -values[0]! * reachDp }], pointerEvents: 'none' }}
-      >
-        {words && <Knob sizeDp={KNOB_DP} isHeld={isHeld} />}
-      </PlainView>
+      {words && <Knob grip={grip} sizeDp={KNOB_DP} reachDp={reachDp} />}
     </PlainView>
   );
 }

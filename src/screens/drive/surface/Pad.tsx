@@ -9,7 +9,7 @@ import { useTopic } from '../../useApi';
 import { useJobs } from '../jobs';
 import { Knob } from './Knob';
 import { PadFace } from './PadFace';
-import { useGrip, useShownValues, type Grip } from './useGrip';
+import { useGrip } from './useGrip';
 
 /** Above the pad, where no thumb hides it. */
 export const CAPTION_DP = 44;
@@ -39,25 +39,12 @@ export const Pad = memo(function Pad({ name, sizeDp }: { name: PadName; sizeDp: 
           style={{ height: sizeDp, alignItems: 'center', justifyContent: 'center' }}
         >
           <PadFace sizeDp={sizeDp} goesAcross={!!across} goesUp={!!up} />
-          {(across || up) && <Stick grip={grip} reachDp={reachDp} />}
+          {(across || up) && <Knob sizeDp={KNOB_DP} grip={grip} reachDp={reachDp} />}
         </PlainView>
       </FingerArea>
     </PlainView>
   );
 });
-
-function Stick({ grip, reachDp }: { grip: Grip; reachDp: number }): ReactElement {
-  const { values, isHeld } = useShownValues(grip);
-  const [x = 0, y = 0] = values;
-  // Both axes can be at their ends at once, and are then drawn on the rim.
-  const scaleDp = reachDp / Math.max(1, Math.hypot(x, y));
-  const transform = [{ translateX: x * scaleDp }, { translateY: -y * scaleDp }];
-  return (
-    <PlainView style={{ transform, pointerEvents: 'none' }}>
-      <Knob sizeDp={KNOB_DP} isHeld={isHeld} />
-    </PlainView>
-  );
-}
 
 function Caption({ id, words }: { id: AxisId; words: string }): ReactElement {
   const walked = useTopic('drive.state', ({ gait }) =>

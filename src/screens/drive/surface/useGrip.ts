@@ -1,4 +1,4 @@
-import { atom, getDefaultStore, useAtomValue, type Atom } from 'jotai';
+import { atom, getDefaultStore, type Atom } from 'jotai';
 import { use, useState } from 'react';
 import type { ValueOf } from '../../../client/types';
 import type { AxisId } from '../../../model/controls';
@@ -12,6 +12,7 @@ export interface Grip extends FingerListener {
   ids: readonly AxisId[];
   /** Where the finger has put each axis. Null when the engine knows best. */
   ownAtom: Atom<number[] | null>;
+  isHeldAtom: Atom<boolean>;
 }
 
 /** Moves axes by as much as a finger moves, wherever it lands. `reachDp` is from 0 to 1. */
@@ -26,6 +27,7 @@ export function useGrip(ids: readonly AxisId[], reachDp: number): Grip {
     return {
       ids,
       ownAtom,
+      isHeldAtom: atom((get) => get(ownAtom) !== null),
       onTake(at) {
         const { values: shown } = read('drive.state') as ValueOf<'drive.state'>;
         const values = ids.map((id, index) =>
@@ -53,11 +55,4 @@ export function useGrip(ids: readonly AxisId[], reachDp: number): Grip {
     };
   });
   return grip;
-}
-
-/** What to draw: the finger's own values or, with no finger, what a gamepad or a script has done. */
-export function useShownValues({ ids, ownAtom }: Grip): { values: number[]; isHeld: boolean } {
-  const own = useAtomValue(ownAtom);
-  const told = useTopic('drive.state', ({ values }) => (own ? [] : ids.map((id) => values[id])));
-  return { values: own ?? told, isHeld: own !== null };
 }
