@@ -35,7 +35,7 @@ export function createNodeUdp(listenHost = ALL_ADDRESSES, { reuseAddr = false } 
             host,
             port,
             bytes,
-            ...(suspension.isStale() && { isStale: true }),
+            isStale: suspension.isStale(),
           });
       });
       socket.on('error', (error) => {
