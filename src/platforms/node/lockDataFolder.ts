@@ -17,7 +17,7 @@ export function lockDataFolder(dataFolder: string): Cancel {
   } catch (error) {
     const isTaken = (error as NodeJS.ErrnoException).code === 'SQLITE_BUSY';
     const problem = isTaken
-      ? `Another "servo-terminal app", or a bridge that shares, is using ${dataFolder}. Close it`
+      ? `Another "servo-terminal app" is using ${dataFolder}, or a bridge with --share is. Close it`
       : `Cannot keep data in ${dataFolder} (${messageOf(error)}). Make it a writable folder`;
     throw new Error(`${problem}, or name another folder with --data.`, { cause: error });
   }
