@@ -50,7 +50,7 @@ const FOLDERS = ['src', 'test', 'bench', ...Object.keys(LAYERS).flatMap((path) =
 function direction([layer, { folders, typesFrom = [], without }]) {
   const allowed = [layer.split('/').at(-1), 'support', ...folders, ...typesFrom];
   const forbidden = FOLDERS.filter((folder) => !allowed.includes(folder));
-  const message = 'See docs/architecture.md.';
+  const message = 'See docs/contributing/architecture.md.';
   const patterns = [
     { regex: `^(\\.\\./)+(${forbidden.join('|')})(/|$)`, message },
     ...typesFrom.map((name) => ({

@@ -29,7 +29,7 @@ module.exports = {
     {
       ...typescript,
       displayName: 'logic',
-      testMatch: ['<rootDir>/src/**/*.test.ts', '<rootDir>/test/simulation/**/*.test.ts'],
+      testMatch: ['<rootDir>/src/**/*.test.ts', '<rootDir>/test/{simulation,docs}/**/*.test.ts'],
     },
     {
       // This and the next run what `npm run build` made.

@@ -1,4 +1,4 @@
-// Builds the arm of docs/tutorial.md in the built app, on the virtual board, and photographs it.
+// Builds the arm of docs/guides/arm.md in the built app, on the virtual board, and photographs it.
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';

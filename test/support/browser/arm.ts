@@ -1,6 +1,6 @@
 import type { RobotScreens } from './robotScreens';
 
-/** The arm of docs/tutorial.md, channel 1 first. */
+/** The arm of docs/guides/arm.md, channel 1 first. */
 const ARM_JOINTS = [
   { Name: 'Base', Minimum: 700, Maximum: 2300 },
   { Name: 'Shoulder', Minimum: 1000, Maximum: 2100 },
