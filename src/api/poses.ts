@@ -3,6 +3,7 @@ import type { Engine } from '../engine/createEngine';
 import type { Poses } from '../engine/library/poses/createPoses';
 import { ANY_CHANNEL, JointIdSchema } from '../model/pose';
 import { PairingsSchema } from '../model/symmetry';
+import type { Undo } from '../support/cancel';
 import { ok, valueOf, type Result } from '../support/result';
 import type { Caller } from './caller';
 import { command, topic, topicFor } from './define';
@@ -13,7 +14,7 @@ const JointIds = v.pipe(v.array(JointIdSchema), v.maxLength(ANY_CHANNEL.max + 1)
 
 export function posesApi({ control, library, poses }: Engine, caller: Caller) {
   /** Answers once every linked step has followed. */
-  async function taught(done: Result<() => void>) {
+  async function taught(done: Result<Undo>) {
     await poses.caughtUp();
     return caller.undoable(done);
   }

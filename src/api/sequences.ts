@@ -11,15 +11,9 @@ import {
 import { drawPlot, PlotViewSchema, type Plot } from '../engine/library/sequences/plot';
 import { goToStep } from '../engine/player/goToPose';
 import { runInSlices } from '../engine/timing/slices';
+import { searchByName } from '../model/names';
 import { channelsOfJoints } from '../model/wiring';
-import {
-  MAX_STEPS,
-  sequenceNameKey,
-  StepSchema,
-  StretchSchema,
-  type Sequence,
-  type Step,
-} from '../model/sequence';
+import { MAX_STEPS, StepSchema, StretchSchema, type Sequence, type Step } from '../model/sequence';
 import type { StepList } from '../model/stepList';
 import { durationMsOf, jointIdsOf } from '../model/timeline/curve';
 import { keyCountOf } from '../model/timeline/track';
@@ -88,8 +82,7 @@ export function sequencesApi(engine: Engine, caller: Caller) {
     list: topicFor(v.object({ query: v.string(), count: Index }), ({ query, count }) => ({
       on,
       read() {
-        const key = sequenceNameKey(query);
-        const found = all().filter(({ name }) => !key || sequenceNameKey(name).includes(key));
+        const found = searchByName(all(), query);
         const total = all().length;
         return { total, foundCount: found.length, shown: found.slice(0, count).map(summarise) };
       },

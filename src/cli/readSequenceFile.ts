@@ -11,7 +11,7 @@ import type {
 import { fail, quoteName } from '../formats/faults';
 import { POSITION_UNITS } from '../formats/read/positionUnits';
 import { readFile } from '../formats/read/readFile';
-import { sequenceNameKey } from '../model/sequence';
+import { nameKey } from '../model/names';
 import { wholeNumber } from '../support/check';
 import { messageOf } from '../support/result';
 import { runAtOnce } from '../support/work';
@@ -58,7 +58,7 @@ function describeQuestion({ key, text, options, configName }: Question): string 
 }
 
 function choose(sequences: FileSequence[], name: string): FileSequence[] {
-  const chosen = sequences.filter((one) => sequenceNameKey(one.name) === sequenceNameKey(name));
+  const chosen = sequences.filter((one) => nameKey(one.name) === nameKey(name));
   const names = sequences.map((one) => quoteName(one.name)).join(', ');
   if (chosen.length === 0) fail(`no sequence is named ${quoteName(name)}. It has: ${names}`);
   return chosen;

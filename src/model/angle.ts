@@ -1,7 +1,6 @@
 import * as v from 'valibot';
-import { PULSE_RANGE_US } from './pose';
+import { PULSE_RANGE_US, PULSE_SPAN_US } from './pose';
 
-const SPAN_US = PULSE_RANGE_US.max - PULSE_RANGE_US.min;
 const DegreesSchema = v.pipe(v.number('angle must be a number'), v.finite());
 
 /** Tied to the full range, before trim and direction, so that no other set-up makes it untrue. */
@@ -24,10 +23,10 @@ export const spanDegreesOf = (angles: AngleScale): number =>
   angles.degreesAt2500Us - angles.degreesAt500Us;
 
 export const degreesOf = (angles: AngleScale, pulseUs: number): number =>
-  angles.degreesAt500Us + ((pulseUs - PULSE_RANGE_US.min) * spanDegreesOf(angles)) / SPAN_US;
+  angles.degreesAt500Us + ((pulseUs - PULSE_RANGE_US.min) * spanDegreesOf(angles)) / PULSE_SPAN_US;
 
 export const pulseAtDegrees = (angles: AngleScale, degrees: number): number =>
-  PULSE_RANGE_US.min + ((degrees - angles.degreesAt500Us) * SPAN_US) / spanDegreesOf(angles);
+  PULSE_RANGE_US.min + ((degrees - angles.degreesAt500Us) * PULSE_SPAN_US) / spanDegreesOf(angles);
 
 export interface MeasuredAngle {
   pulseUs: number;

@@ -1,7 +1,7 @@
 import type { UsbName } from '../ports/usbIds';
 import type { Range } from '../support/check';
 import { CHIP_CHANNELS, MOST_CHIPS } from './pca9685';
-import { ANY_CHANNEL, PULSE_RANGE_US } from './pose';
+import { ANY_CHANNEL, PULSE_RANGE_US, PULSE_SPAN_US, roundUs } from './pose';
 
 /** What the value in `#1P1500` counts. Its range stands for 500 to 2500 µs. */
 export interface Unit {
@@ -289,15 +289,12 @@ export const boardTimeMs = ({ moves }: BoardProfile, timeMs: number | null): num
 export const leastGlideMs = ({ timeRangeMs, shortestGlideMs = 0 }: BoardProfile): number =>
   Math.max(timeRangeMs.min, shortestGlideMs);
 
-const SPAN_US = PULSE_RANGE_US.max - PULSE_RANGE_US.min;
-
-/** In sixteenths, which are far finer than any board's step, and stay short when they are stored. */
 export const toPulseUs = (value: number, { min, max }: Range): number =>
-  PULSE_RANGE_US.min + Math.round((16 * (value - min) * SPAN_US) / (max - min)) / 16;
+  PULSE_RANGE_US.min + roundUs(((value - min) * PULSE_SPAN_US) / (max - min));
 
 /** To the nearest of the board's own steps. */
 export const toBoardValue = (pulseUs: number, { min, max }: Range): number =>
-  min + Math.round(((pulseUs - PULSE_RANGE_US.min) * (max - min)) / SPAN_US);
+  min + Math.round(((pulseUs - PULSE_RANGE_US.min) * (max - min)) / PULSE_SPAN_US);
 
 /** Positions that are on the same step are equal after this. */
 export const nearestStepUs = (pulseUs: number, values: Range): number =>

@@ -68,6 +68,9 @@ export const defaultJoint = (channel: number): Joint => ({
   mirrors: null,
 });
 
+export const nameOfJoint = ({ name, channel }: Pick<Joint, 'name' | 'channel'>): string =>
+  name || `Channel ${channel}`;
+
 /** How the servo sits in its joint. */
 type Seating = Pick<Joint, 'trimUs' | 'reversed'>;
 

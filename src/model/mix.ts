@@ -1,5 +1,6 @@
 import * as v from 'valibot';
-import { clamp, shortText } from '../support/check';
+import { clamp } from '../support/check';
+import { nameSchemaOf } from './names';
 import { PoseSchema, type Pose } from './pose';
 import { isContinuous, type Wiring } from './wiring';
 
@@ -9,7 +10,7 @@ export const SWING = { min: -1, max: 1 };
 
 export const MixSchema = v.object({
   id: v.string(),
-  name: v.pipe(shortText('name', MIX_NAME_LENGTH), v.trim(), v.nonEmpty('a mix needs a name')),
+  name: nameSchemaOf('mix', MIX_NAME_LENGTH),
   /** At -1 and at 1. It moves the joints that are in both. */
   low: PoseSchema,
   high: PoseSchema,

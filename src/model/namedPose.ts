@@ -1,13 +1,8 @@
 import * as v from 'valibot';
-import { shortText } from '../support/check';
+import { nameSchemaOf } from './names';
 import { PoseSchema } from './pose';
-import { SEQUENCE_NAME_LENGTH } from './sequence';
 
-export const PoseNameSchema = v.pipe(
-  shortText('name', SEQUENCE_NAME_LENGTH),
-  v.trim(),
-  v.nonEmpty('a pose needs a name'),
-);
+export const PoseNameSchema = nameSchemaOf('pose');
 
 /** A pose in a robot's library. */
 export const NamedPoseSchema = v.object({

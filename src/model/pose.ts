@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { isWithin, numberWithin, outside, wholeNumber } from '../support/check';
 
 export const PULSE_RANGE_US = { min: 500, max: 2500 };
+export const PULSE_SPAN_US = PULSE_RANGE_US.max - PULSE_RANGE_US.min;
 export const CENTRE_US = 1500;
 /** The time sliders' range. Each board profile has its own for lines. */
 export const SLIDER_TIME_RANGE_MS = { min: 100, max: 1000 };
@@ -9,6 +10,9 @@ export const SLIDER_TIME_RANGE_MS = { min: 100, max: 1000 };
 export const LIVE_TIME_RANGE_MS = { min: 20, max: 1000 };
 /** Every number that some board gives to a channel. The app never renumbers one. */
 export const ANY_CHANNEL = { min: 0, max: 253 };
+
+/** To a sixteenth, which is far finer than any board's step, and stays short when it is stored. */
+export const roundUs = (us: number): number => Math.round(16 * us) / 16;
 
 export const ChannelSchema = wholeNumber('channel', ANY_CHANNEL);
 /** A joint keeps its id on any channel. Until it is moved, the two are the same number. */

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { BOARD_NAMES, BOARD_PROFILES } from './board';
 import { shortText, wholeNumber } from '../support/check';
+import { NAME_LENGTH, nameSchemaOf } from './names';
 import { PaceSchema } from './pace';
 import { ChipClocksSchema } from './pca9685';
 import { ChannelSchema, LIVE_TIME_RANGE_MS, PulseSchema, SliderTimeSchema } from './pose';
@@ -14,7 +15,6 @@ export const STOP_BITS = [1, 2] as const;
 export const LINE_ENDINGS = ['none', 'cr', 'lf', 'crlf'] as const;
 const GROUP_RUN_MODES = ['both', 'pose', 'board'] as const;
 export const LOG_LINES_RANGE = { min: 100, max: 20_000 };
-const ROBOT_NAME_LENGTH = 64;
 export const FIRST_ROBOT_NAME = 'My robot';
 const UDP_PORT_RANGE = { min: 1024, max: 65535 };
 
@@ -53,11 +53,7 @@ export const DeviceSettingsSchema = v.object({
   foldsDrawing: v.optional(v.boolean(), false),
 });
 
-export const RobotNameSchema = v.pipe(
-  shortText('name', ROBOT_NAME_LENGTH),
-  v.trim(),
-  v.nonEmpty('a robot needs a name'),
-);
+export const RobotNameSchema = nameSchemaOf('robot');
 
 export const RobotSchema = v.object({
   name: v.optional(RobotNameSchema, FIRST_ROBOT_NAME),
@@ -68,7 +64,7 @@ export const RobotSchema = v.object({
   chipClocksKHz: v.optional(ChipClocksSchema, () => []),
   unit: v.optional(v.picklist(SHOWN_UNITS), 'board'),
   /** The one that it was made from, which gives it its drawing. */
-  template: v.optional(v.nullable(shortText('template', ROBOT_NAME_LENGTH)), null),
+  template: v.optional(v.nullable(shortText('template', NAME_LENGTH)), null),
   /** Null until the user has been asked. */
   groupRun: v.optional(v.nullable(v.picklist(GROUP_RUN_MODES)), null),
 });

@@ -1,4 +1,5 @@
 import { toWireUs, type Joint } from './joint';
+import { roundUs } from './pose';
 import type { Scale } from './scale';
 import { isContinuous, type WiredJoint, type Wiring } from './wiring';
 
@@ -48,7 +49,7 @@ export function showTrim(trimUs: number, { slopeUs, fineStep }: Scale): number {
 }
 
 export const readTrim = (shown: number, { slopeUs }: Scale): number =>
-  Math.round(16 * shown * slopeUs) / 16 || 0;
+  roundUs(shown * slopeUs) || 0;
 
 /** What suits any servo of the same kind in the same kind of place. */
 export function withSetupOf(model: Joint, { own, leader, followers }: WiredJoint): Joint {

@@ -4,8 +4,9 @@ import { ServoGroupSchema } from './group';
 import { JointSchema, JointsSchema } from './joint';
 import { NamedPoseSchema } from './namedPose';
 import { MixSchema } from './mix';
+import { nameKey } from './names';
 import { ControlStateSchema, RobotSchema } from './preferences';
-import { sequenceNameKey, SequenceSchema } from './sequence';
+import { SequenceSchema } from './sequence';
 import { ShowSchema } from './show';
 import { StepListSchema } from './stepList';
 import { PairingSchema, PairingsSchema } from './symmetry';
@@ -101,7 +102,7 @@ export const WholeRobotSchema = v.pipe(
   v.object({ ...HeadSchema.entries, ...byPart(listSchemaOf) }) as v.GenericSchema<unknown, Robot>,
   v.forward(
     v.check(
-      ({ sequences }) => allDiffer(sequences.map(({ name }) => sequenceNameKey(name))),
+      ({ sequences }) => allDiffer(sequences.map(({ name }) => nameKey(name))),
       'two sequences share a name',
     ),
     ['sequences'],

@@ -3,7 +3,7 @@ import { numberWithin, outside, wholeNumber, type Range } from '../support/check
 import { pulseAtDegrees, type AngleScale } from './angle';
 import { toBoardValue, toPulseUs, type Unit } from './board';
 import { fromWireUs, toWireUs, type Joint } from './joint';
-import { PULSE_RANGE_US } from './pose';
+import { PULSE_RANGE_US, PULSE_SPAN_US, roundUs } from './pose';
 
 /** What a robot's positions are shown in. `board` is microseconds, or a bus servo's steps. */
 export const SHOWN_UNITS = ['board', 'degrees', 'percent'] as const;
@@ -72,7 +72,7 @@ export const scaleOf = ({ range: values, symbol, name, noun }: Unit): Scale =>
     step: 10,
     fineStep: 1,
     dragStep: 1,
-    slopeUs: (PULSE_RANGE_US.max - PULSE_RANGE_US.min) / (values.max - values.min),
+    slopeUs: PULSE_SPAN_US / (values.max - values.min),
     show: (pulseUs) => toBoardValue(pulseUs, values),
     read: (shown) => toPulseUs(shown, values),
   });
@@ -93,7 +93,7 @@ function inTenths(words: typeof DEGREES, zeroUs: number, slopeUs: number, board:
       const isWhole = Math.abs((exact - Math.round(exact)) * slopeUs) < 0.55 * board.usPerUnit;
       return (isWhole ? Math.round(exact) : Math.round(10 * exact) / 10) || 0;
     },
-    read: (shown) => Math.round(16 * (zeroUs + shown * slopeUs)) / 16,
+    read: (shown) => roundUs(zeroUs + shown * slopeUs),
   };
 }
 

@@ -2,11 +2,11 @@ import isEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 import { numberWithin, shortText, wholeNumber } from '../support/check';
 import { GaitSchema } from './gaits/gait';
+import { NAME_LENGTH } from './names';
 import { PoseSchema, type Pose } from './pose';
 import type { StepList } from './stepList';
 import type { Track } from './timeline/track';
 
-export const SEQUENCE_NAME_LENGTH = 64;
 export const MAX_STEPS = 200_000;
 export const STEP_TIME_RANGE_MS = { min: 0, max: 3_600_000 };
 export const SPEED_RANGE = { min: 0.1, max: 4 };
@@ -15,7 +15,7 @@ export type Easing = (typeof EASINGS)[number];
 
 /** Moves the channels in `pose` over `moveMs`, then waits `holdMs`. Other channels stay put. */
 export const StepSchema = v.object({
-  name: v.exactOptional(shortText('step name', SEQUENCE_NAME_LENGTH)),
+  name: v.exactOptional(shortText('step name', NAME_LENGTH)),
   pose: PoseSchema,
   /** Links it to a pose in the library, whose values it then has for as long as that exists. */
   poseId: v.exactOptional(v.string()),
@@ -35,7 +35,7 @@ export function withPose(step: Step, pose: Pose): Step {
 }
 
 export const SequenceNameSchema = v.pipe(
-  shortText('name', SEQUENCE_NAME_LENGTH),
+  shortText('name', NAME_LENGTH),
   v.check((name) => name.trim() !== '', 'a sequence needs a name'),
 );
 
@@ -57,17 +57,3 @@ export const SequenceSchema = v.object({
 /** As a file holds it. */
 export type PlainSequence = v.InferOutput<typeof SequenceSchema>;
 export type Sequence = Omit<PlainSequence, 'steps'> & { steps: StepList; tracks?: Track[] };
-
-/** Two names with the same key are the same name to `PLAY`. */
-export const sequenceNameKey = (name: string): string =>
-  name.trim().replace(/\s+/g, ' ').normalize().toLowerCase();
-
-/** `wanted`, or the first of "wanted (2)", "wanted (3)" and so on that is free. */
-export function freeSequenceName(wanted: string, takenKeys: ReadonlySet<string>): string {
-  let name = wanted.trim().slice(0, SEQUENCE_NAME_LENGTH);
-  for (let number = 2; takenKeys.has(sequenceNameKey(name)); number++) {
-    const suffix = ` (${number})`;
-    name = wanted.trim().slice(0, SEQUENCE_NAME_LENGTH - suffix.length) + suffix;
-  }
-  return name;
-}

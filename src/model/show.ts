@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { shortText, wholeNumber } from '../support/check';
-import { SEQUENCE_NAME_LENGTH } from './sequence';
+import { wholeNumber } from '../support/check';
+import { nameSchemaOf } from './names';
 
 export const MAX_ACTS = 200;
 export const MAX_IDLES = 8;
@@ -25,11 +25,7 @@ export type Idle = v.InferOutput<typeof IdleSchema>;
 
 export const ShowSchema = v.object({
   id: v.string(),
-  name: v.pipe(
-    shortText('name', SEQUENCE_NAME_LENGTH),
-    v.trim(),
-    v.nonEmpty('a show needs a name'),
-  ),
+  name: nameSchemaOf('show'),
   createdAt: v.number(),
   acts: v.optional(
     v.pipe(v.array(ActSchema), v.maxLength(MAX_ACTS, `a show holds at most ${MAX_ACTS} sequences`)),

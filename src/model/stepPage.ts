@@ -137,10 +137,10 @@ export function relinked(page: StepPage, valuesOf: (poseId: string) => Pose | un
   return pageOf({ ...page.columns, pulsesUs }, page.ids);
 }
 
-const hasSoundLinks = ({ ids, columns: { links = [] } }: StepPage): boolean =>
+const hasIntactLinks = ({ ids, columns: { links = [] } }: StepPage): boolean =>
   links.every(({ offsets }) => offsets.length > 0 && offsets.every((offset) => offset in ids));
 
-const isSound = ({ ids, lanes }: StepPage): boolean =>
+const isIntact = ({ ids, lanes }: StepPage): boolean =>
   lanes.every(
     ({ jointId, pulsesUs, minUs, maxUs }) =>
       v.is(JointIdSchema, jointId) &&
@@ -153,6 +153,6 @@ const isSound = ({ ids, lanes }: StepPage): boolean =>
 export const StepPageSchema = v.pipe(
   v.custom<Columns>((input) => v.is(ColumnsSchema, input), 'some steps are damaged'),
   v.transform((columns) => pageOf(columns)),
-  v.check(hasSoundLinks, 'some links to poses are damaged'),
-  v.check(isSound, 'some pulses are missing or out of range'),
+  v.check(hasIntactLinks, 'some links to poses are damaged'),
+  v.check(isIntact, 'some pulses are missing or out of range'),
 );

@@ -3,14 +3,9 @@ import { outside } from '../support/check';
 import { newIds } from '../support/pagedList';
 import type { Work } from '../support/work';
 import type { NamedPose } from './namedPose';
+import { NAME_LENGTH } from './names';
 import type { Pose } from './pose';
-import {
-  SEQUENCE_NAME_LENGTH,
-  STEP_TIME_RANGE_MS,
-  withPose,
-  type Easing,
-  type Step,
-} from './sequence';
+import { STEP_TIME_RANGE_MS, withPose, type Easing, type Step } from './sequence';
 import { StepList } from './stepList';
 import { packSteps, unpackStep, valueAt, type StepPage } from './stepPage';
 import { swapSides, type Mirror } from './symmetry';
@@ -105,7 +100,7 @@ export function mirrored(
     const pose = mirror(step.pose);
     if (!pose.ok) throw new Error(`step ${firstIndex + index + 1}, mirrored: ${pose.reason}`);
     const image = withPose(step, pose.value);
-    if (step.name) image.name = swapSides(step.name).slice(0, SEQUENCE_NAME_LENGTH);
+    if (step.name) image.name = swapSides(step.name).slice(0, NAME_LENGTH);
     if (step.poseId === image.poseId) return image;
     if (!imageIds.has(step.poseId!)) {
       imageIds.set(step.poseId!, poses.find(({ values }) => isEqual(values, pose.value))?.id);

@@ -3,7 +3,7 @@ import { clamp } from '../support/check';
 import { ok, refuse, type Result } from '../support/result';
 import { spanDegreesOf } from './angle';
 import type { Joint } from './joint';
-import { JointIdSchema, type Pose } from './pose';
+import { JointIdSchema, roundUs, type Pose } from './pose';
 import type { Wiring } from './wiring';
 
 /** Two joints that trade places in a mirror. One on the centre line is its own partner. */
@@ -73,7 +73,7 @@ export function mirrorOf(wiring: Wiring, pairings: readonly Pairing[]): Mirror {
       }
       const gain = ((image.flips ? -1 : 1) * spanDegreesOf(from.angles)) / spanDegreesOf(to.angles);
       const offsetUs = gain * ((pose[key] as number) - from.own.joint.homeUs);
-      const wantedUs = Math.round(16 * (to.own.joint.homeUs + offsetUs)) / 16;
+      const wantedUs = roundUs(to.own.joint.homeUs + offsetUs);
       const { rangeUs, scale } = to.own;
       const pulseUs = (mirrored[image.partner] = clamp(wantedUs, rangeUs));
       // Limits that match can still fall on different steps of the board.

@@ -18,6 +18,3 @@ export const formatChannels = (channels: readonly number[]): string =>
 /** For running text. */
 export const listChannels = (channels: readonly number[]): string =>
   `${channels.length === 1 ? 'channel' : 'channels'} ${formatRuns(channels)}`;
-
-export const nameOfJoint = ({ name, channel }: { name: string; channel: number }): string =>
-  name || `Channel ${channel}`;

@@ -7,6 +7,7 @@ import {
   type ControlId,
 } from '../../model/controls';
 import type { Pose } from '../../model/pose';
+import type { Undo } from '../../support/cancel';
 import { check } from '../../support/check';
 import { ok, type Result } from '../../support/result';
 import type { Context } from '../context';
@@ -43,8 +44,7 @@ export function createControls({ atoms, library }: Context) {
       const steps = library.sequences.find(wantedId ?? ids.find(Boolean) ?? '')?.steps;
       return steps?.length ? steps.poseAfter(steps.length - 1) : {};
     },
-    /** Returns its undo. */
-    change(changes: readonly ControlChange[]): Result<() => void> {
+    change(changes: readonly ControlChange[]): Result<Undo> {
       const robotId = library.robots.openId();
       const before = changes.map(({ id }) => all()[id]);
       const after: Control[] = [];

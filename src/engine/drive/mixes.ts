@@ -1,11 +1,11 @@
 import { v4 as uuid } from 'uuid';
-import { nextCreatedAt } from '../../model/createdAt';
 import { MixSchema, movedJointIds, SWING, type Mix } from '../../model/mix';
-import { sequenceNameKey } from '../../model/sequence';
+import { findByName } from '../../model/names';
 import { check, isWithin, outside, toward } from '../../support/check';
 import { DONE, ok, refuse, type Result } from '../../support/result';
 import { NO_DEVICE } from '../connection/createConnection';
 import type { Context } from '../context';
+import { nextCreatedAt } from '../library/documents/records';
 import { SCREENS, type Input } from '../motion/inputs';
 import type { Dials } from './dials';
 
@@ -13,8 +13,6 @@ export type MixDraft = Pick<Mix, 'name' | 'low' | 'high'>;
 
 export function createMixes({ clock, library, connection }: Context, dials: Dials) {
   const { all, find, put, remove } = library.mixes;
-  const findByName = (name: string): Mix | undefined =>
-    all().find((mix) => sequenceNameKey(mix.name) === sequenceNameKey(name));
 
   return {
     /** With no id it makes a new one. A joint that is the same in both extremes is left out. */
@@ -28,7 +26,7 @@ export function createMixes({ clock, library, connection }: Context, dials: Dial
         createdAt: find(id ?? '')?.createdAt ?? nextCreatedAt(all(), clock.wallMs()),
       });
       if (!mix.ok) return mix;
-      if ((findByName(name)?.id ?? id) !== id) return refuse('another mix has that name');
+      if ((findByName(all(), name)?.id ?? id) !== id) return refuse('another mix has that name');
       if (movedIds.length === 0) return refuse('no joint differs between the two ends');
       put(mix.value);
       return ok(mix.value.id);
@@ -41,7 +39,7 @@ export function createMixes({ clock, library, connection }: Context, dials: Dial
       const robots = library.mixes.of(library.robots.openId());
       remove(mix);
       return ok(() =>
-        findByName(mix.name) ? refuse('another mix has that name') : robots.put(mix),
+        findByName(all(), mix.name) ? refuse('another mix has that name') : robots.put(mix),
       );
     },
 

@@ -4,8 +4,8 @@ import * as v from 'valibot';
 import type { FileContents } from '../../formats/contents';
 import { fail, quoteName } from '../../formats/faults';
 import { writeJson } from '../../formats/longJson';
-import { nextCreatedAt } from '../../model/createdAt';
 import { fromWireUs, JOINT_NAME_LENGTH } from '../../model/joint';
+import { createNameClaimer, NAME_LENGTH, nameKey } from '../../model/names';
 import { PULSE_RANGE_US, targetsIn } from '../../model/pose';
 import {
   byPart,
@@ -16,17 +16,13 @@ import {
   type RobotParts,
 } from '../../model/robot';
 import type { SavedCommand } from '../../model/savedCommand';
-import {
-  freeSequenceName,
-  SEQUENCE_NAME_LENGTH,
-  sequenceNameKey,
-  type Sequence,
-} from '../../model/sequence';
+import type { Sequence } from '../../model/sequence';
 import { StepList } from '../../model/stepList';
 import { poseOf, type Wiring } from '../../model/wiring';
 import { isWithin } from '../../support/check';
 import { PAGE_LENGTH } from '../../support/pagedList';
 import type { Work } from '../../support/work';
+import { nextCreatedAt } from '../library/documents/records';
 import { SETUP_PARTS } from './setup';
 
 /** A file that has been read. Its name is given to a sequence that it leaves unnamed. */
@@ -97,17 +93,12 @@ export function newCommands(
 /** Those whose ids are new, under names that are free. */
 function newItems(present: readonly object[], given: readonly object[] = []): object[] {
   const presentIds = new Set(present.map(idOf));
-  const takenNames = new Set(
-    present.map((one) => sequenceNameKey('name' in one ? String(one.name) : '')),
+  const claimName = createNameClaimer(
+    present.map((one) => ({ name: 'name' in one ? String(one.name) : '' })),
   );
   return given
     .filter((one) => !presentIds.has(idOf(one)))
-    .map((one) => {
-      if (!('name' in one)) return one;
-      const name = freeSequenceName(String(one.name), takenNames);
-      takenNames.add(sequenceNameKey(name));
-      return { ...one, name };
-    });
+    .map((one) => ('name' in one ? { ...one, name: claimName(String(one.name)) } : one));
 }
 
 /** The file's poses that this robot has with other values. A step linked to one would take those. */
@@ -123,8 +114,8 @@ export function* planAdditions(
   wiring: Wiring,
   nowMs: number,
 ): Work<Additions> {
-  const presentByName = new Map(present.sequences.map((one) => [sequenceNameKey(one.name), one]));
-  const takenNames = new Set(presentByName.keys());
+  const presentByName = new Map(present.sequences.map((one) => [nameKey(one.name), one]));
+  const claimName = createNameClaimer(present.sequences);
   const claimId = createIdClaimer(present.sequences);
   const firstAtMs = nextCreatedAt(present.sequences, nowMs);
   const clashingIds = findClashingPoses(present, file);
@@ -144,14 +135,13 @@ export function* planAdditions(
           : yield* fromWire(one.steps, wiring),
     };
     const wanted = quoteName(given.name);
-    if (yield* movesAlike(given, presentByName.get(sequenceNameKey(given.name)))) {
+    if (yield* movesAlike(given, presentByName.get(nameKey(given.name)))) {
       notices.push(`${wanted} is here already, and is skipped.`);
       continue;
     }
-    const name = freeSequenceName(given.name, takenNames);
-    takenNames.add(sequenceNameKey(name));
+    const name = claimName(given.name);
     if (name !== given.name) {
-      const cause = given.name.length > SEQUENCE_NAME_LENGTH ? 'too long' : 'taken';
+      const cause = given.name.length > NAME_LENGTH ? 'too long' : 'taken';
       notices.push(`The name ${wanted} is ${cause}, so the new sequence is ${quoteName(name)}.`);
     }
     sequences.push({ ...given, id: claimId(given.id), name });

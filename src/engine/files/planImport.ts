@@ -1,10 +1,11 @@
 import * as v from 'valibot';
 import { DeviceSchema, type Device } from '../../formats/rigFile';
 import { USUAL_RIG_TITLE } from '../../formats/write/fileNames';
+import { NAME_LENGTH } from '../../model/names';
 import { FIRST_ROBOT_NAME } from '../../model/preferences';
 import { PART_NAMES, robotOf, type Robot } from '../../model/robot';
 import type { SavedCommand } from '../../model/savedCommand';
-import { freeSequenceName, type Sequence } from '../../model/sequence';
+import type { Sequence } from '../../model/sequence';
 import { StepList } from '../../model/stepList';
 import { durationMsOf, findTrackFault, jointIdsOf } from '../../model/timeline/curve';
 import type { Stage } from '../../model/timeline/lanes';
@@ -81,7 +82,7 @@ function robotNameOf(file: ReadFile): string {
   const { name } = file.rig ?? robotOf();
   const title = titleOf(file);
   const saysMore = name === FIRST_ROBOT_NAME && title !== '' && !title.startsWith(USUAL_RIG_TITLE);
-  return saysMore ? freeSequenceName(title, new Set()) : name;
+  return saysMore ? title.slice(0, NAME_LENGTH) : name;
 }
 
 export function* planImport(

@@ -3,6 +3,7 @@ import { atom } from 'jotai/vanilla';
 import { v4 as uuid } from 'uuid';
 import { targetsIn } from '../../model/pose';
 import { AS_SHOWN, poseOf, resolveTargets } from '../../model/wiring';
+import type { Undo } from '../../support/cancel';
 import type { Context } from '../context';
 import { NONE_ENABLED, type Control } from '../inputs/control/createControl';
 import {
@@ -19,8 +20,6 @@ import { createGroupRunner } from '../player/groupRunner';
 
 /** As long as Undo is offered. */
 export const SAME_SAVE_MS = 10_000;
-
-export type Undo = () => void;
 
 interface GroupCard {
   slot: GroupSlot;

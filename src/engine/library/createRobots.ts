@@ -1,8 +1,8 @@
 import { RobotNameSchema } from '../../model/preferences';
 import { robotOf, WholeRobotSchema, type Robot, type RobotDraft } from '../../model/robot';
+import type { Undo } from '../../support/cancel';
 import { check } from '../../support/check';
 import { DONE, ok, refuse, type Result } from '../../support/result';
-import type { Undo } from './createGroups';
 import type { Library } from './createLibrary';
 
 const GONE = refuse('that robot no longer exists');
@@ -73,7 +73,7 @@ export function createRobots({ robots: shelf }: Library) {
     /** The copy is not opened. Gives its name. */
     duplicate(id: string): Result<string> {
       if (!find(id)) return GONE;
-      if (!shelf.isSound(id))
+      if (!shelf.isSetupReadable(id))
         return refuse('some of its set-up is unreadable, so a copy would lack those limits');
       const robot = shelf.read(id);
       const name = shelf.freeName(robot.name);

@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { atom, type PrimitiveAtom } from 'jotai/vanilla';
 import { v4 as uuid } from 'uuid';
 import * as v from 'valibot';
+import { findByName, freeName, nameKey } from '../../model/names';
 import { RobotSchema, type ControlState } from '../../model/preferences';
 import {
   byPart,
@@ -13,7 +14,6 @@ import {
   type RobotDraft,
   type RobotParts,
 } from '../../model/robot';
-import { freeSequenceName, sequenceNameKey } from '../../model/sequence';
 import { createListeners } from '../../support/listeners';
 import { FIRST_ROBOT, keyOf, KINDS, placeOf, ROBOT_ID_START } from './documents/kinds';
 import { createPreference } from './documents/preference';
@@ -50,13 +50,9 @@ export function createShelf(
     [...new Set([...get(foundIdsAtom), ...Object.keys(get(heads.everyonesAtom))])]
       .filter((id) => !get(choice.atom).deletedIds.includes(id))
       .map((id) => ({ id, ...headOf(id) }))
-      .sort((a, b) => (sequenceNameKey(a.name) < sequenceNameKey(b.name) ? -1 : 1)),
+      .sort((a, b) => (nameKey(a.name) < nameKey(b.name) ? -1 : 1)),
   );
   const list = () => atoms.get(listAtom);
-  const findByName = (wanted: string) =>
-    list().find(({ name }) => sequenceNameKey(name) === sequenceNameKey(wanted));
-  const freeName = (wanted: string): string =>
-    freeSequenceName(wanted, new Set(list().map(({ name }) => sequenceNameKey(name))));
   const newId = (): string => ROBOT_ID_START + uuid();
 
   const read = (id: string): Robot =>
@@ -96,7 +92,7 @@ export function createShelf(
     !unreadableOf(id).some(({ key }) => key === keyOf(id, KINDS.robot));
 
   function idOfNamed(wanted: string): string {
-    const found = findByName(wanted);
+    const found = findByName(list(), wanted);
     if (found) return found.id;
     const names = list().map(({ name }) => JSON.stringify(name));
     throw new Error(
@@ -108,11 +104,8 @@ export function createShelf(
   function idOfDrafted(draft: RobotDraft): string {
     const robot = robotOf(draft);
     const strangers = list().filter(({ template }) => template !== robot.template);
-    const name = freeSequenceName(
-      robot.name,
-      new Set(strangers.map((one) => sequenceNameKey(one.name))),
-    );
-    const found = findByName(name);
+    const name = freeName(strangers, robot.name);
+    const found = findByName(list(), name);
     const id = found?.id ?? newId();
     if (!found) write(id, { ...robot, name });
     return id;
@@ -124,8 +117,8 @@ export function createShelf(
     /** By name. */
     listAtom,
     list,
-    findByName,
-    freeName,
+    findByName: (name: string) => findByName(list(), name),
+    freeName: (wanted: string): string => freeName(list(), wanted),
     newId,
     read,
     /** Stores a new robot under an id from `newId`. The caller has validated it. */
@@ -134,7 +127,7 @@ export function createShelf(
     /** Fires while the robot that is being left is still the open one. */
     onLeaving: leaving.add,
     /** None of its joints is held still because its set-up could not be read. */
-    isSound: (id: string): boolean => locksOf(unreadableOf(id)).length === 0,
+    isSetupReadable: (id: string): boolean => locksOf(unreadableOf(id)).length === 0,
     /** Nothing has been made or chosen for it. */
     isUntouched: (id: string): boolean =>
       unreadableOf(id).length === 0 &&

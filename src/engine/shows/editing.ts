@@ -1,23 +1,21 @@
 import { pick } from 'es-toolkit/object';
 import { v4 as uuid } from 'uuid';
-import { nextCreatedAt } from '../../model/createdAt';
-import { sequenceNameKey } from '../../model/sequence';
+import { findByName } from '../../model/names';
 import { ShowSchema, type Show } from '../../model/show';
 import { check } from '../../support/check';
 import { DONE, ok, refuse, type Result } from '../../support/result';
 import type { Context } from '../context';
+import { nextCreatedAt } from '../library/documents/records';
 
 export const SHOW_GONE = refuse('that show no longer exists');
 
 export function createShowEditing({ clock, library }: Context) {
   const { all, find, put, remove } = library.shows;
-  const findByName = (name: string): Show | undefined =>
-    all().find((show) => sequenceNameKey(show.name) === sequenceNameKey(name));
 
   function store(wanted: Partial<Show>): Result {
     const show = check(ShowSchema, wanted);
     if (!show.ok) return show;
-    if ((findByName(show.value.name) ?? wanted).id !== wanted.id)
+    if ((findByName(all(), show.value.name) ?? wanted).id !== wanted.id)
       return refuse('another show has that name');
     put(show.value);
     return DONE;

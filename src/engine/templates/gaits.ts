@@ -1,10 +1,11 @@
-import { nextCreatedAt } from '../../model/createdAt';
 import { GAIT_MOVES, gaitIdOf, type GaitSettings } from '../../model/gaits/gait';
 import { makeGaits, type GaitSequence } from '../../model/gaits/makeGaits';
-import { freeSequenceName, sequenceNameKey } from '../../model/sequence';
+import { freeName } from '../../model/names';
 import type { Template } from '../../model/templates/template';
+import type { Undo } from '../../support/cancel';
 import { ok, refuse, type Result } from '../../support/result';
 import type { Context } from '../context';
+import { nextCreatedAt } from '../library/documents/records';
 import type { Sequences } from '../library/sequences/createSequences';
 
 /** Keeps a legged robot's gaits among its sequences. */
@@ -15,14 +16,13 @@ export function createGaits(
 ) {
   const { all, find, put, remove } = library.sequences;
 
-  /** One that exists keeps its name, Loop and speed, but not its keys. Returns its undo. */
-  function store(made: GaitSequence): () => void {
+  /** One that exists keeps its name, Loop and speed, but not its keys. */
+  function store(made: GaitSequence): Undo {
     const old = find(made.id);
     if (old) sequences.amend({ ...old, gait: made.gait, tracks: undefined }, made.steps);
     else {
-      const takenKeys = new Set(all().map(({ name }) => sequenceNameKey(name)));
       const createdAt = nextCreatedAt(all(), clock.wallMs());
-      put({ ...made, name: freeSequenceName(made.name, takenKeys), createdAt });
+      put({ ...made, name: freeName(all(), made.name), createdAt });
     }
     return () => {
       const now = find(made.id);
@@ -40,7 +40,7 @@ export function createGaits(
       return usual ? (stored ?? usual) : null;
     },
     /** Makes them all, or none. */
-    make(settings: GaitSettings): Result<() => void> {
+    make(settings: GaitSettings): Result<Undo> {
       const legs = template()?.walker?.legs;
       if (!legs) return refuse('this robot has no legs');
       const made = makeGaits(legs, settings, joints.wiring());

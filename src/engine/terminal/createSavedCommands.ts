@@ -1,6 +1,6 @@
 import type { Atom } from 'jotai/vanilla';
 import { v4 as uuid } from 'uuid';
-import { nextCreatedAt } from '../../model/createdAt';
+import { nextCreatedAt, type Records } from '../library/documents/records';
 import {
   orderOf,
   SavedCommandSchema,
@@ -10,7 +10,6 @@ import {
 import type { Clock } from '../../ports/clock';
 import { check } from '../../support/check';
 import { DONE, type Result } from '../../support/result';
-import type { Records } from '../library/documents/records';
 
 export interface SavedCommands {
   atom: Atom<readonly SavedCommand[]>;

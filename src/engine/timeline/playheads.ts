@@ -6,12 +6,12 @@ import { resolvePose } from '../../model/wiring';
 import { createListeners } from '../../support/listeners';
 import { DONE, type Result } from '../../support/result';
 import { stageOf, type Context } from '../context';
+import { LIVE_THROTTLE_MS } from '../inputs/control/liveSliders';
 import { SCREENS, type Input } from '../motion/inputs';
 import type { Player } from '../player/createPlayer';
 import type { Preview } from '../templates/preview';
 import { createThrottle } from '../timing/throttle';
 
-const LIVE_THROTTLE_MS = 50;
 /** A person is steering, so the robot may follow twice as briskly as it goes to a start by itself. */
 const BRISKNESS = 2;
 const SCRUBBING: Input = { parent: SCREENS, stream: { isSteered: true } };

@@ -1,8 +1,9 @@
 import { BOARD_PROFILES } from '../../model/board';
 import { quote } from '../../model/commands/parseCommand';
 import { SPEED_CAP_RANGE_US_PER_S } from '../../model/joint';
+import { NAME_LENGTH } from '../../model/names';
 import { CENTRE_US, PULSE_RANGE_US, type Pose } from '../../model/pose';
-import { SEQUENCE_NAME_LENGTH, STEP_TIME_RANGE_MS, type Step } from '../../model/sequence';
+import { STEP_TIME_RANGE_MS, type Step } from '../../model/sequence';
 import { clamp, type Range } from '../../support/check';
 import type { Work } from '../../support/work';
 import type { FileChannel, FileContents, ReadOptions } from '../contents';
@@ -115,7 +116,7 @@ function readFrame(
   const moveMs = within('duration', readWhole('duration', attributes.duration), STEP_TIME_RANGE_MS);
   const pose = readPose(text, channels, notices);
   const step: Step = { pose, moveMs, holdMs: 0, easing: 'linear' };
-  const name = attributes.name?.trim().slice(0, SEQUENCE_NAME_LENGTH);
+  const name = attributes.name?.trim().slice(0, NAME_LENGTH);
   return name ? { name, ...step } : step;
 }
 

@@ -1,6 +1,7 @@
 import { clamp, isWithin } from '../../support/check';
 import { ok, refuse, type Result } from '../../support/result';
 import { formatMove, LINE_END } from '../commands/formatCommand';
+import { nameOfJoint } from '../joint';
 import { poseOfAngles, pulseAtAngle } from '../linkage/angles';
 import { CENTRE_US } from '../pose';
 import type { Sequence, Step } from '../sequence';
@@ -36,7 +37,7 @@ function findStrain(
           if (Number.isNaN(pulseUs))
             return `The ${leg.name.toLowerCase()} leg cannot reach that far`;
           const limit = scale.label(clamp(pulseUs, rangeUs));
-          const name = joint.name || `Channel ${joint.channel}`;
+          const name = nameOfJoint(joint);
           return `${name} would pass its limit of ${limit}`;
         }
       }

@@ -1,7 +1,7 @@
 import { PAGE_LENGTH } from '../../support/pagedList';
 import type { Work } from '../../support/work';
 import { EASE } from '../plan';
-import { mapPose, SLIDER_TIME_RANGE_MS, type Pose } from '../pose';
+import { mapPose, roundUs, SLIDER_TIME_RANGE_MS, type Pose } from '../pose';
 import { EASINGS, MAX_STEPS, STEP_TIME_RANGE_MS, type Easing, type Step } from '../sequence';
 import { StepList } from '../stepList';
 import { startsMsOf, STAYS, valueAt } from '../stepPage';
@@ -65,8 +65,7 @@ function findEasing(curve: Curve, fromMs: number, toMs: number): Easing | undefi
 
 /** A step for each stretch between keys, and more where no easing fits. It gives up past the limit. */
 export function* stepsFromCurve(curve: Curve): Work<StepList> {
-  const poseAt = (atMs: number): Pose =>
-    mapPose(curve.poseAt(atMs), (us) => Math.round(16 * us) / 16);
+  const poseAt = (atMs: number): Pose => mapPose(curve.poseAt(atMs), roundUs);
   let atMs = Math.min(curve.cornerFrom(0), curve.durationMs, STEP_TIME_RANGE_MS.max);
   let steps = StepList.of([]);
   const open: Step[] = [

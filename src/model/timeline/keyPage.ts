@@ -57,7 +57,7 @@ export const unpackKey = ({ columns }: KeyPage, offset: number): Key => ({
   ease: [columns.startSpeed[offset]!, columns.endSpeed[offset]!],
 });
 
-function isSound(input: unknown): boolean {
+function isIntact(input: unknown): boolean {
   if (!v.is(ColumnsSchema, input)) return false;
   const { atMs, value, startSpeed, endSpeed } = input;
   const isInTurn = (ms: number, offset: number): boolean =>
@@ -72,6 +72,6 @@ function isSound(input: unknown): boolean {
 
 /** Reads a page's stored columns. It keeps that very object, by which a saved page is known. */
 export const KeyPageSchema = v.pipe(
-  v.custom<Columns>(isSound, 'some keys are damaged or out of order'),
+  v.custom<Columns>(isIntact, 'some keys are damaged or out of order'),
   v.transform((columns) => pageOf(columns, newIds(columns.atMs.length))),
 );

@@ -1,5 +1,6 @@
 import type { Range } from '../../support/check';
 import { pulseAtDegrees } from '../angle';
+import { nameOfJoint } from '../joint';
 import { nearestValue, sharesOf, SWING, type Mix, type Share } from '../mix';
 import { CENTRE_US, PULSE_RANGE_US } from '../pose';
 import { isContinuous, type WiredJoint, type Wiring } from '../wiring';
@@ -46,7 +47,7 @@ export function sharesOfLane(lane: LaneId, stage: Stage): Share[] {
 
 function jointTraitsOf(id: number, wiring: Wiring): Omit<LaneTraits, 'tolerance'> {
   const joint = wiring.jointOf(id);
-  const name = joint.name || `Channel ${joint.channel}`;
+  const name = nameOfJoint(joint);
   const wired = wiring.joints.get(id);
   if (!wired) {
     return {

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import type { Joint } from '../../model/joint';
+import { nameOfJoint, type Joint } from '../../model/joint';
 import { withSetupOf } from '../../model/refit';
 import { listedChannels } from '../../model/wiring';
 import { Button, Checkbox, Dialog, Row, Text } from '../../ui';
 import { useApi, useUndoable, useWiring } from '../useApi';
-import { countOf, nameOfJoint } from '../wording';
+import { countOf } from '../wording';
 
 export function CopySetupDialog({ from, onClose }: { from: Joint; onClose(): void }): ReactElement {
   const api = useApi();

@@ -1,12 +1,12 @@
 import { Fragment, useState, type ReactElement } from 'react';
-import type { Joint } from '../../model/joint';
+import { nameOfJoint, type Joint } from '../../model/joint';
 import { SHOWN_UNITS, type ShownUnit } from '../../model/scale';
 import { listedChannels, type Wiring } from '../../model/wiring';
 import { Button, Checkbox, Choice, Column, Divider, ListRow, report, Row, Section } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
 import { StackScreen } from '../navigation/StackScreen';
 import { useApi, useTopic, useWiring } from '../useApi';
-import { countOf, nameOfJoint } from '../wording';
+import { countOf } from '../wording';
 import { setupScaleOf } from './setupDraft';
 import { SeveralDialog } from './SeveralDialog';
 

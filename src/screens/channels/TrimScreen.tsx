@@ -1,6 +1,7 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
+import { nameOfJoint } from '../../model/joint';
 import { readTrim, showTrim } from '../../model/refit';
 import { isContinuous, listedChannels, type WiredJoint } from '../../model/wiring';
 import {
@@ -19,7 +20,6 @@ import { StackScreen } from '../navigation/StackScreen';
 import { useApi, useConnected, useWiring } from '../useApi';
 import { useFault } from '../useFault';
 import { BoardStrip } from '../virtualBoard/BoardStrip';
-import { nameOfJoint } from '../wording';
 import { StepKey } from './StepKey';
 
 export function TrimScreen(): ReactElement {

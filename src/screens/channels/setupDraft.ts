@@ -6,7 +6,7 @@ import {
   TRIM_RANGE_US,
   type Joint,
 } from '../../model/joint';
-import { CENTRE_US, PULSE_RANGE_US } from '../../model/pose';
+import { CENTRE_US, PULSE_RANGE_US, roundUs } from '../../model/pose';
 import { readTrim, showTrim, withConsequences } from '../../model/refit';
 import { mapRange, ownScaleOf, wireScaleOf, type Scale } from '../../model/scale';
 import { anglesOf, type Wiring } from '../../model/wiring';
@@ -64,7 +64,7 @@ function typedFieldsOf(wiring: Wiring, joint: Joint): Record<Typed, TypedField> 
     speedCapUsPerS: {
       shown: joint.speedCapUsPerS && Math.round(joint.speedCapUsPerS / scale.usPerUnit),
       schema: wholeNumber('speed cap', { min: Math.ceil(speeds.min), max: Math.floor(speeds.max) }),
-      read: (typed) => Math.round(16 * typed * scale.usPerUnit) / 16,
+      read: (typed) => roundUs(typed * scale.usPerUnit),
     },
     channel: {
       shown: joint.channel,

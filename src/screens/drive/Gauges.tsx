@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { nameOfJoint } from '../../model/joint';
 import type { WiredJoint } from '../../model/wiring';
 import { PlainView, Row, Text, useTheme } from '../../ui';
 import { useRow } from '../control/useRow';
 import { useTopic, useWiring } from '../useApi';
-import { nameOfJoint } from '../wording';
 import { useSize } from './useSize';
 
 const GAUGE_DP = { leastWidth: 160, mostWidth: 480, height: 38 };

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { isAxis, type AxisId, type ControlId, type GaitsJob, type Job } from '../../model/controls';
-import { sequenceNameKey } from '../../model/sequence';
+import { nameOfJoint } from '../../model/joint';
+import { nameKey } from '../../model/names';
 import { steerableChannels } from '../../model/wiring';
 import { useTopic, useWiring } from '../useApi';
-import { nameOfJoint } from '../wording';
 
 export interface Named {
   id: string;
@@ -77,7 +77,7 @@ export function useJobs(): Jobs {
       const [low, high] = USUAL_GAITS[id] ?? [];
       if (!low || !high || sequences.length === 0) return [];
       const idOf = (wanted: string): string | null =>
-        sequences.find(({ name }) => sequenceNameKey(name).endsWith(wanted))?.id ?? null;
+        sequences.find(({ name }) => nameKey(name).endsWith(wanted))?.id ?? null;
       const job: Job = { kind: 'gaits', low: idOf(low), high: idOf(high), stand: idOf('stand') };
       return [{ job, label: 'Gaits', note: 'Loops a sequence, faster the further you push' }];
     }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { NamedPose } from '../../model/namedPose';
-import { sequenceNameKey } from '../../model/sequence';
+import { searchByName } from '../../model/names';
 import { Found, useFinder } from '../groups/finding';
 import { useTopic } from '../useApi';
 
@@ -9,8 +9,7 @@ const PAGE_LENGTH = 20;
 export function FoundPoses(props: { children(shown: NamedPose[]): ReactNode }): ReactElement {
   const poses = useTopic('poses.all');
   const finder = useFinder(PAGE_LENGTH);
-  const key = sequenceNameKey(finder.query);
-  const found = poses.filter(({ name }) => !key || sequenceNameKey(name).includes(key));
+  const found = searchByName(poses, finder.query);
   return (
     <Found finder={finder} noun="pose" total={poses.length} foundCount={found.length}>
       {props.children(found.slice(0, finder.count))}

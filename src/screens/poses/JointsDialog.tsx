@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
+import { nameOfJoint } from '../../model/joint';
 import type { NamedPose } from '../../model/namedPose';
 import { steerableChannels } from '../../model/wiring';
 import { Button, Checkbox, Row, Text } from '../../ui';
 import { FormDialog } from '../forms/FormDialog';
 import { useApi, useUndoable, useWiring } from '../useApi';
-import { nameOfJoint } from '../wording';
 
 const HALF = { width: '50%', paddingRight: 8 } as const;
 

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import type { Joint } from '../../model/joint';
+import { nameOfJoint, type Joint } from '../../model/joint';
 import { guessPairings, pairs, type Pairing } from '../../model/symmetry';
 import { steerableChannels } from '../../model/wiring';
 import { Button, Checkbox, ChoiceDialog, Column, ListRow, report, Text } from '../../ui';
 import { FormDialog } from '../forms/FormDialog';
 import { useApi, useTopic, useWiring } from '../useApi';
-import { nameOfJoint } from '../wording';
 
 const STAYS = 'Stays as it is';
 const SWINGS = 'Swings to the other side';

@@ -4,7 +4,7 @@ import { SCREENS, type Input } from '../../motion/inputs';
 import { createThrottle, type Throttle } from '../../timing/throttle';
 import type { ChannelStates } from './channelStates';
 
-const LIVE_THROTTLE_MS = 50;
+export const LIVE_THROTTLE_MS = 50;
 export const SLIDERS: Input = { parent: SCREENS, stream: { isSteered: true } };
 
 /** Sends slider moves, and has the sliders follow everyone else's. */

@@ -1,5 +1,6 @@
 import { atom } from 'jotai/vanilla';
 import { HostSchema, senderRuleOf, type SenderRule } from '../../../model/preferences';
+import type { Undo } from '../../../support/cancel';
 import { check } from '../../../support/check';
 import { ok, refuse, type Result } from '../../../support/result';
 import type { Context } from '../../context';
@@ -8,8 +9,6 @@ import type { Server } from './server';
 
 /** Addresses can be forged, so the list has an end. Any other can still be typed. */
 const MAX_LISTED = 32;
-
-type Undo = () => void;
 
 export interface ListedSender {
   /** An `allowed` one comes from the command line, and may be a subnet. */

@@ -1,17 +1,18 @@
 import isEqual from 'fast-deep-equal';
 import { v4 as uuid } from 'uuid';
-import { nextCreatedAt } from '../../../model/createdAt';
 import { NamedPoseSchema, type NamedPose } from '../../../model/namedPose';
+import { findByName, freeName } from '../../../model/names';
 import type { Pose } from '../../../model/pose';
-import { freeSequenceName, sequenceNameKey } from '../../../model/sequence';
 import { mirrorOf, swapSides, type Mirror, type Pairing } from '../../../model/symmetry';
 import { poseOf } from '../../../model/wiring';
+import type { Undo } from '../../../support/cancel';
 import { check } from '../../../support/check';
 import { ok, refuse, type Result } from '../../../support/result';
 import type { Context } from '../../context';
 import { NONE_MOVED, type Control } from '../../inputs/control/createControl';
 import { goToPose, type GoToOptions } from '../../player/goToPose';
-import { SAME_SAVE_MS, type Undo } from '../createGroups';
+import { SAME_SAVE_MS } from '../createGroups';
+import { nextCreatedAt } from '../documents/records';
 import type { Sequences } from '../sequences/createSequences';
 import { createLinks } from './links';
 
@@ -26,11 +27,6 @@ export function createPoses(context: Context, control: Control, sequences: Seque
   const links = createLinks(context, sequences);
   let lastChange: { pose: NamedPose; atMs: number; undo: Undo } | undefined;
 
-  const findByName = (name: string): NamedPose | undefined =>
-    all().find((pose) => sequenceNameKey(pose.name) === sequenceNameKey(name));
-  const freeName = (name: string): string =>
-    freeSequenceName(name, new Set(all().map((pose) => sequenceNameKey(pose.name))));
-
   function withPose<Value>(id: string, act: (pose: NamedPose) => Result<Value>): Result<Value> {
     const pose = find(id);
     return pose ? act(pose) : POSE_GONE;
@@ -40,7 +36,7 @@ export function createPoses(context: Context, control: Control, sequences: Seque
     const pose = check(NamedPoseSchema, wanted);
     if (!pose.ok) return pose;
     const isRenamed = pose.value.name !== find(wanted.id)?.name;
-    if (isRenamed && (findByName(wanted.name) ?? wanted).id !== wanted.id) {
+    if (isRenamed && (findByName(all(), wanted.name) ?? wanted).id !== wanted.id) {
       return refuse('another pose has that name');
     }
     put(pose.value);
@@ -117,13 +113,13 @@ export function createPoses(context: Context, control: Control, sequences: Seque
         const image = mirror.value(values);
         if (!image.ok) return refuse(`mirrored, ${image.reason}`);
         const imageName = swapSides(name) === name ? `${name} mirrored` : swapSides(name);
-        return create(freeName(imageName), image.value);
+        return create(freeName(all(), imageName), image.value);
       }),
     /** Its steps keep their values, and their links for the sake of Undo. */
     remove: (id: string): Result<Undo> =>
       withPose(id, (pose) => {
         remove(pose);
-        return ok(() => void (find(id) ?? put({ ...pose, name: freeName(pose.name) })));
+        return ok(() => void (find(id) ?? put({ ...pose, name: freeName(all(), pose.name) })));
       }),
 
     /** The caller has validated them. */

@@ -1,20 +1,15 @@
 import { atom } from 'jotai/vanilla';
 import { v4 as uuid } from 'uuid';
-import { nextCreatedAt } from '../../../model/createdAt';
-import {
-  freeSequenceName,
-  MAX_STEPS,
-  sequenceNameKey,
-  SequenceNameSchema,
-  SPEED_RANGE,
-  type Sequence,
-} from '../../../model/sequence';
+import { findByName, freeName } from '../../../model/names';
+import { MAX_STEPS, SequenceNameSchema, SPEED_RANGE, type Sequence } from '../../../model/sequence';
 import { StepList } from '../../../model/stepList';
 import { keyCountOf, MAX_KEYS, TOO_MANY_KEYS } from '../../../model/timeline/track';
+import type { Undo } from '../../../support/cancel';
 import { check, clamp } from '../../../support/check';
 import { DONE, ok, refuse, type Result } from '../../../support/result';
 import type { Context } from '../../context';
 import type { PlaybackOptions } from '../../player/playback';
+import { nextCreatedAt } from '../documents/records';
 
 const UNDO_DEPTH = 100;
 
@@ -39,13 +34,6 @@ export function createSequences({ clock, library }: Context) {
   const { all, find, put, remove } = library.sequences;
   const histories = new Map<string, History & { revision: number }>();
   const historyOf = (id: string) => histories.get(id) ?? { undo: [], redo: [], revision: 0 };
-  const freeName = (name: string): string =>
-    freeSequenceName(name, new Set(all().map((one) => sequenceNameKey(one.name))));
-
-  function findByName(name: string): Sequence | undefined {
-    const key = sequenceNameKey(name);
-    return all().find((sequence) => sequenceNameKey(sequence.name) === key);
-  }
 
   function commit(sequence: Sequence, version: Version | undefined, history: History): void {
     if (!version) return;
@@ -71,7 +59,7 @@ export function createSequences({ clock, library }: Context) {
 
     /** A name that is taken gets a number. */
     create(wantedName: string, steps = StepList.of([])): Result<{ id: string; name: string }> {
-      const name = check(SequenceNameSchema, freeName(wantedName));
+      const name = check(SequenceNameSchema, freeName(all(), wantedName));
       if (!name.ok) return name;
       const created = { id: uuid(), name: name.value };
       put({ ...created, steps, createdAt: nextCreatedAt(all(), clock.wallMs()) });
@@ -79,7 +67,7 @@ export function createSequences({ clock, library }: Context) {
     },
 
     duplicate(sequence: Sequence): { id: string; name: string } {
-      const created = { id: uuid(), name: freeName(sequence.name) };
+      const created = { id: uuid(), name: freeName(all(), sequence.name) };
       put({ ...sequence, ...created, createdAt: nextCreatedAt(all(), clock.wallMs()) });
       return created;
     },
@@ -87,17 +75,16 @@ export function createSequences({ clock, library }: Context) {
     rename(sequence: Sequence, wantedName: string): Result {
       const name = check(SequenceNameSchema, wantedName.trim());
       if (!name.ok) return name;
-      const namesake = findByName(name.value) ?? sequence;
+      const namesake = findByName(all(), name.value) ?? sequence;
       if (namesake !== sequence) return refuse('another sequence has that name');
       put({ ...sequence, name: name.value });
       return DONE;
     },
 
-    /** Returns its undo. */
-    remove(sequence: Sequence): () => void {
+    remove(sequence: Sequence): Undo {
       remove(sequence);
       return () => {
-        if (!find(sequence.id)) put({ ...sequence, name: freeName(sequence.name) });
+        if (!find(sequence.id)) put({ ...sequence, name: freeName(all(), sequence.name) });
       };
     },
 

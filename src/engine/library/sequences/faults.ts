@@ -8,7 +8,7 @@ import { isWithin } from '../../../support/check';
 /** Finding them all in a long sequence would hold up whatever is playing. */
 export const MOST_FAULTS_FOUND = 100;
 
-const soundPages = new WeakMap<StepPage, Wiring>();
+const playablePages = new WeakMap<StepPage, Wiring>();
 
 export function findStepFault({ pose }: Step, wiring: Wiring): string | null {
   const resolved = resolvePose(wiring, pose);
@@ -40,9 +40,9 @@ function suspectsIn(page: StepPage, lane: Lane, wiring: Wiring): number[] {
 export function findStepFaults(steps: StepList, wiring: Wiring): ReadonlyMap<number, string> {
   const found = new Map<number, string>();
   for (const [pageIndex, page] of steps.pages.entries()) {
-    if (soundPages.get(page) === wiring) continue;
+    if (playablePages.get(page) === wiring) continue;
     const suspects = new Set(page.lanes.flatMap((lane) => suspectsIn(page, lane, wiring)));
-    if (suspects.size === 0) soundPages.set(page, wiring);
+    if (suspects.size === 0) playablePages.set(page, wiring);
     for (const offset of [...suspects].sort((a, b) => a - b)) {
       const index = (steps.pageStarts[pageIndex] as number) + offset;
       const fault = findStepFault(steps.at(index) as Step, wiring);

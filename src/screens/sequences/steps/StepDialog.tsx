@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
+import { nameOfJoint } from '../../../model/joint';
 import { steerableChannels, targetsOf } from '../../../model/wiring';
 import { Button, Checkbox, report, Row, Text, TextField } from '../../../ui';
 import { DraftNumber } from '../../forms/DraftNumber';
 import { FormDialog } from '../../forms/FormDialog';
 import { numberIn, useForm } from '../../forms/useForm';
 import { useApi, useWiring } from '../../useApi';
-import { nameOfJoint } from '../../wording';
 import type { SelectionFormProps } from './rangeDialogs';
 import { draftOf, findDraftFaults, stepOf } from './stepDraft';
 import { TimingFields } from './TimingFields';

@@ -1,15 +1,14 @@
 import { closest } from 'fastest-levenshtein';
-import { SEQUENCE_NAME_LENGTH, sequenceNameKey } from '../../../../model/sequence';
+import { NAME_LENGTH, nameKey } from '../../../../model/names';
 import { ok, refuse, type Result } from '../../../../support/result';
 
 /** An OSC address, a ROS joint and a Python argument cannot hold a space. */
-const withoutGaps = (name: string): string => sequenceNameKey(name).replace(/[ _-]/g, '');
+const withoutGaps = (name: string): string => nameKey(name).replace(/[ _-]/g, '');
 
 /** From the strictest to the most forgiving. */
-const SPELLINGS = [(name: string): string => name, sequenceNameKey, withoutGaps];
+const SPELLINGS = [(name: string): string => name, nameKey, withoutGaps];
 
-export const quoteName = (name: string): string =>
-  JSON.stringify(name.slice(0, SEQUENCE_NAME_LENGTH));
+export const quoteName = (name: string): string => JSON.stringify(name.slice(0, NAME_LENGTH));
 
 /** As a request would give it. */
 export const spellName = (name: string): string => (/[\s"=]/.test(name) ? quoteName(name) : name);
@@ -39,6 +38,6 @@ export function findNamed<Item extends { name: string }>(
   const unknown = `no ${noun} is named ${quoteName(typed)}`;
   if (items.length === 0) return refuse(unknown);
   const spellings = items.map(({ name }) => withoutGaps(name));
-  const nearest = closest(withoutGaps(typed.slice(0, SEQUENCE_NAME_LENGTH)), spellings);
+  const nearest = closest(withoutGaps(typed.slice(0, NAME_LENGTH)), spellings);
   return refuse(`${unknown}: did you mean ${quoteName(items[spellings.indexOf(nearest)]!.name)}?`);
 }
