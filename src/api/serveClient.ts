@@ -5,6 +5,7 @@ import type { Guest } from '../engine/sharing/createSharing';
 import { RPC_OPTIONS, type Pipe } from '../support/rpc';
 import type { Deliver } from './feed';
 import { openSession, type Session } from './session';
+import { refusingStale } from './staleCommands';
 
 /** What the engine's end of a pipe can call. */
 export interface ClientFunctions {
@@ -26,11 +27,9 @@ const MessageSchema = v.union([
 
 /** Gives a client in another process its session, for as long as it speaks the protocol. */
 export function serveClient(engine: Engine, pipe: Pipe, guest?: Guest): void {
-  const session: Session = openSession(
-    engine,
-    (changes) => client.deliver(changes).catch(() => {}),
-    guest,
-  );
+  const ping = (): Promise<void> => client.ping();
+  const deliver: Deliver = (changes) => client.deliver(changes).catch(() => {});
+  const session = refusingStale(openSession(engine, deliver, guest), engine, ping);
   const client = createBirpc<ClientFunctions, Session>(session, {
     ...RPC_OPTIONS,
     deserialize: (data) => v.parse(MessageSchema, RPC_OPTIONS.deserialize(data)),
@@ -41,7 +40,7 @@ export function serveClient(engine: Engine, pipe: Pipe, guest?: Guest): void {
     },
   });
   if (guest?.isScreen !== false) {
-    pipe.onClosed(engine.screens.join(() => client.ping(), session.release));
+    pipe.onClosed(engine.screens.join(ping, session.release));
   }
   pipe.onClosed(session.close);
 }

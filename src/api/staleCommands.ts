@@ -1,0 +1,50 @@
+import type { Engine } from '../engine/createEngine';
+import { createDeferred } from '../engine/timing/throttle';
+import { refuse } from '../support/result';
+import type { Session } from './session';
+
+const TICK_MS = 500;
+/** An engine that has not run for this long was suspended. */
+const SUSPENDED_MS = 2000;
+const STALE = refuse('the app was suspended while this waited');
+
+/** Of the commands that waited while the engine was suspended, this session obeys only Stop. */
+export function refusingStale(
+  session: Session,
+  { clock, motion }: Engine,
+  ping: () => Promise<unknown>,
+): Session {
+  let ranAtMs = clock.wallMs();
+  /** Messages come in order, so all that waited is ahead of the answer to a ping sent on waking. */
+  let unansweredCount = 0;
+  const tick = createDeferred(clock, TICK_MS, noteRunning);
+
+  function noteRunning(): void {
+    if (clock.wallMs() - ranAtMs > SUSPENDED_MS) {
+      unansweredCount++;
+      ping().then(
+        () => unansweredCount--,
+        () => {},
+      );
+    }
+    ranAtMs = clock.wallMs();
+    tick.request();
+  }
+
+  tick.request();
+  return {
+    ...session,
+    call(name, args) {
+      noteRunning();
+      if (unansweredCount === 0 || name === 'app.stop') return session.call(name, args);
+      // It may have been the one that was to end a run, or to stop a wheel.
+      session.release();
+      motion.releaseScreens();
+      return Promise.resolve(STALE);
+    },
+    close() {
+      tick.cancel();
+      session.close();
+    },
+  };
+}
