@@ -17,6 +17,23 @@ test('no notice shifts a control', async () => {
   expect(await places()).toEqual(before);
 });
 
+test("no notice shifts another's button, as it comes or as it goes", async () => {
+  const app = await launchRobot({ preferences: { remote: { enabled: true } } });
+  const placeOf = (name: string) => app.button(name).boundingBox();
+  await app.board.unplug();
+  await app.button('Use virtual board').waitFor();
+  const open = await placeOf('Open the Terminal');
+  await app.press('Stop');
+  await app.see('Stop was not delivered');
+  const resume = await placeOf('Resume');
+  expect(await placeOf('Open the Terminal')).toEqual(open);
+
+  await app.board.replug();
+  await app.waitForState('Connected');
+  await app.button('Open the Terminal').waitFor({ state: 'detached' });
+  expect(await placeOf('Resume')).toEqual(resume);
+});
+
 test("the browser's Back closes what is on top, and Settings opens only once", async () => {
   const app = await launchRobot();
   const back = () => app.page.evaluate('history.back()');

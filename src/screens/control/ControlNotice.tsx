@@ -24,12 +24,6 @@ function Offline(): ReactElement {
   const navigation = useAppNavigation();
   return (
     <>
-      {devices.length === 0 && (
-        <Banner
-          message={NO_DEVICE_HINT}
-          action={{ label: 'Use virtual board', onPress: () => virtualBoard.connect() }}
-        />
-      )}
       <Banner
         tone="warning"
         message="Sending is off until a device is connected. Edit commands offline in the Terminal."
@@ -39,6 +33,12 @@ function Offline(): ReactElement {
           onPress: () => navigation.navigate('Tabs', { screen: 'Terminal' }),
         }}
       />
+      {devices.length === 0 && (
+        <Banner
+          message={NO_DEVICE_HINT}
+          action={{ label: 'Use virtual board', onPress: () => virtualBoard.connect() }}
+        />
+      )}
     </>
   );
 }

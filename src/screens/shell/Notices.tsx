@@ -14,7 +14,7 @@ const POWER_HINT = Platform.select({
   default: 'Device may lack power; check its supply and its cable.',
 });
 
-/** What the user must know whichever screen is showing, the gravest first. */
+/** What the user must know whichever screen is showing. */
 export function Notices(): ReactElement {
   return (
     <>
@@ -30,7 +30,6 @@ export function Notices(): ReactElement {
       <TakeNotice />
       <PowerHint />
       <BoardOffer />
-      {/* They stack upward, so no later one shifts Resume. */}
       <RemotePaused />
     </>
   );

@@ -1,7 +1,7 @@
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { Banner, Button, Icon, Row, Text } from '../../ui';
+import { Banner, Button, Icon, Pinned, Row, Text } from '../../ui';
 import { useApi, useTopic } from '../useApi';
 import { RecordingsDialog } from './tools/RecordingsDialog';
 import { formatSize } from './words';
@@ -24,21 +24,23 @@ export function RecordingBanner(): ReactElement {
       )}
       {/* Not a Banner, which a screen reader would read out at every change of size. */}
       {size && !failure && (
-        <Row gap="md" style={styles.strip}>
-          <Icon icon={CircleDot} color="danger" />
-          <Text
-            variant="note"
-            color="ink"
-            mono
-            style={styles.progress}
-          >{`Recording, ${size}`}</Text>
-          <Button
-            variant="quiet"
-            label="Finish"
-            aria-label="Finish recording"
-            onPress={() => void recorder.stop().then(openList)}
-          />
-        </Row>
+        <Pinned name="Recording">
+          <Row gap="md" style={styles.strip}>
+            <Icon icon={CircleDot} color="danger" />
+            <Text
+              variant="note"
+              color="ink"
+              mono
+              style={styles.progress}
+            >{`Recording, ${size}`}</Text>
+            <Button
+              variant="quiet"
+              label="Finish"
+              aria-label="Finish recording"
+              onPress={() => void recorder.stop().then(openList)}
+            />
+          </Row>
+        </Pinned>
       )}
       {isListOpen && <RecordingsDialog onClose={() => setListOpen(false)} />}
     </>

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { Button, IconButton, type ButtonProps } from '../controls/Button';
+import { Pinned } from '../overlays/NoticeStack';
 import { useCover } from '../touch/doubleTaps';
 import { Row } from './Stack';
 
@@ -27,7 +28,12 @@ interface BannerProps {
   onDismiss?(): void;
 }
 
-export function Banner({ tone = 'info', message, action, onDismiss }: BannerProps): ReactElement {
+export function Banner(props: BannerProps): ReactElement {
+  const strip = <Strip {...props} />;
+  return props.action || props.onDismiss ? <Pinned name={props.message}>{strip}</Pinned> : strip;
+}
+
+function Strip({ tone = 'info', message, action, onDismiss }: BannerProps): ReactElement {
   const { icon, ink } = TONES[tone];
   const role = tone === 'danger' ? 'alert' : 'status';
   return (

@@ -2,6 +2,7 @@ import { atom } from 'jotai';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Column } from '../layout/Stack';
+import { NoticeStack } from './NoticeStack';
 import { ToastAnchor } from './ToastAnchor';
 import { useIsNewest } from './useIsNewest';
 
@@ -32,8 +33,10 @@ export function NoticeArea(props: NoticeAreaProps): ReactElement {
         <ToastAnchor />
       </Column>
       <ScrollView keyboardShouldPersistTaps="handled" style={size}>
-        {isOnTop && appNotices}
-        {props.notices}
+        <NoticeStack>
+          {isOnTop && appNotices}
+          {props.notices}
+        </NoticeStack>
       </ScrollView>
     </Column>
   );
