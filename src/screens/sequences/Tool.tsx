@@ -19,6 +19,7 @@ export function Tool({ icon, label, primary, selected, ...rest }: ToolProps): Re
   const color = primary ? 'onPad' : restingColor;
   return (
     <Touchable
+      takesSecondFinger
       {...rest}
       selected={selected}
       style={[styles.tool, primary && styles.primary, selected && styles.selected]}

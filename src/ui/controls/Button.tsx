@@ -27,6 +27,7 @@ export function Button(props: ButtonProps): ReactElement {
   const { label, variant = 'secondary', icon, color = INKS[variant], grow, style, ...rest } = props;
   return (
     <Touchable
+      takesSecondFinger
       aria-label={label}
       needsValidFields={variant === 'primary'}
       {...rest}
@@ -46,6 +47,7 @@ export function IconButton(props: Omit<ButtonProps, 'grow'> & { icon: Glyph }): 
   const ink = color ?? (selected ? 'trace' : INKS[variant ?? 'secondary']);
   return (
     <Touchable
+      takesSecondFinger
       aria-label={label}
       {...{ title: label, selected }}
       {...rest}

@@ -40,7 +40,7 @@ function Toggle(props: ToggleProps): ReactElement {
 
 /** Drawn as a DIP switch. */
 export const Switch = (props: ToggleProps): ReactElement => (
-  <Toggle {...props} role="switch">
+  <Toggle takesSecondFinger {...props} role="switch">
     <View style={[styles.mark, styles.slot, props.value && styles.filled]}>
       <View style={[styles.knob, props.value && styles.knobOn]} />
     </View>

@@ -7,7 +7,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useLatest } from '../basics/useLatest';
 import { themes } from '../theme/themes';
+import { SecondFinger } from '../touch/SecondFinger';
 import { usePress, type Press } from '../touch/usePress';
 
 interface TargetProps extends Omit<PressableProps, 'style' | 'children'> {
@@ -17,7 +19,11 @@ interface TargetProps extends Omit<PressableProps, 'style' | 'children'> {
   children?: ReactNode;
 }
 
-export type TouchableProps = Omit<TargetProps, keyof Press | 'onPressIn'> & Press;
+export type TouchableProps = Omit<TargetProps, keyof Press | 'onPressIn'> &
+  Press & {
+    /** On Android too, it can be pressed during a drag. That costs a gesture, so rows do without. */
+    takesSecondFinger?: boolean;
+  };
 
 const RIPPLE = { color: themes.light.colors.pressWash, foreground: true };
 
@@ -38,8 +44,17 @@ export function Target({ style, selected, ...rest }: TargetProps): ReactElement 
 }
 
 /** The base of every control but Stop. */
-export function Touchable({ needsValidFields, ...rest }: TouchableProps): ReactElement {
-  return <Target {...rest} {...usePress({ ...rest, needsValidFields })} />;
+export function Touchable(props: TouchableProps): ReactElement {
+  const { needsValidFields, takesSecondFinger, children, ...rest } = props;
+  const handlers = usePress({ ...rest, needsValidFields });
+  const control = useLatest(handlers);
+  const needsGesture = takesSecondFinger && !rest.disabled && Platform.OS === 'android';
+  return (
+    <Target {...rest} {...handlers}>
+      {children}
+      {needsGesture && <SecondFinger control={control} />}
+    </Target>
+  );
 }
 
 const wash = (color: string): string => `linear-gradient(${color}, ${color})`;

@@ -2,11 +2,13 @@
 // moves, changes its name or is covered, a shield takes its place until the moment has passed.
 import { atom, getDefaultStore, useAtomValue } from 'jotai';
 import { useLayoutEffect, useRef, type ReactNode, type RefObject } from 'react';
-import type { GestureResponderEvent, View, ViewStyle } from 'react-native';
+import type { View, ViewStyle } from 'react-native';
 import { PlainView } from '../basics/PlainView';
 
 const DOUBLE_TAP_MS = 500;
 const REACH_DP = 48;
+
+export type PressEvent = { nativeEvent?: { pageX: number; pageY: number } };
 
 interface Tap {
   control: View;
@@ -54,14 +56,14 @@ function noteTap(control: View, x: number, y: number, onShielded?: () => void): 
 /** For a control: its ref, and what to call with each press. */
 export function useTapWatch(
   name?: string,
-): [RefObject<View | null>, (press: GestureResponderEvent, onShielded?: () => void) => void] {
+): [RefObject<View | null>, (press: PressEvent, onShielded?: () => void) => void] {
   const ref = useRef<View>(null);
   useLayoutEffect(() => {
     const control = ref.current;
     return () => shieldIf((tap) => tap.control === control);
   }, [name]);
 
-  function onPress({ nativeEvent }: Partial<GestureResponderEvent>, onShielded?: () => void): void {
+  function onPress({ nativeEvent }: PressEvent, onShielded?: () => void): void {
     // A press by a keyboard or a screen reader has no place, and a browser hands a key's on bare.
     const { pageX: x = NaN, pageY: y = NaN } = nativeEvent ?? {};
     if (ref.current && isUnder(ref.current, { x, y })) noteTap(ref.current, x, y, onShielded);

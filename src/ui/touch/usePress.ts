@@ -1,8 +1,8 @@
 import { useRef, type Ref } from 'react';
-import type { PressableProps, View } from 'react-native';
+import type { View } from 'react-native';
 import { useLatest } from '../basics/useLatest';
 import { commitPendingEdit, type Verdict } from '../fields/pendingEdit';
-import { useTapWatch } from './doubleTaps';
+import { useTapWatch, type PressEvent } from './doubleTaps';
 import { watchForCancel } from './touches';
 
 export interface Press {
@@ -12,6 +12,13 @@ export interface Press {
   needsValidFields?: boolean;
   /** With a new name it counts as another control, which a double tap must not reach. */
   'aria-label'?: string;
+}
+
+export interface PressHandlers {
+  ref: Ref<View>;
+  onPressIn(): void;
+  onLongPress?(): void;
+  onPress(event: PressEvent): void;
 }
 
 interface Landing {
@@ -25,9 +32,7 @@ const land = (): Landing => ({
 });
 
 /** Decides whether a press counts, and gives the props for its `Pressable`. */
-export function usePress(
-  press: Press,
-): Omit<PressableProps, 'style' | 'children'> & { ref: Ref<View> } {
+export function usePress(press: Press): PressHandlers {
   const latest = useLatest(press);
   const landing = useRef<Landing | null>(null);
   const [ref, noteTap] = useTapWatch(press['aria-label']);

@@ -24,6 +24,21 @@ describeOnHermes('sliders', () => {
     expect(await usb.written).toBe('#1P2000T500\r\n#2P1000T500\r\n#1P2500T500\r\n#STOP\r\n');
   });
 
+  it('leave buttons working for another finger, unless that slides off', async () => {
+    const phone = await launchConnected();
+    const { screen } = phone;
+    await phone.tap('Live');
+    const dragging = await screen.land('Channel 1 pulse', 100, 24);
+    await screen.slide(dragging, 110, 24);
+    await phone.tap('Centre channel 2');
+    const sliding = await screen.land('Centre channel 3', 10, 10);
+    await screen.slide(sliding, 10, 70);
+    await screen.lift(sliding);
+    await screen.slide(dragging, 200, 24);
+    await phone.pass(300);
+    expect(await phone.usb.written).toBe('#2P1500T500\r\n#1P2000T500\r\n');
+  });
+
   it('a finger that was on Centre when another hit Stop does nothing as it lifts', async () => {
     const phone = await launchConnected();
     await phone.tap('Live');
