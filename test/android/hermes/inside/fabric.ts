@@ -6,10 +6,14 @@ const PANE_HEIGHT = 560;
 const DETACHED_SCREEN = 0;
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
-/** There is no layout engine. A view is as high as it says, a pane if it grows, or else a row. */
-function frameOf({ props }) {
+/**
+ * There is no layout engine. A view is as high as it says, a pane if it grows, or else a row. One
+ * around a taller view, such as a list's cell, takes that height, or the list would draw too many.
+ */
+function frameOf({ props, children }) {
   const grows = props.flex > 0 || props.flexGrow > 0;
-  const height = typeof props.height === 'number' ? props.height : grows ? PANE_HEIGHT : ROW_HEIGHT;
+  const rowHeight = Math.max(ROW_HEIGHT, Number(children[0]?.props.height) || 0);
+  const height = typeof props.height === 'number' ? props.height : grows ? PANE_HEIGHT : rowHeight;
   return { x: 0, y: 0, width: WINDOW.width, height };
 }
 
