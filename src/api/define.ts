@@ -52,6 +52,9 @@ export const topicFor = <Argument, Value>(
   open: (argument: Argument) => Atom<Value> | Source<Value>,
 ): Topic<Value, Argument> => ({ argument, open: (given, atoms) => sourceOf(open(given), atoms) });
 
+/** Of a robot, or of something that it holds. */
+export const Id = v.string();
+
 /** Any of these fields, and no other. The document's own schema checks the values. */
 export const patchOf = <Entries extends v.ObjectEntries, const Key extends keyof Entries & string>(
   _document: { entries: Entries },

@@ -6,10 +6,9 @@ import { PairingsSchema } from '../model/symmetry';
 import type { Undo } from '../support/cancel';
 import { ok, valueOf, type Result } from '../support/result';
 import type { Caller } from './caller';
-import { command, topic, topicFor } from './define';
+import { command, Id, topic, topicFor } from './define';
 import { ROWS_EVERY_MS } from './pacedRows';
 
-const Id = v.string();
 const JointIds = v.pipe(v.array(JointIdSchema), v.maxLength(ANY_CHANNEL.max + 1));
 
 export function posesApi({ control, library, poses }: Engine, caller: Caller) {

@@ -2,9 +2,7 @@ import * as v from 'valibot';
 import type { Engine } from '../engine/createEngine';
 import { ok, refuse } from '../support/result';
 import { ON_ANY_ROBOT, type Caller } from './caller';
-import { command, topic } from './define';
-
-const Id = v.string();
+import { command, Id, topic } from './define';
 
 export const robotsApi = ({ library, robots }: Engine, caller: Caller) => ({
   all: topic({

@@ -21,11 +21,10 @@ import { wholeNumber } from '../support/check';
 import { ok, refuse } from '../support/result';
 import type { Work } from '../support/work';
 import type { Caller } from './caller';
-import { command, topic, topicFor } from './define';
+import { command, Id, topic, topicFor } from './define';
 
 export type { Plot, StepRef };
 
-const Id = v.string();
 const Index = wholeNumber('step', { min: 0, max: MAX_STEPS });
 
 const Window = v.object({ id: Id, from: Index, count: wholeNumber('count', { min: 1, max: 100 }) });

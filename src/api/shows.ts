@@ -3,11 +3,10 @@ import type { Engine } from '../engine/createEngine';
 import { ShowSchema, type Show } from '../model/show';
 import { durationMsOf } from '../model/timeline/curve';
 import type { Caller } from './caller';
-import { command, patchOf, topic, topicFor } from './define';
+import { command, Id, patchOf, topic, topicFor } from './define';
 
 const COUNTDOWN_EVERY_MS = 250;
 
-const Id = v.string();
 const PatchSchema = patchOf(ShowSchema, [
   'name',
   'acts',

@@ -24,7 +24,7 @@ import { traitsOf } from '../model/timeline/lanes';
 import { keyCountOf, LaneIdSchema, type LaneId, type Track } from '../model/timeline/track';
 import { steerableChannels } from '../model/wiring';
 import { ok, refuse } from '../support/result';
-import { command, topic, topicFor } from './define';
+import { command, Id, topic, topicFor } from './define';
 
 export type { Edited } from '../engine/timeline/createTimeline';
 export type { DrawnKey } from '../engine/timeline/drawLane';
@@ -35,8 +35,6 @@ export type { KeyEdit, Selection, Shift } from '../engine/timeline/edits';
 const PLAYING_EVERY_MS = 40;
 const ARMED_EVERY_MS = 100;
 const MOST_ARMED = 1000;
-
-const Id = v.string();
 
 export function timelineApi(engine: Engine) {
   const { atoms, control, joints, layers, library, playheads, sequences, timeline } = engine;

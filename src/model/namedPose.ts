@@ -2,12 +2,10 @@ import * as v from 'valibot';
 import { nameSchemaOf } from './names';
 import { PoseSchema } from './pose';
 
-export const PoseNameSchema = nameSchemaOf('pose');
-
 /** A pose in a robot's library. */
 export const NamedPoseSchema = v.object({
   id: v.string(),
-  name: PoseNameSchema,
+  name: nameSchemaOf('pose'),
   values: v.pipe(
     PoseSchema,
     v.check((values) => Object.keys(values).length > 0, 'a pose needs at least one channel'),

@@ -30,7 +30,10 @@ export function ruleValuesOf(joint: Joint, unit: Unit): RuleValues {
   };
 }
 
-export function jointOf({ min, max, home, speedCap, ...same }: RuleValues, unit: Unit): Joint {
+export function jointFromRules(
+  { min, max, home, speedCap, ...same }: RuleValues,
+  unit: Unit,
+): Joint {
   const { read, usPerUnit } = scaleOf(unit);
   return {
     ...defaultJoint(same.channel),

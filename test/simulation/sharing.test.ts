@@ -1,7 +1,7 @@
 import { serveGuests } from '../../src/api/serveClient';
 import { createClient } from '../../src/client/createClient';
 import { linkByPipe } from '../../src/client/linkByPipe';
-import { openChannel, type Channel } from '../../src/engine/sharing/channel';
+import { openSecurePipe, type SecurePipe } from '../../src/engine/sharing/securePipe';
 import { controlOf } from '../../src/model/controls';
 import { RELEASE, TypedCodeSchema } from '../../src/model/sharing';
 import { check } from '../../src/support/check';
@@ -37,22 +37,22 @@ async function settle(call, ms = 50) {
 
 async function visit(hello = { code: code() } as object, host?: string) {
   const computer = { welcome: undefined, client: undefined, isClosed: false, heardBytes: 0 };
-  let channel: Channel;
+  let pipe: SecurePipe;
   const link = app.listener.connect((socket) => {
-    channel = openChannel(app.clock, socket);
+    pipe = openSecurePipe(app.clock, socket);
     const onBytes = (bytes) => (
       (computer.heardBytes += bytes.length),
-      channel.listener.onBytes(bytes)
+      pipe.listener.onBytes(bytes)
     );
-    return { ...channel.listener, onBytes };
+    return { ...pipe.listener, onBytes };
   }, host);
-  channel.onClosed(() => (computer.isClosed = true));
-  channel.onMessage((message) => {
+  pipe.onClosed(() => (computer.isClosed = true));
+  pipe.onMessage((message) => {
     computer.welcome = JSON.parse(decodeText(message));
-    if (computer.welcome.key) channel.establish(Infinity);
-    computer.client = createClient((deliver) => linkByPipe(channel, deliver));
+    if (computer.welcome.key) pipe.establish(Infinity);
+    computer.client = createClient((deliver) => linkByPipe(pipe, deliver));
   });
-  channel.send(encodeJson({ release: RELEASE, computer: 'bench', isScreen: true, ...hello }));
+  pipe.send(encodeJson({ release: RELEASE, computer: 'bench', isScreen: true, ...hello }));
   await app.clock.advance(50);
   return Object.assign(computer, link, { api: computer.client?.api });
 }

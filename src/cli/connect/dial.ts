@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { connect, type TLSSocket } from 'node:tls';
 import { hostname } from 'node:os';
-import { openChannel } from '../../engine/sharing/channel';
+import { openSecurePipe } from '../../engine/sharing/securePipe';
 import { RELEASE, WelcomeSchema, type Hello } from '../../model/sharing';
 import { createNodeClock } from '../../platforms/node/clock';
 import { adoptSocket, fingerprintOf } from '../../platforms/node/sharing';
@@ -51,23 +51,21 @@ export function greet(
 ): Promise<string> {
   return new Promise((resolve, reject) => {
     adoptSocket(socket, (secure) => {
-      const channel = openChannel(clock, secure);
-      channel.onClosed(() => reject(new Error('The robot ended the connection.')));
-      channel.onMessage((message) => {
+      const pipe = openSecurePipe(clock, secure);
+      pipe.onClosed(() => reject(new Error('The robot ended the connection.')));
+      pipe.onMessage((message) => {
         const welcome = readJson(WelcomeSchema, decodeText(message));
         if (welcome.ok && 'key' in welcome.value) {
           resolve(welcome.value.key);
-          channel.establish(MAX_UNSENT_BYTES);
-          return use(channel);
+          pipe.establish(MAX_UNSENT_BYTES);
+          return use(pipe);
         }
         if (welcome.ok && 'refusal' in welcome.value)
           reject(new Error(REFUSALS[welcome.value.refusal]));
-        channel.close();
+        pipe.close();
       });
-      channel.send(
-        encodeJson({ ...hello, release: RELEASE, computer: hostname() } satisfies Hello),
-      );
-      return channel.listener;
+      pipe.send(encodeJson({ ...hello, release: RELEASE, computer: hostname() } satisfies Hello));
+      return pipe.listener;
     });
   });
 }

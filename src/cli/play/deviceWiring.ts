@@ -1,6 +1,6 @@
 import type { BoardProfile } from '../../model/board';
 import { fromWireUs, type Joint } from '../../model/joint';
-import { jointOf } from '../../model/ruleValues';
+import { jointFromRules } from '../../model/ruleValues';
 import { mapRange } from '../../model/scale';
 import { buildWiring, type WiredJoint, type Wiring } from '../../model/wiring';
 import type { Limits } from '../remote/status';
@@ -16,7 +16,7 @@ export function deviceWiring(
   /** The two are compared on the wire, which is all that a device tells of. */
   function stricter({ joint: file }: WiredJoint): Joint {
     const { channel } = file;
-    const own = jointOf(
+    const own = jointFromRules(
       device.joints.find((one) => one.channel === channel) ?? { channel },
       board.unit,
     );

@@ -11,7 +11,7 @@ import type { Context } from '../context';
 import { isLocalSender } from '../inputs/udp/addresses';
 import type { Remote } from '../inputs/udp/createRemote';
 import { createDeferred } from '../timing/throttle';
-import { openChannel, type Channel } from './channel';
+import { openSecurePipe, type SecurePipe } from './securePipe';
 import { createPairings } from './pairings';
 
 const RETRY_MS = 1000;
@@ -33,42 +33,41 @@ export function createSharing(context: Context, sharing: Sharing, remote: Remote
     const { shares, port } = get(library.remote.atom);
     return shares ? port : null;
   });
-  const guests = new Map<Channel, Guest>();
+  const guests = new Map<SecurePipe, Guest>();
   const retry = createDeferred(clock, RETRY_MS, () => void reconcile());
   let serve: (pipe: Pipe, guest: Guest) => void = (pipe) => pipe.close();
   let bound: { server: SecureServer; port: number; unwatch: Cancel } | null = null;
   let isClosed = false;
   let settled = Promise.resolve();
 
-  async function greet(channel: Channel, message: Uint8Array): Promise<void> {
+  async function greet(pipe: SecurePipe, message: Uint8Array): Promise<void> {
     // One try for each connection.
-    channel.onMessage(channel.close);
+    pipe.onMessage(pipe.close);
     const hello = readJson(HelloSchema, decodeText(message));
-    if (!hello.ok) return channel.close();
+    if (!hello.ok) return pipe.close();
     const admitted = await pairings.admit(hello.value);
-    if ('refusal' in admitted) return channel.send(encodeJson(admitted));
+    if ('refusal' in admitted) return pipe.send(encodeJson(admitted));
 
     const { id, name, key } = admitted;
     const guest = { id, name, isScreen: hello.value.isScreen };
 
-    channel.send(encodeJson({ key } satisfies Welcome));
-    channel.establish(2 * MAX_PIECE_BYTES);
-    guests.set(channel, guest);
-    channel.onClosed(() => guests.delete(channel));
-    serve(channel, guest);
+    pipe.send(encodeJson({ key } satisfies Welcome));
+    pipe.establish(2 * MAX_PIECE_BYTES);
+    guests.set(pipe, guest);
+    pipe.onClosed(() => guests.delete(pipe));
+    serve(pipe, guest);
   }
 
   function accept(socket: SecureSocket): SocketListener {
-    const channel = openChannel(clock, socket);
-    if (!isLocalSender(socket.host, atoms.get(remote.serverAtom).address)) channel.close();
-    channel.onMessage((message) => void greet(channel, message));
-    return channel.listener;
+    const pipe = openSecurePipe(clock, socket);
+    if (!isLocalSender(socket.host, atoms.get(remote.serverAtom).address)) pipe.close();
+    pipe.onMessage((message) => void greet(pipe, message));
+    return pipe.listener;
   }
 
   function dropRevoked(): void {
     const paired = atoms.get(pairings.allAtom);
-    for (const [channel, { id }] of guests)
-      if (!paired.some((one) => one.id === id)) channel.close();
+    for (const [pipe, { id }] of guests) if (!paired.some((one) => one.id === id)) pipe.close();
   }
 
   async function matchSwitch(): Promise<void> {
@@ -78,7 +77,7 @@ export function createSharing(context: Context, sharing: Sharing, remote: Remote
       bound = null;
       unwatch();
       pairings.setCertificate(null);
-      for (const channel of guests.keys()) channel.close();
+      for (const pipe of guests.keys()) pipe.close();
       await server.close();
     }
     if (bound || port === null) return;
@@ -114,7 +113,7 @@ export function createSharing(context: Context, sharing: Sharing, remote: Remote
     close(): Promise<void> {
       isClosed = true;
       retry.cancel();
-      for (const channel of guests.keys()) channel.close();
+      for (const pipe of guests.keys()) pipe.close();
       return reconcile();
     },
   };

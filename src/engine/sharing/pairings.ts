@@ -9,19 +9,19 @@ import type { Basics } from '../context';
 const MOST_GUESSES = 5;
 const GUESSES_WITHIN_MS = 60_000;
 
-const PairingSchema = v.object({
+const PairedComputerSchema = v.object({
   id: v.string(),
   name: v.string(),
   key: v.string(),
   pairedAt: v.number(),
 });
-export type Pairing = v.InferOutput<typeof PairingSchema>;
+export type PairedComputer = v.InferOutput<typeof PairedComputerSchema>;
 
 type Refused = Extract<Welcome, { refusal: string }>;
 
 /** A damaged file lets nobody in, and pairing again mends it. */
-export async function readPairings(file: SecretFile): Promise<Pairing[]> {
-  const read = readJson(v.array(PairingSchema), await file.read());
+export async function readPairings(file: SecretFile): Promise<PairedComputer[]> {
+  const read = readJson(v.array(PairedComputerSchema), await file.read());
   return read.ok ? read.value : [];
 }
 
@@ -29,7 +29,7 @@ export async function readPairings(file: SecretFile): Promise<Pairing[]> {
 export type Pairings = ReturnType<typeof createPairings>;
 
 export function createPairings({ clock, atoms }: Basics, file: SecretFile) {
-  const allAtom = atom<Pairing[]>([]);
+  const allAtom = atom<PairedComputer[]>([]);
   const codeAtom = atom<string | null>(null);
   let fingerprint: Uint8Array | null = null;
   let guessedAtMs: number[] = [];
@@ -39,19 +39,19 @@ export function createPairings({ clock, atoms }: Basics, file: SecretFile) {
     atoms.set(codeAtom, fingerprint && codeOf(fingerprint, bytesOfUuid(uuid())));
 
   /** One at a time, each on the file as it is now, so that no change undoes another. */
-  function withAll<Value>(work: (all: Pairing[]) => Value | Promise<Value>): Promise<Value> {
+  function withAll<Value>(work: (all: PairedComputer[]) => Value | Promise<Value>): Promise<Value> {
     const turn = lastTurn.then(() => readPairings(file)).then(work);
     lastTurn = turn.catch(() => {});
     return turn;
   }
 
-  async function keep(all: Pairing[]): Promise<void> {
+  async function keep(all: PairedComputer[]): Promise<void> {
     await file.write(JSON.stringify(all));
     renewCode();
     atoms.set(allAtom, all);
   }
 
-  async function pair(all: Pairing[], hello: Hello): Promise<Pairing | Refused> {
+  async function pair(all: PairedComputer[], hello: Hello): Promise<PairedComputer | Refused> {
     guessedAtMs = guessedAtMs.filter((atMs) => clock.nowMs() - atMs < GUESSES_WITHIN_MS);
     if (guessedAtMs.length >= MOST_GUESSES) return { refusal: 'guesses' };
     if (hello.code !== atoms.get(codeAtom)) {
@@ -64,7 +64,7 @@ export function createPairings({ clock, atoms }: Basics, file: SecretFile) {
     return pairing;
   }
 
-  function recognise(all: Pairing[], { key, release }: Hello): Pairing | Refused {
+  function recognise(all: PairedComputer[], { key, release }: Hello): PairedComputer | Refused {
     const pairing = all.find((one) => one.key === key);
     if (!pairing) return { refusal: 'unpaired' };
     return release === RELEASE ? pairing : { refusal: 'release' };
@@ -79,7 +79,7 @@ export function createPairings({ clock, atoms }: Basics, file: SecretFile) {
       renewCode();
     },
     refresh: () => withAll((all) => atoms.set(allAtom, all)),
-    admit: (hello: Hello): Promise<Pairing | Refused> =>
+    admit: (hello: Hello): Promise<PairedComputer | Refused> =>
       withAll((all) => (hello.code === undefined ? recognise(all, hello) : pair(all, hello))).catch(
         () => ({ refusal: 'storage' }),
       ),

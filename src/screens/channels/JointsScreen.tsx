@@ -1,8 +1,8 @@
-import { Fragment, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { nameOfJoint, type Joint } from '../../model/joint';
 import { SHOWN_UNITS, type ShownUnit } from '../../model/scale';
 import { listedChannels, type Wiring } from '../../model/wiring';
-import { Button, Checkbox, Choice, Column, Divider, ListRow, report, Row, Section } from '../../ui';
+import { Button, Checkbox, Choice, Column, Divided, ListRow, report, Row, Section } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
 import { StackScreen } from '../navigation/StackScreen';
 import { useApi, useTopic, useWiring } from '../useApi';
@@ -42,26 +42,23 @@ export function JointsScreen(): ReactElement {
   const selected = all.filter(({ id }) => ids.includes(id));
   const isAnySelected = selected.length > 0;
 
-  const rowOf = (joint: Joint, index: number): ReactElement => (
-    <Fragment key={joint.id}>
-      {index > 0 && <Divider />}
-      <Row gap="none">
-        <Checkbox
-          hideLabel
-          label={`Select ${nameOfJoint(joint)}`}
-          value={ids.includes(joint.id)}
-          onChange={(on) => setIds(on ? [...ids, joint.id] : ids.filter((id) => id !== joint.id))}
+  const rowOf = (joint: Joint): ReactElement => (
+    <Row key={joint.id} gap="none">
+      <Checkbox
+        hideLabel
+        label={`Select ${nameOfJoint(joint)}`}
+        value={ids.includes(joint.id)}
+        onChange={(on) => setIds(on ? [...ids, joint.id] : ids.filter((id) => id !== joint.id))}
+      />
+      <Column fill>
+        <ListRow
+          leadsOn
+          title={nameOfJoint(joint)}
+          note={describe(wiring, joint)}
+          onPress={() => navigation.navigate('ChannelSetup', { channel: joint.channel })}
         />
-        <Column fill>
-          <ListRow
-            leadsOn
-            title={nameOfJoint(joint)}
-            note={describe(wiring, joint)}
-            onPress={() => navigation.navigate('ChannelSetup', { channel: joint.channel })}
-          />
-        </Column>
-      </Row>
-    </Fragment>
+      </Column>
+    </Row>
   );
 
   const footer = (
@@ -105,11 +102,11 @@ export function JointsScreen(): ReactElement {
           title="Not on this board"
           note="Give each a channel that the board has, and its motion goes with it."
         >
-          {stranded.map(rowOf)}
+          <Divided>{stranded.map(rowOf)}</Divided>
         </Section>
       )}
       <Section flush title="On this board">
-        {onBoard.map(rowOf)}
+        <Divided>{onBoard.map(rowOf)}</Divided>
       </Section>
       {isSettingUp && <SeveralDialog joints={selected} onClose={() => setSettingUp(false)} />}
     </StackScreen>

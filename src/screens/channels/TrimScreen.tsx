@@ -1,5 +1,5 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { Fragment, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { nameOfJoint } from '../../model/joint';
 import { readTrim, showTrim } from '../../model/refit';
@@ -7,7 +7,7 @@ import { isContinuous, listedChannels, type WiredJoint } from '../../model/wirin
 import {
   Button,
   Column,
-  Divider,
+  Divided,
   FieldError,
   NumberInput,
   report,
@@ -66,12 +66,11 @@ export function TrimScreen(): ReactElement {
         </Text>
       </Column>
       <Section flush>
-        {rows.map((wired, index) => (
-          <Fragment key={wired.joint.id}>
-            {index > 0 && <Divider />}
-            <TrimRow wired={wired} />
-          </Fragment>
-        ))}
+        <Divided>
+          {rows.map((wired) => (
+            <TrimRow key={wired.joint.id} wired={wired} />
+          ))}
+        </Divided>
       </Section>
     </StackScreen>
   );

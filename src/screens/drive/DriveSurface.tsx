@@ -3,13 +3,12 @@ import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { sourcesOf } from '../../model/sources';
 import { clamp } from '../../support/check';
-import { PlainView, useDialogOpen, useIsShown } from '../../ui';
+import { PlainView, useDialogOpen, useIsShown, useSize, type Size } from '../../ui';
 import { useTopic } from '../useApi';
 import { Buttons } from './surface/Buttons';
 import { Fader } from './surface/Fader';
 import { CAPTION_DP, Pad } from './surface/Pad';
 import { useKeys } from './controllers';
-import { useSize, type Size } from './useSize';
 
 const PAD_RANGE_DP = { min: 160, max: 260 };
 /** For two rows of buttons, or three. */

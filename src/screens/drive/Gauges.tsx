@@ -3,10 +3,9 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { nameOfJoint } from '../../model/joint';
 import type { WiredJoint } from '../../model/wiring';
-import { PlainView, Row, Text, useTheme } from '../../ui';
+import { PlainView, Row, Text, useSize, useTheme } from '../../ui';
 import { useRow } from '../control/useRow';
 import { useTopic, useWiring } from '../useApi';
-import { useSize } from './useSize';
 
 const GAUGE_DP = { leastWidth: 160, mostWidth: 480, height: 38 };
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };

@@ -2,12 +2,11 @@ import Settings2 from 'lucide-react-native/icons/settings-2';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Button, IconButton } from '../../ui';
+import { Button, IconButton, useSize } from '../../ui';
 import { RobotDrawing } from '../drawing/RobotDrawing';
 import { useFigure } from '../drawing/useFigure';
 import { useAppNavigation } from '../navigation/routes';
 import { Gauges } from './Gauges';
-import { useSize } from './useSize';
 
 const TALL_DP = 220;
 

@@ -1,6 +1,6 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { ImportPreview } from '../../api/files';
-import { Button, Checkbox, Choice, Column, Divider, Row, Section, Text } from '../../ui';
+import { Button, Checkbox, Choice, Column, Divided, Row, Section, Text } from '../../ui';
 import { useOpenRobot } from '../robots/useRobots';
 import { formatTime } from '../sequences/sequenceWords';
 import { countOf, formatChannels } from '../wording';
@@ -45,12 +45,11 @@ export function PreviewSections({ preview, busy, choose }: ImportFlow): ReactEle
           title={`Adds ${countOf(sequences.length, 'sequence')}`}
           note={unlisted > 0 ? `And ${unlisted} more.` : undefined}
         >
-          {sequences.slice(0, MAX_ROWS).map((sequence, index) => (
-            <Fragment key={sequence.name}>
-              {index > 0 && <Divider />}
-              <SequenceRow {...sequence} />
-            </Fragment>
-          ))}
+          <Divided>
+            {sequences.slice(0, MAX_ROWS).map((sequence) => (
+              <SequenceRow key={sequence.name} {...sequence} />
+            ))}
+          </Divided>
         </Section>
       )}
       {notices.length > 0 && (

@@ -1,5 +1,6 @@
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { Screen, useBrowserBack, useReturnFocus, type ScreenProps } from '../../ui';
+import { EmptyState, Screen, useBrowserBack, useReturnFocus, type ScreenProps } from '../../ui';
 import { useAppNavigation } from './routes';
 
 /** A screen above the tabs, with its title bar and Back. */
@@ -10,3 +11,8 @@ export function StackScreen(props: ScreenProps): ReactElement {
   useBrowserBack(onBack);
   return <Screen {...props} onBack={onBack} />;
 }
+
+/** For a screen whose subject was deleted while it was open. */
+export const Gone = ({ noun }: { noun: string }): ReactElement => (
+  <EmptyState icon={SearchX} title={`This ${noun} is gone`} message="Go back for the others." />
+);

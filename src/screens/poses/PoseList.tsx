@@ -2,13 +2,13 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Plus from 'lucide-react-native/icons/plus';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { NamedPose } from '../../model/namedPose';
 import { resolvePose, targetsOf } from '../../model/wiring';
 import {
   asSentence,
   Button,
-  Divider,
+  Divided,
   EmptyState,
   IconButton,
   report,
@@ -60,7 +60,7 @@ export function PoseList(): ReactElement {
   );
 }
 
-function Rows({ poses }: { poses: NamedPose[] }): ReactElement[] {
+function Rows({ poses }: { poses: NamedPose[] }): ReactElement {
   const { goTo } = useApi().poses;
   const navigation = useAppNavigation();
   const wiring = useWiring();
@@ -69,7 +69,7 @@ function Rows({ poses }: { poses: NamedPose[] }): ReactElement[] {
     poses.map(({ id }) => id),
   );
 
-  return poses.map(({ id, name, values }, index) => {
+  const rows = poses.map(({ id, name, values }) => {
     const uses = allUses?.find((one) => one.id === id)?.sequences ?? [];
     const allowed = resolvePose(wiring, values);
     const go = (
@@ -82,20 +82,23 @@ function Rows({ poses }: { poses: NamedPose[] }): ReactElement[] {
       />
     );
     return (
-      <Fragment key={id}>
-        {index > 0 && <Divider />}
-        <ShelfRow name={name} trailing={go} onPress={() => navigation.navigate('Pose', { id })}>
-          <Text variant="note">
-            {asSentence(listChannels(targetsOf(values, wiring).map(({ channel }) => channel)))}
-            {uses.length > 0 && ` · ${describeUses(uses)}`}
+      <ShelfRow
+        key={id}
+        name={name}
+        trailing={go}
+        onPress={() => navigation.navigate('Pose', { id })}
+      >
+        <Text variant="note">
+          {asSentence(listChannels(targetsOf(values, wiring).map(({ channel }) => channel)))}
+          {uses.length > 0 && ` · ${describeUses(uses)}`}
+        </Text>
+        {!allowed.ok && (
+          <Text variant="note" color="danger">
+            {asSentence(allowed.reason)}
           </Text>
-          {!allowed.ok && (
-            <Text variant="note" color="danger">
-              {asSentence(allowed.reason)}
-            </Text>
-          )}
-        </ShelfRow>
-      </Fragment>
+        )}
+      </ShelfRow>
     );
   });
+  return <Divided>{rows}</Divided>;
 }

@@ -1,14 +1,13 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import type { NamedPose } from '../../model/namedPose';
 import { targetsOf } from '../../model/wiring';
-import { Button, EmptyState, ListRow, report, Row, Section } from '../../ui';
+import { Button, ListRow, report, Row, Section } from '../../ui';
 import { ChannelRow } from '../control/ChannelRow';
 import { FoldingStrip } from '../control/FoldingStrip';
 import { LiveSwitch } from '../control/MoveControls';
 import { PosePins } from '../groups/PosePins';
 import { useAppNavigation, type RouteProps } from '../navigation/routes';
-import { StackScreen } from '../navigation/StackScreen';
+import { Gone, StackScreen } from '../navigation/StackScreen';
 import { ServoTools } from '../servos/ServoTools';
 import { useApi, useTopic, useTopicFor, useUndoable, useWiring } from '../useApi';
 import { countOf } from '../wording';
@@ -22,7 +21,7 @@ export function PoseScreen({ route }: RouteProps<'Pose'>): ReactElement {
   if (pose) return <Opened pose={pose} />;
   return (
     <StackScreen title="Pose">
-      <EmptyState icon={SearchX} title="This pose is gone" message="Go back for the others." />
+      <Gone noun="pose" />
     </StackScreen>
   );
 }

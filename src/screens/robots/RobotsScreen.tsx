@@ -3,10 +3,10 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import FileInput from 'lucide-react-native/icons/file-input';
 import Plus from 'lucide-react-native/icons/plus';
 import Shapes from 'lucide-react-native/icons/shapes';
-import { Fragment, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { BOARD_PROFILES } from '../../model/board';
 import type { Result } from '../../support/result';
-import { Divider, IconButton, ListRow, report, Section, Tag } from '../../ui';
+import { Divided, Divider, IconButton, ListRow, report, Section, Tag } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
 import { StackScreen } from '../navigation/StackScreen';
 import { NameDialog } from '../forms/NameDialog';
@@ -33,10 +33,10 @@ export function RobotsScreen(): ReactElement {
         flush
         note="Each has its own board, joints and motion. Opening another stops whatever is moving."
       >
-        {robots.map(({ id, name, board, sequenceCount, isOpen }, index) => (
-          <Fragment key={id}>
-            {index > 0 && <Divider />}
+        <Divided>
+          {robots.map(({ id, name, board, sequenceCount, isOpen }) => (
             <ListRow
+              key={id}
               icon={Bot}
               title={name}
               note={`${BOARD_PROFILES[board].label} · ${countOf(sequenceCount, 'sequence')}`}
@@ -53,8 +53,8 @@ export function RobotsScreen(): ReactElement {
                 </>
               }
             />
-          </Fragment>
-        ))}
+          ))}
+        </Divided>
       </Section>
       <Section flush title="Add a robot">
         <ListRow

@@ -1,9 +1,9 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { PAUSE_RANGE_MS, type Act } from '../../model/show';
-import { Divider, EmptyState, IconButton, report, Row, Section } from '../../ui';
+import { Divided, EmptyState, IconButton, report, Row, Section } from '../../ui';
 import { formatTime } from '../sequences/sequenceWords';
 import { useApi } from '../useApi';
 import { AddSequences } from './AddSequences';
@@ -42,20 +42,18 @@ export function ActsSection({ show }: { show: OpenedShow }): ReactElement {
       />
     ));
     return (
-      <Fragment key={index}>
-        {index > 0 && <Divider />}
-        <EntryRow
-          name={sequence?.name}
-          note={
-            formatTime(sequence?.durationMs ?? 0) +
-            (pauses ? `, then a pause of ${formatTime(act.pauseMs)}` : '')
-          }
-          trailing={!shuffled && others.length > 0 && <Row gap="none">{movers}</Row>}
-          time={{ label: 'Pause after it (s)', valueMs: act.pauseMs, rangeMs: PAUSE_RANGE_MS }}
-          onSave={(pauseMs) => put({ ...act, pauseMs }, index)}
-          onRemove={() => save(others)}
-        />
-      </Fragment>
+      <EntryRow
+        key={index}
+        name={sequence?.name}
+        note={
+          formatTime(sequence?.durationMs ?? 0) +
+          (pauses ? `, then a pause of ${formatTime(act.pauseMs)}` : '')
+        }
+        trailing={!shuffled && others.length > 0 && <Row gap="none">{movers}</Row>}
+        time={{ label: 'Pause after it (s)', valueMs: act.pauseMs, rangeMs: PAUSE_RANGE_MS }}
+        onSave={(pauseMs) => put({ ...act, pauseMs }, index)}
+        onRemove={() => save(others)}
+      />
     );
   }
 
@@ -71,7 +69,7 @@ export function ActsSection({ show }: { show: OpenedShow }): ReactElement {
     );
   return (
     <Section title="Sequences" flush action={<AddSequences title="Add sequences" onAdd={add} />}>
-      {acts.map(renderAct)}
+      <Divided>{acts.map(renderAct)}</Divided>
     </Section>
   );
 }

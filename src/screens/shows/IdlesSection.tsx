@@ -1,6 +1,6 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { IDLE_RANGE_MS, type Idle } from '../../model/show';
-import { Column, Divider, Section, Text } from '../../ui';
+import { Column, Divided, Section, Text } from '../../ui';
 import { formatTime } from '../sequences/sequenceWords';
 import { useApi } from '../useApi';
 import { AddSequences } from './AddSequences';
@@ -36,10 +36,10 @@ export function IdlesSection({ show }: { show: OpenedShow }): ReactElement {
           </Text>
         </Column>
       )}
-      {idles.map((idle, index) => (
-        <Fragment key={index}>
-          {index > 0 && <Divider />}
+      <Divided>
+        {idles.map((idle, index) => (
           <EntryRow
+            key={index}
             name={sequences[idle.sequenceId]?.name}
             note={`At random, about every ${formatTime(idle.everyMs)}`}
             time={{ label: 'Usual gap (s)', valueMs: idle.everyMs, rangeMs: IDLE_RANGE_MS }}
@@ -48,8 +48,8 @@ export function IdlesSection({ show }: { show: OpenedShow }): ReactElement {
             }
             onRemove={() => save(idles.filter((one) => one !== idle))}
           />
-        </Fragment>
-      ))}
+        ))}
+      </Divided>
     </Section>
   );
 }

@@ -1,7 +1,7 @@
 import Drama from 'lucide-react-native/icons/drama';
 import Plus from 'lucide-react-native/icons/plus';
-import { Fragment, useState, type ReactElement } from 'react';
-import { Button, Divider, EmptyState, IconButton, Section, Tag, Text } from '../../ui';
+import { useState, type ReactElement } from 'react';
+import { Button, Divided, EmptyState, IconButton, Section, Tag, Text } from '../../ui';
 import { NameDialog } from '../forms/NameDialog';
 import { ShelfRow } from '../groups/ShelfRow';
 import { useAppNavigation } from '../navigation/routes';
@@ -31,12 +31,11 @@ export function ShowList(): ReactElement {
           <Button variant="primary" label="New show" {...newShow} />
         </EmptyState>
       )}
-      {names.map(({ id }, index) => (
-        <Fragment key={id}>
-          {index > 0 && <Divider />}
-          <LoadedRow id={id} />
-        </Fragment>
-      ))}
+      <Divided>
+        {names.map(({ id }) => (
+          <LoadedRow key={id} id={id} />
+        ))}
+      </Divided>
       {naming && (
         <NameDialog
           field={NAME_FIELD}

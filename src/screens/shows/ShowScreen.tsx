@@ -1,11 +1,10 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import SearchX from 'lucide-react-native/icons/search-x';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { Banner, Button, Column, EmptyState, IconButton, Row, Text } from '../../ui';
+import { Banner, Button, Column, IconButton, Row, Text } from '../../ui';
 import { NameDialog } from '../forms/NameDialog';
 import { useAppNavigation, type RouteProps } from '../navigation/routes';
-import { StackScreen } from '../navigation/StackScreen';
+import { Gone, StackScreen } from '../navigation/StackScreen';
 import { useApi, useConnected, useTopicFor, useUndoable } from '../useApi';
 import { ActsSection } from './ActsSection';
 import { IdlesSection } from './IdlesSection';
@@ -23,9 +22,7 @@ export function ShowScreen({ route }: RouteProps<'Show'>): ReactElement {
       notices={filled?.fault && <Banner tone="danger" message={`Cannot start: ${filled.fault}.`} />}
       footer={filled && <Footer show={filled} />}
     >
-      {show === null && (
-        <EmptyState icon={SearchX} title="This show is gone" message="Go back for the others." />
-      )}
+      {show === null && <Gone noun="show" />}
       {show && <ActsSection show={show} />}
       {filled && (
         <>

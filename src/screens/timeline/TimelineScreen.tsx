@@ -1,11 +1,10 @@
 import { useAtomValue } from 'jotai';
 import Redo from 'lucide-react-native/icons/redo-2';
-import SearchX from 'lucide-react-native/icons/search-x';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useMemo, type ReactElement } from 'react';
-import { Banner, Button, Dialog, Divider, EmptyState, IconButton, Row, Text } from '../../ui';
+import { Banner, Button, Dialog, Divider, IconButton, Row, Text } from '../../ui';
 import type { RouteProps } from '../navigation/routes';
-import { StackScreen } from '../navigation/StackScreen';
+import { Gone, StackScreen } from '../navigation/StackScreen';
 import { useTransport } from '../sequences/playback/useTransport';
 import { useApi, useTopicFor } from '../useApi';
 import { createDesk, type Desk, type DeskProps } from './desk';
@@ -34,13 +33,7 @@ export function TimelineScreen({ route }: RouteProps<'Timeline'>): ReactElement 
       title={takeTitle ?? opened?.name ?? 'Timeline'}
       actions={take ? <TakeActions take={take} /> : opened && <Actions {...{ desk, opened }} />}
     >
-      {opened === null && (
-        <EmptyState
-          icon={SearchX}
-          title="This sequence is gone"
-          message="Go back for the others."
-        />
-      )}
+      {opened === null && <Gone noun="sequence" />}
       {opened &&
         (take ? <TakeDesk {...{ desk, opened, take }} /> : <EditDesk {...{ desk, opened }} />)}
       <ConvertQuestion desk={desk} />

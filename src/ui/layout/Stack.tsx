@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { Children, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View, type FlexAlignType, type ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { Theme } from '../theme/themes';
@@ -33,6 +33,15 @@ export function Row(props: RowProps): ReactElement {
 }
 
 export const Divider = (): ReactElement => <View style={styles.divider} />;
+
+/** Puts a divider between each two of its rows. */
+export const Divided = ({ children }: { children: ReactElement[] }): ReactNode =>
+  Children.map(children, (row, index) => (
+    <>
+      {index > 0 && <Divider />}
+      {row}
+    </>
+  ));
 
 const styles = StyleSheet.create((theme) => ({
   gap: (gap: Gap) => ({ gap: gap === 'none' ? 0 : theme.space[gap] }),

@@ -3,11 +3,10 @@ import { memo, type KeyboardEvent, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { controlName, type AxisId } from '../../../model/controls';
-import { FingerArea, PlainView, Text, useOwnValue, valueAfterKey } from '../../../ui';
+import { FingerArea, PlainView, Text, useOwnValue, useSize, valueAfterKey } from '../../../ui';
 import { useApi, useTopic } from '../../useApi';
 import { useJobs } from '../jobs';
 import { reportOnce } from '../reportOnce';
-import { useSize } from '../useSize';
 import { Knob } from './Knob';
 import { useGrip, type Grip } from './useGrip';
 

@@ -41,11 +41,11 @@ export function GroupEditorScreen({ route }: RouteProps<'GroupEditor'>): ReactEl
     });
   }
 
-  const isSound = (): boolean =>
+  const isValid = (): boolean =>
     report(validate() ? resolveTargets(wiring, draft.members, AS_SHOWN) : UNREAD);
 
   async function save(): Promise<void> {
-    if (isSound() && offerUndo(await groups.save(slot, draft), `Saved group ${slot}`)) leave();
+    if (isValid() && offerUndo(await groups.save(slot, draft), `Saved group ${slot}`)) leave();
   }
 
   async function remove(): Promise<void> {
@@ -69,7 +69,7 @@ export function GroupEditorScreen({ route }: RouteProps<'GroupEditor'>): ReactEl
             label="Try pose"
             disabled={!connected || draft.members.length === 0}
             needsValidFields
-            onPress={async () => isSound() && report(await groups.tryPose(draft))}
+            onPress={async () => isValid() && report(await groups.tryPose(draft))}
           />
           <Button grow variant="primary" label="Save" onPress={save} />
         </Row>

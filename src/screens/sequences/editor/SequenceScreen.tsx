@@ -1,15 +1,14 @@
 import Redo from 'lucide-react-native/icons/redo-2';
-import SearchX from 'lucide-react-native/icons/search-x';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { StepRef } from '../../../api/sequences';
-import { EmptyState, IconButton, Row, Segments } from '../../../ui';
+import { IconButton, Row, Segments } from '../../../ui';
 import { DrawingToggle, FoldingStrip } from '../../control/FoldingStrip';
 import { useSideBySide } from '../../control/useSideBySide';
 import type { RouteProps } from '../../navigation/routes';
-import { StackScreen } from '../../navigation/StackScreen';
+import { Gone, StackScreen } from '../../navigation/StackScreen';
 import { useApi, useTopic, useTopicFor } from '../../useApi';
 import { PosePane } from '../pose/PosePane';
 import { SelectionForm, type FormName } from '../steps/SelectionForm';
@@ -35,15 +34,7 @@ export function SequenceScreen({ route }: RouteProps<'Sequence'>): ReactElement 
       {sequence ? (
         <Editor {...{ sequence, selection, select, addsPoses }} onOpenForm={setForm} />
       ) : (
-        <StackScreen title="Sequence">
-          {sequence === null && (
-            <EmptyState
-              icon={SearchX}
-              title="This sequence is gone"
-              message="Go back for the others."
-            />
-          )}
-        </StackScreen>
+        <StackScreen title="Sequence">{sequence === null && <Gone noun="sequence" />}</StackScreen>
       )}
       {form && (
         <SelectionForm name={form} {...{ sequence, selection }} onClose={() => setForm(null)} />

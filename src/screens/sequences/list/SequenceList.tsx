@@ -1,8 +1,8 @@
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import FileInput from 'lucide-react-native/icons/file-input';
 import Plus from 'lucide-react-native/icons/plus';
-import { Fragment, useState, type ReactElement } from 'react';
-import { Button, Divider, EmptyState, Section } from '../../../ui';
+import { useState, type ReactElement } from 'react';
+import { Button, Divided, EmptyState, Section } from '../../../ui';
 import { NameDialog } from '../../forms/NameDialog';
 import { Found, useFinder } from '../../groups/finding';
 import { useAppNavigation } from '../../navigation/routes';
@@ -48,12 +48,11 @@ export function SequenceList(): ReactElement {
         />
       )}
       <Found noun="sequence" {...{ finder, total, foundCount }}>
-        {shown.map((sequence, index) => (
-          <Fragment key={sequence.id}>
-            {index > 0 && <Divider />}
-            <SequenceRow sequence={sequence} />
-          </Fragment>
-        ))}
+        <Divided>
+          {shown.map((sequence) => (
+            <SequenceRow key={sequence.id} sequence={sequence} />
+          ))}
+        </Divided>
       </Found>
       {naming && (
         <NameDialog

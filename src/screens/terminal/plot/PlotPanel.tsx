@@ -1,10 +1,10 @@
 import { useAtomValue } from 'jotai';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
 import type { Plot } from '../../../model/log';
-import { Row, Text, useIsShort, useTheme } from '../../../ui';
+import { Row, Text, useIsShort, useSize, useTheme } from '../../../ui';
 import { readableColor } from '../log/ansiPalette';
 import { requestAtom, useShownLog } from '../viewAtoms';
 import { axisLabels, formatValue } from './axisLabels';
@@ -41,7 +41,7 @@ export function PlotPanel(): ReactElement | null {
 
 function Chart({ plot }: { plot: Plot }): ReactElement {
   const { colors } = useTheme();
-  const [size, setSize] = useState({ width: 0, height: 0 });
+  const [size, onLayout] = useSize();
   const pens = useMemo(
     () =>
       PENS.map(({ color, dashes }) => ({
@@ -67,7 +67,7 @@ function Chart({ plot }: { plot: Plot }): ReactElement {
           role="img"
           aria-label={`Plot of ${series.map(({ label }) => label).join(', ')}`}
           style={styles.paper}
-          onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+          onLayout={onLayout}
         >
           <Svg width={size.width} height={size.height} style={FLOATING}>
             <Line x2={size.width} y1={size.height / 2} y2={size.height / 2} stroke={colors.rule} />

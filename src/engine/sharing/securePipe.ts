@@ -10,7 +10,7 @@ const GREETING_MS = 5000;
 const BEAT_MS = 125;
 const BEAT = new Uint8Array();
 
-export interface Channel extends Pipe {
+export interface SecurePipe extends Pipe {
   /** For the socket to call. */
   listener: SocketListener;
   /** Ends the greeting. From now on it closes if the other end falls silent. */
@@ -21,7 +21,7 @@ export interface Channel extends Pipe {
  * Either end of a link between a host and a computer: each message follows its length. TCP would
  * deliver what was sent during an outage, however late, so a silent link is closed and not waited for.
  */
-export function openChannel(clock: Clock, socket: SecureSocket): Channel {
+export function openSecurePipe(clock: Clock, socket: SecureSocket): SecurePipe {
   const closing = createListeners();
   const header = new Uint8Array(HEADER_BYTES);
   let part = header;
