@@ -1,6 +1,7 @@
 import { EASE } from '../../model/plan';
 import type { Step } from '../../model/sequence';
 import type { StepList } from '../../model/stepList';
+import type { Curve } from '../../model/timeline/curve';
 
 /** Adds its pose at a phase from 0 to 1, times `weight`, to `sumsUs`. */
 export type Cycle = (phase: number, weight: number, sumsUs: number[]) => void;
@@ -38,5 +39,17 @@ export function cycleOf(
     for (let index = 0; index < sumsUs.length; index++) {
       sumsUs[index]! += weight * (fromUs[index]! + (toUs[index]! - fromUs[index]!) * done);
     }
+  };
+}
+
+/** The same for a sequence with keys, at the price of a new pose for each tick. */
+export function keyedCycleOf(
+  curve: Curve,
+  jointIds: readonly number[],
+  othersUs: readonly number[],
+): Cycle {
+  return (phase, weight, sumsUs) => {
+    const pose = curve.poseAt(phase * curve.durationMs);
+    jointIds.forEach((id, index) => (sumsUs[index]! += weight * (pose[id] ?? othersUs[index]!)));
   };
 }

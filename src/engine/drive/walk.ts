@@ -1,7 +1,9 @@
 import type { Pose } from '../../model/pose';
-import type { StepList } from '../../model/stepList';
+import type { Sequence } from '../../model/sequence';
+import { curveOf, durationMsOf } from '../../model/timeline/curve';
+import type { Stage } from '../../model/timeline/lanes';
 import { isContinuous, type WiredJoint } from '../../model/wiring';
-import { cycleOf, type Cycle } from './cycle';
+import { cycleOf, keyedCycleOf, type Cycle } from './cycle';
 import type { Layer } from './mixer';
 
 const BLEND_MS = 200;
@@ -15,7 +17,7 @@ export function createWalk(legs: readonly WiredJoint[], standPose: Pose, onLost:
   const standUs = jointIds.map((id, index) => standPose[id] ?? homesUs[index]!);
   const wheelIndices = legs.flatMap((leg, index) => (isContinuous(leg) ? index : []));
   const offsetsUs = standUs.map((pulseUs, index) => pulseUs - homesUs[index]!);
-  const cycles = new Map<StepList, Cycle>();
+  const cycles = new Map<Sequence, Cycle>();
   const stand: Cycle = (_, weight, sumsUs) =>
     standUs.forEach((pulseUs, index) => (sumsUs[index]! += weight * pulseUs));
 
@@ -57,10 +59,15 @@ export function createWalk(legs: readonly WiredJoint[], standPose: Pose, onLost:
     hasWheels: wheelIndices.length > 0,
     stand: (): void => void (chosen = stand),
     /** At a speed of 2 it goes twice as fast as it was written. */
-    go(steps: StepList, speed: number): void {
-      chosen = cycles.get(steps) ?? cycleOf(steps, jointIds, standUs);
-      cycles.set(steps, chosen);
-      cyclesPerMs = speed / steps.durationMs;
+    go(sequence: Sequence, stage: Stage, speed: number): void {
+      const { steps, tracks } = sequence;
+      chosen =
+        cycles.get(sequence) ??
+        (tracks
+          ? keyedCycleOf(curveOf({ steps, tracks }, stage, true), jointIds, standUs)
+          : cycleOf(steps, jointIds, standUs));
+      cycles.set(sequence, chosen);
+      cyclesPerMs = speed / durationMsOf({ steps, tracks });
     },
   };
 }

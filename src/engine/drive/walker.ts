@@ -1,7 +1,8 @@
 import { PADS, shape, type Control, type ControlId, type GaitsJob } from '../../model/controls';
-import type { StepList } from '../../model/stepList';
+import type { Sequence } from '../../model/sequence';
+import { durationMsOf, findTrackFault, jointIdsOf } from '../../model/timeline/curve';
 import { DONE, refuse, type Result } from '../../support/result';
-import type { Context } from '../context';
+import { stageOf, type Context } from '../context';
 import { findStepFaults } from '../library/sequences/faults';
 import type { Controls } from './controls';
 import type { Worker } from './holds';
@@ -20,14 +21,11 @@ interface Push {
 }
 
 /** Picks one gait, and its speed, from all the axes that hold gaits. */
-export function createWalker(
-  { atoms, library, joints }: Context,
-  mixer: Mixer,
-  controls: Controls,
-) {
+export function createWalker(context: Context, mixer: Mixer, controls: Controls) {
+  const { atoms, library, joints } = context;
   const pushes = new Map<ControlId, Push>();
   let walk: Walk | null = null;
-  let gait: { controlId: ControlId; name: string; steps: StepList; speed: number } | null = null;
+  let gait: { controlId: ControlId; sequence: Sequence; speed: number } | null = null;
 
   function speedOf({ control, value }: Push): number {
     const pad = Object.values(PADS).find((ids) => ids.some((id) => id === control.id));
@@ -35,7 +33,7 @@ export function createWalker(
     return SPEEDS.min + (SPEEDS.max - SPEEDS.min) * Math.abs(shape(control, Math.min(1, reach)));
   }
 
-  function walkFor({ jointIds }: StepList, { stand }: GaitsJob): Walk {
+  function walkFor(jointIds: readonly number[], { stand }: GaitsJob): Walk {
     const last = walk;
     const walkingIds = last && !last.isStanding() ? last.layer.jointIds : [];
     if (last && jointIds.every((id) => walkingIds.includes(id))) return last;
@@ -70,16 +68,19 @@ export function createWalker(
     if (!push) return stand();
     const sequence = library.sequences.find(idOf(push)!);
     if (!sequence) return stand(refuse('that gait no longer exists'));
-    const { name, steps } = sequence;
-    if (steps !== gait?.steps) {
+    const { name, steps, tracks } = sequence;
+    const stage = stageOf(context);
+    if (sequence !== gait?.sequence) {
       const [fault] = findStepFaults(steps, joints.wiring());
       if (fault) return stand(refuse(`"${name}", step ${fault[0] + 1}: ${fault[1]}`));
-      if (steps.durationMs === 0) return stand(refuse(`"${name}" has no steps`));
-      walkFor(steps, push.job);
+      const trackFault = findTrackFault(sequence, stage);
+      if (trackFault) return stand(refuse(`"${name}", ${trackFault}`));
+      if (durationMsOf({ steps, tracks }) === 0) return stand(refuse(`"${name}" has no steps`));
+      walkFor(jointIdsOf(sequence, stage), push.job);
       mixer.wake();
     }
-    gait = { controlId: push.control.id, name, steps, speed: speedOf(push) };
-    walk!.go(steps, gait.speed);
+    gait = { controlId: push.control.id, sequence, speed: speedOf(push) };
+    walk!.go(sequence, stage, gait.speed);
     return DONE;
   }
 
@@ -87,7 +88,7 @@ export function createWalker(
 
   return {
     /** The sequence that is being walked. */
-    gait: () => gait && { name: gait.name, controlId: gait.controlId, speed: gait.speed },
+    gait: () => gait && { name: gait.sequence.name, controlId: gait.controlId, speed: gait.speed },
 
     axis(control: Control, job: GaitsJob, onLost: () => void): Worker {
       return {

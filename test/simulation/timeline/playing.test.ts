@@ -1,3 +1,4 @@
+import { startDriving } from '../../support/simulated/driving';
 import { addKeyed, keysOf, type PlainKey } from '../../support/simulated/keys';
 import { startOnVirtualBoard } from '../../support/simulated/onVirtualBoard';
 import {
@@ -194,4 +195,15 @@ test('a lane that is written from samples is thinned, stored and undone', async 
   expect(Math.max(...missesUs)).toBeLessThan(2000 / 360);
   engine.sequences.travel(engine.library.sequences.find(id), 'undo');
   expect(engine.library.sequences.find(id).tracks).toBeUndefined();
+});
+
+test('a sequence with keys can be a gait on a pad', async () => {
+  const app = await startDriving({ board: 'ssc-32', baud: 115_200 });
+  app.bind('left-y', { kind: 'gaits', low: null, high: addKeyed(app, { 1: NOD }), stand: null });
+  await app.hold({ 'left-y': 1 }, 3000);
+  const pulsesUs = app.takePulses(1);
+  expect([Math.min(...pulsesUs), Math.max(...pulsesUs)]).toEqual([
+    expect.closeTo(1200, -1),
+    expect.closeTo(1900, -1),
+  ]);
 });
