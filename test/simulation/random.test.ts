@@ -268,6 +268,12 @@ test('at random: only whole valid lines leave, caps hold, no wheel lacks an owne
   );
 });
 
+test('a command that comes just after a mix was set takes its wheel', async () => {
+  const app = await startRig(115200, 'standard');
+  app.network.send('SET lean=-1 T400\n#6P1500T100');
+  await expectNoOwnerlessWheel(app);
+});
+
 test('the speed cap holds in lines merged from many sliders', async () => {
   const app = await startRig(9600, 'standard');
   await app.place({ 1: 1500 });

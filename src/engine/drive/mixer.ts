@@ -173,6 +173,14 @@ export function createMixer(context: Context) {
     if (wasDriving) motion.releaseWheels(input);
   }
 
+  // It owns a joint only from its first tick, but a command that comes before that is still the newer.
+  // A run's next frame is not, and that tick ends the run.
+  motion.events.on('accepted', ({ input: other, targets }) => {
+    if (driven.size === 0 || other.onTaken) return;
+    for (const { channel } of targets) {
+      if (driven.get(wiring.jointAt(channel).id)?.sentUs === null) input.onTaken!(channel);
+    }
+  });
   motion.events.on('halted', dropAll);
   motion.events.on('released', (isGone) => isGone(input) && dropAll());
   atoms.sub(joints.wiringAtom, () => {
