@@ -27,6 +27,7 @@ const MessageSchema = v.union([
 
 /** Gives a client in another process its session, for as long as it speaks the protocol. */
 export function serveClient(engine: Engine, pipe: Pipe, guest?: Guest): void {
+  let messageCount = 0;
   const ping = (): Promise<void> => client.ping();
   const deliver: Deliver = (changes) => client.deliver(changes).catch(() => {});
   const session = refusingStale(openSession(engine, deliver, guest), engine, ping);
@@ -35,12 +36,15 @@ export function serveClient(engine: Engine, pipe: Pipe, guest?: Guest): void {
     deserialize: (data) => v.parse(MessageSchema, RPC_OPTIONS.deserialize(data)),
     post: pipe.send,
     on(listener) {
-      const hear = async (message: Uint8Array): Promise<void> => listener(message);
+      const hear = async (message: Uint8Array): Promise<void> => {
+        messageCount++;
+        return listener(message);
+      };
       pipe.onMessage((message) => void hear(message).catch(pipe.close));
     },
   });
   if (guest?.isScreen !== false) {
-    pipe.onClosed(engine.screens.join(ping, session.release));
+    pipe.onClosed(engine.screens.join(ping, session.release, () => messageCount));
   }
   pipe.onClosed(session.close);
 }

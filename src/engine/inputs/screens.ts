@@ -47,11 +47,14 @@ export function createScreens({ clock, atoms, motion }: Context, hasOwnScreen = 
      * For a screen in another process. One that hangs keeps its socket open, so it counts as gone for
      * as long as it leaves `ping` unanswered. What it holds cannot wait that long: `onSilent` comes first.
      */
-    join(ping: () => Promise<unknown>, onSilent?: () => void): Cancel {
+    join(ping: () => Promise<unknown>, onSilent?: () => void, countMessages = () => 0): Cancel {
       // Pings are counted, and not time, lest a stall here be blamed on the screen.
-      const screen = { missedPings: 0, hasLeft: false };
+      const screen = { missedPings: 0, messageCount: 0, hasLeft: false };
       const nextPing = createDeferred(clock, PING_MS, () => {
         if (screen.missedPings++ === 0) ping().then(markPresent, markAbsent);
+        // A busy browser goes on sending a finger's moves while it puts off its answer.
+        if (countMessages() > screen.messageCount) screen.missedPings = 1;
+        screen.messageCount = countMessages();
         if (screen.missedPings === SILENT_PINGS) onSilent?.();
         if (screen.missedPings > MOST_MISSED_PINGS) markAbsent();
         nextPing.request();

@@ -138,6 +138,25 @@ describe('a rover', () => {
     expect(app.pulses()).toEqual(AT_REST);
   });
 
+  test('keeps going for a screen that is too busy to answer, for as long as it sends', async () => {
+    const app = await startRover();
+    const session = openSession(app.engine, () => {});
+    let sentCount = 0;
+    app.engine.screens.join(
+      () => new Promise(() => {}),
+      session.release,
+      () => sentCount,
+    );
+    while (sentCount < 50) {
+      sentCount++;
+      void session.call('drive.work', [{ 'left-y': 1 }]);
+      await app.clock.advance(200);
+    }
+    expect(app.pulses()).toEqual({ 1: 2000, 2: 2000 });
+    await app.clock.advance(300);
+    expect(app.pulses()).toEqual(AT_REST);
+  });
+
   test('halts within 500 ms of its screen hanging, and ignores what that had yet to send', async () => {
     const app = await startRover();
     const session = openSession(app.engine, () => {});
