@@ -9,7 +9,11 @@ export function prepareCliBuild(folder: string): BuildOptions {
   // The root package stays CommonJS for React Native's tools.
   writeFileSync(`${folder}/package.json`, '{ "type": "module" }\n');
   return {
-    entryPoints: { cli: 'src/cli/index.ts', storageThread: 'src/entry/storageThread.ts' },
+    entryPoints: {
+      cli: 'src/cli/index.ts',
+      soundProcess: 'src/entry/soundProcess.ts',
+      storageThread: 'src/entry/storageThread.ts',
+    },
     outdir: folder,
     bundle: true,
     splitting: true,

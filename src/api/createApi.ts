@@ -20,6 +20,7 @@ import { templatesApi } from './templates';
 import { showsApi } from './shows';
 import { sharingApi } from './sharing';
 import { timelineApi } from './timeline';
+import { soundsApi } from './sounds';
 import { virtualBoardApi } from './virtualBoard';
 
 /** All that a client can do and see, by area. It is made anew for each client. */
@@ -46,6 +47,7 @@ export const createApi = (engine: Engine, caller: Caller) => ({
   shows: showsApi(engine, caller),
   sharing: sharingApi(engine, caller),
   timeline: timelineApi(engine),
+  sounds: soundsApi(engine, caller),
   virtualBoard: virtualBoardApi(engine),
 });
 

@@ -51,7 +51,7 @@ interface Incoming {
 }
 
 /** A client has one file on its way in, and one on its way out. Another of either replaces it. */
-export function filesApi({ clock, files, joints, terminal }: Engine, caller: Caller) {
+export function filesApi({ clock, files, joints, sounds, terminal }: Engine, caller: Caller) {
   let incoming: Incoming | null = null;
   let incomingNumber = 0;
   let outgoing: Uint8Array[] = [];
@@ -99,6 +99,11 @@ export function filesApi({ clock, files, joints, terminal }: Engine, caller: Cal
     sendToDevice: command([InputModeSchema], (mode) =>
       terminal.sendFile(incoming ?? fail(NOT_OPEN), mode),
     ),
+    useAsSound: command([v.string()], async (sequenceId) => {
+      const file = incoming ?? fail(NOT_OPEN);
+      close();
+      return caller.undoable(await sounds.attach(sequenceId, file));
+    }),
     close: command([], close),
 
     export: command([RequestSchema], async (request) => {

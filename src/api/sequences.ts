@@ -52,6 +52,7 @@ export function sequencesApi(engine: Engine, caller: Caller) {
       name,
       stepCount: steps.length,
       keyCount: keyCountOf(sequence.tracks),
+      hasSound: sequence.sound !== undefined,
       durationMs: durationMsOf(sequence),
       jointIds,
       channels: channelsOfJoints(joints.wiring(), jointIds),

@@ -13,6 +13,7 @@ import { onShutdown } from './onShutdown';
 import { ownData } from './ownData';
 import { announce, servePage, USUAL_HTTP_PORT, type PageOptions } from './page';
 import { nodeOptionsOf, overridesOf, withRunOptions, type RunOptions } from './runOptions';
+import { SOUND_SCRIPT } from './soundScript';
 
 export interface AppOptions extends RunOptions, PageOptions {
   connect?: string;
@@ -24,7 +25,7 @@ const ENGINE_FLAGS = ['serial', 'baud', 'board', 'robot', 'template', 'allow', '
 
 async function runApp(options: AppOptions): Promise<void> {
   const { storage, shutDown } = ownData(options.data);
-  const ports = createNodePorts(nodeOptionsOf(options), storage);
+  const ports = createNodePorts(nodeOptionsOf(options), storage, SOUND_SCRIPT);
   if (options.serial === undefined) {
     const devices = await ports.serial.list();
     ports.virtualBoard.setPluggedIn(!devices.some(({ isPreferred }) => isPreferred));

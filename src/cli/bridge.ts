@@ -10,6 +10,7 @@ import { narrateBridge } from './narrateBridge';
 import { onShutdown } from './onShutdown';
 import { ownData, type Keeper } from './ownData';
 import { nodeOptionsOf, overridesOf, withRunOptions, type RunOptions } from './runOptions';
+import { SOUND_SCRIPT } from './soundScript';
 
 const HOUR_MS = 3_600_000;
 
@@ -17,7 +18,7 @@ const HOUR_MS = 3_600_000;
 function createBridge(options: RunOptions, { storage }: Keeper): Engine {
   const { settings, remote, ...others } = overridesOf(options);
   return createEngine({
-    ports: createNodePorts(nodeOptionsOf(options), storage),
+    ports: createNodePorts(nodeOptionsOf(options), storage, SOUND_SCRIPT),
     unattended: true,
     overrides: {
       ...others,

@@ -45,6 +45,8 @@ export function narrateBridge(engine: Engine, { serial, listen }: RunOptions): C
     narrate(engine.connection.matchAtom, (match) => faultLines(findMismatch(match))),
     narrate(engine.motion.faultAtom, faultLines),
     narrate(engine.servos.alarmsAtom, (alarms) => alarms),
+    narrate(engine.speaker.faultAtom, (fault) => fault ?? []),
+    narrate(engine.shows.faultAtom, (fault) => fault ?? []),
     narrate(engine.remote.serverAtom, ({ status, address }) => {
       if (status === 'off') return null;
       return status === 'listening'

@@ -29,6 +29,8 @@ import { createShows } from './shows/createShows';
 import { createBeacon } from './sharing/beacon';
 import { createSharing } from './sharing/createSharing';
 import { createLayers } from './takes/createLayers';
+import { createSounds } from './sound/createSounds';
+import { createSpeaker } from './sound/createSpeaker';
 import { createTakes } from './takes/createTakes';
 import { createPreview } from './templates/preview';
 import { createTimeline } from './timeline/createTimeline';
@@ -75,10 +77,13 @@ export function createEngine({ ports, overrides = {}, unattended, hasOwnScreen }
   const sequences = createSequences(context);
   const poses = createPoses(context, control, sequences);
   const player = createPlayer(context);
-  const preview = createPreview(context);
+  const speaker = createSpeaker(context, ports.sound);
+  player.conductWith(speaker.conductorOf);
+  const preview = createPreview(context, speaker);
   const takes = createTakes(context, sequences, control);
   const servos = createServos(context);
-  const shows = createShows(context, { player, poses, servos });
+  const timeline = createTimeline(context, sequences);
+  const shows = createShows(context, { player, poses, servos, speaker });
   const drive = createDrive(context, { player, poses, servos, shows, stop });
   const layers = createLayers(context, { sequences, player, drive });
   const lines = createLines(context, groups, servos);
@@ -182,13 +187,15 @@ export function createEngine({ ports, overrides = {}, unattended, hasOwnScreen }
     sequences,
     stepEdits: createStepEdits(context, { control, sequences, poses }),
     player,
-    timeline: createTimeline(context, sequences),
+    timeline,
     preview,
     playheads: createPlayheads(context, player, preview),
     layers,
     takes,
     servos,
     shows,
+    speaker,
+    sounds: createSounds(context, ports.sound, timeline),
     drive,
     remote,
     terminal,

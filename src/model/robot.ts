@@ -8,6 +8,7 @@ import { nameKey } from './names';
 import { ControlStateSchema, RobotSchema } from './preferences';
 import { SequenceSchema } from './sequence';
 import { ShowSchema } from './show';
+import { SoundtrackSchema } from './sound/soundtrack';
 import { StepListSchema } from './stepList';
 import { PairingSchema, PairingsSchema } from './symmetry';
 import { TracksSchema } from './timeline/track';
@@ -34,6 +35,7 @@ const StoredSequenceSchema = v.object({
   ...SequenceSchema.entries,
   steps: StepListSchema,
   tracks: v.optional(TracksSchema),
+  sound: v.optional(SoundtrackSchema),
 });
 
 /**

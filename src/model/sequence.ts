@@ -4,6 +4,7 @@ import { numberWithin, shortText, wholeNumber } from '../support/check';
 import { GaitSchema } from './gaits/gait';
 import { NAME_LENGTH } from './names';
 import { PoseSchema, type Pose } from './pose';
+import type { Soundtrack } from './sound/soundtrack';
 import type { StepList } from './stepList';
 import type { Track } from './timeline/track';
 
@@ -56,4 +57,8 @@ export const SequenceSchema = v.object({
 });
 /** As a file holds it. */
 export type PlainSequence = v.InferOutput<typeof SequenceSchema>;
-export type Sequence = Omit<PlainSequence, 'steps'> & { steps: StepList; tracks?: Track[] };
+export type Sequence = Omit<PlainSequence, 'steps'> & {
+  steps: StepList;
+  tracks?: Track[];
+  sound?: Soundtrack;
+};

@@ -4,6 +4,7 @@ import type { NetworkInfo } from './networkInfo';
 import type { Recordings } from './recordings';
 import type { Serial } from './serial';
 import type { Sharing } from './sharing';
+import type { Sound } from './sound';
 import type { Storage } from './storage';
 import type { Udp } from './udp';
 import type { VirtualBoard } from './virtualBoard';
@@ -18,6 +19,7 @@ export interface Ports {
   recordings: Recordings;
   serial: Serial;
   sharing: Sharing;
+  sound: Sound;
   storage: Storage;
   udp: Udp;
   virtualBoard: VirtualBoard;

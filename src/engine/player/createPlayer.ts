@@ -142,8 +142,10 @@ export function createPlayer(context: Context) {
   // A run must not go on playing steps that the screen no longer shows.
   atoms.sub(library.sequences.atom, () => {
     for (const [id, playback] of runs) {
-      const { steps, tracks } = find(id) ?? {};
-      if (steps !== playback.sequence.steps || tracks !== playback.sequence.tracks) playback.end();
+      const { steps, tracks, sound } = find(id) ?? {};
+      const played = playback.sequence;
+      if (steps !== played.steps || tracks !== played.tracks || sound?.id !== played.sound?.id)
+        playback.end();
     }
   });
 

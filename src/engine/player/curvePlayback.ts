@@ -9,9 +9,12 @@ import type { RunFrame, RunPlan } from './runs';
 
 /** Motion that has fallen behind its conductor gains no more than this a frame, so it never jumps. */
 const CATCH_UP_MS = 30;
+export const READY_CHECK_MS = 10;
 
 /** A clock that a run follows in place of the engine's own, such as a sound's. */
 export interface Conductor {
+  /** Until it is, the run waits at its start. */
+  isReady(): boolean;
   /** Motion sets off from here: after the lead-in, on resuming, for each pass, and at a new speed. */
   start(fromMs: number, speed: number): void;
   /** The run is paused, between passes, or has ended for whatever reason. */
@@ -81,6 +84,8 @@ export function createCurvePlayback(context: Context, setup: Setup): Playback {
       yield ok(frame);
     }
     if (leftMs > 0) yield ok({ targets: [], timeMs: 0, lastsMs: leftMs });
+    while (conductor?.isReady() === false)
+      yield ok({ targets: [], timeMs: 0, lastsMs: READY_CHECK_MS });
     backing?.onStart();
   }
 

@@ -79,7 +79,9 @@ export function createShows(context: Context, crew: Crew) {
       },
     });
     const started = (running = { show, performance });
-    return performance.follow(cuesOf(() => started.show, clock.nowMs()));
+    const begun = performance.follow(cuesOf(() => started.show, clock.nowMs()));
+    for (const { sequenceId } of [...show.acts, ...show.idles]) crew.speaker.prepare(sequenceId);
+    return begun;
   }
 
   atoms.sub(library.shows.atom, () => {

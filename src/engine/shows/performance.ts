@@ -5,6 +5,7 @@ import type { Poses } from '../library/poses/createPoses';
 import type { Player } from '../player/createPlayer';
 import type { RunEnd, RunPlan } from '../player/runs';
 import type { Servos } from '../servos/createServos';
+import type { Speaker } from '../sound/createSpeaker';
 import type { Cue, Cues } from './cues';
 import { startIdling } from './idling';
 
@@ -13,6 +14,7 @@ export interface Crew {
   player: Player;
   poses: Poses;
   servos: Servos;
+  speaker: Speaker;
 }
 
 interface Setup extends Pick<RunPlan, 'starter' | 'joints'> {

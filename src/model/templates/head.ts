@@ -15,7 +15,8 @@ import {
   spots,
   UP,
 } from '../linkage/shapes';
-import { eitherWay, toJoint, toMix, toPose, toSequence } from './template';
+import type { Speech } from '../sound/voice';
+import { eitherWay, idOfName, toJoint, toMix, toPose, toSequence } from './template';
 import type { Template, TemplateStep } from './template';
 
 const [TURN, NOD, LEAN, JAW, EYES_ACROSS, EYES_UP, LIDS] = [1, 2, 3, 4, 5, 6, 7] as const;
@@ -126,6 +127,14 @@ const syllables = (...openings: number[]): TemplateStep[] =>
     [{ [JAW]: 2 }, 120],
   ]);
 
+// prettier-ignore
+const HELLO_HOW_ARE_YOU: Speech = [
+  [null, 100, 130],
+  ['h', 80, 130], ['e', 130, 140], ['l', 110, 150], ['o', 230, 175], ['u', 160, 115], [null, 350, 130],
+  ['h', 80, 130], ['a', 170, 140], ['w', 130, 140], ['a', 220, 170], ['r', 90, 150],
+  ['y', 120, 135], ['u', 300, 105], [null, 200, 100],
+];
+
 export const HEAD: Template = {
   title: 'Animatronic head',
   summary: 'A face that looks around, blinks, smiles and talks.',
@@ -162,6 +171,12 @@ export const HEAD: Template = {
       ['Happy', 400, 600],
       ['Neutral', 600],
     ],
+    Hello: [
+      [{ ...gaze(0, 6, 6), ...face(6, 12, 20, 0) }, 400, 500],
+      ...BLINK,
+      [gaze(0, -2, -6), 700, 500],
+      ['Neutral', 600],
+    ],
     'Look around': [
       [gaze(35, 5), 900, 500],
       ...BLINK,
@@ -174,6 +189,21 @@ export const HEAD: Template = {
       [{ [EYES_ACROSS]: -12 }, 250, 500],
       [{ [EYES_ACROSS]: 0 }, 200],
     ],
+  },
+  lines: { Hello: { speech: HELLO_HOW_ARE_YOU, jawId: JAW } },
+  shows: {
+    Greeter: {
+      acts: [
+        { sequenceId: idOfName('Hello'), pauseMs: 8000 },
+        { sequenceId: idOfName('Look around'), pauseMs: 8000 },
+      ],
+      idles: [
+        { sequenceId: idOfName('Blink'), everyMs: 3000 },
+        { sequenceId: idOfName('Glance'), everyMs: 5000 },
+      ],
+      repeat: 'loop',
+      parkPoseId: idOfName('Rest'),
+    },
   },
   mixes: {
     Look: eitherWay({ [TURN]: 35, [EYES_ACROSS]: 22 }),
@@ -188,7 +218,7 @@ export const HEAD: Template = {
     'right-y': toMix('Smile'),
     'fader-1': toJoint(JAW),
     'fader-2': toJoint(LIDS),
-    'button-1': toSequence('Talk'),
+    'button-1': toSequence('Hello'),
     'button-2': toSequence('Blink'),
     'button-3': toPose('Happy'),
     'button-4': toPose('Sad'),

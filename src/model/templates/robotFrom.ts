@@ -7,10 +7,12 @@ import { anglesOfPose, poseOfAngles, pulseAtAngle } from '../linkage/angles';
 import type { Angles } from '../linkage/figure';
 import type { RobotDraft } from '../robot';
 import type { Step } from '../sequence';
+import { showOf } from '../show';
 import { StepList } from '../stepList';
 import { swapSides, type Pairing } from '../symmetry';
 import { buildWiring, listedChannels, type Wiring } from '../wiring';
 import { TEMPLATES, type TemplateName } from '.';
+import { spokenPartsOf } from './spoken';
 import { idOfName, type Template, type TemplateStep } from './template';
 
 /** The default board, and the nearest thing to it that has more channels. */
@@ -80,12 +82,15 @@ function stepOf([to, moveMs, holdMs = 0]: TemplateStep, { poses }: Template, wir
   };
 }
 
-const listOf = <Value, Fields>(named: Record<string, Value>, fieldsOf: (value: Value) => Fields) =>
+const listOf = <Value, Fields>(
+  named: Record<string, Value>,
+  fieldsOf: (value: Value, name: string) => Fields,
+) =>
   Object.entries(named).map(([name, value], createdAt) => ({
     id: idOfName(name),
     name,
     createdAt,
-    ...fieldsOf(value),
+    ...fieldsOf(value, name),
   }));
 
 export function robotFrom(name: TemplateName, board?: BoardName): Result<RobotDraft> {
@@ -99,8 +104,9 @@ export function robotFrom(name: TemplateName, board?: BoardName): Result<RobotDr
   const { walker } = template;
   const gaits = walker ? makeGaits(walker.legs, walker.gait, wiring) : ok([]);
   if (!gaits.ok) return gaits;
-  const sequences = listOf(template.sequences, (steps) => ({
+  const sequences = listOf(template.sequences, (steps, title) => ({
     steps: StepList.of(steps.map((step) => stepOf(step, template, wiring))),
+    ...(template.lines?.[title] && spokenPartsOf(title, template.lines[title], wiring)),
   }));
   const standing = anglesOfPose(
     gaits.value.find(({ gait }) => gait?.move === 'stand')?.steps.poseAfter(0) ?? {},
@@ -124,6 +130,7 @@ export function robotFrom(name: TemplateName, board?: BoardName): Result<RobotDr
       low: poseOfAngles(fromStand(low), wiring),
       high: poseOfAngles(fromStand(high), wiring),
     })),
+    shows: listOf(template.shows ?? {}, (show) => show).map(showOf),
     controls: Object.entries(template.controls).map(([id, binding]) =>
       controlOf(id as ControlId, binding),
     ),

@@ -4,6 +4,8 @@ import type { GaitSettings } from '../gaits/gait';
 import type { Leg } from '../gaits/legs';
 import type { Angles, Figure } from '../linkage/figure';
 import { mapPose } from '../pose';
+import type { Show } from '../show';
+import type { Line } from './spoken';
 
 /** Its id is its place in the list, from 1. A "Left" and a "Right" of one name are a pair. */
 export interface TemplateJoint {
@@ -35,6 +37,9 @@ export interface Template {
   poses: Record<string, Angles>;
   /** The first shows it off, unless it walks. */
   sequences: Record<string, TemplateStep[]>;
+  /** By the name of the sequence. */
+  lines?: Record<string, Line>;
+  shows?: Record<string, Partial<Show>>;
   /** The two extremes of each. A walker's count from Stand. */
   mixes: Record<string, [low: Angles, high: Angles]>;
   /** What the Drive tab holds. */

@@ -2,6 +2,7 @@ import { check, numberWithin } from '../../support/check';
 import { mixedPose, SWING } from '../mix';
 import type { Pose } from '../pose';
 import type { Sequence } from '../sequence';
+import { endMsOf } from '../sound/soundtrack';
 import { poseOf, resolvePose, type Wiring } from '../wiring';
 import { valueBetween, type KeyList } from './keyList';
 import { findMix, sharesOfLane, type Stage } from './lanes';
@@ -9,7 +10,7 @@ import { firstPoseOf, stepCurveOf } from './stepCurve';
 import { withTracks } from './track';
 
 /** The part of a sequence that says how it moves. A track overrides the steps for its joint. */
-export type Score = Pick<Sequence, 'steps' | 'tracks' | 'isAnimation'>;
+export type Score = Pick<Sequence, 'steps' | 'tracks' | 'isAnimation' | 'sound'>;
 
 /** Where the joints are at every moment of one pass. */
 export interface Curve {
@@ -21,13 +22,14 @@ export interface Curve {
 }
 
 /** A curve keeps its time, and is sampled as often as the board allows. Steps are never skipped. */
-export const playsAsCurve = ({ tracks, isAnimation }: Score): boolean =>
-  isAnimation === true || (tracks?.length ?? 0) > 0;
+export const playsAsCurve = ({ tracks, isAnimation, sound }: Score): boolean =>
+  isAnimation === true || sound !== undefined || (tracks?.length ?? 0) > 0;
 
-export const isEmpty = ({ steps, tracks }: Score): boolean => !steps.length && !tracks?.length;
+export const isEmpty = ({ steps, tracks, sound }: Score): boolean =>
+  !sound && !steps.length && !tracks?.length;
 
-export const durationMsOf = ({ steps, tracks = [] }: Score): number =>
-  Math.max(steps.durationMs, ...tracks.map(({ keys }) => keys.endMs));
+export const durationMsOf = ({ steps, tracks = [], sound }: Score): number =>
+  Math.max(steps.durationMs, sound ? endMsOf(sound) : 0, ...tracks.map(({ keys }) => keys.endMs));
 
 /** In order. */
 export function jointIdsOf({ steps, tracks = [] }: Score, stage: Stage): number[] {

@@ -12,6 +12,7 @@ import { createAndroidUdp } from './network/createAndroidUdp';
 import { watchRoute } from './network/watchRoute';
 import { createAndroidSerial } from './serial/createAndroidSerial';
 import NativeSharing from './specs/NativeSharing';
+import { createAndroidSound } from './sound';
 import { createAndroidStorage } from './storage';
 
 /** Call it once for a process: the native modules have one alarm and one service. */
@@ -28,6 +29,7 @@ export function createAndroidPorts(): Ports {
     networkInfo: { getAddress: async () => (await route.read()).address, onChange: route.onChange },
     recordings: androidRecordings,
     sharing: createAndroidSharing(NativeSharing),
+    sound: createAndroidSound(clock),
     storage: createAndroidStorage(),
     udp,
   };

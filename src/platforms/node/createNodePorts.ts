@@ -7,6 +7,7 @@ import { createRecordings } from './recordings';
 import { createNodeSerial } from './serial/createNodeSerial';
 import { createNodeSharing } from './sharing';
 import { createNodeBeacon, createNodeUdp } from './udp';
+import { createNodeSound } from './sound/createNodeSound';
 
 export interface NodeOptions {
   /** Null for the virtual board. Left out, any USB serial port is offered. */
@@ -18,6 +19,7 @@ export interface NodeOptions {
 export function createNodePorts(
   { serialPath, listenHost, dataFolder }: NodeOptions,
   storage: Storage,
+  soundScript: URL,
 ): Ports {
   const clock = createNodeClock();
   return {
@@ -29,6 +31,7 @@ export function createNodePorts(
     networkInfo: createNodeNetworkInfo(listenHost),
     recordings: createRecordings(dataFolder),
     sharing: createNodeSharing(dataFolder, listenHost),
+    sound: createNodeSound(soundScript, clock),
     storage,
     udp: createNodeUdp(listenHost),
   };

@@ -24,11 +24,13 @@ export function formatTime(timeMs: number): string {
   return minutes === 0 ? `${seconds} s` : `${minutes}:${seconds.padStart(4, '0')}`;
 }
 
-export function describeSteps({ stepCount, keyCount, durationMs, channels }: Summary): string {
-  if (stepCount + keyCount === 0) return 'No steps yet';
+export function describeSteps(sequence: Summary): string {
+  const { stepCount, keyCount, hasSound, durationMs, channels } = sequence;
+  if (stepCount + keyCount === 0 && !hasSound) return 'No steps yet';
   const parts = [
     ...(stepCount > 0 ? [countOf(stepCount, 'step')] : []),
     ...(keyCount > 0 ? [countOf(keyCount, 'key')] : []),
+    ...(hasSound ? ['sound'] : []),
     formatTime(durationMs),
   ];
   return (channels.length > 0 ? [...parts, listChannels(channels)] : parts).join(' · ');

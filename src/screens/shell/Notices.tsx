@@ -26,6 +26,7 @@ export function Notices(): ReactElement {
       <SetAside />
       <InterruptedNotice />
       <ShowNotices />
+      <SoundFault />
       <StrayServos />
       <TakeNotice />
       <PowerHint />
@@ -62,6 +63,13 @@ function StrayServos(): ReactElement | null {
 function ConnectionFault(): ReactElement | null {
   const { errorMessage } = useTopic('connection.session');
   return errorMessage === null ? null : <Banner tone="danger" message={errorMessage} />;
+}
+
+function SoundFault(): ReactElement | null {
+  const { sounds } = useApi();
+  const fault = useTopic('sounds.fault');
+  if (fault === null) return null;
+  return <Banner tone="warning" message={`${fault}.`} onDismiss={() => sounds.dismissFault()} />;
 }
 
 function FailedSave(): ReactElement | null {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { xOf } from '../../model/timeline/view';
 import { PlainView, Text } from '../../ui';
+import { SoundLane } from '../sound/SoundLane';
 import { useTopicFor } from '../useApi';
 import { get, type Desk, type DeskProps } from './desk';
 import { frameStyles } from './LaneFrame';
@@ -43,6 +44,7 @@ function FixedRows({ isRecording, ...props }: DeskProps & { isRecording: boolean
   return (
     <View style={styles.fixed}>
       <Ruler {...props} view={view} disabled={isRecording} />
+      <SoundLane {...props} view={view} disabled={isRecording} />
     </View>
   );
 }

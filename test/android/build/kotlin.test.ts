@@ -1,4 +1,5 @@
 import { basename } from 'node:path';
+import { pathToFileURL } from 'node:url';
 import { serveGuests } from '../../../src/api/serveClient';
 import { createEngine } from '../../../src/engine/createEngine';
 import { createAndroidSharing } from '../../../src/platforms/android/network/createAndroidSharing';
@@ -44,6 +45,7 @@ describeWithProgram('kotlinc', 'the Kotlin that needs only the JVM', () => {
         ...createNodePorts(
           { serialPath: board.path, listenHost: APP_HOST, dataFolder },
           createMemoryStorage(),
+          pathToFileURL('dist/soundProcess.js'),
         ),
         sharing: createAndroidSharing((await createJvmSharing(dataFolder)) as never),
       },

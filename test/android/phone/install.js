@@ -20,6 +20,7 @@ jest.mock('react-native/Libraries/BatchedBridge/NativeModules', () => {
     'NativeFiles',
     'NativeNetworks',
     'NativeSharing',
+    'NativeSound',
     'NativeUdp',
     'NativeUsbSerial',
     'NativeWorkService',

@@ -4,6 +4,7 @@ import { nativeEvent } from './nativeEvent';
 import { scriptNetwork } from './network';
 import { scriptService } from './service';
 import { scriptSharing } from './sharing';
+import { scriptSound } from './sound';
 import { scriptUsb } from './usb';
 
 /** The native modules that need no disk. They use nothing of Node, so they run on Hermes too. */
@@ -21,6 +22,7 @@ export function scriptSystem(clock: Pick<Clock, 'nowMs' | 'at'>, onFrontChange: 
   const sharing = scriptSharing();
   const { network, udp, networks } = scriptNetwork();
   const { gamepad, keyboard, module: controllers } = scriptControllers();
+  const sound = scriptSound(clock);
 
   const system = {
     appState: 'active',
@@ -32,6 +34,7 @@ export function scriptSystem(clock: Pick<Clock, 'nowMs' | 'at'>, onFrontChange: 
     keyboard,
     service: service.service,
     sharing: sharing.sharing,
+    speaker: sound.speaker,
     clipboard: '',
     keepsScreenOn: false,
     permissionRequests: [],
@@ -48,6 +51,7 @@ export function scriptSystem(clock: Pick<Clock, 'nowMs' | 'at'>, onFrontChange: 
       NativeControllers: controllers,
       NativeNetworks: networks,
       NativeSharing: sharing.module,
+      NativeSound: sound.module,
       NativeUdp: udp,
       NativeUsbSerial: usb.module,
       NativeWorkService: service.module,

@@ -4,6 +4,7 @@ import { describeClockContract } from '../../contracts/clock';
 import { describeNetworkInfoContract } from '../../contracts/networkInfo';
 import { describeRecordingsContract } from '../../contracts/recordings';
 import { describeSerialContract, MOVE } from '../../contracts/serial';
+import { describeSoundContract } from '../../contracts/sound';
 import { describeStorageContract } from '../../contracts/storage';
 import { describeUdpContract } from '../../contracts/udp';
 import { createPhone } from '../phone';
@@ -43,6 +44,11 @@ describeSerialContract('Android', () => {
     },
     tick: () => phone.advance(250),
   };
+});
+
+describeSoundContract('Android', () => {
+  const { phone, ports } = setUp();
+  return { sound: ports.sound, clock: ports.clock, tick: () => phone.advance(50) };
 });
 
 describeStorageContract('Android', () => {

@@ -149,6 +149,7 @@ test('motion follows a conductor whose clock is off, and tells it of every start
   let started = { fromMs: 0, atMs: 0 };
   const positionMs = () => started.fromMs + 1.01 * (clock.nowMs() - started.atMs);
   engine.player.conductWith(() => ({
+    isReady: () => true,
     positionMs,
     start(fromMs, speed) {
       started = { fromMs, atMs: clock.nowMs() };

@@ -16,6 +16,7 @@ import type { Datagram, Peer, UdpListener } from '../../../src/ports/udp';
 import { createFakeClock } from './fakeClock';
 import { createSimulatedSerial } from './simulatedSerial';
 import { createSimulatedSharing } from './simulatedSharing';
+import { createSimulatedSound } from './simulatedSound';
 
 export const SCRIPT: Peer = { host: '192.168.1.20', port: 50_000 };
 export const PHONE: NetworkAddress = { host: '192.168.1.5', prefixLength: 24, others: [] };
@@ -124,6 +125,7 @@ export async function startSimulatedApp(options: Options = {}) {
   network.busyPorts.push(...busyPorts);
   const { network: beacon, ports: beaconPorts } = createSimulatedNetwork(clock.nowMs);
   const { sharing, listener } = createSimulatedSharing(clock);
+  const { sound, speaker } = createSimulatedSound(clock);
   const background = {
     reports: [] as Activity[],
     tap: (action: BackgroundAction): unknown => action,
@@ -134,6 +136,7 @@ export async function startSimulatedApp(options: Options = {}) {
     sharing,
     ...withVirtualBoard(givenSerial ?? serial, clock, { pluggedIn: false }),
     clock,
+    sound,
     storage,
     recordings: {} as Ports['recordings'],
     background: {
@@ -159,6 +162,7 @@ export async function startSimulatedApp(options: Options = {}) {
     beacon,
     listener,
     background,
+    speaker,
     started,
     read: <Value>(atom: Atom<Value>) => engine.atoms.get(atom),
     errors: () =>

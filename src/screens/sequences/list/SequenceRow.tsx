@@ -9,7 +9,8 @@ import { useTransport } from '../playback/useTransport';
 import { describeExcluded, describeSteps } from '../sequenceWords';
 
 export function SequenceRow({ sequence }: { sequence: Summary }): ReactElement {
-  const { id, name, stepCount, keyCount, excluded } = sequence;
+  const { id, name, stepCount, keyCount, hasSound, excluded } = sequence;
+  const isOnTimeline = keyCount > 0 || hasSound;
   const navigation = useAppNavigation();
   const { status, loops, speed, slowedBy, endedAt, playButton, end } = useTransport(id);
   const recording = useTopic('sequences.take', (take) => take?.sequenceId === id);
@@ -30,14 +31,14 @@ export function SequenceRow({ sequence }: { sequence: Summary }): ReactElement {
         {...playButton}
         label={`${playButton.label} ${name}`}
         variant={status ? 'primary' : 'secondary'}
-        disabled={playButton.disabled || stepCount + keyCount === 0 || !!excluded}
+        disabled={playButton.disabled || (stepCount === 0 && !isOnTimeline) || !!excluded}
       />
     </>
   );
   return (
     <ShelfRow
       {...{ name, tags, trailing }}
-      onPress={() => navigation.navigate(keyCount > 0 ? 'Timeline' : 'Sequence', { id })}
+      onPress={() => navigation.navigate(isOnTimeline ? 'Timeline' : 'Sequence', { id })}
     >
       <Text variant="note">{describeSteps(sequence)}</Text>
       {excluded && (

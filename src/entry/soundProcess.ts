@@ -1,0 +1,3 @@
+import { serveSound } from '../platforms/node/sound/serveSound';
+
+serveSound();

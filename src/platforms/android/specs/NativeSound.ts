@@ -1,0 +1,22 @@
+import { TurboModuleRegistry, type CodegenTypes, type TurboModule } from 'react-native';
+
+/** `atMs` counts on from the `nowMs` that `play` was given. */
+export type Progress = { voice: number; positionMs: number; atMs: number };
+
+export type Ending = { voice: number; fault: string | null };
+
+/** Rejections carry the system's words. */
+export interface Spec extends TurboModule {
+  has(id: string): Promise<boolean>;
+  append(base64: string, isFirst: boolean): Promise<void>;
+  decode(id: string, maxMinutes: number): Promise<void>;
+  readLevels(id: string): Promise<string>;
+  /** This and `stop` only enqueue. They return a value so as not to wait behind a save. */
+  play(voice: number, id: string, fromMs: number, speed: number, nowMs: number): boolean;
+  stop(voice: number): boolean;
+  isMuted(): Promise<boolean>;
+  readonly onProgress: CodegenTypes.EventEmitter<Progress>;
+  readonly onEnded: CodegenTypes.EventEmitter<Ending>;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>('NativeSound');
