@@ -48,6 +48,7 @@ export const createApi = (engine: Engine, caller: Caller) => ({
   sharing: sharingApi(engine, caller),
   timeline: timelineApi(engine),
   sounds: soundsApi(engine, caller),
+  timeline: timelineApi(engine, caller),
   virtualBoard: virtualBoardApi(engine),
 });
 

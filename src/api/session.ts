@@ -43,9 +43,10 @@ export function openSession(engine: Engine, deliver: Deliver, guest?: Guest): Se
     if (!command) return refuse('there is no such command');
     if (engine.atoms.get(engine.startupAtom).phase !== 'ready') return refuse('it has not started');
     const args = check(command.args, given);
-    engine.screens.noteUse(caller);
+    if (!args.ok) return args;
     try {
-      return args.ok ? (((await command.run(...args.value)) as Result | undefined) ?? DONE) : args;
+      const done = await engine.screens.onBehalfOf(caller, () => command.run(...args.value));
+      return (done as Result | undefined) ?? DONE;
     } catch (error) {
       return refuse(messageOf(error));
     }

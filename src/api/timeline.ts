@@ -24,6 +24,7 @@ import { traitsOf } from '../model/timeline/lanes';
 import { keyCountOf, LaneIdSchema, type LaneId, type Track } from '../model/timeline/track';
 import { steerableChannels } from '../model/wiring';
 import { ok, refuse } from '../support/result';
+import type { Caller } from './caller';
 import { command, Id, topic, topicFor } from './define';
 
 export type { Edited } from '../engine/timeline/createTimeline';
@@ -36,7 +37,7 @@ const PLAYING_EVERY_MS = 40;
 const ARMED_EVERY_MS = 100;
 const MOST_ARMED = 1000;
 
-export function timelineApi(engine: Engine) {
+export function timelineApi(engine: Engine, caller: Caller) {
   const { atoms, control, joints, layers, library, playheads, sequences, timeline } = engine;
   const on = [library.sequences.atom, library.mixes.atom, joints.wiringAtom];
   const copiedAtom = atom<Track[]>([]);
@@ -195,7 +196,9 @@ export function timelineApi(engine: Engine) {
         return started;
       },
     ),
-    perform: command([LaneIdSchema, v.pipe(v.number(), v.finite())], layers.perform),
+    perform: command([LaneIdSchema, v.pipe(v.number(), v.finite())], (lane, value) =>
+      layers.perform(lane, value, caller.input),
+    ),
     finishTake: command([], layers.finish),
   };
 }

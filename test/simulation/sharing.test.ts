@@ -172,6 +172,27 @@ describe('a link that falls silent', () => {
     expect(app.line.take().at(-1)).toMatch(/^#6P1485T/);
   });
 
+  it("stops its wheel though the phone's screen has since gone dark", async () => {
+    const computer = await visit();
+    app.engine.library.control.update({ live: true });
+    await settle(drives.slider(computer.api), 2000);
+    await openPage(app).api.drive.dropController(null);
+
+    computer.goDown();
+    await app.clock.advance(505);
+    expect(app.line.take().at(-1)).toMatch(/^#6P1485T/);
+  });
+
+  it('stops a wheel that it was performing in a take', async () => {
+    const { api, goDown } = await visit();
+    await settle(api.timeline.record(app.addSequence('Take', []), [6], null));
+    await settle(api.timeline.perform(6, 1800), 2000);
+
+    goDown();
+    await app.clock.advance(505);
+    expect(app.line.take()).toEqual(['#6P1800T100', '#6P1485T100']);
+  });
+
   it('replays nothing when it comes back', async () => {
     const computer = await visit();
     app.engine.library.control.update({ live: true });

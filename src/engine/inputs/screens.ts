@@ -22,14 +22,19 @@ interface Viewer {
 export type Screens = ReturnType<typeof createScreens>;
 
 /** Ends what the screens started, once none is left on which to press Stop. */
-export function createScreens({ clock, atoms, motion }: Context, hasOwnScreen = false) {
+export function createScreens({ clock, atoms, motion, runs }: Context, hasOwnScreen = false) {
   const viewersAtom = atom<Viewer[]>([]);
   const present = new Set<object>();
   let lastUsed: Viewer | undefined;
+  let commanding: Viewer | undefined;
   const release = createDeferred(clock, GRACE_MS, () => {
     // A phone's own screen never goes. But one that is worked from a computer is out of reach.
     if (!hasOwnScreen || lastUsed?.guest) motion.releaseScreens();
   });
+
+  const noteMotion = (): void => void (lastUsed = commanding ?? lastUsed);
+  motion.events.on('accepted', noteMotion);
+  atoms.sub(runs.playingAtom, noteMotion);
 
   return {
     viewersAtom,
@@ -37,7 +42,16 @@ export function createScreens({ clock, atoms, motion }: Context, hasOwnScreen = 
       atoms.set(viewersAtom, (all) => [...all, viewer]);
       return () => atoms.set(viewersAtom, (all) => all.filter((one) => one !== viewer));
     },
-    noteUse: (viewer: Viewer): void => void (lastUsed = viewer),
+    /** A phone's screen gives commands with nobody there, so it takes charge only by moving something. */
+    onBehalfOf<Value>(viewer: Viewer, command: () => Value): Value {
+      if (viewer.guest) lastUsed = viewer;
+      commanding = viewer;
+      try {
+        return command();
+      } finally {
+        commanding = undefined;
+      }
+    },
     /** A robot that has left a computer's range must not roll on, even if a slider set it going. */
     noteSilent(viewer: Viewer): void {
       if (viewer.guest && viewer === lastUsed) [SCREENS, SLIDERS].forEach(motion.releaseWheels);

@@ -16,6 +16,7 @@ import { stageOf, type Context } from '../context';
 import type { Drive } from '../drive/createDrive';
 import type { Sequences } from '../library/sequences/createSequences';
 import { LONGEST_SAMPLE_MS } from '../motion/measured';
+import type { Input } from '../motion/inputs';
 import type { Player } from '../player/createPlayer';
 import { keysOf } from '../timeline/laneKeys';
 import { createDeferred } from '../timing/throttle';
@@ -37,7 +38,7 @@ interface Features {
 
 /** Records some of a sequence's lanes, from any input, while the others play. */
 export function createLayers(context: Context, { sequences, player, drive }: Features) {
-  const { clock, atoms, log, library, motion } = context;
+  const { clock, atoms, log, library, joints, motion } = context;
   const stateAtom = atom<LayerState | null>(null);
   /** Of the last take that got past its count-in. */
   const keptAtom = atom({ number: 0, keyCount: 0 });
@@ -110,6 +111,9 @@ export function createLayers(context: Context, { sequences, player, drive }: Fea
     open?.take.note({ move: { targets, timeMs: 0 }, atMs: clock.nowMs() }),
   );
 
+  // What is written from now on would be read with the old trims and channels.
+  atoms.sub(joints.wiringAtom, finish);
+
   function canRecord(lane: LaneId): boolean {
     const stage = stageOf(context);
     return typeof lane === 'string'
@@ -123,8 +127,8 @@ export function createLayers(context: Context, { sequences, player, drive }: Fea
     /** Of the armed lanes, in their order. */
     values: (): number[] => open?.take.values() ?? [],
     /** A slider's last move may come just after the take has ended. */
-    perform: (lane: LaneId, value: number): Result =>
-      isBacked ? open!.take.perform(lane, value) : DONE,
+    perform: (lane: LaneId, value: number, screen?: Input): Result =>
+      isBacked ? open!.take.perform(lane, value, screen) : DONE,
     /** However else a take ends, it is kept too. */
     finish,
 

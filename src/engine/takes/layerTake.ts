@@ -30,7 +30,8 @@ export function createLayerTake(
 ) {
   const { clock, motion } = context;
   const stage = stageOf(context);
-  const sliders: Input = { parent: SCREENS, stream: { isSteered: true } };
+  /** Each screen's, so that they are released with it. */
+  const slidersOf = new Map<Input, Input>();
   /** The engine's time at which the sequence's is 0. */
   let zeroAtMs = clock.nowMs() + COUNT_IN_MS - span.fromMs;
   const nowMs = (): number => clock.nowMs() - zeroAtMs;
@@ -71,8 +72,10 @@ export function createLayerTake(
       if (Math.abs(nowMs() - playheadMs) > WAVER_MS) zeroAtMs = clock.nowMs() - playheadMs;
     },
     /** For the take's own sliders, which follow a finger as closely as the board can. */
-    perform(lane: LaneId, value: number): Result {
+    perform(lane: LaneId, value: number, screen: Input = SCREENS): Result {
       if (!recorders.has(lane)) return refuse('that lane is not armed');
+      const sliders = slidersOf.get(screen) ?? { parent: screen, stream: { isSteered: true } };
+      slidersOf.set(screen, sliders);
       if (typeof lane === 'string') return drive.mixes.set(lane, value, { input: sliders });
       const targets = targetsOf({ [lane]: value }, stage.wiring);
       const timeMs = leastBeatMs(targets, { ...stage, wireMs: motion.wireTimeMs });
@@ -100,7 +103,7 @@ export function createLayerTake(
     },
     close(): void {
       backing.close();
-      motion.releaseWheels(sliders);
+      slidersOf.forEach(motion.releaseWheels);
     },
   };
 }
