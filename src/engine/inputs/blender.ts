@@ -1,6 +1,6 @@
 import { leastGlideMs } from '../../model/board';
 import type { Target } from '../../model/pose';
-import { isContinuous, resolvePose } from '../../model/wiring';
+import { AS_SHOWN, isContinuous, resolveTargets } from '../../model/wiring';
 import { DONE, ok, refuse, type Refusal, type Result } from '../../support/result';
 import { NO_DEVICE } from '../connection/createConnection';
 import type { Context } from '../context';
@@ -10,8 +10,8 @@ import { UNHURRIED_MS } from '../player/goToPose';
 /** Blender's way to the robot: the engine itself, or an api client. */
 export interface BlenderLink {
   /**
-   * Takes microseconds by servo ID, and gives why any of them was left out. A refusal means that live
-   * mode is over, and holds until `end`.
+   * Takes the wire's microseconds by servo ID, as an imported animation does, and gives why any of
+   * them was left out. A refusal means that live mode is over, and holds until `end`.
    */
   move(positions: Record<string, number>): Result<string[]> | Promise<Result<string[]>>;
   /** Blender has gone. The next move starts afresh. */
@@ -63,7 +63,11 @@ export function createBlenderLink({ clock, joints, connection, motion }: Context
       if (over) return over;
       const wiring = joints.wiring();
       const resolved = Object.entries(positions).map(([id, pulseUs]) =>
-        resolvePose(wiring, { [Number(id) + wiring.profile.channels.min]: pulseUs }),
+        resolveTargets(
+          wiring,
+          [{ channel: Number(id) + wiring.profile.channels.min, pulseUs }],
+          AS_SHOWN,
+        ),
       );
       const targets = resolved.flatMap((one) => (one.ok ? one.value.slice(0, 1) : []));
       const sent = send(targets, (input ??= open()));

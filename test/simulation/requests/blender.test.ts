@@ -17,10 +17,17 @@ test('a joint is led in when Blender takes it, and then follows at once', async 
   await move({ 0: 2000, 1: 1400 });
   await move({ 0: 2010 }, 1000);
   await move({ 0: 2020 });
-  expect(line.take()).toEqual(['#1P2000#2P1620T1000', '#1P2010T600', '#1P2020T100']);
+  expect(line.take()).toEqual(['#1P2000#2P1400T1000', '#1P2010T600', '#1P2020T100']);
   await outcome('SET Elbow=0');
   await move({ 0: 2030, 1: 1410 });
-  expect(line.take()).toEqual(['#1P2030T1000', '#2P1610T100']);
+  expect(line.take()).toEqual(['#1P2030T1000', '#2P1410T100']);
+});
+
+test('ID 0 is the first channel, as in an imported animation, whichever joint is on it', async () => {
+  const { engine, move, line } = await startBlender();
+  engine.joints.save({ ...engine.joints.wiring().jointOf(1), channel: 9 });
+  await move({ 0: 2000 });
+  expect(line.take()).toEqual(['#1P2000T1000']);
 });
 
 test('a position that is not allowed is left out, and the others go on', async () => {
