@@ -23,13 +23,13 @@ import { isWithin } from '../../support/check';
 import { PAGE_LENGTH } from '../../support/pagedList';
 import type { Work } from '../../support/work';
 import { nextCreatedAt } from '../library/documents/records';
-import { SETUP_PARTS } from './setup';
+import { planItems, withNewIds, type NewIds } from './newIds';
 
 /** A file that has been read. Its name is given to a sequence that it leaves unnamed. */
 export type ReadFile = FileContents & { fileName: string };
 
 /** What a file adds to a robot. Nothing that is there is replaced. */
-export type Additions = RobotParts & { notices: string[] };
+export type Additions = RobotParts & { notices: string[]; newIds: NewIds };
 
 export const titleOf = ({ fileName }: ReadFile): string => fileName.replace(/\.[^.]*$/, '').trim();
 
@@ -43,8 +43,8 @@ function createIdClaimer(present: readonly { id: string }[]): (wanted: string) =
   };
 }
 
-function* movesAlike(one: Sequence, other: Sequence | undefined): Work<boolean> {
-  if (one.steps.length !== other?.steps.length) return false;
+function* movesAlike(one: Sequence, other: Sequence): Work<boolean> {
+  if (one.steps.length !== other.steps.length) return false;
   const { id, name, createdAt } = other;
   const otherTexts = writeJson(other);
   for (const text of writeJson(
@@ -54,6 +54,14 @@ function* movesAlike(one: Sequence, other: Sequence | undefined): Work<boolean> 
     yield;
   }
   return true;
+}
+
+/** An earlier import may have given the name a number. */
+const stemOf = ({ name }: Sequence): string => nameKey(name).replace(/ \(\d+\)$/, '');
+
+function* findAlike(one: Sequence, present: readonly Sequence[]): Work<Sequence | undefined> {
+  for (const other of present) if (yield* movesAlike(one, other)) return other;
+  return undefined;
 }
 
 /** Other programs' files hold the wire's values, which must come out on the wire as they went in. */
@@ -90,17 +98,6 @@ export function newCommands(
     .map((command) => ({ ...command, id: claimId(command.id) }));
 }
 
-/** Those whose ids are new, under names that are free. */
-function newItems(present: readonly object[], given: readonly object[] = []): object[] {
-  const presentIds = new Set(present.map(idOf));
-  const claimName = createNameClaimer(
-    present.map((one) => ({ name: 'name' in one ? String(one.name) : '' })),
-  );
-  return given
-    .filter((one) => !presentIds.has(idOf(one)))
-    .map((one) => ('name' in one ? { ...one, name: claimName(String(one.name)) } : one));
-}
-
 /** The file's poses that this robot has with other values. A step linked to one would take those. */
 function findClashingPoses({ poses }: Robot, file: ReadFile): Set<string> {
   const given = new Map(file.rig?.poses.map(({ id, values }) => [id, values]));
@@ -114,7 +111,14 @@ export function* planAdditions(
   wiring: Wiring,
   nowMs: number,
 ): Work<Additions> {
-  const presentByName = new Map(present.sequences.map((one) => [nameKey(one.name), one]));
+  const namesakes = new Map<string, Sequence[]>();
+  for (const one of present.sequences) {
+    for (const key of new Set([nameKey(one.name), stemOf(one)]))
+      namesakes.set(key, [...(namesakes.get(key) ?? []), one]);
+  }
+  const newIds: NewIds = { pose: new Map(), mix: new Map(), sequence: new Map(), show: new Map() };
+  const poses = planItems(present.poses, file.rig?.poses, newIds.pose);
+  const mixes = planItems(present.mixes, file.rig?.mixes, newIds.mix);
   const claimName = createNameClaimer(present.sequences);
   const claimId = createIdClaimer(present.sequences);
   const firstAtMs = nextCreatedAt(present.sequences, nowMs);
@@ -128,6 +132,7 @@ export function* planAdditions(
       id: '',
       createdAt: firstAtMs + index,
       ...one,
+      ...(one.tracks && { tracks: one.tracks.map((track) => withNewIds.track(track, newIds)) }),
       name: one.name || titleOf(file) || 'Imported',
       steps:
         file.rig && !file.rig.converted
@@ -135,7 +140,10 @@ export function* planAdditions(
           : yield* fromWire(one.steps, wiring),
     };
     const wanted = quoteName(given.name);
-    if (yield* movesAlike(given, presentByName.get(nameKey(given.name)))) {
+    const alike = yield* findAlike(given, namesakes.get(nameKey(given.name)) ?? []);
+    const id = alike?.id ?? claimId(given.id);
+    newIds.sequence.set(given.id, id);
+    if (alike) {
       notices.push(`${wanted} is here already, and is skipped.`);
       continue;
     }
@@ -144,16 +152,15 @@ export function* planAdditions(
       const cause = given.name.length > NAME_LENGTH ? 'too long' : 'taken';
       notices.push(`The name ${wanted} is ${cause}, so the new sequence is ${quoteName(name)}.`);
     }
-    sequences.push({ ...given, id: claimId(given.id), name });
+    sequences.push({ ...given, id, name });
   }
   notices.push(...file.notices);
   for (const { channel } of file.channels.filter(({ name }) => name.length > JOINT_NAME_LENGTH)) {
     notices.push(`Channel ${channel}: the name is cut to ${JOINT_NAME_LENGTH} characters.`);
   }
-  const parts = byPart((name) =>
-    SETUP_PARTS.includes(name) ? [] : newItems(present[name], file.rig?.[name]),
-  );
-  return { ...(parts as RobotParts), sequences, notices };
+  const givenShows = file.rig?.shows.map((show) => withNewIds.show(show, newIds));
+  const shows = planItems(present.shows, givenShows, newIds.show);
+  return { ...byPart(() => []), poses, mixes, sequences, shows, notices, newIds };
 }
 
 export const withAdditions = (robot: Robot, added: Additions): Robot => ({

@@ -23,6 +23,7 @@ import {
   type ReadFile,
 } from './additions';
 import { describeDeviceChange, describeSetupChange, type SetupChange } from './describeSetup';
+import { withNewIds } from './newIds';
 import { isBare, mergeDevice, mergeSetup, wiringOf } from './setup';
 
 /** What is null has not been chosen yet. */
@@ -103,8 +104,14 @@ export function* planImport(
   const changesSetup = withSetup && setupChanges.length > 0;
   const setUp = asNewRobot || changesSetup ? merged : before;
   const added = yield* planAdditions(base, file, wiringOf(setUp), nowMs);
+  const controls =
+    setUp.controls === before.controls
+      ? before.controls
+      : setUp.controls.map((control) => withNewIds.control(control, added.newIds));
   const after =
-    asNewRobot && wholeRobot ? robotOf({ ...wholeRobot, name }) : withAdditions(setUp, added);
+    asNewRobot && wholeRobot
+      ? robotOf({ ...wholeRobot, name })
+      : withAdditions({ ...setUp, controls }, added);
 
   const present = deviceOf(library);
   const offered = mergeDevice(present, file.rig?.device);

@@ -9,7 +9,7 @@ import { mapRange } from '../../model/scale';
 import { buildWiring, storableUs, type Wiring } from '../../model/wiring';
 
 /** What a file may replace, along with the board. The other parts are only ever added to. */
-export const SETUP_PARTS: readonly PartName[] = ['joints', 'groups', 'pairings', 'controls'];
+const SETUP_PARTS: readonly PartName[] = ['joints', 'groups', 'pairings', 'controls'];
 
 export const wiringOf = ({ board, joints, unit }: Robot): Wiring =>
   buildWiring(BOARD_PROFILES[board], joints, [], unit);
