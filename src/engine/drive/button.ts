@@ -1,7 +1,7 @@
 import type { Job } from '../../model/controls';
 import { DONE, refuse, type Result } from '../../support/result';
+import type { Context } from '../context';
 import type { Poses } from '../library/poses/createPoses';
-import type { Motion } from '../motion/createMotion';
 import type { Input } from '../motion/inputs';
 import type { Player } from '../player/createPlayer';
 import type { Servos } from '../servos/createServos';
@@ -20,7 +20,11 @@ export interface Actions {
 
 const rootOf = (input: Input): Input => (input.parent ? rootOf(input.parent) : input);
 
-export function createButton(motion: Motion, actions: Actions, job: Job | 'stop'): Worker {
+export function createButton(
+  { library, motion }: Context,
+  actions: Actions,
+  job: Job | 'stop',
+): Worker {
   let isPressed = false;
   /** The starter of what lasts only while the button is held. */
   let press: Input | null = null;
@@ -35,6 +39,8 @@ export function createButton(motion: Motion, actions: Actions, job: Job | 'stop'
         return actions.player.play(job.id, {
           starter: press ?? starter,
           passes: press ? Infinity : 1,
+          speed: library.sequences.find(job.id)?.speed,
+          takesOver: true,
         });
       case 'pose':
         return actions.poses.goTo(job.id, { starter });

@@ -22,11 +22,11 @@ export function createDrive(context: Context, actions: Actions) {
 
   function hire(control: Control, onLost: () => void): Worker | null {
     const { id, job } = control;
-    if (id === 'stop') return createButton(context.motion, actions, id);
+    if (id === 'stop') return createButton(context, actions, id);
     if (job?.kind === 'gaits') return walker.axis(control, job, onLost);
     if (job?.kind === 'joint' || job?.kind === 'mix')
       return createAxis({ mixer, dials }, control, job, onLost);
-    return job && createButton(context.motion, actions, job);
+    return job && createButton(context, actions, job);
   }
 
   return {
@@ -34,7 +34,7 @@ export function createDrive(context: Context, actions: Actions) {
     /** The owner of every joint that a control or a mix is moving. */
     input: mixer.input,
     controls,
-    mixes: { ...createMixes(context, dials), divert: dials.divert },
+    mixes: { ...createMixes(context, dials, controls), divert: dials.divert },
     sources: createSources(context, controls, holds),
     gait: walker.gait,
   };

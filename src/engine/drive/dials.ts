@@ -57,6 +57,7 @@ function createDial(
     jointIds: diversion ? [] : shares.map(({ jointId }) => jointId),
     offsetsUs: [],
     restsUs: [],
+    originsUs: shares.map(({ originUs }) => originUs),
     advance(elapsedMs) {
       const turned = hand!.turn(value, elapsedMs);
       if (turned === null) return false;
@@ -68,8 +69,11 @@ function createDial(
     onLost: () => passTo(null),
   };
 
-  const presentUs = (share: Share): number =>
-    mixer.unexplainedUs(share.jointId, layer) + (mixer.isWalked(share.jointId) ? restUs(share) : 0);
+  function presentUs(share: Share): number {
+    const base = mixer.baseOf(share.jointId, layer);
+    const includedUs = base && (base.restsUs ? share.originUs : restUs(share));
+    return mixer.unexplainedUs(share.jointId, layer) + (includedUs ?? 0);
+  }
   /** With no hand on it, the value that best fits where its joints are. */
   const read = (): number => (hand && !areWheelsStill ? value : nearestValue(shares, presentUs));
 
@@ -121,7 +125,8 @@ export function createDials(
   function extremesOf(id: string | number): Extremes | undefined {
     if (typeof id === 'string') return library.mixes.find(id);
     const rangeUs = joints.wiring().joints.get(id)?.own.rangeUs;
-    return rangeUs && { low: { [id]: rangeUs.min }, high: { [id]: rangeUs.max } };
+    const origin = controls.standPose();
+    return rangeUs && { low: { [id]: rangeUs.min }, high: { [id]: rangeUs.max }, origin };
   }
 
   /** Where its joints are nearest to home or, on a robot that walks, to Stand. */

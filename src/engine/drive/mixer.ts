@@ -17,6 +17,8 @@ export interface Layer {
   offsetsUs: number[];
   /** The same at rest, which a walk already includes. Null for the walk itself. */
   restsUs: number[] | null;
+  /** The same at a mix's origin, which the first layer on a joint already includes. */
+  originsUs?: number[];
   /** Moves on by that long, and says whether that changed anything. */
   advance(elapsedMs: number): boolean;
   /** It is out of the pose, since one of its joints was taken or everything was stopped. */
@@ -27,7 +29,7 @@ export interface Layer {
 interface Driven {
   wired: WiredJoint;
   isWheel: boolean;
-  isWalked: boolean;
+  base: Layer | undefined;
   sumUs: number;
   atUs: number;
   /** What is left of the way from where it was found. */
@@ -36,8 +38,10 @@ interface Driven {
   sentUs: number | null;
 }
 
-const addedUs = ({ offsetsUs, restsUs }: Layer, index: number, isWalked: boolean): number =>
-  offsetsUs[index]! - (isWalked && restsUs ? restsUs[index]! : 0);
+/** On a joint with that base. */
+const addedUs = (layer: Layer, index: number, base = layer): number =>
+  layer.offsetsUs[index]! -
+  (layer === base ? 0 : ((base.restsUs ? layer.originsUs : layer.restsUs)?.[index] ?? 0));
 
 /** Adds up the layers, and sends the sum as one input, so that all fingers share each line. */
 export type Mixer = ReturnType<typeof createMixer>;
@@ -49,7 +53,6 @@ export function createMixer(context: Context) {
   /** Joints that a lost layer left where they were, until another layer of theirs moves. */
   const loose = new Set<number>();
   let wiring = joints.wiring();
-  let walk: Layer | null = null;
 
   const input: Input = {
     stream: { isSteered: true },
@@ -79,16 +82,20 @@ export function createMixer(context: Context) {
     return driven.get(joint.id)?.atUs ?? clamp(foundUs, own.rangeUs);
   }
 
-  const isWalked = (id: number): boolean =>
-    !!walk && layers.has(walk) && walk.jointIds.includes(id);
+  /** The layer that the others on this joint are added to: the walk, or else the first. */
+  function baseOf(id: number, without?: Layer): Layer | undefined {
+    const holders = [...layers].filter((one) => one !== without && one.jointIds.includes(id));
+    return holders.find(({ restsUs }) => !restsUs) ?? holders[0];
+  }
 
   /** How far a joint is from where the layers, but for one, would put it. */
   function unexplainedUs(id: number, without?: Layer): number {
     const wired = wiring.joints.get(id)!;
+    const base = baseOf(id, without);
     let wantedUs = wired.own.joint.homeUs;
     for (const layer of layers) {
       const index = layer === without ? -1 : layer.jointIds.indexOf(id);
-      if (index >= 0) wantedUs += addedUs(layer, index, isWalked(id));
+      if (index >= 0) wantedUs += addedUs(layer, index, base);
     }
     return whereIs(wired) - clamp(wantedUs, wired.own.rangeUs);
   }
@@ -101,7 +108,7 @@ export function createMixer(context: Context) {
     driven.set(id, {
       wired,
       isWheel,
-      isWalked: isWalked(id),
+      base: baseOf(id),
       sumUs: 0,
       atUs: whereIs(wired),
       gapUs,
@@ -132,7 +139,7 @@ export function createMixer(context: Context) {
       const { jointIds } = layer;
       for (let index = 0; index < jointIds.length; index++) {
         const one = driven.get(jointIds[index]!);
-        if (one) one.sumUs += addedUs(layer, index, one.isWalked);
+        if (one) one.sumUs += addedUs(layer, index, one.base);
       }
     });
     const targets: Target[] = [];
@@ -195,11 +202,10 @@ export function createMixer(context: Context) {
     /** Its joints are eased from where they are, whatever it wants of them. */
     add(layer: Layer): void {
       layers.add(layer);
-      if (!layer.restsUs) walk = layer;
       layer.jointIds.forEach(pickUp);
       beat.wake();
     },
-    isWalked,
+    baseOf,
     unexplainedUs,
   };
 }

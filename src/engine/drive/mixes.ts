@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { v4 as uuid } from 'uuid';
 import { MixSchema, movedJointIds, SWING, type Mix } from '../../model/mix';
 import { findByName } from '../../model/names';
@@ -7,23 +8,33 @@ import { NO_DEVICE } from '../connection/createConnection';
 import type { Context } from '../context';
 import { nextCreatedAt } from '../library/documents/records';
 import { SCREENS, type Input } from '../motion/inputs';
+import type { Controls } from './controls';
 import type { Dials } from './dials';
 
 export type MixDraft = Pick<Mix, 'name' | 'low' | 'high'>;
 
-export function createMixes({ clock, library, connection }: Context, dials: Dials) {
+export function createMixes(
+  { clock, library, connection }: Context,
+  dials: Dials,
+  controls: Controls,
+) {
   const { all, find, put, remove } = library.mixes;
 
   return {
     /** With no id it makes a new one. A joint that is the same in both extremes is left out. */
     save(id: string | null, { name, low, high }: MixDraft): Result<string> {
       const movedIds = movedJointIds({ low, high });
+      const old = find(id ?? '');
+      const origin = isEqual([old?.low, old?.high], [low, high])
+        ? old?.origin
+        : controls.standPose();
       const mix = check(MixSchema, {
         id: id ?? uuid(),
         name,
         low: Object.fromEntries(movedIds.map((jointId) => [jointId, low[jointId]])),
         high: Object.fromEntries(movedIds.map((jointId) => [jointId, high[jointId]])),
-        createdAt: find(id ?? '')?.createdAt ?? nextCreatedAt(all(), clock.wallMs()),
+        ...(origin && Object.keys(origin).length > 0 && { origin }),
+        createdAt: old?.createdAt ?? nextCreatedAt(all(), clock.wallMs()),
       });
       if (!mix.ok) return mix;
       if ((findByName(all(), name)?.id ?? id) !== id) return refuse('another mix has that name');

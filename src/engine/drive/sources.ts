@@ -73,6 +73,7 @@ export function createSources({ atoms, library }: Context, controls: Controls, h
         const id = atoms.get(boundAtom).get(name)?.id;
         // Every control has its usual sources, so one with no job is no fault here.
         if (id && (id === 'stop' || controls.all()[id].job)) values[id] = 0;
+        else if (id) holds.letGo(input, [id]);
         if (value === 0) pushed.delete(name);
         else
           pushed.set(

@@ -29,6 +29,8 @@ export interface StartOptions extends Partial<
   /** In place of a step. Steps that are not played as a curve start with the one under way then. */
   fromMs?: number;
   backing?: Backing;
+  /** It takes its joints from other sequences, where it would otherwise be refused. */
+  takesOver?: boolean;
   /** The screens, unless it says otherwise. */
   starter?: Input;
 }
@@ -92,7 +94,7 @@ export function createPlayer(context: Context) {
     const shared = jointIds.value.find((jointId) =>
       others.some((run) => jointIdsOf(run.sequence, stageOf(context)).includes(jointId)),
     );
-    if (shared !== undefined)
+    if (shared !== undefined && !options.takesOver)
       return refuse(`Channel ${joints.wiring().jointOf(shared).channel} is in two sequences`);
     if (!connection.isConnected()) return NO_DEVICE;
 
@@ -138,6 +140,11 @@ export function createPlayer(context: Context) {
     const playback = open(id, options);
     return playback.ok ? playback.value.resume(oneStep) : playback;
   }
+
+  // It would leave the joints of a mix that is gone as they are, and its wheels turning.
+  atoms.sub(library.mixes.atom, () => {
+    for (const run of runs.values()) if (findTrackFault(run.sequence, stageOf(context))) run.end();
+  });
 
   // A run must not go on playing steps that the screen no longer shows.
   atoms.sub(library.sequences.atom, () => {

@@ -58,7 +58,7 @@ export function createPerformance(context: Context, { player, poses, servos }: C
     switch (cue.kind) {
       case 'play': {
         const speed = context.library.sequences.find(cue.sequenceId)?.speed;
-        return player.play(cue.sequenceId, { starter, speed, dueMs, onEnded });
+        return player.play(cue.sequenceId, { starter, speed, dueMs, onEnded, takesOver: true });
       }
       case 'park':
         return poses.goTo(cue.poseId, { starter, onEnded });

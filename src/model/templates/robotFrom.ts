@@ -108,10 +108,8 @@ export function robotFrom(name: TemplateName, board?: BoardName): Result<RobotDr
     steps: StepList.of(steps.map((step) => stepOf(step, template, wiring))),
     ...(template.lines?.[title] && spokenPartsOf(title, template.lines[title], wiring)),
   }));
-  const standing = anglesOfPose(
-    gaits.value.find(({ gait }) => gait?.move === 'stand')?.steps.poseAfter(0) ?? {},
-    wiring,
-  );
+  const stand = gaits.value.find(({ gait }) => gait?.move === 'stand')?.steps.poseAfter(0);
+  const standing = anglesOfPose(stand ?? {}, wiring);
   const fromStand = (angles: Angles): Angles =>
     Object.fromEntries(
       Object.entries(angles).map(([id, degrees]) => [id, degrees + (standing[Number(id)] ?? 0)]),
@@ -129,6 +127,7 @@ export function robotFrom(name: TemplateName, board?: BoardName): Result<RobotDr
     mixes: listOf(template.mixes, ([low, high]) => ({
       low: poseOfAngles(fromStand(low), wiring),
       high: poseOfAngles(fromStand(high), wiring),
+      ...(stand && { origin: stand }),
     })),
     shows: listOf(template.shows ?? {}, (show) => show).map(showOf),
     controls: Object.entries(template.controls).map(([id, binding]) =>
