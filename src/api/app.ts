@@ -17,7 +17,7 @@ const ChoicesSchema = patchOf(SettingsSchema, [
   'maxLogLines',
 ]);
 
-export const appApi = ({ startupAtom, library, motion, stop }: Engine, caller: Caller) => ({
+export const appApi = ({ startupAtom, library, motion, stop, choose }: Engine, caller: Caller) => ({
   startup: topic(startupAtom),
   boards: topic({ read: () => Object.values(BOARD_PROFILES), on: [] }),
   settings: topic(library.settings.atom),
@@ -29,7 +29,7 @@ export const appApi = ({ startupAtom, library, motion, stop }: Engine, caller: C
   setAside: topic(library.setAside.noticesAtom),
 
   stop: command([], stop),
-  choose: command([ChoicesSchema], library.settings.update),
+  choose: command([ChoicesSchema], choose),
   retrySave: command([], library.saver.flush),
   dismissSetAside: command([], library.setAside.dismiss),
   undo: command([v.number()], caller.undo),

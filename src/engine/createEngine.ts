@@ -1,4 +1,5 @@
 import { atom, createStore } from 'jotai/vanilla';
+import type { StoredSettings } from '../model/preferences';
 import type { Ports } from '../ports';
 import { channelsOf } from '../model/board';
 import { createJoints } from './library/createJoints';
@@ -11,6 +12,7 @@ import { createCalibration } from './inputs/control/calibration';
 import { createControl } from './inputs/control/createControl';
 import { createRefits } from './inputs/control/refits';
 import { createFiles } from './files/createFiles';
+import { chooseSettings } from './library/chooseSettings';
 import { createGroups } from './library/createGroups';
 import { createPoses } from './library/poses/createPoses';
 import { createRobots } from './library/createRobots';
@@ -119,7 +121,7 @@ export function createEngine({ ports, overrides = {}, unattended, hasOwnScreen }
     const isScripted = targetsIn(motion.board.commandedPose()).some(({ channel }) =>
       comesFrom(motion.owners.of(channel), ({ peer }) => peer !== undefined),
     );
-    if (isScripted) remote.pause();
+    if (remote.forgetDriving() || isScripted) remote.pause();
     if (isAnythingMoving(context) || atoms.get(motion.busyAtom)) stop();
     else motion.release(() => true);
     takes.finish();
@@ -182,6 +184,8 @@ export function createEngine({ ports, overrides = {}, unattended, hasOwnScreen }
     boardMemory: createBoardMemory(context),
     calibration: createCalibration(context),
     refits: createRefits(context),
+    choose: (choices: Partial<StoredSettings>): Result =>
+      chooseSettings({ ...context, control, sequences, takes, layers }, choices),
     groups,
     poses,
     sequences,

@@ -115,6 +115,17 @@ export function unpackStep({ columns, lanes }: StepPage, offset: number): Step {
   };
 }
 
+export function mapPulses(
+  { columns, lanes, ids }: StepPage,
+  convert: (pulseUs: number, jointId: number) => number,
+): StepPage {
+  const converted = lanes.map(({ jointId, pulsesUs }) => [
+    jointId,
+    pulsesUs.map((pulseUs) => (pulseUs === STAYS ? STAYS : convert(pulseUs, jointId))),
+  ]);
+  return pageOf({ ...columns, pulsesUs: Object.fromEntries(converted) }, ids);
+}
+
 /** The page with each linked step at its pose's values. It is the same page if they all are. */
 export function relinked(page: StepPage, valuesOf: (poseId: string) => Pose | undefined): StepPage {
   const stale = (page.columns.links ?? []).flatMap(({ poseId, offsets }) => {

@@ -57,6 +57,9 @@ export const unpackKey = ({ columns }: KeyPage, offset: number): Key => ({
   ease: [columns.startSpeed[offset]!, columns.endSpeed[offset]!],
 });
 
+export const mapValues = ({ columns, ids }: KeyPage, convert: (value: number) => number): KeyPage =>
+  pageOf({ ...columns, value: columns.value.map(convert) }, ids);
+
 function isIntact(input: unknown): boolean {
   if (!v.is(ColumnsSchema, input)) return false;
   const { atMs, value, startSpeed, endSpeed } = input;

@@ -37,7 +37,8 @@ export function createRemote(
   });
   const access = createAccess(context, server, allowed);
   const parts: RemoteParts = { server, access, traffic, names: createNames(context) };
-  const receive = createReceiver(context, parts, createRequests(context, parts, features));
+  const requests = createRequests(context, parts, features);
+  const receive = createReceiver(context, parts, requests);
 
   return {
     configAtom: config.atom,
@@ -45,6 +46,7 @@ export function createRemote(
     trafficAtom: traffic.atom,
     access,
     configure: config.update,
+    forgetDriving: requests.forgetDriving,
     /** Refuses remote moves until `resume`. With the server off there is nothing to pause. */
     pause(): void {
       if (config.get().enabled) config.update({ paused: true });

@@ -57,6 +57,14 @@ export function createRequests(context: Context, parts: RemoteParts, features: F
   const watch = createWatcher(context, parts, servos);
   const hearSource = createOscSources(context, drive);
 
+  /** Drive owns the joints of mixes and controls, so their owner does not tell of a sender. */
+  let wasDriven = false;
+
+  function noteDriven(outcome: Result): Result {
+    wasDriven ||= outcome.ok;
+    return outcome;
+  }
+
   function execute(command: Command, sender: Sender): Result {
     const sent = lines.execute(command, sender);
     const targets = targetsNamedBy(command);
@@ -76,7 +84,7 @@ export function createRequests(context: Context, parts: RemoteParts, features: F
       const moved = Object.keys(mix.low).map(Number).map(jointOf);
       const hasWheel = neutrals.some(({ channel }) => moved.some((one) => one.channel === channel));
       const input = hasWheel ? sender.mixHand() : sender;
-      const sent = drive.mixes.set(mix.id, value, { input, timeMs: timeMs ?? 0 });
+      const sent = noteDriven(drive.mixes.set(mix.id, value, { input, timeMs: timeMs ?? 0 }));
       if (!sent.ok) return sent;
       sender.noteMove(traffic.state.rxCount, moved);
     }
@@ -84,6 +92,13 @@ export function createRequests(context: Context, parts: RemoteParts, features: F
   }
 
   return {
+    /** Says whether a sender has worked a mix or a control since the last call. */
+    forgetDriving(): boolean {
+      const was = wasDriven;
+      wasDriven = false;
+      return was;
+    },
+
     carryOut(request: Request, peer: Peer): Result {
       switch (request.kind) {
         case 'ping':
@@ -115,9 +130,9 @@ export function createRequests(context: Context, parts: RemoteParts, features: F
         case 'relax-joint':
           return servos.relax(request.channel, sender);
         case 'drive':
-          return drive.work(request.values, sender.driveHand());
+          return noteDriven(drive.work(request.values, sender.driveHand()));
         case 'source':
-          return hearSource(request.address, request.values, sender);
+          return noteDriven(hearSource(request.address, request.values, sender));
         case 'pose':
           return runs.start(sender, request.pose, (options) =>
             poses.goTo(request.pose.id, { ...options, timeMs: request.timeMs }),

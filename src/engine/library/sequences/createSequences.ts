@@ -56,6 +56,7 @@ export function createSequences({ clock, library }: Context) {
     },
     /** Each change to the steps or keys raises the revision. */
     historyOf,
+    forgetHistories: (): void => histories.clear(),
 
     /** A name that is taken gets a number. */
     create(wantedName: string, steps = StepList.of([])): Result<{ id: string; name: string }> {
