@@ -6,9 +6,10 @@ import type { Session } from './session';
 const TICK_MS = 500;
 /** An engine that has not run for this long was suspended. */
 const SUSPENDED_MS = 2000;
+const NEVER_STALE = ['app.stop', 'drive.letGo'];
 const STALE = refuse('the app was suspended while this waited');
 
-/** Of the commands that waited while the engine was suspended, this session obeys only Stop. */
+/** Of the commands that waited while the engine was suspended, this session obeys only those that end motion. */
 export function refusingStale(
   session: Session,
   { clock, motion }: Engine,
@@ -36,7 +37,7 @@ export function refusingStale(
     ...session,
     call(name, args) {
       noteRunning();
-      if (unansweredCount === 0 || name === 'app.stop') return session.call(name, args);
+      if (unansweredCount === 0 || NEVER_STALE.includes(name)) return session.call(name, args);
       // It may have been the one that was to end a run, or to stop a wheel.
       session.release();
       motion.releaseScreens();
