@@ -46,7 +46,6 @@ export const createApi = (engine: Engine, caller: Caller) => ({
   templates: templatesApi(engine, caller),
   shows: showsApi(engine, caller),
   sharing: sharingApi(engine, caller),
-  timeline: timelineApi(engine),
   sounds: soundsApi(engine, caller),
   timeline: timelineApi(engine, caller),
   virtualBoard: virtualBoardApi(engine),
