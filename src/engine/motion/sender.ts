@@ -74,7 +74,16 @@ export function createSender(parts: MotionParts, onPumped: () => void) {
       const driver = wire.driver();
       const isRamped = wiring().profile.moves === 'untimed';
       const startMs = isRamped ? clock.nowMs() : Math.max(wire.landsAtMs(whole), board.readyAtMs());
-      const move = longMoves.fit(entry, startMs);
+      let move = longMoves.fit(entry, startMs);
+      // A way-point may have fewer digits than its target, and so find the servo less far on.
+      if (!isRamped && move.targets !== entry.targets) {
+        const partStartMs = Math.max(
+          wire.landsAtMs(driver.move(move, entry.ending)),
+          board.readyAtMs(),
+        );
+        longMoves.drop(entry.targets);
+        move = longMoves.fit(entry, Math.min(startMs, partStartMs));
+      }
       const first = isRamped ? ramps.begin(move, wire.timeMs(whole)) : move;
       const frames = first === entry ? whole : driver.move(first, entry.ending);
       wire.send(driver.prepare?.(first, frames) ?? frames);
