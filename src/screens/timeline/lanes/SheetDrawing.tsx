@@ -1,5 +1,6 @@
 import { useAtomValue } from 'jotai';
 import { memo, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import type { DrawnKey, Sheet } from '../../../api/timeline';
 import type { Span } from '../../../model/timeline/keyList';
@@ -12,6 +13,9 @@ import { ticksOf } from '../views';
 const LEAST_MARK_DP = 6;
 /** With less room than this for each, keys are drawn small. */
 const ROOMY_KEY_DP = 18;
+
+/** Or a browser paints every curve again for each frame of a pinch. */
+const OWN_LAYER = Platform.select({ web: { willChange: 'transform' } });
 
 interface SheetDrawingProps {
   desk: Desk;
@@ -30,6 +34,7 @@ export function SheetDrawing({ desk, lanes, durationMs }: SheetDrawingProps): Re
   if (!view || !sheet) return null;
   const { fromMs, spanMs, widthDp } = sheet.view;
   const place = {
+    ...OWN_LAYER,
     position: 'absolute',
     top: LANE_DP * lanes.findIndex(({ lane }) => lane === sheet.lanes[0]?.lane),
     width: widthDp,

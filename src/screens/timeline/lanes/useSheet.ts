@@ -5,7 +5,7 @@ import { useApi } from '../../useApi';
 import { get, set, sub, type Desk, type Lane } from '../desk';
 
 /** Between drawings, the last one is stretched to follow a pinch. */
-const ZOOM_REDRAW_MS = 100;
+const ZOOM_REDRAW_MS = 250;
 const TAKE_REDRAW_MS = 200;
 
 /** Half a view more on either side, so that most of a pan needs no new drawing. */
