@@ -4,7 +4,7 @@ import { basename } from 'node:path';
 import * as v from 'valibot';
 import { planAdditions } from '../engine/files/additions';
 import { mergeSetup, wiringOf } from '../engine/files/setup';
-import { findStepFaults } from '../engine/library/sequences/faults';
+import { describeFirstFault } from '../engine/library/sequences/faults';
 import { withMixes, type FileContents } from '../formats/contents';
 import { fail, quoteName } from '../formats/faults';
 import { DeviceSchema, writeRig, type RigFile } from '../formats/rigFile';
@@ -82,11 +82,10 @@ function toCommands(contents: FileContents, options: ConvertOptions): Iterable<s
   const advice = isBound ? ` (on the board "${rig.board}"; --board chooses another)` : '';
   // Lines are printed as they are made, so a fault must be found before the first.
   for (const { name, steps, tracks, mixes } of sequences) {
-    const [first] = findStepFaults(steps, wiring);
     const place = name && `sequence ${quoteName(name)}, `;
-    if (first) fail(`${place}step ${first[0] + 1}: ${first[1]}${advice}`);
-    const trackFault = findTrackFault({ steps, tracks }, { wiring, mixes });
-    if (trackFault) fail(place + trackFault + advice);
+    const fault =
+      describeFirstFault(steps, wiring) ?? findTrackFault({ steps, tracks }, { wiring, mixes });
+    if (fault) fail(place + fault + advice);
   }
   // With no board to fit, an animation keeps every frame.
   if (!isBound) for (const sequence of sequences) delete sequence.isAnimation;

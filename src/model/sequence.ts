@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 import { numberWithin, shortText, wholeNumber } from '../support/check';
+import { refuse } from '../support/result';
 import { GaitSchema } from './gaits/gait';
 import { NAME_LENGTH } from './names';
 import { PoseSchema, type Pose } from './pose';
@@ -62,3 +63,5 @@ export type Sequence = Omit<PlainSequence, 'steps'> & {
   tracks?: Track[];
   sound?: Soundtrack;
 };
+
+export const SEQUENCE_GONE = refuse('that sequence no longer exists');

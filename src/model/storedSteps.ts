@@ -5,6 +5,7 @@ import type { Target } from './pose';
 import type { Score } from './timeline/curve';
 import type { Stage } from './timeline/lanes';
 import { planSequence } from './timeline/planCurve';
+import { neutralsOwed } from './wiring';
 
 /** What the board plays when it is switched on. */
 export const POWER_UPS = ['keep', 'once', 'loop'] as const;
@@ -81,9 +82,7 @@ export function* planStoredSteps(
     yield;
   }
   addHold();
-  const turning = wiring.neutrals.filter(
-    ({ channel, pulseUs }) => (reached[channel] ?? pulseUs) !== pulseUs,
-  );
+  const turning = neutralsOwed(wiring, reached);
   if (turning.length > 0) stored.push({ targets: turning, timeMs: leastStepMs });
   holdMs = leadMs;
   addHold();

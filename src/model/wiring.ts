@@ -1,7 +1,7 @@
 import { anglesOver, spanDegreesOf, type AngleScale } from './angle';
 import { channelsOf, nearestStepUs, type BoardProfile } from './board';
 import { fromWireUs, placingOf, toWireUs, type Joint, type Placing } from './joint';
-import { PULSE_RANGE_US, type Pose, type Target } from './pose';
+import { PULSE_RANGE_US, type Pose, type Pulses, type Target } from './pose';
 import type { GroupRunMode } from './preferences';
 import { mapRange, ownScaleOf, scaleOf, wireScaleOf, type Scale, type ShownUnit } from './scale';
 import { clamp, isWithin, outside, type Range } from '../support/check';
@@ -230,6 +230,10 @@ export function servosOf({ channels }: Wiring, channel: number): number[] {
   const wired = channels.get(channels.get(channel)?.leader?.channel ?? channel);
   return wired ? [wired.joint, ...wired.followers].map((one) => one.channel) : [];
 }
+
+/** The neutral of each wheel that these pulses leave turning. */
+export const neutralsOwed = ({ neutrals }: Wiring, told: Pulses): Target[] =>
+  neutrals.filter(({ channel, pulseUs }) => (told[channel] ?? pulseUs) !== pulseUs);
 
 /** A joint turns without end if any of its servos does. */
 export const isContinuous = ({

@@ -18,3 +18,11 @@ export const formatChannels = (channels: readonly number[]): string =>
 /** For running text. */
 export const listChannels = (channels: readonly number[]): string =>
   `${channels.length === 1 ? 'channel' : 'channels'} ${formatRuns(channels)}`;
+
+/** "6.4 s", or "2:05.0" from a minute. */
+export function formatTime(timeMs: number): string {
+  const tenths = Math.round(timeMs / 100);
+  const minutes = Math.floor(tenths / 600);
+  const seconds = ((tenths % 600) / 10).toFixed(1);
+  return minutes === 0 ? `${seconds} s` : `${minutes}:${seconds.padStart(4, '0')}`;
+}

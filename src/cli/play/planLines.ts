@@ -9,6 +9,7 @@ import type { Joint } from '../../model/joint';
 import type { PlanStart, TimedFrame } from '../../model/plan';
 import { mapPose, pulsesByChannel, type Pose } from '../../model/pose';
 import { planSequence } from '../../model/timeline/planCurve';
+import { neutralsOwed } from '../../model/wiring';
 import { ok, refuse, type Result } from '../../support/result';
 import type { Limits, Status } from '../remote/status';
 import { deviceWiring } from './deviceWiring';
@@ -65,9 +66,7 @@ export function planLines(
       Object.assign(told, pulsesByChannel(targets));
       yield { text: targets.length > 0 ? formatMove(frame.value, values) : null, lastsMs };
     }
-    const turning = wiring.neutrals.filter(
-      ({ channel, pulseUs }) => (told[channel] ?? pulseUs) !== pulseUs,
-    );
+    const turning = neutralsOwed(wiring, told);
     const neutral = { targets: turning, timeMs: wiring.profile.timeRangeMs.min };
     if (turning.length > 0) yield { text: formatMove(neutral, values), lastsMs: 0 };
   }

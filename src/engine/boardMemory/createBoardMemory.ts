@@ -1,4 +1,5 @@
 import { atom } from 'jotai/vanilla';
+import { SEQUENCE_GONE } from '../../model/sequence';
 import {
   findPlaceFault,
   planStoredSteps,
@@ -47,7 +48,7 @@ export function createBoardMemory(context: Context) {
   async function plan(sequenceId: string): Promise<Result<StoredStep[]>> {
     const wiring = joints.wiring();
     const sequence = library.sequences.find(sequenceId);
-    if (!sequence) return refuse('that sequence no longer exists');
+    if (!sequence) return SEQUENCE_GONE;
     if (!wiring.profile.memory) return NO_MEMORY;
     const steps = await runInSlices(
       clock,

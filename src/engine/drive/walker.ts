@@ -3,7 +3,7 @@ import type { Sequence } from '../../model/sequence';
 import { durationMsOf, findTrackFault, jointIdsOf } from '../../model/timeline/curve';
 import { DONE, refuse, type Result } from '../../support/result';
 import { stageOf, type Context } from '../context';
-import { findStepFaults } from '../library/sequences/faults';
+import { describeFirstFault } from '../library/sequences/faults';
 import type { Controls } from './controls';
 import type { Worker } from './holds';
 import type { Mixer } from './mixer';
@@ -71,8 +71,8 @@ export function createWalker(context: Context, mixer: Mixer, controls: Controls)
     const { name, steps, tracks } = sequence;
     const stage = stageOf(context);
     if (sequence !== gait?.sequence) {
-      const [fault] = findStepFaults(steps, joints.wiring());
-      if (fault) return stand(refuse(`"${name}", step ${fault[0] + 1}: ${fault[1]}`));
+      const fault = describeFirstFault(steps, joints.wiring());
+      if (fault) return stand(refuse(`"${name}", ${fault}`));
       const trackFault = findTrackFault(sequence, stage);
       if (trackFault) return stand(refuse(`"${name}", ${trackFault}`));
       if (durationMsOf({ steps, tracks }) === 0) return stand(refuse(`"${name}" has no steps`));

@@ -5,6 +5,7 @@ import { linesFileName, rigFileName, sketchFileName } from '../../formats/write/
 import { inLongPieces } from '../../formats/write/frames';
 import { writeLines } from '../../formats/write/writeLines';
 import { writeSketch } from '../../formats/write/writeSketch';
+import { SEQUENCE_GONE } from '../../model/sequence';
 import { MAX_PIECE_BYTES } from '../../ports/files';
 import { encodeText } from '../../support/text';
 import type { Work } from '../../support/work';
@@ -48,7 +49,7 @@ export function exportFile({ library, joints }: Context, request: ExportRequest)
     return encode(rigFileName(robot.name), 'application/json', writeRig({ ...robot, device }));
   }
   const sequence = library.sequences.find(request.sequenceId);
-  if (!sequence) fail('that sequence no longer exists');
+  if (!sequence) fail(SEQUENCE_GONE.reason);
   const wiring = joints.wiring();
   const baud = wiring.profile.pinBaud ?? library.settings.get().baud;
   const { name } = sequence;

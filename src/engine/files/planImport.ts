@@ -13,7 +13,7 @@ import { keyCountOf } from '../../model/timeline/track';
 import { channelsOfJoints } from '../../model/wiring';
 import type { Work } from '../../support/work';
 import type { Library } from '../library/createLibrary';
-import { findStepFaults } from '../library/sequences/faults';
+import { describeFirstFault } from '../library/sequences/faults';
 import {
   newCommands,
   planAdditions,
@@ -138,8 +138,7 @@ function* previewSequence(sequence: Sequence, stage: Stage): Work<SequencePrevie
   const { wiring } = stage;
   let fault = findTrackFault(sequence, stage);
   for (const [pageIndex, page] of steps.pages.entries()) {
-    const [first] = findStepFaults(new StepList([page]), wiring);
-    if (first) fault = `step ${steps.pageStarts[pageIndex]! + first[0] + 1}: ${first[1]}`;
+    fault = describeFirstFault(new StepList([page]), wiring, steps.pageStarts[pageIndex]) ?? fault;
     yield;
     if (fault) break;
   }

@@ -1,7 +1,7 @@
 import { atom } from 'jotai/vanilla';
 import { NO_DEVICE } from '../connection/createConnection';
 import { stageOf, type Context } from '../context';
-import { SPEED_RANGE, type Sequence } from '../../model/sequence';
+import { SEQUENCE_GONE, SPEED_RANGE, type Sequence } from '../../model/sequence';
 import {
   durationMsOf,
   findTrackFault,
@@ -12,7 +12,7 @@ import {
 import { SCREENS, type Input } from '../motion/inputs';
 import { clamp } from '../../support/check';
 import { ok, refuse, type Result } from '../../support/result';
-import { findStepFaults } from '../library/sequences/faults';
+import { describeFirstFault } from '../library/sequences/faults';
 import { createCurvePlayback, type Backing, type Conductor } from './curvePlayback';
 import {
   createPlayback,
@@ -71,19 +71,17 @@ export function createPlayer(context: Context) {
   /** Gives the joints that it would move. */
   function check(sequence: Sequence, backing?: Backing): Result<number[]> {
     if (isEmpty(sequence) && !backing) return refuse('the sequence has no steps');
-    const [firstFault] = findStepFaults(sequence.steps, joints.wiring());
-    if (firstFault) return refuse(`step ${firstFault[0] + 1}: ${firstFault[1]}`);
     const stage = stageOf(context);
-    const trackFault = findTrackFault(sequence, stage);
-    if (trackFault) return refuse(trackFault);
-    return ok(jointIdsOf(sequence, stage));
+    const fault =
+      describeFirstFault(sequence.steps, stage.wiring) ?? findTrackFault(sequence, stage);
+    return fault ? refuse(fault) : ok(jointIdsOf(sequence, stage));
   }
 
   /** It is paused, and owns no joint until it is resumed. */
   function open(id: string, options: StartOptions): Result<Playback> {
     const { passes = 1, speed = 1, fromMs, backing, starter = SCREENS } = options;
     const sequence = find(id);
-    if (!sequence) return refuse('that sequence no longer exists');
+    if (!sequence) return SEQUENCE_GONE;
     const jointIds = check(sequence, backing);
     if (!jointIds.ok) return jointIds;
 

@@ -1,5 +1,6 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { v4 as uuid } from 'uuid';
+import { SEQUENCE_GONE } from '../../model/sequence';
 import { jawSamples, jawToleranceOf, type Jaw } from '../../model/sound/jaw';
 import { PIECE_BYTES, PieceList } from '../../model/sound/pieceList';
 import {
@@ -12,6 +13,7 @@ import { levelsOf, waveformOf, type Waveform } from '../../model/sound/waveform'
 import { traitsOf } from '../../model/timeline/lanes';
 import type { LaneId } from '../../model/timeline/track';
 import type { Sound } from '../../ports/sound';
+import type { Undo } from '../../support/cancel';
 import { isWithin } from '../../support/check';
 import { attempt, DONE, ok, refuse, type Result } from '../../support/result';
 import type { Work } from '../../support/work';
@@ -20,8 +22,6 @@ import type { createTimeline } from '../timeline/createTimeline';
 import { runInSlices } from '../timing/slices';
 
 const NO_SOUND = refuse('the sequence has no sound');
-
-type Undo = () => void;
 
 interface PickedFile {
   name: string;
@@ -49,7 +49,7 @@ export function createSounds(
 
   function put(id: string, sound: Soundtrack | undefined): Result<Undo> {
     const sequence = library.sequences.find(id);
-    if (!sequence) return refuse('that sequence no longer exists');
+    if (!sequence) return SEQUENCE_GONE;
     library.sequences.put({ ...sequence, sound });
     return ok(() => void put(id, sequence.sound));
   }

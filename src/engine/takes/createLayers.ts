@@ -1,5 +1,5 @@
 import { atom } from 'jotai/vanilla';
-import type { Sequence } from '../../model/sequence';
+import { SEQUENCE_GONE, type Sequence } from '../../model/sequence';
 import type { Span } from '../../model/timeline/keyList';
 import { findMix, traitsOf } from '../../model/timeline/lanes';
 import { layOver } from '../../model/timeline/layOver';
@@ -135,7 +135,7 @@ export function createLayers(context: Context, { sequences, player, drive }: Fea
     start(sequenceId: string, lanes: readonly LaneId[], span: Span): Result {
       const sequence = library.sequences.find(sequenceId);
       if (open) return refuse('another take is under way');
-      if (!sequence) return refuse('that sequence no longer exists');
+      if (!sequence) return SEQUENCE_GONE;
       if (lanes.length === 0) return refuse('arm a lane first');
       if (span.toMs <= span.fromMs) return refuse('a range must end after it starts');
       const wrong = lanes.find((lane) => !canRecord(lane));

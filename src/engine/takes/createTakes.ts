@@ -3,7 +3,7 @@ import type { Context } from '../context';
 import type { Move } from '../../model/commands/command';
 import { targetsIn, type Pose } from '../../model/pose';
 import { poseOf } from '../../model/wiring';
-import { MAX_STEPS } from '../../model/sequence';
+import { MAX_STEPS, SEQUENCE_GONE } from '../../model/sequence';
 import type { StepList } from '../../model/stepList';
 import { DONE, ok, refuse, type Result } from '../../support/result';
 import type { Control } from '../inputs/control/createControl';
@@ -103,7 +103,7 @@ export function createTakes(context: Context, sequences: Sequences, control: Con
     discard,
     start(sequenceId: string): Result {
       if (take) return refuse('another recording is under way');
-      if (!library.sequences.find(sequenceId)) return refuse('that sequence no longer exists');
+      if (!library.sequences.find(sequenceId)) return SEQUENCE_GONE;
       const steps = createTakeSteps(presentPose(), joints.wiring().profile.unit.range);
       take = { sequenceId, steps, moveCount: 0 };
       // Only what reaches the board is recorded.

@@ -1,4 +1,5 @@
 import type { Pose } from '../../model/pose';
+import { SEQUENCE_GONE } from '../../model/sequence';
 import { curveOf, type Curve } from '../../model/timeline/curve';
 import type { Cancel } from '../../support/cancel';
 import { createListeners } from '../../support/listeners';
@@ -31,7 +32,7 @@ export function createPreview(context: Context, speaker: Speaker) {
 
   function start(id: string, fromMs = 0): Result {
     const sequence = library.sequences.find(id);
-    if (!sequence) return refuse('that sequence no longer exists');
+    if (!sequence) return SEQUENCE_GONE;
     if (connection.isConnected()) return refuse('the drawing is following the device');
     end();
     const { loops = false, speed = 1 } = sequence;

@@ -1,4 +1,4 @@
-import type { Sequence } from '../../model/sequence';
+import { SEQUENCE_GONE, type Sequence } from '../../model/sequence';
 import { StepList } from '../../model/stepList';
 import { stepsFromCurve } from '../../model/timeline/convert';
 import { curveOf } from '../../model/timeline/curve';
@@ -27,7 +27,7 @@ export function createTimeline(context: Context, sequences: Sequences) {
 
   function open(id: string): Sequence {
     const sequence = library.sequences.find(id);
-    if (!sequence) throw new Error('that sequence no longer exists');
+    if (!sequence) throw new Error(SEQUENCE_GONE.reason);
     return sequence;
   }
 

@@ -7,7 +7,7 @@ import { PieceList, PieceListSchema } from './pieceList';
 export const OFFSET_RANGE_MS = { min: -300, max: 300 };
 /** For all of a robot's sounds, so that it still fits in a rig file. */
 export const MAX_SOUNDS_MB = 30;
-const NAME_LENGTH = 100;
+const FILE_NAME_LENGTH = 100;
 
 export const OffsetSchema = wholeNumber('offset', OFFSET_RANGE_MS);
 
@@ -15,7 +15,7 @@ export const OffsetSchema = wholeNumber('offset', OFFSET_RANGE_MS);
 export const SoundtrackSchema = v.pipe(
   v.object({
     id: v.pipe(v.string(), v.regex(/^[a-z\d-]{1,64}$/, 'the id of a sound is damaged')),
-    name: shortText('the name of a sound', NAME_LENGTH),
+    name: shortText('the name of a sound', FILE_NAME_LENGTH),
     format: v.picklist(SOUND_FORMATS),
     durationMs: wholeNumber('the length of a sound', {
       min: LEVEL_MS,
@@ -41,7 +41,7 @@ export function soundtrackOf(
   const levels = PieceList.of([base64Levels]);
   return v.parse(SoundtrackSchema, {
     ...file,
-    name: name.slice(0, NAME_LENGTH),
+    name: name.slice(0, FILE_NAME_LENGTH),
     durationMs: levels.sizeBytes * LEVEL_MS,
     offsetMs: 0,
     levels,

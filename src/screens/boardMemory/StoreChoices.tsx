@@ -15,8 +15,7 @@ import {
   type DialogProps,
 } from '../../ui';
 import { useApi, useConnected } from '../useApi';
-import { formatTime } from '../sequences/sequenceWords';
-import { countOf } from '../wording';
+import { countOf, formatTime } from '../wording';
 
 const POWER_UP_OPTIONS: ChoiceOption<PowerUp>[] = [
   { value: 'keep', label: 'Change nothing' },

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import type { ImportPreview } from '../../api/files';
 import { Button, Checkbox, Choice, Column, Divided, Row, Section, Text } from '../../ui';
 import { useOpenRobot } from '../robots/useRobots';
-import { formatTime } from '../sequences/sequenceWords';
-import { countOf, formatChannels } from '../wording';
+import { countOf, formatChannels, formatTime } from '../wording';
 import { useExport } from './useExport';
 import type { ImportFlow } from './useImport';
 

@@ -1,6 +1,6 @@
 import { scaleAt, targetsOf, type Wiring } from '../../model/wiring';
 import type { Easing, Step } from '../../model/sequence';
-import { countOf, listChannels } from '../wording';
+import { countOf, formatTime, listChannels } from '../wording';
 import type { EditorProps, Selected, Summary } from './editor/editorProps';
 
 export const NAME_FIELD = {
@@ -15,14 +15,6 @@ export const EASING_LABELS: Record<Easing, string> = {
   'ease-out': 'Ease out',
   'ease-in-out': 'Ease both',
 };
-
-/** "6.4 s", or "2:05.0" from a minute. */
-export function formatTime(timeMs: number): string {
-  const tenths = Math.round(timeMs / 100);
-  const minutes = Math.floor(tenths / 600);
-  const seconds = ((tenths % 600) / 10).toFixed(1);
-  return minutes === 0 ? `${seconds} s` : `${minutes}:${seconds.padStart(4, '0')}`;
-}
 
 export function describeSteps(sequence: Summary): string {
   const { stepCount, keyCount, hasSound, durationMs, channels } = sequence;

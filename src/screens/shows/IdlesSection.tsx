@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { IDLE_RANGE_MS, type Idle } from '../../model/show';
 import { Column, Divided, Section, Text } from '../../ui';
-import { formatTime } from '../sequences/sequenceWords';
 import { useApi } from '../useApi';
+import { formatTime } from '../wording';
 import { AddSequences } from './AddSequences';
 import { EntryRow } from './EntryRow';
 import type { OpenedShow } from './showWords';

@@ -1,6 +1,5 @@
 import type { ValueOf } from '../../client/types';
-import { formatTime } from '../sequences/sequenceWords';
-import { countOf } from '../wording';
+import { countOf, formatTime } from '../wording';
 
 export type OpenedShow = NonNullable<ValueOf<'shows.opened'>>;
 type Running = NonNullable<ValueOf<'shows.running'>>;

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import type { ValueOf } from '../../client/types';
 import { OFFSET_RANGE_MS } from '../../model/sound/soundtrack';
 import { Button, Column, Dialog, Field, IconButton, Row, Slider, Text } from '../../ui';
-import { formatTime } from '../sequences/sequenceWords';
 import { useApi, useUndoable } from '../useApi';
+import { formatTime } from '../wording';
 
 export type ShownSound = NonNullable<ValueOf<'sounds.of'>>;
 

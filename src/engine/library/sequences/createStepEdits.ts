@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { withPose, type Sequence, type Step } from '../../../model/sequence';
+import { SEQUENCE_GONE, withPose, type Sequence, type Step } from '../../../model/sequence';
 import { StepList } from '../../../model/stepList';
 import { copied, mirrored, reversed, stretched } from '../../../model/stepRanges';
 import { poseOf } from '../../../model/wiring';
@@ -44,8 +44,7 @@ export function createStepEdits(context: Context, { control, sequences, poses }:
   const { clock, library, joints } = context;
   let lastEdit: Promise<unknown> = Promise.resolve();
 
-  const open = (id: string): Sequence =>
-    library.sequences.find(id) ?? valueOf(refuse('that sequence no longer exists'));
+  const open = (id: string): Sequence => library.sequences.find(id) ?? valueOf(SEQUENCE_GONE);
   const spanOf = (ref: StepRef): Span =>
     findSpan(open(ref.id).steps, ref) ?? valueOf(refuse('that step no longer exists'));
 

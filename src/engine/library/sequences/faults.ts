@@ -51,3 +51,9 @@ export function findStepFaults(steps: StepList, wiring: Wiring): ReadonlyMap<num
   }
   return found;
 }
+
+/** Such as "step 3: channel 2 pulse 2600 is outside 500-2500". For a part, give its first step's index. */
+export function describeFirstFault(steps: StepList, wiring: Wiring, firstIndex = 0): string | null {
+  const [first] = findStepFaults(steps, wiring);
+  return first ? `step ${firstIndex + first[0] + 1}: ${first[1]}` : null;
+}

@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { Row, Text } from '../../../ui';
 import { useTopicFor } from '../../useApi';
+import { formatTime } from '../../wording';
 import type { EditorProps } from '../editor/editorProps';
 import { useRun } from '../playback/useTransport';
-import { formatTime } from '../sequenceWords';
 
 const TENTH_MS = 100;
 const NOTE = { variant: 'note', maxFontSizeMultiplier: 1.3 } as const;

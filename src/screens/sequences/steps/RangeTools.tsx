@@ -5,8 +5,9 @@ import type { Result } from '../../../support/result';
 import { report, Row, showToast, Text, Touchable, useCover } from '../../../ui';
 import { MIRROR_ICON, useMirroring } from '../../poses/mirroring';
 import { useApi } from '../../useApi';
+import { formatTime } from '../../wording';
 import type { EditorProps, Selected } from '../editor/editorProps';
-import { describeRange, formatTime } from '../sequenceWords';
+import { describeRange } from '../sequenceWords';
 import { Tool } from '../Tool';
 import { SelectDialog } from './rangeDialogs';
 
