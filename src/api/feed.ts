@@ -6,7 +6,7 @@ import type { Source } from './define';
 const FRAME_MS = 16;
 
 /** New values, by the key under which each was followed. */
-export type Changes = [key: string, value: unknown][];
+type Changes = [key: string, value: unknown][];
 
 /** Settles when the client has taken them. */
 export type Deliver = (changes: Changes) => unknown;

@@ -29,8 +29,8 @@ import { command, Id, topic, topicFor } from './define';
 
 export type { Edited } from '../engine/timeline/createTimeline';
 export type { DrawnKey } from '../engine/timeline/drawLane';
-export type { Sheet, SheetRequest } from '../engine/timeline/drawSheet';
-export type { KeyEdit, Selection, Shift } from '../engine/timeline/edits';
+export type { Sheet } from '../engine/timeline/drawSheet';
+export type { KeyEdit, Shift } from '../engine/timeline/edits';
 
 /** A run leaves most of a phone's thread to the servos. A finger is followed at every frame. */
 const PLAYING_EVERY_MS = 40;

@@ -36,7 +36,7 @@ export const DEAD_ZONE_RANGE = { min: 0, max: 0.5 };
 export const EXPO_RANGE = { min: 0, max: 1 };
 export const SMOOTHING_RANGE_MS = { min: 0, max: 2000 };
 export const SWEEP_RANGE_MS = { min: 200, max: 20_000 };
-export const MAX_SOURCES = 16;
+const MAX_SOURCES = 16;
 
 const GaitSchema = v.nullable(v.string());
 

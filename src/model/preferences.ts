@@ -14,7 +14,7 @@ export const PARITIES = ['none', 'odd', 'even', 'mark', 'space'] as const;
 export const STOP_BITS = [1, 2] as const;
 export const LINE_ENDINGS = ['none', 'cr', 'lf', 'crlf'] as const;
 const GROUP_RUN_MODES = ['both', 'pose', 'board'] as const;
-export const LOG_LINES_RANGE = { min: 100, max: 20_000 };
+const LOG_LINES_RANGE = { min: 100, max: 20_000 };
 export const FIRST_ROBOT_NAME = 'My robot';
 const UDP_PORT_RANGE = { min: 1024, max: 65535 };
 

@@ -2,8 +2,8 @@ import * as v from 'valibot';
 import { wholeNumber } from '../support/check';
 import { nameSchemaOf } from './names';
 
-export const MAX_ACTS = 200;
-export const MAX_IDLES = 8;
+const MAX_ACTS = 200;
+const MAX_IDLES = 8;
 export const PAUSE_RANGE_MS = { min: 0, max: 3_600_000 };
 export const IDLE_RANGE_MS = { min: 500, max: 600_000 };
 export const INTERVAL_RANGE_MS = { min: 60_000, max: 86_400_000 };

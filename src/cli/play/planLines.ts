@@ -17,7 +17,7 @@ import { deviceWiring } from './deviceWiring';
 /** A wire with no slack would fall behind, and the device would then skip moves. */
 const WIRE_SLACK_MS = 2;
 
-export interface TimedLine {
+interface TimedLine {
   /** Null for a wait. */
   text: string | null;
   /** Until the next line. */

@@ -33,8 +33,6 @@ interface StoreChoice {
   powerUp: PowerUp;
 }
 
-export type BoardMemory = ReturnType<typeof createBoardMemory>;
-
 /** Stores sequences in the board, so that the robot runs with no phone. */
 export function createBoardMemory(context: Context) {
   const { clock, atoms, library, joints, connection, motion } = context;

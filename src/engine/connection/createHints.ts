@@ -6,8 +6,6 @@ import { createDeferred } from '../timing/throttle';
 const POWER_HINT_MS = 3000;
 
 /** What the device's answers, or its silence, suggest to the user. */
-export type Hints = ReturnType<typeof createHints>;
-
 export function createHints({ clock, atoms, library, connection, motion }: Context) {
   const { settings } = library;
   const mayLackPowerAtom = atom(false);

@@ -35,8 +35,6 @@ export function locksOf(documents: Unreadable[]): Locks {
   );
 }
 
-export type SetAside = ReturnType<typeof createSetAside>;
-
 /** The device's and the open robot's documents that could not be read, with a sentence for each. */
 export function createSetAside({ saver, atoms, openIdAtom }: Keeping) {
   const documentsAtom = atom((get) =>

@@ -15,8 +15,6 @@ export interface GroupProgress {
   count: number;
 }
 
-export type GroupRunner = ReturnType<typeof createGroupRunner>;
-
 export function createGroupRunner(context: Context) {
   const { atoms, library, joints, motion, runs } = context;
   const runBySlot = new Map<number, Run>();

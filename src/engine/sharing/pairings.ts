@@ -26,8 +26,6 @@ export async function readPairings(file: SecretFile): Promise<PairedComputer[]> 
 }
 
 /** Who may connect, and the code that adds one more. */
-export type Pairings = ReturnType<typeof createPairings>;
-
 export function createPairings({ clock, atoms }: Basics, file: SecretFile) {
   const allAtom = atom<PairedComputer[]>([]);
   const codeAtom = atom<string | null>(null);

@@ -22,8 +22,6 @@ export interface TakeState {
 }
 
 /** Records every move that reaches the board, from the sliders, UDP or anywhere else. */
-export type Takes = ReturnType<typeof createTakes>;
-
 export function createTakes(context: Context, sequences: Sequences, control: Control) {
   const { clock, atoms, log, library, joints, motion } = context;
   const stateAtom = atom<TakeState | null>(null);

@@ -10,8 +10,6 @@ const SAMPLE_MS = 20;
  * The path that one lane takes, in the sequence's time. Copying the commands would not do: a slow
  * move that the next one overlaps would play back as a fast one.
  */
-export type LaneRecorder = ReturnType<typeof createLaneRecorder>;
-
 export function createLaneRecorder(
   { tolerance, range }: LaneTraits,
   startValue: number | undefined,

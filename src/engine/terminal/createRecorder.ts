@@ -7,7 +7,7 @@ import type { Atoms } from '../context';
 import { createRecordingWriter } from './recordingWriter';
 
 /** A USB chip holds bytes back for up to 16 ms, and the port's reader for a little longer. */
-export const LAST_WORDS_MS = 100;
+const LAST_WORDS_MS = 100;
 
 export interface Recorder {
   /** The recording under way. Its name is empty until its file exists. */

@@ -91,7 +91,7 @@ function leastMoveMsOf(legs: readonly Leg[], { profile }: Wiring): number {
 }
 
 /** Why this robot cannot walk so, and what to change. */
-export function findGaitFault(
+function findGaitFault(
   legs: readonly Leg[],
   settings: GaitSettings,
   wiring: Wiring,

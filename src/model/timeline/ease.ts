@@ -5,7 +5,7 @@ import type { Easing } from '../sequence';
 export type Ease = readonly [startSpeed: number, endSpeed: number];
 
 /** Within this, a move never turns back or passes its end. */
-export const STEADY_SPEEDS = { min: 0, max: 3 };
+const STEADY_SPEEDS = { min: 0, max: 3 };
 /** A part of such a move can start or end faster than that. */
 export const EASE_SPEEDS = { min: 0, max: 4 };
 

@@ -71,7 +71,7 @@ interface FigureProps {
 }
 
 /** One of a row of live numbers. They share the row evenly, so none moves as another grows. */
-export function Figure({ label, value, unit, alarming }: FigureProps): ReactElement {
+function Figure({ label, value, unit, alarming }: FigureProps): ReactElement {
   const text = unit ? `${value} ${unit}` : String(value);
   return (
     <View accessible role="group" aria-label={`${label} ${text}`} style={styles.figure}>

@@ -10,7 +10,7 @@ import type { Result } from '../../support/result';
 import { report, showToast } from '../../ui';
 import { isInView, startingAt } from './views';
 
-export type Opened = NonNullable<ValueOf<'timeline.opened'>>;
+type Opened = NonNullable<ValueOf<'timeline.opened'>>;
 export type Lane = Opened['lanes'][number];
 
 export const { get, set, sub } = getDefaultStore();

@@ -5,7 +5,7 @@ import { Input, type InputProps } from './Input';
 import { setPendingEdit, type Verdict } from './pendingEdit';
 import { ambiguityOf, readNumber } from './readNumber';
 
-export type CommitCause = 'enter' | 'blur';
+type CommitCause = 'enter' | 'blur';
 
 type Outcome = { ok: boolean; reason?: string } | void;
 

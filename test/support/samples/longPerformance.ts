@@ -1,6 +1,6 @@
 import { keyedSequence, type PlainKey } from '../simulated/keys';
 
-export const PERFORMANCE_MS = 600_000;
+const PERFORMANCE_MS = 600_000;
 const LANE_COUNT = 24;
 
 /** Ten minutes on joints 0 to 23. */

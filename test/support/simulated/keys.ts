@@ -12,7 +12,7 @@ export const keysOf = (keys: PlainKey[]) =>
   );
 
 /** A lane that is a number is a joint's, and any other a mix's. */
-export const tracksOf = (lanes: Record<string, PlainKey[]>) =>
+const tracksOf = (lanes: Record<string, PlainKey[]>) =>
   Object.entries(lanes).map(([lane, keys]) => ({
     lane: /^\d+$/.test(lane) ? Number(lane) : lane,
     keys: keysOf(keys),

@@ -7,7 +7,7 @@ import type {
   Signals,
 } from '../../../src/ports/serial';
 
-export interface Write {
+interface Write {
   text: string;
   atMs: number;
   /** When its last byte reaches the board. */

@@ -1,7 +1,7 @@
 import type { Move } from '../../../model/commands/command';
 import type { PowerUp } from '../../../model/storedSteps';
 
-export interface StoreOrder {
+interface StoreOrder {
   steps: readonly Move[];
   /** Where the board does not pick the place itself. */
   firstPose: number;

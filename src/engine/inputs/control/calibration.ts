@@ -16,8 +16,6 @@ interface CreepOptions {
 }
 
 /** Finds a servo's limits by creeping outward from where it is. Each call returns the new pulse. */
-export type Calibration = ReturnType<typeof createCalibration>;
-
 export function createCalibration({ clock, joints, motion }: Context) {
   let wasStopped = false;
   motion.events.on('halted', () => (wasStopped = true));

@@ -8,7 +8,7 @@ const PUBLISH_MS = 100;
 const SAVE_PEER_MS = 1000;
 
 /** The counters count datagrams, and start from 0 with each run. */
-export interface TrafficState {
+interface TrafficState {
   rxCount: number;
   fwdCount: number;
   rejectCount: number;

@@ -14,7 +14,7 @@ export interface Keeping {
 }
 
 /** One owner's documents of one kind. */
-export interface Holding<Item> {
+interface Holding<Item> {
   all(): readonly Item[];
   find(id: string): Item | undefined;
   /** Adds or replaces. The caller has validated the items. */

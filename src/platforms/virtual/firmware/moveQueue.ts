@@ -2,7 +2,7 @@ import type { Cancel } from '../../../support/cancel';
 import type { Pulses } from '../horns';
 import type { Hardware } from './firmware';
 
-export interface QueuedMove {
+interface QueuedMove {
   pulses: Pulses;
   timeMs: number;
   pauseMs?: number;

@@ -9,7 +9,7 @@ import { useApi } from '../../useApi';
 import { ModeChoice } from '../ModeChoice';
 import { ENDINGS } from '../words';
 
-export type EditedCommand = CommandDraft & { mode: InputMode };
+type EditedCommand = CommandDraft & { mode: InputMode };
 
 interface CommandEditorProps {
   command: EditedCommand;
