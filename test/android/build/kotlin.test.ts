@@ -16,7 +16,7 @@ import { createJvmSharing } from './jvmSharing';
 import { JVM_TESTS, lintKotlin, runJvmTests, typeErrors } from './kotlinTools';
 import { captures, filesIn, MAIN, read, SLOW_MS } from './project';
 
-const MOST_UNCHECKED_LINES = 199;
+const MOST_FAILING_LINES = 199;
 
 describeWithProgram('kotlinc', 'the Kotlin that needs only the JVM', () => {
   const tests = filesIn(JVM_TESTS, /Test\.kt$/).flatMap((path) =>
@@ -109,10 +109,11 @@ describeWithProgram('kotlinc', 'kotlinc, with no class of Android,', () => {
     expect(list.sort().join('\n\n')).toMatchSnapshot();
   });
 
-  it(`leaves at most ${MOST_UNCHECKED_LINES} lines of code unchecked`, () => {
+  // It says nothing of later calls on a value whose class it lacks, so those are unchecked too.
+  it(`fails on at most ${MOST_FAILING_LINES} lines of code`, () => {
     const isImport = ({ path, line }) => read(path).split('\n')[line - 1].startsWith('import ');
     const places = errors.filter((one) => !isImport(one)).map(({ path, line }) => path + line);
-    expect(new Set(places).size).toBeLessThanOrEqual(MOST_UNCHECKED_LINES);
+    expect(new Set(places).size).toBeLessThanOrEqual(MOST_FAILING_LINES);
   });
 });
 
