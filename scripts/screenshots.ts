@@ -1,111 +1,157 @@
-// Builds the arm of docs/guides/arm.md in the built app, on the virtual board, and photographs it.
-import { mkdirSync, writeFileSync } from 'node:fs';
+// Draws the manual's pictures from the built app. Name chapters to draw only those: `… -- arm head`.
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { capturePickAndPlace, PICK_AND_PLACE, setUpArm } from '../test/support/browser/arm';
+import UPNG from 'upng-js';
+import { middleOf } from '../test/support/browser/fingers';
 import { cleanUp, PHONE } from '../test/support/browser/launchApp';
 import { launchRobot } from '../test/support/browser/launchRobot';
-import { waitUntilListening } from '../test/support/browser/remoteTab';
 
 const FOLDER = join(__dirname, '../docs/images');
 const SCALE = 2;
 const WEBP_QUALITY = 75;
 /** For the horns to arrive. */
 const SETTLE_MS = 1200;
+/** These two keep the README's animations under a megabyte in all. */
+const SHORTEST_FRAME_MS = 70;
+const COLOUR_COUNT = 48;
 
 type App = Awaited<ReturnType<typeof launchRobot>>;
 
-async function photograph({ page, context, button }: App, name: string, waitMs = SETTLE_MS) {
+function save(name: string, bytes: Buffer) {
+  writeFileSync(join(FOLDER, name), bytes);
+  console.log(`${name}, ${Math.round(bytes.length / 1000)} kB`);
+}
+
+async function tidy({ page, button }: App) {
   if (await button('Dismiss').isVisible()) await button('Dismiss').click();
   await page.mouse.move(0, 0);
   await page.evaluate('document.activeElement.blur()');
+}
+
+async function photograph(app: App, name: string, waitMs = SETTLE_MS) {
+  await tidy(app);
   await sleep(waitMs);
   // Playwright writes only PNG and JPEG, which are twice the size.
-  const devTools = await context.newCDPSession(page);
+  const devTools = await app.context.newCDPSession(app.page);
   const { data } = await devTools.send('Page.captureScreenshot', {
     format: 'webp',
     quality: WEBP_QUALITY,
     clip: { x: 0, y: 0, ...PHONE, scale: SCALE },
   });
-  const bytes = Buffer.from(data, 'base64');
-  writeFileSync(join(FOLDER, `${name}.webp`), bytes);
-  console.log(`${name}.webp, ${Math.round(bytes.length / 1000)} kB`);
+  save(`${name}.webp`, Buffer.from(data, 'base64'));
 }
 
-async function setUp(app: App) {
-  await setUpArm(app);
-  await app.openSetup(2);
-  await photograph(app, 'channel-setup');
-  await app.press('Calibrate', 'Wake at 1500 µs');
-  for (let tap = 0; tap < 14; tap++) await app.press('Creep down 25 µs');
-  await photograph(app, 'calibration');
-  await app.press('Close', 'Back', 'Channel 2 nudge and set-up', 'Home all');
-  await app.button('Homing…').waitFor();
-  await app.button('Home all').waitFor();
+/** An animated PNG of the screen for as long as `act` takes. */
+async function film(app: App, name: string, act: () => Promise<unknown>) {
+  const devTools = await app.context.newCDPSession(app.page);
+  const frames: { data: string; atMs: number }[] = [];
+  devTools.on('Page.screencastFrame', ({ data, metadata, sessionId }) => {
+    const atMs = metadata.timestamp * 1000;
+    if (atMs - (frames.at(-1)?.atMs ?? 0) >= SHORTEST_FRAME_MS) frames.push({ data, atMs });
+    void devTools.send('Page.screencastFrameAck', { sessionId });
+  });
+  await tidy(app);
+  await devTools.send('Page.startScreencast', { maxWidth: PHONE.width, maxHeight: PHONE.height });
+  await act();
+  const endMs = Date.now();
+  await devTools.send('Page.stopScreencast');
+
+  const pictures = frames.map(({ data }) => UPNG.decode(Buffer.from(data, 'base64')));
+  const pixels = pictures.flatMap((picture) => UPNG.toRGBA8(picture));
+  const delaysMs = frames.map(({ atMs }, at) => Math.round((frames[at + 1]?.atMs ?? endMs) - atMs));
+  const [{ width, height }] = pictures;
+  save(`${name}.png`, Buffer.from(UPNG.encode(pixels, width, height, COLOUR_COUNT, delaysMs)));
 }
 
-async function saveGroup(app: App) {
+async function plain(app: App) {
   await app.toggle('Live').click();
-  for (let channel = 1; channel <= 6; channel++) {
-    await app.toggle(`Channel ${channel} enabled`).click();
-  }
-  await app.pose({ 1: 1050, 2: 1900, 3: 1150, 4: 1750, 5: 2100, 6: 1300 });
-  await app.press('Save as group 1');
-  await app.text('Base').scrollIntoViewIfNeeded();
+  for (const channel of [1, 2, 3]) await app.toggle(`Channel ${channel} enabled`).click();
+  await app.pose({ 5: 2100, 4: 1750, 3: 1150, 2: 1900, 1: 1050 });
   await photograph(app, 'control');
-  await app.press('Home all');
-}
-
-async function program(app: App) {
-  await app.newSequence('Pick and place');
-  await capturePickAndPlace(app);
-  await app.tab(/^Steps/);
-  await app.press('Edit');
-  await app.fill({ 'Move time, ms': 800 });
-  await app.role('radio', 'Ease both').click();
-  await app.role('checkbox', 'Give every step these times and this easing').click();
-  await app.press('Save');
-  for (const [index, [name]] of [...PICK_AND_PLACE.entries()].reverse()) {
-    await app.editStep(index + 1, { 'Step name': name });
-  }
-  await app.select(3);
-  await app.press('Edit');
-  await app.fill({ 'Then hold, ms': 300 });
-  await photograph(app, 'step');
-  await app.press('Save');
-  await app.select(2);
-  await app.press('Go to');
-  await app.tab('Pose');
-  await photograph(app, 'pose');
-  await app.tab(/^Steps/);
-  await app.press('Loop', 'Play');
-  await app.see('Playing step 3');
-  await photograph(app, 'sequence', 400);
-  await app.press('Back');
-  await photograph(app, 'groups');
-  await app.press('End Pick and place');
-}
-
-async function driveRemotely(app: App) {
-  await app.tab('Remote');
-  await app.toggle('UDP server').click();
-  await waitUntilListening(app);
-  const peer = await app.createPeer();
-  for (const line of ['#1P1200#2P1800T500', '#6P2400T300', '#6P1800T300']) await peer.ask(line);
-  await photograph(app, 'remote');
+  await app.press('Send all');
   await app.tab('Terminal');
   await app.type('Command', '#3P1200T400');
   await photograph(app, 'terminal');
 }
 
-async function main() {
-  mkdirSync(FOLDER, { recursive: true });
-  try {
-    const app = await launchRobot({ serial: 'virtual', browser: { deviceScaleFactor: SCALE } });
-    for (const chapter of [setUp, saveGroup, program, driveRemotely]) await chapter(app);
-  } finally {
-    await cleanUp();
+async function arm(app: App) {
+  await app.openSetup(2);
+  await app.press('Calibrate', /^Wake at/);
+  await sleep(SETTLE_MS);
+  for (let tap = 0; tap < 12; tap++) await app.press('Creep down 2°');
+  await photograph(app, 'calibration');
+  await app.press('Close', 'Back');
+  await app.openShelf('Poses');
+  await app.press(/^Down left/, 'Go to');
+  await photograph(app, 'pose');
+  await app.press('Back', 'Go to Ready', 'Go to Open');
+  await app.openSequence('Pick and place');
+  await sleep(SETTLE_MS);
+  await film(app, 'arm', async () => {
+    await app.press('Play');
+    await app.button('Pause').waitFor();
+    await app.button('Play').waitFor();
+  });
+  await app.press('Play');
+  await photograph(app, 'sequence', 4400);
+}
+
+async function hexapod(app: App) {
+  await app.press('Wiring');
+  await photograph(app, 'wiring-screen');
+  await app.press('Back', 'Gaits');
+  await photograph(app, 'gaits');
+  await app.press('Back');
+  await app.tab('Drive');
+  await app.press('Button 1: Stand');
+  await photograph(app, 'drive');
+  const { x, y } = await middleOf(app.role('group', 'Left pad'));
+  const { mouse } = app.page;
+  await film(app, 'hexapod', async () => {
+    await mouse.move(x, y);
+    await mouse.down();
+    await mouse.move(x, y - 35, { steps: 8 });
+    await sleep(2400);
+    await mouse.up();
+    await sleep(600);
+  });
+}
+
+async function head(app: App) {
+  await app.tab('Drive');
+  await app.press('Button 3: Happy');
+  await photograph(app, 'head');
+  await app.openShelf('Shows');
+  await app.press(/^Greeter/);
+  await photograph(app, 'show');
+  await app.press('Back');
+  await app.openSequence('Hello');
+  await photograph(app, 'timeline');
+  await film(app, 'talking-head', async () => {
+    await app.press('Play');
+    await app.button('Pause').waitFor();
+    await app.button('Play').waitFor();
+  });
+}
+
+const CHAPTERS = [
+  [plain, []],
+  [arm, ['--template', 'arm']],
+  [hexapod, ['--template', 'hexapod-18', '--robot', 'Hexapod']],
+  [head, ['--template', 'head', '--robot', 'Head']],
+] as const;
+
+async function main(names: string[]) {
+  for (const [chapter, args] of CHAPTERS) {
+    if (names.length > 0 && !names.includes(chapter.name)) continue;
+    try {
+      const browser = { deviceScaleFactor: SCALE };
+      await chapter(await launchRobot({ serial: 'virtual', args: [...args], browser }));
+    } finally {
+      await cleanUp();
+    }
   }
 }
 
-void main();
+void main(process.argv.slice(2));

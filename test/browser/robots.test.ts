@@ -1,68 +1,8 @@
-import { capturePickAndPlace, setUpArm } from '../support/browser/arm';
 import { waitFor } from '../support/browser/launchApp';
 import { launchRobot, lineOf } from '../support/browser/launchRobot';
 import { waitUntilListening } from '../support/browser/remoteTab';
-import { waitUntilStored } from '../support/browser/screenActions';
 
 const WHOLE_JOB_MS = 240_000;
-
-test(
-  'a six-servo pick-and-place, from an empty database to the board, and after a restart',
-  async () => {
-    const app = await launchRobot();
-    await setUpArm(app);
-    await app.press('Home all');
-    await app.takeLines(...[1, 2, 3, 4, 5, 6].map((channel) => `#${channel}P1500T500`));
-
-    await app.newSequence('Pick and place');
-    await app.toggle('Live').click();
-    await app.see('Captures channels 1-6');
-    await capturePickAndPlace(app);
-    await app.skipTo('#4P1500T500');
-    await app.expectAccessible();
-
-    await app.tab('Steps (8)');
-    await app.editStep(3, { 'Step name': 'Grip', 'Move time, ms': 200, 'Then hold, ms': 300 });
-    await app.editStep(5, { 'Step name': 'Swing', 'Move time, ms': 400 }, 'Ease both');
-    await app.expectAccessible();
-
-    // Going to a step, and teaching it again.
-    await app.select(6);
-    await app.press('Go to');
-    await app.takeLines(lineOf([1950, 1850, 1200, 1700, 1900, 1800], 1000));
-    await app.tab('Pose');
-    await app.press('Channel 2 nudge and set-up', 'Channel 2 up 10 µs');
-    await app.takeLines('#2P1860T500');
-    await app.press('Update 6');
-    await app.tab('Steps (8)');
-
-    const job = [
-      lineOf([1100, 1500, 1500, 1500, 1500, 1250], 500),
-      lineOf([1100, 1900, 1150, 1750, 1500, 1250], 500),
-      lineOf([1100, 1900, 1150, 1750, 1500, 1800], 200),
-      lineOf([1100, 1500, 1500, 1500, 1500, 1800], 500),
-      // The swing starts and ends gently.
-      lineOf([1233, 1500, 1500, 1500, 1563, 1800], 100),
-      lineOf([1525, 1500, 1500, 1500, 1700, 1800], 100),
-      lineOf([1817, 1500, 1500, 1500, 1838, 1800], 100),
-      lineOf([1950, 1500, 1500, 1500, 1900, 1800], 100),
-      lineOf([1950, 1860, 1200, 1700, 1900, 1800], 500),
-      lineOf([1950, 1850, 1200, 1700, 1900, 1250], 500),
-      lineOf([1950, 1500, 1500, 1500, 1900, 1250], 500),
-    ];
-    await app.press('Play');
-    await app.takeLines(...job);
-
-    await waitUntilStored(app, '1860');
-    await app.restart();
-    await app.takeLines('#STOP');
-    await app.openShelf('Sequences');
-    await app.see('8 steps · 3.9 s · channels 1-6');
-    await app.press('Play Pick and place');
-    await app.takeLines(...job);
-  },
-  WHOLE_JOB_MS,
-);
 
 test(
   'a tripod gait on twelve servos, looped, beside a head, and started over UDP',

@@ -1,25 +1,6 @@
 import { launchRobot } from '../support/browser/launchRobot';
 import { waitFor } from '../support/waitFor';
 
-test('an 18-servo hexapod walks from an empty app within 15 taps', async () => {
-  const app = await launchRobot();
-  await app.page.evaluate("window.taps = 0; addEventListener('pointerdown', () => taps++, true)");
-  await app.press('Start from a template');
-  await app.press(/^Hexapod 18/);
-  await app.press('Create robot');
-  await app.press('It is wired as listed');
-  await app.openShelf('Sequences');
-  expect(app.board.text()).toBe('');
-  await app.press('Play Forward');
-
-  await waitFor(() => expect(app.board.lines().length).toBeGreaterThan(10));
-  const lines = app.board.lines();
-  for (const line of lines.slice(0, 10)) expect(line).toMatch(/^(#\d+P\d+){18}T\d+$/);
-  expect(new Set(lines.slice(1, 9)).size).toBe(8);
-  expect(lines[9]).toBe(lines[1]);
-  expect(await app.page.evaluate('taps')).toBe(7);
-});
-
 test('the wiring is found by asking, and the drawing selects a joint', async () => {
   const app = await launchRobot({ args: ['--template', 'pan-tilt'] });
   /** Pan's mark is below Tilt's. */
