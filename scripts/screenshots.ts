@@ -1,4 +1,4 @@
-// Draws the manual's pictures from the built app. Name chapters to draw only those: `… -- arm head`.
+// Draws the manual's pictures from the built app. To draw only some: npm run screenshots -- arm head
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -13,7 +13,7 @@ const WEBP_QUALITY = 75;
 /** For the horns to arrive. */
 const SETTLE_MS = 1200;
 /** These two keep the README's animations under a megabyte in all. */
-const SHORTEST_FRAME_MS = 70;
+const SHORTEST_FRAME_MS = 45;
 const COLOUR_COUNT = 48;
 
 type App = Awaited<ReturnType<typeof launchRobot>>;
@@ -120,6 +120,9 @@ async function hexapod(app: App) {
 
 async function head(app: App) {
   await app.tab('Drive');
+  // A computer with no speaker says so at the first sound, which should not be the filmed one.
+  await app.press('Button 1: Hello');
+  await sleep(3 * SETTLE_MS);
   await app.press('Button 3: Happy');
   await photograph(app, 'head');
   await app.openShelf('Shows');
@@ -138,7 +141,7 @@ async function head(app: App) {
 const CHAPTERS = [
   [plain, []],
   [arm, ['--template', 'arm']],
-  [hexapod, ['--template', 'hexapod-18', '--robot', 'Hexapod']],
+  [hexapod, ['--template', 'hexapod-18', '--robot', 'Hex']],
   [head, ['--template', 'head', '--robot', 'Head']],
 ] as const;
 
