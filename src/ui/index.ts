@@ -25,6 +25,7 @@ export { ambiguityOf, readNumber } from './fields/readNumber';
 export { TextField, type TextFieldProps } from './fields/TextField';
 export { Banner } from './layout/Banner';
 export { EmptyState } from './layout/EmptyState';
+export { Fold } from './layout/Fold';
 export { Frame } from './layout/Frame';
 export { ListRow } from './layout/ListRow';
 export { Screen, type ScreenProps } from './layout/Screen';

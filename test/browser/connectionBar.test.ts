@@ -80,6 +80,7 @@ test('a screen that throws leaves Stop working, and Try again brings it back', a
 
 test('a failed write shows Error and its cause, and Reconnect mends it', async () => {
   const app = await launchControl({ serial: 'virtual', browser: { viewport: DESKTOP } });
+  await app.button(/^Virtual board controls/).click();
   await app.toggle('Fail the next write').click();
   await app.toggle('Channel 1 enabled').click();
 

@@ -57,6 +57,7 @@ test('a second tap on Resume, Reconnect, Save, Delete or Send does nothing more'
     preferences: { remote: { enabled: true } },
   });
   const gone = (name: string) => () => app.button(name).waitFor({ state: 'hidden' });
+  await app.button(/^Virtual board controls/).click();
   await app.toggle('Fail the next write').click();
   await app.press('Stop');
   await tapTwice(app, 'Reconnect', () => app.waitForState('Connected'));

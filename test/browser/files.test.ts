@@ -106,8 +106,10 @@ test('a sequence is exported as lines and as a sketch', async () => {
   await confirmImport(page);
   await button(page, /^(Open )?Pick up/).click();
 
+  await button(page, 'More').click();
   await button(page, 'Export sequence').click();
   expect(await download(page, /^Command lines/)).toEqual({ name: 'Pick up.txt', text: lines });
+  await button(page, 'More').click();
   await button(page, 'Export sequence').click();
   expect(await download(page, /^Arduino sketch/)).toEqual({
     name: 'Pick_up.ino',

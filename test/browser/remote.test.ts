@@ -99,6 +99,7 @@ test('the first sender is shown in control, and each refused one has its own App
 
   await press(app, `Approve ${friend.host}`);
   await shown(app, `Approved ${friend.host}`).waitFor();
+  await app.button(/^Who may command/).click();
   await app.type('Address to approve', '127.0.0');
   await shown(app, 'not an IPv4 address').waitFor();
   await app.type('Address to approve', typed.host);
@@ -118,7 +119,9 @@ test('replies are not forwarded once that is switched off', async () => {
   const app = await launchListening();
   const computer = await app.createPeer();
   await computer.ask('PING');
-  await app.toggle('Forward device replies').click();
+  await app.openSettings();
+  await app.toggle('Forward device replies over UDP').click();
+  await press(app, 'Back');
   await app.board.write('OK\n');
   await waitForLogLine(app, / in +OK$/);
 
@@ -128,6 +131,7 @@ test('replies are not forwarded once that is switched off', async () => {
 
 test('a stream that outruns the wire shows replaced moves and suggests a higher baud', async () => {
   const app = await launchListening({ args: ['--baud', '9600'] });
+  await app.button(/^Serial wire/).click();
   const computer = await app.createPeer();
   const pose = Array.from({ length: 12 }, (_, index) => `#${index + 1}P1500`).join('');
   const stream = setInterval(() => void computer.send(`${pose}T100`), 20);
@@ -151,6 +155,7 @@ test('a stream that outruns the wire shows replaced moves and suggests a higher 
 async function expectCopiedLineToRun(tool: string) {
   // This board answers only as the move ends.
   const app = await launchListening({ serial: 'virtual', args: ['--board', 'torobot-16'] });
+  await app.button(/^From a computer/).click();
   async function runCopied(request: string) {
     await press(app, `Copy ${tool} line`);
     const line = await waitFor(async () => {
@@ -177,6 +182,9 @@ test.each([
   ['dark', DESKTOP],
 ] as const)('Remote passes axe in %s', async (colorScheme, viewport) => {
   const app = await launchListening({ browser: { colorScheme, viewport } });
+  for (const fold of [/^Serial wire/, /^From a computer/, /^Who may command/]) {
+    await app.button(fold).click();
+  }
   await named(app, 'radio', 'Approved only').click();
   await named(app, 'group', 'In control Nobody').waitFor();
   await (await app.createPeer()).ask('PING');

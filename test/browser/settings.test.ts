@@ -11,6 +11,7 @@ test('line settings reach the open port at once, and survive a restart', async (
   await waitFor(() => expect(line()).toContain('speed 9600 baud'));
   await app.type('Other baud rate', 921600);
   await waitFor(() => expect(line()).toContain('speed 921600 baud'));
+  await app.button(/^Data bits, parity and stop bits/).click();
   await app.page.getByRole('radiogroup', { name: 'Stop bits' }).getByText('2').click();
   await waitFor(() => expect(line()).toContain(' cstopb'));
 

@@ -1,4 +1,5 @@
 import Settings from 'lucide-react-native/icons/settings';
+import Unplug from 'lucide-react-native/icons/unplug';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -36,7 +37,9 @@ const STATES: Record<State, { name: string; action: string; led: ColorName }> = 
 const WORDS = { maxFontSizeMultiplier: 1.3 };
 const DETAIL = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
 
+// Beside a robot's name, a narrower bar gives up the gear, and then the word Disconnect.
 const GEAR_AND_ROBOT_DP = 384;
+const WORD_AND_ROBOT_DP = 360;
 
 export function ConnectionBar(): ReactElement {
   const { connection } = useApi();
@@ -51,6 +54,8 @@ export function ConnectionBar(): ReactElement {
   const hasRoom = useBreakpoint() !== 'phone';
   const { fontScale, width } = useWindowDimensions();
   const showsGear = hasRoom || (fontScale <= 1.1 && (!namesRobot || width >= GEAR_AND_ROBOT_DP));
+  const showsPlug =
+    namesRobot && !hasRoom && state === 'connected' && width / fontScale < WORD_AND_ROBOT_DP;
   const [picking, setPicking] = useState(false);
   const { name, action, led } = STATES[state];
   const isOpen = state === 'connected' || state === 'connecting';
@@ -85,7 +90,7 @@ export function ConnectionBar(): ReactElement {
                 {name}
               </Text>
             </Row>
-            <Row wrap style={styles.details}>
+            <Row wrap gap={hasRoom ? 'sm' : 'xs'} style={styles.details}>
               <Text variant="note" color="silkMuted" mono {...DETAIL}>
                 {rate}
               </Text>
@@ -101,11 +106,15 @@ export function ConnectionBar(): ReactElement {
         <Touchable
           aria-label={action}
           onPress={act}
-          style={[styles.action, !hasRoom && namesRobot && styles.tight]}
+          style={[styles.action, !hasRoom && styles.tight]}
         >
-          <Text variant="strong" color={isOpen ? 'silkMuted' : 'pad'} {...WORDS}>
-            {action}
-          </Text>
+          {showsPlug ? (
+            <Icon icon={Unplug} color="silkMuted" />
+          ) : (
+            <Text variant="strong" color={isOpen ? 'silkMuted' : 'pad'} {...WORDS}>
+              {action}
+            </Text>
+          )}
         </Touchable>
       </Row>
       <StopButton />
@@ -133,7 +142,7 @@ const styles = StyleSheet.create((theme) => ({
   },
   besideRobot: {
     paddingLeft: theme.space.xs,
-    gap: { phone: theme.space.xs, tablet: theme.space.sm },
+    gap: { phone: theme.space.xs, tablet: theme.space.sm, wide: theme.space.sm },
   },
   tight: { paddingLeft: 0, paddingRight: theme.space.xs },
   // Where a browser enlarges text without limit, the button drops below the state.
@@ -150,6 +159,7 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors[color],
   }),
   action: {
+    alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: theme.space.sm,
     borderRadius: theme.radius,

@@ -2,6 +2,7 @@ import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
 import type { ReactElement } from 'react';
 import { Banner, Button, EmptyState, NoticeArea, Screen } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
+import { TemplateOffer } from '../templates/TemplateOffer';
 import { useApi, useConnected, useTopic, useUndoable, useWiring } from '../useApi';
 import { DriveSurface } from './DriveSurface';
 import { firstControls } from './firstControls';
@@ -37,10 +38,11 @@ function Unbound(): ReactElement {
       <EmptyState
         icon={Gamepad2}
         title="Drive your robot live"
-        message="Two pads, two faders and six buttons move joints, walk and play, all at once. A gamepad works them too. A pad reaches its joint's limits, so set those first."
+        message="Steer it with two thumbs or a gamepad. A pad reaches its joint's limits, so set those first."
       >
         <Button variant="primary" label="Bind the first joints" onPress={bind} />
         <Button label="Set up" onPress={() => navigation.navigate('DriveSetup')} />
+        <TemplateOffer />
       </EmptyState>
     </Screen>
   );

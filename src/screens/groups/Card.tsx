@@ -33,7 +33,7 @@ export function Card({ slot, group, fault, selected, onSelect, onRun }: CardProp
           onChange={onSelect}
         />
         <Column fill gap="none" style={styles.words}>
-          <Text variant="strong" role="heading" aria-level={3}>
+          <Text variant="strong" role="heading" aria-level={2}>
             {name}
           </Text>
           {group ? (

@@ -25,7 +25,7 @@ export function GroupCards(): ReactElement {
 
   return (
     <>
-      <Section flush title="Groups" note={groupRun ? NOTES[groupRun] : undefined}>
+      <Section flush note={groupRun ? NOTES[groupRun] : undefined}>
         {cards.map((card) => (
           <Fragment key={card.slot}>
             {card.slot > 1 && <Divider />}

@@ -37,7 +37,7 @@ export function TabBar({ state, navigation, isRail }: Props): ReactElement | nul
             style={[styles.tab, isRail ? styles.railTab : styles.barTab, selected && styles.lit]}
           >
             <Icon icon={ICONS[name as keyof TabParams]} color={color} />
-            <Text variant="note" color={color} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            <Text variant="note" color={color} numberOfLines={1} maxFontSizeMultiplier={1.25}>
               {name}
             </Text>
           </Touchable>

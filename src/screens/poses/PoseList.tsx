@@ -54,7 +54,7 @@ export function PoseList(): ReactElement {
     </>
   );
   return (
-    <Section title="Poses" flush action={actions}>
+    <Section flush action={actions}>
       <FoundPoses>{(shown) => <Rows poses={shown} />}</FoundPoses>
     </Section>
   );

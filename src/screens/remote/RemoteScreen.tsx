@@ -16,13 +16,13 @@ export function RemoteScreen(): ReactElement {
       <View style={wide && styles.columns}>
         <View style={wide && styles.column}>
           <ServerSection />
+          <SharingSection />
           <TrafficSection />
-          <SendersSection />
         </View>
         <View style={wide && styles.column}>
-          <SharingSection />
-          <WireSection />
+          <SendersSection />
           <SnippetsSection />
+          <WireSection />
         </View>
       </View>
     </Screen>

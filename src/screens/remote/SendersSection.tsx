@@ -1,6 +1,16 @@
 import type { ReactElement } from 'react';
 import { fieldsOfRule, type SenderRule } from '../../model/preferences';
-import { Choice, Column, Divider, report, Row, Section, Text, type ChoiceOption } from '../../ui';
+import {
+  Choice,
+  Column,
+  Divider,
+  Fold,
+  report,
+  Row,
+  Section,
+  Text,
+  type ChoiceOption,
+} from '../../ui';
 import { useApi, useTopic } from '../useApi';
 import { ApproveField } from './ApproveField';
 import { SenderRow } from './SenderRow';
@@ -30,8 +40,11 @@ export function SendersSection(): ReactElement {
             {control}
           </Text>
         </Row>
-        <Divider />
+      </Column>
+      <Divider />
+      <Fold title="Who may command" note={RULES.find(({ value }) => value === rule)?.label}>
         <Choice
+          hideLabel
           label="Who may command"
           layout="list"
           options={RULES}
@@ -39,7 +52,7 @@ export function SendersSection(): ReactElement {
           onChange={(next) => remote.configure(fieldsOfRule(next)).then(report)}
         />
         <ApproveField />
-      </Column>
+      </Fold>
       {senders.map((sender) => (
         <SenderRow key={sender.address} {...sender} />
       ))}

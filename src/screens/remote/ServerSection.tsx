@@ -55,12 +55,6 @@ export function ServerSection(): ReactElement {
           onCommit={(port) => remote.configure({ port })}
         />
       </Row>
-      <Switch
-        label="Forward device replies"
-        note="To the sender in control, and to the last that sent PING."
-        value={config.forwardReplies}
-        onChange={(forwardReplies) => remote.configure({ forwardReplies }).then(report)}
-      />
     </Section>
   );
 }

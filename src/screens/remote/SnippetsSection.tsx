@@ -6,7 +6,17 @@ import { formatMove } from '../../model/commands/formatCommand';
 import { SLIDER_TIME_RANGE_MS } from '../../model/pose';
 import { cappedTimeMs } from '../../model/travel';
 import { messageOf } from '../../support/result';
-import { Choice, Column, IconButton, Row, Section, showError, showToast, Text } from '../../ui';
+import {
+  Choice,
+  Column,
+  Fold,
+  IconButton,
+  Row,
+  Section,
+  showError,
+  showToast,
+  Text,
+} from '../../ui';
 import { useTopic, useWiring } from '../useApi';
 import { useScreenPorts } from '../useScreenPorts';
 import { snippetsFor, type Example, type Snippet } from './snippets';
@@ -42,18 +52,20 @@ export function SnippetsSection(): ReactElement | null {
   const example = examples.find(({ label }) => label === chosen) ?? examples[0];
   if (!address || !example) return null;
   return (
-    <Section title="From a computer">
-      <Choice
-        hideLabel
-        label="Example"
-        note={example.note}
-        options={examples.map(({ label }) => ({ label, value: label }))}
-        value={example.label}
-        onChange={setChosen}
-      />
-      {snippetsFor(example, { host: address.host, port }).map((snippet) => (
-        <SnippetBox key={snippet.tool} {...snippet} />
-      ))}
+    <Section flush>
+      <Fold title="From a computer" note="Lines to copy, for nc and Python.">
+        <Choice
+          hideLabel
+          label="Example"
+          note={example.note}
+          options={examples.map(({ label }) => ({ label, value: label }))}
+          value={example.label}
+          onChange={setChosen}
+        />
+        {snippetsFor(example, { host: address.host, port }).map((snippet) => (
+          <SnippetBox key={snippet.tool} {...snippet} />
+        ))}
+      </Fold>
     </Section>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Banner, Column, Divider, Meter, Row, Section, Text } from '../../ui';
+import { Banner, Divider, Fold, Meter, Row, Section, Text } from '../../ui';
 import { useTopic } from '../useApi';
 import { useAppNavigation } from '../navigation/routes';
 import { View } from 'react-native';
@@ -28,19 +28,19 @@ export function TrafficSection(): ReactElement {
 export function WireSection(): ReactElement {
   const { load, lagMs, replacedCount, isSaturated, isBehind } = useTopic('remote.wire');
   return (
-    <Section
-      flush
-      title="Serial wire"
-      note="When moves come faster than the wire carries them, each channel's newest target replaces older ones."
-    >
-      <Column padded gap="sm">
+    <Section flush>
+      <Fold title="Serial wire" note="Its load, and how far the servos lag.">
         <Row wrap align="flex-start">
           <Figure label="Load" value={Math.round(load * 100)} unit="%" alarming={isSaturated} />
           <Figure label="Lag" value={lagMs} unit="ms" alarming={isBehind} />
           <Figure label="Replaced" value={replacedCount} />
         </Row>
         <Meter fraction={load} color={isSaturated ? 'warning' : 'trace'} />
-      </Column>
+        <Text variant="note">
+          When moves come faster than the wire carries them, each channel's newest target replaces
+          older ones.
+        </Text>
+      </Fold>
     </Section>
   );
 }

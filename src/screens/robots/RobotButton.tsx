@@ -23,14 +23,14 @@ export function RobotButton(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create((theme, { screen }) => ({
+const styles = StyleSheet.create((theme) => ({
   button: {
     flexDirection: { phone: 'column', tablet: 'row' },
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: theme.space.sm,
     // What the state, the connect button and Stop leave over.
-    maxWidth: Math.min(200, Math.max(theme.target, screen.width - 330)),
+    maxWidth: { phone: '19.5%', tablet: 200 },
     paddingHorizontal: { phone: 2, tablet: theme.space.md },
     borderRadius: theme.radius,
   },

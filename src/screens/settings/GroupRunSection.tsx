@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Choice, report, Section } from '../../ui';
+import { Choice, Fold, report, Section } from '../../ui';
 import { GROUP_RUN_OPTIONS } from '../groups/groupRunOptions';
 import { useApi, useTopic } from '../useApi';
 
@@ -8,16 +8,20 @@ export function GroupRunSection(): ReactElement | null {
   const { groupRun } = useTopic('app.settings');
   const { board } = useTopic('joints.wiring');
   if (!board.storesPrograms) return null;
+  const chosen = GROUP_RUN_OPTIONS.find(({ value }) => value === groupRun);
   return (
-    <Section title="Groups" note={board.programsNote ?? undefined}>
-      <Choice
-        label="Group run"
-        layout="list"
-        note={groupRun === null ? 'Not chosen yet: the first Run will ask.' : undefined}
-        options={GROUP_RUN_OPTIONS}
-        value={groupRun}
-        onChange={(groupRun) => app.choose({ groupRun }).then(report)}
-      />
+    <Section flush title="Groups">
+      <Fold title="Group run" note={chosen?.label ?? 'Not chosen yet: the first Run will ask.'}>
+        <Choice
+          hideLabel
+          label="Group run"
+          layout="list"
+          note={board.programsNote ?? undefined}
+          options={GROUP_RUN_OPTIONS}
+          value={groupRun}
+          onChange={(groupRun) => app.choose({ groupRun }).then(report)}
+        />
+      </Fold>
     </Section>
   );
 }

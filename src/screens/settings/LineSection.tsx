@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { BAUD_PRESETS, DATA_BITS, PARITIES, STOP_BITS } from '../../model/preferences';
 import type { LineSettings } from '../../ports/serial';
-import { Button, Choice, NumberField, report, Section } from '../../ui';
+import { Button, Choice, Column, Divider, Fold, NumberField, report, Section } from '../../ui';
 import { useApi, useTopic } from '../useApi';
 
 const capitalised = (word: unknown): string =>
@@ -27,24 +27,37 @@ export function LineSection(): ReactElement {
     />
   );
   return (
-    <Section title="Serial line" note="Applied at once, and remembered for each kind of device.">
-      {choice('baud', 'Baud rate', BAUD_PRESETS)}
-      <NumberField
-        key={presetTaps}
-        label="Other baud rate"
-        placeholder="74880, 921600…"
-        value={isPreset ? null : settings.baud}
-        onCommit={(baud) => configure({ baud })}
-        onClear={() => undefined}
-      />
-      <Button
-        label={`Use the board's rate, ${usualBaud}`}
-        disabled={settings.baud === usualBaud}
-        onPress={() => configure({ baud: null }).then(report)}
-      />
-      {choice('dataBits', 'Data bits', DATA_BITS)}
-      {choice('parity', 'Parity', PARITIES)}
-      {choice('stopBits', 'Stop bits', STOP_BITS)}
+    <Section
+      flush
+      title="Serial line"
+      note="Applied at once, and remembered for each kind of device."
+    >
+      <Column padded>
+        {choice('baud', 'Baud rate', BAUD_PRESETS)}
+        <NumberField
+          key={presetTaps}
+          label="Other baud rate"
+          placeholder="74880, 921600…"
+          value={isPreset ? null : settings.baud}
+          onCommit={(baud) => configure({ baud })}
+          onClear={() => undefined}
+        />
+        {settings.baud !== usualBaud && (
+          <Button
+            label={`Use the board's rate, ${usualBaud}`}
+            onPress={() => configure({ baud: null }).then(report)}
+          />
+        )}
+      </Column>
+      <Divider />
+      <Fold
+        title="Data bits, parity and stop bits"
+        note={`${settings.dataBits}, ${settings.parity} and ${settings.stopBits}`}
+      >
+        {choice('dataBits', 'Data bits', DATA_BITS)}
+        {choice('parity', 'Parity', PARITIES)}
+        {choice('stopBits', 'Stop bits', STOP_BITS)}
+      </Fold>
     </Section>
   );
 }

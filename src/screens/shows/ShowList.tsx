@@ -17,12 +17,8 @@ export function ShowList(): ReactElement {
   const newShow = { icon: Plus, 'aria-label': 'New show', onPress: () => setNaming(true) };
 
   return (
-    <Section
-      title="Shows"
-      flush
-      action={names.length > 0 && <Button variant="quiet" label="New" {...newShow} />}
-    >
-      {names.length === 0 && (
+    <>
+      {names.length === 0 ? (
         <EmptyState
           icon={Drama}
           title="No shows yet"
@@ -30,12 +26,15 @@ export function ShowList(): ReactElement {
         >
           <Button variant="primary" label="New show" {...newShow} />
         </EmptyState>
+      ) : (
+        <Section flush action={<Button variant="quiet" label="New" {...newShow} />}>
+          <Divided>
+            {names.map(({ id }) => (
+              <LoadedRow key={id} id={id} />
+            ))}
+          </Divided>
+        </Section>
       )}
-      <Divided>
-        {names.map(({ id }) => (
-          <LoadedRow key={id} id={id} />
-        ))}
-      </Divided>
       {naming && (
         <NameDialog
           field={NAME_FIELD}
@@ -50,7 +49,7 @@ export function ShowList(): ReactElement {
           }}
         />
       )}
-    </Section>
+    </>
   );
 }
 

@@ -33,6 +33,7 @@ export function TemplateDialog({
   const settings = useTopic('app.settings');
   const usbBoards = useTopic('connection.match')?.boards ?? [];
   const isReal = useTopic('connection.session', ({ device }) => !!device && !device.isVirtual);
+  const isVirtual = useTopic('connection.session', ({ device }) => !!device?.isVirtual);
   // The board of a template that was only being tried says nothing of what the user owns.
   const preferred = isReal || settings.template === null ? [settings.board, ...usbBoards] : [];
   const [chosenBoard, chooseBoard] = useState<BoardName | null>(null);
@@ -40,6 +41,9 @@ export function TemplateDialog({
   const board = chosenBoard ?? suggestBoard(template, preferred);
   const boards = boardsFor(template);
   const { label, advice } = BOARD_PROFILES[board];
+  const boardNote = boards.some((one) => one.name === settings.board)
+    ? advice
+    : `${BOARD_PROFILES[settings.board].label} cannot drive these ${template.joints.length} servos. Choose the board that you have.`;
 
   async function create(): Promise<void> {
     setStage('creating');
@@ -73,11 +77,7 @@ export function TemplateDialog({
         <ListRow
           leadsOn
           title={`Board: ${label}`}
-          note={
-            boards.some((one) => one.name === settings.board)
-              ? advice
-              : `${BOARD_PROFILES[settings.board].label} cannot drive these ${template.joints.length} servos. Choose the board that you have.`
-          }
+          note={isVirtual ? 'The virtual board stands in for it.' : boardNote}
           onPress={() => setStage('choosing')}
         />
       </Dialog>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Column, Section } from '../../ui';
+import { Fold, Section } from '../../ui';
 import { RobotPanel } from '../drawing/RobotPanel';
 import { useTemplate } from '../drawing/useFigure';
 import { BenchControls } from './BenchControls';
@@ -26,9 +26,9 @@ export function BoardSection(): ReactElement | null {
         </View>
       )}
       {isVirtual && (
-        <Column padded>
+        <Fold title="Virtual board controls" note="See what happens when things go wrong.">
           <BenchControls />
-        </Column>
+        </Fold>
       )}
     </Section>
   );

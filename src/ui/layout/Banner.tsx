@@ -63,7 +63,7 @@ const styles = StyleSheet.create((theme) => ({
   message: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 160,
+    flexBasis: 140,
     paddingLeft: theme.space.md,
     paddingRight: theme.space.xs,
     paddingVertical: theme.space.sm,

@@ -1,4 +1,6 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -22,6 +24,7 @@ interface ListRowProps extends Partial<
 
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, note, monoNote, icon, danger, trailing, onPress, leadsOn, ...rest } = props;
+  const isOpen = props['aria-expanded'];
   const content = (
     <>
       {icon && <Icon icon={icon} color={danger ? 'danger' : 'muted'} />}
@@ -34,6 +37,7 @@ export function ListRow(props: ListRowProps): ReactElement {
         ) : null}
       </View>
       {leadsOn && <Icon icon={ChevronRight} color="muted" />}
+      {isOpen !== undefined && <Icon icon={isOpen ? ChevronUp : ChevronDown} color="muted" />}
     </>
   );
   return (

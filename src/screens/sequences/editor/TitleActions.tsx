@@ -5,11 +5,12 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
+import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { Dialog, IconButton, ListRow, report, Row, showError, showToast } from '../../../ui';
 import { StoreDialog } from '../../boardMemory/StoreDialog';
-import { ExportSequenceButton } from '../../files/ExportSequenceButton';
+import { ExportSequenceDialog } from '../../files/ExportSequenceDialog';
 import { NameDialog } from '../../forms/NameDialog';
 import { useAppNavigation } from '../../navigation/routes';
 import { PairingsRow } from '../../poses/mirroring';
@@ -19,6 +20,8 @@ import { useApi, useTopic, useUndoable, useWiring } from '../../useApi';
 import { NAME_FIELD } from '../sequenceWords';
 import { SelectDialog } from '../steps/rangeDialogs';
 import type { EditorProps } from './editorProps';
+
+type DialogName = 'menu' | 'rename' | 'export' | 'store' | 'select' | 'pairings';
 
 export function TitleActions({
   onAddPoses,
@@ -32,9 +35,7 @@ export function TitleActions({
   const hasPoses = useTopic('poses.all', (poses) => poses.length > 0);
   const isPaired = useTopic('poses.pairings', (pairings) => pairings.length > 0);
   const navigation = useAppNavigation();
-  const [open, setOpen] = useState<'menu' | 'rename' | 'store' | 'select' | 'pairings' | null>(
-    null,
-  );
+  const [open, setOpen] = useState<DialogName | null>(null);
   const close = (): void => setOpen(null);
 
   async function playFrom(): Promise<void> {
@@ -59,7 +60,6 @@ export function TitleActions({
     <Row gap="none">
       {hasPoses && <IconButton icon={ListPlus} label="Add poses" onPress={onAddPoses} />}
       <TimelineButton id={id} />
-      <ExportSequenceButton sequenceId={id} />
       <IconButton icon={EllipsisVertical} label="More" onPress={() => setOpen('menu')} />
       <Dialog flush visible={open === 'menu'} title={name} onClose={close}>
         {selected && (
@@ -76,6 +76,7 @@ export function TitleActions({
         {isPaired && <PairingsRow onPress={() => setOpen('pairings')} />}
         <ListRow icon={Pencil} title="Rename" onPress={() => setOpen('rename')} />
         <ListRow icon={Copy} title="Duplicate sequence" onPress={duplicate} />
+        <ListRow icon={Share2} title="Export sequence" onPress={() => setOpen('export')} />
         {canStore && (
           <ListRow
             icon={Cpu}
@@ -86,6 +87,7 @@ export function TitleActions({
         )}
         <ListRow danger icon={Trash} title="Delete sequence" onPress={remove} />
       </Dialog>
+      {open === 'export' && <ExportSequenceDialog sequenceId={id} onClose={close} />}
       {open === 'store' && <StoreDialog sequenceId={id} onClose={close} />}
       {open === 'select' && <SelectDialog {...editor} onClose={close} />}
       {open === 'pairings' && <PairingsDialog confirmLabel="Save" onClose={close} />}

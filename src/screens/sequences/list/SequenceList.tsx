@@ -19,41 +19,43 @@ export function SequenceList(): ReactElement {
   const finder = useFinder(PAGE_LENGTH);
   const list = useTopicFor('sequences.list', { query: finder.query, count: finder.count });
   const { total = 0, foundCount = 0, shown = [] } = list ?? {};
+  const importing = {
+    icon: FileInput,
+    label: 'Import',
+    onPress: () => navigation.navigate('Import'),
+  };
+  const adding = { icon: Plus, 'aria-label': 'New sequence', onPress: () => setNaming(true) };
 
   const actions = (
     <>
-      <Button
-        variant="quiet"
-        icon={FileInput}
-        label="Import"
-        onPress={() => navigation.navigate('Import')}
-      />
-      <Button
-        variant="quiet"
-        icon={Plus}
-        label="New"
-        aria-label="New sequence"
-        onPress={() => setNaming(true)}
-      />
+      <Button variant="quiet" {...importing} />
+      <Button variant="quiet" label="New" {...adding} />
     </>
   );
 
   return (
-    <Section title="Sequences" flush action={actions}>
+    <>
       {list && total === 0 && (
         <EmptyState
           icon={ChartSpline}
           title="No sequences yet"
-          message="A sequence plays poses in order: a pick-and-place, a gait, a wave. Make a new one, or import a file."
-        />
+          message="A sequence plays poses in order: a pick-and-place, a gait, a wave."
+        >
+          <Button variant="primary" label="New sequence" {...adding} />
+          <Button {...importing} />
+        </EmptyState>
       )}
-      <Found noun="sequence" {...{ finder, total, foundCount }}>
-        <Divided>
-          {shown.map((sequence) => (
-            <SequenceRow key={sequence.id} sequence={sequence} />
-          ))}
-        </Divided>
-      </Found>
+      {total > 0 && (
+        <Section flush action={actions}>
+          <Found noun="sequence" {...{ finder, total, foundCount }}>
+            <Divided>
+              {shown.map((sequence) => (
+                <SequenceRow key={sequence.id} sequence={sequence} />
+              ))}
+            </Divided>
+          </Found>
+        </Section>
+      )}
       {naming && (
         <NameDialog
           field={NAME_FIELD}
@@ -68,6 +70,6 @@ export function SequenceList(): ReactElement {
           }}
         />
       )}
-    </Section>
+    </>
   );
 }
