@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { NamedPose } from '../../model/namedPose';
 import { targetsOf } from '../../model/wiring';
-import { Button, ListRow, report, Row, Section } from '../../ui';
+import { Button, Divider, Fold, ListRow, report, Row, Section } from '../../ui';
 import { ChannelRow } from '../control/ChannelRow';
 import { FoldingStrip } from '../control/FoldingStrip';
 import { LiveSwitch } from '../control/MoveControls';
@@ -43,21 +43,8 @@ function Opened({ pose }: { pose: NamedPose }): ReactElement {
   const footer = (
     <Row wrap>
       <LiveSwitch />
-      <Button
-        grow
-
-        label="Go to"
-        onPress={() => poses.goTo(id).then(report)}
-        style={TIGHT}
-      />
-      <Button
-        grow
-        variant="primary"
-
-        label="Update"
-        onPress={update}
-        style={TIGHT}
-      />
+      <Button grow label="Go to" onPress={() => poses.goTo(id).then(report)} style={TIGHT} />
+      <Button grow variant="primary" label="Update" onPress={update} style={TIGHT} />
     </Row>
   );
   return (
@@ -67,22 +54,25 @@ function Opened({ pose }: { pose: NamedPose }): ReactElement {
       header={<FoldingStrip />}
       footer={footer}
     >
-      <Section title="As it is saved">
-        <PosePins members={targets} />
-      </Section>
-      <Section flush title="Used in">
-        {uses.length === 0 && (
-          <ListRow title="No sequence yet" note="In a sequence, tap Add poses." />
-        )}
-        {uses.map((use) => (
-          <ListRow
-            key={use.id}
-            leadsOn
-            title={use.name}
-            note={countOf(use.stepCount, 'step')}
-            onPress={() => navigation.navigate('Sequence', { id: use.id, stepId: use.firstStepId })}
-          />
-        ))}
+      <Section flush>
+        <Fold title="As it is saved">
+          <PosePins members={targets} />
+        </Fold>
+        <Divider />
+        <Fold flush title="Used in" note={uses.length > 0 ? describeUses(uses) : 'No sequence yet'}>
+          {uses.length === 0 && <ListRow title="In a sequence, tap Add poses." />}
+          {uses.map((use) => (
+            <ListRow
+              key={use.id}
+              leadsOn
+              title={use.name}
+              note={countOf(use.stepCount, 'step')}
+              onPress={() =>
+                navigation.navigate('Sequence', { id: use.id, stepId: use.firstStepId })
+              }
+            />
+          ))}
+        </Fold>
       </Section>
       <Section flush title="Teach it again" note="Tap Go to, adjust the sliders, then tap Update.">
         <ServoTools />

@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { MIX_NAME_LENGTH, MixSchema, movedJointIds } from '../../../model/mix';
 import type { Pose } from '../../../model/pose';
 import { channelsOfJoints } from '../../../model/wiring';
-import { Button, report, Row, Section, showToast, Text, TextField } from '../../../ui';
+import { Button, IconButton, report, Row, Section, showToast, Text, TextField } from '../../../ui';
 import { DrawingToggle, FoldingStrip } from '../../control/FoldingStrip';
 import { LiveSwitch } from '../../control/MoveControls';
 import { PosingSliders } from '../../control/posing';
@@ -34,8 +34,8 @@ export function MixScreen({ route }: RouteProps<'Mix'>): ReactElement {
 
   function nextStep(): string {
     if (moved.length > 0) return `Moves ${listChannels(moved)}`;
-    if (!isCaptured(draft.low)) return 'Pose one extreme with the sliders, and capture it.';
-    return 'Now pose the other extreme, and capture that.';
+    if (!isCaptured(draft.low)) return 'Pose one extreme, and capture it.';
+    return 'Now pose the other, and capture that.';
   }
 
   async function save(): Promise<void> {
@@ -77,9 +77,8 @@ export function MixScreen({ route }: RouteProps<'Mix'>): ReactElement {
       header={<FoldingStrip />}
       actions={
         <>
-          {mix && (
-            <Button variant="quiet" color="danger" icon={Trash} label="Delete" onPress={remove} />
-          )}
+          <DrawingToggle />
+          {mix && <IconButton color="danger" icon={Trash} label="Delete" onPress={remove} />}
           <Button variant="primary" label="Save" disabled={moved.length === 0} onPress={save} />
         </>
       }
@@ -90,7 +89,6 @@ export function MixScreen({ route }: RouteProps<'Mix'>): ReactElement {
               {nextStep()}
             </Text>
             <LiveSwitch />
-            <DrawingToggle />
           </Row>
           <Row align="stretch">
             {captureButton('low')}
