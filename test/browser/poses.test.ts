@@ -37,7 +37,7 @@ test('23 steps from ten poses take 25 taps, and one Update corrects all that use
   await app.pose({ 1: (pulses[0] = 950) });
   await app.press('Update');
   await app.see('Updated "Rest", and 4 steps in Sequence');
-  await app.press(/^Sequence/, 'Play');
+  await app.press(/^Used in/, /^Sequence/, 'Play');
   await app.takeLines(...JOB.map((index) => `#1P${pulses[index]}T100`));
 });
 

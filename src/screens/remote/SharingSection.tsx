@@ -28,7 +28,7 @@ export function SharingSection(): ReactElement {
         <Column padded>
           <Switch
             label="Sharing"
-            note="A computer that you pair can do all that this screen can."
+            note="A paired computer can do all that you can here."
             value={isOn}
             onChange={(next) => sharing.switchOn(next).then(report)}
           />

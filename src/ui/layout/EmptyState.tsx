@@ -41,7 +41,7 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: theme.space.sm,
-    padding: theme.space.xl,
+    padding: theme.space.lg,
   },
   ring: {
     width: 56,
