@@ -133,8 +133,13 @@ test('a stream that outruns the wire shows replaced moves and suggests a higher 
   const app = await launchListening({ args: ['--baud', '9600'] });
   await app.button(/^Serial wire/).click();
   const computer = await app.createPeer();
-  const pose = Array.from({ length: 12 }, (_, index) => `#${index + 1}P1500`).join('');
-  const stream = setInterval(() => void computer.send(`${pose}T100`), 20);
+  // A channel that already has its target is left out, so only a moving pose fills the wire.
+  let pulseUs = 500;
+  const stream = setInterval(() => {
+    pulseUs = pulseUs < 2500 ? pulseUs + 10 : 500;
+    const pose = Array.from({ length: 12 }, (_, index) => `#${index + 1}P${pulseUs}`).join('');
+    void computer.send(`${pose}T100`);
+  }, 20);
   try {
     await shown(app, '9600 baud is too slow').waitFor();
     for (const name of [/^Load ([89]\d|100) %$/, /^Lag [1-9]\d* ms$/, /^Replaced [1-9]/]) {
