@@ -74,6 +74,16 @@ it('ends a run whose mix is deleted, rather than leave its wheel turning', async
   expect(app.pulses()[6]).toBe(1480);
 });
 
+it('stops a wheel that a sequence takes from a pad, and only names later', async () => {
+  const { addSequence, hold, lift, player, pulses } = await start();
+  await hold({ 'left-y': 1 });
+  valueOf(
+    player.play(addSequence('Look, then go', [step({ 1: 2000 }, 9000), step({ 6: 1600 }, 100)])),
+  );
+  await lift(100);
+  expect(pulses()[6]).toBe(1480);
+});
+
 it('does not record a trim that is changed during a take', async () => {
   const app = await start();
   const id = app.addSequence('Take', []);

@@ -124,9 +124,14 @@ export function createRuns({ clock, atoms, log, joints: { wiring } }: Basics, mo
         playing.add(input);
         pacer.start(plan.dueMs);
         if (!playing.has(input)) return outcome;
+        // Their last owner could no longer stop them, and the run may not name them for a long time.
+        const inherited = motion.board
+          .turningWheels()
+          .filter(({ channel }) => motion.owners.of(channel) !== input)
+          .filter(({ channel }) => joints.some((joint) => joint.channel === channel));
         motion.owners.take(input, joints);
         const restart = {
-          targets: pausedWheels.splice(0),
+          targets: [...pausedWheels.splice(0), ...inherited],
           timeMs: wiring().profile.timeRangeMs.min,
         };
         if (restart.targets.length > 0) motion.move(restart, { input });
