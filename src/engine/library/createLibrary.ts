@@ -1,4 +1,5 @@
 import { atom } from 'jotai/vanilla';
+import { BOARD_PROFILES } from '../../model/board';
 import {
   RobotSchema,
   withBoardBaud,
@@ -35,6 +36,15 @@ export interface Overrides {
   robot?: string | RobotDraft;
 }
 
+/** A flag converts nothing, so every limit and pose would stand for another angle. */
+function checkTravel({ template, board }: StoredSettings, inForce: Settings): void {
+  const [made, given] = [board, inForce.board].map((name) => BOARD_PROFILES[name].unit.spanDegrees);
+  if (template === null || made === given) return;
+  throw new Error(
+    `This robot was made for ${made}° servos, and those of ${inForce.board} turn ${given}°. Leave out --board, and choose the board in Settings, which keeps the angles.`,
+  );
+}
+
 /** Everything that outlives the process: the device's, and the open robot's. */
 export type Library = ReturnType<typeof createLibrary>;
 
@@ -61,6 +71,7 @@ export function createLibrary(storage: Storage, atoms: Atoms, overrides: Overrid
       overrides.robot,
     );
     settings.override(overrides.settings ?? {});
+    checkTravel(settings.getStored(), settings.get());
     remote.override(overrides.remote ?? {});
   }
 

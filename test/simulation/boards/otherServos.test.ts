@@ -66,3 +66,13 @@ test('a joint that the new servos cannot follow is named, and loses nothing', as
   await app.choose('feetech-sts');
   expect(app.angles()).toEqual(before);
 });
+
+test("a flag does not put a template's robot on servos with another travel", async () => {
+  const storage = createMemoryStorage();
+  await (await startRobot('arm', storage)).clock.advance(2000);
+  expect((await startWithApi({ storage, board: 'ssc-32' })).started.ok).toBe(true);
+  expect((await startWithApi({ storage, board: 'feetech-sts' })).started).toEqual({
+    ok: false,
+    reason: expect.stringContaining('made for 180° servos, and those of feetech-sts turn 360°'),
+  });
+});
