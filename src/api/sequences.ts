@@ -144,7 +144,11 @@ export function sequencesApi(engine: Engine, caller: Caller) {
     }),
 
     create: command([v.string()], (name) => sequences.create(name)),
-    duplicate: command([Id], (id) => ok(sequences.duplicate(open(id)))),
+    duplicate: command([Id], (id) => {
+      // With more sound than that, the robot could no longer be exported.
+      const fits = engine.sounds.checkSize(null, open(id).sound?.pieces.sizeBytes ?? 0);
+      return fits.ok || !open(id).sound ? ok(sequences.duplicate(open(id))) : fits;
+    }),
     rename: command([Id, v.string()], (id, name) => sequences.rename(open(id), name)),
     remove: command([Id], (id) => caller.undoable(ok(sequences.remove(open(id))))),
 

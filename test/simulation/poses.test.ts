@@ -232,7 +232,9 @@ test('links travel in a rig file, but never change what an import brings', async
   const { text } = await exportFile(api, { format: 'rig' });
   await teach();
   valueOf(await (await openFile(api, text)).import({ asNewRobot: false, withSetup: false }));
-  expect(posesIn(engine.sequences.findByName('Job (2)').id)).toEqual([REACH, REST, REACH]);
+  expect(posesIn(engine.library.sequences.all().find(({ name }) => name === 'Job (2)').id)).toEqual(
+    [REACH, REST, REACH],
+  );
 
   valueOf(await (await openFile(api, text)).import({ asNewRobot: true }));
   expect(posesIn(id)).toEqual([REACH, REST, REACH]);

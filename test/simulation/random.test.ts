@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { ABANDON_LINE } from '../../src/engine/drivers/textDriver';
 import { SCREENS } from '../../src/engine/motion/inputs';
 import { createBlenderLink } from '../../src/engine/inputs/blender';
+import { showOf } from '../../src/model/show';
 import { oscBundle, oscMessage } from '../support/osc';
 import { action, namedAction } from '../support/simulated/randomActions';
 import { addKeyed } from '../support/simulated/keys';
@@ -38,7 +39,7 @@ async function startRig(baud: number, board: string) {
   app.setUp(16, { mirrors: 2 });
   app.saveGroup(1, { 1: 900, 2: 1100 });
   app.saveGroup(2, { 3: 2000 }, 300);
-  app.addSequence('wave', [
+  const waveId = app.addSequence('wave', [
     step({ 4: 900, 5: 900 }, 600, { easing: 'ease-in-out' }),
     step({ 4: 2000 }, 2500),
   ]);
@@ -70,6 +71,10 @@ async function startRig(baud: number, board: string) {
     ],
     6: [[0, 1850]],
   });
+  const acts = [driveId, waveId].map((sequenceId) => ({ sequenceId, pauseMs: 1000 }));
+  app.engine.library.shows.put(
+    showOf({ id: 's', name: 'All', createdAt: 0, acts, parkPoseId: 'p' }),
+  );
   app.engine.control.setLive(true);
   app.engine.library.poses.put({
     id: 'rest',
@@ -265,6 +270,26 @@ test('at random: only whole valid lines leave, caps hold, no wheel lacks an owne
       expect(app.clock.hasTimers()).toBe(false);
     }),
     { seed: 2027, numRuns: Number(process.env.SIMULATION_RUNS ?? 60) },
+  );
+});
+
+test('at random, with a show started again and again: the same holds', async () => {
+  await fc.assert(
+    fc.asyncProperty(scripts, async ({ baud, board, actions }) => {
+      const app = await startRig(baud, board);
+      for (const [index, one] of actions.entries()) {
+        if (index % 8 === 0) app.engine.shows.start('s');
+        if (index % 8 === 4) app.network.send('SHOW All');
+        await perform(app, one);
+      }
+      await perform(app, ['lift']);
+      await app.clock.advance(120_000);
+      await expectNoOwnerlessWheel(app);
+      expectOnlyWholeValidLines(app);
+      expectCappedSpeed(app, board !== 'standard');
+      expect(app.read(app.engine.shows.stateAtom)).toBeNull();
+    }),
+    { seed: 2028, numRuns: Number(process.env.SIMULATION_RUNS ?? 20), endOnFailure: true },
   );
 });
 

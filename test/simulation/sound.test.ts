@@ -1,4 +1,5 @@
 import { robotFrom } from '../../src/model/templates/robotFrom';
+import { PieceList } from '../../src/model/sound/pieceList';
 import { loudestOf } from '../../src/model/sound/waveform';
 import { exportFile, openFile } from '../support/fileTransfers';
 import { BEEP, pickedFileOf, toneOf } from '../support/samples/sounds';
@@ -198,6 +199,31 @@ test('the sound travels with an exported robot, byte for byte', async () => {
   const { sound } = to.engine.library.sequences.all()[0]!;
   expect(sound).toMatchObject({ name: 'line.wav', durationMs: 5000, offsetMs: 120 });
   expect([...sound!.pieces].join('')).toBe(bytes.toString('base64'));
+});
+
+test('a show with sound plays over UDP on a robot that came from a file, until Stop', async () => {
+  const from = await startWithSound(toneOf(5000));
+  const showId = valueOf(from.engine.shows.create('Night'));
+  from.engine.shows.update(showId, { acts: [{ sequenceId: from.id, pauseMs: 0 }] });
+  const { text } = await exportFile(openPage(from).api, { format: 'rig' });
+  const to = await startSimulatedApp();
+  valueOf(await (await openFile(openPage(to).api, text)).import({ asNewRobot: true }));
+  to.network.send('SHOW night');
+  await to.clock.advance(2000);
+  expect(to.speaker.positionMs()).toBeGreaterThan(1500);
+  to.engine.stop();
+  expect(to.speaker.positionMs()).toBe(null);
+  expect(to.network.takeAnswers()).toEqual(['OK playing', 'ENDED Night stopped']);
+});
+
+test('a copy of a sequence counts against the room for sound', async () => {
+  const app = await startWithSound(BEEP);
+  const { sound } = app.sequence();
+  const pieces = PieceList.of(['A'.repeat(22e6)]);
+  app.engine.library.sequences.put({ ...app.sequence(), sound: { ...sound, pieces } });
+  expect(await openPage(app).api.sequences.duplicate(app.id)).toMatchObject({
+    reason: expect.stringMatching(/up to 30 MB of sound.* 33 MB/),
+  });
 });
 
 test('the waveform shows a click at any zoom', async () => {

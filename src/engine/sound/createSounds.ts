@@ -54,7 +54,7 @@ export function createSounds(
     return ok(() => void put(id, sequence.sound));
   }
 
-  function checkSize(id: string, sizeBytes: number): Result {
+  function checkSize(id: string | null, sizeBytes: number): Result {
     const totalBytes = library.sequences
       .all()
       .reduce(
