@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { Engine } from '../engine/createEngine';
-import { BOARD_PROFILES } from '../model/board';
+import { BOARD_PROFILES } from '../model/boards/board';
 import { SettingsSchema } from '../model/preferences';
 import type { Caller } from './caller';
 import { command, patchOf, topic } from './define';

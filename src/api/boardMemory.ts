@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { Engine } from '../engine/createEngine';
-import { POWER_UPS } from '../model/storedSteps';
+import { POWER_UPS } from '../model/boards/storedSteps';
 import { command, topic } from './define';
 
 const ChoiceSchema = v.object({

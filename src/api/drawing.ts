@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import type { Engine } from '../engine/createEngine';
 import { anglesOfPose } from '../model/linkage/angles';
 import type { Angles } from '../model/linkage/figure';
-import { poseOf, type WiredJoint } from '../model/wiring';
+import { poseOf, type WiredJoint } from '../model/joints/wiring';
 import type { Caller } from './caller';
 import { command, topic } from './define';
 

@@ -2,9 +2,14 @@ import * as v from 'valibot';
 import type { Engine } from '../engine/createEngine';
 import { createControllers } from '../engine/drive/controllers';
 import type { Binding } from '../engine/drive/sources';
-import { CONTROL_IDS, ControlSchema, SourceNameSchema, type ControlId } from '../model/controls';
-import { PoseSchema } from '../model/pose';
-import { poseOf, steerableChannels } from '../model/wiring';
+import {
+  CONTROL_IDS,
+  ControlSchema,
+  SourceNameSchema,
+  type ControlId,
+} from '../model/drive/controls';
+import { PoseSchema } from '../model/poses/pose';
+import { poseOf, steerableChannels } from '../model/joints/wiring';
 import { ok } from '../support/result';
 import type { Caller } from './caller';
 import { command, patchOf, topic } from './define';

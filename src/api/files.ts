@@ -7,8 +7,8 @@ import { FORMAT_LABELS, isAsking, MAX_FILE_BYTES, TOO_LARGE } from '../formats/c
 import { fail } from '../formats/faults';
 import { POSITION_UNITS } from '../formats/read/positionUnits';
 import { parseFile, type Reader } from '../formats/read/readFile';
-import { ANY_CHANNEL } from '../model/pose';
-import { InputModeSchema } from '../model/savedCommand';
+import { ANY_CHANNEL } from '../model/poses/pose';
+import { InputModeSchema } from '../model/terminal/savedCommand';
 import { MAX_PIECE_BYTES } from '../ports/files';
 import { ok } from '../support/result';
 import type { Work } from '../support/work';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { Engine } from '../engine/createEngine';
-import { GROUP_SLOTS, GroupDraftSchema } from '../model/group';
+import { GROUP_SLOTS, GroupDraftSchema } from '../model/poses/group';
 import { ok } from '../support/result';
 import type { Caller } from './caller';
 import { command, topic } from './define';

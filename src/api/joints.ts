@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import type { Engine } from '../engine/createEngine';
-import { JointSchema } from '../model/joint';
-import { ChannelSchema } from '../model/pose';
+import { JointSchema } from '../model/joints/joint';
+import { ChannelSchema } from '../model/poses/pose';
 import type { Caller } from './caller';
 import { command, topic, topicFor } from './define';
 

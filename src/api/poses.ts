@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import type { Engine } from '../engine/createEngine';
 import type { Poses } from '../engine/library/poses/createPoses';
-import { ANY_CHANNEL, JointIdSchema } from '../model/pose';
-import { PairingsSchema } from '../model/symmetry';
+import { ANY_CHANNEL, JointIdSchema } from '../model/poses/pose';
+import { PairingsSchema } from '../model/poses/symmetry';
 import type { Undo } from '../support/cancel';
 import { ok, valueOf, type Result } from '../support/result';
 import type { Caller } from './caller';

@@ -3,18 +3,20 @@ import { stageOf } from '../engine/context';
 import type { Engine } from '../engine/createEngine';
 import { choiceOf } from '../engine/library/sequences/createSequences';
 import { findSpan, StepRefSchema, type StepRef } from '../engine/library/sequences/createStepEdits';
-import {
-  findStepFault,
-  findStepFaults,
-  MOST_FAULTS_FOUND,
-} from '../engine/library/sequences/faults';
-import { drawPlot, PlotViewSchema, type Plot } from '../engine/library/sequences/plot';
+import { findStepFault, findStepFaults, MOST_FAULTS_FOUND } from '../model/sequences/stepFaults';
+import { drawPlot, PlotViewSchema, type Plot } from '../engine/plots/drawPlot';
 import { goToStep } from '../engine/player/goToPose';
 import { runInSlices } from '../engine/timing/slices';
 import { searchByName } from '../model/names';
-import { channelsOfJoints } from '../model/wiring';
-import { MAX_STEPS, StepSchema, StretchSchema, type Sequence, type Step } from '../model/sequence';
-import type { StepList } from '../model/stepList';
+import { channelsOfJoints } from '../model/joints/wiring';
+import {
+  MAX_STEPS,
+  StepSchema,
+  StretchSchema,
+  type Sequence,
+  type Step,
+} from '../model/sequences/sequence';
+import type { StepList } from '../model/sequences/stepList';
 import { durationMsOf, jointIdsOf } from '../model/timeline/curve';
 import { keyCountOf } from '../model/timeline/track';
 import { wholeNumber } from '../support/check';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { Engine } from '../engine/createEngine';
-import { ChannelSchema } from '../model/pose';
+import { ChannelSchema } from '../model/poses/pose';
 import { command, topic } from './define';
 
 /** As fast as numbers can be read. */

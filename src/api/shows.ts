@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { Engine } from '../engine/createEngine';
-import { ShowSchema, type Show } from '../model/show';
+import { ShowSchema, type Show } from '../model/sequences/show';
 import { durationMsOf } from '../model/timeline/curve';
 import type { Caller } from './caller';
 import { command, Id, patchOf, topic, topicFor } from './define';

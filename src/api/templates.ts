@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import type { Engine } from '../engine/createEngine';
-import { BOARD_NAMES } from '../model/board';
+import { BOARD_NAMES } from '../model/boards/board';
 import { GaitSettingsSchema } from '../model/gaits/gait';
-import { ChannelSchema } from '../model/pose';
+import { ChannelSchema } from '../model/poses/pose';
 import { TEMPLATE_NAMES } from '../model/templates';
 import { DONE } from '../support/result';
 import type { Caller } from './caller';

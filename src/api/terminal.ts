@@ -1,10 +1,14 @@
 import * as v from 'valibot';
 import type { Engine } from '../engine/createEngine';
 import { createLogView } from '../engine/log/createLogView';
-import { LogRequestSchema, PlaceSchema } from '../model/log';
-import { PaceSchema } from '../model/pace';
+import { LogRequestSchema, PlaceSchema } from '../model/terminal/log';
+import { PaceSchema } from '../model/terminal/pace';
 import { LINE_ENDINGS } from '../model/preferences';
-import { CommandDraftSchema, InputModeSchema, SavedCommandSchema } from '../model/savedCommand';
+import {
+  CommandDraftSchema,
+  InputModeSchema,
+  SavedCommandSchema,
+} from '../model/terminal/savedCommand';
 import { wholeNumber } from '../support/check';
 import { attempt } from '../support/result';
 import { command, topic, topicFor } from './define';

@@ -2,12 +2,7 @@ import { atom } from 'jotai/vanilla';
 import * as v from 'valibot';
 import { stageOf } from '../engine/context';
 import type { Engine } from '../engine/createEngine';
-import {
-  beatMsOf,
-  drawSheet,
-  SheetRequestSchema,
-  surveySpeeds,
-} from '../engine/timeline/drawSheet';
+import { beatMsOf, drawSheet, SheetRequestSchema, surveySpeeds } from '../engine/plots/drawSheet';
 import {
   applyEdit,
   KeyEditSchema,
@@ -17,19 +12,19 @@ import {
   TimeSchema,
 } from '../engine/timeline/edits';
 import { followsSteps, lanesOf, tracksOf } from '../engine/timeline/laneKeys';
-import type { Sequence } from '../model/sequence';
+import type { Sequence } from '../model/sequences/sequence';
 import { durationMsOf, findTrackFault, isEmpty } from '../model/timeline/curve';
 import { ALL_TIME } from '../model/timeline/keyEdits';
 import { traitsOf } from '../model/timeline/lanes';
 import { keyCountOf, LaneIdSchema, type LaneId, type Track } from '../model/timeline/track';
-import { steerableChannels } from '../model/wiring';
+import { steerableChannels } from '../model/joints/wiring';
 import { ok, refuse } from '../support/result';
 import type { Caller } from './caller';
 import { command, Id, topic, topicFor } from './define';
 
 export type { Edited } from '../engine/timeline/createTimeline';
-export type { DrawnKey } from '../engine/timeline/drawLane';
-export type { Sheet } from '../engine/timeline/drawSheet';
+export type { DrawnKey } from '../engine/plots/drawLane';
+export type { Sheet } from '../engine/plots/drawSheet';
 export type { KeyEdit, Shift } from '../engine/timeline/edits';
 
 /** A run leaves most of a phone's thread to the servos. A finger is followed at every frame. */

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { Engine } from '../engine/createEngine';
-import { ChannelSchema, PulseSchema } from '../model/pose';
+import { ChannelSchema, PulseSchema } from '../model/poses/pose';
 import { SERVO_TROUBLES, VIRTUAL_DEVICE_ID } from '../ports/virtualBoard';
 import { command, topic } from './define';
 

@@ -4,20 +4,25 @@ import { basename } from 'node:path';
 import * as v from 'valibot';
 import { planAdditions } from '../engine/files/additions';
 import { mergeSetup, wiringOf } from '../engine/files/setup';
-import { describeFirstFault } from '../engine/library/sequences/faults';
+import { describeFirstFault } from '../model/sequences/stepFaults';
 import { withMixes, type FileContents } from '../formats/contents';
 import { fail, quoteName } from '../formats/faults';
 import { DeviceSchema, writeRig, type RigFile } from '../formats/rigFile';
 import { inLongPieces } from '../formats/write/frames';
 import { writeLines } from '../formats/write/writeLines';
 import { writeSketch } from '../formats/write/writeSketch';
-import { BOARD_NAMES, BOARD_PROFILES, type BoardName, type BoardProfile } from '../model/board';
-import { ANY_CHANNEL } from '../model/pose';
+import {
+  BOARD_NAMES,
+  BOARD_PROFILES,
+  type BoardName,
+  type BoardProfile,
+} from '../model/boards/board';
+import { ANY_CHANNEL } from '../model/poses/pose';
 import { BaudSchema } from '../model/preferences';
 import { robotOf } from '../model/robot';
-import { STEP_TIME_RANGE_MS } from '../model/sequence';
+import { STEP_TIME_RANGE_MS } from '../model/sequences/sequence';
 import { findTrackFault } from '../model/timeline/curve';
-import { buildWiring } from '../model/wiring';
+import { buildWiring } from '../model/joints/wiring';
 import { runAtOnce } from '../support/work';
 import { numberParserFor } from './arguments';
 import { readSequenceFile, takingFile, type FileOptions } from './readSequenceFile';

@@ -1,7 +1,7 @@
 import { Option, type Command } from 'commander';
 import envPaths from 'env-paths';
 import * as v from 'valibot';
-import { BOARD_NAMES, type BoardName } from '../model/board';
+import { BOARD_NAMES, type BoardName } from '../model/boards/board';
 import { BaudSchema, fieldsOfRule, HostSchema, UdpPortSchema } from '../model/preferences';
 import { TEMPLATE_NAMES, type TemplateName } from '../model/templates';
 import { robotFrom } from '../model/templates/robotFrom';

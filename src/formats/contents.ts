@@ -1,5 +1,5 @@
-import type { BoardName, BoardProfile } from '../model/board';
-import type { Joint } from '../model/joint';
+import type { BoardName, BoardProfile } from '../model/boards/board';
+import type { Joint } from '../model/joints/joint';
 import type { Score } from '../model/timeline/curve';
 import type { Stage } from '../model/timeline/lanes';
 import type { Range } from '../support/check';

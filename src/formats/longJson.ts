@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { MAX_STEPS, StepSchema } from '../model/sequence';
-import { StepList, StepListSchema } from '../model/stepList';
+import { MAX_STEPS, StepSchema } from '../model/sequences/sequence';
+import { StepList, StepListSchema } from '../model/sequences/stepList';
 import { PAGE_LENGTH, PagedList, type PagedListSchema } from '../support/pagedList';
 import type { Work } from '../support/work';
 import { checkJson, longList } from './faults';

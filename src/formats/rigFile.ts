@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import { JointsSchema } from '../model/joint';
+import { JointsSchema } from '../model/joints/joint';
 import { DeviceSettingsSchema, RemoteConfigSchema, SettingsSchema } from '../model/preferences';
 import { robotOf, WholeRobotSchema, type Robot } from '../model/robot';
-import { SavedCommandSchema } from '../model/savedCommand';
+import { SavedCommandSchema } from '../model/terminal/savedCommand';
 import type { Work } from '../support/work';
 import type { FileContents } from './contents';
 import { checkJson, fail } from './faults';

@@ -1,11 +1,11 @@
 import * as v from 'valibot';
-import { BOARD_NAMES, BOARD_PROFILES } from './board';
+import { BOARD_NAMES, BOARD_PROFILES } from './boards/board';
 import { shortText, wholeNumber } from '../support/check';
 import { NAME_LENGTH, nameSchemaOf } from './names';
-import { PaceSchema } from './pace';
-import { ChipClocksSchema } from './pca9685';
-import { ChannelSchema, LIVE_TIME_RANGE_MS, PulseSchema, SliderTimeSchema } from './pose';
-import { SHOWN_UNITS } from './scale';
+import { PaceSchema } from './terminal/pace';
+import { ChipClocksSchema } from './boards/pca9685';
+import { ChannelSchema, LIVE_TIME_RANGE_MS, PulseSchema, SliderTimeSchema } from './poses/pose';
+import { SHOWN_UNITS } from './joints/scale';
 
 export const BAUD_PRESETS = [9600, 19200, 38400, 57600, 115200] as const;
 const BAUD_RANGE = { min: 50, max: 4_000_000 };

@@ -1,16 +1,16 @@
 import * as v from 'valibot';
-import { ControlSchema } from './controls';
-import { ServoGroupSchema } from './group';
-import { JointSchema, JointsSchema } from './joint';
-import { NamedPoseSchema } from './namedPose';
-import { MixSchema } from './mix';
+import { ControlSchema } from './drive/controls';
+import { ServoGroupSchema } from './poses/group';
+import { JointSchema, JointsSchema } from './joints/joint';
+import { NamedPoseSchema } from './poses/namedPose';
+import { MixSchema } from './drive/mix';
 import { nameKey } from './names';
 import { ControlStateSchema, RobotSchema } from './preferences';
-import { SequenceSchema } from './sequence';
-import { ShowSchema } from './show';
+import { SequenceSchema } from './sequences/sequence';
+import { ShowSchema } from './sequences/show';
 import { SoundtrackSchema } from './sound/soundtrack';
-import { StepListSchema } from './stepList';
-import { PairingSchema, PairingsSchema } from './symmetry';
+import { StepListSchema } from './sequences/stepList';
+import { PairingSchema, PairingsSchema } from './poses/symmetry';
 import { TracksSchema } from './timeline/track';
 
 /** A kind of stored document. */

@@ -5,7 +5,7 @@ import type { Client } from '../client/createClient';
 import type { ArgumentOf, Commands, PlainTopicName, TopicName, ValueOf } from '../client/types';
 import type { Cancel } from '../support/cancel';
 import { report, showToast, useIsShown } from '../ui';
-import { buildWiring, type Wiring } from '../model/wiring';
+import { buildWiring, type Wiring } from '../model/joints/wiring';
 import type { Result } from '../support/result';
 
 export const ClientContext = createContext<Client | null>(null);

@@ -1,4 +1,4 @@
-import { defaultJoint } from '../../src/model/joint';
+import { defaultJoint } from '../../src/model/joints/joint';
 import { connectPage } from '../support/real/connectPage';
 import { waitFor } from '../support/waitFor';
 import { launchControl } from '../support/browser/launchControl';

@@ -1,4 +1,4 @@
-import { StepList } from '../../src/model/stepList';
+import { StepList } from '../../src/model/sequences/stepList';
 import { middleOf } from '../support/browser/fingers';
 import { DESKTOP, waitFor } from '../support/browser/launchApp';
 import { openTimeline } from '../support/browser/openTimeline';

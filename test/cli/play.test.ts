@@ -1,4 +1,4 @@
-import { defaultJoint } from '../../src/model/joint';
+import { defaultJoint } from '../../src/model/joints/joint';
 import { seedDataFolder } from '../support/real/seedDataFolder';
 import { launchBridge } from '../support/real/launchBridge';
 import { createLossyNetwork } from '../support/real/lossyNetwork';

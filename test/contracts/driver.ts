@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { DRIVERS } from '../../src/engine/drivers';
 import type { Frames } from '../../src/engine/drivers/driver';
-import { channelsOf, type BoardProfile } from '../../src/model/board';
-import { targetsIn, type Pose } from '../../src/model/pose';
+import { channelsOf, type BoardProfile } from '../../src/model/boards/board';
+import { targetsIn, type Pose } from '../../src/model/poses/pose';
 import { openVirtualBoard } from '../support/simulated/virtualBench';
 
 /** A board with coarser steps than a microsecond gets as near as it can. */

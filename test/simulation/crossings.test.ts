@@ -1,4 +1,4 @@
-import { showOf } from '../../src/model/show';
+import { showOf } from '../../src/model/sequences/show';
 import { exportFile, openFile } from '../support/fileTransfers';
 import { joint } from '../support/simulated/driving';
 import { addKeyed } from '../support/simulated/keys';

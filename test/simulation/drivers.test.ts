@@ -1,6 +1,6 @@
 import { DRIVERS } from '../../src/engine/drivers';
 import type { Driver } from '../../src/engine/drivers/driver';
-import { BOARD_PROFILES } from '../../src/model/board';
+import { BOARD_PROFILES } from '../../src/model/boards/board';
 import { driverContract } from '../contracts/driver';
 import { startSimulatedApp } from '../support/simulated/simulatedApp';
 

@@ -1,4 +1,4 @@
-import { SHOWN_UNITS } from '../../src/model/scale';
+import { SHOWN_UNITS } from '../../src/model/joints/scale';
 import { gearOf, snap } from '../../src/ui/controls/slider/sliderScale';
 import { startSimulatedApp } from '../support/simulated/simulatedApp';
 

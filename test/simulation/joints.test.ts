@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { anglesOver } from '../../src/model/angle';
+import { anglesOver } from '../../src/model/joints/angle';
 import { exportFile, openFile } from '../support/fileTransfers';
 import { maestroXml } from '../support/samples/sampleFiles';
 import { DIRECT, joint as jointJob, startDriving } from '../support/simulated/driving';

@@ -1,5 +1,5 @@
 import { openSession } from '../../src/api/session';
-import { defaultJoint } from '../../src/model/joint';
+import { defaultJoint } from '../../src/model/joints/joint';
 import { longSequence } from '../support/samples/longSequence';
 import {
   createMemoryStorage,

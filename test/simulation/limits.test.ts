@@ -1,4 +1,4 @@
-import { defaultJoint } from '../../src/model/joint';
+import { defaultJoint } from '../../src/model/joints/joint';
 import { startSimulatedApp, step } from '../support/simulated/simulatedApp';
 
 test('limits hold for every source', async () => {

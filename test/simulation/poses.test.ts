@@ -1,4 +1,4 @@
-import { StepList } from '../../src/model/stepList';
+import { StepList } from '../../src/model/sequences/stepList';
 import { exportFile, openFile } from '../support/fileTransfers';
 import { openPage } from '../support/simulated/openPage';
 import {

@@ -2,7 +2,7 @@ import { serveGuests } from '../../src/api/serveClient';
 import { createClient } from '../../src/client/createClient';
 import { linkByPipe } from '../../src/client/linkByPipe';
 import { openSecurePipe, type SecurePipe } from '../../src/engine/sharing/securePipe';
-import { controlOf } from '../../src/model/controls';
+import { controlOf } from '../../src/model/drive/controls';
 import { RELEASE, TypedCodeSchema } from '../../src/model/sharing';
 import { check } from '../../src/support/check';
 import { decodeText, encodeJson } from '../../src/support/text';

@@ -1,5 +1,5 @@
-import { controlOf } from '../../src/model/controls';
-import type { Show } from '../../src/model/show';
+import { controlOf } from '../../src/model/drive/controls';
+import type { Show } from '../../src/model/sequences/show';
 import { SCREENS } from '../../src/engine/motion/inputs';
 import { createFakeClock } from '../support/simulated/fakeClock';
 import {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { StepList } from '../../src/model/stepList';
-import { reversed } from '../../src/model/stepRanges';
+import { StepList } from '../../src/model/sequences/stepList';
+import { reversed } from '../../src/model/sequences/stepRanges';
 import { runAtOnce } from '../../src/support/work';
 import { openPage } from '../support/simulated/openPage';
 import {

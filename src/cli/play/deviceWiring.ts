@@ -1,8 +1,8 @@
-import type { BoardProfile } from '../../model/board';
-import { fromWireUs, type Joint } from '../../model/joint';
-import { jointFromRules } from '../../model/ruleValues';
-import { mapRange } from '../../model/scale';
-import { buildWiring, type WiredJoint, type Wiring } from '../../model/wiring';
+import type { BoardProfile } from '../../model/boards/board';
+import { fromWireUs, type Joint } from '../../model/joints/joint';
+import { jointFromRules } from '../../model/joints/ruleValues';
+import { mapRange } from '../../model/joints/scale';
+import { buildWiring, type WiredJoint, type Wiring } from '../../model/joints/wiring';
 import type { Limits } from '../remote/status';
 
 /** The stricter of the device's limits and a rig file's, with the file's channels, trims and directions. */

@@ -1,8 +1,8 @@
 import { Command } from 'commander';
 import { withMixes } from '../../formats/contents';
-import { BOARD_PROFILES } from '../../model/board';
-import { RepeatSchema } from '../../model/group';
-import { ANY_CHANNEL } from '../../model/pose';
+import { BOARD_PROFILES } from '../../model/boards/board';
+import { RepeatSchema } from '../../model/poses/group';
+import { ANY_CHANNEL } from '../../model/poses/pose';
 import { isEmpty } from '../../model/timeline/curve';
 import { numberParserFor } from '../arguments';
 import { readSequenceFile, takingFile, type FileOptions } from '../readSequenceFile';

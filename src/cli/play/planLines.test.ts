@@ -1,4 +1,4 @@
-import { defaultJoint } from '../../model/joint';
+import { defaultJoint } from '../../model/joints/joint';
 import { planLines } from './planLines';
 
 const step = (pose, moveMs, easing = 'linear') => ({ pose, moveMs, holdMs: 0, easing });

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { BOARD_NAMES } from '../../model/board';
+import { BOARD_NAMES } from '../../model/boards/board';
 import { BaudSchema } from '../../model/preferences';
-import { RuleValuesSchema } from '../../model/ruleValues';
+import { RuleValuesSchema } from '../../model/joints/ruleValues';
 import { readJson } from '../../support/check';
 import { isRefusal, type Link, type Patience } from './link';
 import { explainRefusal } from './refusals';

@@ -1,11 +1,11 @@
 import { atom } from 'jotai/vanilla';
-import { SEQUENCE_GONE } from '../../model/sequence';
+import { SEQUENCE_GONE } from '../../model/sequences/sequence';
 import {
   findPlaceFault,
   planStoredSteps,
   type PowerUp,
   type StoredStep,
-} from '../../model/storedSteps';
+} from '../../model/boards/storedSteps';
 import { attempt, DONE, ok, refuse, type Refusal, type Result } from '../../support/result';
 import { NO_DEVICE } from '../connection/createConnection';
 import { isAnythingMoving, type Context } from '../context';

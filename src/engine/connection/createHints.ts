@@ -1,5 +1,5 @@
 import { atom } from 'jotai/vanilla';
-import type { BoardName } from '../../model/board';
+import type { BoardName } from '../../model/boards/board';
 import type { Context } from '../context';
 import { createDeferred } from '../timing/throttle';
 

@@ -1,5 +1,5 @@
-import { shape, unshape, type Control } from '../../model/controls';
-import { SWING } from '../../model/mix';
+import { shape, unshape, type Control } from '../../model/drive/controls';
+import { SWING } from '../../model/drive/mix';
 import { clamp, toward } from '../../support/check';
 import { DONE } from '../../support/result';
 import type { Dial, DialJob, Dials, Hand } from './dials';

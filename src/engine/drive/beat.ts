@@ -1,4 +1,4 @@
-import type { Target } from '../../model/pose';
+import type { Target } from '../../model/poses/pose';
 import type { Cancel } from '../../support/cancel';
 import { clamp } from '../../support/check';
 import type { Refusal } from '../../support/result';

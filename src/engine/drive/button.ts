@@ -1,4 +1,4 @@
-import type { Job } from '../../model/controls';
+import type { Job } from '../../model/drive/controls';
 import { DONE, refuse, type Result } from '../../support/result';
 import type { Context } from '../context';
 import type { Poses } from '../library/poses/createPoses';

@@ -1,5 +1,5 @@
-import { SWING } from '../../model/mix';
-import { KEYBOARD, otherAxisOf } from '../../model/sources';
+import { SWING } from '../../model/drive/mix';
+import { KEYBOARD, otherAxisOf } from '../../model/drive/sources';
 import { clamp } from '../../support/check';
 import { DONE, refuse, type Result } from '../../support/result';
 import type { Motion } from '../motion/createMotion';

@@ -5,8 +5,8 @@ import {
   ControlSchema,
   type Control,
   type ControlId,
-} from '../../model/controls';
-import type { Pose } from '../../model/pose';
+} from '../../model/drive/controls';
+import type { Pose } from '../../model/poses/pose';
 import type { Undo } from '../../support/cancel';
 import { check } from '../../support/check';
 import { ok, type Result } from '../../support/result';

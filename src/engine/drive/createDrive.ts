@@ -1,4 +1,4 @@
-import type { Control } from '../../model/controls';
+import type { Control } from '../../model/drive/controls';
 import type { Context } from '../context';
 import { createAxis } from './axis';
 import { createButton, type Actions } from './button';

@@ -1,6 +1,6 @@
-import { EASE } from '../../model/plan';
-import type { Step } from '../../model/sequence';
-import type { StepList } from '../../model/stepList';
+import { EASE } from '../../model/sequences/plan';
+import type { Step } from '../../model/sequences/sequence';
+import type { StepList } from '../../model/sequences/stepList';
 import type { Curve } from '../../model/timeline/curve';
 
 /** Adds its pose at a phase from 0 to 1, times `weight`, to `sumsUs`. */

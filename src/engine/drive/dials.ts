@@ -1,6 +1,6 @@
-import type { Job } from '../../model/controls';
-import { nearestValue, offsetUs, sharesOf, type Extremes, type Share } from '../../model/mix';
-import { refuseLocked } from '../../model/wiring';
+import type { Job } from '../../model/drive/controls';
+import { nearestValue, offsetUs, sharesOf, type Extremes, type Share } from '../../model/drive/mix';
+import { refuseLocked } from '../../model/joints/wiring';
 import type { Cancel } from '../../support/cancel';
 import { ok, refuse, type Result } from '../../support/result';
 import type { Context } from '../context';

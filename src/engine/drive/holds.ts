@@ -1,5 +1,5 @@
-import { controlName, isAxis, type Control, type ControlId } from '../../model/controls';
-import { SWING } from '../../model/mix';
+import { controlName, isAxis, type Control, type ControlId } from '../../model/drive/controls';
+import { SWING } from '../../model/drive/mix';
 import { isWithin, outside } from '../../support/check';
 import { createListeners } from '../../support/listeners';
 import { DONE, refuse, type Result } from '../../support/result';

@@ -1,7 +1,7 @@
-import { nearestStepUs } from '../../model/board';
-import { fromWireUs, toWireUs } from '../../model/joint';
-import type { Target } from '../../model/pose';
-import { isContinuous, type WiredJoint } from '../../model/wiring';
+import { nearestStepUs } from '../../model/boards/board';
+import { fromWireUs, toWireUs } from '../../model/joints/joint';
+import type { Target } from '../../model/poses/pose';
+import { isContinuous, type WiredJoint } from '../../model/joints/wiring';
 import { clamp, toward } from '../../support/check';
 import type { Context } from '../context';
 import type { Input } from '../motion/inputs';

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { v4 as uuid } from 'uuid';
-import { MixSchema, movedJointIds, SWING, type Mix } from '../../model/mix';
+import { MixSchema, movedJointIds, SWING, type Mix } from '../../model/drive/mix';
 import { findByName } from '../../model/names';
 import { check, isWithin, outside, toward } from '../../support/check';
 import { DONE, ok, refuse, type Result } from '../../support/result';

@@ -1,7 +1,7 @@
 import { atom } from 'jotai/vanilla';
-import type { ControlId, Source } from '../../model/controls';
-import { SWING } from '../../model/mix';
-import { otherAxisOf, sourcesOf } from '../../model/sources';
+import type { ControlId, Source } from '../../model/drive/controls';
+import { SWING } from '../../model/drive/mix';
+import { otherAxisOf, sourcesOf } from '../../model/drive/sources';
 import { clamp } from '../../support/check';
 import { DONE, type Result } from '../../support/result';
 import type { Context } from '../context';

@@ -1,8 +1,8 @@
-import type { Pose } from '../../model/pose';
-import type { Sequence } from '../../model/sequence';
+import type { Pose } from '../../model/poses/pose';
+import type { Sequence } from '../../model/sequences/sequence';
 import { curveOf, durationMsOf } from '../../model/timeline/curve';
 import type { Stage } from '../../model/timeline/lanes';
-import { isContinuous, type WiredJoint } from '../../model/wiring';
+import { isContinuous, type WiredJoint } from '../../model/joints/wiring';
 import { cycleOf, keyedCycleOf, type Cycle } from './cycle';
 import type { Layer } from './mixer';
 

@@ -1,9 +1,15 @@
-import { PADS, shape, type Control, type ControlId, type GaitsJob } from '../../model/controls';
-import type { Sequence } from '../../model/sequence';
+import {
+  PADS,
+  shape,
+  type Control,
+  type ControlId,
+  type GaitsJob,
+} from '../../model/drive/controls';
+import type { Sequence } from '../../model/sequences/sequence';
 import { durationMsOf, findTrackFault, jointIdsOf } from '../../model/timeline/curve';
 import { DONE, refuse, type Result } from '../../support/result';
 import { stageOf, type Context } from '../context';
-import { describeFirstFault } from '../library/sequences/faults';
+import { describeFirstFault } from '../../model/sequences/stepFaults';
 import type { Controls } from './controls';
 import type { Worker } from './holds';
 import type { Mixer } from './mixer';

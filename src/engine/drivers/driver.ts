@@ -1,6 +1,6 @@
-import type { BoardName } from '../../model/board';
+import type { BoardName } from '../../model/boards/board';
 import type { GroupRun, Move } from '../../model/commands/command';
-import type { Target } from '../../model/pose';
+import type { Target } from '../../model/poses/pose';
 import type { Result } from '../../support/result';
 import type { Memory } from './memory/memory';
 

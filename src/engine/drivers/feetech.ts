@@ -1,5 +1,5 @@
-import { toBoardValue, toPulseUs, type BoardProfile } from '../../model/board';
-import type { Target } from '../../model/pose';
+import { toBoardValue, toPulseUs, type BoardProfile } from '../../model/boards/board';
+import type { Target } from '../../model/poses/pose';
 import { framesOf, inBatches, lowFirst } from './bytes';
 import type { Driver, Question, Reading } from './driver';
 import { BARE_PACKET_LENGTH, BROADCAST, createServoBus } from './servoBus';

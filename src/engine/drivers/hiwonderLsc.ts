@@ -1,4 +1,4 @@
-import { channelsOf, type BoardProfile } from '../../model/board';
+import { channelsOf, type BoardProfile } from '../../model/boards/board';
 import type { Move } from '../../model/commands/command';
 import { framesOf, lowFirst } from './bytes';
 import type { Driver } from './driver';

@@ -1,4 +1,4 @@
-import type { BoardProfile } from '../../model/board';
+import type { BoardProfile } from '../../model/boards/board';
 import type { Driver } from './driver';
 import { scsDriver, stsDriver } from './feetech';
 import { pca9685Driver } from './firmata/pca9685';

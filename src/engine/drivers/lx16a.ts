@@ -1,4 +1,4 @@
-import { toBoardValue, toPulseUs, type BoardProfile } from '../../model/board';
+import { toBoardValue, toPulseUs, type BoardProfile } from '../../model/boards/board';
 import type { Move } from '../../model/commands/command';
 import { clamp } from '../../support/check';
 import { framesOf, lowFirst } from './bytes';

@@ -1,5 +1,5 @@
-import { channelsOf, type BoardProfile } from '../../model/board';
-import { PULSE_RANGE_US, type Target } from '../../model/pose';
+import { channelsOf, type BoardProfile } from '../../model/boards/board';
+import { PULSE_RANGE_US, type Target } from '../../model/poses/pose';
 import { isWithin } from '../../support/check';
 import { framesOf, routineReply, runsOf, sevenBitPair } from './bytes';
 import type { Driver, Reply } from './driver';

@@ -1,6 +1,6 @@
-import type { BoardProfile } from '../../model/board';
+import type { BoardProfile } from '../../model/boards/board';
 import type { GroupRun } from '../../model/commands/command';
-import type { Target } from '../../model/pose';
+import type { Target } from '../../model/poses/pose';
 import { ok, refuse, type Result } from '../../support/result';
 import type { Driver } from './driver';
 import { TOROBOT_MEMORY } from './memory/torobot';

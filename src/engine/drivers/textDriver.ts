@@ -1,4 +1,4 @@
-import type { BoardProfile } from '../../model/board';
+import type { BoardProfile } from '../../model/boards/board';
 import { ANY_BOARD } from '../../model/commands/anyBoard';
 import type { GroupRun, Move } from '../../model/commands/command';
 import { formatMove, LINE_END } from '../../model/commands/formatCommand';

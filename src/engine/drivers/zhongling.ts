@@ -1,6 +1,6 @@
 import type { Move } from '../../model/commands/command';
 import { addressed, formatServoMoves } from '../../model/commands/formatCommand';
-import { PULSE_RANGE_US } from '../../model/pose';
+import { PULSE_RANGE_US } from '../../model/poses/pose';
 import { clamp } from '../../support/check';
 import { ok, refuse } from '../../support/result';
 import { decodeText, encodeText } from '../../support/text';

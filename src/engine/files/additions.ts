@@ -4,9 +4,9 @@ import * as v from 'valibot';
 import type { FileContents } from '../../formats/contents';
 import { fail, quoteName } from '../../formats/faults';
 import { writeJson } from '../../formats/longJson';
-import { fromWireUs, JOINT_NAME_LENGTH } from '../../model/joint';
+import { fromWireUs, JOINT_NAME_LENGTH } from '../../model/joints/joint';
 import { createNameClaimer, NAME_LENGTH, nameKey } from '../../model/names';
-import { PULSE_RANGE_US, targetsIn } from '../../model/pose';
+import { PULSE_RANGE_US, targetsIn } from '../../model/poses/pose';
 import {
   byPart,
   idOf,
@@ -15,10 +15,10 @@ import {
   type Robot,
   type RobotParts,
 } from '../../model/robot';
-import type { SavedCommand } from '../../model/savedCommand';
-import type { Sequence } from '../../model/sequence';
-import { StepList } from '../../model/stepList';
-import { poseOf, type Wiring } from '../../model/wiring';
+import type { SavedCommand } from '../../model/terminal/savedCommand';
+import type { Sequence } from '../../model/sequences/sequence';
+import { StepList } from '../../model/sequences/stepList';
+import { poseOf, type Wiring } from '../../model/joints/wiring';
 import { isWithin } from '../../support/check';
 import { PAGE_LENGTH } from '../../support/pagedList';
 import type { Work } from '../../support/work';

@@ -5,7 +5,7 @@ import { DONE, ok, refuse, type Result } from '../../support/result';
 import type { Work } from '../../support/work';
 import { isAnythingMoving, type Context } from '../context';
 import type { Control } from '../inputs/control/createControl';
-import type { Robots } from '../library/createRobots';
+import type { Robots } from '../library/robots/createRobots';
 import { runInSlices } from '../timing/slices';
 import type { ReadFile } from './additions';
 import { exportFile, type ExportRequest } from './exportFile';

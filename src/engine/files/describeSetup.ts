@@ -1,10 +1,10 @@
 import isSame from 'fast-deep-equal';
 import { quoteName } from '../../formats/faults';
 import type { Device } from '../../formats/rigFile';
-import { BOARD_PROFILES } from '../../model/board';
-import { placingOf, type Joint } from '../../model/joint';
+import { BOARD_PROFILES } from '../../model/boards/board';
+import { placingOf, type Joint } from '../../model/joints/joint';
 import type { Robot } from '../../model/robot';
-import { scaleOf } from '../../model/scale';
+import { scaleOf } from '../../model/joints/scale';
 import { wiringOf } from './setup';
 
 /** What something is called, and its value in words. */

@@ -5,7 +5,7 @@ import { linesFileName, rigFileName, sketchFileName } from '../../formats/write/
 import { inLongPieces } from '../../formats/write/frames';
 import { writeLines } from '../../formats/write/writeLines';
 import { writeSketch } from '../../formats/write/writeSketch';
-import { SEQUENCE_GONE } from '../../model/sequence';
+import { SEQUENCE_GONE } from '../../model/sequences/sequence';
 import { MAX_PIECE_BYTES } from '../../ports/files';
 import { encodeText } from '../../support/text';
 import type { Work } from '../../support/work';

@@ -1,8 +1,8 @@
 import isEqual from 'fast-deep-equal';
 import { v4 as uuid } from 'uuid';
-import type { Control, Job } from '../../model/controls';
+import type { Control, Job } from '../../model/drive/controls';
 import { createNameClaimer } from '../../model/names';
-import type { Show } from '../../model/show';
+import type { Show } from '../../model/sequences/show';
 import type { Track } from '../../model/timeline/track';
 
 /** From the id that a thing has in a file to the one that it has in the robot that takes it in. */

@@ -4,16 +4,16 @@ import { USUAL_RIG_TITLE } from '../../formats/write/fileNames';
 import { NAME_LENGTH } from '../../model/names';
 import { FIRST_ROBOT_NAME } from '../../model/preferences';
 import { PART_NAMES, robotOf, type Robot } from '../../model/robot';
-import type { SavedCommand } from '../../model/savedCommand';
-import type { Sequence } from '../../model/sequence';
-import { StepList } from '../../model/stepList';
+import type { SavedCommand } from '../../model/terminal/savedCommand';
+import type { Sequence } from '../../model/sequences/sequence';
+import { StepList } from '../../model/sequences/stepList';
 import { durationMsOf, findTrackFault, jointIdsOf } from '../../model/timeline/curve';
 import type { Stage } from '../../model/timeline/lanes';
 import { keyCountOf } from '../../model/timeline/track';
-import { channelsOfJoints } from '../../model/wiring';
+import { channelsOfJoints } from '../../model/joints/wiring';
 import type { Work } from '../../support/work';
 import type { Library } from '../library/createLibrary';
-import { describeFirstFault } from '../library/sequences/faults';
+import { describeFirstFault } from '../../model/sequences/stepFaults';
 import {
   newCommands,
   planAdditions,

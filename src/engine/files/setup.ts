@@ -1,12 +1,12 @@
 import isSame from 'fast-deep-equal';
 import type { FileChannel, FileContents } from '../../formats/contents';
 import type { Device } from '../../formats/rigFile';
-import { BOARD_PROFILES } from '../../model/board';
-import { JOINT_NAME_LENGTH, defaultJoint, placingOf, type Joint } from '../../model/joint';
+import { BOARD_PROFILES } from '../../model/boards/board';
+import { JOINT_NAME_LENGTH, defaultJoint, placingOf, type Joint } from '../../model/joints/joint';
 import { THIS_DEVICE } from '../../model/preferences';
 import { byPart, robotOf, type PartName, type Robot, type RobotParts } from '../../model/robot';
-import { mapRange } from '../../model/scale';
-import { buildWiring, storableUs, type Wiring } from '../../model/wiring';
+import { mapRange } from '../../model/joints/scale';
+import { buildWiring, storableUs, type Wiring } from '../../model/joints/wiring';
 
 /** What a file may replace, along with the board. The other parts are only ever added to. */
 const SETUP_PARTS: readonly PartName[] = ['joints', 'groups', 'pairings', 'controls'];

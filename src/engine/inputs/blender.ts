@@ -1,6 +1,6 @@
-import { leastGlideMs } from '../../model/board';
-import type { Target } from '../../model/pose';
-import { AS_SHOWN, isContinuous, resolveTargets } from '../../model/wiring';
+import { leastGlideMs } from '../../model/boards/board';
+import type { Target } from '../../model/poses/pose';
+import { AS_SHOWN, isContinuous, resolveTargets } from '../../model/joints/wiring';
 import { DONE, ok, refuse, type Refusal, type Result } from '../../support/result';
 import { NO_DEVICE } from '../connection/createConnection';
 import type { Context } from '../context';

@@ -1,6 +1,6 @@
-import { BOARD_PROFILES } from '../../model/board';
-import { nameOfJoint } from '../../model/joint';
-import { onOtherServos } from '../../model/otherServos';
+import { BOARD_PROFILES } from '../../model/boards/board';
+import { nameOfJoint } from '../../model/joints/joint';
+import { onOtherServos } from '../../model/boards/otherServos';
 import type { StoredSettings } from '../../model/preferences';
 import type { Result } from '../../support/result';
 import type { Context } from '../context';

@@ -1,8 +1,8 @@
 import isEqual from 'fast-deep-equal';
 import { atom } from 'jotai/vanilla';
 import { v4 as uuid } from 'uuid';
-import { targetsIn } from '../../model/pose';
-import { AS_SHOWN, poseOf, resolveTargets } from '../../model/wiring';
+import { targetsIn } from '../../model/poses/pose';
+import { AS_SHOWN, poseOf, resolveTargets } from '../../model/joints/wiring';
 import type { Undo } from '../../support/cancel';
 import type { Context } from '../context';
 import { NONE_ENABLED, type Control } from '../inputs/control/createControl';
@@ -13,7 +13,7 @@ import {
   type GroupDraft,
   type GroupSlot,
   type ServoGroup,
-} from '../../model/group';
+} from '../../model/poses/group';
 import { check } from '../../support/check';
 import { DONE, ok, refuse, type Result } from '../../support/result';
 import { createGroupRunner } from '../player/groupRunner';

@@ -1,14 +1,14 @@
 import isEqual from 'fast-deep-equal';
 import { atom } from 'jotai/vanilla';
 import { selectAtom } from 'jotai/vanilla/utils';
-import { BOARD_PROFILES, type BoardProfile } from '../../model/board';
-import { JointsSchema, type Joint } from '../../model/joint';
-import { withConsequences } from '../../model/refit';
+import { BOARD_PROFILES, type BoardProfile } from '../../model/boards/board';
+import { JointsSchema, type Joint } from '../../model/joints/joint';
+import { withConsequences } from '../../model/joints/refit';
 import type { Library } from './createLibrary';
 import { check } from '../../support/check';
 import { DONE, type Result } from '../../support/result';
 import type { Atoms } from '../context';
-import { buildWiring, type Wiring } from '../../model/wiring';
+import { buildWiring, type Wiring } from '../../model/joints/wiring';
 
 export type Joints = ReturnType<typeof createJoints>;
 

@@ -18,13 +18,13 @@ import {
 import type { Storage } from '../../ports/storage';
 import { attempt, refuse, type Result } from '../../support/result';
 import type { Atoms } from '../context';
-import { createShelf } from './createShelf';
+import { createShelf } from './robots/createShelf';
 import { loadUpToDate } from './documents/format1';
 import { FIRST_ROBOT, KINDS } from './documents/kinds';
 import { createPreference } from './documents/preference';
 import { createRecords, type Records } from './documents/records';
 import { createSaver } from './documents/saver';
-import { createSetAside } from './setAside';
+import { createSetAside } from './documents/setAside';
 
 /** Settings for this run only. */
 export interface Overrides {

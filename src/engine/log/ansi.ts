@@ -1,6 +1,6 @@
 /* eslint-disable no-control-regex -- control characters are this file's subject */
 import Anser from 'anser';
-import type { Span } from '../../model/log';
+import type { Span } from '../../model/terminal/log';
 
 // The three forms in ECMA-48 (a control sequence, a control string, a short escape), or a stray ESC.
 const ESCAPE =

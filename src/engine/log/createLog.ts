@@ -1,5 +1,5 @@
 import mitt from 'mitt';
-import type { LogDirection } from '../../model/log';
+import type { LogDirection } from '../../model/terminal/log';
 import type { Clock } from '../../ports/clock';
 import type { Cancel } from '../../support/cancel';
 import { createListeners } from '../../support/listeners';

@@ -1,4 +1,4 @@
-import type { LogRequest, ShownLog, ShownRow } from '../../model/log';
+import type { LogRequest, ShownLog, ShownRow } from '../../model/terminal/log';
 import type { Clock } from '../../ports/clock';
 import type { Cancel } from '../../support/cancel';
 import type { Range } from '../../support/check';

@@ -1,4 +1,4 @@
-import type { LogRequest, ShownRow } from '../../model/log';
+import type { LogRequest, ShownRow } from '../../model/terminal/log';
 import { formatHex } from './hex';
 import { highlight } from './highlight';
 import type { LogLine } from './logLine';

@@ -1,4 +1,4 @@
-import type { Span } from '../../model/log';
+import type { Span } from '../../model/terminal/log';
 
 /** Cuts spans at the ends of each match, which may run across a change of colour. */
 export function highlight(spans: Span[], query: string): Span[] {

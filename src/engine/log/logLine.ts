@@ -1,5 +1,5 @@
 import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
-import type { LogDirection, Span } from '../../model/log';
+import type { LogDirection, Span } from '../../model/terminal/log';
 import { decodeText, encodeText } from '../../support/text';
 import { toPlainText, toSpans, toVisibleText, UNFINISHED } from './ansi';
 import type { WriteKind } from './trafficLog';

@@ -1,4 +1,4 @@
-import type { Plot } from '../../model/log';
+import type { Plot } from '../../model/terminal/log';
 import type { Work } from '../../support/work';
 import { LINES_PER_STEP, type LogLine } from './logLine';
 

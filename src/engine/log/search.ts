@@ -1,5 +1,5 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
-import type { LogRequest } from '../../model/log';
+import type { LogRequest } from '../../model/terminal/log';
 import type { Work } from '../../support/work';
 import { showsAsHex, type Marked } from './formatLine';
 import { formatHex, parseHex } from './hex';

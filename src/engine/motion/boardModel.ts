@@ -1,8 +1,8 @@
-import { boardTimeMs } from '../../model/board';
+import { boardTimeMs } from '../../model/boards/board';
 import type { Move } from '../../model/commands/command';
-import { pulsesByChannel, PULSE_RANGE_US, type Pulses, type Target } from '../../model/pose';
-import { cappedTimeMs, exactly } from '../../model/travel';
-import type { Wiring } from '../../model/wiring';
+import { pulsesByChannel, PULSE_RANGE_US, type Pulses, type Target } from '../../model/poses/pose';
+import { cappedTimeMs, exactly } from '../../model/joints/travel';
+import type { Wiring } from '../../model/joints/wiring';
 import { clamp } from '../../support/check';
 import type { StopOrder } from '../drivers/driver';
 import type { Input } from './inputs';

@@ -1,9 +1,9 @@
 import { atom } from 'jotai/vanilla';
 import mitt, { type Emitter } from 'mitt';
 import type { GroupRun, Move } from '../../model/commands/command';
-import type { Target } from '../../model/pose';
-import type { Locate } from '../../model/travel';
-import { resolveTargets, type Wiring } from '../../model/wiring';
+import type { Target } from '../../model/poses/pose';
+import type { Locate } from '../../model/joints/travel';
+import { resolveTargets, type Wiring } from '../../model/joints/wiring';
 import type { Cancel } from '../../support/cancel';
 import { DONE, refuse, type Refusal, type Result } from '../../support/result';
 import { NO_DEVICE, type Connection } from '../connection/createConnection';

@@ -1,4 +1,4 @@
-import { boardTimeMs } from '../../model/board';
+import { boardTimeMs } from '../../model/boards/board';
 import type { Move } from '../../model/commands/command';
 import { DONE, refuse, type Result } from '../../support/result';
 import type { Frames } from '../drivers/driver';

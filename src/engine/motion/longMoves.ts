@@ -1,7 +1,7 @@
 import type { Move } from '../../model/commands/command';
-import type { Target } from '../../model/pose';
-import { cappedTimeMs, partWay, type Locate } from '../../model/travel';
-import type { Wiring } from '../../model/wiring';
+import type { Target } from '../../model/poses/pose';
+import { cappedTimeMs, partWay, type Locate } from '../../model/joints/travel';
+import type { Wiring } from '../../model/joints/wiring';
 import { clamp } from '../../support/check';
 import type { Positions } from './positions';
 import { without, type Candidate, type Entry } from './queue';

@@ -1,4 +1,4 @@
-import { exactly } from '../../model/travel';
+import { exactly } from '../../model/joints/travel';
 import { clamp } from '../../support/check';
 import type { MotionParts } from './createMotion';
 import type { Intake } from './intake';

@@ -1,6 +1,6 @@
 import type { Query } from '../../model/commands/command';
-import type { Target } from '../../model/pose';
-import { servosOf } from '../../model/wiring';
+import type { Target } from '../../model/poses/pose';
+import { servosOf } from '../../model/joints/wiring';
 import { DONE, refuse, type Refusal, type Result } from '../../support/result';
 import type { Frames } from '../drivers/driver';
 import type { Memory } from '../drivers/memory/memory';

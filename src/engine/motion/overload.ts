@@ -1,4 +1,4 @@
-import type { Wiring } from '../../model/wiring';
+import type { Wiring } from '../../model/joints/wiring';
 import type { Stream } from './inputs';
 import type { Positions } from './positions';
 import type { Entry } from './queue';

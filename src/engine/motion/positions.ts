@@ -1,7 +1,7 @@
-import { nearestStepUs } from '../../model/board';
+import { nearestStepUs } from '../../model/boards/board';
 import type { Move } from '../../model/commands/command';
-import type { Pulses } from '../../model/pose';
-import { exactly, isExact, type Position } from '../../model/travel';
+import type { Pulses } from '../../model/poses/pose';
+import { exactly, isExact, type Position } from '../../model/joints/travel';
 import type { Range } from '../../support/check';
 
 interface Travel {

@@ -1,5 +1,5 @@
 import type { Move, Query } from '../../model/commands/command';
-import type { Target } from '../../model/pose';
+import type { Target } from '../../model/poses/pose';
 import type { Frames } from '../drivers/driver';
 import type { Input, Stream } from './inputs';
 

@@ -1,6 +1,6 @@
 import type { Move } from '../../model/commands/command';
-import type { Target } from '../../model/pose';
-import { exactly, partWay } from '../../model/travel';
+import type { Target } from '../../model/poses/pose';
+import { exactly, partWay } from '../../model/joints/travel';
 import type { MotionParts } from './createMotion';
 
 /** Servos take a pulse this often. */

@@ -1,5 +1,5 @@
 import { atom } from 'jotai/vanilla';
-import type { Target } from '../../model/pose';
+import type { Target } from '../../model/poses/pose';
 import { needsDtr } from '../../ports/usbIds';
 import type { Cancel } from '../../support/cancel';
 import type { Connection } from '../connection/createConnection';

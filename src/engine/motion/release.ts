@@ -1,5 +1,5 @@
-import type { Target } from '../../model/pose';
-import { isExact, partWay } from '../../model/travel';
+import type { Target } from '../../model/poses/pose';
+import { isExact, partWay } from '../../model/joints/travel';
 import { SCREENS, type Input } from './inputs';
 import type { Intake } from './intake';
 import type { Sender } from './sender';

@@ -1,6 +1,6 @@
-import type { Joint } from '../../model/joint';
-import type { Target } from '../../model/pose';
-import { servosOf, type Wiring } from '../../model/wiring';
+import type { Joint } from '../../model/joints/joint';
+import type { Target } from '../../model/poses/pose';
+import { servosOf, type Wiring } from '../../model/joints/wiring';
 import { isWithin } from '../../support/check';
 import type { MotionParts } from './createMotion';
 import type { Input } from './inputs';

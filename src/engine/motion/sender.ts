@@ -1,5 +1,5 @@
 import type { Move } from '../../model/commands/command';
-import { atOwnSpeeds, cappedTimeMs } from '../../model/travel';
+import { atOwnSpeeds, cappedTimeMs } from '../../model/joints/travel';
 import type { Cancel } from '../../support/cancel';
 import type { Frames } from '../drivers/driver';
 import type { Halt } from './boardModel';

@@ -1,4 +1,4 @@
-import type { BoardProfile } from '../../model/board';
+import type { BoardProfile } from '../../model/boards/board';
 import type { Cancel } from '../../support/cancel';
 import type { Connection } from '../connection/createConnection';
 import { findMismatch } from '../connection/deviceMatch';

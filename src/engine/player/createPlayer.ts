@@ -1,7 +1,7 @@
 import { atom } from 'jotai/vanilla';
 import { NO_DEVICE } from '../connection/createConnection';
 import { stageOf, type Context } from '../context';
-import { SEQUENCE_GONE, SPEED_RANGE, type Sequence } from '../../model/sequence';
+import { SEQUENCE_GONE, SPEED_RANGE, type Sequence } from '../../model/sequences/sequence';
 import {
   durationMsOf,
   findTrackFault,
@@ -12,7 +12,7 @@ import {
 import { SCREENS, type Input } from '../motion/inputs';
 import { clamp } from '../../support/check';
 import { ok, refuse, type Result } from '../../support/result';
-import { describeFirstFault } from '../library/sequences/faults';
+import { describeFirstFault } from '../../model/sequences/stepFaults';
 import { createCurvePlayback, type Backing, type Conductor } from './curvePlayback';
 import {
   createPlayback,

@@ -1,5 +1,5 @@
-import type { Pace } from '../../model/plan';
-import type { Sequence } from '../../model/sequence';
+import type { Pace } from '../../model/sequences/plan';
+import type { Sequence } from '../../model/sequences/sequence';
 import { curveOf, type Curve } from '../../model/timeline/curve';
 import { planCurve, planLeadIn } from '../../model/timeline/planCurve';
 import { ok } from '../../support/result';

@@ -1,7 +1,7 @@
-import { planStep } from '../../model/plan';
-import { SLIDER_TIME_RANGE_MS, type Pose, type Target } from '../../model/pose';
-import type { Sequence } from '../../model/sequence';
-import { isContinuous, poseOf, resolvePose } from '../../model/wiring';
+import { planStep } from '../../model/sequences/plan';
+import { SLIDER_TIME_RANGE_MS, type Pose, type Target } from '../../model/poses/pose';
+import type { Sequence } from '../../model/sequences/sequence';
+import { isContinuous, poseOf, resolvePose } from '../../model/joints/wiring';
 import { DONE, ok, refuse, type Result } from '../../support/result';
 import { NO_DEVICE } from '../connection/createConnection';
 import type { Context } from '../context';

@@ -1,10 +1,10 @@
 import { atom } from 'jotai/vanilla';
-import { AS_SHOWN, groupRunOf, refuseLocked, resolveTargets } from '../../model/wiring';
+import { AS_SHOWN, groupRunOf, refuseLocked, resolveTargets } from '../../model/joints/wiring';
 import type { GroupRun, Move } from '../../model/commands/command';
-import { findRepeatedChannel } from '../../model/pose';
+import { findRepeatedChannel } from '../../model/poses/pose';
 import type { Context } from '../context';
 import type { Frames } from '../drivers/driver';
-import { RepeatSchema, targetsOfGroup } from '../../model/group';
+import { RepeatSchema, targetsOfGroup } from '../../model/poses/group';
 import { SCREENS, type Input } from '../motion/inputs';
 import { check } from '../../support/check';
 import { DONE, ok, refuse, type Result } from '../../support/result';

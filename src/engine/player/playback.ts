@@ -1,7 +1,7 @@
-import { planStep, type TimedFrame } from '../../model/plan';
-import type { Sequence, Step } from '../../model/sequence';
+import { planStep, type TimedFrame } from '../../model/sequences/plan';
+import type { Sequence, Step } from '../../model/sequences/sequence';
 import { unhurriedMs } from '../../model/timeline/planCurve';
-import type { Locate } from '../../model/travel';
+import type { Locate } from '../../model/joints/travel';
 import { ok, type Result } from '../../support/result';
 import type { Context } from '../context';
 import type { RunPlan } from './runs';

@@ -1,6 +1,6 @@
 import { atom } from 'jotai/vanilla';
 import type { Move } from '../../model/commands/command';
-import type { Target } from '../../model/pose';
+import type { Target } from '../../model/poses/pose';
 import { DONE, ok, type Refusal, type Result } from '../../support/result';
 import type { Basics } from '../context';
 import type { Motion } from '../motion/createMotion';

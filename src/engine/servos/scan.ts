@@ -1,5 +1,5 @@
 import { atom } from 'jotai/vanilla';
-import { channelsOf } from '../../model/board';
+import { channelsOf } from '../../model/boards/board';
 import { outside } from '../../support/check';
 import { DONE, ok, refuse, type Result } from '../../support/result';
 import { NO_DEVICE } from '../connection/createConnection';

@@ -1,6 +1,6 @@
 import { atom } from 'jotai/vanilla';
-import type { Show } from '../../model/show';
-import { resolvePose } from '../../model/wiring';
+import type { Show } from '../../model/sequences/show';
+import { resolvePose } from '../../model/joints/wiring';
 import { DONE, ok, refuse, type Result } from '../../support/result';
 import { NO_DEVICE } from '../connection/createConnection';
 import type { Context } from '../context';

@@ -1,5 +1,5 @@
 import { shuffle } from 'es-toolkit/array';
-import { comesToRest, type Idle, type Show } from '../../model/show';
+import { comesToRest, type Idle, type Show } from '../../model/sequences/show';
 
 /** One thing that a show does. Each begins when the one before is due to end. */
 export type Cue =

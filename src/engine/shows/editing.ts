@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit/object';
 import { v4 as uuid } from 'uuid';
 import { findByName } from '../../model/names';
-import { ShowSchema, type Show } from '../../model/show';
+import { ShowSchema, type Show } from '../../model/sequences/show';
 import { check } from '../../support/check';
 import { DONE, ok, refuse, type Result } from '../../support/result';
 import type { Context } from '../context';

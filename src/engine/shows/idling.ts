@@ -1,5 +1,5 @@
 import { random } from 'es-toolkit/math';
-import type { Idle } from '../../model/show';
+import type { Idle } from '../../model/sequences/show';
 import { durationMsOf } from '../../model/timeline/curve';
 import type { Cancel } from '../../support/cancel';
 import type { Context } from '../context';

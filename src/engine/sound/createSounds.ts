@@ -1,6 +1,6 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { v4 as uuid } from 'uuid';
-import { SEQUENCE_GONE } from '../../model/sequence';
+import { SEQUENCE_GONE } from '../../model/sequences/sequence';
 import { jawSamples, jawToleranceOf, type Jaw } from '../../model/sound/jaw';
 import { PIECE_BYTES, PieceList } from '../../model/sound/pieceList';
 import {

@@ -1,5 +1,5 @@
 import { atom } from 'jotai/vanilla';
-import type { Sequence } from '../../model/sequence';
+import type { Sequence } from '../../model/sequences/sequence';
 import type { Sound } from '../../ports/sound';
 import { attempt } from '../../support/result';
 import type { Context } from '../context';

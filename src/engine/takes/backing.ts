@@ -1,11 +1,11 @@
 import type { Move } from '../../model/commands/command';
-import { mixedPose } from '../../model/mix';
-import type { Target } from '../../model/pose';
-import type { Sequence } from '../../model/sequence';
+import { mixedPose } from '../../model/drive/mix';
+import type { Target } from '../../model/poses/pose';
+import type { Sequence } from '../../model/sequences/sequence';
 import { curveOf, type Curve } from '../../model/timeline/curve';
 import { sharesOfLane, traitsOf } from '../../model/timeline/lanes';
 import type { LaneId } from '../../model/timeline/track';
-import { poseOf } from '../../model/wiring';
+import { poseOf } from '../../model/joints/wiring';
 import { stageOf, type Context } from '../context';
 import type { Drive } from '../drive/createDrive';
 import { SCREENS, type Input } from '../motion/inputs';

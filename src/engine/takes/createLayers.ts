@@ -1,5 +1,5 @@
 import { atom } from 'jotai/vanilla';
-import { SEQUENCE_GONE, type Sequence } from '../../model/sequence';
+import { SEQUENCE_GONE, type Sequence } from '../../model/sequences/sequence';
 import type { Span } from '../../model/timeline/keyList';
 import { findMix, traitsOf } from '../../model/timeline/lanes';
 import { layOver } from '../../model/timeline/layOver';

@@ -1,10 +1,10 @@
 import { atom } from 'jotai/vanilla';
 import type { Context } from '../context';
 import type { Move } from '../../model/commands/command';
-import { targetsIn, type Pose } from '../../model/pose';
-import { poseOf } from '../../model/wiring';
-import { MAX_STEPS, SEQUENCE_GONE } from '../../model/sequence';
-import type { StepList } from '../../model/stepList';
+import { targetsIn, type Pose } from '../../model/poses/pose';
+import { poseOf } from '../../model/joints/wiring';
+import { MAX_STEPS, SEQUENCE_GONE } from '../../model/sequences/sequence';
+import type { StepList } from '../../model/sequences/stepList';
 import { DONE, ok, refuse, type Result } from '../../support/result';
 import type { Control } from '../inputs/control/createControl';
 import type { Sequences } from '../library/sequences/createSequences';

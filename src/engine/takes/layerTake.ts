@@ -1,12 +1,12 @@
 import type { Move } from '../../model/commands/command';
-import { fromWireUs } from '../../model/joint';
-import type { Sequence } from '../../model/sequence';
+import { fromWireUs } from '../../model/joints/joint';
+import type { Sequence } from '../../model/sequences/sequence';
 import { keysWithin, pinned } from '../../model/timeline/keyEdits';
 import type { Span } from '../../model/timeline/keyList';
 import { traitsOf } from '../../model/timeline/lanes';
 import { leastBeatMs } from '../../model/timeline/planCurve';
 import type { LaneId, Track } from '../../model/timeline/track';
-import { poseOf, targetsOf } from '../../model/wiring';
+import { poseOf, targetsOf } from '../../model/joints/wiring';
 import { refuse, type Result } from '../../support/result';
 import { stageOf, type Context } from '../context';
 import type { Drive } from '../drive/createDrive';

@@ -1,8 +1,8 @@
-import { nearestStepUs } from '../../model/board';
+import { nearestStepUs } from '../../model/boards/board';
 import type { Move } from '../../model/commands/command';
-import { PULSE_RANGE_US, type Pose } from '../../model/pose';
-import { STEP_TIME_RANGE_MS, type Step } from '../../model/sequence';
-import { StepList } from '../../model/stepList';
+import { PULSE_RANGE_US, type Pose } from '../../model/poses/pose';
+import { STEP_TIME_RANGE_MS, type Step } from '../../model/sequences/sequence';
+import { StepList } from '../../model/sequences/stepList';
 import type { Range } from '../../support/check';
 import { createPositions } from '../motion/positions';
 

@@ -1,8 +1,8 @@
-import type { BoardName } from '../../model/board';
+import type { BoardName } from '../../model/boards/board';
 import { findTemplate, type TemplateName } from '../../model/templates';
 import { robotFrom } from '../../model/templates/robotFrom';
 import type { Context } from '../context';
-import type { Robots } from '../library/createRobots';
+import type { Robots } from '../library/robots/createRobots';
 import type { Sequences } from '../library/sequences/createSequences';
 import { createGaits } from './gaits';
 import { createTwitch } from './twitch';

@@ -1,6 +1,6 @@
 import { pulseAtAngle } from '../../model/linkage/angles';
 import type { Template } from '../../model/templates/template';
-import { cappedTimeMs } from '../../model/travel';
+import { cappedTimeMs } from '../../model/joints/travel';
 import { clamp, outside } from '../../support/check';
 import { ok, refuse, type Result } from '../../support/result';
 import { NO_DEVICE } from '../connection/createConnection';

@@ -1,5 +1,5 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
-import type { Pace } from '../../model/pace';
+import type { Pace } from '../../model/terminal/pace';
 import { encodeText } from '../../support/text';
 import type { Context } from '../context';
 

@@ -1,4 +1,4 @@
-import type { Pace } from '../../model/pace';
+import type { Pace } from '../../model/terminal/pace';
 import { DONE, refuse, type Result } from '../../support/result';
 import type { Context } from '../context';
 import { watchAnswers } from './answers';

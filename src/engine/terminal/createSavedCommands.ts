@@ -6,7 +6,7 @@ import {
   SavedCommandSchema,
   type CommandDraft,
   type SavedCommand,
-} from '../../model/savedCommand';
+} from '../../model/terminal/savedCommand';
 import type { Clock } from '../../ports/clock';
 import { check } from '../../support/check';
 import { DONE, type Result } from '../../support/result';

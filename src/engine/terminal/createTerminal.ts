@@ -1,7 +1,7 @@
 import { atom, type Atom } from 'jotai/vanilla';
 import { parseCommand } from '../../model/commands/parseCommand';
-import type { InputMode } from '../../model/savedCommand';
-import { groupRunOf } from '../../model/wiring';
+import type { InputMode } from '../../model/terminal/savedCommand';
+import { groupRunOf } from '../../model/joints/wiring';
 import type { Ports } from '../../ports';
 import type { Result } from '../../support/result';
 import type { Context } from '../context';

@@ -1,4 +1,4 @@
-import { resolveTargets, type Wiring } from '../../model/wiring';
+import { resolveTargets, type Wiring } from '../../model/joints/wiring';
 import { parseCommand } from '../../model/commands/parseCommand';
 
 const RAW_MAX_TIME_MS = 9999;

@@ -1,5 +1,5 @@
-import { SEQUENCE_GONE, type Sequence } from '../../model/sequence';
-import { StepList } from '../../model/stepList';
+import { SEQUENCE_GONE, type Sequence } from '../../model/sequences/sequence';
+import { StepList } from '../../model/sequences/stepList';
 import { stepsFromCurve } from '../../model/timeline/convert';
 import { curveOf } from '../../model/timeline/curve';
 import { keysWithin } from '../../model/timeline/keyEdits';

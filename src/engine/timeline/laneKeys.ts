@@ -1,5 +1,5 @@
-import type { Sequence } from '../../model/sequence';
-import type { StepList } from '../../model/stepList';
+import type { Sequence } from '../../model/sequences/sequence';
+import type { StepList } from '../../model/sequences/stepList';
 import { keysFromSteps } from '../../model/timeline/convert';
 import { NO_KEYS, type KeyList } from '../../model/timeline/keyList';
 import { traitsOf, type Stage } from '../../model/timeline/lanes';

@@ -1,15 +1,15 @@
-import type { Pose } from '../../model/pose';
+import type { Pose } from '../../model/poses/pose';
 import { curveOf, durationMsOf } from '../../model/timeline/curve';
 import { leastBeatMs, unhurriedMs } from '../../model/timeline/planCurve';
 import { withTracks, type Track } from '../../model/timeline/track';
-import { resolvePose } from '../../model/wiring';
+import { resolvePose } from '../../model/joints/wiring';
 import { createListeners } from '../../support/listeners';
 import { DONE, type Result } from '../../support/result';
 import { stageOf, type Context } from '../context';
 import { LIVE_THROTTLE_MS } from '../inputs/control/liveSliders';
 import { SCREENS, type Input } from '../motion/inputs';
 import type { Player } from '../player/createPlayer';
-import type { Preview } from '../templates/preview';
+import type { Preview } from '../player/preview';
 import { createThrottle } from '../timing/throttle';
 
 /** A person is steering, so the robot may follow twice as briskly as it goes to a start by itself. */

@@ -1,6 +1,6 @@
-import type { BoardProfile } from '../../model/board';
-import { MAX_STEPS, STEP_TIME_RANGE_MS, type Step } from '../../model/sequence';
-import { StepList } from '../../model/stepList';
+import type { BoardProfile } from '../../model/boards/board';
+import { MAX_STEPS, STEP_TIME_RANGE_MS, type Step } from '../../model/sequences/sequence';
+import { StepList } from '../../model/sequences/stepList';
 import { PAGE_LENGTH } from '../../support/pagedList';
 import type { FileChannel, FileContents, FileSequence } from '../contents';
 import { fail, oneLine } from '../faults';

@@ -1,4 +1,4 @@
-import { PULSE_RANGE_US } from '../../model/pose';
+import { PULSE_RANGE_US } from '../../model/poses/pose';
 
 export const POSITION_UNITS = ['us', 'deg', 'ticks', 'ticks50'] as const;
 export type PositionUnit = (typeof POSITION_UNITS)[number];

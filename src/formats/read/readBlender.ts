@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import { BOARD_PROFILES } from '../../model/board';
+import { BOARD_PROFILES } from '../../model/boards/board';
 import { quote } from '../../model/commands/parseCommand';
-import { PULSE_RANGE_US } from '../../model/pose';
-import { MAX_STEPS } from '../../model/sequence';
+import { PULSE_RANGE_US } from '../../model/poses/pose';
+import { MAX_STEPS } from '../../model/sequences/sequence';
 import { isWithin, outside, type Range } from '../../support/check';
 import type { Work } from '../../support/work';
 import { asking, type FileContents, type Question, type ReadOptions } from '../contents';

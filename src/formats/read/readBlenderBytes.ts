@@ -1,5 +1,5 @@
 import { quote } from '../../model/commands/parseCommand';
-import { MAX_STEPS } from '../../model/sequence';
+import { MAX_STEPS } from '../../model/sequences/sequence';
 import type { Work } from '../../support/work';
 import { fail } from '../faults';
 import { POSITION_LENGTH, readBlenderPosition } from './blenderPosition';

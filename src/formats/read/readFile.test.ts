@@ -10,9 +10,9 @@ import {
   rtrobotXml,
 } from '../../../test/support/samples/sampleFiles';
 import { rigText, sampleRig } from '../../../test/support/samples/sampleRig';
-import { BOARD_PROFILES, toBoardValue } from '../../model/board';
-import { ANY_CHANNEL } from '../../model/pose';
-import { MAX_STEPS } from '../../model/sequence';
+import { BOARD_PROFILES, toBoardValue } from '../../model/boards/board';
+import { ANY_CHANNEL } from '../../model/poses/pose';
+import { MAX_STEPS } from '../../model/sequences/sequence';
 import { runAtOnce } from '../../support/work';
 import { readFile } from './readFile';
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { BOARD_PROFILES, toPulseUs } from '../../model/board';
-import { findRepeatedChannel } from '../../model/pose';
+import { BOARD_PROFILES, toPulseUs } from '../../model/boards/board';
+import { findRepeatedChannel } from '../../model/poses/pose';
 import { clamp, wholeNumber } from '../../support/check';
 import type { FileContents, ReadOptions } from '../contents';
 import { checkJson, fail } from '../faults';

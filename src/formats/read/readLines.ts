@@ -1,7 +1,7 @@
 import { ANY_BOARD } from '../../model/commands/anyBoard';
 import { parseCommand, quote, trimLine, type Grammar } from '../../model/commands/parseCommand';
-import { pulsesByChannel, PULSE_RANGE_US, type Pose } from '../../model/pose';
-import { STEP_TIME_RANGE_MS } from '../../model/sequence';
+import { pulsesByChannel, PULSE_RANGE_US, type Pose } from '../../model/poses/pose';
+import { STEP_TIME_RANGE_MS } from '../../model/sequences/sequence';
 import { check, wholeNumber } from '../../support/check';
 import { valueOf } from '../../support/result';
 import type { Work } from '../../support/work';

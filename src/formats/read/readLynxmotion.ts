@@ -1,8 +1,8 @@
 import { dsvFormat } from 'd3-dsv';
-import { BOARD_PROFILES } from '../../model/board';
+import { BOARD_PROFILES } from '../../model/boards/board';
 import { quote } from '../../model/commands/parseCommand';
-import { CENTRE_US, PULSE_RANGE_US } from '../../model/pose';
-import { STEP_TIME_RANGE_MS } from '../../model/sequence';
+import { CENTRE_US, PULSE_RANGE_US } from '../../model/poses/pose';
+import { STEP_TIME_RANGE_MS } from '../../model/sequences/sequence';
 import { clamp, isWithin, type Range } from '../../support/check';
 import type { Work } from '../../support/work';
 import { asking, type FileContents, type Question, type ReadOptions } from '../contents';

@@ -1,9 +1,9 @@
-import { BOARD_PROFILES } from '../../model/board';
+import { BOARD_PROFILES } from '../../model/boards/board';
 import { quote } from '../../model/commands/parseCommand';
-import { SPEED_CAP_RANGE_US_PER_S } from '../../model/joint';
+import { SPEED_CAP_RANGE_US_PER_S } from '../../model/joints/joint';
 import { NAME_LENGTH } from '../../model/names';
-import { CENTRE_US, PULSE_RANGE_US, type Pose } from '../../model/pose';
-import { STEP_TIME_RANGE_MS, type Step } from '../../model/sequence';
+import { CENTRE_US, PULSE_RANGE_US, type Pose } from '../../model/poses/pose';
+import { STEP_TIME_RANGE_MS, type Step } from '../../model/sequences/sequence';
 import { clamp, type Range } from '../../support/check';
 import type { Work } from '../../support/work';
 import type { FileChannel, FileContents, ReadOptions } from '../contents';

@@ -1,4 +1,4 @@
-import type { Pace, TimedFrame } from '../../model/plan';
+import type { Pace, TimedFrame } from '../../model/sequences/plan';
 import { isEmpty } from '../../model/timeline/curve';
 import { planSequence } from '../../model/timeline/planCurve';
 import type { FileSequence } from '../contents';

@@ -1,7 +1,7 @@
 import { formatMove } from '../../model/commands/formatCommand';
-import type { TimedFrame } from '../../model/plan';
-import { STEP_TIME_RANGE_MS } from '../../model/sequence';
-import type { Wiring } from '../../model/wiring';
+import type { TimedFrame } from '../../model/sequences/plan';
+import { STEP_TIME_RANGE_MS } from '../../model/sequences/sequence';
+import type { Wiring } from '../../model/joints/wiring';
 import type { FileSequence } from '../contents';
 import { oneLine } from '../faults';
 import { withSteps, writeFrames } from './frames';

@@ -1,7 +1,7 @@
-import type { BoardProfile } from '../../model/board';
+import type { BoardProfile } from '../../model/boards/board';
 import type { Move } from '../../model/commands/command';
 import { formatMove, LINE_END } from '../../model/commands/formatCommand';
-import type { Wiring } from '../../model/wiring';
+import type { Wiring } from '../../model/joints/wiring';
 import type { FileSequence } from '../contents';
 import { fail, oneLine } from '../faults';
 import { withSteps, writeFrames } from './frames';

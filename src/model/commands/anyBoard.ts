@@ -1,5 +1,5 @@
-import { BOARD_PROFILES } from '../board';
-import { ANY_CHANNEL } from '../pose';
+import { BOARD_PROFILES } from '../boards/board';
+import { ANY_CHANNEL } from '../poses/pose';
 import type { Grammar } from './parseCommand';
 
 /** Accepts whatever some board would. */

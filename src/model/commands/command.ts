@@ -1,4 +1,4 @@
-import type { Target } from '../pose';
+import type { Target } from '../poses/pose';
 
 export interface MoveTarget extends Target {
   /** The SSC-32's S: the board lengthens the whole move to keep to it. */

@@ -1,7 +1,7 @@
 import { isWithin, outside, type Range } from '../../support/check';
 import { ok, refuse, type Refusal, type Result } from '../../support/result';
-import { toPulseUs } from '../board';
-import { findRepeatedChannel, type Target } from '../pose';
+import { toPulseUs } from '../boards/board';
+import { findRepeatedChannel, type Target } from '../poses/pose';
 import type { Grammar } from './parseCommand';
 
 // A sign is matched so that it is refused by name.

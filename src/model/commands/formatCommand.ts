@@ -1,5 +1,5 @@
-import { toBoardValue } from '../board';
-import { PULSE_RANGE_US } from '../pose';
+import { toBoardValue } from '../boards/board';
+import { PULSE_RANGE_US } from '../poses/pose';
 import type { Move } from './command';
 
 export const LINE_END = '\r\n';

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { BOARD_PROFILES } from '../board';
+import { BOARD_PROFILES } from '../boards/board';
 import { formatMove } from './formatCommand';
 import { parseCommand, splitLines } from './parseCommand';
 

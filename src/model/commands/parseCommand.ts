@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import type { BoardProfile } from '../board';
-import { REPEAT_RANGE } from '../group';
-import type { Target } from '../pose';
+import type { BoardProfile } from '../boards/board';
+import { REPEAT_RANGE } from '../poses/group';
+import type { Target } from '../poses/pose';
 import { check } from '../../support/check';
 import { ok, refuse, type Result } from '../../support/result';
 import type { Command } from './command';

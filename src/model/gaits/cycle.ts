@@ -1,4 +1,4 @@
-import { BOARD_PROFILES } from '../board';
+import { BOARD_PROFILES } from '../boards/board';
 import type { Angles, Point } from '../linkage/figure';
 import { GAIT_MOVES, PATTERN_NAMES, PATTERNS } from './gait';
 import type { GaitMove, GaitSettings, PatternName } from './gait';

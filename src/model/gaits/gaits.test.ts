@@ -1,13 +1,13 @@
 import { valueOf } from '../../support/result';
-import { anglesOver } from '../angle';
-import { BOARD_PROFILES } from '../board';
+import { anglesOver } from '../joints/angle';
+import { BOARD_PROFILES } from '../boards/board';
 import { anglesOfPose } from '../linkage/angles';
 import { locate } from '../linkage/figure';
-import { planSteps } from '../plan';
+import { planSteps } from '../sequences/plan';
 import { TEMPLATES } from '../templates';
 import { robotFrom } from '../templates/robotFrom';
 import { walkerFigure } from '../templates/walkerFigure';
-import { buildWiring } from '../wiring';
+import { buildWiring } from '../joints/wiring';
 import { leastPeriodMsOf } from './cycle';
 import { makeGaits } from './makeGaits';
 

@@ -1,12 +1,12 @@
 import { clamp, isWithin } from '../../support/check';
 import { ok, refuse, type Result } from '../../support/result';
 import { formatMove, LINE_END } from '../commands/formatCommand';
-import { nameOfJoint } from '../joint';
+import { nameOfJoint } from '../joints/joint';
 import { poseOfAngles, pulseAtAngle } from '../linkage/angles';
-import { CENTRE_US } from '../pose';
-import type { Sequence, Step } from '../sequence';
-import { StepList } from '../stepList';
-import type { Wiring } from '../wiring';
+import { CENTRE_US } from '../poses/pose';
+import type { Sequence, Step } from '../sequences/sequence';
+import { StepList } from '../sequences/stepList';
+import type { Wiring } from '../joints/wiring';
 import { cycleOf, leastPeriodMsOf, movesOf, patternsOf } from './cycle';
 import { GAIT_NAMES, gaitIdOf, type GaitMove, type GaitSettings } from './gait';
 import type { Leg } from './legs';

@@ -1,6 +1,6 @@
-import { spanDegreesOf } from '../angle';
-import { CENTRE_US, PULSE_RANGE_US, type Pose } from '../pose';
-import type { WiredJoint, Wiring } from '../wiring';
+import { spanDegreesOf } from '../joints/angle';
+import { CENTRE_US, PULSE_RANGE_US, type Pose } from '../poses/pose';
+import type { WiredJoint, Wiring } from '../joints/wiring';
 import type { Angles } from './figure';
 
 /** A common wheel servo is at full speed 500 µs from its neutral. */

@@ -1,11 +1,11 @@
 import { runAtOnce } from '../../support/work';
-import type { Sequence } from '../sequence';
+import type { Sequence } from '../sequences/sequence';
 import { jawSamples, jawToleranceOf, usualEndsOf } from '../sound/jaw';
 import { voiceOf, type Speech } from '../sound/voice';
 import { levelsOf } from '../sound/waveform';
 import { traitsOf } from '../timeline/lanes';
 import { createThinner } from '../timeline/thinning';
-import type { Wiring } from '../wiring';
+import type { Wiring } from '../joints/wiring';
 
 /** What a template's sequence says, and the joint that says it. */
 export interface Line {

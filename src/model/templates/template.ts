@@ -1,10 +1,10 @@
-import type { BoardName } from '../board';
-import type { Control, ControlId } from '../controls';
+import type { BoardName } from '../boards/board';
+import type { Control, ControlId } from '../drive/controls';
 import type { GaitSettings } from '../gaits/gait';
 import type { Leg } from '../gaits/legs';
 import type { Angles, Figure } from '../linkage/figure';
-import { mapPose } from '../pose';
-import type { Show } from '../show';
+import { mapPose } from '../poses/pose';
+import type { Show } from '../sequences/show';
 import type { Line } from './spoken';
 
 /** Its id is its place in the list, from 1. A "Left" and a "Right" of one name are a pair. */

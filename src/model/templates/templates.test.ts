@@ -1,11 +1,11 @@
 import { valueOf } from '../../support/result';
-import { BOARD_PROFILES } from '../board';
+import { BOARD_PROFILES } from '../boards/board';
 import { anglesOfPose } from '../linkage/angles';
 import { locate } from '../linkage/figure';
-import { planSteps } from '../plan';
+import { planSteps } from '../sequences/plan';
 import { robotOf } from '../robot';
-import { mirrorOf } from '../symmetry';
-import { buildWiring, resolvePose } from '../wiring';
+import { mirrorOf } from '../poses/symmetry';
+import { buildWiring, resolvePose } from '../joints/wiring';
 import { TEMPLATE_NAMES, TEMPLATES } from '.';
 import { boardsFor, robotFrom, suggestBoard } from './robotFrom';
 

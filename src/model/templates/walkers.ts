@@ -1,4 +1,4 @@
-import type { Control } from '../controls';
+import type { Control } from '../drive/controls';
 import { movesOf } from '../gaits/cycle';
 import { gaitIdOf, type GaitMove, type GaitSettings } from '../gaits/gait';
 import type { Leg } from '../gaits/legs';

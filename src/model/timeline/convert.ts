@@ -1,10 +1,16 @@
 import { PAGE_LENGTH } from '../../support/pagedList';
 import type { Work } from '../../support/work';
-import { EASE } from '../plan';
-import { mapPose, roundUs, SLIDER_TIME_RANGE_MS, type Pose } from '../pose';
-import { EASINGS, MAX_STEPS, STEP_TIME_RANGE_MS, type Easing, type Step } from '../sequence';
-import { StepList } from '../stepList';
-import { startsMsOf, STAYS, valueAt } from '../stepPage';
+import { EASE } from '../sequences/plan';
+import { mapPose, roundUs, SLIDER_TIME_RANGE_MS, type Pose } from '../poses/pose';
+import {
+  EASINGS,
+  MAX_STEPS,
+  STEP_TIME_RANGE_MS,
+  type Easing,
+  type Step,
+} from '../sequences/sequence';
+import { StepList } from '../sequences/stepList';
+import { startsMsOf, STAYS, valueAt } from '../sequences/stepPage';
 import type { Curve } from './curve';
 import { EASES } from './ease';
 import { NO_KEYS, type KeyList } from './keyList';

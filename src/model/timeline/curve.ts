@@ -1,9 +1,9 @@
 import { check, numberWithin } from '../../support/check';
-import { mixedPose, SWING } from '../mix';
-import type { Pose } from '../pose';
-import type { Sequence } from '../sequence';
+import { mixedPose, SWING } from '../drive/mix';
+import type { Pose } from '../poses/pose';
+import type { Sequence } from '../sequences/sequence';
 import { endMsOf } from '../sound/soundtrack';
-import { poseOf, resolvePose, type Wiring } from '../wiring';
+import { poseOf, resolvePose, type Wiring } from '../joints/wiring';
 import { valueBetween, type KeyList } from './keyList';
 import { findMix, sharesOfLane, type Stage } from './lanes';
 import { firstPoseOf, stepCurveOf } from './stepCurve';

@@ -1,5 +1,5 @@
 import { clamp } from '../../support/check';
-import type { Easing } from '../sequence';
+import type { Easing } from '../sequences/sequence';
 
 /** How fast a move starts and ends, as multiples of its mean speed. Between them it is a cubic. */
 export type Ease = readonly [startSpeed: number, endSpeed: number];

@@ -1,7 +1,7 @@
 import { clamp, type Range } from '../../support/check';
 import { PAGE_LENGTH } from '../../support/pagedList';
 import type { Work } from '../../support/work';
-import { EASINGS } from '../sequence';
+import { EASINGS } from '../sequences/sequence';
 import { easeOf, EASES, partOf, thousandths } from './ease';
 import type { KeyList, Span } from './keyList';
 import { KEY_TIME_RANGE_MS, type Key, type Sample } from './keyPage';

@@ -1,9 +1,9 @@
 import type { Range } from '../../support/check';
-import { pulseAtDegrees } from '../angle';
-import { nameOfJoint } from '../joint';
-import { nearestValue, sharesOf, SWING, type Mix, type Share } from '../mix';
-import { CENTRE_US, PULSE_RANGE_US } from '../pose';
-import { isContinuous, type WiredJoint, type Wiring } from '../wiring';
+import { pulseAtDegrees } from '../joints/angle';
+import { nameOfJoint } from '../joints/joint';
+import { nearestValue, sharesOf, SWING, type Mix, type Share } from '../drive/mix';
+import { CENTRE_US, PULSE_RANGE_US } from '../poses/pose';
+import { isContinuous, type WiredJoint, type Wiring } from '../joints/wiring';
 import type { LaneId } from './track';
 
 /** Of the half degree that is promised, the rest is for what lies between samples. */

@@ -8,10 +8,10 @@ import {
   type Pace,
   type PlanStart,
   type TimedFrame,
-} from '../plan';
-import { pulsesByChannel, type Pose, type Pulses, type Target } from '../pose';
-import type { Locate } from '../travel';
-import { isContinuous, resolvePose, targetsOf, type Wiring } from '../wiring';
+} from '../sequences/plan';
+import { pulsesByChannel, type Pose, type Pulses, type Target } from '../poses/pose';
+import type { Locate } from '../joints/travel';
+import { isContinuous, resolvePose, targetsOf, type Wiring } from '../joints/wiring';
 import {
   curveOf,
   findTrackFault,

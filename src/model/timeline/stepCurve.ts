@@ -1,7 +1,7 @@
-import { EASE } from '../plan';
-import type { Pose } from '../pose';
-import type { StepList } from '../stepList';
-import { STAYS } from '../stepPage';
+import { EASE } from '../sequences/plan';
+import type { Pose } from '../poses/pose';
+import type { StepList } from '../sequences/stepList';
+import { STAYS } from '../sequences/stepPage';
 
 /** Up to this far ahead, walking there is quicker than looking the step up. */
 const NEAR_MS = 500;

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { shortText } from '../../support/check';
-import { JointIdSchema } from '../pose';
+import { JointIdSchema } from '../poses/pose';
 import { KeyListSchema } from './keyList';
 
 export const MAX_KEYS = 2_000_000;

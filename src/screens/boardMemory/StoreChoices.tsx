@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import type { MemoryTraits } from '../../model/board';
-import { findPlaceFault, type PowerUp } from '../../model/storedSteps';
+import type { MemoryTraits } from '../../model/boards/board';
+import { findPlaceFault, type PowerUp } from '../../model/boards/storedSteps';
 import {
   Banner,
   Button,

@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
 import type { ReactElement } from 'react';
-import { anglesOver, PRESET_SPANS_DEGREES, spanDegreesOf } from '../../model/angle';
+import { anglesOver, PRESET_SPANS_DEGREES, spanDegreesOf } from '../../model/joints/angle';
 import { Button, Choice, Section } from '../../ui';
 import { useWiring } from '../useApi';
 import type { SetupForm } from './useSetupForm';

@@ -1,7 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import { useState, type ReactElement } from 'react';
-import type { Joint } from '../../model/joint';
-import { listedChannels } from '../../model/wiring';
+import type { Joint } from '../../model/joints/joint';
+import { listedChannels } from '../../model/joints/wiring';
 import { Button, FieldError, report, Row, Section, TextField } from '../../ui';
 import { useAppNavigation, type RouteProps } from '../navigation/routes';
 import { StackScreen } from '../navigation/StackScreen';

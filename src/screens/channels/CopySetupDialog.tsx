@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { nameOfJoint, type Joint } from '../../model/joint';
-import { withSetupOf } from '../../model/refit';
-import { listedChannels } from '../../model/wiring';
+import { nameOfJoint, type Joint } from '../../model/joints/joint';
+import { withSetupOf } from '../../model/joints/refit';
+import { listedChannels } from '../../model/joints/wiring';
 import { Button, Checkbox, Dialog, Row, Text } from '../../ui';
 import { useApi, useUndoable, useWiring } from '../useApi';
 import { countOf } from '../wording';

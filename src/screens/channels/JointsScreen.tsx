@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { nameOfJoint, type Joint } from '../../model/joint';
-import { SHOWN_UNITS, type ShownUnit } from '../../model/scale';
-import { listedChannels, type Wiring } from '../../model/wiring';
+import { nameOfJoint, type Joint } from '../../model/joints/joint';
+import { SHOWN_UNITS, type ShownUnit } from '../../model/joints/scale';
+import { listedChannels, type Wiring } from '../../model/joints/wiring';
 import { Button, Checkbox, Choice, Column, Divided, ListRow, report, Row, Section } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
 import { StackScreen } from '../navigation/StackScreen';

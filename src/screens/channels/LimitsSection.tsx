@@ -1,6 +1,6 @@
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
-import type { WiredJoint } from '../../model/wiring';
+import type { WiredJoint } from '../../model/joints/wiring';
 import { Button, Row, Section, Text } from '../../ui';
 import { useConnected } from '../useApi';
 import { DraftNumber } from '../forms/DraftNumber';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { anglesThrough, type AngleScale, type MeasuredAngle } from '../../model/angle';
-import { toWireUs, type Joint } from '../../model/joint';
+import { anglesThrough, type AngleScale, type MeasuredAngle } from '../../model/joints/angle';
+import { toWireUs, type Joint } from '../../model/joints/joint';
 import { check, numberWithin, wholeNumber } from '../../support/check';
 import type { Result } from '../../support/result';
 import { Button, Column, report, Row, Text } from '../../ui';

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { listedChannels } from '../../model/wiring';
+import { listedChannels } from '../../model/joints/wiring';
 import { ChoiceDialog, Column, Divider, FieldError, ListRow, Row, Section, Switch } from '../../ui';
 import { DraftNumber } from '../forms/DraftNumber';
 import { useWiring } from '../useApi';

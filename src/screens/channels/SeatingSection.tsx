@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Joint } from '../../model/joint';
+import type { Joint } from '../../model/joints/joint';
 import { Row, Section, Switch, Text } from '../../ui';
 import { DraftNumber } from '../forms/DraftNumber';
 import { useWiring } from '../useApi';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { anglesOver } from '../../model/angle';
-import type { Joint } from '../../model/joint';
-import type { Wiring } from '../../model/wiring';
+import { anglesOver } from '../../model/joints/angle';
+import type { Joint } from '../../model/joints/joint';
+import type { Wiring } from '../../model/joints/wiring';
 import { Button, Choice, Row, Text, type ChoiceOption } from '../../ui';
 import { DraftNumber } from '../forms/DraftNumber';
 import { FormDialog } from '../forms/FormDialog';

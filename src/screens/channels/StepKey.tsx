@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import type { Scale } from '../../model/scale';
+import type { Scale } from '../../model/joints/scale';
 import { Text, Touchable } from '../../ui';
 
 const REPEAT_MS = 150;

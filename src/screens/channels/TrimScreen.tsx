@@ -1,9 +1,9 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { nameOfJoint } from '../../model/joint';
-import { readTrim, showTrim } from '../../model/refit';
-import { isContinuous, listedChannels, type WiredJoint } from '../../model/wiring';
+import { nameOfJoint } from '../../model/joints/joint';
+import { readTrim, showTrim } from '../../model/joints/refit';
+import { isContinuous, listedChannels, type WiredJoint } from '../../model/joints/wiring';
 import {
   Button,
   Column,

@@ -5,11 +5,11 @@ import {
   SPEED_CAP_RANGE_US_PER_S,
   TRIM_RANGE_US,
   type Joint,
-} from '../../model/joint';
-import { CENTRE_US, PULSE_RANGE_US, roundUs } from '../../model/pose';
-import { readTrim, showTrim, withConsequences } from '../../model/refit';
-import { mapRange, ownScaleOf, wireScaleOf, type Scale } from '../../model/scale';
-import { anglesOf, type Wiring } from '../../model/wiring';
+} from '../../model/joints/joint';
+import { CENTRE_US, PULSE_RANGE_US, roundUs } from '../../model/poses/pose';
+import { readTrim, showTrim, withConsequences } from '../../model/joints/refit';
+import { mapRange, ownScaleOf, wireScaleOf, type Scale } from '../../model/joints/scale';
+import { anglesOf, type Wiring } from '../../model/joints/wiring';
 import { check, numberWithin, wholeNumber } from '../../support/check';
 import { findFaults, numberIn, type Faults } from '../forms/useForm';
 

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
-import type { Joint } from '../../model/joint';
-import type { Scale } from '../../model/scale';
+import type { Joint } from '../../model/joints/joint';
+import type { Scale } from '../../model/joints/scale';
 import type { TextFieldProps } from '../../ui';
 import { useForm, type Form } from '../forms/useForm';
 import { useTopic, useWiring } from '../useApi';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { degreesOf } from '../../model/angle';
-import type { WiredJoint } from '../../model/wiring';
-import { fromWireUs } from '../../model/joint';
+import { degreesOf } from '../../model/joints/angle';
+import type { WiredJoint } from '../../model/joints/wiring';
+import { fromWireUs } from '../../model/joints/joint';
 import { Row, Tag, Text } from '../../ui';
 import { useRow } from './useRow';
 

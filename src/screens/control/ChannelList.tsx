@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { listedChannels } from '../../model/wiring';
+import { listedChannels } from '../../model/joints/wiring';
 import { Column, Skippable, Text } from '../../ui';
 import { JointLinks } from '../channels/JointLinks';
 import { AddChannel } from '../servos/AddChannel';

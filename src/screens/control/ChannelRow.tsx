@@ -5,7 +5,7 @@ import Settings2 from 'lucide-react-native/icons/settings-2';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { WiredJoint } from '../../model/wiring';
+import type { WiredJoint } from '../../model/joints/wiring';
 import { Button, FieldError, Icon, IconButton, Row, Text, Touchable } from '../../ui';
 import { SelectionMark } from '../drawing/SelectionMark';
 import { useAppNavigation } from '../navigation/routes';

@@ -1,6 +1,6 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
-import type { Joint } from '../../model/joint';
+import type { Joint } from '../../model/joints/joint';
 import { Fold, ListRow, Section } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
 import { countOf, formatChannels } from '../wording';

@@ -1,7 +1,7 @@
 import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { LIVE_TIME_RANGE_MS } from '../../model/pose';
+import { LIVE_TIME_RANGE_MS } from '../../model/poses/pose';
 import { clamp } from '../../support/check';
 import { Button, Checkbox, Dialog, Icon, Text, Touchable } from '../../ui';
 import { useApi, useTopic, useWiring } from '../useApi';

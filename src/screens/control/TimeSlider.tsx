@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { SLIDER_TIME_RANGE_MS } from '../../model/pose';
+import { SLIDER_TIME_RANGE_MS } from '../../model/poses/pose';
 import type { Range } from '../../support/check';
 import { Column, Row, Slider, Text } from '../../ui';
 

@@ -1,7 +1,7 @@
 import Link2 from 'lucide-react-native/icons/link-2';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import type { WiredJoint } from '../../model/wiring';
+import type { WiredJoint } from '../../model/joints/wiring';
 import { Icon, NumberInput, Row, Slider, Switch, Text } from '../../ui';
 import { useApi } from '../useApi';
 import { useRow } from './useRow';

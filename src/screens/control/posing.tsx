@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { steerableChannels } from '../../model/wiring';
+import { steerableChannels } from '../../model/joints/wiring';
 import { Column, Row, Skippable, Text } from '../../ui';
 import { ServoTools } from '../servos/ServoTools';
 import { useWiring } from '../useApi';

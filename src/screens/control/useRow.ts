@@ -1,5 +1,5 @@
 import type { ValueOf } from '../../client/types';
-import { CENTRE_US } from '../../model/pose';
+import { CENTRE_US } from '../../model/poses/pose';
 import { useTopic } from '../useApi';
 
 type Row = Omit<ValueOf<'control.rows'>[number], 'channel' | 'wasSetLast'>;

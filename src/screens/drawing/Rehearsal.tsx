@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { anglesOfPose } from '../../model/linkage/angles';
-import type { StepList } from '../../model/stepList';
+import type { StepList } from '../../model/sequences/stepList';
 import { curveOf } from '../../model/timeline/curve';
-import type { Wiring } from '../../model/wiring';
+import type { Wiring } from '../../model/joints/wiring';
 import { Linkage, type LinkageProps } from './Linkage';
 
 const FRAME_MS = 50;

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { anglesOfPose } from '../../model/linkage/angles';
-import type { Pose } from '../../model/pose';
+import type { Pose } from '../../model/poses/pose';
 import { Text } from '../../ui';
 import { useTopic, useWiring } from '../useApi';
 import { Linkage, type LinkageProps } from './Linkage';

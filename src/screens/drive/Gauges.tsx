@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { nameOfJoint } from '../../model/joint';
-import type { WiredJoint } from '../../model/wiring';
+import { nameOfJoint } from '../../model/joints/joint';
+import type { WiredJoint } from '../../model/joints/wiring';
 import { PlainView, Row, Text, useSize, useTheme } from '../../ui';
 import { useRow } from '../control/useRow';
 import { useTopic, useWiring } from '../useApi';

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { KEYBOARD } from '../../model/sources';
+import { KEYBOARD } from '../../model/drive/sources';
 import { endDrags } from '../../ui';
 import { useApi } from '../useApi';
 import { useScreenPorts } from '../useScreenPorts';

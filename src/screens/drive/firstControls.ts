@@ -1,5 +1,5 @@
-import { AXIS_IDS, BUTTON_IDS, controlOf, type Control } from '../../model/controls';
-import { isContinuous, steerableChannels, type Wiring } from '../../model/wiring';
+import { AXIS_IDS, BUTTON_IDS, controlOf, type Control } from '../../model/drive/controls';
+import { isContinuous, steerableChannels, type Wiring } from '../../model/joints/wiring';
 import type { Jobs } from './jobs';
 
 /** The first joints on the axes, and the first poses and sequences on the buttons. */

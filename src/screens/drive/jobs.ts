@@ -1,8 +1,14 @@
 import { useMemo } from 'react';
-import { isAxis, type AxisId, type ControlId, type GaitsJob, type Job } from '../../model/controls';
-import { nameOfJoint } from '../../model/joint';
+import {
+  isAxis,
+  type AxisId,
+  type ControlId,
+  type GaitsJob,
+  type Job,
+} from '../../model/drive/controls';
+import { nameOfJoint } from '../../model/joints/joint';
 import { nameKey } from '../../model/names';
-import { steerableChannels } from '../../model/wiring';
+import { steerableChannels } from '../../model/joints/wiring';
 import { useTopic, useWiring } from '../useApi';
 
 export interface Named {

@@ -1,5 +1,5 @@
 import { Fragment, useState, type ReactElement } from 'react';
-import type { GroupSlot } from '../../model/group';
+import type { GroupSlot } from '../../model/poses/group';
 import { Divider, Section } from '../../ui';
 import { useTopic } from '../useApi';
 import { Card } from './Card';

@@ -4,7 +4,7 @@ import { Banner, Screen, Segments } from '../../ui';
 import { DrawingToggle, FoldingStrip } from '../control/FoldingStrip';
 import type { TabParams } from '../navigation/routes';
 import { useConnected } from '../useApi';
-import { SHELVES, type ShelfName } from './shelves';
+import { SHELVES, type ShelfName } from '../shelves/shelves';
 
 const OPTIONS = (Object.keys(SHELVES) as ShelfName[]).map((name) => ({ value: name, label: name }));
 

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { fromWireUs } from '../../model/joint';
-import { resolveTargets, scaleAt } from '../../model/wiring';
-import { PULSE_RANGE_US, type Target } from '../../model/pose';
+import { fromWireUs } from '../../model/joints/joint';
+import { resolveTargets, scaleAt } from '../../model/joints/wiring';
+import { PULSE_RANGE_US, type Target } from '../../model/poses/pose';
 import { Meter, Text } from '../../ui';
 import { useWiring } from '../useApi';
 

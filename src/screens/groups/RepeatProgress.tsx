@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { GroupSlot } from '../../model/group';
+import type { GroupSlot } from '../../model/poses/group';
 import { Button, Meter, showToast, Text } from '../../ui';
 import { useApi, useTopic } from '../useApi';
 

@@ -1,7 +1,7 @@
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import type { ServoGroup } from '../../model/group';
+import type { ServoGroup } from '../../model/poses/group';
 import { Button, FieldError, NumberInput, report, Row, Text } from '../../ui';
 import { useApi, useConnected } from '../useApi';
 import { EndRepeat } from './RepeatProgress';

@@ -1,6 +1,6 @@
 import Layers from 'lucide-react-native/icons/layers';
 import { useState, type ReactElement } from 'react';
-import type { GroupSlot } from '../../model/group';
+import type { GroupSlot } from '../../model/poses/group';
 import { Button, Column, FieldError } from '../../ui';
 import { useConnected, useTopic } from '../useApi';
 import type { RunGroups } from './useGroupRun';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { Commands } from '../../client/types';
-import type { GroupSlot } from '../../model/group';
+import type { GroupSlot } from '../../model/poses/group';
 import type { GroupRunMode } from '../../model/preferences';
 import { Column, Dialog, Divider, ListRow, report, Text } from '../../ui';
 import { useApi, useTopic, useWiring } from '../useApi';

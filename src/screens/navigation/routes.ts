@@ -4,9 +4,9 @@ import {
   type RouteProp,
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import type { ControlId } from '../../model/controls';
-import type { GroupSlot } from '../../model/group';
-import type { ShelfName } from '../groups/shelves';
+import type { ControlId } from '../../model/drive/controls';
+import type { GroupSlot } from '../../model/poses/group';
+import type { ShelfName } from '../shelves/shelves';
 
 export type TabParams = {
   Control: undefined;

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { NamedPose } from '../../model/namedPose';
+import type { NamedPose } from '../../model/poses/namedPose';
 import { searchByName } from '../../model/names';
-import { Found, useFinder } from '../groups/finding';
+import { Found, useFinder } from '../shelves/finding';
 import { useTopic } from '../useApi';
 
 const PAGE_LENGTH = 20;

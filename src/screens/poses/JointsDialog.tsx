@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { nameOfJoint } from '../../model/joint';
-import type { NamedPose } from '../../model/namedPose';
-import { steerableChannels } from '../../model/wiring';
+import { nameOfJoint } from '../../model/joints/joint';
+import type { NamedPose } from '../../model/poses/namedPose';
+import { steerableChannels } from '../../model/joints/wiring';
 import { Button, Checkbox, Row, Text } from '../../ui';
 import { FormDialog } from '../forms/FormDialog';
 import { useApi, useUndoable, useWiring } from '../useApi';

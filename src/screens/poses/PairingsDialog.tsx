@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { nameOfJoint, type Joint } from '../../model/joint';
-import { guessPairings, pairs, type Pairing } from '../../model/symmetry';
-import { steerableChannels } from '../../model/wiring';
+import { nameOfJoint, type Joint } from '../../model/joints/joint';
+import { guessPairings, pairs, type Pairing } from '../../model/poses/symmetry';
+import { steerableChannels } from '../../model/joints/wiring';
 import { Button, Checkbox, ChoiceDialog, Column, ListRow, report, Text } from '../../ui';
 import { FormDialog } from '../forms/FormDialog';
 import { useApi, useTopic, useWiring } from '../useApi';

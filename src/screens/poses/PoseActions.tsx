@@ -3,7 +3,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
-import type { NamedPose } from '../../model/namedPose';
+import type { NamedPose } from '../../model/poses/namedPose';
 import { ok } from '../../support/result';
 import { Dialog, IconButton, ListRow, Row, showError } from '../../ui';
 import { DrawingToggle } from '../control/FoldingStrip';

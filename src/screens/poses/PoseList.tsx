@@ -3,8 +3,8 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import type { NamedPose } from '../../model/namedPose';
-import { resolvePose, targetsOf } from '../../model/wiring';
+import type { NamedPose } from '../../model/poses/namedPose';
+import { resolvePose, targetsOf } from '../../model/joints/wiring';
 import {
   asSentence,
   Button,
@@ -16,7 +16,7 @@ import {
   showError,
   Text,
 } from '../../ui';
-import { ShelfRow } from '../groups/ShelfRow';
+import { ShelfRow } from '../shelves/ShelfRow';
 import { useAppNavigation } from '../navigation/routes';
 import { useApi, useTopic, useTopicFor, useWiring } from '../useApi';
 import { listChannels } from '../wording';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import type { NamedPose } from '../../model/namedPose';
-import { targetsOf } from '../../model/wiring';
+import type { NamedPose } from '../../model/poses/namedPose';
+import { targetsOf } from '../../model/joints/wiring';
 import { Button, Divider, Fold, ListRow, report, Row, Section } from '../../ui';
 import { ChannelRow } from '../control/ChannelRow';
 import { FoldingStrip } from '../control/FoldingStrip';

@@ -1,10 +1,10 @@
 import Copy from 'lucide-react-native/icons/copy';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { steerableChannels, type Wiring } from '../../model/wiring';
+import { steerableChannels, type Wiring } from '../../model/joints/wiring';
 import { formatMove } from '../../model/commands/formatCommand';
-import { SLIDER_TIME_RANGE_MS } from '../../model/pose';
-import { cappedTimeMs } from '../../model/travel';
+import { SLIDER_TIME_RANGE_MS } from '../../model/poses/pose';
+import { cappedTimeMs } from '../../model/joints/travel';
 import { messageOf } from '../../support/result';
 import {
   Choice,

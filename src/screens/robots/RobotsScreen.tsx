@@ -4,7 +4,7 @@ import FileInput from 'lucide-react-native/icons/file-input';
 import Plus from 'lucide-react-native/icons/plus';
 import Shapes from 'lucide-react-native/icons/shapes';
 import { useState, type ReactElement } from 'react';
-import { BOARD_PROFILES } from '../../model/board';
+import { BOARD_PROFILES } from '../../model/boards/board';
 import type { Result } from '../../support/result';
 import { Divided, Divider, IconButton, ListRow, report, Section, Tag } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';

@@ -1,5 +1,5 @@
-import { scaleAt, targetsOf, type Wiring } from '../../model/wiring';
-import type { Easing, Step } from '../../model/sequence';
+import { scaleAt, targetsOf, type Wiring } from '../../model/joints/wiring';
+import type { Easing, Step } from '../../model/sequences/sequence';
 import { countOf, formatTime, listChannels } from '../wording';
 import type { EditorProps, Selected, Summary } from './editor/editorProps';
 

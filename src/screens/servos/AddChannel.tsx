@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import type { Wiring } from '../../model/wiring';
+import type { Wiring } from '../../model/joints/wiring';
 import { check, wholeNumber } from '../../support/check';
 import { Button, report, Row, Section } from '../../ui';
 import { DraftNumber } from '../forms/DraftNumber';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import type { WiredJoint } from '../../model/wiring';
+import type { WiredJoint } from '../../model/joints/wiring';
 import { Text } from '../../ui';
 import { useTopic } from '../useApi';
 

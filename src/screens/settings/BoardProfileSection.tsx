@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import type { BoardProfile } from '../../model/board';
+import type { BoardProfile } from '../../model/boards/board';
 import { Choice, Dialog, Divider, ListRow, report, Section } from '../../ui';
 import { useApi, useTopic } from '../useApi';
 import { ChipClocks } from './ChipClocks';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { addressOfChip, CHIP_CHANNELS, chipOf, USUAL_CLOCK_KHZ } from '../../model/pca9685';
+import { addressOfChip, CHIP_CHANNELS, chipOf, USUAL_CLOCK_KHZ } from '../../model/boards/pca9685';
 import { Column, Divider, NumberField, Text } from '../../ui';
 import { useApi, useWiring } from '../useApi';
 

@@ -2,7 +2,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { ReactElement } from 'react';
-import { PAUSE_RANGE_MS, type Act } from '../../model/show';
+import { PAUSE_RANGE_MS, type Act } from '../../model/sequences/show';
 import { Divided, EmptyState, IconButton, report, Row, Section } from '../../ui';
 import { useApi } from '../useApi';
 import { formatTime } from '../wording';

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import type { Result } from '../../support/result';
 import { Button, Checkbox, Column, Dialog, report, Text } from '../../ui';
-import { Found, useFinder } from '../groups/finding';
+import { Found, useFinder } from '../shelves/finding';
 import { describeSteps } from '../sequences/sequenceWords';
 import { useTopicFor } from '../useApi';
 

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { mapRange } from '../../model/scale';
+import { mapRange } from '../../model/joints/scale';
 import { check, numberWithin, type Range } from '../../support/check';
 import type { Result } from '../../support/result';
 import { Button, ListRow, report, Row } from '../../ui';

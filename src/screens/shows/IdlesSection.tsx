@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { IDLE_RANGE_MS, type Idle } from '../../model/show';
+import { IDLE_RANGE_MS, type Idle } from '../../model/sequences/show';
 import { Column, Divided, Section, Text } from '../../ui';
 import { useApi } from '../useApi';
 import { formatTime } from '../wording';

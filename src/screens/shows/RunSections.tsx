@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { mapRange } from '../../model/scale';
-import { INTERVAL_RANGE_MS } from '../../model/show';
+import { mapRange } from '../../model/joints/scale';
+import { INTERVAL_RANGE_MS } from '../../model/sequences/show';
 import { check, wholeNumber } from '../../support/check';
 import type { Result } from '../../support/result';
 import {

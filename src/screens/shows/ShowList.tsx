@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { Button, Divided, EmptyState, IconButton, Section, Tag, Text } from '../../ui';
 import { NameDialog } from '../forms/NameDialog';
-import { ShelfRow } from '../groups/ShelfRow';
+import { ShelfRow } from '../shelves/ShelfRow';
 import { useAppNavigation } from '../navigation/routes';
 import { useApi, useTopic, useTopicFor } from '../useApi';
 import { describeShow, NAME_FIELD, type OpenedShow } from './showWords';

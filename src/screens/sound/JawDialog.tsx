@@ -1,7 +1,7 @@
 import { mapValues } from 'es-toolkit/object';
 import { useState, type ReactElement } from 'react';
 import * as v from 'valibot';
-import { mapRange } from '../../model/scale';
+import { mapRange } from '../../model/joints/scale';
 import { looksLikeJaw, usualEndsOf } from '../../model/sound/jaw';
 import { clamp, numberWithin } from '../../support/check';
 import { Button, Column, Dialog, ListRow, report, Row, Text } from '../../ui';

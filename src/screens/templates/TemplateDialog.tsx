@@ -1,8 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { BOARD_PROFILES, type BoardName } from '../../model/board';
+import { BOARD_PROFILES, type BoardName } from '../../model/boards/board';
 import { TEMPLATES, type TemplateName } from '../../model/templates';
 import { boardsFor, robotFrom, suggestBoard } from '../../model/templates/robotFrom';
-import { buildWiring } from '../../model/wiring';
+import { buildWiring } from '../../model/joints/wiring';
 import { valueOf } from '../../support/result';
 import {
   Button,

@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { Joint } from '../../model/joint';
+import type { Joint } from '../../model/joints/joint';
 import type { Template } from '../../model/templates/template';
 import { Banner, Button, Column, Icon, IconButton, Row, Tag, Text, Touchable } from '../../ui';
 import { DrawingScreen } from '../drawing/DrawingScreen';

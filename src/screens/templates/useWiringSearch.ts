@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { channelsOf } from '../../model/board';
-import type { Joint } from '../../model/joint';
+import { channelsOf } from '../../model/boards/board';
+import type { Joint } from '../../model/joints/joint';
 import { socketsOf } from '../../model/templates/robotFrom';
 import type { Template } from '../../model/templates/template';
 import { report } from '../../ui';

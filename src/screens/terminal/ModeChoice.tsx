@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { InputMode } from '../../model/savedCommand';
+import type { InputMode } from '../../model/terminal/savedCommand';
 import { Choice } from '../../ui';
 
 const MODES = [

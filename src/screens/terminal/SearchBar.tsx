@@ -4,7 +4,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { LOG_DIRECTIONS, MAX_QUERY_LENGTH, type LogDirection } from '../../model/log';
+import { LOG_DIRECTIONS, MAX_QUERY_LENGTH, type LogDirection } from '../../model/terminal/log';
 import { IconButton, Row, Text, TextField } from '../../ui';
 import { countOf } from '../wording';
 import { Chip } from './Chip';

@@ -8,7 +8,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { LogDirection } from '../../model/log';
+import type { LogDirection } from '../../model/terminal/log';
 import { Button, IconButton } from '../../ui';
 import { useApi, useTopic } from '../useApi';
 import { countOf } from '../wording';

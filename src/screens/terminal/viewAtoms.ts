@@ -1,6 +1,6 @@
 import { atom, useAtomValue } from 'jotai';
-import type { LogRequest, ShownLog } from '../../model/log';
-import type { InputMode } from '../../model/savedCommand';
+import type { LogRequest, ShownLog } from '../../model/terminal/log';
+import type { InputMode } from '../../model/terminal/savedCommand';
 import { useTopicFor } from '../useApi';
 
 export const FOLLOWING = { isPaused: false, match: null, skip: 0 };

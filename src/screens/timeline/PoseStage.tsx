@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { targetsOf } from '../../model/wiring';
+import { targetsOf } from '../../model/joints/wiring';
 import { PlainView } from '../../ui';
 import { RobotDrawing } from '../drawing/RobotDrawing';
 import { useTemplate } from '../drawing/useFigure';

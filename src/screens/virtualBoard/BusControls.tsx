@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { CENTRE_US, PULSE_RANGE_US } from '../../model/pose';
+import { CENTRE_US, PULSE_RANGE_US } from '../../model/poses/pose';
 import type { ServoTrouble } from '../../ports/virtualBoard';
 import { Choice, Field, Row, Slider, type ChoiceOption } from '../../ui';
 import { useApi, useTopic, useWiring } from '../useApi';

@@ -1,4 +1,4 @@
-import { CENTRE_US } from '../../model/pose';
+import { CENTRE_US } from '../../model/poses/pose';
 import type { Horn } from '../../ports/virtualBoard';
 
 export const CELL = { width: 40, height: 40 };

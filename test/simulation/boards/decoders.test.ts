@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { DRIVERS } from '../../../src/engine/drivers';
-import { BOARD_PROFILES, type BoardName } from '../../../src/model/board';
+import { BOARD_PROFILES, type BoardName } from '../../../src/model/boards/board';
 import { bytesOf } from '../../support/simulated/onVirtualBoard';
 
 const driverOf = (name: BoardName) => DRIVERS[BOARD_PROFILES[name].firmware](BOARD_PROFILES[name]);

@@ -1,7 +1,12 @@
 import { DRIVERS } from '../../../src/engine/drivers';
 import type { Driver, Frames } from '../../../src/engine/drivers/driver';
-import { BOARD_PROFILES, channelsOf, toPulseUs, type BoardName } from '../../../src/model/board';
-import { mapPose, targetsIn, type Pose } from '../../../src/model/pose';
+import {
+  BOARD_PROFILES,
+  channelsOf,
+  toPulseUs,
+  type BoardName,
+} from '../../../src/model/boards/board';
+import { mapPose, targetsIn, type Pose } from '../../../src/model/poses/pose';
 import { withVirtualBoard } from '../../../src/platforms/virtual';
 import { openFeetechServoTs, openFirmataIo } from '../../support/peers/clients';
 import { createFakeClock } from '../../support/simulated/fakeClock';

@@ -1,4 +1,4 @@
-import type { BoardName } from '../../../src/model/board';
+import type { BoardName } from '../../../src/model/boards/board';
 import type { TemplateName } from '../../../src/model/templates';
 import { addKeyed } from '../../support/simulated/keys';
 import { createMemoryStorage, valueOf } from '../../support/simulated/simulatedApp';

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import type { BoardName } from '../../../src/model/board';
+import type { BoardName } from '../../../src/model/boards/board';
 import { startOnVirtualBoard } from '../../support/simulated/onVirtualBoard';
 import { action } from '../../support/simulated/randomActions';
 import { step } from '../../support/simulated/simulatedApp';

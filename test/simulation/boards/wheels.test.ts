@@ -1,4 +1,4 @@
-import { BOARD_PROFILES, type BoardName } from '../../../src/model/board';
+import { BOARD_PROFILES, type BoardName } from '../../../src/model/boards/board';
 import { startOnVirtualBoard } from '../../support/simulated/onVirtualBoard';
 import { step, valueOf } from '../../support/simulated/simulatedApp';
 

@@ -1,5 +1,5 @@
 import { createControllers } from '../../../src/engine/drive/controllers';
-import { sourcesOf } from '../../../src/model/sources';
+import { sourcesOf } from '../../../src/model/drive/sources';
 import { DRIVEN_ROVER } from '../../support/samples/drivenRover';
 import { startDriving } from '../../support/simulated/driving';
 

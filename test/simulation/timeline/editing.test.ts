@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { curveOf } from '../../../src/model/timeline/curve';
-import { EASINGS } from '../../../src/model/sequence';
+import { EASINGS } from '../../../src/model/sequences/sequence';
 import { addKeyed, type PlainKey } from '../../support/simulated/keys';
 import { openPage } from '../../support/simulated/openPage';
 import { startSimulatedApp, step, valueOf } from '../../support/simulated/simulatedApp';

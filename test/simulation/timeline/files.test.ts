@@ -1,7 +1,7 @@
 import { planLines } from '../../../src/cli/play/planLines';
 import { withMixes } from '../../../src/formats/contents';
 import { readFile } from '../../../src/formats/read/readFile';
-import { ANY_CHANNEL } from '../../../src/model/pose';
+import { ANY_CHANNEL } from '../../../src/model/poses/pose';
 import { runAtOnce } from '../../../src/support/work';
 import { exportFile, openFile } from '../../support/fileTransfers';
 import { addKeyed, type PlainKey } from '../../support/simulated/keys';

@@ -1,4 +1,4 @@
-import { targetsIn } from '../../../src/model/pose';
+import { targetsIn } from '../../../src/model/poses/pose';
 import { launchControl, type App, type Options } from './launchControl';
 import { named, press } from './screenActions';
 import { waitFor } from '../waitFor';

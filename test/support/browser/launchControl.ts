@@ -1,5 +1,5 @@
-import { defaultJoint, type Joint } from '../../../src/model/joint';
-import type { Step } from '../../../src/model/sequence';
+import { defaultJoint, type Joint } from '../../../src/model/joints/joint';
+import type { Step } from '../../../src/model/sequences/sequence';
 import { controlScreen } from './controlScreen';
 import { launchApp, waitFor, type LaunchOptions } from './launchApp';
 import { seedDataFolder } from '../real/seedDataFolder';

@@ -1,7 +1,7 @@
-import { controlOf } from '../../../src/model/controls';
-import { defaultJoint } from '../../../src/model/joint';
+import { controlOf } from '../../../src/model/drive/controls';
+import { defaultJoint } from '../../../src/model/joints/joint';
 import type { RobotDraft } from '../../../src/model/robot';
-import { StepList } from '../../../src/model/stepList';
+import { StepList } from '../../../src/model/sequences/stepList';
 import { joint } from '../simulated/driving';
 import { step } from '../simulated/simulatedApp';
 

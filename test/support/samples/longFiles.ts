@@ -1,6 +1,6 @@
 import { robotOf } from '../../../src/model/robot';
-import type { Step } from '../../../src/model/sequence';
-import { StepList } from '../../../src/model/stepList';
+import type { Step } from '../../../src/model/sequences/sequence';
+import { StepList } from '../../../src/model/sequences/stepList';
 import { step } from '../simulated/simulatedApp';
 import { blenderJson, maestroXml, rtrobotXml } from './sampleFiles';
 import { rigText } from './sampleRig';

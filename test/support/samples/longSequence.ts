@@ -1,4 +1,4 @@
-import type { PlainSequence } from '../../../src/model/sequence';
+import type { PlainSequence } from '../../../src/model/sequences/sequence';
 
 const CHANNELS = Array.from({ length: 16 }, (_, index) => index + 1);
 

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { DeviceSchema, writeRig, type RigFile } from '../../../src/formats/rigFile';
-import { defaultJoint } from '../../../src/model/joint';
+import { defaultJoint } from '../../../src/model/joints/joint';
 import { robotOf } from '../../../src/model/robot';
-import { StepList } from '../../../src/model/stepList';
+import { StepList } from '../../../src/model/sequences/stepList';
 
 export const rigText = (rig = sampleRig()): string => [...writeRig(rig)].join('');
 

@@ -1,7 +1,7 @@
 import type { ControlValues } from '../../../src/engine/drive/holds';
 import { SCREENS, type Input } from '../../../src/engine/motion/inputs';
-import type { Control, ControlId } from '../../../src/model/controls';
-import type { Pose } from '../../../src/model/pose';
+import type { Control, ControlId } from '../../../src/model/drive/controls';
+import type { Pose } from '../../../src/model/poses/pose';
 import { startSimulatedApp, valueOf } from './simulatedApp';
 
 /** A control with nothing between the finger and the joint. */

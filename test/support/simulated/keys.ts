@@ -1,5 +1,5 @@
-import type { Easing } from '../../../src/model/sequence';
-import { StepList } from '../../../src/model/stepList';
+import type { Easing } from '../../../src/model/sequences/sequence';
+import { StepList } from '../../../src/model/sequences/stepList';
 import { EASES } from '../../../src/model/timeline/ease';
 import { KeyList } from '../../../src/model/timeline/keyList';
 import { valueOf, type SimulatedApp } from './simulatedApp';

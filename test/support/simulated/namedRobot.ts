@@ -1,4 +1,4 @@
-import { showOf } from '../../../src/model/show';
+import { showOf } from '../../../src/model/sequences/show';
 import type { Datagram } from '../../../src/ports/udp';
 import { joint, startDriving } from './driving';
 import { step } from './simulatedApp';

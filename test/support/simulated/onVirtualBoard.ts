@@ -1,4 +1,4 @@
-import type { BoardName } from '../../../src/model/board';
+import type { BoardName } from '../../../src/model/boards/board';
 import { startSimulatedApp } from './simulatedApp';
 
 export const hexOf = (bytes: Uint8Array) =>

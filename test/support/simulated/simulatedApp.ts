@@ -1,10 +1,10 @@
 import type { Atom } from 'jotai/vanilla';
 import { createEngine, type EngineOptions } from '../../../src/engine/createEngine';
-import { defaultJoint, type Joint } from '../../../src/model/joint';
-import { targetsIn, type Pose } from '../../../src/model/pose';
+import { defaultJoint, type Joint } from '../../../src/model/joints/joint';
+import { targetsIn, type Pose } from '../../../src/model/poses/pose';
 import type { Settings } from '../../../src/model/preferences';
-import type { Step } from '../../../src/model/sequence';
-import { StepList } from '../../../src/model/stepList';
+import type { Step } from '../../../src/model/sequences/sequence';
+import { StepList } from '../../../src/model/sequences/stepList';
 import type { Result } from '../../../src/support/result';
 import { withVirtualBoard } from '../../../src/platforms/virtual';
 import type { Ports } from '../../../src/ports';

@@ -1,6 +1,11 @@
-import type { BoardProfile } from '../../../model/board';
-import { addressOfChip, CHIP_CHANNELS, chipOf, USUAL_CLOCK_KHZ } from '../../../model/pca9685';
-import type { Target } from '../../../model/pose';
+import type { BoardProfile } from '../../../model/boards/board';
+import {
+  addressOfChip,
+  CHIP_CHANNELS,
+  chipOf,
+  USUAL_CLOCK_KHZ,
+} from '../../../model/boards/pca9685';
+import type { Target } from '../../../model/poses/pose';
 import { framesOf, runsOf, sevenBitPair } from '../bytes';
 import type { Driver, Frames } from '../driver';
 import { createFirmataLink, END_SYSEX, sysex } from './link';

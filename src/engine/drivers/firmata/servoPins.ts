@@ -1,5 +1,5 @@
-import type { BoardProfile } from '../../../model/board';
-import { PULSE_RANGE_US, type Target } from '../../../model/pose';
+import type { BoardProfile } from '../../../model/boards/board';
+import { PULSE_RANGE_US, type Target } from '../../../model/poses/pose';
 import { clamp, isWithin } from '../../../support/check';
 import { framesOf, inBatches, sevenBitPair } from '../bytes';
 import type { Driver, Reply } from '../driver';

@@ -1,5 +1,5 @@
 import type { Move } from '../../../model/commands/command';
-import type { PowerUp } from '../../../model/storedSteps';
+import type { PowerUp } from '../../../model/boards/storedSteps';
 
 interface StoreOrder {
   steps: readonly Move[];

@@ -1,6 +1,6 @@
 import type { Context } from '../../context';
-import { MAX_CREEP_US } from '../../../model/joint';
-import { PULSE_RANGE_US } from '../../../model/pose';
+import { MAX_CREEP_US } from '../../../model/joints/joint';
+import { PULSE_RANGE_US } from '../../../model/poses/pose';
 import { clamp, outside, type Range } from '../../../support/check';
 import { ok, refuse, type Result } from '../../../support/result';
 

@@ -1,6 +1,6 @@
-import { CENTRE_US } from '../../../model/pose';
+import { CENTRE_US } from '../../../model/poses/pose';
 import type { ChannelState } from '../../../model/preferences';
-import { isContinuous, reflect } from '../../../model/wiring';
+import { isContinuous, reflect } from '../../../model/joints/wiring';
 import { clamp } from '../../../support/check';
 import type { Context } from '../../context';
 import { createThrottle } from '../../timing/throttle';

@@ -1,6 +1,6 @@
 import { atom } from 'jotai/vanilla';
-import { nearestStepUs } from '../../../model/board';
-import { cappedTimeMs, exactly } from '../../../model/travel';
+import { nearestStepUs } from '../../../model/boards/board';
+import { cappedTimeMs, exactly } from '../../../model/joints/travel';
 import {
   isContinuous,
   nudgeUs,
@@ -8,9 +8,9 @@ import {
   resolveTargets,
   scaleAt,
   steerableChannels,
-} from '../../../model/wiring';
+} from '../../../model/joints/wiring';
 import type { Context } from '../../context';
-import type { Target } from '../../../model/pose';
+import type { Target } from '../../../model/poses/pose';
 import type { ChannelState } from '../../../model/preferences';
 import { createListeners } from '../../../support/listeners';
 import { clamp, outside } from '../../../support/check';

@@ -1,5 +1,5 @@
-import { pulsesByChannel } from '../../../model/pose';
-import { steerableChannels, type WiredJoint } from '../../../model/wiring';
+import { pulsesByChannel } from '../../../model/poses/pose';
+import { steerableChannels, type WiredJoint } from '../../../model/joints/wiring';
 import type { Context } from '../../context';
 import type { Input } from '../../motion/inputs';
 import { refuse, type Result } from '../../../support/result';

@@ -1,5 +1,5 @@
 import type { Context } from '../../context';
-import { targetsIn } from '../../../model/pose';
+import { targetsIn } from '../../../model/poses/pose';
 import { SCREENS, type Input } from '../../motion/inputs';
 import { createThrottle, type Throttle } from '../../timing/throttle';
 import type { ChannelStates } from './channelStates';

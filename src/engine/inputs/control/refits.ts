@@ -1,10 +1,10 @@
 import isEqual from 'fast-deep-equal';
-import { defaultJoint, toWireUs, TRIM_RANGE_US, type Joint } from '../../../model/joint';
-import { CENTRE_US, SLIDER_TIME_RANGE_MS } from '../../../model/pose';
-import { readTrim, showTrim, withConsequences } from '../../../model/refit';
-import { mapRange } from '../../../model/scale';
+import { defaultJoint, toWireUs, TRIM_RANGE_US, type Joint } from '../../../model/joints/joint';
+import { CENTRE_US, SLIDER_TIME_RANGE_MS } from '../../../model/poses/pose';
+import { readTrim, showTrim, withConsequences } from '../../../model/joints/refit';
+import { mapRange } from '../../../model/joints/scale';
 import { jointIdsOf } from '../../../model/timeline/curve';
-import { isContinuous, refuseLocked, type WiredJoint } from '../../../model/wiring';
+import { isContinuous, refuseLocked, type WiredJoint } from '../../../model/joints/wiring';
 import { clamp, isWithin, outside } from '../../../support/check';
 import { DONE, ok, refuse, type Result } from '../../../support/result';
 import { SCREENS } from '../../motion/inputs';

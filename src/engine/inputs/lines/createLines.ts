@@ -5,7 +5,7 @@ import {
   refuseLocked,
   resolveTargets,
   servosOf,
-} from '../../../model/wiring';
+} from '../../../model/joints/wiring';
 import { DONE, refuse, type Result } from '../../../support/result';
 import type { Context } from '../../context';
 import type { Groups } from '../../library/createGroups';

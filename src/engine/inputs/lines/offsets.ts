@@ -1,6 +1,6 @@
 import type { Move } from '../../../model/commands/command';
-import { isExact } from '../../../model/travel';
-import { isContinuous } from '../../../model/wiring';
+import { isExact } from '../../../model/joints/travel';
+import { isContinuous } from '../../../model/joints/wiring';
 import { DONE, type Result } from '../../../support/result';
 import type { Context } from '../../context';
 import type { Input } from '../../motion/inputs';

@@ -1,7 +1,7 @@
 import type { Command } from '../../../model/commands/command';
 import { parseCommand, type Grammar } from '../../../model/commands/parseCommand';
-import type { Mix } from '../../../model/mix';
-import type { Target } from '../../../model/pose';
+import type { Mix } from '../../../model/drive/mix';
+import type { Target } from '../../../model/poses/pose';
 import { ok, type Result } from '../../../support/result';
 import type { ControlValues } from '../../drive/holds';
 

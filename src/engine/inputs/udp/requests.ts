@@ -1,4 +1,4 @@
-import { leastGlideMs } from '../../../model/board';
+import { leastGlideMs } from '../../../model/boards/board';
 import { targetsNamedBy, type Command } from '../../../model/commands/command';
 import type { Peer } from '../../../ports/udp';
 import { DONE, refuse, type Result } from '../../../support/result';

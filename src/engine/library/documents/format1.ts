@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { StepSchema } from '../../../model/sequence';
-import { StepList } from '../../../model/stepList';
+import { StepSchema } from '../../../model/sequences/sequence';
+import { StepList } from '../../../model/sequences/stepList';
 import { FORMAT_1, type Storage, type StoredDocument } from '../../../ports/storage';
 import { createCodec, type Codec } from './codec';
 import { DEVICE, FIRST_ROBOT, keyOf, KINDS } from './kinds';

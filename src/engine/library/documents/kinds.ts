@@ -6,8 +6,8 @@ import {
   RobotSchema,
 } from '../../../model/preferences';
 import { ONLY, part, ROBOT_PARTS, type Part } from '../../../model/robot';
-import { SavedCommandSchema } from '../../../model/savedCommand';
-import { StepListSchema } from '../../../model/stepList';
+import { SavedCommandSchema } from '../../../model/terminal/savedCommand';
+import { StepListSchema } from '../../../model/sequences/stepList';
 import { TracksSchema } from '../../../model/timeline/track';
 
 export const DEVICE = 'device';

@@ -1,10 +1,10 @@
 import isEqual from 'fast-deep-equal';
 import { v4 as uuid } from 'uuid';
-import { NamedPoseSchema, type NamedPose } from '../../../model/namedPose';
+import { NamedPoseSchema, type NamedPose } from '../../../model/poses/namedPose';
 import { findByName, freeName } from '../../../model/names';
-import type { Pose } from '../../../model/pose';
-import { mirrorOf, swapSides, type Mirror, type Pairing } from '../../../model/symmetry';
-import { poseOf } from '../../../model/wiring';
+import type { Pose } from '../../../model/poses/pose';
+import { mirrorOf, swapSides, type Mirror, type Pairing } from '../../../model/poses/symmetry';
+import { poseOf } from '../../../model/joints/wiring';
 import type { Undo } from '../../../support/cancel';
 import { check } from '../../../support/check';
 import { ok, refuse, type Result } from '../../../support/result';

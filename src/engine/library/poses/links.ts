@@ -1,7 +1,7 @@
-import type { NamedPose } from '../../../model/namedPose';
-import type { Sequence } from '../../../model/sequence';
-import { StepList } from '../../../model/stepList';
-import { relinked, type StepPage } from '../../../model/stepPage';
+import type { NamedPose } from '../../../model/poses/namedPose';
+import type { Sequence } from '../../../model/sequences/sequence';
+import { StepList } from '../../../model/sequences/stepList';
+import { relinked, type StepPage } from '../../../model/sequences/stepPage';
 import type { Work } from '../../../support/work';
 import type { Context } from '../../context';
 import { runInSlices } from '../../timing/slices';

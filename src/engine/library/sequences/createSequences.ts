@@ -1,8 +1,13 @@
 import { atom } from 'jotai/vanilla';
 import { v4 as uuid } from 'uuid';
 import { findByName, freeName } from '../../../model/names';
-import { MAX_STEPS, SequenceNameSchema, SPEED_RANGE, type Sequence } from '../../../model/sequence';
-import { StepList } from '../../../model/stepList';
+import {
+  MAX_STEPS,
+  SequenceNameSchema,
+  SPEED_RANGE,
+  type Sequence,
+} from '../../../model/sequences/sequence';
+import { StepList } from '../../../model/sequences/stepList';
 import { keyCountOf, MAX_KEYS, TOO_MANY_KEYS } from '../../../model/timeline/track';
 import type { Undo } from '../../../support/cancel';
 import { check, clamp } from '../../../support/check';

@@ -1,8 +1,13 @@
 import * as v from 'valibot';
-import { SEQUENCE_GONE, withPose, type Sequence, type Step } from '../../../model/sequence';
-import { StepList } from '../../../model/stepList';
-import { copied, mirrored, reversed, stretched } from '../../../model/stepRanges';
-import { poseOf } from '../../../model/wiring';
+import {
+  SEQUENCE_GONE,
+  withPose,
+  type Sequence,
+  type Step,
+} from '../../../model/sequences/sequence';
+import { StepList } from '../../../model/sequences/stepList';
+import { copied, mirrored, reversed, stretched } from '../../../model/sequences/stepRanges';
+import { poseOf } from '../../../model/joints/wiring';
 import { clamp } from '../../../support/check';
 import { attempt, refuse, valueOf, type Result } from '../../../support/result';
 import type { Work } from '../../../support/work';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { fromWireUs, toWireUs } from '../../../model/joint';
-import { mapRange, wireScaleOf } from '../../../model/scale';
-import { isContinuous, nudgeUs, type WiredJoint } from '../../../model/wiring';
+import { fromWireUs, toWireUs } from '../../../model/joints/joint';
+import { mapRange, wireScaleOf } from '../../../model/joints/scale';
+import { isContinuous, nudgeUs, type WiredJoint } from '../../../model/joints/wiring';
 import { clamp, isWithin, type Range } from '../../../support/check';
 import type { Result } from '../../../support/result';
 import { Banner, Button, Column, Dialog, FieldError, Row, Switch, Text } from '../../../ui';

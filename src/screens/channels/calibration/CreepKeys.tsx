@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { MAX_CREEP_US } from '../../../model/joint';
-import type { Scale } from '../../../model/scale';
+import { MAX_CREEP_US } from '../../../model/joints/joint';
+import type { Scale } from '../../../model/joints/scale';
 import { Column, FieldError, Row, Text } from '../../../ui';
 import { StepKey } from '../StepKey';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Line } from 'react-native-svg';
-import { degreesOf } from '../../../model/angle';
-import type { Joint } from '../../../model/joint';
-import { PULSE_RANGE_US } from '../../../model/pose';
-import type { Scale } from '../../../model/scale';
+import { degreesOf } from '../../../model/joints/angle';
+import type { Joint } from '../../../model/joints/joint';
+import { PULSE_RANGE_US } from '../../../model/poses/pose';
+import type { Scale } from '../../../model/joints/scale';
 import type { Range } from '../../../support/check';
 import { Column, Row, Text, useTheme } from '../../../ui';
 

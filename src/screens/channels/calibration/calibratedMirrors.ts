@@ -1,6 +1,6 @@
-import { fromWireUs, toWireUs, type Joint } from '../../../model/joint';
-import { mapRange } from '../../../model/scale';
-import { isContinuous, reflect, type WiredJoint, type Wiring } from '../../../model/wiring';
+import { fromWireUs, toWireUs, type Joint } from '../../../model/joints/joint';
+import { mapRange } from '../../../model/joints/scale';
+import { isContinuous, reflect, type WiredJoint, type Wiring } from '../../../model/joints/wiring';
 
 /**
  * A joint's mirrors moved with it, so each takes the limits and home at which it stood. With its

@@ -1,4 +1,4 @@
-import { PULSE_RANGE_US } from '../../../model/pose';
+import { PULSE_RANGE_US } from '../../../model/poses/pose';
 import type { Range } from '../../../support/check';
 
 export interface Stage {

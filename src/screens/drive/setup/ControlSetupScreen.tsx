@@ -1,6 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { controlName, isAxis, type AxisId, type GaitsJob, type Job } from '../../../model/controls';
+import {
+  controlName,
+  isAxis,
+  type AxisId,
+  type GaitsJob,
+  type Job,
+} from '../../../model/drive/controls';
 import {
   Button,
   Choice,

@@ -5,8 +5,8 @@ import {
   controlName,
   type Control,
   type ControlId,
-} from '../../../model/controls';
-import { sourcesOf } from '../../../model/sources';
+} from '../../../model/drive/controls';
+import { sourcesOf } from '../../../model/drive/sources';
 import { ListRow, Section } from '../../../ui';
 import { useAppNavigation } from '../../navigation/routes';
 import { StackScreen } from '../../navigation/StackScreen';

@@ -6,7 +6,7 @@ import {
   SMOOTHING_RANGE_MS,
   SWEEP_RANGE_MS,
   type Control,
-} from '../../../model/controls';
+} from '../../../model/drive/controls';
 import { Choice, Column, report, Row, Section, Slider, Switch, Text } from '../../../ui';
 import { useApi } from '../../useApi';
 

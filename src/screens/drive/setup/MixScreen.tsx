@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
-import { MIX_NAME_LENGTH, MixSchema, movedJointIds } from '../../../model/mix';
-import type { Pose } from '../../../model/pose';
-import { channelsOfJoints } from '../../../model/wiring';
+import { MIX_NAME_LENGTH, MixSchema, movedJointIds } from '../../../model/drive/mix';
+import type { Pose } from '../../../model/poses/pose';
+import { channelsOfJoints } from '../../../model/joints/wiring';
 import { Button, IconButton, report, Row, Section, showToast, Text, TextField } from '../../../ui';
 import { DrawingToggle, FoldingStrip } from '../../control/FoldingStrip';
 import { LiveSwitch } from '../../control/MoveControls';

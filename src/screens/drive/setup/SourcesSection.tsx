@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactElement } from 'react';
-import { controlName, isAxis, type Control, type Source } from '../../../model/controls';
-import { sourcesOf } from '../../../model/sources';
+import { controlName, isAxis, type Control, type Source } from '../../../model/drive/controls';
+import { sourcesOf } from '../../../model/drive/sources';
 import { Button, Dialog, IconButton, ListRow, report, Row, Section, Text } from '../../../ui';
 import { useApi, useTopic } from '../../useApi';
 import { useKeys } from '../controllers';

@@ -1,7 +1,7 @@
 import { memo, useState, type KeyboardEvent, type MouseEvent, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { BUTTON_IDS, controlName, type ButtonId } from '../../../model/controls';
+import { BUTTON_IDS, controlName, type ButtonId } from '../../../model/drive/controls';
 import { FingerArea, report, Text } from '../../../ui';
 import { useApi, useTopic } from '../../useApi';
 import { useJobs } from '../jobs';

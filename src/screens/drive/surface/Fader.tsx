@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import { memo, type KeyboardEvent, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { controlName, type AxisId } from '../../../model/controls';
+import { controlName, type AxisId } from '../../../model/drive/controls';
 import { FingerArea, PlainView, Text, useOwnValue, useSize, valueAfterKey } from '../../../ui';
 import { useApi, useTopic } from '../../useApi';
 import { useJobs } from '../jobs';

@@ -3,7 +3,7 @@ import MoveVertical from 'lucide-react-native/icons/move-vertical';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { PADS, type AxisId, type PadName } from '../../../model/controls';
+import { PADS, type AxisId, type PadName } from '../../../model/drive/controls';
 import { FingerArea, Icon, PlainView, Row, Text } from '../../../ui';
 import { useTopic } from '../../useApi';
 import { useJobs } from '../jobs';

@@ -1,8 +1,8 @@
 import { atom, getDefaultStore, type Atom } from 'jotai';
 import { use, useState } from 'react';
 import type { ValueOf } from '../../../client/types';
-import type { AxisId } from '../../../model/controls';
-import { SWING } from '../../../model/mix';
+import type { AxisId } from '../../../model/drive/controls';
+import { SWING } from '../../../model/drive/mix';
 import { clamp } from '../../../support/check';
 import { useLatest, type FingerListener, type Point } from '../../../ui';
 import { ClientContext, useTopic } from '../../useApi';

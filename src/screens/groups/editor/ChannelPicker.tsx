@@ -1,8 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { steerableChannels, type Wiring } from '../../../model/wiring';
-import { CENTRE_US, type Target } from '../../../model/pose';
+import { steerableChannels, type Wiring } from '../../../model/joints/wiring';
+import { CENTRE_US, type Target } from '../../../model/poses/pose';
 import { Button, Checkbox, Dialog, ListRow, Row, Text } from '../../../ui';
 import { useTopic } from '../../useApi';
 

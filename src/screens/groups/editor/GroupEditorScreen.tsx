@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { GROUP_NAME_LENGTH, type GroupDraft } from '../../../model/group';
-import { AS_SHOWN, resolveTargets } from '../../../model/wiring';
+import { GROUP_NAME_LENGTH, type GroupDraft } from '../../../model/poses/group';
+import { AS_SHOWN, resolveTargets } from '../../../model/joints/wiring';
 import { refuse } from '../../../support/result';
 import { Button, report, Row, Section, TextField } from '../../../ui';
 import { useApi, useConnected, useTopic, useUndoable, useWiring } from '../../useApi';

@@ -2,8 +2,8 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { AS_SHOWN, resolveTargets, scaleAt, type Wiring } from '../../../model/wiring';
-import { PULSE_RANGE_US, type Target } from '../../../model/pose';
+import { AS_SHOWN, resolveTargets, scaleAt, type Wiring } from '../../../model/joints/wiring';
+import { PULSE_RANGE_US, type Target } from '../../../model/poses/pose';
 import { FieldError, IconButton, NumberInput, Row, Slider, Text } from '../../../ui';
 
 export interface Member extends Target {

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { Button, Divided, EmptyState, Section } from '../../../ui';
 import { NameDialog } from '../../forms/NameDialog';
-import { Found, useFinder } from '../../groups/finding';
+import { Found, useFinder } from '../../shelves/finding';
 import { useAppNavigation } from '../../navigation/routes';
 import { useApi, useTopicFor } from '../../useApi';
 import { NAME_FIELD } from '../sequenceWords';

@@ -1,7 +1,7 @@
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import type { ReactElement } from 'react';
 import { IconButton, Tag, Text } from '../../../ui';
-import { ShelfRow } from '../../groups/ShelfRow';
+import { ShelfRow } from '../../shelves/ShelfRow';
 import { useTopic } from '../../useApi';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Summary } from '../editor/editorProps';

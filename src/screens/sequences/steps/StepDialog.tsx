@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { nameOfJoint } from '../../../model/joint';
-import { steerableChannels, targetsOf } from '../../../model/wiring';
+import { nameOfJoint } from '../../../model/joints/joint';
+import { steerableChannels, targetsOf } from '../../../model/joints/wiring';
 import { Button, Checkbox, report, Row, Text, TextField } from '../../../ui';
 import { DraftNumber } from '../../forms/DraftNumber';
 import { FormDialog } from '../../forms/FormDialog';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { EASINGS } from '../../../model/sequence';
+import { EASINGS } from '../../../model/sequences/sequence';
 import { Choice, Row } from '../../../ui';
 import { DraftNumber } from '../../forms/DraftNumber';
 import type { Form } from '../../forms/useForm';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import * as v from 'valibot';
-import { StepSchema, StretchSchema } from '../../../model/sequence';
+import { StepSchema, StretchSchema } from '../../../model/sequences/sequence';
 import { wholeNumber } from '../../../support/check';
 import type { Result } from '../../../support/result';
 import { Button, Choice, report, Row } from '../../../ui';

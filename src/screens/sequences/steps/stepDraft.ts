@@ -6,9 +6,9 @@ import {
   scaleAt,
   targetsOf,
   type Wiring,
-} from '../../../model/wiring';
-import { pulsesByChannel, type Target } from '../../../model/pose';
-import { StepSchema, type Easing, type Step } from '../../../model/sequence';
+} from '../../../model/joints/wiring';
+import { pulsesByChannel, type Target } from '../../../model/poses/pose';
+import { StepSchema, type Easing, type Step } from '../../../model/sequences/sequence';
 import { check, wholeNumber } from '../../../support/check';
 import { findFaults, numberIn, type Faults } from '../../forms/useForm';
 import type { Selected } from '../editor/editorProps';

@@ -2,7 +2,7 @@ import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { InputMode, SavedCommand } from '../../../model/savedCommand';
+import type { InputMode, SavedCommand } from '../../../model/terminal/savedCommand';
 import {
   Button,
   Column,

@@ -3,7 +3,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
-import { titleOf, type SavedCommand } from '../../../model/savedCommand';
+import { titleOf, type SavedCommand } from '../../../model/terminal/savedCommand';
 import { Button, IconButton, report, Row } from '../../../ui';
 import { useApi, useConnected, useTopic } from '../../useApi';
 import { modeAtom } from '../viewAtoms';

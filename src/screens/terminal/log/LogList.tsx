@@ -10,7 +10,7 @@ import {
   type WheelEvent,
 } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
-import type { ShownLog } from '../../../model/log';
+import type { ShownLog } from '../../../model/terminal/log';
 import { PlainView, useTheme } from '../../../ui';
 import { useCopy } from '../useCopy';
 import { aroundMatch, FOLLOWING, isFiltered, MARGIN_ROWS, requestAtom } from '../viewAtoms';

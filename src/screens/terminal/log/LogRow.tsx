@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import type { TextStyle } from 'react-native';
-import type { LogDirection, ShownRow, Span } from '../../../model/log';
+import type { LogDirection, ShownRow, Span } from '../../../model/terminal/log';
 import { PlainText, type ColorName, type Theme } from '../../../ui';
 import { ansiColor, readableColor } from './ansiPalette';
 

@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
-import type { Plot } from '../../../model/log';
+import type { Plot } from '../../../model/terminal/log';
 import { Row, Text, useIsShort, useSize, useTheme } from '../../../ui';
 import { readableColor } from '../log/ansiPalette';
 import { requestAtom, useShownLog } from '../viewAtoms';

@@ -1,4 +1,4 @@
-import type { Plot } from '../../../model/log';
+import type { Plot } from '../../../model/terminal/log';
 
 /** Keeps a trace at its highest or lowest clear of the frame. */
 const INSET_DP = 6;

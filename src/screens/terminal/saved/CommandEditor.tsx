@@ -1,6 +1,10 @@
 import isEqual from 'fast-deep-equal';
 import { useState, type ReactElement } from 'react';
-import { SavedCommandSchema, type CommandDraft, type InputMode } from '../../../model/savedCommand';
+import {
+  SavedCommandSchema,
+  type CommandDraft,
+  type InputMode,
+} from '../../../model/terminal/savedCommand';
 import { check } from '../../../support/check';
 import type { Result } from '../../../support/result';
 import { Button, Choice, Dialog, NumberField, TextField } from '../../../ui';

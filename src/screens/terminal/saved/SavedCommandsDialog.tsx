@@ -6,7 +6,11 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
-import { titleOf, type CommandDraft, type SavedCommand } from '../../../model/savedCommand';
+import {
+  titleOf,
+  type CommandDraft,
+  type SavedCommand,
+} from '../../../model/terminal/savedCommand';
 import { Button, Dialog, EmptyState, IconButton, ListRow, report, showToast } from '../../../ui';
 import { useApi, useTopic } from '../../useApi';
 import { draftAtom, modeAtom } from '../viewAtoms';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { mapRange } from '../../../model/scale';
+import { mapRange } from '../../../model/joints/scale';
 import { clamp } from '../../../support/check';
 import { Column, report, Row, Slider, Text } from '../../../ui';
 import { useApi, useTopic, useWiring } from '../../useApi';

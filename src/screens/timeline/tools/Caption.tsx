@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import type { Sheet } from '../../../api/timeline';
-import type { Wiring } from '../../../model/wiring';
+import type { Wiring } from '../../../model/joints/wiring';
 import { Button, Column, IconButton, Row, showToast, Text } from '../../../ui';
 import { useApi, useWiring } from '../../useApi';
 import { countOf } from '../../wording';

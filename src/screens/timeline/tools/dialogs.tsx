@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import * as v from 'valibot';
-import { mapRange } from '../../../model/scale';
+import { mapRange } from '../../../model/joints/scale';
 import type { Span } from '../../../model/timeline/keyList';
 import { KEY_TIME_RANGE_MS, type Sample } from '../../../model/timeline/keyPage';
 import { numberWithin, wholeNumber, type Range } from '../../../support/check';

@@ -1,6 +1,6 @@
-import type { Scale } from '../../../model/scale';
+import type { Scale } from '../../../model/joints/scale';
 import type { LaneId } from '../../../model/timeline/track';
-import type { Wiring } from '../../../model/wiring';
+import type { Wiring } from '../../../model/joints/wiring';
 
 type LaneScale = Pick<Scale, 'symbol' | 'name' | 'fineStep' | 'show' | 'read' | 'label'>;
 

@@ -1,6 +1,6 @@
-import { toBoardValue } from '../../../../model/board';
-import { ruleValuesOf } from '../../../../model/ruleValues';
-import { mapPose, pulsesByChannel, targetsIn } from '../../../../model/pose';
+import { toBoardValue } from '../../../../model/boards/board';
+import { ruleValuesOf } from '../../../../model/joints/ruleValues';
+import { mapPose, pulsesByChannel, targetsIn } from '../../../../model/poses/pose';
 import type { Context } from '../../../context';
 
 /** The answer to `LIMITS`: what a script needs to plan moves that are neither refused nor slowed. */

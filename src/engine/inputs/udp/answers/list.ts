@@ -1,6 +1,6 @@
 import { atom } from 'jotai/vanilla';
-import { isAxis } from '../../../../model/controls';
-import { steerableChannels, type WiredJoint } from '../../../../model/wiring';
+import { isAxis } from '../../../../model/drive/controls';
+import { steerableChannels, type WiredJoint } from '../../../../model/joints/wiring';
 import { MAX_DATAGRAM_BYTES, type Peer } from '../../../../ports/udp';
 import { outside } from '../../../../support/check';
 import { DONE, refuse, type Result } from '../../../../support/result';

@@ -1,5 +1,5 @@
-import { toBoardValue } from '../../../../model/board';
-import { mapPose, pulsesByChannel, targetsIn } from '../../../../model/pose';
+import { toBoardValue } from '../../../../model/boards/board';
+import { mapPose, pulsesByChannel, targetsIn } from '../../../../model/poses/pose';
 import type { Context } from '../../../context';
 import type { Servos } from '../../../servos/createServos';
 import type { Traffic } from '../traffic';

@@ -1,4 +1,4 @@
-import { steerableChannels } from '../../../../model/wiring';
+import { steerableChannels } from '../../../../model/joints/wiring';
 import type { Peer } from '../../../../ports/udp';
 import { DONE, refuse, type Result } from '../../../../support/result';
 import { encodeText } from '../../../../support/text';

@@ -4,9 +4,9 @@ import {
   controlName,
   PADS,
   type ControlId,
-} from '../../../../model/controls';
-import type { Mix } from '../../../../model/mix';
-import type { WiredJoint } from '../../../../model/wiring';
+} from '../../../../model/drive/controls';
+import type { Mix } from '../../../../model/drive/mix';
+import type { WiredJoint } from '../../../../model/joints/wiring';
 import { outside } from '../../../../support/check';
 import { ok, refuse, type Result } from '../../../../support/result';
 import type { Context } from '../../../context';

@@ -1,4 +1,4 @@
-import { isContinuous, type WiredJoint } from '../../../../model/wiring';
+import { isContinuous, type WiredJoint } from '../../../../model/joints/wiring';
 import { outside } from '../../../../support/check';
 import { ok, refuse, type Refusal, type Result } from '../../../../support/result';
 import type { Heard, Request, SetRequest } from '../request';

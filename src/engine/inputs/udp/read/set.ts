@@ -1,9 +1,9 @@
-import { nearestStepUs } from '../../../../model/board';
+import { nearestStepUs } from '../../../../model/boards/board';
 import { findRepeat } from '../../../../model/commands/fields';
 import { matchAt } from '../../../../model/commands/parseCommand';
-import { SWING, type Mix } from '../../../../model/mix';
-import type { ShownUnit } from '../../../../model/scale';
-import type { WiredJoint, Wiring } from '../../../../model/wiring';
+import { SWING, type Mix } from '../../../../model/drive/mix';
+import type { ShownUnit } from '../../../../model/joints/scale';
+import type { WiredJoint, Wiring } from '../../../../model/joints/wiring';
 import { isWithin, outside } from '../../../../support/check';
 import { ok, refuse, type Refusal, type Result } from '../../../../support/result';
 import type { Request, SetRequest } from '../request';

@@ -1,8 +1,8 @@
 import { readWhole } from '../../../../model/commands/fields';
 import { matchAt } from '../../../../model/commands/parseCommand';
-import { REPEAT_RANGE } from '../../../../model/group';
-import { SPEED_RANGE } from '../../../../model/sequence';
-import type { Wiring } from '../../../../model/wiring';
+import { REPEAT_RANGE } from '../../../../model/poses/group';
+import { SPEED_RANGE } from '../../../../model/sequences/sequence';
+import type { Wiring } from '../../../../model/joints/wiring';
 import { isWithin, outside } from '../../../../support/check';
 import { ok, refuse, type Result } from '../../../../support/result';
 import type { ControlValues } from '../../../drive/holds';
