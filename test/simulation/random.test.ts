@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { ABANDON_LINE } from '../../src/engine/drivers/textDriver';
 import { SCREENS } from '../../src/engine/motion/inputs';
 import { createBlenderLink } from '../../src/engine/inputs/blender';
-import { showOf } from '../../src/model/show';
+import { showOf } from '../../src/model/sequences/show';
 import { oscBundle, oscMessage } from '../support/osc';
 import { action, namedAction } from '../support/simulated/randomActions';
 import { addKeyed } from '../support/simulated/keys';

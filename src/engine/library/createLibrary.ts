@@ -1,5 +1,5 @@
 import { atom } from 'jotai/vanilla';
-import { BOARD_PROFILES } from '../../model/board';
+import { BOARD_PROFILES } from '../../model/boards/board';
 import {
   RobotSchema,
   withBoardBaud,

@@ -64,5 +64,3 @@ export function robotScreens(page: Page) {
     },
   };
 }
-
-export type RobotScreens = ReturnType<typeof robotScreens>;
