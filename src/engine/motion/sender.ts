@@ -1,6 +1,7 @@
 import type { Move } from '../../model/commands/command';
-import { atOwnSpeeds, cappedTimeMs } from '../../model/joints/travel';
+import { atOwnSpeeds, cappedTimeMs, partWay } from '../../model/joints/travel';
 import type { Cancel } from '../../support/cancel';
+import { clamp } from '../../support/check';
 import type { Frames } from '../drivers/driver';
 import type { Halt } from './boardModel';
 import { leaveOutSettled } from './overload';
@@ -69,24 +70,38 @@ export function createSender(parts: MotionParts, onPumped: () => void) {
     longMoves.resume([{ targets: unheard, timeMs: 0 }]);
   }
 
+  /** A board has nothing to time a relaxed servo's move from, until it has its last pulse again. */
+  function wakingFor({ targets }: Move): Frames {
+    const { profile, channels } = wiring();
+    if (profile.moves === 'untimed' || profile.hasFeedback || !profile.canRelax) return [];
+    const limp = targets.filter(
+      ({ channel }) =>
+        board.grips.get(channel) === 'relaxed' && board.positions.travels.has(channel),
+    );
+    if (limp.length === 0) return [];
+    const leftUs = (channel: number): number =>
+      clamp(board.positions.at(channel, Infinity)!.pulseUs, channels.get(channel)!.rangeUs);
+    return wire.driver().move({ targets: partWay(wiring(), limp, leftUs, 0), timeMs: null });
+  }
+
   const writers: Record<Entry['kind'], (entry: Entry, frames: Frames) => void> = {
     move(entry, whole) {
       const driver = wire.driver();
       const isRamped = wiring().profile.moves === 'untimed';
-      const startMs = isRamped ? clock.nowMs() : Math.max(wire.landsAtMs(whole), board.readyAtMs());
+      const waking = wakingFor(entry);
+      const startMsOf = (frames: Frames): number =>
+        Math.max(wire.landsAtMs(waking.concat(frames)), board.readyAtMs());
+      const startMs = isRamped ? clock.nowMs() : startMsOf(whole);
       let move = longMoves.fit(entry, startMs);
       // A way-point may have fewer digits than its target, and so find the servo less far on.
       if (!isRamped && move.targets !== entry.targets) {
-        const partStartMs = Math.max(
-          wire.landsAtMs(driver.move(move, entry.ending)),
-          board.readyAtMs(),
-        );
+        const partStartMs = startMsOf(driver.move(move, entry.ending));
         longMoves.drop(entry.targets);
         move = longMoves.fit(entry, Math.min(startMs, partStartMs));
       }
       const first = isRamped ? ramps.begin(move, wire.timeMs(whole)) : move;
       const frames = first === entry ? whole : driver.move(first, entry.ending);
-      wire.send(driver.prepare?.(first, frames) ?? frames);
+      wire.send(waking.concat(driver.prepare?.(first, frames) ?? frames));
       noteMove(move, entry.targets, isRamped ? startMs : wire.freeAtMs());
       // With the Terminal's other line endings, only some boards play it.
       if (wire.isMidFrame()) board.noteUnknown(entry.targets.map(({ channel }) => channel));

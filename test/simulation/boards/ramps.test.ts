@@ -112,3 +112,14 @@ test("a group is the pose alone on a board with no programs, in that board's uni
     servos: { 2: { position: 250, volts: 7.4 } },
   });
 });
+
+test.each(['maestro-12', 'hiwonder-lsc', 'ssc-32'] as const)(
+  'on %s, a relaxed servo sets off from where it was left',
+  async (board) => {
+    const { send, pulseUs } = await startAt(board, '#2P1000');
+    await send('RELAX', 1000);
+    await send('#2P2000T1000', 100);
+    expect(pulseUs(2)).toBeGreaterThan(1000);
+    expect(pulseUs(2)).toBeLessThan(1150);
+  },
+);
