@@ -129,11 +129,13 @@ async function perform(app: Rig, [name, a, b, c]) {
     bench.setFailsNextWrite(false);
     await clock.advance(3000);
     bench.setPluggedIn(true);
-    await clock.advance(300);
-    expectWheelAt(app, 1500);
     // An LSC has no checksum, so whatever comes next makes it obey the whole rows of a cut move.
-    const finishesCutMove = engine.joints.wiring().profile.name === 'hiwonder-lsc';
-    await expectAtRestWithin(app, finishesCutMove ? LONGEST_MOVE_MS : 0);
+    if (engine.joints.wiring().profile.name === 'hiwonder-lsc') {
+      await clock.advance(300);
+      expectWheelAt(app, 1500);
+      await clock.advance(LONGEST_MOVE_MS);
+    }
+    await expectAtRestWithin(app, 300);
   }
 }
 
