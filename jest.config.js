@@ -23,14 +23,30 @@ const typescript = {
 
 const REACT_NATIVE_MODULES = ['(jest-)?react-native[^/]*', '@react-native[^/]*', '@sayem314'];
 
+/** Long searches, large files, and real disks and ports: too slow for `npm run test:quick`. */
+const THOROUGH = [
+  'random',
+  'realFirmata',
+  'readFile',
+  'format1',
+  'simulation/files',
+  'boards/wheels',
+  'boards/feedback',
+  'boards/storing',
+  'platforms/node/**/*',
+].map((name) => `**/${name}.test.ts`);
+const LOGIC_ROOTS = ['src', 'test/simulation', 'test/docs'].map((folder) => `<rootDir>/${folder}`);
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
     {
       ...typescript,
       displayName: 'logic',
-      testMatch: ['<rootDir>/src/**/*.test.ts', '<rootDir>/test/{simulation,docs}/**/*.test.ts'],
+      roots: LOGIC_ROOTS,
+      testMatch: ['**/*.test.ts', ...THOROUGH.map((glob) => `!${glob}`)],
     },
+    { ...typescript, displayName: 'thorough', roots: LOGIC_ROOTS, testMatch: THOROUGH },
     {
       // This and the next run what `npm run build` made.
       ...typescript,

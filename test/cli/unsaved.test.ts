@@ -20,8 +20,7 @@ it.each(['SIGTERM', 'SIGKILL'] as const)(
     await bench.board.waitForText('#2P1870');
     await api.sequences.rename(id, 'Waltz');
     if (signal === 'SIGKILL') {
-      for (const text of ['"2":[1870', '"pulseUs":1870', 'Waltz'])
-        await waitUntilStored(bench, text);
+      for (const text of ['1870]', '"pulseUs":1870', 'Waltz']) await waitUntilStored(bench, text);
     }
     await host.stop(signal);
 
