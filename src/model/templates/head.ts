@@ -117,7 +117,7 @@ const gaze = (across: number, up: number, leanDegrees = 0): Angles => ({
 });
 
 const BLINK: TemplateStep[] = [
-  [{ [LIDS]: -45 }, 100, 50],
+  [{ [LIDS]: -45 }, 150],
   [{ [LIDS]: 0 }, 150],
 ];
 

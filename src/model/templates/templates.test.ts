@@ -1,4 +1,5 @@
 import { valueOf } from '../../support/result';
+import { runAtOnce } from '../../support/work';
 import { BOARD_PROFILES } from '../boards/board';
 import { anglesOfPose } from '../linkage/angles';
 import { locate } from '../linkage/figure';
@@ -6,6 +7,10 @@ import { planSteps } from '../sequences/plan';
 import { robotOf } from '../robot';
 import { mirrorOf } from '../poses/symmetry';
 import { buildWiring, resolvePose } from '../joints/wiring';
+import { keysFromSteps } from '../timeline/convert';
+import { traitsOf } from '../timeline/lanes';
+import { leastBeatMs } from '../timeline/planCurve';
+import { findTooFast } from '../timeline/tooFast';
 import { TEMPLATE_NAMES, TEMPLATES } from '.';
 import { boardsFor, robotFrom, suggestBoard } from './robotFrom';
 
@@ -31,6 +36,21 @@ describe.each(TEMPLATE_NAMES)('%s', (name) => {
           .map((pose) => resolvePose(wiring, pose))
           .filter(({ ok, value }) => !ok || value.length === 0),
       ).toEqual([]);
+    }
+  });
+
+  test('has no sequence that the timeline marks as too fast', () => {
+    const { wiring, sequences } = open(name);
+    const beatMs = leastBeatMs([], { wiring, wireMs: () => 0 });
+    for (const { name, steps, tracks = [] } of sequences) {
+      const stepped = steps.jointIds.map((lane) => ({
+        lane,
+        keys: runAtOnce(keysFromSteps(steps, lane)),
+      }));
+      const marked = [...stepped, ...tracks].flatMap(({ lane, keys }) =>
+        runAtOnce(findTooFast(keys, traitsOf(lane, { wiring }), beatMs)),
+      );
+      expect([name, marked]).toEqual([name, []]);
     }
   });
 
