@@ -83,8 +83,10 @@ test('nudges and Centre move a named joint and its mirror in one line', async ()
   await app.button('Channel 1 nudge and set-up').click();
   await app.button('Channel 1 up 1 µs').click();
   await app.board.waitForText('#1P1501#2P1499T500\r\n');
-  expect(await row.innerText()).toContain('90.1°');
-  expect(await app.page.getByTestId('channel-2').innerText()).toMatch(/Mirrors channel 1\s+1499/);
+  await waitFor(async () => {
+    expect(await row.innerText()).toContain('90.1°');
+    expect(await app.page.getByTestId('channel-2').innerText()).toMatch(/Mirrors channel 1\s+1499/);
+  });
 
   await app.button('Centre channel 1').click();
   await app.board.waitForText('#1P1500#2P1500T500\r\n');
