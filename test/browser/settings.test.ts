@@ -51,6 +51,7 @@ test('a refusal is no longer shown once its cause has gone', async () => {
   await app.openSettings();
   await app.type('Other baud rate', 10);
   await expectCured('Baud rate 10', () => choose('115200'));
+  await app.button(/^Data bits, parity and stop bits/).click();
   await choose('Mark');
   await expectCured('parity', () => choose('None'));
   await app.waitUntilConnected();

@@ -49,10 +49,14 @@ export function Lanes({
     scroller.current?.scrollTo({ y: scrolledDp.current, animated: false });
   }
 
+  // Once for each lane, or a notice that changes the height would scroll back to it.
+  const revealedIndex = useRef(-1);
   useEffect(() => {
+    if (heightDp === 0 || revealedIndex.current === currentIndex) return;
+    revealedIndex.current = currentIndex;
     const topDp = currentIndex * LANE_DP;
     const y = clamp(scrolledDp.current, { min: topDp + LANE_DP - heightDp, max: topDp });
-    if (currentIndex >= 0 && heightDp > 0) scroller.current?.scrollTo({ y, animated: false });
+    if (currentIndex >= 0) scroller.current?.scrollTo({ y, animated: false });
   }, [currentIndex, heightDp]);
 
   function onLayout({ nativeEvent }: LayoutChangeEvent): void {
