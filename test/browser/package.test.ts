@@ -13,8 +13,9 @@ function install() {
   for (const name of ['package.json', ...files]) {
     cpSync(name, join(folder, name), { recursive: true });
   }
-  mkdirSync(join(folder, 'node_modules'));
+
   for (const name of Object.keys(dependencies)) {
+    mkdirSync(join(folder, 'node_modules', name, '..'), { recursive: true });
     symlinkSync(resolve('node_modules', name), join(folder, 'node_modules', name));
   }
   return join(folder, bin['servo-terminal']);
