@@ -106,11 +106,13 @@ describe('a backup', () => {
   });
 });
 
-it('lets the share sheet reach the folders that files are written to', () => {
+it('lets the share sheet reach exports and recordings, and no other folder', () => {
   const library = read('node_modules/react-native-share/android/src/main/AndroidManifest.xml');
   const [resource] = captures(library, /"@xml\/(\w+)"/g);
   const shared = elementsIn(`res/xml/${resource}.xml`).slice(1);
-  const written = [...kotlin.matchAll(/File\(context\.(\w+)Dir, "(\w+)"\)/g)];
+  const written = [
+    ...kotlin.matchAll(/(?:exports|recordings)Folder: File = File\(context\.(\w+)Dir, "(\w+)"\)/g),
+  ];
   expect(shared.map(({ name, attributes }) => `${name} ${attributes.path}`)).toEqual(
     written.map(([, base, folder]) => `${base}-path ${folder}/`),
   );
