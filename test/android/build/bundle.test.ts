@@ -14,6 +14,8 @@ const UNREACHED = [
   '@exodus/bytes: SharedArrayBuffer',
   '@exodus/bytes: TransformStream',
   'react-native-get-random-values: RN$Bridgeless',
+  // Only in `cloneDeep`.
+  'es-toolkit: structuredClone',
   // It defines this itself.
   '@react-navigation/native: REACT_NAVIGATION_DEVTOOLS',
   // Behind `isServer()`, which is true wherever there is no `document`.
