@@ -31,10 +31,10 @@ export function readTarget(
 ): Result<Target> {
   const channel = readWhole('channel', name, channels);
   if (!channel.ok) return channel;
-  const value = readRounded(`channel ${channel.value} pulse`, text, unit.range);
+  const value = readRounded('pulse', text, unit.range);
   return value.ok
     ? ok({ channel: channel.value, pulseUs: toPulseUs(value.value, unit.range) })
-    : value;
+    : refuse(`channel ${channel.value} ${value.reason}`);
 }
 
 export function findRepeat(targets: readonly { channel: number }[]): Refusal | null {
