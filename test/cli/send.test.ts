@@ -57,6 +57,14 @@ test('it says so when the network loses a line, and repeats only Stop', async ()
   await waitFor(() => expect(bridge.board.lines().slice(0, 2)).toEqual(['#1P1500', '#STOP']));
 });
 
+test('it claims no delivery when its first reading of the counters is lost', async () => {
+  const network = await createLossyNetwork((await launchBridge()).udpPort);
+  let askedCount = 0;
+  network.drops = (text) => text === '#1P1500' || (text === 'STATUS' && ++askedCount === 1);
+  const { code, stderr } = await runCli(['send', network.address, '#1P1500']);
+  expect([code, stderr]).toEqual([1, expect.stringContaining('may not have arrived')]);
+});
+
 test('it says so when nothing answers, even with its input still open', async () => {
   const silent = await createUdpPeer(0, { host: APP_HOST });
   const { child, exited } = startCli(sendTo({ udpPort: silent.port }));

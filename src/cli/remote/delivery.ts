@@ -79,6 +79,9 @@ export function trackDelivery(queries: Link, known?: Status) {
       const lostCount = missingCount(last) - missingCount(first);
       const replacedCount = last.status.replaced - first.status.replaced;
       if (lostCount > 0) throw new Error(`The network lost ${lostCount} of ${commandCount} lines.`);
+      if (first.commandCount > 0) {
+        throw new Error('The network lost an answer, so some lines may not have arrived.');
+      }
       if (replacedCount > 0) {
         throw new Error(`The board fell behind, so newer moves replaced ${replacedCount} others.`);
       }
