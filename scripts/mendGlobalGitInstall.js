@@ -9,8 +9,9 @@ const { name } = require('../package.json');
 
 const { npm_config_global, npm_execpath, _PACOTE_NO_PREPARE_: preparedUrls } = process.env;
 
-// It also passes on --include=dev, which would outrank --omit=dev.
-const env = { ...process.env, npm_config_include: '' };
+// It also passes on --include=dev, which would outrank --omit=dev, and --allow-scripts, which
+// `npm ci` refuses.
+const env = { ...process.env, npm_config_include: '', npm_config_allow_scripts: '' };
 
 const npm = (...args) =>
   execFileSync(process.execPath, [npm_execpath, ...args], { env, encoding: 'utf8' }).trim();
