@@ -20,7 +20,7 @@ export function prepareCliBuild(folder: string): BuildOptions {
     format: 'esm',
     platform: 'node',
     target: 'node20',
-    // Only the native modules are installed with the command.
+    // Installed beside the command: the native modules, and the MP3 decoder, which is under the LGPL.
     external: Object.keys(dependencies),
     define: { 'process.env.NODE_ENV': '"production"' },
     // The CommonJS libraries in the bundle still call `require`.
