@@ -1,12 +1,6 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-
-const filesIn = (folder: string) =>
-  readdirSync(folder, { recursive: true, encoding: 'utf8' }).map((name) => join(folder, name));
-
-const PAGES = [...readdirSync('.'), ...filesIn('docs')].filter((path) => path.endsWith('.md'));
-
-const proseOf = (page: string) => readFileSync(page, 'utf8').replace(/^ *```[^]*?^ *```/gm, '');
+import { filesIn, PAGES, proseOf } from './pages';
 
 /** As GitHub makes them from headings. */
 const anchorsOf = (page: string) =>
