@@ -1,7 +1,8 @@
-import * as v from 'valibot';
+import type * as v from 'valibot';
 import { MAX_STEPS, StepSchema } from '../model/sequences/sequence';
 import { StepList, StepListSchema } from '../model/sequences/stepList';
-import { PAGE_LENGTH, PagedList, type PagedListSchema } from '../support/pagedList';
+import { StepListBuilder } from '../model/sequences/stepListBuilder';
+import { PagedList, type PagedListSchema } from '../support/pagedList';
 import type { Work } from '../support/work';
 import { checkJson, longList } from './faults';
 
@@ -10,14 +11,11 @@ import { checkJson, longList } from './faults';
 const StepsSchema = longList(MAX_STEPS, `a sequence holds at most ${MAX_STEPS} steps`);
 
 function* readSteps(json: unknown, path: unknown[]): Work<StepList> {
-  let steps = StepList.of([]);
-  const unpacked = [];
-  for (const [index, step] of checkJson(StepsSchema, json, ...path).entries()) {
-    unpacked.push(checkJson(StepSchema, step, ...path, index));
-    if (unpacked.length === PAGE_LENGTH) steps = steps.append(unpacked.splice(0));
-    yield;
+  const steps = new StepListBuilder();
+  for (const step of checkJson(StepsSchema, json, ...path)) {
+    yield steps.add(checkJson(StepSchema, step, ...path, steps.length));
   }
-  return steps.append(unpacked);
+  return steps.finish();
 }
 
 function* readPages(
@@ -80,11 +78,9 @@ function* writeList<Item>(
   yield before === '[' ? '[]' : ']';
 }
 
-const writeStep = (step: unknown): string[] => [JSON.stringify(v.parse(StepSchema, step))];
-
 /** In texts of a step or a page at most. */
 export function* writeJson(value: unknown): Generator<string> {
-  if (value instanceof StepList) yield* writeList(value, writeStep);
+  if (value instanceof StepList) yield* writeList(value, (step) => [JSON.stringify(step)]);
   else if (value instanceof PagedList)
     yield* writeList(value.pages, ({ columns }) => [JSON.stringify(columns)]);
   else if (Array.isArray(value)) yield* writeList(value, writeJson);

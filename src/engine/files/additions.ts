@@ -17,10 +17,10 @@ import {
 } from '../../model/robot';
 import type { SavedCommand } from '../../model/terminal/savedCommand';
 import type { Sequence } from '../../model/sequences/sequence';
-import { StepList } from '../../model/sequences/stepList';
+import type { StepList } from '../../model/sequences/stepList';
+import { StepListBuilder } from '../../model/sequences/stepListBuilder';
 import { poseOf, type Wiring } from '../../model/joints/wiring';
 import { isWithin } from '../../support/check';
-import { PAGE_LENGTH } from '../../support/pagedList';
 import type { Work } from '../../support/work';
 import { nextCreatedAt } from '../library/documents/records';
 import { planItems, withNewIds, type NewIds } from './newIds';
@@ -76,14 +76,10 @@ function* fromWire(steps: StepList, wiring: Wiring): Work<StepList> {
     if (strayUs)
       fail(`channel ${channel} cannot reach ${wiring.scale.label(strayUs)} with its trim`);
   }
-  let stored = StepList.of([]);
-  const unpacked = [];
-  for (const step of steps) {
-    unpacked.push({ ...step, pose: poseOf(targetsIn(step.pose), wiring) });
-    if (unpacked.length === PAGE_LENGTH) stored = stored.append(unpacked.splice(0));
-    yield;
-  }
-  return stored.append(unpacked);
+  const stored = new StepListBuilder();
+  for (const step of steps)
+    yield stored.add({ ...step, pose: poseOf(targetsIn(step.pose), wiring) });
+  return stored.finish();
 }
 
 export function newCommands(

@@ -1,7 +1,6 @@
 import type { BoardProfile } from '../../model/boards/board';
-import { MAX_STEPS, STEP_TIME_RANGE_MS, type Step } from '../../model/sequences/sequence';
-import { StepList } from '../../model/sequences/stepList';
-import { PAGE_LENGTH } from '../../support/pagedList';
+import { MAX_STEPS, type Step } from '../../model/sequences/sequence';
+import { StepListBuilder } from '../../model/sequences/stepListBuilder';
 import type { FileChannel, FileContents, FileSequence } from '../contents';
 import { fail, oneLine } from '../faults';
 
@@ -11,34 +10,32 @@ const MAX_SEQUENCES = 1000;
 export class Collector {
   readonly notices = new Set<string>();
   private readonly sequences: FileSequence[] = [];
-  private current: FileSequence = { name: '', steps: StepList.of([]) };
-  private readonly unpacked: Step[] = [];
+  private name = '';
+  private steps = new StepListBuilder();
   private stepCount = 0;
 
-  private pack(): void {
-    this.current.steps = this.current.steps.append(this.unpacked.splice(0));
+  private endSequence(): void {
+    if (this.steps.length > 0) this.sequences.push({ name: this.name, steps: this.steps.finish() });
+    this.steps = new StepListBuilder();
   }
 
   /** Later steps go to a new sequence, which is kept only if it gets one. */
   begin(name: string): void {
-    this.pack();
-    this.current = { name: oneLine(name), steps: StepList.of([]) };
+    this.endSequence();
+    this.name = oneLine(name);
   }
 
   add(step: Step): void {
     if (++this.stepCount > MAX_STEPS) fail(`a file holds at most ${MAX_STEPS} steps`);
-    if (this.unpacked.length === 0 && this.sequences.push(this.current) > MAX_SEQUENCES) {
+    if (this.sequences.length === MAX_SEQUENCES)
       fail(`a file holds at most ${MAX_SEQUENCES} sequences`);
-    }
-    if (this.unpacked.length === PAGE_LENGTH) this.pack();
-    this.unpacked.push(step);
+    this.steps.add(step);
   }
 
   /** Lengthens the last step's hold, where there is one to lengthen. */
   wait(holdMs: number): void {
-    const last = this.unpacked.at(-1);
-    if (last && last.holdMs + holdMs <= STEP_TIME_RANGE_MS.max) last.holdMs += holdMs;
-    else this.add({ pose: {}, moveMs: 0, holdMs, easing: 'linear' });
+    if (!this.steps.lengthenHold(holdMs))
+      this.add({ pose: {}, moveMs: 0, holdMs, easing: 'linear' });
   }
 
   /** For a program that counts its outputs from 0. */
@@ -49,7 +46,7 @@ export class Collector {
   }
 
   finish(format: FileContents['format'], channels: FileChannel[] = []): FileContents {
-    this.pack();
+    this.endSequence();
     const { sequences, notices } = this;
     const named = [...sequences, ...channels];
     if (named.length === 0) fail('the file holds no moves');

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import * as v from 'valibot';
 import { BOARD_PROFILES } from '../../model/boards/board';
 import { quote } from '../../model/commands/parseCommand';
@@ -67,23 +68,31 @@ export function* readBlender(json: object, options: ReadOptions): Work<FileConte
   const positions = { min: Infinity, max: -Infinity };
   const collector = new Collector();
 
+  const channelOf = memoize((id: string): number => {
+    if (!/^(0|[1-9]\d*)$/.test(id)) fail(`${quote(id)} is not a servo ID`);
+    return within('servo ID', Number(id), ids) + board.channels.min;
+  });
+
   /** With no unit yet, it only checks the frame and widens the range of positions. */
   function readFrame(frame: Frame, moveMs: number): void {
     if (!(frame instanceof Object) || Array.isArray(frame)) fail(NOT_A_FRAME);
-    const pose: Record<number, number> = {};
-    for (const [id, position] of Object.entries(frame)) {
-      if (!/^(0|[1-9]\d*)$/.test(id)) fail(`${quote(id)} is not a servo ID`);
-      const channel = within('servo ID', Number(id), ids) + board.channels.min;
+    let pose: Record<number, number> | undefined;
+    for (const id of Object.keys(frame)) {
+      const channel = channelOf(id);
+      const position = frame[id];
       if (typeof position !== 'number') fail(`servo ${id}'s position is not a number`);
-      positions.min = Math.min(positions.min, position);
-      positions.max = Math.max(positions.max, position);
-      if (unit && !isWithin((pose[channel] = toPulseUs(position, unit)), PULSE_RANGE_US)) {
-        const fault = outside('pulse', pose[channel], PULSE_RANGE_US);
+      if (position < positions.min) positions.min = position;
+      if (position > positions.max) positions.max = position;
+      if (!unit) continue;
+      const pulseUs = toPulseUs(position, unit);
+      if (!isWithin(pulseUs, PULSE_RANGE_US)) {
+        const fault = outside('pulse', pulseUs, PULSE_RANGE_US);
         fail(`servo ${id} is at ${position}, and ${fault}. Is the unit right?`);
       }
+      (pose ??= {})[channel] = pulseUs;
     }
-    if (Object.keys(pose).length === 0) collector.wait(moveMs);
-    else collector.add({ pose, moveMs, holdMs: 0, easing: 'linear' });
+    if (pose) collector.add({ pose, moveMs, holdMs: 0, easing: 'linear' });
+    else collector.wait(moveMs);
   }
 
   // Rounding the start of each frame, not its length, keeps a long animation from drifting.

@@ -18,27 +18,30 @@ export function isBlenderBinary(firstBytes: readonly number[]): boolean {
 }
 
 /** A position's own bytes can equal any marker, so only their count tells them apart. */
-function createFrameReader(): { read(bytes: Iterable<number>): void; finish(): Frame[] } {
+function createFrameReader(): { read(bytes: ArrayLike<number>): void; finish(): Frame[] } {
   const frames: Frame[] = [];
   let frame: Frame = {};
   const position: number[] = [];
+  let filledCount = 0;
   const failFrame = (fault: string): never => fail(`frame ${frames.length + 1}: ${fault}`);
   return {
     read(bytes) {
-      for (const byte of bytes) {
-        if (position.length === 0 && byte === FRAME_END) {
+      for (let at = 0; at < bytes.length; at++) {
+        if (filledCount === 0 && bytes[at] === FRAME_END) {
           if (frames.push(frame) > MAX_STEPS) fail(TOO_MANY_FRAMES);
           frame = {};
-        } else if (position.push(byte) === POSITION_LENGTH) {
-          const read =
-            readBlenderPosition(position.splice(0)) ??
-            failFrame('its bytes are not a servo position');
-          frame[read.id] = read.position;
+          continue;
         }
+        position[filledCount++] = bytes[at]!;
+        if (filledCount < POSITION_LENGTH) continue;
+        const read =
+          readBlenderPosition(position) ?? failFrame('its bytes are not a servo position');
+        frame[read.id] = read.position;
+        filledCount = 0;
       }
     },
     finish: () =>
-      position.length + Object.keys(frame).length > 0 ? failFrame('the file is cut short') : frames,
+      filledCount + Object.keys(frame).length > 0 ? failFrame('the file is cut short') : frames,
   };
 }
 
@@ -46,6 +49,21 @@ export function* parseBlenderBinary(file: readonly Uint8Array[]): Work<object> {
   const reader = createFrameReader();
   for (const part of file) for (const piece of inPieces(part)) yield reader.read(piece);
   return { positions: reader.finish() };
+}
+
+/** Those of a C array that stand on this line. */
+function readNumbers(line: string, lineNumber: number): number[] {
+  const [code = ''] = line.split('//', 1);
+  const [list = ''] = code.slice(code.indexOf('{') + 1).split('}', 1);
+  const numbers: number[] = [];
+  for (const word of list.split(',')) {
+    const value = Number(word);
+    if (!Number.isInteger(value) || value < 0) {
+      fail(`line ${lineNumber}: ${quote(word.trim())} is not a whole number`);
+    }
+    if (value > 0 || word.trim() !== '') numbers.push(value);
+  }
+  return numbers;
 }
 
 /** One array of the binary export's bytes or, from older releases, one array for each servo. */
@@ -68,10 +86,7 @@ export function* parseBlenderHeader(text: Text): Work<object> {
       take = positions ? (numbers) => positions.push(...numbers) : reader.read;
       servo = undefined;
     }
-    const words = line.replace(/\/\/.*|^.*\{|\}.*/g, '').match(/[^\s,]+/g) ?? [];
-    const stray = words.find((word) => !/^(0x[\da-f]{1,2}|\d+)$/i.test(word));
-    if (stray) fail(`line ${number}: ${quote(stray)} is not a whole number`);
-    take(words.map(Number));
+    take(readNumbers(line, number));
     if (line.includes('}')) take = null;
   });
   if (take) fail('the file is cut short');

@@ -1,8 +1,8 @@
 import { ANY_BOARD } from '../../model/commands/anyBoard';
+import { readWhole } from '../../model/commands/fields';
 import { parseCommand, quote, trimLine, type Grammar } from '../../model/commands/parseCommand';
 import { pulsesByChannel, PULSE_RANGE_US, type Pose } from '../../model/poses/pose';
 import { STEP_TIME_RANGE_MS } from '../../model/sequences/sequence';
-import { check, wholeNumber } from '../../support/check';
 import { valueOf } from '../../support/result';
 import type { Work } from '../../support/work';
 import type { FileContents, ReadOptions } from '../contents';
@@ -12,7 +12,6 @@ import { childrenOf, forEachLine, inPieces, type Text, type XmlElement } from '.
 
 const HEADING = /^;\s*sequence\s*:(.*)$/i;
 const HOLD = /D[ \t]*(-?\d+(?:\.\d*)?)$/i;
-const HoldSchema = wholeNumber('hold', STEP_TIME_RANGE_MS);
 /** The SSC-32's `S`, in microseconds a second, with the target that it follows. */
 const SPEED = /(#[ \t]*(\d+)[ \t]*P[ \t]*[\d.]+[ \t]*)S[ \t]*(-?[\d.]+)/gi;
 const SPEED_RANGE_US_PER_S = { min: 0, max: 65_535 };
@@ -36,11 +35,11 @@ function readMoves(text: Text, collector: Collector, { channels, board }: ReadOp
     timeRangeMs: STEP_TIME_RANGE_MS,
     programs: { min: 0, max: Infinity },
   };
-  let reached: Record<number, number> = {};
+  let reached: number[] = [];
 
   function readStep(line: string): void {
     const hold = HOLD.exec(line);
-    const holdMs = hold ? valueOf(check(HoldSchema, Number(hold[1]) + 0)) : 0;
+    const holdMs = hold ? valueOf(readWhole('hold', hold[1], STEP_TIME_RANGE_MS)) : 0;
     if (hold?.index === 0) return collector.wait(holdMs);
     let move = line.slice(0, hold?.index);
     const speeds = /s/i.test(move) ? [...move.matchAll(SPEED)] : [];
@@ -69,7 +68,7 @@ function readMoves(text: Text, collector: Collector, { channels, board }: ReadOp
     const heading = commentAt === 0 ? HEADING.exec(line) : null;
     if (heading) {
       collector.begin(heading[1] ?? '');
-      reached = {};
+      reached = [];
     }
     try {
       if (commentAt !== 0) readStep(commentAt < 0 ? line : trimLine(line.slice(0, commentAt)));

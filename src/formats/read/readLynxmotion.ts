@@ -16,6 +16,7 @@ export const LYNXMOTION_HEADER = /\bPIN\d+"? *([;,\t|])(?: *"?PIN\d+"? *\1){30}/
 const CONFIG_NAME = 'ConfigSSC32.cfg';
 const PIN_COUNT = 32;
 const LINES_PER_PIN = 8;
+const NUMBER = /^[-+]?(?:\d*[.,])?\d+(?:[eE][-+]?\d+)?$/;
 
 /** The sequencer puts 0 degrees at the centre, and scales each side of it to that side's limit. */
 interface Pin {
@@ -42,8 +43,7 @@ const QUESTION: Question = {
 
 function readNumber(subject: string, text: string | undefined): number {
   if (!text) fail(`${subject} is missing`);
-  if (!/^[-+]?\d*[.,]?\d+(e[-+]?\d+)?$/i.test(text))
-    fail(`${subject} ${quote(text)} is not a number`);
+  if (!NUMBER.test(text)) fail(`${subject} ${quote(text)} is not a number`);
   // Windows writes a decimal comma in many countries.
   return Number(text.replace(',', '.'));
 }
@@ -96,15 +96,18 @@ export function* readLynxmotion(text: Text, options: ReadOptions): Work<FileCont
   const servos = pins.flatMap((scale, pin) => {
     if (!scale)
       notices.add(`Pin ${pin} is left out: ${CONFIG_NAME} switches it off or reverses it.`);
-    return scale ? [{ ...scale, pin, channel: board.channels.min + pin }] : [];
+    const columns = { angleColumn: `PIN${pin}`, timeColumn: `T${pin}` };
+    return scale ? [{ ...scale, ...columns, channel: board.channels.min + pin }] : [];
   });
-  const restsUs = new Map<number, number>();
+  /** By channel, for those that the board lacks: where each stays, or NaN once it has moved. */
+  const restsUs: number[] = [];
   let sequenceName: string | undefined;
 
   function readRow(cell: (column: string) => string | undefined): void {
     const name = `${cell('PROJECT') ?? ''} ${readNumber('SEQUENCE', cell('SEQUENCE'))}`;
     if (name !== sequenceName) collector.begin((sequenceName = name));
-    const moveMs = readTimeMs('TMAX', cell('TMAX'));
+    const slowest = cell('TMAX');
+    const moveMs = readTimeMs('TMAX', slowest);
     const pauseMs = readTimeMs('TTOTAL', cell('TTOTAL')) - moveMs;
     if (pauseMs > 0) {
       notices.add('Where TTOTAL is more than TMAX, the rest becomes a pause before the step.');
@@ -112,15 +115,17 @@ export function* readLynxmotion(text: Text, options: ReadOptions): Work<FileCont
     }
     const pose: Record<number, number> = {};
     for (const servo of servos) {
-      const { pin, channel } = servo;
-      const pulseUs = toPulseUs(`PIN${pin}`, readNumber(`PIN${pin}`, cell(`PIN${pin}`)), servo);
-      if (!restsUs.has(pin)) restsUs.set(pin, pulseUs);
+      const { channel, angleColumn, timeColumn } = servo;
+      const pulseUs = toPulseUs(angleColumn, readNumber(angleColumn, cell(angleColumn)), servo);
       // Every row names all 32 pins, in use or not.
-      if (isWithin(channel, board.channels) || pulseUs !== restsUs.get(pin))
+      if (channel > board.channels.max && pulseUs === (restsUs[channel] ??= pulseUs)) {
+        notices.add('Pins that this board lacks are left out, as long as they do not move.');
+      } else {
         pose[channel] = pulseUs;
-      else notices.add('Pins that this board lacks are left out, as long as they do not move.');
-      if (pulseUs !== restsUs.get(pin)) restsUs.set(pin, NaN);
-      if (readTimeMs(`T${pin}`, cell(`T${pin}`)) < moveMs) {
+        restsUs[channel] = NaN;
+      }
+      const time = cell(timeColumn);
+      if (time !== slowest && readTimeMs(timeColumn, time) < moveMs) {
         notices.add("A step's servos all take the time of its slowest.");
       }
     }
@@ -129,7 +134,7 @@ export function* readLynxmotion(text: Text, options: ReadOptions): Work<FileCont
 
   let table: { split(line: string): string[]; columns: Map<string, number> } | undefined;
   yield* forEachLine(text, (line, number) => {
-    const [, separator] = LYNXMOTION_HEADER.exec(line) ?? [];
+    const separator = line.toUpperCase().includes('PIN') && LYNXMOTION_HEADER.exec(line)?.[1];
     if (separator) {
       const { parseRows } = dsvFormat(separator);
       const split = (row: string): string[] => parseRows(row)[0]!.map((cell) => cell.trim());

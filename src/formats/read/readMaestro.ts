@@ -13,6 +13,7 @@ import { childrenOf, type XmlElement } from './syntax';
 
 const QUARTERS_PER_US = 4;
 const DEFAULT_PERIOD_MS = 20;
+const WHOLE = /^\s*\d+(?:\.0*)?\s*$/;
 
 /** One entry for each of the Maestro's channels: null for an input or an output. */
 type Channels = (FileChannel | null)[];
@@ -21,7 +22,7 @@ const quartersToUs = (quarters: number): number => Math.round(quarters / QUARTER
 
 function readWhole(subject: string, text: string | undefined): number {
   if (text === undefined) fail(`${subject} is missing`);
-  if (!/^\s*\d+(\.0*)?\s*$/.test(text)) fail(`${subject} ${quote(text)} is not a whole number`);
+  if (!WHOLE.test(text)) fail(`${subject} ${quote(text)} is not a whole number`);
   return Number(text);
 }
 
@@ -85,7 +86,8 @@ function readChannels(root: XmlElement, allowed: Range, notices: Set<string>): C
  * A frame made on another size of Maestro has fewer or more targets than there are channels.
  */
 function readPose(text: string, channels: Channels, notices: Set<string>): Pose {
-  const [targetList = ''] = text.split(/\s[sa]\s/i, 1);
+  const listsAt = text.search(/\s[sa]\s/i);
+  const targetList = listsAt < 0 ? text : text.slice(0, listsAt);
   const targets = targetList
     .trim()
     .split(/\s+/, channels.length + 1)
@@ -101,7 +103,7 @@ function readPose(text: string, channels: Channels, notices: Set<string>): Pose 
     const { channel, minUs, maxUs } = channels[index];
     const pulseUs = quartersToUs(quarters);
     pose[channel] = clamp(pulseUs, { min: minUs, max: maxUs });
-    if (pose[channel] !== pulseUs) {
+    if (pulseUs < minUs || pulseUs > maxUs) {
       notices.add(`Channel ${channel}: targets past its limits stop at them, as on the Maestro.`);
     }
   });

@@ -44,7 +44,8 @@ export function* decode(file: readonly Uint8Array[]): Generator<string> {
 function* withoutPadding(text: Text): Text {
   let hasBegun = false;
   for (const piece of text) {
-    const kept: string = piece.replace(hasBegun ? /\0/g : /^[\s\0]+|\0/g, '');
+    const unpadded = piece.replaceAll('\0', '');
+    const kept: string = hasBegun ? unpadded : unpadded.trimStart();
     hasBegun ||= kept !== '';
     yield kept;
   }
@@ -61,7 +62,7 @@ export function* forEachLine(text: Text, read: (line: string, number: number) =>
   };
   for (const piece of text) {
     // A CR at the very end may be half of a CR LF.
-    const lines = (unfinished + piece).split(/\r\n|\n|\r(?!$)/);
+    const lines = (unfinished + piece).replace(/\r(\n|(?!$))/g, '\n').split('\n');
     unfinished = (lines.pop() as string).replace(/^[ \t\0]+/, '');
     lines.forEach(take);
     if (unfinished.length > MAX_LINE_LENGTH) {

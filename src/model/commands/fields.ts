@@ -25,13 +25,11 @@ export function readRounded(
   return isWithin(value, range) ? ok(value) : refuse(outside(subject, Number(text), range));
 }
 
-export function readTarget(
-  [, name, text]: readonly string[],
-  { channels, unit }: Grammar,
-): Result<Target> {
-  const channel = readWhole('channel', name, channels);
+/** `match` holds the channel's text and the pulse's. */
+export function readTarget(match: readonly string[], { channels, unit }: Grammar): Result<Target> {
+  const channel = readWhole('channel', match[1], channels);
   if (!channel.ok) return channel;
-  const value = readRounded('pulse', text, unit.range);
+  const value = readRounded('pulse', match[2], unit.range);
   return value.ok
     ? ok({ channel: channel.value, pulseUs: toPulseUs(value.value, unit.range) })
     : refuse(`channel ${channel.value} ${value.reason}`);

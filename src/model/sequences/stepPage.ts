@@ -107,8 +107,8 @@ export function unpackStep({ columns, lanes }: StepPage, offset: number): Step {
   const link = columns.links?.find(({ offsets }) => offsets.includes(offset));
   return {
     ...columns.extras[offset],
-    ...(link && { poseId: link.poseId }),
     pose,
+    ...(link && { poseId: link.poseId }),
     moveMs: valueAt(columns.moveMs, offset),
     holdMs: valueAt(columns.holdMs, offset),
     easing: valueAt(columns.easing, offset),

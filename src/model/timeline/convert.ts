@@ -1,15 +1,9 @@
-import { PAGE_LENGTH } from '../../support/pagedList';
 import type { Work } from '../../support/work';
 import { EASE } from '../sequences/plan';
 import { mapPose, roundUs, SLIDER_TIME_RANGE_MS, type Pose } from '../poses/pose';
-import {
-  EASINGS,
-  MAX_STEPS,
-  STEP_TIME_RANGE_MS,
-  type Easing,
-  type Step,
-} from '../sequences/sequence';
-import { StepList } from '../sequences/stepList';
+import { EASINGS, MAX_STEPS, STEP_TIME_RANGE_MS, type Easing } from '../sequences/sequence';
+import type { StepList } from '../sequences/stepList';
+import { StepListBuilder } from '../sequences/stepListBuilder';
 import { startsMsOf, STAYS, valueAt } from '../sequences/stepPage';
 import type { Curve } from './curve';
 import { EASES } from './ease';
@@ -73,10 +67,14 @@ function findEasing(curve: Curve, fromMs: number, toMs: number): Easing | undefi
 export function* stepsFromCurve(curve: Curve): Work<StepList> {
   const poseAt = (atMs: number): Pose => mapPose(curve.poseAt(atMs), roundUs);
   let atMs = Math.min(curve.cornerFrom(0), curve.durationMs, STEP_TIME_RANGE_MS.max);
-  let steps = StepList.of([]);
-  const open: Step[] = [
-    { pose: poseAt(atMs), moveMs: atMs || SLIDER_TIME_RANGE_MS.max, holdMs: 0, easing: 'linear' },
-  ];
+  let lastPose = poseAt(atMs);
+  const steps = new StepListBuilder();
+  steps.add({
+    pose: lastPose,
+    moveMs: atMs || SLIDER_TIME_RANGE_MS.max,
+    holdMs: 0,
+    easing: 'linear',
+  });
 
   while (atMs < curve.durationMs && steps.length <= MAX_STEPS) {
     const cornerMs = Math.min(curve.cornerFrom(atMs + SHORTEST_STEP_MS), curve.durationMs);
@@ -87,12 +85,13 @@ export function* stepsFromCurve(curve: Curve): Work<StepList> {
       easing = findEasing(curve, atMs, atMs + moveMs);
     }
     atMs += moveMs;
-    const [last, pose] = [open.at(-1)!, poseAt(atMs)];
-    const isHold = curve.jointIds.every((id) => pose[id] === last.pose[id]);
-    if (isHold && last.holdMs + moveMs <= STEP_TIME_RANGE_MS.max) last.holdMs += moveMs;
-    else open.push({ pose, moveMs, holdMs: 0, easing: easing ?? 'linear' });
-    if (open.length > PAGE_LENGTH) steps = steps.append(open.splice(0, PAGE_LENGTH));
+    const pose = poseAt(atMs);
+    const isHold = curve.jointIds.every((id) => pose[id] === lastPose[id]);
+    if (!(isHold && steps.lengthenHold(moveMs))) {
+      steps.add({ pose, moveMs, holdMs: 0, easing: easing ?? 'linear' });
+    }
+    lastPose = pose;
     yield;
   }
-  return steps.append(open);
+  return steps.finish();
 }

@@ -19,7 +19,8 @@ import { TitleActions } from './TitleActions';
 type PaneName = 'steps' | 'pose';
 
 export function SequenceScreen({ route }: RouteProps<'Sequence'>): ReactElement {
-  const { id, stepId = null, addsPoses = false } = route.params;
+  const { stepId = null, addsPoses = false } = route.params;
+  const id = useDeferredValue(route.params.id);
   const [ends, setEnds] = useState<Omit<StepRef, 'id'>>({ stepId, throughId: null });
   const [form, setForm] = useState<FormName | null>(null);
   const selection = useMemo(() => ({ id, ...ends }), [id, ends]);
