@@ -226,6 +226,20 @@ test('a copy of a sequence counts against the room for sound', async () => {
   });
 });
 
+test("an import's sounds count against the room for sound", async () => {
+  const app = await startWithSound(BEEP);
+  const { api } = openPage(app);
+  const { text } = await exportFile(api, { format: 'rig' });
+  const sound = { ...app.sequence().sound, pieces: PieceList.of(['A'.repeat(40e6)]) };
+  app.engine.library.sequences.put({ ...app.sequence(), sound });
+  const file = await openFile(api, text);
+  expect(await file.import()).toMatchObject({
+    reason: expect.stringMatching(/up to 30 MB of sound.* 31 MB/),
+  });
+  expect(app.engine.library.sequences.all()).toHaveLength(1);
+  valueOf(await file.import({ asNewRobot: true }));
+});
+
 test('the waveform shows a click at any zoom', async () => {
   const app = await startWithSound(
     toneOf(60_000, (atMs) => Number(atMs >= 43_210 && atMs < 43_220)),

@@ -7,10 +7,12 @@ import { PART_NAMES, robotOf, type Robot } from '../../model/robot';
 import type { SavedCommand } from '../../model/terminal/savedCommand';
 import type { Sequence } from '../../model/sequences/sequence';
 import { StepList } from '../../model/sequences/stepList';
+import { checkSoundSize, soundBytesOf } from '../../model/sound/soundtrack';
 import { durationMsOf, findTrackFault, jointIdsOf } from '../../model/timeline/curve';
 import type { Stage } from '../../model/timeline/lanes';
 import { keyCountOf } from '../../model/timeline/track';
 import { channelsOfJoints } from '../../model/joints/wiring';
+import { valueOf } from '../../support/result';
 import type { Work } from '../../support/work';
 import type { Library } from '../library/createLibrary';
 import { describeFirstFault } from '../../model/sequences/stepFaults';
@@ -112,6 +114,9 @@ export function* planImport(
     asNewRobot && wholeRobot
       ? robotOf({ ...wholeRobot, name })
       : withAdditions({ ...setUp, controls }, added);
+  // A robot that is over the limit already can still take a file with no sound.
+  if (added.sequences.some(({ sound }) => sound))
+    valueOf(checkSoundSize(soundBytesOf(after.sequences)));
 
   const present = deviceOf(library);
   const offered = mergeDevice(present, file.rig?.device);

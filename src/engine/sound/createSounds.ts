@@ -4,8 +4,9 @@ import { SEQUENCE_GONE } from '../../model/sequences/sequence';
 import { jawSamples, jawToleranceOf, type Jaw } from '../../model/sound/jaw';
 import { PIECE_BYTES, PieceList } from '../../model/sound/pieceList';
 import {
+  checkSoundSize,
   formatOf,
-  MAX_SOUNDS_MB,
+  soundBytesOf,
   soundtrackOf,
   type Soundtrack,
 } from '../../model/sound/soundtrack';
@@ -15,7 +16,7 @@ import type { LaneId } from '../../model/timeline/track';
 import type { Sound } from '../../ports/sound';
 import type { Undo } from '../../support/cancel';
 import { isWithin } from '../../support/check';
-import { attempt, DONE, ok, refuse, type Result } from '../../support/result';
+import { attempt, ok, refuse, type Result } from '../../support/result';
 import type { Work } from '../../support/work';
 import { stageOf, type Context } from '../context';
 import type { createTimeline } from '../timeline/createTimeline';
@@ -55,17 +56,8 @@ export function createSounds(
   }
 
   function checkSize(id: string | null, sizeBytes: number): Result {
-    const totalBytes = library.sequences
-      .all()
-      .reduce(
-        (sum, one) => sum + (one.id === id ? 0 : (one.sound?.pieces.sizeBytes ?? 0)),
-        sizeBytes,
-      );
-    return totalBytes > MAX_SOUNDS_MB * 1e6
-      ? refuse(
-          `a robot holds up to ${MAX_SOUNDS_MB} MB of sound, and this would make ${Math.ceil(totalBytes / 1e6)} MB. An MP3 is a tenth the size of a WAV`,
-        )
-      : DONE;
+    const others = library.sequences.all().filter((one) => one.id !== id);
+    return checkSoundSize(soundBytesOf(others) + sizeBytes);
   }
 
   return {

@@ -2,11 +2,12 @@ import * as v from 'valibot';
 import { MAX_SOUND_MINUTES, SOUND_FORMATS, type SoundFile } from '../../ports/sound';
 import { shortText, wholeNumber } from '../../support/check';
 import { LEVEL_MS } from '../../support/levels';
+import { DONE, refuse, type Result } from '../../support/result';
 import { PieceList, PieceListSchema } from './pieceList';
 
 export const OFFSET_RANGE_MS = { min: -300, max: 300 };
 /** For all of a robot's sounds, so that it still fits in a rig file. */
-export const MAX_SOUNDS_MB = 30;
+const MAX_SOUNDS_MB = 30;
 const FILE_NAME_LENGTH = 100;
 
 export const OffsetSchema = wholeNumber('offset', OFFSET_RANGE_MS);
@@ -47,6 +48,16 @@ export function soundtrackOf(
     levels,
   });
 }
+
+export const soundBytesOf = (sequences: readonly { sound?: Soundtrack }[]): number =>
+  sequences.reduce((sum, { sound }) => sum + (sound?.pieces.sizeBytes ?? 0), 0);
+
+export const checkSoundSize = (totalBytes: number): Result =>
+  totalBytes > MAX_SOUNDS_MB * 1e6
+    ? refuse(
+        `a robot holds up to ${MAX_SOUNDS_MB} MB of sound, and this would make ${Math.ceil(totalBytes / 1e6)} MB. An MP3 is a tenth the size of a WAV`,
+      )
+    : DONE;
 
 /** Motion that runs ahead of its sound waits for the last of it. */
 export const endMsOf = ({ durationMs, offsetMs }: Soundtrack): number =>
