@@ -7,13 +7,14 @@ import { FORMAT_LABELS, isAsking, MAX_FILE_BYTES, TOO_LARGE } from '../formats/c
 import { fail } from '../formats/faults';
 import { POSITION_UNITS } from '../formats/read/positionUnits';
 import { parseFile, type Reader } from '../formats/read/readFile';
+import { EXPORT_FORMAT_NAMES, EXPORT_FORMATS } from '../formats/write/exportFormats';
 import { ANY_CHANNEL } from '../model/poses/pose';
 import { InputModeSchema } from '../model/terminal/savedCommand';
 import { MAX_PIECE_BYTES } from '../ports/files';
 import { ok } from '../support/result';
 import type { Work } from '../support/work';
 import { ON_ANY_ROBOT, type Caller } from './caller';
-import { command } from './define';
+import { command, topic } from './define';
 
 export type { ExportRequest } from '../engine/files/exportFile';
 export type { ImportPreview } from '../engine/files/planImport';
@@ -39,7 +40,7 @@ const ChoiceSchema = v.object({
 });
 const RequestSchema = v.variant('format', [
   v.object({ format: v.literal('rig'), robotId: v.optional(v.string()) }),
-  v.object({ format: v.picklist(['lines', 'arduino']), sequenceId: v.string() }),
+  v.object({ format: v.picklist(EXPORT_FORMAT_NAMES), sequenceId: v.string() }),
 ]);
 
 interface Incoming {
@@ -106,6 +107,14 @@ export function filesApi({ clock, files, joints, sounds, terminal }: Engine, cal
     }),
     close: command([], close),
 
+    exportFormats: topic({
+      on: [],
+      read: () =>
+        EXPORT_FORMAT_NAMES.map((format) => {
+          const { label, note } = EXPORT_FORMATS[format];
+          return { format, label, note };
+        }),
+    }),
     export: command([RequestSchema], async (request) => {
       const own: Uint8Array[] = (outgoing = []);
       const { pieces, ...file } = await runWhile(() => outgoing === own, files.export(request));

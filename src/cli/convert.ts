@@ -8,9 +8,12 @@ import { describeFirstFault } from '../model/sequences/stepFaults';
 import { withMixes, type FileContents } from '../formats/contents';
 import { fail, quoteName } from '../formats/faults';
 import { DeviceSchema, writeRig, type RigFile } from '../formats/rigFile';
+import {
+  EXPORT_FORMAT_NAMES,
+  EXPORT_FORMATS,
+  type ExportFormatName,
+} from '../formats/write/exportFormats';
 import { inLongPieces } from '../formats/write/frames';
-import { writeLines } from '../formats/write/writeLines';
-import { writeSketch } from '../formats/write/writeSketch';
 import {
   BOARD_NAMES,
   BOARD_PROFILES,
@@ -27,7 +30,7 @@ import { runAtOnce } from '../support/work';
 import { numberParserFor } from './arguments';
 import { readSequenceFile, takingFile, type FileOptions } from './readSequenceFile';
 
-const OUTPUTS = ['lines', 'arduino', 'rig'] as const;
+const OUTPUTS = [...EXPORT_FORMAT_NAMES, 'rig'] as const;
 
 interface ConvertOptions extends FileOptions {
   to: (typeof OUTPUTS)[number];
@@ -74,9 +77,13 @@ function toRigFile(
   return writeRig({ ...rig, sequences, device });
 }
 
-function toCommands(contents: FileContents, options: ConvertOptions): Iterable<string> {
+function toCommands(
+  format: ExportFormatName,
+  contents: FileContents,
+  options: ConvertOptions,
+): Iterable<string> {
   const rig = rigOf(contents, options);
-  const isBound = options.to === 'arduino' || options.board !== undefined;
+  const isBound = format !== 'lines' || options.board !== undefined;
   const board = BOARD_PROFILES[rig.board];
   const { unit, shortestGlideMs = board.timeRangeMs.min } = board;
   const wiring = buildWiring(
@@ -94,9 +101,8 @@ function toCommands(contents: FileContents, options: ConvertOptions): Iterable<s
   }
   // With no board to fit, an animation keeps every frame.
   if (!isBound) for (const sequence of sequences) delete sequence.isAnimation;
-  if (options.to === 'lines') return writeLines(sequences, wiring);
   const baud = options.baud ?? board.pinBaud ?? rig.device?.settings.baud ?? board.baud;
-  return writeSketch(sequences, wiring, baud);
+  return EXPORT_FORMATS[format].write(sequences, wiring, baud);
 }
 
 async function convert(path: string, options: ConvertOptions): Promise<void> {
@@ -104,7 +110,9 @@ async function convert(path: string, options: ConvertOptions): Promise<void> {
   const board = options.board && BOARD_PROFILES[options.board];
   const contents = await readSequenceFile(path, options, { channels, board });
   const text =
-    options.to === 'rig' ? toRigFile(path, contents, options) : toCommands(contents, options);
+    options.to === 'rig'
+      ? toRigFile(path, contents, options)
+      : toCommands(options.to, contents, options);
   for (const notice of contents.notices) console.error(`note: ${notice}`);
   process.stdout.on('error', ({ code, message }: NodeJS.ErrnoException) => {
     // A reader such as `head` may leave early.

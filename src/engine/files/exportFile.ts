@@ -1,10 +1,9 @@
 import { MAX_FILE_BYTES, TOO_LARGE } from '../../formats/contents';
 import { fail } from '../../formats/faults';
 import { writeRig } from '../../formats/rigFile';
-import { linesFileName, rigFileName, sketchFileName } from '../../formats/write/fileNames';
+import { EXPORT_FORMATS, type ExportFormatName } from '../../formats/write/exportFormats';
+import { rigFileName } from '../../formats/write/fileNames';
 import { inLongPieces } from '../../formats/write/frames';
-import { writeLines } from '../../formats/write/writeLines';
-import { writeSketch } from '../../formats/write/writeSketch';
 import { SEQUENCE_GONE } from '../../model/sequences/sequence';
 import { MAX_PIECE_BYTES } from '../../ports/files';
 import { encodeText } from '../../support/text';
@@ -14,7 +13,7 @@ import { deviceOf } from './planImport';
 
 /** With no robot named, a rig file is a backup of the open one and of the device's settings. */
 export type ExportRequest =
-  { format: 'rig'; robotId?: string } | { format: 'lines' | 'arduino'; sequenceId: string };
+  { format: 'rig'; robotId?: string } | { format: ExportFormatName; sequenceId: string };
 
 interface Export {
   name: string;
@@ -52,9 +51,7 @@ export function exportFile({ library, joints }: Context, request: ExportRequest)
   if (!sequence) fail(SEQUENCE_GONE.reason);
   const wiring = joints.wiring();
   const baud = wiring.profile.pinBaud ?? library.settings.get().baud;
-  const { name } = sequence;
+  const { fileName, mimeType, write } = EXPORT_FORMATS[request.format];
   const written = [{ ...sequence, mixes: library.mixes.all() }];
-  return request.format === 'lines'
-    ? encode(linesFileName(name), 'text/plain', writeLines(written, wiring))
-    : encode(sketchFileName(name), 'text/x-arduino', writeSketch(written, wiring, baud));
+  return encode(fileName(sequence.name), mimeType, write(written, wiring, baud));
 }

@@ -1,7 +1,8 @@
 import Cpu from 'lucide-react-native/icons/cpu';
 import FileText from 'lucide-react-native/icons/file-text';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { Dialog, Divider, ListRow } from '../../ui';
+import { useTopic } from '../useApi';
 import { useExport } from './useExport';
 
 interface ExportProps {
@@ -9,29 +10,27 @@ interface ExportProps {
   onClose(): void;
 }
 
-export function ExportSequenceDialog({ sequenceId, onClose }: ExportProps): ReactElement {
+export function ExportSequenceDialog({ sequenceId, onClose }: ExportProps): ReactElement | null {
   const exportFile = useExport();
-
-  function exportAs(format: 'lines' | 'arduino'): void {
-    onClose();
-    exportFile({ format, sequenceId });
-  }
+  const formats = useTopic('files.exportFormats');
+  if (!formats) return null;
 
   return (
     <Dialog flush title="Export as" onClose={onClose}>
-      <ListRow
-        icon={FileText}
-        title="Command lines"
-        note="A text file with one move a line, for scripts and other tools."
-        onPress={() => exportAs('lines')}
-      />
-      <Divider />
-      <ListRow
-        icon={Cpu}
-        title="Arduino sketch"
-        note="An Arduino plays the sequence on your board, with no phone."
-        onPress={() => exportAs('arduino')}
-      />
+      {formats.map(({ format, label, note }, index) => (
+        <Fragment key={format}>
+          {index > 0 && <Divider />}
+          <ListRow
+            icon={format === 'arduino' ? Cpu : FileText}
+            title={label}
+            note={note}
+            onPress={() => {
+              onClose();
+              exportFile({ format, sequenceId });
+            }}
+          />
+        </Fragment>
+      ))}
     </Dialog>
   );
 }
