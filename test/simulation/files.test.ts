@@ -5,7 +5,7 @@ import { MAX_FILE_BYTES } from '../../src/formats/contents';
 import { robotOf } from '../../src/model/robot';
 import { MAX_PIECE_BYTES } from '../../src/ports/files';
 import { exportFile, openFile } from '../support/fileTransfers';
-import { framesOf, LONG_FILES } from '../support/samples/longFiles';
+import { answersFor, framesOf, LONG_FILES } from '../support/samples/longFiles';
 import { maestroXml, rtrobotXml } from '../support/samples/sampleFiles';
 import { rigText, sampleRig } from '../support/samples/sampleRig';
 import {
@@ -298,10 +298,10 @@ describe('a long file', () => {
       valueOf(app.engine.player.play(id, { passes: Infinity }));
       slowDown(app);
 
-      const choice = { unit: 'us', withSetup: false };
+      const choice = { ...answersFor(format), withSetup: false };
       valueOf(await whenDone(app, importFile(app, LONG_FILES[format](frames), choice)));
       const { id: sequenceId } = app.engine.library.sequences.all().find((one) => one.id !== id);
-      const isResampled = format === 'Blender JSON';
+      const isResampled = format.startsWith('Blender');
       for (const format of ['lines', 'arduino', 'rig']) {
         const { text, pieces } = await whenDone(app, exportFile(app.api, { format, sequenceId }));
         // A line of 100 ms stands for three frames of an animation.

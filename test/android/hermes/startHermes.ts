@@ -1,6 +1,5 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { readFileSync, symlinkSync, writeFileSync } from 'node:fs';
-import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
@@ -10,6 +9,9 @@ import { temporaryFolder } from '../../support/real/temporaryFolder';
 import { bytecode } from './bytecode';
 import { APP_SEGMENT, MESSAGE_SEGMENT } from './inside/link';
 import { AS_MODULE, programPath } from './programs';
+
+/** A shell starts a program many times sooner than a large Node process does. */
+const COMPILE_EACH = 'while read -r source; do "$@" -O0 "$source" > "$0"; done';
 
 const asSource = (value: unknown) =>
   isRegExp(value) || value === undefined
@@ -24,7 +26,12 @@ export async function startHermes(diskModules: object) {
   const main = join(folder, 'main');
   symlinkSync(phonePath, main);
   symlinkSync(appPath, `${main}.${APP_SEGMENT}`);
-  execFileSync('mkfifo', [`${main}.${MESSAGE_SEGMENT}`]);
+  const inbox = `${main}.${MESSAGE_SEGMENT}`;
+  execFileSync('mkfifo', [inbox]);
+  const compiler = spawn('sh', ['-c', COMPILE_EACH, inbox, programPath('hermesc'), ...AS_MODULE], {
+    stdio: ['pipe', 'ignore', 'inherit'],
+  });
+  onCleanUp(() => compiler.kill());
 
   const hermes = spawn(programPath('hermes'), ['-w', '-Xmicrotask-queue', '-b', main]);
   onCleanUp(() => hermes.kill());
@@ -45,9 +52,7 @@ export async function startHermes(diskModules: object) {
       source,
       `module.exports = ${asSource(rest)}; module.exports.args = ${argsSource};`,
     );
-    const options = { maxBuffer: Infinity };
-    const segment = execFileSync(programPath('hermesc'), [...AS_MODULE, '-O0', source], options);
-    await writeFile(`${main}.${MESSAGE_SEGMENT}`, segment);
+    compiler.stdin.write(`${source}\n`);
     return receive();
   }
 

@@ -1,3 +1,6 @@
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { uncounted } from './thread';
 
 function at(index: number) {
@@ -22,7 +25,7 @@ const allSettled = (promises) =>
   );
 
 class TextEncoder {
-  encode = uncounted((text) => new Uint8Array(Buffer.from(text)));
+  encode = uncounted((text) => utf8fromStringLoose(text));
 }
 
 /** What the phone's Hermes has, and this older one lacks. */
@@ -31,8 +34,8 @@ const NEWER = new Map<object, object>([
     globalThis,
     {
       TextEncoder,
-      atob: uncounted((base64) => Buffer.from(base64, 'base64').toString('latin1')),
-      btoa: uncounted((text) => Buffer.from(text, 'latin1').toString('base64')),
+      atob: uncounted((base64) => latin1toString(fromBase64(base64))),
+      btoa: uncounted((text) => toBase64(latin1fromString(text))),
       WeakRef: function (target) {
         this.deref = () => target;
       },
