@@ -11,7 +11,11 @@ export interface Page {
 }
 
 let lastId = 0;
-export const newIds = (length: number): number[] => Array.from({ length }, () => ++lastId);
+export function newIds(count: number): number[] {
+  const ids: number[] = [];
+  while (ids.length < count) ids[ids.length] = ++lastId;
+  return ids;
+}
 
 /** 0, then the total after each size. */
 export function runningTotals(sizes: readonly number[]): number[] {

@@ -70,10 +70,12 @@ function laneOf(jointId: number, pulsesUs: readonly number[]): Lane {
 }
 
 function pageOf(columns: Columns, ids: readonly number[] = newIds(columns.length)): StepPage {
+  let durationMs = 0;
+  for (let offset = 0; offset < ids.length; offset++) durationMs += lastsMs(columns, offset);
   return {
     ids,
     columns,
-    durationMs: startsMsOf({ ids, columns }).at(-1) as number,
+    durationMs,
     lanes: Object.entries(columns.pulsesUs).map(([joint, column]) => laneOf(Number(joint), column)),
   };
 }

@@ -39,7 +39,10 @@ export interface Codec {
   /** The pages are by key. */
   encode(key: string, fields: unknown): { json: string; pages: Map<string, object | undefined> };
   /** Throws when it cannot. `whole` has each list's pages where `head` has their numbers. */
-  decode(key: string, texts: ReadonlyMap<string, string>): { head: unknown; whole: unknown };
+  decode(
+    key: string,
+    texts: ReadonlyMap<string, string>,
+  ): { head: unknown; whole: unknown; pageKeys: Set<string> };
 }
 
 export function createCodec(takenKeys: readonly string[] = []): Codec {
@@ -68,16 +71,21 @@ export function createCodec(takenKeys: readonly string[] = []): Codec {
     },
 
     decode(key, texts) {
+      const pageKeys = new Set<string>();
       function readPage(number: number): object {
-        const json = texts.get(`${key}#${number}`);
+        const pageKey = `${key}#${number}`;
+        const json = texts.get(pageKey);
         if (json === undefined) throw new Error('part of it is missing');
         const columns = JSON.parse(json);
         pageNumbers.set(columns, number);
+        pageKeys.add(pageKey);
         return columns;
       }
       const json = texts.get(key) as string;
       const head = v.parse(VersionSchema, JSON.parse(json));
-      return { head, whole: JSON.parse(json, (_, part) => part?.[PAGES]?.map(readPage) ?? part) };
+      const withPages = (_: string, part?: { [PAGES]?: number[] }): unknown =>
+        part?.[PAGES]?.map(readPage) ?? part;
+      return { head, whole: json.includes(PAGES) ? JSON.parse(json, withPages) : head, pageKeys };
     },
   };
 }

@@ -30,10 +30,9 @@ export function placeOf(key: string): { owner: string; kindName: string; id: str
   return { owner, kindName, id: rest.join('/') };
 }
 
-export function isOfKind(key: string, kind: Kind<unknown>): boolean {
-  const { owner, kindName } = placeOf(key);
-  return kindName === kind.name && owner.startsWith(kind.owner ?? ROBOT_ID_START);
-}
+export const isOfKind = (key: string, kind: Kind<unknown>): boolean =>
+  key.startsWith(kind.owner ?? ROBOT_ID_START) &&
+  key.startsWith(`/${kind.name}/`, key.indexOf('/'));
 
 const ofDevice = <Item>(kind: Part<Item>): Kind<Item> => ({ ...kind, owner: DEVICE });
 

@@ -72,8 +72,7 @@ export function createSaver(storage: Storage, atoms: Atoms): Saver {
     onDisk.set(key, found);
     try {
       if (found.json !== undefined) {
-        const { head, whole } = codec.decode(key, texts);
-        const pageKeys = new Set(codec.encode(key, head).pages.keys());
+        const { head, whole, pageKeys } = codec.decode(key, texts);
         Object.assign(found, { known: reader.read(key, whole), head, pageKeys });
       }
       leftovers.push(...[...texts.keys()].filter((one) => one !== key && !found.pageKeys.has(one)));
