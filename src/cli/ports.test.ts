@@ -1,4 +1,5 @@
-import { SerialPort } from 'serialport';
+import { autoDetect } from '@serialport/bindings-cpp';
+import * as kernel from '../platforms/node/serial/listFromKernel';
 import { printPorts } from './ports';
 
 const BUILT_IN = { path: '/nowhere/ttyS0' };
@@ -11,7 +12,7 @@ const FTDI = {
 };
 
 async function print(listed, options = {}) {
-  jest.spyOn(SerialPort, 'list').mockResolvedValue(listed);
+  jest.spyOn(autoDetect(), 'list').mockResolvedValue(listed);
   const [out, err] = ['log', 'error'].map((name) => jest.spyOn(console, name).mockImplementation());
   await printPorts(options);
   return { out: out.mock.calls.flat(), err: err.mock.calls.join('\n') };
@@ -31,6 +32,14 @@ test('it lists USB ports, and marks the one that needs no --serial', async () =>
 
 test('with no USB port it says what to try', async () => {
   expect(await print([BUILT_IN])).toEqual({ out: [], err: expect.stringMatching(/cable.*--all/s) });
+});
+
+(process.platform === 'linux' ? test : test.skip)('it needs no udev', async () => {
+  jest.spyOn(autoDetect(), 'list').mockRejectedValueOnce(new Error('spawn udevadm ENOENT'));
+  jest
+    .spyOn(kernel, 'listFromKernel')
+    .mockResolvedValue([{ ...CH340, path: '/dev/null' }, FTDI] as never);
+  expect((await print([])).out).toEqual(['/dev/null  1a86:7523  CH340, connects by itself']);
 });
 
 test('--all lists the rest', async () => {

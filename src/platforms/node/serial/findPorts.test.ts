@@ -1,5 +1,5 @@
+import { autoDetect } from '@serialport/bindings-cpp';
 import files from 'node:fs/promises';
-import { SerialPort } from 'serialport';
 import { createNodeSerial } from './createNodeSerial';
 
 // No USB device can be attached in a test, so /dev and udev's answer are scripted.
@@ -7,7 +7,7 @@ it('offers USB ports, prefers a CH34x, and asks udev only when /dev changes', as
   const readdir = jest.spyOn(files, 'readdir').mockResolvedValue(['ttyS0'] as never);
   jest.spyOn(files, 'stat').mockResolvedValue({ rdev: 1, ino: 1, ctimeMs: 1 } as never);
   const list = jest
-    .spyOn(SerialPort, 'list')
+    .spyOn(autoDetect(), 'list')
     .mockResolvedValue([
       { path: '/dev/ttyS0' },
       { path: '/dev/ttyUSB0', vendorId: '1a86', productId: '7523' },
@@ -33,7 +33,7 @@ it.each([
   const maestro = { vendorId: '1ffb', productId: '008a' };
   jest.spyOn(files, 'readdir').mockResolvedValue([ttl, command] as never);
   jest.spyOn(files, 'stat').mockResolvedValue({ rdev: 1, ino: 1, ctimeMs: 1 } as never);
-  jest.spyOn(SerialPort, 'list').mockResolvedValue([
+  jest.spyOn(autoDetect(), 'list').mockResolvedValue([
     { ...maestro, path: `/dev/${ttl}`, pnpId: pnpId && `${pnpId}2` },
     { ...maestro, path: `/dev/${command}`, pnpId: pnpId && `${pnpId}0` },
   ] as never);

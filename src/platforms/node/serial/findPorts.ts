@@ -1,6 +1,8 @@
+import { autoDetect } from '@serialport/bindings-cpp';
+import { existsSync } from 'node:fs';
 import { readdir, realpath, stat } from 'node:fs/promises';
-import { SerialPort } from 'serialport';
 import { isCh34x, isMaestro } from '../../../ports/usbIds';
+import { listFromKernel, type ListedPort } from './listFromKernel';
 
 export interface FoundPort {
   path: string;
@@ -32,10 +34,16 @@ export const connectsByItself = (port: FoundPort): boolean =>
 
 const hexNumber = (text: string | undefined): number | null => (text ? parseInt(text, 16) : null);
 
-/** Every port that the system lists. Rejects where it cannot, as on a Linux without udev. */
 export async function listSystemPorts(): Promise<FoundPort[]> {
+  const listed: ListedPort[] = await autoDetect()
+    .list()
+    .catch(async (error: unknown) => {
+      if (process.platform !== 'linux') throw error;
+      // Containers and small systems have no udev. A container also hears of devices that it lacks.
+      return (await listFromKernel()).filter(({ path }) => existsSync(path));
+    });
   return Promise.all(
-    (await SerialPort.list()).map(async ({ path, manufacturer, vendorId, productId, pnpId }) => ({
+    listed.map(async ({ path, manufacturer, vendorId, productId, pnpId }) => ({
       path,
       identity: (await identityOf(path)) ?? '',
       manufacturer: manufacturer ?? null,

@@ -1,4 +1,4 @@
-import { SerialPort } from 'serialport';
+import { autoDetect } from '@serialport/bindings-cpp';
 import { messageOf } from '../../../support/result';
 import type { LineSettings, Signals } from '../../../ports/serial';
 import { isLocked } from './isLocked';
@@ -42,7 +42,7 @@ export async function openPort(
   // The binding sets the framing before it tries the lock, which would garble the other's line.
   if (await isLocked(path)) throw new Error(busyAdvice(path));
   try {
-    const port = await SerialPort.binding.open({ path, baudRate: baud, ...framing });
+    const port = await autoDetect().open({ path, baudRate: baud, ...framing });
     // A pseudo-terminal has no such lines, and is usable all the same.
     await setSignals(port, signals).catch(() => {});
     return port;

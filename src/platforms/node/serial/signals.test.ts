@@ -1,4 +1,4 @@
-import { SerialPort } from 'serialport';
+import { autoDetect } from '@serialport/bindings-cpp';
 import { onCleanUp } from '../../../../test/support/cleanUp';
 import { createPseudoTerminal } from '../../../../test/support/real/pseudoTerminal';
 import { startSimulatedApp, valueOf } from '../../../../test/support/simulated/simulatedApp';
@@ -11,8 +11,8 @@ afterEach(() => jest.restoreAllMocks());
 async function start() {
   const calls = [];
   let nowMs = () => 0;
-  const open = SerialPort.binding.open.bind(SerialPort.binding);
-  jest.spyOn(SerialPort.binding, 'open').mockImplementation(async (options) =>
+  const open = autoDetect().open.bind(autoDetect());
+  jest.spyOn(autoDetect(), 'open').mockImplementation(async (options) =>
     Object.assign(await open(options), {
       async set(lines) {
         calls.push([nowMs(), ...['dtr', 'rts', 'brk'].filter((line) => lines[line])].join(' '));

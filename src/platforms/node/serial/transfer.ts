@@ -1,8 +1,8 @@
 import { readSync, writeSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { SerialPort } from 'serialport';
+import type { AutoDetectTypes } from '@serialport/bindings-cpp';
 
-export type Port = Awaited<ReturnType<typeof SerialPort.binding.open>>;
+export type Port = Awaited<ReturnType<AutoDetectTypes['open']>>;
 type UnixPort = Extract<Port, { poller: unknown }>;
 
 /** Moves bytes through an open port. Both calls reject once it is closed or gone. */
