@@ -1,4 +1,4 @@
-import { buildSync } from 'esbuild';
+import { build } from 'esbuild';
 import { prepareCliBuild } from './cliBuild';
 
-buildSync(prepareCliBuild('dist'));
+void build(prepareCliBuild('dist'));

@@ -72,14 +72,11 @@ async function main() {
   // A watching esbuild outlives its parent.
   process.on('exit', stopWatching);
   const builder = await context({
-    ...prepareCliBuild(ENGINE_FOLDER),
+    ...prepareCliBuild(ENGINE_FOLDER, {
+      name: 'restart',
+      setup: (build) => build.onEnd(({ errors }) => (errors.length > 0 ? null : restart())),
+    }),
     sourcemap: true,
-    plugins: [
-      {
-        name: 'restart',
-        setup: (build) => build.onEnd(({ errors }) => (errors.length > 0 ? null : restart())),
-      },
-    ],
   });
   await builder.watch();
 }

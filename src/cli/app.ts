@@ -13,7 +13,7 @@ import { onShutdown } from './onShutdown';
 import { ownData } from './ownData';
 import { announce, servePage, USUAL_HTTP_PORT, type PageOptions } from './page';
 import { nodeOptionsOf, overridesOf, withRunOptions, type RunOptions } from './runOptions';
-import { SOUND_SCRIPT } from './soundScript';
+import { SOUND_SCRIPT } from './builtFiles';
 
 export interface AppOptions extends RunOptions, PageOptions {
   connect?: string;
@@ -53,7 +53,6 @@ async function runApp(options: AppOptions): Promise<void> {
 }
 
 export default withRunOptions(new Command('app'), 'an attached CH340, else virtual')
-  .description('open the app in a browser on this computer')
   .option(
     '--http-port <n>',
     `port for the page, 0 for any (default: ${USUAL_HTTP_PORT}, if free)`,

@@ -125,7 +125,6 @@ async function convert(path: string, options: ConvertOptions): Promise<void> {
 }
 
 export default takingFile(new Command('convert'))
-  .description('print a sequence file as plain command lines, an Arduino sketch or a rig file')
   .addOption(new Option('--to <format>', 'what to print').choices(OUTPUTS).default('lines'))
   .addOption(
     new Option('--board <name>', "keep to this board's channels and times").choices(BOARD_NAMES),

@@ -21,7 +21,6 @@ async function runFind({ listen }: { listen?: string }): Promise<void> {
 }
 
 export default new Command('find')
-  .description('list the robots nearby whose UDP server or sharing is on')
   .option(
     '--listen <address>',
     'look only on the network of this address of this computer',

@@ -4,17 +4,39 @@ import { description, version } from '../../package.json';
 import { messageOf } from '../support/result';
 
 /** Each module's default export is its command. A run loads only the one that it names. */
-const COMMANDS: Record<string, () => Promise<{ default: Command }>> = {
-  app: () => import('./app'),
-  convert: () => import('./convert'),
-  bridge: () => import('./bridge'),
-  find: () => import('./find'),
-  send: () => import('./send'),
-  listen: () => import('./listen'),
-  play: () => import('./play'),
-  paired: () => import('./paired'),
-  ports: () => import('./ports'),
+const COMMANDS: Record<string, { summary: string; load(): Promise<{ default: Command }> }> = {
+  app: { summary: 'open the app in a browser on this computer', load: () => import('./app') },
+  convert: {
+    summary: 'print a sequence file as plain command lines, an Arduino sketch or a rig file',
+    load: () => import('./convert'),
+  },
+  bridge: {
+    summary: 'pass UDP commands to the board and its replies back, with no screens',
+    load: () => import('./bridge'),
+  },
+  find: {
+    summary: 'list the robots nearby whose UDP server or sharing is on',
+    load: () => import('./find'),
+  },
+  send: {
+    summary: 'send lines to a device over UDP, and print what comes back',
+    load: () => import('./send'),
+  },
+  listen: {
+    summary: "print the board's replies as a device forwards them, until Ctrl-C",
+    load: () => import('./listen'),
+  },
+  play: { summary: 'play a sequence file on a device over UDP', load: () => import('./play') },
+  paired: {
+    summary: 'list the computers that may connect to this one, or revoke one',
+    load: () => import('./paired'),
+  },
+  ports: {
+    summary: "list this computer's USB serial ports, for --serial",
+    load: () => import('./ports'),
+  },
 };
+const OWN_FLAGS = ['-h', '--help', '-V', '--version'];
 
 const program = new Command('servo-terminal')
   .description(description)
@@ -22,14 +44,14 @@ const program = new Command('servo-terminal')
   .showHelpAfterError('Add --help for usage.');
 
 async function main(): Promise<void> {
-  const [, , first = '-'] = process.argv;
-  const all = Object.entries(COMMANDS);
-  const named = all.filter(([name]) => name === first);
-  for (const [name, load] of named.length > 0 ? named : all) {
-    const { default: command } = await load();
-    // A mistyped command must get a suggestion, and not count as an argument of `app`.
-    const isDefault = name === 'app' && first.startsWith('-');
-    program.addCommand(command.copyInheritedSettings(program), { isDefault });
+  const [, , first = '-', second] = process.argv;
+  // A mistyped command must get a suggestion, and not count as an argument of `app`.
+  const isDefault = first.startsWith('-') && !OWN_FLAGS.includes(first);
+  const named = isDefault ? 'app' : first === 'help' ? second : first;
+  for (const [name, { summary, load }] of Object.entries(COMMANDS)) {
+    const command = name === named ? (await load()).default : new Command(name);
+    command.description(summary).copyInheritedSettings(program);
+    program.addCommand(command, { isDefault: isDefault && name === named });
   }
   await program.parseAsync();
 }

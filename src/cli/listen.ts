@@ -50,7 +50,6 @@ async function listenTo(address: Address, ownHost: string): Promise<void> {
 }
 
 export default new Command('listen')
-  .description("print the board's replies as a device forwards them, until Ctrl-C")
   .argument('[host]', `${HOST_HELP}; it is asked to send its replies here`)
   .addOption(portOption())
   .option('--listen <address>', 'IPv4 address to listen on', parserFor(HostSchema), ALL_ADDRESSES)

@@ -2,9 +2,7 @@ import type { Engine } from '../engine/createEngine';
 import { lockDataFolder } from '../platforms/node/lockDataFolder';
 import { startStorageThread } from '../platforms/node/storageThread';
 import type { Storage } from '../ports/storage';
-
-// The build puts it beside this module.
-const STORAGE_SCRIPT = new URL('storageThread.js', import.meta.url);
+import { STORAGE_SCRIPT } from './builtFiles';
 
 export interface Keeper {
   storage: Storage;

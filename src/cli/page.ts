@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import type { Served } from '../host/serveHttp';
 import { startHost, type Host, type Page } from '../host/startHost';
+import { PAGE_FOLDER } from './builtFiles';
 
 export interface PageOptions {
   httpPort?: number;
@@ -8,8 +9,6 @@ export interface PageOptions {
 }
 
 export const USUAL_HTTP_PORT = 6600;
-// The build puts it beside this module.
-const PAGE_FOLDER = fileURLToPath(new URL('web', import.meta.url));
 
 export async function servePage(
   { httpPort }: PageOptions,
@@ -17,7 +16,7 @@ export async function servePage(
   onPage: (page: Page) => void,
 ): Promise<Host> {
   const start = (port: number) =>
-    startHost(port, { pageFolder: PAGE_FOLDER, readRecording }, onPage);
+    startHost(port, { pageFolder: fileURLToPath(PAGE_FOLDER), readRecording }, onPage);
   try {
     return await start(httpPort ?? USUAL_HTTP_PORT);
   } catch (error) {

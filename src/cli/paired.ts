@@ -20,7 +20,6 @@ async function runPaired({ data, revoke }: { data: string; revoke?: string }): P
 }
 
 export default new Command('paired')
-  .description('list the computers that may connect to this one, or revoke one')
   .option('--revoke <name>', 'cut that computer off, until it is paired again')
   .addOption(dataOption())
   .action(runPaired);

@@ -25,7 +25,7 @@ function describe(port: FoundPort, pathWidth: number): string {
 
 export async function printPorts({ all }: { all?: boolean }): Promise<void> {
   const found = await listSystemPorts().catch((error: unknown) => {
-    throw new Error(`Cannot list ports (${messageOf(error)}). On Linux, install udev.`);
+    throw new Error(`Cannot list ports (${messageOf(error)}). Name yours with --serial.`);
   });
   const ports = found.filter(({ vendorId }) => all || vendorId !== null);
   const pathWidth = Math.max(...ports.map(({ path }) => path.length));
@@ -39,6 +39,5 @@ export async function printPorts({ all }: { all?: boolean }): Promise<void> {
 }
 
 export default new Command('ports')
-  .description("list this computer's USB serial ports, for --serial")
   .option('--all', 'also list ports that are not USB')
   .action(printPorts);

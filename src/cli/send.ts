@@ -55,7 +55,6 @@ async function runSend(
 }
 
 export default new Command('send')
-  .description('send lines to a device over UDP, and print what comes back')
   .argument('<host>', HOST_HELP)
   .argument('[lines...]', 'lines to send (default: standard input, as each line comes)')
   .addOption(portOption())

@@ -55,7 +55,6 @@ async function play(host: string, path: string, options: PlayOptions): Promise<v
 }
 
 export default takingFile(new Command('play').argument('<host>', HOST_HELP))
-  .description('play a sequence file on a device over UDP')
   .addOption(portOption())
   .option('--repeat <n>', 'how many times to play it', numberParserFor(RepeatSchema), 1)
   .addHelpText('after', '\nCtrl-C sends Stop until it is answered. An ERR ends it with a Stop too.')

@@ -6,7 +6,7 @@ import * as v from 'valibot';
 import { RemoteConfigSchema, UdpPortSchema } from '../../model/preferences';
 import { numberParserFor } from '../arguments';
 import { printable } from './refusals';
-import type { Nearby } from './search';
+import { searchNearby, type Nearby } from './search';
 
 const USUAL_PORT: number = v.getDefault(RemoteConfigSchema.entries.port);
 const NAME_SERVICE_MS = 300;
@@ -25,7 +25,6 @@ export const portOption = (): Option =>
   new Option('--port <n>', 'UDP port of the device').argParser(parsePort).default(USUAL_PORT);
 
 async function findRobot(name: string, port: number | undefined): Promise<Address> {
-  const { searchNearby } = await import('./search');
   const nearby = await searchNearby();
   const isMeant = (one: Nearby): boolean =>
     one.robot.localeCompare(name, undefined, { sensitivity: 'accent' }) === 0 &&

@@ -1,10 +1,10 @@
-import { findMismatch } from '../engine/connection/deviceMatch';
-import type { Engine } from '../engine/createEngine';
-import type { ListedSender } from '../engine/inputs/udp/access';
-import { quoteName } from '../formats/faults';
-import type { Cancel } from '../support/cancel';
-import { narrateSharing, narratorOf } from './narrate';
-import type { RunOptions } from './runOptions';
+import { findMismatch } from '../../engine/connection/deviceMatch';
+import type { Engine } from '../../engine/createEngine';
+import type { ListedSender } from '../../engine/inputs/udp/access';
+import { quoteName } from '../../formats/faults';
+import type { Cancel } from '../../support/cancel';
+import { narrateSharing, narratorOf } from '../narrate';
+import type { RunOptions } from '../runOptions';
 
 const STANDINGS: Record<ListedSender['standing'], (address: string) => string> = {
   allowed: (address) => `${address} may command`,

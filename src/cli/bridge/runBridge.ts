@@ -1,21 +1,18 @@
-import { Command } from 'commander';
-import { statSync } from 'node:fs';
-import { createEngine, type Engine } from '../engine/createEngine';
-import { createBlenderLink } from '../engine/inputs/blender';
-import { createNodePorts } from '../platforms/node/createNodePorts';
-import { createReadOnlyStorage } from '../platforms/node/storage';
-import type { Cancel } from '../support/cancel';
-import { listenForBlender } from './blenderLive';
+import { createEngine, type Engine } from '../../engine/createEngine';
+import { createBlenderLink } from '../../engine/inputs/blender';
+import { createNodePorts } from '../../platforms/node/createNodePorts';
+import type { Cancel } from '../../support/cancel';
+import { listenForBlender } from '../blenderLive';
 import { narrateBridge } from './narrateBridge';
-import { onShutdown } from './onShutdown';
-import { ownData, type Keeper } from './ownData';
-import { nodeOptionsOf, overridesOf, withRunOptions, type RunOptions } from './runOptions';
-import { SOUND_SCRIPT } from './soundScript';
+import { onShutdown } from '../onShutdown';
+import type { Keeper } from '../ownData';
+import { nodeOptionsOf, overridesOf, type RunOptions } from '../runOptions';
+import { SOUND_SCRIPT } from '../builtFiles';
 
 const HOUR_MS = 3_600_000;
 
 /** The engine with no screens, and so with nobody to press Connect, Reconnect or Resume. */
-function createBridge(options: RunOptions, { storage }: Keeper): Engine {
+export function createBridge(options: RunOptions, { storage }: Keeper): Engine {
   const { settings, remote, ...others } = overridesOf(options);
   return createEngine({
     ports: createNodePorts(nodeOptionsOf(options), storage, SOUND_SCRIPT),
@@ -45,17 +42,11 @@ function serverFault({ atoms, remote }: Engine): Promise<string> {
   });
 }
 
-async function runBridge(options: RunOptions, command: Command): Promise<void> {
-  const isNamed = command.getOptionValueSource('data') !== 'default';
-  if (isNamed && !statSync(options.data, { throwIfNoEntry: false })?.isDirectory()) {
-    throw new Error(`There is no data folder ${options.data}, so its limits cannot be read.`);
-  }
-  // What a paired computer edits has to be saved.
-  const keeper: Keeper = options.share
-    ? ownData(options.data)
-    : { storage: createReadOnlyStorage(options.data), shutDown: (engine) => engine.shutDown() };
-  const engine = createBridge(options, keeper);
-  if (options.share) (await import('../api/serveClient')).serveGuests(engine);
+export async function runBridge(
+  engine: Engine,
+  options: RunOptions,
+  keeper: Keeper,
+): Promise<void> {
   const closeBlender = await listenForBlender(options, createBlenderLink(engine));
   let stopNarrating: Cancel | undefined = undefined;
   function shutDown(): Promise<void> {
@@ -77,7 +68,3 @@ async function runBridge(options: RunOptions, command: Command): Promise<void> {
     `UDP port ${engine.library.remote.get().port}: ${fault}. Choose another with --port.`,
   );
 }
-
-export default withRunOptions(new Command('bridge'), 'an attached CH340')
-  .description('pass UDP commands to the board and its replies back, with no screens')
-  .action(runBridge);
