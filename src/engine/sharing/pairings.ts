@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import { codeOf, RELEASE, type Hello, type Welcome } from '../../model/sharing';
 import type { SecretFile } from '../../ports/sharing';
 import { readJson } from '../../support/check';
+import { takeTurns } from '../../support/turns';
 import type { Basics } from '../context';
 
 const MOST_GUESSES = 5;
@@ -31,16 +32,14 @@ export function createPairings({ clock, atoms }: Basics, file: SecretFile) {
   const codeAtom = atom<string | null>(null);
   let fingerprint: Uint8Array | null = null;
   let guessedAtMs: number[] = [];
-  let lastTurn: Promise<unknown> = Promise.resolve();
+  const inTurn = takeTurns();
 
   const renewCode = (): void =>
     atoms.set(codeAtom, fingerprint && codeOf(fingerprint, bytesOfUuid(uuid())));
 
   /** One at a time, each on the file as it is now, so that no change undoes another. */
   function withAll<Value>(work: (all: PairedComputer[]) => Value | Promise<Value>): Promise<Value> {
-    const turn = lastTurn.then(() => readPairings(file)).then(work);
-    lastTurn = turn.catch(() => {});
-    return turn;
+    return inTurn(() => readPairings(file).then(work));
   }
 
   async function keep(all: PairedComputer[]): Promise<void> {

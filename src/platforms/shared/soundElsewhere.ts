@@ -1,4 +1,5 @@
 import type { Sound, SoundFile, SoundListener } from '../../ports/sound';
+import { takeTurns } from '../../support/turns';
 
 /** The thread or process that does the work. */
 export interface SoundWorker {
@@ -23,7 +24,7 @@ interface SoundElsewhere {
 export function createSoundElsewhere(worker: SoundWorker): SoundElsewhere {
   const listeners = new Map<number, SoundListener>();
   let voiceCount = 0;
-  let lastLoad = Promise.resolve();
+  const inTurn = takeTurns();
 
   async function send({ id, format, pieces }: SoundFile): Promise<void> {
     if (await worker.has(id)) return;
@@ -41,7 +42,7 @@ export function createSoundElsewhere(worker: SoundWorker): SoundElsewhere {
   const sound: SoundElsewhere['sound'] = {
     async load(file) {
       if (await worker.has(file.id)) return;
-      await (lastLoad = lastLoad.catch(() => {}).then(() => send(file)));
+      await inTurn(() => send(file));
     },
     readLevels: (id) => worker.readLevels(id),
     play(id, { fromMs, speed }, listener) {

@@ -2,6 +2,7 @@ import { atom, type Atom } from 'jotai/vanilla';
 import { v4 as uuid } from 'uuid';
 import type { DocumentChange, Storage, StoredDocument } from '../../../ports/storage';
 import { attempt, DONE, messageOf, refuse, type Result } from '../../../support/result';
+import { takeTurns } from '../../../support/turns';
 import type { Atoms } from '../../context';
 import { createCodec, headKeyOf, keepUnknown } from './codec';
 
@@ -62,7 +63,7 @@ export function createSaver(storage: Storage, atoms: Atoms): Saver {
   /** Pages that a crash left without their document. */
   let leftovers: string[] = [];
   let rehearsed: Change[] | null = null;
-  let running: Promise<Result> = Promise.resolve(DONE);
+  const inTurn = takeTurns();
   let next: Promise<Result> | null = null;
 
   function open(key: string, texts: Map<string, string>): void {
@@ -131,7 +132,7 @@ export function createSaver(storage: Storage, atoms: Atoms): Saver {
     return DONE;
   }
 
-  const flush = (): Promise<Result> => (next ??= running = running.then(writeUnsaved));
+  const flush = (): Promise<Result> => (next ??= inTurn(writeUnsaved));
 
   return {
     errorAtom,
@@ -169,7 +170,7 @@ export function createSaver(storage: Storage, atoms: Atoms): Saver {
         await write(new Map(changes), checkWanted);
         edit();
       }
-      return (running = running.then(() => attempt(rehearseAndWrite())));
+      return inTurn(() => attempt(rehearseAndWrite()));
     },
   };
 }

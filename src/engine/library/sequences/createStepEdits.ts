@@ -10,6 +10,7 @@ import { copied, mirrored, reversed, stretched } from '../../../model/sequences/
 import { poseOf } from '../../../model/joints/wiring';
 import { clamp } from '../../../support/check';
 import { attempt, refuse, valueOf, type Result } from '../../../support/result';
+import { takeTurns } from '../../../support/turns';
 import type { Work } from '../../../support/work';
 import type { Context } from '../../context';
 import { NONE_MOVED, type Control } from '../../inputs/control/createControl';
@@ -47,7 +48,9 @@ interface Features {
 /** Every edit to a sequence's steps. Each gives the steps that it made or changed. */
 export function createStepEdits(context: Context, { control, sequences, poses }: Features) {
   const { clock, library, joints } = context;
-  let lastEdit: Promise<unknown> = Promise.resolve();
+  const inTurn = takeTurns();
+  const attemptInTurn = <Value>(act: () => Value | Promise<Value>): Promise<Result<Value>> =>
+    attempt(inTurn(act));
 
   const open = (id: string): Sequence => library.sequences.find(id) ?? valueOf(SEQUENCE_GONE);
   const spanOf = (ref: StepRef): Span =>
@@ -66,11 +69,8 @@ export function createStepEdits(context: Context, { control, sequences, poses }:
       const throughId = made.length > 1 ? made.idAt(made.length - 1) : null;
       return { id, stepId: made.idAt(0) ?? null, throughId };
     }
-    return inTurn(() => runInSlices(clock, work()));
+    return attemptInTurn(() => runInSlices(clock, work()));
   }
-
-  const inTurn = <Value>(act: () => Value | Promise<Value>): Promise<Result<Value>> =>
-    (lastEdit = attempt(lastEdit.then(act)));
 
   const insert = (id: string, findIndex: (steps: StepList) => number, step: Step) =>
     edit(id, function* (steps) {
@@ -173,7 +173,7 @@ export function createStepEdits(context: Context, { control, sequences, poses }:
       ),
     /** A second tap finds nothing left to do. */
     remove: (ref: StepRef) =>
-      inTurn(() => {
+      attemptInTurn(() => {
         const sequence = open(ref.id);
         const span = findSpan(sequence.steps, ref);
         if (span) sequences.edit(sequence, sequence.steps.splice(span.index, span.count));
@@ -188,6 +188,7 @@ export function createStepEdits(context: Context, { control, sequences, poses }:
       replace(ref, (range, { index }) =>
         mirrored(range, index, valueOf(poses.robotsMirror()), library.poses.all()),
       ),
-    travel: (id: string, way: 'undo' | 'redo') => inTurn(() => sequences.travel(open(id), way)),
+    travel: (id: string, way: 'undo' | 'redo') =>
+      attemptInTurn(() => sequences.travel(open(id), way)),
   };
 }

@@ -1,5 +1,6 @@
 import type { Serial, SerialDevice } from '../../../ports/serial';
 import { usbNameOf } from '../../../ports/usbIds';
+import { takeTurns } from '../../../support/turns';
 import { watchByPolling } from '../watchByPolling';
 import { connectsByItself, createPortFinder, type FoundPort } from './findPorts';
 import { openLink } from './openLink';
@@ -20,7 +21,7 @@ export function createNodeSerial(namedPath?: string | null): Serial {
   const findPorts = namedPath === null ? async () => [] : createPortFinder(namedPath);
   let plugs: Plug[] = [];
   let plugCount = 0;
-  let refreshed: Promise<void> = Promise.resolve();
+  const inTurn = takeTurns();
 
   function plugFor(port: FoundPort): Plug {
     const known = plugs.find((plug) => plug.port.path === port.path);
@@ -49,10 +50,7 @@ export function createNodeSerial(namedPath?: string | null): Serial {
 
   async function list(): Promise<SerialDevice[]> {
     // In turn, or a slow look could bring back a device that a quick one saw leave.
-    const refresh = async (): Promise<void> => {
-      plugs = (await findPorts()).map(plugFor);
-    };
-    await (refreshed = refreshed.then(refresh, refresh));
+    await inTurn(async () => (plugs = (await findPorts()).map(plugFor)));
     return plugs.filter((plug) => plug.hiddenUntilMs === null).map(describe);
   }
 
