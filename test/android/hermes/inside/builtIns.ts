@@ -1,6 +1,3 @@
-import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
-import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { uncounted } from './thread';
 
 function at(index: number) {
@@ -24,8 +21,16 @@ const allSettled = (promises) =>
     ),
   );
 
+/** On Hermes, Buffer would take minutes over the text of a long file. */
+function utf8Of(text: string) {
+  if (/[\x80-\uffff]/.test(text)) return new Uint8Array(Buffer.from(text));
+  const bytes = new Uint8Array(text.length);
+  for (let at = 0; at < text.length; at++) bytes[at] = text.charCodeAt(at);
+  return bytes;
+}
+
 class TextEncoder {
-  encode = uncounted((text) => utf8fromStringLoose(text));
+  encode = uncounted(utf8Of);
 }
 
 /** What the phone's Hermes has, and this older one lacks. */
@@ -34,8 +39,8 @@ const NEWER = new Map<object, object>([
     globalThis,
     {
       TextEncoder,
-      atob: uncounted((base64) => latin1toString(fromBase64(base64))),
-      btoa: uncounted((text) => toBase64(latin1fromString(text))),
+      atob: uncounted((base64) => String.fromCharCode.apply(null, Buffer.from(base64, 'base64'))),
+      btoa: uncounted((text) => Buffer.from(text, 'latin1').toString('base64')),
       WeakRef: function (target) {
         this.deref = () => target;
       },
