@@ -14,6 +14,8 @@ export function createListeners(): Listeners {
       return () => void listeners.delete(listener);
     },
     any: () => listeners.size > 0,
-    notify: () => [...listeners].forEach((listener) => listener()),
+    notify() {
+      if (listeners.size > 0) for (const listener of [...listeners]) listener();
+    },
   };
 }

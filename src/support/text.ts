@@ -1,6 +1,8 @@
-import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 
-export const encodeText = (text: string): Uint8Array => utf8fromStringLoose(text);
+const encoder = new TextEncoder();
+
+export const encodeText = (text: string): Uint8Array => encoder.encode(text);
 
 /** For whole messages. Bytes that are not UTF-8 become U+FFFD. */
 export const decodeText = (bytes: Uint8Array): string => utf8toStringLoose(bytes);

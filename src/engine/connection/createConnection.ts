@@ -262,11 +262,15 @@ export function createConnection({ clock, atoms, log, library }: Basics, serial:
     write(bytes: Uint8Array, onWritten: () => void): void {
       if (!link) return;
       const mine = generation;
-      const giveUp = (cause: unknown): unknown =>
-        mine === generation && fail(`Write failed: ${messageOf(cause)}`);
-      // The timeout goes last, so that the platform's alarm is not disarmed only to be armed again.
-      const written = link.write(bytes).then(() => mine === generation && onWritten(), giveUp);
-      void written.then(() => cancelTimeout());
+      function giveUp(cause: unknown): void {
+        if (mine === generation) fail(`Write failed: ${messageOf(cause)}`);
+        cancelTimeout();
+      }
+      link.write(bytes).then(() => {
+        if (mine === generation) onWritten();
+        // Last, so that the platform's alarm is not disarmed only to be armed again.
+        cancelTimeout();
+      }, giveUp);
       // If the app itself stalled, the port's answer is waiting to be heard, so it gets a turn.
       let cancelTimeout = clock.at(clock.nowMs() + WRITE_TIMEOUT_MS, () => {
         cancelTimeout = clock.at(clock.nowMs(), () => giveUp(TIMED_OUT));

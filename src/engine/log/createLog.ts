@@ -20,6 +20,9 @@ const OVERTAKEN = { ageMs: 1000, lines: 64 };
 const JOINED_MID_LINE_MS = 250;
 const TEXT: WriteKind = {};
 
+/** Such a write and its answer get rows of their own. */
+const isExchange = ({ isBinary, isRoutine }: WriteKind): boolean => !!(isBinary || isRoutine);
+
 /** Each has a limit of its own, so that neither of the last two pushes the first out. */
 type Shelf = 'usual' | 'redrawn' | 'routine';
 
@@ -114,7 +117,7 @@ export function createLog(clock: Clock, maxLines: () => number): Log {
       const { openLine } = outgoing;
       const isSpeltOut =
         bytes.length === 1 && lastWrite.length === 1 && callAtMs - lastWrite.atMs < OVERTAKEN.ageMs;
-      const startsExchange = [kind, lastWrite.kind].some((one) => one.isBinary || one.isRoutine);
+      const startsExchange = isExchange(kind) || isExchange(lastWrite.kind);
       if (startsExchange) incoming.close();
       if (startsExchange || (openLine && isOvertaken(openLine))) outgoing.close();
       else if (!isSpeltOut) outgoing.cut();

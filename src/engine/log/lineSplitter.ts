@@ -24,7 +24,9 @@ export class LineSplitter {
   openLine: LogLine | null = null;
 
   private cutAt = ROW_BYTES;
-  private next = { openingStyle: '', isContinuation: false };
+  /** What the next row starts with. */
+  private style = '';
+  private isMidLine = false;
 
   constructor(
     private readonly addLine: () => LogLine,
@@ -34,7 +36,7 @@ export class LineSplitter {
   push(bytes: Uint8Array): void {
     const raw = (this.openLine?.raw ?? '') + latin1toString(bytes);
     for (let at = 0; at < raw.length;) {
-      const line = (this.openLine ??= Object.assign(this.addLine(), this.next));
+      const line = (this.openLine ??= this.open());
       const isOneFrame = line.kind.isBinary || line.remark !== null;
       const most = raw.slice(at, at + ROW_BYTES + OVERRUN_BYTES);
       const row = isOneFrame ? most : firstRow(most, this.cutAt);
@@ -60,7 +62,8 @@ export class LineSplitter {
   /** Starts a new stream, with no colour in force. */
   restart({ isMidLine }: { isMidLine: boolean }): void {
     this.close();
-    this.next = { openingStyle: '', isContinuation: isMidLine };
+    this.style = '';
+    this.isMidLine = isMidLine;
   }
 
   /** Ends the open row, whatever it holds. */
@@ -70,6 +73,14 @@ export class LineSplitter {
     this.openLine.fill(raw, false);
     this.openLine = null;
     this.cutAt = ROW_BYTES;
-    this.next = { openingStyle: styleAfter(openingStyle, raw), isContinuation: !isEnded };
+    this.style = styleAfter(openingStyle, raw);
+    this.isMidLine = !isEnded;
+  }
+
+  private open(): LogLine {
+    const line = this.addLine();
+    line.openingStyle = this.style;
+    line.isContinuation = this.isMidLine;
+    return line;
   }
 }

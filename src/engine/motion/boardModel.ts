@@ -1,8 +1,14 @@
 import { boardTimeMs } from '../../model/boards/board';
 import type { Move } from '../../model/commands/command';
-import { pulsesByChannel, PULSE_RANGE_US, type Pulses, type Target } from '../../model/poses/pose';
+import {
+  pulsesByChannel,
+  PULSE_RANGE_US,
+  targetOn,
+  type Pulses,
+  type Target,
+} from '../../model/poses/pose';
 import { cappedTimeMs, exactly } from '../../model/joints/travel';
-import type { Wiring } from '../../model/joints/wiring';
+import { neutralOf, type Wiring } from '../../model/joints/wiring';
 import { clamp } from '../../support/check';
 import type { StopOrder } from '../drivers/driver';
 import type { Input } from './inputs';
@@ -36,7 +42,7 @@ export function createBoardModel(wiring: () => Wiring) {
   /** Wheels that may be turning, whatever they were last told. */
   const unsureWheels = new Set<number>();
 
-  /** A joint with neither may be anywhere, and a hand may move it. */
+  /** A held joint is commanded, and sure. One with neither may be anywhere, and a hand may move it. */
   const grips = new Map<number, 'held' | 'relaxed'>();
 
   const restOf = (channel: number): Target => ({
@@ -82,8 +88,9 @@ export function createBoardModel(wiring: () => Wiring) {
       readyAtMs = startMs + boardTimeMs(wiring().profile, move.timeMs) + (move.pauseMs ?? 0);
       movesEndMs = Math.max(movesEndMs, startMs + (move.timeMs ?? FULL_SPEED_MS));
       positions.begin(move, startMs);
-      for (const { channel, ownTimeMs = 0 } of move.targets) {
-        movesEndMs = Math.max(movesEndMs, startMs + ownTimeMs);
+      for (const { channel, ownTimeMs } of move.targets) {
+        if (ownTimeMs) movesEndMs = Math.max(movesEndMs, startMs + ownTimeMs);
+        if (grips.get(channel) === 'held') continue;
         commanded.add(channel);
         grips.set(channel, 'held');
         unsureWheels.delete(channel);
@@ -92,7 +99,7 @@ export function createBoardModel(wiring: () => Wiring) {
 
     noteRelaxed(channels: readonly number[], atMs: number): void {
       for (const channel of channels) {
-        const neutral = wiring().neutrals.find((wheel) => wheel.channel === channel);
+        const neutral = neutralOf(wiring(), channel);
         const here = neutral ? exactly(neutral.pulseUs) : positions.at(channel, atMs);
         if (here) positions.place(channel, here, atMs);
         unsureWheels.delete(channel);
@@ -129,10 +136,7 @@ export function createBoardModel(wiring: () => Wiring) {
       const suspects = unaccounted || used.length === 0 ? channels : used;
       positions.freeze(atMs, wiring().profile.unit.range);
       const unknown = moving
-        .filter(
-          (one) =>
-            !positions.isKnown(one) && !wiring().neutrals.some(({ channel }) => channel === one),
-        )
+        .filter((one) => !positions.isKnown(one) && !neutralOf(wiring(), one))
         .map(restOf);
       const capMs = cappedTimeMs(wiring(), unknown, (channel) => positions.at(channel, atMs));
       const order: StopOrder = {
@@ -150,14 +154,15 @@ export function createBoardModel(wiring: () => Wiring) {
       movesEndMs = readyAtMs = -Infinity;
       if (endsProgram) programOwner = undefined;
       if (endsProgram && channels.length === wiring().channels.size) unaccounted = false;
-      const isWheel = (channel: number) => order.neutrals.some((one) => one.channel === channel);
-      const frozen = moving.filter((channel) => isHalted(channel) && !isWheel(channel)).map(restOf);
+      const frozen = moving
+        .filter((one) => isHalted(one) && !targetOn(order.neutrals, one))
+        .map(restOf);
       return { order, frozen, interrupted };
     },
 
     /** What one kind of board was told says nothing of another's servos. */
     noteOtherBoard(): void {
-      for (const state of [travels, commanded, unsureWheels]) state.clear();
+      for (const state of [travels, commanded, unsureWheels, grips]) state.clear();
     },
 
     /** `cutAtMs` is when, if it was in mid-write. */
@@ -171,6 +176,7 @@ export function createBoardModel(wiring: () => Wiring) {
       if (cutAtMs !== null) positions.undoAfter(cutAtMs);
       positions.forget();
       commanded.clear();
+      grips.clear();
     },
   };
 }

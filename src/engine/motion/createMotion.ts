@@ -1,7 +1,7 @@
 import { atom } from 'jotai/vanilla';
 import mitt, { type Emitter } from 'mitt';
 import type { GroupRun, Move } from '../../model/commands/command';
-import type { Target } from '../../model/poses/pose';
+import { targetOn, type Target } from '../../model/poses/pose';
 import type { Locate } from '../../model/joints/travel';
 import { resolveTargets, type Wiring } from '../../model/joints/wiring';
 import type { Cancel } from '../../support/cancel';
@@ -48,8 +48,6 @@ type MotionEvents = {
   answered: void;
   /** A board that was too silent to be sent anything has answered. */
   woke: void;
-  /** All that waited has crossed the wire. */
-  idle: void;
   /** Stop, a lost device or a new rig: whatever was waiting is gone. */
   halted: void;
   /** These joints were brought to rest short of their targets. */
@@ -95,7 +93,6 @@ export function createMotion(basics: Basics, connection: Connection) {
   let isBusy = false;
   let diversion: ((move: Move, input: Input) => readonly Target[]) | null = null;
   let reserved: { input: Input; refusal: Refusal } | null = null;
-  // A plain copy, since reading an atom costs more than all else on the way to the wire.
   let currentWiring = joints.wiring();
   const wiring = (): Wiring => currentWiring;
 
@@ -104,7 +101,7 @@ export function createMotion(basics: Basics, connection: Connection) {
   const board = createBoardModel(wiring);
   const longMoves = createLongMoves(wiring, board.positions);
   const wire = createWire({ ...basics, events, wiring }, connection);
-  const freeAtMs = (): number => Math.max(clock.nowMs(), wire.freeAtMs(), board.readyAtMs());
+  const freeAtMs = (): number => Math.max(wire.freeAtMs(), board.readyAtMs());
   const lagMs = (): number => Math.max(0, freeAtMs() - clock.nowMs()) + queue.backlogMs();
   const poller = createPoller({ clock, events, wiring, wire }, connection);
   const line = { ...basics, events, wiring, board, wire, poller };
@@ -118,7 +115,7 @@ export function createMotion(basics: Basics, connection: Connection) {
     const isBusyNow =
       isBacklogged ||
       reserved !== null ||
-      Math.min(longMoves.dueMs(), ramps.dueMs()) < Infinity ||
+      sender.hasPartsLeft() ||
       (connection.isConnected() && board.turningWheels().length > 0);
     if (isBusyNow !== isBusy) atoms.set(busyAtom, (isBusy = isBusyNow));
   });
@@ -181,6 +178,8 @@ export function createMotion(basics: Basics, connection: Connection) {
 
   return {
     events,
+    /** The one in force. It is quicker to ask for than the joints' own. */
+    wiring,
     board,
     owners,
     poller,
@@ -197,8 +196,8 @@ export function createMotion(basics: Basics, connection: Connection) {
     /** Gives the neutral to the wheels that the input owns. Returns those that were turning. */
     releaseWheels,
     /** A move of this channel is in the queue. */
-    isWaiting: (wanted: number): boolean =>
-      queue.entries().some(({ targets }) => targets.some(({ channel }) => channel === wanted)),
+    isWaiting: (channel: number): boolean =>
+      queue.entries().some(({ targets }) => targetOn(targets, channel)),
 
     move({ targets: named, timeMs, pauseMs }: Move, options: MoveOptions = {}): Result {
       const { input = SCREENS } = options;
@@ -246,7 +245,7 @@ export function createMotion(basics: Basics, connection: Connection) {
     /** The servos as a move that is queued now will find them or, with `atRest`, once all has ended. */
     forecast({ atRest }: { atRest: boolean }): Locate {
       const positions = board.copyPositions();
-      let atMs = freeAtMs();
+      let atMs = Math.max(clock.nowMs(), freeAtMs());
       for (const entry of queue.entries()) {
         positions.begin(entry, atMs);
         atMs += Math.max(entry.wireMs, entry.boardMs);

@@ -33,9 +33,8 @@ export function createIntake(parts: MotionParts, onReplaced: (count: number) => 
   }
 
   function isThinned(entry: Entry, stream: Stream): boolean {
-    const watch = watches.get(stream) ?? watchStream(parts, stream, onReplaced);
-    watches.set(stream, watch);
-    return watch(entry);
+    if (!watches.has(stream)) watches.set(stream, watchStream(parts, stream, onReplaced));
+    return watches.get(stream)!(entry);
   }
 
   return {
@@ -47,7 +46,9 @@ export function createIntake(parts: MotionParts, onReplaced: (count: number) => 
       const entry = entryOf('move', input, wire.driver().move(move, ending), move);
       const stream = input.stream && isThinned(entry, input.stream) ? input.stream : null;
       if (isFull()) return QUEUE_FULL;
-      if (!stream) queue.push(Object.assign(entry, { ending, mayShare }));
+      entry.ending = ending;
+      entry.mayShare = mayShare;
+      if (!stream) queue.push(entry);
       else if (queue.pushNewest(entry, stream)) onReplaced(1);
       return DONE;
     },

@@ -28,6 +28,7 @@ export function createLongMoves(wiring: () => Wiring, positions: Positions) {
     drop,
     /** When the next part is due. Infinity when none is left. */
     dueMs: (): number => Math.min(...rests.map(dueMs)),
+    hasPartsLeft: (): boolean => rests.length > 0,
     targets: (): Target[] => rests.flatMap(({ targets }) => targets),
 
     /** The part to write now: the entry itself, if it needs no change. The rest is kept for later. */

@@ -1,4 +1,5 @@
 import { exactly } from '../../model/joints/travel';
+import { neutralOf } from '../../model/joints/wiring';
 import { clamp } from '../../support/check';
 import type { MotionParts } from './createMotion';
 import type { Intake } from './intake';
@@ -21,8 +22,6 @@ export function followMeasurements(parts: MotionParts, intake: Intake): void {
 
   const place = (channel: number, pulseUs: number): void =>
     board.positions.place(channel, exactly(pulseUs), clock.nowMs());
-  const isWheel = (channel: number): boolean =>
-    wiring().neutrals.some((one) => one.channel === channel);
 
   function notePosition(channel: number, pulseUs: number): void {
     const atMs = clock.nowMs();
@@ -61,13 +60,15 @@ export function followMeasurements(parts: MotionParts, intake: Intake): void {
     // An answer may be older than the move that has just switched the torque on.
     const isSettled = !board.positions.isMoving(channel, clock.nowMs() - STILL_AFTER_MS);
     if (isRelaxed && (isSettled || !board.grips.has(channel))) board.grips.set(channel, 'relaxed');
-    if (pulseUs !== undefined && !isWheel(channel)) notePosition(channel, pulseUs);
+    if (pulseUs !== undefined && !neutralOf(wiring(), channel)) notePosition(channel, pulseUs);
   });
   events.on('silent', (channel) => void (poller.isLost(channel) && board.grips.delete(channel)));
   events.on('accepted', ({ targets }) => {
-    for (const { channel } of wiring().profile.moves === 'untimed' ? targets : []) {
+    if (wiring().profile.moves !== 'untimed') return;
+    const nowMs = clock.nowMs();
+    for (const { channel } of targets) {
       runaways.delete(channel);
-      activeAtMs.set(channel, clock.nowMs());
+      activeAtMs.set(channel, nowMs);
     }
   });
   events.on('halted', () => {
@@ -77,7 +78,8 @@ export function followMeasurements(parts: MotionParts, intake: Intake): void {
       wiring().profile.hasFeedback &&
       (activeAtMs.get(channel) ?? -Infinity) < nowMs - STILL_AFTER_MS;
     for (const [channel, grip] of board.grips) {
-      if (grip === 'held' && !isWheel(channel) && !isStill(channel)) runaways.add(channel);
+      if (grip === 'held' && !neutralOf(wiring(), channel) && !isStill(channel))
+        runaways.add(channel);
     }
     void poller.measure([...runaways]).then(() => holdRunaways(nowMs));
   });

@@ -1,4 +1,4 @@
-import type { Wiring } from '../../model/joints/wiring';
+import { leaderOf, type Wiring } from '../../model/joints/wiring';
 import type { Stream } from './inputs';
 import type { Positions } from './positions';
 import type { Entry } from './queue';
@@ -57,9 +57,7 @@ export function leaveOutSettled(
   positions: Positions,
   startMs: number,
 ): Entry {
-  // A mirror stays in its leader's move.
-  const leaderOf = (channel: number): number =>
-    wiring.channels.get(channel)?.leader?.channel ?? channel;
+  // By leader, since a mirror stays in its leader's move.
   const kept = new Set<number | null>();
   let stalest: number | null = null;
   let stalestMs = startMs - RESEND_MS;
@@ -69,9 +67,13 @@ export function leaveOutSettled(
       travel?.to.pulseUs === pulseUs &&
       travel.endMs <= startMs + (entry.timeMs ?? 0) &&
       positions.isKnown(channel);
-    if (!isSettled) kept.add(leaderOf(channel));
-    else if (travel.startMs < stalestMs) [stalest, stalestMs] = [leaderOf(channel), travel.startMs];
+    if (!isSettled) kept.add(leaderOf(wiring, channel));
+    else if (travel.startMs < stalestMs)
+      [stalest, stalestMs] = [leaderOf(wiring, channel), travel.startMs];
   }
   kept.add(stalest);
-  return { ...entry, targets: entry.targets.filter(({ channel }) => kept.has(leaderOf(channel))) };
+  return {
+    ...entry,
+    targets: entry.targets.filter(({ channel }) => kept.has(leaderOf(wiring, channel))),
+  };
 }

@@ -230,7 +230,6 @@ export function createPoller(
 
     /** For a move that must know where these are. Returns until when it waits, if it has to. */
     locate(channels: number[], sinceMs: number): number | undefined {
-      if (!wire.driver().askPositions) return undefined;
       const isStale = ({ measuredAtMs }: PolledServo): boolean => measuredAtMs < sinceMs;
       const unready = (): PolledServo[] =>
         channels

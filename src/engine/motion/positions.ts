@@ -18,9 +18,12 @@ export type Positions = ReturnType<typeof createPositions>;
 
 function positionAt({ from, to, startMs, endMs }: Travel, atMs: number): Position {
   if (atMs >= endMs) return to;
-  const done = Math.max(0, (atMs - startMs) / (endMs - startMs));
+  if (atMs <= startMs) return from;
+  const done = (atMs - startMs) / (endMs - startMs);
+  const pulseUs = from.pulseUs + (to.pulseUs - from.pulseUs) * done;
+  if (from.min === from.max && to.min === to.max) return exactly(pulseUs);
   return {
-    pulseUs: from.pulseUs + (to.pulseUs - from.pulseUs) * done,
+    pulseUs,
     min: from.min + (to.min - from.min) * done,
     max: from.max + (to.max - from.max) * done,
   };
@@ -55,12 +58,13 @@ export function createPositions(
       ),
 
     begin({ targets, timeMs }: Move, startMs: number): void {
-      for (const { channel, pulseUs, ownTimeMs = 0 } of targets) {
-        const endMs = startMs + Math.max(timeMs ?? 0, ownTimeMs);
+      const moveEndMs = startMs + (timeMs ?? 0);
+      for (const { channel, pulseUs, ownTimeMs } of targets) {
+        const endMs = ownTimeMs ? Math.max(moveEndMs, startMs + ownTimeMs) : moveEndMs;
+        const last = travels.get(channel);
         // A board makes its first move at full speed, unless it kept its power while we were away.
-        const from = at(channel, startMs) ?? anywhere(channel, pulseUs);
-        const formerTo = travels.get(channel)?.to;
-        travels.set(channel, { from, to: exactly(pulseUs), startMs, endMs, formerTo });
+        const from = last ? positionAt(last, startMs) : anywhere(channel, pulseUs);
+        travels.set(channel, { from, to: exactly(pulseUs), startMs, endMs, formerTo: last?.to });
       }
     },
 

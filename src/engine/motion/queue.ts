@@ -1,5 +1,5 @@
 import type { Move, Query } from '../../model/commands/command';
-import type { Target } from '../../model/poses/pose';
+import { targetOn, type Target } from '../../model/poses/pose';
 import type { Frames } from '../drivers/driver';
 import type { Input, Stream } from './inputs';
 
@@ -31,13 +31,10 @@ export interface Candidate {
 
 export type Queue = ReturnType<typeof createQueue>;
 
-const names = ({ targets }: Pick<Move, 'targets'>, channel: number): boolean =>
-  targets.some((target) => target.channel === channel);
-
 /** The same entries, with these joints taken out of every move. */
 export const without = (entries: readonly Entry[], targets: readonly Target[]): Entry[] =>
   entries.flatMap((entry) => {
-    const left = entry.targets.filter(({ channel }) => !names({ targets }, channel));
+    const left = entry.targets.filter(({ channel }) => !targetOn(targets, channel));
     if (entry.kind !== 'move' || left.length === entry.targets.length) return entry;
     return left.length > 0 ? { ...entry, targets: left, frames: null } : [];
   });
@@ -56,7 +53,7 @@ export function createQueue() {
     for (let index = 0; index < entries.length; index++) {
       const entry = entries[index] as Entry;
       if (entry.newestOf !== newest.newestOf) {
-        isBlocked ||= entry.kind !== 'move' || names(entry, channel);
+        isBlocked ||= entry.kind !== 'move' || !!targetOn(entry.targets, channel);
       } else if (entry.targets[0]?.channel === channel) {
         own.push(index);
         isBlocked = false;
@@ -148,13 +145,10 @@ export function createQueue() {
 
     /** The first of these targets to be waiting. Taking them drops older ones on their channels. */
     peekAhead(wanted: readonly Target[]): Candidate | undefined {
-      const isWanted = (target: Target): boolean =>
-        wanted.some(
-          ({ channel, pulseUs }) => channel === target.channel && pulseUs === target.pulseUs,
-        );
-      const found =
-        wanted.length > 0 &&
-        entries.find(({ kind, targets }) => kind === 'move' && targets.some(isWanted));
+      if (wanted.length === 0) return undefined;
+      const isWanted = ({ channel, pulseUs }: Target): boolean =>
+        targetOn(wanted, channel)?.pulseUs === pulseUs;
+      const found = entries.find(({ kind, targets }) => kind === 'move' && targets.some(isWanted));
       if (!found) return undefined;
       const targets = found.targets.filter(isWanted);
       return {

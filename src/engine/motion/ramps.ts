@@ -95,6 +95,7 @@ export function createRamps(
 
   return {
     dueMs,
+    hasPartsLeft: (): boolean => framedAtMs.size > 0,
     halt,
     haltAll,
 

@@ -1,4 +1,5 @@
 import { atom } from 'jotai/vanilla';
+import { neutralOf } from '../../model/joints/wiring';
 import type { Target } from '../../model/poses/pose';
 import { needsDtr } from '../../ports/usbIds';
 import type { Cancel } from '../../support/cancel';
@@ -58,8 +59,7 @@ export function createReadiness(
 
   /** A move starts from where its servo really is. A wheel's neutral waits for nothing. */
   const needsLocating = ({ channel, pulseUs }: Target): boolean =>
-    board.grips.get(channel) !== 'held' &&
-    !wiring().neutrals.some((one) => one.channel === channel && one.pulseUs === pulseUs);
+    board.grips.get(channel) !== 'held' && neutralOf(wiring(), channel)?.pulseUs !== pulseUs;
 
   events.on('reply', ({ fault, reading }) => {
     const wasRefusing = contact === 'silent' && wire.driver().startUp !== undefined;
@@ -96,7 +96,7 @@ export function createReadiness(
     findFault(targets: readonly Target[]): string | null {
       const driver = wire.driver();
       if (contact === 'silent' && driver.startUp?.()) return driver.silence?.advice ?? null;
-      const [first] = targets;
+      const first = targets[0];
       if (first && targets.every(({ channel }) => poller.isLost(channel))) {
         return `servo ${first.channel} has stopped answering`;
       }
@@ -105,8 +105,10 @@ export function createReadiness(
 
     /** Writes what must go before a command. Returns until when that waits, if it has to. */
     holdUp(targets: readonly Target[]): number | undefined {
-      const greeting = wire.driver().startUp?.();
+      const driver = wire.driver();
+      const greeting = driver.startUp?.();
       if (greeting) return contact === 'silent' ? undefined : greet(greeting);
+      if (!driver.askPositions) return undefined;
       const loose = targets.filter(needsLocating).map(({ channel }) => channel);
       locatingSinceMs ??= clock.nowMs();
       const untilMs =

@@ -1,5 +1,6 @@
 import type { Target } from '../../model/poses/pose';
 import { isExact, partWay } from '../../model/joints/travel';
+import { leaderOf, neutralOf } from '../../model/joints/wiring';
 import { SCREENS, type Input } from './inputs';
 import type { Intake } from './intake';
 import type { Sender } from './sender';
@@ -14,11 +15,9 @@ export function createRelease(parts: MotionParts, intake: Intake, sender: Sender
   const { clock, wiring, owners, board, queue, longMoves, wire } = parts;
   const { positions } = board;
 
-  /** A mirror goes with its leader. A joint that nobody commanded obeys programs and raw text. */
+  /** A joint that nobody commanded obeys programs and raw text. */
   const ownerOf = (channel: number): Input =>
-    owners.of(wiring().channels.get(channel)?.leader?.channel ?? channel) ??
-    board.programOwner() ??
-    SCREENS;
+    owners.of(leaderOf(wiring(), channel)) ?? board.programOwner() ?? SCREENS;
   const ownedBy = (isGone: IsGone, targets: readonly Target[]): Target[] =>
     targets.filter(({ channel }) => isGone(ownerOf(channel)));
 
@@ -52,10 +51,8 @@ export function createRelease(parts: MotionParts, intake: Intake, sender: Sender
       const neutrals = dropWheelTargets(isGone);
       const endsProgram = isGone(board.programOwner());
       const all = [...wiring().channels.keys()];
-      const isWheel = (channel: number): boolean =>
-        wiring().neutrals.some((one) => one.channel === channel);
       const moving = all.filter(
-        (channel) => positions.isMoving(channel, nowMs) && !isWheel(channel),
+        (channel) => positions.isMoving(channel, nowMs) && !neutralOf(wiring(), channel),
       );
       const theirs = moving.filter((channel) => isGone(ownerOf(channel)));
       // The stop command would make the others stumble. A move to where a joint is halts it alone.

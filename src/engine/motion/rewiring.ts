@@ -1,6 +1,6 @@
 import type { Joint } from '../../model/joints/joint';
 import type { Target } from '../../model/poses/pose';
-import { servosOf, type Wiring } from '../../model/joints/wiring';
+import { neutralOf, servosOf, type Wiring } from '../../model/joints/wiring';
 import { isWithin } from '../../support/check';
 import type { MotionParts } from './createMotion';
 import type { Input } from './inputs';
@@ -46,13 +46,13 @@ export function rewire(
   const isDisowned = ({ channel }: Target): boolean =>
     next.profile.firmware !== old.profile.firmware ||
     turned.includes(channel) ||
-    !next.neutrals.some((wheel) => wheel.channel === channel);
+    !neutralOf(next, channel);
   const headsAstray = [...board.positions.travels].some(([channel, { to, endMs }]) => {
     const rangeUs = next.channels.get(channel)?.rangeUs;
     const isAllowed = rangeUs !== undefined && isWithin(to.pulseUs, rangeUs);
     return clock.nowMs() < endMs && (!isAllowed || replaced.includes(channel));
   });
-  const losesRamps = next.profile !== old.profile && ramps.dueMs() < Infinity;
+  const losesRamps = next.profile !== old.profile && ramps.hasPartsLeft();
   // In the old board's own words, and with the old neutrals.
   if (
     headsAstray ||

@@ -23,7 +23,11 @@ export function createSender(parts: MotionParts, onPumped: () => void) {
   let halts: Frames[] = [];
   let latest: 'command' | 'halt' | 'stop' = 'command';
   let wake: { atMs: number; cancel: Cancel } | null = null;
+  /** Those that wait for all to be written. */
+  const onDrained: (() => void)[] = [];
 
+  /** A move that is written in parts has more to come. */
+  const hasPartsLeft = (): boolean => longMoves.hasPartsLeft() || ramps.hasPartsLeft();
   const isHalting = (): boolean => latest !== 'command' && (wire.isBusy() || halts.length > 0);
 
   function wakeAt(atMs: number): void {
@@ -137,13 +141,20 @@ export function createSender(parts: MotionParts, onPumped: () => void) {
     cappedTimeMs(wiring(), next.targets, (one) => board.positions.at(one, nowMs)) <=
       (next.timeMs ?? 0);
 
+  /** Whether anything will need doing once the wire is free. If not, the processor can sleep on. */
+  function wantsWire(): boolean {
+    const { startUp, askPositions } = wire.driver();
+    const waitingCount = queue.entries().length + onDrained.length;
+    return waitingCount > 0 || hasPartsLeft() || !!startUp || !!askPositions;
+  }
+
   function writeNext(): void {
     if (wire.isWriting()) return;
-    if (clock.nowMs() < poller.busFreeAtMs()) return wakeAt(poller.busFreeAtMs());
+    const nowMs = clock.nowMs();
+    if (nowMs < poller.busFreeAtMs()) return wakeAt(poller.busFreeAtMs());
     // The port holds one frame at most, so a halt can go straight in behind it.
     if (halts.length > 0) return wire.send(halts.shift() as Frames);
-    const nowMs = clock.nowMs();
-    if (nowMs < wire.freeAtMs()) return wakeAt(wire.freeAtMs());
+    if (nowMs < wire.freeAtMs()) return wakeAt(wantsWire() ? wire.freeAtMs() : Infinity);
 
     const inTurn = longMoves.peek(nowMs) ?? queue.peek();
     const neutral = queue.peekAhead(board.turningWheels());
@@ -190,7 +201,9 @@ export function createSender(parts: MotionParts, onPumped: () => void) {
   function pump(): void {
     writeNext();
     onPumped();
-    if (!wire.isBusy() && queue.entries().length + halts.length === 0) events.emit('idle');
+    if (onDrained.length === 0 || wire.isBusy() || queue.entries().length + halts.length > 0)
+      return;
+    for (const resolve of onDrained.splice(0)) resolve();
   }
 
   function dropWaiting(): void {
@@ -211,6 +224,7 @@ export function createSender(parts: MotionParts, onPumped: () => void) {
     pump,
     halt,
     isHalting,
+    hasPartsLeft,
     dropWaiting,
     /** Forgets all that waits, and halts everything. */
     stop(): void {
@@ -231,10 +245,7 @@ export function createSender(parts: MotionParts, onPumped: () => void) {
     /** Resolves when all is written, or the device is gone. */
     drained: (): Promise<void> =>
       new Promise((resolve) => {
-        events.on('idle', function finish() {
-          events.off('idle', finish);
-          resolve();
-        });
+        onDrained.push(resolve);
         pump();
       }),
   };

@@ -81,10 +81,12 @@ export function createWire(
     const frame = unsent.shift();
     writing = frame !== undefined;
     if (!frame) return events.emit('progressed');
-    inFlight = kind.isRaw ? [] : [...(clock.nowMs() < crossedAtMs ? inFlight : []), frame];
+    const nowMs = clock.nowMs();
+    if (kind.isRaw || nowMs >= crossedAtMs) inFlight = [];
+    if (!kind.isRaw) inFlight.push(frame);
     const wireMs = frame.length * byteMs;
     const gapMs = unsent.length > 0 ? driver().frameGapMs : 0;
-    crossedAtMs = Math.max(crossedAtMs, clock.nowMs()) + wireMs + gapMs;
+    crossedAtMs = Math.max(crossedAtMs, nowMs) + wireMs + gapMs;
     busyTotalMs += wireMs;
     writePieces(frame, wireMs > WHOLE_FRAME_MS ? pieceLength() : frame.length);
     const remark = frame === lastRecovery ? RECOVERY_REMARK : undefined;

@@ -289,12 +289,18 @@ export const boardTimeMs = ({ moves }: BoardProfile, timeMs: number | null): num
 export const leastGlideMs = ({ timeRangeMs, shortestGlideMs = 0 }: BoardProfile): number =>
   Math.max(timeRangeMs.min, shortestGlideMs);
 
-export const toPulseUs = (value: number, { min, max }: Range): number =>
-  PULSE_RANGE_US.min + roundUs(((value - min) * PULSE_SPAN_US) / (max - min));
+export function toPulseUs(value: number, values: Range): number {
+  if (values === PULSE_RANGE_US && value % 1 === 0) return value;
+  const { min, max } = values;
+  return PULSE_RANGE_US.min + roundUs(((value - min) * PULSE_SPAN_US) / (max - min));
+}
 
 /** To the nearest of the board's own steps. */
-export const toBoardValue = (pulseUs: number, { min, max }: Range): number =>
-  min + Math.round(((pulseUs - PULSE_RANGE_US.min) * (max - min)) / PULSE_SPAN_US);
+export function toBoardValue(pulseUs: number, values: Range): number {
+  if (values === PULSE_RANGE_US) return Math.round(pulseUs);
+  const { min, max } = values;
+  return min + Math.round(((pulseUs - PULSE_RANGE_US.min) * (max - min)) / PULSE_SPAN_US);
+}
 
 /** Positions that are on the same step are equal after this. */
 export const nearestStepUs = (pulseUs: number, values: Range): number =>

@@ -95,9 +95,9 @@ function readGroupRun(line: string, grammar: Grammar): Result<Command> | null {
 }
 
 function readCommand(line: string, grammar: Grammar): Result<Command> {
-  if (STOP.test(line)) return ok({ kind: 'stop' });
   const common = readMove(line, grammar) ?? readGroupRun(line, grammar);
   if (common?.ok) return common;
+  if (STOP.test(line)) return ok({ kind: 'stop' });
   return (
     readDialect(line, grammar) ??
     common ??

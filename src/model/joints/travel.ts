@@ -1,7 +1,7 @@
 import type { Range } from '../../support/check';
 import { nearestStepUs } from '../boards/board';
 import type { Move } from '../commands/command';
-import type { Target } from '../poses/pose';
+import { targetOn, type Target } from '../poses/pose';
 import { isContinuous, reflect, type Wiring } from './wiring';
 
 /** Where a servo probably is, and the range in which it may be. */
@@ -54,7 +54,7 @@ export function partWay(
   function partWayUs({ channel, pulseUs }: Target): number {
     // A mirror is reflected, not rounded apart from its leader.
     const { joint, leader } = wiring.channels.get(channel) ?? {};
-    const led = leader && targets.find((other) => other.channel === leader.channel);
+    const led = leader && targetOn(targets, leader.channel);
     if (joint && leader && led) return onStep(reflect(partWayUs(led), leader, joint));
     const fromUs = startUs(channel) ?? pulseUs;
     return onStep(fromUs + (pulseUs - fromUs) * share);

@@ -1,7 +1,7 @@
 import { anglesOver, spanDegreesOf, type AngleScale } from './angle';
 import { channelsOf, nearestStepUs, type BoardProfile } from '../boards/board';
 import { fromWireUs, placingOf, toWireUs, type Joint, type Placing } from './joint';
-import { PULSE_RANGE_US, type Pose, type Pulses, type Target } from '../poses/pose';
+import { PULSE_RANGE_US, targetOn, type Pose, type Pulses, type Target } from '../poses/pose';
 import type { GroupRunMode } from '../preferences';
 import { mapRange, ownScaleOf, scaleOf, wireScaleOf, type Scale, type ShownUnit } from './scale';
 import { clamp, isWithin, outside, type Range } from '../../support/check';
@@ -182,52 +182,69 @@ export const AS_SHOWN = { asShown: true };
 export const resolvePose = (wiring: Wiring, pose: Pose): Result<Target[]> =>
   resolveTargets(wiring, targetsOf(pose, wiring), AS_SHOWN);
 
+interface Resolving {
+  pastLimits?: boolean;
+  asShown?: boolean;
+}
+
+function describeOutside(wiring: Wiring, joint: Joint, pulseUs: number, how: Resolving): string {
+  const scale = how.asShown ? scaleAt(wiring, joint.channel) : wiring.scale;
+  const rangeUs = how.pastLimits ? wiring.profile.reachUs : limitsOf(joint);
+  return `channel ${joint.channel} ${scale.outside(pulseUs, rangeUs)}`;
+}
+
 /** Puts targets on the board's steps, checks the limits, and adds each mirror after its leader. */
 export function resolveTargets(
   wiring: Wiring,
   targets: readonly Target[],
-  { pastLimits, asShown }: { pastLimits?: boolean; asShown?: boolean } = {},
+  how: Resolving = {},
 ): Result<Target[]> {
+  const { channels, profile } = wiring;
+  const values = profile.unit.range;
   const resolved: Target[] = [];
-  const onStep = (pulseUs: number): number => nearestStepUs(pulseUs, wiring.profile.unit.range);
-  const named = (wanted: number): Target | undefined =>
-    targets.find(({ channel }) => channel === wanted);
-  const describeOutside = (channel: number, pulseUs: number, rangeUs: Range): string =>
-    `channel ${channel} ${(asShown ? scaleAt(wiring, channel) : wiring.scale).outside(pulseUs, rangeUs)}`;
+  const isAllowed = ({ minUs, maxUs }: Joint, pulseUs: number): boolean =>
+    how.pastLimits ? isWithin(pulseUs, profile.reachUs) : pulseUs >= minUs && pulseUs <= maxUs;
+  const mirroredUs = ({ pulseUs }: Target, leader: Joint, follower: Joint): number =>
+    nearestStepUs(reflect(nearestStepUs(pulseUs, values), leader, follower), values);
 
   for (const target of targets) {
     const { channel } = target;
-    const pulseUs = onStep(target.pulseUs);
-    const found = wiring.channels.get(channel);
-    if (!found) return refuse(outside('channel', channel, wiring.profile.channels));
-    const { joint, leader, followers } = found;
+    const pulseUs = nearestStepUs(target.pulseUs, values);
+    const wired = channels.get(channel);
+    if (!wired) return refuse(outside('channel', channel, profile.channels));
+    const { joint, leader, followers } = wired;
     if (leader) {
-      const led = named(leader.channel);
-      if (led && onStep(reflect(onStep(led.pulseUs), leader, joint)) === pulseUs) continue;
+      const led = targetOn(targets, leader.channel);
+      if (led && mirroredUs(led, leader, joint) === pulseUs) continue;
       return refuse(`channel ${channel} mirrors channel ${leader.channel}: move that one instead`);
     }
-    const rangeUs = pastLimits ? wiring.profile.reachUs : limitsOf(joint);
-    if (!isWithin(pulseUs, rangeUs)) {
-      return refuse(describeOutside(channel, pulseUs, rangeUs));
-    }
+    if (!isAllowed(joint, pulseUs)) return refuse(describeOutside(wiring, joint, pulseUs, how));
     resolved.push(pulseUs === target.pulseUs ? target : { ...target, pulseUs });
+    if (followers.length === 0) continue;
     for (const follower of followers) {
-      const mirroredUs = onStep(reflect(pulseUs, joint, follower));
-      const followerRangeUs = pastLimits ? wiring.profile.reachUs : limitsOf(follower);
-      if (!isWithin(mirroredUs, followerRangeUs)) {
-        const fault = describeOutside(follower.channel, mirroredUs, followerRangeUs);
+      const followerUs = mirroredUs(target, joint, follower);
+      if (!isAllowed(follower, followerUs)) {
+        const fault = describeOutside(wiring, follower, followerUs, how);
         return refuse(`${fault} (it mirrors channel ${channel})`);
       }
-      resolved.push({ ...target, channel: follower.channel, pulseUs: mirroredUs });
+      resolved.push({ ...target, channel: follower.channel, pulseUs: followerUs });
     }
   }
-  const locked = wiring.locked.find((one) => resolved.some(({ channel }) => channel === one));
+  const locked = wiring.locked.find((channel) => targetOn(resolved, channel));
   return locked === undefined ? ok(resolved) : refuseLocked(locked);
 }
 
+/** A mirror goes with its leader. Any other channel leads itself. */
+export const leaderOf = ({ channels }: Wiring, channel: number): number =>
+  channels.get(channel)?.leader?.channel ?? channel;
+
+/** What brings it to rest, if it is a wheel that can be driven. */
+export const neutralOf = ({ neutrals }: Wiring, channel: number): Target | undefined =>
+  targetOn(neutrals, channel);
+
 /** All the channels that move with this one. */
-export function servosOf({ channels }: Wiring, channel: number): number[] {
-  const wired = channels.get(channels.get(channel)?.leader?.channel ?? channel);
+export function servosOf(wiring: Wiring, channel: number): number[] {
+  const wired = wiring.channels.get(leaderOf(wiring, channel));
   return wired ? [wired.joint, ...wired.followers].map((one) => one.channel) : [];
 }
 

@@ -66,6 +66,11 @@ export function targetsIn(pulses: Pulses): Target[] {
   return targets;
 }
 
+export const targetOn = <Item extends { channel: number }>(
+  targets: readonly Item[],
+  wanted: number,
+): Item | undefined => targets.find(({ channel }) => channel === wanted);
+
 export function pulsesByChannel(targets: readonly Target[]): Pulses {
   const pulses: Record<number, number> = {};
   for (const { channel, pulseUs } of targets) pulses[channel] = pulseUs;
@@ -76,10 +81,10 @@ export const mapPose = (pose: Pose, convert: (value: number) => number): Pose =>
   Object.fromEntries(Object.entries(pose).map(([channel, value]) => [channel, convert(value)]));
 
 export function findRepeatedChannel(targets: readonly { channel: number }[]): number | undefined {
-  const seen = new Set<number>();
+  const isSeen: boolean[] = [];
   for (const { channel } of targets) {
-    if (seen.has(channel)) return channel;
-    seen.add(channel);
+    if (isSeen[channel]) return channel;
+    isSeen[channel] = true;
   }
   return undefined;
 }

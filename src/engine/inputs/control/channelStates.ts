@@ -1,4 +1,4 @@
-import { CENTRE_US } from '../../../model/poses/pose';
+import { CENTRE_US, type Target } from '../../../model/poses/pose';
 import type { ChannelState } from '../../../model/preferences';
 import { isContinuous, reflect } from '../../../model/joints/wiring';
 import { clamp } from '../../../support/check';
@@ -8,37 +8,35 @@ import { createThrottle } from '../../timing/throttle';
 /** A drag or a stream must not become a save for each move. */
 const SAVE_MS = 1000;
 
+interface Row extends Omit<ChannelState, 'channel'> {
+  wasMoved: boolean;
+}
+
 /** Each row's switch and slider. */
 export type ChannelStates = ReturnType<typeof createChannelStates>;
 
 export function createChannelStates({ clock, atoms, library, joints, motion }: Context) {
-  /** By joint id, so that a row goes with its joint to another channel. */
-  let states = new Map<number, ChannelState>();
-  // A plain copy, since it is read for every move.
-  let wiring = joints.wiring();
+  /** So that a row goes with its joint to another channel, and outlasts a board that lacks it. */
+  let byJointId = new Map<number, Row>();
+  const byChannel = new Map<number, Row>();
   let savedJson = '[]';
-  let moved = new Set<number>();
 
   const homeOf = (channel: number): number =>
     joints.wiring().channels.get(channel)?.joint.homeUs ?? CENTRE_US;
 
-  const idAt = (channel: number): number => wiring.channels.get(channel)?.joint.id ?? channel;
-
   function get(channel: number): ChannelState {
-    let state = states.get(idAt(channel));
-    if (!state)
-      states.set(idAt(channel), (state = { channel, enabled: false, pulseUs: homeOf(channel) }));
-    state.channel = channel;
-    return state;
+    const { enabled = false, pulseUs = CENTRE_US } = byChannel.get(channel) ?? {};
+    return { channel, enabled, pulseUs };
   }
 
   function saveNow(): void {
-    const channels = [...states]
+    const wiring = joints.wiring();
+    const channels = [...byJointId]
       .filter(([id, { enabled, pulseUs }]) => {
         const wired = wiring.joints.get(id);
         return !wired?.leader && (enabled || pulseUs !== (wired?.joint.homeUs ?? CENTRE_US));
       })
-      .map(([id, state]) => ({ ...state, channel: id }))
+      .map(([id, { enabled, pulseUs }]) => ({ channel: id, enabled, pulseUs }))
       .sort((a, b) => a.channel - b.channel);
     if (JSON.stringify(channels) === savedJson) return;
     savedJson = JSON.stringify(channels);
@@ -48,15 +46,19 @@ export function createChannelStates({ clock, atoms, library, joints, motion }: C
   /** A row that was never moved stays at its home, and a wheel's starts at its neutral. */
   function fitToWiring(): void {
     const commanded = motion.board.commandedPose();
-    const { channels } = (wiring = joints.wiring());
+    const { channels } = joints.wiring();
+    byChannel.clear();
     for (const [channel, wired] of channels) {
-      const state = get(channel);
-      const isUntouched = !moved.has(wired.joint.id) || isContinuous(wired);
-      if (isUntouched && !(channel in commanded)) state.pulseUs = wired.joint.homeUs;
-      state.pulseUs = clamp(state.pulseUs, wired.rangeUs);
+      const { id, homeUs } = wired.joint;
+      const row = byJointId.get(id) ?? { enabled: false, pulseUs: homeUs, wasMoved: false };
+      if ((!row.wasMoved || isContinuous(wired)) && !(channel in commanded)) row.pulseUs = homeUs;
+      row.pulseUs = clamp(row.pulseUs, wired.rangeUs);
+      byJointId.set(id, row);
+      byChannel.set(channel, row);
     }
     for (const [channel, { joint, leader }] of channels) {
-      if (leader) get(channel).pulseUs = reflect(get(leader.channel).pulseUs, leader, joint);
+      if (leader)
+        byChannel.get(channel)!.pulseUs = reflect(get(leader.channel).pulseUs, leader, joint);
     }
   }
 
@@ -64,12 +66,14 @@ export function createChannelStates({ clock, atoms, library, joints, motion }: C
   function adoptStored(): void {
     const { channels } = library.control.get();
     savedJson = JSON.stringify(channels);
-    states = new Map(channels.map((state) => [state.channel, { ...state }]));
-    moved = new Set(states.keys());
+    byJointId = new Map(
+      channels.map(({ channel: id, ...row }) => [id, { ...row, wasMoved: true }]),
+    );
     fitToWiring();
   }
 
   const save = createThrottle(clock, SAVE_MS, saveNow);
+  fitToWiring();
   atoms.sub(joints.wiringAtom, fitToWiring);
   atoms.sub(library.robots.openIdAtom, adoptStored);
   atoms.sub(library.control.atom, () => {
@@ -82,14 +86,19 @@ export function createChannelStates({ clock, atoms, library, joints, motion }: C
     /** Saves what is still waiting to be. */
     saveNow,
     setEnabled(channel: number, enabled: boolean): void {
-      get(channel).enabled = enabled;
+      const row = byChannel.get(channel);
+      if (row) row.enabled = enabled;
       saveNow();
     },
     /** Cheap enough for every move. */
-    setPulse(channel: number, pulseUs: number): void {
-      get(channel).pulseUs = pulseUs;
-      moved.add(idAt(channel));
-      save.request();
+    follow(targets: readonly Target[]): void {
+      for (const { channel, pulseUs } of targets) {
+        const row = byChannel.get(channel);
+        if (!row) continue;
+        row.pulseUs = pulseUs;
+        row.wasMoved = true;
+      }
+      if (targets.length > 0) save.request();
     },
   };
 }

@@ -82,10 +82,11 @@ export function createControl(context: Context) {
     const sends = pulseUs === wantedUs && options?.send !== false && library.control.get().live;
     lastSpeed = { ...measure([{ channel, pulseUs }]), isLive: sends };
     if (sends && connection.isConnected()) live.send(channel, pulseUs);
-    states.setPulse(channel, pulseUs);
-    for (const follower of found.followers) {
-      states.setPulse(follower.channel, reflect(pulseUs, found.joint, follower));
-    }
+    const mirrors = found.followers.map((follower) => ({
+      channel: follower.channel,
+      pulseUs: reflect(pulseUs, found.joint, follower),
+    }));
+    states.follow([{ channel, pulseUs }, ...mirrors]);
     changes.notify();
     return pulseUs === wantedUs ? DONE : refuse(found.scale.outside(wantedUs, found.rangeUs));
   }

@@ -1,5 +1,6 @@
 import type { Context } from '../../context';
-import { targetsIn } from '../../../model/poses/pose';
+import { leaderOf } from '../../../model/joints/wiring';
+import { targetsIn, type Target } from '../../../model/poses/pose';
 import { SCREENS, type Input } from '../../motion/inputs';
 import { createThrottle, type Throttle } from '../../timing/throttle';
 import type { ChannelStates } from './channelStates';
@@ -16,9 +17,10 @@ export function createLiveSliders(context: Context, states: ChannelStates) {
   /** Channels whose latest value the throttle still holds: an older line may carry the same pulse. */
   const held = new Set<number>();
 
-  const isAwaited = (channel: number): boolean =>
-    unwrittenUs.size > 0 &&
-    unwrittenUs.has(joints.wiring().channels.get(channel)?.leader?.channel ?? channel);
+  const isAwaited = ({ channel }: Target): boolean =>
+    unwrittenUs.has(leaderOf(motion.wiring(), channel));
+  const followOthers = (targets: readonly Target[]): void =>
+    states.follow(targets.filter((target) => !isAwaited(target)));
 
   function timeMs(): number {
     const { liveTimeMs, timeMs: moveTimeMs } = library.control.get();
@@ -44,28 +46,22 @@ export function createLiveSliders(context: Context, states: ChannelStates) {
 
   motion.events.on('halted', () => {
     // A slider goes back from a value that was never sent, or the next nudge would jump there.
-    for (const { channel, pulseUs } of targetsIn(motion.board.commandedPose())) {
-      if (isAwaited(channel)) states.setPulse(channel, pulseUs);
-    }
+    states.follow(targetsIn(motion.board.commandedPose()).filter(isAwaited));
     cancel();
   });
-  motion.events.on('frozen', (targets) => {
-    for (const { channel, pulseUs } of targets) states.setPulse(channel, pulseUs);
-  });
-  motion.events.on('posed', ({ targets }) => {
-    for (const { channel, pulseUs } of targets)
-      if (!isAwaited(channel)) states.setPulse(channel, pulseUs);
-  });
+  motion.events.on('frozen', states.follow);
+  motion.events.on('posed', ({ targets }) => followOthers(targets));
   motion.events.on('accepted', ({ input, targets }) => {
     // A newer command wins over a value that the throttle is still holding.
     if (input === SLIDERS || unwrittenUs.size === 0) return;
     for (const { channel } of targets) unwrittenUs.delete(channel);
   });
   motion.events.on('written', ({ targets }) => {
+    if (unwrittenUs.size === 0) return states.follow(targets);
     for (const { channel, pulseUs } of targets) {
       if (unwrittenUs.get(channel) === pulseUs && !held.has(channel)) unwrittenUs.delete(channel);
-      if (!isAwaited(channel)) states.setPulse(channel, pulseUs);
     }
+    followOthers(targets);
   });
 
   return {

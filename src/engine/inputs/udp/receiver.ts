@@ -21,12 +21,23 @@ const MOVES_NOTHING: Kind[] = [...QUESTIONS, 'ping', 'alive'];
 const OPEN_TO_ALL: Kind[] = ['ping', 'stop'];
 const STALE = 'it waited too long while the app was suspended';
 
-interface Outcome {
-  accepted: Set<Kind>;
-  refused?: boolean;
-  firstFault?: { line: string; reason: string };
-  askedToStop?: boolean;
+/** One datagram, and what has come of it so far. */
+interface Hearing {
+  sender: Peer;
+  mayCommand: boolean;
+  isStale?: boolean;
+  /** It refuses the whole datagram. */
+  sizeFault: string | null;
+  /** Each kind once. */
+  accepted: Kind[];
+  askedToStop: boolean;
+  wasRefused: boolean;
+  firstFault: { line: string; reason: string } | null;
 }
+
+const isCommand = (kind: Kind): boolean => !MOVES_NOTHING.includes(kind);
+/** A Stop or a query takes nothing from a script. */
+const takesCharge = (kind: Kind): boolean => isCommand(kind) && kind !== 'stop' && kind !== 'query';
 
 /** Takes each datagram from its sender's check to its answer. */
 export function createReceiver(
@@ -34,7 +45,7 @@ export function createReceiver(
   { server, access, traffic, names }: RemoteParts,
   requests: Requests,
 ): (datagram: Datagram) => void {
-  const { log, joints } = context;
+  const { log, motion } = context;
   const outbox = createOutbox(context, server);
   let lastCheck = { host: '', address: server.address(), isLocal: false };
 
@@ -48,8 +59,8 @@ export function createReceiver(
 
   /** One that is not heeded has no name looked up, and is refused even if it is blank. */
   function read(bytes: Uint8Array, isHeeded: boolean): Heard[] {
-    if (isOsc(bytes)) return readOsc(bytes, isHeeded ? names : null);
-    const wiring = joints.wiring();
+    const wiring = motion.wiring();
+    if (isOsc(bytes)) return readOsc(bytes, isHeeded ? names : null, wiring);
     const lines = splitLines(decodeText(bytes));
     return (isHeeded || lines.length > 0 ? lines : ['']).map((text) => ({
       text,
@@ -57,58 +68,66 @@ export function createReceiver(
     }));
   }
 
-  function carryOutAll(datagram: Datagram, sender: Peer): Outcome {
-    const outcome: Outcome = { accepted: new Set() };
-    const mayCommand = access.mayCommand(sender.host);
-    const maxBytes = isOsc(datagram.bytes) ? MAX_OSC_BYTES : MAX_DATAGRAM_BYTES;
-    const isTooLong = datagram.bytes.length > maxBytes;
-
-    function carryOut({ text, request }: Heard): string | null {
-      outcome.askedToStop ||= request.ok && request.value.kind === 'stop';
-      const isOpenToAll = request.ok && OPEN_TO_ALL.includes(request.value.kind);
-      if (!(isOpenToAll ? access.mayPingOrStop(sender.host) : mayCommand)) {
-        access.noteRefused(sender.host);
-        return 'sender not approved';
-      }
-      if (isTooLong) return `datagram is over ${maxBytes} bytes`;
-      if (!request.ok) return request.reason;
-      const { kind } = request.value;
-      if (datagram.isStale && kind !== 'stop' && !MOVES_NOTHING.includes(kind)) return STALE;
-      log.note('udp-in', text, formatPeer(sender));
-      // A monitor that polls must not hide the script that it watches.
-      if (!QUESTIONS.includes(kind)) traffic.setLastPeer(sender);
-      const done = requests.carryOut(request.value, sender);
-      if (!done.ok) return done.reason;
-      outcome.accepted.add(kind);
-      return null;
+  /** Gives the reason, if it is refused. */
+  function carryOut({ text, request }: Heard, hearing: Hearing): string | null {
+    const { sender, accepted } = hearing;
+    hearing.askedToStop ||= request.ok && request.value.kind === 'stop';
+    const isOpenToAll = request.ok && OPEN_TO_ALL.includes(request.value.kind);
+    if (!(isOpenToAll ? access.mayPingOrStop(sender.host) : hearing.mayCommand)) {
+      access.noteRefused(sender.host);
+      return 'sender not approved';
     }
-
-    for (const heard of read(datagram.bytes.subarray(0, maxBytes), mayCommand && !isTooLong)) {
-      if (IS_ERROR_ANSWER.test(heard.text)) {
-        outcome.refused = true;
-        continue;
-      }
-      const reason = carryOut(heard);
-      if (reason === null) continue;
-      outcome.refused = true;
-      outcome.firstFault ??= { line: heard.text, reason };
-    }
-    return outcome;
+    if (hearing.sizeFault) return hearing.sizeFault;
+    if (!request.ok) return request.reason;
+    const { kind } = request.value;
+    if (hearing.isStale && kind !== 'stop' && isCommand(kind)) return STALE;
+    log.note('udp-in', text, formatPeer(sender));
+    // A monitor that polls must not hide the script that it watches.
+    if (!QUESTIONS.includes(kind)) traffic.setLastPeer(sender);
+    const done = requests.carryOut(request.value, sender);
+    if (!done.ok) return done.reason;
+    if (!accepted.includes(kind)) accepted.push(kind);
+    return null;
   }
 
-  function noteAccepted(sender: Peer, accepted: Set<Kind>): void {
-    const commands = [...accepted].filter((kind) => !MOVES_NOTHING.includes(kind));
-    if (commands.length > 0) traffic.state.fwdCount++;
-    // A Stop or a query takes nothing from a script, and a PING beside a command only confirms that.
-    if (commands.some((kind) => kind !== 'stop' && kind !== 'query')) {
+  function hear({ host, port, bytes, isStale }: Datagram): Hearing {
+    const maxBytes = isOsc(bytes) ? MAX_OSC_BYTES : MAX_DATAGRAM_BYTES;
+    const hearing: Hearing = {
+      sender: { host, port },
+      mayCommand: access.mayCommand(host),
+      isStale,
+      sizeFault: bytes.length > maxBytes ? `datagram is over ${maxBytes} bytes` : null,
+      accepted: [],
+      askedToStop: false,
+      wasRefused: false,
+      firstFault: null,
+    };
+    const parts = hearing.sizeFault
+      ? read(bytes.subarray(0, maxBytes), false)
+      : read(bytes, hearing.mayCommand);
+    for (const heard of parts) {
+      const isAnswer = !heard.request.ok && IS_ERROR_ANSWER.test(heard.text);
+      const reason = isAnswer ? null : carryOut(heard, hearing);
+      hearing.wasRefused ||= isAnswer || reason !== null;
+      if (reason !== null) hearing.firstFault ??= { line: heard.text, reason };
+    }
+    return hearing;
+  }
+
+  function count({ sender, accepted, wasRefused }: Hearing): void {
+    const { state } = traffic;
+    if (wasRefused) state.rejectCount++;
+    if (accepted.some(isCommand)) state.fwdCount++;
+    // A PING beside a command only confirms that.
+    if (accepted.some(takesCharge)) {
       access.noteCommand(sender.host);
-      traffic.state.commander = sender;
-    } else if (accepted.has('ping')) traffic.state.listener = sender;
+      state.commander = sender;
+    } else if (accepted.includes('ping')) state.listener = sender;
   }
 
-  function answerAll(sender: Peer, { accepted, firstFault, askedToStop }: Outcome): void {
+  function answer({ sender, accepted, firstFault, askedToStop }: Hearing): void {
     // A Stop is always answered, whatever else has used up the outbox.
-    const stopFailed = askedToStop && !accepted.has('stop');
+    const stopFailed = askedToStop && !accepted.includes('stop');
     if (firstFault && (stopFailed || outbox.hasRoom())) {
       const { line, reason } = firstFault;
       log.note('error', `Refused ${quote(line)}: ${reason}`, formatPeer(sender));
@@ -123,14 +142,12 @@ export function createReceiver(
 
   return (datagram) => {
     const { state } = traffic;
-    const sender = { host: datagram.host, port: datagram.port };
     state.rxCount++;
-    if (isLocal(sender.host)) {
-      const outcome = carryOutAll(datagram, sender);
-      noteAccepted(sender, outcome.accepted);
-      if (outcome.refused) state.rejectCount++;
+    if (isLocal(datagram.host)) {
+      const hearing = hear(datagram);
+      count(hearing);
       outbox.earn(datagram.bytes.length);
-      answerAll(sender, outcome);
+      answer(hearing);
     } else {
       state.rejectCount++;
     }

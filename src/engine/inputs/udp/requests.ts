@@ -1,5 +1,6 @@
 import { leastGlideMs } from '../../../model/boards/board';
 import { targetsNamedBy, type Command } from '../../../model/commands/command';
+import { targetOn } from '../../../model/poses/pose';
 import type { Peer } from '../../../ports/udp';
 import { DONE, refuse, type Result } from '../../../support/result';
 import { NO_DEVICE } from '../../connection/createConnection';
@@ -48,7 +49,7 @@ export interface Features {
 export type Requests = ReturnType<typeof createRequests>;
 
 export function createRequests(context: Context, parts: RemoteParts, features: Features) {
-  const { library, joints, connection, motion } = context;
+  const { library, connection, motion } = context;
   const { lines, control, poses, player, shows, drive, servos } = features;
   const { traffic } = parts;
   const senders = createSenders(context, drive);
@@ -73,7 +74,7 @@ export function createRequests(context: Context, parts: RemoteParts, features: F
   }
 
   function set({ targets, mixes, timeMs }: SetRequest, sender: Sender): Result {
-    const { profile, jointOf, neutrals } = joints.wiring();
+    const { profile, jointOf, neutrals } = motion.wiring();
     if (targets.length > 0) {
       const move = { targets, timeMs: Math.max(timeMs ?? 0, leastGlideMs(profile)) };
       const sent = motion.move(move, { input: sender });
@@ -82,7 +83,7 @@ export function createRequests(context: Context, parts: RemoteParts, features: F
     }
     for (const { mix, value } of mixes) {
       const moved = Object.keys(mix.low).map(Number).map(jointOf);
-      const hasWheel = neutrals.some(({ channel }) => moved.some((one) => one.channel === channel));
+      const hasWheel = neutrals.some(({ channel }) => targetOn(moved, channel));
       const input = hasWheel ? sender.mixHand() : sender;
       const sent = noteDriven(drive.mixes.set(mix.id, value, { input, timeMs: timeMs ?? 0 }));
       if (!sent.ok) return sent;

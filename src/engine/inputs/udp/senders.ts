@@ -1,3 +1,4 @@
+import { targetOn } from '../../../model/poses/pose';
 import type { Peer } from '../../../ports/udp';
 import type { Cancel } from '../../../support/cancel';
 import type { Context } from '../../context';
@@ -28,7 +29,7 @@ export interface Sender extends Input {
   wasStopped(): boolean;
 }
 
-export function createSenders({ clock, log, joints, motion }: Context, drive: Drive) {
+export function createSenders({ clock, log, motion }: Context, drive: Drive) {
   const senders = new Map<string, Sender>();
   const lastDrives = new Map<number, { peer: Peer; atMs: number; portCount: number }>();
   // They outrun the wire together, so they are thinned together.
@@ -104,12 +105,10 @@ export function createSenders({ clock, log, joints, motion }: Context, drive: Dr
         stopCountAtStart = Math.min(stopCountAtStart, stopCount);
       },
       noteMove(datagramNumber, targets) {
-        const { neutrals } = joints.wiring();
+        const { neutrals } = motion.wiring();
         if (neutrals.length === 0) return;
         noteHeard();
-        const wheels = neutrals.filter(({ channel }) =>
-          targets.some((one) => one.channel === channel),
-        );
+        const wheels = neutrals.filter(({ channel }) => targetOn(targets, channel));
         const hops = wheels.filter(({ channel }) => hopsPorts(peer, channel)).length > 0;
         if (isStreaming) return;
         const { startMs, datagrams, drivenIn } = (spell ??= newSpell());

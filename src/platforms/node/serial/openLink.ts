@@ -65,8 +65,9 @@ export async function openLink(
     const backlog = outflow.backlog();
     const mine = { isWanted: true };
     const send = (): Promise<void> | null => {
+      const rest = mine.isWanted ? transfer.write(bytes, () => mine.isWanted) : null;
       outflow.noteWritten(bytes.length, settings.baud);
-      return mine.isWanted ? transfer.write(bytes, () => mine.isWanted) : null;
+      return rest;
     };
     const remainder = backlog?.then(send) ?? send();
     if (!remainder) return;

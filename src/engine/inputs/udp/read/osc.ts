@@ -1,7 +1,9 @@
-import { isContinuous, type WiredJoint } from '../../../../model/joints/wiring';
-import { outside } from '../../../../support/check';
+import { nearestStepUs } from '../../../../model/boards/board';
+import { isContinuous, type WiredJoint, type Wiring } from '../../../../model/joints/wiring';
+import type { Target } from '../../../../model/poses/pose';
+import { isWithin, outside } from '../../../../support/check';
 import { ok, refuse, type Refusal, type Result } from '../../../../support/result';
-import type { Heard, Request, SetRequest } from '../request';
+import type { Heard, Request } from '../request';
 import type { Names } from './names';
 import { readOscPacket, type OscMessage } from './oscPacket';
 import { readPush } from './words';
@@ -11,19 +13,17 @@ const ONE_NUMBER = refuse('it takes one number, from 0 to 1');
 
 const toSwing = (share: number): number => 2 * share - 1;
 
-/** A float's last digits are noise. */
-const describe = ({ address, values }: OscMessage): string =>
-  [
-    address,
-    ...values.map((one) => (typeof one === 'number' ? Math.round(one * 1e4) / 1e4 : one)),
-  ].join(' ');
+function describe({ address, values }: OscMessage): string {
+  let text = address;
+  // A float's last digits are noise.
+  for (const one of values)
+    text += ` ${typeof one === 'number' ? Math.round(one * 1e4) / 1e4 : one}`;
+  return text;
+}
 
-function findStray(values: OscMessage['values']): Refusal | null {
-  for (const value of values) {
-    if (typeof value !== 'number') return refuse('it takes numbers, from 0 to 1');
-    if (!(value >= FADER.min && value <= FADER.max)) return refuse(outside('value', value, FADER));
-  }
-  return null;
+function findStray(value: number | string): Refusal | null {
+  if (typeof value !== 'number') return refuse('it takes numbers, from 0 to 1');
+  return isWithin(value, FADER) ? null : refuse(outside('value', value, FADER));
 }
 
 /** A wheel stands still in the middle, wherever its neutral is. */
@@ -54,7 +54,7 @@ function readFaders(
   message: OscMessage,
   names: Names,
 ): Result<Request> {
-  const stray = findStray(message.values);
+  const stray = message.values.map(findStray).find(Boolean);
   if (stray) return stray;
   const swings = (message.values as number[]).map(toSwing);
   if (verb === 'mix' && name) {
@@ -82,25 +82,23 @@ function routeOf(address: string): { verb: string; name: string } {
  * Joints that follow one another in a bundle become one move. With no `names`, for a sender that may
  * not command, only a Stop is read.
  */
-export function readOsc(bytes: Uint8Array, names: Names | null): Heard[] {
+export function readOsc(bytes: Uint8Array, names: Names | null, wiring: Wiring): Heard[] {
   const packet = readOscPacket(bytes);
   if (!packet.ok) return [{ text: 'OSC', request: packet }];
   const heard: Heard[] = [];
-  let move: { heard: Heard; request: SetRequest; channels: Set<number> } | null = null;
+  let move: { heard: Heard; targets: Target[]; isNamed: boolean[] } | null = null;
 
   function addJoint(message: OscMessage, wired: WiredJoint): void {
     const { channel } = wired.joint;
-    if (!move || move.channels.has(channel)) {
-      const request: SetRequest = { kind: 'set', targets: [], mixes: [], timeMs: null };
-      move = {
-        request,
-        heard: { text: describe(message), request: ok(request) },
-        channels: new Set(),
-      };
+    if (!move || move.isNamed[channel]) {
+      const targets: Target[] = [];
+      const request = ok<Request>({ kind: 'set', targets, mixes: [], timeMs: null });
+      move = { heard: { text: describe(message), request }, targets, isNamed: [] };
       heard.push(move.heard);
-    } else if (move.channels.size === 1) move.heard.text += ' …';
-    move.channels.add(channel);
-    move.request.targets.push({ channel, pulseUs: pulseAt(wired, message.values[0] as number) });
+    } else if (move.targets.length === 1) move.heard.text += ' …';
+    const wantedUs = pulseAt(wired, message.values[0] as number);
+    move.isNamed[channel] = true;
+    move.targets.push({ channel, pulseUs: nearestStepUs(wantedUs, wiring.profile.unit.range) });
   }
 
   /** Null for a joint that has joined the move, and for a button's release. */
@@ -113,7 +111,7 @@ export function readOsc(bytes: Uint8Array, names: Names | null): Heard[] {
     if ((verb === 'pose' || verb === 'play' || verb === 'show') && typeof started === 'string')
       return values.includes(0) ? null : readStart(verb, started, names);
     if (verb !== 'joint' || !name) return readFaders(verb, name, message, names);
-    const wired = values.length === 1 ? (findStray(values) ?? names.joint(name)) : ONE_NUMBER;
+    const wired = values.length === 1 ? (findStray(values[0]!) ?? names.joint(name)) : ONE_NUMBER;
     if (!wired.ok) return wired;
     addJoint(message, wired.value);
     return null;

@@ -1,10 +1,11 @@
+import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
 import { quote } from '../../../../model/commands/parseCommand';
 import { messageOf, ok, refuse, type Result } from '../../../../support/result';
-import { decodeText, encodeText } from '../../../../support/text';
+import { decodeText } from '../../../../support/text';
 
 const SLASH = 0x2f;
-const COMMA = 0x2c;
-const BUNDLE_MARK = encodeText('#bundle\0');
+const BUNDLE_MARK = '#bundle\0';
+const NOT_ASCII = /[\x80-\xff]/;
 const TIME_TAG_BYTES = 8;
 const MAX_DEPTH = 8;
 
@@ -14,17 +15,17 @@ export interface OscMessage {
   values: (number | string)[];
 }
 
-const isBundleAt = (bytes: Uint8Array, start: number): boolean =>
-  bytes[start + 1] === BUNDLE_MARK[1] &&
-  BUNDLE_MARK.every((byte, index) => bytes[start + index] === byte);
-
-export const isOsc = (bytes: Uint8Array): boolean => bytes[0] === SLASH || isBundleAt(bytes, 0);
+export function isOsc(bytes: Uint8Array): boolean {
+  let sameCount = 0;
+  while (bytes[sameCount] === BUNDLE_MARK.charCodeAt(sameCount)) sameCount++;
+  return sameCount === BUNDLE_MARK.length || bytes[0] === SLASH;
+}
 
 /** The messages of an OSC 1.0 packet, in order. A fault anywhere refuses them all. */
-export function readOscPacket({ buffer, byteOffset, length }: Uint8Array): Result<OscMessage[]> {
-  // Not Node's Buffer, whose methods are far slower.
-  const bytes = new Uint8Array(buffer, byteOffset, length);
-  const view = new DataView(buffer, byteOffset, length);
+export function readOscPacket(bytes: Uint8Array): Result<OscMessage[]> {
+  /** A character for each byte. */
+  const raw = latin1toString(bytes);
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   const messages: OscMessage[] = [];
   let at = 0;
 
@@ -34,15 +35,17 @@ export function readOscPacket({ buffer, byteOffset, length }: Uint8Array): Resul
     return at - count;
   }
 
-  /** Moves past a string and its padding, and gives where its text ends. */
-  function skipString(end: number): number {
-    const zero = bytes.indexOf(0, at);
+  /** A string as it is in `raw`. Moves past its padding too. */
+  function readRaw(end: number): string {
+    const zero = raw.indexOf('\0', at);
     if (zero < 0) throw new Error('it is cut short, or is plain text');
-    take(zero - at + 4 - ((zero - at) % 4), end);
-    return zero;
+    return raw.slice(take(zero - at + 4 - ((zero - at) % 4), end), zero);
   }
 
-  const readString = (end: number): string => decodeText(bytes.subarray(at, skipString(end)));
+  function readString(end: number): string {
+    const text = readRaw(end);
+    return NOT_ASCII.test(text) ? decodeText(latin1fromString(text)) : text;
+  }
 
   function readValue(type: string, end: number): number | string {
     switch (type) {
@@ -68,20 +71,21 @@ export function readOscPacket({ buffer, byteOffset, length }: Uint8Array): Resul
   }
 
   function readMessage(end: number): OscMessage {
-    if (bytes[at] !== SLASH) throw new Error('an address must start with /');
+    if (raw[at] !== '/') throw new Error('an address must start with /');
     const message: OscMessage = { address: readString(end), values: [] };
     // Old senders leave out an empty list of types.
     if (at === end) return message;
-    if (bytes[at] !== COMMA) throw new Error('its types must start with a comma');
-    for (let tag = at + 1, last = skipString(end); tag < last; tag++) {
-      message.values.push(readValue(String.fromCharCode(bytes[tag]!), end));
+    if (raw[at] !== ',') throw new Error('its types must start with a comma');
+    const types = readRaw(end);
+    for (let index = 1; index < types.length; index++) {
+      message.values.push(readValue(types[index]!, end));
     }
     if (at < end) throw new Error('it has more bytes than its types need');
     return message;
   }
 
   function readPacket(end: number, depth: number): void {
-    if (!isBundleAt(bytes, at)) return void messages.push(readMessage(end));
+    if (!raw.startsWith(BUNDLE_MARK, at)) return void messages.push(readMessage(end));
     if (depth === MAX_DEPTH) throw new Error(`its bundles are more than ${MAX_DEPTH} deep`);
     take(BUNDLE_MARK.length + TIME_TAG_BYTES, end);
     while (at < end) {
