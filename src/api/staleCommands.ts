@@ -1,10 +1,8 @@
 import type { Engine } from '../engine/createEngine';
-import { createDeferred } from '../engine/timing/throttle';
+import { watchForSuspension } from '../ports/suspension';
 import { refuse } from '../support/result';
 import type { Session } from './session';
 
-const TICK_MS = 500;
-/** An engine that has not run for this long was suspended. */
 const SUSPENDED_MS = 2000;
 const NEVER_STALE = ['app.stop', 'drive.letGo'];
 const STALE = refuse('the app was suspended while this waited');
@@ -15,28 +13,20 @@ export function refusingStale(
   { clock, motion }: Engine,
   ping: () => Promise<unknown>,
 ): Session {
-  let ranAtMs = clock.wallMs();
   /** Messages come in order, so all that waited is ahead of the answer to a ping sent on waking. */
   let unansweredCount = 0;
-  const tick = createDeferred(clock, TICK_MS, noteRunning);
+  const suspension = watchForSuspension(clock, SUSPENDED_MS, () => {
+    unansweredCount++;
+    ping().then(
+      () => unansweredCount--,
+      () => {},
+    );
+  });
 
-  function noteRunning(): void {
-    if (clock.wallMs() - ranAtMs > SUSPENDED_MS) {
-      unansweredCount++;
-      ping().then(
-        () => unansweredCount--,
-        () => {},
-      );
-    }
-    ranAtMs = clock.wallMs();
-    tick.request();
-  }
-
-  tick.request();
   return {
     ...session,
     call(name, args) {
-      noteRunning();
+      suspension.check();
       if (unansweredCount === 0 || NEVER_STALE.includes(name)) return session.call(name, args);
       // It may have been the one that was to end a run, or to stop a wheel.
       session.release();
@@ -44,7 +34,7 @@ export function refusingStale(
       return Promise.resolve(STALE);
     },
     close() {
-      tick.cancel();
+      suspension.end();
       session.close();
     },
   };

@@ -7,7 +7,7 @@ import type { BlenderLink } from '../engine/inputs/blender';
 import { toPulseUs, type PositionUnit } from '../formats/read/positionUnits';
 import { readBlenderPosition } from '../formats/read/blenderPosition';
 import { isOwnRequest } from '../host/isOwnRequest';
-import { watchForSuspension } from '../platforms/node/watchForSuspension';
+import { watchBacklog } from '../platforms/node/watchBacklog';
 import type { Cancel } from '../support/cancel';
 import { messageOf } from '../support/result';
 import type { RunOptions } from './runOptions';
@@ -24,7 +24,7 @@ const isFromAddOn = (request: IncomingMessage): boolean =>
   isOwnRequest(request) && request.headers['user-agent'] === undefined;
 
 function follow(socket: WebSocket, unit: PositionUnit, link: BlenderLink): Cancel {
-  const suspension = watchForSuspension();
+  const backlog = watchBacklog();
   let waiting: Record<string, number> | null = null;
   let isSending = false;
   let isOver = false;
@@ -34,7 +34,7 @@ function follow(socket: WebSocket, unit: PositionUnit, link: BlenderLink): Cance
     if (isOver) return;
     isOver = true;
     socket.terminate();
-    suspension.end();
+    backlog.end();
     link.end();
     console.error(
       reason ? `Blender's live mode ended: ${reason}. Connect again there.` : 'Blender has left',
@@ -61,7 +61,7 @@ function follow(socket: WebSocket, unit: PositionUnit, link: BlenderLink): Cance
   socket.on('message', (bytes: Buffer) => {
     const read = readBlenderPosition(bytes);
     if (!read) return end('it sent something that is not a servo position');
-    if (suspension.isStale()) return end('this program was suspended');
+    if (backlog.isStale()) return end('this program was suspended');
     (waiting ??= {})[read.id] = toPulseUs(read.position, unit);
     if (!isSending) void sendAll();
   });

@@ -16,9 +16,16 @@ export interface Datagram extends Peer {
   isStale?: boolean;
 }
 
-export interface UdpFault {
+export interface SocketFault {
   code: 'EADDRINUSE' | 'ENETDOWN' | 'EOTHER';
   message: string;
+}
+
+/** Goes by the system's words, since Java throws one class for several causes. */
+export function faultOf(message: string): SocketFault {
+  if (/EADDRINUSE|already in use/.test(message)) return { code: 'EADDRINUSE', message };
+  const lacksNetwork = /ENETDOWN|ENETUNREACH|ENONET|EADDRNOTAVAIL/.test(message);
+  return { code: lacksNetwork ? 'ENETDOWN' : 'EOTHER', message };
 }
 
 export interface UdpListener {
@@ -27,7 +34,7 @@ export interface UdpListener {
   onDropped(count: number): void;
   onSendFailed(message: string): void;
   /** The socket is gone. Never called after `close()`. */
-  onLost(fault: UdpFault): void;
+  onLost(fault: SocketFault): void;
 }
 
 export interface UdpSocket {
@@ -40,5 +47,8 @@ export interface UdpSocket {
 }
 
 export interface Udp {
-  bind(port: number, listener: UdpListener): Promise<{ socket: UdpSocket } | { fault: UdpFault }>;
+  bind(
+    port: number,
+    listener: UdpListener,
+  ): Promise<{ socket: UdpSocket } | { fault: SocketFault }>;
 }

@@ -3,7 +3,7 @@ import { SWING } from '../../model/drive/mix';
 import { clamp, toward } from '../../support/check';
 import { DONE } from '../../support/result';
 import type { Dial, DialJob, Dials, Hand } from './dials';
-import type { Worker } from './holds';
+import type { Handler } from './holds';
 import type { Mixer } from './mixer';
 
 /** A leap on taking hold is made up at this pace: from end to end in a second. */
@@ -21,7 +21,7 @@ export function createAxis(
   control: Control,
   job: DialJob,
   onLost: () => void,
-): Worker {
+): Handler {
   const { mode, springs, smoothingMs, sweepMs } = control;
   let dial: Dial | null = null;
   let deflection = 0;

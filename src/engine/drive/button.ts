@@ -6,7 +6,7 @@ import type { Input } from '../motion/inputs';
 import type { Player } from '../player/createPlayer';
 import type { Servos } from '../servos/createServos';
 import type { Shows } from '../shows/createShows';
-import type { Worker } from './holds';
+import type { Handler } from './holds';
 
 /** What buttons can set going. */
 export interface Actions {
@@ -24,7 +24,7 @@ export function createButton(
   { library, motion }: Context,
   actions: Actions,
   job: Job | 'stop',
-): Worker {
+): Handler {
   let isPressed = false;
   /** The starter of what lasts only while the button is held. */
   let press: Input | null = null;

@@ -4,11 +4,11 @@ import { createAxis } from './axis';
 import { createButton, type Actions } from './button';
 import { createControls } from './controls';
 import { createDials } from './dials';
-import { createHolds, type Worker } from './holds';
+import { createHolds, type Handler } from './holds';
 import { createMixer } from './mixer';
 import { createMixes } from './mixes';
 import { createSources } from './sources';
-import { createWalker } from './walker';
+import { createSteering } from './steering';
 
 /** Live control. Sources work controls, controls turn dials or walk, and the mixer adds it all up. */
 export type Drive = ReturnType<typeof createDrive>;
@@ -17,13 +17,13 @@ export function createDrive(context: Context, actions: Actions) {
   const controls = createControls(context);
   const mixer = createMixer(context);
   const dials = createDials(context, mixer, controls);
-  const walker = createWalker(context, mixer, controls);
-  const holds = createHolds(context, controls, hire);
+  const steering = createSteering(context, mixer, controls);
+  const holds = createHolds(context, controls, handlerFor);
 
-  function hire(control: Control, onLost: () => void): Worker | null {
+  function handlerFor(control: Control, onLost: () => void): Handler | null {
     const { id, job } = control;
     if (id === 'stop') return createButton(context, actions, id);
-    if (job?.kind === 'gaits') return walker.axis(control, job, onLost);
+    if (job?.kind === 'gaits') return steering.axis(control, job, onLost);
     if (job?.kind === 'joint' || job?.kind === 'mix')
       return createAxis({ mixer, dials }, control, job, onLost);
     return job && createButton(context, actions, job);
@@ -36,6 +36,6 @@ export function createDrive(context: Context, actions: Actions) {
     controls,
     mixes: { ...createMixes(context, dials, controls), divert: dials.divert },
     sources: createSources(context, controls, holds),
-    gait: walker.gait,
+    gait: steering.gait,
   };
 }

@@ -17,7 +17,7 @@ const LET_GO_FIRST = refuse('stopped: let go of the controls first');
 export type ControlValues = Partial<Record<ControlId, number>>;
 
 /** Does one control's job. */
-export interface Worker {
+export interface Handler {
   /** Where the control stands. */
   read(): number;
   work(value: number, input: Input, isSprung: boolean): Result;
@@ -28,9 +28,10 @@ export interface Worker {
   forget?(): void;
 }
 
-interface Post {
+/** A control's set-up, with how it is being worked. */
+interface LiveControl {
   control: Control;
-  worker: Worker | null;
+  handler: Handler | null;
   /** Who worked it last. */
   input?: Input;
   value: number;
@@ -48,56 +49,61 @@ export type Holds = ReturnType<typeof createHolds>;
 export function createHolds(
   { atoms, connection, motion }: Context,
   controls: Controls,
-  hire: (control: Control, onLost: () => void) => Worker | null,
+  handlerFor: (control: Control, onLost: () => void) => Handler | null,
 ) {
-  const posts = new Map<ControlId, Post>();
+  const liveControls = new Map<ControlId, LiveControl>();
   const held = new Map<Input, Set<ControlId>>();
   /** What each input held when it was stopped. It moves nothing until it has let go of it all. */
   const stopped = new WeakMap<Input, Set<ControlId>>();
   const changes = createListeners();
 
-  function postOf(id: ControlId): Post {
-    const known = posts.get(id);
+  function liveOf(id: ControlId): LiveControl {
+    const known = liveControls.get(id);
     if (known) return known;
-    const post: Post = { control: controls.all()[id], worker: null, value: 0, lostAt: null };
-    post.worker = hire(post.control, () => {
-      if (held.get(post.input!)?.has(id)) post.lostAt = post.value;
+    const live: LiveControl = {
+      control: controls.all()[id],
+      handler: null,
+      value: 0,
+      lostAt: null,
+    };
+    live.handler = handlerFor(live.control, () => {
+      if (held.get(live.input!)?.has(id)) live.lostAt = live.value;
       changes.notify();
     });
-    posts.set(id, post);
-    return post;
+    liveControls.set(id, live);
+    return live;
   }
 
   function letGoOf(id: ControlId, input: Input): void {
     stopped.get(input)?.delete(id);
     if (!held.get(input)?.delete(id)) return;
     if (held.get(input)?.size === 0) held.delete(input);
-    const post = postOf(id);
-    if (post.input !== input) return;
-    post.lostAt = null;
-    post.worker?.letGo();
+    const live = liveOf(id);
+    if (live.input !== input) return;
+    live.lostAt = null;
+    live.handler?.letGo();
     changes.notify();
   }
 
   function hold(id: ControlId, value: number, input: Input, isSprung: boolean): Result {
-    const post = postOf(id);
+    const live = liveOf(id);
     // What is held while there is no device must not start as one connects.
     if (id !== 'stop' && (stopped.get(input)?.size || !connection.isConnected())) {
       stopped.set(input, (stopped.get(input) ?? new Set<ControlId>()).add(id));
       return connection.isConnected() ? LET_GO_FIRST : NO_DEVICE;
     }
-    const isNear = post.lostAt !== null && Math.abs(value - post.lostAt) < RETAKE_DISTANCE;
-    if (isNear && post.input === input) return DONE;
+    const isNear = live.lostAt !== null && Math.abs(value - live.lostAt) < RETAKE_DISTANCE;
+    if (isNear && live.input === input) return DONE;
     held.set(input, (held.get(input) ?? new Set<ControlId>()).add(id));
-    [post.input, post.value, post.lostAt] = [input, value, null];
+    [live.input, live.value, live.lostAt] = [input, value, null];
     changes.notify();
-    return post.worker!.work(value, input, isSprung);
+    return live.handler!.work(value, input, isSprung);
   }
 
-  function vacate(post: Post): void {
-    post.worker?.letGo();
-    post.worker?.abandon?.();
-    [post.input, post.lostAt] = [undefined, null];
+  function release(live: LiveControl): void {
+    live.handler?.letGo();
+    live.handler?.abandon?.();
+    [live.input, live.lostAt] = [undefined, null];
     changes.notify();
   }
 
@@ -107,26 +113,26 @@ export function createHolds(
       held.delete(input);
       stopped.set(input, new Set([...ids, ...(stopped.get(input) ?? [])]));
     }
-    for (const post of posts.values()) {
-      if (!post.input || !isGone(post.input)) continue;
-      post.worker?.forget?.();
-      vacate(post);
+    for (const live of liveControls.values()) {
+      if (!live.input || !isGone(live.input)) continue;
+      live.handler?.forget?.();
+      release(live);
     }
   }
 
   motion.events.on('halted', () => stop(() => true));
   motion.events.on('released', stop);
   atoms.sub(controls.atom, () => {
-    for (const [id, post] of posts) {
-      if (post.control === controls.all()[id]) continue;
-      posts.delete(id);
-      vacate(post);
+    for (const [id, live] of liveControls) {
+      if (live.control === controls.all()[id]) continue;
+      liveControls.delete(id);
+      release(live);
     }
   });
 
   return {
     onChange: changes.add,
-    read: (id: ControlId): number => postOf(id).worker?.read() ?? 0,
+    read: (id: ControlId): number => liveOf(id).handler?.read() ?? 0,
 
     /**
      * The input holds these controls until it brings them to rest, lets go or is released.
@@ -137,9 +143,9 @@ export function createHolds(
       const stray = given.find(([, value]) => !isWithin(value, SWING));
       if (stray) return refuse(outside(`${controlName(stray[0])} value`, stray[1], SWING));
       // One axis of a pad may well have no job.
-      const withJobs = given.filter(([id]) => postOf(id).worker);
+      const withJobs = given.filter(([id]) => liveOf(id).handler);
       const pushed = withJobs.filter(
-        ([id, value]) => !isAtRest(postOf(id).control, value, isSprung),
+        ([id, value]) => !isAtRest(liveOf(id).control, value, isSprung),
       );
       // First, so that a stick that goes round its rim is never taken to have been let go.
       const outcomes = pushed.map(([id, value]) => hold(id, value, input, isSprung));

@@ -3,7 +3,7 @@ import type { Sequence } from '../../model/sequences/sequence';
 import { curveOf, durationMsOf } from '../../model/timeline/curve';
 import type { Stage } from '../../model/timeline/lanes';
 import { isContinuous, type WiredJoint } from '../../model/joints/wiring';
-import { cycleOf, keyedCycleOf, type Cycle } from './cycle';
+import { loopOfSteps, loopOfCurve, type GaitLoop } from './gaitLoop';
 import type { Layer } from './mixer';
 
 const BLEND_MS = 200;
@@ -17,21 +17,21 @@ export function createWalk(legs: readonly WiredJoint[], standPose: Pose, onLost:
   const standUs = jointIds.map((id, index) => standPose[id] ?? homesUs[index]!);
   const wheelIndices = legs.flatMap((leg, index) => (isContinuous(leg) ? index : []));
   const offsetsUs = standUs.map((pulseUs, index) => pulseUs - homesUs[index]!);
-  const cycles = new Map<Sequence, Cycle>();
-  const stand: Cycle = (_, weight, sumsUs) =>
+  const loops = new Map<Sequence, GaitLoop>();
+  const stand: GaitLoop = (_, weight, sumsUs) =>
     standUs.forEach((pulseUs, index) => (sumsUs[index]! += weight * pulseUs));
 
   /** They add up to 1, so a change in the middle of a blend is as smooth as any other. */
   const weights = new Map([[stand, 1]]);
   let chosen = stand;
   let phase = 0;
-  let cyclesPerMs = 0;
+  let loopsPerMs = 0;
 
   function blend(elapsedMs: number): void {
     const before = weights.get(chosen) ?? 0;
     const after = Math.min(1, before + elapsedMs / BLEND_MS);
     if (after === 1) weights.clear();
-    weights.forEach((weight, cycle) => weights.set(cycle, (weight * (1 - after)) / (1 - before)));
+    weights.forEach((weight, loop) => weights.set(loop, (weight * (1 - after)) / (1 - before)));
     weights.set(chosen, after);
   }
 
@@ -44,10 +44,10 @@ export function createWalk(legs: readonly WiredJoint[], standPose: Pose, onLost:
     onLost,
     advance(elapsedMs) {
       if (isStanding()) return false;
-      phase = (phase + cyclesPerMs * elapsedMs) % 1;
+      phase = (phase + loopsPerMs * elapsedMs) % 1;
       blend(elapsedMs);
       for (let index = 0; index < legs.length; index++) offsetsUs[index] = -homesUs[index]!;
-      weights.forEach((weight, cycle) => cycle(phase, weight, offsetsUs));
+      weights.forEach((weight, loop) => loop(phase, weight, offsetsUs));
       if (chosen === stand) for (const index of wheelIndices) offsetsUs[index] = 0;
       return true;
     },
@@ -62,12 +62,12 @@ export function createWalk(legs: readonly WiredJoint[], standPose: Pose, onLost:
     go(sequence: Sequence, stage: Stage, speed: number): void {
       const { steps, tracks } = sequence;
       chosen =
-        cycles.get(sequence) ??
+        loops.get(sequence) ??
         (tracks
-          ? keyedCycleOf(curveOf({ steps, tracks }, stage, true), jointIds, standUs)
-          : cycleOf(steps, jointIds, standUs));
-      cycles.set(sequence, chosen);
-      cyclesPerMs = speed / durationMsOf({ steps, tracks });
+          ? loopOfCurve(curveOf({ steps, tracks }, stage, true), jointIds, standUs)
+          : loopOfSteps(steps, jointIds, standUs));
+      loops.set(sequence, chosen);
+      loopsPerMs = speed / durationMsOf({ steps, tracks });
     },
   };
 }

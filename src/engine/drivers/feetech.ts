@@ -53,12 +53,11 @@ interface Series {
 }
 
 function feetechDriver({ unit }: BoardProfile, { isHighFirst, lockAt, isSts }: Series): Driver {
-  const powered = new Set<number>();
   /** In their other modes, a goal is a distance to turn or is ignored. */
   const notPositioning = new Set<number>();
   /** The speed to give each servo whose own would keep it still. */
   const neededSpeeds = new Map<number, number>();
-  const { driver, packet } = createServoBus({
+  const { driver, packet, powerUp, noteRelaxed } = createServoBus({
     header: 0xff,
     bareLength: 2,
     longestRest: 250,
@@ -77,7 +76,7 @@ function feetechDriver({ unit }: BoardProfile, { isHighFirst, lockAt, isSts }: S
     const byte = (address: number): number => table[address - HEALTH_SPAN[0]] as number;
     const word = (address: number): number => wordOf(byte(address), byte(address + 1));
     const isRelaxed = byte(AT.torque) === 0;
-    if (isRelaxed) powered.delete(channel);
+    if (isRelaxed) noteRelaxed(channel);
     notPositioning.delete(channel);
     neededSpeeds.delete(channel);
     if (isSts && byte(AT.mode) !== 0) notPositioning.add(channel);
@@ -136,7 +135,6 @@ function feetechDriver({ unit }: BoardProfile, { isHighFirst, lockAt, isSts }: S
   return {
     ...driver,
     silence: SILENCE,
-    noteUnknown: () => powered.clear(),
     move: ({ targets }) => framesOf(setGoals(targets)),
     stop: ({ neutrals }) => framesOf(setGoals(neutrals)),
     askHealth: (channel) => [ask([channel], HEALTH_SPAN)],
@@ -150,9 +148,8 @@ function feetechDriver({ unit }: BoardProfile, { isHighFirst, lockAt, isSts }: S
 
     // Torque comes on only behind the new goal: before it, the servo would make for its old one.
     prepare({ targets }, frames) {
-      const waking = targets.map(({ channel }) => channel).filter((id) => !powered.has(id));
+      const waking = powerUp(targets);
       if (waking.length === 0) return frames;
-      for (const id of waking) powered.add(id);
       const speeds = [...neededSpeeds].filter(([id]) => waking.includes(id));
       return framesOf([
         ...setGoals(targets),
@@ -168,7 +165,7 @@ function feetechDriver({ unit }: BoardProfile, { isHighFirst, lockAt, isSts }: S
     },
 
     relax(ids) {
-      for (const id of ids) powered.delete(id);
+      ids.forEach(noteRelaxed);
       return framesOf(
         syncWrite(
           AT.torque,

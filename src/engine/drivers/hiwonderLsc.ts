@@ -1,5 +1,6 @@
 import { channelsOf, type BoardProfile } from '../../model/boards/board';
 import type { Move } from '../../model/commands/command';
+import { targetOn } from '../../model/poses/pose';
 import { framesOf, lowFirst } from './bytes';
 import type { Driver } from './driver';
 
@@ -34,10 +35,7 @@ export const hiwonderLscDriver = (board: BoardProfile): Driver => ({
     framesOf([
       ...packet(STOP_GROUP),
       ...move({
-        targets: [
-          ...neutrals,
-          ...halted.filter(({ channel }) => !neutrals.some((wheel) => wheel.channel === channel)),
-        ],
+        targets: [...neutrals, ...halted.filter(({ channel }) => !targetOn(neutrals, channel))],
         timeMs: 0,
       }),
       ...(guessed ? move(guessed) : []),

@@ -20,8 +20,7 @@ const SILENCE = {
 
 /** Hiwonder's LX bus servos, behind a BusLinker. */
 export function lx16aDriver({ unit }: BoardProfile): Driver {
-  const powered = new Set<number>();
-  const { driver, packet } = createServoBus({
+  const { driver, packet, powerUp, noteRelaxed } = createServoBus({
     header: 0x55,
     bareLength: 3,
     longestRest: 10,
@@ -39,7 +38,7 @@ export function lx16aDriver({ unit }: BoardProfile): Driver {
     if (command === GET_CELSIUS) return { channel, celsius: word };
     if (command === GET_MILLIVOLTS) return { channel, volts: Math.round(word / 100) / 10 };
     if (command !== GET_TORQUE) return null;
-    if (word === 0) powered.delete(channel);
+    if (word === 0) noteRelaxed(channel);
     return { channel, isRelaxed: word === 0 };
   }
 
@@ -57,7 +56,6 @@ export function lx16aDriver({ unit }: BoardProfile): Driver {
   return {
     ...driver,
     silence: SILENCE,
-    noteUnknown: () => powered.clear(),
     move: (wanted) => framesOf(move(wanted)),
     stop: ({ neutrals }) =>
       framesOf([...packet(BROADCAST, STOP), ...move({ targets: neutrals, timeMs: 0 })]),
@@ -67,14 +65,13 @@ export function lx16aDriver({ unit }: BoardProfile): Driver {
 
     // Torque comes on only behind the new move, so that no older one is resumed.
     prepare(wanted, frames) {
-      const waking = wanted.targets.map(({ channel }) => channel).filter((id) => !powered.has(id));
+      const waking = powerUp(wanted.targets);
       if (waking.length === 0) return frames;
-      for (const id of waking) powered.add(id);
       return framesOf([...move(wanted), ...waking.flatMap((id) => packet(id, SET_TORQUE, [1]))]);
     },
 
     relax(ids) {
-      for (const id of ids) powered.delete(id);
+      ids.forEach(noteRelaxed);
       return framesOf(ids.flatMap((id) => packet(id, SET_TORQUE, [0])));
     },
   };

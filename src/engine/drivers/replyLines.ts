@@ -1,17 +1,16 @@
 import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
 import { MAX_DATAGRAM_BYTES } from '../../ports/udp';
-import { decodeText } from '../../support/text';
+import { decodeRawText } from '../../support/text';
 import type { Driver, Reply } from './driver';
 
 const LINE = `[^\\r\\n]{1,${MAX_DATAGRAM_BYTES}}`;
-const NOT_ASCII = /[\x80-\xff]/;
 
 /** A device may print thousands of lines a second, so only one that is forwarded gets an array. */
 class ReplyLine implements Reply {
   readonly text: string;
 
   constructor(private readonly raw: string) {
-    this.text = NOT_ASCII.test(raw) ? decodeText(this.bytes) : raw;
+    this.text = decodeRawText(raw);
   }
 
   get bytes(): Uint8Array {

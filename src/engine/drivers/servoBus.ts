@@ -1,3 +1,4 @@
+import type { Target } from '../../model/poses/pose';
 import { routineReply } from './bytes';
 import type { Driver, Reading, Reply } from './driver';
 
@@ -27,6 +28,8 @@ function checksumOf(packet: readonly number[], length = packet.length): number {
 /** The packets that Feetech's and Hiwonder's bus servos have in common. */
 export function createServoBus({ header, bareLength, longestRest, answerSizes, read }: Protocol) {
   let heard: number[] = [];
+  /** The servos whose torque is known to be on. */
+  const powered = new Set<number>();
 
   const parameterCountIn = (bytes: readonly number[]): number =>
     (bytes[LENGTH_AT] as number) - bareLength;
@@ -78,6 +81,7 @@ export function createServoBus({ header, bareLength, longestRest, answerSizes, r
   const driver = {
     isBinary: true,
     frameGapMs: 0,
+    noteUnknown: () => powered.clear(),
     recovery: new Uint8Array(longestRest),
     recoveryAfter: (cut) => new Uint8Array(longestRest).fill(spoilerOf(cut)),
     decode(bytes) {
@@ -96,5 +100,12 @@ export function createServoBus({ header, bareLength, longestRest, answerSizes, r
     },
   } satisfies Partial<Driver>;
 
-  return { driver, packet };
+  /** Gives those whose torque must be switched on, and counts it as on from now. */
+  function powerUp(targets: readonly Target[]): number[] {
+    const ids = targets.map(({ channel }) => channel).filter((id) => !powered.has(id));
+    for (const id of ids) powered.add(id);
+    return ids;
+  }
+
+  return { driver, packet, powerUp, noteRelaxed: (id: number): void => void powered.delete(id) };
 }

@@ -1,6 +1,6 @@
 import type { BoardProfile } from '../../model/boards/board';
 import type { GroupRun } from '../../model/commands/command';
-import type { Target } from '../../model/poses/pose';
+import { targetOn, type Target } from '../../model/poses/pose';
 import { ok, refuse, type Result } from '../../support/result';
 import type { Driver } from './driver';
 import { TOROBOT_MEMORY } from './memory/torobot';
@@ -35,7 +35,7 @@ export function torobotDriver(board: BoardProfile): Driver {
   let halted: readonly Target[] = [];
 
   function withHalted(targets: readonly Target[]): Target[] {
-    const others = halted.filter(({ channel }) => !targets.some((one) => one.channel === channel));
+    const others = halted.filter(({ channel }) => !targetOn(targets, channel));
     halted = [];
     return [...targets, ...others];
   }

@@ -4,6 +4,7 @@ import { PULSE_RANGE_US } from '../../model/poses/pose';
 import { clamp } from '../../support/check';
 import { ok, refuse } from '../../support/result';
 import { decodeText, encodeText } from '../../support/text';
+import { inBatches } from './bytes';
 import type { Driver, Frames, Reply } from './driver';
 import { ZHONGLING_MEMORY } from './memory/zhongling';
 import { createReplyLines } from './replyLines';
@@ -29,8 +30,7 @@ const FILLER = ' '.repeat(60);
 const framesOf = (texts: string[]): Frames => texts.map(encodeText);
 
 function moveTexts({ targets, timeMs }: Move): string[] {
-  return Array.from({ length: Math.ceil(targets.length / SERVOS_PER_FRAME) }, (_, index) => {
-    const some = targets.slice(index * SERVOS_PER_FRAME, (index + 1) * SERVOS_PER_FRAME);
+  return inBatches(targets, SERVOS_PER_FRAME).map((some) => {
     const text = formatServoMoves({ targets: some, timeMs });
     return some.length > 1 ? `{${text}}` : text;
   });

@@ -1,6 +1,6 @@
 import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
 import type { LogDirection, Span } from '../../model/terminal/log';
-import { decodeText, encodeText } from '../../support/text';
+import { decodeRawText, encodeText } from '../../support/text';
 import { toPlainText, toSpans, toVisibleText, UNFINISHED } from './ansi';
 import type { WriteKind } from './trafficLog';
 
@@ -67,7 +67,7 @@ export class LogLine {
   /** Escapes and control characters included. */
   private get source(): string {
     const whole = this.isOpen ? this.wireBytes.replace(UNFINISHED, '') : this.wireBytes;
-    return this.note ?? decodeText(latin1fromString(whole));
+    return this.note ?? decodeRawText(whole);
   }
 
   /** Only a device's escapes are obeyed. In anything else they are drawn. */

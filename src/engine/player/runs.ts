@@ -1,6 +1,6 @@
 import { atom } from 'jotai/vanilla';
 import type { Move } from '../../model/commands/command';
-import type { Target } from '../../model/poses/pose';
+import { targetOn, type Target } from '../../model/poses/pose';
 import { DONE, ok, type Refusal, type Result } from '../../support/result';
 import type { Basics } from '../context';
 import type { Motion } from '../motion/createMotion';
@@ -107,9 +107,7 @@ export function createRuns({ clock, atoms, log, joints: { wiring } }: Basics, mo
       if (!next.value.ok) return end(next.value);
       const { timeMs, lastsMs, ...frame } = next.value.value;
       const targets = frame.targets.filter(({ channel }) => !taken.has(channel));
-      pausedWheels = pausedWheels.filter(
-        ({ channel }) => !targets.some((one) => one.channel === channel),
-      );
+      pausedWheels = pausedWheels.filter(({ channel }) => !targetOn(targets, channel));
       const sent =
         targets.length > 0 ? motion.move({ targets, timeMs }, { input, mayShare }) : DONE;
       if (!sent.ok) return end(sent);
@@ -128,7 +126,7 @@ export function createRuns({ clock, atoms, log, joints: { wiring } }: Basics, mo
         const inherited = motion.board
           .turningWheels()
           .filter(({ channel }) => motion.owners.of(channel) !== input)
-          .filter(({ channel }) => joints.some((joint) => joint.channel === channel));
+          .filter(({ channel }) => targetOn(joints, channel));
         motion.owners.take(input, joints);
         const restart = {
           targets: [...pausedWheels.splice(0), ...inherited],
@@ -151,7 +149,7 @@ export function createRuns({ clock, atoms, log, joints: { wiring } }: Basics, mo
       parent: plan.starter,
       onTaken(channel) {
         const isKept = comesFrom(motion.owners.of(channel), (owner) => owner === input);
-        if (!isKept && plan.joints.some((joint) => joint.channel === channel)) end('taken');
+        if (!isKept && targetOn(plan.joints, channel)) end('taken');
       },
     };
     const endChildren = (cause: RunEnd = 'ended'): void =>

@@ -7,6 +7,7 @@ import type { Context } from '../context';
 import { isLocalSender } from '../inputs/udp/addresses';
 import { createOutbox } from '../inputs/udp/answers/outbox';
 import type { Remote } from '../inputs/udp/createRemote';
+import { createRebinder } from '../inputs/udp/rebinder';
 
 /** Answers `servo-terminal find` while the UDP server or sharing is on. */
 export function createBeacon(context: Context, udp: Udp, remote: Remote) {
@@ -24,8 +25,7 @@ export function createBeacon(context: Context, udp: Udp, remote: Remote) {
   });
   let id: string | undefined;
   let socket: UdpSocket | null = null;
-  let isClosed = false;
-  let settled = Promise.resolve();
+  const rebinder = createRebinder(context, wantedHostAtom, bindAnew);
 
   function onDatagram({ host, port, bytes }: Datagram): void {
     const config = library.remote.get();
@@ -48,24 +48,13 @@ export function createBeacon(context: Context, udp: Udp, remote: Remote) {
     const last = socket;
     socket = null;
     await last?.close();
-    if (isClosed || !atoms.get(wantedHostAtom)) return;
+    if (rebinder.isClosed() || !atoms.get(wantedHostAtom)) return;
     const ignore = (): void => {};
-    const listener = { onDatagram, onDropped: ignore, onSendFailed: ignore, onLost: reconcile };
+    const listener = { onDatagram, onDropped: ignore, onSendFailed: ignore, onLost: rebinder.now };
     const outcome = await udp.bind(FIND.port, listener);
     if ('socket' in outcome) socket = outcome.socket;
     else log.note('error', `This robot cannot be found by name: ${outcome.fault.message}`);
   }
 
-  const reconcile = (): Promise<void> => (settled = settled.then(bindAnew));
-
-  return {
-    start(): Promise<void> {
-      atoms.sub(wantedHostAtom, () => void reconcile());
-      return reconcile();
-    },
-    close(): Promise<void> {
-      isClosed = true;
-      return reconcile();
-    },
-  };
+  return { start: rebinder.start, close: rebinder.close };
 }

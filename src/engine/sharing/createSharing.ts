@@ -2,19 +2,18 @@ import { atom } from 'jotai/vanilla';
 import { HelloSchema, type Welcome } from '../../model/sharing';
 import { MAX_PIECE_BYTES } from '../../ports/files';
 import type { SecureServer, SecureSocket, Sharing, SocketListener } from '../../ports/sharing';
+import { faultOf } from '../../ports/udp';
 import type { Cancel } from '../../support/cancel';
 import { readJson } from '../../support/check';
-import { attempt, messageOf } from '../../support/result';
+import { attempt } from '../../support/result';
 import type { Pipe } from '../../support/rpc';
 import { decodeText, encodeJson } from '../../support/text';
 import type { Context } from '../context';
 import { isLocalSender } from '../inputs/udp/addresses';
 import type { Remote } from '../inputs/udp/createRemote';
-import { createDeferred } from '../timing/throttle';
+import { createRebinder, describeFault } from '../inputs/udp/rebinder';
 import { openSecurePipe, type SecurePipe } from './securePipe';
 import { createPairings } from './pairings';
-
-const RETRY_MS = 1000;
 
 /** One connection from a paired computer. */
 export interface Guest {
@@ -34,11 +33,13 @@ export function createSharing(context: Context, sharing: Sharing, remote: Remote
     return shares ? port : null;
   });
   const guests = new Map<SecurePipe, Guest>();
-  const retry = createDeferred(clock, RETRY_MS, () => void reconcile());
+  const rebinder = createRebinder(context, wantedPortAtom, async () => {
+    const matched = await attempt(matchSwitch());
+    atoms.set(faultAtom, matched.ok ? null : describeFault(faultOf(matched.reason)));
+    if (!matched.ok) rebinder.soon();
+  });
   let serve: (pipe: Pipe, guest: Guest) => void = (pipe) => pipe.close();
   let bound: { server: SecureServer; port: number; unwatch: Cancel } | null = null;
-  let isClosed = false;
-  let settled = Promise.resolve();
 
   async function greet(pipe: SecurePipe, message: Uint8Array): Promise<void> {
     // One try for each connection.
@@ -71,7 +72,7 @@ export function createSharing(context: Context, sharing: Sharing, remote: Remote
   }
 
   async function matchSwitch(): Promise<void> {
-    const port = isClosed ? null : atoms.get(wantedPortAtom);
+    const port = rebinder.isClosed() ? null : atoms.get(wantedPortAtom);
     if (bound && bound.port !== port) {
       const { server, unwatch } = bound;
       bound = null;
@@ -88,17 +89,6 @@ export function createSharing(context: Context, sharing: Sharing, remote: Remote
     pairings.setCertificate(server.fingerprint);
   }
 
-  function reconcile(): Promise<void> {
-    return (settled = settled.then(matchSwitch).then(
-      () => atoms.set(faultAtom, null),
-      (error) => {
-        const message = messageOf(error);
-        atoms.set(faultAtom, /EADDRINUSE|already in use/.test(message) ? 'Port in use' : message);
-        if (!isClosed) retry.request();
-      },
-    ));
-  }
-
   return {
     pairings,
     /** Why it is not listening, though it is switched on. It keeps trying. */
@@ -107,14 +97,11 @@ export function createSharing(context: Context, sharing: Sharing, remote: Remote
     onGuest: (listener: typeof serve): void => void (serve = listener),
     start(): Promise<void> {
       atoms.sub(pairings.allAtom, dropRevoked);
-      atoms.sub(wantedPortAtom, () => void reconcile());
-      return reconcile();
+      return rebinder.start();
     },
     close(): Promise<void> {
-      isClosed = true;
-      retry.cancel();
       for (const pipe of guests.keys()) pipe.close();
-      return reconcile();
+      return rebinder.close();
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { Clock } from '../../ports/clock';
 import type { SecureSocket, SocketListener } from '../../ports/sharing';
+import { watchForSuspension, type SuspensionWatch } from '../../ports/suspension';
 import { createListeners } from '../../support/listeners';
 import type { Pipe } from '../../support/rpc';
 import { LEAST_SILENCE_MS } from '../timing/silence';
@@ -31,16 +32,14 @@ export function openSecurePipe(clock: Clock, socket: SecureSocket): SecurePipe {
   let isClosed = false;
   // Beats are counted, and not time, lest a short stall here be blamed on the other end.
   let unansweredBeats = 0;
-  let beatDueMs = Infinity;
+  let suspension: SuspensionWatch | undefined;
   let cancelTimer = clock.at(clock.nowMs() + GREETING_MS, close);
-
-  /** The other end has given this one up, so whatever it sent meanwhile is stale. */
-  const hasStalled = (): boolean => clock.nowMs() - beatDueMs > LEAST_SILENCE_MS;
 
   function close(): void {
     if (isClosed) return;
     isClosed = true;
     cancelTimer();
+    suspension?.end();
     socket.close();
     closing.notify();
   }
@@ -54,9 +53,8 @@ export function openSecurePipe(clock: Clock, socket: SecureSocket): SecurePipe {
   }
 
   function beat(): void {
-    if (hasStalled() || unansweredBeats++ >= LEAST_SILENCE_MS / BEAT_MS) return close();
-    beatDueMs = clock.nowMs() + BEAT_MS;
-    cancelTimer = clock.at(beatDueMs, beat);
+    if (unansweredBeats++ >= LEAST_SILENCE_MS / BEAT_MS) return close();
+    cancelTimer = clock.at(clock.nowMs() + BEAT_MS, beat);
     send(BEAT);
   }
 
@@ -71,7 +69,7 @@ export function openSecurePipe(clock: Clock, socket: SecureSocket): SecurePipe {
   }
 
   function onBytes(bytes: Uint8Array): void {
-    if (hasStalled()) close();
+    suspension?.check();
     unansweredBeats = 0;
     for (let offset = 0; offset < bytes.length && !isClosed;) {
       const piece = bytes.subarray(offset, offset + part.length - filledBytes);
@@ -90,7 +88,10 @@ export function openSecurePipe(clock: Clock, socket: SecureSocket): SecurePipe {
     establish(maxMessageBytes) {
       maxBytes = maxMessageBytes;
       cancelTimer();
-      if (!isClosed) beat();
+      if (isClosed) return;
+      // By then the other end has given this one up, so whatever it sent meanwhile is stale.
+      suspension = watchForSuspension(clock, LEAST_SILENCE_MS + BEAT_MS, close);
+      beat();
     },
   };
 }

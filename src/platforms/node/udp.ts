@@ -1,16 +1,11 @@
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
-import type { Udp, UdpFault } from '../../ports/udp';
+import { faultOf, type Udp } from '../../ports/udp';
+import { messageOf } from '../../support/result';
 import { broadcastAddresses } from './broadcast';
-import { watchForSuspension } from './watchForSuspension';
+import { watchBacklog } from './watchBacklog';
 
 export const ALL_ADDRESSES = '0.0.0.0';
-
-function faultOf({ code, message }: NodeJS.ErrnoException): UdpFault {
-  if (code === 'EADDRINUSE') return { code, message };
-  const lacksNetwork = code === 'ENETDOWN' || code === 'EADDRNOTAVAIL';
-  return { code: lacksNetwork ? 'ENETDOWN' : 'EOTHER', message };
-}
 
 export function createNodeUdp(listenHost = ALL_ADDRESSES, { reuseAddr = false } = {}): Udp {
   return {
@@ -20,7 +15,7 @@ export function createNodeUdp(listenHost = ALL_ADDRESSES, { reuseAddr = false } 
         await once(socket.bind(port, listenHost), 'listening');
       } catch (error) {
         socket.close();
-        return { fault: faultOf(error as NodeJS.ErrnoException) };
+        return { fault: faultOf(messageOf(error)) };
       }
 
       let closed: Promise<void> | null = null;
@@ -28,20 +23,14 @@ export function createNodeUdp(listenHost = ALL_ADDRESSES, { reuseAddr = false } 
         // `send` takes a tick to reach the system, and a last answer should still leave.
         (closed ??= new Promise((resolve) => setImmediate(() => socket.close(resolve))));
 
-      const suspension = watchForSuspension();
-      socket.on('close', suspension.end).on('message', (bytes, { address: host, port }) => {
-        if (!closed)
-          listener.onDatagram({
-            host,
-            port,
-            bytes,
-            isStale: suspension.isStale(),
-          });
+      const backlog = watchBacklog();
+      socket.on('close', backlog.end).on('message', (bytes, { address: host, port }) => {
+        if (!closed) listener.onDatagram({ host, port, bytes, isStale: backlog.isStale() });
       });
       socket.on('error', (error) => {
         if (closed) return;
         void close();
-        listener.onLost(faultOf(error));
+        listener.onLost(faultOf(error.message));
       });
 
       const reportSend = (error: Error | null): void => {

@@ -1,12 +1,10 @@
 import { atom } from 'jotai/vanilla';
 import { messageOf } from '../../../support/result';
 import type { NetworkAddress, NetworkInfo } from '../../../ports/networkInfo';
-import type { Peer, Udp, UdpFault, UdpListener, UdpSocket } from '../../../ports/udp';
+import type { Peer, Udp, SocketFault, UdpListener, UdpSocket } from '../../../ports/udp';
 import type { Context } from '../../context';
-import { createDeferred } from '../../timing/throttle';
 import { reachesOwnSocket } from './addresses';
-
-const REBIND_MS = 1000;
+import { createRebinder, describeFault } from './rebinder';
 
 export interface ServerState {
   /** `waiting` is on, but with no network yet. */
@@ -22,10 +20,11 @@ export interface ServerState {
 export type Server = ReturnType<typeof createServer>;
 
 export function createServer(
-  { clock, atoms, log, library }: Context,
+  context: Context,
   { udp, networkInfo }: { udp: Udp; networkInfo: NetworkInfo },
   listener: Pick<UdpListener, 'onDatagram' | 'onDropped'>,
 ) {
+  const { atoms, log, library } = context;
   const stateAtom = atom<ServerState>({
     status: 'off',
     address: null,
@@ -35,21 +34,25 @@ export function createServer(
   let bound: { socket: UdpSocket; port: number } | null = null;
   let address: NetworkAddress | null = null;
   let fault: string | null = null;
-  let closed = false;
   /** The switch was on before the change that is being made, if any. */
   let wasLeftOn = true;
-  /** Changes run one after another, so a quick on and off cannot leave a socket behind. */
-  let settled = Promise.resolve();
-  const rebind = createDeferred(clock, REBIND_MS, () => void reconcile());
+  const switchAtom = atom(
+    (get) => `${get(library.remote.atom).enabled} ${get(library.remote.atom).port}`,
+  );
+  const rebinder = createRebinder(context, switchAtom, () =>
+    matchSwitch()
+      .catch((error) => handleFault({ code: 'EOTHER', message: messageOf(error) }))
+      .then(publish),
+  );
 
   function wantedPort(): number | null {
     const { enabled, port } = library.remote.get();
-    return enabled && !closed ? port : null;
+    return enabled && !rebinder.isClosed() ? port : null;
   }
 
-  function handleFault({ code, message }: UdpFault): void {
-    if (code === 'ENETDOWN') return rebind.request();
-    fault = code === 'EADDRINUSE' ? 'Port in use' : message;
+  function handleFault(cause: SocketFault): void {
+    if (cause.code === 'ENETDOWN') return rebinder.soon();
+    fault = describeFault(cause);
     log.note('error', `UDP port ${library.remote.get().port}: ${fault}`);
     if (wasLeftOn) library.remote.override({ enabled: false });
     else library.remote.update({ enabled: false });
@@ -76,7 +79,7 @@ export function createServer(
 
   async function checkFaultHolds(): Promise<void> {
     const outcome = await bind(library.remote.get().port);
-    if ('fault' in outcome) return rebind.request();
+    if ('fault' in outcome) return rebinder.soon();
     fault = null;
     await outcome.socket.close();
   }
@@ -99,15 +102,7 @@ export function createServer(
       await socket.close();
     }
     if (!bound && port !== null) await listen(port);
-    else if (fault !== null && !closed) await checkFaultHolds();
-  }
-
-  function reconcile(): Promise<void> {
-    settled = settled
-      .then(matchSwitch)
-      .catch((error) => handleFault({ code: 'EOTHER', message: messageOf(error) }))
-      .then(publish);
-    return settled;
+    else if (fault !== null && !rebinder.isClosed()) await checkFaultHolds();
   }
 
   return {
@@ -123,17 +118,9 @@ export function createServer(
       return true;
     },
     start(): Promise<void> {
-      const switchAtom = atom(
-        (get) => `${get(library.remote.atom).enabled} ${get(library.remote.atom).port}`,
-      );
-      atoms.sub(switchAtom, () => void reconcile());
-      networkInfo.onChange(() => void reconcile());
-      return reconcile();
+      networkInfo.onChange(rebinder.now);
+      return rebinder.start();
     },
-    close(): Promise<void> {
-      closed = true;
-      rebind.cancel();
-      return reconcile();
-    },
+    close: rebinder.close,
   };
 }

@@ -1,16 +1,10 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { messageOf } from '../../../support/result';
-import type { Udp, UdpFault, UdpListener, UdpSocket } from '../../../ports/udp';
+import { faultOf, type Udp, type UdpListener, type UdpSocket } from '../../../ports/udp';
 import NativeUdp from '../specs/NativeUdp';
 import type { RouteWatch } from './watchRoute';
 
 let lastSocket = 0;
-
-/** Java throws one class for several causes, so only the words tell them apart. */
-function faultOf(message: string): UdpFault {
-  if (/EADDRINUSE|already in use/.test(message)) return { code: 'EADDRINUSE', message };
-  return { code: /ENETDOWN|ENETUNREACH|ENONET/.test(message) ? 'ENETDOWN' : 'EOTHER', message };
-}
 
 async function openSocket(
   port: number,

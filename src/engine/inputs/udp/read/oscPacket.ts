@@ -1,11 +1,10 @@
-import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
+import { latin1toString } from '@exodus/bytes/single-byte.js';
 import { quote } from '../../../../model/commands/parseCommand';
 import { messageOf, ok, refuse, type Result } from '../../../../support/result';
-import { decodeText } from '../../../../support/text';
+import { decodeRawText } from '../../../../support/text';
 
 const SLASH = 0x2f;
 const BUNDLE_MARK = '#bundle\0';
-const NOT_ASCII = /[\x80-\xff]/;
 const TIME_TAG_BYTES = 8;
 const MAX_DEPTH = 8;
 
@@ -42,10 +41,7 @@ export function readOscPacket(bytes: Uint8Array): Result<OscMessage[]> {
     return raw.slice(take(zero - at + 4 - ((zero - at) % 4), end), zero);
   }
 
-  function readString(end: number): string {
-    const text = readRaw(end);
-    return NOT_ASCII.test(text) ? decodeText(latin1fromString(text)) : text;
-  }
+  const readString = (end: number): string => decodeRawText(readRaw(end));
 
   function readValue(type: string, end: number): number | string {
     switch (type) {

@@ -11,7 +11,7 @@ import { DONE, refuse, type Result } from '../../support/result';
 import { stageOf, type Context } from '../context';
 import { describeFirstFault } from '../../model/sequences/stepFaults';
 import type { Controls } from './controls';
-import type { Worker } from './holds';
+import type { Handler } from './holds';
 import type { Mixer } from './mixer';
 import { createWalk, type Walk } from './walk';
 
@@ -27,7 +27,7 @@ interface Push {
 }
 
 /** Picks one gait, and its speed, from all the axes that hold gaits. */
-export function createWalker(context: Context, mixer: Mixer, controls: Controls) {
+export function createSteering(context: Context, mixer: Mixer, controls: Controls) {
   const { atoms, library, joints } = context;
   const pushes = new Map<ControlId, Push>();
   let walk: Walk | null = null;
@@ -96,7 +96,7 @@ export function createWalker(context: Context, mixer: Mixer, controls: Controls)
     /** The sequence that is being walked. */
     gait: () => gait && { name: gait.sequence.name, controlId: gait.controlId, speed: gait.speed },
 
-    axis(control: Control, job: GaitsJob, onLost: () => void): Worker {
+    axis(control: Control, job: GaitsJob, onLost: () => void): Handler {
       return {
         read: () => pushes.get(control.id)?.value ?? 0,
         work(value) {

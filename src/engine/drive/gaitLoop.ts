@@ -4,14 +4,14 @@ import type { StepList } from '../../model/sequences/stepList';
 import type { Curve } from '../../model/timeline/curve';
 
 /** Adds its pose at a phase from 0 to 1, times `weight`, to `sumsUs`. */
-export type Cycle = (phase: number, weight: number, sumsUs: number[]) => void;
+export type GaitLoop = (phase: number, weight: number, sumsUs: number[]) => void;
 
 /** A sequence as an endless loop. A joint that it never names keeps its place in `othersUs`. */
-export function cycleOf(
+export function loopOfSteps(
   steps: StepList,
   jointIds: readonly number[],
   othersUs: readonly number[],
-): Cycle {
+): GaitLoop {
   const lastPose = steps.poseAfter(steps.length - 1);
   const endsUs = jointIds.map((id, index) => lastPose[id] ?? othersUs[index]!);
 
@@ -43,11 +43,11 @@ export function cycleOf(
 }
 
 /** The same for a sequence with keys, at the price of a new pose for each tick. */
-export function keyedCycleOf(
+export function loopOfCurve(
   curve: Curve,
   jointIds: readonly number[],
   othersUs: readonly number[],
-): Cycle {
+): GaitLoop {
   return (phase, weight, sumsUs) => {
     const pose = curve.poseAt(phase * curve.durationMs);
     jointIds.forEach((id, index) => (sumsUs[index]! += weight * (pose[id] ?? othersUs[index]!)));

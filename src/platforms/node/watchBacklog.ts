@@ -1,12 +1,12 @@
-const TICK_MS = 250;
-/** A process that has not run for this long was suspended, and what waited for it is stale. */
+import { watchForSuspension } from '../../ports/suspension';
+import { createNodeClock } from './clock';
+
 const SUSPENDED_MS = 1000;
 /** More than a socket can hold, so that a flood cannot keep the backlog from ending. */
 const MOST_WAITING = 1000;
 
-/** Tells the datagrams that waited in a socket while the process was suspended from fresh ones. */
-export function watchForSuspension(): { isStale(): boolean; end(): void } {
-  let ranAtMs = performance.now();
+/** Tells the messages that waited in a socket while the process was suspended from fresh ones. */
+export function watchBacklog(): { isStale(): boolean; end(): void } {
   /** Null once the backlog has been read. */
   let staleCount: number | null = null;
 
@@ -17,21 +17,17 @@ export function watchForSuspension(): { isStale(): boolean; end(): void } {
     else setImmediate(awaitQuietTurn, staleCount);
   }
 
-  function noteRunning(): void {
-    if (performance.now() - ranAtMs > SUSPENDED_MS) {
-      staleCount = 0;
-      setImmediate(awaitQuietTurn, null);
-    }
-    ranAtMs = performance.now();
-  }
-  const timer = setInterval(noteRunning, TICK_MS).unref();
+  const { check, end } = watchForSuspension(createNodeClock(), SUSPENDED_MS, () => {
+    staleCount = 0;
+    setImmediate(awaitQuietTurn, null);
+  });
 
   return {
     isStale() {
-      noteRunning();
+      check();
       if (staleCount !== null) staleCount++;
       return staleCount !== null;
     },
-    end: () => clearInterval(timer),
+    end,
   };
 }
