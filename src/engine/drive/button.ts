@@ -20,11 +20,7 @@ export interface Actions {
 
 const rootOf = (input: Input): Input => (input.parent ? rootOf(input.parent) : input);
 
-export function createButton(
-  { library, motion }: Context,
-  actions: Actions,
-  job: Job | 'stop',
-): Handler {
+export function createButton({ motion }: Context, actions: Actions, job: Job | 'stop'): Handler {
   let isPressed = false;
   /** The starter of what lasts only while the button is held. */
   let press: Input | null = null;
@@ -39,7 +35,6 @@ export function createButton(
         return actions.player.play(job.id, {
           starter: press ?? starter,
           passes: press ? Infinity : 1,
-          speed: library.sequences.find(job.id)?.speed,
           takesOver: true,
         });
       case 'pose':

@@ -45,8 +45,7 @@ export function createPlayer(context: Context) {
   const faultsAtom = atom<Record<string, string | undefined>>({});
   const runs = new Map<string, Playback>();
   let conductorOf = (_: Sequence): Conductor | null => null;
-  const find = (wanted: string): Sequence | undefined =>
-    library.sequences.all().find(({ id }) => id === wanted);
+  const { find } = library.sequences;
 
   function publish(): void {
     const states = [...runs].map(([id, playback]) => [id, playback.state()]);
@@ -79,9 +78,9 @@ export function createPlayer(context: Context) {
 
   /** It is paused, and owns no joint until it is resumed. */
   function open(id: string, options: StartOptions): Result<Playback> {
-    const { passes = 1, speed = 1, fromMs, backing, starter = SCREENS } = options;
     const sequence = find(id);
     if (!sequence) return SEQUENCE_GONE;
+    const { passes = 1, speed = sequence.speed ?? 1, fromMs, backing, starter = SCREENS } = options;
     const jointIds = check(sequence, backing);
     if (!jointIds.ok) return jointIds;
 
@@ -161,7 +160,7 @@ export function createPlayer(context: Context) {
     /** It is asked as each run of a curve is opened. */
     conductWith: (find: typeof conductorOf): void => void (conductorOf = find),
     dismissFault: (id: string): void => setFault(id, undefined),
-    /** Starts afresh, even if it is already playing. */
+    /** Starts afresh, even if it is already playing. With no speed given, at its saved one. */
     play: (id: string, options: StartOptions = {}): Result => start(id, options, false),
     pause: (id: string): void => runs.get(id)?.pause(),
     /** If it is playing or paused, it lets go of its joints and waits to go on from the next step. */

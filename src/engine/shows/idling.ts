@@ -25,7 +25,7 @@ export function startIdling(
     if (!sequence || clock.nowMs() + durationMsOf(sequence) / speed > untilMs) return;
 
     // It misses its turn while another idle sequence has one of its joints.
-    if (!player.play(sequenceId, { starter, speed, onEnded: wait }).ok) wait();
+    if (!player.play(sequenceId, { starter, onEnded: wait }).ok) wait();
   }
 
   wait();

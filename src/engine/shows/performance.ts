@@ -56,10 +56,8 @@ export function createPerformance(context: Context, { player, poses, servos }: C
     }
 
     switch (cue.kind) {
-      case 'play': {
-        const speed = context.library.sequences.find(cue.sequenceId)?.speed;
-        return player.play(cue.sequenceId, { starter, speed, dueMs, onEnded, takesOver: true });
-      }
+      case 'play':
+        return player.play(cue.sequenceId, { starter, dueMs, onEnded, takesOver: true });
       case 'park':
         return poses.goTo(cue.poseId, { starter, onEnded });
       case 'relax': {

@@ -146,6 +146,7 @@ export function createLayers(context: Context, { sequences, player, drive }: Fea
       const started = player.play(sequenceId, {
         starter: take.starter,
         fromMs: span.fromMs,
+        speed: 1,
         backing: {
           curve: take.curve,
           countInMs: COUNT_IN_MS,

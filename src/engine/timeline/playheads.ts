@@ -70,7 +70,7 @@ export function createPlayheads(context: Context, player: Player, preview: Previ
       const fromMs = sequence && atMsOf(id) < durationMsOf(sequence) ? atMsOf(id) : 0;
       const passes = sequence?.loops ? Infinity : 1;
       return connection.isConnected()
-        ? player.play(id, { passes, speed: sequence?.speed, fromMs })
+        ? player.play(id, { passes, fromMs })
         : preview.start(id, fromMs);
     },
     /** Ends the sequence's run. The robot stays where it is. */

@@ -49,7 +49,7 @@ export const SequenceSchema = v.object({
     v.maxLength(MAX_STEPS, `a sequence holds at most ${MAX_STEPS} steps`),
   ),
   createdAt: v.number(),
-  /** As Play on a screen plays it. */
+  /** When it is played from a screen. */
   loops: v.exactOptional(v.boolean()),
   speed: v.exactOptional(numberWithin('speed', SPEED_RANGE)),
   /** Its steps are frames of a curve, not way-points. */

@@ -168,6 +168,16 @@ describe('a run', () => {
     expect(app.line.take()).toEqual(['#1P2000T500', '#1P1100T1000']);
   });
 
+  test('goes at its saved speed, but only as many times as it is asked to', async () => {
+    const app = await startNamedRobot();
+    const { sequences } = app.engine.library;
+    sequences.put({ ...sequences.find(app.waveId), speed: 0.5, loops: true });
+    expect(await app.outcome('PLAY Big wave', 5000)).toEqual([
+      ...['OK playing', 'DONE "Big wave"'],
+      ...['#1P2000T1000', '#1P1100T1000'],
+    ]);
+  });
+
   test.each(['END', 'END night'])('%s ends a show', async (line) => {
     const app = await startNamedRobot();
     await app.outcome('SHOW Night');
