@@ -232,7 +232,7 @@ test('a half-written saved command is not lost without a question', async () => 
   await field('Label').fill('Wave');
   await button('Save').click();
   await page.getByText(/command is empty/i).waitFor();
-  await button('Cancel').click();
+  await button('Close').click();
   await button('Keep editing').click();
   expect(await field('Label').inputValue()).toBe('Wave');
 });

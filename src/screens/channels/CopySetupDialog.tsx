@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native-unistyles';
 import { nameOfJoint, type Joint } from '../../model/joints/joint';
 import { withSetupOf } from '../../model/joints/refit';
 import { listedChannels } from '../../model/joints/wiring';
-import { Button, Checkbox, Dialog, Row, Text } from '../../ui';
+import { Button, Checklist, Dialog, Text } from '../../ui';
 import { useApi, useUndoable, useWiring } from '../useApi';
 import { countOf } from '../wording';
 
@@ -37,21 +36,11 @@ export function CopySetupDialog({ from, onClose }: { from: Joint; onClose(): voi
         They take its limits, home, speed cap and angles{from.continuous && ', and become wheels'}.
         Each keeps its name, trim and direction, and a wheel or a mirrored joint keeps its home.
       </Text>
-      <Row wrap gap="none" align="stretch">
-        {others.map(({ joint }) => (
-          <Checkbox
-            key={joint.id}
-            label={nameOfJoint(joint)}
-            value={ids.includes(joint.id)}
-            onChange={(on) => setIds(on ? [...ids, joint.id] : ids.filter((id) => id !== joint.id))}
-            style={styles.option}
-          />
-        ))}
-      </Row>
+      <Checklist
+        options={others.map(({ joint }) => ({ value: joint.id, label: nameOfJoint(joint) }))}
+        values={ids}
+        onChange={(ticked) => setIds(ticked)}
+      />
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  option: { width: '50%', paddingRight: theme.space.sm },
-}));

@@ -74,17 +74,15 @@ export function MeasureDialog({ joint, onFound, onClose }: MeasureDialogProps): 
       void api.joints.wake(joint.channel, { min: wireUs, max: wireUs }).then(report);
   }
 
-  async function finish(): Promise<void> {
-    const angles = anglesThrough(measuredAt(form.draft, 'First'), measuredAt(form.draft, 'Second'));
-    if (form.validate() && (await onFound(angles))) onClose();
-  }
+  const finish = (): Promise<boolean> =>
+    onFound(anglesThrough(measuredAt(form.draft, 'First'), measuredAt(form.draft, 'Second')));
 
   return (
     <FormDialog
       title="Measure two angles"
-      edited={form.edited}
-      onClose={onClose}
-      actions={<Button variant="primary" label="Set scale" onPress={finish} />}
+      confirmLabel="Set scale"
+      {...{ form, onClose }}
+      onConfirm={finish}
     >
       <Text>
         Send the joint to two positions far apart, and type the angle that you measure at each.

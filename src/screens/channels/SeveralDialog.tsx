@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { anglesOver } from '../../model/joints/angle';
 import type { Joint } from '../../model/joints/joint';
 import type { Wiring } from '../../model/joints/wiring';
-import { Button, Choice, Row, Text, type ChoiceOption } from '../../ui';
+import { Choice, Row, Text, type ChoiceOption } from '../../ui';
 import { DraftNumber } from '../forms/DraftNumber';
 import { FormDialog } from '../forms/FormDialog';
 import { numberIn, useForm } from '../forms/useForm';
@@ -65,11 +65,10 @@ export function SeveralDialog({
   const counted = countOf(joints.length, 'joint');
   const inDegrees = wiring.unit === 'degrees';
 
-  async function save(): Promise<void> {
-    if (!form.edited) return onClose();
+  async function save(): Promise<boolean> {
+    if (!form.edited) return true;
     const changed = setupsOf(wiring, joints, form.draft).map(({ joint }) => joint);
-    if (form.validate() && offerUndo(await api.joints.change(changed), `Set up ${counted}`))
-      onClose();
+    return offerUndo(await api.joints.change(changed), `Set up ${counted}`);
   }
 
   const number = (key: Numbered, label: string, note?: string): ReactElement => (
@@ -99,12 +98,7 @@ export function SeveralDialog({
     ]);
 
   return (
-    <FormDialog
-      title={`Set up ${counted}`}
-      edited={form.edited}
-      onClose={onClose}
-      actions={<Button variant="primary" label="Save" onPress={save} />}
-    >
+    <FormDialog title={`Set up ${counted}`} {...{ form, onClose }} onConfirm={save}>
       <Text variant="note">
         Only what you fill in changes. Numbers are in {inDegrees && "degrees, and a wheel's in "}
         {wiring.scale.name}.

@@ -1,6 +1,6 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { Result } from '../../support/result';
-import { Button, TextField, type TextFieldProps } from '../../ui';
+import { TextField, type TextFieldProps } from '../../ui';
 import { FormDialog } from './FormDialog';
 
 export interface NameDialogProps {
@@ -17,22 +17,19 @@ export function NameDialog(props: NameDialogProps): ReactElement {
   const { title, name, confirmLabel, onConfirm, onClose } = props;
   const [typed, setTyped] = useState(name);
   const [fault, setFault] = useState<string | null>(null);
-  const isConfirming = useRef(false);
 
-  async function confirm(): Promise<void> {
-    if (isConfirming.current) return;
-    isConfirming.current = true;
+  async function confirm(): Promise<boolean> {
     const result = await onConfirm(typed);
-    isConfirming.current = result.ok;
-    if (result.ok) onClose();
-    else setFault(result.reason);
+    if (!result.ok) setFault(result.reason);
+    return result.ok;
   }
 
   return (
     <FormDialog
-      {...{ title, onClose }}
-      edited={typed !== name}
-      actions={<Button variant="primary" label={confirmLabel} onPress={confirm} />}
+      confirmsOnEnter
+      {...{ title, confirmLabel, onClose }}
+      form={{ edited: typed !== name }}
+      onConfirm={confirm}
     >
       <TextField
         autoFocus
@@ -44,7 +41,6 @@ export function NameDialog(props: NameDialogProps): ReactElement {
           setTyped(text);
           setFault(null);
         }}
-        onSubmitEditing={confirm}
       />
     </FormDialog>
   );

@@ -2,11 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { nameOfJoint } from '../../model/joints/joint';
 import type { NamedPose } from '../../model/poses/namedPose';
 import { steerableChannels } from '../../model/joints/wiring';
-import { Button, Checkbox, Row, Text } from '../../ui';
+import { Checklist, Text } from '../../ui';
 import { FormDialog } from '../forms/FormDialog';
 import { useApi, useUndoable, useWiring } from '../useApi';
-
-const HALF = { width: '50%', paddingRight: 8 } as const;
 
 /** Which joints a pose moves. */
 export function JointsDialog({
@@ -28,34 +26,24 @@ export function JointsDialog({
     .map(wiring.jointOf)
     .sort((a, b) => a.channel - b.channel);
 
-  async function save(): Promise<void> {
-    if (showUndoable(await poses.chooseJoints(pose.id, chosen), `Updated "${pose.name}"`))
-      onClose();
-  }
+  const save = async (): Promise<boolean> =>
+    showUndoable(await poses.chooseJoints(pose.id, chosen), `Updated "${pose.name}"`);
 
   return (
     <FormDialog
       title="Choose its channels"
-      edited={edited !== null}
+      form={{ edited: edited !== null }}
+      onConfirm={save}
       onClose={onClose}
-      actions={<Button variant="primary" label="Save" onPress={save} />}
     >
       <Text variant="note">
         The others stay where they are. One that you add is taken from its slider.
       </Text>
-      <Row wrap gap="none" align="stretch">
-        {offered.map((joint) => (
-          <Checkbox
-            key={joint.id}
-            label={nameOfJoint(joint)}
-            value={chosen.includes(joint.id)}
-            onChange={(on) =>
-              setEdited(on ? [...chosen, joint.id] : chosen.filter((id) => id !== joint.id))
-            }
-            style={HALF}
-          />
-        ))}
-      </Row>
+      <Checklist
+        options={offered.map((joint) => ({ value: joint.id, label: nameOfJoint(joint) }))}
+        values={chosen}
+        onChange={(ids) => setEdited(ids)}
+      />
     </FormDialog>
   );
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { nameOfJoint, type Joint } from '../../model/joints/joint';
 import { guessPairings, pairs, type Pairing } from '../../model/poses/symmetry';
 import { steerableChannels } from '../../model/joints/wiring';
-import { Button, Checkbox, ChoiceDialog, Column, ListRow, report, Text } from '../../ui';
+import { Checkbox, ChoiceDialog, Column, ListRow, report, Text } from '../../ui';
 import { FormDialog } from '../forms/FormDialog';
 import { useApi, useTopic, useWiring } from '../useApi';
 
@@ -39,10 +39,10 @@ export function PairingsDialog({
     setEdited(partner === null ? others : [...others, { id, partner, flips }]);
   }
 
-  async function save(): Promise<void> {
-    if (!report(await poses.pair(pairings))) return;
-    onClose();
-    onSaved?.();
+  async function save(): Promise<boolean> {
+    const isSaved = report(await poses.pair(pairings));
+    if (isSaved) onSaved?.();
+    return isSaved;
   }
 
   function renderRow(joint: Joint, index: number): ReactElement | null {
@@ -85,9 +85,9 @@ export function PairingsDialog({
       <FormDialog
         flush
         title="Left and right"
-        edited={edited !== null}
-        onClose={onClose}
-        actions={<Button variant="primary" label={confirmLabel} onPress={save} />}
+        form={{ edited: edited !== null }}
+        {...{ confirmLabel, onClose }}
+        onConfirm={save}
       >
         <Column padded>
           <Text variant="note">

@@ -49,32 +49,18 @@ function EntryDialog(props: EntryProps & { onClose(): void }): ReactElement {
     return checked.ok ? {} : { seconds: checked.reason };
   });
 
-  function save(): void {
-    if (!form.validate()) return;
-    onClose();
-    void onSave(Math.round(1000 * numberIn(form.draft.seconds))).then(report);
-  }
+  const save = () => onSave(Math.round(1000 * numberIn(form.draft.seconds))).then(report);
 
   async function remove(): Promise<void> {
     onClose();
     showUndoable(await onRemove(), `Took "${name}" out of the show`);
   }
 
-  const actions = (
-    <>
-      <Button variant="danger" label="Take out" onPress={remove} />
-      <Button variant="primary" label="Save" onPress={save} />
-    </>
-  );
+  const aside = <Button variant="danger" label="Take out" onPress={remove} />;
   return (
-    <FormDialog title={name} edited={form.edited} {...{ actions, onClose }}>
+    <FormDialog confirmsOnEnter title={name} {...{ form, aside, onClose }} onConfirm={save}>
       <Row>
-        <DraftNumber
-          label={time.label}
-          keyboardType="decimal-pad"
-          {...form.field('seconds')}
-          onSubmitEditing={save}
-        />
+        <DraftNumber label={time.label} keyboardType="decimal-pad" {...form.field('seconds')} />
       </Row>
     </FormDialog>
   );

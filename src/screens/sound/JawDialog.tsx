@@ -44,20 +44,20 @@ function EndsDialog({ desk, jaw, onChange, onClose }: EndsDialogProps): ReactEle
     (draft) => findFaults(v.record(v.string(), EndSchema), mapValues(draft, numberIn)),
   );
 
-  async function write(): Promise<void> {
-    if (!form.validate()) return;
-    onClose();
+  async function write(): Promise<boolean> {
     // What is shown for a limit is rounded, and may read as a hair beyond it.
     const ends = mapValues(form.draft, (text) => clamp(scale.read(numberIn(text)), jaw.range));
-    if (report(await sounds.writeJaw(desk.id, jaw.lane, ends))) set(desk.lane, jaw.lane);
+    const isWritten = report(await sounds.writeJaw(desk.id, jaw.lane, ends));
+    if (isWritten) set(desk.lane, jaw.lane);
+    return isWritten;
   }
 
   return (
     <FormDialog
       title="Jaw from sound"
-      edited={form.edited}
-      onClose={onClose}
-      actions={<Button variant="primary" label="Write the lane" onPress={write} />}
+      confirmLabel="Write the lane"
+      {...{ form, onClose }}
+      onConfirm={write}
     >
       <Row>
         <Column fill>

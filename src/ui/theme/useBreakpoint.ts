@@ -9,3 +9,9 @@ export function useBreakpoint(): keyof typeof breakpoints {
 
 /** A phone on its side, where stacked bars would leave no room for content. */
 export const useIsShort = (): boolean => useWindowDimensions().height < 480;
+
+/** Text is so large for the width that words which sat side by side each need a line. */
+export function useIsCramped(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < 280;
+}

@@ -1,9 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native-unistyles';
 import { steerableChannels, type Wiring } from '../../../model/joints/wiring';
 import { CENTRE_US, type Target } from '../../../model/poses/pose';
-import { Button, Checkbox, Dialog, ListRow, Row, Text } from '../../../ui';
+import { Button, Checklist, Dialog, ListRow, Text } from '../../../ui';
 import { useTopic } from '../../useApi';
 
 interface ChannelPickerProps {
@@ -39,23 +38,16 @@ export function ChannelPicker({ wiring, members, onChange }: ChannelPickerProps)
         actions={<Button variant="primary" label="Done" onPress={close} />}
       >
         <Text variant="note">Each starts at the pulse that Control shows for it.</Text>
-        <Row wrap gap="none" align="stretch">
-          {offered?.map(({ joint: { channel, name } }) => (
-            <Checkbox
-              key={channel}
-              label={`Channel ${channel}`}
-              note={name}
-              value={isMember(channel)}
-              onChange={(on) => onChange(channel, on ? targetOf(channel) : null)}
-              style={styles.option}
-            />
-          ))}
-        </Row>
+        <Checklist
+          options={(offered ?? []).map(({ joint: { channel, name } }) => ({
+            value: channel,
+            label: `Channel ${channel}`,
+            note: name,
+          }))}
+          values={members.map(({ channel }) => channel)}
+          onChange={(_, channel) => onChange(channel, isMember(channel) ? null : targetOf(channel))}
+        />
       </Dialog>
     </>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  option: { width: '50%', paddingRight: theme.space.sm },
-}));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { nameOfJoint } from '../../../model/joints/joint';
 import { steerableChannels, targetsOf } from '../../../model/joints/wiring';
-import { Button, Checkbox, report, Row, Text, TextField } from '../../../ui';
+import { Checkbox, report, Row, Text, TextField } from '../../../ui';
 import { DraftNumber } from '../../forms/DraftNumber';
 import { FormDialog } from '../../forms/FormDialog';
 import { numberIn, useForm } from '../../forms/useForm';
@@ -11,6 +11,7 @@ import { draftOf, findDraftFaults, stepOf } from './stepDraft';
 import { TimingFields } from './TimingFields';
 
 const NAME_WIDTH = { flexGrow: 4, flexBasis: 180 };
+const WARNING = { flex: 1, alignSelf: 'center' } as const;
 const PULSE_WIDTH = { width: 104 };
 
 export function StepDialog(props: SelectionFormProps & { isGone: boolean }): ReactElement {
@@ -27,31 +28,34 @@ export function StepDialog(props: SelectionFormProps & { isGone: boolean }): Rea
     [...steerable, ...targetsOf(step.pose, wiring)].map(({ channel }) => channel),
   );
 
-  async function save(): Promise<void> {
-    if (!form.edited && !isGone) return onClose();
-    if (!form.validate()) return;
+  async function save(): Promise<boolean> {
+    if (!form.edited && !isGone) return true;
+    if (!form.validate()) return false;
     const place = numberIn(draft.place) - 1;
     const options = { toIndex: place === index ? null : place, retimesAll: draft.retimesAll };
     const typed = stepOf(draft, step, wiring);
     const saving = isGone
       ? sequences.insertStep(id, place, typed)
       : sequences.rewriteStep({ id, stepId }, typed, options);
-    if (report(await saving)) onClose();
+    return report(await saving);
   }
 
-  const actions = (
-    <Row fill>
-      <Text variant="note" color="danger" style={NAME_WIDTH}>
-        {Object.values(faults).some(Boolean)
-          ? 'Not saved. Correct the fields that are marked.'
-          : isGone && 'This step was deleted elsewhere. Save puts it back.'}
-      </Text>
-      <Button variant="primary" label="Save" onPress={save} />
-    </Row>
+  const warning = Object.values(faults).some(Boolean)
+    ? 'Not saved. Correct the fields that are marked.'
+    : isGone && 'This step was deleted elsewhere. Save puts it back.';
+  const aside = warning && (
+    <Text variant="note" color="danger" style={WARNING}>
+      {warning}
+    </Text>
   );
 
   return (
-    <FormDialog title={`Step ${index + 1}`} edited={form.edited} {...{ actions, onClose }}>
+    <FormDialog
+      title={`Step ${index + 1}`}
+      form={{ edited: form.edited }}
+      {...{ aside, onClose }}
+      onConfirm={save}
+    >
       <Row wrap align="flex-start">
         <TextField
           label="Step name"

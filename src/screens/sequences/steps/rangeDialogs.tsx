@@ -1,12 +1,11 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement } from 'react';
 import * as v from 'valibot';
 import { StepSchema, StretchSchema } from '../../../model/sequences/sequence';
 import { wholeNumber } from '../../../support/check';
-import type { Result } from '../../../support/result';
-import { Button, Choice, report, Row } from '../../../ui';
+import { Choice, report, Row } from '../../../ui';
 import { DraftNumber } from '../../forms/DraftNumber';
 import { FormDialog } from '../../forms/FormDialog';
-import { findFaults, numberIn, useForm, type Form } from '../../forms/useForm';
+import { findFaults, numberIn, useForm } from '../../forms/useForm';
 import { useApi } from '../../useApi';
 import type { EditorProps, Selected } from '../editor/editorProps';
 import { describeRange } from '../sequenceWords';
@@ -26,29 +25,6 @@ export interface SelectionFormProps {
   onClose(): void;
 }
 
-interface SmallFormProps {
-  title: string;
-  confirmLabel: string;
-  form: Pick<Form<object>, 'edited' | 'validate'>;
-  children: ReactNode;
-  onConfirm(): Promise<Result<unknown>>;
-  onClose(): void;
-}
-
-function SmallForm({ confirmLabel, form, onConfirm, ...dialog }: SmallFormProps): ReactElement {
-  const [isBusy, setBusy] = useState(false);
-  async function confirm(): Promise<void> {
-    if (!form.validate()) return;
-    setBusy(true);
-    if (report(await onConfirm())) dialog.onClose();
-    else setBusy(false);
-  }
-  const actions = (
-    <Button variant="primary" label={confirmLabel} disabled={isBusy} onPress={confirm} />
-  );
-  return <FormDialog {...dialog} edited={form.edited} actions={actions} />;
-}
-
 export function RetimeDialog({ selected, onClose }: SelectionFormProps): ReactElement {
   const { stretchSteps, retimeSteps } = useApi().sequences;
   const saved = {
@@ -64,13 +40,13 @@ export function RetimeDialog({ selected, onClose }: SelectionFormProps): ReactEl
   const { draft } = form;
   const retime = () =>
     draft.way === 'stretch'
-      ? stretchSteps(selected, numberIn(draft.lengthMs))
-      : retimeSteps(selected, timingOf(draft));
+      ? stretchSteps(selected, numberIn(draft.lengthMs)).then(report)
+      : retimeSteps(selected, timingOf(draft)).then(report);
 
   return (
-    <SmallForm
+    <FormDialog
       title={describeRange(selected)}
-      confirmLabel="Save"
+
       onConfirm={retime}
       {...{ form, onClose }}
     >
@@ -92,7 +68,7 @@ export function RetimeDialog({ selected, onClose }: SelectionFormProps): ReactEl
       ) : (
         <TimingFields form={form} />
       )}
-    </SmallForm>
+    </FormDialog>
   );
 }
 
@@ -104,18 +80,18 @@ export function PlaceDialog({ selected, stepCount, onClose }: SelectionFormProps
   const form = useForm({ place: String(selected.index + 1) }, ({ place }) =>
     findFaults(schema, { place: numberIn(place) }),
   );
-  const place = () => placeSteps(selected, numberIn(form.draft.place) - 1);
+  const place = () => placeSteps(selected, numberIn(form.draft.place) - 1).then(report);
   return (
-    <SmallForm
+    <FormDialog
       title={describeRange(selected)}
-      confirmLabel="Save"
+
       onConfirm={place}
       {...{ form, onClose }}
     >
       <Row>
         <DraftNumber label="The first becomes step" {...form.field('place')} />
       </Row>
-    </SmallForm>
+    </FormDialog>
   );
 }
 
@@ -136,9 +112,9 @@ export function SelectDialog({
     }),
   );
   const confirm = () =>
-    selectIndexes(numberIn(form.draft.first) - 1, numberIn(form.draft.last) - 1);
+    selectIndexes(numberIn(form.draft.first) - 1, numberIn(form.draft.last) - 1).then(report);
   return (
-    <SmallForm
+    <FormDialog
       title="Select steps"
       confirmLabel="Select"
       onConfirm={confirm}
@@ -148,6 +124,6 @@ export function SelectDialog({
         <DraftNumber label="From step" {...form.field('first')} />
         <DraftNumber label="To step" {...form.field('last')} />
       </Row>
-    </SmallForm>
+    </FormDialog>
   );
 }

@@ -7,8 +7,8 @@ import {
 } from '../../../model/terminal/savedCommand';
 import { check } from '../../../support/check';
 import type { Result } from '../../../support/result';
-import { Button, Choice, Dialog, NumberField, TextField } from '../../../ui';
-import { DiscardDialog } from '../../forms/FormDialog';
+import { Choice, NumberField, TextField } from '../../../ui';
+import { FormDialog } from '../../forms/FormDialog';
 import { useApi } from '../../useApi';
 import { ModeChoice } from '../ModeChoice';
 import { ENDINGS } from '../words';
@@ -31,11 +31,11 @@ export function CommandEditor({ command, onClose }: CommandEditorProps): ReactEl
   const { label, text, mode, lineEnding, repeatMs } = draft;
   const edit = (change: Partial<EditedCommand>): void => setDraft((now) => ({ ...now, ...change }));
   const [wasRefused, setWasRefused] = useState(false);
-  const [isAsking, setAsking] = useState(false);
 
-  async function save(): Promise<void> {
-    if ((await terminal.save({ ...draft, label: label.trim() })).ok) onClose();
-    else setWasRefused(true);
+  async function save(): Promise<boolean> {
+    const saved = await terminal.save({ ...draft, label: label.trim() });
+    setWasRefused(!saved.ok);
+    return saved.ok;
   }
 
   function setRepeat(typed: number): Result<unknown> {
@@ -44,61 +44,45 @@ export function CommandEditor({ command, onClose }: CommandEditorProps): ReactEl
     return checked;
   }
 
-  const edited = !isEqual(draft, command);
-  const leave = edited ? () => setAsking(true) : onClose;
-
   return (
-    <>
-      <Dialog
-        title={command.id ? 'Edit command' : 'New command'}
-        onClose={leave}
-        actions={
-          <>
-            <Button variant="quiet" label="Cancel" onPress={leave} />
-            <Button variant="primary" label="Save" onPress={save} />
-          </>
-        }
-      >
-        <TextField
-          label="Label"
-          note="Shown on its button. It may be left empty."
-          value={label}
-          error={faultIn('label', label.trim())}
-          onChangeText={(label) => edit({ label })}
-          onSubmitEditing={save}
-        />
-        <TextField
-          mono
-          label="Text"
-          multiline
-          submitBehavior="submit"
-          value={text}
-          error={wasRefused || text !== '' ? faultIn('text', text) : null}
-          onChangeText={(text) => edit({ text })}
-          onSubmitEditing={save}
-        />
-        <ModeChoice value={mode} onChange={(mode) => edit({ mode })} />
-        <Choice
-          label="Line ending"
-          options={ENDINGS}
-          value={mode === 'hex' ? 'none' : lineEnding}
-          disabled={mode === 'hex'}
-          onChange={(lineEnding) => edit({ lineEnding })}
-        />
-        <NumberField
-          label="Repeat every, ms"
-          placeholder="Send once"
-          value={repeatMs}
-          onCommit={setRepeat}
-          onClear={() => edit({ repeatMs: null })}
-        />
-      </Dialog>
-      <DiscardDialog
-        edited={edited}
-        visible={isAsking}
-        onConfirm={onClose}
-        onClose={() => setAsking(false)}
+    <FormDialog
+      confirmsOnEnter
+      title={command.id ? 'Edit command' : 'New command'}
+      form={{ edited: !isEqual(draft, command) }}
+      onConfirm={save}
+      onClose={onClose}
+    >
+      <TextField
+        label="Label"
+        note="Shown on its button. It may be left empty."
+        value={label}
+        error={faultIn('label', label.trim())}
+        onChangeText={(label) => edit({ label })}
       />
-    </>
+      <TextField
+        mono
+        label="Text"
+        multiline
+        submitBehavior="submit"
+        value={text}
+        error={wasRefused || text !== '' ? faultIn('text', text) : null}
+        onChangeText={(text) => edit({ text })}
+      />
+      <ModeChoice value={mode} onChange={(mode) => edit({ mode })} />
+      <Choice
+        label="Line ending"
+        options={ENDINGS}
+        value={mode === 'hex' ? 'none' : lineEnding}
+        disabled={mode === 'hex'}
+        onChange={(lineEnding) => edit({ lineEnding })}
+      />
+      <NumberField
+        label="Repeat every, ms"
+        placeholder="Send once"
+        value={repeatMs}
+        onCommit={setRepeat}
+        onClear={() => edit({ repeatMs: null })}
+      />
+    </FormDialog>
   );
 }

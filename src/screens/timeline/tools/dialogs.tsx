@@ -1,13 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import * as v from 'valibot';
 import { mapRange } from '../../../model/joints/scale';
 import type { Span } from '../../../model/timeline/keyList';
 import { KEY_TIME_RANGE_MS, type Sample } from '../../../model/timeline/keyPage';
 import { numberWithin, wholeNumber, type Range } from '../../../support/check';
-import { Button, Row } from '../../../ui';
+import { Row } from '../../../ui';
 import { DraftNumber } from '../../forms/DraftNumber';
 import { FormDialog } from '../../forms/FormDialog';
-import { findFaults, numberIn, useForm, type Form } from '../../forms/useForm';
+import { findFaults, numberIn, useForm } from '../../forms/useForm';
 import { useWiring } from '../../useApi';
 import { set, type Desk, type Lane } from '../desk';
 import { laneScaleOf } from './laneScale';
@@ -15,37 +15,6 @@ import { laneScaleOf } from './laneScale';
 interface Asking {
   desk: Desk;
   onClose(): void;
-}
-
-interface NumbersDialogProps {
-  title: string;
-  form: Pick<Form<object>, 'edited' | 'validate'>;
-  onSave(): void;
-  onClose(): void;
-  children: ReactNode;
-}
-
-function NumbersDialog({
-  title,
-  form,
-  onSave,
-  onClose,
-  children,
-}: NumbersDialogProps): ReactElement {
-  function save(): void {
-    if (!form.validate()) return;
-    onClose();
-    onSave();
-  }
-  return (
-    <FormDialog
-      {...{ title, onClose }}
-      edited={form.edited}
-      actions={<Button variant="primary" label="Save" onPress={save} />}
-    >
-      <Row align="flex-start">{children}</Row>
-    </FormDialog>
-  );
 }
 
 export function KeyDialog(
@@ -69,21 +38,25 @@ export function KeyDialog(
     (draft) => findFaults(schema, numbersIn(draft)),
   );
 
-  async function save(): Promise<void> {
+  async function save(): Promise<boolean> {
     const { time, value } = numbersIn(form.draft);
     const byValue = value === scale.show(saved.value) ? 0 : scale.read(value) - saved.value;
-    if (await desk.edit({ kind: 'shift', byMs: time - saved.atMs, byValue })) void desk.scrub(time);
+    const isMoved = await desk.edit({ kind: 'shift', byMs: time - saved.atMs, byValue });
+    if (isMoved) void desk.scrub(time);
+    return isMoved;
   }
 
   return (
-    <NumbersDialog title={`Key of ${lane.name}`} {...{ form, onClose }} onSave={save}>
-      <DraftNumber
-        label={`Value (${scale.symbol})`}
-        keyboardType="numeric"
-        {...form.field('value')}
-      />
-      <DraftNumber label="Time (ms)" {...form.field('time')} />
-    </NumbersDialog>
+    <FormDialog title={`Key of ${lane.name}`} {...{ form, onClose }} onConfirm={save}>
+      <Row wrap align="flex-start">
+        <DraftNumber
+          label={`Value (${scale.symbol})`}
+          keyboardType="numeric"
+          {...form.field('value')}
+        />
+        <DraftNumber label="Time (ms)" {...form.field('time')} />
+      </Row>
+    </FormDialog>
   );
 }
 
@@ -99,14 +72,16 @@ export function RangeDialog({ desk, span, onClose }: Asking & { span: Span }): R
     });
     return findFaults(schema, spanIn(draft));
   });
+  function save(): boolean {
+    set(desk.span, spanIn(form.draft));
+    return true;
+  }
   return (
-    <NumbersDialog
-      title="Range"
-      {...{ form, onClose }}
-      onSave={() => set(desk.span, spanIn(form.draft))}
-    >
-      <DraftNumber label="From (ms)" {...form.field('fromMs')} />
-      <DraftNumber label="To (ms)" {...form.field('toMs')} />
-    </NumbersDialog>
+    <FormDialog title="Range" {...{ form, onClose }} onConfirm={save}>
+      <Row wrap align="flex-start">
+        <DraftNumber label="From (ms)" {...form.field('fromMs')} />
+        <DraftNumber label="To (ms)" {...form.field('toMs')} />
+      </Row>
+    </FormDialog>
   );
 }
