@@ -17,6 +17,7 @@ export { Slider } from './controls/slider/Slider';
 export { valueAfterKey } from './controls/slider/sliderScale';
 export { useOwnValue } from './controls/slider/useOwnValue';
 export { Checkbox, Switch } from './controls/Toggle';
+export { Tool } from './controls/Tool';
 export { Touchable } from './controls/Touchable';
 export { useHotKey } from './controls/useHotKey';
 export { Field, FieldError } from './fields/Field';
@@ -25,6 +26,7 @@ export { NumberInput } from './fields/NumberInput';
 export { ambiguityOf, readNumber } from './fields/readNumber';
 export { SubmitContext, TextField, type TextFieldProps } from './fields/TextField';
 export { Banner } from './layout/Banner';
+export { Dock } from './layout/Dock';
 export { EmptyState } from './layout/EmptyState';
 export { Fold } from './layout/Fold';
 export { Frame } from './layout/Frame';
@@ -46,7 +48,13 @@ export { AppNoticesContext, NoticeArea } from './overlays/NoticeArea';
 export { Pinned } from './overlays/NoticeStack';
 export { report, showError, showToast } from './overlays/toast';
 export type { ColorName, Theme } from './theme/themes';
-export { useBreakpoint, useIsShort } from './theme/useBreakpoint';
+export {
+  useBreakpoint,
+  useIsCramped,
+  useIsOnSide,
+  useIsShort,
+  useSideBySide,
+} from './theme/useBreakpoint';
 export { useTheme } from './theme/useTheme';
 export { useCover } from './touch/doubleTaps';
 export { FingerArea } from './touch/FingerArea';

@@ -82,6 +82,7 @@ test('a failed write shows Error and its cause, and Reconnect mends it', async (
   const app = await launchControl({ serial: 'virtual', browser: { viewport: DESKTOP } });
   await app.button(/^Virtual board controls/).click();
   await app.toggle('Fail the next write').click();
+  await app.button('Close').click();
   await app.toggle('Channel 1 enabled').click();
 
   await app.button('Send all').click();

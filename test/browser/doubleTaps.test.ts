@@ -59,7 +59,7 @@ test('a second tap on Resume, Reconnect, Save, Delete or Send does nothing more'
   const gone = (name: string) => () => app.button(name).waitFor({ state: 'hidden' });
   await app.button(/^Virtual board controls/).click();
   await app.toggle('Fail the next write').click();
-  await app.press('Stop');
+  await app.press('Close', 'Stop');
   await tapTwice(app, 'Reconnect', () => app.waitForState('Connected'));
   await app.page.setViewportSize({ width: 360, height: 740 });
 

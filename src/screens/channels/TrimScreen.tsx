@@ -16,10 +16,10 @@ import {
   Text,
 } from '../../ui';
 import { useRow } from '../control/useRow';
+import { useDrawing } from '../drawing/useDrawing';
 import { StackScreen } from '../navigation/StackScreen';
 import { useApi, useConnected, useWiring } from '../useApi';
 import { useFault } from '../useFault';
-import { BoardStrip } from '../virtualBoard/BoardStrip';
 import { StepKey } from './StepKey';
 
 export function TrimScreen(): ReactElement {
@@ -39,7 +39,7 @@ export function TrimScreen(): ReactElement {
   return (
     <StackScreen
       title="Trim"
-      header={<BoardStrip />}
+      {...useDrawing()}
       actions={
         <Button
           variant="quiet"

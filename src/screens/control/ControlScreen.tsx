@@ -1,29 +1,31 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Column, Row, Screen, Scroller, Section, useBreakpoint, useKeyboardOpen } from '../../ui';
-import { BoardSection } from '../virtualBoard/BoardSection';
+import { Column, Row, Screen, Tool, useBreakpoint, useKeyboardOpen, useSideBySide } from '../../ui';
+import { useDrawing, DrawingToggle } from '../drawing/useDrawing';
+import { useTemplateScreens } from '../templates/useTemplateScreens';
 import { ChannelList } from './ChannelList';
-import { DrawingToggle, FoldingStrip } from './FoldingStrip';
 import { MoveControls } from './MoveControls';
 import { ControlNotice } from './ControlNotice';
 import { SaveAsGroup } from './SaveAsGroup';
-import { useSideBySide } from './useSideBySide';
+
+/** What a row with its fine controls needs, beside the column of tools. */
+const ROOMY_AND_SPLIT_DP = 1040;
+const LINKS = <TemplateLinks />;
 
 export function ControlScreen(): ReactElement {
-  return useSideBySide() ? <SideBySide /> : <Stacked />;
-}
-
-function Stacked(): ReactElement {
   const keyboardOpen = useKeyboardOpen();
-  const roomy = useBreakpoint() !== 'phone';
+  const isSplit = useSideBySide();
+  const { width } = useWindowDimensions();
+  const roomy = useBreakpoint() !== 'phone' && (!isSplit || width >= ROOMY_AND_SPLIT_DP);
   return (
     <Screen
       wide
       title="Control"
       notices={<ControlNotice />}
-      header={<FoldingStrip />}
-      footer={!keyboardOpen && <MoveControls />}
+      {...useDrawing(LINKS)}
+      isSplit={isSplit}
+      footer={(isSplit || !keyboardOpen) && <MoveControls />}
     >
       <Row style={styles.save}>
         <Column fill>
@@ -36,24 +38,12 @@ function Stacked(): ReactElement {
   );
 }
 
-function SideBySide(): ReactElement {
-  const roomy = useBreakpoint() === 'wide';
-  return (
-    <Screen wide scroll={false} title="Control" notices={<ControlNotice />}>
-      <View style={styles.columns}>
-        <Scroller style={styles.channels}>
-          <ChannelList roomy={roomy} />
-        </Scroller>
-        <ScrollView keyboardShouldPersistTaps="handled" style={styles.side}>
-          <Section title="Move">
-            <MoveControls />
-            <SaveAsGroup />
-          </Section>
-          <BoardSection />
-        </ScrollView>
-      </View>
-    </Screen>
-  );
+function TemplateLinks(): ReactElement[] {
+  return useTemplateScreens().map((link) => (
+    <Row key={link.label}>
+      <Tool {...link} color="silkMuted" />
+    </Row>
+  ));
 }
 
 const styles = StyleSheet.create((theme) => ({
@@ -64,7 +54,4 @@ const styles = StyleSheet.create((theme) => ({
     borderBottomWidth: 1,
     borderColor: theme.colors.rule,
   },
-  columns: { flex: 1, flexDirection: 'row' },
-  channels: { flex: 1 },
-  side: { width: 340, maxWidth: '45%', flexGrow: 0, flexShrink: 0 },
 }));

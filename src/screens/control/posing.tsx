@@ -6,8 +6,9 @@ import { useWiring } from '../useApi';
 import { listChannels } from '../wording';
 import { ChannelRow } from './ChannelRow';
 import { LiveSwitch, MoveButtons, MoveTime } from './MoveControls';
+import { MAX_FONT_SCALE } from './TimeSlider';
 
-const NOTE = { flex: 1, paddingLeft: 4 };
+const NOTE = { flexGrow: 1, flexShrink: 1, flexBasis: 112, paddingLeft: 4 };
 
 /** Control's own sliders, so that posing and capturing need no trip between tabs. */
 export const PosingSliders = memo(function PosingSliders({ note }: { note: string }) {
@@ -30,13 +31,19 @@ export const PosingSliders = memo(function PosingSliders({ note }: { note: strin
 });
 
 /** The line above a Capture button. */
-export const CapturedChannels = ({ channels }: { channels: readonly number[] }): ReactElement => (
-  <Row gap="xs">
-    <Text variant="note" style={NOTE}>
-      {channels.length > 0
-        ? `Captures ${listChannels(channels)}`
-        : 'Move a slider or switch on a channel'}
+export const CaptureHint = ({ children }: { children: string }): ReactElement => (
+  <Row wrap gap="xs">
+    <Text variant="note" aria-live="polite" maxFontSizeMultiplier={MAX_FONT_SCALE} style={NOTE}>
+      {children}
     </Text>
     <LiveSwitch />
   </Row>
+);
+
+export const CapturedChannels = ({ channels }: { channels: readonly number[] }): ReactElement => (
+  <CaptureHint>
+    {channels.length > 0
+      ? `Captures ${listChannels(channels)}`
+      : 'Move a slider or switch on a channel'}
+  </CaptureHint>
 );

@@ -1,10 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
-import { Scroller, useKeyboardOpen } from '../../ui';
-import { useSideBySide } from '../control/useSideBySide';
+import { useWindowDimensions } from 'react-native';
+import { useKeyboardOpen, useSideBySide } from '../../ui';
 import { StackScreen } from '../navigation/StackScreen';
-import { Pane } from '../sequences/editor/Pane';
 import { Backdrop } from './Backdrop';
 
 /** What the bars, the tools and a few rows need. */
@@ -22,25 +19,27 @@ interface DrawingScreenProps {
 export function DrawingScreen({
   title,
   drawing,
+  tools,
+  notices,
   children,
-  ...pane
 }: DrawingScreenProps): ReactElement {
   const sideBySide = useSideBySide();
   const heightDp = (useWindowDimensions().height - RESERVED_DP) / 2;
   const keyboardOpen = useKeyboardOpen();
   return (
-    <StackScreen wide scroll={false} showsNotices={false} title={title}>
-      <View style={[styles.fill, sideBySide && styles.beside]}>
-        {sideBySide && <Backdrop>{drawing}</Backdrop>}
-        {!sideBySide && !keyboardOpen && heightDp > 0 && (
-          <Backdrop heightDp={heightDp}>{drawing}</Backdrop>
-        )}
-        <Pane {...pane}>
-          <Scroller>{children}</Scroller>
-        </Pane>
-      </View>
+    <StackScreen
+      {...{ title, notices }}
+      isSplit={sideBySide}
+      footer={(sideBySide || !keyboardOpen) && tools}
+      drawing={
+        sideBySide ? (
+          <Backdrop>{drawing}</Backdrop>
+        ) : (
+          !keyboardOpen && heightDp > 0 && <Backdrop heightDp={heightDp}>{drawing}</Backdrop>
+        )
+      }
+    >
+      {children}
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 }, beside: { flexDirection: 'row' } });

@@ -2,21 +2,20 @@ import { useAtom } from 'jotai';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { IconButton, Text } from '../../ui';
-import { useTemplateScreens } from '../templates/useTemplateScreens';
+import { Text } from '../../ui';
 import { useWiring } from '../useApi';
 import { Backdrop } from './Backdrop';
 import { RobotDrawing } from './RobotDrawing';
 import { selectionAtom } from './SelectionMark';
 
-/** The drawing, with the ways to its wiring and gaits. `corner` goes at its top right. */
-export function RobotPanel({
-  heightDp,
-  corner,
-}: {
-  heightDp: number;
+interface RobotPanelProps {
+  heightDp?: number;
+  links?: ReactNode;
   corner?: ReactNode;
-}): ReactElement {
+}
+
+/** The drawing, with `links` at its top left and `corner` at its top right. */
+export function RobotPanel({ heightDp, links, corner }: RobotPanelProps): ReactElement {
   const { jointOf } = useWiring();
   const [selection, select] = useAtom(selectionAtom);
   return (
@@ -25,11 +24,7 @@ export function RobotPanel({
         selectedId={selection?.jointId}
         onSelect={(jointId) => select(jointId === null ? null : { jointId })}
       />
-      <View style={styles.left}>
-        {useTemplateScreens().map((way) => (
-          <IconButton key={way.label} {...way} color="silkMuted" />
-        ))}
-      </View>
+      <View style={styles.left}>{links}</View>
       <View style={styles.right}>{corner}</View>
       {selection && (
         <Text variant="note" color="silk" maxFontSizeMultiplier={1.3} style={styles.name}>
@@ -41,7 +36,7 @@ export function RobotPanel({
 }
 
 const styles = StyleSheet.create(({ space }) => ({
-  left: { position: 'absolute', left: space.xs },
+  left: { position: 'absolute', left: space.xs, height: '100%', flexWrap: 'wrap' },
   right: { position: 'absolute', right: space.xs },
   name: { position: 'absolute', left: space.md, bottom: space.xs, pointerEvents: 'none' },
 }));

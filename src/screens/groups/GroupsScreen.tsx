@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState, type ReactElement } from 'react';
 import { Banner, Screen, Segments } from '../../ui';
-import { DrawingToggle, FoldingStrip } from '../control/FoldingStrip';
+import { useDrawing, DrawingToggle } from '../drawing/useDrawing';
 import type { TabParams } from '../navigation/routes';
 import { useConnected } from '../useApi';
 import { SHELVES, type ShelfName } from '../shelves/shelves';
@@ -19,20 +19,17 @@ export function GroupsScreen(props: BottomTabScreenProps<TabParams, 'Groups'>): 
   if (shelf !== lastShelf) setLastShelf(shelf);
   const Shelf = SHELVES[shelf];
   const header = (
-    <>
-      <FoldingStrip />
-      <Segments
-        role="radio"
-        label="Show"
-        options={OPTIONS}
-        value={shelf}
-        trailing={<DrawingToggle />}
-        onChange={(next) => props.navigation.setParams({ shelf: next })}
-      />
-    </>
+    <Segments
+      role="radio"
+      label="Show"
+      options={OPTIONS}
+      value={shelf}
+      trailing={<DrawingToggle />}
+      onChange={(next) => props.navigation.setParams({ shelf: next })}
+    />
   );
   return (
-    <Screen title="Groups" header={header} notices={!useConnected() && OFFLINE}>
+    <Screen title="Groups" {...useDrawing()} header={header} notices={!useConnected() && OFFLINE}>
       <Shelf />
     </Screen>
   );

@@ -1,6 +1,13 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { EmptyState, Screen, useBrowserBack, useReturnFocus, type ScreenProps } from '../../ui';
+import {
+  EmptyState,
+  Screen,
+  useBrowserBack,
+  useIsOnSide,
+  useReturnFocus,
+  type ScreenProps,
+} from '../../ui';
 import { useAppNavigation } from './routes';
 
 /** A screen above the tabs, with its title bar and Back. */
@@ -9,7 +16,8 @@ export function StackScreen(props: ScreenProps): ReactElement {
   const { onBack = () => navigation.goBack() } = props;
   useReturnFocus();
   useBrowserBack(onBack);
-  return <Screen {...props} onBack={onBack} />;
+  const isSplit = (useIsOnSide() && !!props.footer) || props.isSplit;
+  return <Screen {...props} isSplit={isSplit} onBack={onBack} />;
 }
 
 /** For a screen whose subject was deleted while it was open. */

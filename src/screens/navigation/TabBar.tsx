@@ -7,7 +7,15 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Icon, Text, Touchable, useBrowserBack, useKeyboardOpen, type Glyph } from '../../ui';
+import {
+  Icon,
+  Text,
+  Touchable,
+  useBrowserBack,
+  useIsOnSide,
+  useKeyboardOpen,
+  type Glyph,
+} from '../../ui';
 import type { TabParams } from './routes';
 
 const ICONS: Record<keyof TabParams, Glyph> = {
@@ -22,6 +30,7 @@ type Props = BottomTabBarProps & { isRail: boolean };
 
 export function TabBar({ state, navigation, isRail }: Props): ReactElement | null {
   useBrowserBack(() => navigation.goBack(), state.index > 0);
+  const inBar = useIsOnSide() ? styles.lowTab : styles.barTab;
   if (useKeyboardOpen() && !isRail) return null;
   return (
     <View role="tablist" style={isRail ? styles.rail : styles.bar}>
@@ -34,7 +43,7 @@ export function TabBar({ state, navigation, isRail }: Props): ReactElement | nul
             role="tab"
             aria-selected={selected}
             onPress={() => navigation.navigate(name)}
-            style={[styles.tab, isRail ? styles.railTab : styles.barTab, selected && styles.lit]}
+            style={[styles.tab, isRail ? styles.railTab : inBar, selected && styles.lit]}
           >
             <Icon icon={ICONS[name as keyof TabParams]} color={color} />
             <Text variant="note" color={color} numberOfLines={1} maxFontSizeMultiplier={1.25}>
@@ -52,6 +61,7 @@ const styles = StyleSheet.create((theme) => ({
   rail: { minWidth: 88, paddingTop: theme.space.sm, backgroundColor: theme.colors.mask },
   tab: { alignItems: 'center', justifyContent: 'center', gap: 2, borderColor: theme.colors.mask },
   barTab: { flex: 1, minHeight: 56, borderTopWidth: 3 },
+  lowTab: { flex: 1, flexDirection: 'row', gap: theme.space.sm, borderTopWidth: 3 },
   railTab: { minHeight: 72, paddingHorizontal: theme.space.sm, borderLeftWidth: 3 },
   lit: { borderColor: theme.colors.pad },
 }));

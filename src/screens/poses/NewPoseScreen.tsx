@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ok } from '../../support/result';
 import { Button } from '../../ui';
 import { CapturedChannels, PosingSliders } from '../control/posing';
-import { DrawingToggle, FoldingStrip } from '../control/FoldingStrip';
+import { useDrawing, DrawingToggle } from '../drawing/useDrawing';
 import { StackScreen } from '../navigation/StackScreen';
 import { useApi, useTopic, useUndoable } from '../useApi';
 import { PoseNameDialog } from './PoseNameDialog';
@@ -35,12 +35,7 @@ export function NewPoseScreen(): ReactElement {
     </>
   );
   return (
-    <StackScreen
-      title="New pose"
-      actions={<DrawingToggle />}
-      header={<FoldingStrip />}
-      footer={footer}
-    >
+    <StackScreen title="New pose" actions={<DrawingToggle />} {...useDrawing()} footer={footer}>
       <PosingSliders note="A pose takes the channels that are switched on or, with none on, all that have a name or have been moved." />
       {naming && (
         <PoseNameDialog

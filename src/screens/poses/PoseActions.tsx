@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import type { NamedPose } from '../../model/poses/namedPose';
 import { ok } from '../../support/result';
 import { Dialog, IconButton, ListRow, Row, showError } from '../../ui';
-import { DrawingToggle } from '../control/FoldingStrip';
+import { DrawingToggle } from '../drawing/useDrawing';
 import { useAppNavigation } from '../navigation/routes';
 import { useApi, useUndoable } from '../useApi';
 import { JointsDialog } from './JointsDialog';

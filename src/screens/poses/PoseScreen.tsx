@@ -3,8 +3,8 @@ import type { NamedPose } from '../../model/poses/namedPose';
 import { targetsOf } from '../../model/joints/wiring';
 import { Button, Divider, Fold, ListRow, report, Row, Section } from '../../ui';
 import { ChannelRow } from '../control/ChannelRow';
-import { FoldingStrip } from '../control/FoldingStrip';
 import { LiveSwitch } from '../control/MoveControls';
+import { useDrawing } from '../drawing/useDrawing';
 import { PosePins } from '../groups/PosePins';
 import { useAppNavigation, type RouteProps } from '../navigation/routes';
 import { Gone, StackScreen } from '../navigation/StackScreen';
@@ -51,7 +51,7 @@ function Opened({ pose }: { pose: NamedPose }): ReactElement {
     <StackScreen
       title={name}
       actions={<PoseActions pose={pose} />}
-      header={<FoldingStrip />}
+      {...useDrawing()}
       footer={footer}
     >
       <Section flush>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Screen, useBreakpoint } from '../../ui';
-import { BoardStrip } from '../virtualBoard/BoardStrip';
+import { useDrawing } from '../drawing/useDrawing';
 import { SendersSection } from './SendersSection';
 import { ServerSection } from './ServerSection';
 import { SharingSection } from './SharingSection';
@@ -10,9 +10,10 @@ import { SnippetsSection } from './SnippetsSection';
 import { TooSlowNotice, TrafficSection, WireSection } from './TrafficSection';
 
 export function RemoteScreen(): ReactElement {
-  const wide = useBreakpoint() === 'wide';
+  const drawing = useDrawing();
+  const wide = useBreakpoint() === 'wide' && !drawing.isSplit;
   return (
-    <Screen title="Remote" wide={wide} header={<BoardStrip />} notices={<TooSlowNotice />}>
+    <Screen title="Remote" wide={wide} {...drawing} notices={<TooSlowNotice />}>
       <View style={wide && styles.columns}>
         <View style={wide && styles.column}>
           <ServerSection />

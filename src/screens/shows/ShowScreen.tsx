@@ -64,18 +64,21 @@ function Actions({ show: { id, name } }: { show: OpenedShow }): ReactElement {
   );
 }
 
+const WORDS = { flexGrow: 100, flexShrink: 1, flexBasis: 140 };
+
 function Footer({ show }: { show: OpenedShow }): ReactElement {
   const { status, button } = useShowRun(show);
   const summary = useConnected() ? describeShow(show) : 'Connect a device to start it.';
   return (
-    <Row>
-      <Column fill>
+    <Row wrap>
+      <Column style={WORDS}>
         <Text variant="note" color={status ? 'trace' : 'muted'} numberOfLines={2}>
           {status ?? summary}
         </Text>
       </Column>
       <Button
         {...button}
+        grow
         variant={status ? 'secondary' : 'primary'}
         label={`${button.label} show`}
       />

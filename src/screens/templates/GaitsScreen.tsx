@@ -77,15 +77,7 @@ function Form({ legs, stored }: { legs: Leg[]; stored: GaitSettings }): ReactEle
         )
       }
       notices={!made.ok && <Banner tone="danger" message={made.reason} />}
-      tools={
-        <Button
-          variant="primary"
-          label="Save gaits"
-          disabled={!made.ok}
-          onPress={save}
-          style={styles.save}
-        />
-      }
+      tools={<Button variant="primary" label="Save gaits" disabled={!made.ok} onPress={save} />}
     >
       <Section>
         <Choice
@@ -133,7 +125,7 @@ function Form({ legs, stored }: { legs: Leg[]; stored: GaitSettings }): ReactEle
           ))}
         </Row>
       </Section>
-      <Column padded />
+
       {question}
     </DrawingScreen>
   );
@@ -161,9 +153,8 @@ const Setting = ({ unit, ...slider }: SettingProps): ReactElement => (
   </Row>
 );
 
-const styles = StyleSheet.create((theme, { fontScale }) => ({
+const styles = StyleSheet.create((_, { fontScale }) => ({
   word: { width: 84 * Math.min(fontScale, MAX_FONT_SCALE) },
   number: { minWidth: 66 * Math.min(fontScale, MAX_FONT_SCALE), textAlign: 'right' },
-  length: { flexGrow: 1, flexBasis: 96 },
-  save: { marginTop: theme.space.xs },
+  length: { flexGrow: 1, flexBasis: 96 * fontScale },
 }));

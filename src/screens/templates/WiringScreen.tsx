@@ -33,7 +33,8 @@ export function WiringScreen(): ReactElement {
 function Search({ template }: { template: Template }): ReactElement {
   const navigation = useAppNavigation();
   const connected = useConnected();
-  const isCramped = useWindowDimensions().height < ROOMY_DP;
+  const { height, fontScale } = useWindowDimensions();
+  const isCramped = height / fontScale < ROOMY_DP;
   const isVirtual = useBoardInView();
   const figure = useFigure()!;
   const search = useWiringSearch(template);
@@ -84,15 +85,10 @@ function Search({ template }: { template: Template }): ReactElement {
       }
       tools={
         <Column gap="sm">
-          <Text
-            variant={isCramped ? 'note' : 'body'}
-            color="ink"
-            aria-live="polite"
-            style={styles.question}
-          >
+          <Text variant={isCramped ? 'note' : 'body'} color="ink" aria-live="polite">
             {words}
           </Text>
-          <Row>
+          <Row wrap>
             {answers.map(([label, onPress]) => (
               <Button
                 key={label}
@@ -102,7 +98,7 @@ function Search({ template }: { template: Template }): ReactElement {
               />
             ))}
           </Row>
-          <Row>
+          <Row gap="none">
             <IconButton
               icon={ChevronLeft}
               label="Previous channel"
@@ -167,7 +163,6 @@ function JointLine({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  question: { paddingHorizontal: theme.space.sm, paddingTop: theme.space.xs },
   shrinks: { flexShrink: 1 },
   line: {
     flexDirection: 'row',

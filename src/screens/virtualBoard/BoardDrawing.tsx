@@ -5,7 +5,7 @@ import { PlainView, useTheme } from '../../ui';
 import { useTopic } from '../useApi';
 import { armsPath, CELL, dotsPath, hubOf, sweepPath } from './hornGeometry';
 
-const LEAST_CELL_DP = 24;
+export const LEAST_CELL_DP = 24;
 const LABEL_DP = 11;
 
 export function Arms({
@@ -34,11 +34,14 @@ const VirtualArms = ({ columns }: { columns: number }): ReactElement => (
   <Arms horns={useTopic('virtualBoard.horns')} columns={columns} />
 );
 
-export const BoardDrawing = memo(function BoardDrawing({ widthDp }: { widthDp: number }) {
+export const BoardDrawing = memo(function BoardDrawing(
+  size: Pick<HornRowsProps, 'widthDp' | 'rows'>,
+) {
   const channels = useTopic('virtualBoard.horns', (horns) => horns.map(({ channel }) => channel));
   return (
     <HornRows
-      {...{ channels, widthDp }}
+      {...size}
+      channels={channels}
       label={`The virtual board's ${channels.length} servo horns`}
     >
       {(columns) => <VirtualArms columns={columns} />}
@@ -49,16 +52,24 @@ export const BoardDrawing = memo(function BoardDrawing({ widthDp }: { widthDp: n
 interface HornRowsProps {
   channels: readonly number[];
   widthDp: number;
+  /** Otherwise as few as fit. */
+  rows?: number;
   label: string;
   /** The arms, which alone change at every frame. */
   children(columns: number): ReactElement;
 }
 
 /** Servo horns, laid out for about `widthDp`. It wants the `mask` colour behind it. */
-export function HornRows({ channels, widthDp, label, children }: HornRowsProps): ReactElement {
+export function HornRows({
+  channels,
+  widthDp,
+  label,
+  children,
+  ...given
+}: HornRowsProps): ReactElement {
   const { colors, fonts } = useTheme();
   const count = channels.length;
-  const rows = Math.ceil(count / Math.floor(widthDp / LEAST_CELL_DP));
+  const rows = given.rows ?? Math.ceil(count / Math.floor(widthDp / LEAST_CELL_DP));
   const columns = Math.ceil(count / rows);
   const hubs = channels.map((_, index) => hubOf(index, columns));
   const [width, height] = [columns * CELL.width, rows * CELL.height];

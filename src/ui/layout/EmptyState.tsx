@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon, type Glyph } from '../basics/Icon';
 import { Text } from '../basics/Text';
+import { useIsShort } from '../theme/useBreakpoint';
 import { Row } from './Stack';
 
 interface EmptyStateProps {
@@ -17,9 +18,11 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.empty}>
-      <View style={styles.ring}>
-        <Icon icon={icon} color="trace" size={24} />
-      </View>
+      {!useIsShort() && (
+        <View style={styles.ring}>
+          <Icon icon={icon} color="trace" size={24} />
+        </View>
+      )}
       <Text variant="strong" style={styles.words}>
         {title}
       </Text>

@@ -6,11 +6,12 @@ import { Text } from '../basics/Text';
 import { IconButton } from '../controls/Button';
 import { NoticeArea } from '../overlays/NoticeArea';
 import { useCover } from '../touch/doubleTaps';
+import { Dock, type DockProps } from './Dock';
 import { Scroller } from './Scroller';
 import { Row } from './Stack';
 import { useIsShown } from './useIsShown';
 
-export interface ScreenProps {
+export interface ScreenProps extends Pick<DockProps, 'drawing' | 'isSplit'> {
   title: string;
   /** Draws a title bar with a Back button. A tab has neither: the tab bar names it. */
   onBack?(): void;
@@ -34,6 +35,7 @@ export interface ScreenProps {
 /** The root of every screen. `Frame` keeps it clear of the keyboard and the system's bars. */
 export function Screen(props: ScreenProps): ReactElement {
   const { title, onBack, actions, header, footer, scroll = true, wide, children } = props;
+  const { drawing, isSplit } = props;
   const width = !wide && styles.column;
   const content = scroll ? (
     <Scroller>
@@ -45,7 +47,7 @@ export function Screen(props: ScreenProps): ReactElement {
   return (
     <View ref={useCover(useIsShown())} style={styles.screen}>
       <View style={onBack ? styles.titleBand : styles.unseen}>
-        <Row gap="xs" style={[styles.titleBar, width]}>
+        <Row gap="xs" style={[styles.titleBar, !isSplit && width]}>
           {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />}
           <Text variant="title" role="heading" aria-level={1} numberOfLines={1} style={styles.fill}>
             {title}
@@ -53,17 +55,14 @@ export function Screen(props: ScreenProps): ReactElement {
           {onBack && actions}
         </Row>
       </View>
-      {header ? <View style={width}>{header}</View> : null}
-      {props.showsNotices === false ? (
-        content
-      ) : (
-        <NoticeArea notices={props.notices}>{content}</NoticeArea>
-      )}
-      {footer ? (
-        <View style={styles.footerBand}>
-          <View style={[styles.footer, width]}>{footer}</View>
-        </View>
-      ) : null}
+      <Dock {...{ drawing, isSplit }} tools={footer} toolsStyle={[styles.footer, width]}>
+        {header ? <View style={width}>{header}</View> : null}
+        {props.showsNotices === false ? (
+          content
+        ) : (
+          <NoticeArea notices={props.notices}>{content}</NoticeArea>
+        )}
+      </Dock>
     </View>
   );
 }
@@ -82,11 +81,7 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.surface,
   },
   titleBar: { padding: theme.space.xs },
-  footerBand: {
-    borderTopWidth: 1,
-    borderColor: theme.colors.rule,
-    backgroundColor: theme.colors.surface,
-  },
+
   footer: {
     gap: theme.space.sm,
     paddingHorizontal: theme.space.md,

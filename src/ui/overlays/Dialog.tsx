@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '../basics/Text';
 import { IconButton } from '../controls/Button';
 import { Row } from '../layout/Stack';
-import { useBreakpoint, useIsShort } from '../theme/useBreakpoint';
+import { useIsOnSide } from '../theme/useBreakpoint';
 import { useIsShown } from '../layout/useIsShown';
 import { useCover, useTapWatch } from '../touch/doubleTaps';
 import { endDrags } from '../touch/touches';
@@ -56,11 +56,10 @@ function Panel(props: DialogProps): ReactElement {
   useDialogKeys(panel, onClose);
   useLayoutEffect(endDrags, []);
   // A phone on its side has width to spare, and no height for a row of buttons.
-  const isWide = useBreakpoint() !== 'phone';
-  const isOnSide = useIsShort() && isWide;
+  const isOnSide = useIsOnSide();
   const content = <View style={[styles.content, !flush && styles.padded]}>{children}</View>;
   return (
-    <View ref={useCover()} style={[styles.stage, !isOnSide && styles.margins]}>
+    <View ref={useCover()} style={[styles.stage, isOnSide ? styles.atFoot : styles.margins]}>
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -76,13 +75,13 @@ function Panel(props: DialogProps): ReactElement {
         role="dialog"
         aria-label={title}
         tabIndex={-1}
-        style={[styles.panel, !isOnSide && styles.narrow]}
+        style={[styles.panel, isOnSide ? styles.column : styles.narrow]}
       >
         <Row style={styles.heading}>
           <Text variant="title" role="heading" aria-level={1} style={styles.title}>
             {title}
           </Text>
-          {isOnSide && <Row>{actions}</Row>}
+          {isOnSide && <Row style={styles.shrinks}>{actions}</Row>}
           <IconButton icon={X} label="Close" color="muted" onPress={onClose} />
         </Row>
         {scroll ? <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView> : content}
@@ -97,9 +96,10 @@ const styles = StyleSheet.create((theme) => ({
   stage: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: { phone: 'flex-end', tablet: 'center' },
   },
+  atFoot: { justifyContent: 'flex-end' },
   margins: {
+    justifyContent: { phone: 'flex-end', tablet: 'center' },
     paddingTop: theme.space.lg,
     paddingBottom: { phone: 0, tablet: theme.space.lg },
   },
@@ -113,9 +113,11 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.surface,
     _web: { outline: 'none' },
   },
+  column: { maxWidth: theme.column },
   narrow: { maxWidth: { phone: '100%', tablet: 520 } },
   heading: { padding: theme.space.xs, paddingLeft: theme.space.lg },
-  title: { flex: 1, paddingVertical: theme.space.sm },
+  shrinks: { flexShrink: 1 },
+  title: { flex: 1, minWidth: '25%', paddingVertical: theme.space.sm },
   content: { flexShrink: 1, paddingBottom: theme.space.lg },
   padded: { gap: theme.space.md, paddingHorizontal: theme.space.lg, paddingTop: theme.space.xs },
   actions: {

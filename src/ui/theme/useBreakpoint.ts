@@ -10,6 +10,18 @@ export function useBreakpoint(): keyof typeof breakpoints {
 /** A phone on its side, where stacked bars would leave no room for content. */
 export const useIsShort = (): boolean => useWindowDimensions().height < 480;
 
+/** Short, but wide enough for two columns. */
+export function useIsOnSide(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width >= 560 && height < 560;
+}
+
+/** A desktop, or a phone on its side. */
+export function useSideBySide(): boolean {
+  const { width } = useWindowDimensions();
+  return useIsOnSide() || width >= 1040;
+}
+
 /** Text is so large for the width that words which sat side by side each need a line. */
 export function useIsCramped(): boolean {
   const { width, fontScale } = useWindowDimensions();

@@ -13,7 +13,8 @@ import { Gauge } from './Gauge';
 import { JOINT_STAGES, WHEEL_STAGES, type Stage } from './stages';
 
 /** Side by side where there is room, as on a phone on its side. */
-const HALF = { flexGrow: 1, flexShrink: 1, flexBasis: 288 };
+const GUIDANCE = { flexGrow: 1, flexShrink: 1, flexBasis: 224 };
+const KEYS = { ...GUIDANCE, flexBasis: 288 };
 
 interface CalibrationDialogProps {
   wired: WiredJoint;
@@ -111,7 +112,7 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement |
   return (
     <Dialog {...{ title, onClose, actions }}>
       <Row wrap gap="md" align="flex-start">
-        <Column style={HALF}>
+        <Column style={GUIDANCE}>
           <Text variant="label" aria-live="polite">
             {stages.length > 1 && `${stageIndex + 1} of ${stages.length}: `}
             {stage.word}
@@ -119,7 +120,7 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement |
           <Text>{stage.guidance}</Text>
           <Gauge {...{ joint, scale, positionUs, foundUs }} />
         </Column>
-        <Column gap="sm" style={HALF}>
+        <Column gap="sm" style={KEYS}>
           <CreepKeys {...{ scale, fault, creep }} />
           <Button
             label={`Return to ${scale.label(joint.homeUs)}`}

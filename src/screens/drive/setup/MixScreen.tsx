@@ -4,10 +4,9 @@ import type { ReactElement } from 'react';
 import { MIX_NAME_LENGTH, MixSchema, movedJointIds } from '../../../model/drive/mix';
 import type { Pose } from '../../../model/poses/pose';
 import { channelsOfJoints } from '../../../model/joints/wiring';
-import { Button, IconButton, report, Row, Section, showToast, Text, TextField } from '../../../ui';
-import { DrawingToggle, FoldingStrip } from '../../control/FoldingStrip';
-import { LiveSwitch } from '../../control/MoveControls';
-import { PosingSliders } from '../../control/posing';
+import { Button, IconButton, report, Row, Section, showToast, TextField } from '../../../ui';
+import { CaptureHint, PosingSliders } from '../../control/posing';
+import { useDrawing, DrawingToggle } from '../../drawing/useDrawing';
 import { findFaults, useForm } from '../../forms/useForm';
 import type { RouteProps } from '../../navigation/routes';
 import { StackScreen } from '../../navigation/StackScreen';
@@ -74,7 +73,7 @@ export function MixScreen({ route }: RouteProps<'Mix'>): ReactElement {
   return (
     <StackScreen
       title={mix ? 'Edit mix' : 'New mix'}
-      header={<FoldingStrip />}
+      {...useDrawing()}
       actions={
         <>
           <DrawingToggle />
@@ -84,12 +83,7 @@ export function MixScreen({ route }: RouteProps<'Mix'>): ReactElement {
       }
       footer={
         <>
-          <Row gap="xs">
-            <Text variant="note" aria-live="polite" style={FILL}>
-              {nextStep()}
-            </Text>
-            <LiveSwitch />
-          </Row>
+          <CaptureHint>{nextStep()}</CaptureHint>
           <Row align="stretch">
             {captureButton('low')}
             {captureButton('high')}

@@ -4,13 +4,13 @@ import { GROUP_NAME_LENGTH, type GroupDraft } from '../../../model/poses/group';
 import { AS_SHOWN, resolveTargets } from '../../../model/joints/wiring';
 import { refuse } from '../../../support/result';
 import { Button, report, Row, Section, TextField } from '../../../ui';
+import { useDrawing } from '../../drawing/useDrawing';
 import { useApi, useConnected, useTopic, useUndoable, useWiring } from '../../useApi';
 import { TimeSlider } from '../../control/TimeSlider';
 import { useForm } from '../../forms/useForm';
 import type { RouteProps } from '../../navigation/routes';
 import { StackScreen } from '../../navigation/StackScreen';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
-import { BoardStrip } from '../../virtualBoard/BoardStrip';
 import { ChannelPicker } from './ChannelPicker';
 import { MemberRow, type Member } from './MemberRow';
 
@@ -56,7 +56,7 @@ export function GroupEditorScreen({ route }: RouteProps<'GroupEditor'>): ReactEl
   return (
     <StackScreen
       title={`Edit group ${slot}`}
-      header={<BoardStrip />}
+      {...useDrawing()}
       actions={
         group && (
           <Button variant="quiet" color="danger" icon={Trash} label="Delete" onPress={remove} />

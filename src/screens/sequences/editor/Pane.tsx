@@ -1,35 +1,34 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { Column, NoticeArea, useKeyboardOpen } from '../../../ui';
+import { Column, Dock, NoticeArea, useIsOnSide, useKeyboardOpen } from '../../../ui';
+import { useDrawing } from '../../drawing/useDrawing';
 
 interface PaneProps {
   tools: ReactNode;
   notices?: ReactNode;
+  leastColumnDp?: number;
   children: ReactNode;
 }
 
-/** Half of the editor. Its tools stay at its foot, where no toast covers them. */
-export function Pane({ tools, notices, children }: PaneProps): ReactElement {
-  const keyboardOpen = useKeyboardOpen();
+/** Half of the editor, with its tools where no toast covers them. */
+export function Pane({ notices, children, ...dock }: PaneProps): ReactElement {
+  const isSplit = useIsOnSide();
+  const isAway = useKeyboardOpen() && !isSplit;
+  const { drawing } = useDrawing();
   return (
-    <Column fill gap="none">
+    <Dock
+      {...dock}
+      isSplit={isSplit}
+      // Even with no drawing the tools stay at the foot, so that Play does not shift as they change.
+      drawing={isSplit && <Column fill>{drawing}</Column>}
+      toolsStyle={[styles.tools, isAway && styles.away]}
+    >
       <NoticeArea notices={notices}>{children}</NoticeArea>
-      {tools && (
-        <Column gap="xs" style={[styles.tools, keyboardOpen && styles.away]}>
-          {tools}
-        </Column>
-      )}
-    </Column>
+    </Dock>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  tools: {
-    padding: theme.space.sm,
-    paddingTop: theme.space.xs,
-    borderTopWidth: 1,
-    borderColor: theme.colors.rule,
-    backgroundColor: theme.colors.surface,
-  },
+const styles = StyleSheet.create(({ space }) => ({
+  tools: { gap: space.xs, padding: space.sm, paddingTop: space.xs },
   away: { display: 'none' },
 }));

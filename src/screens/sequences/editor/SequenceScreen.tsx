@@ -4,9 +4,8 @@ import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactEleme
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { StepRef } from '../../../api/sequences';
-import { IconButton, Row, Segments } from '../../../ui';
-import { DrawingToggle, FoldingStrip } from '../../control/FoldingStrip';
-import { useSideBySide } from '../../control/useSideBySide';
+import { IconButton, Row, Segments, useIsOnSide, useSideBySide } from '../../../ui';
+import { useDrawing, DrawingToggle } from '../../drawing/useDrawing';
 import type { RouteProps } from '../../navigation/routes';
 import { Gone, StackScreen } from '../../navigation/StackScreen';
 import { useApi, useTopic, useTopicFor } from '../../useApi';
@@ -53,7 +52,10 @@ interface OpenedProps extends EditorProps {
 const Editor = memo(function Editor({ addsPoses, onOpenForm, ...editor }: OpenedProps) {
   const { id, name, stepCount, keyCount, canUndo, canRedo } = editor.sequence;
   const { undo, redo } = useApi().sequences;
-  const sideBySide = useSideBySide();
+  const isOnSide = useIsOnSide();
+  const isStacked = !useSideBySide();
+  const showsBoth = !isStacked && !isOnSide;
+  const { drawing } = useDrawing();
   const recording = useTopic('sequences.take', (take) => take?.sequenceId === id);
   const [pane, setPane] = useState<PaneName>(
     (stepCount + keyCount === 0 && !addsPoses) || recording ? 'pose' : 'steps',
@@ -70,7 +72,17 @@ const Editor = memo(function Editor({ addsPoses, onOpenForm, ...editor }: Opened
       <DrawingToggle />
     </Row>
   );
-  const openPose = sideBySide ? undefined : () => setPane('pose');
+  const tabs = (
+    <Segments
+      role="tab"
+      label="Pane"
+      options={panes}
+      value={pane}
+      onChange={setPane}
+      trailing={isStacked && keys}
+    />
+  );
+  const openPose = showsBoth ? undefined : () => setPane('pose');
 
   function addPoses(): void {
     setPane('steps');
@@ -85,32 +97,20 @@ const Editor = memo(function Editor({ addsPoses, onOpenForm, ...editor }: Opened
       title={name}
       actions={
         <>
-          {sideBySide && keys}
+          {isOnSide && <View style={styles.tabs}>{tabs}</View>}
+          {!isStacked && keys}
           <TitleActions {...editor} onAddPoses={addPoses} />
         </>
       }
-      header={
-        !sideBySide && (
-          <>
-            <FoldingStrip />
-            <Segments
-              role="tab"
-              label="Pane"
-              options={panes}
-              value={pane}
-              onChange={setPane}
-              trailing={keys}
-            />
-          </>
-        )
-      }
+      drawing={isStacked && drawing}
+      header={isStacked && tabs}
     >
       <View style={styles.panes}>
-        {(sideBySide || pane === 'steps') && (
+        {(showsBoth || pane === 'steps') && (
           <StepsPane {...editor} {...{ isAdding, setAdding, onOpenForm }} onAddSteps={openPose} />
         )}
-        {sideBySide && <View style={styles.rule} />}
-        {(sideBySide || pane === 'pose') && <PosePane {...editor} showsBoard={sideBySide} />}
+        {showsBoth && <View style={styles.rule} />}
+        {(showsBoth || pane === 'pose') && <PosePane {...editor} drawing={showsBoth && drawing} />}
       </View>
     </StackScreen>
   );
@@ -118,5 +118,6 @@ const Editor = memo(function Editor({ addsPoses, onOpenForm, ...editor }: Opened
 
 const styles = StyleSheet.create((theme) => ({
   panes: { flex: 1, flexDirection: 'row' },
+  tabs: { width: '26%', marginBottom: -theme.space.xs - 1, alignSelf: 'flex-end' },
   rule: { width: 1, backgroundColor: theme.colors.rule },
 }));

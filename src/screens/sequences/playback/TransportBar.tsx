@@ -3,9 +3,8 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import StepForward from 'lucide-react-native/icons/step-forward';
 import { memo, useState } from 'react';
-import { ChoiceDialog, report, Row } from '../../../ui';
+import { ChoiceDialog, report, Row, Tool } from '../../../ui';
 import { useApi, useConnected } from '../../useApi';
-import { Tool } from '../Tool';
 import { useTransport } from './useTransport';
 
 const SPEEDS = [0.1, 0.25, 0.5, 0.75, 1, 1.5, 2, 4].map((value) => ({ value, label: `${value}×` }));
@@ -16,7 +15,7 @@ export const TransportBar = memo(function TransportBar({ id }: { id: string }) {
   const offline = !useConnected();
   const [pickingSpeed, setPickingSpeed] = useState(false);
   return (
-    <Row gap="xs">
+    <Row gap="none">
       <Tool
         icon={Repeat}
         label="Loop"

@@ -2,12 +2,11 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
-import { report, Row, showError, showToast } from '../../../ui';
+import { report, Row, showError, showToast, Tool } from '../../../ui';
 import { useApi, useConnected, useTopic, useUndoable } from '../../useApi';
 import { CapturedChannels } from '../../control/posing';
 import type { EditorProps } from '../editor/editorProps';
 import { nextStepNumber } from '../sequenceWords';
-import { Tool } from '../Tool';
 
 export function CaptureBar({ sequence, selection, select }: EditorProps): ReactElement {
   const { id, selected } = sequence;

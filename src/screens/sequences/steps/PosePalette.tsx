@@ -38,7 +38,7 @@ export function PosePalette(props: EditorProps & { onDone(): void }): ReactEleme
         </Text>
         <Button variant="quiet" label="Done" onPress={onDone} />
       </Row>
-      <ScrollView keyboardShouldPersistTaps="handled" style={{ maxHeight }}>
+      <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="handled" style={{ maxHeight }}>
         <FoundPoses>
           {(shown) => (
             <Row wrap gap="xs" align="stretch">

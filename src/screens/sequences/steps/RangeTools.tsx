@@ -2,13 +2,12 @@ import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import type { Result } from '../../../support/result';
-import { report, Row, showToast, Text, Touchable, useCover } from '../../../ui';
+import { report, Row, showToast, Text, Tool, Touchable, useCover } from '../../../ui';
 import { MIRROR_ICON, useMirroring } from '../../poses/mirroring';
 import { useApi } from '../../useApi';
 import { formatTime } from '../../wording';
 import type { EditorProps, Selected } from '../editor/editorProps';
 import { describeRange } from '../sequenceWords';
-import { Tool } from '../Tool';
 import { SelectDialog } from './rangeDialogs';
 
 /** What only a range of steps has. */
@@ -30,12 +29,14 @@ export function RangeTools({
   const reverse = () => follow(reverseSteps(editor.selection), 'reversed');
 
   return (
-    <Row ref={useCover()} gap="xs">
+    <Row ref={useCover()} gap="none">
       <Touchable onPress={() => setSelecting(true)} style={styles.range}>
-        <Text variant="strong" color="trace" numberOfLines={1}>
+        <Text variant="strong" color="trace" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {describeRange(selected)}
         </Text>
-        <Text variant="note">{isBusy ? 'Working…' : formatTime(selected.durationMs)}</Text>
+        <Text variant="note" maxFontSizeMultiplier={1.3}>
+          {isBusy ? 'Working…' : formatTime(selected.durationMs)}
+        </Text>
       </Touchable>
       <Tool icon={ArrowDownUp} label="Reverse" disabled={isBusy} onPress={reverse} />
       <Tool icon={MIRROR_ICON} label="Mirror" disabled={isBusy} onPress={mirroring.start} />
@@ -46,9 +47,9 @@ export function RangeTools({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  // As wide as four tools and the gaps between them.
+  // As wide as four tools.
   range: {
-    flex: 4.2,
+    flex: 4,
     justifyContent: 'center',
     paddingLeft: theme.space.sm,
     borderRadius: theme.radius,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { nameOfJoint } from '../../../model/joints/joint';
 import { steerableChannels, targetsOf } from '../../../model/joints/wiring';
-import { Checkbox, report, Row, Text, TextField } from '../../../ui';
+import { Checkbox, report, Row, Text, TextField, useIsCramped } from '../../../ui';
 import { DraftNumber } from '../../forms/DraftNumber';
 import { FormDialog } from '../../forms/FormDialog';
 import { numberIn, useForm } from '../../forms/useForm';
@@ -11,8 +11,7 @@ import { draftOf, findDraftFaults, stepOf } from './stepDraft';
 import { TimingFields } from './TimingFields';
 
 const NAME_WIDTH = { flexGrow: 4, flexBasis: 180 };
-const WARNING = { flex: 1, alignSelf: 'center' } as const;
-const PULSE_WIDTH = { width: 104 };
+const WARNING = { flexGrow: 1, flexShrink: 1, flexBasis: 160, alignSelf: 'center' } as const;
 
 export function StepDialog(props: SelectionFormProps & { isGone: boolean }): ReactElement {
   const { selected, stepCount, isGone, onClose } = props;
@@ -23,6 +22,7 @@ export function StepDialog(props: SelectionFormProps & { isGone: boolean }): Rea
     findDraftFaults(draft, step, wiring, isGone ? Math.max(stepCount, index) + 1 : stepCount),
   );
   const { draft, faults } = form;
+  const pulseWidth = { width: useIsCramped() ? '48%' : '31%' } as const;
   const steerable = steerableChannels(wiring).map(({ joint }) => joint);
   const shown = new Set(
     [...steerable, ...targetsOf(step.pose, wiring)].map(({ channel }) => channel),
@@ -98,7 +98,7 @@ export function StepDialog(props: SelectionFormProps & { isGone: boolean }): Rea
                   onChangeText={(text) =>
                     form.update({ pulses: { ...draft.pulses, [channel]: text } })
                   }
-                  style={PULSE_WIDTH}
+                  style={pulseWidth}
                 />
               ))}
           </Row>

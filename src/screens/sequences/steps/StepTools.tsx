@@ -7,11 +7,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
-import { Column, report, Row, showError, useCover } from '../../../ui';
+import { Column, report, Row, showError, Tool, useCover } from '../../../ui';
 import { useApi } from '../../useApi';
 import type { EditorProps, Selected } from '../editor/editorProps';
 import { describeRange } from '../sequenceWords';
-import { Tool } from '../Tool';
 import { RangeTools } from './RangeTools';
 import type { FormName } from './SelectionForm';
 
@@ -37,7 +36,7 @@ export function StepTools({ selected, onOpenForm, ...editor }: StepToolsProps): 
   return (
     <Column ref={useCover()} role="group" aria-label={describeRange(selected)} gap="xs">
       {throughId ? <RangeTools {...editor} selected={selected} /> : null}
-      <Row gap="xs">
+      <Row gap="none">
         {throughId ? (
           <>
             <Tool icon={ListOrdered} label="Place" onPress={() => onOpenForm('place')} />

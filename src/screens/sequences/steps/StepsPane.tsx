@@ -2,6 +2,7 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Button, Divider, EmptyState } from '../../../ui';
+import { useDrawing } from '../../drawing/useDrawing';
 import { OnlyKeys } from '../../timeline/fromSteps';
 import { useTopic } from '../../useApi';
 import { Pane } from '../editor/Pane';
@@ -14,8 +15,9 @@ import type { FormName } from './SelectionForm';
 import { StepList } from './StepList';
 import { StepTools } from './StepTools';
 
-/** On a phone on its side, the plot would leave no room for the list. */
-const PLOT_FROM_HEIGHT_DP = 480;
+/** On a lower screen the list would leave the plot a sliver. */
+const PLOT_FROM_HEIGHT_DP = { alone: 560, underDrawing: 700 };
+const SIX_TOOLS_DP = 305;
 /** A list that grows past this measures its rows afresh. */
 const LONG_FROM_STEPS = 2000;
 const LIST = { flexGrow: 1, flexShrink: 1, flexBasis: 180 };
@@ -35,7 +37,10 @@ interface StepsPaneProps extends EditorProps {
 export function StepsPane(props: StepsPaneProps): ReactElement {
   const { isAdding, setAdding, onAddSteps, onOpenForm, ...editor } = props;
   const { id, stepCount, keyCount, selected } = editor.sequence;
-  const isLow = useWindowDimensions().height < PLOT_FROM_HEIGHT_DP;
+  const { drawing, isSplit } = useDrawing();
+  const showsPlot =
+    useWindowDimensions().height >=
+    PLOT_FROM_HEIGHT_DP[drawing && !isSplit ? 'underDrawing' : 'alone'];
   const hasPoses = useTopic('poses.all', (poses) => poses.length > 0);
 
   function finishAdding(): void {
@@ -46,7 +51,7 @@ export function StepsPane(props: StepsPaneProps): ReactElement {
 
   if (stepCount === 0 && keyCount > 0 && !palette) {
     return (
-      <Pane tools={<TransportBar id={id} />}>
+      <Pane leastColumnDp={SIX_TOOLS_DP} tools={<TransportBar id={id} />}>
         <ScrollView contentContainerStyle={FILL}>
           <OnlyKeys {...{ id, keyCount }} />
         </ScrollView>
@@ -86,8 +91,12 @@ export function StepsPane(props: StepsPaneProps): ReactElement {
     </>
   );
   return (
-    <Pane tools={tools} notices={!palette && <PlaybackNotices {...editor} />}>
-      {!isLow && !palette && <SequencePlot {...editor} />}
+    <Pane
+      leastColumnDp={SIX_TOOLS_DP}
+      tools={tools}
+      notices={!palette && <PlaybackNotices {...editor} />}
+    >
+      {showsPlot && !palette && <SequencePlot {...editor} />}
       <View style={LIST}>
         <StepList key={String(stepCount > LONG_FROM_STEPS)} {...editor} offersRange={!palette} />
       </View>

@@ -5,9 +5,8 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
-import { report, Row, showToast } from '../../../ui';
+import { report, Row, showToast, Tool } from '../../../ui';
 import { useTransport } from '../../sequences/playback/useTransport';
-import { Tool } from '../../sequences/Tool';
 import { useApi, useConnected, useTopic } from '../../useApi';
 import { get, isRange, type DeskProps } from '../desk';
 

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { Icon, Text, Touchable, type Glyph } from '../../ui';
+import { Icon, type Glyph } from '../basics/Icon';
+import { Text } from '../basics/Text';
+import type { ColorName } from '../theme/themes';
+import { Touchable } from './Touchable';
 
 interface ToolProps {
   icon: Glyph;
@@ -8,14 +11,16 @@ interface ToolProps {
   'aria-label'?: string;
   /** The main action of its bar. */
   primary?: boolean;
+  color?: ColorName;
   selected?: boolean;
   disabled?: boolean;
   onPress(): void;
 }
 
 /** An icon over its word. Six fit across a phone. */
-export function Tool({ icon, label, primary, selected, ...rest }: ToolProps): ReactElement {
-  const restingColor = selected ? 'trace' : 'ink';
+export function Tool(props: ToolProps): ReactElement {
+  const { icon, label, primary, selected, color: ownColor = 'ink', ...rest } = props;
+  const restingColor = selected ? 'trace' : ownColor;
   const color = primary ? 'onPad' : restingColor;
   return (
     <Touchable
