@@ -50,6 +50,7 @@ export { report, showError, showToast } from './overlays/toast';
 export type { ColorName, Theme } from './theme/themes';
 export {
   useBreakpoint,
+  useHasKeys,
   useIsCramped,
   useIsOnSide,
   useIsShort,

@@ -21,6 +21,7 @@ describe('the form', () => {
     await app.fill({ Minimum: 1600, Maximum: 2000, 'Speed cap, in µs a second': 1000 });
     await app.see('Home must lie between minimum and maximum');
     await app.fill({ Home: 1800 });
+    await app.press(/^Angles/);
     await app.role('radio', '180°').click();
     await app.press('Save');
 

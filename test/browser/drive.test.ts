@@ -89,7 +89,7 @@ test('a gamepad and the keyboard drive, and are bound by pressing', async () => 
   await plugIn(null);
   await app.expectPulses({ 1: 1500 });
 
-  for (const name of ['Set up Drive', 'Set up Left pad Y', 'Bind down']) await press(app, name);
+  for (const name of ['Set up Drive', /^Left pad Y/, 'Bind down']) await press(app, name);
   await shown(app, /Push a stick down/).waitFor();
   await app.page.keyboard.press('k');
   await shown(app, 'Key K').waitFor();
@@ -110,7 +110,7 @@ test('an empty tab is bound in one tap, and a mix is captured for a pad', async 
   await app.swipe({ x: x + 60, y: y - 60 });
   await expectNothingSent(app);
 
-  for (const name of ['Set up Drive', 'Set up Left pad X', 'New mix']) await press(app, name);
+  for (const name of ['Set up Drive', /^Left pad X/, 'New mix']) await press(app, name);
   await app.field('Name').fill('Look');
   await app.slider('Channel 7 pulse').press('Home');
   await press(app, 'Capture low');

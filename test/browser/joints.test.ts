@@ -55,7 +55,7 @@ test('joints are set up together, measured, calibrated and typed in degrees', as
   await app.press('Save', /^Base/, 'Calibrate', 'Wake at 0°', 'Creep down 2°');
   await app.takeLines('#1P1500T1000', '#1P1522T100');
   await app.see(/^-2°$/);
-  await app.press('Close', 'Measure two angles');
+  await app.press('Close', /^Angles/, 'Measure two angles');
   await app.fill({
     'First pulse': 1100,
     'First angle': -40,

@@ -204,6 +204,7 @@ test('the plot follows the numbers in the output', async () => {
 test('DTR switches on the virtual board, and a port with no control lines says so', async () => {
   const virtual = await openTerminal({ serial: 'virtual' });
   await virtual.button('Tools').click();
+  await virtual.page.getByText('Keys and control lines').click();
   await virtual.page.getByRole('switch', { name: 'DTR' }).click();
   await virtual.page.getByRole('switch', { name: 'DTR', checked: true }).waitFor();
   await virtual.button('Reset').click();
@@ -211,6 +212,7 @@ test('DTR switches on the virtual board, and a port with no control lines says s
 
   const real = await openTerminal();
   await real.button('Tools').click();
+  await real.page.getByText('Keys and control lines').click();
   await real.button('Break').click();
   await real.page.getByText(/This port has no DTR, RTS or break/).waitFor();
 });

@@ -64,6 +64,7 @@ test('a file with a bad line is refused whole; sent raw, it shows progress until
   await (await choosing).setFiles({ name: 'job.txt', mimeType: 'text/plain', buffer });
   await button('Send file').click();
   await page.getByText(/^Nothing was sent: line 2/).waitFor();
+  await page.getByRole('button', { name: /^Delays/ }).click();
   for (const name of ['Raw', 'A reply']) await page.getByRole('radio', { name }).click();
   await button('Send file').click();
   await page.getByText('25%, waiting for a reply').waitFor();

@@ -13,7 +13,7 @@ export function DisplaySection({
   channel: number;
 }): ReactElement {
   return (
-    <Section title="Display">
+    <Section>
       <Switch
         label="Hidden"
         note="Left out of the sliders and Home all, and listed at the foot of Control."

@@ -92,16 +92,16 @@ function TrimRow({ wired }: { wired: WiredJoint }): ReactElement {
   const remarks = [
     !isKnown && 'Not held',
     isContinuous(wired) && 'Until it stands still',
-    scale.name,
+    scale.name === 'microseconds' ? scale.symbol : scale.name,
   ];
 
   return (
     <Column gap="xs" style={styles.row}>
       <Row>
-        <Text variant="strong" numberOfLines={1} style={styles.name}>
+        <Text variant="strong" numberOfLines={1} style={styles.name} maxFontSizeMultiplier={1.3}>
           {nameOfJoint(joint)}
         </Text>
-        <Text variant="note" numberOfLines={1} style={styles.remarks}>
+        <Text variant="note" numberOfLines={1} style={styles.remarks} maxFontSizeMultiplier={1.3}>
           {remarks.filter(Boolean).join(' · ')}
         </Text>
       </Row>

@@ -1,8 +1,7 @@
 import Octagon from 'lucide-react-native/icons/octagon';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { cancelTouches, Icon, InstantButton, Text, useBreakpoint, useHotKey } from '../../ui';
+import { cancelTouches, Icon, InstantButton, Text, useHasKeys, useHotKey } from '../../ui';
 import { useApi } from '../useApi';
 
 const STOP_KEY = 'F2';
@@ -14,7 +13,7 @@ export function StopButton(): ReactElement {
     void api.app.stop();
     cancelTouches();
   };
-  const showsKey = useBreakpoint() === 'wide' && Platform.OS === 'web';
+  const showsKey = useHasKeys();
   useHotKey(STOP_KEY, stop);
   return (
     <InstantButton

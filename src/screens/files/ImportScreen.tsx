@@ -49,6 +49,7 @@ export function ImportScreen(): ReactElement {
     else navigation.goBack();
   }
 
+  const fault = error && `${fileName ? `${fileName}: ` : ''}${error}`;
   const footer = preview && (
     <>
       <Text variant="note">{summarise(preview)}</Text>
@@ -64,13 +65,11 @@ export function ImportScreen(): ReactElement {
   return (
     <StackScreen
       title="Import"
-      notices={
-        error && <Banner tone="danger" message={`${fileName ? `${fileName}: ` : ''}${error}`} />
-      }
+      notices={fault && format && <Banner tone="danger" message={fault} />}
       footer={footer}
     >
       {fileName && format ? (
-        <Section title="File" flush>
+        <Section flush>
           <ListRow
             icon={FileText}
             title={fileName}
@@ -90,6 +89,7 @@ export function ImportScreen(): ReactElement {
         <EmptyState
           icon={FileInput}
           title={error ? 'Nothing was imported' : 'Bring in sequences or a whole robot'}
+          error={fault}
           message="Choose a rig file, command lines, or a file from Blender, LeRobot, Lynxmotion, Maestro or RTrobot. You see what it holds before anything changes."
         >
           <Button

@@ -42,7 +42,7 @@ export function Card({ slot, group, fault, selected, onSelect, onRun }: CardProp
               {group.timeMs} ms
             </Text>
           ) : (
-            <Text variant="note">Empty. Edit, or save on Control.</Text>
+            <Text variant="note">Empty</Text>
           )}
         </Column>
         <Button

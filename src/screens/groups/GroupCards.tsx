@@ -6,6 +6,8 @@ import { Card } from './Card';
 import { RunTogether } from './RunTogether';
 import { useGroupRun } from './useGroupRun';
 
+const FIRST_NOTE =
+  'A group is a pose that one tap runs or repeats. Edit one, or save the sliders as one on Control.';
 const NOTES = {
   both: 'Run also starts the program of that number stored in the board, which escapes your limits.',
   board: 'Run sends no pose. It starts the program stored in the board, which escapes your limits.',
@@ -25,7 +27,7 @@ export function GroupCards(): ReactElement {
 
   return (
     <>
-      <Section flush note={groupRun ? NOTES[groupRun] : undefined}>
+      <Section flush note={filled.length === 0 ? FIRST_NOTE : NOTES[groupRun ?? 'pose']}>
         {cards.map((card) => (
           <Fragment key={card.slot}>
             {card.slot > 1 && <Divider />}

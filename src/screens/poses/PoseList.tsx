@@ -40,7 +40,7 @@ export function PoseList(): ReactElement {
       <EmptyState
         icon={PersonStanding}
         title="No poses yet"
-        message="A pose is a position with a name: Rest, Reach, Grip. Build sequences from poses, and teaching one again corrects every step that uses it."
+        message="A pose is a position with a name, such as Rest or Reach. Sequences are built from poses."
       >
         <Button variant="primary" icon={Plus} label="New pose" onPress={capture} />
       </EmptyState>

@@ -54,6 +54,14 @@ function Opened({ pose }: { pose: NamedPose }): ReactElement {
       {...useDrawing()}
       footer={footer}
     >
+      <Section flush title="Teach it again" note="Tap Go to, adjust the sliders, then tap Update.">
+        <ServoTools />
+        {targets
+          .flatMap(({ channel }) => wiring.channels.get(channel) ?? [])
+          .map((wired) => (
+            <ChannelRow key={wired.joint.channel} wired={wired} roomy={false} />
+          ))}
+      </Section>
       <Section flush>
         <Fold title="As it is saved">
           <PosePins members={targets} />
@@ -73,14 +81,6 @@ function Opened({ pose }: { pose: NamedPose }): ReactElement {
             />
           ))}
         </Fold>
-      </Section>
-      <Section flush title="Teach it again" note="Tap Go to, adjust the sliders, then tap Update.">
-        <ServoTools />
-        {targets
-          .flatMap(({ channel }) => wiring.channels.get(channel) ?? [])
-          .map((wired) => (
-            <ChannelRow key={wired.joint.channel} wired={wired} roomy={false} />
-          ))}
       </Section>
     </StackScreen>
   );

@@ -20,7 +20,7 @@ function describe(
   { port, paused }: RemoteConfig,
 ): string {
   if (fault !== null) return 'Off. Try again, or try another port.';
-  if (status === 'off') return 'Off. No other machine is heard.';
+  if (status === 'off') return 'Off. With it on, scripts on this network can move the robot.';
   if (status === 'waiting') return 'It starts when there is a network.';
   return paused ? 'Paused by Stop until you tap Resume.' : `Listening on port ${port}.`;
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { Wiring } from '../../model/joints/wiring';
 import { check, wholeNumber } from '../../support/check';
-import { Button, report, Row, Section } from '../../ui';
+import { Button, Fold, report, Row, Section } from '../../ui';
 import { DraftNumber } from '../forms/DraftNumber';
 import { numberIn } from '../forms/useForm';
 import { useApi } from '../useApi';
@@ -27,11 +27,13 @@ export function AddChannel({
   }
 
   return (
-    <Section>
-      <Row align="flex-end">
-        <DraftNumber label="Another channel" value={text} error={fault} onChangeText={setTyped} />
-        <Button label="Add" aria-label="Add channel" onPress={add} />
-      </Row>
+    <Section flush>
+      <Fold title="Another channel">
+        <Row align="flex-end">
+          <DraftNumber label="Channel to add" value={text} error={fault} onChangeText={setTyped} />
+          <Button label="Add" aria-label="Add channel" onPress={add} />
+        </Row>
+      </Fold>
     </Section>
   );
 }

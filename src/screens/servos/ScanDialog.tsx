@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import type { Result } from '../../support/result';
-import { Button, Dialog, Divider, FieldError, Meter, Row, Text } from '../../ui';
+import { Button, Column, Dialog, Divider, FieldError, Fold, Meter, Row, Text } from '../../ui';
 import { DraftNumber } from '../forms/DraftNumber';
 import { numberIn } from '../forms/useForm';
 import { useApi, useTopic } from '../useApi';
 import { countOf } from '../wording';
 
 const STEPS = [
-  'Switch the power off, and connect only the servo whose ID is to change. New servos all have ID 1.',
+  'Switch the power off, and connect only the servo whose ID is to change.',
   'Switch the power on, type the new ID and tap Set ID.',
   'Mark the servo with its ID, and go on to the next.',
 ];
@@ -46,31 +46,32 @@ export function ScanDialog({ onClose }: { onClose(): void }): ReactElement {
   useEffect(() => scanAtFirst(), []);
 
   const actions = (
-    <>
-      <Button label="Scan again" disabled={!outcome} onPress={() => (setOutcome(null), scan())} />
-      <Button variant="primary" label="Set ID" disabled={!outcome} onPress={setId} />
-    </>
+    <Button label="Scan again" disabled={!outcome} onPress={() => (setOutcome(null), scan())} />
   );
   return (
-    <Dialog title="Servos on the bus" {...{ actions, onClose }}>
-      {outcome?.ok === false ? (
-        <FieldError message={outcome.reason} />
-      ) : (
-        <Text variant="strong" role="status">
-          {outcome?.value ?? `Scanning… ${scanning?.found.join(', ') ?? ''}`}
-        </Text>
-      )}
-      <Meter fraction={outcome ? 1 : (scanning?.doneShare ?? 0)} />
+    <Dialog title="Servos on the bus" flush {...{ actions, onClose }}>
+      <Column padded>
+        {outcome?.ok === false ? (
+          <FieldError message={outcome.reason} />
+        ) : (
+          <Text variant="strong" role="status">
+            {outcome?.value ?? `Scanning… ${scanning?.found.join(', ') ?? ''}`}
+          </Text>
+        )}
+        <Meter fraction={outcome ? 1 : (scanning?.doneShare ?? 0)} />
+      </Column>
       <Divider />
-      <Text variant="label">Set a servo's ID</Text>
-      {STEPS.map((step, index) => (
-        <Text key={step}>
-          {index + 1}. {step}
-        </Text>
-      ))}
-      <Row>
-        <DraftNumber label="New ID" value={typedId} error={idFault} onChangeText={setTypedId} />
-      </Row>
+      <Fold title="Set a servo's ID" note="Each needs its own, and new servos all have ID 1.">
+        {STEPS.map((step, index) => (
+          <Text key={step}>
+            {index + 1}. {step}
+          </Text>
+        ))}
+        <Row align="flex-end">
+          <DraftNumber label="New ID" value={typedId} error={idFault} onChangeText={setTypedId} />
+          <Button variant="primary" label="Set ID" disabled={!outcome} onPress={setId} />
+        </Row>
+      </Fold>
     </Dialog>
   );
 }

@@ -29,6 +29,7 @@ function Measured({ wired: { joint, scale } }: { wired: WiredJoint }): ReactElem
       variant="note"
       color={isSilent ? 'danger' : 'muted'}
       numberOfLines={1}
+      maxFontSizeMultiplier={1.3}
       style={styles.line}
     >
       {isSilent ? 'No answer' : parts.join(' · ') || 'Not measured yet'}

@@ -2,7 +2,7 @@ import { useAtom, useSetAtom } from 'jotai';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { LOG_DIRECTIONS, MAX_QUERY_LENGTH, type LogDirection } from '../../model/terminal/log';
 import { IconButton, Row, Text, TextField } from '../../ui';
@@ -42,7 +42,13 @@ export function SearchBar(): ReactElement {
         />
         <Matches />
       </Row>
-      <Row gap="none" wrap role="group" aria-label="Directions">
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        role="group"
+        aria-label="Directions"
+        style={DIRECTIONS}
+      >
         {LOG_DIRECTIONS.map((dir) => (
           <Chip
             key={dir}
@@ -52,7 +58,7 @@ export function SearchBar(): ReactElement {
             onPress={() => change({ ...FOLLOWING, directions: toggled(dir) })}
           />
         ))}
-      </Row>
+      </ScrollView>
     </View>
   );
 }
@@ -66,7 +72,7 @@ function Matches(): ReactElement {
   const show = (wanted: number): void => change(aroundMatch((wanted + count) % count));
   return (
     <Row gap="xs">
-      <Text variant="note" mono>
+      <Text variant="note" mono maxFontSizeMultiplier={1.3}>
         {match === null ? countOf(count, 'line') : `${match + 1} of ${count}`}
       </Text>
       <IconButton
@@ -85,16 +91,20 @@ function Matches(): ReactElement {
   );
 }
 
+const DIRECTIONS = { flexGrow: 0, maxWidth: '100%' } as const;
+
 const styles = StyleSheet.create((theme) => ({
   bar: {
-    flexDirection: { phone: 'column', tablet: 'row' },
-    columnGap: theme.space.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+
     paddingBottom: { phone: 0, tablet: theme.space.xs },
     paddingTop: theme.space.xs,
     paddingHorizontal: theme.space.md,
     borderBottomWidth: 1,
     borderColor: theme.colors.rule,
   },
-  query: { flexGrow: 1, flexShrink: 1 },
+  query: { flexGrow: 1, flexShrink: 1, flexBasis: 232 },
+
   field: { flex: 1 },
 }));

@@ -27,13 +27,26 @@ export function Board(props: DeskProps): ReactElement {
           <Playhead desk={props.desk} isRecording={take !== null} />
         </View>
       </View>
-      {take && take.count > 0 && (
-        <View style={[styles.over, styles.countIn]}>
-          <Text mono color="pad" role="timer" aria-live="assertive" style={styles.count}>
-            {take.count}
-          </Text>
-        </View>
-      )}
+      <CountIn id={props.desk.id} />
+    </View>
+  );
+}
+
+export function CountIn({ id }: { id: string }): ReactElement | null {
+  const count = useTake(id)?.count;
+  if (!count) return null;
+  return (
+    <View style={[styles.over, styles.countIn]}>
+      <Text
+        mono
+        color="pad"
+        role="timer"
+        aria-live="assertive"
+        allowFontScaling={false}
+        style={styles.count}
+      >
+        {count}
+      </Text>
     </View>
   );
 }

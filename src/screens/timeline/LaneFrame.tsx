@@ -17,10 +17,10 @@ export const LaneFrame = ({
   </View>
 );
 
-export const frameStyles = StyleSheet.create((theme) => ({
+export const frameStyles = StyleSheet.create((theme, { fontScale }) => ({
   row: { height: LANE_DP, flexDirection: 'row' },
   heads: {
-    width: { phone: 104, tablet: 144 },
+    width: { phone: 104 * Math.min(fontScale, 1.25), tablet: 144 },
     borderRightWidth: 1,
     borderColor: theme.colors.maskRule,
   },

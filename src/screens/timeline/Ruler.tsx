@@ -92,7 +92,7 @@ function Marks({ view, range }: { view: View; range: Span | null }): ReactElemen
 }
 
 /** The playhead's time, and its handle for a keyboard or a screen reader. */
-const Clock = memo(function Clock({ desk, opened, disabled }: Omit<RulerProps, 'view'>) {
+export const Clock = memo(function Clock({ desk, opened, disabled }: Omit<RulerProps, 'view'>) {
   const atMs = usePlayheadMs(desk);
 
   function goBy(ticks: number): void {

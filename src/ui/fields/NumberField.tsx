@@ -23,4 +23,6 @@ export function NumberField(props: FieldProps & NumberEntry): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ input: { width: 88, flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create((_, { fontScale }) => ({
+  input: { width: 40 + 48 * fontScale, flexGrow: 1, flexShrink: 1 },
+}));

@@ -40,7 +40,7 @@ function Strip({ tone = 'info', message, action, onDismiss }: BannerProps): Reac
     <Row ref={useCover()} gap="none" role={role} aria-live="polite" style={styles.banner(tone)}>
       <Icon icon={icon} color={ink} />
       <Row fill wrap gap="none" style={styles.content}>
-        <Text variant="note" color="ink" style={styles.message}>
+        <Text variant="note" color="ink" maxFontSizeMultiplier={1.5} style={styles.message}>
           {message}
         </Text>
         {action && <Button variant="quiet" color={ink} {...action} />}
@@ -50,7 +50,7 @@ function Strip({ tone = 'info', message, action, onDismiss }: BannerProps): Reac
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, { fontScale }) => ({
   banner: (tone: Tone) => ({
     minHeight: theme.target,
     paddingLeft: theme.space.lg,
@@ -63,7 +63,7 @@ const styles = StyleSheet.create((theme) => ({
   message: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 140,
+    flexBasis: 140 * Math.min(fontScale, 1.5),
     paddingLeft: theme.space.md,
     paddingRight: theme.space.xs,
     paddingVertical: theme.space.sm,

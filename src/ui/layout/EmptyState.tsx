@@ -9,13 +9,20 @@ import { Row } from './Stack';
 interface EmptyStateProps {
   icon: Glyph;
   title: string;
+  error?: string | null;
   /** What to do next. */
   message?: string;
   /** Buttons that do it. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  error,
+  message,
+  children,
+}: EmptyStateProps): ReactElement {
   return (
     <View style={styles.empty}>
       {!useIsShort() && (
@@ -26,6 +33,11 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
       <Text variant="strong" style={styles.words}>
         {title}
       </Text>
+      {error ? (
+        <Text role="alert" aria-live="polite" color="danger" style={styles.words}>
+          {error}
+        </Text>
+      ) : null}
       {message ? (
         <Text color="muted" style={styles.words}>
           {message}

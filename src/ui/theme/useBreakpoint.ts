@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { breakpoints } from './themes';
 
 export function useBreakpoint(): keyof typeof breakpoints {
@@ -21,6 +21,9 @@ export function useSideBySide(): boolean {
   const { width } = useWindowDimensions();
   return useIsOnSide() || width >= 1040;
 }
+
+/** A computer's window, where it is worth naming keys. */
+export const useHasKeys = (): boolean => useBreakpoint() === 'wide' && Platform.OS === 'web';
 
 /** Text is so large for the width that words which sat side by side each need a line. */
 export function useIsCramped(): boolean {

@@ -7,7 +7,7 @@ import { locators } from './locators';
 
 export const named = ({ page }: App, role, name: string) => locators(page).role(role, name);
 
-export const press = (app: App, name: string) => app.button(name).click();
+export const press = (app: App, name: string | RegExp) => app.button(name).click();
 
 export const shown = ({ page }: App, text: string | RegExp) =>
   page.getByText(text).locator('visible=true');

@@ -40,7 +40,7 @@ export function DriveSetupScreen(): ReactElement {
       leadsOn
       title={controlName(id)}
       note={noteOf(controls[id])}
-      aria-label={`Set up ${controlName(id)}`}
+
       onPress={() => navigation.navigate('ControlSetup', { id })}
     />
   );

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import {
@@ -7,7 +8,18 @@ import {
   SWEEP_RANGE_MS,
   type Control,
 } from '../../../model/drive/controls';
-import { Choice, Column, report, Row, Section, Slider, Switch, Text } from '../../../ui';
+import {
+  Choice,
+  Column,
+  Divider,
+  Fold,
+  report,
+  Row,
+  Section,
+  Slider,
+  Switch,
+  Text,
+} from '../../../ui';
 import { useApi } from '../../useApi';
 
 const MODES = [
@@ -44,11 +56,22 @@ export function FeelSection({ control }: { control: Control }): ReactElement {
   const change = (patch: Partial<Control>) => drive.change(control.id, patch).then(report);
   const walks = control.job?.kind === 'gaits';
 
+  const sweeps = control.mode === 'rate' || !control.springs;
+  const keys = compact([
+    'deadZone',
+    'expo',
+    !walks && 'smoothingMs',
+    !walks && sweeps && 'sweepMs',
+  ] as const);
+  const valueOf = (key: keyof typeof AMOUNTS): number =>
+    Math.round(AMOUNTS[key].times * control[key]);
+  const summary = keys.map((key) => `${AMOUNTS[key].label} ${valueOf(key)}${AMOUNTS[key].symbol}`);
+
   function amount(key: keyof typeof AMOUNTS): ReactElement {
     const { label, note, min, max, times, step, symbol, spokenUnit } = AMOUNTS[key];
-    const value = Math.round(times * control[key]);
+    const value = valueOf(key);
     return (
-      <Column gap="none">
+      <Column key={key} gap="none">
         <Row align="baseline">
           <Text>{label}</Text>
           <Text variant="note" style={styles.note}>
@@ -69,32 +92,34 @@ export function FeelSection({ control }: { control: Control }): ReactElement {
   }
 
   return (
-    <Section title="How it feels">
-      {!walks && (
-        <>
-          <Choice
-            label="Moves by"
-            options={MODES}
-            value={control.mode}
-            onChange={(mode) => change({ mode })}
-          />
-          <Choice
-            label="When let go"
-            options={ENDINGS}
-            value={control.springs}
-            onChange={(springs) => change({ springs })}
-          />
-        </>
-      )}
-      <Switch
-        label="Invert"
-        value={control.inverted}
-        onChange={(inverted) => change({ inverted })}
-      />
-      {amount('deadZone')}
-      {amount('expo')}
-      {!walks && amount('smoothingMs')}
-      {!walks && (control.mode === 'rate' || !control.springs) && amount('sweepMs')}
+    <Section flush title="How it feels">
+      <Column padded>
+        {!walks && (
+          <>
+            <Choice
+              label="Moves by"
+              options={MODES}
+              value={control.mode}
+              onChange={(mode) => change({ mode })}
+            />
+            <Choice
+              label="When let go"
+              options={ENDINGS}
+              value={control.springs}
+              onChange={(springs) => change({ springs })}
+            />
+          </>
+        )}
+        <Switch
+          label="Invert"
+          value={control.inverted}
+          onChange={(inverted) => change({ inverted })}
+        />
+      </Column>
+      <Divider />
+      <Fold title="Fine tuning" note={summary.join(' · ')}>
+        {keys.map(amount)}
+      </Fold>
     </Section>
   );
 }

@@ -64,7 +64,7 @@ function Waiting({ title, way }: { title: string; way: string }): ReactElement {
   useKeys(ANY_KEY);
   useEffect(() => () => void drive.bindNext(null), [drive]);
   return (
-    <Dialog title={title} onClose={cancel} actions={<Button label="Cancel" onPress={cancel} />}>
+    <Dialog title={title} onClose={cancel}>
       <Text>
         {way
           ? `Push a stick ${way}, or press the button or key for ${way}.`

@@ -5,6 +5,7 @@ import { BUTTON_IDS, controlName, type ButtonId } from '../../../model/drive/con
 import { FingerArea, report, Text } from '../../../ui';
 import { useApi, useTopic } from '../../useApi';
 import { useJobs } from '../jobs';
+import { KeyCaps } from './KeyCaps';
 
 const ACTIONS = [{ name: 'activate' }];
 
@@ -72,6 +73,11 @@ function HeldButton({ id, words }: { id: ButtonId; words: string | null }): Reac
         {...inBrowser}
         style={[styles.button, words !== null && styles.bound, isLit && styles.lit]}
       >
+        {words !== null && !isLit && (
+          <View style={styles.corner}>
+            <KeyCaps id={id} />
+          </View>
+        )}
         <Text
           variant="note"
           color={isLit ? 'onPad' : words ? 'ink' : 'muted'}
@@ -92,7 +98,7 @@ const styles = StyleSheet.create((theme) => ({
   button: {
     flex: 1,
     justifyContent: 'center',
-    paddingHorizontal: 2,
+
     borderWidth: 1,
     borderRadius: theme.radius,
     borderColor: theme.colors.rule,
@@ -102,6 +108,7 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.surface,
     _web: { cursor: 'pointer' },
   },
+  corner: { position: 'absolute', top: theme.space.xs, left: theme.space.xs },
   lit: { borderColor: theme.colors.padEdge, backgroundColor: theme.colors.pad },
   words: { fontWeight: '600', textAlign: 'center' },
 }));

@@ -7,6 +7,7 @@ import { FingerArea, PlainView, Text, useOwnValue, useSize, valueAfterKey } from
 import { useApi, useTopic } from '../../useApi';
 import { useJobs } from '../jobs';
 import { reportOnce } from '../reportOnce';
+import { KeyCaps } from './KeyCaps';
 import { Knob } from './Knob';
 import { useGrip, type Grip } from './useGrip';
 
@@ -31,6 +32,7 @@ export const Fader = memo(function Fader({ id, widthDp }: { id: AxisId; widthDp:
       >
         {words}
       </Text>
+      {words !== null && <KeyCaps id={id} />}
       <FingerArea {...grip}>
         <View collapsable={false} onLayout={onLayout} style={styles.travel}>
           <View style={[styles.slot, words !== null && styles.bound]} />

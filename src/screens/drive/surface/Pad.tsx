@@ -7,6 +7,7 @@ import { PADS, type AxisId, type PadName } from '../../../model/drive/controls';
 import { FingerArea, Icon, PlainView, Row, Text } from '../../../ui';
 import { useTopic } from '../../useApi';
 import { useJobs } from '../jobs';
+import { KeyCaps } from './KeyCaps';
 import { Knob } from './Knob';
 import { PadFace } from './PadFace';
 import { useGrip } from './useGrip';
@@ -62,6 +63,7 @@ function Caption({ id, words }: { id: AxisId; words: string }): ReactElement {
       >
         {walked ?? words}
       </Text>
+      <KeyCaps id={id} />
     </Row>
   );
 }

@@ -90,7 +90,7 @@ export function GroupEditorScreen({ route }: RouteProps<'GroupEditor'>): ReactEl
         title="Channels"
         note={
           draft.members.length === 0
-            ? 'Add the channels that this group moves.'
+            ? undefined
             : 'These sliders move no servo until you tap Try pose.'
         }
       >

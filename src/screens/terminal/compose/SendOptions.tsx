@@ -6,7 +6,7 @@ import { useApi, useTopic } from '../../useApi';
 import { modeAtom, sendsHexAtom, sendsRawAtom } from '../viewAtoms';
 import { ENDINGS } from '../words';
 
-export function SendOptions(): ReactElement {
+export function SendOptions({ isLabelled }: { isLabelled?: boolean }): ReactElement {
   const { terminal } = useApi();
   const mode = useAtomValue(modeAtom);
   const setRaw = useSetAtom(sendsRawAtom);
@@ -14,12 +14,12 @@ export function SendOptions(): ReactElement {
   const { lineEnding } = useTopic('app.settings');
 
   return (
-    <Row wrap gap="xs" style={styles.row}>
+    <Row wrap gap="xs" align="flex-end" style={styles.row}>
       {mode === 'hex' ? (
         <Switch label="Send as hex" value onChange={setHex} />
       ) : (
         <Choice
-          hideLabel
+          hideLabel={!isLabelled}
           label="Line ending"
           options={ENDINGS}
           value={lineEnding}

@@ -64,4 +64,4 @@ export function PaceFields(): ReactElement {
 }
 
 const TOPS = { alignItems: 'flex-start' } as const;
-const HALF = { flex: 1, minWidth: 140 };
+const HALF = { flex: 1, minWidth: 136 };

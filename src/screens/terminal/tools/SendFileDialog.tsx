@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useEffect, useState, type ReactElement } from 'react';
 import { attempt, valueOf } from '../../../support/result';
-import { Button, Dialog, FieldError, Row, Text } from '../../../ui';
+import { Button, Column, Dialog, Divider, FieldError, Fold, Row, Text } from '../../../ui';
 import { uploadFile } from '../../files/uploadFile';
 import { useApi, useConnected } from '../../useApi';
 import { useScreenPorts } from '../../useScreenPorts';
@@ -39,6 +39,7 @@ export function SendFileDialog({ onClose }: { onClose(): void }): ReactElement {
 
   return (
     <Dialog
+      flush
       title="Send a file"
       onClose={onClose}
       actions={
@@ -50,20 +51,25 @@ export function SendFileDialog({ onClose }: { onClose(): void }): ReactElement {
         />
       }
     >
-      <Row gap="md">
-        <Button
-          icon={FileUp}
-          label="Choose file"
-          disabled={isBusy}
-          onPress={() => void work(pick)}
-        />
-        <Text mono variant="note" color="ink" numberOfLines={2} style={SHRINKS}>
-          {name}
-        </Text>
-      </Row>
-      {fault && <FieldError message={`Nothing was sent: ${fault}`} />}
-      <ModeChoice value={mode} onChange={setMode} />
-      <PaceFields />
+      <Column padded>
+        <Row gap="md">
+          <Button
+            icon={FileUp}
+            label="Choose file"
+            disabled={isBusy}
+            onPress={() => void work(pick)}
+          />
+          <Text mono variant="note" color="ink" numberOfLines={2} style={SHRINKS}>
+            {name}
+          </Text>
+        </Row>
+        {fault && <FieldError message={`Nothing was sent: ${fault}`} />}
+        <ModeChoice value={mode} onChange={setMode} />
+      </Column>
+      <Divider />
+      <Fold title="Delays" note="Pause after each line, or wait for a reply.">
+        <PaceFields />
+      </Fold>
     </Dialog>
   );
 }

@@ -4,7 +4,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
-import { Button, Choice, Column, Dialog, Divider, Row, Switch } from '../../../ui';
+import { Button, Choice, Column, Dialog, Divider, Fold, Row, Switch } from '../../../ui';
 import { useApi, useTopic } from '../../useApi';
 import { SendOptions } from '../compose/SendOptions';
 import { useOptionsInTools } from '../useOptionsInTools';
@@ -42,61 +42,65 @@ export function ToolsDialog({ onClose }: { onClose(): void }): ReactElement {
     );
   }
   return (
-    <Dialog title="Tools" onClose={onClose}>
-      <Row gap="md" wrap>
-        <Column fill style={HALF}>
-          <Choice
-            label="Show as"
-            options={VIEWS}
-            value={isHex}
-            onChange={(isHex) => change({ isHex })}
+    <Dialog flush title="Tools" onClose={onClose}>
+      <Column padded>
+        <Row gap="md" wrap>
+          <Column fill style={HALF}>
+            <Choice
+              label="Show as"
+              options={VIEWS}
+              value={isHex}
+              onChange={(isHex) => change({ isHex })}
+            />
+          </Column>
+          <Column fill style={HALF}>
+            <Choice
+              label="Time stamps"
+              options={STAMPS}
+              value={stamps}
+              onChange={(stamps) => change({ stamps })}
+            />
+          </Column>
+        </Row>
+        {isPolled && (
+          <Switch
+            label="Show feedback polling"
+            value={hasRoutine}
+            onChange={(hasRoutine) => change({ hasRoutine })}
           />
-        </Column>
-        <Column fill style={HALF}>
-          <Choice
-            label="Time stamps"
-            options={STAMPS}
-            value={stamps}
-            onChange={(stamps) => change({ stamps })}
-          />
-        </Column>
-      </Row>
-      {isPolled && (
+        )}
+        {optionsInTools && !sendsHex && <SendOptions isLabelled />}
         <Switch
-          label="Show feedback polling"
-          value={hasRoutine}
-          onChange={(hasRoutine) => change({ hasRoutine })}
+          label="Send as hex"
+          note="Bytes such as 55 AA 01, with no line ending"
+          value={sendsHex}
+          onChange={setSendsHex}
         />
-      )}
-      {optionsInTools && !sendsHex && <SendOptions />}
-      <Switch
-        label="Send as hex"
-        note="Bytes such as 55 AA 01, with no line ending"
-        value={sendsHex}
-        onChange={setSendsHex}
-      />
-      <Row wrap>
-        <Button grow icon={FileUp} label="Send a file" onPress={() => setTool('file')} />
-        <Button grow icon={Timer} label="Delays" onPress={() => setTool('delays')} />
-      </Row>
+        <Row wrap>
+          <Button grow icon={FileUp} label="Send a file" onPress={() => setTool('file')} />
+          <Button grow icon={Timer} label="Delays" onPress={() => setTool('delays')} />
+        </Row>
+
+        <Row wrap>
+          <Button
+            grow
+            icon={CircleDot}
+            label="Record"
+            disabled={isRecording}
+            onPress={() => {
+              void recorder.start();
+              onClose();
+            }}
+          />
+          <Button grow icon={FolderOpen} label="Recordings" onPress={() => setTool('recordings')} />
+        </Row>
+      </Column>
       <Divider />
-      <SignalControls onDone={onClose} />
-      <Divider />
-      <Row wrap>
-        <Button
-          grow
-          icon={CircleDot}
-          label="Record"
-          disabled={isRecording}
-          onPress={() => {
-            void recorder.start();
-            onClose();
-          }}
-        />
-        <Button grow icon={FolderOpen} label="Recordings" onPress={() => setTool('recordings')} />
-      </Row>
+      <Fold title="Keys and control lines" note="Ctrl-C, DTR, RTS, reset and break.">
+        <SignalControls onDone={onClose} />
+      </Fold>
     </Dialog>
   );
 }
 
-const HALF = { minWidth: 140 };
+const HALF = { minWidth: 136 };

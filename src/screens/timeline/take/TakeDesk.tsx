@@ -3,13 +3,13 @@ import Gamepad from 'lucide-react-native/icons/gamepad-2';
 import Sliders from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { Button, IconButton, NoticeArea, Row } from '../../../ui';
+import { Button, IconButton, Row } from '../../../ui';
 import { DriveSurface } from '../../drive/DriveSurface';
 import { useApi, useTopic } from '../../useApi';
-import { Board } from '../Board';
 import type { DeskProps } from '../desk';
 import { DeskLayout } from '../DeskLayout';
 import { LaneSlider } from './LaneSlider';
+import { PadStage } from './PadStage';
 import { TakeInViewContext } from './TakeNotice';
 import type { Take } from './useTake';
 
@@ -59,9 +59,7 @@ export function TakeDesk({ take, ...props }: DeskProps & { take: Take }): ReactE
     <TakeInViewContext value>
       {useShowsPads(take) ? (
         <DriveSurface>
-          <NoticeArea>
-            <Board {...props} />
-          </NoticeArea>
+          <PadStage {...props} />
         </DriveSurface>
       ) : (
         <DeskLayout {...props}>

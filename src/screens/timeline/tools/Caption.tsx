@@ -12,6 +12,8 @@ import { isRange, set, type DeskProps, type Lane } from '../desk';
 import { formatClock } from '../views';
 import { laneScaleOf } from './laneScale';
 
+const EMPTY = ['Give each joint its own timing', 'Tap a lane twice to add its first key.'];
+
 function describe(lane: Lane | undefined, selected: Sheet['selected'], wiring: Wiring): string[] {
   if (selected && isRange({ ...selected })) {
     const times = `${formatClock(selected.fromMs)}-${formatClock(selected.toMs)}`;
@@ -30,7 +32,8 @@ export function Caption({ desk, opened }: DeskProps): ReactElement {
   const { selected = null, tooFastCount = 0 } = useAtomValue(desk.sheet) ?? {};
   const current = useAtomValue(desk.lane);
   const lane = opened.lanes.find((one) => one.lane === current);
-  const [title, note] = describe(lane, selected, useWiring());
+  const words = describe(lane, selected, useWiring());
+  const [title, note] = opened.isEmpty && !lane && !selected ? EMPTY : words;
 
   async function goToKey(way: -1 | 1): Promise<void> {
     const found = await findKey(desk.id, current!, way);
