@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { ValueOf } from '../../client/types';
 import { FIRST_ROBOT_NAME } from '../../model/preferences';
+import { clamp } from '../../support/check';
 import {
   Dialog,
   endDrags,
@@ -33,10 +34,8 @@ const STATES: Record<State, { name: string; action: string; led: ColorName }> = 
   error: { name: 'Error', action: 'Reconnect', led: 'ledFault' },
 };
 
-// The bar is on every screen, so it must not grow until it crowds them out.
-const WORDS = { maxFontSizeMultiplier: 1.3 };
-const DETAIL = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
-
+/** What the bar's words need. They grow with the user's text size only as far as the width allows. */
+const WORDS_DP = 330;
 // Beside a robot's name, a narrower bar gives up the gear, and then the word Disconnect.
 const GEAR_AND_ROBOT_DP = 384;
 const WORD_AND_ROBOT_DP = 360;
@@ -46,16 +45,20 @@ export function ConnectionBar(): ReactElement {
   const { state, device, openedAt } = useTopic('connection.session');
   const devices = useTopic('connection.devices');
   const { baud } = useTopic('app.settings');
-  const namesRobot = useTopic('robots.all', (all) =>
+  const isRobotNamed = useTopic('robots.all', (all) =>
     all.some(({ name }) => name !== FIRST_ROBOT_NAME),
   );
   const navigation = useAppNavigation();
   const dialogOpen = useDialogOpen();
   const hasRoom = useBreakpoint() !== 'phone';
   const { fontScale, width } = useWindowDimensions();
-  const showsGear = hasRoom || (fontScale <= 1.1 && (!namesRobot || width >= GEAR_AND_ROBOT_DP));
-  const showsPlug =
-    namesRobot && !hasRoom && state === 'connected' && width / fontScale < WORD_AND_ROBOT_DP;
+  const words = { maxFontSizeMultiplier: clamp(width / WORDS_DP, { min: 1, max: 1.3 }) };
+  const roomDp = width / Math.min(fontScale, words.maxFontSizeMultiplier);
+  const isTight = roomDp < WORD_AND_ROBOT_DP;
+  const needsRoom = !hasRoom && (state === 'permission' || (state === 'error' && isTight));
+  const namesRobot = isRobotNamed && !needsRoom;
+  const showsGear = !(needsRoom && isTight) && (!namesRobot || roomDp >= GEAR_AND_ROBOT_DP);
+  const showsPlug = namesRobot && state === 'connected' && isTight;
   const [picking, setPicking] = useState(false);
   const { name, action, led } = STATES[state];
   const isOpen = state === 'connected' || state === 'connecting';
@@ -86,17 +89,23 @@ export function ConnectionBar(): ReactElement {
           <View style={styles.shrinking}>
             <Row gap="xs" aria-live="polite">
               <View style={styles.led(led)} />
-              <Text variant="strong" color="silk" {...WORDS} style={styles.shrinking}>
+              <Text variant="strong" color="silk" {...words} style={styles.shrinking}>
                 {name}
               </Text>
             </Row>
             <Row wrap gap={hasRoom ? 'sm' : 'xs'} style={styles.details}>
-              <Text variant="note" color="silkMuted" mono {...DETAIL}>
+              <Text variant="note" color="silkMuted" mono numberOfLines={1} {...words}>
                 {rate}
               </Text>
-              {tag && <Tag label={tag} color="pad" />}
+              {tag && <Tag label={tag} color="pad" {...words} />}
               {deviceName && (
-                <Text variant="note" color="silkMuted" {...DETAIL} style={styles.shrinking}>
+                <Text
+                  variant="note"
+                  color="silkMuted"
+                  numberOfLines={1}
+                  {...words}
+                  style={styles.shrinking}
+                >
                   {deviceName}
                 </Text>
               )}
@@ -111,7 +120,7 @@ export function ConnectionBar(): ReactElement {
           {showsPlug ? (
             <Icon icon={Unplug} color="silkMuted" />
           ) : (
-            <Text variant="strong" color={isOpen ? 'silkMuted' : 'pad'} {...WORDS}>
+            <Text variant="strong" color={isOpen ? 'silkMuted' : 'pad'} {...words}>
               {action}
             </Text>
           )}

@@ -26,7 +26,7 @@ function Offline(): ReactElement {
     <>
       <Banner
         tone="warning"
-        message="Sending is off until a device is connected. Edit commands offline in the Terminal."
+        message="Sending is off. Edit offline in the Terminal."
         action={{
           label: 'Open',
           'aria-label': 'Open the Terminal',

@@ -4,10 +4,14 @@ import type { ColorName } from '../theme/themes';
 import { Text } from './Text';
 
 /** A word in a silkscreen box, such as "Virtual" or "Running". */
-export function Tag(props: { label: string; color?: ColorName }): ReactElement {
-  const { label, color = 'muted' } = props;
+export function Tag(props: {
+  label: string;
+  color?: ColorName;
+  maxFontSizeMultiplier?: number;
+}): ReactElement {
+  const { label, color = 'muted', maxFontSizeMultiplier = 1.3 } = props;
   return (
-    <Text variant="label" color={color} maxFontSizeMultiplier={1.3} style={styles.tag(color)}>
+    <Text variant="label" {...{ color, maxFontSizeMultiplier }} style={styles.tag(color)}>
       {label}
     </Text>
   );
