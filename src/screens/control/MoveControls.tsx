@@ -2,7 +2,7 @@ import Send from 'lucide-react-native/icons/send-horizontal';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Button, Column, report, Row, Switch, Text } from '../../ui';
+import { Button, Column, report, Row, Switch, Text, useIsOnSide } from '../../ui';
 import { useApi, useConnected, useTopic, useWiring } from '../useApi';
 import { LiveTime } from './LiveTime';
 import { MAX_FONT_SCALE, TimeSlider } from './TimeSlider';
@@ -26,6 +26,7 @@ export function MoveButtons(): ReactElement {
   const { control } = useApi();
   const connected = useConnected();
   const { width } = useWindowDimensions();
+  const isNarrow = useIsOnSide() || width < ICON_FROM_WIDTH_DP;
   const homing = useTopic('control.homing');
   return (
     <Row style={styles.buttons}>
@@ -37,7 +38,7 @@ export function MoveButtons(): ReactElement {
       />
       <Button
         variant="primary"
-        icon={width < ICON_FROM_WIDTH_DP ? undefined : Send}
+        icon={isNarrow ? undefined : Send}
         label="Send all"
         disabled={!connected}
         onPress={() => control.sendAll().then(report)}

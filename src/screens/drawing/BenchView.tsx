@@ -39,7 +39,7 @@ export const BenchView = memo(function BenchView({ heightDp, links }: BenchViewP
       {isDrawn ? (
         <RobotPanel {...{ heightDp, links }} corner={benchButton} />
       ) : (
-        <View style={[styles.horns, !heightDp && styles.fill]}>
+        <View style={[styles.horns, !heightDp && styles.column]}>
           {heightDp ? (
             <View style={styles.fill}>
               <BoardDrawing widthDp={width - BESIDE_HORNS_DP} />
@@ -87,5 +87,12 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.mask,
   },
   fill: { flex: 1 },
-  room: { flex: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  column: { flex: 1, alignItems: 'flex-start' },
+  room: {
+    flex: 1,
+    alignSelf: 'stretch',
+    marginLeft: theme.space.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 }));

@@ -22,7 +22,7 @@ export function Dock(props: DockProps): ReactElement {
       {!isSplit && drawing}
       <View style={styles.fill}>{children}</View>
       {tools || (isSplit && drawing) ? (
-        <View style={isSplit ? styles.column(leastColumnDp, drawing ? 480 : 320) : styles.foot}>
+        <View style={isSplit ? styles.column(leastColumnDp, !!drawing) : styles.foot}>
           {isSplit && drawing}
           {tools ? (
             <ScrollView keyboardShouldPersistTaps="always" style={SNUG}>
@@ -46,12 +46,12 @@ const styles = StyleSheet.create(({ colors }) => ({
     borderColor: colors.rule,
     backgroundColor: colors.surface,
   },
-  column: (minWidth: number, maxWidth: number) => ({
+  column: (minWidth: number, isDrawn: boolean) => ({
     width: '38%',
     minWidth,
-    maxWidth,
+    maxWidth: isDrawn ? 480 : 340,
     borderLeftWidth: 1,
-    borderColor: colors.rule,
+    borderColor: isDrawn ? colors.mask : colors.rule,
     backgroundColor: colors.surface,
   }),
 }));
