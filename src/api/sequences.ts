@@ -2,7 +2,12 @@ import * as v from 'valibot';
 import { stageOf } from '../engine/context';
 import type { Engine } from '../engine/createEngine';
 import { choiceOf } from '../engine/library/sequences/createSequences';
-import { findSpan, StepRefSchema, type StepRef } from '../engine/library/sequences/createStepEdits';
+import {
+  findSpan,
+  STEP_GONE,
+  StepRefSchema,
+  type StepRef,
+} from '../engine/library/sequences/createStepEdits';
 import { findStepFault, findStepFaults, MOST_FAULTS_FOUND } from '../model/sequences/stepFaults';
 import { drawPlot, PlotViewSchema, type Plot } from '../engine/plots/drawPlot';
 import { goToStep } from '../engine/player/goToPose';
@@ -17,10 +22,11 @@ import {
   type Step,
 } from '../model/sequences/sequence';
 import type { StepList } from '../model/sequences/stepList';
+import { checkSoundSize, soundBytesOf } from '../model/sound/soundtrack';
 import { durationMsOf, jointIdsOf } from '../model/timeline/curve';
 import { keyCountOf } from '../model/timeline/track';
 import { wholeNumber } from '../support/check';
-import { ok, refuse } from '../support/result';
+import { DONE, ok, refuse } from '../support/result';
 import type { Work } from '../support/work';
 import type { Caller } from './caller';
 import { command, Id, topic, topicFor } from './define';
@@ -38,8 +44,8 @@ const Choice = v.object({
 });
 
 export function sequencesApi(engine: Engine, caller: Caller) {
-  const { atoms, clock, joints, library, player, sequences, stepEdits, takes } = engine;
-  const { open, spanOf } = stepEdits;
+  const { atoms, clock, joints, library, player, sequences, stepEdits, stepTakes } = engine;
+  const { spanOf } = stepEdits;
   const { all, find } = library.sequences;
   const on = [library.sequences.atom, library.poses.atom, joints.wiringAtom];
   let plotting: Work<Plot | null> | undefined;
@@ -129,30 +135,30 @@ export function sequencesApi(engine: Engine, caller: Caller) {
       read: () => player.playheadMs(id) ?? 0,
       isMoving: () => player.playheadMs(id) !== null,
     })),
-    take: topic(takes.stateAtom),
+    take: topic(stepTakes.stateAtom),
 
     /** Only the last one that a client asks for is finished. */
     plot: command([Id, PlotViewSchema], async (id, view) => {
       plotting?.return(null);
-      const plot = await runInSlices(clock, (plotting = drawPlot(open(id).steps, view)));
+      const plot = await runInSlices(clock, (plotting = drawPlot(sequences.get(id).steps, view)));
       return plot ? ok(plot) : refuse('a later plot took its place');
     }),
     stepAt: command([Id, v.number()], (id, atMs) =>
-      ok(open(id).steps.idAt(open(id).steps.indexAt(atMs)) ?? null),
+      ok(sequences.get(id).steps.idAt(sequences.get(id).steps.indexAt(atMs)) ?? null),
     ),
     rangeAt: command([Id, Index, Index], (id, first, last) => {
-      const [stepId, throughId] = [first, last].map((index) => open(id).steps.idAt(index));
-      return stepId && throughId ? ok({ stepId, throughId }) : refuse('that step no longer exists');
+      const [stepId, throughId] = [first, last].map((index) => sequences.get(id).steps.idAt(index));
+      return stepId && throughId ? ok({ stepId, throughId }) : STEP_GONE;
     }),
 
     create: command([v.string()], (name) => sequences.create(name)),
     duplicate: command([Id], (id) => {
-      // With more sound than that, the robot could no longer be exported.
-      const fits = engine.sounds.checkSize(null, open(id).sound?.pieces.sizeBytes ?? 0);
-      return fits.ok || !open(id).sound ? ok(sequences.duplicate(open(id))) : fits;
+      const sequence = sequences.get(id);
+      const fits = sequence.sound ? checkSoundSize(soundBytesOf([...all(), sequence])) : DONE;
+      return fits.ok ? ok(sequences.duplicate(sequence)) : fits;
     }),
-    rename: command([Id, v.string()], (id, name) => sequences.rename(open(id), name)),
-    remove: command([Id], (id) => caller.undoable(ok(sequences.remove(open(id))))),
+    rename: command([Id, v.string()], (id, name) => sequences.rename(sequences.get(id), name)),
+    remove: command([Id], (id) => caller.undoable(ok(sequences.remove(sequences.get(id))))),
 
     capture: command([StepRefSchema], stepEdits.capture),
     addPose: command([StepRefSchema, Id], stepEdits.addPose),
@@ -170,28 +176,30 @@ export function sequencesApi(engine: Engine, caller: Caller) {
     undo: command([Id], (id) => stepEdits.travel(id, 'undo')),
     redo: command([Id], (id) => stepEdits.travel(id, 'redo')),
 
-    goTo: command([StepRefSchema], (ref) => goToStep(engine, open(ref.id), spanOf(ref).index)),
-    play: command([Id], (id) => player.play(id, choiceOf(open(id)))),
+    goTo: command([StepRefSchema], (ref) =>
+      goToStep(engine, sequences.get(ref.id), spanOf(ref).index),
+    ),
+    play: command([Id], (id) => player.play(id, choiceOf(sequences.get(id)))),
     playFrom: command([StepRefSchema], (ref) =>
-      player.play(ref.id, { ...choiceOf(open(ref.id)), fromStep: spanOf(ref).index }),
+      player.play(ref.id, { ...choiceOf(sequences.get(ref.id)), fromStep: spanOf(ref).index }),
     ),
     pause: command([Id], player.pause),
     resume: command([Id], player.resume),
-    step: command([Id], (id) => player.step(id, choiceOf(open(id)))),
+    step: command([Id], (id) => player.step(id, choiceOf(sequences.get(id)))),
     end: command([Id], player.end),
     dismissEnding: command([Id], player.dismissFault),
     choose: command([Id, Choice], (id, choice) => {
-      sequences.choose(open(id), choice);
+      sequences.choose(sequences.get(id), choice);
       player.setOptions(id, choice);
     }),
 
-    record: command([Id], takes.start),
+    record: command([Id], stepTakes.start),
     finishTake: command([Id], (id) => {
-      const added = takes.finish();
+      const added = stepTakes.finish();
       const steps = find(id)?.steps;
       const lastStepId = steps?.idAt(steps.length - 1) ?? null;
       return added.ok ? ok({ stepCount: added.value, lastStepId }) : added;
     }),
-    discardTake: command([], takes.discard),
+    discardTake: command([], stepTakes.discard),
   };
 }

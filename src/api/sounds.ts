@@ -4,15 +4,13 @@ import { OffsetSchema } from '../model/sound/soundtrack';
 import { LaneIdSchema } from '../model/timeline/track';
 
 import type { Caller } from './caller';
-import { command, topic, topicFor } from './define';
-
-const SequenceId = v.string();
+import { command, Id, topic, topicFor } from './define';
 
 /** A sound comes in as any file does, and `files.useAsSound` attaches it. */
 export function soundsApi({ library, sounds, speaker }: Engine, caller: Caller) {
   return {
     /** Null for a sequence that has none. */
-    of: topicFor(SequenceId, (sequenceId) => ({
+    of: topicFor(Id, (sequenceId) => ({
       read() {
         const sound = library.sequences.find(sequenceId)?.sound;
         if (!sound) return null;
@@ -24,13 +22,13 @@ export function soundsApi({ library, sounds, speaker }: Engine, caller: Caller) 
     fault: topic(speaker.faultAtom),
 
     dismissFault: command([], speaker.dismissFault),
-    checkSize: command([SequenceId, v.number()], sounds.checkSize),
+    checkSize: command([Id, v.number()], sounds.checkSize),
     /** Whoever looks at a sound is about to play it. */
-    waveform: command([SequenceId], (id) => sounds.waveform(id).finally(() => speaker.prepare(id))),
-    setOffset: command([SequenceId, OffsetSchema], sounds.setOffset),
-    remove: command([SequenceId], (id) => caller.undoable(sounds.remove(id))),
+    waveform: command([Id], (id) => sounds.waveform(id).finally(() => speaker.prepare(id))),
+    setOffset: command([Id, OffsetSchema], sounds.setOffset),
+    remove: command([Id], (id) => caller.undoable(sounds.remove(id))),
     writeJaw: command(
-      [SequenceId, LaneIdSchema, v.object({ closed: v.number(), open: v.number() })],
+      [Id, LaneIdSchema, v.object({ closed: v.number(), open: v.number() })],
       sounds.writeJaw,
     ),
   };

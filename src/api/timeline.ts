@@ -33,7 +33,7 @@ const ARMED_EVERY_MS = 100;
 const MOST_ARMED = 1000;
 
 export function timelineApi(engine: Engine, caller: Caller) {
-  const { atoms, control, joints, layers, library, playheads, sequences, timeline } = engine;
+  const { atoms, control, joints, laneTakes, library, playheads, sequences, timeline } = engine;
   const on = [library.sequences.atom, library.mixes.atom, joints.wiringAtom];
   const copiedAtom = atom<Track[]>([]);
 
@@ -74,7 +74,6 @@ export function timelineApi(engine: Engine, caller: Caller) {
             name: sequence.name,
             durationMs: durationMsOf(sequence),
             isEmpty: isEmpty(sequence),
-
             canUndo: undo.length > 0,
             canRedo: redo.length > 0,
             fault: findTrackFault(sequence, stage),
@@ -103,18 +102,19 @@ export function timelineApi(engine: Engine, caller: Caller) {
       };
     }),
     copiedLanes: topic(atom((get) => get(copiedAtom).map(({ lane }) => lane))),
-    take: topic(layers.stateAtom),
+    take: topic(laneTakes.stateAtom),
     armedValues: topic({
-      read: layers.values,
-      on: [layers.stateAtom],
+      read: laneTakes.values,
+      on: [laneTakes.stateAtom],
       everyMs: ARMED_EVERY_MS,
-      isMoving: () => layers.values().length > 0,
+      isMoving: () => laneTakes.values().length > 0,
     }),
-    lastTake: topic(layers.keptAtom),
+    lastTake: topic(laneTakes.keptAtom),
 
     draw: command([Id, SheetRequestSchema], (id, request) => {
-      const takes = library.layers.all().find(({ sequenceId }) => sequenceId === id)?.tracks ?? [];
-      return timeline.workOn(id, (sequence) => drawSheet(engine, sequence, request, takes));
+      const taken =
+        library.laneTakes.all().find(({ sequenceId }) => sequenceId === id)?.tracks ?? [];
+      return timeline.workOn(id, (sequence) => drawSheet(engine, sequence, request, taken));
     }),
     /** The first stretch after the playhead which is too fast, or else the very first. */
     findTooFast: command([Id], (id) =>
@@ -185,15 +185,15 @@ export function timelineApi(engine: Engine, caller: Caller) {
       [Id, v.pipe(v.array(LaneIdSchema), v.maxLength(MOST_ARMED)), v.nullable(SpanSchema)],
       (id, lanes, range) => {
         const span = range ?? { ...ALL_TIME, fromMs: Math.round(playheads.atMsOf(id)) };
-        const started = layers.start(id, [...new Set(lanes)], span);
+        const started = laneTakes.start(id, [...new Set(lanes)], span);
         // Only what reaches the board is recorded.
         if (started.ok) control.setLive(true);
         return started;
       },
     ),
     perform: command([LaneIdSchema, v.pipe(v.number(), v.finite())], (lane, value) =>
-      layers.perform(lane, value, caller.input),
+      laneTakes.perform(lane, value, caller.input),
     ),
-    finishTake: command([], layers.finish),
+    finishTake: command([], laneTakes.finish),
   };
 }

@@ -30,10 +30,10 @@ import { createServos } from './servos/createServos';
 import { createShows } from './shows/createShows';
 import { createBeacon } from './sharing/beacon';
 import { createSharing } from './sharing/createSharing';
-import { createLayers } from './takes/createLayers';
+import { createLaneTakes } from './takes/createLaneTakes';
 import { createSounds } from './sound/createSounds';
 import { createSpeaker } from './sound/createSpeaker';
-import { createTakes } from './takes/createTakes';
+import { createStepTakes } from './takes/createStepTakes';
 import { createPreview } from './player/preview';
 import { createTimeline } from './timeline/createTimeline';
 import { createPlayheads } from './timeline/playheads';
@@ -82,12 +82,12 @@ export function createEngine({ ports, overrides = {}, unattended, hasOwnScreen }
   const speaker = createSpeaker(context, ports.sound);
   player.conductWith(speaker.conductorOf);
   const preview = createPreview(context, speaker);
-  const takes = createTakes(context, sequences, control);
+  const stepTakes = createStepTakes(context, sequences, control);
   const servos = createServos(context);
   const timeline = createTimeline(context, sequences);
   const shows = createShows(context, { player, poses, servos, speaker });
   const drive = createDrive(context, { player, poses, servos, shows, stop });
-  const layers = createLayers(context, { sequences, player, drive });
+  const laneTakes = createLaneTakes(context, { sequences, player, drive });
   const lines = createLines(context, groups, servos);
   const remote = createRemote(
     context,
@@ -100,7 +100,7 @@ export function createEngine({ ports, overrides = {}, unattended, hasOwnScreen }
   const beacon = createBeacon(context, ports.beacon, remote);
   const terminal = createTerminal(context, ports, { check: lines.check, execute });
   const recordingAtoms = [
-    atom((get) => get(takes.stateAtom) !== null || get(layers.stateAtom) !== null),
+    atom((get) => get(stepTakes.stateAtom) !== null || get(laneTakes.stateAtom) !== null),
     terminal.recorder.isRecordingAtom,
   ];
 
@@ -124,8 +124,8 @@ export function createEngine({ ports, overrides = {}, unattended, hasOwnScreen }
     if (remote.forgetDriving() || isScripted) remote.pause();
     if (isAnythingMoving(context) || atoms.get(motion.busyAtom)) stop();
     else motion.release(() => true);
-    takes.finish();
-    layers.finish();
+    stepTakes.finish();
+    laneTakes.finish();
     control.saveNow();
     motion.board.noteOtherServos();
   }
@@ -161,7 +161,7 @@ export function createEngine({ ports, overrides = {}, unattended, hasOwnScreen }
     if (unattended) connection.keepReconnecting();
     // The bridge may be reading the folder of an app that is still recording.
     else {
-      for (const { recover } of [takes, layers]) {
+      for (const { recover } of [stepTakes, laneTakes]) {
         recover();
         atoms.sub(library.robots.openIdAtom, recover);
       }
@@ -185,7 +185,7 @@ export function createEngine({ ports, overrides = {}, unattended, hasOwnScreen }
     calibration: createCalibration(context),
     refits: createRefits(context),
     choose: (choices: Partial<StoredSettings>): Result =>
-      chooseSettings({ ...context, control, sequences, takes, layers }, choices),
+      chooseSettings({ ...context, control, sequences, stepTakes, laneTakes }, choices),
     groups,
     poses,
     sequences,
@@ -194,8 +194,8 @@ export function createEngine({ ports, overrides = {}, unattended, hasOwnScreen }
     timeline,
     preview,
     playheads: createPlayheads(context, player, preview),
-    layers,
-    takes,
+    laneTakes,
+    stepTakes,
     servos,
     shows,
     speaker,
@@ -227,8 +227,8 @@ export function createEngine({ ports, overrides = {}, unattended, hasOwnScreen }
       if (atoms.get(startupAtom).phase !== 'ready') return;
       await Promise.all([halt(), remote.close(), sharing.close(), beacon.close()]);
       control.saveNow();
-      takes.finish();
-      layers.finish();
+      stepTakes.finish();
+      laneTakes.finish();
       const leaving = terminal.recorder.stopAfterLastWords().then(connection.disconnect);
       await Promise.all([leaving, library.saver.flush()]);
     },

@@ -1,5 +1,5 @@
 import type * as v from 'valibot';
-import { MAX_STEPS, StepSchema } from '../model/sequences/sequence';
+import { MAX_STEPS, StepSchema, TOO_MANY_STEPS } from '../model/sequences/sequence';
 import { StepList, StepListSchema } from '../model/sequences/stepList';
 import { StepListBuilder } from '../model/sequences/stepListBuilder';
 import { PagedList, type PagedListSchema } from '../support/pagedList';
@@ -8,7 +8,7 @@ import { checkJson, longList } from './faults';
 
 // Steps are written one by one, for people to read. Any other paged list is written as its pages.
 
-const StepsSchema = longList(MAX_STEPS, `a sequence holds at most ${MAX_STEPS} steps`);
+const StepsSchema = longList(MAX_STEPS, TOO_MANY_STEPS);
 
 function* readSteps(json: unknown, path: unknown[]): Work<StepList> {
   const steps = new StepListBuilder();

@@ -88,9 +88,9 @@ it('does not record a trim that is changed during a take', async () => {
   const app = await start();
   const id = app.addSequence('Take', []);
   await app.place({ 3: 1500 });
-  valueOf(app.layers.start(id, [3], { fromMs: 0, toMs: 5000 }));
+  valueOf(app.laneTakes.start(id, [3], { fromMs: 0, toMs: 5000 }));
   await app.clock.advance(3500);
-  app.layers.perform(3, 1600);
+  app.laneTakes.perform(3, 1600);
   await app.clock.advance(500);
   valueOf(await app.refits.setTrim(3, 200, true));
   await app.clock.advance(6000);

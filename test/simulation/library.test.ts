@@ -154,7 +154,7 @@ describe('a recording', () => {
     const app = await start();
     await app.place({ 1: 1000 });
     const id = app.addSequence('Dance', [FIRST]);
-    app.engine.takes.start(id);
+    app.engine.stepTakes.start(id);
     const expected = [step({ 1: 1000 }, 1000)];
     for (let pulseUs = 1001; pulseUs <= 1000 + moveCount; pulseUs++) {
       valueOf(app.engine.motion.move({ targets: [{ channel: 1, pulseUs }], timeMs: 200 }));
@@ -186,17 +186,17 @@ describe('a recording', () => {
 
   test('does not come back once it is discarded', async () => {
     const app = await record(3);
-    app.engine.takes.discard();
+    app.engine.stepTakes.discard();
     expect(stepsOf(await app.restart())).toEqual({ Dance: [FIRST] });
   });
 
   test('ends when its sequence is deleted, and is kept by itself', async () => {
     const app = await record(3);
-    const { takes, sequences, library } = app.engine;
+    const { stepTakes, sequences, library } = app.engine;
     sequences.remove(library.sequences.find(app.id));
-    expect(app.read(takes.stateAtom)).toBeNull();
+    expect(app.read(stepTakes.stateAtom)).toBeNull();
     expect(stepsOf(await app.restart())).toEqual({ Recording: app.expected });
-    expect(takes.start(app.addSequence('Next', [])).ok).toBe(true);
+    expect(stepTakes.start(app.addSequence('Next', [])).ok).toBe(true);
   });
 });
 

@@ -158,7 +158,7 @@ async function perform(app: Rig, [name, a, b, c]) {
   if (name === 'pose') engine.poses.goTo('p');
   if (name === 'twitch') engine.templates.twitch(a);
   if (name === 'keys') engine.player.play(app.keyedId, { fromMs: a });
-  if (name === 'take') engine.layers.start(app.keyedId, [8], { fromMs: a, toMs: a + 500 });
+  if (name === 'take') engine.laneTakes.start(app.keyedId, [8], { fromMs: a, toMs: a + 500 });
   if (name === 'scrub') {
     engine.playheads.cue(app.keyedId, a);
     engine.playheads.follow(app.keyedId);

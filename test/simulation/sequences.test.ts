@@ -167,14 +167,14 @@ test('a new command, or an edit, ends the sequence', async () => {
 test('a recording keeps the path, so an overlapped slow move stays slow', async () => {
   const { engine, clock, network, read, addSequence, place } = await startSimulatedApp();
   await place({ 1: 1000, 2: 1000 });
-  engine.takes.start(addSequence('take', []));
+  engine.stepTakes.start(addSequence('take', []));
   await clock.advance(3000);
   network.send('#1P2000T1000');
   await clock.advance(100);
   network.send('#2P1200T100');
   await clock.advance(1400);
   network.send('#2P1000T100');
-  expect(valueOf(engine.takes.finish())).toBe(5);
+  expect(valueOf(engine.stepTakes.finish())).toBe(5);
   expect([...read(engine.library.sequences.atom)[0].steps]).toEqual([
     step({ 1: 1000, 2: 1000 }, 1000),
     step({ 1: 1100 }, 100),

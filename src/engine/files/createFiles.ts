@@ -92,8 +92,8 @@ export function createFiles(context: Context, control: Control, robots: Robots) 
       editDevice();
     };
 
-    const sound = check(WholeRobotSchema, after);
-    if (!sound.ok) return refuse(`${sound.reason}. Import it as a new robot`);
+    const whole = check(WholeRobotSchema, after);
+    if (!whole.ok) return refuse(`${whole.reason}. Import it as a new robot`);
     const saved = await save(rewriting(before, after, device.apply), () =>
       isStale() ? CHANGED : mayGoOn(),
     );

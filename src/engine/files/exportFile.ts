@@ -9,6 +9,7 @@ import { MAX_PIECE_BYTES } from '../../ports/files';
 import { encodeText } from '../../support/text';
 import type { Work } from '../../support/work';
 import type { Context } from '../context';
+import { ROBOT_GONE } from '../library/robots/createRobots';
 import { deviceOf } from './planImport';
 
 /** With no robot named, a rig file is a backup of the open one and of the device's settings. */
@@ -41,8 +42,7 @@ function* encode(name: string, mimeType: string, texts: Iterable<string>): Work<
 export function exportFile({ library, joints }: Context, request: ExportRequest): Work<Export> {
   if (request.format === 'rig') {
     const { robotId = library.robots.openId() } = request;
-    if (!library.robots.list().some(({ id }) => id === robotId))
-      fail('that robot no longer exists');
+    if (!library.robots.list().some(({ id }) => id === robotId)) fail(ROBOT_GONE.reason);
     const robot = library.robots.read(robotId);
     const device = request.robotId ? undefined : deviceOf(library);
     return encode(rigFileName(robot.name), 'application/json', writeRig({ ...robot, device }));

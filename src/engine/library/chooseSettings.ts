@@ -7,14 +7,14 @@ import type { Context } from '../context';
 import type { Control } from '../inputs/control/createControl';
 import type { Sequences } from './sequences/createSequences';
 
-interface Features extends Record<'takes' | 'layers', { finish(): unknown }> {
+interface Features extends Record<'stepTakes' | 'laneTakes', { finish(): unknown }> {
   control: Control;
   sequences: Sequences;
 }
 
 /** On a board whose servos have another travel, the robot keeps its angles. */
 export function chooseSettings(
-  { library, joints, log, motion, control, sequences, takes, layers }: Context & Features,
+  { library, joints, log, motion, control, sequences, stepTakes, laneTakes }: Context & Features,
   choices: Partial<StoredSettings>,
 ): Result {
   const wiring = joints.wiring();
@@ -24,8 +24,8 @@ export function chooseSettings(
     return library.settings.update(choices);
 
   motion.release(() => true);
-  takes.finish();
-  layers.finish();
+  stepTakes.finish();
+  laneTakes.finish();
   control.saveNow();
   sequences.forgetHistories();
 

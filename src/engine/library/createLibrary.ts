@@ -95,8 +95,8 @@ export function createLibrary(storage: Storage, atoms: Atoms, overrides: Overrid
     },
     control: createPreference<ControlState>(keeping, [controls]),
     savedCommands: createRecords(keeping, KINDS.command),
-    takes: createRecords(keeping, KINDS.take),
-    layers: createRecords(keeping, KINDS.layer),
+    stepTakes: createRecords(keeping, KINDS.take),
+    laneTakes: createRecords(keeping, KINDS.layer),
     load: (): Promise<Result> => attempt(load()),
   };
 }

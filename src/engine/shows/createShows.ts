@@ -8,7 +8,7 @@ import { comesFrom, SCREENS, type Input } from '../motion/inputs';
 import type { RunEnd } from '../player/runs';
 import { closingCuesOf, cuesOf, type Cue } from './cues';
 import { createShowEditing, SHOW_GONE } from './editing';
-import { createPerformance, type Crew, type Performance } from './performance';
+import { createShowRun, type Features, type ShowRun } from './showRun';
 
 /** Stands in for the screens as a starter, so that a show outlasts them. */
 const UNATTENDED: Input = {};
@@ -21,12 +21,12 @@ interface StartOptions {
 export type Shows = ReturnType<typeof createShows>;
 
 /** One show runs at a time. That it runs is never stored, so nothing starts by itself. */
-export function createShows(context: Context, crew: Crew) {
+export function createShows(context: Context, features: Features) {
   const { clock, atoms, log, library, joints, connection } = context;
   const stateAtom = atom<{ id: string; cue: Cue } | null>(null);
   /** Why the last show ended early. */
   const faultAtom = atom<string | null>(null);
-  let running: { show: Show; performance: Performance } | null = null;
+  let running: { show: Show; run: ShowRun } | null = null;
 
   /** Gives the joints that it moves. What would end it hours from now refuses it at once. */
   function check({ acts, idles, parkPoseId }: Show): Result<number[]> {
@@ -35,7 +35,7 @@ export function createShows(context: Context, crew: Crew) {
     for (const id of new Set([...acts, ...idles].map(({ sequenceId }) => sequenceId))) {
       const sequence = library.sequences.find(id);
       if (!sequence) return refuse('a sequence of the show has been deleted');
-      const checked = crew.player.check(sequence);
+      const checked = features.player.check(sequence);
       if (!checked.ok) return refuse(`"${sequence.name}": ${checked.reason}`);
       checked.value.forEach((jointId) => jointIds.add(jointId));
     }
@@ -62,9 +62,9 @@ export function createShows(context: Context, crew: Crew) {
     if (!jointIds.ok) return jointIds;
     if (!connection.isConnected()) return NO_DEVICE;
 
-    running?.performance.end();
+    running?.run.end();
     atoms.set(faultAtom, null);
-    const performance = createPerformance(context, crew, {
+    const run = createShowRun(context, features, {
       starter: comesFrom(starter, (input) => input === SCREENS) ? UNATTENDED : starter,
       joints: jointIds.value.map(joints.wiring().jointOf),
       onCue: (cue) => atoms.set(stateAtom, { id, cue }),
@@ -78,9 +78,10 @@ export function createShows(context: Context, crew: Crew) {
         onEnded?.(end);
       },
     });
-    const started = (running = { show, performance });
-    const begun = performance.follow(cuesOf(() => started.show, clock.nowMs()));
-    for (const { sequenceId } of [...show.acts, ...show.idles]) crew.speaker.prepare(sequenceId);
+    const started = (running = { show, run });
+    const begun = run.follow(cuesOf(() => started.show, clock.nowMs()));
+    for (const { sequenceId } of [...show.acts, ...show.idles])
+      features.speaker.prepare(sequenceId);
     return begun;
   }
 
@@ -88,7 +89,7 @@ export function createShows(context: Context, crew: Crew) {
     if (!running) return;
     const edited = library.shows.find(running.show.id);
     if (edited) running.show = edited;
-    else running.performance.end();
+    else running.run.end();
   });
 
   return {
@@ -99,13 +100,13 @@ export function createShows(context: Context, crew: Crew) {
     check,
     start,
     /** Moves nothing more. */
-    end: (): void => running?.performance.end(),
+    end: (): void => running?.run.end(),
     /** Goes straight to the park pose and Relax. */
     finish(): Result {
       const kind = atoms.get(stateAtom)?.cue.kind;
-      if (kind === 'interval') running?.performance.end();
+      if (kind === 'interval') running?.run.end();
       if (kind !== 'play' && kind !== 'pause') return DONE;
-      return running!.performance.follow(closingCuesOf(running!.show));
+      return running!.run.follow(closingCuesOf(running!.show));
     },
   };
 }

@@ -55,7 +55,7 @@ export function createSounds(
     return ok(() => void put(id, sequence.sound));
   }
 
-  function checkSize(id: string | null, sizeBytes: number): Result {
+  function checkSize(id: string, sizeBytes: number): Result {
     const others = library.sequences.all().filter((one) => one.id !== id);
     return checkSoundSize(soundBytesOf(others) + sizeBytes);
   }

@@ -1,4 +1,4 @@
-import { decode, inPieces, type Text } from '../../formats/read/syntax';
+import { decode, inPieces, type Text } from '../../formats/read/text';
 import type { Command } from '../../model/commands/command';
 import { parseCommand, trimLine } from '../../model/commands/parseCommand';
 import type { LineEnding } from '../../model/preferences';

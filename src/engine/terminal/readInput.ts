@@ -1,5 +1,5 @@
 import { fail } from '../../formats/faults';
-import { forEachLine, type Text } from '../../formats/read/syntax';
+import { forEachLine, type Text } from '../../formats/read/text';
 import type { Command } from '../../model/commands/command';
 import { messageOf, ok, refuse, type Refusal, type Result } from '../../support/result';
 import { encodeText } from '../../support/text';

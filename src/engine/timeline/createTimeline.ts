@@ -1,4 +1,4 @@
-import { SEQUENCE_GONE, type Sequence } from '../../model/sequences/sequence';
+import type { Sequence } from '../../model/sequences/sequence';
 import { StepList } from '../../model/sequences/stepList';
 import { stepsFromCurve } from '../../model/timeline/convert';
 import { curveOf } from '../../model/timeline/curve';
@@ -13,7 +13,7 @@ import type { Work } from '../../support/work';
 import { stageOf, type Context } from '../context';
 import type { Sequences } from '../library/sequences/createSequences';
 import { runInSlices } from '../timing/slices';
-import { applyEdit, pasteInto, type KeyEdit, type Selection } from './edits';
+import { applyEdit, PAST_THE_END, pasteInto, type KeyEdit, type Selection } from './edits';
 import { followsSteps, tracksOf } from './laneKeys';
 
 const SAMPLES_A_SLICE = 100;
@@ -23,13 +23,7 @@ export type Edited = Span | 'would convert steps';
 
 /** Changes to a sequence's keys. Each runs in slices, and is one step of Undo. */
 export function createTimeline(context: Context, sequences: Sequences) {
-  const { clock, library } = context;
-
-  function open(id: string): Sequence {
-    const sequence = library.sequences.find(id);
-    if (!sequence) throw new Error(SEQUENCE_GONE.reason);
-    return sequence;
-  }
+  const { clock } = context;
 
   /** What the work throws becomes a refusal. */
   function workOn<Value>(
@@ -37,13 +31,13 @@ export function createTimeline(context: Context, sequences: Sequences) {
     work: (sequence: Sequence, stage: Stage) => Work<Value>,
   ): Promise<Result<Value>> {
     function* opened(): Work<Value> {
-      return yield* work(open(id), stageOf(context));
+      return yield* work(sequences.get(id), stageOf(context));
     }
     return attempt(runInSlices(clock, opened()));
   }
 
   function commit(before: Sequence, steps: StepList, tracks: Track[]): void {
-    const now = open(before.id);
+    const now = sequences.get(before.id);
     if (now.steps !== before.steps || now.tracks !== before.tracks) {
       throw new Error('the sequence was changed meanwhile, so try again');
     }
@@ -60,8 +54,7 @@ export function createTimeline(context: Context, sequences: Sequences) {
     const changed = after.filter(({ keys }, index) => keys !== before[index]?.keys);
     if (changed.some(({ lane }) => followsSteps(sequence, lane))) {
       if (!mayConvert) return false;
-      if (sequence.steps.durationMs > KEY_TIME_RANGE_MS.max)
-        throw new Error('a timeline ends after 24 hours');
+      if (sequence.steps.durationMs > KEY_TIME_RANGE_MS.max) throw new Error(PAST_THE_END);
       const converted = yield* tracksOf(sequence, null, stageOf(context));
       commit(sequence, StepList.of([]), withTracks(converted, changed));
     } else if (changed.length > 0) {

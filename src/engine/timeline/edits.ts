@@ -15,6 +15,8 @@ import { LaneIdSchema, type Track } from '../../model/timeline/track';
 import { clamp, isWithin, wholeNumber, type Range } from '../../support/check';
 import type { Work } from '../../support/work';
 
+export const PAST_THE_END = 'a timeline ends after 24 hours';
+
 export const TimeSchema = wholeNumber('time', KEY_TIME_RANGE_MS);
 
 export const SpanSchema = v.object({ fromMs: TimeSchema, toMs: TimeSchema });
@@ -92,8 +94,7 @@ export function* pasteInto(
   if (!isWithin(copied.extent.min, range) || !isWithin(copied.extent.max, range)) {
     throw new Error(`the copied keys go beyond the limits of ${name}`);
   }
-  if (copied.endMs + byMs > KEY_TIME_RANGE_MS.max)
-    throw new Error('a timeline ends after 24 hours');
+  if (copied.endMs + byMs > KEY_TIME_RANGE_MS.max) throw new Error(PAST_THE_END);
   const pasted = yield* shiftKeys(copied, ALL_TIME, byMs);
   const before = keys.replaceSpan({ fromMs: pasted.at(0)!.atMs, toMs: Infinity });
   const after = keys.replaceSpan({ fromMs: 0, toMs: pasted.endMs });

@@ -4,7 +4,7 @@ import type { Work } from '../../support/work';
 import { fail } from '../faults';
 import { POSITION_LENGTH, readBlenderPosition } from './blenderPosition';
 import { TOO_MANY_FRAMES, type Frame } from './readBlender';
-import { forEachLine, inPieces, type Text } from './syntax';
+import { forEachLine, inPieces, type Text } from './text';
 
 // The add-on's other two exports, each turned into what its JSON export would hold.
 

@@ -9,7 +9,8 @@ import { isLeRobot, readLeRobot } from './readLeRobot';
 import { readLines, readRtrobot } from './readLines';
 import { LYNXMOTION_HEADER, readLynxmotion } from './readLynxmotion';
 import { readMaestro } from './readMaestro';
-import { decode, firstBytesOf, parseJson, parseXml, type XmlElement } from './syntax';
+import { decode, firstBytesOf } from './text';
+import { parseJson, parseXml, type XmlElement } from './trees';
 
 /** How much of a file's start tells its format. */
 const TELLING_BYTES = 32;

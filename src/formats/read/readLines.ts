@@ -8,7 +8,8 @@ import type { Work } from '../../support/work';
 import type { FileContents, ReadOptions } from '../contents';
 import { fail, failAt, quoteName, within } from '../faults';
 import { Collector } from './collector';
-import { childrenOf, forEachLine, inPieces, type Text, type XmlElement } from './syntax';
+import { forEachLine, inPieces, type Text } from './text';
+import { childrenOf, type XmlElement } from './trees';
 
 const HEADING = /^;\s*sequence\s*:(.*)$/i;
 const HOLD = /D[ \t]*(-?\d+(?:\.\d*)?)$/i;

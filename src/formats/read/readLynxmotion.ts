@@ -8,7 +8,7 @@ import type { Work } from '../../support/work';
 import { asking, type FileContents, type Question, type ReadOptions } from '../contents';
 import { fail, failAt, within } from '../faults';
 import { Collector } from './collector';
-import { decode, forEachLine, type Text } from './syntax';
+import { decode, forEachLine, type Text } from './text';
 
 /** Finds the header, and the separator that the sequencer or a spreadsheet gave it. */
 export const LYNXMOTION_HEADER = /\bPIN\d+"? *([;,\t|])(?: *"?PIN\d+"? *\1){30}/i;

@@ -9,7 +9,7 @@ import type { Work } from '../../support/work';
 import type { FileChannel, FileContents, ReadOptions } from '../contents';
 import { fail, failAt, quoteName, within } from '../faults';
 import { Collector } from './collector';
-import { childrenOf, type XmlElement } from './syntax';
+import { childrenOf, type XmlElement } from './trees';
 
 const QUARTERS_PER_US = 4;
 const DEFAULT_PERIOD_MS = 20;

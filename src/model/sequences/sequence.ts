@@ -10,6 +10,7 @@ import type { StepList } from './stepList';
 import type { Track } from '../timeline/track';
 
 export const MAX_STEPS = 200_000;
+export const TOO_MANY_STEPS = `a sequence holds at most ${MAX_STEPS} steps`;
 export const STEP_TIME_RANGE_MS = { min: 0, max: 3_600_000 };
 export const SPEED_RANGE = { min: 0.1, max: 4 };
 export const EASINGS = ['linear', 'ease-in', 'ease-out', 'ease-in-out'] as const;
@@ -44,10 +45,7 @@ export const SequenceNameSchema = v.pipe(
 export const SequenceSchema = v.object({
   id: v.string(),
   name: SequenceNameSchema,
-  steps: v.pipe(
-    v.array(StepSchema),
-    v.maxLength(MAX_STEPS, `a sequence holds at most ${MAX_STEPS} steps`),
-  ),
+  steps: v.pipe(v.array(StepSchema), v.maxLength(MAX_STEPS, TOO_MANY_STEPS)),
   createdAt: v.number(),
   /** When it is played from a screen. */
   loops: v.exactOptional(v.boolean()),

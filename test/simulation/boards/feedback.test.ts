@@ -73,13 +73,13 @@ describe.each(['feetech-sts', 'feetech-scs', 'lx-16a'] as const)('%s', (board) =
   test('a motion that is made by hand is recorded, and plays back at its pace', async () => {
     const { engine, bench, clock, addSequence, pulseUs } = await start();
     const id = addSequence('taught', []);
-    valueOf(engine.takes.start(id));
+    valueOf(engine.stepTakes.start(id));
     for (let atMs = 0; atMs <= 2000; atMs += 10) {
       bench.turnByHand(1, 900 + atMs / 2);
       await clock.advance(10);
     }
     await clock.advance(100);
-    valueOf(engine.takes.finish());
+    valueOf(engine.stepTakes.finish());
     bench.turnByHand(1, 900);
     await clock.advance(200);
     valueOf(engine.player.play(id));

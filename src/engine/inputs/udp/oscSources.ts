@@ -2,7 +2,7 @@ import { DONE, refuse, type Result } from '../../../support/result';
 import type { Context } from '../../context';
 import type { Drive } from '../../drive/createDrive';
 import { LEAST_SILENCE_MS } from '../../timing/silence';
-import { quoteName } from './read/findNamed';
+import { quotedForRequest } from './read/findNamed';
 import type { Sender } from './senders';
 
 /** Of a swing from -1 to 1. Further than a sensor trembles, or a pad's other axis strays. */
@@ -34,7 +34,7 @@ export function createOscSources(
       if (isBystander(name, value, isAlone)) return DONE;
       return sources.hear(name, value, sender.driveHand()) ?? [];
     });
-    if (outcomes.length === 0) return refuse(`${quoteName(address)} is bound to no control`);
+    if (outcomes.length === 0) return refuse(`${quotedForRequest(address)} is bound to no control`);
     return outcomes.find(({ ok }) => !ok) ?? DONE;
   };
 }

@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import type { RunEnd } from '../../player/runs';
 import { createOutbox } from './answers/outbox';
 import type { RemoteParts } from './createRemote';
-import { fitting, quoteName, spellName } from './read/findNamed';
+import { fitting, quotedForRequest, spellName } from './read/findNamed';
 import type { Named } from './request';
 import type { Features } from './requests';
 import type { Sender } from './senders';
@@ -67,7 +67,9 @@ export function createRemoteRuns(
       const chosen = playing().filter(({ id }) => id === (only?.id ?? id));
       for (const { id } of chosen) player.setOptions(id, { speed });
       if (chosen.length > 0) return DONE;
-      return refuse(only ? `${quoteName(only.name)} is not playing` : 'no sequence is playing');
+      return refuse(
+        only ? `${quotedForRequest(only.name)} is not playing` : 'no sequence is playing',
+      );
     },
 
     /** What is not running has ended already, so a repeat of this is no fault. */

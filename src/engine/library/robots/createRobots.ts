@@ -5,7 +5,7 @@ import { check } from '../../../support/check';
 import { DONE, ok, refuse, type Result } from '../../../support/result';
 import type { Library } from '../createLibrary';
 
-const GONE = refuse('that robot no longer exists');
+export const ROBOT_GONE = refuse('that robot no longer exists');
 
 export type Robots = ReturnType<typeof createRobots>;
 
@@ -16,7 +16,7 @@ export function createRobots({ robots: shelf }: Library) {
   /** There is always an open robot, so the last one to go leaves an untouched one. */
   function remove(id: string, nextId?: string): Result<Undo> {
     const removed = find(id);
-    if (!removed) return GONE;
+    if (!removed) return ROBOT_GONE;
     const wasOpen = id === shelf.openId();
     const other = shelf.list().find((one) => one.id !== id);
     const heirId = (nextId && find(nextId)?.id) ?? other?.id ?? shelf.newId();
@@ -66,13 +66,13 @@ export function createRobots({ robots: shelf }: Library) {
     planArrival,
     remove: (id: string): Result<Undo> => remove(id),
     open(id: string): Result {
-      if (!find(id)) return GONE;
+      if (!find(id)) return ROBOT_GONE;
       shelf.open(id);
       return DONE;
     },
     /** The copy is not opened. Gives its name. */
     duplicate(id: string): Result<string> {
-      if (!find(id)) return GONE;
+      if (!find(id)) return ROBOT_GONE;
       if (!shelf.isSetupReadable(id))
         return refuse('some of its set-up is unreadable, so a copy would lack those limits');
       const robot = shelf.read(id);
@@ -82,7 +82,7 @@ export function createRobots({ robots: shelf }: Library) {
     },
     rename(id: string, wantedName: string): Result {
       const name = check(RobotNameSchema, wantedName);
-      if (!find(id)) return GONE;
+      if (!find(id)) return ROBOT_GONE;
       if (!name.ok) return name;
       if ((shelf.findByName(name.value)?.id ?? id) !== id)
         return refuse('another robot has that name');

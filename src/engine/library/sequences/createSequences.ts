@@ -3,15 +3,17 @@ import { v4 as uuid } from 'uuid';
 import { findByName, freeName } from '../../../model/names';
 import {
   MAX_STEPS,
+  SEQUENCE_GONE,
   SequenceNameSchema,
   SPEED_RANGE,
+  TOO_MANY_STEPS,
   type Sequence,
 } from '../../../model/sequences/sequence';
 import { StepList } from '../../../model/sequences/stepList';
 import { keyCountOf, MAX_KEYS, TOO_MANY_KEYS } from '../../../model/timeline/track';
 import type { Undo } from '../../../support/cancel';
 import { check, clamp } from '../../../support/check';
-import { DONE, ok, refuse, type Result } from '../../../support/result';
+import { DONE, ok, refuse, valueOf, type Result } from '../../../support/result';
 import type { Context } from '../../context';
 import type { PlaybackOptions } from '../../player/playback';
 import { nextCreatedAt } from '../documents/records';
@@ -50,6 +52,8 @@ export function createSequences({ clock, library }: Context) {
   library.robots.onLeaving(() => histories.clear());
 
   return {
+    /** Throws if it has gone. */
+    get: (id: string): Sequence => find(id) ?? valueOf(SEQUENCE_GONE),
     /** By id, for the sequences that have a Loop or speed of their own. */
     choicesAtom: atom((get): Record<string, PlaybackOptions | undefined> => {
       const chosen = get(library.sequences.atom).filter(({ loops, speed }) => loops || speed);
@@ -97,7 +101,7 @@ export function createSequences({ clock, library }: Context) {
     /** Can be undone until the app is closed. The caller has validated the steps. */
     edit(sequence: Sequence, steps: StepList, tracks = sequence.tracks): Result {
       if (keyCountOf(tracks) > MAX_KEYS) return refuse(TOO_MANY_KEYS);
-      if (steps.length > MAX_STEPS) return refuse(`a sequence holds at most ${MAX_STEPS} steps`);
+      if (steps.length > MAX_STEPS) return refuse(TOO_MANY_STEPS);
       const undo = [versionOf(sequence), ...historyOf(sequence.id).undo].slice(0, UNDO_DEPTH);
       commit(sequence, versionOf({ steps, tracks }), { undo, redo: [] });
       return DONE;

@@ -1,10 +1,5 @@
 import * as v from 'valibot';
-import {
-  SEQUENCE_GONE,
-  withPose,
-  type Sequence,
-  type Step,
-} from '../../../model/sequences/sequence';
+import { withPose, type Step } from '../../../model/sequences/sequence';
 import { StepList } from '../../../model/sequences/stepList';
 import { copied, mirrored, reversed, stretched } from '../../../model/sequences/stepRanges';
 import { poseOf } from '../../../model/joints/wiring';
@@ -17,6 +12,8 @@ import { NONE_MOVED, type Control } from '../../inputs/control/createControl';
 import { runInSlices } from '../../timing/slices';
 import { POSE_GONE, type Poses } from '../poses/createPoses';
 import type { Sequences } from './createSequences';
+
+export const STEP_GONE = refuse('that step no longer exists');
 
 /** A step goes by its id, so that a second tap or another page's edit cannot make it mean another. */
 export const StepRefSchema = v.object({
@@ -52,20 +49,19 @@ export function createStepEdits(context: Context, { control, sequences, poses }:
   const attemptInTurn = <Value>(act: () => Value | Promise<Value>): Promise<Result<Value>> =>
     attempt(inTurn(act));
 
-  const open = (id: string): Sequence => library.sequences.find(id) ?? valueOf(SEQUENCE_GONE);
   const spanOf = (ref: StepRef): Span =>
-    findSpan(open(ref.id).steps, ref) ?? valueOf(refuse('that step no longer exists'));
+    findSpan(sequences.get(ref.id).steps, ref) ?? valueOf(STEP_GONE);
 
   /** A long edit is made in slices, so edits wait their turn. `make` gives all the steps, and its own. */
   function edit(id: string, make: (steps: StepList) => Work<[all: StepList, made: StepList]>) {
     const robotId = library.robots.openId();
     function* work(): Work<StepRef> {
-      const { steps } = open(id);
+      const { steps } = sequences.get(id);
       const [all, made] = yield* make(steps);
-      if (library.robots.openId() !== robotId || open(id).steps !== steps) {
+      if (library.robots.openId() !== robotId || sequences.get(id).steps !== steps) {
         throw new Error('the sequence changed meanwhile, so nothing was done');
       }
-      if (all !== steps) valueOf(sequences.edit(open(id), all));
+      if (all !== steps) valueOf(sequences.edit(sequences.get(id), all));
       const throughId = made.length > 1 ? made.idAt(made.length - 1) : null;
       return { id, stepId: made.idAt(0) ?? null, throughId };
     }
@@ -125,7 +121,6 @@ export function createStepEdits(context: Context, { control, sequences, poses }:
 
   return {
     /** These two throw their refusal. */
-    open,
     spanOf,
 
     capture: (ref: StepRef) => add(ref, { pose: presentPose() }),
@@ -174,7 +169,7 @@ export function createStepEdits(context: Context, { control, sequences, poses }:
     /** A second tap finds nothing left to do. */
     remove: (ref: StepRef) =>
       attemptInTurn(() => {
-        const sequence = open(ref.id);
+        const sequence = sequences.get(ref.id);
         const span = findSpan(sequence.steps, ref);
         if (span) sequences.edit(sequence, sequence.steps.splice(span.index, span.count));
       }),
@@ -189,6 +184,6 @@ export function createStepEdits(context: Context, { control, sequences, poses }:
         mirrored(range, index, valueOf(poses.robotsMirror()), library.poses.all()),
       ),
     travel: (id: string, way: 'undo' | 'redo') =>
-      attemptInTurn(() => sequences.travel(open(id), way)),
+      attemptInTurn(() => sequences.travel(sequences.get(id), way)),
   };
 }

@@ -8,10 +8,13 @@ const withoutGaps = (name: string): string => nameKey(name).replace(/[ _-]/g, ''
 /** From the strictest to the most forgiving. */
 const SPELLINGS = [(name: string): string => name, nameKey, withoutGaps];
 
-export const quoteName = (name: string): string => JSON.stringify(name.slice(0, NAME_LENGTH));
+/** A script can paste it into its next request. */
+export const quotedForRequest = (name: string): string =>
+  JSON.stringify(name.slice(0, NAME_LENGTH));
 
 /** As a request would give it. */
-export const spellName = (name: string): string => (/[\s"=]/.test(name) ? quoteName(name) : name);
+export const spellName = (name: string): string =>
+  /[\s"=]/.test(name) ? quotedForRequest(name) : name;
 
 /** Those that fit by the strictest spelling by which any does. */
 export function fitting<Item extends { name: string }>(
@@ -33,11 +36,13 @@ export function findNamed<Item extends { name: string }>(
   typed: string,
 ): Result<Item> {
   const [found, other] = fitting(items, typed);
-  if (other) return refuse(`${quoteName(typed)} fits more than one ${noun}: rename one`);
+  if (other) return refuse(`${quotedForRequest(typed)} fits more than one ${noun}: rename one`);
   if (found) return ok(found);
-  const unknown = `no ${noun} is named ${quoteName(typed)}`;
+  const unknown = `no ${noun} is named ${quotedForRequest(typed)}`;
   if (items.length === 0) return refuse(unknown);
   const spellings = items.map(({ name }) => withoutGaps(name));
   const nearest = closest(withoutGaps(typed.slice(0, NAME_LENGTH)), spellings);
-  return refuse(`${unknown}: did you mean ${quoteName(items[spellings.indexOf(nearest)]!.name)}?`);
+  return refuse(
+    `${unknown}: did you mean ${quotedForRequest(items[spellings.indexOf(nearest)]!.name)}?`,
+  );
 }

@@ -10,7 +10,7 @@ import type { WiredJoint } from '../../../../model/joints/wiring';
 import { outside } from '../../../../support/check';
 import { ok, refuse, type Result } from '../../../../support/result';
 import type { Context } from '../../../context';
-import { findNamed, fitting, quoteName } from './findNamed';
+import { findNamed, fitting, quotedForRequest } from './findNamed';
 
 const MOST_REMEMBERED = 1024;
 const CHANNEL = /^(#?)(\d+)$/;
@@ -57,7 +57,7 @@ export function createNames({ atoms, library, joints }: Context) {
     const found = findNamed(noun, items, typed);
     if (!found.ok) return found;
     return numbered && numbered !== found.value.item
-      ? refuse(`${quoteName(typed)} is both a name and a channel: put # before a channel`)
+      ? refuse(`${quotedForRequest(typed)} is both a name and a channel: put # before a channel`)
       : ok(found.value.item);
   }
 

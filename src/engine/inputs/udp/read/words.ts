@@ -17,7 +17,7 @@ import {
   UNCLOSED,
   unquote,
 } from './fields';
-import { quoteName } from './findNamed';
+import { quotedForRequest } from './findNamed';
 import type { Names } from './names';
 import { readSet } from './set';
 
@@ -57,7 +57,7 @@ function readNameAndNumber<Item>(
   if (!name || !text) return whole;
   const part = readName(name, find);
   if (!part.ok) return whole.ok ? whole : part;
-  if (whole.ok) return refuse(`${quoteName(words)} fits two names: put the name in quotes`);
+  if (whole.ok) return refuse(`${quotedForRequest(words)} fits two names: put the name in quotes`);
   const number = readNumber(text);
   return number.ok ? ok({ item: part.value.item, number: number.value }) : number;
 }

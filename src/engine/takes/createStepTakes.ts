@@ -9,35 +9,35 @@ import { DONE, ok, refuse, type Result } from '../../support/result';
 import type { Control } from '../inputs/control/createControl';
 import type { Sequences } from '../library/sequences/createSequences';
 import { createDeferred } from '../timing/throttle';
-import { createTakeSteps, type TakeSteps } from './takeSteps';
+import { createStepRecorder, type StepRecorder } from './stepRecorder';
 
 /** Each move makes two steps at most. At this many the recording ends and is kept. */
 const MAX_PERFORMED_MOVES = MAX_STEPS / 4;
 /** A kill loses no more of a take than this. */
 export const SAVE_MS = 200;
 
-export interface TakeState {
+export interface StepTakeState {
   sequenceId: string;
   moveCount: number;
 }
 
 /** Records every move that reaches the board, from the sliders, UDP or anywhere else. */
-export function createTakes(context: Context, sequences: Sequences, control: Control) {
+export function createStepTakes(context: Context, sequences: Sequences, control: Control) {
   const { clock, atoms, log, library, joints, motion } = context;
-  const stateAtom = atom<TakeState | null>(null);
-  let take: (TakeState & { steps: TakeSteps }) | null = null;
+  const stateAtom = atom<StepTakeState | null>(null);
+  let take: (StepTakeState & { steps: StepRecorder }) | null = null;
 
   const publish = (): void =>
     atoms.set(stateAtom, take && { sequenceId: take.sequenceId, moveCount: take.moveCount });
 
   const save = createDeferred(clock, SAVE_MS, () => {
     if (take?.moveCount)
-      library.takes.put({ sequenceId: take.sequenceId, steps: take.steps.soFar() });
+      library.stepTakes.put({ sequenceId: take.sequenceId, steps: take.steps.soFar() });
   });
 
   function discard(): void {
     take = null;
-    library.takes.remove(...library.takes.all());
+    library.stepTakes.remove(...library.stepTakes.all());
     publish();
   }
 
@@ -102,7 +102,7 @@ export function createTakes(context: Context, sequences: Sequences, control: Con
     start(sequenceId: string): Result {
       if (take) return refuse('another recording is under way');
       if (!library.sequences.find(sequenceId)) return SEQUENCE_GONE;
-      const steps = createTakeSteps(presentPose(), joints.wiring().profile.unit.range);
+      const steps = createStepRecorder(presentPose(), joints.wiring().profile.unit.range);
       take = { sequenceId, steps, moveCount: 0 };
       // Only what reaches the board is recorded.
       control.setLive(true);
@@ -111,7 +111,7 @@ export function createTakes(context: Context, sequences: Sequences, control: Con
     },
     /** Finishes a take that was under way when the app was killed. */
     recover(): void {
-      for (const { sequenceId, steps } of library.takes.all()) {
+      for (const { sequenceId, steps } of library.stepTakes.all()) {
         keep(sequenceId, steps);
         log.note('error', `The app ended during a recording. Its ${steps.length} steps were kept`);
       }

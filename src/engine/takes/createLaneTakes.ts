@@ -20,10 +20,10 @@ import type { Input } from '../motion/inputs';
 import type { Player } from '../player/createPlayer';
 import { keysOf } from '../timeline/laneKeys';
 import { createDeferred } from '../timing/throttle';
-import { SAVE_MS } from './createTakes';
-import { COUNT_IN_MS, createLayerTake, type LayerTake } from './layerTake';
+import { SAVE_MS } from './createStepTakes';
+import { COUNT_IN_MS, createLaneTake, type LaneTake } from './laneTake';
 
-export interface LayerState extends Span {
+export interface LaneTakeState extends Span {
   sequenceId: string;
   lanes: readonly LaneId[];
   /** 3, 2, 1, and 0 once it records. */
@@ -37,12 +37,12 @@ interface Features {
 }
 
 /** Records some of a sequence's lanes, from any input, while the others play. */
-export function createLayers(context: Context, { sequences, player, drive }: Features) {
+export function createLaneTakes(context: Context, { sequences, player, drive }: Features) {
   const { clock, atoms, log, library, joints, motion } = context;
-  const stateAtom = atom<LayerState | null>(null);
+  const stateAtom = atom<LaneTakeState | null>(null);
   /** Of the last take that got past its count-in. */
   const keptAtom = atom({ number: 0, keyCount: 0 });
-  let open: { take: LayerTake; state: LayerState; startedAtMs: number } | null = null;
+  let open: { take: LaneTake; state: LaneTakeState; startedAtMs: number } | null = null;
   /** The run that plays the other lanes has not ended. */
   let isBacked = false;
 
@@ -81,7 +81,7 @@ export function createLayers(context: Context, { sequences, player, drive }: Fea
       if (tracks.length > 0) keep(state.sequenceId, tracks);
       atoms.set(keptAtom, ({ number }) => ({ number: number + 1, keyCount: keyCountOf(tracks) }));
     }
-    library.layers.remove(...library.layers.all());
+    library.laneTakes.remove(...library.laneTakes.all());
     atoms.set(stateAtom, null);
   }
 
@@ -96,7 +96,7 @@ export function createLayers(context: Context, { sequences, player, drive }: Fea
     }
     if (isBacked) take.keepTimeWith(player.playheadMs(state.sequenceId)!);
     const tracks = take.soFar(LONGEST_SAMPLE_MS);
-    if (tracks.length > 0) library.layers.put({ sequenceId: state.sequenceId, tracks });
+    if (tracks.length > 0) library.laneTakes.put({ sequenceId: state.sequenceId, tracks });
     if (keyCountOf(tracks) < MAX_KEYS / 2) return;
     finish();
     log.note('error', `The take ended at its limit of ${MAX_KEYS / 2} keys`);
@@ -142,7 +142,7 @@ export function createLayers(context: Context, { sequences, player, drive }: Fea
       if (wrong !== undefined)
         return refuse(`${traitsOf(wrong, stageOf(context)).name} cannot be recorded`);
 
-      const take = createLayerTake(context, drive, sequence, lanes, span);
+      const take = createLaneTake(context, drive, sequence, lanes, span);
       const started = player.play(sequenceId, {
         starter: take.starter,
         fromMs: span.fromMs,
@@ -179,11 +179,11 @@ export function createLayers(context: Context, { sequences, player, drive }: Fea
 
     /** Finishes a take that was under way when the app was killed. */
     recover(): void {
-      for (const { sequenceId, tracks } of library.layers.all()) {
+      for (const { sequenceId, tracks } of library.laneTakes.all()) {
         keep(sequenceId, tracks);
         log.note('error', `The app ended during a take. Its ${keyCountOf(tracks)} keys were kept`);
       }
-      if (library.layers.all().length > 0) library.layers.remove(...library.layers.all());
+      if (library.laneTakes.all().length > 0) library.laneTakes.remove(...library.laneTakes.all());
     },
   };
 }

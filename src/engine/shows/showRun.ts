@@ -10,7 +10,7 @@ import type { Cue, Cues } from './cues';
 import { startIdling } from './idling';
 
 /** What carries out the cues. */
-export interface Crew {
+export interface Features {
   player: Player;
   poses: Poses;
   servos: Servos;
@@ -22,10 +22,10 @@ interface Setup extends Pick<RunPlan, 'starter' | 'joints'> {
   onEnded(end: RunEnd): void;
 }
 
-export type Performance = ReturnType<typeof createPerformance>;
+export type ShowRun = ReturnType<typeof createShowRun>;
 
 /** One run of a show. Between its sequences it owns their joints itself, and ends if one is taken. */
-export function createPerformance(context: Context, { player, poses, servos }: Crew, setup: Setup) {
+export function createShowRun(context: Context, { player, poses, servos }: Features, setup: Setup) {
   const { clock, joints, runs } = context;
   let cues: Cues;
   let present: Cue | null = null;

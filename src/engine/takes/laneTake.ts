@@ -19,9 +19,9 @@ export const COUNT_IN_MS = 3000;
 const WAVER_MS = 10;
 
 /** What is performed on some lanes during one run of a sequence. */
-export type LayerTake = ReturnType<typeof createLayerTake>;
+export type LaneTake = ReturnType<typeof createLaneTake>;
 
-export function createLayerTake(
+export function createLaneTake(
   context: Context,
   drive: Drive,
   sequence: Sequence,

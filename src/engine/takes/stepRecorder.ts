@@ -21,13 +21,13 @@ interface Path {
   endMs?: number;
 }
 
-export type TakeSteps = ReturnType<typeof createTakeSteps>;
+export type StepRecorder = ReturnType<typeof createStepRecorder>;
 
 /**
  * The path that the servos take, as straight steps. Copying the lines would not do: a slow move
  * that the next line overlaps would play back as a fast one.
  */
-export function createTakeSteps(startPose: Pose, values: Range) {
+export function createStepRecorder(startPose: Pose, values: Range) {
   const positions = createPositions(() => PULSE_RANGE_US);
   const leadIn: Record<number, number> = {};
   const path: Path = {
