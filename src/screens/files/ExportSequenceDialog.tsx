@@ -10,10 +10,9 @@ interface ExportProps {
   onClose(): void;
 }
 
-export function ExportSequenceDialog({ sequenceId, onClose }: ExportProps): ReactElement | null {
+export function ExportSequenceDialog({ sequenceId, onClose }: ExportProps): ReactElement {
   const exportFile = useExport();
   const formats = useTopic('files.exportFormats');
-  if (!formats) return null;
 
   return (
     <Dialog flush title="Export as" onClose={onClose}>
