@@ -20,7 +20,7 @@ async function push({ page }: App, control, dx: number, dy: number) {
   await page.mouse.move(x + dx, y + dy, { steps: 4 });
 }
 
-/** As docs/getting-started.md does, up to fitting the horns. */
+/** Step 4 of docs/getting-started.md, up to fitting the horns. */
 async function setUp(app: App, template: RegExp, servoCount: number) {
   await app.press('Start from a template', template, 'Create robot', 'It is wired as listed');
   await app.tab('Control');
@@ -32,16 +32,48 @@ async function setUp(app: App, template: RegExp, servoCount: number) {
   app.board.clear();
 }
 
+test('docs/getting-started.md', async () => {
+  // As for a board whose USB chip the app does not know.
+  const preferences = { settings: { autoConnect: false } };
+  const app = await launchRobot({ preferences, connected: false });
+
+  // Connect.
+  await app.bar.getByText('No device').click();
+  await app.press(/^Board profile/);
+  await app.role('radio', /^RTrobot 16/).click();
+  await app.press(new RegExp(app.board.path));
+  await app.see('In use');
+
+  // Move one servo.
+  await app.press('Back');
+  await app.toggle('Live').click();
+  expect(await app.slider('Channel 1 pulse').getAttribute('aria-valuetext')).toMatch('unknown');
+  expect(app.board.text()).toBe('');
+  await app.drag('Channel 1 pulse', 1700);
+  await waitFor(() => expect(app.board.text()).toMatch(/^(#1P1[5-7]\d0T500\r\n)+$/));
+  await app.drag('Channel 1 pulse', 2300);
+  await app.press('Stop');
+  await app.skipTo('~ST');
+
+  // Set up your robot, whose two plugs are swapped, and whose Pan is mounted the other way round.
+  await setUp(app, /^Pan and tilt/, 2);
+  await app.press('Wiring', 'Twitch channel 1');
+  await app.skipTo('#1P1500T600');
+  await app.press('Channel 2, Tilt', 'Up', 'Twitch channel 2');
+  await app.skipTo('#2P1500T600');
+  await app.press('Channel 2, Pan', 'Right', 'Done', /^Trim/, 'Hold at reference');
+  await expectPulses(app, { 1: 1500, 2: 1500 });
+  await app.press('Tilt trim up 1°');
+  await expectPulses(app, { 1: 1511 });
+  await app.press('Back');
+  await app.toggle('Live').click();
+  await app.pose({ 1: 9, 2: 9 });
+  await expectPulses(app, { 1: 1611, 2: 1400 });
+});
+
 test('docs/guides/arm.md', async () => {
   const app = await launchRobot();
   await setUp(app, /^Arm/, 6);
-  await app.press('Wiring', 'Twitch channel 1');
-  await app.skipTo('#1P1500T600');
-  await app.press('Channel 1, Base', 'Right', 'Done', /^Trim/, 'Hold at reference');
-  await expectPulses(app, { 1: 1500, 6: 1500 });
-  await app.press('Gripper trim up 1°');
-  await expectPulses(app, { 6: 1511 });
-  await app.press('Back');
 
   // Find the limits.
   await app.openSetup(5);
@@ -75,6 +107,10 @@ test('docs/guides/arm.md', async () => {
   await app.pose({ 2: 27 });
   await app.takeLines('#2P1800T500');
   await app.press('Update', 'Back');
+  await app.press(/^Grip/, 'Go to');
+  await app.pose({ 6: 9 });
+  await app.skipTo('#6P1600T500');
+  await app.press('Update', 'Back');
 
   // Play it.
   await app.openSequence('Pick and place');
@@ -82,7 +118,8 @@ test('docs/guides/arm.md', async () => {
   await app.see('Paused at step 1');
   await app.press('Continue');
   await app.board.waitForText('#1P1111#2P1800#3P1389#4P2000');
-  await expectPulses(app, { 1: 1500, 2: 1500, 3: 1500, 4: 1500, 6: 1844 });
+  await app.board.waitForText('#6P1600');
+  await expectPulses(app, { 1: 1500, 2: 1500, 3: 1500, 4: 1500, 6: 1833 });
   await app.button('Play').waitFor();
   await app.press('Back');
 
@@ -98,7 +135,7 @@ test('docs/guides/arm.md', async () => {
   await app.expectAccessible();
   await app.select(1);
   await app.press('Go to');
-  await app.skipTo(lineOf([1400, 1500, 1500, 1500, 1500, 1844], 1000));
+  await app.skipTo(lineOf([1400, 1500, 1500, 1500, 1500, 1833], 1000));
   await app.tab('Pose');
   await app.pose({ 4: 4.5 });
   await app.takeLines('#4P1550T500');
@@ -110,8 +147,8 @@ test('docs/guides/arm.md', async () => {
     [1500, 1525],
     [1569, 1508],
     [1600, 1500],
-  ].map(([base, wrist]) => lineOf([base, 1500, 1500, wrist, 1500, 1844], 100));
-  await app.takeLines(lineOf([1400, 1500, 1500, 1550, 1500, 1844], 500), ...eased);
+  ].map(([base, wrist]) => lineOf([base, 1500, 1500, wrist, 1500, 1833], 100));
+  await app.takeLines(lineOf([1400, 1500, 1500, 1550, 1500, 1833], 500), ...eased);
 
   await waitUntilStored(app, '1550');
   await app.restart();
@@ -160,6 +197,17 @@ test('docs/guides/hexapod.md', async () => {
   const farthestUs = Math.max(...hipsOf(app.board.lines()));
   expect(farthestUs).toBeGreaterThan(standing[4]);
   expect(farthestUs).toBeLessThan(Math.max(...hipsOf(stride)) - 50);
+
+  // These two hips are mirror images, so their pulses go the same way only in a turn.
+  const isTurning = (line: string) => {
+    const pulses = pulsesIn(line);
+    return (pulses[1] - standing[1]) * (pulses[13] - standing[13]) > 0;
+  };
+  expect(app.board.lines().filter(isTurning)).toEqual([]);
+  await push(app, app.role('group', 'Left pad'), 70, 0);
+  await waitFor(() => expect(app.board.lines().filter(isTurning).length).toBeGreaterThan(3));
+  await app.page.mouse.up();
+  await expectPulses(app, standing);
 });
 
 test('docs/guides/talking-head.md', async () => {
@@ -228,6 +276,8 @@ test('docs/guides/talking-head.md', async () => {
   app.board.clear();
   await app.press('Start show');
   await expectSpeech();
+  // The eyelids shut.
+  await waitFor(() => expect(app.board.text()).toContain('#7P1000'), 60_000);
 
   // Whatever else a page started would end 3 s after it has gone.
   await app.page.goto('about:blank');
