@@ -11,7 +11,7 @@ export default defineConfig({
     react(),
     // Without this the page still builds, but has no styles.
     babel({
-      include: /\.tsx?$/,
+      include: /src[\\/](entry|screens|ui)[\\/].*\.tsx?$/,
       exclude: /node_modules/,
       plugins: [['react-native-unistyles/plugin', { root: 'src' }]],
     }),

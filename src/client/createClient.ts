@@ -2,6 +2,7 @@ import type { Deliver } from '../api/feed';
 import type { Session } from '../api/session';
 import type { Cancel } from '../support/cancel';
 import { createListeners, type Listeners } from '../support/listeners';
+import { pausable } from './pausable';
 import type { Commands } from './types';
 
 /** A session in this process, or its stand-in across a socket. */
@@ -14,7 +15,7 @@ export interface Client {
   /** Undefined until the engine has sent it. */
   read(name: string, argument?: unknown): unknown;
   follow(name: string, argument: unknown, listener: () => void): Cancel;
-  /** While the app is out of sight, the engine sends it nothing. */
+  /** While it is paused, the engine sends it nothing. */
   setPaused(paused: boolean): void;
   /** For a link that has been made anew. */
   followAgain(): void;
@@ -34,7 +35,6 @@ function madeOnDemand(make: (name: string) => unknown): object {
 export function createClient(connect: (deliver: Deliver) => EngineLink): Client {
   const values = new Map<string, unknown>();
   const followed = new Map<string, { listeners: Listeners; ask(): void }>();
-  let isPaused = false;
 
   const link = connect((changes) => {
     for (const [key, value] of changes) {
@@ -44,7 +44,7 @@ export function createClient(connect: (deliver: Deliver) => EngineLink): Client 
     for (const [key] of changes) followed.get(key)?.listeners.notify();
   });
 
-  return {
+  return pausable({
     api: madeOnDemand((area) =>
       madeOnDemand(
         (name) =>
@@ -59,24 +59,23 @@ export function createClient(connect: (deliver: Deliver) => EngineLink): Client 
       const key = keyOf(name, argument);
       const ask = (): void => void link.follow(key, name, argument);
       const entry = followed.get(key) ?? { listeners: createListeners(), ask };
-      if (!followed.has(key) && !isPaused) ask();
+      if (!followed.has(key)) ask();
       followed.set(key, entry);
       const cancel = entry.listeners.add(listener);
-      return () => {
-        cancel();
-        if (entry.listeners.any()) return;
+
+      function unfollow(): void {
+        if (entry.listeners.any() || followed.get(key) !== entry) return;
         followed.delete(key);
         if (argument !== undefined) values.delete(key);
         link.unfollow(key);
+      }
+      return () => {
+        cancel();
+        // Not at once: the screen that takes this one's place follows much of the same.
+        if (!entry.listeners.any()) void Promise.resolve().then(unfollow);
       };
     },
 
-    followAgain: () => followed.forEach(({ ask }) => isPaused || ask()),
-
-    setPaused(paused) {
-      if (paused === isPaused) return;
-      isPaused = paused;
-      followed.forEach(({ ask }, key) => (paused ? link.unfollow(key) : ask()));
-    },
-  };
+    followAgain: () => followed.forEach(({ ask }) => ask()),
+  });
 }

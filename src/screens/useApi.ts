@@ -4,7 +4,7 @@ import { useSyncExternalStoreWithSelector } from 'use-sync-external-store/with-s
 import type { Client } from '../client/createClient';
 import type { ArgumentOf, Commands, PlainTopicName, TopicName, ValueOf } from '../client/types';
 import type { Cancel } from '../support/cancel';
-import { report, showToast, useIsShown } from '../ui';
+import { report, showToast } from '../ui';
 import { buildWiring, type Wiring } from '../model/joints/wiring';
 import type { Result } from '../support/result';
 
@@ -14,14 +14,12 @@ const useClient = (): Client => use(ClientContext)!;
 
 export const useApi = (): Commands => useClient().api;
 
-/** A screen that is out of sight follows nothing. */
 function useFollow(name: string, argument?: unknown): (listener: () => void) => Cancel {
   const client = useClient();
-  const isShown = useIsShown();
   const json = JSON.stringify(argument);
   return useCallback(
-    (listener) => (isShown ? client.follow(name, json && JSON.parse(json), listener) : () => {}),
-    [client, isShown, name, json],
+    (listener) => client.follow(name, json && JSON.parse(json), listener),
+    [client, name, json],
   );
 }
 

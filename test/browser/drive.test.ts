@@ -69,6 +69,33 @@ test('a held wheel halts on Stop, out of focus, on another tab and with the page
   }
 });
 
+test('a move in the same frame as Stop does not follow it', async () => {
+  const app = await launchRover();
+  await app.pad('Left pad').hover();
+  const thumb = await app.landOn(app.slider('Fader 1'));
+  await app.page.evaluate(
+    "addEventListener('pointermove', () => document.body.dispatchEvent(new KeyboardEvent('keydown', { key: 'F2', bubbles: true })), { once: true })",
+  );
+  await thumb.move(0, -70);
+  await app.board.waitForText('#STOP');
+  await app.slider('Fader 2').press('End');
+  await app.expectPulses({ 7: 2000 });
+  expect(app.board.text()).not.toContain('#5P');
+});
+
+test('a pad is a Tab stop, and its arrows hold it until they are let go', async () => {
+  const app = await launchRover();
+  const { keyboard } = app.page;
+  await app.slider('Fader 2').press('Tab');
+  for (const end of [() => keyboard.up('ArrowUp'), () => keyboard.press('Tab')]) {
+    for (let repeat = 0; repeat < 20; repeat++) await keyboard.down('ArrowUp');
+    await app.expectPulses({ 1: 2000, 2: 2000 });
+    await end();
+    await app.expectPulses({ 1: 1500, 2: 1500 });
+  }
+  expect(app.board.text()).not.toContain('#4P');
+});
+
 test('a gamepad and the keyboard drive, and are bound by pressing', async () => {
   const app = await launchRover();
   const plugIn = (axes: number[] | null) =>

@@ -1,5 +1,6 @@
 import { openSession } from '../../src/api/session';
 import { createClient } from '../../src/client/createClient';
+import { pausable } from '../../src/client/pausable';
 import { startSimulatedApp, step, wideLine } from '../support/simulated/simulatedApp';
 
 async function startWithClient(options = {}) {
@@ -84,6 +85,19 @@ test('an app that is out of sight is sent nothing, and catches up on its return'
   setPaused(false);
   await clock.advance(20);
   expect(read('control.rows')[1].pulseUs).toBe(1010);
+});
+
+test('a paused tab hears nothing, and on its return learns what the others were told', async () => {
+  const app = await startWithClient();
+  const tab = pausable(app);
+  const listener = jest.fn();
+  app.follow('control.rows', undefined, () => {});
+  tab.follow('control.rows', undefined, listener);
+  tab.setPaused(true);
+  await app.stream(10);
+  expect(listener).not.toHaveBeenCalled();
+  tab.setPaused(false);
+  expect(listener).toHaveBeenCalledTimes(1);
 });
 
 test('a command acts at once, and is answered after the state that it changed', async () => {

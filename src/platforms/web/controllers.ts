@@ -8,7 +8,9 @@ function nameOf({ code }: KeyboardEvent): string | null {
 }
 
 function isForTarget({ target, code, altKey, ctrlKey, metaKey }: KeyboardEvent): boolean {
-  const users = code.startsWith('Arrow') ? 'input, textarea, [role=slider]' : 'input, textarea';
+  const users = code.startsWith('Arrow')
+    ? `input, textarea, [role=slider], [aria-keyshortcuts~=${code}]`
+    : 'input, textarea';
   return altKey || ctrlKey || metaKey || (target instanceof Element && target.matches(users));
 }
 

@@ -4,7 +4,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import Wifi from 'lucide-react-native/icons/wifi';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import {
@@ -30,31 +30,35 @@ type Props = BottomTabBarProps & { isRail: boolean };
 
 export function TabBar({ state, navigation, isRail }: Props): ReactElement | null {
   useBrowserBack(() => navigation.goBack(), state.index > 0);
-  const inBar = useIsOnSide() ? styles.lowTab : styles.barTab;
   if (useKeyboardOpen() && !isRail) return null;
   return (
     <View role="tablist" style={isRail ? styles.rail : styles.bar}>
-      {state.routeNames.map((name, index) => {
-        const selected = index === state.index;
-        const color = selected ? 'pad' : 'silkMuted';
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-selected={selected}
-            onPress={() => navigation.navigate(name)}
-            style={[styles.tab, isRail ? styles.railTab : inBar, selected && styles.lit]}
-          >
-            <Icon icon={ICONS[name as keyof TabParams]} color={color} />
-            <Text variant="note" color={color} numberOfLines={1} maxFontSizeMultiplier={1.25}>
-              {name}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {state.routeNames.map((name, index) => (
+        <Tab key={name} {...{ name, navigation, isRail }} selected={index === state.index} />
+      ))}
     </View>
   );
 }
+
+type TabProps = Pick<Props, 'navigation' | 'isRail'> & { name: string; selected: boolean };
+
+const Tab = memo(function Tab({ name, selected, navigation, isRail }: TabProps) {
+  const inBar = useIsOnSide() ? styles.lowTab : styles.barTab;
+  const color = selected ? 'pad' : 'silkMuted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      onPress={() => navigation.navigate(name)}
+      style={[styles.tab, isRail ? styles.railTab : inBar, selected && styles.lit]}
+    >
+      <Icon icon={ICONS[name as keyof TabParams]} color={color} />
+      <Text variant="note" color={color} numberOfLines={1} maxFontSizeMultiplier={1.25}>
+        {name}
+      </Text>
+    </Touchable>
+  );
+});
 
 const styles = StyleSheet.create((theme) => ({
   bar: { flexDirection: 'row', backgroundColor: theme.colors.mask },

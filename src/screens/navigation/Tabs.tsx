@@ -1,14 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { use, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { pausable } from '../../client/pausable';
 import { ShownContext, useBreakpoint } from '../../ui';
 import { ControlScreen } from '../control/ControlScreen';
 import { DriveScreen } from '../drive/DriveScreen';
 import { GroupsScreen } from '../groups/GroupsScreen';
 import { RemoteScreen } from '../remote/RemoteScreen';
 import { TerminalScreen } from '../terminal/TerminalScreen';
+import { ClientContext } from '../useApi';
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
 
@@ -31,12 +33,17 @@ export function Tabs(): ReactElement {
   );
 }
 
-/** A hidden tab stays mounted, but follows none of the engine's state. */
+/** A hidden tab stays mounted, but follows none of the engine's state. That costs it no render. */
 function WhileShown({ children }: { children: ReactNode }): ReactElement {
   const focused = useIsFocused();
+  const appClient = use(ClientContext)!;
+  const [client] = useState(() => pausable(appClient));
+  useLayoutEffect(() => client.setPaused(!focused), [client, focused]);
   return (
     <View style={[styles.tab, !focused && styles.hidden]}>
-      <ShownContext value={focused}>{children}</ShownContext>
+      <ClientContext value={client}>
+        <ShownContext value={focused}>{children}</ShownContext>
+      </ClientContext>
     </View>
   );
 }

@@ -1,4 +1,10 @@
-// On the web, unistyles turns each distinct style into a CSS class and rewrites the page's style
-// sheet. Its Babel plugin leaves a re-export alone, so these keep inline styles: use them, with
-// plain objects only, for whatever changes every frame.
-export { Animated as PlainAnimated, Text as PlainText, View as PlainView } from 'react-native';
+// Unistyles does work for each of its views at each render: on a phone it links the view to its
+// styles again, and on the web it hashes them into a class. Its Babel plugin leaves a re-export
+// alone. So use these, with plain styles only, for what changes every frame or comes in dozens.
+export {
+  Animated as PlainAnimated,
+  ScrollView as PlainScrollView,
+  StyleSheet as PlainSheet,
+  Text as PlainText,
+  View as PlainView,
+} from 'react-native';

@@ -34,7 +34,7 @@ export function Button(props: ButtonProps): ReactElement {
       style={[styles.button, styles[variant], grow && styles.grow, style]}
     >
       {icon && <Icon icon={icon} color={color} />}
-      <Text variant="strong" color={color} style={styles.label}>
+      <Text variant="button" color={color}>
         {label}
       </Text>
     </Touchable>
@@ -70,7 +70,6 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius,
   },
   icon: { alignItems: 'center', justifyContent: 'center', borderRadius: theme.radius },
-  label: { flexShrink: 1, textAlign: 'center' },
   grow: { flexGrow: 1 },
   selected: { backgroundColor: theme.colors.traceWash },
   primary: { backgroundColor: theme.colors.pad },

@@ -45,7 +45,7 @@ export function Screen(props: ScreenProps): ReactElement {
     <View style={[styles.fill, width]}>{children}</View>
   );
   return (
-    <View ref={useCover(useIsShown())} style={styles.screen}>
+    <Ground>
       <View style={onBack ? styles.titleBand : styles.unseen}>
         <Row gap="xs" style={[styles.titleBar, !isSplit && width]}>
           {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />}
@@ -63,9 +63,16 @@ export function Screen(props: ScreenProps): ReactElement {
           <NoticeArea notices={props.notices}>{content}</NoticeArea>
         )}
       </Dock>
-    </View>
+    </Ground>
   );
 }
+
+/** Apart, so that nothing else renders when a tab comes into view. */
+const Ground = ({ children }: { children: ReactNode }): ReactElement => (
+  <View ref={useCover(useIsShown())} style={styles.screen}>
+    {children}
+  </View>
+);
 
 const styles = StyleSheet.create((theme) => ({
   screen: { flex: 1, backgroundColor: theme.colors.ground },

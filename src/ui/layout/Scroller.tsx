@@ -1,5 +1,6 @@
 import { createContext, use, useCallback, useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollView, type StyleProp, type View, type ViewStyle } from 'react-native';
+import { PlainView } from '../basics/PlainView';
 
 const RevealContext = createContext<(view: View) => void>(() => {});
 
@@ -29,9 +30,9 @@ export function Scroller({
       style={style}
       contentContainerStyle={GROW}
     >
-      <View ref={content} collapsable={false} style={GROW}>
+      <PlainView ref={content} collapsable={false} style={GROW}>
         <RevealContext value={reveal}>{children}</RevealContext>
-      </View>
+      </PlainView>
     </ScrollView>
   );
 }

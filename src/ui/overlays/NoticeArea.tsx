@@ -1,6 +1,6 @@
 import { atom } from 'jotai';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { PlainScrollView } from '../basics/PlainView';
 import { Column } from '../layout/Stack';
 import { NoticeStack } from './NoticeStack';
 import { ToastAnchor } from './ToastAnchor';
@@ -23,8 +23,6 @@ interface NoticeAreaProps {
  * far from a finger that has just pressed Stop.
  */
 export function NoticeArea(props: NoticeAreaProps): ReactElement {
-  const appNotices = use(AppNoticesContext);
-  const isOnTop = useIsNewest(areasAtom);
   const size = { flexGrow: 0, flexShrink: 0, maxHeight: props.mayFill ? '100%' : '50%' } as const;
   return (
     <Column fill gap="none">
@@ -32,12 +30,17 @@ export function NoticeArea(props: NoticeAreaProps): ReactElement {
         {props.children}
         <ToastAnchor />
       </Column>
-      <ScrollView keyboardShouldPersistTaps="handled" style={size}>
+      <PlainScrollView keyboardShouldPersistTaps="handled" style={size}>
         <NoticeStack>
-          {isOnTop && appNotices}
+          <AppNotices />
           {props.notices}
         </NoticeStack>
-      </ScrollView>
+      </PlainScrollView>
     </Column>
   );
+}
+
+function AppNotices(): ReactNode {
+  const notices = use(AppNoticesContext);
+  return useIsNewest(areasAtom) && notices;
 }

@@ -7,7 +7,7 @@ const themeOf = (scheme: unknown): Theme => (scheme === 'dark' ? themes.dark : t
 
 // Not asked for on each render: Chromium drops the change event of a query that was just read.
 let current = themeOf(Appearance.getColorScheme());
-// Every icon listens, so they share one subscription to the system.
+// Every icon and text listens, so they share one subscription to the system.
 const listeners = createListeners();
 
 Appearance.addChangeListener(({ colorScheme }) => {
@@ -15,5 +15,7 @@ Appearance.addChangeListener(({ colorScheme }) => {
   listeners.notify();
 });
 
-/** For colours that are props, as in SVG. Styles get the theme from `StyleSheet.create`. */
-export const useTheme = (): Theme => useSyncExternalStore(listeners.add, () => current);
+const readCurrent = (): Theme => current;
+
+/** For plain styles, and for colours that are props. Others get the theme from `StyleSheet.create`. */
+export const useTheme = (): Theme => useSyncExternalStore(listeners.add, readCurrent);

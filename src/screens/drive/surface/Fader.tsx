@@ -1,18 +1,16 @@
-import { useAtomValue } from 'jotai';
 import { memo, type KeyboardEvent, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { controlName, type AxisId } from '../../../model/drive/controls';
-import { FingerArea, PlainView, Text, useOwnValue, useSize, valueAfterKey } from '../../../ui';
-import { useApi, useTopic } from '../../useApi';
+import { FingerArea, PlainView, Text, useSize } from '../../../ui';
+import { useTopic } from '../../useApi';
 import { useJobs } from '../jobs';
-import { reportOnce } from '../reportOnce';
 import { KeyCaps } from './KeyCaps';
 import { Knob } from './Knob';
+import { PERCENT, useAxisKeys } from './useAxisKeys';
 import { useGrip, type Grip } from './useGrip';
 
 const KNOB_DP = 36;
-const PERCENT = { min: -100, max: 100, step: 5 };
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const CENTRED: ViewStyle = { flex: 1, alignItems: 'center', justifyContent: 'center' };
 
@@ -51,23 +49,12 @@ interface ThumbProps {
 }
 
 function Thumb({ id, grip, reachDp, words }: ThumbProps): ReactElement {
-  const { drive } = useApi();
-  const isHeld = useAtomValue(grip.isHeldAtom);
-  const [percent, own] = useOwnValue({
-    value: useTopic('drive.state', ({ values }) => Math.round(100 * values[id])),
-    onChange: (next) => drive.work({ [id]: next / 100 }).then(reportOnce),
-  });
-  const letGo = (): void => void drive.letGo([id]);
-
-  function press(key: string): boolean {
-    const next = valueAfterKey(key, own.read(), PERCENT);
-    if (next !== null) own.change(next);
-    return next !== null;
-  }
-
+  const percent = useTopic('drive.state', ({ values }) => Math.round(100 * values[id]));
+  const { press, lift } = useAxisKeys(id);
   const keys = {
     onKeyDown: (event: KeyboardEvent) => press(event.key) && event.preventDefault(),
-    ...(!isHeld && { onKeyUp: letGo, onBlur: letGo }),
+    onKeyUp: lift,
+    onBlur: lift,
   };
   return (
     <PlainView
@@ -82,7 +69,7 @@ function Thumb({ id, grip, reachDp, words }: ThumbProps): ReactElement {
       accessibilityActions={ACTIONS}
       onAccessibilityAction={({ nativeEvent: { actionName } }) => {
         press(actionName === 'increment' ? 'ArrowUp' : 'ArrowDown');
-        letGo();
+        lift();
       }}
       tabIndex={words ? 0 : -1}
       {...keys}

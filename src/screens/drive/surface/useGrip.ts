@@ -6,7 +6,7 @@ import { SWING } from '../../../model/drive/mix';
 import { clamp } from '../../../support/check';
 import { useLatest, type FingerListener, type Point } from '../../../ui';
 import { ClientContext, useTopic } from '../../useApi';
-import { reportOnce } from '../reportOnce';
+import { letGoOfAxes, moveAxes } from './fingers';
 
 export interface Grip extends FingerListener {
   ids: readonly AxisId[];
@@ -44,13 +44,12 @@ export function useGrip(ids: readonly AxisId[], reachDp: number): Grip {
           return controls[id].job ? clamp(from[index]! + movedDp / reachDp, SWING) : 0;
         });
         if (values.every((value, index) => value === store.get(ownAtom)![index])) return;
-        const byId = Object.fromEntries(ids.map((id, index) => [id, values[index]!]));
-        void api.drive.work(byId).then(reportOnce);
+        moveAxes(api.drive, Object.fromEntries(ids.map((id, index) => [id, values[index]!])));
         store.set(ownAtom, values);
       },
       onRelease() {
         start = null;
-        void api.drive.letGo([...ids]).then(() => start || store.set(ownAtom, null));
+        void letGoOfAxes(api.drive, ids).then(() => start || store.set(ownAtom, null));
       },
     };
   });
