@@ -66,7 +66,7 @@ export function TrimScreen(): ReactElement {
         </Text>
       </Column>
       <Section flush>
-        <Divided>
+        <Divided rowDp={86}>
           {rows.map((wired) => (
             <TrimRow key={wired.joint.id} wired={wired} />
           ))}

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { listedChannels } from '../../model/joints/wiring';
-import { Column, Skippable, Text } from '../../ui';
+import { Column, Gradually, Skippable, Text } from '../../ui';
 import { JointLinks } from '../channels/JointLinks';
 import { AddChannel } from '../servos/AddChannel';
 import { ServoTools } from '../servos/ServoTools';
 import { TemplateOffer } from '../templates/TemplateOffer';
 import { useWiring } from '../useApi';
-import { ChannelRow } from './ChannelRow';
+import { CHANNEL_ROW_DP, ChannelRow } from './ChannelRow';
 import { HiddenChannels } from './HiddenChannels';
 
 export const ChannelList = memo(function ChannelList({ roomy }: { roomy: boolean }) {
@@ -17,9 +17,11 @@ export const ChannelList = memo(function ChannelList({ roomy }: { roomy: boolean
   return (
     <Skippable label="Skip the channels">
       <ServoTools />
-      {shown.map((channel) => (
-        <ChannelRow key={channel.joint.channel} wired={channel} roomy={roomy} />
-      ))}
+      <Gradually rowDp={CHANNEL_ROW_DP}>
+        {shown.map((channel) => (
+          <ChannelRow key={channel.joint.channel} wired={channel} roomy={roomy} />
+        ))}
+      </Gradually>
       <Column padded>
         <Text variant="note">
           A hollow knob means that the servo's position is unknown, so its first move may be at full

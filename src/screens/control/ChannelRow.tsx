@@ -15,6 +15,9 @@ import { useApi } from '../useApi';
 import { Caption } from './Caption';
 import { EnableSwitch, MirrorReadout, PulseInput, PulseSlider } from './channelControls';
 
+/** Its least height. */
+export const CHANNEL_ROW_DP = 53;
+
 interface ChannelRowProps {
   wired: WiredJoint;
   /** With room, the fine controls sit in the row. Without, the channel's number unfolds them. */

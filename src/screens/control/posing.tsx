@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { steerableChannels } from '../../model/joints/wiring';
-import { Column, Row, Skippable, Text } from '../../ui';
+import { Column, Gradually, Row, Skippable, Text } from '../../ui';
 import { ServoTools } from '../servos/ServoTools';
 import { useWiring } from '../useApi';
 import { listChannels } from '../wording';
-import { ChannelRow } from './ChannelRow';
+import { CHANNEL_ROW_DP, ChannelRow } from './ChannelRow';
 import { LiveSwitch, MoveButtons, MoveTime } from './MoveControls';
 import { MAX_FONT_SCALE } from './TimeSlider';
 
@@ -17,9 +17,11 @@ export const PosingSliders = memo(function PosingSliders({ note }: { note: strin
     <>
       <Skippable label="Skip the channels">
         <ServoTools />
-        {channels.map((channel) => (
-          <ChannelRow key={channel.joint.channel} wired={channel} roomy={false} />
-        ))}
+        <Gradually rowDp={CHANNEL_ROW_DP}>
+          {channels.map((channel) => (
+            <ChannelRow key={channel.joint.channel} wired={channel} roomy={false} />
+          ))}
+        </Gradually>
       </Skippable>
       <Column padded gap="sm">
         <MoveTime />

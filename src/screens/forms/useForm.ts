@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import * as v from 'valibot';
 import { readNumber, type TextFieldProps } from '../../ui';
 
@@ -39,6 +39,14 @@ export function useForm<Draft extends object>(
   const [draft, setDraft] = useState(saved);
   const [showsFaults, setShowsFaults] = useState(false);
   const faults = showsFaults ? faultsOf(draft) : {};
+  const update = useCallback<Form<Draft>['update']>(
+    (patch) =>
+      setDraft((before) => ({
+        ...before,
+        ...(typeof patch === 'function' ? patch(before) : patch),
+      })),
+    [],
+  );
   return {
     draft,
     edited: JSON.stringify(draft) !== JSON.stringify(saved),
@@ -48,11 +56,7 @@ export function useForm<Draft extends object>(
       error: faults[faultKey],
       onChangeText: (text) => setDraft((before) => ({ ...before, [key]: text })),
     }),
-    update: (patch) =>
-      setDraft((before) => ({
-        ...before,
-        ...(typeof patch === 'function' ? patch(before) : patch),
-      })),
+    update,
     validate() {
       const valid = Object.values(faultsOf(draft)).every((fault) => fault === undefined);
       setShowsFaults(!valid);

@@ -17,7 +17,6 @@ export function GroupsScreen(props: BottomTabScreenProps<TabParams, 'Groups'>): 
   const [lastShelf, setLastShelf] = useState<ShelfName>('Groups');
   const shelf = props.route.params?.shelf ?? lastShelf;
   if (shelf !== lastShelf) setLastShelf(shelf);
-  const Shelf = SHELVES[shelf];
   const header = (
     <Segments
       role="radio"
@@ -30,7 +29,7 @@ export function GroupsScreen(props: BottomTabScreenProps<TabParams, 'Groups'>): 
   );
   return (
     <Screen title="Groups" {...useDrawing()} header={header} notices={!useConnected() && OFFLINE}>
-      <Shelf />
+      {SHELVES[shelf]}
     </Screen>
   );
 }

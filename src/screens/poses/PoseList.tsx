@@ -16,7 +16,7 @@ import {
   showError,
   Text,
 } from '../../ui';
-import { ShelfRow } from '../shelves/ShelfRow';
+import { SHELF_ROW_DP, ShelfRow } from '../shelves/ShelfRow';
 import { useAppNavigation } from '../navigation/routes';
 import { useApi, useTopic, useTopicFor, useWiring } from '../useApi';
 import { listChannels } from '../wording';
@@ -100,5 +100,5 @@ function Rows({ poses }: { poses: NamedPose[] }): ReactElement {
       </ShelfRow>
     );
   });
-  return <Divided>{rows}</Divided>;
+  return <Divided rowDp={SHELF_ROW_DP}>{rows}</Divided>;
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { NamedPose } from '../../model/poses/namedPose';
 import { targetsOf } from '../../model/joints/wiring';
-import { Button, Divider, Fold, ListRow, report, Row, Section } from '../../ui';
-import { ChannelRow } from '../control/ChannelRow';
+import { Button, Divider, Fold, Gradually, ListRow, report, Row, Section } from '../../ui';
+import { CHANNEL_ROW_DP, ChannelRow } from '../control/ChannelRow';
 import { LiveSwitch } from '../control/MoveControls';
 import { useDrawing } from '../drawing/useDrawing';
 import { PosePins } from '../groups/PosePins';
@@ -56,11 +56,13 @@ function Opened({ pose }: { pose: NamedPose }): ReactElement {
     >
       <Section flush title="Teach it again" note="Tap Go to, adjust the sliders, then tap Update.">
         <ServoTools />
-        {targets
-          .flatMap(({ channel }) => wiring.channels.get(channel) ?? [])
-          .map((wired) => (
-            <ChannelRow key={wired.joint.channel} wired={wired} roomy={false} />
-          ))}
+        <Gradually rowDp={CHANNEL_ROW_DP}>
+          {targets
+            .flatMap(({ channel }) => wiring.channels.get(channel) ?? [])
+            .map((wired) => (
+              <ChannelRow key={wired.joint.channel} wired={wired} roomy={false} />
+            ))}
+        </Gradually>
       </Section>
       <Section flush>
         <Fold title="As it is saved">

@@ -2,6 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { Row, Text, Touchable } from '../../ui';
 
+/** Its least height. */
+export const SHELF_ROW_DP = 60;
+
 interface ShelfRowProps {
   name: string;
   tags?: ReactNode;

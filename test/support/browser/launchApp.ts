@@ -43,6 +43,7 @@ export async function launchApp(options: LaunchOptions = {}) {
   async function visit() {
     await page.goto(app.url);
     if (options.connected !== false) await waitUntilConnected();
+    await page.locator('[aria-busy]').first().waitFor({ state: 'detached' });
   }
 
   const app = {

@@ -1,9 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { GROUP_NAME_LENGTH, type GroupDraft } from '../../../model/poses/group';
 import { AS_SHOWN, resolveTargets } from '../../../model/joints/wiring';
 import { refuse } from '../../../support/result';
-import { Button, report, Row, Section, TextField } from '../../../ui';
+import { Button, Gradually, report, Row, Section, TextField } from '../../../ui';
 import { useDrawing } from '../../drawing/useDrawing';
 import { useApi, useConnected, useTopic, useUndoable, useWiring } from '../../useApi';
 import { TimeSlider } from '../../control/TimeSlider';
@@ -34,12 +34,16 @@ export function GroupEditorScreen({ route }: RouteProps<'GroupEditor'>): ReactEl
   }));
   const { leave, question } = useLeaveGuard(edited);
 
-  function setMember(channel: number, member: Member | null): void {
-    update(({ members }) => {
-      const others = members.filter((other) => other.channel !== channel);
-      return { members: others.concat(member ?? []).sort((a, b) => a.channel - b.channel) };
-    });
-  }
+  // Always the same, so that a drag renders its own row alone.
+  const setMember = useCallback(
+    (channel: number, member: Member | null) => {
+      update(({ members }) => {
+        const others = members.filter((other) => other.channel !== channel);
+        return { members: others.concat(member ?? []).sort((a, b) => a.channel - b.channel) };
+      });
+    },
+    [update],
+  );
 
   const isValid = (): boolean =>
     report(validate() ? resolveTargets(wiring, draft.members, AS_SHOWN) : UNREAD);
@@ -94,9 +98,11 @@ export function GroupEditorScreen({ route }: RouteProps<'GroupEditor'>): ReactEl
             : 'These sliders move no servo until you tap Try pose.'
         }
       >
-        {draft.members.map((member) => (
-          <MemberRow key={member.channel} member={member} wiring={wiring} onChange={setMember} />
-        ))}
+        <Gradually rowDp={57}>
+          {draft.members.map((member) => (
+            <MemberRow key={member.channel} member={member} wiring={wiring} onChange={setMember} />
+          ))}
+        </Gradually>
         <ChannelPicker wiring={wiring} members={draft.members} onChange={setMember} />
       </Section>
       {question}

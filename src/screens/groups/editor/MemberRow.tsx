@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AS_SHOWN, resolveTargets, scaleAt, type Wiring } from '../../../model/joints/wiring';
@@ -18,7 +18,7 @@ interface MemberRowProps {
   onChange(channel: number, member: Member | null): void;
 }
 
-export function MemberRow({ member, wiring, onChange }: MemberRowProps): ReactElement {
+export const MemberRow = memo(function MemberRow({ member, wiring, onChange }: MemberRowProps) {
   const { channel, pulseUs, fieldFault } = member;
   const found = wiring.channels.get(channel);
   const scale = scaleAt(wiring, channel);
@@ -70,7 +70,7 @@ export function MemberRow({ member, wiring, onChange }: MemberRowProps): ReactEl
       {fault !== undefined && <FieldError message={fault} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create((theme, { fontScale }) => ({
   row: {

@@ -8,6 +8,7 @@ import { Found, useFinder } from '../../shelves/finding';
 import { useAppNavigation } from '../../navigation/routes';
 import { useApi, useTopicFor } from '../../useApi';
 import { NAME_FIELD } from '../sequenceWords';
+import { SHELF_ROW_DP } from '../../shelves/ShelfRow';
 import { SequenceRow } from './SequenceRow';
 
 const PAGE_LENGTH = 10;
@@ -48,7 +49,7 @@ export function SequenceList(): ReactElement {
       {total > 0 && (
         <Section flush action={actions}>
           <Found noun="sequence" {...{ finder, total, foundCount }}>
-            <Divided>
+            <Divided rowDp={SHELF_ROW_DP}>
               {shown.map((sequence) => (
                 <SequenceRow key={sequence.id} sequence={sequence} />
               ))}

@@ -1,9 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { StyleSheet } from 'react-native-unistyles';
-import { Text, useTheme } from '../../../ui';
+import { PlainText, PlainView, useTheme } from '../../../ui';
 import { useWiring } from '../../useApi';
 
 interface LanesProps {
@@ -31,29 +29,22 @@ export const Lanes = memo(function Lanes({ traces, rulesX, width, laneDp }: Lane
 
 export const LaneLabels = memo(function LaneLabels(props: { jointIds: number[]; laneDp: number }) {
   const wiring = useWiring();
+  const { colors, fonts } = useTheme();
+  const style = {
+    height: props.laneDp,
+    lineHeight: props.laneDp,
+    color: colors.muted,
+    fontFamily: fonts.sans,
+    fontSize: props.laneDp < 16 ? 10 : 12,
+    textAlign: 'right',
+  } as const;
   return (
-    <View style={styles.labels}>
+    <PlainView style={{ maxWidth: 76 }}>
       {props.jointIds.map(wiring.jointOf).map(({ name, channel }) => (
-        <Text
-          key={channel}
-          color="muted"
-          numberOfLines={1}
-          allowFontScaling={false}
-          style={styles.label(props.laneDp)}
-        >
+        <PlainText key={channel} numberOfLines={1} allowFontScaling={false} style={style}>
           {name || channel}
-        </Text>
+        </PlainText>
       ))}
-    </View>
+    </PlainView>
   );
 }, isEqual);
-
-const styles = StyleSheet.create({
-  labels: { maxWidth: 76 },
-  label: (height: number) => ({
-    height,
-    lineHeight: height,
-    fontSize: height < 16 ? 10 : 12,
-    textAlign: 'right',
-  }),
-});

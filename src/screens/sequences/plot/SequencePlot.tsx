@@ -1,11 +1,11 @@
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { Plot } from '../../../api/sequences';
 import { clamp } from '../../../support/check';
-import { IconButton, useTheme } from '../../../ui';
+import { IconButton, PlainView, useTheme } from '../../../ui';
 import { useApi, useTopicFor } from '../../useApi';
 import type { EditorProps } from '../editor/editorProps';
 import { useRun, useTransport } from '../playback/useTransport';
@@ -25,6 +25,13 @@ export function SequencePlot({ sequence, select }: EditorProps): ReactElement {
   const { status, loops } = useTransport(id);
   const { traceWash } = useTheme().colors;
   const [width, setWidth] = useState(0);
+  const area = useRef<View>(null);
+  function measure(): void {
+    const { width = 0 } = area.current?.getBoundingClientRect() ?? {};
+    if (width >= 1) setWidth(Math.floor(width));
+  }
+  // Its layout event comes a frame later, and the engine can be drawing meanwhile.
+  useLayoutEffect(measure, []);
   const roomDp = useWindowDimensions().height * SHARE_OF_WINDOW;
   const laneDp = Math.floor(clamp(roomDp / (jointIds.length || 1), LANE_HEIGHT_DP));
 
@@ -63,19 +70,22 @@ export function SequencePlot({ sequence, select }: EditorProps): ReactElement {
           <LaneLabels {...{ jointIds, laneDp }} />
           <View
             testID="plot"
-            onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width) || width)}
+            ref={area}
+            onLayout={measure}
             onStartShouldSetResponder={() => true}
             onResponderRelease={selectAt}
             style={styles.area}
           >
             {plot && (
-              <View style={LAYERS}>
-                {band && <View style={{ ...FULL_HEIGHT, ...band, backgroundColor: traceWash }} />}
-                <View>
+              <PlainView style={LAYERS}>
+                {band && (
+                  <PlainView style={{ ...FULL_HEIGHT, ...band, backgroundColor: traceWash }} />
+                )}
+                <PlainView>
                   <Lanes {...plot} {...{ width, laneDp }} />
-                </View>
+                </PlainView>
                 {status && <Playhead {...{ id, fromMs, msPerDp }} />}
-              </View>
+              </PlainView>
             )}
           </View>
         </View>
@@ -99,7 +109,7 @@ function Playhead({ id, fromMs, msPerDp }: { id: string; fromMs: number; msPerDp
   const atMs = useTopicFor('sequences.playheadMs', { id, everyMs }) ?? 0;
   const transform = [{ translateX: (atMs - fromMs) / msPerDp - 1 }];
   return (
-    <View testID="playhead" style={{ ...FULL_HEIGHT, width: 2, backgroundColor, transform }} />
+    <PlainView testID="playhead" style={{ ...FULL_HEIGHT, width: 2, backgroundColor, transform }} />
   );
 }
 

@@ -11,17 +11,34 @@ import {
   type CommandDraft,
   type SavedCommand,
 } from '../../../model/terminal/savedCommand';
-import { Button, Dialog, EmptyState, IconButton, ListRow, report, showToast } from '../../../ui';
+import { searchByName } from '../../../model/names';
+import {
+  Button,
+  Dialog,
+  EmptyState,
+  Gradually,
+  IconButton,
+  ListRow,
+  report,
+  showToast,
+} from '../../../ui';
+import { Found, useFinder } from '../../shelves/finding';
 import { useApi, useTopic } from '../../useApi';
 import { draftAtom, modeAtom } from '../viewAtoms';
 import { CommandEditor } from './CommandEditor';
 
+const PAGE_LENGTH = 50;
 const NEW_COMMAND = { label: '', mode: null, lineEnding: null, repeatMs: null, order: null };
 
 export function SavedCommandsDialog({ onClose }: { onClose(): void }): ReactElement {
   const { terminal } = useApi();
   const store = useStore();
   const commands = useTopic('terminal.saved');
+  const finder = useFinder(PAGE_LENGTH);
+  const found = searchByName(
+    commands.map((command, index) => ({ name: titleOf(command), command, index })),
+    finder.query,
+  );
   const [editing, setEditing] = useState<CommandDraft | null>(null);
   const [isOrdering, setOrdering] = useState(false);
   const settings = useTopic('app.settings');
@@ -58,45 +75,49 @@ export function SavedCommandsDialog({ onClose }: { onClose(): void }): ReactElem
         </>
       }
     >
-      {commands.map((command, index) => (
-        <ListRow
-          key={command.id}
-          title={titleOf(command)}
-          note={command.label ? command.text : undefined}
-          monoNote
-          trailing={
-            isOrdering ? (
-              <>
-                <IconButton
-                  icon={ArrowUp}
-                  label={`Move ${titleOf(command)} up`}
-                  disabled={index === 0}
-                  onPress={() => void terminal.move(command.id, -1)}
-                />
-                <IconButton
-                  icon={ArrowDown}
-                  label={`Move ${titleOf(command)} down`}
-                  disabled={index === commands.length - 1}
-                  onPress={() => void terminal.move(command.id, 1)}
-                />
-              </>
-            ) : (
-              <>
-                <IconButton
-                  icon={Pencil}
-                  label={`Edit ${titleOf(command)}`}
-                  onPress={() => setEditing(command)}
-                />
-                <IconButton
-                  icon={Trash2}
-                  label={`Delete ${titleOf(command)}`}
-                  onPress={() => remove(command)}
-                />
-              </>
-            )
-          }
-        />
-      ))}
+      <Found finder={finder} noun="command" total={commands.length} foundCount={found.length}>
+        <Gradually rowDp={52}>
+          {found.slice(0, finder.count).map(({ command, index }) => (
+            <ListRow
+              key={command.id}
+              title={titleOf(command)}
+              note={command.label ? command.text : undefined}
+              monoNote
+              trailing={
+                isOrdering ? (
+                  <>
+                    <IconButton
+                      icon={ArrowUp}
+                      label={`Move ${titleOf(command)} up`}
+                      disabled={index === 0}
+                      onPress={() => void terminal.move(command.id, -1)}
+                    />
+                    <IconButton
+                      icon={ArrowDown}
+                      label={`Move ${titleOf(command)} down`}
+                      disabled={index === commands.length - 1}
+                      onPress={() => void terminal.move(command.id, 1)}
+                    />
+                  </>
+                ) : (
+                  <>
+                    <IconButton
+                      icon={Pencil}
+                      label={`Edit ${titleOf(command)}`}
+                      onPress={() => setEditing(command)}
+                    />
+                    <IconButton
+                      icon={Trash2}
+                      label={`Delete ${titleOf(command)}`}
+                      onPress={() => remove(command)}
+                    />
+                  </>
+                )
+              }
+            />
+          ))}
+        </Gradually>
+      </Found>
       {commands.length === 0 && (
         <EmptyState
           icon={Bookmark}
