@@ -17,6 +17,8 @@ export interface Client {
   follow(name: string, argument: unknown, listener: () => void): Cancel;
   /** While it is paused, the engine sends it nothing. */
   setPaused(paused: boolean): void;
+  /** The same with a pause of its own, for a part of the app that can go out of sight. */
+  branch(): Client;
   /** For a link that has been made anew. */
   followAgain(): void;
 }

@@ -2,13 +2,13 @@ import type { Cancel } from '../support/cancel';
 import { createListeners } from '../support/listeners';
 import type { Client } from './createClient';
 
-/** The same client with a switch of its own, for a part of the app that can go out of sight. */
-export function pausable(client: Omit<Client, 'setPaused'>): Client {
+export function pausable(client: Omit<Client, 'setPaused' | 'branch'>): Client {
   const switches = createListeners();
   let isPaused = false;
 
-  return {
+  const own: Client = {
     ...client,
+    branch: () => pausable(own),
 
     follow(name, argument, listener) {
       const start = (): Cancel | null =>
@@ -32,4 +32,5 @@ export function pausable(client: Omit<Client, 'setPaused'>): Client {
       switches.notify();
     },
   };
+  return own;
 }

@@ -1,6 +1,5 @@
 import { openSession } from '../../src/api/session';
 import { createClient } from '../../src/client/createClient';
-import { pausable } from '../../src/client/pausable';
 import { startSimulatedApp, step, wideLine } from '../support/simulated/simulatedApp';
 
 async function startWithClient(options = {}) {
@@ -89,7 +88,7 @@ test('an app that is out of sight is sent nothing, and catches up on its return'
 
 test('a paused tab hears nothing, and on its return learns what the others were told', async () => {
   const app = await startWithClient();
-  const tab = pausable(app);
+  const tab = app.branch();
   const listener = jest.fn();
   app.follow('control.rows', undefined, () => {});
   tab.follow('control.rows', undefined, listener);

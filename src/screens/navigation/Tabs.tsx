@@ -3,7 +3,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { use, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { pausable } from '../../client/pausable';
 import { ShownContext, useBreakpoint } from '../../ui';
 import { ControlScreen } from '../control/ControlScreen';
 import { DriveScreen } from '../drive/DriveScreen';
@@ -36,8 +35,7 @@ export function Tabs(): ReactElement {
 /** A hidden tab stays mounted, but follows none of the engine's state. That costs it no render. */
 function WhileShown({ children }: { children: ReactNode }): ReactElement {
   const focused = useIsFocused();
-  const appClient = use(ClientContext)!;
-  const [client] = useState(() => pausable(appClient));
+  const [client] = useState(use(ClientContext)!.branch);
   useLayoutEffect(() => client.setPaused(!focused), [client, focused]);
   return (
     <View style={[styles.tab, !focused && styles.hidden]}>

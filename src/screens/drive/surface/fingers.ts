@@ -11,6 +11,8 @@ type Values = Partial<Record<AxisId, number>>;
 // A phone hands over a frame's touches in one task, and a browser one by one, just ahead of that frame.
 const afterTouches = Platform.OS === 'web' ? requestAnimationFrame : queueMicrotask;
 
+/** The axes that have a finger on them. */
+const held = new Set<AxisId>();
 let moved: { values: Values; isCancelled(): boolean } | null = null;
 
 function send(drive: Drive): void {
@@ -20,14 +22,22 @@ function send(drive: Drive): void {
   if (values) void drive.work(values).then(reportOnce);
 }
 
-/** All that moves in one frame makes one command, so that no finger waits for another's line. */
+export const holdAxes = (ids: readonly AxisId[]): void => ids.forEach((id) => held.add(id));
+
+/**
+ * All that moves in one frame makes one command, so that no finger waits for another's line. It goes
+ * as soon as every finger has moved, or else after the frame's touches.
+ */
 export function moveAxes(drive: Drive, values: Values): void {
-  if (!moved) afterTouches(() => send(drive));
+  const isFirst = !moved;
   moved ??= { values: {}, isCancelled: watchForCancel() };
-  Object.assign(moved.values, values);
+  const all = Object.assign(moved.values, values);
+  if ([...held].every((id) => id in all)) send(drive);
+  else if (isFirst) afterTouches(() => send(drive));
 }
 
 export function letGoOfAxes(drive: Drive, ids: readonly AxisId[]): Promise<Result> {
   send(drive);
+  ids.forEach((id) => held.delete(id));
   return drive.letGo([...ids]);
 }

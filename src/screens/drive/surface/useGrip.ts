@@ -6,7 +6,7 @@ import { SWING } from '../../../model/drive/mix';
 import { clamp } from '../../../support/check';
 import { useLatest, type FingerListener, type Point } from '../../../ui';
 import { ClientContext, useTopic } from '../../useApi';
-import { letGoOfAxes, moveAxes } from './fingers';
+import { holdAxes, letGoOfAxes, moveAxes } from './fingers';
 
 export interface Grip extends FingerListener {
   ids: readonly AxisId[];
@@ -34,6 +34,7 @@ export function useGrip(ids: readonly AxisId[], reachDp: number): Grip {
           latest.current.controls[id].springs ? 0 : (store.get(ownAtom)?.[index] ?? shown[id]),
         );
         start = { at, values };
+        holdAxes(ids);
         store.set(ownAtom, values);
       },
       onMove({ x, y }) {
