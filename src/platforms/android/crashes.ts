@@ -1,19 +1,26 @@
 import { Component, type ReactNode } from 'react';
 import type { Clock } from '../../ports/clock';
+import NativeCrashes from './specs/NativeCrashes';
 
 /** A device that has stalled must not keep a broken app running. */
 const GRACE_MS = 3000;
 
-/** An uncaught error ends the process. This runs `shutDown` first. */
+/** An uncaught error, in JavaScript, Kotlin or Java, ends the process. This runs `shutDown` first. */
 export function beforeCrash(clock: Clock, shutDown: () => Promise<void>): void {
-  const report = ErrorUtils.getGlobalHandler();
-  let isEnding = false;
-  ErrorUtils.setGlobalHandler((error, isFatal) => {
-    if (!isFatal || isEnding) return report(error, false);
-    isEnding = true;
+  let ending: Promise<void> | null = null;
+
+  function end(): Promise<void> {
     const overdue = new Promise<void>((resolve) => clock.at(clock.nowMs() + GRACE_MS, resolve));
-    void Promise.race([shutDown(), overdue]).finally(() => report(error, true));
+    return Promise.race([shutDown(), overdue]).finally(() => NativeCrashes.letGo());
+  }
+
+  const report = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, isFatal) => {
+    if (!isFatal || ending) return report(error, false);
+    ending = end().finally(() => report(error, true));
   });
+  NativeCrashes.onCrash(() => void (ending ??= end()));
+  NativeCrashes.watch(GRACE_MS);
 }
 
 /** React's own report of a render that nothing catches would end the process past `beforeCrash`. */

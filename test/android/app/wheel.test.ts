@@ -29,6 +29,12 @@ describeOnHermes('a turning wheel', () => {
     expect(await phone.service.notice).toBeNull();
   });
 
+  it('is stopped before a crash in Kotlin may end the process', async () => {
+    await phone.kotlin.crash();
+    await phone.pass(1000);
+    expect(await phone.kotlin.writtenAtEnd).toMatch(STOPPED);
+  });
+
   describe('in a JavaScript crash', () => {
     beforeEach(async () => {
       phone.expectsCrash = true;

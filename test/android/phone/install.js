@@ -16,6 +16,7 @@ jest.mock('react-native/Libraries/BatchedBridge/NativeModules', () => {
   for (const name of [
     'NativeAlarm',
     'NativeControllers',
+    'NativeCrashes',
     'NativeDatabaseCheck',
     'NativeFiles',
     'NativeNetworks',

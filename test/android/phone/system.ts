@@ -1,5 +1,6 @@
 import type { Clock } from '../../../src/ports/clock';
 import { scriptControllers } from './controllers';
+import { scriptCrashes } from './crashes';
 import { nativeEvent } from './nativeEvent';
 import { scriptNetwork } from './network';
 import { scriptService } from './service';
@@ -22,6 +23,7 @@ export function scriptSystem(clock: Pick<Clock, 'nowMs' | 'at'>, onFrontChange: 
   const sharing = scriptSharing();
   const { network, udp, networks } = scriptNetwork();
   const { gamepad, keyboard, module: controllers } = scriptControllers();
+  const crashes = scriptCrashes(() => usb.usb.written);
   const sound = scriptSound(clock);
 
   const system = {
@@ -35,6 +37,7 @@ export function scriptSystem(clock: Pick<Clock, 'nowMs' | 'at'>, onFrontChange: 
     service: service.service,
     sharing: sharing.sharing,
     speaker: sound.speaker,
+    kotlin: crashes.kotlin,
     clipboard: '',
     keepsScreenOn: false,
     permissionRequests: [],
@@ -49,6 +52,7 @@ export function scriptSystem(clock: Pick<Clock, 'nowMs' | 'at'>, onFrontChange: 
         },
       },
       NativeControllers: controllers,
+      NativeCrashes: crashes.module,
       NativeNetworks: networks,
       NativeSharing: sharing.module,
       NativeSound: sound.module,
