@@ -1,4 +1,4 @@
-import type { AxesChange } from './specs/NativeControllers';
+import type { AxesChange, KeyChange } from './specs/NativeControllers';
 
 type Entry = [androidName: string, source: string];
 
@@ -49,3 +49,12 @@ export const valuesOfAxes = (axes: AxesChange['axes']): Record<string, number> =
         AXES[name]?.(value) ?? { [name.replace('AXIS_', 'Gamepad axis ')]: value },
     ),
   );
+
+const TRIGGER_AXES: Record<string, string[]> = {
+  KEYCODE_BUTTON_L2: ['AXIS_LTRIGGER', 'AXIS_BRAKE'],
+  KEYCODE_BUTTON_R2: ['AXIS_RTRIGGER', 'AXIS_GAS'],
+};
+
+/** Some triggers are a button too, which goes down at the lightest pull and would read as a full one. */
+export const isAlsoAnAxis = ({ key, axisNames }: KeyChange): boolean =>
+  TRIGGER_AXES[key]?.some((axis) => axisNames.includes(axis)) ?? false;

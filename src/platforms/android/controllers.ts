@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 import { KEYBOARD, type Controllers } from '../../ports/controllers';
-import { GAMEPAD_KEYS, KEYBOARD_KEYS, valuesOfAxes } from './controllerNames';
+import { GAMEPAD_KEYS, isAlsoAnAxis, KEYBOARD_KEYS, valuesOfAxes } from './controllerNames';
 import NativeControllers, { type KeyChange } from './specs/NativeControllers';
 
 const gamepad = (deviceId: number): string => `gamepad ${deviceId}`;
@@ -8,7 +8,7 @@ const gamepad = (deviceId: number): string => `gamepad ${deviceId}`;
 export function createAndroidControllers(): Controllers {
   const takers = new Set<(name: string) => boolean>();
 
-  function take(): void {
+  function claimKeys(): void {
     const isTaken = (name: string): boolean => [...takers].some((isWanted) => isWanted(name));
     const keys = [...KEYBOARD_KEYS].flatMap(([key, name]) => (isTaken(name) ? key : []));
     NativeControllers.take([...GAMEPAD_KEYS.keys()], keys);
@@ -19,7 +19,9 @@ export function createAndroidControllers(): Controllers {
       /** All keyboards count as one, which any of them can release by leaving. */
       const keyboardIds = new Set<number>();
 
-      function onKey({ deviceId, key, isDown, isGamepad }: KeyChange): void {
+      function onKey(change: KeyChange): void {
+        if (isAlsoAnAxis(change)) return;
+        const { deviceId, key, isDown, isGamepad } = change;
         const button = isGamepad && GAMEPAD_KEYS.get(key);
         if (!button) {
           keyboardIds.add(deviceId);
@@ -43,13 +45,16 @@ export function createAndroidControllers(): Controllers {
         // The notification shade takes the focus, and leaves the app in front.
         AppState.addEventListener('blur', onAway),
       ];
-      take();
+      claimKeys();
       return () => subscriptions.forEach((subscription) => subscription.remove());
     },
     takeKeys(isWanted) {
       takers.add(isWanted);
-      take();
-      return () => void (takers.delete(isWanted) && take());
+      claimKeys();
+      return () => {
+        takers.delete(isWanted);
+        claimKeys();
+      };
     },
   };
 }

@@ -4,6 +4,7 @@ const [KEYBOARD_ID, GAMEPAD_ID] = [3, 7];
 
 export function scriptControllers() {
   const [onKey, onAxes, onRemoved] = [nativeEvent(), nativeEvent(), nativeEvent()];
+  const axisNames = ['AXIS_X', 'AXIS_Y', 'AXIS_Z', 'AXIS_RZ', 'AXIS_HAT_Y'];
   let taken = { gamepadKeys: [], keyboardKeys: [] };
 
   const device = (deviceId: number, isGamepad: boolean) => ({
@@ -11,7 +12,8 @@ export function scriptControllers() {
     key(key: string, isDown: boolean) {
       const isTaken =
         taken.keyboardKeys.includes(key) || (isGamepad && taken.gamepadKeys.includes(key));
-      if (isTaken) onKey.emit({ deviceId, key, isDown, isGamepad });
+      if (isTaken)
+        onKey.emit({ deviceId, key, isDown, isGamepad, axisNames: isGamepad ? axisNames : [] });
       return isTaken;
     },
     remove: () => onRemoved.emit({ deviceId }),
@@ -19,14 +21,14 @@ export function scriptControllers() {
 
   /** The axes that are not given are at rest. */
   function move(given: Record<string, number>) {
-    const all = { AXIS_X: 0, AXIS_Y: 0, AXIS_Z: 0, AXIS_RZ: 0, AXIS_HAT_Y: 0, ...given };
+    const all = { ...Object.fromEntries(axisNames.map((name) => [name, 0])), ...given };
     const axes = Object.entries(all).map(([name, value]) => ({ name, value }));
     onAxes.emit({ deviceId: GAMEPAD_ID, axes });
   }
 
   return {
     keyboard: device(KEYBOARD_ID, false),
-    gamepad: { ...device(GAMEPAD_ID, true), move },
+    gamepad: { ...device(GAMEPAD_ID, true), axisNames, move },
     module: {
       onKey,
       onAxes,

@@ -6,6 +6,8 @@ export type KeyChange = {
   key: string;
   isDown: boolean;
   isGamepad: boolean;
+  /** The axes that its device has. */
+  axisNames: string[];
 };
 
 export type AxesChange = {
