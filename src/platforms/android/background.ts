@@ -1,8 +1,8 @@
+import mitt from 'mitt';
 import { PermissionsAndroid, Platform } from 'react-native';
 import type { Activity, Background, BackgroundAction } from '../../ports/background';
 import type { Cancel } from '../../support/cancel';
 import type { Clock } from '../../ports/clock';
-import { createListeners } from '../../support/listeners';
 import { isInFront, onFrontChange } from './appFront';
 import { noticeFor } from './noticeFor';
 import NativeWorkService from './specs/NativeWorkService';
@@ -17,7 +17,7 @@ export interface AndroidBackground extends Background {
 
 /** Holds the foreground service, and with it the process, exactly while there is work. */
 export function createAndroidBackground(clock: Clock): AndroidBackground {
-  const actions = { stop: createListeners(), 'remote-off': createListeners() };
+  const events = mitt<{ action: BackgroundAction }>();
   let activity: Activity | null = null;
   let isPlayingSteadily = false;
   let cancelSteadying: Cancel | null = null;
@@ -68,10 +68,10 @@ export function createAndroidBackground(clock: Clock): AndroidBackground {
     if (again || held !== previous) NativeWorkService.hold(notice);
   }
 
-  NativeWorkService.onAction((action) => actions[action as BackgroundAction].notify());
+  NativeWorkService.onAction((action) => events.emit('action', action as BackgroundAction));
   // With no service Android may freeze the app, and thaw it to make a move that is long overdue.
   NativeWorkService.onRefused(() => {
-    if (activity?.playing && !isInFront()) actions.stop.notify();
+    if (activity?.playing && !isInFront()) events.emit('action', 'stop');
   });
   // A start that was refused out of front succeeds on the return.
   onFrontChange(() => update({ again: true }));
@@ -83,11 +83,8 @@ export function createAndroidBackground(clock: Clock): AndroidBackground {
       update();
     },
     onAction(listener) {
-      const cancels = [
-        actions.stop.add(() => listener('stop')),
-        actions['remote-off'].add(() => listener('remote-off')),
-      ];
-      return () => cancels.forEach((cancel) => cancel());
+      events.on('action', listener);
+      return () => events.off('action', listener);
     },
     isServing: () => activity?.remoteEnabled ?? false,
   };

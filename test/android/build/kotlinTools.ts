@@ -42,27 +42,44 @@ export async function jvmCommand(mainClass: string) {
 export const runJvmTests = async (classNames: string[]) =>
   run(...(await jvmCommand('HarnessKt')), ...classNames);
 
+/** Each call, but for one on another's result, which a mistake in the first would hide. */
+export const CALLS = /(?<!(?:fun|class) [\w.]*|[@\w]|\)\??\.)\w+\(/g;
+
+/** A copy, in a package of its own, that gives every call an argument which nothing takes. */
+const withPlantedMistakes = (source: string) =>
+  source.replace(/^package .*/m, 'package planted').replace(CALLS, '$&planted = 0, ');
+
 /**
- * Has kotlinc check all of the app's Kotlin, and `extraSource`, against the generated specs and
- * React Native's sources. It is given nothing of Android or the USB drivers, so their uses fail.
+ * Has kotlinc check all of the app's Kotlin against the generated specs and React Native's sources.
+ * It is given nothing of Android or the USB drivers, so their uses fail. `plantedErrors` are those
+ * in copies of the files of `plantIn`.
  */
-export async function typeErrors(extraSource: string) {
+export async function typeErrors(plantIn: string[]) {
   const specs = await generateSpecs();
   const sources = kotlinFiles().filter((path) => !path.includes('withoutVendorDriver'));
-  const key = hashText(keyOf(sources) + specs + extraSource);
+  const key = hashText(keyOf(kotlinFiles()) + specs + plantIn);
   const folder = await cached('kotlin-types', key, async (into) => {
-    writeFileSync(`${into}/Extra.kt`, extraSource);
+    const copies = plantIn.map((path, index) => {
+      writeFileSync(`${into}/${index}.kt`, withPlantedMistakes(read(path)));
+      return `${into}/${index}.kt`;
+    });
     const output = await kotlinc(
       ...['-nowarn', '-d', into, `-Xjava-source-roots=${REACT_NATIVE},${specs}/java`],
-      ...[...sources, `${into}/Extra.kt`, ...LIBRARY_SOURCES],
+      ...[...sources, ...copies, ...LIBRARY_SOURCES],
     ).catch((error) => {
       if (!error.message.includes("unresolved reference 'android'")) throw error;
       return error.message;
     });
     writeFileSync(`${into}/output`, output);
   });
-  const reports = read(`${folder}/output`).matchAll(/^(\S+\.kt):(\d+):\d+: error: (.*)/gm);
-  return [...reports].map(([, path, line, message]) => ({ path, line: Number(line), message }));
+  const errorsOf = (file: string, pathOf: (name: string) => string) =>
+    [...read(`${folder}/output`).matchAll(RegExp(`^${file}:(\\d+):\\d+: error: (.*)`, 'gm'))].map(
+      ([, name, line, message]) => ({ path: pathOf(name), line: Number(line), message }),
+    );
+  return {
+    errors: errorsOf('(android/\\S+)', (path) => path),
+    plantedErrors: errorsOf('\\S+/(\\d+).kt', (index) => plantIn[index]),
+  };
 }
 
 /** Rejects with ktlint's findings, if it has any. */

@@ -45,7 +45,9 @@ it('each Kotlin file is in the folder of its package', () => {
 });
 
 it('both builds of the vendor driver offer the same entry', () => {
-  const entries = kotlinFiles().flatMap((path) => captures(read(path), /(fun loadVendor.*) =/g));
+  const entries = kotlinFiles().flatMap((path) =>
+    captures(read(path), /(fun loadVendor.*?) [={]/g),
+  );
   expect(entries).toEqual(Array(2).fill(entries[0]));
 });
 

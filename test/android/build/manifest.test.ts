@@ -26,7 +26,6 @@ it('declares exactly the permissions that the code needs', () => {
     ACCESS_NETWORK_STATE: 'registerNetworkCallback(',
     FOREGROUND_SERVICE: 'startForeground(',
     FOREGROUND_SERVICE_CONNECTED_DEVICE: 'FOREGROUND_SERVICE_TYPE_CONNECTED_DEVICE',
-    CHANGE_NETWORK_STATE: 'FOREGROUND_SERVICE_TYPE_CONNECTED_DEVICE',
     CHANGE_WIFI_MULTICAST_STATE: 'createMulticastLock(',
     WAKE_LOCK: 'newWakeLock(',
     POST_NOTIFICATIONS: 'PERMISSIONS.POST_NOTIFICATIONS',
@@ -34,6 +33,10 @@ it('declares exactly the permissions that the code needs', () => {
   };
   const needed = Object.keys(calls).filter((name) => (kotlin + typescript).includes(calls[name]));
   expect([...permissions].sort()).toEqual(needed.sort());
+});
+
+it('has a permission that lets its kind of service start with no board attached', () => {
+  expect(permissions).toContain('CHANGE_WIFI_MULTICAST_STATE');
 });
 
 // At 36 declaring it gives up the implicit grant. From 37 the LAN is blocked without it.

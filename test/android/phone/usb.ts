@@ -60,7 +60,7 @@ export function scriptUsb(nowMs: () => number, setInFront: (inFront: boolean) =>
     /** Android opens the app for the device, and grants permission with it. */
     launch(device = usb.devices[0]) {
       device.hasPermission = true;
-      report('launched', device.id);
+      setInFront(true);
     },
     answerDialog(allowed: boolean) {
       askedAbout.hasPermission = allowed;

@@ -21,7 +21,8 @@ export function createAndroidSerial(clock: Clock): Serial {
     }
     changes.notify();
   });
-  // Broadcasts are held back from a cached process, and some phones never send the attach.
+  // Android's own dialog grants permission with no broadcast. Those are also held back from a cached
+  // process, and some phones never send the attach.
   onReturnToFront(changes.notify);
   const watching = NativeUsbSerial.watch();
 

@@ -11,8 +11,8 @@ export type UsbDevice = {
 };
 
 export type UsbEvent = {
-  /** `launched`: Android opened the app for the device. `answered`: the permission dialog closed. */
-  kind: 'attached' | 'detached' | 'launched' | 'answered';
+  /** `answered`: the permission dialog closed. */
+  kind: 'attached' | 'detached' | 'answered';
   deviceId: string | null;
 };
 
