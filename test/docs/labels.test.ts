@@ -6,7 +6,7 @@ const MANUAL = PAGES.filter((page) => !/readme|changelog|contributing|performanc
 const sourceIn = (...folders: string[]) =>
   folders
     .flatMap(filesIn)
-    .filter((path) => /(?<!\.test)\.(tsx?|xml)$/.test(path))
+    .filter((path) => /(?<!\.test)\.(tsx?|kt)$/.test(path))
     .map((path) => readFileSync(path, 'utf8').replace(/\/\*[^]*?\*\/|^ *\/\/.*/gm, ''))
     .join('\n');
 
@@ -17,7 +17,7 @@ const COMPOSED = [
 ];
 
 test('every label that the manual prints in bold is in the app', () => {
-  const source = sourceIn('src/screens', 'src/model', 'android/app/src/main/res');
+  const source = sourceIn('src/screens', 'src/model', 'android/app/src/main/java');
   const isInApp = (label: string) =>
     COMPOSED.includes(label) || new RegExp(`['"\`>]${label.replace(/ \d$/, '')}\\b`).test(source);
   const labels = MANUAL.flatMap((page) =>
