@@ -94,7 +94,7 @@ export function createSender(parts: MotionParts, onPumped: () => void) {
       const isRamped = wiring().profile.moves === 'untimed';
       const waking = wakingFor(entry);
       const startMsOf = (frames: Frames): number =>
-        Math.max(wire.landsAtMs(waking.concat(frames)), board.readyAtMs());
+        Math.max(wire.landsAtMs([...waking, ...frames]), board.readyAtMs());
       const startMs = isRamped ? clock.nowMs() : startMsOf(whole);
       let move = longMoves.fit(entry, startMs);
       // A way-point may have fewer digits than its target, and so find the servo less far on.
@@ -105,7 +105,7 @@ export function createSender(parts: MotionParts, onPumped: () => void) {
       }
       const first = isRamped ? ramps.begin(move, wire.timeMs(whole)) : move;
       const frames = first === entry ? whole : driver.move(first, entry.ending);
-      wire.send(waking.concat(driver.prepare?.(first, frames) ?? frames));
+      wire.send([...waking, ...(driver.prepare?.(first, frames) ?? frames)]);
       noteMove(move, entry.targets, isRamped ? startMs : wire.freeAtMs());
       // With the Terminal's other line endings, only some boards play it.
       if (wire.isMidFrame()) board.noteUnknown(entry.targets.map(({ channel }) => channel));

@@ -60,8 +60,10 @@ export function createWire(
   }
 
   function timeMs(frames: Frames): number {
+    let byteCount = 0;
+    for (const frame of frames) byteCount += frame.length;
     const gapsMs = frames.length > 1 ? (frames.length - 1) * driver().frameGapMs : 0;
-    return frames.reduce((sum, { length }) => sum + length, 0) * byteMs + gapsMs;
+    return byteCount * byteMs + gapsMs;
   }
 
   function writePieces(bytes: Uint8Array, maxLength: number): void {

@@ -19,6 +19,7 @@ const GROUP = field(`#[ \\t]*${NUMBER}[ \\t]*G`);
 const TIME = field(`T[ \\t]*${NUMBER}`);
 const COUNT = field(`C[ \\t]*${NUMBER}`);
 const STOP = /^#[ \t]*STOP$/i;
+const TRIMMED_LINES = /[^\s\0](?:[^\r\n]*[^\s\0])?/g;
 const QUOTED_LENGTH = 16;
 
 const isPadding = (character: string): boolean => character === '\0' || character.trim() === '';
@@ -33,11 +34,7 @@ export function trimLine(line: string): string {
 }
 
 /** The trimmed lines of a text with any line endings, less the blank ones. */
-export const splitLines = (text: string): string[] =>
-  text
-    .split(/[\r\n]+/)
-    .map(trimLine)
-    .filter((line) => line !== '');
+export const splitLines = (text: string): string[] => text.match(TRIMMED_LINES) ?? [];
 
 /** A short printable excerpt, safe to put in an answer. */
 export const quote = (text: string): string =>

@@ -122,11 +122,15 @@ function measureOf(unit: ShownUnit, board: Scale, travel: Travel): Measure {
 /** For a joint's stored positions. What is shown for its home or a limit reads as exactly that. */
 export function ownScaleOf(unit: ShownUnit, board: Scale, travel: Travel): Scale {
   const measure = measureOf(unit, board, travel);
-  const marksUs = [travel.homeUs, travel.rangeUs.min, travel.rangeUs.max];
-  const marks = marksUs.map((markUs) => measure.show(markUs));
+  const { homeUs, rangeUs } = travel;
+  const [home, atMin, atMax] = [homeUs, rangeUs.min, rangeUs.max].map(measure.show);
   return scaleBy({
     ...measure,
-    read: (shown) => (marks.includes(shown) ? marksUs[marks.indexOf(shown)]! : measure.read(shown)),
+    read(shown) {
+      if (shown === home) return homeUs;
+      if (shown === atMin) return rangeUs.min;
+      return shown === atMax ? rangeUs.max : measure.read(shown);
+    },
   });
 }
 

@@ -54,6 +54,6 @@ export interface Heard {
 
 /** Reads one trimmed line that names nothing. No other board command passes: some erase the board. */
 export function parseRequest(line: string, grammar: Grammar): Result<Request> {
-  const bare = !line.startsWith('#') && BARE.find(({ kind }) => kind === line.toLowerCase());
+  const bare = line[0] !== '#' && BARE.find(({ kind }) => kind === line.toLowerCase());
   return bare ? ok(bare) : parseCommand(line, grammar);
 }

@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import type { Drive } from '../../drive/createDrive';
 import type { Input, Stream } from '../../motion/inputs';
 import { LEAST_SILENCE_MS, watchForSilence } from '../../timing/silence';
-import { formatPeer } from './traffic';
+import { formatPeer, isSamePeer } from './traffic';
 
 /** A script may use a new port for every datagram. The senders heard longest ago are forgotten. */
 const MAX_SENDERS = 256;
@@ -31,6 +31,7 @@ export interface Sender extends Input {
 
 export function createSenders({ clock, log, motion }: Context, drive: Drive) {
   const senders = new Map<string, Sender>();
+  let newest: Sender | undefined;
   const lastDrives = new Map<number, { peer: Peer; atMs: number; portCount: number }>();
   // They outrun the wire together, so they are thinned together.
   const stream: Stream = { isSteered: false };
@@ -128,12 +129,13 @@ export function createSenders({ clock, log, motion }: Context, drive: Drive) {
   return {
     find: (peer: Peer): Sender | undefined => senders.get(formatPeer(peer)),
     at(peer: Peer): Sender {
+      if (newest && isSamePeer(newest.peer, peer)) return newest;
       const key = formatPeer(peer);
-      const sender = senders.get(key) ?? open(peer);
+      newest = senders.get(key) ?? open(peer);
       senders.delete(key);
-      senders.set(key, sender);
+      senders.set(key, newest);
       if (senders.size > MAX_SENDERS) senders.delete(senders.keys().next().value as string);
-      return sender;
+      return newest;
     },
   };
 }

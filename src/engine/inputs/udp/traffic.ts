@@ -23,7 +23,7 @@ export type Traffic = ReturnType<typeof createTraffic>;
 
 export const formatPeer = ({ host, port }: Peer): string => `${host}:${port}`;
 
-const isSamePeer = (a: Peer | null, b: Peer | null): boolean =>
+export const isSamePeer = (a: Peer | null, b: Peer | null): boolean =>
   a?.host === b?.host && a?.port === b?.port;
 
 export function createTraffic({ clock, atoms, library }: Context) {
@@ -56,9 +56,9 @@ export function createTraffic({ clock, atoms, library }: Context) {
     state,
     changed: publish.request,
     saveNow,
-    setLastPeer({ host, port }: Peer): void {
-      if (state.lastPeer?.host === host && state.lastPeer.port === port) return;
-      state.lastPeer = { host, port };
+    setLastPeer(peer: Peer): void {
+      if (isSamePeer(state.lastPeer, peer)) return;
+      state.lastPeer = peer;
       save.request();
     },
   };

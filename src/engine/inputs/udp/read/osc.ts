@@ -70,12 +70,20 @@ function readFaders(
   return push.ok ? ok({ kind: 'drive', values: push.value }) : push;
 }
 
-/** `/joint/Elbow` has the verb "joint" and the name "Elbow". */
-function routeOf(address: string): { verb: string; name: string } {
-  const slash = address.indexOf('/', 1);
-  return slash < 0
-    ? { verb: address.slice(1).toLowerCase(), name: '' }
-    : { verb: address.slice(1, slash).toLowerCase(), name: address.slice(slash + 1) };
+/** All but a joint. Null for a button's release. */
+function readOther(
+  verb: string,
+  name: string,
+  message: OscMessage,
+  names: Names | null,
+): Result<Request> | null {
+  const { values } = message;
+  if (verb === 'stop' && !name) return values[0] === 0 ? null : ok({ kind: 'stop' });
+  if (!names) return refuse('it is not a Stop');
+  const started = name || values[0];
+  if ((verb === 'pose' || verb === 'play' || verb === 'show') && typeof started === 'string')
+    return values.includes(0) ? null : readStart(verb, started, names);
+  return readFaders(verb, name, message, names);
 }
 
 /**
@@ -83,8 +91,8 @@ function routeOf(address: string): { verb: string; name: string } {
  * not command, only a Stop is read.
  */
 export function readOsc(bytes: Uint8Array, names: Names | null, wiring: Wiring): Heard[] {
-  const packet = readOscPacket(bytes);
-  if (!packet.ok) return [{ text: 'OSC', request: packet }];
+  const messages = readOscPacket(bytes);
+  if (!messages.ok) return [{ text: 'OSC', request: messages }];
   const heard: Heard[] = [];
   let move: { heard: Heard; targets: Target[]; isNamed: boolean[] } | null = null;
 
@@ -103,21 +111,19 @@ export function readOsc(bytes: Uint8Array, names: Names | null, wiring: Wiring):
 
   /** Null for a joint that has joined the move, and for a button's release. */
   function read(message: OscMessage): Result<Request> | null {
-    const { verb, name } = routeOf(message.address);
-    const { values } = message;
-    if (verb === 'stop' && !name) return values[0] === 0 ? null : ok({ kind: 'stop' });
-    if (!names) return refuse('it is not a Stop');
-    const started = name || values[0];
-    if ((verb === 'pose' || verb === 'play' || verb === 'show') && typeof started === 'string')
-      return values.includes(0) ? null : readStart(verb, started, names);
-    if (verb !== 'joint' || !name) return readFaders(verb, name, message, names);
+    const { address, values } = message;
+    // `/joint/Elbow` has the verb "joint" and the name "Elbow".
+    const slash = address.indexOf('/', 1);
+    const verb = address.slice(1, slash < 0 ? undefined : slash).toLowerCase();
+    const name = slash < 0 ? '' : address.slice(slash + 1);
+    if (verb !== 'joint' || !name || !names) return readOther(verb, name, message, names);
     const wired = values.length === 1 ? (findStray(values[0]!) ?? names.joint(name)) : ONE_NUMBER;
     if (!wired.ok) return wired;
     addJoint(message, wired.value);
     return null;
   }
 
-  for (const message of packet.value) {
+  for (const message of messages.value) {
     const request = read(message);
     if (request) heard.push({ text: describe(message), request });
     if (request?.ok) move = null;

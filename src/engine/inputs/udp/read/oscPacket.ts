@@ -67,21 +67,21 @@ export function readOscPacket(bytes: Uint8Array): Result<OscMessage[]> {
   }
 
   function readMessage(end: number): OscMessage {
-    if (raw[at] !== '/') throw new Error('an address must start with /');
-    const message: OscMessage = { address: readString(end), values: [] };
+    const address = readString(end);
+    if (at < end && raw[at] !== ',') throw new Error('its types must start with a comma');
     // Old senders leave out an empty list of types.
-    if (at === end) return message;
-    if (raw[at] !== ',') throw new Error('its types must start with a comma');
-    const types = readRaw(end);
-    for (let index = 1; index < types.length; index++) {
-      message.values.push(readValue(types[index]!, end));
+    const types = at < end ? readRaw(end) : ',';
+    const values = new Array<number | string>(types.length - 1);
+    for (let index = 0; index < values.length; index++) {
+      values[index] = readValue(types[index + 1]!, end);
     }
     if (at < end) throw new Error('it has more bytes than its types need');
-    return message;
+    return { address, values };
   }
 
   function readPacket(end: number, depth: number): void {
-    if (!raw.startsWith(BUNDLE_MARK, at)) return void messages.push(readMessage(end));
+    if (raw[at] === '/') return void messages.push(readMessage(end));
+    if (!raw.startsWith(BUNDLE_MARK, at)) throw new Error('an address must start with /');
     if (depth === MAX_DEPTH) throw new Error(`its bundles are more than ${MAX_DEPTH} deep`);
     take(BUNDLE_MARK.length + TIME_TAG_BYTES, end);
     while (at < end) {

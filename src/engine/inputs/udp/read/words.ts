@@ -156,7 +156,7 @@ export const startsWithRequestWord = (line: string): boolean =>
 
 /** Reads a trimmed line in the robot's own words. Null if it does not start like one. */
 export function readWords(line: string, names: Names, wiring: Wiring): Result<Request> | null {
-  const first = FIRST_WORD.exec(line);
+  const first = line[0] !== '#' && FIRST_WORD.exec(line);
   const read = first && READERS[first[1]!.toUpperCase()];
   return read ? read(line.slice(first[0].length), names, wiring) : null;
 }
