@@ -48,26 +48,26 @@ export function createQueue() {
 
   /** A target never overtakes another command on its channel, raw bytes or a stored program. */
   function pushTarget(newest: Entry, channel: number): boolean {
-    const own: number[] = [];
+    const stream = newest.newestOf;
     let isBlocked = false;
-    for (let index = 0; index < entries.length; index++) {
-      const entry = entries[index] as Entry;
-      if (entry.newestOf !== newest.newestOf) {
+    let olderAt = entries.length - 1;
+    for (; olderAt >= 0; olderAt--) {
+      const entry = entries[olderAt]!;
+      if (entry.newestOf !== stream)
         isBlocked ||= entry.kind !== 'move' || !!targetOn(entry.targets, channel);
-      } else if (entry.targets[0]?.channel === channel) {
-        own.push(index);
-        isBlocked = false;
-      }
+      else if (entry.targets[0]!.channel === channel) break;
     }
-    const last = own.pop();
-    if (last !== undefined && !isBlocked) {
-      entries[last] = newest;
+    if (olderAt >= 0 && !isBlocked) {
+      entries[olderAt] = newest;
       return true;
     }
-    entries.push(newest);
     // The channel's foremost target stays, or a run of other commands could starve it.
-    if (last !== undefined && own.length > 0) entries.splice(last, 1);
-    return own.length > 0;
+    const foremostAt = entries.findIndex(
+      (one) => one.newestOf === stream && targetOn(one.targets, channel),
+    );
+    if (olderAt > foremostAt) entries.splice(olderAt, 1);
+    entries.push(newest);
+    return olderAt > foremostAt;
   }
 
   /** Queues a move so that it replaces its stream's older targets. Returns whether it did. */
