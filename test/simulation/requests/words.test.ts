@@ -178,6 +178,15 @@ describe('a run', () => {
     ]);
   });
 
+  test('answers to a new name at once, and no longer to the old', async () => {
+    const app = await startNamedRobot();
+    const { sequences } = app.engine.library;
+    const knows = (name) => app.ask(`PLAY ${name}`).includes('OK playing');
+    expect(['big_wave', 'hello'].map(knows)).toEqual([true, false]);
+    sequences.put({ ...sequences.find(app.waveId), name: 'Hello' });
+    expect(['big_wave', 'hello'].map(knows)).toEqual([false, true]);
+  });
+
   test.each(['END', 'END night'])('%s ends a show', async (line) => {
     const app = await startNamedRobot();
     await app.outcome('SHOW Night');

@@ -5,9 +5,6 @@ import { ok, refuse, type Result } from '../../../../support/result';
 /** An OSC address, a ROS joint and a Python argument cannot hold a space. */
 const withoutGaps = (name: string): string => nameKey(name).replace(/[ _-]/g, '');
 
-/** From the strictest to the most forgiving. */
-const SPELLINGS = [(name: string): string => name, nameKey, withoutGaps];
-
 /** A script can paste it into its next request. */
 export const quotedForRequest = (name: string): string =>
   JSON.stringify(name.slice(0, NAME_LENGTH));
@@ -21,12 +18,15 @@ export function fitting<Item extends { name: string }>(
   items: readonly Item[],
   typed: string,
 ): Item[] {
-  for (const spell of SPELLINGS) {
+  function fitBy(spell: (name: string) => string, among: readonly Item[]): Item[] {
     const wanted = spell(typed);
-    const found = items.filter(({ name }) => spell(name) === wanted);
-    if (found.length > 0) return found;
+    return among.filter(({ name }) => spell(name) === wanted);
   }
-  return [];
+  const exact = items.filter(({ name }) => name === typed);
+  if (exact.length > 0) return exact;
+  const loose = fitBy(withoutGaps, items);
+  const close = fitBy(nameKey, loose);
+  return close.length > 0 ? close : loose;
 }
 
 /** A name that fits two things is refused. One that fits none is refused with the nearest. */

@@ -5,7 +5,6 @@ import {
   PADS,
   type ControlId,
 } from '../../../../model/drive/controls';
-import type { Mix } from '../../../../model/drive/mix';
 import type { WiredJoint } from '../../../../model/joints/wiring';
 import { outside } from '../../../../support/check';
 import { ok, refuse, type Result } from '../../../../support/result';
@@ -27,11 +26,13 @@ export type Names = ReturnType<typeof createNames>;
 
 /** Looks up the open robot's things by what a request calls them. */
 export function createNames({ atoms, library, joints }: Context) {
-  /** A stream names the same few things many times a second. */
+  const { mixes, poses, sequences, shows } = library;
+  const namingAtoms = [joints.wiringAtom, mixes.atom, poses.atom, sequences.atom, shows.atom];
+
+  /** A script names the same few things again and again. */
   function remembering<Item>(find: (typed: string) => Result<Item>): typeof find {
     const known = new Map<string, Result<Item>>();
-    atoms.sub(joints.wiringAtom, () => known.clear());
-    atoms.sub(library.mixes.atom, () => known.clear());
+    for (const one of namingAtoms) atoms.sub(one, () => known.clear());
     return (typed) => {
       const remembered = known.get(typed);
       if (remembered) return remembered;
@@ -64,20 +65,19 @@ export function createNames({ atoms, library, joints }: Context) {
   return {
     /** A channel's number serves as its joint's name. */
     joint: remembering((typed) => findJointOr<never>('joint', [], typed)),
-    jointOrMix: remembering((typed): Result<WiredJoint | Mix> => {
-      const mixes = library.mixes.all();
-      return findJointOr(mixes.length > 0 ? 'joint or mix' : 'joint', mixes, typed);
-    }),
-    mix: remembering((typed) => findNamed('mix', library.mixes.all(), typed)),
+    jointOrMix: remembering((typed) =>
+      findJointOr(mixes.all().length > 0 ? 'joint or mix' : 'joint', mixes.all(), typed),
+    ),
+    mix: remembering((typed) => findNamed('mix', mixes.all(), typed)),
     /** A pad is two controls. */
     control: remembering((typed) => findNamed('control', CONTROLS, typed)),
-    pose: (typed: string) => findNamed('pose', library.poses.all(), typed),
-    sequence: (typed: string) => findNamed('sequence', library.sequences.all(), typed),
-    show: (typed: string) => findNamed('show', library.shows.all(), typed),
+    pose: remembering((typed) => findNamed('pose', poses.all(), typed)),
+    sequence: remembering((typed) => findNamed('sequence', sequences.all(), typed)),
+    show: remembering((typed) => findNamed('show', shows.all(), typed)),
     /** The two may share a name. */
-    sequenceOrShow(typed: string): Result<unknown> {
-      const all = [...library.sequences.all(), ...library.shows.all()];
+    sequenceOrShow: remembering((typed): Result<unknown> => {
+      const all = [...sequences.all(), ...shows.all()];
       return fitting(all, typed).length > 0 ? ok(null) : findNamed('sequence or show', all, typed);
-    },
+    }),
   };
 }
