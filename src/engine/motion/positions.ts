@@ -20,10 +20,8 @@ function positionAt({ from, to, startMs, endMs }: Travel, atMs: number): Positio
   if (atMs >= endMs) return to;
   if (atMs <= startMs) return from;
   const done = (atMs - startMs) / (endMs - startMs);
-  const pulseUs = from.pulseUs + (to.pulseUs - from.pulseUs) * done;
-  if (from.min === from.max && to.min === to.max) return exactly(pulseUs);
   return {
-    pulseUs,
+    pulseUs: from.pulseUs + (to.pulseUs - from.pulseUs) * done,
     min: from.min + (to.min - from.min) * done,
     max: from.max + (to.max - from.max) * done,
   };
