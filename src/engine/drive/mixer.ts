@@ -1,7 +1,7 @@
 import { nearestStepUs } from '../../model/boards/board';
 import { fromWireUs, toWireUs } from '../../model/joints/joint';
 import type { Target } from '../../model/poses/pose';
-import { isContinuous, type WiredJoint } from '../../model/joints/wiring';
+import type { WiredJoint } from '../../model/joints/wiring';
 import { clamp, toward } from '../../support/check';
 import type { Context } from '../context';
 import type { Input } from '../motion/inputs';
@@ -28,7 +28,6 @@ export interface Layer {
 /** A joint that is being driven. Its positions are before trim and direction. */
 interface Driven {
   wired: WiredJoint;
-  isWheel: boolean;
   base: Layer | undefined;
   sumUs: number;
   atUs: number;
@@ -102,12 +101,10 @@ export function createMixer(context: Context) {
 
   function pickUp(id: number): void {
     const wired = wiring.joints.get(id)!;
-    const isWheel = isContinuous(wired);
-    const gapUs = isWheel ? 0 : unexplainedUs(id);
+    const gapUs = wired.isWheel ? 0 : unexplainedUs(id);
     loose.delete(id);
     driven.set(id, {
       wired,
-      isWheel,
       base: baseOf(id),
       sumUs: 0,
       atUs: whereIs(wired),
@@ -123,7 +120,7 @@ export function createMixer(context: Context) {
     one.gapUs = toward(one.gapUs, 0, PICK_UP_US_PER_MS * elapsedMs);
     const easedUs = wantedUs + one.gapUs;
     // Left to the motion, one joint's cap would slow all that share its line.
-    const capUsPerS = one.isWheel && one.sumUs === 0 ? null : joint.speedCapUsPerS;
+    const capUsPerS = one.wired.isWheel && one.sumUs === 0 ? null : joint.speedCapUsPerS;
     one.atUs = capUsPerS ? toward(one.atUs, easedUs, (capUsPerS * elapsedMs) / 1000) : easedUs;
     return one.atUs !== wantedUs;
   }
@@ -159,7 +156,7 @@ export function createMixer(context: Context) {
   function drop(layer: Layer): void {
     if (!layers.delete(layer)) return;
     for (const id of layer.jointIds) {
-      if (driven.get(id)?.isWheel) beat.hurry();
+      if (driven.get(id)?.wired.isWheel) beat.hurry();
       else {
         driven.delete(id);
         loose.add(id);

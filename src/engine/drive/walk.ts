@@ -2,7 +2,7 @@ import type { Pose } from '../../model/poses/pose';
 import type { Sequence } from '../../model/sequences/sequence';
 import { curveOf, durationMsOf } from '../../model/timeline/curve';
 import type { Stage } from '../../model/timeline/lanes';
-import { isContinuous, type WiredJoint } from '../../model/joints/wiring';
+import type { WiredJoint } from '../../model/joints/wiring';
 import { loopOfSteps, loopOfCurve, type GaitLoop } from './gaitLoop';
 import type { Layer } from './mixer';
 
@@ -15,7 +15,7 @@ export function createWalk(legs: readonly WiredJoint[], standPose: Pose, onLost:
   const jointIds = legs.map(({ joint }) => joint.id);
   const homesUs = legs.map(({ own }) => own.joint.homeUs);
   const standUs = jointIds.map((id, index) => standPose[id] ?? homesUs[index]!);
-  const wheelIndices = legs.flatMap((leg, index) => (isContinuous(leg) ? index : []));
+  const wheelIndices = legs.flatMap((leg, index) => (leg.isWheel ? index : []));
   const offsetsUs = standUs.map((pulseUs, index) => pulseUs - homesUs[index]!);
   const loops = new Map<Sequence, GaitLoop>();
   const stand: GaitLoop = (_, weight, sumsUs) =>

@@ -1,6 +1,6 @@
 import { leastGlideMs } from '../../model/boards/board';
 import type { Target } from '../../model/poses/pose';
-import { AS_SHOWN, isContinuous, resolveTargets } from '../../model/joints/wiring';
+import { AS_SHOWN, resolveTargets } from '../../model/joints/wiring';
 import { DONE, ok, refuse, type Refusal, type Result } from '../../support/result';
 import { NO_DEVICE } from '../connection/createConnection';
 import type { Context } from '../context';
@@ -46,7 +46,7 @@ export function createBlenderLink({ clock, joints, connection, motion }: Context
     const byTime = new Map<number, Target[]>();
     for (const target of targets) {
       const { channel } = target;
-      if (motion.owners.of(channel) !== input && !isContinuous(channels.get(channel)!))
+      if (motion.owners.of(channel) !== input && !channels.get(channel)!.isWheel)
         arrivalsMs.set(channel, nowMs + UNHURRIED_MS);
       const leftMs = Math.round((arrivalsMs.get(channel) ?? nowMs) - nowMs);
       const timeMs = Math.max(leastGlideMs(profile), leftMs);

@@ -1,7 +1,7 @@
 import { planStep } from '../../model/sequences/plan';
 import { SLIDER_TIME_RANGE_MS, type Pose, type Target } from '../../model/poses/pose';
 import type { Sequence } from '../../model/sequences/sequence';
-import { isContinuous, poseOf, resolvePose } from '../../model/joints/wiring';
+import { poseOf, resolvePose } from '../../model/joints/wiring';
 import { DONE, ok, refuse, type Result } from '../../support/result';
 import { NO_DEVICE } from '../connection/createConnection';
 import type { Context } from '../context';
@@ -33,7 +33,7 @@ export function goToPose(
   // A wheel's pulse is a speed, not a place: sending it would set the robot rolling.
   function isSent({ channel, pulseUs }: Target): boolean {
     const wired = wiring.channels.get(channel)!;
-    return connection.isConnected() && (!isContinuous(wired) || pulseUs === wired.joint.homeUs);
+    return connection.isConnected() && (!wired.isWheel || pulseUs === wired.joint.homeUs);
   }
   for (const target of starter ? [] : targets.value) {
     if (!isSent(target)) control.setPulse(target.channel, target.pulseUs, { send: false });

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { clamp } from '../../support/check';
 import { nameSchemaOf } from '../names';
 import { PoseSchema, type Pose } from '../poses/pose';
-import { isContinuous, type Wiring } from '../joints/wiring';
+import type { Wiring } from '../joints/wiring';
 
 export const MIX_NAME_LENGTH = 32;
 /** The value of a mix or a control, from one extreme to the other. */
@@ -45,7 +45,7 @@ export function sharesOf({ low, high, origin = {} }: Extremes, wiring: Wiring): 
     if (!wired || wired.leader || !(jointId in high)) return [];
     const lowUs = low[jointId]! - wired.own.joint.homeUs;
     const highUs = high[jointId]! - wired.own.joint.homeUs;
-    const isWheel = isContinuous(wired);
+    const { isWheel } = wired;
     // A wheel stands still in the middle, even if it was captured faster one way than the other.
     const middleUs = isWheel && lowUs * highUs < 0 ? 0 : (lowUs + highUs) / 2;
     const originUs =

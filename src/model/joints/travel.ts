@@ -2,7 +2,7 @@ import type { Range } from '../../support/check';
 import { nearestStepUs } from '../boards/board';
 import type { Move } from '../commands/command';
 import { targetOn, type Target } from '../poses/pose';
-import { isContinuous, reflect, type Wiring } from './wiring';
+import { reflect, type Wiring } from './wiring';
 
 /** Where a servo probably is, and the range in which it may be. */
 export interface Position extends Range {
@@ -26,7 +26,7 @@ export function cappedTimeMs(wiring: Wiring, targets: readonly Target[], locate:
   for (const { channel, pulseUs } of targets) {
     const wired = wiring.channels.get(channel);
     if (!wired?.joint.speedCapUsPerS) continue;
-    if (pulseUs === wired.joint.homeUs && isContinuous(wired)) continue;
+    if (pulseUs === wired.joint.homeUs && wired.isWheel) continue;
     const from = locate(channel) ?? wired.rangeUs;
     timeMs = Math.max(timeMs, travelMs(from, pulseUs, wired.joint.speedCapUsPerS));
   }

@@ -13,6 +13,7 @@ export interface WiredJoint {
   joint: Joint;
   /** It is neither usual on this board nor set up. It obeys commands, but no list shows it. */
   isSpare: boolean;
+  isWheel: boolean;
   /** Shows a target's pulse in the robot's unit. */
   scale: Scale;
   /** The same in any unit. */
@@ -109,6 +110,7 @@ export function buildWiring(
     return {
       joint,
       isSpare: isSpare(joint.channel),
+      isWheel: travel.isWheel,
       scale: wireScaleOf(ownScale, joint),
       scaleIn: (other) => (scales[other] ??= wireScaleOf(ownScaleOf(other, scale, travel), joint)),
       rangeUs,
@@ -135,7 +137,7 @@ export function buildWiring(
     joints: new Map(all.map((one) => [one.joint.id, one])),
     shown: channelsWhere(({ hidden }) => !hidden),
     neutrals: all
-      .filter((one) => isContinuous(one) && !locked.includes(one.joint.channel))
+      .filter((one) => one.isWheel && !locked.includes(one.joint.channel))
       .map(({ joint }) => ({ channel: joint.channel, pulseUs: joint.homeUs })),
   };
 }

@@ -3,7 +3,7 @@ import { pulseAtDegrees } from '../joints/angle';
 import { nameOfJoint } from '../joints/joint';
 import { nearestValue, sharesOf, SWING, type Mix, type Share } from '../drive/mix';
 import { CENTRE_US, PULSE_RANGE_US } from '../poses/pose';
-import { isContinuous, type WiredJoint, type Wiring } from '../joints/wiring';
+import type { WiredJoint, Wiring } from '../joints/wiring';
 import type { LaneId } from './track';
 
 /** Of the half degree that is promised, the rest is for what lies between samples. */
@@ -59,7 +59,7 @@ function jointTraitsOf(id: number, wiring: Wiring): Omit<LaneTraits, 'tolerance'
       topSpeed: Infinity,
     };
   }
-  const turnsWheels = isContinuous(wired);
+  const turnsWheels = wired.isWheel;
   const degree = Math.abs(pulseAtDegrees(wired.angles, 1) - pulseAtDegrees(wired.angles, 0));
   const cap = speedCapOf(wired);
   const topSpeed = cap < Infinity || turnsWheels ? cap : USUAL_SERVO_DEGREES_PER_S * degree;

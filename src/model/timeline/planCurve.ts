@@ -11,7 +11,7 @@ import {
 } from '../sequences/plan';
 import { pulsesByChannel, type Pose, type Pulses, type Target } from '../poses/pose';
 import type { Locate } from '../joints/travel';
-import { isContinuous, resolvePose, targetsOf, type Wiring } from '../joints/wiring';
+import { resolvePose, targetsOf, type Wiring } from '../joints/wiring';
 import {
   curveOf,
   findTrackFault,
@@ -65,7 +65,7 @@ function withinCaps(from: Pose, wanted: Pose, timeMs: number, wiring: Wiring): P
   let capped = wanted;
   for (const id in wanted) {
     const wired = wiring.joints.get(Number(id));
-    if (!wired || !(id in from) || (isContinuous(wired) && wanted[id] === wired.own.joint.homeUs))
+    if (!wired || !(id in from) || (wired.isWheel && wanted[id] === wired.own.joint.homeUs))
       continue;
     const reachUs = (speedCapOf(wired) * timeMs) / 1000;
     const pulseUs = clamp(wanted[id]!, { min: from[id]! - reachUs, max: from[id]! + reachUs });

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { nameOfJoint } from '../../model/joints/joint';
 import { readTrim, showTrim } from '../../model/joints/refit';
-import { isContinuous, listedChannels, type WiredJoint } from '../../model/joints/wiring';
+import { listedChannels, type WiredJoint } from '../../model/joints/wiring';
 import {
   Button,
   Column,
@@ -91,7 +91,7 @@ function TrimRow({ wired }: { wired: WiredJoint }): ReactElement {
   const key = (by: number): ReactElement => <StepKey {...{ subject, by, scale }} onStep={step} />;
   const remarks = [
     !isKnown && 'Not held',
-    isContinuous(wired) && 'Until it stands still',
+    wired.isWheel && 'Until it stands still',
     scale.name === 'microseconds' ? scale.symbol : scale.name,
   ];
 

@@ -1,5 +1,5 @@
 import { AXIS_IDS, BUTTON_IDS, controlOf, type Control } from '../../model/drive/controls';
-import { isContinuous, steerableChannels, type Wiring } from '../../model/joints/wiring';
+import { steerableChannels, type Wiring } from '../../model/joints/wiring';
 import type { Jobs } from './jobs';
 
 /** The first joints on the axes, and the first poses and sequences on the buttons. */
@@ -12,7 +12,7 @@ export function firstControls(wiring: Wiring, { offersFor }: Jobs): Control[] {
     ...joints.map((wired, index) =>
       controlOf(AXIS_IDS[index]!, {
         job: { kind: 'joint', jointId: wired.joint.id },
-        ...(isContinuous(wired) && { springs: true }),
+        ...(wired.isWheel && { springs: true }),
       }),
     ),
     ...actions

@@ -1,6 +1,6 @@
 import { CENTRE_US, type Target } from '../../../model/poses/pose';
 import type { ChannelState } from '../../../model/preferences';
-import { isContinuous, reflect } from '../../../model/joints/wiring';
+import { reflect } from '../../../model/joints/wiring';
 import { clamp } from '../../../support/check';
 import type { Context } from '../../context';
 import { createThrottle } from '../../timing/throttle';
@@ -51,7 +51,7 @@ export function createChannelStates({ clock, atoms, library, joints, motion }: C
     for (const [channel, wired] of channels) {
       const { id, homeUs } = wired.joint;
       const row = byJointId.get(id) ?? { enabled: false, pulseUs: homeUs, wasMoved: false };
-      if ((!row.wasMoved || isContinuous(wired)) && !(channel in commanded)) row.pulseUs = homeUs;
+      if ((!row.wasMoved || wired.isWheel) && !(channel in commanded)) row.pulseUs = homeUs;
       row.pulseUs = clamp(row.pulseUs, wired.rangeUs);
       byJointId.set(id, row);
       byChannel.set(channel, row);

@@ -2,7 +2,6 @@ import { atom } from 'jotai/vanilla';
 import { nearestStepUs } from '../../../model/boards/board';
 import { cappedTimeMs, exactly } from '../../../model/joints/travel';
 import {
-  isContinuous,
   nudgeUs,
   reflect,
   resolveTargets,
@@ -147,7 +146,7 @@ export function createControl(context: Context) {
       const commanded = motion.board.commandedPose();
       return targetsWhere(({ channel, pulseUs }) => {
         const wired = joints.wiring().channels.get(channel)!;
-        if (withNamed && wired.joint.name !== '' && !isContinuous(wired)) return true;
+        if (withNamed && wired.joint.name !== '' && !wired.isWheel) return true;
         return channel in commanded || pulseUs !== wired.joint.homeUs;
       });
     },

@@ -4,7 +4,7 @@ import { CENTRE_US, SLIDER_TIME_RANGE_MS } from '../../../model/poses/pose';
 import { readTrim, showTrim, withConsequences } from '../../../model/joints/refit';
 import { mapRange } from '../../../model/joints/scale';
 import { jointIdsOf } from '../../../model/timeline/curve';
-import { isContinuous, refuseLocked, type WiredJoint } from '../../../model/joints/wiring';
+import { refuseLocked, type WiredJoint } from '../../../model/joints/wiring';
 import { clamp, isWithin, outside } from '../../../support/check';
 import { DONE, ok, refuse, type Result } from '../../../support/result';
 import { SCREENS } from '../../motion/inputs';
@@ -16,7 +16,7 @@ const TRIM_MS_PER_US = 4;
 
 /** Where a joint is trimmed: the centre of its travel, or a wheel's neutral. */
 const referenceUs = (wired: WiredJoint): number =>
-  isContinuous(wired) ? wired.joint.homeUs : clamp(toWireUs(wired.joint, CENTRE_US), wired.rangeUs);
+  wired.isWheel ? wired.joint.homeUs : clamp(toWireUs(wired.joint, CENTRE_US), wired.rangeUs);
 
 /** Changes to joints that a person makes while the machine may be live. */
 export function createRefits(context: Context) {
@@ -46,8 +46,7 @@ export function createRefits(context: Context) {
       return refuse(outside('trim', show(trimUs), mapRange(TRIM_RANGE_US, show)));
     }
     const { channel } = leader ?? joint;
-    const isHeld =
-      connection.isConnected() && grips.get(channel) === 'held' && !isContinuous(wired);
+    const isHeld = connection.isConnected() && grips.get(channel) === 'held' && !wired.isWheel;
     const restUs = positions.restingPose()[channel];
     const saved = joints.save({ ...own.joint, trimUs });
     if (!saved.ok || !isHeld || restUs === undefined || !moves) return saved;

@@ -1,6 +1,5 @@
 import type { Move } from '../../../model/commands/command';
 import { isExact } from '../../../model/joints/travel';
-import { isContinuous } from '../../../model/joints/wiring';
 import { DONE, type Result } from '../../../support/result';
 import type { Context } from '../../context';
 import type { Input } from '../../motion/inputs';
@@ -21,8 +20,7 @@ export function createOffsets({ atoms, joints, motion }: Context) {
   /** Undefined unless it is a driven joint that will be standing still. */
   function restingUs(channel: number): number | undefined {
     const wired = joints.wiring().channels.get(channel);
-    if (!wired || isContinuous(wired) || motion.board.grips.get(channel) !== 'held')
-      return undefined;
+    if (!wired || wired.isWheel || motion.board.grips.get(channel) !== 'held') return undefined;
     const [soon, atRest] = [false, true].map((atRest) => motion.forecast({ atRest })(channel));
     return isExact(soon) && soon?.pulseUs === atRest?.pulseUs ? soon?.pulseUs : undefined;
   }

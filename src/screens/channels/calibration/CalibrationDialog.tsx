@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { fromWireUs, toWireUs } from '../../../model/joints/joint';
 import { mapRange, wireScaleOf } from '../../../model/joints/scale';
-import { isContinuous, nudgeUs, type WiredJoint } from '../../../model/joints/wiring';
+import { nudgeUs, type WiredJoint } from '../../../model/joints/wiring';
 import { clamp, isWithin, type Range } from '../../../support/check';
 import type { Result } from '../../../support/result';
 import { Banner, Button, Column, Dialog, FieldError, Row, Switch, Text } from '../../../ui';
@@ -39,7 +39,7 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement |
   const [pastLimits, setPastLimits] = useState(false);
   const [fault, setFault] = useFault<string>();
 
-  const isWheel = isContinuous(wired);
+  const { isWheel } = wired;
   const stages = isWheel ? WHEEL_STAGES : JOINT_STAGES;
   const stage = stages[stageIndex] as Stage;
   const { minUs, maxUs } = form.joint;

@@ -1,5 +1,5 @@
 import { nearestStepUs } from '../../../../model/boards/board';
-import { isContinuous, type WiredJoint, type Wiring } from '../../../../model/joints/wiring';
+import type { WiredJoint, Wiring } from '../../../../model/joints/wiring';
 import type { Target } from '../../../../model/poses/pose';
 import { isWithin, outside } from '../../../../support/check';
 import { ok, refuse, type Refusal, type Result } from '../../../../support/result';
@@ -30,7 +30,7 @@ function findStray(value: number | string): Refusal | null {
 function pulseAt(wired: WiredJoint, share: number): number {
   const { joint, rangeUs } = wired;
   const along = joint.reversed ? 1 - share : share;
-  if (!isContinuous(wired)) return rangeUs.min + along * (rangeUs.max - rangeUs.min);
+  if (!wired.isWheel) return rangeUs.min + along * (rangeUs.max - rangeUs.min);
   const endUs = along < 0.5 ? rangeUs.min : rangeUs.max;
   return joint.homeUs + Math.abs(toSwing(along)) * (endUs - joint.homeUs);
 }

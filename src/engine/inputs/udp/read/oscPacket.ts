@@ -41,8 +41,6 @@ export function readOscPacket(bytes: Uint8Array): Result<OscMessage[]> {
     return raw.slice(take(zero - at + 4 - ((zero - at) % 4), end), zero);
   }
 
-  const readString = (end: number): string => decodeRawText(readRaw(end));
-
   function readValue(type: string, end: number): number | string {
     switch (type) {
       case 'f':
@@ -55,7 +53,7 @@ export function readOscPacket(bytes: Uint8Array): Result<OscMessage[]> {
         return view.getInt32(take(4, end)) * 2 ** 32 + view.getUint32(take(4, end));
       case 's':
       case 'S':
-        return readString(end);
+        return decodeRawText(readRaw(end));
       case 'T':
       case 'I':
         return 1;
@@ -67,7 +65,7 @@ export function readOscPacket(bytes: Uint8Array): Result<OscMessage[]> {
   }
 
   function readMessage(end: number): OscMessage {
-    const address = readString(end);
+    const address = decodeRawText(readRaw(end));
     if (at < end && raw[at] !== ',') throw new Error('its types must start with a comma');
     // Old senders leave out an empty list of types.
     const types = at < end ? readRaw(end) : ',';
