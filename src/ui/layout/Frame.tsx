@@ -1,16 +1,20 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StatusBar, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { DialogHost } from '../overlays/DialogHost';
 import { TapShield } from '../touch/doubleTaps';
+import { endDrags } from '../touch/touches';
 import { useKeyboardOpen } from './useKeyboardOpen';
 
 /** The whole window, inside a `SafeAreaProvider`. Neither a dialog nor the keyboard covers `bar`. */
 export function Frame({ bar, children }: { bar?: ReactNode; children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
   const keyboardOpen = useKeyboardOpen();
+  const { width } = useWindowDimensions();
+  // Turning the phone moves every control from under its finger.
+  useLayoutEffect(endDrags, [width]);
   const clearOfBars = {
     flex: 1,
     paddingTop: insets.top,
