@@ -5,12 +5,23 @@ import type { LogLine } from './logLine';
 
 const pad = (value: number, length = 2): string => String(value).padStart(length, '0');
 
+/** A phone is slow to work out local time, and most rows share their second with the one before. */
+let lastClock = { second: NaN, text: '' };
+
+function clockOf(second: number): string {
+  if (second !== lastClock.second) {
+    const at = new Date(1000 * second);
+    const text = `${pad(at.getHours())}:${pad(at.getMinutes())}:${pad(at.getSeconds())}`;
+    lastClock = { second, text };
+  }
+  return lastClock.text;
+}
+
 /** Local time as `14:03:59.120`, or the gap since the line before as `+0.020`. */
 function formatStamp({ atMs, deltaMs }: LogLine, stamps: LogRequest['stamps']): string {
   // The wall clock can be set back.
   if (stamps === 'delta') return `+${(Math.max(0, deltaMs) / 1000).toFixed(3)}`;
-  const at = new Date(atMs);
-  return `${pad(at.getHours())}:${pad(at.getMinutes())}:${pad(at.getSeconds())}.${pad(at.getMilliseconds(), 3)}`;
+  return `${clockOf(Math.floor(atMs / 1000))}.${pad(Math.floor(atMs % 1000), 3)}`;
 }
 
 /** An error is the app's own sentence and no traffic, so it is never shown as hex. */

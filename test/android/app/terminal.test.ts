@@ -21,6 +21,7 @@ describeOnHermes('the Terminal', () => {
   }
 
   it('passes DTR, RTS, Reset and Break to the USB module', async () => {
+    await phone.tap(/^Keys and control lines/);
     expect(await signalsAfter('DTR')).toEqual(['0 dtr']);
     expect(await signalsAfter('RTS')).toEqual(['0 dtr rts']);
     expect(await signalsAfter('Reset')).toEqual([
@@ -32,6 +33,7 @@ describeOnHermes('the Terminal', () => {
       '400 dtr rts',
     ]);
     await phone.tap('Tools');
+    await phone.tap(/^Keys and control lines/);
     expect(await signalsAfter('Break')).toEqual(['0 dtr rts lineBreak', '250 dtr rts']);
   });
 
@@ -40,6 +42,7 @@ describeOnHermes('the Terminal', () => {
     await phone.tap('Send a file');
     await phone.tap('Choose file');
     await phone.see('wave.txt');
+    await phone.tap(/^Delays/);
     await phone.type('After a line, ms', '5000');
     await phone.tap('Send file');
     await phone.see('Sending wave.txt');

@@ -1,6 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useAtom } from 'jotai';
+import { range } from 'es-toolkit/math';
+import { useAtom, useAtomValue } from 'jotai';
 import {
+  Fragment,
   memo,
   useCallback,
   useLayoutEffect,
@@ -9,13 +11,25 @@ import {
   type KeyboardEvent,
   type WheelEvent,
 } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
-import type { ShownLog } from '../../../model/terminal/log';
+import {
+  useWindowDimensions,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
+import type { ShownLog, ShownRow } from '../../../model/terminal/log';
 import { PlainView, useTheme } from '../../../ui';
 import { useCopy } from '../useCopy';
-import { aroundMatch, FOLLOWING, isFiltered, MARGIN_ROWS, requestAtom } from '../viewAtoms';
+import {
+  aroundMatch,
+  FOLLOWING,
+  isFiltered,
+  MARGIN_ROWS,
+  requestAtom,
+  tailRowsAtom,
+} from '../viewAtoms';
 import { Cell } from './Cell';
 import { LogRow, ROW_HEIGHT_DP } from './LogRow';
+import { rowAt, rowsBefore, tailStartOf } from './tail';
 import { hasSelection, useSelection } from './useSelection';
 
 const AT_END_DP = 8;
@@ -23,21 +37,25 @@ const AT_END_DP = 8;
 const DRAW_DISTANCE_DP = { following: 20, paused: 400 };
 const SPARE_CELLS = 8;
 
-/** Its items are places in the log. Only those in the engine's window have a row to draw. */
+const keyOf = (_: unknown, place: number): string => String(place);
+
+/**
+ * Its items are places in the log, and only those in the engine's window have a row to draw. The
+ * last screenful is its footer, so following takes a plain scroll: FlashList would go to a new last
+ * item in six renders with no pause between them, and on a phone Stop would wait for those.
+ */
 export const LogList = memo(function LogList({ shown }: { shown: ShownLog }) {
-  const { rows, skip, count, matchPlace } = shown;
+  const { count, matchPlace } = shown;
   const copy = useCopy();
   const theme = useTheme();
   const [request, change] = useAtom(requestAtom);
   const { isPaused } = request;
-  const list = useRef<FlashListRef<number>>(null);
+  const list = useRef<FlashListRef<ShownRow | undefined>>(null);
   const before = useRef({ offsetDp: 0, endDp: 0 });
-  const places = useMemo(() => [...Array(count).keys()], [count]);
-
-  // FlashList's `scrollToEnd` scrolls once more later, by when the user may have left the end.
-  useLayoutEffect(() => {
-    if (!isPaused) void list.current?.scrollToIndex({ index: count - 1, viewPosition: 1 });
-  }, [isPaused, count]);
+  const lineCount = useAtomValue(tailRowsAtom);
+  const { width, fontScale } = useWindowDimensions();
+  const tailStart = matchPlace === null ? tailStartOf(shown, lineCount, width / fontScale) : count;
+  const items = useMemo(() => rowsBefore(shown, tailStart), [shown, tailStart]);
 
   useLayoutEffect(() => {
     if (matchPlace === null) return;
@@ -50,6 +68,7 @@ export const LogList = memo(function LogList({ shown }: { shown: ShownLog }) {
   );
 
   useSelection({
+    tailStart,
     onStart: () => isPaused || pauseAt(count),
     onEnd: () => isAtEnd() && change(FOLLOWING),
     onLongCopy: (selected) => void copy(selected),
@@ -74,7 +93,8 @@ export const LogList = memo(function LogList({ shown }: { shown: ShownLog }) {
     if (isAtEnd()) {
       if (isPaused && movedDp > 0) change(FOLLOWING);
     } else if (list.current && (isPaused || movedDp < 0)) {
-      pauseAt(list.current.computeVisibleIndices().endIndex);
+      const { endIndex } = list.current.computeVisibleIndices();
+      pauseAt(endIndex < 0 ? tailStart : endIndex);
     }
   }
 
@@ -94,6 +114,19 @@ export const LogList = memo(function LogList({ shown }: { shown: ShownLog }) {
   }
 
   const onChoose = isFiltered(request) && matchPlace === null ? choose : undefined;
+  const draw = useCallback(
+    ({ item: row, index: place }: { item?: ShownRow; index: number }) => {
+      if (row)
+        return <LogRow {...{ row, theme, place, onChoose }} isChosen={place === matchPlace} />;
+      const { height, isHeightMeasured } = list.current?.getLayout(place) ?? {};
+      return <PlainView style={{ height: isHeightMeasured ? height : ROW_HEIGHT_DP }} />;
+    },
+    [theme, onChoose, matchPlace],
+  );
+  const tail = range(tailStart, count).map((place) => (
+    <Fragment key={place}>{draw({ item: rowAt(shown, place), index: place })}</Fragment>
+  ));
+
   return (
     <FlashList
       ref={list}
@@ -104,18 +137,13 @@ export const LogList = memo(function LogList({ shown }: { shown: ShownLog }) {
       {...{ onKeyDown, onWheel }}
       onScrollBeginDrag={takeHold}
       onScrollEndDrag={() => isAtEnd() && change(FOLLOWING)}
-      data={places}
+      data={items}
       drawDistance={isPaused ? DRAW_DISTANCE_DP.paused : DRAW_DISTANCE_DP.following}
       maxItemsInRecyclePool={SPARE_CELLS}
-      keyExtractor={String}
+      keyExtractor={keyOf}
       CellRendererComponent={Cell}
-      renderItem={({ item: place }) => {
-        const row = rows[count - 1 - place - skip];
-        if (row)
-          return <LogRow {...{ row, theme, place, onChoose }} isChosen={place === matchPlace} />;
-        const { height, isHeightMeasured } = list.current?.getLayout(place) ?? {};
-        return <PlainView style={{ height: isHeightMeasured ? height : ROW_HEIGHT_DP }} />;
-      }}
+      renderItem={draw}
+      ListFooterComponent={<PlainView role="list">{tail}</PlainView>}
       onCommitLayoutEffect={() => {
         if (!isPaused) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
       }}

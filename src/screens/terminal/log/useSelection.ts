@@ -1,6 +1,8 @@
 import type { Range } from '../../../support/check';
 
 export interface SelectionListener {
+  /** The place of the first row that has no cell of the list's. */
+  tailStart: number;
   onStart(): void;
   onEnd(): void;
   /** The user copies a selection that reaches beyond the rows that are drawn. */

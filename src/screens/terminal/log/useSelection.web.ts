@@ -5,20 +5,21 @@ import type { SelectionListener } from './useSelection';
 const elementOf = (node?: Node | null): Element | null | undefined =>
   node instanceof Element ? node : node?.parentElement;
 
-function placeOf(node: Node | null): number | undefined {
-  const cell = elementOf(node)?.closest('[role=list] > *');
-  return cell ? placedAt.get(cell) : undefined;
-}
-
 export function hasSelection(): boolean {
   const { isCollapsed, anchorNode } = document.getSelection()!;
   return !isCollapsed && !!elementOf(anchorNode)?.closest('[role=log]');
 }
 
 /** The list draws only the rows near the view, so the ends of a selection are remembered by place. */
-export function useSelection({ onStart, onEnd, onLongCopy }: SelectionListener): void {
+export function useSelection({ tailStart, onStart, onEnd, onLongCopy }: SelectionListener): void {
   const ends = useRef<(number | undefined)[]>([]);
   const hadSelection = useRef(false);
+
+  function placeOf(node: Node | null): number | undefined {
+    const cell = elementOf(node)?.closest('[role=list] > *');
+    if (!cell) return undefined;
+    return placedAt.get(cell) ?? tailStart + [...cell.parentElement!.children].indexOf(cell);
+  }
 
   const onChange = useEffectEvent(() => {
     const { anchorNode, focusNode } = document.getSelection()!;
