@@ -4,8 +4,9 @@ import type { LaneTraits } from '../../model/timeline/lanes';
 import type { TooFast } from '../../model/timeline/tooFast';
 import { LANE_DP, timeAt, xOf, type View } from '../../model/timeline/view';
 import { spanAt } from '../../support/pagedList';
+import { tenths } from '../../support/tenths';
 import type { Work } from '../../support/work';
-import { createPen, tenths } from './pen';
+import { createPen } from './pen';
 
 const MARGIN_DP = 8;
 /** Each lane is scaled to its own travel, but a twitch must not look like a full swing. */

@@ -11,6 +11,8 @@ import { createPen } from './pen';
 const MAX_CURVE_POINTS = 12;
 /** Each lane is scaled to its own travel, but a twitch must not look like a full swing. */
 const LEAST_SPAN_US = 200;
+/** A step that ends nearer than this to the last point is drawn as one more. */
+const LEAST_SLOPE_DP = 0.5;
 const LEAST_RULED_STEP_DP = 8;
 
 export const PlotViewSchema = v.object({
@@ -65,10 +67,13 @@ export function* drawPlot(all: StepList, view: v.InferOutput<typeof PlotViewSche
         for (const pulseUs of [pen.atUs() ?? minUs, minUs, maxUs, lastUs]) pen.add(pageX, pulseUs);
         continue;
       }
+      let penX = -Infinity;
       pulsesUs.forEach((toUs, offset) => {
         if (toUs === STAYS) return;
-        const fromUs = pen.atUs() ?? toUs;
         const startX = pageX + (startsMs[offset] as number) * perMs;
+        const endMs = startsMs[offset + 1] ?? page.durationMs;
+        if (pageX + endMs * perMs - penX < LEAST_SLOPE_DP) return pen.add((penX = startX), toUs);
+        const fromUs = pen.atUs() ?? toUs;
         const length = valueAt(page.columns.moveMs, offset) * perMs;
         const easing = valueAt(page.columns.easing, offset);
         const count = easing === 'linear' ? 1 : Math.min(MAX_CURVE_POINTS, Math.ceil(length / 2));
@@ -77,7 +82,7 @@ export function* drawPlot(all: StepList, view: v.InferOutput<typeof PlotViewSche
           const fraction = point / count;
           pen.add(startX + length * fraction, fromUs + (toUs - fromUs) * EASE[easing](fraction));
         }
-        pen.add(startX + length, toUs);
+        pen.add((penX = startX + length), toUs);
       });
     }
   }

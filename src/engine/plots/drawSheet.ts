@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 import type { Sequence } from '../../model/sequences/sequence';
 import { curveOf } from '../../model/timeline/curve';
@@ -52,6 +53,23 @@ function* placesIn(keys: KeyList, traits: LaneTraits, beatMs: number): Work<TooF
   const places = known?.limits === limits ? known.places : yield* findTooFast(keys, traits, beatMs);
   knownPlaces.set(keys, { limits, places });
   return places;
+}
+
+/** During a take or a drag, all but a lane or two are as they were. */
+const knownLanes = new WeakMap<KeyList, { given: unknown[]; drawn: DrawnLane }>();
+
+function* drawnLane(
+  keys: KeyList,
+  traits: LaneTraits,
+  beatMs: number,
+  view: View,
+): Work<DrawnLane> {
+  const given = [traits, beatMs, view];
+  const known = knownLanes.get(keys);
+  if (known && isEqual(known.given, given)) return known.drawn;
+  const drawn = yield* drawLane(keys, traits, yield* placesIn(keys, traits, beatMs), view);
+  knownLanes.set(keys, { given, drawn });
+  return drawn;
 }
 
 /** With all of the sequence's joints moving at once. */
@@ -120,8 +138,7 @@ export function* drawSheet(
     const stored = among(drafts) ?? (yield* keysOf(sequence, lane, stage));
     const take = among(takes);
     const keys = take ? layOver(stored, take, traits) : stored;
-    const places = yield* placesIn(keys, traits, beatMs);
-    sheet.lanes.push({ lane, ...(yield* drawLane(keys, traits, places, view)) });
+    sheet.lanes.push({ lane, ...(yield* drawnLane(keys, traits, beatMs, view)) });
   }
   return sheet;
 }

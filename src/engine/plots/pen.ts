@@ -1,22 +1,23 @@
-export const tenths = (dp: number): number => Math.round(dp * 10) / 10;
+import { tenthsText } from '../../support/tenths';
 
 /** Keeps the first, least, greatest and last point of each column, so that no spike is lost. */
 export function createPen(yOf: (pulseUs: number) => number) {
   const points: string[] = [];
+  let lastPoint = '';
   let column: Record<'x' | 'firstUs' | 'leastUs' | 'greatestUs' | 'lastX' | 'lastUs', number>;
 
   function keep(x: number, pulseUs: number): void {
-    const point = `${tenths(x)} ${tenths(yOf(pulseUs))}`;
-    if (point !== points[points.length - 1]) points.push(point);
+    const point = tenthsText(x) + ' ' + tenthsText(yOf(pulseUs));
+    if (point !== lastPoint) points.push((lastPoint = point));
   }
 
   function closeColumn(): void {
     if (!column) return;
     const { x, firstUs, leastUs, greatestUs, lastX, lastUs } = column;
     keep(x, firstUs);
-    if (leastUs < Math.min(firstUs, lastUs)) keep(x, leastUs);
-    if (greatestUs > Math.max(firstUs, lastUs)) keep(lastX, greatestUs);
-    keep(lastX, lastUs);
+    if (leastUs < firstUs && leastUs < lastUs) keep(x, leastUs);
+    if (greatestUs > firstUs && greatestUs > lastUs) keep(lastX, greatestUs);
+    if (lastX !== x || leastUs !== greatestUs) keep(lastX, lastUs);
   }
 
   return {

@@ -17,7 +17,7 @@ import { SheetDrawing } from './SheetDrawing';
 import { useSheet } from './useSheet';
 
 /** Lanes are drawn in blocks of this many, one more on either side than is in view. */
-const BLOCK = 4;
+const BLOCK = 2;
 
 /** During a take the `recorded` lanes come first, and no key can be touched. */
 export function Lanes({
