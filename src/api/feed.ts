@@ -25,16 +25,18 @@ export interface Feed {
 }
 
 interface Followed {
+  key: string;
   source: Source;
   cancels: Cancel[];
   dueMs: number;
-  /** Numbers its last change. 0 once that has been sent. */
+  /** Numbers its last change. */
   change: number;
   onSent: (() => void)[];
 }
 
 export function createFeed({ clock, atoms, log }: Context, deliver: Deliver): Feed {
   const all = new Map<string, Followed>();
+  const unsent = new Set<Followed>();
   let changeCount = 0;
   let nextFrameMs = -Infinity;
   let isDelivering = false;
@@ -42,9 +44,9 @@ export function createFeed({ clock, atoms, log }: Context, deliver: Deliver): Fe
 
   function schedule(): void {
     cancelSend?.();
-    const changed = [...all.values()].filter(({ change }) => change > 0);
-    if (isDelivering || changed.length === 0) return;
-    const dueMs = Math.min(...changed.map((one) => one.dueMs));
+    if (isDelivering || unsent.size === 0) return;
+    let dueMs = Infinity;
+    unsent.forEach((followed) => (dueMs = Math.min(dueMs, followed.dueMs)));
     cancelSend = clock.at(Math.max(dueMs, nextFrameMs, clock.nowMs()), send);
   }
 
@@ -53,15 +55,15 @@ export function createFeed({ clock, atoms, log }: Context, deliver: Deliver): Fe
     const changes: Changes = [];
     isDelivering = true;
     nextFrameMs = nowMs + FRAME_MS;
-    for (const [key, followed] of all) {
-      const { source, change, dueMs, onSent } = followed;
-      if (change === 0 || dueMs > nowMs) continue;
-      followed.change = 0;
+    for (const followed of [...unsent]) {
+      const { key, source, dueMs, onSent } = followed;
+      if (dueMs > nowMs) continue;
+      unsent.delete(followed);
       onSent.splice(0).forEach((resolve) => resolve());
       try {
         changes.push([key, source.read()]);
         followed.dueMs = nowMs + (source.everyMs ?? 0);
-        if (source.isMoving?.()) followed.change = change;
+        if (source.isMoving?.()) unsent.add(followed);
       } catch (error) {
         // What a screen asks for must never bring the engine down.
         log.note('error', `Could not show ${key}: ${messageOf(error)}`);
@@ -75,9 +77,11 @@ export function createFeed({ clock, atoms, log }: Context, deliver: Deliver): Fe
   }
 
   function unfollow(key: string): void {
-    const { cancels = [], onSent = [] } = all.get(key) ?? {};
+    const followed = all.get(key);
+    if (!followed) return;
     all.delete(key);
-    for (const release of [...cancels, ...onSent]) release();
+    unsent.delete(followed);
+    for (const release of [...followed.cancels, ...followed.onSent]) release();
     schedule();
   }
 
@@ -88,11 +92,19 @@ export function createFeed({ clock, atoms, log }: Context, deliver: Deliver): Fe
 
     follow(key, source) {
       unfollow(key);
-      const followed: Followed = { source, cancels: [], dueMs: -Infinity, change: 0, onSent: [] };
+      const followed: Followed = {
+        key,
+        source,
+        cancels: [],
+        dueMs: -Infinity,
+        change: 0,
+        onSent: [],
+      };
       function onChange(): void {
-        const wasSent = followed.change === 0;
         followed.change = ++changeCount;
-        if (wasSent) schedule();
+        if (unsent.has(followed) || all.get(key) !== followed) return;
+        unsent.add(followed);
+        schedule();
       }
       all.set(key, followed);
       followed.cancels = source.on.map((cause) =>
@@ -105,7 +117,7 @@ export function createFeed({ clock, atoms, log }: Context, deliver: Deliver): Fe
       const countBefore = changeCount;
       const value = await work();
       await Promise.all(
-        [...all.values()]
+        [...unsent]
           .filter(({ change }) => change > countBefore)
           .map(({ onSent }) => new Promise<void>((resolve) => onSent.push(resolve))),
       );
