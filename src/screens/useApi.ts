@@ -1,9 +1,10 @@
 import isEqual from 'fast-deep-equal';
-import { createContext, use, useCallback, useState, useSyncExternalStore } from 'react';
+import { createContext, use, useCallback, useMemo, useState, useSyncExternalStore } from 'react';
 import { useSyncExternalStoreWithSelector } from 'use-sync-external-store/with-selector';
 import type { Client } from '../client/createClient';
 import type { ArgumentOf, Commands, PlainTopicName, TopicName, ValueOf } from '../client/types';
 import type { Cancel } from '../support/cancel';
+import type { Changing } from '../support/changing';
 import { report, showToast } from '../ui';
 import { buildWiring, type Wiring } from '../model/joints/wiring';
 import type { Result } from '../support/result';
@@ -45,6 +46,21 @@ export function useTopicFor<Name extends TopicName>(
   const [last, setLast] = useState(value);
   if (value !== undefined && value !== last) setLast(value);
   return (value === undefined ? last : value) as ValueOf<Name> | undefined;
+}
+
+/** For state that changes too often to render for each change. */
+export function useChangingTopic<Name extends PlainTopicName>(name: Name): Changing<ValueOf<Name>>;
+export function useChangingTopic<Name extends TopicName>(
+  name: Name,
+  argument: ArgumentOf<Name>,
+): Changing<ValueOf<Name> | undefined>;
+export function useChangingTopic(name: TopicName, argument?: unknown): Changing<unknown> {
+  const client = useClient();
+  const follow = useFollow(name, argument);
+  return useMemo(
+    () => ({ follow, read: () => client.read(name, argument) }),
+    [client, follow, name, argument],
+  );
 }
 
 /** A servo bus has 254 channels, which is too many to wire again for each component. */

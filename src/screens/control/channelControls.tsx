@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { WiredJoint } from '../../model/joints/wiring';
 import { Icon, NumberInput, Row, Slider, Switch, Text } from '../../ui';
 import { useApi } from '../useApi';
-import { useRow } from './useRow';
+import { useRow, useRowValue } from './useRow';
 
 interface Faulting {
   onFault(message: string | null): void;
@@ -29,7 +29,8 @@ export function PulseSlider(props: Faulting & { wired: WiredJoint }): ReactEleme
   return (
     <Slider
       label={`Channel ${joint.channel} pulse`}
-      value={scale.show(useRow(joint.channel, 'pulseUs'))}
+      value={useRowValue(props.wired, 'pulseUs')}
+      spokenValue={useRowValue(props.wired, 'numberUs')}
       spokenUnit={positionKnown ? scale.name : `${scale.name}, position unknown`}
       {...scale.range(rangeUs)}
       step={scale.step}
@@ -55,7 +56,7 @@ export function PulseInput(
   const input = (
     <NumberInput
       label={`Channel ${channel} value`}
-      value={scale.show(useRow(channel, 'numberUs'))}
+      value={useRowValue(props.wired, 'numberUs')}
       invalid={invalid}
       onFault={onFault}
       clamps

@@ -1,9 +1,17 @@
-import { memo, useMemo, useRef, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 import type { GestureResponderEvent } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { type PathProps } from 'react-native-svg';
 import type { Angles, Figure, Ink } from '../../model/linkage/figure';
-import { PlainView, useTheme, type ColorName } from '../../ui';
-import { createSketcher, dotsPath, jointNear, UNITS_PER_MM } from './sketch';
+import { derive, unchanging, type Changing } from '../../support/changing';
+import {
+  MovingPaths,
+  PlainView,
+  useChanging,
+  useTheme,
+  type ColorName,
+  type Theme,
+} from '../../ui';
+import { createSketcher, dotsPath, jointNear, UNITS_PER_MM, type Sketch } from './sketch';
 
 const INKS: Record<Ink, ColorName> = {
   light: 'silk',
@@ -15,66 +23,82 @@ const INKS: Record<Ink, ColorName> = {
 };
 /** Of the drawing's height. */
 const PAD_SHARE = 1 / 17;
-const AT_REFERENCE: Angles = {};
 
-interface StrokeProps {
-  d: string;
-  color: string;
-  width: number;
-  fills?: boolean;
-  testID?: string;
+interface Stance {
+  angles: Angles;
+  /** A second pose, drawn in outline. */
+  ghost?: { angles: Angles } | null;
+  /** Wheels turn by as much as this has gone on. */
+  wheelClockMs?: number;
 }
 
-/** Most of a figure stands still from one frame to the next. */
-const Stroke = memo(function Stroke({ d, color, width, fills, testID }: StrokeProps) {
-  return (
-    <Path
-      {...{ d, testID }}
-      stroke={color}
-      strokeWidth={width}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-      fill={fills ? color : 'none'}
-    />
-  );
-});
+const AT_REFERENCE = unchanging({ angles: {} });
 
 export interface LinkageProps {
   figure: Figure;
   label: string;
-  angles?: Angles;
-  /** A second pose, drawn in outline. */
-  ghost?: Angles;
-  /** Wheels turn by as much as this has gone on. */
-  wheelClockMs?: number;
+  stance?: Changing<Stance>;
   selectedId?: number | null;
   /** Gets null for a tap beside every joint. */
   onSelect?(jointId: number | null): void;
 }
 
+type Drawn = Sketch & { outline: string };
+
+function createDrawer(figure: Figure): (stance: Stance) => Drawn {
+  const [draw, drawGhost] = [createSketcher(figure), createSketcher(figure)];
+  return ({ angles, ghost, wheelClockMs }) => {
+    const { paths = [], box } = ghost ? drawGhost(ghost.angles) : {};
+    const outline = paths.filter((_, index) => isOutlined(figure.layers[index]!)).join('');
+    return { ...draw(angles, wheelClockMs, box), outline };
+  };
+}
+
+function pathsOf(
+  { box, floor, paths, outline, pads }: Drawn,
+  { figure, selectedId }: Pick<LinkageProps, 'figure' | 'selectedId'>,
+  colors: Theme['colors'],
+): PathProps[] {
+  const padWidth = Math.round((box.bottom - box.top) * PAD_SHARE);
+  const all = dotsPath(pads);
+  const selected = dotsPath(pads.filter(({ joint }) => joint === selectedId));
+  return [
+    { d: floor, stroke: colors.silkDeep, strokeWidth: padWidth / 4 },
+    ...figure.layers.map(({ kind, ink, widthMm }, index) => ({
+      d: paths[index],
+      stroke: colors[INKS[ink]],
+      strokeWidth: widthMm * UNITS_PER_MM,
+      fill: kind === 'bars' ? 'none' : colors[INKS[ink]],
+    })),
+    { d: outline, stroke: colors.pad, strokeWidth: padWidth / 4 },
+    { d: selected, stroke: colors.pad, strokeWidth: 2.2 * padWidth },
+    { d: selected, stroke: colors.mask, strokeWidth: 1.7 * padWidth },
+    { d: all, stroke: colors.pad, strokeWidth: padWidth, testID: 'joint-pads' },
+    { d: all, stroke: colors.mask, strokeWidth: 0.38 * padWidth },
+  ];
+}
+
+const viewBoxOf = ({ box: { left, top, right, bottom } }: Sketch): string =>
+  `${left} ${top} ${right - left} ${bottom - top}`;
+
 /** A figure in a pose. It fills its parent, and wants the `mask` colour behind it. */
 export function Linkage(props: LinkageProps): ReactElement {
-  const { figure, angles = AT_REFERENCE, ghost, wheelClockMs, selectedId, onSelect } = props;
+  const { figure, stance = AT_REFERENCE, selectedId, onSelect } = props;
   const { colors } = useTheme();
   const size = useRef({ width: 0, height: 0 });
-  const [draw, drawGhost] = useMemo(
-    () => [createSketcher(figure), createSketcher(figure)],
-    [figure],
+  const draw = useMemo(() => createDrawer(figure), [figure]);
+  const sketch = useMemo(() => derive(stance, draw), [stance, draw]);
+  const paths = useMemo(
+    () => derive(sketch, (drawn) => pathsOf(drawn, { figure, selectedId }, colors)),
+    [sketch, figure, selectedId, colors],
   );
-  const ghostSketch = useMemo(() => ghost && drawGhost(ghost), [drawGhost, ghost]);
-  const sketch = useMemo(
-    () => draw(angles, wheelClockMs, ghostSketch?.box),
-    [draw, angles, wheelClockMs, ghostSketch],
-  );
-  const { left, top, right, bottom } = sketch.box;
-  const padWidth = Math.round((bottom - top) * PAD_SHARE);
-  const pads = dotsPath(sketch.pads);
-  const selected = dotsPath(sketch.pads.filter(({ joint }) => joint === selectedId));
-  const outline = ghostSketch?.paths.filter((_, index) => isOutlined(figure.layers[index]!));
 
   const select = ({ nativeEvent }: GestureResponderEvent): void =>
     onSelect?.(
-      jointNear(sketch, size.current, { x: nativeEvent.locationX, y: nativeEvent.locationY }),
+      jointNear(sketch.read(), size.current, {
+        x: nativeEvent.locationX,
+        y: nativeEvent.locationY,
+      }),
     );
 
   return (
@@ -88,24 +112,8 @@ export function Linkage(props: LinkageProps): ReactElement {
       onResponderRelease={select}
     >
       <PlainView style={UNTOUCHABLE}>
-        <Svg width="100%" height="100%" viewBox={`${left} ${top} ${right - left} ${bottom - top}`}>
-          <Stroke d={sketch.floor} color={colors.silkDeep} width={padWidth / 4} />
-          {figure.layers.map(({ kind, ink, widthMm }, index) => (
-            <Stroke
-              key={index}
-              d={sketch.paths[index]!}
-              color={colors[INKS[ink]]}
-              width={widthMm * UNITS_PER_MM}
-              fills={kind !== 'bars'}
-            />
-          ))}
-          {outline && (
-            <Stroke d={outline.join('')} color={colors.pad} width={padWidth / 4} testID="ghost" />
-          )}
-          <Stroke d={selected} color={colors.pad} width={2.2 * padWidth} />
-          <Stroke d={selected} color={colors.mask} width={1.7 * padWidth} />
-          <Stroke d={pads} color={colors.pad} width={padWidth} testID="joint-pads" />
-          <Stroke d={pads} color={colors.mask} width={0.38 * padWidth} />
+        <Svg width="100%" height="100%" viewBox={useChanging(sketch, viewBoxOf)}>
+          <MovingPaths paths={paths} />
         </Svg>
       </PlainView>
     </PlainView>

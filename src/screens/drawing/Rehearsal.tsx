@@ -3,6 +3,7 @@ import { anglesOfPose } from '../../model/linkage/angles';
 import type { StepList } from '../../model/sequences/stepList';
 import { curveOf } from '../../model/timeline/curve';
 import type { Wiring } from '../../model/joints/wiring';
+import { createChanging, derive } from '../../support/changing';
 import { Linkage, type LinkageProps } from './Linkage';
 
 const FRAME_MS = 50;
@@ -14,13 +15,18 @@ interface RehearsalProps extends Pick<LinkageProps, 'figure' | 'label'> {
 
 /** Goes round and round steps that no robot has yet. */
 export function Rehearsal({ steps, wiring, ...linkage }: RehearsalProps): ReactElement {
-  const curve = useMemo(() => curveOf({ steps }, { wiring }, true), [steps, wiring]);
-  const [playedMs, setPlayedMs] = useState(0);
+  const [played] = useState(() => createChanging(0));
   useEffect(() => {
     const startMs = Date.now();
-    const timer = setInterval(() => setPlayedMs(Date.now() - startMs), FRAME_MS);
+    const timer = setInterval(() => played.set(Date.now() - startMs), FRAME_MS);
     return () => clearInterval(timer);
-  }, []);
-  const angles = anglesOfPose(curve.poseAt(playedMs % curve.durationMs), wiring);
-  return <Linkage {...linkage} angles={angles} wheelClockMs={playedMs} />;
+  }, [played]);
+  const stance = useMemo(() => {
+    const curve = curveOf({ steps }, { wiring }, true);
+    return derive(played, (playedMs) => ({
+      angles: anglesOfPose(curve.poseAt(playedMs % curve.durationMs), wiring),
+      wheelClockMs: playedMs,
+    }));
+  }, [played, steps, wiring]);
+  return <Linkage {...linkage} stance={stance} />;
 }

@@ -2,8 +2,9 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { anglesOfPose } from '../../model/linkage/angles';
 import type { Pose } from '../../model/poses/pose';
+import { combine, type Changing } from '../../support/changing';
 import { Text } from '../../ui';
-import { useTopic, useWiring } from '../useApi';
+import { useChangingTopic, useTopic, useWiring } from '../useApi';
 import { Linkage, type LinkageProps } from './Linkage';
 import { useFigure } from './useFigure';
 
@@ -11,7 +12,7 @@ const GHOST_WORDS = { measured: 'Outline: measured', unsent: 'Outline: not sent'
 
 interface RobotDrawingProps extends Pick<LinkageProps, 'selectedId' | 'onSelect'> {
   /** Shown in place of where these joints are. */
-  pose?: Pose;
+  pose?: Changing<Pose>;
 }
 
 /** The open robot as it is commanded. It fills its parent, and wants the `mask` colour behind it. */
@@ -19,27 +20,28 @@ export function RobotDrawing(props: RobotDrawingProps): ReactElement | null {
   const figure = useFigure();
   const wiring = useWiring();
   const { pose, ...selection } = props;
-  const shown = useMemo(() => pose && anglesOfPose(pose, wiring), [pose, wiring]);
+  const commanded = useChangingTopic('drawing.stance');
+  const posed = useMemo(
+    () =>
+      pose &&
+      combine(commanded, pose, ({ angles, wheelClockMs }, shown) => ({
+        angles: { ...angles, ...anglesOfPose(shown, wiring) },
+        wheelClockMs,
+      })),
+    [commanded, pose, wiring],
+  );
   return (
     figure && (
       <>
-        <Following {...selection} figure={figure} angles={shown} label="Drawing of the robot" />
+        <Linkage
+          {...selection}
+          figure={figure}
+          stance={posed ?? commanded}
+          label="Drawing of the robot"
+        />
         {!pose && <Legend />}
       </>
     )
-  );
-}
-
-/** All that is rendered for each frame. */
-function Following({ angles: shown, ...props }: LinkageProps): ReactElement {
-  const { angles, ghost, wheelClockMs } = useTopic('drawing.stance');
-  return (
-    <Linkage
-      {...props}
-      angles={shown ? { ...angles, ...shown } : angles}
-      ghost={shown ? undefined : ghost?.angles}
-      wheelClockMs={wheelClockMs}
-    />
   );
 }
 

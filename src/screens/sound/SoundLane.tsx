@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { View as NativeView } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { View } from '../../model/timeline/view';
 import { ok } from '../../support/result';
 import { FingerArea, Icon, Text, Touchable, type Point } from '../../ui';
 import { get, set, type DeskProps } from '../timeline/desk';
@@ -21,7 +20,7 @@ interface SoundProps extends DeskProps {
 }
 
 /** A finger on the waveform scrubs, as on the ruler above it. */
-export function SoundLane({ view, ...props }: SoundProps & { view: View | null }): ReactElement {
+export function SoundLane(props: SoundProps): ReactElement {
   const { desk, opened, disabled } = props;
   const sound = useTopicFor('sounds.of', desk.id);
   const lastSound = useRef(sound);
@@ -43,7 +42,7 @@ export function SoundLane({ view, ...props }: SoundProps & { view: View | null }
     <LaneFrame head={sound !== undefined && <SoundHead {...props} sound={sound} />}>
       <FingerArea onTake={scrub} onMove={scrub}>
         <NativeView collapsable={false} style={styles.wave}>
-          {sound && view && <WaveformDrawing key={sound.id} sequenceId={desk.id} view={view} />}
+          {sound && <WaveformDrawing key={sound.id} desk={desk} />}
         </NativeView>
       </FingerArea>
     </LaneFrame>

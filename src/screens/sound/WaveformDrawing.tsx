@@ -1,9 +1,12 @@
+import { useAtomValue } from 'jotai';
 import { useEffect, useState, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { loudestOf, type Waveform } from '../../model/sound/waveform';
 import { LANE_DP, xOf, type View } from '../../model/timeline/view';
 import { LEVEL_MS } from '../../support/levels';
+import { tenthsText } from '../../support/tenths';
 import { useTheme } from '../../ui';
+import type { Desk } from '../timeline/desk';
 import { useApi } from '../useApi';
 
 const BAR_DP = 2;
@@ -23,23 +26,24 @@ function pathOf(waveform: Waveform, view: View): string {
   ) {
     const level = loudestOf(waveform, atMs / LEVEL_MS, (atMs + barMs) / LEVEL_MS);
     const heightDp = Math.max(1, Math.round(TALLEST_DP * (level / loudest) ** 2));
-    path += `M${xOf(view, atMs + barMs / 2).toFixed(1)} ${(LANE_DP - heightDp) / 2}v${heightDp}`;
+    path += `M${tenthsText(xOf(view, atMs + barMs / 2))} ${(LANE_DP - heightDp) / 2}v${heightDp}`;
   }
   return path;
 }
 
 /** Give it the sound's id as its key. */
-export function WaveformDrawing(props: { sequenceId: string; view: View }): ReactElement | null {
-  const { sequenceId, view } = props;
+export function WaveformDrawing({ desk }: { desk: Desk }): ReactElement | null {
+  const view = useAtomValue(desk.view);
   const { sounds } = useApi();
   const { colors } = useTheme();
   const [waveform, setWaveform] = useState<Waveform | null>(null);
   useEffect(() => {
-    void sounds.waveform(sequenceId).then((read) => read.ok && setWaveform(read.value));
-  }, [sounds, sequenceId]);
+    void sounds.waveform(desk.id).then((read) => read.ok && setWaveform(read.value));
+  }, [sounds, desk]);
 
   return (
-    waveform && (
+    waveform &&
+    view && (
       <Svg aria-hidden testID="waveform" width={view.widthDp} height={LANE_DP} pointerEvents="none">
         <Path d={pathOf(waveform, view)} stroke={colors.silkMuted} strokeWidth={BAR_DP} />
       </Svg>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { cycleOf } from '../../model/gaits/cycle';
 import { TEMPLATE_NAMES, TEMPLATES, type TemplateName } from '../../model/templates';
+import { unchanging } from '../../support/changing';
 import { Column, Text, Touchable, useBreakpoint } from '../../ui';
 import { Backdrop } from '../drawing/Backdrop';
 import { Linkage } from '../drawing/Linkage';
@@ -29,9 +30,10 @@ export function TemplatesScreen(): ReactElement {
 
 function Tile({ name, onPress }: { name: TemplateName; onPress(): void }): ReactElement {
   const { title, joints, figure, walker } = TEMPLATES[name];
-  const [[standing]] = useState(() =>
-    walker ? [...cycleOf(walker.legs, walker.gait, 'stand')] : [],
-  );
+  const [standing] = useState(() => {
+    const [angles = {}] = walker ? cycleOf(walker.legs, walker.gait, 'stand') : [];
+    return unchanging({ angles });
+  });
   return (
     <View style={styles.cell}>
       <Touchable
@@ -40,7 +42,7 @@ function Tile({ name, onPress }: { name: TemplateName; onPress(): void }): React
         style={styles.tile}
       >
         <Backdrop heightDp={useBreakpoint() === 'phone' ? 112 : 136}>
-          <Linkage figure={figure} angles={standing} label={title} />
+          <Linkage figure={figure} stance={standing} label={title} />
         </Backdrop>
         <Column gap="none" style={styles.words}>
           <Text variant="strong">{title}</Text>

@@ -5,13 +5,12 @@ import { StyleSheet } from 'react-native-unistyles';
 import { xOf } from '../../model/timeline/view';
 import { PlainView, Text } from '../../ui';
 import { SoundLane } from '../sound/SoundLane';
-import { useTopicFor } from '../useApi';
 import { get, type Desk, type DeskProps } from './desk';
 import { frameStyles } from './LaneFrame';
 import { Lanes } from './lanes/Lanes';
 import { Ruler } from './Ruler';
 import { useTake } from './take/useTake';
-import { usePlayheadMs } from './usePlayhead';
+import { usePlayhead } from './usePlayhead';
 import { isInView } from './views';
 
 /** The ruler and the lanes, drawn as traces and pads, with the playhead over them all. */
@@ -19,7 +18,10 @@ export function Board(props: DeskProps): ReactElement {
   const take = useTake(props.desk.id);
   return (
     <View style={styles.board}>
-      <FixedRows {...props} isRecording={take !== null} />
+      <View style={styles.fixed}>
+        <Ruler {...props} disabled={take !== null} />
+        <SoundLane {...props} disabled={take !== null} />
+      </View>
       <Lanes {...props} recorded={take?.lanes} />
       <View style={styles.over}>
         <View style={frameStyles.heads} />
@@ -51,17 +53,6 @@ export function CountIn({ id }: { id: string }): ReactElement | null {
   );
 }
 
-/** They stay in place while the lanes scroll. */
-function FixedRows({ isRecording, ...props }: DeskProps & { isRecording: boolean }): ReactElement {
-  const view = useAtomValue(props.desk.view);
-  return (
-    <View style={styles.fixed}>
-      <Ruler {...props} view={view} disabled={isRecording} />
-      <SoundLane {...props} view={view} disabled={isRecording} />
-    </View>
-  );
-}
-
 function Playhead({
   desk,
   isRecording,
@@ -69,9 +60,8 @@ function Playhead({
   desk: Desk;
   isRecording: boolean;
 }): ReactElement | null {
-  const atMs = usePlayheadMs(desk);
+  const { atMs, isPlaying } = usePlayhead(desk);
   const view = useAtomValue(desk.view);
-  const isPlaying = useTopicFor('timeline.playhead', desk.id)?.isPlaying;
   const last = useRef({ atMs, isPlaying });
   useEffect(() => {
     // Someone who has looked away from a running playhead is left to look.

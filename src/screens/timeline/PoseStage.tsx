@@ -1,12 +1,14 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { targetsOf } from '../../model/joints/wiring';
-import { PlainView } from '../../ui';
+import type { Pose } from '../../model/poses/pose';
+import { derive, type Changing } from '../../support/changing';
+import { PlainView, useChanging } from '../../ui';
 import { RobotDrawing } from '../drawing/RobotDrawing';
 import { useTemplate } from '../drawing/useFigure';
-import { useTopic, useTopicFor, useWiring } from '../useApi';
-import { Arms, HornRows } from '../virtualBoard/BoardDrawing';
+import { useChangingTopic, useTopic, useWiring } from '../useApi';
+import { HornRows } from '../virtualBoard/BoardDrawing';
 import { useTake } from './take/useTake';
 
 /** Of the screen's height. */
@@ -39,24 +41,25 @@ export function PoseStage({ id, widthDp, fills }: PoseStageProps): ReactElement 
   );
 }
 
+function usePose(id: string): Changing<Pose> {
+  const playhead = useChangingTopic('timeline.playhead', id);
+  return useMemo(() => derive(playhead, (now) => now?.pose ?? {}), [playhead]);
+}
+
 function Robot({ id }: { id: string }): ReactElement {
-  const pose = useTopicFor('timeline.playhead', id)?.pose;
+  const pose = usePose(id);
   return <RobotDrawing pose={useTake(id) ? undefined : pose} />;
 }
 
 function Horns({ id, widthDp }: Omit<PoseStageProps, 'fills'>): ReactElement | null {
-  const horns = targetsOf(useTopicFor('timeline.playhead', id)?.pose ?? {}, useWiring());
-  if (horns.length === 0) return null;
-  const width = Math.min(widthDp - 16, LARGEST_HORN_DP * horns.length);
+  const [pose, wiring] = [usePose(id), useWiring()];
+  const horns = useMemo(() => derive(pose, (now) => targetsOf(now, wiring)), [pose, wiring]);
+  const count = useChanging(horns, ({ length }) => length);
+  if (count === 0) return null;
+  const width = Math.min(widthDp - 16, LARGEST_HORN_DP * count);
   return (
     <PlainView style={{ width, alignSelf: 'center', marginVertical: 4 }}>
-      <HornRows
-        channels={horns.map(({ channel }) => channel)}
-        widthDp={width}
-        label="The pose at the playhead"
-      >
-        {(columns) => <Arms {...{ horns, columns }} />}
-      </HornRows>
+      <HornRows horns={horns} widthDp={width} label="The pose at the playhead" />
     </PlainView>
   );
 }

@@ -4,12 +4,13 @@ import { View as NativeView } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
 import type { Span } from '../../model/timeline/keyList';
-import { LANE_DP, xOf, type View } from '../../model/timeline/view';
+import { LANE_DP, xOf } from '../../model/timeline/view';
 import { clamp } from '../../support/check';
+import { tenthsText } from '../../support/tenths';
 import { FingerArea, PlainView, Text, useTheme, type Point } from '../../ui';
-import { get, isRange, set, type DeskProps } from './desk';
+import { get, isRange, set, type Desk, type DeskProps } from './desk';
 import { LaneFrame } from './LaneFrame';
-import { usePlayheadMs } from './usePlayhead';
+import { usePlayhead } from './usePlayhead';
 import { formatClock, snapped, snappedAt, ticksOf } from './views';
 
 const HANDLE_REACH_DP = 24;
@@ -17,13 +18,12 @@ const MINOR_TICKS = [1, 2, 3, 4];
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface RulerProps extends DeskProps {
-  view: View | null;
   /** A take is under way, which a scrub would end. */
   disabled: boolean;
 }
 
 /** A finger on it scrubs, or moves the end of a range that it lands near. */
-export function Ruler({ desk, opened, view, disabled }: RulerProps): ReactElement {
+export function Ruler({ desk, opened, disabled }: RulerProps): ReactElement {
   const span = useAtomValue(desk.span);
   const heldEnd = useRef<keyof Span | undefined>(undefined);
 
@@ -37,6 +37,7 @@ export function Ruler({ desk, opened, view, disabled }: RulerProps): ReactElemen
   }
 
   function onTake(at: Point): void {
+    const view = get(desk.view);
     const gapTo = (end: keyof Span): number =>
       view && isRange(span) ? Math.abs(xOf(view, span[end]) - at.x) : Infinity;
     const nearest = gapTo('fromMs') < gapTo('toMs') ? 'fromMs' : 'toMs';
@@ -48,18 +49,20 @@ export function Ruler({ desk, opened, view, disabled }: RulerProps): ReactElemen
     <LaneFrame head={<Clock {...{ desk, opened, disabled }} />}>
       <FingerArea {...{ onTake, onMove }}>
         <NativeView collapsable={false} testID="ruler" style={styles.ruler}>
-          {view && <Marks view={view} range={isRange(span) ? span : null} />}
+          <Marks desk={desk} range={isRange(span) ? span : null} />
         </NativeView>
       </FingerArea>
     </LaneFrame>
   );
 }
 
-function Marks({ view, range }: { view: View; range: Span | null }): ReactElement {
+function Marks({ desk, range }: { desk: Desk; range: Span | null }): ReactElement | null {
   const { colors, fonts } = useTheme();
+  const view = useAtomValue(desk.view);
+  if (!view) return null;
   const { stepMs, ticksMs } = ticksOf(view);
   const tick = (atMs: number, lengthDp: number): string =>
-    `M${xOf(view, atMs).toFixed(1)} ${LANE_DP}v${-lengthDp}`;
+    `M${tenthsText(xOf(view, atMs))} ${LANE_DP}v${-lengthDp}`;
   const ticks = ticksMs.map(
     (atMs) =>
       tick(atMs, 14) + MINOR_TICKS.map((part) => tick(atMs + (part * stepMs) / 5, 6)).join(''),
@@ -92,8 +95,8 @@ function Marks({ view, range }: { view: View; range: Span | null }): ReactElemen
 }
 
 /** The playhead's time, and its handle for a keyboard or a screen reader. */
-export const Clock = memo(function Clock({ desk, opened, disabled }: Omit<RulerProps, 'view'>) {
-  const atMs = usePlayheadMs(desk);
+export const Clock = memo(function Clock({ desk, opened, disabled }: RulerProps) {
+  const { atMs } = usePlayhead(desk);
 
   function goBy(ticks: number): void {
     const view = get(desk.view);

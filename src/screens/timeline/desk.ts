@@ -6,6 +6,7 @@ import type { Commands, ValueOf } from '../../client/types';
 import type { Span } from '../../model/timeline/keyList';
 import type { LaneId } from '../../model/timeline/track';
 import type { View } from '../../model/timeline/view';
+import { createChanging, type Settable } from '../../support/changing';
 import type { Result } from '../../support/result';
 import { report, showToast } from '../../ui';
 import { isInView, startingAt } from './views';
@@ -26,7 +27,7 @@ export interface Desk {
   /** What the sheet says of the selection, which most new sheets leave as it was. */
   selected: Atom<Sheet['selected']>;
   /** Where a finger has the playhead, which the engine says a frame later. */
-  heldMs: PrimitiveAtom<number | null>;
+  heldMs: Settable<number | null>;
   /** The lane being worked on. With none, a range takes in all. */
   lane: PrimitiveAtom<LaneId | null>;
   /** A range or, with no length, the selected key. */
@@ -74,7 +75,7 @@ export function createDesk(id: string, { timeline, sequences }: Commands): Desk 
     view: atom<View | null>(null),
     sheet,
     selected: selectAtom(sheet, (drawn) => drawn?.selected ?? null, isEqual),
-    heldMs: atom<number | null>(null),
+    heldMs: createChanging<number | null>(null),
     lane: atom<LaneId | null>(null),
     span: atom<Span | null>(null),
     shift: atom<Shift | null>(null),
@@ -89,9 +90,9 @@ export function createDesk(id: string, { timeline, sequences }: Commands): Desk 
 
     async scrub(atMs) {
       const number = ++scrubCount;
-      set(desk.heldMs, atMs);
+      desk.heldMs.set(atMs);
       report(await timeline.scrub(id, atMs));
-      if (number === scrubCount) set(desk.heldMs, null);
+      if (number === scrubCount) desk.heldMs.set(null);
     },
 
     selectKey(lane, atMs) {

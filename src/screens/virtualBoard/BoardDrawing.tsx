@@ -1,79 +1,47 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
 import type { Horn } from '../../ports/virtualBoard';
-import { PlainView, useTheme } from '../../ui';
-import { useTopic } from '../useApi';
+import { derive, type Changing } from '../../support/changing';
+import { MovingPaths, PlainView, useChanging, useTheme } from '../../ui';
+import { useChangingTopic } from '../useApi';
 import { armsPath, CELL, dotsPath, hubOf, sweepPath } from './hornGeometry';
 
 export const LEAST_CELL_DP = 24;
 const LABEL_DP = 11;
 
-export function Arms({
-  horns,
-  columns,
-}: {
-  horns: readonly Horn[];
-  columns: number;
-}): ReactElement {
-  const { colors } = useTheme();
-  const arm = { strokeWidth: 5.5, strokeLinecap: 'round' } as const;
-  return (
-    <>
-      <Path {...arm} d={armsPath(horns, columns, false)} stroke={colors.silk} opacity={0.3} />
-      <Path
-        {...arm}
-        d={armsPath(horns, columns, true)}
-        stroke={colors.silk}
-        testID="driven-horns"
-      />
-    </>
-  );
-}
-
-const VirtualArms = ({ columns }: { columns: number }): ReactElement => (
-  <Arms horns={useTopic('virtualBoard.horns')} columns={columns} />
-);
-
 export const BoardDrawing = memo(function BoardDrawing(
   size: Pick<HornRowsProps, 'widthDp' | 'rows'>,
 ) {
-  const channels = useTopic('virtualBoard.horns', (horns) => horns.map(({ channel }) => channel));
-  return (
-    <HornRows
-      {...size}
-      channels={channels}
-      label={`The virtual board's ${channels.length} servo horns`}
-    >
-      {(columns) => <VirtualArms columns={columns} />}
-    </HornRows>
-  );
+  const horns = useChangingTopic('virtualBoard.horns');
+  const count = useChanging(horns, ({ length }) => length);
+  return <HornRows {...size} horns={horns} label={`The virtual board's ${count} servo horns`} />;
 });
 
 interface HornRowsProps {
-  channels: readonly number[];
+  horns: Changing<readonly Horn[]>;
   widthDp: number;
   /** Otherwise as few as fit. */
   rows?: number;
   label: string;
-  /** The arms, which alone change at every frame. */
-  children(columns: number): ReactElement;
 }
 
 /** Servo horns, laid out for about `widthDp`. It wants the `mask` colour behind it. */
-export function HornRows({
-  channels,
-  widthDp,
-  label,
-  children,
-  ...given
-}: HornRowsProps): ReactElement {
+export function HornRows({ horns, widthDp, label, ...given }: HornRowsProps): ReactElement {
   const { colors, fonts } = useTheme();
+  const channels = useChanging(horns, (all) => all.map(({ channel }) => channel));
   const count = channels.length;
   const rows = given.rows ?? Math.ceil(count / Math.floor(widthDp / LEAST_CELL_DP));
   const columns = Math.ceil(count / rows);
   const hubs = channels.map((_, index) => hubOf(index, columns));
   const [width, height] = [columns * CELL.width, rows * CELL.height];
   const dots = { d: dotsPath(hubs), strokeLinecap: 'round' } as const;
+  const arms = useMemo(() => {
+    const arm = { stroke: colors.silk, strokeWidth: 5.5 };
+    return derive(horns, (now) => [
+      { ...arm, d: armsPath(now, columns, false), opacity: 0.3 },
+      { ...arm, d: armsPath(now, columns, true), testID: 'driven-horns' },
+    ]);
+  }, [horns, columns, colors]);
 
   return (
     <PlainView
@@ -91,7 +59,7 @@ export function HornRows({
             </SvgText>
           ))}
         </G>
-        {children(columns)}
+        <MovingPaths paths={arms} />
         <Path {...dots} stroke={colors.pad} strokeWidth={10} />
         <Path {...dots} stroke={colors.mask} strokeWidth={3.5} />
       </Svg>

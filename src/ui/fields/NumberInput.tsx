@@ -1,5 +1,8 @@
 import { useEffectEvent, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import type { Changing } from '../../support/changing';
 import { refuse } from '../../support/result';
+import { useAsChanging, useNativelySet } from '../basics/useChanging';
 import { useLatest } from '../basics/useLatest';
 import { Input, type InputProps } from './Input';
 import { setPendingEdit, type Verdict } from './pendingEdit';
@@ -10,7 +13,7 @@ type CommitCause = 'enter' | 'blur';
 type Outcome = { ok: boolean; reason?: string } | void;
 
 export interface NumberEntry {
-  value: number | null;
+  value: number | null | Changing<number>;
   /**
    * On Enter, and on blur after an edit. Return a refusal, such as a failed `Result`, to show its
    * reason and keep the typed text. With a promise of one, the typed text stays until it settles.
@@ -36,19 +39,24 @@ const textOf = (value: number | null): string => (value === null ? '' : String(v
 
 /** The bare box of a `NumberField`, for rows that show the error elsewhere. */
 export function NumberInput(props: NumberInputProps): ReactElement {
-  const { label, value, onCommit, onClear, onFault, decimal = false } = props;
+  const { label, onCommit, onClear, onFault, decimal = false } = props;
   const [draft, setDraft] = useState<string | null>(null);
   // A value that moved on under the cursor would lose its selection, and mix with what is typed.
   const [textOnFocus, setTextOnFocus] = useState<string | null>(null);
-  const text = draft ?? textOnFocus ?? textOf(value);
+  const ownText = draft ?? textOnFocus;
+  const value = useAsChanging(props.value);
+  const field = useRef<TextInput>(null);
   const edited = useRef(false);
   const awaited = useRef<Promise<boolean> | null>(null);
+
+  const readText = (): string => ownText ?? textOf(value.read());
 
   const commit = (cause: CommitCause): Verdict => {
     setTextOnFocus(null);
     if (cause === 'blur' && !edited.current) return awaited.current ?? true;
     edited.current = false;
     onFault(null);
+    const text = readText();
     const typed = readNumber(text, decimal);
 
     const settle = (outcome: Outcome): boolean => {
@@ -69,26 +77,32 @@ export function NumberInput(props: NumberInputProps): ReactElement {
   const latestCommit = useLatest(commit);
 
   function beginEdit(): void {
-    setTextOnFocus(text);
+    setTextOnFocus(readText());
     setPendingEdit(() => latestCommit.current('blur'));
   }
 
   // Refused text gives way when the value is set by other means, such as a slider.
-  const dropRefusedText = useEffectEvent(() => {
+  function dropRefusedText(): void {
     if (draft === null || edited.current || awaited.current) return;
     setDraft(null);
     onFault(null);
+  }
+  const rendered = useNativelySet(value, (now) => {
+    if (ownText === null) field.current?.setNativeProps({ text: textOf(now) });
+    else dropRefusedText();
   });
-  useLayoutEffect(() => dropRefusedText(), [value]);
+  const onNewValue = useEffectEvent(dropRefusedText);
+  useLayoutEffect(() => onNewValue(), [rendered]);
 
   return (
     <Input
+      ref={field}
       mono
       selectTextOnFocus
       aria-label={label}
       keyboardType={decimal ? 'numeric' : 'number-pad'}
       returnKeyType="done"
-      value={text}
+      value={ownText ?? textOf(rendered)}
       placeholder={props.placeholder}
       readOnly={props.disabled}
       invalid={props.invalid}

@@ -1,4 +1,5 @@
 import { describeOnHermes, launchConnected } from '../hermes';
+import { switchRemoteOn } from './actions';
 
 // Every view here is 360 dp wide, so 90 dp are 500 µs.
 describeOnHermes('sliders', () => {
@@ -59,5 +60,54 @@ describeOnHermes('sliders', () => {
     await phone.screen.emit('Stop', 'topClick');
     await phone.pass(100);
     expect(await phone.usb.written).toBe('#1P1510T500\r\n#1P1520T500\r\n#STOP\r\n');
+  });
+});
+
+describeOnHermes("Control's rows", () => {
+  const shownOf = async ({ screen }, channel: number) => [
+    (await screen.find(`Channel ${channel} value`)).props.text,
+    (await screen.find(`Channel ${channel} pulse`)).props.accessibilityValue.text,
+  ];
+
+  it('follow a stream, for the eye and a screen reader, and stay right once it rests', async () => {
+    const phone = await launchConnected();
+    await switchRemoteOn(phone);
+    await phone.tap('Control');
+    const lines = Array.from(
+      { length: 50 },
+      (_, n) => `#1P${1010 + 10 * n}#2P${1490 - 10 * n}T100`,
+    );
+    await phone.stream('udp', lines, 20);
+    await phone.pass(500);
+    expect(await shownOf(phone, 1)).toEqual([
+      expect.stringMatching(/^1[0-2]\d0$/),
+      expect.stringMatching(/^1[0-2]\d0 microseconds$/),
+    ]);
+    for (const waitMs of [700, 2000]) {
+      await phone.pass(waitMs);
+      expect(await shownOf(phone, 1)).toEqual(['1500', '1500 microseconds']);
+      expect(await shownOf(phone, 2)).toEqual(['1000', '1000 microseconds']);
+    }
+  });
+
+  it('go on from a move that came from elsewhere, and leave a field alone while it is typed in', async () => {
+    const phone = await launchConnected();
+    await switchRemoteOn(phone);
+    for (const name of ['Control', 'Live']) await phone.tap(name);
+    async function send(line: string) {
+      await phone.network.peer.send(line);
+      await phone.pass(200);
+    }
+    for (const pulseUs of [800, 900]) await send(`#1P${pulseUs}T100`);
+    await phone.screen.emit('Channel 1 pulse', 'topAccessibilityAction', {
+      actionName: 'increment',
+    });
+    await phone.pass(200);
+    await phone.screen.emit('Channel 1 value', 'topFocus');
+    await send('#1P2000T100');
+    expect(await shownOf(phone, 1)).toEqual(['910', '2000 microseconds']);
+    await phone.screen.emit('Channel 1 value', 'topBlur');
+    await phone.pass(100);
+    expect(await shownOf(phone, 1)).toEqual(['2000', '2000 microseconds']);
   });
 });

@@ -1,9 +1,10 @@
-import { memo, type KeyboardEvent, type ReactElement } from 'react';
+import { memo, useMemo, type KeyboardEvent, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { controlName, type AxisId } from '../../../model/drive/controls';
-import { FingerArea, PlainView, Text, useSize } from '../../../ui';
-import { useTopic } from '../../useApi';
+import { derive } from '../../../support/changing';
+import { FingerArea, PlainView, Text, useSize, useSpokenValue } from '../../../ui';
+import { useChangingTopic, useTopic } from '../../useApi';
 import { useJobs } from '../jobs';
 import { KeyCaps } from './KeyCaps';
 import { Knob } from './Knob';
@@ -49,7 +50,12 @@ interface ThumbProps {
 }
 
 function Thumb({ id, grip, reachDp, words }: ThumbProps): ReactElement {
-  const percent = useTopic('drive.state', ({ values }) => Math.round(100 * values[id]));
+  const state = useChangingTopic('drive.state');
+  const spoken = useSpokenValue(
+    useMemo(() => derive(state, ({ values }) => Math.round(100 * values[id])), [state, id]),
+    PERCENT,
+    (percent) => (words ? `${words} ${percent}%` : 'Not set up'),
+  );
   const { press, lift } = useAxisKeys(id);
   const keys = {
     onKeyDown: (event: KeyboardEvent) => press(event.key) && event.preventDefault(),
@@ -61,10 +67,7 @@ function Thumb({ id, grip, reachDp, words }: ThumbProps): ReactElement {
       accessible
       role="slider"
       aria-label={controlName(id)}
-      aria-valuemin={PERCENT.min}
-      aria-valuemax={PERCENT.max}
-      aria-valuenow={percent}
-      aria-valuetext={words ? `${words} ${percent}%` : 'Not set up'}
+      {...spoken}
       aria-disabled={!words}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={({ nativeEvent: { actionName } }) => {

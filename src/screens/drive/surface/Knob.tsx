@@ -1,13 +1,10 @@
-import { getDefaultStore, useAtomValue } from 'jotai';
+import isEqual from 'fast-deep-equal';
 import { memo, useEffect, useState } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { PlainAnimated } from '../../../ui';
-import { useTopic } from '../../useApi';
+import { NATIVE_DRIVER, PlainAnimated, useChanging } from '../../../ui';
+import { useChangingTopic } from '../../useApi';
 import type { Grip } from './useGrip';
-
-/** On a phone it follows a finger without React, whose renders would cost more than the motion does. */
-const DRIVER = { useNativeDriver: Platform.OS !== 'web' };
 
 interface KnobProps {
   grip: Grip;
@@ -17,25 +14,26 @@ interface KnobProps {
 
 /** A gold pad with a drilled centre. With no finger on it, it shows what a gamepad or a script does. */
 export const Knob = memo(function Knob({ grip, sizeDp, reachDp }: KnobProps) {
-  const { ids, ownAtom } = grip;
-  const isHeld = useAtomValue(grip.isHeldAtom);
-  const told = useTopic('drive.state', ({ values }) =>
-    isHeld ? null : ids.map((id) => values[id]),
-  );
-  const [place] = useState(() => new PlainAnimated.ValueXY({ x: 0, y: 0 }, DRIVER));
+  const { ids, own } = grip;
+  const isHeld = useChanging(own, (values) => values !== null);
+  const told = useChangingTopic('drive.state');
+  const [place] = useState(() => new PlainAnimated.ValueXY({ x: 0, y: 0 }, NATIVE_DRIVER));
 
   useEffect(() => {
+    let shown: number[] = [];
     function move(): void {
-      const values = getDefaultStore().get(ownAtom) ?? told;
-      if (!values) return;
+      const values = own.read() ?? ids.map((id) => told.read().values[id]);
+      if (isEqual(values, shown)) return;
+      shown = values;
       const [up = 0, across = 0] = [...values].reverse();
       // Both axes can be at their ends at once, and are then drawn on the rim.
       const scaleDp = reachDp / Math.max(1, Math.hypot(across, up));
       place.setValue({ x: across * scaleDp, y: -up * scaleDp });
     }
     move();
-    return getDefaultStore().sub(ownAtom, move);
-  }, [ownAtom, place, reachDp, told]);
+    const cancels = [own.follow(move), told.follow(move)];
+    return () => cancels.forEach((cancel) => cancel());
+  }, [ids, own, place, reachDp, told]);
 
   return (
     <PlainAnimated.View style={{ transform: place.getTranslateTransform(), pointerEvents: 'none' }}>

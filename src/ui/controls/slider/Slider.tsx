@@ -1,16 +1,21 @@
 import type { KeyboardEvent, ReactElement } from 'react';
-import { Platform, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
+import type { Changing } from '../../../support/changing';
 import { PlainView } from '../../basics/PlainView';
 import { FinenessCue } from './FinenessCue';
-import { Fill, THUMB_DP, Track } from './sliderParts';
+import { Thumb, THUMB_DP, Track } from './sliderParts';
 import { fractionOf, stepBy, valueAfterKey } from './sliderScale';
-import { useOwnValue } from './useOwnValue';
+import { useOwnValue, useShownValue } from './useOwnValue';
+import { useSpokenValue } from './useSpokenValue';
 import { useThumbDrag } from './useThumbDrag';
+import { useThumbPlace } from './useThumbPlace';
 
 interface SliderProps {
   /** The accessible name. A slider draws no words of its own. */
   label: string;
-  value: number;
+  value: number | Changing<number>;
+  /** The value at a slower pace, for a screen reader. */
+  spokenValue?: Changing<number>;
   min: number;
   max: number;
   step?: number;
@@ -29,17 +34,20 @@ interface SliderProps {
 
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-// Android's accessibility values are integers.
-const announced = (value: number): number => (Platform.OS === 'web' ? value : Math.round(value));
-
 /** Fills its row. It moves by as much as the finger does, so no touch makes it jump. */
 export function Slider(props: SliderProps): ReactElement {
   const { min, max, step = 1, fineStep, origin, disabled } = props;
   const scale = { min, max, step, fineStep };
-  const [value, own] = useOwnValue(props);
-  const [fineness, drag] = useThumbDrag(own, scale, origin ?? min);
-  const held = fineness !== null;
   const start = fractionOf(origin ?? min, scale);
+  const own = useOwnValue(props);
+  const place = useThumbPlace(useShownValue(own, props.value), scale, start);
+  const [fineness, drag] = useThumbDrag(own, place, scale, origin ?? min);
+  const held = fineness !== null;
+  const spoken = useSpokenValue(
+    useShownValue(own, props.spokenValue ?? props.value),
+    scale,
+    (value) => `${value} ${props.spokenUnit}`,
+  );
 
   const onKeyDown = (event: KeyboardEvent): void => {
     const next = valueAfterKey(event.key, own.read(), scale);
@@ -53,10 +61,7 @@ export function Slider(props: SliderProps): ReactElement {
       accessible
       role="slider"
       aria-label={props.label}
-      aria-valuemin={announced(min)}
-      aria-valuemax={announced(max)}
-      aria-valuenow={announced(value)}
-      aria-valuetext={`${value} ${props.spokenUnit}`}
+      {...spoken}
       aria-disabled={disabled}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={({ nativeEvent }) =>
@@ -66,8 +71,8 @@ export function Slider(props: SliderProps): ReactElement {
       {...{ onKeyDown }}
       style={disabled ? DISABLED : ENABLED}
     >
-      <Track drag={drag} tickAt={origin === undefined ? null : start} />
-      <Fill from={start} to={fractionOf(value, scale)} held={held} hollow={props.uncertain} />
+      <Track drag={drag} place={place} tickAt={origin === undefined ? null : start} />
+      <Thumb place={place} fillFrom={start} held={held} hollow={props.uncertain} />
       {held && fineStep ? <FinenessCue fineness={fineness} /> : null}
     </PlainView>
   );

@@ -1,20 +1,25 @@
-import { memo, type ReactElement } from 'react';
+import { memo } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { PlainView } from '../../basics/PlainView';
+import { PlainAnimated, PlainView } from '../../basics/PlainView';
 import { useTheme } from '../../theme/useTheme';
 import { FingerArea } from '../../touch/FingerArea';
-import type { ThumbDrag } from './useThumbDrag';
+import type { FingerListener } from '../../touch/followFinger';
+import type { ThumbPlace } from './useThumbPlace';
 
 export const THUMB_DP = 24;
 
-/** All that stays as it is while the value changes. */
-export const Track = memo(function Track(props: { drag: ThumbDrag; tickAt: number | null }) {
-  const { drag, tickAt } = props;
+interface TrackProps {
+  drag: FingerListener;
+  place: ThumbPlace;
+  tickAt: number | null;
+}
+
+export const Track = memo(function Track({ drag, place, tickAt }: TrackProps) {
   return (
     <FingerArea sideways {...drag}>
       <View collapsable={false} style={styles.area}>
-        <View style={styles.line} onLayout={drag.onTravelLayout}>
+        <View style={styles.line} onLayout={place.onTravelLayout}>
           {tickAt !== null && (
             <PlainView style={{ marginLeft: `${100 * tickAt}%` }}>
               <View style={styles.tick} />
@@ -27,33 +32,44 @@ export const Track = memo(function Track(props: { drag: ThumbDrag; tickAt: numbe
 });
 
 interface ThumbProps {
+  place: ThumbPlace;
+  /** A fraction of the travel. */
+  fillFrom: number;
   held: boolean;
   hollow?: boolean;
 }
 
-const FILL: ViewStyle = { height: 6, justifyContent: 'center', pointerEvents: 'none' };
+const FILL_DP = 6;
+const TRAVEL: ViewStyle = { height: FILL_DP, justifyContent: 'center', pointerEvents: 'none' };
 
-/** The one view that a new value changes, with the thumb at its end. It spans fractions of the travel. */
-export function Fill(props: ThumbProps & { from: number; to: number }): ReactElement {
-  const { from, to, held, hollow } = props;
-  const span: ViewStyle = {
-    marginLeft: `${100 * Math.min(from, to)}%`,
-    width: `${100 * Math.abs(to - from)}%`,
-    alignItems: to < from ? 'flex-start' : 'flex-end',
-    backgroundColor: useTheme().colors.trace,
-  };
+/** With the fill that leads to it, whose middle moves half as far as it does. */
+export const Thumb = memo(function Thumb({ place, fillFrom, held, hollow }: ThumbProps) {
+  const { beganAt, shiftDp, fillLength } = place;
   return (
-    <PlainView style={[FILL, span]}>
-      <Thumb held={held} hollow={hollow} />
+    <PlainView style={TRAVEL}>
+      <PlainAnimated.View
+        style={{
+          position: 'absolute',
+          left: `${50 * (fillFrom + beganAt - 1)}%`,
+          width: '100%',
+          height: FILL_DP,
+          backgroundColor: useTheme().colors.trace,
+          transform: [{ translateX: place.fillShiftDp }, { scaleX: fillLength }],
+        }}
+      />
+      <PlainAnimated.View
+        style={{
+          left: `${100 * beganAt}%`,
+          width: THUMB_DP,
+          marginLeft: -THUMB_DP / 2,
+          transform: [{ translateX: shiftDp }],
+        }}
+      >
+        <View style={[styles.thumb, hollow && styles.hollow, held && styles.held]}>
+          <View style={styles.hole} />
+        </View>
+      </PlainAnimated.View>
     </PlainView>
-  );
-}
-
-const Thumb = memo(function Thumb({ held, hollow }: ThumbProps) {
-  return (
-    <View style={[styles.thumb, hollow && styles.hollow, held && styles.held]}>
-      <View style={styles.hole} />
-    </View>
   );
 });
 
@@ -70,7 +86,6 @@ const styles = StyleSheet.create((theme) => ({
   thumb: {
     width: THUMB_DP,
     height: THUMB_DP,
-    marginHorizontal: -THUMB_DP / 2,
     padding: 6,
     borderRadius: THUMB_DP,
     borderWidth: 1.5,

@@ -9,7 +9,7 @@ const DP_PER_FINEST_STEP = 4;
 // Drops the float noise of steps such as 0.1.
 const onGrid = (index: number, step: number): number => Number((index * step).toFixed(6));
 
-export const fractionOf = (value: number, scale: SliderScale): number =>
+export const fractionOf = (value: number, scale: Range): number =>
   scale.max > scale.min ? (clamp(value, scale) - scale.min) / (scale.max - scale.min) : 0.5;
 
 /** The nearest multiple of the step, or an end, which need not be one. */

@@ -1,25 +1,21 @@
 import { useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
 import { useLatest } from '../../basics/useLatest';
 import { commitPendingEdit } from '../../fields/pendingEdit';
 import type { FingerListener, Point } from '../../touch/followFinger';
 import { catchOn, finenessAt, gearOf, snap, type SliderScale } from './sliderScale';
 import type { OwnValue } from './useOwnValue';
-
-export interface ThumbDrag extends FingerListener {
-  onTravelLayout(event: LayoutChangeEvent): void;
-}
+import type { ThumbPlace } from './useThumbPlace';
 
 /** Turns a finger's way into values. Fineness is null with no finger; the drag never changes. */
 export function useThumbDrag(
   own: OwnValue,
+  place: ThumbPlace,
   scale: SliderScale,
   origin: number,
-): [fineness: number | null, drag: ThumbDrag] {
+): [fineness: number | null, drag: FingerListener] {
   const latest = useLatest({ scale, origin });
   const [shownFineness, showFineness] = useState<number | null>(null);
-  const [drag] = useState((): ThumbDrag => {
-    let travelDp = 0;
+  const [drag] = useState((): FingerListener => {
     let [lastX, startY, fineness] = [0, 0, 0];
     /** Not snapped, and beyond an end for as long as the finger is. Null starts from the value. */
     let reached: number | null = null;
@@ -33,6 +29,7 @@ export function useThumbDrag(
         reached = null;
         showFineness(fineness);
       }
+      const travelDp = place.travelDp();
       if (awaitsTypedValue || travelDp === 0 || x === lastX) return;
       const { perDp, step } = gearOf(scale, travelDp, fineness);
       reached = (reached ?? own.read()) + (x - lastX) * perDp;
@@ -41,7 +38,6 @@ export function useThumbDrag(
     }
 
     return {
-      onTravelLayout: ({ nativeEvent }) => (travelDp = nativeEvent.layout.width),
       onTake({ x, y }) {
         // The drag goes on from a number that was half typed beside it.
         awaitsTypedValue = true;

@@ -54,6 +54,7 @@ export function createFabric() {
     mounted: uncounted(() => flatten(roots, () => true)),
     shown: uncounted(() => flatten(roots, isShown)),
     dom: {
+      setNativeProps: (view, changes) => (view.props = Object.assign({}, view.props, changes)),
       getBoundingClientRect: boxOf,
       measure: (view, report) => report(...boxOf(view), 0, 0),
       measureInWindow: (view, report) => report(...boxOf(view)),
