@@ -4,6 +4,14 @@ import { waitUntilListening } from '../support/browser/remoteTab';
 
 const WHOLE_JOB_MS = 240_000;
 
+test("the robot's name on the bar leads to the robots, and from there back to the tabs", async () => {
+  const app = await launchRobot({ args: ['--template', 'pan-tilt'] });
+  await app.tab('Terminal');
+  await app.press('Robot: Pan and tilt', 'Back', 'Clear log');
+  await app.press('Robot: Pan and tilt', /^My robot/, 'Clear log');
+  await app.button('Robot: My robot').waitFor();
+});
+
 test(
   'a tripod gait on twelve servos, looped, beside a head, and started over UDP',
   async () => {

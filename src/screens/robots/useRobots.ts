@@ -10,6 +10,8 @@ export function useShowRobots(): () => void {
   const navigation = useAppNavigation();
   return () =>
     navigation.dispatch((state) => {
+      // From the bar, this is the state of the navigator in view, which may be the tabs'.
+      if (state.type !== 'stack') return CommonActions.navigate('Robots');
       const kept = state.routes.filter(({ name }) => name === 'Tabs' || name === 'Settings');
       return CommonActions.reset({
         index: kept.length,
