@@ -96,8 +96,10 @@ export function createHolds(
     if (isNear && live.input === input) return DONE;
     held.set(input, (held.get(input) ?? new Set<ControlId>()).add(id));
     [live.input, live.value, live.lostAt] = [input, value, null];
+    const worked = live.handler!.work(value, input, isSprung);
+    // Afterwards, so that the line is due before the screens' news.
     changes.notify();
-    return live.handler!.work(value, input, isSprung);
+    return worked;
   }
 
   function release(live: LiveControl): void {

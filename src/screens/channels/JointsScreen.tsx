@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { nameOfJoint, type Joint } from '../../model/joints/joint';
 import { SHOWN_UNITS, type ShownUnit } from '../../model/joints/scale';
 import { listedChannels, type Wiring } from '../../model/joints/wiring';
@@ -30,9 +30,22 @@ function describe(wiring: Wiring, joint: Joint): string {
   return parts.filter(Boolean).join(' · ');
 }
 
+const JointLink = memo(function JointLink({ wiring, joint }: { wiring: Wiring; joint: Joint }) {
+  const navigation = useAppNavigation();
+  return (
+    <Column fill>
+      <ListRow
+        leadsOn
+        title={nameOfJoint(joint)}
+        note={describe(wiring, joint)}
+        onPress={() => navigation.navigate('ChannelSetup', { channel: joint.channel })}
+      />
+    </Column>
+  );
+});
+
 export function JointsScreen(): ReactElement {
   const api = useApi();
-  const navigation = useAppNavigation();
   const wiring = useWiring();
   const stranded = useTopic('joints.stranded');
   const onBoard = listedChannels(wiring).map(({ own }) => own.joint);
@@ -50,14 +63,7 @@ export function JointsScreen(): ReactElement {
         value={ids.includes(joint.id)}
         onChange={(on) => setIds(on ? [...ids, joint.id] : ids.filter((id) => id !== joint.id))}
       />
-      <Column fill>
-        <ListRow
-          leadsOn
-          title={nameOfJoint(joint)}
-          note={describe(wiring, joint)}
-          onPress={() => navigation.navigate('ChannelSetup', { channel: joint.channel })}
-        />
-      </Column>
+      <JointLink {...{ wiring, joint }} />
     </Row>
   );
 

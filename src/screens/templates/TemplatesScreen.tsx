@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { cycleOf } from '../../model/gaits/cycle';
@@ -16,7 +16,7 @@ export function TemplatesScreen(): ReactElement {
     <StackScreen title="Templates">
       <View style={styles.grid}>
         {TEMPLATE_NAMES.map((name) => (
-          <Tile key={name} name={name} onPress={() => choose(name)} />
+          <Tile key={name} name={name} onChoose={choose} />
         ))}
       </View>
       <Text variant="note" style={styles.note}>
@@ -28,7 +28,13 @@ export function TemplatesScreen(): ReactElement {
   );
 }
 
-function Tile({ name, onPress }: { name: TemplateName; onPress(): void }): ReactElement {
+const Tile = memo(function Tile({
+  name,
+  onChoose,
+}: {
+  name: TemplateName;
+  onChoose(name: TemplateName): void;
+}) {
   const { title, joints, figure, walker } = TEMPLATES[name];
   const [standing] = useState(() => {
     const [angles = {}] = walker ? cycleOf(walker.legs, walker.gait, 'stand') : [];
@@ -38,7 +44,7 @@ function Tile({ name, onPress }: { name: TemplateName; onPress(): void }): React
     <View style={styles.cell}>
       <Touchable
         aria-label={`${title}, ${joints.length} servos`}
-        onPress={onPress}
+        onPress={() => onChoose(name)}
         style={styles.tile}
       >
         <Backdrop heightDp={useBreakpoint() === 'phone' ? 112 : 136}>
@@ -51,7 +57,7 @@ function Tile({ name, onPress }: { name: TemplateName; onPress(): void }): React
       </Touchable>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', padding: theme.space.sm },

@@ -1,7 +1,7 @@
 import { useAtom, useSetAtom } from 'jotai';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { LOG_DIRECTIONS, MAX_QUERY_LENGTH, type LogDirection } from '../../model/terminal/log';
@@ -17,7 +17,7 @@ import {
   useShownLog,
 } from './viewAtoms';
 
-export function SearchBar(): ReactElement {
+export const SearchBar = memo(function SearchBar() {
   const [{ query, directions, isHex }, change] = useAtom(requestAtom);
   const setFocused = useSetAtom(isQueryFocusedAtom);
   const toggled = (dir: LogDirection): LogDirection[] =>
@@ -61,7 +61,7 @@ export function SearchBar(): ReactElement {
       </ScrollView>
     </View>
   );
-}
+});
 
 /** The arrows step through the matches, each among its neighbours, and wrap round. */
 function Matches(): ReactElement {

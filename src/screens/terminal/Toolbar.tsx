@@ -5,7 +5,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactElement } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { LogDirection } from '../../model/terminal/log';
@@ -16,7 +16,7 @@ import { ToolsDialog } from './tools/ToolsDialog';
 import { useCopy } from './useCopy';
 import { FOLLOWING, isSearchingAtom, requestAtom } from './viewAtoms';
 
-export function Toolbar(): ReactElement {
+export const Toolbar = memo(function Toolbar() {
   const { log } = useApi();
   const copy = useCopy();
   const errorCount = useTopic('log.totals', (totals) => totals.errorCount);
@@ -66,7 +66,7 @@ export function Toolbar(): ReactElement {
       {areToolsOpen && <ToolsDialog onClose={() => setToolsOpen(false)} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   bar: {

@@ -1,5 +1,5 @@
 import SkipBack from 'lucide-react-native/icons/skip-back';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { IconButton, Tag, Text } from '../../../ui';
 import { ShelfRow } from '../../shelves/ShelfRow';
 import { useTopic } from '../../useApi';
@@ -8,7 +8,7 @@ import type { Summary } from '../editor/editorProps';
 import { useTransport } from '../playback/useTransport';
 import { describeExcluded, describeSteps } from '../sequenceWords';
 
-export function SequenceRow({ sequence }: { sequence: Summary }): ReactElement {
+export const SequenceRow = memo(function SequenceRow({ sequence }: { sequence: Summary }) {
   const { id, name, stepCount, keyCount, hasSound, excluded } = sequence;
   const isOnTimeline = keyCount > 0 || hasSound;
   const navigation = useAppNavigation();
@@ -53,4 +53,4 @@ export function SequenceRow({ sequence }: { sequence: Summary }): ReactElement {
       )}
     </ShelfRow>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useAtomValue, useSetAtom } from 'jotai';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { InputMode, SavedCommand } from '../../../model/terminal/savedCommand';
@@ -32,7 +32,7 @@ interface Refused {
   mode: InputMode;
 }
 
-export function Composer(): ReactElement {
+export const Composer = memo(function Composer() {
   const { terminal } = useApi();
   const setDraft = useSetAtom(draftAtom);
   const changeView = useSetAtom(requestAtom);
@@ -83,7 +83,7 @@ export function Composer(): ReactElement {
       {isPhone && !optionsInTools && !isKeyboardOpen && <SendOptions />}
     </View>
   );
-}
+});
 
 function Hint({ mode }: { mode: InputMode }): ReactElement | null {
   const hint = useTopicFor('terminal.hint', { text: useAtomValue(draftAtom), mode });

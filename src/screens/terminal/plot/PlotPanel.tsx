@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
@@ -22,7 +22,7 @@ const PENS = [
   { color: 'bright-red', dashes: '6 2 6 6' },
 ];
 
-export function PlotPanel(): ReactElement | null {
+export const PlotPanel = memo(function PlotPanel() {
   const plot = useShownLog()?.plot;
   const isShort = useIsShort();
   if (!useAtomValue(requestAtom).hasPlot) return null;
@@ -37,7 +37,7 @@ export function PlotPanel(): ReactElement | null {
       )}
     </View>
   );
-}
+});
 
 function Chart({ plot }: { plot: Plot }): ReactElement {
   const { colors } = useTheme();
