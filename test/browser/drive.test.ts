@@ -72,6 +72,8 @@ test('a held wheel halts on Stop, out of focus, on another tab and with the page
 test('a move in the same frame as Stop does not follow it', async () => {
   const app = await launchRover();
   await app.pad('Left pad').hover();
+  // The move waits to see whether this finger moves too.
+  await app.landOn(app.pad('Right pad'));
   const thumb = await app.landOn(app.slider('Fader 1'));
   await app.page.evaluate(
     "addEventListener('pointermove', () => document.body.dispatchEvent(new KeyboardEvent('keydown', { key: 'F2', bubbles: true })), { once: true })",
