@@ -10,9 +10,12 @@ import { Divided, Divider, IconButton, ListRow, report, Section, Tag } from '../
 import { useAppNavigation } from '../navigation/routes';
 import { StackScreen } from '../navigation/StackScreen';
 import { NameDialog } from '../forms/NameDialog';
+import { FoundAmong } from '../shelves/finding';
 import { useApi, useTopic } from '../useApi';
 import { countOf } from '../wording';
 import { ROBOT_NAME_FIELD, RobotMenu } from './RobotMenu';
+
+const PAGE_LENGTH = 20;
 
 export function RobotsScreen(): ReactElement {
   const api = useApi();
@@ -33,28 +36,32 @@ export function RobotsScreen(): ReactElement {
         flush
         note="Each has its own board, joints and motion. Opening another stops whatever is moving."
       >
-        <Divided>
-          {robots.map(({ id, name, board, sequenceCount, isOpen }) => (
-            <ListRow
-              key={id}
-              icon={Bot}
-              title={name}
-              note={`${BOARD_PROFILES[board].label} · ${countOf(sequenceCount, 'sequence')}`}
-              onPress={() => api.robots.open(id).then(showIfOpened).then(report)}
-              trailing={
-                <>
-                  {isOpen && <Tag label="In use" color="trace" />}
-                  <IconButton
-                    icon={Ellipsis}
-                    color="muted"
-                    label={`More for ${name}`}
-                    onPress={() => setMenuId(id)}
-                  />
-                </>
-              }
-            />
-          ))}
-        </Divided>
+        <FoundAmong all={robots} noun="robot" pageLength={PAGE_LENGTH}>
+          {(shown) => (
+            <Divided>
+              {shown.map(({ id, name, board, sequenceCount, isOpen }) => (
+                <ListRow
+                  key={id}
+                  icon={Bot}
+                  title={name}
+                  note={`${BOARD_PROFILES[board].label} · ${countOf(sequenceCount, 'sequence')}`}
+                  onPress={() => api.robots.open(id).then(showIfOpened).then(report)}
+                  trailing={
+                    <>
+                      {isOpen && <Tag label="In use" color="trace" />}
+                      <IconButton
+                        icon={Ellipsis}
+                        color="muted"
+                        label={`More for ${name}`}
+                        onPress={() => setMenuId(id)}
+                      />
+                    </>
+                  }
+                />
+              ))}
+            </Divided>
+          )}
+        </FoundAmong>
       </Section>
       <Section flush title="Add a robot">
         <ListRow

@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { searchByName } from '../../model/names';
 import { Button, Column, Text, TextField } from '../../ui';
 
 /** A robot can hold a thousand sequences or poses, so a list shows some, and finds the others. */
@@ -44,5 +45,25 @@ export function Found({ finder, noun, total, foundCount, children }: FoundProps)
         />
       )}
     </>
+  );
+}
+
+interface FoundAmongProps<Item> {
+  all: readonly Item[];
+  noun: string;
+  pageLength: number;
+  children(shown: Item[]): ReactNode;
+}
+
+/** The same, for a list that the screen has whole. */
+export function FoundAmong<Item extends { id: string; name: string }>(
+  props: FoundAmongProps<Item>,
+): ReactElement {
+  const finder = useFinder(props.pageLength);
+  const found = searchByName(props.all, finder.query);
+  return (
+    <Found finder={finder} noun={props.noun} total={props.all.length} foundCount={found.length}>
+      {props.children(found.slice(0, finder.count))}
+    </Found>
   );
 }

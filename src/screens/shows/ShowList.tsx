@@ -1,10 +1,9 @@
 import Drama from 'lucide-react-native/icons/drama';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { searchByName } from '../../model/names';
 import { Button, Divided, EmptyState, IconButton, Section, Tag, Text } from '../../ui';
 import { NameDialog } from '../forms/NameDialog';
-import { Found, useFinder } from '../shelves/finding';
+import { FoundAmong } from '../shelves/finding';
 import { SHELF_ROW_DP, ShelfRow } from '../shelves/ShelfRow';
 import { useAppNavigation } from '../navigation/routes';
 import { useApi, useTopic, useTopicFor } from '../useApi';
@@ -17,8 +16,6 @@ export function ShowList(): ReactElement {
   const { shows } = useApi();
   const navigation = useAppNavigation();
   const names = useTopic('shows.names');
-  const finder = useFinder(PAGE_LENGTH);
-  const found = searchByName(names, finder.query);
   const [naming, setNaming] = useState(false);
   const newShow = { icon: Plus, 'aria-label': 'New show', onPress: () => setNaming(true) };
 
@@ -34,13 +31,15 @@ export function ShowList(): ReactElement {
         </EmptyState>
       ) : (
         <Section flush action={<Button variant="quiet" label="New" {...newShow} />}>
-          <Found finder={finder} noun="show" total={names.length} foundCount={found.length}>
-            <Divided rowDp={SHELF_ROW_DP}>
-              {found.slice(0, finder.count).map(({ id }) => (
-                <LoadedRow key={id} id={id} />
-              ))}
-            </Divided>
-          </Found>
+          <FoundAmong all={names} noun="show" pageLength={PAGE_LENGTH}>
+            {(shown) => (
+              <Divided rowDp={SHELF_ROW_DP}>
+                {shown.map(({ id }) => (
+                  <LoadedRow key={id} id={id} />
+                ))}
+              </Divided>
+            )}
+          </FoundAmong>
         </Section>
       )}
       {naming && (

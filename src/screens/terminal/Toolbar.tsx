@@ -1,4 +1,4 @@
-import { useAtom } from 'jotai';
+import { atom, useAtom, useAtomValue, useSetAtom } from 'jotai';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Copy from 'lucide-react-native/icons/copy';
@@ -16,11 +16,14 @@ import { ToolsDialog } from './tools/ToolsDialog';
 import { useCopy } from './useCopy';
 import { FOLLOWING, isSearchingAtom, requestAtom } from './viewAtoms';
 
+const hasPlotAtom = atom((get) => get(requestAtom).hasPlot);
+
 export const Toolbar = memo(function Toolbar() {
   const { log } = useApi();
   const copy = useCopy();
   const errorCount = useTopic('log.totals', (totals) => totals.errorCount);
-  const [{ hasPlot }, change] = useAtom(requestAtom);
+  const hasPlot = useAtomValue(hasPlotAtom);
+  const change = useSetAtom(requestAtom);
   const [isSearching, setSearching] = useAtom(isSearchingAtom);
   const [areToolsOpen, setToolsOpen] = useState(false);
 

@@ -34,7 +34,7 @@ export function SequenceScreen({ route }: RouteProps<'Sequence'>): ReactElement 
       {sequence ? (
         <Editor {...{ sequence, selection, select, addsPoses }} onOpenForm={setForm} />
       ) : (
-        <StackScreen title="Sequence">{sequence === null && <Gone noun="sequence" />}</StackScreen>
+        <Unopened isGone={sequence === null} />
       )}
       {form && (
         <SelectionForm name={form} {...{ sequence, selection }} onClose={() => setForm(null)} />
@@ -42,6 +42,10 @@ export function SequenceScreen({ route }: RouteProps<'Sequence'>): ReactElement 
     </>
   );
 }
+
+const Unopened = memo(function Unopened({ isGone }: { isGone: boolean }) {
+  return <StackScreen title="Sequence">{isGone && <Gone noun="sequence" />}</StackScreen>;
+});
 
 interface OpenedProps extends EditorProps {
   /** It opens with the poses laid out. */
