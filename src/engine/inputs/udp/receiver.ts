@@ -1,19 +1,21 @@
 import { MAX_DATAGRAM_BYTES, MAX_OSC_BYTES, type Datagram, type Peer } from '../../../ports/udp';
-import { quote, splitLines } from '../../../model/commands/parseCommand';
+import { quote } from '../../../model/commands/parseCommand';
 import type { Context } from '../../context';
-import { decodeText } from '../../../support/text';
 import { isLocalSender } from './addresses';
 import { createOutbox } from './answers/outbox';
 import type { RemoteParts } from './createRemote';
+import { readLines } from './read/lines';
 import { readOsc } from './read/osc';
 import { isOsc } from './read/oscPacket';
-import { readWords } from './read/words';
-import { parseRequest, type Heard, type Kind } from './request';
+import type { Heard, Kind } from './request';
 import type { Requests } from './requests';
 import { formatPeer } from './traffic';
 
 /** Another copy of the app answering us. To answer back would never end. */
 const IS_ERROR_ANSWER = /^ERR/i;
+
+const OSC = { read: readOsc, maxBytes: MAX_OSC_BYTES };
+const LINES = { read: readLines, maxBytes: MAX_DATAGRAM_BYTES };
 
 const QUESTIONS: Kind[] = ['status', 'limits', 'list', 'watch'];
 const MOVES_NOTHING: Kind[] = [...QUESTIONS, 'ping', 'alive'];
@@ -57,17 +59,6 @@ export function createReceiver(
     return lastCheck.isLocal;
   }
 
-  /** One that is not heeded has no name looked up, and is refused even if it is blank. */
-  function read(bytes: Uint8Array, isHeeded: boolean): Heard[] {
-    const wiring = motion.wiring();
-    if (isOsc(bytes)) return readOsc(bytes, isHeeded ? names : null, wiring);
-    const lines = splitLines(decodeText(bytes));
-    return (isHeeded || lines.length > 0 ? lines : ['']).map((text) => ({
-      text,
-      request: (isHeeded && readWords(text, names, wiring)) || parseRequest(text, wiring.profile),
-    }));
-  }
-
   /** Gives the reason, if it is refused. */
   function carryOut({ text, request }: Heard, hearing: Hearing): string | null {
     const { sender, accepted } = hearing;
@@ -91,7 +82,7 @@ export function createReceiver(
   }
 
   function hear({ host, port, bytes, isStale }: Datagram): Hearing {
-    const maxBytes = isOsc(bytes) ? MAX_OSC_BYTES : MAX_DATAGRAM_BYTES;
+    const { read, maxBytes } = isOsc(bytes) ? OSC : LINES;
     const hearing: Hearing = {
       sender: { host, port },
       mayCommand: access.mayCommand(host),
@@ -103,8 +94,8 @@ export function createReceiver(
       firstFault: null,
     };
     const parts = hearing.sizeFault
-      ? read(bytes.subarray(0, maxBytes), false)
-      : read(bytes, hearing.mayCommand);
+      ? read(bytes.subarray(0, maxBytes), null, motion.wiring())
+      : read(bytes, hearing.mayCommand ? names : null, motion.wiring());
     for (const heard of parts) {
       const isAnswer = !heard.request.ok && IS_ERROR_ANSWER.test(heard.text);
       const reason = isAnswer ? null : carryOut(heard, hearing);

@@ -4,8 +4,8 @@ import type { Peer } from '../../../ports/udp';
 import type { Context } from '../../context';
 import type { Input } from '../../motion/inputs';
 import type { RemoteParts } from './createRemote';
+import { parseRequest } from './read/lines';
 import { readWords, startsWithRequestWord } from './read/words';
-import { parseRequest } from './request';
 import { formatPeer } from './traffic';
 
 /** Sends what the board says to whoever asked or else last commanded, and to the last PING. */

@@ -1,16 +1,8 @@
 import type { Command } from '../../../model/commands/command';
-import { parseCommand, type Grammar } from '../../../model/commands/parseCommand';
 import type { Mix } from '../../../model/drive/mix';
 import type { Target } from '../../../model/poses/pose';
-import { ok, type Result } from '../../../support/result';
+import type { Result } from '../../../support/result';
 import type { ControlValues } from '../../drive/holds';
-
-const BARE: Request[] = [
-  { kind: 'ping' },
-  { kind: 'status' },
-  { kind: 'limits' },
-  { kind: 'alive' },
-];
 
 export interface Named {
   id: string;
@@ -50,10 +42,4 @@ export type Kind = Request['kind'];
 export interface Heard {
   text: string;
   request: Result<Request>;
-}
-
-/** Reads one trimmed line that names nothing. No other board command passes: some erase the board. */
-export function parseRequest(line: string, grammar: Grammar): Result<Request> {
-  const bare = line[0] !== '#' && BARE.find(({ kind }) => kind === line.toLowerCase());
-  return bare ? ok(bare) : parseCommand(line, grammar);
 }

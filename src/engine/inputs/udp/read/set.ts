@@ -79,7 +79,7 @@ export function readSet(words: string, names: Names, wiring: Wiring): Result<Req
     if (fault) return fault;
   }
   if (index < words.length) {
-    const [, text] = TIME.exec(words.slice(index)) ?? [];
+    const text = TIME.exec(words.slice(index))?.[1];
     const time = text ? readTime(text) : refuseRest(words.slice(index), EXAMPLE);
     if (!time.ok) return time;
     request.timeMs = time.value;
