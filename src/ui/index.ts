@@ -57,6 +57,7 @@ export {
   useIsCramped,
   useIsOnSide,
   useIsShort,
+  useMaxFontScale,
   useSideBySide,
 } from './theme/useBreakpoint';
 export { useTheme } from './theme/useTheme';

@@ -5,7 +5,6 @@ import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { ValueOf } from '../../client/types';
 import { FIRST_ROBOT_NAME } from '../../model/preferences';
-import { clamp } from '../../support/check';
 import {
   Dialog,
   endDrags,
@@ -16,6 +15,7 @@ import {
   Touchable,
   useBreakpoint,
   useDialogOpen,
+  useMaxFontScale,
   type ColorName,
 } from '../../ui';
 import { useAppNavigation } from '../navigation/routes';
@@ -34,8 +34,6 @@ const STATES: Record<State, { name: string; action: string; led: ColorName }> = 
   error: { name: 'Error', action: 'Reconnect', led: 'ledFault' },
 };
 
-/** What the bar's words need. They grow with the user's text size only as far as the width allows. */
-const WORDS_DP = 330;
 // Beside a robot's name, a narrower bar gives up the gear, and then the word Disconnect.
 const GEAR_AND_ROBOT_DP = 384;
 const WORD_AND_ROBOT_DP = 360;
@@ -52,7 +50,7 @@ export function ConnectionBar(): ReactElement {
   const dialogOpen = useDialogOpen();
   const hasRoom = useBreakpoint() !== 'phone';
   const { fontScale, width } = useWindowDimensions();
-  const words = { maxFontSizeMultiplier: clamp(width / WORDS_DP, { min: 1, max: 1.3 }) };
+  const words = { maxFontSizeMultiplier: useMaxFontScale() };
   const roomDp = width / Math.min(fontScale, words.maxFontSizeMultiplier);
   const isTight = roomDp < WORD_AND_ROBOT_DP;
   const needsRoom = !hasRoom && (state === 'permission' || (state === 'error' && isTight));

@@ -1,7 +1,15 @@
 import Octagon from 'lucide-react-native/icons/octagon';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { cancelTouches, Icon, InstantButton, Text, useHasKeys, useHotKey } from '../../ui';
+import {
+  cancelTouches,
+  Icon,
+  InstantButton,
+  Text,
+  useHasKeys,
+  useHotKey,
+  useMaxFontScale,
+} from '../../ui';
 import { useApi } from '../useApi';
 
 const STOP_KEY = 'F2';
@@ -23,7 +31,7 @@ export function StopButton(): ReactElement {
       style={styles.stop}
     >
       <Icon icon={Octagon} color="onStop" size={16} filled />
-      <Text variant="strong" color="onStop" maxFontSizeMultiplier={1.3}>
+      <Text variant="strong" color="onStop" maxFontSizeMultiplier={useMaxFontScale()}>
         Stop
       </Text>
       {showsKey && <Text variant="note" color="onStop" mono aria-hidden style={styles.key} />}

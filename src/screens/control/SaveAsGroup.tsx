@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { Button, Row, Text } from '../../ui';
+import { Button, Row, Text, useMaxFontScale } from '../../ui';
 import { useApi, useTopic, useUndoable } from '../useApi';
-import { MAX_FONT_SCALE } from './TimeSlider';
 
 const KEYS = { maxWidth: 280 };
 
@@ -17,7 +16,7 @@ export function SaveAsGroup(): ReactElement {
 
   return (
     <Row>
-      <Text variant="note" color="ink" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text variant="note" color="ink" maxFontSizeMultiplier={useMaxFontScale()}>
         Save as group
       </Text>
       <Row fill style={KEYS}>

@@ -14,6 +14,7 @@ import {
   useBrowserBack,
   useIsOnSide,
   useKeyboardOpen,
+  useMaxFontScale,
   type Glyph,
 } from '../../ui';
 import type { TabParams } from './routes';
@@ -43,6 +44,7 @@ export function TabBar({ state, navigation, isRail }: Props): ReactElement | nul
 type TabProps = Pick<Props, 'navigation' | 'isRail'> & { name: string; selected: boolean };
 
 const Tab = memo(function Tab({ name, selected, navigation, isRail }: TabProps) {
+  const maxScale = useMaxFontScale(290);
   const inBar = useIsOnSide() ? styles.lowTab : styles.barTab;
   const color = selected ? 'pad' : 'silkMuted';
   return (
@@ -53,7 +55,7 @@ const Tab = memo(function Tab({ name, selected, navigation, isRail }: TabProps) 
       style={[styles.tab, isRail ? styles.railTab : inBar, selected && styles.lit]}
     >
       <Icon icon={ICONS[name as keyof TabParams]} color={color} />
-      <Text variant="note" color={color} numberOfLines={1} maxFontSizeMultiplier={1.25}>
+      <Text variant="note" color={color} numberOfLines={1} maxFontSizeMultiplier={maxScale}>
         {name}
       </Text>
     </Touchable>

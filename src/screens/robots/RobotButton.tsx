@@ -1,7 +1,7 @@
 import Bot from 'lucide-react-native/icons/bot';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { Icon, Text, Touchable, useBreakpoint, useDialogOpen } from '../../ui';
+import { Icon, Text, Touchable, useBreakpoint, useDialogOpen, useMaxFontScale } from '../../ui';
 import { useOpenRobot, useShowRobots } from './useRobots';
 
 const ONE_LINE_LETTERS = 10;
@@ -23,7 +23,7 @@ export function RobotButton(): ReactElement {
       <Text
         color={isLong ? 'pad' : 'silk'}
         numberOfLines={isLong ? 2 : 1}
-        maxFontSizeMultiplier={1.1}
+        maxFontSizeMultiplier={useMaxFontScale()}
         style={styles.name}
       >
         {name}

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import type { Commands } from '../../client/types';
 import type { Result } from '../../support/result';
 import { Button, Column, Dialog, Divider, FieldError, Fold, Meter, Row, Text } from '../../ui';
 import { DraftNumber } from '../forms/DraftNumber';
@@ -14,6 +15,12 @@ const STEPS = [
 
 const describeFound = (ids: number[]): string =>
   ids.length > 0 ? `Found ${countOf(ids.length, 'servo')}: ${ids.join(', ')}` : 'Found no servo';
+
+let underWay: ReturnType<Commands['servos']['scan']> | null = null;
+
+/** A scan outlasts its dialog, which may be opened again meanwhile. */
+const joinScan = ({ scan }: Commands['servos']) =>
+  (underWay ??= scan().finally(() => (underWay = null)));
 
 /** Scans as it opens, and guides through Set ID. */
 export function ScanDialog({ onClose }: { onClose(): void }): ReactElement {
@@ -32,7 +39,7 @@ export function ScanDialog({ onClose }: { onClose(): void }): ReactElement {
     // Whatever was unplugged for this is no alarm.
     void servos.forgetLost();
   }
-  const scan = (): void => void run(servos.scan(), describeFound);
+  const scan = (): void => void run(joinScan(servos), describeFound);
 
   function setId(): void {
     const id = numberIn(typedId);

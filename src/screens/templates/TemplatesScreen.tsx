@@ -51,7 +51,9 @@ const Tile = memo(function Tile({
           <Linkage figure={figure} stance={standing} label={title} />
         </Backdrop>
         <Column gap="none" style={styles.words}>
-          <Text variant="strong">{title}</Text>
+          <Text variant="strong" maxFontSizeMultiplier={1.3}>
+            {title}
+          </Text>
           <Text variant="note">{joints.length} servos</Text>
         </Column>
       </Touchable>

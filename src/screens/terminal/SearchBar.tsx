@@ -91,7 +91,7 @@ function Matches(): ReactElement {
   );
 }
 
-const DIRECTIONS = { flexGrow: 0, maxWidth: '100%' } as const;
+const DIRECTIONS = { flexGrow: 1, flexBasis: 200, maxWidth: 320 };
 
 const styles = StyleSheet.create((theme) => ({
   bar: {
@@ -104,7 +104,7 @@ const styles = StyleSheet.create((theme) => ({
     borderBottomWidth: 1,
     borderColor: theme.colors.rule,
   },
-  query: { flexGrow: 1, flexShrink: 1, flexBasis: 232 },
+  query: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
 
   field: { flex: 1 },
 }));

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '../basics/Text';
+import { useMaxFontScale } from '../theme/useBreakpoint';
 import type { ChoiceOption } from './Choice';
 import { Touchable } from './Touchable';
 
@@ -24,6 +25,7 @@ interface SegmentsProps<Value> {
 /** A band across the screen that picks what is shown below it. */
 export function Segments<Value>(props: SegmentsProps<Value>): ReactElement {
   const { role, options, trailing, onChange } = props;
+  const maxScale = useMaxFontScale(300);
 
   function renderOption({ value, label }: ChoiceOption<Value>): ReactElement {
     const isLit = value === props.value;
@@ -38,7 +40,7 @@ export function Segments<Value>(props: SegmentsProps<Value>): ReactElement {
           variant="strong"
           color={isLit ? 'ink' : 'muted'}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={maxScale}
         >
           {label}
         </Text>

@@ -37,7 +37,14 @@ function Strip({ tone = 'info', message, action, onDismiss }: BannerProps): Reac
   const { icon, ink } = TONES[tone];
   const role = tone === 'danger' ? 'alert' : 'status';
   return (
-    <Row ref={useCover()} gap="none" role={role} aria-live="polite" style={styles.banner(tone)}>
+    <Row
+      ref={useCover()}
+      wrap
+      gap="none"
+      role={role}
+      aria-live="polite"
+      style={styles.banner(tone)}
+    >
       <Icon icon={icon} color={ink} />
       <Row fill wrap gap="none" style={styles.content}>
         <Text variant="note" color="ink" maxFontSizeMultiplier={1.5} style={styles.message}>
@@ -52,6 +59,7 @@ function Strip({ tone = 'info', message, action, onDismiss }: BannerProps): Reac
 
 const styles = StyleSheet.create((theme, { fontScale }) => ({
   banner: (tone: Tone) => ({
+    alignContent: 'center',
     minHeight: theme.target,
     paddingLeft: theme.space.lg,
     paddingRight: theme.space.xs,
@@ -59,7 +67,7 @@ const styles = StyleSheet.create((theme, { fontScale }) => ({
     borderColor: theme.colors.rule,
     backgroundColor: theme.colors[TONES[tone].wash],
   }),
-  content: { justifyContent: 'flex-end' },
+  content: { minWidth: 108, justifyContent: 'flex-end' },
   message: {
     flexGrow: 1,
     flexShrink: 1,

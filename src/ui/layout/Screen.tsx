@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '../basics/Text';
 import { IconButton } from '../controls/Button';
 import { NoticeArea } from '../overlays/NoticeArea';
+import { useMaxFontScale } from '../theme/useBreakpoint';
 import { useCover } from '../touch/doubleTaps';
 import { Dock, type DockProps } from './Dock';
 import { Scroller } from './Scroller';
@@ -36,6 +37,7 @@ export interface ScreenProps extends Pick<DockProps, 'drawing' | 'isSplit'> {
 export function Screen(props: ScreenProps): ReactElement {
   const { title, onBack, actions, header, footer, scroll = true, wide, children } = props;
   const { drawing, isSplit } = props;
+  const maxScale = useMaxFontScale();
   const width = !wide && styles.column;
   const content = scroll ? (
     <Scroller>
@@ -49,7 +51,14 @@ export function Screen(props: ScreenProps): ReactElement {
       <View style={onBack ? styles.titleBand : styles.unseen}>
         <Row gap="xs" style={[styles.titleBar, !isSplit && width]}>
           {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />}
-          <Text variant="title" role="heading" aria-level={1} numberOfLines={1} style={styles.fill}>
+          <Text
+            variant="title"
+            role="heading"
+            aria-level={1}
+            {...(!!actions && { maxFontSizeMultiplier: maxScale })}
+            numberOfLines={1}
+            style={styles.fill}
+          >
             {title}
           </Text>
           {onBack && actions}

@@ -25,6 +25,10 @@ export function useSideBySide(): boolean {
 /** A computer's window, where it is worth naming keys. */
 export const useHasKeys = (): boolean => useBreakpoint() === 'wide' && Platform.OS === 'web';
 
+/** For words that must share one line, and fill a window of `fitsDp`: they grow as far as there is room. */
+export const useMaxFontScale = (fitsDp = 330): number =>
+  Math.min(1.3, Math.max(1, useWindowDimensions().width / fitsDp));
+
 /** Text is so large for the width that words which sat side by side each need a line. */
 export function useIsCramped(): boolean {
   const { width, fontScale } = useWindowDimensions();

@@ -25,10 +25,18 @@ export function RecordingBar({ sequence, select }: EditorProps): ReactElement {
         <Tag label="Recording" color="danger" />
         <Text mono>{countOf(moveCount, 'move')}</Text>
       </Row>
-      <Text variant="note">Move the sliders or send over UDP. Time starts at the first move.</Text>
+      <Text variant="note" maxFontSizeMultiplier={1.3}>
+        Move the sliders or send over UDP. Time starts at the first move.
+      </Text>
       <Row wrap>
         <Button label="Discard" onPress={moveCount > 0 ? () => setAsking(true) : discard} />
-        <Button grow variant="primary" label="Finish recording" onPress={finish} />
+        <Button
+          grow
+          variant="primary"
+          label="Finish"
+          aria-label="Finish recording"
+          onPress={finish}
+        />
       </Row>
       <ConfirmDialog
         visible={asking}

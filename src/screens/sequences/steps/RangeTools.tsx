@@ -47,9 +47,8 @@ export function RangeTools({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  // As wide as four tools.
   range: {
-    flex: 4,
+    flex: 3,
     justifyContent: 'center',
     paddingLeft: theme.space.sm,
     borderRadius: theme.radius,

@@ -6,6 +6,7 @@ import { attempt, type Result } from '../../../support/result';
 import type { RecordingInfo } from '../../../ports/recordings';
 import {
   Banner,
+  Button,
   ConfirmDialog,
   Dialog,
   EmptyState,
@@ -29,6 +30,11 @@ export function RecordingsDialog({ onClose }: { onClose(): void }): ReactElement
   const progress = `Recording, ${formatSize(current?.sizeBytes ?? 0)}`;
   const share = (name: string): Promise<void> =>
     recorder.flush().then(() => files.shareRecording(name));
+
+  function record(): void {
+    void recorder.start();
+    onClose();
+  }
 
   const row = ({ name, sizeBytes }: RecordingInfo): ReactElement => (
     <ListRow
@@ -68,8 +74,10 @@ export function RecordingsDialog({ onClose }: { onClose(): void }): ReactElement
           <EmptyState
             icon={FolderOpen}
             title="No recordings"
-            message="Record, in Tools, writes all that the device sends to a file."
-          />
+            message="A recording keeps all that the device sends in a file."
+          >
+            <Button variant="primary" label="Record" onPress={record} />
+          </EmptyState>
         )}
       </Dialog>
       {doomed !== null && (

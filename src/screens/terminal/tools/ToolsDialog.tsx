@@ -44,7 +44,7 @@ export function ToolsDialog({ onClose }: { onClose(): void }): ReactElement {
   return (
     <Dialog flush title="Tools" onClose={onClose}>
       <Column padded>
-        <Row gap="md" wrap>
+        <Row gap="md" wrap align="flex-start">
           <Column fill style={HALF}>
             <Choice
               label="Show as"

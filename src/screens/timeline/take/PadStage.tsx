@@ -18,35 +18,36 @@ export function PadStage(props: DeskProps): ReactElement {
   const [{ width, height }, onLayout] = useSize();
   const isAcross = width >= 2 * BOARD_DP.width;
   const isTall = width >= BOARD_DP.width && height >= BOARD_DP.height + LEAST_ROBOT_DP;
-  const showsBoard = isAcross || isTall;
+
   const board = <Board {...props} />;
   if (useTemplate() === null) return <NoticeArea>{board}</NoticeArea>;
   return (
     <View onLayout={onLayout} style={styles.fill}>
       <NoticeArea mayFill>
-        <View style={[styles.fill, isAcross && styles.across]}>
+        <View style={[styles.fill, (isAcross || !isTall) && styles.across]}>
           <Backdrop>
             <RobotDrawing />
-            {!showsBoard && (
-              <>
-                <View style={styles.clock}>
-                  <Clock {...props} disabled />
-                </View>
-                <CountIn id={props.desk.id} />
-              </>
-            )}
           </Backdrop>
-          {showsBoard && <View style={isAcross ? styles.beside : styles.below}>{board}</View>}
+          {isAcross || isTall ? (
+            <View style={isAcross ? styles.beside : styles.below}>{board}</View>
+          ) : (
+            <>
+              <View style={styles.clock}>
+                <Clock {...props} disabled />
+              </View>
+              <CountIn id={props.desk.id} />
+            </>
+          )}
         </View>
       </NoticeArea>
     </View>
   );
 }
 
-const styles = StyleSheet.create(({ space }) => ({
+const styles = StyleSheet.create(({ colors, space }) => ({
   fill: { flex: 1 },
   across: { flexDirection: 'row-reverse' },
   beside: { flex: 2 },
   below: { height: BOARD_DP.height, flexShrink: 1 },
-  clock: { position: 'absolute', top: 0, left: space.sm, height: 32 },
+  clock: { paddingLeft: space.sm, backgroundColor: colors.mask },
 }));
