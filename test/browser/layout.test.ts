@@ -1,5 +1,16 @@
 import { waitFor } from '../support/browser/launchApp';
 import { launchRobot } from '../support/browser/launchRobot';
+import { step } from '../support/simulated/simulatedApp';
+
+const ON_SIDE = { width: 568, height: 320 };
+
+const shareInView = (control) =>
+  control.evaluate(
+    (element) =>
+      new Promise((resolve) =>
+        new IntersectionObserver(([seen]) => resolve(seen.intersectionRatio)).observe(element),
+      ),
+  );
 
 test('no notice shifts a control', async () => {
   const app = await launchRobot({ preferences: { remote: { enabled: true } } });
@@ -64,23 +75,13 @@ test('calibration fits a narrow phone, and one on its side', async () => {
   await app.openSetup(1);
   await app.press('Calibrate', 'Wake at 1500 µs');
   const names = ['Creep down 25 µs', 'Creep up 25 µs', 'Return to 1500 µs', 'Set minimum'];
-  const shareInView = (name: string) =>
-    app
-      .button(name)
-      .evaluate(
-        (button) =>
-          new Promise((resolve) =>
-            new IntersectionObserver(([seen]) => resolve(seen.intersectionRatio)).observe(button),
-          ),
-      );
 
-  for (const size of [
-    { width: 320, height: 568 },
-    { width: 780, height: 360 },
-  ]) {
+  for (const size of [{ width: 320, height: 568 }, { width: 780, height: 360 }, ON_SIDE]) {
     await app.page.setViewportSize(size);
     await waitFor(async () =>
-      expect(await Promise.all(names.map(shareInView))).toEqual([1, 1, 1, 1]),
+      expect(await Promise.all(names.map((name) => shareInView(app.button(name))))).toEqual([
+        1, 1, 1, 1,
+      ]),
     );
   }
 });
@@ -97,4 +98,24 @@ test("the virtual board's 32 labels can be read, and its panel outlasts Unplug",
   await app.waitForState('No device');
   await app.press('Virtual board controls', 'Plug in');
   await app.waitForState('Connected');
+});
+
+test('turning a small phone closes nothing, and leaves rows in view beside their tools', async () => {
+  const app = await launchRobot({
+    sequences: { Wave: [1000, 1400, 2000].map((pulseUs) => step({ 1: pulseUs }, 200)) },
+  });
+  const expectInView = (...controls) =>
+    waitFor(async () =>
+      expect(Math.min(...(await Promise.all(controls.map(shareInView))))).toBeCloseTo(1, 1),
+    );
+  await app.press('Time of each slider move');
+  await app.page.setViewportSize(ON_SIDE);
+  await app.press('Done');
+  await expectInView(app.slider('Channel 2 pulse'), app.button('Send all'));
+
+  await app.openSequence('Wave');
+  await app.press('More', /^Select steps/);
+  await app.field('To step').press('Enter');
+  await expectInView(app.step(3), app.button('Reverse'), app.button('Delete'), app.button('Play'));
+  expect(await app.page.evaluate('document.activeElement.ariaLabel')).toBe('More');
 });

@@ -62,7 +62,7 @@ function Playhead({
 }): ReactElement | null {
   const { atMs, isPlaying } = usePlayhead(desk);
   const view = useAtomValue(desk.view);
-  const last = useRef({ atMs, isPlaying: false });
+  const last = useRef<{ atMs: number; isPlaying?: boolean }>({ atMs });
   useEffect(() => {
     // Someone who has looked away from a running playhead is left to look.
     const shown = get(desk.view);
