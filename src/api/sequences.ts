@@ -33,6 +33,9 @@ import { command, Id, topic, topicFor } from './define';
 
 export type { Plot, StepRef };
 
+/** Steps that are shorter than this go by faster than anyone reads their numbers. */
+const PLAYBACK_EVERY_MS = 100;
+
 const Index = wholeNumber('step', { min: 0, max: MAX_STEPS });
 
 const Window = v.object({ id: Id, from: Index, count: wholeNumber('count', { min: 1, max: 100 }) });
@@ -122,6 +125,7 @@ export function sequencesApi(engine: Engine, caller: Caller) {
     })),
     /** Each by sequence id. */
     playback: topic({
+      everyMs: PLAYBACK_EVERY_MS,
       on: [player.statesAtom, player.faultsAtom, sequences.choicesAtom],
       read: () => ({
         runs: atoms.get(player.statesAtom),

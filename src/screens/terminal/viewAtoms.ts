@@ -13,8 +13,10 @@ export const aroundMatch = (match: number): Partial<LogRequest> => ({
   skip: null,
 });
 
-/** How many rows fill the view, with a few to scroll up to. */
-export const tailRowsAtom = atom(30);
+/** A few to scroll up to. */
+const SPARE_ROWS = 5;
+/** How many lines fill the view. */
+export const lineCountAtom = atom(25);
 
 const choicesAtom = atom<Omit<LogRequest, 'take'>>({
   ...FOLLOWING,
@@ -30,7 +32,10 @@ const choicesAtom = atom<Omit<LogRequest, 'take'>>({
 export const requestAtom = atom(
   (get): LogRequest => {
     const choices = get(choicesAtom);
-    return { ...choices, take: choices.isPaused ? 4 * MARGIN_ROWS : get(tailRowsAtom) };
+    return {
+      ...choices,
+      take: choices.isPaused ? 4 * MARGIN_ROWS : get(lineCountAtom) + SPARE_ROWS,
+    };
   },
   (get, set, change: Partial<LogRequest>) => set(choicesAtom, { ...get(choicesAtom), ...change }),
 );

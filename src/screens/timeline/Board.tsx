@@ -1,9 +1,10 @@
+import isEqual from 'fast-deep-equal';
 import { useAtomValue } from 'jotai';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { xOf } from '../../model/timeline/view';
-import { PlainView, Text } from '../../ui';
+import { NATIVE_DRIVER, PlainAnimated, Text } from '../../ui';
 import { SoundLane } from '../sound/SoundLane';
 import { get, type Desk, type DeskProps } from './desk';
 import { frameStyles } from './LaneFrame';
@@ -60,28 +61,41 @@ function Playhead({
   desk: Desk;
   isRecording: boolean;
 }): ReactElement | null {
-  const { atMs, isPlaying } = usePlayhead(desk);
+  const playhead = usePlayhead(desk);
   const view = useAtomValue(desk.view);
-  const last = useRef<{ atMs: number; isPlaying?: boolean }>({ atMs });
+  const [translateX] = useState(() => new PlainAnimated.Value(0, NATIVE_DRIVER));
+  useLayoutEffect(() => {
+    if (!view) return;
+    const move = (): void => translateX.setValue(xOf(view, playhead.read().atMs));
+    move();
+    return playhead.follow(move);
+  }, [playhead, translateX, view]);
+
   useEffect(() => {
-    // Someone who has looked away from a running playhead is left to look.
-    const shown = get(desk.view);
-    if (!last.current.isPlaying || (shown && isInView(shown, last.current.atMs))) desk.reveal(atMs);
-    last.current = { atMs, isPlaying };
-  }, [desk, isPlaying, atMs]);
+    let last: ReturnType<typeof playhead.read> = { atMs: playhead.read().atMs };
+    desk.reveal(last.atMs);
+    return playhead.follow(() => {
+      const [now, shown] = [playhead.read(), get(desk.view)];
+      // Someone who has looked away from a running playhead is left to look.
+      const isWatched = !last.isPlaying || (shown && isInView(shown, last.atMs));
+      if (isWatched && !isEqual(now, last)) desk.reveal(now.atMs);
+      last = now;
+    });
+  }, [desk, playhead]);
+
   return (
     view && (
-      <PlainView
+      <PlainAnimated.View
         style={{
           height: '100%',
           width: 0,
           alignItems: 'center',
-          transform: [{ translateX: xOf(view, atMs) }],
+          transform: [{ translateX }],
         }}
       >
         <View style={styles.head(isRecording)} />
         <View style={styles.line(isRecording)} />
-      </PlainView>
+      </PlainAnimated.View>
     )
   );
 }

@@ -7,13 +7,15 @@ import type { Span } from '../../model/timeline/keyList';
 import { LANE_DP, xOf } from '../../model/timeline/view';
 import { clamp } from '../../support/check';
 import { tenthsText } from '../../support/tenths';
-import { FingerArea, PlainView, Text, useTheme, type Point } from '../../ui';
+import { FingerArea, PlainView, Text, useChanging, useTheme, type Point } from '../../ui';
 import { get, isRange, set, type Desk, type DeskProps } from './desk';
 import { LaneFrame } from './LaneFrame';
 import { usePlayhead } from './usePlayhead';
 import { formatClock, snapped, snappedAt, ticksOf } from './views';
 
 const HANDLE_REACH_DP = 24;
+/** Nobody can read hundredths as they run. */
+const RUNNING_STEP_MS = 100;
 const MINOR_TICKS = [1, 2, 3, 4];
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -96,7 +98,9 @@ function Marks({ desk, range }: { desk: Desk; range: Span | null }): ReactElemen
 
 /** The playhead's time, and its handle for a keyboard or a screen reader. */
 export const Clock = memo(function Clock({ desk, opened, disabled }: RulerProps) {
-  const { atMs } = usePlayhead(desk);
+  const atMs = useChanging(usePlayhead(desk), (now) =>
+    now.isPlaying ? RUNNING_STEP_MS * Math.floor(now.atMs / RUNNING_STEP_MS) : now.atMs,
+  );
 
   function goBy(ticks: number): void {
     const view = get(desk.view);

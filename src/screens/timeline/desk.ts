@@ -26,6 +26,7 @@ export interface Desk {
   sheet: PrimitiveAtom<Sheet | null>;
   /** What the sheet says of the selection, which most new sheets leave as it was. */
   selected: Atom<Sheet['selected']>;
+  tooFastCount: Atom<number>;
   /** Where a finger has the playhead, which the engine says a frame later. */
   heldMs: Settable<number | null>;
   /** The lane being worked on. With none, a range takes in all. */
@@ -75,6 +76,7 @@ export function createDesk(id: string, { timeline, sequences }: Commands): Desk 
     view: atom<View | null>(null),
     sheet,
     selected: selectAtom(sheet, (drawn) => drawn?.selected ?? null, isEqual),
+    tooFastCount: selectAtom(sheet, (drawn) => drawn?.tooFastCount ?? 0),
     heldMs: createChanging<number | null>(null),
     lane: atom<LaneId | null>(null),
     span: atom<Span | null>(null),

@@ -23,9 +23,9 @@ import {
   aroundMatch,
   FOLLOWING,
   isFiltered,
+  lineCountAtom,
   MARGIN_ROWS,
   requestAtom,
-  tailRowsAtom,
 } from '../viewAtoms';
 import { Cell } from './Cell';
 import { LogRow, ROW_HEIGHT_DP } from './LogRow';
@@ -52,7 +52,7 @@ export const LogList = memo(function LogList({ shown }: { shown: ShownLog }) {
   const { isPaused } = request;
   const list = useRef<FlashListRef<ShownRow | undefined>>(null);
   const before = useRef({ offsetDp: 0, endDp: 0 });
-  const lineCount = useAtomValue(tailRowsAtom);
+  const lineCount = useAtomValue(lineCountAtom);
   const { width, fontScale } = useWindowDimensions();
   const tailStart = matchPlace === null ? tailStartOf(shown, lineCount, width / fontScale) : count;
   const items = useMemo(() => rowsBefore(shown, tailStart), [shown, tailStart]);

@@ -7,15 +7,13 @@ import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button, EmptyState } from '../../../ui';
 import { useTopic } from '../../useApi';
-import { FOLLOWING, isFiltered, requestAtom, tailRowsAtom, useShownLog } from '../viewAtoms';
+import { FOLLOWING, isFiltered, lineCountAtom, requestAtom, useShownLog } from '../viewAtoms';
 import { LogList } from './LogList';
 import { ROW_HEIGHT_DP } from './LogRow';
 
-const SPARE_ROWS = 5;
-
 export function LogView(): ReactElement {
   const [{ isPaused, match }, change] = useAtom(requestAtom);
-  const setTailRows = useSetAtom(tailRowsAtom);
+  const setLineCount = useSetAtom(lineCountAtom);
   // Drawn a little at a time, since on a phone the servos share the thread.
   const shown = useDeferredValue(useShownLog());
   const missed = useTopic('log.totals', ({ addedCount }) =>
@@ -24,7 +22,7 @@ export function LogView(): ReactElement {
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A hidden tab measures nothing.
-    if (layout.height > 0) setTailRows(Math.ceil(layout.height / ROW_HEIGHT_DP) + SPARE_ROWS);
+    if (layout.height > 0) setLineCount(Math.ceil(layout.height / ROW_HEIGHT_DP));
   }
 
   const wayBack = match === null ? 'Jump to end' : 'All matches';

@@ -29,7 +29,7 @@ function describe(lane: Lane | undefined, selected: Sheet['selected'], wiring: W
 /** Says what is selected, and leads to the next key or the next place that is too fast. */
 export function Caption({ desk, opened }: DeskProps): ReactElement {
   const { findKey, findTooFast, cue } = useApi().timeline;
-  const { selected = null, tooFastCount = 0 } = useAtomValue(desk.sheet) ?? {};
+  const [selected, tooFastCount] = [useAtomValue(desk.selected), useAtomValue(desk.tooFastCount)];
   const current = useAtomValue(desk.lane);
   const lane = opened.lanes.find((one) => one.lane === current);
   const words = describe(lane, selected, useWiring());
