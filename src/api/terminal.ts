@@ -13,14 +13,26 @@ import { wholeNumber } from '../support/check';
 import { attempt } from '../support/result';
 import { command, topic, topicFor } from './define';
 
+/** While each change brings a whole new screenful, which nobody can read. */
+const FLOOD_EVERY_MS = 250;
+
 export function logApi({ log, clock }: Engine) {
   const view = createLogView(log, clock);
   return {
     totals: topic({ read: log.totals, on: [log.onChange] }),
-    shown: topicFor(LogRequestSchema, (request) => ({
-      read: view.shown,
-      on: [(onChange) => view.watch(request, onChange)],
-    })),
+    shown: topicFor(LogRequestSchema, (request) => {
+      let [lastCount, newCount] = [log.addedCount(), 0];
+      return {
+        read() {
+          [lastCount, newCount] = [log.addedCount(), log.addedCount() - lastCount];
+          return view.shown();
+        },
+        on: [(onChange) => view.watch(request, onChange)],
+        get everyMs() {
+          return newCount > request.take && !request.hasPlot ? FLOOD_EVERY_MS : 0;
+        },
+      };
+    }),
     copy: command([v.nullable(v.object({ min: PlaceSchema, max: PlaceSchema }))], view.copy),
     clear: command([], log.clear),
   };
