@@ -49,6 +49,10 @@ export function createPositions(
     isKnown: (channel: number): boolean => isExact(travels.get(channel)?.to),
     isMoving: (channel: number, atMs: number): boolean =>
       atMs < (travels.get(channel)?.endMs ?? -Infinity),
+    restingUs(channel: number): number | null {
+      const to = travels.get(channel)?.to;
+      return to && isExact(to) ? to.pulseUs : null;
+    },
     /** Where each known channel will come to rest. */
     restingPose: (): Pulses =>
       Object.fromEntries(

@@ -4,6 +4,7 @@ import { tenthsText } from '../../support/tenths';
 export function createPen(yOf: (pulseUs: number) => number) {
   const points: string[] = [];
   let lastPoint = '';
+  let nextColumnX = -Infinity;
   let column: Record<'x' | 'firstUs' | 'leastUs' | 'greatestUs' | 'lastX' | 'lastUs', number>;
 
   function keep(x: number, pulseUs: number): void {
@@ -23,8 +24,9 @@ export function createPen(yOf: (pulseUs: number) => number) {
   return {
     atUs: (): number | undefined => column?.lastUs,
     add(x: number, us: number): void {
-      if (!column || Math.floor(x) > column.x) {
+      if (x >= nextColumnX) {
         closeColumn();
+        nextColumnX = Math.floor(x) + 1;
         column = { x, firstUs: us, leastUs: us, greatestUs: us, lastX: x, lastUs: us };
       } else if (us < column.leastUs) column.leastUs = us;
       else if (us > column.greatestUs) column.greatestUs = us;

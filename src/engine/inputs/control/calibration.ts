@@ -22,8 +22,7 @@ export function createCalibration({ clock, joints, motion }: Context) {
 
   const isSettled = (channel: number): boolean =>
     motion.wireStatus().lagMs === 0 && !motion.board.positions.isMoving(channel, clock.nowMs());
-  const positionUs = (channel: number): number | null =>
-    motion.board.positions.restingPose()[channel] ?? null;
+  const positionUs = motion.board.positions.restingUs;
 
   /** Quick steps add up. During a longer move, a step starts from where the servo has got to. */
   function creepStartUs(channel: number): number | null {
