@@ -150,6 +150,10 @@ const READERS: Record<string, Reader> = {
   },
 };
 
+const BY_LOWER_CASE = new Map(
+  Object.entries(READERS).map(([word, read]) => [word.toLowerCase(), read]),
+);
+
 /** As written in the manual, and whatever follows. */
 export const startsWithRequestWord = (line: string): boolean =>
   Object.keys(READERS).includes(FIRST_WORD.exec(line)?.[1] ?? '');
@@ -157,6 +161,6 @@ export const startsWithRequestWord = (line: string): boolean =>
 /** Reads a trimmed line in the robot's own words. Null if it does not start like one. */
 export function readWords(line: string, names: Names, wiring: Wiring): Result<Request> | null {
   const first = line[0] !== '#' && FIRST_WORD.exec(line);
-  const read = first && READERS[first[1]!.toUpperCase()];
+  const read = first && BY_LOWER_CASE.get(first[1]!.toLowerCase());
   return read ? read(line.slice(first[0].length), names, wiring) : null;
 }
