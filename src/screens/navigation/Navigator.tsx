@@ -19,6 +19,7 @@ import { GaitsScreen } from '../templates/GaitsScreen';
 import { TemplatesScreen } from '../templates/TemplatesScreen';
 import { WiringScreen } from '../templates/WiringScreen';
 import { TimelineScreen } from '../timeline/TimelineScreen';
+import { InSlices } from './InSlices';
 import type { StackParams } from './routes';
 import { Tabs } from './Tabs';
 
@@ -27,7 +28,12 @@ const Stack = createNativeStackNavigator<StackParams>();
 export function Navigator(): ReactElement {
   const robotId = useOpenRobot('id');
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation: 'none' }}
+      screenLayout={({ route, children }) =>
+        route.name === 'Tabs' ? children : <InSlices>{children}</InSlices>
+      }
+    >
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
