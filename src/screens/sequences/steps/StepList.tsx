@@ -1,12 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
+  memo,
   useCallback,
   useDeferredValue,
   useEffect,
   useEffectEvent,
-  useMemo,
   useRef,
-  useState,
   type ReactElement,
 } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -17,9 +16,8 @@ import { useRun } from '../playback/useTransport';
 import { describeChange, describeTiming } from '../sequenceWords';
 import { StepRow } from './StepRow';
 import { useSelectIndexes } from './useSelectIndexes';
+import { useWindows, WINDOW_STEPS } from './useWindows';
 
-/** Each item of the list is a window of this many steps, which it asks the engine for. */
-const WINDOW_STEPS = 10;
 const ROW_DP = 52;
 /** Shorter steps would scroll by faster than anyone reads. */
 const FOLLOWED_FROM_MS = 200;
@@ -29,14 +27,8 @@ export function StepList(props: EditorProps & { offersRange: boolean }): ReactEl
   const { sequence, selection, select, offersRange } = props;
   const { id, stepCount, durationMs, selected } = sequence;
   const list = useRef<FlashListRef<number>>(null);
-  const [loaded, setLoaded] = useState(false);
   const rowDp = Math.ceil(ROW_DP * Math.max(1, useWindowDimensions().fontScale));
-  // FlashList places the rest by the height of those that it has measured, so it gets one first.
-  const windowCount = loaded ? Math.ceil(stepCount / WINDOW_STEPS) : 1;
-  const windows = useMemo(
-    () => Array.from({ length: windowCount }, (_, index) => index * WINDOW_STEPS),
-    [windowCount],
-  );
+  const { windows, loaded, onLoad } = useWindows(stepCount);
 
   function isInView(index: number): boolean {
     const window = list.current?.getLayout(Math.floor(index / WINDOW_STEPS));
@@ -92,7 +84,7 @@ export function StepList(props: EditorProps & { offersRange: boolean }): ReactEl
       data={windows}
       drawDistance={2 * rowDp}
       maintainVisibleContentPosition={NO_ANCHOR}
-      onLoad={() => setLoaded(true)}
+      onLoad={onLoad}
       renderItem={({ item: from }) => (
         <View style={{ height: Math.min(WINDOW_STEPS, stepCount - from) * rowDp }}>
           <Rows {...{ from, rowDp, selection, select, range, onTick }} />
@@ -110,7 +102,7 @@ interface RowsProps extends Omit<EditorProps, 'sequence'> {
   onTick(index: number): void;
 }
 
-function Rows({ from, rowDp, selection, select, range, onTick }: RowsProps) {
+const Rows = memo(function Rows({ from, rowDp, selection, select, range, onTick }: RowsProps) {
   const { id } = selection;
   const wiring = useWiring();
   const window = useDeferredValue(
@@ -135,4 +127,4 @@ function Rows({ from, rowDp, selection, select, range, onTick }: RowsProps) {
       onSelect={select}
     />
   ));
-}
+});
