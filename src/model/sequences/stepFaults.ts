@@ -1,22 +1,31 @@
 import { toWireUs } from '../joints/joint';
 import type { Step } from './sequence';
 import type { StepList } from './stepList';
-import { STAYS, type Lane, type StepPage } from './stepPage';
+import { STAYS, type Extent, type Lane, type StepPage } from './stepPage';
 import { reflect, resolvePose, type Wiring } from '../joints/wiring';
 import { isWithin } from '../../support/check';
 
 /** Finding them all in a long sequence would hold up whatever is playing. */
 export const MOST_FAULTS_FOUND = 100;
 
-const playablePages = new WeakMap<StepPage, Wiring>();
+/** By a page's lanes, which it keeps when only its times change. */
+const playableLanes = new WeakMap<StepPage['lanes'], Wiring>();
 
 export function findStepFault({ pose }: Step, wiring: Wiring): string | null {
   const resolved = resolvePose(wiring, pose);
   return resolved.ok ? null : resolved.reason;
 }
 
+/** The joint may go anywhere in that extent, whatever the others do. */
+function isPlainlyFine(jointId: number, { minUs, maxUs }: Extent, wiring: Wiring): boolean {
+  const wired = wiring.joints.get(jointId);
+  if (!wired || wired.leader || wiring.locked.includes(wired.joint.channel)) return false;
+  return isWithin(minUs, wired.own.rangeUs) && isWithin(maxUs, wired.own.rangeUs);
+}
+
 /** The offsets of the steps that are worth a closer look for this joint's sake. */
 function suspectsIn(page: StepPage, lane: Lane, wiring: Wiring): number[] {
+  if (isPlainlyFine(lane.jointId, lane, wiring)) return [];
   const found = wiring.joints.get(lane.jointId);
   const wired = found && !wiring.locked.includes(found.joint.channel) ? found : null;
   let fits = (pulseUs: number, _offset = 0): boolean =>
@@ -27,7 +36,7 @@ function suspectsIn(page: StepPage, lane: Lane, wiring: Wiring): number[] {
     const sumUs = reflect(0, leader, joint);
     fits = (pulseUs, offset = 0) =>
       toWireUs(joint, pulseUs) + toWireUs(leader, ledUs[offset] || NaN) === sumUs;
-  } else if (fits(lane.minUs) && fits(lane.maxUs)) return [];
+  }
 
   const offsets: number[] = [];
   lane.pulsesUs.forEach((pulseUs, offset) => {
@@ -39,10 +48,12 @@ function suspectsIn(page: StepPage, lane: Lane, wiring: Wiring): number[] {
 /** Why the set-up excludes a step, for the first such steps, by index. Empty when it can play. */
 export function findStepFaults(steps: StepList, wiring: Wiring): ReadonlyMap<number, string> {
   const found = new Map<number, string>();
+  if ([...steps.extents].every(([jointId, extent]) => isPlainlyFine(jointId, extent, wiring)))
+    return found;
   for (const [pageIndex, page] of steps.pages.entries()) {
-    if (playablePages.get(page) === wiring) continue;
+    if (playableLanes.get(page.lanes) === wiring) continue;
     const suspects = new Set(page.lanes.flatMap((lane) => suspectsIn(page, lane, wiring)));
-    if (suspects.size === 0) playablePages.set(page, wiring);
+    if (suspects.size === 0) playableLanes.set(page.lanes, wiring);
     for (const offset of [...suspects].sort((a, b) => a - b)) {
       const index = (steps.pageStarts[pageIndex] as number) + offset;
       const fault = findStepFault(steps.at(index) as Step, wiring);
