@@ -33,6 +33,7 @@ export { EmptyState } from './layout/EmptyState';
 export { Fold } from './layout/Fold';
 export { Frame } from './layout/Frame';
 export { Gradually } from './layout/Gradually';
+export { InSlices } from './layout/InSlices';
 export { ListRow } from './layout/ListRow';
 export { Screen, type ScreenProps } from './layout/Screen';
 export { Scroller, useReveal } from './layout/Scroller';

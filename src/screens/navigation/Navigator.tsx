@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { InSlices } from '../../ui';
 import { ChannelSetupScreen } from '../channels/ChannelSetupScreen';
 import { JointsScreen } from '../channels/JointsScreen';
 import { TrimScreen } from '../channels/TrimScreen';
@@ -19,7 +20,6 @@ import { GaitsScreen } from '../templates/GaitsScreen';
 import { TemplatesScreen } from '../templates/TemplatesScreen';
 import { WiringScreen } from '../templates/WiringScreen';
 import { TimelineScreen } from '../timeline/TimelineScreen';
-import { InSlices } from './InSlices';
 import type { StackParams } from './routes';
 import { Tabs } from './Tabs';
 

@@ -2,6 +2,7 @@ import { atom, useAtomValue } from 'jotai';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { InSlices } from '../layout/InSlices';
 
 /** Open dialogs by id, the topmost last. */
 export const dialogsAtom = atom<ReadonlyMap<string, ReactNode>>(new Map());
@@ -21,7 +22,7 @@ export function DialogHost({ children }: { children: ReactNode }): ReactElement 
       </View>
       {dialogs.map(([id, dialog], index) => (
         <View key={id} {...outOfReach(index < dialogs.length - 1)} style={styles.layer}>
-          {dialog}
+          <InSlices>{dialog}</InSlices>
         </View>
       ))}
     </>

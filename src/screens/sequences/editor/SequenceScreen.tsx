@@ -4,7 +4,7 @@ import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactEleme
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { StepRef } from '../../../api/sequences';
-import { IconButton, Row, Segments, useIsOnSide, useSideBySide } from '../../../ui';
+import { IconButton, Row, Segments, useIsOnSide, useLatest, useSideBySide } from '../../../ui';
 import { useDrawing, DrawingToggle } from '../../drawing/useDrawing';
 import type { RouteProps } from '../../navigation/routes';
 import { Gone, StackScreen } from '../../navigation/StackScreen';
@@ -12,17 +12,18 @@ import { useApi, useTopic, useTopicFor } from '../../useApi';
 import { PosePane } from '../pose/PosePane';
 import { SelectionForm, type FormName } from '../steps/SelectionForm';
 import { StepsPane } from '../steps/StepsPane';
-import type { EditorProps } from './editorProps';
+import { TappedStep, type EditorProps } from './editorProps';
 import { TitleActions } from './TitleActions';
 
 type PaneName = 'steps' | 'pose';
 
 export function SequenceScreen({ route }: RouteProps<'Sequence'>): ReactElement {
-  const { stepId = null, addsPoses = false } = route.params;
-  const id = useDeferredValue(route.params.id);
+  const { id, stepId = null, addsPoses = false } = route.params;
   const [ends, setEnds] = useState<Omit<StepRef, 'id'>>({ stepId, throughId: null });
   const [form, setForm] = useState<FormName | null>(null);
   const selection = useMemo(() => ({ id, ...ends }), [id, ends]);
+  const latest = useLatest(selection);
+  const readSelection = useCallback(() => latest.current, [latest]);
   const select = useCallback<EditorProps['select']>(
     (stepId, throughId = null) => setEnds({ stepId, throughId }),
     [],
@@ -30,16 +31,20 @@ export function SequenceScreen({ route }: RouteProps<'Sequence'>): ReactElement 
   // A deferred render gives way to moves, which share its thread on a phone.
   const sequence = useDeferredValue(useTopicFor('sequences.opened', selection));
   return (
-    <>
+    <TappedStep value={ends.throughId ? null : ends.stepId}>
       {sequence ? (
-        <Editor {...{ sequence, selection, select, addsPoses }} onOpenForm={setForm} />
+        <Editor
+          {...{ sequence, select, addsPoses }}
+          selection={readSelection}
+          onOpenForm={setForm}
+        />
       ) : (
         <Unopened isGone={sequence === null} />
       )}
       {form && (
         <SelectionForm name={form} {...{ sequence, selection }} onClose={() => setForm(null)} />
       )}
-    </>
+    </TappedStep>
   );
 }
 

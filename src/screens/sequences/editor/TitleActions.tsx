@@ -40,7 +40,7 @@ export function TitleActions({
 
   async function playFrom(): Promise<void> {
     close();
-    report(await sequences.playFrom(selection));
+    report(await sequences.playFrom(selection()));
   }
 
   async function duplicate(): Promise<void> {

@@ -19,7 +19,7 @@ export function CaptureBar({ sequence, selection, select }: EditorProps): ReactE
   const record = () => sequences.record(id).then(report);
 
   async function capture(): Promise<void> {
-    const added = await sequences.capture(selection);
+    const added = await sequences.capture(selection());
     if (added.ok) select(added.value.stepId);
     else showError(added.reason);
   }
@@ -28,7 +28,7 @@ export function CaptureBar({ sequence, selection, select }: EditorProps): ReactE
     if (poseName) {
       const message = `Updated "${poseName}", and every step that uses it`;
       showUndoable(await poses.update(selected.step.poseId!), message);
-    } else if (report(await sequences.teach(selection))) {
+    } else if (report(await sequences.teach(selection()))) {
       showToast(`Step ${number} now has this pose`);
     }
   }

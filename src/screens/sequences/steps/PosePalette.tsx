@@ -25,7 +25,7 @@ export function PosePalette(props: EditorProps & { onDone(): void }): ReactEleme
   }
 
   async function add(poseId: string): Promise<void> {
-    const mine = (adding.current = addAfter(adding.current ?? selection, poseId));
+    const mine = (adding.current = addAfter(adding.current ?? selection(), poseId));
     select((await mine).stepId);
     if (adding.current === mine) adding.current = null;
   }

@@ -25,8 +25,8 @@ export function RangeTools({
     if (report(await work)) showToast(`${describeRange(selected)} ${done}`);
     setBusy(false);
   }
-  const mirroring = useMirroring(() => follow(mirrorSteps(editor.selection), 'mirrored'));
-  const reverse = () => follow(reverseSteps(editor.selection), 'reversed');
+  const mirroring = useMirroring(() => follow(mirrorSteps(editor.selection()), 'mirrored'));
+  const reverse = () => follow(reverseSteps(editor.selection()), 'reversed');
 
   return (
     <Row ref={useCover()} gap="none">

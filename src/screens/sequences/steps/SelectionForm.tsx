@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import type { StepRef } from '../../../api/sequences';
 import type { EditorProps, Selected } from '../editor/editorProps';
 import { PlaceDialog, RetimeDialog } from './rangeDialogs';
 import { StepDialog } from './StepDialog';
@@ -6,7 +7,8 @@ import { StepDialog } from './StepDialog';
 const FORMS = { step: StepDialog, retime: RetimeDialog, place: PlaceDialog };
 export type FormName = keyof typeof FORMS;
 
-interface SelectionFormProps extends Pick<EditorProps, 'selection'> {
+interface SelectionFormProps {
+  selection: StepRef;
   name: FormName;
   sequence: EditorProps['sequence'] | null | undefined;
   onClose(): void;

@@ -1,17 +1,19 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   memo,
+  use,
   useCallback,
   useDeferredValue,
   useEffect,
   useEffectEvent,
+  useMemo,
   useRef,
   type ReactElement,
 } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { isWithin, type Range } from '../../../support/check';
 import { useTopicFor, useWiring } from '../../useApi';
-import type { EditorProps } from '../editor/editorProps';
+import { TappedStep, type EditorProps } from '../editor/editorProps';
 import { useRun } from '../playback/useTransport';
 import { describeChange, describeTiming } from '../sequenceWords';
 import { StepRow } from './StepRow';
@@ -24,7 +26,7 @@ const FOLLOWED_FROM_MS = 200;
 const NO_ANCHOR = { disabled: true };
 
 export function StepList(props: EditorProps & { offersRange: boolean }): ReactElement {
-  const { sequence, selection, select, offersRange } = props;
+  const { sequence, select, offersRange } = props;
   const { id, stepCount, durationMs, selected } = sequence;
   const list = useRef<FlashListRef<number>>(null);
   const rowDp = Math.ceil(ROW_DP * Math.max(1, useWindowDimensions().fontScale));
@@ -87,14 +89,15 @@ export function StepList(props: EditorProps & { offersRange: boolean }): ReactEl
       onLoad={onLoad}
       renderItem={({ item: from }) => (
         <View style={{ height: Math.min(WINDOW_STEPS, stepCount - from) * rowDp }}>
-          <Rows {...{ from, rowDp, selection, select, range, onTick }} />
+          <Rows {...{ id, from, rowDp, select, range, onTick }} />
         </View>
       )}
     />
   );
 }
 
-interface RowsProps extends Omit<EditorProps, 'sequence'> {
+interface RowsProps extends Pick<EditorProps, 'select'> {
+  id: string;
   from: number;
   rowDp: number;
   /** The indexes that are ticked. With null there are no boxes. */
@@ -102,14 +105,21 @@ interface RowsProps extends Omit<EditorProps, 'sequence'> {
   onTick(index: number): void;
 }
 
-const Rows = memo(function Rows({ from, rowDp, selection, select, range, onTick }: RowsProps) {
-  const { id } = selection;
+const Rows = memo(function Rows({ id, from, rowDp, select, range, onTick }: RowsProps) {
+  const tappedId = use(TappedStep);
   const wiring = useWiring();
   const window = useDeferredValue(
     useTopicFor('sequences.steps', { id, from, count: WINDOW_STEPS }),
   );
   const playing = useRun(id, ({ stepIndex }) =>
     stepIndex - (stepIndex % WINDOW_STEPS) === from ? stepIndex : null,
+  );
+  const changes = useMemo(
+    () =>
+      window?.rows.map(({ step }, offset) =>
+        describeChange(wiring, step, window.rows[offset - 1]?.step ?? window.before),
+      ) ?? [],
+    [window, wiring],
   );
   // A recycled item still holds the steps of its last place.
   if (window?.from !== from) return null;
@@ -119,11 +129,11 @@ const Rows = memo(function Rows({ from, rowDp, selection, select, range, onTick 
       {...{ stepId, poseName, fault, rowDp, onTick }}
       number={from + offset + 1}
       name={step.name}
-      change={describeChange(wiring, step, window.rows[offset - 1]?.step ?? window.before)}
+      change={changes[offset]!}
       timing={describeTiming(step)}
       playing={playing === from + offset}
       ticked={range && isWithin(from + offset, range)}
-      selected={stepId === selection.stepId && !selection.throughId}
+      selected={stepId === tappedId}
       onSelect={select}
     />
   ));

@@ -24,11 +24,11 @@ export function StepTools({ selected, onOpenForm, ...editor }: StepToolsProps): 
   const { sequence, selection, select } = editor;
   const { index, count, throughId } = selected;
   const { goTo, copySteps, moveSteps, removeSteps } = useApi().sequences;
-  const move = (by: -1 | 1) => moveSteps(selection, by).then(report);
+  const move = (by: -1 | 1) => moveSteps(selection(), by).then(report);
   const isLast = index + count === sequence.stepCount;
 
   async function copy(): Promise<void> {
-    const copied = await copySteps(selection);
+    const copied = await copySteps(selection());
     if (copied.ok) select(copied.value.stepId, copied.value.throughId);
     else showError(copied.reason);
   }
@@ -44,14 +44,14 @@ export function StepTools({ selected, onOpenForm, ...editor }: StepToolsProps): 
           </>
         ) : (
           <>
-            <Tool icon={LocateFixed} label="Go to" onPress={() => goTo(selection).then(report)} />
+            <Tool icon={LocateFixed} label="Go to" onPress={() => goTo(selection()).then(report)} />
             <Tool icon={Pencil} label="Edit" onPress={() => onOpenForm('step')} />
           </>
         )}
         <Tool icon={Copy} label="Copy" onPress={copy} />
         <Tool icon={ArrowUp} label="Up" disabled={index === 0} onPress={() => move(-1)} />
         <Tool icon={ArrowDown} label="Down" disabled={isLast} onPress={() => move(1)} />
-        <Tool icon={Trash} label="Delete" onPress={() => removeSteps(selection).then(report)} />
+        <Tool icon={Trash} label="Delete" onPress={() => removeSteps(selection()).then(report)} />
       </Row>
     </Column>
   );
