@@ -1,3 +1,4 @@
+import { fromByteArray, toByteArray } from 'base64-js';
 import { uncounted } from './thread';
 
 function at(index: number) {
@@ -22,15 +23,16 @@ const allSettled = (promises) =>
   );
 
 /** On Hermes, Buffer would take minutes over the text of a long file. */
-function utf8Of(text: string) {
-  if (/[\x80-\uffff]/.test(text)) return new Uint8Array(Buffer.from(text));
-  const bytes = new Uint8Array(text.length);
-  for (let at = 0; at < text.length; at++) bytes[at] = text.charCodeAt(at);
-  return bytes;
+function codesOf(text: string) {
+  const codes = new Uint8Array(text.length);
+  for (let at = 0; at < text.length; at++) codes[at] = text.charCodeAt(at);
+  return codes;
 }
 
 class TextEncoder {
-  encode = uncounted(utf8Of);
+  encode = uncounted((text) =>
+    /[\x80-\uffff]/.test(text) ? new Uint8Array(Buffer.from(text)) : codesOf(text),
+  );
 }
 
 /** What the phone's Hermes has, and this older one lacks. */
@@ -39,8 +41,8 @@ const NEWER = new Map<object, object>([
     globalThis,
     {
       TextEncoder,
-      atob: uncounted((base64) => String.fromCharCode.apply(null, Buffer.from(base64, 'base64'))),
-      btoa: uncounted((text) => Buffer.from(text, 'latin1').toString('base64')),
+      atob: uncounted((base64) => String.fromCharCode.apply(null, toByteArray(base64))),
+      btoa: uncounted((text) => fromByteArray(codesOf(text))),
       WeakRef: function (target) {
         this.deref = () => target;
       },
