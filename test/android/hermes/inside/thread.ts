@@ -2,6 +2,8 @@
 const { setImmediate: nextTurn } = globalThis;
 
 const START_WALL_MS = Date.UTC(2027, 0, 1);
+/** Another thread's answer takes a moment, so work that is done in slices lets renders start. */
+const HANDOVER_MS = 0.1;
 const realNowMs = Date.now;
 
 /** Soonest first. */
@@ -37,8 +39,10 @@ export const thread = {
   realNowMs,
   nowMs: () => clockMs + (thread.isTimed && busySinceMs !== null ? realNowMs() - busySinceMs : 0),
   wallMs: () => START_WALL_MS + Math.floor(thread.nowMs()),
-  at: (dueMs: number, run: () => void) =>
-    insert(tasks, { dueMs, run }, (other) => other.dueMs > dueMs),
+  at(wantedMs: number, run: () => void) {
+    const dueMs = thread.isTimed ? Math.max(wantedMs, thread.nowMs() + HANDOVER_MS) : wantedMs;
+    return insert(tasks, { dueMs, run }, (other) => other.dueMs > dueMs);
+  },
   render: (priority: number, run: () => void) =>
     insert(renders, { priority, run }, (other) => other.priority > priority),
   hasDueTask: () => tasks[0]?.dueMs <= thread.nowMs(),
