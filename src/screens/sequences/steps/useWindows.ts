@@ -6,8 +6,15 @@ export const WINDOW_STEPS = 10;
 /** FlashList places all new items at once. More than this would make a phone's moves late. */
 const ADDED_A_FRAME = 1500;
 
-/** The first step of each window. `loaded` says that the list has them all, and can scroll to any. */
-export function useWindows(stepCount: number) {
+interface Windows {
+  /** The index of each one's first step. */
+  windows: number[];
+  /** The list has them all, and can scroll to any. */
+  loaded: boolean;
+  onLoad(): void;
+}
+
+export function useWindows(stepCount: number): Windows {
   // FlashList places the rest by the height of those that it has measured, so it gets one first.
   const [mostCount, setMostCount] = useState(1);
   const isGrowing = mostCount > 1 && mostCount * WINDOW_STEPS < stepCount;
