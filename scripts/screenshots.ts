@@ -49,7 +49,8 @@ async function film(app: App, name: string, act: () => Promise<unknown>) {
   devTools.on('Page.screencastFrame', ({ data, metadata, sessionId }) => {
     const atMs = metadata.timestamp * 1000;
     if (atMs - (frames.at(-1)?.atMs ?? 0) >= SHORTEST_FRAME_MS) frames.push({ data, atMs });
-    void devTools.send('Page.screencastFrameAck', { sessionId });
+    // The last frame can come as the page closes.
+    devTools.send('Page.screencastFrameAck', { sessionId }).catch(() => {});
   });
   await tidy(app);
   await devTools.send('Page.startScreencast', { maxWidth: PHONE.width, maxHeight: PHONE.height });
