@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { use, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { ShownContext, useBreakpoint } from '../../ui';
+import { InSlices, ShownContext, useBreakpoint } from '../../ui';
 import { ControlScreen } from '../control/ControlScreen';
 import { DriveScreen } from '../drive/DriveScreen';
 import { GroupsScreen } from '../groups/GroupsScreen';
@@ -20,7 +20,11 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} isRail={isRail} />}
-      screenLayout={({ children }) => <WhileShown>{children}</WhileShown>}
+      screenLayout={({ route, children }) => (
+        <WhileShown>
+          {route.name === 'Control' ? children : <InSlices>{children}</InSlices>}
+        </WhileShown>
+      )}
       screenOptions={{ headerShown: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
     >
       <Tab.Screen name="Control" component={ControlScreen} />
