@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState, type ReactElement } from 'react';
-import { Banner, Screen, Segments } from '../../ui';
+import { Banner, InSlices, Screen, Segments } from '../../ui';
 import { useDrawing, DrawingToggle } from '../drawing/useDrawing';
 import type { TabParams } from '../navigation/routes';
 import { useConnected } from '../useApi';
@@ -29,7 +29,7 @@ export function GroupsScreen(props: BottomTabScreenProps<TabParams, 'Groups'>): 
   );
   return (
     <Screen title="Groups" {...useDrawing()} header={header} notices={!useConnected() && OFFLINE}>
-      {SHELVES[shelf]}
+      <InSlices key={shelf}>{SHELVES[shelf]}</InSlices>
     </Screen>
   );
 }

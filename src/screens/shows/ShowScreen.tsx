@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { Banner, Button, Column, IconButton, Row, Text } from '../../ui';
+import { Banner, Button, Column, IconButton, InSlices, Row, Text } from '../../ui';
 import { NameDialog } from '../forms/NameDialog';
 import { useAppNavigation, type RouteProps } from '../navigation/routes';
 import { Gone, StackScreen } from '../navigation/StackScreen';
@@ -23,13 +23,17 @@ export function ShowScreen({ route }: RouteProps<'Show'>): ReactElement {
       footer={filled && <Footer show={filled} />}
     >
       {show === null && <Gone noun="show" />}
-      {show && <ActsSection show={show} />}
+      {show && (
+        <InSlices>
+          <ActsSection show={show} />
+        </InSlices>
+      )}
       {filled && (
-        <>
+        <InSlices>
           <IdlesSection show={filled} />
           <RepeatSection show={filled} />
           <EndingSection show={filled} />
-        </>
+        </InSlices>
       )}
     </StackScreen>
   );
