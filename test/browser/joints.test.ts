@@ -65,7 +65,7 @@ test('joints are set up together, measured, calibrated and typed in degrees', as
   await app.press('Go to the first');
   await app.takeLines('#1P1900T1000');
   await app.press('Set scale');
-  await app.see('Measured: 200.0°.');
+  await app.see('It turns 200°, as measured.');
   await app.press('Copy to…', 'Select all', 'Copy');
   await app.see('Copied to 2 joints');
   await app.press('Back', 'Back');

@@ -30,7 +30,7 @@ export function Tool(props: ToolProps): ReactElement {
       style={[styles.tool, primary && styles.primary, selected && styles.selected]}
     >
       <Icon icon={icon} color={color} />
-      <Text color={color} numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.word}>
+      <Text color={color} numberOfLines={1} maxFontSizeMultiplier={1.25} style={styles.word}>
         {label}
       </Text>
     </Touchable>
