@@ -10,6 +10,7 @@ const SYSTEM_PROGRAMS = {
   make: {},
   'c++': { apt: 'g++', dnf: 'gcc-c++', pacman: 'gcc' },
   chromium: {},
+  git: {},
   nc: { apt: 'netcat-openbsd', dnf: 'netcat', pacman: 'openbsd-netcat' },
   oscsend: { apt: 'liblo-tools', dnf: 'liblo', pacman: 'liblo' },
   ip: { apt: 'iproute2', dnf: 'iproute', pacman: 'iproute2' },
