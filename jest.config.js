@@ -2,6 +2,8 @@ const ES_MODULES = ['d3-dsv', 'jotai', 'uuid', '@exodus/bytes', 'birpc'];
 
 const typescript = {
   testEnvironment: 'node',
+  // Looking up a global is slow in Jest's sandbox.
+  sandboxInjectedGlobals: ['Array', 'Infinity', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'],
   transform: {
     '\\.(tsx?|m?js)$': [
       'ts-jest',
