@@ -2,7 +2,7 @@ import type { BoardName, BoardProfile } from '../model/boards/board';
 import type { Joint } from '../model/joints/joint';
 import type { Score } from '../model/timeline/curve';
 import type { Stage } from '../model/timeline/lanes';
-import type { Range } from '../support/check';
+import type { Range } from '../support/range';
 import type { PositionUnit } from './read/positionUnits';
 import type { RigFile } from './rigFile';
 

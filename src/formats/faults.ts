@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { isWithin, outside, type Range } from '../support/check';
+import { isWithin, outside, type Range } from '../support/range';
 import { messageOf } from '../support/result';
 
 /** Readers and writers throw what is wrong with a file, in words for the user. */

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { isWithin, outside, type Range } from './range';
 import { ok, refuse, type Result } from './result';
 
 /** Runs a schema and keeps its first message. */
@@ -14,27 +15,6 @@ export const readJson = <Value>(
   schema: v.GenericSchema<unknown, Value>,
   text: unknown,
 ): Result<Value> => check(v.pipe(v.string(), v.parseJson(), schema), text);
-
-export interface Range {
-  min: number;
-  max: number;
-}
-
-export const isWithin = (value: number, range: Range): boolean =>
-  value >= range.min && value <= range.max;
-
-export function clamp(value: number, { min, max }: Range): number {
-  const raised = value <= min ? min : value;
-  return raised > max ? max : raised;
-}
-
-export function toward(from: number, to: number, mostStep: number): number {
-  if (to - from > mostStep) return from + mostStep;
-  return from - to > mostStep ? from - mostStep : to;
-}
-
-export const outside = (subject: string, value: unknown, range: Range): string =>
-  `${subject} ${String(value)} is outside ${range.min}${range.min < 0 ? ' to ' : '-'}${range.max}`;
 
 export function wholeNumber(subject: string, range: Range): v.GenericSchema<number> {
   return v.custom<number>(

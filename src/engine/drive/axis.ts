@@ -1,6 +1,6 @@
 import { shape, unshape, type Control } from '../../model/drive/controls';
 import { SWING } from '../../model/drive/mix';
-import { clamp, toward } from '../../support/check';
+import { clamp, toward } from '../../support/range';
 import { DONE } from '../../support/result';
 import type { Dial, DialJob, Dials, Hand } from './dials';
 import type { Handler } from './holds';

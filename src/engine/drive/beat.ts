@@ -1,6 +1,6 @@
 import type { Target } from '../../model/poses/pose';
 import type { Cancel } from '../../support/cancel';
-import { clamp } from '../../support/check';
+import { clamp } from '../../support/range';
 import type { Refusal } from '../../support/result';
 import type { Context } from '../context';
 import type { Input } from '../motion/inputs';

@@ -1,6 +1,6 @@
 import { SWING } from '../../model/drive/mix';
 import { KEYBOARD, otherAxisOf } from '../../model/drive/sources';
-import { clamp } from '../../support/check';
+import { clamp } from '../../support/range';
 import { DONE, refuse, type Result } from '../../support/result';
 import type { Motion } from '../motion/createMotion';
 import type { Input } from '../motion/inputs';

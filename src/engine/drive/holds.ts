@@ -1,6 +1,6 @@
 import { controlName, isAxis, type Control, type ControlId } from '../../model/drive/controls';
 import { SWING } from '../../model/drive/mix';
-import { isWithin, outside } from '../../support/check';
+import { isWithin, outside } from '../../support/range';
 import { createListeners } from '../../support/listeners';
 import { DONE, refuse, type Result } from '../../support/result';
 import { NO_DEVICE } from '../connection/createConnection';

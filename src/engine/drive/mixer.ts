@@ -2,7 +2,7 @@ import { nearestStepUs } from '../../model/boards/board';
 import { fromWireUs, toWireUs } from '../../model/joints/joint';
 import type { Target } from '../../model/poses/pose';
 import type { WiredJoint } from '../../model/joints/wiring';
-import { clamp, toward } from '../../support/check';
+import { clamp, toward } from '../../support/range';
 import type { Context } from '../context';
 import type { Input } from '../motion/inputs';
 import { createBeat } from './beat';

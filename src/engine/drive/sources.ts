@@ -2,7 +2,7 @@ import { atom } from 'jotai/vanilla';
 import type { ControlId, Source } from '../../model/drive/controls';
 import { SWING } from '../../model/drive/mix';
 import { otherAxisOf, sourcesOf } from '../../model/drive/sources';
-import { clamp } from '../../support/check';
+import { clamp } from '../../support/range';
 import { DONE, type Result } from '../../support/result';
 import type { Context } from '../context';
 import type { Input } from '../motion/inputs';

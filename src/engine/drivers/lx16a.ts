@@ -1,6 +1,6 @@
 import { toBoardValue, toPulseUs, type BoardProfile } from '../../model/boards/board';
 import type { Move } from '../../model/commands/command';
-import { clamp } from '../../support/check';
+import { clamp } from '../../support/range';
 import { framesOf, lowFirst } from './bytes';
 import type { Driver, Question, Reading } from './driver';
 import { BARE_PACKET_LENGTH, BROADCAST, createServoBus } from './servoBus';

@@ -1,6 +1,6 @@
 import { channelsOf, type BoardProfile } from '../../model/boards/board';
 import { PULSE_RANGE_US, type Target } from '../../model/poses/pose';
-import { isWithin } from '../../support/check';
+import { isWithin } from '../../support/range';
 import { framesOf, routineReply, runsOf, sevenBitPair } from './bytes';
 import type { Driver, Reply } from './driver';
 

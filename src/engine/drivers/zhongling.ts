@@ -1,7 +1,7 @@
 import type { Move } from '../../model/commands/command';
 import { addressed, formatServoMoves } from '../../model/commands/formatCommand';
 import { PULSE_RANGE_US } from '../../model/poses/pose';
-import { clamp } from '../../support/check';
+import { clamp } from '../../support/range';
 import { ok, refuse } from '../../support/result';
 import { decodeText, encodeText } from '../../support/text';
 import { inBatches } from './bytes';

@@ -20,7 +20,7 @@ import type { Sequence } from '../../model/sequences/sequence';
 import type { StepList } from '../../model/sequences/stepList';
 import { StepListBuilder } from '../../model/sequences/stepListBuilder';
 import { poseOf, type Wiring } from '../../model/joints/wiring';
-import { isWithin } from '../../support/check';
+import { isWithin } from '../../support/range';
 import type { Work } from '../../support/work';
 import { nextCreatedAt } from '../library/documents/records';
 import { planItems, withNewIds, type NewIds } from './newIds';

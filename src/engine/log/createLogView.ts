@@ -1,7 +1,7 @@
 import type { LogRequest, ShownLog, ShownRow } from '../../model/terminal/log';
 import type { Clock } from '../../ports/clock';
 import type { Cancel } from '../../support/cancel';
-import type { Range } from '../../support/check';
+import type { Range } from '../../support/range';
 import { ok, refuse, type Result } from '../../support/result';
 import type { Work } from '../../support/work';
 import { runInSlices } from '../timing/slices';

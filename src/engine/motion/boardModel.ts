@@ -9,7 +9,7 @@ import {
 } from '../../model/poses/pose';
 import { cappedTimeMs, exactly } from '../../model/joints/travel';
 import { neutralOf, type Wiring } from '../../model/joints/wiring';
-import { clamp } from '../../support/check';
+import { clamp } from '../../support/range';
 import type { StopOrder } from '../drivers/driver';
 import type { Input } from './inputs';
 import { createPositions, type Positions } from './positions';

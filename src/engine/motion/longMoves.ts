@@ -2,7 +2,7 @@ import type { Move } from '../../model/commands/command';
 import type { Target } from '../../model/poses/pose';
 import { cappedTimeMs, partWay, type Locate } from '../../model/joints/travel';
 import type { Wiring } from '../../model/joints/wiring';
-import { clamp } from '../../support/check';
+import { clamp } from '../../support/range';
 import type { Positions } from './positions';
 import { without, type Candidate, type Entry } from './queue';
 

@@ -1,6 +1,6 @@
 import { exactly } from '../../model/joints/travel';
 import { neutralOf } from '../../model/joints/wiring';
-import { clamp } from '../../support/check';
+import { clamp } from '../../support/range';
 import type { MotionParts } from './createMotion';
 import type { Intake } from './intake';
 

@@ -2,7 +2,7 @@ import { nearestStepUs } from '../../model/boards/board';
 import type { Move } from '../../model/commands/command';
 import type { Pulses } from '../../model/poses/pose';
 import { exactly, isExact, type Position } from '../../model/joints/travel';
-import type { Range } from '../../support/check';
+import type { Range } from '../../support/range';
 
 interface Travel {
   from: Position;

@@ -1,7 +1,7 @@
 import type { Joint } from '../../model/joints/joint';
 import type { Target } from '../../model/poses/pose';
 import { neutralOf, servosOf, type Wiring } from '../../model/joints/wiring';
-import { isWithin } from '../../support/check';
+import { isWithin } from '../../support/range';
 import type { MotionParts } from './createMotion';
 import type { Input } from './inputs';
 

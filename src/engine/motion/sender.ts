@@ -1,7 +1,7 @@
 import type { Move } from '../../model/commands/command';
 import { atOwnSpeeds, cappedTimeMs, partWay } from '../../model/joints/travel';
 import type { Cancel } from '../../support/cancel';
-import { clamp } from '../../support/check';
+import { clamp } from '../../support/range';
 import type { Frames } from '../drivers/driver';
 import type { Halt } from './boardModel';
 import { leaveOutSettled } from './overload';

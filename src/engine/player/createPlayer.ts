@@ -10,7 +10,7 @@ import {
   playsAsCurve,
 } from '../../model/timeline/curve';
 import { SCREENS, type Input } from '../motion/inputs';
-import { clamp } from '../../support/check';
+import { clamp } from '../../support/range';
 import { ok, refuse, type Result } from '../../support/result';
 import { describeFirstFault } from '../../model/sequences/stepFaults';
 import { createCurvePlayback, type Backing, type Conductor } from './curvePlayback';

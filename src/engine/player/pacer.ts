@@ -1,6 +1,6 @@
 import type { Clock } from '../../ports/clock';
 import type { Cancel } from '../../support/cancel';
-import { clamp } from '../../support/check';
+import { clamp } from '../../support/range';
 
 /** Later than this, a run carries on from now: catching up would rush the machine. */
 const MAX_LATE_MS = 200;

@@ -11,7 +11,7 @@ import { findTooFast, type TooFast } from '../../model/timeline/tooFast';
 import { LaneIdSchema, type LaneId, type Track } from '../../model/timeline/track';
 import { ViewSchema, type View } from '../../model/timeline/view';
 import { targetsOf } from '../../model/joints/wiring';
-import type { Range } from '../../support/check';
+import type { Range } from '../../support/range';
 import type { Work } from '../../support/work';
 import { stageOf, type Context } from '../context';
 import { drawLane, type DrawnLane } from './drawLane';

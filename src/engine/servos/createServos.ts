@@ -1,5 +1,5 @@
 import { atom } from 'jotai/vanilla';
-import { clamp, outside } from '../../support/check';
+import { clamp, outside } from '../../support/range';
 import { createListeners } from '../../support/listeners';
 import { DONE, refuse, type Result } from '../../support/result';
 import type { Context } from '../context';

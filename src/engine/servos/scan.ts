@@ -1,6 +1,6 @@
 import { atom } from 'jotai/vanilla';
 import { channelsOf } from '../../model/boards/board';
-import { outside } from '../../support/check';
+import { outside } from '../../support/range';
 import { DONE, ok, refuse, type Result } from '../../support/result';
 import { NO_DEVICE } from '../connection/createConnection';
 import type { Context } from '../context';

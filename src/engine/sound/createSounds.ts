@@ -15,7 +15,7 @@ import { traitsOf } from '../../model/timeline/lanes';
 import type { LaneId } from '../../model/timeline/track';
 import type { Sound } from '../../ports/sound';
 import type { Undo } from '../../support/cancel';
-import { isWithin } from '../../support/check';
+import { isWithin } from '../../support/range';
 import { attempt, ok, refuse, type Result } from '../../support/result';
 import type { Work } from '../../support/work';
 import { stageOf, type Context } from '../context';

@@ -1,7 +1,7 @@
 import type { KeyList } from '../../model/timeline/keyList';
 import type { LaneTraits } from '../../model/timeline/lanes';
 import { createThinner } from '../../model/timeline/thinning';
-import { clamp } from '../../support/check';
+import { clamp } from '../../support/range';
 
 /** One servo pulse. */
 const SAMPLE_MS = 20;

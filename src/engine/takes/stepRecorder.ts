@@ -3,7 +3,7 @@ import type { Move } from '../../model/commands/command';
 import { PULSE_RANGE_US, type Pose } from '../../model/poses/pose';
 import { STEP_TIME_RANGE_MS, type Step } from '../../model/sequences/sequence';
 import { StepList } from '../../model/sequences/stepList';
-import type { Range } from '../../support/check';
+import type { Range } from '../../support/range';
 import { createPositions } from '../motion/positions';
 
 /** One servo pulse. Corners closer than this become one step. */

@@ -1,7 +1,7 @@
 import { pulseAtAngle } from '../../model/linkage/angles';
 import type { Template } from '../../model/templates/template';
 import { cappedTimeMs } from '../../model/joints/travel';
-import { clamp, outside } from '../../support/check';
+import { clamp, outside } from '../../support/range';
 import { ok, refuse, type Result } from '../../support/result';
 import { NO_DEVICE } from '../connection/createConnection';
 import type { Context } from '../context';

@@ -12,7 +12,8 @@ import type { KeyList, Span } from '../../model/timeline/keyList';
 import { KEY_TIME_RANGE_MS } from '../../model/timeline/keyPage';
 import { traitsOf, type Stage } from '../../model/timeline/lanes';
 import { LaneIdSchema, type Track } from '../../model/timeline/track';
-import { clamp, isWithin, wholeNumber, type Range } from '../../support/check';
+import { wholeNumber } from '../../support/check';
+import { clamp, isWithin, type Range } from '../../support/range';
 import type { Work } from '../../support/work';
 
 export const PAST_THE_END = 'a timeline ends after 24 hours';

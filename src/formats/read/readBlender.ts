@@ -4,7 +4,7 @@ import { BOARD_PROFILES } from '../../model/boards/board';
 import { quote } from '../../model/commands/parseCommand';
 import { PULSE_RANGE_US } from '../../model/poses/pose';
 import { MAX_STEPS } from '../../model/sequences/sequence';
-import { isWithin, outside, type Range } from '../../support/check';
+import { isWithin, outside, type Range } from '../../support/range';
 import type { Work } from '../../support/work';
 import { asking, type FileContents, type Question, type ReadOptions } from '../contents';
 import { checkJson, fail, failAt, longList, within } from '../faults';

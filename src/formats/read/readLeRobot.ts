@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { BOARD_PROFILES, toPulseUs } from '../../model/boards/board';
 import { findRepeatedChannel } from '../../model/poses/pose';
-import { clamp, wholeNumber } from '../../support/check';
+import { wholeNumber } from '../../support/check';
+import { clamp } from '../../support/range';
 import type { FileContents, ReadOptions } from '../contents';
 import { checkJson, fail } from '../faults';
 import { Collector } from './collector';

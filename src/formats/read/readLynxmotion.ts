@@ -3,7 +3,7 @@ import { BOARD_PROFILES } from '../../model/boards/board';
 import { quote } from '../../model/commands/parseCommand';
 import { CENTRE_US, PULSE_RANGE_US } from '../../model/poses/pose';
 import { STEP_TIME_RANGE_MS } from '../../model/sequences/sequence';
-import { clamp, isWithin, type Range } from '../../support/check';
+import { clamp, isWithin, type Range } from '../../support/range';
 import type { Work } from '../../support/work';
 import { asking, type FileContents, type Question, type ReadOptions } from '../contents';
 import { fail, failAt, within } from '../faults';

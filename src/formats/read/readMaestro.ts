@@ -4,7 +4,7 @@ import { SPEED_CAP_RANGE_US_PER_S } from '../../model/joints/joint';
 import { NAME_LENGTH } from '../../model/names';
 import { CENTRE_US, PULSE_RANGE_US, type Pose } from '../../model/poses/pose';
 import { STEP_TIME_RANGE_MS, type Step } from '../../model/sequences/sequence';
-import { clamp, type Range } from '../../support/check';
+import { clamp, type Range } from '../../support/range';
 import type { Work } from '../../support/work';
 import type { FileChannel, FileContents, ReadOptions } from '../contents';
 import { fail, failAt, quoteName, within } from '../faults';

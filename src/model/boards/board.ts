@@ -1,5 +1,5 @@
 import type { UsbName } from '../../ports/usbIds';
-import type { Range } from '../../support/check';
+import type { Range } from '../../support/range';
 import { CHIP_CHANNELS, MOST_CHIPS } from './pca9685';
 import { ANY_CHANNEL, PULSE_RANGE_US, PULSE_SPAN_US, roundUs } from '../poses/pose';
 

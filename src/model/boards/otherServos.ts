@@ -1,4 +1,4 @@
-import { clamp, isWithin } from '../../support/check';
+import { clamp, isWithin } from '../../support/range';
 import { degreesOf, spanDegreesOf, type AngleScale } from '../joints/angle';
 import { SPEED_CAP_RANGE_US_PER_S, type Joint } from '../joints/joint';
 import { CENTRE_US, PULSE_RANGE_US, roundUs, type Pose, type Target } from '../poses/pose';

@@ -1,4 +1,4 @@
-import { isWithin, outside, type Range } from '../../support/check';
+import { isWithin, outside, type Range } from '../../support/range';
 import { ok, refuse, type Refusal, type Result } from '../../support/result';
 import { toPulseUs } from '../boards/board';
 import { findRepeatedChannel, type Target } from '../poses/pose';

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { clamp } from '../../support/check';
+import { clamp } from '../../support/range';
 import { nameSchemaOf } from '../names';
 import { PoseSchema, type Pose } from '../poses/pose';
 import type { Wiring } from '../joints/wiring';

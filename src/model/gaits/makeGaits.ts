@@ -1,4 +1,4 @@
-import { clamp, isWithin } from '../../support/check';
+import { clamp, isWithin } from '../../support/range';
 import { ok, refuse, type Result } from '../../support/result';
 import { formatMove, LINE_END } from '../commands/formatCommand';
 import { nameOfJoint } from '../joints/joint';

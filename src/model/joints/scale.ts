@@ -1,5 +1,6 @@
 import type * as v from 'valibot';
-import { numberWithin, outside, wholeNumber, type Range } from '../../support/check';
+import { numberWithin, wholeNumber } from '../../support/check';
+import { outside, type Range } from '../../support/range';
 import { pulseAtDegrees, type AngleScale } from './angle';
 import { toBoardValue, toPulseUs, type Unit } from '../boards/board';
 import { fromWireUs, toWireUs, type Joint } from './joint';

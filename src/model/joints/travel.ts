@@ -1,4 +1,4 @@
-import type { Range } from '../../support/check';
+import type { Range } from '../../support/range';
 import { nearestStepUs } from '../boards/board';
 import type { Move } from '../commands/command';
 import { targetOn, type Target } from '../poses/pose';

@@ -4,7 +4,7 @@ import { fromWireUs, placingOf, toWireUs, type Joint, type Placing } from './joi
 import { PULSE_RANGE_US, targetOn, type Pose, type Pulses, type Target } from '../poses/pose';
 import type { GroupRunMode } from '../preferences';
 import { mapRange, ownScaleOf, scaleOf, wireScaleOf, type Scale, type ShownUnit } from './scale';
-import { clamp, isWithin, outside, type Range } from '../../support/check';
+import { clamp, isWithin, outside, type Range } from '../../support/range';
 import { ok, refuse, type Refusal, type Result } from '../../support/result';
 
 /** A joint as the wire sees it, with trim and direction applied. */

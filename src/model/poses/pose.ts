@@ -1,5 +1,6 @@
 import * as v from 'valibot';
-import { isWithin, numberWithin, outside, wholeNumber } from '../../support/check';
+import { numberWithin, wholeNumber } from '../../support/check';
+import { isWithin, outside } from '../../support/range';
 
 export const PULSE_RANGE_US = { min: 500, max: 2500 };
 export const PULSE_SPAN_US = PULSE_RANGE_US.max - PULSE_RANGE_US.min;

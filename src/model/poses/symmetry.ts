@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { clamp } from '../../support/check';
+import { clamp } from '../../support/range';
 import { ok, refuse, type Result } from '../../support/result';
 import { spanDegreesOf } from '../joints/angle';
 import type { Joint } from '../joints/joint';

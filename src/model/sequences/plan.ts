@@ -1,4 +1,4 @@
-import { clamp, isWithin } from '../../support/check';
+import { clamp, isWithin } from '../../support/range';
 import { ok, refuse, type Result } from '../../support/result';
 import { boardTimeMs } from '../boards/board';
 import type { Move } from '../commands/command';

@@ -3,7 +3,7 @@ import type { Step } from './sequence';
 import type { StepList } from './stepList';
 import { STAYS, type Extent, type Lane, type StepPage } from './stepPage';
 import { reflect, resolvePose, type Wiring } from '../joints/wiring';
-import { isWithin } from '../../support/check';
+import { isWithin } from '../../support/range';
 
 /** Finding them all in a long sequence would hold up whatever is playing. */
 export const MOST_FAULTS_FOUND = 100;

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import * as v from 'valibot';
-import { isWithin, wholeNumber } from '../../support/check';
+import { wholeNumber } from '../../support/check';
+import { isWithin } from '../../support/range';
 import { newIds, PAGE_LENGTH, runningTotals, type Page } from '../../support/pagedList';
 import { JointIdSchema, PULSE_RANGE_US, type Pose } from '../poses/pose';
 import { StepSchema, type Step } from './sequence';

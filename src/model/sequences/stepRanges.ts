@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import { outside } from '../../support/check';
+import { outside } from '../../support/range';
 import { newIds } from '../../support/pagedList';
 import type { Work } from '../../support/work';
 import type { NamedPose } from '../poses/namedPose';

@@ -1,4 +1,4 @@
-import { clamp, toward } from '../../support/check';
+import { clamp, toward } from '../../support/range';
 import { FULL_LEVEL, LEVEL_MS } from '../../support/levels';
 import type { Sample } from '../timeline/keyPage';
 import type { LaneTraits } from '../timeline/lanes';

@@ -1,4 +1,4 @@
-import { clamp } from '../../support/check';
+import { clamp } from '../../support/range';
 import type { Easing } from '../sequences/sequence';
 
 /** How fast a move starts and ends, as multiples of its mean speed. Between them it is a cubic. */

@@ -1,4 +1,4 @@
-import { clamp, type Range } from '../../support/check';
+import { clamp, type Range } from '../../support/range';
 import { PAGE_LENGTH } from '../../support/pagedList';
 import type { Work } from '../../support/work';
 import { EASINGS } from '../sequences/sequence';

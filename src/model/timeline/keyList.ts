@@ -1,4 +1,4 @@
-import type { Range } from '../../support/check';
+import type { Range } from '../../support/range';
 import { PagedList, pagedListOf, spanAt } from '../../support/pagedList';
 import { easedShare } from './ease';
 import { KeyPageSchema, packKeys, unpackKey, type Key, type KeyPage, type Sample } from './keyPage';

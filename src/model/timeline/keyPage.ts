@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { isWithin } from '../../support/check';
+import { isWithin } from '../../support/range';
 import { newIds, PAGE_LENGTH, type Page } from '../../support/pagedList';
 import { EASE_SPEEDS, type Ease } from './ease';
 

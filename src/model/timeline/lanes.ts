@@ -1,4 +1,4 @@
-import type { Range } from '../../support/check';
+import type { Range } from '../../support/range';
 import { pulseAtDegrees } from '../joints/angle';
 import { nameOfJoint } from '../joints/joint';
 import { nearestValue, sharesOf, SWING, type Mix, type Share } from '../drive/mix';

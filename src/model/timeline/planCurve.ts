@@ -1,4 +1,4 @@
-import { clamp } from '../../support/check';
+import { clamp } from '../../support/range';
 import { ok, refuse, type Result } from '../../support/result';
 import {
   locateBy,

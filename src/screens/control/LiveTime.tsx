@@ -2,7 +2,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { LIVE_TIME_RANGE_MS } from '../../model/poses/pose';
-import { clamp } from '../../support/check';
+import { clamp } from '../../support/range';
 import { Button, Checkbox, Dialog, Icon, Text, Touchable } from '../../ui';
 import { useApi, useTopic, useWiring } from '../useApi';
 import { MAX_FONT_SCALE, TimeSlider } from './TimeSlider';

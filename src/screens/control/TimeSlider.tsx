@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { SLIDER_TIME_RANGE_MS } from '../../model/poses/pose';
-import type { Range } from '../../support/check';
+import type { Range } from '../../support/range';
 import { Column, Row, Slider, Text } from '../../ui';
 
 const TIME_STEP_MS = 10;

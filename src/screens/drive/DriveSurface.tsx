@@ -2,7 +2,7 @@ import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { sourcesOf } from '../../model/drive/sources';
-import { clamp } from '../../support/check';
+import { clamp } from '../../support/range';
 import { PlainView, useDialogOpen, useIsShown, useSize, type Size } from '../../ui';
 import { useTopic } from '../useApi';
 import { Buttons } from './surface/Buttons';

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { mapRange } from '../../model/joints/scale';
-import { check, numberWithin, type Range } from '../../support/check';
+import { check, numberWithin } from '../../support/check';
+import type { Range } from '../../support/range';
 import type { Result } from '../../support/result';
 import { Button, ListRow, report, Row } from '../../ui';
 import { DraftNumber } from '../forms/DraftNumber';

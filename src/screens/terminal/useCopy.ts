@@ -1,4 +1,4 @@
-import type { Range } from '../../support/check';
+import type { Range } from '../../support/range';
 import { attempt } from '../../support/result';
 import { report, showError, showToast } from '../../ui';
 import { useApi } from '../useApi';

@@ -5,7 +5,7 @@ import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
 import type { Span } from '../../model/timeline/keyList';
 import { LANE_DP, xOf } from '../../model/timeline/view';
-import { clamp } from '../../support/check';
+import { clamp } from '../../support/range';
 import { tenthsText } from '../../support/tenths';
 import { FingerArea, PlainView, Text, useChanging, useTheme, type Point } from '../../ui';
 import { get, isRange, set, type Desk, type DeskProps } from './desk';

@@ -1,6 +1,6 @@
 import { KEY_TIME_RANGE_MS } from '../../model/timeline/keyPage';
 import { timeAt, type View } from '../../model/timeline/view';
-import { clamp } from '../../support/check';
+import { clamp } from '../../support/range';
 
 /** Room for a key at either end. */
 const EDGE_DP = 16;

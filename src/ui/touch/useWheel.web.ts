@@ -1,6 +1,6 @@
 import { useEffect, useRef, type Ref, type RefObject } from 'react';
 import type { View } from 'react-native';
-import { clamp } from '../../support/check';
+import { clamp } from '../../support/range';
 import type { PanZoomListener } from './followFingers';
 
 /** A mouse's notch is far larger than a touchpad's steps. */

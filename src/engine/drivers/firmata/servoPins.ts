@@ -1,6 +1,6 @@
 import type { BoardProfile } from '../../../model/boards/board';
 import { PULSE_RANGE_US, type Target } from '../../../model/poses/pose';
-import { clamp, isWithin } from '../../../support/check';
+import { clamp, isWithin } from '../../../support/range';
 import { framesOf, inBatches, sevenBitPair } from '../bytes';
 import type { Driver, Reply } from '../driver';
 import { createFirmataLink, END_SYSEX, START_SYSEX, sysex } from './link';

@@ -1,7 +1,7 @@
 import type { Context } from '../../context';
 import { MAX_CREEP_US } from '../../../model/joints/joint';
 import { PULSE_RANGE_US } from '../../../model/poses/pose';
-import { clamp, outside, type Range } from '../../../support/check';
+import { clamp, outside, type Range } from '../../../support/range';
 import { ok, refuse, type Result } from '../../../support/result';
 
 const CREEP_TIME_MS = 100;

@@ -1,7 +1,7 @@
 import { CENTRE_US, type Target } from '../../../model/poses/pose';
 import type { ChannelState } from '../../../model/preferences';
 import { reflect } from '../../../model/joints/wiring';
-import { clamp } from '../../../support/check';
+import { clamp } from '../../../support/range';
 import type { Context } from '../../context';
 import { createThrottle } from '../../timing/throttle';
 

@@ -12,7 +12,7 @@ import type { Context } from '../../context';
 import type { Target } from '../../../model/poses/pose';
 import type { ChannelState } from '../../../model/preferences';
 import { createListeners } from '../../../support/listeners';
-import { clamp, outside } from '../../../support/check';
+import { clamp, outside } from '../../../support/range';
 import { DONE, refuse, type Result } from '../../../support/result';
 import { createChannelStates } from './channelStates';
 import { SCREENS } from '../../motion/inputs';

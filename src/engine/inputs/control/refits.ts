@@ -5,7 +5,7 @@ import { readTrim, showTrim, withConsequences } from '../../../model/joints/refi
 import { mapRange } from '../../../model/joints/scale';
 import { jointIdsOf } from '../../../model/timeline/curve';
 import { refuseLocked, type WiredJoint } from '../../../model/joints/wiring';
-import { clamp, isWithin, outside } from '../../../support/check';
+import { clamp, isWithin, outside } from '../../../support/range';
 import { DONE, ok, refuse, type Result } from '../../../support/result';
 import { SCREENS } from '../../motion/inputs';
 import { stageOf, type Context } from '../../context';

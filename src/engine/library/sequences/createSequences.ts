@@ -12,7 +12,8 @@ import {
 import { StepList } from '../../../model/sequences/stepList';
 import { keyCountOf, MAX_KEYS, TOO_MANY_KEYS } from '../../../model/timeline/track';
 import type { Undo } from '../../../support/cancel';
-import { check, clamp } from '../../../support/check';
+import { check } from '../../../support/check';
+import { clamp } from '../../../support/range';
 import { DONE, ok, refuse, valueOf, type Result } from '../../../support/result';
 import type { Context } from '../../context';
 import type { PlaybackOptions } from '../../player/playback';

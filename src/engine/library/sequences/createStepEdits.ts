@@ -3,7 +3,7 @@ import { withPose, type Step } from '../../../model/sequences/sequence';
 import { StepList } from '../../../model/sequences/stepList';
 import { copied, mirrored, reversed, stretched } from '../../../model/sequences/stepRanges';
 import { poseOf } from '../../../model/joints/wiring';
-import { clamp } from '../../../support/check';
+import { clamp } from '../../../support/range';
 import { attempt, refuse, valueOf, type Result } from '../../../support/result';
 import { takeTurns } from '../../../support/turns';
 import type { Work } from '../../../support/work';

@@ -5,7 +5,7 @@ import { open, rm, type FileHandle } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { MAX_SOUND_MINUTES, type SoundFile } from '../../../ports/sound';
-import { clamp, isWithin, outside } from '../../../support/check';
+import { clamp, isWithin, outside } from '../../../support/range';
 import { createLevelMeter, type LevelMeter } from '../../../support/levels';
 
 /** Small enough that a sound which plays meanwhile never runs dry. */

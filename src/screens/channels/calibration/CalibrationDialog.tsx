@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { fromWireUs, toWireUs } from '../../../model/joints/joint';
 import { mapRange, wireScaleOf } from '../../../model/joints/scale';
 import { nudgeUs, type WiredJoint } from '../../../model/joints/wiring';
-import { clamp, isWithin, type Range } from '../../../support/check';
+import { clamp, isWithin, type Range } from '../../../support/range';
 import type { Result } from '../../../support/result';
 import { Banner, Button, Column, Dialog, FieldError, Row, Switch, Text } from '../../../ui';
 import { useApi, useTopicFor, useWiring } from '../../useApi';

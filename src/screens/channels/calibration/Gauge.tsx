@@ -4,7 +4,7 @@ import { degreesOf } from '../../../model/joints/angle';
 import type { Joint } from '../../../model/joints/joint';
 import { PULSE_RANGE_US } from '../../../model/poses/pose';
 import type { Scale } from '../../../model/joints/scale';
-import type { Range } from '../../../support/check';
+import type { Range } from '../../../support/range';
 import { Column, Row, Text, useTheme } from '../../../ui';
 
 const MARGIN_PERCENT = 3;

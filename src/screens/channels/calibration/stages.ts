@@ -1,5 +1,5 @@
 import { PULSE_RANGE_US } from '../../../model/poses/pose';
-import type { Range } from '../../../support/check';
+import type { Range } from '../../../support/range';
 
 export interface Stage {
   field: 'minUs' | 'maxUs' | 'homeUs';

@@ -3,7 +3,7 @@ import type { ValueOf } from '../../../client/types';
 import type { AxisId } from '../../../model/drive/controls';
 import { SWING } from '../../../model/drive/mix';
 import { createChanging, type Changing } from '../../../support/changing';
-import { clamp } from '../../../support/check';
+import { clamp } from '../../../support/range';
 import { useLatest, type FingerListener, type Point } from '../../../ui';
 import { ClientContext, useTopic } from '../../useApi';
 import { holdAxes, letGoOfAxes, moveAxes } from './fingers';

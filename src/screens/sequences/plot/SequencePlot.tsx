@@ -4,7 +4,7 @@ import { useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 
 import { ScrollView, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { Plot } from '../../../api/sequences';
-import { clamp } from '../../../support/check';
+import { clamp } from '../../../support/range';
 import { IconButton, PlainView, useTheme } from '../../../ui';
 import { useApi, useTopicFor } from '../../useApi';
 import type { EditorProps } from '../editor/editorProps';

@@ -11,7 +11,7 @@ import {
   type ReactElement,
 } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { isWithin, type Range } from '../../../support/check';
+import { isWithin, type Range } from '../../../support/range';
 import { useTopicFor, useWiring } from '../../useApi';
 import { TappedStep, type EditorProps } from '../editor/editorProps';
 import { useRun } from '../playback/useTransport';

@@ -1,4 +1,4 @@
-import type { Range } from '../../../support/check';
+import type { Range } from '../../../support/range';
 
 export interface SelectionListener {
   /** The place of the first row that has no cell of the list's. */

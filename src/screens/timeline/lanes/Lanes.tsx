@@ -5,7 +5,7 @@ import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { LaneId } from '../../../model/timeline/track';
 import { LANE_DP } from '../../../model/timeline/view';
-import { clamp } from '../../../support/check';
+import { clamp } from '../../../support/range';
 import { PanZoomArea, type Point } from '../../../ui';
 import { useApi } from '../../useApi';
 import { set, type DeskProps } from '../desk';

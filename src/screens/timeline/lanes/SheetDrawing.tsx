@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import type { Span } from '../../../model/timeline/keyList';
 import { LANE_DP, xOf, type View } from '../../../model/timeline/view';
-import { clamp } from '../../../support/check';
+import { clamp } from '../../../support/range';
 import { PlainView, useTheme } from '../../../ui';
 import { isRange, type Desk, type Lane } from '../desk';
 import { Traces } from './Traces';

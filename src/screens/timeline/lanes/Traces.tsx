@@ -4,7 +4,7 @@ import Svg, { G, Path } from 'react-native-svg';
 import type { DrawnKey, Sheet } from '../../../api/timeline';
 import type { Span } from '../../../model/timeline/keyList';
 import { LANE_DP, xOf, type View } from '../../../model/timeline/view';
-import { clamp } from '../../../support/check';
+import { clamp } from '../../../support/range';
 import { tenthsText } from '../../../support/tenths';
 import { useTheme } from '../../../ui';
 import { ticksOf } from '../views';

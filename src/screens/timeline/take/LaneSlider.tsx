@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { mapRange } from '../../../model/joints/scale';
-import { clamp } from '../../../support/check';
+import { clamp } from '../../../support/range';
 import { Column, report, Row, Slider, Text } from '../../../ui';
 import { useApi, useTopic, useWiring } from '../../useApi';
 import type { Lane } from '../desk';

@@ -1,4 +1,4 @@
-import { clamp, type Range } from '../../../support/check';
+import { clamp, type Range } from '../../../support/range';
 
 export type SliderScale = Range & { step: number; fineStep?: number };
 

@@ -1,7 +1,7 @@
 import { useRef, type Ref } from 'react';
 import { Platform, type View, type ViewProps } from 'react-native';
 import type { Changing } from '../../../support/changing';
-import type { Range } from '../../../support/check';
+import type { Range } from '../../../support/range';
 import { useNativelySet } from '../../basics/useChanging';
 
 // Android's accessibility values are integers.

@@ -2,7 +2,7 @@ import { atom } from 'jotai/vanilla';
 import { isAxis } from '../../../../model/drive/controls';
 import { steerableChannels, type WiredJoint } from '../../../../model/joints/wiring';
 import { MAX_DATAGRAM_BYTES, type Peer } from '../../../../ports/udp';
-import { outside } from '../../../../support/check';
+import { outside } from '../../../../support/range';
 import { DONE, refuse, type Result } from '../../../../support/result';
 import { encodeText } from '../../../../support/text';
 import type { Context } from '../../../context';

@@ -6,7 +6,7 @@ import {
   type ControlId,
 } from '../../../../model/drive/controls';
 import type { WiredJoint } from '../../../../model/joints/wiring';
-import { outside } from '../../../../support/check';
+import { outside } from '../../../../support/range';
 import { ok, refuse, type Result } from '../../../../support/result';
 import type { Context } from '../../../context';
 import { findNamed, fitting, quotedForRequest } from './findNamed';

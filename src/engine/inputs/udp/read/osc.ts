@@ -1,7 +1,7 @@
 import { nearestStepUs } from '../../../../model/boards/board';
 import type { WiredJoint, Wiring } from '../../../../model/joints/wiring';
 import type { Target } from '../../../../model/poses/pose';
-import { isWithin, outside } from '../../../../support/check';
+import { isWithin, outside } from '../../../../support/range';
 import { ok, refuse, type Refusal, type Result } from '../../../../support/result';
 import type { Heard, Request } from '../request';
 import type { Names } from './names';

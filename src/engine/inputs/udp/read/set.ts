@@ -4,7 +4,7 @@ import { matchAt } from '../../../../model/commands/parseCommand';
 import { SWING, type Mix } from '../../../../model/drive/mix';
 import type { ShownUnit } from '../../../../model/joints/scale';
 import type { WiredJoint, Wiring } from '../../../../model/joints/wiring';
-import { isWithin, outside } from '../../../../support/check';
+import { isWithin, outside } from '../../../../support/range';
 import { ok, refuse, type Refusal, type Result } from '../../../../support/result';
 import type { Request, SetRequest } from '../request';
 import { DECIMAL, NAME, readTime, refuseRest, unquote } from './fields';

@@ -3,7 +3,7 @@ import { matchAt } from '../../../../model/commands/parseCommand';
 import { REPEAT_RANGE } from '../../../../model/poses/group';
 import { SPEED_RANGE } from '../../../../model/sequences/sequence';
 import type { Wiring } from '../../../../model/joints/wiring';
-import { isWithin, outside } from '../../../../support/check';
+import { isWithin, outside } from '../../../../support/range';
 import { ok, refuse, type Result } from '../../../../support/result';
 import type { ControlValues } from '../../../drive/holds';
 import type { Request } from '../request';
