@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import type { Engine } from '../engine/createEngine';
 import { BOARD_PROFILES } from '../model/boards/board';
-import { SettingsSchema } from '../model/preferences';
+import { SettingsSchema } from '../model/settings';
 import type { Caller } from './caller';
 import { command, patchOf, topic } from './define';
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { Engine } from '../engine/createEngine';
-import { LineSettingsSchema } from '../model/preferences';
+import { LineSettingsSchema } from '../model/settings';
 import { command, patchOf, topic } from './define';
 
 const FramingSchema = patchOf(LineSettingsSchema, ['baud', 'dataBits', 'parity', 'stopBits']);

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import type { Engine } from '../engine/createEngine';
 import { BACKLOG_LIMIT_MS } from '../engine/motion/overload';
 import { SATURATED_LOAD } from '../engine/motion/wireMeter';
-import { RemoteConfigSchema } from '../model/preferences';
+import { RemoteConfigSchema } from '../model/remoteConfig';
 import type { Caller } from './caller';
 import { command, patchOf, topic } from './define';
 

@@ -3,7 +3,7 @@ import type { Engine } from '../engine/createEngine';
 import { createLogView } from '../engine/log/createLogView';
 import { LogRequestSchema, PlaceSchema } from '../model/terminal/log';
 import { PaceSchema } from '../model/terminal/pace';
-import { LINE_ENDINGS } from '../model/preferences';
+import { LINE_ENDINGS } from '../model/settings';
 import {
   CommandDraftSchema,
   InputModeSchema,

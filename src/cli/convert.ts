@@ -21,7 +21,7 @@ import {
   type BoardProfile,
 } from '../model/boards/board';
 import { ANY_CHANNEL } from '../model/poses/pose';
-import { BaudSchema } from '../model/preferences';
+import { BaudSchema } from '../model/settings';
 import { robotOf } from '../model/robot';
 import { STEP_TIME_RANGE_MS } from '../model/sequences/sequence';
 import { findTrackFault } from '../model/timeline/curve';

@@ -1,5 +1,5 @@
 import { Command } from 'commander';
-import { HostSchema } from '../model/preferences';
+import { HostSchema } from '../model/remoteConfig';
 import { parserFor } from './arguments';
 import { printable } from './remote/refusals';
 import { searchNearby } from './remote/search';

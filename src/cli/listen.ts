@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import { createSocket, type Socket } from 'node:dgram';
 import { once } from 'node:events';
-import { HostSchema } from '../model/preferences';
+import { HostSchema } from '../model/remoteConfig';
 import { ALL_ADDRESSES } from '../platforms/node/udp';
 import { parserFor } from './arguments';
 import { onShutdown } from './onShutdown';

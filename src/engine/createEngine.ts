@@ -1,5 +1,5 @@
 import { atom, createStore } from 'jotai/vanilla';
-import type { StoredSettings } from '../model/preferences';
+import type { StoredSettings } from '../model/settings';
 import type { Ports } from '../ports';
 import { channelsOf } from '../model/boards/board';
 import { createJoints } from './library/createJoints';

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { JointsSchema } from '../model/joints/joint';
-import { DeviceSettingsSchema, RemoteConfigSchema, SettingsSchema } from '../model/preferences';
+import { DeviceSettingsSchema, SettingsSchema } from '../model/settings';
+import { RemoteConfigSchema } from '../model/remoteConfig';
 import { robotOf, WholeRobotSchema, type Robot } from '../model/robot';
 import { SavedCommandSchema } from '../model/terminal/savedCommand';
 import type { Work } from '../support/work';

@@ -1,6 +1,6 @@
 import { openSession } from '../../src/api/session';
 import { createClient } from '../../src/client/createClient';
-import { fieldsOfRule } from '../../src/model/preferences';
+import { fieldsOfRule } from '../../src/model/remoteConfig';
 import { openFile } from '../support/fileTransfers';
 import { rigText } from '../support/samples/sampleRig';
 import {

@@ -3,7 +3,7 @@ import { lookup } from 'node:dns/promises';
 import { isIPv4 } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import * as v from 'valibot';
-import { RemoteConfigSchema, UdpPortSchema } from '../../model/preferences';
+import { RemoteConfigSchema, UdpPortSchema } from '../../model/remoteConfig';
 import { numberParserFor } from '../arguments';
 import { printable } from './refusals';
 import { searchNearby, type Nearby } from './search';

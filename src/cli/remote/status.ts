@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { BOARD_NAMES } from '../../model/boards/board';
-import { BaudSchema } from '../../model/preferences';
+import { BaudSchema } from '../../model/settings';
 import { RuleValuesSchema } from '../../model/joints/ruleValues';
 import { readJson } from '../../support/check';
 import { isRefusal, type Link, type Patience } from './link';

@@ -1,6 +1,6 @@
 import { atom, type Atom } from 'jotai/vanilla';
 import { BOARD_NAMES, BOARD_PROFILES, type BoardName } from '../../model/boards/board';
-import type { Settings } from '../../model/preferences';
+import type { Settings } from '../../model/settings';
 import type { SerialDevice } from '../../ports/serial';
 import { isCh34x, isMaestro, usbNameOf, type UsbName } from '../../ports/usbIds';
 

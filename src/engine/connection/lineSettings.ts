@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { LineSettings, SerialDevice } from '../../ports/serial';
-import { LineSettingsSchema, type Settings, type StoredSettings } from '../../model/preferences';
+import { LineSettingsSchema, type Settings, type StoredSettings } from '../../model/settings';
 import type { Preference } from '../library/documents/preference';
 import type { Result } from '../../support/result';
 

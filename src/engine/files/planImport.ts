@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { DeviceSchema, type Device } from '../../formats/rigFile';
 import { USUAL_RIG_TITLE } from '../../formats/write/fileNames';
 import { NAME_LENGTH } from '../../model/names';
-import { FIRST_ROBOT_NAME } from '../../model/preferences';
+import { FIRST_ROBOT_NAME } from '../../model/settings';
 import { PART_NAMES, robotOf, type Robot } from '../../model/robot';
 import type { SavedCommand } from '../../model/terminal/savedCommand';
 import type { Sequence } from '../../model/sequences/sequence';

@@ -3,7 +3,7 @@ import type { FileChannel, FileContents } from '../../formats/contents';
 import type { Device } from '../../formats/rigFile';
 import { BOARD_PROFILES } from '../../model/boards/board';
 import { JOINT_NAME_LENGTH, defaultJoint, placingOf, type Joint } from '../../model/joints/joint';
-import { THIS_DEVICE } from '../../model/preferences';
+import { THIS_DEVICE } from '../../model/remoteConfig';
 import { byPart, robotOf, type PartName, type Robot, type RobotParts } from '../../model/robot';
 import { mapRange } from '../../model/joints/scale';
 import { buildWiring, storableUs, type Wiring } from '../../model/joints/wiring';

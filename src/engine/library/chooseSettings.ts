@@ -1,7 +1,7 @@
 import { BOARD_PROFILES } from '../../model/boards/board';
 import { nameOfJoint } from '../../model/joints/joint';
 import { onOtherServos } from '../../model/boards/otherServos';
-import type { StoredSettings } from '../../model/preferences';
+import type { StoredSettings } from '../../model/settings';
 import type { Result } from '../../support/result';
 import type { Context } from '../context';
 import type { Control } from '../inputs/control/createControl';

@@ -3,11 +3,11 @@ import { BOARD_PROFILES } from '../../model/boards/board';
 import {
   RobotSchema,
   withBoardBaud,
-  type ControlState,
-  type RemoteConfig,
   type Settings,
   type StoredSettings,
-} from '../../model/preferences';
+} from '../../model/settings';
+import type { ControlState } from '../../model/controlState';
+import type { RemoteConfig } from '../../model/remoteConfig';
 import {
   byPart,
   ROBOT_PARTS,

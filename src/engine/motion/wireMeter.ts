@@ -1,5 +1,5 @@
 import { atom } from 'jotai/vanilla';
-import { BAUD_PRESETS } from '../../model/preferences';
+import { BAUD_PRESETS } from '../../model/settings';
 import { createDeferred } from '../timing/throttle';
 import type { MotionParts } from './createMotion';
 

@@ -1,7 +1,7 @@
 import { decode, inPieces, type Text } from '../../formats/read/text';
 import type { Command } from '../../model/commands/command';
 import { parseCommand, trimLine } from '../../model/commands/parseCommand';
-import type { LineEnding } from '../../model/preferences';
+import type { LineEnding } from '../../model/settings';
 import { titleOf, type InputMode, type SavedCommand } from '../../model/terminal/savedCommand';
 import { DONE, ok, refuse, type Result } from '../../support/result';
 import { encodeText } from '../../support/text';

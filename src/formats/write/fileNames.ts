@@ -1,4 +1,4 @@
-import { FIRST_ROBOT_NAME } from '../../model/preferences';
+import { FIRST_ROBOT_NAME } from '../../model/settings';
 import { oneLine } from '../faults';
 
 /** Windows takes these for devices, whatever extension follows. */

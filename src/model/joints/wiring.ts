@@ -2,7 +2,7 @@ import { anglesOver, spanDegreesOf, type AngleScale } from './angle';
 import { channelsOf, nearestStepUs, type BoardProfile } from '../boards/board';
 import { fromWireUs, placingOf, toWireUs, type Joint, type Placing } from './joint';
 import { PULSE_RANGE_US, targetOn, type Pose, type Pulses, type Target } from '../poses/pose';
-import type { GroupRunMode } from '../preferences';
+import type { GroupRunMode } from '../settings';
 import { mapRange, ownScaleOf, scaleOf, wireScaleOf, type Scale, type ShownUnit } from './scale';
 import { clamp, isWithin, outside, type Range } from '../../support/range';
 import { ok, refuse, type Refusal, type Result } from '../../support/result';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { shortText, wholeNumber } from '../../support/check';
-import { LINE_ENDINGS } from '../preferences';
+import { LINE_ENDINGS } from '../settings';
 
 const COMMAND_LABEL_LENGTH = 32;
 const COMMAND_TEXT_LENGTH = 256;

@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { ValueOf } from '../../client/types';
-import { FIRST_ROBOT_NAME } from '../../model/preferences';
+import { FIRST_ROBOT_NAME } from '../../model/settings';
 import {
   Dialog,
   endDrags,

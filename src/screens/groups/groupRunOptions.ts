@@ -1,4 +1,4 @@
-import type { GroupRunMode } from '../../model/preferences';
+import type { GroupRunMode } from '../../model/settings';
 import type { ChoiceOption } from '../../ui';
 
 export const GROUP_RUN_OPTIONS: ChoiceOption<GroupRunMode>[] = [

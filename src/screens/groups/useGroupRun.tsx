@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { Commands } from '../../client/types';
 import type { GroupSlot } from '../../model/poses/group';
-import type { GroupRunMode } from '../../model/preferences';
+import type { GroupRunMode } from '../../model/settings';
 import { Column, Dialog, Divider, ListRow, report, Text } from '../../ui';
 import { useApi, useTopic, useWiring } from '../useApi';
 import { GROUP_RUN_OPTIONS } from './groupRunOptions';

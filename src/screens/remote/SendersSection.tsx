@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { fieldsOfRule, type SenderRule } from '../../model/preferences';
+import { fieldsOfRule, type SenderRule } from '../../model/remoteConfig';
 import {
   Choice,
   Column,

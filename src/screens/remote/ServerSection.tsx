@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import type { ValueOf } from '../../client/types';
-import type { RemoteConfig } from '../../model/preferences';
+import type { RemoteConfig } from '../../model/remoteConfig';
 import {
   Column,
   Field,

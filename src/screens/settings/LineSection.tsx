@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { BAUD_PRESETS, DATA_BITS, PARITIES, STOP_BITS } from '../../model/preferences';
+import { BAUD_PRESETS, DATA_BITS, PARITIES, STOP_BITS } from '../../model/settings';
 import type { LineSettings } from '../../ports/serial';
 import { Button, Choice, Column, Divider, Fold, NumberField, report, Section } from '../../ui';
 import { useApi, useTopic } from '../useApi';

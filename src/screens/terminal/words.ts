@@ -1,4 +1,4 @@
-import { LINE_ENDINGS } from '../../model/preferences';
+import { LINE_ENDINGS } from '../../model/settings';
 
 export function formatSize(bytes: number): string {
   if (bytes < 1000) return `${bytes} B`;

@@ -2,7 +2,7 @@ import type { Atom } from 'jotai/vanilla';
 import { createEngine, type EngineOptions } from '../../../src/engine/createEngine';
 import { defaultJoint, type Joint } from '../../../src/model/joints/joint';
 import { targetsIn, type Pose } from '../../../src/model/poses/pose';
-import type { Settings } from '../../../src/model/preferences';
+import type { Settings } from '../../../src/model/settings';
 import type { Step } from '../../../src/model/sequences/sequence';
 import { StepList } from '../../../src/model/sequences/stepList';
 import type { Result } from '../../../src/support/result';

@@ -1,5 +1,5 @@
 import { CENTRE_US, type Target } from '../../../model/poses/pose';
-import type { ChannelState } from '../../../model/preferences';
+import type { ChannelState } from '../../../model/controlState';
 import { reflect } from '../../../model/joints/wiring';
 import { clamp } from '../../../support/range';
 import type { Context } from '../../context';

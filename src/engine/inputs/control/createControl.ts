@@ -10,7 +10,7 @@ import {
 } from '../../../model/joints/wiring';
 import type { Context } from '../../context';
 import type { Target } from '../../../model/poses/pose';
-import type { ChannelState } from '../../../model/preferences';
+import type { ChannelState } from '../../../model/controlState';
 import { createListeners } from '../../../support/listeners';
 import { clamp, outside } from '../../../support/range';
 import { DONE, refuse, type Result } from '../../../support/result';

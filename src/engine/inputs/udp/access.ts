@@ -1,5 +1,5 @@
 import { atom } from 'jotai/vanilla';
-import { HostSchema, senderRuleOf, type SenderRule } from '../../../model/preferences';
+import { HostSchema, senderRuleOf, type SenderRule } from '../../../model/remoteConfig';
 import type { Undo } from '../../../support/cancel';
 import { check } from '../../../support/check';
 import { ok, refuse, type Result } from '../../../support/result';

@@ -1,5 +1,5 @@
 import ipaddr from 'ipaddr.js';
-import { THIS_DEVICE } from '../../../model/preferences';
+import { THIS_DEVICE } from '../../../model/remoteConfig';
 import type { InterfaceAddress, NetworkAddress } from '../../../ports/networkInfo';
 
 const LOCAL_RANGES = ['loopback', 'private', 'linkLocal'];

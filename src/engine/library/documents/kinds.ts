@@ -1,10 +1,7 @@
 import * as v from 'valibot';
-import {
-  ControlStateSchema,
-  DeviceSettingsSchema,
-  RemoteConfigSchema,
-  RobotSchema,
-} from '../../../model/preferences';
+import { DeviceSettingsSchema, RobotSchema } from '../../../model/settings';
+import { ControlStateSchema } from '../../../model/controlState';
+import { RemoteConfigSchema } from '../../../model/remoteConfig';
 import { ONLY, part, ROBOT_PARTS, type Part } from '../../../model/robot';
 import { SavedCommandSchema } from '../../../model/terminal/savedCommand';
 import { StepListSchema } from '../../../model/sequences/stepList';

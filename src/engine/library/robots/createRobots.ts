@@ -1,4 +1,4 @@
-import { RobotNameSchema } from '../../../model/preferences';
+import { RobotNameSchema } from '../../../model/settings';
 import { robotOf, WholeRobotSchema, type Robot, type RobotDraft } from '../../../model/robot';
 import type { Undo } from '../../../support/cancel';
 import { check } from '../../../support/check';

@@ -3,7 +3,8 @@ import { atom, type PrimitiveAtom } from 'jotai/vanilla';
 import { v4 as uuid } from 'uuid';
 import * as v from 'valibot';
 import { findByName, freeName, nameKey } from '../../../model/names';
-import { RobotSchema, type ControlState } from '../../../model/preferences';
+import { RobotSchema } from '../../../model/settings';
+import type { ControlState } from '../../../model/controlState';
 import {
   byPart,
   idOf,

@@ -4,7 +4,6 @@ import { shortText, wholeNumber } from '../support/check';
 import { NAME_LENGTH, nameSchemaOf } from './names';
 import { PaceSchema } from './terminal/pace';
 import { ChipClocksSchema } from './boards/pca9685';
-import { ChannelSchema, LIVE_TIME_RANGE_MS, PulseSchema, SliderTimeSchema } from './poses/pose';
 import { SHOWN_UNITS } from './joints/scale';
 
 export const BAUD_PRESETS = [9600, 19200, 38400, 57600, 115200] as const;
@@ -16,16 +15,12 @@ export const LINE_ENDINGS = ['none', 'cr', 'lf', 'crlf'] as const;
 const GROUP_RUN_MODES = ['both', 'pose', 'board'] as const;
 const LOG_LINES_RANGE = { min: 100, max: 20_000 };
 export const FIRST_ROBOT_NAME = 'My robot';
-const UDP_PORT_RANGE = { min: 1024, max: 65535 };
 
 export type LineEnding = (typeof LINE_ENDINGS)[number];
 export type GroupRunMode = (typeof GROUP_RUN_MODES)[number];
 
 export const BaudSchema = wholeNumber('baud rate', BAUD_RANGE);
 const LogLinesSchema = wholeNumber('log lines', LOG_LINES_RANGE);
-export const UdpPortSchema = wholeNumber('port', UDP_PORT_RANGE);
-export const THIS_DEVICE = '127.0.0.1';
-export const HostSchema = v.pipe(v.string(), v.ipv4('that is not an IPv4 address'));
 
 export const LineSettingsSchema = v.object({
   /** Null leaves it to the board. */
@@ -81,48 +76,3 @@ export const withBoardBaud = (settings: StoredSettings): Settings => ({
   ...settings,
   baud: settings.baud ?? BOARD_PROFILES[settings.board].baud,
 });
-
-export const RemoteConfigSchema = v.object({
-  enabled: v.optional(v.boolean(), false),
-  /** Paired computers may connect, to the TCP port of the same number. */
-  shares: v.optional(v.boolean(), false),
-  port: v.optional(UdpPortSchema, 6000),
-  forwardReplies: v.optional(v.boolean(), true),
-  lastPeer: v.optional(v.nullable(v.object({ host: v.string(), port: v.number() })), null),
-  /** Set by Stop on the phone, cleared by Resume. */
-  paused: v.optional(v.boolean(), false),
-  /** With neither of these, the first sender may command too. `approvedOnly` wins over the other. */
-  approvedOnly: v.optional(v.boolean(), false),
-  anyoneNearby: v.optional(v.boolean(), false),
-  approvedHosts: v.optional(v.array(HostSchema), () => []),
-});
-export type RemoteConfig = v.InferOutput<typeof RemoteConfigSchema>;
-
-/** Who may command, besides this device and approved addresses. */
-export type SenderRule = 'first' | 'approved' | 'anyone';
-type RuleFields = Pick<RemoteConfig, 'approvedOnly' | 'anyoneNearby'>;
-
-export const senderRuleOf = ({ approvedOnly, anyoneNearby }: RuleFields): SenderRule =>
-  approvedOnly ? 'approved' : anyoneNearby ? 'anyone' : 'first';
-
-export const fieldsOfRule = (rule: SenderRule): RuleFields => ({
-  approvedOnly: rule === 'approved',
-  anyoneNearby: rule === 'anyone',
-});
-
-/** A slider stands for where its servo is, so it keeps the wire's value. When stored, `channel` is the joint's id. */
-const ChannelStateSchema = v.object({
-  channel: ChannelSchema,
-  enabled: v.boolean(),
-  pulseUs: PulseSchema,
-});
-export type ChannelState = v.InferOutput<typeof ChannelStateSchema>;
-
-export const ControlStateSchema = v.object({
-  timeMs: v.optional(SliderTimeSchema, 500),
-  live: v.optional(v.boolean(), false),
-  /** Null follows `timeMs`. */
-  liveTimeMs: v.optional(v.nullable(wholeNumber('Live time', LIVE_TIME_RANGE_MS)), null),
-  channels: v.optional(v.array(ChannelStateSchema), () => []),
-});
-export type ControlState = v.InferOutput<typeof ControlStateSchema>;
