@@ -1,4 +1,8 @@
-import { createMemoryStorage, startSimulatedApp, valueOf } from '../support/simulated/simulatedApp';
+import {
+  createMemoryStorage,
+  startSimulatedApp,
+  valueOf,
+} from '../../support/simulated/simulatedApp';
 
 async function start({ pace = {}, ...options } = {}) {
   const app = await startSimulatedApp(options);

@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { PART_NAMES } from '../../src/model/robot';
-import { exportFile, openFile } from '../support/fileTransfers';
-import { rigText } from '../support/samples/sampleRig';
-import { addKeyed } from '../support/simulated/keys';
-import { createMemoryStorage, step, valueOf } from '../support/simulated/simulatedApp';
-import { startWithApi } from '../support/simulated/withApi';
+import { PART_NAMES } from '../../../src/model/robot';
+import { exportFile, openFile } from '../../support/fileTransfers';
+import { rigText } from '../../support/samples/sampleRig';
+import { addKeyed } from '../../support/simulated/keys';
+import { createMemoryStorage, step, valueOf } from '../../support/simulated/simulatedApp';
+import { startWithApi } from '../../support/simulated/withApi';
 
 const BY_DEFAULT = { asNewRobot: null, withSetup: null, withDevice: null };
 

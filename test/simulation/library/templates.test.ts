@@ -1,13 +1,17 @@
-import { openSession } from '../../src/api/session';
-import { createClient } from '../../src/client/createClient';
-import { TEMPLATE_NAMES, TEMPLATES } from '../../src/model/templates';
-import { robotFrom } from '../../src/model/templates/robotFrom';
-import { exportFile, openFile } from '../support/fileTransfers';
-import { startDriving } from '../support/simulated/driving';
-import { addKeyed } from '../support/simulated/keys';
-import { startOnVirtualBoard } from '../support/simulated/onVirtualBoard';
-import { createMemoryStorage, startSimulatedApp, valueOf } from '../support/simulated/simulatedApp';
-import { startWithApi } from '../support/simulated/withApi';
+import { openSession } from '../../../src/api/session';
+import { createClient } from '../../../src/client/createClient';
+import { TEMPLATE_NAMES, TEMPLATES } from '../../../src/model/templates';
+import { robotFrom } from '../../../src/model/templates/robotFrom';
+import { exportFile, openFile } from '../../support/fileTransfers';
+import { startDriving } from '../../support/simulated/driving';
+import { addKeyed } from '../../support/simulated/keys';
+import { startOnVirtualBoard } from '../../support/simulated/onVirtualBoard';
+import {
+  createMemoryStorage,
+  startSimulatedApp,
+  valueOf,
+} from '../../support/simulated/simulatedApp';
+import { startWithApi } from '../../support/simulated/withApi';
 
 async function open(name, starting = startDriving()) {
   const app = await starting;

@@ -1,17 +1,17 @@
-import { robotFrom } from '../../src/model/templates/robotFrom';
-import { PieceList } from '../../src/model/sound/pieceList';
-import { loudestOf } from '../../src/model/sound/waveform';
-import { exportFile, openFile } from '../support/fileTransfers';
-import { BEEP, pickedFileOf, toneOf } from '../support/samples/sounds';
-import { addKeyed } from '../support/simulated/keys';
-import { startOnVirtualBoard } from '../support/simulated/onVirtualBoard';
-import { openPage } from '../support/simulated/openPage';
+import { robotFrom } from '../../../src/model/templates/robotFrom';
+import { PieceList } from '../../../src/model/sound/pieceList';
+import { loudestOf } from '../../../src/model/sound/waveform';
+import { exportFile, openFile } from '../../support/fileTransfers';
+import { BEEP, pickedFileOf, toneOf } from '../../support/samples/sounds';
+import { addKeyed } from '../../support/simulated/keys';
+import { startOnVirtualBoard } from '../../support/simulated/onVirtualBoard';
+import { openPage } from '../../support/simulated/openPage';
 import {
   createMemoryStorage,
   startSimulatedApp,
   valueOf,
   type SimulatedApp,
-} from '../support/simulated/simulatedApp';
+} from '../../support/simulated/simulatedApp';
 
 async function settled<Value>({ clock }: Pick<SimulatedApp, 'clock'>, work: Promise<Value>) {
   await clock.advance(0);

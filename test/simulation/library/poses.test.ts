@@ -1,12 +1,12 @@
-import { StepList } from '../../src/model/sequences/stepList';
-import { exportFile, openFile } from '../support/fileTransfers';
-import { openPage } from '../support/simulated/openPage';
+import { StepList } from '../../../src/model/sequences/stepList';
+import { exportFile, openFile } from '../../support/fileTransfers';
+import { openPage } from '../../support/simulated/openPage';
 import {
   createMemoryStorage,
   startSimulatedApp,
   step,
   valueOf,
-} from '../support/simulated/simulatedApp';
+} from '../../support/simulated/simulatedApp';
 
 async function start(storage = createMemoryStorage()) {
   const app = await startSimulatedApp({ storage });

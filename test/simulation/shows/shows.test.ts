@@ -1,13 +1,13 @@
-import { controlOf } from '../../src/model/drive/controls';
-import type { Show } from '../../src/model/sequences/show';
-import { SCREENS } from '../../src/engine/motion/inputs';
-import { createFakeClock } from '../support/simulated/fakeClock';
+import { controlOf } from '../../../src/model/drive/controls';
+import type { Show } from '../../../src/model/sequences/show';
+import { SCREENS } from '../../../src/engine/motion/inputs';
+import { createFakeClock } from '../../support/simulated/fakeClock';
 import {
   createMemoryStorage,
   startSimulatedApp,
   step,
   valueOf,
-} from '../support/simulated/simulatedApp';
+} from '../../support/simulated/simulatedApp';
 
 const MINUTE_MS = 60_000;
 

@@ -1,14 +1,14 @@
 import fc from 'fast-check';
-import { StepList } from '../../src/model/sequences/stepList';
-import { reversed } from '../../src/model/sequences/stepRanges';
-import { runAtOnce } from '../../src/support/work';
-import { openPage } from '../support/simulated/openPage';
+import { StepList } from '../../../src/model/sequences/stepList';
+import { reversed } from '../../../src/model/sequences/stepRanges';
+import { runAtOnce } from '../../../src/support/work';
+import { openPage } from '../../support/simulated/openPage';
 import {
   createMemoryStorage,
   startSimulatedApp,
   step,
   valueOf,
-} from '../support/simulated/simulatedApp';
+} from '../../support/simulated/simulatedApp';
 
 const numbered = (length) => Array.from({ length }, (_, at) => step({ 1: 500 + at }, 100));
 

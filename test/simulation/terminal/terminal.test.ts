@@ -1,5 +1,9 @@
-import { MAX_RECENT } from '../../src/engine/terminal/createTerminal';
-import { createMemoryStorage, startSimulatedApp, valueOf } from '../support/simulated/simulatedApp';
+import { MAX_RECENT } from '../../../src/engine/terminal/createTerminal';
+import {
+  createMemoryStorage,
+  startSimulatedApp,
+  valueOf,
+} from '../../support/simulated/simulatedApp';
 
 async function start(options = {}) {
   const app = await startSimulatedApp(options);

@@ -1,12 +1,12 @@
-import { openSession } from '../../src/api/session';
-import { defaultJoint } from '../../src/model/joints/joint';
-import { longSequence } from '../support/samples/longSequence';
+import { openSession } from '../../../src/api/session';
+import { defaultJoint } from '../../../src/model/joints/joint';
+import { longSequence } from '../../support/samples/longSequence';
 import {
   createMemoryStorage,
   startSimulatedApp,
   step,
   valueOf,
-} from '../support/simulated/simulatedApp';
+} from '../../support/simulated/simulatedApp';
 
 const JOINT = 'robot-1/joint/3';
 const GROUP = { version: 1, id: 'a', slot: 1, name: 'Up', timeMs: 100, repeat: 1, updatedAt: 0 };

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
-import { anglesOver } from '../../src/model/joints/angle';
-import { exportFile, openFile } from '../support/fileTransfers';
-import { maestroXml } from '../support/samples/sampleFiles';
-import { DIRECT, joint as jointJob, startDriving } from '../support/simulated/driving';
-import { startOnVirtualBoard } from '../support/simulated/onVirtualBoard';
-import { createMemoryStorage, step, valueOf } from '../support/simulated/simulatedApp';
-import { startWithApi } from '../support/simulated/withApi';
+import { anglesOver } from '../../../src/model/joints/angle';
+import { exportFile, openFile } from '../../support/fileTransfers';
+import { maestroXml } from '../../support/samples/sampleFiles';
+import { DIRECT, joint as jointJob, startDriving } from '../../support/simulated/driving';
+import { startOnVirtualBoard } from '../../support/simulated/onVirtualBoard';
+import { createMemoryStorage, step, valueOf } from '../../support/simulated/simulatedApp';
+import { startWithApi } from '../../support/simulated/withApi';
 
 async function start(options = {}) {
   const app = await startWithApi({ groupRun: 'pose', ...options });

@@ -1,19 +1,19 @@
 import { readFileSync } from 'node:fs';
-import { openSession } from '../../src/api/session';
-import { createClient } from '../../src/client/createClient';
-import { MAX_FILE_BYTES } from '../../src/formats/contents';
-import { robotOf } from '../../src/model/robot';
-import { MAX_PIECE_BYTES } from '../../src/ports/files';
-import { exportFile, openFile } from '../support/fileTransfers';
-import { answersFor, framesOf, LONG_FILES } from '../support/samples/longFiles';
-import { maestroXml, rtrobotXml } from '../support/samples/sampleFiles';
-import { rigText, sampleRig } from '../support/samples/sampleRig';
+import { openSession } from '../../../src/api/session';
+import { createClient } from '../../../src/client/createClient';
+import { MAX_FILE_BYTES } from '../../../src/formats/contents';
+import { robotOf } from '../../../src/model/robot';
+import { MAX_PIECE_BYTES } from '../../../src/ports/files';
+import { exportFile, openFile } from '../../support/fileTransfers';
+import { answersFor, framesOf, LONG_FILES } from '../../support/samples/longFiles';
+import { maestroXml, rtrobotXml } from '../../support/samples/sampleFiles';
+import { rigText, sampleRig } from '../../support/samples/sampleRig';
 import {
   createMemoryStorage,
   startSimulatedApp,
   step,
   valueOf,
-} from '../support/simulated/simulatedApp';
+} from '../../support/simulated/simulatedApp';
 
 const RIG = rigText();
 
