@@ -1,4 +1,4 @@
-import { EASE } from '../../model/sequences/plan';
+import { shareBy } from '../../model/timeline/ease';
 import type { Step } from '../../model/sequences/sequence';
 import type { StepList } from '../../model/sequences/stepList';
 import type { Curve } from '../../model/timeline/curve';
@@ -35,7 +35,7 @@ export function loopOfSteps(
     const atMs = phase * steps.durationMs;
     if (atMs < span.startMs || atMs >= span.endMs) span = spanAt(atMs, span);
     const { startMs, moveMs, easing, fromUs, toUs } = span;
-    const done = atMs - startMs < moveMs ? EASE[easing]((atMs - startMs) / moveMs) : 1;
+    const done = atMs - startMs < moveMs ? shareBy(easing, (atMs - startMs) / moveMs) : 1;
     for (let index = 0; index < sumsUs.length; index++) {
       sumsUs[index]! += weight * (fromUs[index]! + (toUs[index]! - fromUs[index]!) * done);
     }

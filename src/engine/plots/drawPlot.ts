@@ -5,7 +5,7 @@ import { STAYS, startsMsOf, valueAt } from '../../model/sequences/stepPage';
 import { wholeNumber } from '../../support/check';
 import { PAGE_LENGTH } from '../../support/pagedList';
 import type { Work } from '../../support/work';
-import { EASE } from '../../model/sequences/plan';
+import { shareBy } from '../../model/timeline/ease';
 import { createPen } from './pen';
 
 const MAX_CURVE_POINTS = 12;
@@ -80,7 +80,7 @@ export function* drawPlot(all: StepList, view: v.InferOutput<typeof PlotViewSche
         pen.add(startX, fromUs);
         for (let point = 1; point < count; point++) {
           const fraction = point / count;
-          pen.add(startX + length * fraction, fromUs + (toUs - fromUs) * EASE[easing](fraction));
+          pen.add(startX + length * fraction, fromUs + (toUs - fromUs) * shareBy(easing, fraction));
         }
         pen.add((penX = startX + length), toUs);
       });

@@ -7,7 +7,7 @@ import { clamp } from '../../support/range';
 const SAMPLE_MS = 20;
 
 /**
- * The path that one lane stepTakes, in the sequence's time. Copying the commands would not do: a slow
+ * The path that one lane takes, in the sequence's time. Copying the commands would not do: a slow
  * move that the next one overlaps would play back as a fast one.
  */
 export function createLaneRecorder(

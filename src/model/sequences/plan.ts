@@ -1,3 +1,4 @@
+import { EASES, peakSpeedOf, shareBy } from '../timeline/ease';
 import { clamp, isWithin } from '../../support/range';
 import { ok, refuse, type Result } from '../../support/result';
 import { boardTimeMs } from '../boards/board';
@@ -13,15 +14,6 @@ const MIN_EASED_MS = 50;
 const MAX_EASED_FRAMES = 32;
 /** The frames of one step leave half of the wire to everyone else. */
 export const WIRE_SHARE = 0.5;
-
-export const EASE: Record<Easing, (fraction: number) => number> = {
-  linear: (t) => t,
-  'ease-in': (t) => t * t,
-  'ease-out': (t) => t * (2 - t),
-  'ease-in-out': (t) => t * t * (3 - 2 * t),
-};
-/** Each curve's top speed over its mean. */
-const PEAK_SPEED = { linear: 1, 'ease-in': 2, 'ease-out': 2, 'ease-in-out': 1.5 };
 
 /** A move that the board can take, mirrors included, or with no targets a wait. */
 export interface TimedFrame extends Move {
@@ -47,7 +39,9 @@ export interface Pace {
 function* cutStep(step: Step, targets: Target[], locate: Locate, pace: Pace): Iterable<TimedFrame> {
   const { wiring, wireMs, speed = 1, turnMs = Infinity } = pace;
   const { timeRangeMs } = wiring.profile;
-  const capMs = Math.ceil(cappedTimeMs(wiring, targets, locate) * PEAK_SPEED[step.easing]);
+  const capMs = Math.ceil(
+    cappedTimeMs(wiring, targets, locate) * peakSpeedOf(...EASES[step.easing]),
+  );
   const moveMs = Math.max(step.moveMs / speed, capMs);
   const wholeMs = Math.round(moveMs);
   let slowedBy: TimedFrame['slowedBy'] = capMs > step.moveMs / speed ? 'speed cap' : null;
@@ -76,14 +70,14 @@ function* cutStep(step: Step, targets: Target[], locate: Locate, pace: Pace): It
     isExact(locate(channel)) && startUs(channel) !== undefined;
 
   let count = Math.ceil(wholeMs / timeRangeMs.max);
-  let ease = EASE.linear;
+  let easing: Easing = 'linear';
   // A servo that may be elsewhere makes up the difference in the first frame, so that stays long.
   if ((step.easing !== 'linear' || wholeMs > turnMs) && targets.every(isSure)) {
     const leastMs = wireMs({ targets, timeMs: timeRangeMs.max }) / WIRE_SHARE;
     const smoothCount = Math.floor(wholeMs / Math.max(MIN_EASED_MS, leastMs, timeRangeMs.min));
     if (step.easing !== 'linear') count = Math.max(count, Math.min(MAX_EASED_FRAMES, smoothCount));
     count = Math.max(count, Math.ceil(wholeMs / Math.max(turnMs, Math.ceil(leastMs))));
-    ease = EASE[step.easing];
+    easing = step.easing;
   }
   const stays = ({ channel, pulseUs }: Target): boolean =>
     (startUs(channel) ?? pulseUs) === pulseUs;
@@ -95,7 +89,7 @@ function* cutStep(step: Step, targets: Target[], locate: Locate, pace: Pace): It
     const lastsMs = Math.round((wholeMs * index) / count) - doneMs;
     doneMs += lastsMs;
     yield {
-      targets: partWay(wiring, targets, startUs, ease(index / count)),
+      targets: partWay(wiring, targets, startUs, shareBy(easing, index / count)),
       timeMs: clamp(lastsMs, timeRangeMs),
       lastsMs,
       stepShare: doneMs / stepMs,

@@ -1,12 +1,11 @@
 import type { Work } from '../../support/work';
-import { EASE } from '../sequences/plan';
 import { mapPose, roundUs, SLIDER_TIME_RANGE_MS, type Pose } from '../poses/pose';
 import { EASINGS, MAX_STEPS, STEP_TIME_RANGE_MS, type Easing } from '../sequences/sequence';
 import type { StepList } from '../sequences/stepList';
 import { StepListBuilder } from '../sequences/stepListBuilder';
 import { startsMsOf, STAYS, valueAt } from '../sequences/stepPage';
 import type { Curve } from './curve';
-import { EASES } from './ease';
+import { EASES, shareBy } from './ease';
 import { NO_KEYS, type KeyList } from './keyList';
 import { KEY_TIME_RANGE_MS, type Key } from './keyPage';
 
@@ -57,7 +56,8 @@ function findEasing(curve: Curve, fromMs: number, toMs: number): Easing | undefi
     between.every(({ share, pose }) =>
       curve.jointIds.every(
         (id) =>
-          Math.abs(from[id]! + (to[id]! - from[id]!) * EASE[easing](share) - pose[id]!) <= CLOSE_US,
+          Math.abs(from[id]! + (to[id]! - from[id]!) * shareBy(easing, share) - pose[id]!) <=
+          CLOSE_US,
       ),
     ),
   );

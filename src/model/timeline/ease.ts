@@ -25,9 +25,14 @@ export const easeOf = (startSpeed: number, endSpeed: number, range = STEADY_SPEE
 
 /** How much of the way is done at that share of the time. */
 export function easedShare(startSpeed: number, endSpeed: number, t: number): number {
-  const share = t * t * (3 - 2 * t) + t * (1 - t) * (startSpeed * (1 - t) - endSpeed * t);
+  const share =
+    t * (startSpeed + t * (3 - 2 * startSpeed - endSpeed + t * (startSpeed + endSpeed - 2)));
   return share < 0 ? 0 : share > 1 ? 1 : share;
 }
+
+/** The same, for one of a step's four. */
+export const shareBy = (easing: Easing, t: number): number =>
+  easedShare(EASES[easing][0], EASES[easing][1], t);
 
 const speedAt = (startSpeed: number, endSpeed: number, t: number): number =>
   6 * t * (1 - t) + startSpeed * (1 - t) * (1 - 3 * t) + endSpeed * t * (3 * t - 2);

@@ -1,4 +1,4 @@
-import { EASE } from '../sequences/plan';
+import { shareBy } from './ease';
 import type { Pose } from '../poses/pose';
 import type { StepList } from '../sequences/stepList';
 import { STAYS } from '../sequences/stepPage';
@@ -48,7 +48,7 @@ export function stepCurveOf(steps: StepList, startPose: Pose): StepCurve {
     poseAt(atMs) {
       const { step, startMs, before } = goTo(atMs);
       const isThere = atMs >= startMs + step.moveMs;
-      const share = isThere ? 1 : EASE[step.easing]((atMs - startMs) / step.moveMs);
+      const share = isThere ? 1 : shareBy(step.easing, (atMs - startMs) / step.moveMs);
       const pose = { ...before };
       for (const id in step.pose) pose[id] = before[id]! + (step.pose[id]! - before[id]!) * share;
       return pose;
