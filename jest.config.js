@@ -27,17 +27,14 @@ const inRealTime = { ...typescript, setupFilesAfterEnv: ['<rootDir>/test/support
 
 const REACT_NATIVE_MODULES = ['(jest-)?react-native[^/]*', '@react-native[^/]*', '@sayem314'];
 
-/** Long searches, large files, and real disks and ports: too slow for `npm run test:quick`. */
+/** Whole features, long searches, and real disks and ports: too slow for `npm run test:quick`. */
 const THOROUGH = [
-  'random',
-  'realFirmata',
-  'readFile',
-  'format1',
-  'simulation/files',
-  'boards/wheels',
-  'boards/feedback',
-  'boards/storing',
+  'simulation/*/*',
+  'simulation/random',
+  'formats/**/*',
+  'model/{gaits,templates}/*',
   'platforms/node/**/*',
+  'format1',
 ].map((name) => `**/${name}.test.ts`);
 const LOGIC_ROOTS = ['src', 'test/simulation', 'test/docs'].map((folder) => `<rootDir>/${folder}`);
 
