@@ -88,6 +88,13 @@ describe('the patches', () => {
     );
   });
 
+  it('let FlashList pass over the late layout of an item that has gone', () => {
+    const source = read('node_modules/@shopify/flash-list/dist/recyclerview/RecyclerView.js');
+    expect(/const validateItemSize[^]*?const layout = (.*);/.exec(source)?.[1]).toBe(
+      'recyclerViewManager.tryGetLayout(index)',
+    );
+  });
+
   // On an ArrayList, Kotlin can bind this to a method that only Android 15 and later have.
   it('leave the gesture handler no call of reversed()', () => {
     const sources = filesIn('node_modules/react-native-gesture-handler/android/src', /\.kt$/);

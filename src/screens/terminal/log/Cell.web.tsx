@@ -10,7 +10,7 @@ interface CellProps extends ViewProps {
 }
 
 /** FlashList reuses its cells in any order, but a mouse selects, and a reader reads, in the document's. */
-export function Cell({ index, ref, onLayout, ...rest }: CellProps): ReactElement {
+export function Cell({ index, ref, ...rest }: CellProps): ReactElement {
   useLayoutEffect(() => {
     const cell = ref.current;
     const list = cell.parentElement!;
@@ -19,7 +19,5 @@ export function Cell({ index, ref, onLayout, ...rest }: CellProps): ReactElement
     list.insertBefore(cell, next);
     list.role = 'list';
   }, [index, ref]);
-  // A browser reports a layout late, and FlashList throws if the list has become shorter since.
-  const isCurrent = (): boolean => placedAt.get(ref.current) === index;
-  return <PlainView ref={ref} onLayout={(event) => isCurrent() && onLayout?.(event)} {...rest} />;
+  return <PlainView ref={ref} {...rest} />;
 }
