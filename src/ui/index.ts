@@ -48,12 +48,13 @@ export { useSize, type Size } from './layout/useSize';
 export { ChoiceDialog, ConfirmDialog } from './overlays/questions';
 export { Dialog, type DialogProps } from './overlays/Dialog';
 export { useDialogOpen } from './overlays/DialogHost';
-export { AppNoticesContext, NoticeArea } from './overlays/NoticeArea';
+export { AppNoticesContext, Banners, NoticeArea } from './overlays/NoticeArea';
 export { Pinned } from './overlays/NoticeStack';
 export { report, showError, showToast } from './overlays/toast';
 export type { ColorName, Theme } from './theme/themes';
 export {
   useBreakpoint,
+  useHasFewLines,
   useHasKeys,
   useIsCramped,
   useIsOnSide,

@@ -142,10 +142,17 @@ test('a search finds what came while scrolled back, and shows a match among its 
   await waitFor(async () => expect(await app.rows()).toEqual(['in fault A', 'in fault B']));
 });
 
-test('a phone on its side has room for the plot', async () => {
+test('a phone on its side has room for the plot, which takes turns with a search', async () => {
   const app = await openTerminal({ browser: { viewport: { width: 800, height: 336 } } });
   await app.button('Plot').click();
   await app.board.write('1 2 3 4 5 6 7 8\n'.repeat(5));
-  const plot = await app.page.getByRole('img', { name: /^Plot of/ }).boundingBox();
-  expect(plot.height).toBeGreaterThan(80);
+  const plot = app.page.getByRole('img', { name: /^Plot of/ });
+  expect((await plot.boundingBox()).height).toBeGreaterThan(80);
+
+  await app.button('Search').click();
+  await plot.waitFor({ state: 'detached' });
+  expect((await app.log.boundingBox()).height).toBeGreaterThan(40);
+  await app.button('Plot').click();
+  await plot.waitFor();
+  expect(await app.field('Search the log').count()).toBe(0);
 });

@@ -1,6 +1,7 @@
 import { StepList } from '../../src/model/sequences/stepList';
 import { middleOf } from '../support/browser/fingers';
 import { DESKTOP, waitFor } from '../support/browser/launchApp';
+import { launchRobot } from '../support/browser/launchRobot';
 import { openTimeline } from '../support/browser/openTimeline';
 import { seedRobot } from '../support/real/seedRobot';
 import { keyedSequence, type PlainKey } from '../support/simulated/keys';
@@ -101,4 +102,20 @@ test('a lane is performed on its slider after the count-in, while the other play
   await app.see(/^Recorded \d+ keys/);
   await app.press('Undo');
   await app.page.getByTestId('keys-2').waitFor({ state: 'detached' });
+});
+
+test('on a small phone on its side, a banner leaves the stage of a take in view', async () => {
+  const app = await launchRobot({ args: ['--template', 'head'] });
+  await app.press('Stop');
+  await app.see('Device may lack power');
+  await app.openShelf('Sequences');
+  await app.press(/^Hello/);
+  await app.role('checkbox', 'Arm Jaw').click();
+  await app.page.setViewportSize({ width: 568, height: 320 });
+  await app.press('Record');
+  await app.button('Perform with sliders').waitFor();
+  const clock = await app.role('slider', 'Playhead').boundingBox();
+  const banner = await app.button('Dismiss').first().boundingBox();
+  expect(clock.height).toBeGreaterThan(40);
+  expect(banner.y).toBeLessThan(clock.y);
 });

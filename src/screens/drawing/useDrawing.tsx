@@ -1,3 +1,4 @@
+import { atom, useAtomValue, useSetAtom } from 'jotai';
 import PanelTopClose from 'lucide-react-native/icons/panel-top-close';
 import PanelTopOpen from 'lucide-react-native/icons/panel-top-open';
 import type { ReactNode } from 'react';
@@ -5,6 +6,7 @@ import { useWindowDimensions } from 'react-native';
 import {
   IconButton,
   report,
+  useHasFewLines,
   useIsShort,
   useKeyboardOpen,
   useSideBySide,
@@ -18,7 +20,14 @@ import { useTemplate } from './useFigure';
 /** Of the screen's height. */
 const STRIP_SHARE = 0.19;
 
-const useFolded = (): boolean => useTopic('app.settings', ({ foldsDrawing }) => foldsDrawing);
+const wasAskedForAtom = atom(false);
+
+/** Where it would leave hardly a row in view, it starts folded. */
+function useFolded(): boolean {
+  const isChosen = useTopic('app.settings', ({ foldsDrawing }) => foldsDrawing);
+  const wasAskedFor = useAtomValue(wasAskedForAtom);
+  return (useHasFewLines() && !wasAskedFor) || isChosen;
+}
 
 function useHasDrawing(): boolean {
   const isDrawn = useTemplate() !== null;
@@ -41,13 +50,20 @@ export function useDrawing(links?: ReactNode): Pick<ScreenProps, 'drawing' | 'is
 export function DrawingToggle(): ReactNode {
   const { app } = useApi();
   const isFolded = useFolded();
+  const setAskedFor = useSetAtom(wasAskedForAtom);
+
+  function toggle(): Promise<boolean> {
+    setAskedFor(isFolded);
+    return app.choose({ foldsDrawing: !isFolded }).then(report);
+  }
+
   return (
     useHasStrip() && (
       <IconButton
         icon={isFolded ? PanelTopOpen : PanelTopClose}
         label={isFolded ? 'Show the drawing' : 'Hide the drawing'}
         color="muted"
-        onPress={() => app.choose({ foldsDrawing: !isFolded }).then(report)}
+        onPress={toggle}
       />
     )
   );

@@ -24,20 +24,22 @@ export function SenderRow({ address, standing }: Sender): ReactElement {
   return (
     <Row style={styles.row}>
       <Icon icon={icon} color={color} />
-      <Column fill gap="none">
-        <Text mono selectable>
-          {address}
-        </Text>
-        <Text variant="note">{note}</Text>
-      </Column>
-      {(standing === 'first' || standing === 'refused') && (
-        <Button
-          variant="quiet"
-          label="Approve"
-          aria-label={`Approve ${address}`}
-          onPress={async () => showDone(await remote.approve(address), `Approved ${address}`)}
-        />
-      )}
+      <Row fill wrap gap="none" style={styles.content}>
+        <Column gap="none" style={styles.words}>
+          <Text mono selectable maxFontSizeMultiplier={1.5}>
+            {address}
+          </Text>
+          <Text variant="note">{note}</Text>
+        </Column>
+        {(standing === 'first' || standing === 'refused') && (
+          <Button
+            variant="quiet"
+            label="Approve"
+            aria-label={`Approve ${address}`}
+            onPress={async () => showDone(await remote.approve(address), `Approved ${address}`)}
+          />
+        )}
+      </Row>
       {standing !== 'allowed' && (
         <IconButton
           icon={X}
@@ -58,4 +60,7 @@ const styles = StyleSheet.create((theme) => ({
     borderTopWidth: 1,
     borderColor: theme.colors.rule,
   },
+  content: { justifyContent: 'flex-end' },
+  // Approve goes below before an address is broken in two.
+  words: { flexGrow: 1, flexShrink: 1, paddingVertical: theme.space.xs },
 }));

@@ -1,4 +1,4 @@
-import { atom, useAtom, useAtomValue, useSetAtom } from 'jotai';
+import { useAtom, useSetAtom } from 'jotai';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Copy from 'lucide-react-native/icons/copy';
@@ -9,20 +9,20 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { LogDirection } from '../../model/terminal/log';
-import { Button, IconButton } from '../../ui';
+import { Button, IconButton, useHasFewLines } from '../../ui';
 import { useApi, useTopic } from '../useApi';
 import { countOf } from '../wording';
+import { useShowsPlot } from './plot/useShowsPlot';
 import { ToolsDialog } from './tools/ToolsDialog';
 import { useCopy } from './useCopy';
 import { FOLLOWING, isSearchingAtom, requestAtom } from './viewAtoms';
-
-const hasPlotAtom = atom((get) => get(requestAtom).hasPlot);
 
 export const Toolbar = memo(function Toolbar() {
   const { log } = useApi();
   const copy = useCopy();
   const errorCount = useTopic('log.totals', (totals) => totals.errorCount);
-  const hasPlot = useAtomValue(hasPlotAtom);
+  const showsPlot = useShowsPlot();
+  const hasFewLines = useHasFewLines();
   const change = useSetAtom(requestAtom);
   const [isSearching, setSearching] = useAtom(isSearchingAtom);
   const [areToolsOpen, setToolsOpen] = useState(false);
@@ -37,6 +37,11 @@ export const Toolbar = memo(function Toolbar() {
     change({ ...FOLLOWING, query: '', directions });
   }
 
+  function togglePlot(): void {
+    if (hasFewLines && isSearching) resetSearch(false);
+    change({ hasPlot: !showsPlot });
+  }
+
   return (
     <View role="toolbar" aria-label="Log" style={styles.bar}>
       <IconButton
@@ -45,12 +50,7 @@ export const Toolbar = memo(function Toolbar() {
         selected={isSearching}
         onPress={() => resetSearch(!isSearching)}
       />
-      <IconButton
-        icon={ChartLine}
-        label="Plot"
-        selected={hasPlot}
-        onPress={() => change({ hasPlot: !hasPlot })}
-      />
+      <IconButton icon={ChartLine} label="Plot" selected={showsPlot} onPress={togglePlot} />
       <View style={styles.middle}>
         {errorCount > 0 && (
           <Button

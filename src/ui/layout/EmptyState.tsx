@@ -68,6 +68,6 @@ const styles = StyleSheet.create((theme) => ({
     borderWidth: 4,
     borderColor: theme.colors.pad,
   },
-  words: { maxWidth: 400, textAlign: 'center' },
+  words: { width: '100%', maxWidth: 400, textAlign: 'center' },
   actions: { justifyContent: 'center', maxWidth: '100%', marginTop: theme.space.sm },
 }));

@@ -12,6 +12,7 @@ interface ListRowProps extends Partial<
   Pick<TouchableProps, 'onPress' | 'disabled' | 'aria-label' | 'aria-expanded'>
 > {
   title: string;
+  mono?: boolean;
   note?: string;
   monoNote?: boolean;
   icon?: Glyph;
@@ -23,13 +24,15 @@ interface ListRowProps extends Partial<
 }
 
 export function ListRow(props: ListRowProps): ReactElement {
-  const { title, note, monoNote, icon, danger, trailing, onPress, leadsOn, ...rest } = props;
+  const { title, mono, note, monoNote, icon, danger, trailing, onPress, leadsOn, ...rest } = props;
   const isOpen = props['aria-expanded'];
   const content = (
     <>
       {icon && <Icon icon={icon} color={danger ? 'danger' : 'muted'} />}
       <View style={styles.words}>
-        <Text color={danger ? 'danger' : 'ink'}>{title}</Text>
+        <Text mono={mono} color={danger ? 'danger' : 'ink'}>
+          {title}
+        </Text>
         {note ? (
           <Text variant="note" mono={monoNote} numberOfLines={monoNote ? 2 : undefined}>
             {note}

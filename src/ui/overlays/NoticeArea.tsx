@@ -15,6 +15,8 @@ interface NoticeAreaProps {
   notices?: ReactNode;
   /** Banners may take all of the room, and not just half. */
   mayFill?: boolean;
+  /** False where the screen has a better place for its `Banners`. */
+  hasBanners?: boolean;
   children: ReactNode;
 }
 
@@ -23,20 +25,30 @@ interface NoticeAreaProps {
  * far from a finger that has just pressed Stop.
  */
 export function NoticeArea(props: NoticeAreaProps): ReactElement {
-  const size = { flexGrow: 0, flexShrink: 0, maxHeight: props.mayFill ? '100%' : '50%' } as const;
+  const { notices, mayFill, hasBanners = true, children } = props;
   return (
     <Column fill gap="none">
       <Column fill gap="none">
-        {props.children}
+        {children}
         <ToastAnchor />
       </Column>
-      <PlainScrollView keyboardShouldPersistTaps="handled" style={size}>
-        <NoticeStack>
-          <AppNotices />
-          {props.notices}
-        </NoticeStack>
-      </PlainScrollView>
+      {hasBanners && <Banners {...{ notices, mayFill }} />}
     </Column>
+  );
+}
+
+export function Banners({
+  notices,
+  mayFill,
+}: Pick<NoticeAreaProps, 'notices' | 'mayFill'>): ReactElement {
+  const size = { flexGrow: 0, flexShrink: 0, maxHeight: mayFill ? '100%' : '50%' } as const;
+  return (
+    <PlainScrollView keyboardShouldPersistTaps="handled" style={size}>
+      <NoticeStack>
+        <AppNotices />
+        {notices}
+      </NoticeStack>
+    </PlainScrollView>
   );
 }
 

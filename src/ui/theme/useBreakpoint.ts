@@ -10,6 +10,12 @@ export function useBreakpoint(): keyof typeof breakpoints {
 /** A phone on its side, where stacked bars would leave no room for content. */
 export const useIsShort = (): boolean => useWindowDimensions().height < 480;
 
+/** Few lines fit: a phone on its side, or a small one with large text. */
+export function useHasFewLines(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return useIsShort() || height / fontScale < 450;
+}
+
 /** Short, but wide enough for two columns. */
 export function useIsOnSide(): boolean {
   const { width, height } = useWindowDimensions();

@@ -4,7 +4,17 @@ import { mapRange, wireScaleOf } from '../../../model/joints/scale';
 import { nudgeUs, type WiredJoint } from '../../../model/joints/wiring';
 import { clamp, isWithin, type Range } from '../../../support/range';
 import type { Result } from '../../../support/result';
-import { Banner, Button, Column, Dialog, FieldError, Row, Switch, Text } from '../../../ui';
+import {
+  Banner,
+  Button,
+  Column,
+  Dialog,
+  FieldError,
+  Row,
+  Switch,
+  Text,
+  useIsCramped,
+} from '../../../ui';
 import { useApi, useTopicFor, useWiring } from '../../useApi';
 import { useFault } from '../../useFault';
 import type { SetupForm } from '../useSetupForm';
@@ -38,6 +48,7 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement |
   const [stageIndex, setStageIndex] = useState(0);
   const [pastLimits, setPastLimits] = useState(false);
   const [fault, setFault] = useFault<string>();
+  const isCramped = useIsCramped();
 
   const { isWheel } = wired;
   const stages = isWheel ? WHEEL_STAGES : JOINT_STAGES;
@@ -117,7 +128,9 @@ export function CalibrationDialog(props: CalibrationDialogProps): ReactElement |
             {stages.length > 1 && `${stageIndex + 1} of ${stages.length}: `}
             {stage.word}
           </Text>
-          <Text>{stage.guidance}</Text>
+          <Text variant={isCramped ? 'note' : 'body'} color="ink">
+            {stage.guidance}
+          </Text>
           <Gauge {...{ joint, scale, positionUs, foundUs }} />
         </Column>
         <Column gap="sm" style={KEYS}>

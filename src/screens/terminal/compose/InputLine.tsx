@@ -83,6 +83,7 @@ export function InputLine({ onSend, onEdit }: InputLineProps): ReactElement {
         {recent.map((text) => (
           <ListRow
             key={text}
+            mono
             title={text.slice(0, 256)}
             onPress={() => {
               edit(text);

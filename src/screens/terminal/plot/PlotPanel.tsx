@@ -1,14 +1,14 @@
-import { useAtomValue } from 'jotai';
 import { memo, useMemo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
 import type { Plot } from '../../../model/terminal/log';
-import { Row, Text, useIsShort, useSize, useTheme } from '../../../ui';
+import { Row, Text, useIsShort, useMaxFontScale, useSize, useTheme } from '../../../ui';
 import { readableColor } from '../log/ansiPalette';
-import { requestAtom, useShownLog } from '../viewAtoms';
+import { useShownLog } from '../viewAtoms';
 import { axisLabels, formatValue } from './axisLabels';
 import { tracePath } from './tracePath';
+import { useShowsPlot } from './useShowsPlot';
 
 // Dashes tell traces apart where colours do not.
 const PENS = [
@@ -25,7 +25,7 @@ const PENS = [
 export const PlotPanel = memo(function PlotPanel() {
   const plot = useShownLog()?.plot;
   const isShort = useIsShort();
-  if (!useAtomValue(requestAtom).hasPlot) return null;
+  if (!useShowsPlot()) return null;
   return (
     <View style={[styles.panel, plot && styles.filled, isShort && styles.beside]}>
       {plot ? (
@@ -42,6 +42,7 @@ export const PlotPanel = memo(function PlotPanel() {
 function Chart({ plot }: { plot: Plot }): ReactElement {
   const { colors } = useTheme();
   const [size, onLayout] = useSize();
+  const maxScale = useMaxFontScale();
   const pens = useMemo(
     () =>
       PENS.map(({ color, dashes }) => ({
@@ -58,7 +59,7 @@ function Chart({ plot }: { plot: Plot }): ReactElement {
       <View style={styles.chart}>
         <View style={styles.axis}>
           {axisLabels(min, max).map((label, index) => (
-            <Text key={index} mono variant="note">
+            <Text key={index} mono variant="note" maxFontSizeMultiplier={maxScale}>
               {label}
             </Text>
           ))}
@@ -84,7 +85,13 @@ function Chart({ plot }: { plot: Plot }): ReactElement {
               <Svg aria-hidden width={24} height={4}>
                 <Line x2={24} y1={2} y2={2} {...pens[index]} />
               </Svg>
-              <Text mono variant="note" color="ink" numberOfLines={1} style={styles.label}>
+              <Text
+                mono
+                variant="note"
+                color="ink"
+                maxFontSizeMultiplier={maxScale}
+                style={styles.label}
+              >
                 {`${label} ${formatValue(latest)}`}
               </Text>
             </Row>

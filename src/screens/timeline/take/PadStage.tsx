@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { NoticeArea, useSize } from '../../../ui';
+import { NoticeArea, useIsOnSide, useSize } from '../../../ui';
 import { Backdrop } from '../../drawing/Backdrop';
 import { RobotDrawing } from '../../drawing/RobotDrawing';
 import { useTemplate } from '../../drawing/useFigure';
@@ -19,11 +19,14 @@ export function PadStage(props: DeskProps): ReactElement {
   const isAcross = width >= 2 * BOARD_DP.width;
   const isTall = width >= BOARD_DP.width && height >= BOARD_DP.height + LEAST_ROBOT_DP;
 
+  // On its side the stage is too small to share, so they go in the title bar.
+  const hasBanners = !useIsOnSide();
+
   const board = <Board {...props} />;
-  if (useTemplate() === null) return <NoticeArea>{board}</NoticeArea>;
+  if (useTemplate() === null) return <NoticeArea hasBanners={hasBanners}>{board}</NoticeArea>;
   return (
     <View onLayout={onLayout} style={styles.fill}>
-      <NoticeArea mayFill>
+      <NoticeArea mayFill hasBanners={hasBanners}>
         <View style={[styles.fill, (isAcross || !isTall) && styles.across]}>
           <Backdrop>
             <RobotDrawing />

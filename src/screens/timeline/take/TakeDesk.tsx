@@ -2,8 +2,9 @@ import { atom, useAtomValue, useSetAtom } from 'jotai';
 import Gamepad from 'lucide-react-native/icons/gamepad-2';
 import Sliders from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
-import { Button, IconButton, Row } from '../../../ui';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Banners, Button, IconButton, Row, useIsOnSide } from '../../../ui';
 import { DriveSurface } from '../../drive/DriveSurface';
 import { useApi, useTopic } from '../../useApi';
 import type { DeskProps } from '../desk';
@@ -12,6 +13,9 @@ import { LaneSlider } from './LaneSlider';
 import { PadStage } from './PadStage';
 import { TakeInViewContext } from './TakeNotice';
 import type { Take } from './useTake';
+
+/** Of the title bar's width. */
+const BANNERS_SHARE = 0.45;
 
 /** Null until the performer has chosen. */
 const wantsPadsAtom = atom<boolean | null>(null);
@@ -34,8 +38,10 @@ export function TakeActions({ take }: { take: Take }): ReactElement {
   const { finishTake } = useApi().timeline;
   const showsPads = useShowsPads(take);
   const setWantsPads = useSetAtom(wantsPadsAtom);
+  const isOnSide = useIsOnSide();
   return (
     <Row gap="xs">
+      {showsPads && isOnSide && <TitleBanners />}
       <IconButton
         icon={showsPads ? Sliders : Gamepad}
         label={showsPads ? 'Perform with sliders' : 'Perform with the pads'}
@@ -49,6 +55,16 @@ export function TakeActions({ take }: { take: Take }): ReactElement {
         onPress={() => finishTake()}
       />
     </Row>
+  );
+}
+
+function TitleBanners(): ReactElement {
+  return (
+    <View style={styles.banners(BANNERS_SHARE * useWindowDimensions().width)}>
+      <TakeInViewContext value>
+        <Banners mayFill />
+      </TakeInViewContext>
+    </View>
   );
 }
 
@@ -73,3 +89,13 @@ export function TakeDesk({ take, ...props }: DeskProps & { take: Take }): ReactE
     </TakeInViewContext>
   );
 }
+
+const styles = StyleSheet.create(({ space, target }) => ({
+  // As high as the bar, whatever they say, so that no pad shifts.
+  banners: (width: number) => ({
+    width,
+    height: target + 2 * space.xs,
+    marginVertical: -space.xs,
+    justifyContent: 'center',
+  }),
+}));
