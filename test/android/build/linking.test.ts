@@ -95,6 +95,12 @@ describe('the patches', () => {
     );
   });
 
+  it('let FlashList take back the data of a render that was abandoned', () => {
+    expect(
+      read('node_modules/@shopify/flash-list/dist/recyclerview/hooks/useRecyclerViewManager.js'),
+    ).toContain('recyclerViewManager.props.data !== data');
+  });
+
   // On an ArrayList, Kotlin can bind this to a method that only Android 15 and later have.
   it('leave the gesture handler no call of reversed()', () => {
     const sources = filesIn('node_modules/react-native-gesture-handler/android/src', /\.kt$/);
