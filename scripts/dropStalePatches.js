@@ -4,8 +4,8 @@ const { createHash } = require('node:crypto');
 const fs = require('node:fs');
 const { join } = require('node:path');
 
-const LIBRARY = 'node_modules/react-native-unistyles';
-const RECORD = join(LIBRARY, '.patch-package.json');
+/** Those with several patches, of which patch-package keeps a record. */
+const LIBRARIES = ['node_modules/@shopify/flash-list', 'node_modules/react-native-unistyles'];
 
 function isCurrent({ patchFilename, patchContentHash }) {
   const path = join('patches', patchFilename);
@@ -13,6 +13,9 @@ function isCurrent({ patchFilename, patchContentHash }) {
   return createHash('sha256').update(fs.readFileSync(path)).digest('hex') === patchContentHash;
 }
 
-if (fs.existsSync(RECORD) && !JSON.parse(fs.readFileSync(RECORD)).patches.every(isCurrent)) {
-  fs.rmSync(LIBRARY, { recursive: true });
+for (const library of LIBRARIES) {
+  const record = join(library, '.patch-package.json');
+  if (fs.existsSync(record) && !JSON.parse(fs.readFileSync(record)).patches.every(isCurrent)) {
+    fs.rmSync(library, { recursive: true });
+  }
 }
