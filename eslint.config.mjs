@@ -91,6 +91,10 @@ export default defineConfig(
           selector: 'ImportDeclaration[importKind="value"][source.value="lucide-react-native"]',
           message: 'Metro would bundle every icon. Import lucide-react-native/icons/NAME.',
         },
+        {
+          selector: 'ImportSpecifier[imported.name="useEffectEvent"]',
+          message: 'Under memo(), React 19.2 keeps its first function for ever. Use useLatest.',
+        },
       ],
     },
   },

@@ -1,7 +1,7 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import type { Scale } from '../../model/joints/scale';
-import { Text, Touchable } from '../../ui';
+import { Text, Touchable, useLatest } from '../../ui';
 
 const REPEAT_MS = 150;
 
@@ -17,17 +17,17 @@ interface StepKeyProps {
 /** A key that is held repeats, until it is let go, a step is refused or Stop is pressed. */
 export function StepKey({ subject, by, scale, onStep }: StepKeyProps): ReactElement {
   const [isHeld, setHeld] = useState(false);
-  const step = useEffectEvent(async (isRepeat: boolean) => {
+  const step = useLatest(async (isRepeat: boolean) => {
     if (!(await onStep(by, isRepeat))) setHeld(false);
   });
 
   useEffect(() => {
     if (!isHeld) return;
-    void step(false);
+    void step.current(false);
     // The screen's own timer, so that a screen that hangs or goes steps no further.
-    const timer = setInterval(() => void step(true), REPEAT_MS);
+    const timer = setInterval(() => void step.current(true), REPEAT_MS);
     return () => clearInterval(timer);
-  }, [isHeld]);
+  }, [isHeld, step]);
 
   return (
     <Touchable

@@ -1,7 +1,18 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import type { Commands } from '../../client/types';
 import type { Result } from '../../support/result';
-import { Button, Column, Dialog, Divider, FieldError, Fold, Meter, Row, Text } from '../../ui';
+import {
+  Button,
+  Column,
+  Dialog,
+  Divider,
+  FieldError,
+  Fold,
+  Meter,
+  Row,
+  Text,
+  useLatest,
+} from '../../ui';
 import { DraftNumber } from '../forms/DraftNumber';
 import { numberIn } from '../forms/useForm';
 import { useApi, useTopic } from '../useApi';
@@ -49,8 +60,8 @@ export function ScanDialog({ onClose }: { onClose(): void }): ReactElement {
     void run(servos.setId(id), () => `The servo now has ID ${id}`);
   }
 
-  const scanAtFirst = useEffectEvent(scan);
-  useEffect(() => scanAtFirst(), []);
+  const scanAtFirst = useLatest(scan);
+  useEffect(() => scanAtFirst.current(), [scanAtFirst]);
 
   const actions = (
     <Button label="Scan again" disabled={!outcome} onPress={() => (setOutcome(null), scan())} />

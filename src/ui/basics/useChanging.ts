@@ -1,16 +1,10 @@
 import { debounce } from 'es-toolkit/function';
 import isEqual from 'fast-deep-equal';
-import {
-  startTransition,
-  useEffectEvent,
-  useLayoutEffect,
-  useMemo,
-  useReducer,
-  useRef,
-} from 'react';
+import { startTransition, useLayoutEffect, useMemo, useReducer, useRef } from 'react';
 import { Platform } from 'react-native';
 import { useSyncExternalStoreWithSelector } from 'use-sync-external-store/with-selector';
 import { unchanging, type Changing } from '../../support/changing';
+import { useLatest } from './useLatest';
 
 /** For a prop that takes a number either way. */
 export const useAsChanging = <Value extends number | null>(
@@ -45,7 +39,7 @@ export function useNativelySet<Value>(
   const rendered = changing.read();
   const shown = useRef({ value: rendered, isRendered: true });
 
-  const keepUp = useEffectEvent(() => {
+  const keepUp = useLatest(() => {
     const value = changing.read();
     if (value === shown.current.value) return;
     if (Platform.OS === 'web') return render();
@@ -54,13 +48,13 @@ export function useNativelySet<Value>(
     owedRenders.add(render);
     renderAtRest();
   });
-  useLayoutEffect(() => changing.follow(() => keepUp()), [changing]);
+  useLayoutEffect(() => changing.follow(() => keepUp.current()), [changing, keepUp]);
 
   useLayoutEffect(() => {
     // React leaves out a prop that is as it last rendered it, whatever the view has been given since.
     if (!shown.current.isRendered && shown.current.value !== rendered) setNatively(rendered);
     shown.current = { value: rendered, isRendered: true };
-    keepUp();
+    keepUp.current();
   });
   return rendered;
 }

@@ -1,4 +1,4 @@
-import { useEffectEvent, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import type { Changing } from '../../support/changing';
 import { refuse } from '../../support/result';
@@ -91,8 +91,8 @@ export function NumberInput(props: NumberInputProps): ReactElement {
     if (ownText === null) field.current?.setNativeProps({ text: textOf(now) });
     else dropRefusedText();
   });
-  const onNewValue = useEffectEvent(dropRefusedText);
-  useLayoutEffect(() => onNewValue(), [rendered]);
+  const onNewValue = useLatest(dropRefusedText);
+  useLayoutEffect(() => onNewValue.current(), [onNewValue, rendered]);
 
   return (
     <Input

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import { useLatest } from '../basics/useLatest';
 
 /** What Back can close, the topmost last. The page's history has an entry for each. */
 const closers: (() => void)[] = [];
@@ -17,12 +18,12 @@ addEventListener('popstate', () => {
 
 /** The browser's Back calls the newest `onBack`, and leaves the app only when there is none. */
 export function useBrowserBack(onBack: () => void, isWanted = true): void {
-  const back = useEffectEvent(onBack);
+  const back = useLatest(onBack);
   useEffect(() => {
     if (!isWanted) return;
-    const close = (): void => back();
+    const close = (): void => back.current();
     closers.push(close);
     while (depth < closers.length) history.pushState(++depth, '');
     return () => void closers.splice(closers.indexOf(close), 1);
-  }, [isWanted]);
+  }, [back, isWanted]);
 }

@@ -5,7 +5,6 @@ import {
   useCallback,
   useDeferredValue,
   useEffect,
-  useEffectEvent,
   useMemo,
   useRef,
   type ReactElement,
@@ -19,6 +18,7 @@ import { describeChange, describeTiming } from '../sequenceWords';
 import { StepRow } from './StepRow';
 import { useSelectIndexes } from './useSelectIndexes';
 import { useWindows, WINDOW_STEPS } from './useWindows';
+import { useLatest } from '../../../ui';
 
 const ROW_DP = 52;
 /** Shorter steps would scroll by faster than anyone reads. */
@@ -41,7 +41,7 @@ export function StepList(props: EditorProps & { offersRange: boolean }): ReactEl
   }
 
   /** Scrolls to a step, unless the user has scrolled away from `watched`. */
-  const reveal = useEffectEvent((index = -1, watched = -1) => {
+  const reveal = useLatest((index = -1, watched = -1) => {
     if (!list.current || index < 0 || isInView(index)) return;
     if (watched >= 0 && !isInView(watched)) return;
     const aboveDp = (list.current.getWindowSize().height - rowDp) / 2;
@@ -53,8 +53,8 @@ export function StepList(props: EditorProps & { offersRange: boolean }): ReactEl
   });
 
   useEffect(() => {
-    if (loaded) reveal(selected?.index);
-  }, [loaded, selected?.index]);
+    if (loaded) reveal.current(selected?.index);
+  }, [loaded, reveal, selected?.index]);
 
   const first = selected?.index ?? -1;
   const last = first + (selected?.count ?? 1) - 1;
@@ -76,9 +76,9 @@ export function StepList(props: EditorProps & { offersRange: boolean }): ReactEl
   const playing = useRun(id, ({ stepIndex }) => (isFollowed ? stepIndex : undefined));
   const lastPlaying = useRef(playing);
   useEffect(() => {
-    reveal(playing, lastPlaying.current);
+    reveal.current(playing, lastPlaying.current);
     lastPlaying.current = playing;
-  }, [playing]);
+  }, [playing, reveal]);
 
   return (
     <FlashList

@@ -1,6 +1,7 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { placedAt } from './Cell.web';
 import type { SelectionListener } from './useSelection';
+import { useLatest } from '../../../ui';
 
 const elementOf = (node?: Node | null): Element | null | undefined =>
   node instanceof Element ? node : node?.parentElement;
@@ -21,7 +22,7 @@ export function useSelection({ tailStart, onStart, onEnd, onLongCopy }: Selectio
     return placedAt.get(cell) ?? tailStart + [...cell.parentElement!.children].indexOf(cell);
   }
 
-  const onChange = useEffectEvent(() => {
+  const onChange = useLatest(() => {
     const { anchorNode, focusNode } = document.getSelection()!;
     const [anchor, focus] = ends.current;
     ends.current = [anchor ?? placeOf(anchorNode), placeOf(focusNode) ?? focus];
@@ -29,7 +30,7 @@ export function useSelection({ tailStart, onStart, onEnd, onLongCopy }: Selectio
     hadSelection.current = hasSelection();
   });
 
-  const onCopy = useEffectEvent((event: ClipboardEvent) => {
+  const onCopy = useLatest((event: ClipboardEvent) => {
     if (!hasSelection()) return;
     const drawn = [...document.querySelectorAll('[role=log] [role=listitem]')]
       .filter((row) => document.getSelection()!.containsNode(row, true))
@@ -43,8 +44,8 @@ export function useSelection({ tailStart, onStart, onEnd, onLongCopy }: Selectio
 
   useEffect(() => {
     const mounted = new AbortController();
-    document.addEventListener('selectionchange', () => onChange(), mounted);
-    document.addEventListener('copy', (event) => onCopy(event), mounted);
+    document.addEventListener('selectionchange', () => onChange.current(), mounted);
+    document.addEventListener('copy', (event) => onCopy.current(event), mounted);
     document.addEventListener(
       'mousedown',
       ({ shiftKey, button }) => {
@@ -53,5 +54,5 @@ export function useSelection({ tailStart, onStart, onEnd, onLongCopy }: Selectio
       mounted,
     );
     return () => mounted.abort();
-  }, []);
+  }, [onChange, onCopy]);
 }
